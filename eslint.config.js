@@ -1,0 +1,93 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const PHONE_SOURCE_FILES = ['apps/mobile/src/**', 'packages/*/src/**'];
+const MOBILE_SOURCE = './apps/mobile/src';
+const MOBILE_BASE_LAYERS = ['ui', 'sync', 'database', 'services', 'i18n'].map(
+  (name) => `${MOBILE_SOURCE}/${name}`,
+);
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'screenshots/', 'test-results/', 'playwright-report/']),
+  expoConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    // The compiler checks imports; these rules repeat that work by parsing every dependency.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-empty': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            { target: MOBILE_SOURCE, from: ['./apps/mobile/dev', './apps/mobile/test', './apps/server'] },
+            {
+              target: './apps/server/src',
+              from: ['./apps/server/dev', './apps/server/test', './apps/mobile'],
+            },
+            { target: './packages', from: './apps' },
+            { target: `${MOBILE_SOURCE}/features`, from: `${MOBILE_SOURCE}/app` },
+            { target: MOBILE_BASE_LAYERS, from: [`${MOBILE_SOURCE}/app`, `${MOBILE_SOURCE}/features`] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: PHONE_SOURCE_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }, '__DEV__'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { object: 'RegExp', property: 'escape', message: HERMES_MESSAGE },
+        ...['ListFormat', 'RelativeTimeFormat', 'Segmenter', 'DisplayNames'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: `Regular expression flag v: ${HERMES_MESSAGE}` },
+        {
+          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+          message: 'Browser stand-ins are handed in by the dev entry point.',
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import from lucide-react-native/icons/<name>; the barrel adds 2 MB.',
+        },
+      ],
+    },
+  },
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+);
