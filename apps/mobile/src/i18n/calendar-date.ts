@@ -1,0 +1,49 @@
+import type { Locale } from './locale.ts';
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+const DATE_STYLE_OPTIONS = {
+  day: { day: 'numeric' },
+  month: { month: 'short' },
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLE_OPTIONS;
+
+/** Constructing a DateTimeFormat is slow on Hermes, and lists format a date in every row. */
+const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormat(locale: Locale, style: DateStyle): Intl.DateTimeFormat {
+  const cacheKey = `${locale}:${style}`;
+  const dateFormat =
+    dateFormatCache.get(cacheKey) ??
+    new Intl.DateTimeFormat(locale, { ...DATE_STYLE_OPTIONS[style], timeZone: 'UTC' });
+  dateFormatCache.set(cacheKey, dateFormat);
+  return dateFormat;
+}
+
+function getUtcTimestamp(calendarDate: string): number {
+  return Date.parse(`${calendarDate}T00:00:00Z`);
+}
+
+/**
+ * Formats `calendarDate` (YYYY-MM-DD) as the same day in every time zone, with no periods in abbreviations.
+ *
+ * @example formatCalendarDate('2027-01-10', 'pt', 'short') // 'dom, 10 de jan'
+ */
+export function formatCalendarDate(calendarDate: string, locale: Locale, style: DateStyle): string {
+  return getDateFormat(locale, style).format(getUtcTimestamp(calendarDate)).replaceAll('.', '');
+}
+
+/** Returns the day (YYYY-MM-DD) on which `instant` falls in the device's time zone. */
+export function getCalendarDate(instant: Date): string {
+  const utcTimestamp = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
+  return new Date(utcTimestamp).toISOString().slice(0, 10);
+}
+
+/** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (getUtcTimestamp(endDate) - getUtcTimestamp(startDate)) / MILLISECONDS_PER_DAY;
+}

@@ -1,0 +1,3 @@
+import type { artistsMessages as englishMessages } from '../en/artists.ts';
+
+export const artistsMessages: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { authMessages as englishMessages } from '../en/auth.ts';
+
+export const authMessages: typeof englishMessages = {};

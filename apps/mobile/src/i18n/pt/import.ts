@@ -1,0 +1,3 @@
+import type { importMessages as englishMessages } from '../en/import.ts';
+
+export const importMessages: typeof englishMessages = {};

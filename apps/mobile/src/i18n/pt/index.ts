@@ -1,0 +1,33 @@
+import { artistsMessages } from './artists.ts';
+import { authMessages } from './auth.ts';
+import { bandsMessages } from './bands.ts';
+import { commonMessages } from './common.ts';
+import { diagramsMessages } from './diagrams.ts';
+import { editorMessages } from './editor.ts';
+import { exportMessages } from './export.ts';
+import { importMessages } from './import.ts';
+import { libraryMessages } from './library.ts';
+import { recoveryMessages } from './recovery.ts';
+import { repertoireMessages } from './repertoire.ts';
+import { sessionMessages } from './session.ts';
+import { setlistsMessages } from './setlists.ts';
+import { settingsMessages } from './settings.ts';
+import { sheetMessages } from './sheet.ts';
+
+export const portugueseMessages = {
+  ...artistsMessages,
+  ...authMessages,
+  ...bandsMessages,
+  ...commonMessages,
+  ...diagramsMessages,
+  ...editorMessages,
+  ...exportMessages,
+  ...importMessages,
+  ...libraryMessages,
+  ...recoveryMessages,
+  ...repertoireMessages,
+  ...sessionMessages,
+  ...setlistsMessages,
+  ...settingsMessages,
+  ...sheetMessages,
+};

@@ -1,0 +1,3 @@
+import type { libraryMessages as englishMessages } from '../en/library.ts';
+
+export const libraryMessages: typeof englishMessages = {};

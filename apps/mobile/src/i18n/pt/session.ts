@@ -1,0 +1,3 @@
+import type { sessionMessages as englishMessages } from '../en/session.ts';
+
+export const sessionMessages: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { settingsMessages as englishMessages } from '../en/settings.ts';
+
+export const settingsMessages: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { sheetMessages as englishMessages } from '../en/sheet.ts';
+
+export const sheetMessages: typeof englishMessages = {};

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from './theme.ts';
+import { TEXT_PRESETS, type ColorName, type TextPreset } from './tokens.ts';
+
+/** At 200%, one word of a title would be wider than a small phone. */
+const FONT_SCALE_LIMITS: Partial<Record<TextPreset, number>> = { largeTitle: 1.25, title: 1.6 };
+
+interface TextProps extends NativeTextProps {
+  preset?: TextPreset;
+  color?: ColorName;
+}
+
+export function Text({ preset = 'body', color = 'text', style, ...textProps }: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[preset]}
+      style={[TEXT_PRESETS[preset], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}
