@@ -1,0 +1,24 @@
+// The browser preview's entry point. It uses the real adapters that work in a browser, and stand-ins for the rest.
+import '@expo/metro-runtime';
+import { registerApp } from '../src/register-app.tsx';
+import { appState } from '../src/services/app-state.ts';
+import { clipboard } from '../src/services/clipboard.ts';
+import { deviceLocale } from '../src/services/device-locale.ts';
+import { ids } from '../src/services/ids.ts';
+import { connectivity } from './stand-ins/connectivity.ts';
+import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
+import { secureStorage } from './stand-ins/secure-storage.ts';
+import { sqlite } from './stand-ins/sqlite.ts';
+
+registerApp({
+  appState,
+  clipboard,
+  connectivity,
+  deviceLocale,
+  haptics,
+  ids,
+  keepAwake,
+  secureStorage,
+  sqlite,
+  systemBars,
+});

@@ -1,0 +1,23 @@
+import { sqlite as opSqlite, type Sqlite } from '../../src/services/sqlite.ts';
+
+const RESET_STATEMENTS = [
+  'PRAGMA writable_schema = ON',
+  'DELETE FROM sqlite_schema',
+  'PRAGMA writable_schema = RESET',
+  'PRAGMA user_version = 0',
+  'VACUUM',
+];
+
+/** op-sqlite's browser build cannot delete a file, so `deleteFile` resets the database to an empty one. */
+export const sqlite: Sqlite = {
+  async openConnection(fileName) {
+    const connection = await opSqlite.openConnection(fileName);
+    return {
+      ...connection,
+      async deleteFile() {
+        for (const statement of RESET_STATEMENTS) await connection.executeRaw(statement, []);
+        await connection.close();
+      },
+    };
+  },
+};

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ServicesProvider } from './services/services-context.tsx';
+import type { Services } from './services/services.ts';
+
+/** Registers the root component, which renders the routes in src/app with `services`. */
+export function registerApp(services: Services): void {
+  const routeContext = require.context('./app');
+
+  function App(): ReactElement {
+    return (
+      <ServicesProvider services={services}>
+        <ExpoRoot context={routeContext} />
+      </ServicesProvider>
+    );
+  }
+
+  registerRootComponent(App);
+}

@@ -1,0 +1,10 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+export type HapticEffect =
+  'selection' | 'impactLight' | 'impactMedium' | 'notificationSuccess' | 'notificationWarning';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}
+
+export const haptics: Haptics = { playEffect: (effect) => trigger(effect) };

@@ -1,0 +1,27 @@
+import type { AppState } from './app-state.ts';
+import type { Clipboard } from './clipboard.ts';
+import type { Connectivity } from './connectivity.ts';
+import type { DeviceLocale } from './device-locale.ts';
+import type { Haptics } from './haptics.ts';
+import type { Ids } from './ids.ts';
+import type { KeepAwake } from './keep-awake.ts';
+import type { SecureStorage } from './secure-storage.ts';
+import type { Sqlite } from './sqlite.ts';
+import type { SystemBars } from './system-bars.ts';
+
+/**
+ * The device and network capabilities of the app. An adapter's file loads its native module, so only an
+ * entry point imports the adapter; all other code uses `import type` and `useServices()`.
+ */
+export interface Services {
+  appState: AppState;
+  clipboard: Clipboard;
+  connectivity: Connectivity;
+  deviceLocale: DeviceLocale;
+  haptics: Haptics;
+  ids: Ids;
+  keepAwake: KeepAwake;
+  secureStorage: SecureStorage;
+  sqlite: Sqlite;
+  systemBars: SystemBars;
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import type { HapticEffect } from '../src/services/haptics.ts';
+import { createNodeSqlite } from './node-sqlite.ts';
+
+function createEmitter<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+function createFakeAppState() {
+  const { subscribe, emit } = createEmitter<boolean>();
+  return { subscribe, setForeground: emit };
+}
+
+function createFakeClipboard() {
+  let storedText = '';
+  return {
+    readText: async () => storedText,
+    async writeText(text: string) {
+      storedText = text;
+    },
+  };
+}
+
+function createFakeConnectivity() {
+  const emitter = createEmitter<boolean>();
+  let isConnected = true;
+  return {
+    subscribe(listener: (isConnected: boolean) => void) {
+      listener(isConnected);
+      return emitter.subscribe(listener);
+    },
+    setConnected(value: boolean) {
+      isConnected = value;
+      emitter.emit(value);
+    },
+  };
+}
+
+function createFakeHaptics() {
+  const playedEffects: HapticEffect[] = [];
+  return { playedEffects, playEffect: (effect: HapticEffect) => void playedEffects.push(effect) };
+}
+
+function createFakeKeepAwake() {
+  const keepAwake = {
+    isActive: false,
+    async activate() {
+      keepAwake.isActive = true;
+    },
+    async deactivate() {
+      keepAwake.isActive = false;
+    },
+  };
+  return keepAwake;
+}
+
+function createFakeSecureStorage() {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key: string) => items.get(key) ?? null,
+    async setItem(key: string, value: string) {
+      if (!/^[\w.-]+$/.test(key)) throw new Error(`expo-secure-store rejects the key "${key}"`);
+      items.set(key, value);
+    },
+    deleteItem: async (key: string) => void items.delete(key),
+  };
+}
+
+function createFakeSystemBars() {
+  const systemBars = {
+    isHidden: false,
+    hideBars() {
+      systemBars.isHidden = true;
+      return () => {
+        systemBars.isHidden = false;
+      };
+    },
+  };
+  return systemBars;
+}
+
+/** Returns the device services of one phone. Each fake adds the members that a test needs to drive or read it. */
+export function createFakeServices({ languageTags = ['en-US'] } = {}) {
+  return {
+    appState: createFakeAppState(),
+    clipboard: createFakeClipboard(),
+    connectivity: createFakeConnectivity(),
+    deviceLocale: { getLanguageTags: () => languageTags },
+    haptics: createFakeHaptics(),
+    ids: { createId: (): string => randomUUID() },
+    keepAwake: createFakeKeepAwake(),
+    secureStorage: createFakeSecureStorage(),
+    sqlite: createNodeSqlite(),
+    systemBars: createFakeSystemBars(),
+  };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,0 +1,49 @@
+import { DatabaseSync } from 'node:sqlite';
+import type { Sqlite } from '../src/services/sqlite.ts';
+
+/**
+ * Returns the `Sqlite` service of one device, on in-memory node:sqlite databases. Opening a `fileName` again
+ * models a restart: committed data is kept, an open transaction rolls back and the previous connection fails.
+ */
+export function createNodeSqlite(): Sqlite {
+  const files = new Map<string, { database: DatabaseSync; closeConnection: () => void }>();
+
+  return {
+    async openConnection(fileName) {
+      const existingFile = files.get(fileName);
+      existingFile?.closeConnection();
+      const database = existingFile?.database ?? new DatabaseSync(':memory:');
+      // SQLite's default for a new connection, and so the phone's. node:sqlite changes it.
+      database.exec('PRAGMA foreign_keys = OFF');
+      let isOpen = true;
+
+      function assertOpen() {
+        if (!isOpen) throw new Error(`The connection to ${fileName} is closed`);
+      }
+
+      function closeConnection() {
+        if (isOpen && database.isTransaction) database.exec('ROLLBACK');
+        isOpen = false;
+      }
+
+      files.set(fileName, { database, closeConnection });
+      return {
+        async executeRaw(sql, parameters) {
+          assertOpen();
+          const statement = database.prepare(sql);
+          statement.setReturnArrays(true);
+          const rows = statement.all(...parameters) as unknown as unknown[][];
+          // Copied because Jest's strict equality rejects arrays created outside its sandbox.
+          return Array.from(rows, (row) => [...row]);
+        },
+        close: async () => closeConnection(),
+        async deleteFile() {
+          assertOpen();
+          closeConnection();
+          database.close();
+          files.delete(fileName);
+        },
+      };
+    },
+  };
+}
