@@ -1,0 +1,49 @@
+import { buildDocumentId, buildEntryDocumentId } from './documents.ts';
+import type { MutationInput } from './mutations.ts';
+
+/** Returns the ids of the documents whose reducers `mutation` changes when `userId` sends it. */
+export function getAddressedDocumentIds(mutation: MutationInput, userId: string): string[] {
+  switch (mutation.name) {
+    case 'updateProfile':
+      return [buildDocumentId('profile', userId)];
+    case 'createArtist':
+    case 'updateArtist':
+    case 'deleteArtist':
+      return [buildDocumentId('artist', mutation.artistId)];
+    case 'createSong':
+    case 'updateSong':
+    case 'deleteSong':
+    case 'restoreSong':
+      return [buildDocumentId('song', mutation.songId)];
+    case 'updateSongNote':
+      return [buildDocumentId('songNote', mutation.songId)];
+    case 'dismissSongConflict':
+      return [buildDocumentId('songConflict', mutation.conflictId)];
+    case 'createSetlist':
+    case 'updateSetlist':
+    case 'deleteSetlist':
+    case 'addSetlistItems':
+    case 'updateSetlistItem':
+    case 'moveSetlistItem':
+    case 'removeSetlistItems':
+      return [buildDocumentId('setlist', mutation.setlistId)];
+    case 'createBand':
+    case 'updateBand':
+    case 'deleteBand':
+    case 'leaveBand':
+    case 'removeBandMember':
+      return [buildDocumentId('band', mutation.bandId)];
+    case 'addRepertoireEntry':
+    case 'removeRepertoireEntry':
+    case 'setVote':
+      return [buildEntryDocumentId(mutation.bandId, mutation.songId)];
+    case 'unshareSong':
+      return [
+        buildDocumentId('profile', userId),
+        buildEntryDocumentId(mutation.bandId, mutation.songId),
+        ...[...new Set(mutation.setlistIds)].map((setlistId) => buildDocumentId('setlist', setlistId)),
+      ];
+    case 'uploadDocument':
+      return [mutation.document.documentId];
+  }
+}

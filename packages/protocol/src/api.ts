@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import { normalizeCode } from './codes.ts';
+import { documentIdSchema, documentSchema } from './documents.ts';
+import {
+  artistFieldsSchema,
+  emailSchema,
+  idSchema,
+  languageSchema,
+  songFieldsSchema,
+  timestampSchema,
+} from './fields.ts';
+import { LIMITS } from './limits.ts';
+import { sanitizeText } from './text.ts';
+
+export const API_PATHS = {
+  signInCodes: '/api/auth/codes',
+  authTokens: '/api/auth/tokens',
+  currentAuthToken: '/api/auth/tokens/current',
+  account: '/api/account',
+  mutations: '/api/mutations',
+  manifest: '/api/manifest',
+  documentQuery: '/api/documents/query',
+  live: '/api/live',
+  memberships: '/api/memberships',
+  inviteCodes: '/api/invite-codes',
+  lyrics: '/api/lyrics',
+} as const;
+
+const errorCodeSchema = z.enum([
+  'invalidRequest',
+  'unauthorized',
+  'forbidden',
+  'notFound',
+  'tooLarge',
+  'rateLimited',
+  'limitExceeded',
+  'wrongCode',
+  'expiredCode',
+  'invalidInviteCode',
+  'bandFull',
+  'serverError',
+]);
+
+/** The body of every response with a status of 400 or more, except a lyrics miss. */
+export const errorResponseSchema = z.object({
+  code: errorCodeSchema,
+  error: z.string(),
+  retryAfterSeconds: z.number().optional(),
+});
+
+/** The body of a response with no data. It tells the server's success from a Wi-Fi login page's 200. */
+export const okResponseSchema = z.object({ ok: z.literal(true) });
+
+const codeSchema = z.string().max(64).overwrite(sanitizeText).overwrite(normalizeCode);
+
+/** POST `signInCodes` */
+export const signInCodeRequestSchema = z.object({ email: emailSchema, language: languageSchema });
+
+/** POST `authTokens` */
+export const authTokenRequestSchema = z.object({ email: emailSchema, code: codeSchema });
+export const credentialSchema = z.object({ userId: idSchema, email: z.string(), authToken: z.string() });
+export const authTokenResponseSchema = z.object({ credential: credentialSchema, profile: documentSchema });
+
+/** POST `mutations`. Only ids are checked here, so that one invalid mutation does not fail the batch. */
+export const mutationBatchSchema = z.object({
+  sentAt: timestampSchema,
+  mutations: z.array(z.looseObject({ id: idSchema })).max(LIMITS.mutationsPerBatch),
+});
+
+/** `noAccess`: the target is missing or unreadable. `forbidden`: readable, but this user may not do this. */
+const rejectionCodeSchema = z.enum(['invalid', 'noAccess', 'forbidden', 'deleted', 'limitExceeded']);
+
+const mutationResultSchema = z.object({
+  mutationId: idSchema,
+  /** Null when the mutation was accepted. */
+  rejection: rejectionCodeSchema.nullable(),
+  /** The documents that the mutation addressed, and any conflict that it created. */
+  documentIds: z.array(documentIdSchema),
+});
+export const mutationResponseSchema = z.object({ results: z.array(mutationResultSchema) });
+
+/** GET `manifest`: the version of every document that the user may read, by `documentId`. */
+export const manifestSchema = z.record(z.string(), z.string());
+
+/** POST `documentQuery` */
+export const documentQuerySchema = z.object({
+  documentIds: z.array(documentIdSchema).max(LIMITS.documentsPerQuery),
+});
+export const documentQueryResultSchema = z.object({
+  documents: z.array(documentSchema),
+  missingIds: z.array(documentIdSchema),
+});
+
+/** POST `memberships` */
+export const joinBandRequestSchema = z.object({ inviteCode: codeSchema });
+export const joinBandResultSchema = z.object({ bandId: idSchema, wasMember: z.boolean() });
+
+/** POST `inviteCodes` */
+export const inviteCodeRequestSchema = z.object({ bandId: idSchema });
+export const inviteCodeResponseSchema = z.object({ inviteCode: z.string() });
+
+/** GET `lyrics` */
+export const lyricsQuerySchema = z.object({
+  artist: artistFieldsSchema.shape.name,
+  title: songFieldsSchema.shape.title,
+});
+export const lyricsResponseSchema = z.object({ lyrics: z.string() });
+export const lyricsMissSchema = z.object({ error: z.literal('No lyrics found') });
+
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+export type SignInCodeRequest = z.infer<typeof signInCodeRequestSchema>;
+export type AuthTokenRequest = z.infer<typeof authTokenRequestSchema>;
+export type Credential = z.infer<typeof credentialSchema>;
+export type AuthTokenResponse = z.infer<typeof authTokenResponseSchema>;
+export type MutationBatch = z.infer<typeof mutationBatchSchema>;
+export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
+export type MutationResult = z.infer<typeof mutationResultSchema>;
+export type Manifest = z.infer<typeof manifestSchema>;
+export type DocumentQueryResult = z.infer<typeof documentQueryResultSchema>;
+export type JoinBandResult = z.infer<typeof joinBandResultSchema>;
+export type LyricsQuery = z.infer<typeof lyricsQuerySchema>;

@@ -1,0 +1,109 @@
+import { z } from 'zod';
+
+import {
+  artistFieldsSchema,
+  bandFieldsSchema,
+  headingItemFieldsSchema,
+  idSchema,
+  profileFieldsSchema,
+  setlistFieldsSchema,
+  sheetSchema,
+  songFieldsSchema,
+  songItemFieldsSchema,
+  songNoteFieldsSchema,
+  songSourceSchema,
+  timestampSchema,
+} from './fields.ts';
+import { LIMITS } from './limits.ts';
+import { SHEET_HISTORY_LENGTH, sheetHashSchema } from './sheet-hash.ts';
+
+const lifecycleShape = { id: idSchema, createdAt: timestampSchema, deletedAt: timestampSchema.nullable() };
+
+export const profileSchema = profileFieldsSchema.extend({
+  id: idSchema,
+  /** Empty until the user gives one at their first sign-in. */
+  displayName: profileFieldsSchema.shape.displayName.or(z.literal('')),
+  createdAt: timestampSchema,
+  /** The user's songs that a band can still read after they left it. `bandName` is as it was then. */
+  formerBandShares: z.array(z.object({ bandId: idSchema, bandName: z.string(), songIds: z.array(idSchema) })),
+});
+
+export const artistSchema = artistFieldsSchema.extend({ ...lifecycleShape, ownerId: idSchema });
+
+export const songSchema = songFieldsSchema.extend({
+  ...lifecycleShape,
+  ownerId: idSchema,
+  title: songFieldsSchema.shape.title.or(z.literal('')),
+  source: songSourceSchema,
+  /** True for a tombstone with no content: another user's deleted song, or one past the restore period. */
+  isErased: z.boolean(),
+  /** The latest sheets that an edit replaced or that became a conflict, oldest first. */
+  replacedSheetHashes: z.array(sheetHashSchema).max(SHEET_HISTORY_LENGTH),
+});
+
+/** A note with empty `text` is the tombstone of a deleted note. */
+export const songNoteSchema = songNoteFieldsSchema.extend({ songId: idSchema });
+
+/** The sheet that lost a concurrent edit, kept until the song's owner dismisses it. */
+export const songConflictSchema = sheetSchema.extend({ ...lifecycleShape, songId: idSchema });
+
+const bandMemberSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  role: z.enum(['owner', 'member']),
+  joinedAt: timestampSchema,
+});
+
+export const bandSchema = bandFieldsSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  /** Null on the phone while the server has not assigned the code yet. */
+  inviteCode: z.string().nullable(),
+  createdAt: timestampSchema,
+  members: z.array(bandMemberSchema),
+});
+
+export const voteValueSchema = z.literal([-1, 0, 1]);
+
+export const repertoireEntrySchema = z.object({
+  bandId: idSchema,
+  songId: idSchema,
+  /** Null after that user deleted their account. */
+  addedBy: idSchema.nullable(),
+  addedAt: timestampSchema,
+  score: z.int(),
+  ownVote: voteValueSchema,
+});
+
+const songItemSchema = songItemFieldsSchema.extend({
+  id: idSchema,
+  kind: z.literal('song'),
+  songId: idSchema,
+});
+const headingItemSchema = headingItemFieldsSchema.extend({ id: idSchema, kind: z.literal('heading') });
+
+export const setlistItemsSchema = z
+  .array(z.discriminatedUnion('kind', [songItemSchema, headingItemSchema]))
+  .max(LIMITS.itemsPerSetlist)
+  .refine((items) => new Set(items.map((item) => item.id)).size === items.length, 'item ids must be unique');
+
+export const setlistSchema = setlistFieldsSchema.extend({
+  ...lifecycleShape,
+  ownerId: idSchema,
+  bandId: idSchema.nullable(),
+  items: setlistItemsSchema,
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+export type Artist = z.infer<typeof artistSchema>;
+export type Song = z.infer<typeof songSchema>;
+export type SongNote = z.infer<typeof songNoteSchema>;
+export type SongConflict = z.infer<typeof songConflictSchema>;
+export type BandMember = z.infer<typeof bandMemberSchema>;
+export type Band = z.infer<typeof bandSchema>;
+export type VoteValue = z.infer<typeof voteValueSchema>;
+export type RepertoireEntry = z.infer<typeof repertoireEntrySchema>;
+export type SongItem = z.infer<typeof songItemSchema>;
+export type HeadingItem = z.infer<typeof headingItemSchema>;
+export type SetlistItem = SongItem | HeadingItem;
+export type Setlist = z.infer<typeof setlistSchema>;

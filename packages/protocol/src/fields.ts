@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import { LIMITS } from './limits.ts';
+import { sanitizeText } from './text.ts';
+
+// The fields that users edit. Forms, the outbox and the server all validate with these schemas.
+
+function buildTextSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(sanitizeText).max(maxLength);
+}
+
+function buildNameSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(sanitizeText).trim().min(1).max(maxLength);
+}
+
+/** Lower case only: PostgreSQL returns a UUID in lower case, and ids are compared as text. */
+export const idSchema = z.uuid().lowercase();
+
+const MAX_TIMESTAMP = Date.UTC(9999, 0);
+/** Milliseconds since the Unix epoch. */
+export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
+
+export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).pipe(z.email());
+export const languageSchema = z.enum(['en', 'pt']);
+export const semitonesSchema = z.int().min(-LIMITS.maxSemitones).max(LIMITS.maxSemitones);
+export const tagSchema = buildNameSchema(LIMITS.tagLength);
+const durationSecondsSchema = z.int().min(1).max(LIMITS.maxDurationSeconds);
+
+export const profileFieldsSchema = z.object({
+  displayName: buildNameSchema(LIMITS.displayNameLength),
+  locale: z.enum(['system', ...languageSchema.options]),
+  theme: z.enum(['system', 'light', 'dark']),
+  preferFlats: z.boolean(),
+});
+
+export const artistFieldsSchema = z.object({ name: buildNameSchema(LIMITS.artistNameLength) });
+
+/** The three song fields that are only correct together, so they sync as one. */
+export const sheetSchema = z.object({
+  body: buildTextSchema(LIMITS.songBodyLength),
+  /** The sounding key. */
+  originalKey: z
+    .string()
+    .regex(/^[A-G][#b]?m?$/)
+    .nullable(),
+  writtenCapoFret: z.int().min(LIMITS.minCapoFret).max(LIMITS.maxCapoFret),
+});
+
+export const songDetailsSchema = z.object({
+  title: buildNameSchema(LIMITS.songTitleLength),
+  artistId: idSchema.nullable(),
+  bpm: z.int().min(LIMITS.minBpm).max(LIMITS.maxBpm).nullable(),
+  durationSeconds: durationSecondsSchema.nullable(),
+  timeSignature: z
+    .string()
+    .regex(/^[1-9]\d?\/(1|2|4|8|16|32)$/)
+    .nullable(),
+  tags: z.array(tagSchema).max(LIMITS.tagsPerSong),
+  referenceUrl: buildNameSchema(LIMITS.referenceUrlLength)
+    .regex(/^https?:\/\/[^\s/]\S*$/i)
+    .nullable(),
+});
+
+export const songFieldsSchema = z.object({ ...songDetailsSchema.shape, ...sheetSchema.shape });
+export const songSourceSchema = z.enum(['manual', 'lyrics_lookup', 'paste', 'file', 'web']);
+export const songNoteFieldsSchema = z.object({ text: buildTextSchema(LIMITS.songNoteLength) });
+export const bandFieldsSchema = z.object({ name: buildNameSchema(LIMITS.bandNameLength) });
+
+export const setlistFieldsSchema = z.object({
+  name: buildNameSchema(LIMITS.setlistNameLength),
+  kind: z.enum(['show', 'rehearsal', 'service']),
+  /** A calendar date (YYYY-MM-DD) with no time zone. */
+  date: z.iso.date().nullable(),
+  notes: buildTextSchema(LIMITS.setlistNotesLength).nullable(),
+});
+
+export const songItemFieldsSchema = z.object({
+  keyOverride: semitonesSchema,
+  note: buildTextSchema(LIMITS.setlistItemNoteLength).nullable(),
+});
+
+export const headingItemFieldsSchema = z.object({
+  title: buildNameSchema(LIMITS.headingTitleLength),
+  durationSeconds: durationSecondsSchema.nullable(),
+});
+
+export type Language = z.infer<typeof languageSchema>;
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+export type Sheet = z.infer<typeof sheetSchema>;
+export type SongFields = z.infer<typeof songFieldsSchema>;
+export type SongSource = z.infer<typeof songSourceSchema>;
+export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
+export type SetlistKind = SetlistFields['kind'];
+
+/** The values of a new song form. `title` must be filled in before they are valid. */
+export const EMPTY_SONG_FIELDS: SongFields = {
+  title: '',
+  artistId: null,
+  bpm: null,
+  durationSeconds: null,
+  timeSignature: null,
+  tags: [],
+  referenceUrl: null,
+  body: '',
+  originalKey: null,
+  writtenCapoFret: 0,
+};

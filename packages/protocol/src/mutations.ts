@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { buildChangesSchema, songChangesSchema } from './changes.ts';
+import { documentSchema } from './documents.ts';
+import { setlistItemsSchema, voteValueSchema } from './entities.ts';
+import {
+  artistFieldsSchema,
+  bandFieldsSchema,
+  headingItemFieldsSchema,
+  idSchema,
+  profileFieldsSchema,
+  setlistFieldsSchema,
+  songFieldsSchema,
+  songItemFieldsSchema,
+  songNoteFieldsSchema,
+  songSourceSchema,
+  timestampSchema,
+} from './fields.ts';
+import { LIMITS } from './limits.ts';
+
+/** `createdAt` is by the phone's clock, which may be wrong. */
+const headerSchema = z.object({ id: idSchema, createdAt: timestampSchema });
+
+/** Null is the start of the setlist. */
+const afterItemId = idSchema.nullable();
+const entryShape = { bandId: idSchema, songId: idSchema };
+
+export const mutationSchema = z.discriminatedUnion('name', [
+  headerSchema.extend({
+    name: z.literal('updateProfile'),
+    changes: buildChangesSchema(profileFieldsSchema.shape),
+  }),
+
+  headerSchema.extend({ name: z.literal('createArtist'), artistId: idSchema, fields: artistFieldsSchema }),
+  headerSchema.extend({
+    name: z.literal('updateArtist'),
+    artistId: idSchema,
+    changes: buildChangesSchema(artistFieldsSchema.shape),
+  }),
+  headerSchema.extend({ name: z.literal('deleteArtist'), artistId: idSchema }),
+
+  headerSchema.extend({
+    name: z.literal('createSong'),
+    songId: idSchema,
+    source: songSourceSchema,
+    fields: songFieldsSchema,
+  }),
+  headerSchema.extend({ name: z.literal('updateSong'), songId: idSchema, changes: songChangesSchema }),
+  headerSchema.extend({ name: z.literal('deleteSong'), songId: idSchema }),
+  headerSchema.extend({ name: z.literal('restoreSong'), songId: idSchema }),
+  headerSchema.extend({
+    name: z.literal('updateSongNote'),
+    songId: idSchema,
+    changes: buildChangesSchema(songNoteFieldsSchema.shape),
+  }),
+  headerSchema.extend({ name: z.literal('dismissSongConflict'), conflictId: idSchema }),
+
+  headerSchema.extend({
+    name: z.literal('createSetlist'),
+    setlistId: idSchema,
+    bandId: idSchema.nullable(),
+    fields: setlistFieldsSchema,
+  }),
+  headerSchema.extend({
+    name: z.literal('updateSetlist'),
+    setlistId: idSchema,
+    changes: buildChangesSchema(setlistFieldsSchema.shape),
+  }),
+  headerSchema.extend({ name: z.literal('deleteSetlist'), setlistId: idSchema }),
+  headerSchema.extend({
+    name: z.literal('addSetlistItems'),
+    setlistId: idSchema,
+    afterItemId,
+    items: setlistItemsSchema,
+  }),
+  headerSchema.extend({
+    name: z.literal('updateSetlistItem'),
+    setlistId: idSchema,
+    itemId: idSchema,
+    changes: buildChangesSchema({ ...songItemFieldsSchema.shape, ...headingItemFieldsSchema.shape }),
+  }),
+  headerSchema.extend({
+    name: z.literal('moveSetlistItem'),
+    setlistId: idSchema,
+    itemId: idSchema,
+    afterItemId,
+  }),
+  headerSchema.extend({
+    name: z.literal('removeSetlistItems'),
+    setlistId: idSchema,
+    itemIds: z.array(idSchema).max(LIMITS.itemsPerSetlist),
+  }),
+
+  headerSchema.extend({ name: z.literal('createBand'), bandId: idSchema, fields: bandFieldsSchema }),
+  headerSchema.extend({
+    name: z.literal('updateBand'),
+    bandId: idSchema,
+    changes: buildChangesSchema(bandFieldsSchema.shape),
+  }),
+  headerSchema.extend({ name: z.literal('deleteBand'), bandId: idSchema }),
+  headerSchema.extend({ name: z.literal('leaveBand'), bandId: idSchema }),
+  headerSchema.extend({ name: z.literal('removeBandMember'), bandId: idSchema, userId: idSchema }),
+
+  headerSchema.extend({ name: z.literal('addRepertoireEntry'), ...entryShape }),
+  headerSchema.extend({ name: z.literal('removeRepertoireEntry'), ...entryShape }),
+  headerSchema.extend({ name: z.literal('setVote'), ...entryShape, value: voteValueSchema }),
+  // `setlistIds` are the band's setlists that hold the song on this phone. The server clears all of them.
+  headerSchema.extend({
+    name: z.literal('unshareSong'),
+    ...entryShape,
+    setlistIds: z.array(idSchema).max(LIMITS.setlistsPerUser),
+  }),
+
+  // Uploads the phone's copy of an own document that the server lost in a restore from backup.
+  headerSchema.extend({ name: z.literal('uploadDocument'), document: documentSchema }),
+]);
+
+export type Mutation = z.infer<typeof mutationSchema>;
+export type MutationName = Mutation['name'];
+export type MutationOf<Name extends MutationName> = Extract<Mutation, { name: Name }>;
+
+/** A mutation before the outbox gives it an `id` and a `createdAt`. */
+export type MutationInput = {
+  [Name in MutationName]: Omit<MutationOf<Name>, 'id' | 'createdAt'>;
+}[MutationName];

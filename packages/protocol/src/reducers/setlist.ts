@@ -1,0 +1,67 @@
+import { applyChanges } from '../changes.ts';
+import type { Setlist, SetlistItem } from '../entities.ts';
+import type { Mutation } from '../mutations.ts';
+import type { Reducer } from './reducer.ts';
+
+/** Returns the index that follows `afterItemId`, or undefined when `items` does not hold that item. */
+function findInsertionIndex(items: SetlistItem[], afterItemId: string | null): number | undefined {
+  if (afterItemId === null) return 0;
+  const index = items.findIndex((item) => item.id === afterItemId);
+  return index === -1 ? undefined : index + 1;
+}
+
+function insertItems(items: SetlistItem[], added: SetlistItem[], afterItemId: string | null): SetlistItem[] {
+  const existingIds = new Set(items.map((item) => item.id));
+  const newItems = added.filter((item) => !existingIds.has(item.id));
+  const index = findInsertionIndex(items, afterItemId) ?? items.length;
+  return [...items.slice(0, index), ...newItems, ...items.slice(index)];
+}
+
+function moveItem(items: SetlistItem[], itemId: string, afterItemId: string | null): SetlistItem[] {
+  const movedItem = items.find((item) => item.id === itemId);
+  const otherItems = items.filter((item) => item !== movedItem);
+  if (!movedItem || findInsertionIndex(otherItems, afterItemId) === undefined) return items;
+  return insertItems(otherItems, [movedItem], afterItemId);
+}
+
+function reduceItems(items: SetlistItem[], mutation: Mutation): SetlistItem[] {
+  switch (mutation.name) {
+    case 'addSetlistItems':
+      return insertItems(items, mutation.items, mutation.afterItemId);
+    case 'updateSetlistItem':
+      return items.map((item) => (item.id === mutation.itemId ? applyChanges(item, mutation.changes) : item));
+    case 'moveSetlistItem':
+      return moveItem(items, mutation.itemId, mutation.afterItemId);
+    case 'removeSetlistItems':
+      return items.filter((item) => !mutation.itemIds.includes(item.id));
+    case 'unshareSong':
+      return items.filter((item) => item.kind !== 'song' || item.songId !== mutation.songId);
+    default:
+      return items;
+  }
+}
+
+export const reduceSetlist: Reducer<Setlist> = (setlist, mutation, author) => {
+  switch (mutation.name) {
+    case 'createSetlist':
+      return (
+        setlist ?? {
+          ...mutation.fields,
+          id: mutation.setlistId,
+          ownerId: author.userId,
+          bandId: mutation.bandId,
+          items: [],
+          createdAt: mutation.createdAt,
+          deletedAt: null,
+        }
+      );
+    case 'updateSetlist':
+      return setlist && applyChanges(setlist, mutation.changes);
+    case 'deleteSetlist':
+      return (
+        setlist && { ...setlist, items: [], notes: null, deletedAt: setlist.deletedAt ?? mutation.createdAt }
+      );
+    default:
+      return setlist && { ...setlist, items: reduceItems(setlist.items, mutation) };
+  }
+};

@@ -1,0 +1,47 @@
+import { applyChanges } from '../changes.ts';
+import type { Song, SongConflict, SongNote } from '../entities.ts';
+import { EMPTY_SONG_FIELDS } from '../fields.ts';
+import type { Reducer } from './reducer.ts';
+
+/** Returns the tombstone of the deleted `song`, which holds nothing that its owner wrote. */
+export function eraseSong(song: Song): Song {
+  return { ...song, ...EMPTY_SONG_FIELDS, source: 'manual', replacedSheetHashes: [], isErased: true };
+}
+
+export const reduceSong: Reducer<Song> = (song, mutation, author) => {
+  switch (mutation.name) {
+    case 'createSong':
+      return (
+        song ?? {
+          ...mutation.fields,
+          id: mutation.songId,
+          ownerId: author.userId,
+          source: mutation.source,
+          createdAt: mutation.createdAt,
+          deletedAt: null,
+          isErased: false,
+          replacedSheetHashes: [],
+        }
+      );
+    case 'updateSong': {
+      const { sheet, ...detailChanges } = mutation.changes;
+      return song && { ...applyChanges(song, detailChanges), ...sheet?.value };
+    }
+    case 'deleteSong':
+      return song && { ...song, deletedAt: song.deletedAt ?? mutation.createdAt };
+    case 'restoreSong':
+      return song && !song.isErased ? { ...song, deletedAt: null } : song;
+    default:
+      return song;
+  }
+};
+
+export const reduceSongNote: Reducer<SongNote> = (note, mutation) => {
+  if (mutation.name !== 'updateSongNote') return note;
+  return applyChanges(note ?? { songId: mutation.songId, text: '' }, mutation.changes);
+};
+
+export const reduceSongConflict: Reducer<SongConflict> = (conflict, mutation) => {
+  if (mutation.name !== 'dismissSongConflict') return conflict;
+  return conflict && { ...conflict, body: '', deletedAt: conflict.deletedAt ?? mutation.createdAt };
+};
