@@ -13,14 +13,40 @@ export interface Chord {
   bassSpelling?: string;
 }
 
+/** A chord in degree notation: G7/B in C is `{ root: '5', suffix: '7', bass: '7' }`. */
+export interface Degree {
+  root: string;
+  suffix: string;
+  bass?: string;
+}
+
 export interface Token {
   /** For a chord, the bare symbol without brackets. */
   text: string;
-  /** Index of `text` in the source line. */
+  /** Index of `text` in the `text` of its line. */
   col: number;
   chord?: Chord;
   /** Set on a token that looks like a mistyped chord. */
   isFlagged?: boolean;
+  /** Set by `convertSheetToDegrees`, which keeps `chord`. */
+  degree?: Degree;
+  /** Columns by which the renamed chords before this token moved it right; negative for left. */
+  columnOffset?: number;
+}
+
+export type SectionType =
+  'intro' | 'verse' | 'preChorus' | 'chorus' | 'bridge' | 'instrumental' | 'outro' | 'tablature' | 'other';
+
+export interface Section {
+  /** As written, without brackets or colon. Empty for a directive that has no label, such as `{soc}`. */
+  label: string;
+  type: SectionType;
+}
+
+export interface Directive {
+  /** The long name in lower case: `start_of_chorus` for `{soc}`. */
+  name: string;
+  value: string;
 }
 
 export type LineKind =
@@ -30,5 +56,9 @@ export interface ParsedLine {
   kind: LineKind;
   /** The source line without its line feed. */
   text: string;
+  /** All non-blank text of a `chords` line, the bracketed chords and marks of an `inline` line, else empty. */
   tokens: readonly Token[];
+  /** Set on a line that starts a section: a label alone, a label before chords, or a directive. */
+  section?: Section;
+  directive?: Directive;
 }

@@ -1,0 +1,36 @@
+import type { Chord } from '../types.ts';
+import { parseSuffix } from './parse-suffix.ts';
+import { readNote, type Note } from './pitch.ts';
+
+export const MAX_SYMBOL_LENGTH = 32;
+
+/** Reads the note after the last slash of `symbol`. The slash in `D7/9` introduces a tension instead. */
+function readBass(symbol: string): Note | undefined {
+  const index = symbol.lastIndexOf('/') + 1;
+  const note = index > 0 ? readNote(symbol, index) : undefined;
+  return note && index + note.spelling.length === symbol.length ? note : undefined;
+}
+
+/**
+ * Parses one chord symbol. Returns undefined for any other text.
+ *
+ * @example parseChord('F#m7(5-)/A') // root 6, quality 'm', extensions ['7', 'b5'], bass 9
+ */
+export function parseChord(symbol: string): Chord | undefined {
+  const root = readNote(symbol, 0);
+  if (!root || symbol.length > MAX_SYMBOL_LENGTH) return undefined;
+  const bass = readBass(symbol);
+  const suffix = symbol.slice(root.spelling.length, bass && -bass.spelling.length - 1);
+  // The letter o stands for º only after an accidental: F#o is a chord, Do and Go are words.
+  const harmony = parseSuffix(suffix === 'o' && root.spelling.length > 1 ? 'º' : suffix);
+  if (!harmony) return undefined;
+
+  const { quality, extensions } = harmony;
+  const chord = { root: root.pitch, rootSpelling: root.spelling, quality, extensions, suffix };
+  return bass ? { ...chord, bass: bass.pitch, bassSpelling: bass.spelling } : chord;
+}
+
+/** Returns the symbol of `chord`; the inverse of `parseChord`. */
+export function formatChord(chord: Chord): string {
+  return chord.rootSpelling + chord.suffix + (chord.bassSpelling ? `/${chord.bassSpelling}` : '');
+}

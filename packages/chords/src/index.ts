@@ -1,0 +1,31 @@
+export { formatChord, parseChord } from './chord/parse-chord.ts';
+export { getPitchClass, spellPitch } from './chord/pitch.ts';
+export { CHORD_EXTENSIONS, type ChordExtension } from './chord/spellings.ts';
+export { transposeChord } from './chord/transpose-chord.ts';
+export { detectKey } from './key/detect-key.ts';
+export {
+  getDiatonicChords,
+  getSemitonesBetweenKeys,
+  getWrittenKey,
+  isFlatKey,
+  listKeys,
+  transposeKey,
+} from './key/keys.ts';
+export { normalizeKey, parseKey, type Key, type KeyMode } from './key/parse-key.ts';
+export { getSyllableIndexes, getTokenColumns } from './sheet/columns.ts';
+export { parseDirective } from './sheet/directives.ts';
+export { formatSheet } from './sheet/format-sheet.ts';
+export { getInlineLyrics, type InlineLyrics } from './sheet/inline-line.ts';
+export { listChords, listFlaggedTokens, type FlaggedToken } from './sheet/list-tokens.ts';
+export { parseSheet } from './sheet/parse-sheet.ts';
+export {
+  arrangeSheet,
+  getPlayerCapoFret,
+  type Accidentals,
+  type ArrangedSheet,
+  type ArrangeOptions,
+  type Notation,
+} from './transform/arrange-sheet.ts';
+export { convertSheetToDegrees } from './transform/degrees.ts';
+export { transposeSheet, type TransposeOptions } from './transform/transpose-sheet.ts';
+export type * from './types.ts';

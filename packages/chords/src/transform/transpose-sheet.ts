@@ -1,0 +1,53 @@
+import { formatChord } from '../chord/parse-chord.ts';
+import { getPitchClass } from '../chord/pitch.ts';
+import { transposeChord } from '../chord/transpose-chord.ts';
+import { isFlatKey, transposeKey } from '../key/keys.ts';
+import type { ParsedLine } from '../types.ts';
+import { getDeclaredKey, replaceDeclaredKey } from './key-directive.ts';
+import { renameChords, type ChordRenamer } from './rename-chords.ts';
+
+export interface TransposeOptions {
+  /** The key of the body's shapes. Without it, `preferFlats` alone decides the spelling. */
+  writtenKey?: string;
+  semitones: number;
+  preferFlats?: boolean;
+}
+
+function createTransposer(
+  semitones: number,
+  targetKey: string | undefined,
+  preferFlats: boolean,
+): ChordRenamer {
+  const useFlats = preferFlats || (targetKey !== undefined && isFlatKey(targetKey));
+  return (writtenChord) => {
+    const chord = transposeChord(writtenChord, semitones, useFlats);
+    return { text: formatChord(chord), chord };
+  };
+}
+
+/** Shifts every chord by `semitones` and spells it for `targetKey`, also when `semitones` is 0. */
+export function respellSheet(
+  lines: readonly ParsedLine[],
+  { semitones, targetKey, preferFlats }: { semitones: number; targetKey?: string; preferFlats: boolean },
+): ParsedLine[] {
+  let renameChord = createTransposer(semitones, targetKey, preferFlats);
+  return lines.map((line) => {
+    const declaredKey = getDeclaredKey(line);
+    if (!declaredKey) return renameChords(line, renameChord);
+    const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
+    renameChord = createTransposer(semitones, transposedKey, preferFlats);
+    return replaceDeclaredKey(line, transposedKey);
+  });
+}
+
+/** Shifts every chord and `{key}` line by `semitones`. With no net shift, the sheet stays as written. */
+export function transposeSheet(
+  lines: readonly ParsedLine[],
+  { writtenKey, semitones, preferFlats = false }: TransposeOptions,
+): ParsedLine[] {
+  if (!Number.isInteger(semitones))
+    throw new RangeError(`semitones must be an integer, received ${semitones}`);
+  if (getPitchClass(semitones) === 0) return [...lines];
+  const targetKey = writtenKey ? transposeKey(writtenKey, semitones, preferFlats) : undefined;
+  return respellSheet(lines, { semitones, targetKey, preferFlats });
+}
