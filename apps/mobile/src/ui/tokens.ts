@@ -41,6 +41,16 @@ export const DARK_COLORS: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
+/** The tinted fill and its content color, for banners, badges and state illustrations. */
+export const TONE_COLORS = {
+  neutral: { fill: 'surfaceMuted', content: 'textMuted' },
+  accent: { fill: 'accentMuted', content: 'accent' },
+  positive: { fill: 'positiveMuted', content: 'positive' },
+  danger: { fill: 'dangerMuted', content: 'danger' },
+} as const satisfies Record<string, { fill: ColorName; content: ColorName }>;
+
+export type Tone = keyof typeof TONE_COLORS;
+
 /** Each fill keeps a contrast above 4.5 with `text`, in both themes. */
 export const AVATAR_COLORS = {
   text: '#FFFFFF',

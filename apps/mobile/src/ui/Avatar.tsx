@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text.tsx';
+import { useTheme } from './theme.ts';
+import { AVATAR_COLORS, FONT_FAMILIES, RADIUS, SPACING, type ColorName } from './tokens.ts';
+
+const MAX_STACK_LENGTH = 4;
+
+function getAvatarFill(name: string): string | undefined {
+  const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_COLORS.fills[hash % AVATAR_COLORS.fills.length];
+}
+
+function getInitial(name: string): string {
+  const [firstCharacter = ''] = name.normalize().trim();
+  return firstCharacter.toUpperCase();
+}
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  /** A person is a circle and a band is a square. */
+  shape?: 'circle' | 'square';
+}
+
+/** The initial of `name` on a color derived from it. Hidden from screen readers. */
+export function Avatar({ name, size = 44, shape = 'circle' }: AvatarProps): ReactElement {
+  const borderRadius = shape === 'circle' ? RADIUS.pill : size * 0.29;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, borderRadius, backgroundColor: getAvatarFill(name) },
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        style={[styles.initial, { fontSize: size * 0.42, lineHeight: size * 0.6 }]}
+      >
+        {getInitial(name)}
+      </Text>
+    </View>
+  );
+}
+
+interface AvatarStackProps {
+  names: readonly string[];
+  /** The color behind the stack, which separates the avatars. */
+  ringColor?: ColorName;
+}
+
+/** Overlapping avatars for the first four of `names`. */
+export function AvatarStack({ names, ringColor = 'background' }: AvatarStackProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.stack}>
+      {names.slice(0, MAX_STACK_LENGTH).map((name, index) => (
+        <View
+          key={index}
+          style={[styles.ring, index > 0 && styles.overlap, { backgroundColor: colors[ringColor] }]}
+        >
+          <Avatar name={name} size={30} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center' },
+  initial: { fontFamily: FONT_FAMILIES.bold, color: AVATAR_COLORS.text },
+  stack: { flexDirection: 'row' },
+  ring: { padding: 2, borderRadius: RADIUS.pill },
+  overlap: { marginLeft: -SPACING.sm },
+});

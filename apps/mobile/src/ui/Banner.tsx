@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Action } from './action.ts';
+import { Icon } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { useTheme } from './theme.ts';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONE_COLORS } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+const DEFAULT_ICONS = { neutral: Info, positive: CircleCheck, danger: TriangleAlert };
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof DEFAULT_ICONS;
+  icon?: LucideIcon;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  message,
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
+      <Icon icon={icon} size={18} color={content} />
+      <Text
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        preset="secondary"
+        color={content}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text
+            preset="secondaryStrong"
+            color={tone === 'neutral' ? 'accent' : content}
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.field,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: '35%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textAlign: 'right' },
+});

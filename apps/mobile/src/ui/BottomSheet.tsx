@@ -1,0 +1,36 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Overlay } from './overlay/Overlay.tsx';
+import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './overlay/SheetPanel.tsx';
+
+/**
+ * A modal sheet. `onClose` is called only when the user dismisses it, and must set `isOpen` to false.
+ *
+ * `children` mount each time the sheet opens. They render under `UiProvider`, so they do not see the contexts
+ * of the screen, and receive new props one render late: keep the state of a text input in a child component.
+ */
+export function BottomSheet(props: SheetPanelProps): ReactElement | null {
+  const { isOpen, onClose } = props;
+  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
+  const [openCount, setOpenCount] = useState(0);
+
+  if (isOpen && phase !== 'open') {
+    setPhase('open');
+    setOpenCount(openCount + 1);
+  }
+  if (!isOpen && phase === 'open') setPhase('closing');
+
+  // The library reports no close for a sheet that had not finished opening, so a timer ends the phase.
+  useEffect(() => {
+    if (phase !== 'closing') return undefined;
+    const timeoutId = setTimeout(() => setPhase('closed'), SHEET_ANIMATION.duration);
+    return () => clearTimeout(timeoutId);
+  }, [phase]);
+
+  if (phase === 'closed') return null;
+  return (
+    <Overlay isActive={isOpen} onRequestClose={onClose}>
+      <SheetPanel key={openCount} {...props} />
+    </Overlay>
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from './tokens.ts';
+
+/** By default FlashList follows the first visible row, which hides rows that a sort or search puts above it. */
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualized list that fills the rest of a `Screen`, or of a `BottomSheet` with `layout="list"`. */
+export function List<Item>(listProps: ListProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.container}>
+      <FlashList
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={{
+          paddingHorizontal: SCREEN_MARGIN,
+          paddingBottom: insets.bottom + SPACING.lg,
+        }}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../i18n/use-translate.ts';
+import { BottomSheet } from './BottomSheet.tsx';
+import { Button } from './Button.tsx';
+import { TextField, type TextFieldProps } from './TextField.tsx';
+import { SPACING } from './tokens.ts';
+
+interface PromptFormProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'placeholder' | 'maxLength' | 'multiline' | 'inputMode' | 'autoCapitalize'
+> {
+  initialValue?: string;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  /** Accepts empty text, for a value that can be cleared. */
+  isOptional?: boolean;
+  /** Returns the message to show for invalid text. */
+  getError?: (text: string) => string | undefined;
+  /** Receives the trimmed text. If it rejects, the sheet stays open with the text and an error. */
+  onSubmit: (text: string) => unknown;
+  onClose: () => void;
+}
+
+function PromptForm({
+  initialValue = '',
+  submitLabel,
+  isOptional = false,
+  getError,
+  onSubmit,
+  onClose,
+  ...fieldProps
+}: PromptFormProps): ReactElement {
+  const translate = useTranslate();
+  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: initialValue } });
+
+  function validateText(text: string): string | undefined {
+    if (text.trim() !== '') return getError?.(text.trim());
+    return isOptional ? undefined : translate('common.field.required');
+  }
+
+  const { field, fieldState } = useController({ control, name: 'text', rules: { validate: validateText } });
+  const submitText = handleSubmit(async ({ text }) => {
+    try {
+      await onSubmit(text.trim());
+      onClose();
+    } catch {
+      setError('text', { message: translate('common.error.saveFailed') });
+    }
+  });
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        {...fieldProps}
+        autoFocus
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
+        onSubmitEditing={fieldProps.multiline || formState.isSubmitting ? undefined : () => submitText()}
+      />
+      <Button
+        label={submitLabel ?? translate('common.save')}
+        isLoading={formState.isSubmitting}
+        onPress={submitText}
+      />
+    </View>
+  );
+}
+
+interface PromptSheetProps extends PromptFormProps {
+  isOpen: boolean;
+  title: string;
+  subtitle?: string;
+}
+
+/** A sheet that asks for one text value and closes once it is saved. */
+export function PromptSheet({ isOpen, title, subtitle, ...formProps }: PromptSheetProps): ReactElement {
+  return (
+    <BottomSheet isOpen={isOpen} title={title} subtitle={subtitle} onClose={formProps.onClose}>
+      <PromptForm {...formProps} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: SPACING.lg } });

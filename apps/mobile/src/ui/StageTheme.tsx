@@ -1,0 +1,14 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+
+import { STAGE_THEME, ThemeContext } from './theme.ts';
+
+/** Forces the dark theme on pure black for `children` and their bottom sheets. */
+export function StageTheme({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ThemeContext value={STAGE_THEME}>
+      <StatusBar style="light" />
+      {children}
+    </ThemeContext>
+  );
+}

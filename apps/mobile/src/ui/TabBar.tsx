@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text.tsx';
+import { createThemedStyles, useTheme } from './theme.ts';
+import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, READABLE_WIDTH } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+/** The `tabBar` of expo-router's `Tabs`. It reads the `title` and `tabBarIcon` options of each screen. */
+export function TabBar({
+  state,
+  descriptors,
+  emitter,
+  navigateToTab,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  function pressTab(routeKey: string, isSelected: boolean): void {
+    const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigateToTab(routeKey);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textMuted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              onPress={() => pressTab(route.key, isSelected)}
+              style={styles.tab}
+            >
+              {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 24 })}
+              <Text
+                preset="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                style={[styles.label, isSelected && styles.selectedLabel]}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  tabs: { ...READABLE_WIDTH, flexDirection: 'row' },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  label: { fontSize: 11 },
+  selectedLabel: { fontFamily: FONT_FAMILIES.bold },
+}));

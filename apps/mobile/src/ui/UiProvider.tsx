@@ -1,0 +1,84 @@
+import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { useFonts } from 'expo-font';
+import {
+  DefaultTheme,
+  ThemeProvider as NavigationThemeProvider,
+  type Theme as NavigationTheme,
+} from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ModalHost } from './overlay/ModalHost.tsx';
+import { ToastHost } from './overlay/Toast.tsx';
+import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme, type ThemePreference } from './theme.ts';
+import { FONT_FAMILIES } from './tokens.ts';
+
+const FONT_ASSETS = {
+  [FONT_FAMILIES.display]: BricolageGrotesque_700Bold,
+  [FONT_FAMILIES.regular]: Inter_400Regular,
+  [FONT_FAMILIES.medium]: Inter_500Medium,
+  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
+  [FONT_FAMILIES.bold]: Inter_700Bold,
+  [FONT_FAMILIES.monospace]: JetBrainsMono_400Regular,
+};
+
+function buildNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+interface UiProviderProps {
+  themePreference: ThemePreference;
+  children: ReactNode;
+}
+
+/**
+ * Provides the theme, fonts, gestures and keyboard, and hosts sheets, the confirmation dialog and toasts.
+ * Sheet content renders here, so every provider that it reads must be an ancestor of this component.
+ */
+export function UiProvider({ themePreference, children }: UiProviderProps): ReactElement | null {
+  const systemColorScheme = useColorScheme();
+  const colorScheme = themePreference === 'system' ? systemColorScheme : themePreference;
+  const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  // After a font error the app continues with the system font.
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <NavigationThemeProvider value={navigationTheme}>
+          <ThemeContext value={theme}>
+            <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
+            <ModalHost>{children}</ModalHost>
+            <ToastHost />
+          </ThemeContext>
+        </NavigationThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

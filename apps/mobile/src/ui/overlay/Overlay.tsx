@@ -1,0 +1,103 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+
+import { ThemeContext, useTheme } from '../theme.ts';
+
+interface OverlayStack {
+  topOverlayId: string | undefined;
+  /** Pushes `overlayId` and returns the function that removes it. */
+  registerOverlay: (overlayId: string) => () => void;
+}
+
+const OverlayStackContext = createContext<OverlayStack | null>(null);
+
+/** Renders overlays above `children`, and hides everything but the top overlay from screen readers. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const registerOverlay = useCallback((overlayId: string) => {
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, []);
+  const topOverlayId = overlayIds.at(-1);
+  const overlayStack = useMemo(() => ({ topOverlayId, registerOverlay }), [topOverlayId, registerOverlay]);
+
+  return (
+    <OverlayStackContext value={overlayStack}>
+      <PortalProvider>
+        <View aria-hidden={topOverlayId !== undefined} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </PortalProvider>
+    </OverlayStackContext>
+  );
+}
+
+interface OverlayProps {
+  /** False during the exit animation, when the overlay is visible but takes no input. */
+  isActive: boolean;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer in the `OverlayHost`, with the theme of its caller. React Native's `Modal` is not used
+ * because iOS cannot present a second one, a picker or a share sheet while the first is closing.
+ */
+export function Overlay({ isActive, onRequestClose, children }: OverlayProps): ReactElement {
+  const overlayStack = useContext(OverlayStackContext);
+  if (!overlayStack) throw new Error('Overlay must be rendered inside UiProvider');
+  const { topOverlayId, registerOverlay } = overlayStack;
+  const overlayId = useId();
+  const theme = useTheme();
+  const handleBackPress = useEffectEvent(() => {
+    onRequestClose();
+    return true;
+  });
+
+  useEffect(
+    () => (isActive ? registerOverlay(overlayId) : undefined),
+    [isActive, overlayId, registerOverlay],
+  );
+
+  // The keyboard would cover an opening overlay and outlive a closing one.
+  useEffect(() => Keyboard.dismiss(), [isActive]);
+
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isActive]);
+
+  return (
+    <Portal name={overlayId}>
+      <ThemeContext key={overlayId} value={theme}>
+        <View
+          aria-hidden={overlayId !== topOverlayId}
+          collapsable={false}
+          onAccessibilityEscape={onRequestClose}
+          style={[StyleSheet.absoluteFill, !isActive && styles.inactiveLayer]}
+        >
+          {children}
+        </View>
+      </ThemeContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  inactiveLayer: { pointerEvents: 'none' },
+});

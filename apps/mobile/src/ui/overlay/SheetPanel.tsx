@@ -1,0 +1,98 @@
+import GorhomBottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../theme.ts';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../tokens.ts';
+import { Backdrop } from './Backdrop.tsx';
+import { SheetContent, type SheetContentProps } from './SheetContent.tsx';
+
+export const SHEET_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const LIST_SNAP_POINTS = ['100%'];
+/** A drag starts after this vertical distance, so that a chip row in the sheet can scroll horizontally. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
+
+export interface SheetPanelProps extends SheetContentProps {
+  isOpen: boolean;
+}
+
+// The library's own background and handle announce themselves to screen readers in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/** Skips updates while the sheet closes, when the caller has usually cleared the data that it shows. */
+const RetainedSheetContent = memo<SheetPanelProps>(
+  SheetContent,
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+/** Slides in on mount, and out when `isOpen` becomes false. */
+export function SheetPanel(props: SheetPanelProps): ReactElement {
+  const { isOpen, layout, onClose } = props;
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const sheetRef = useRef<GorhomBottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropOpacity = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  const isList = layout === 'list';
+
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropOpacity]}>
+        <Backdrop onPress={onClose} />
+      </Animated.View>
+      <GorhomBottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SHEET_ANIMATION}
+        snapPoints={isList ? LIST_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isList}
+        enableContentPanningGesture={!isList}
+        enablePanDownToClose
+        enableBlurKeyboardOnGesture
+        activeOffsetY={DRAG_ACTIVATION_OFFSETS}
+        keyboardBehavior={isList ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + SPACING.xxxl}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_CONTENT_WIDTH) / 2) }}
+        onClose={() => isOpen && onClose()}
+      >
+        <RetainedSheetContent {...props} />
+      </GorhomBottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+  },
+}));

@@ -1,0 +1,77 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../Button.tsx';
+import { Icon } from '../Icon.tsx';
+import { Text } from '../Text.tsx';
+import { DARK_THEME, ThemeContext } from '../theme.ts';
+import { DARK_COLORS, FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../tokens.ts';
+
+/** Clears a tab bar, a footer or the sheet toolbar. */
+const BOTTOM_BAR_CLEARANCE = 84;
+
+export interface ToastProps {
+  message: string;
+  isError?: boolean;
+  onUndo?: () => void;
+}
+
+export function Toast({ message, isError = false, onUndo }: ToastProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <View style={styles.container}>
+      <View style={styles.toast}>
+        {isError && <Icon icon={TriangleAlert} size={20} color="danger" />}
+        <Text role={isError ? 'alert' : 'status'} preset="secondaryStrong" style={styles.message}>
+          {message}
+        </Text>
+        {onUndo && <Button variant="text" size="compact" label={translate('common.undo')} onPress={onUndo} />}
+      </View>
+    </View>
+  );
+}
+
+/** Shows toasts above the bottom bars and the keyboard. They are dark in both themes. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
+  // sonner-native keeps its toasts and their timers in a module-level store that outlives the host.
+  useEffect(() => () => void toast.dismiss(), []);
+
+  return (
+    <ThemeContext value={DARK_THEME}>
+      <Toaster
+        position="bottom-center"
+        offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE}
+        visibleToasts={2}
+        gap={SPACING.sm}
+        swipeToDismissDirection="left"
+      />
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', paddingHorizontal: SCREEN_MARGIN },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: 440,
+    minHeight: 48,
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderColor: DARK_COLORS.surfaceRaised,
+    borderRadius: RADIUS.button,
+    backgroundColor: DARK_COLORS.surfaceMuted,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+});

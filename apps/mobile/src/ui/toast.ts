@@ -1,0 +1,54 @@
+import { createElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { Toast, type ToastProps } from './overlay/Toast.tsx';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+let suppressorCount = 0;
+const deferredErrorMessages = new Set<string>();
+
+/** Returns the id of the toast, or undefined while toasts are suppressed. */
+function presentToast(props: ToastProps, duration: number): string | number | undefined {
+  if (suppressorCount > 0) return undefined;
+  AccessibilityInfo.announceForAccessibility(props.message);
+  return toast.custom(createElement(Toast, props), { duration });
+}
+
+export function showToast(message: string): void {
+  presentToast({ message }, SHORT_DURATION_MS);
+}
+
+export function showErrorToast(message: string): void {
+  if (suppressorCount > 0) deferredErrorMessages.add(message);
+  presentToast({ message, isError: true }, LONG_DURATION_MS);
+}
+
+/** Shows `message` with an Undo button. `onUndo` runs at most once. */
+export function showUndoToast(message: string, onUndo: () => void): void {
+  let isUndone = false;
+  const toastId = presentToast({ message, onUndo: undoAction }, LONG_DURATION_MS);
+
+  function undoAction(): void {
+    if (isUndone) return;
+    isUndone = true;
+    toast.dismiss(toastId);
+    onUndo();
+  }
+}
+
+/** Hides toasts while the calling component is mounted. Errors from that time are shown when it unmounts. */
+export function useSuppressToasts(): void {
+  useEffect(() => {
+    suppressorCount += 1;
+    toast.dismiss();
+    return () => {
+      suppressorCount -= 1;
+      const errorMessages = [...deferredErrorMessages];
+      deferredErrorMessages.clear();
+      errorMessages.forEach(showErrorToast);
+    };
+  }, []);
+}
