@@ -2,6 +2,11 @@ export { formatChord, parseChord } from './chord/parse-chord.ts';
 export { getPitchClass, spellPitch } from './chord/pitch.ts';
 export { CHORD_EXTENSIONS, type ChordExtension } from './chord/spellings.ts';
 export { transposeChord } from './chord/transpose-chord.ts';
+export { buildDisplayLines, type DisplayOptions } from './display/build-display-lines.ts';
+export { convertToChordsOverLyrics, convertToInlineChords } from './display/convert-body.ts';
+export { extractLyrics } from './display/lyrics.ts';
+export { formatSymbol, splitRaisedSuffix } from './display/symbols.ts';
+export type * from './display/types.ts';
 export { detectKey } from './key/detect-key.ts';
 export {
   getDiatonicChords,

@@ -61,4 +61,6 @@ export interface ParsedLine {
   /** Set on a line that starts a section: a label alone, a label before chords, or a directive. */
   section?: Section;
   directive?: Directive;
+  /** Set by `removeChords`, whose result no longer has one line per source line. */
+  sourceLineIndex?: number;
 }

@@ -1,7 +1,7 @@
 import type { ParsedLine } from '../types.ts';
 import { getSyllableIndexes, getTextWidth } from './columns.ts';
 
-function expandTabs(text: string): string {
+export function expandTabs(text: string): string {
   let column = 0;
   return text.replace(/\t|[^\t]+/g, (run) => {
     const width = getTextWidth(run, column);

@@ -16,7 +16,10 @@ function removeLineChords(line: ParsedLine): ParsedLine | undefined {
 /** Returns the lines that a singer needs: no chords, no tablature and no consecutive blank lines. */
 export function removeChords(lines: readonly ParsedLine[]): ParsedLine[] {
   return lines
-    .flatMap((line) => removeLineChords(line) ?? [])
+    .flatMap((line, lineIndex) => {
+      const keptLine = removeLineChords(line);
+      return keptLine ? { ...keptLine, sourceLineIndex: line.sourceLineIndex ?? lineIndex } : [];
+    })
     .filter(
       (line, index, keptLines) =>
         line.kind !== 'blank' || (index > 0 && keptLines[index - 1]?.kind !== 'blank'),

@@ -1,0 +1,114 @@
+import { getTextWidth } from '../sheet/columns.ts';
+import { listChords } from '../sheet/list-tokens.ts';
+import { parseSheet } from '../sheet/parse-sheet.ts';
+import type { ParsedLine, Section } from '../types.ts';
+import { normalizeText } from './lyrics.ts';
+import { getInlineContent, getPairedSegments, hasLyrics, isLyricLineOf } from './segments.ts';
+import { formatSymbol, getAnchoredSymbols, isMark } from './symbols.ts';
+import type { DisplaySegment, DisplaySymbol } from './types.ts';
+
+function formatLabel(section: Section | undefined): string[] {
+  return section ? [`[${section.label}]`] : [];
+}
+
+/** Returns whether the reader finds all the chords of `line`, and no others, in `convertedTexts`. */
+function keepsChords(line: ParsedLine, convertedTexts: readonly string[]): boolean {
+  const convertedLines = parseSheet(convertedTexts.join('\n'));
+  return (
+    convertedLines.some(({ tokens }) => tokens.length > 0) &&
+    listChords(convertedLines).length === listChords([line]).length
+  );
+}
+
+/** An instruction becomes a ChordPro annotation, because `[hold]` would be a section label. */
+function formatBracket(symbol: DisplaySymbol): string {
+  const isAnnotation = isMark(symbol) && parseSheet(`[${symbol.text}]`)[0]?.tokens[0]?.text !== symbol.text;
+  return `[${isAnnotation ? '*' : ''}${formatSymbol(symbol)}]`;
+}
+
+function formatInlineLyrics(segments: readonly DisplaySegment[]): string {
+  const lastLyricIndex = segments.findLastIndex((segment) => segment.text !== '');
+  return segments
+    .map(
+      ({ symbol, text }, index) =>
+        (index > lastLyricIndex ? ' ' : '') + (symbol ? formatBracket(symbol) : '') + text,
+    )
+    .join('');
+}
+
+function formatInlineChords(line: ParsedLine): string {
+  return getAnchoredSymbols(line, [])
+    .map(({ symbol }) => (isMark(symbol) && !hasLyrics([symbol]) ? symbol.text : formatBracket(symbol)))
+    .join(' ');
+}
+
+/** Where a chord would touch the one before it, pads the lyrics with spaces, or with hyphens inside a word. */
+function formatChordsOverLyrics(segments: readonly DisplaySegment[]): string[] {
+  let chordText = '';
+  let lyricText = '';
+  let lyricColumn = 0;
+  for (const segment of segments) {
+    const text = normalizeText(segment.text);
+    if (segment.symbol) {
+      const paddingLength = Math.max(0, chordText.length - lyricColumn);
+      const isInsideWord = /^\p{L}{2}$/u.test(lyricText.slice(-1) + text.charAt(0));
+      lyricText += (isInsideWord ? '-' : ' ').repeat(paddingLength);
+      lyricColumn += paddingLength;
+      chordText = `${chordText.padEnd(lyricColumn)}${formatSymbol(segment.symbol)} `;
+    }
+    lyricText += text;
+    lyricColumn += getTextWidth(text, lyricColumn);
+  }
+  return [chordText.trimEnd(), lyricText.trimEnd()];
+}
+
+function formatChordsAlone(segments: readonly DisplaySegment[]): string {
+  return segments
+    .flatMap(({ symbol, text }) => [symbol ? formatSymbol(symbol) : '', text.trim()])
+    .filter((text) => text !== '')
+    .join('  ');
+}
+
+function convertLines(body: string, convert: (lines: readonly ParsedLine[]) => string[]): string {
+  const lineEnding = body.includes('\r\n') ? '\r\n' : '\n';
+  return convert(parseSheet(body.replaceAll('\r\n', '\n'))).join(lineEnding);
+}
+
+/**
+ * Rewrites each chord line of `body` in inline form: `[G]Walking down`. A chord line above tablature is kept, and
+ * so is one that would lose a chord.
+ */
+export function convertToInlineChords(body: string): string {
+  return convertLines(body, (lines) => {
+    let mergedLineIndex: number | undefined;
+    return lines.flatMap((line, lineIndex) => {
+      const nextLine = lines[lineIndex + 1];
+      if (lineIndex === mergedLineIndex) return [];
+      if (line.kind !== 'chords' || nextLine?.kind === 'tablature') return line.text;
+      const lyricLine = nextLine && isLyricLineOf(line, nextLine) ? nextLine : undefined;
+      const text = lyricLine
+        ? formatInlineLyrics(getPairedSegments(line, lyricLine))
+        : formatInlineChords(line);
+      if (!keepsChords(line, [text])) return line.text;
+      if (lyricLine) mergedLineIndex = lineIndex + 1;
+      return [...formatLabel(line.section), text];
+    });
+  });
+}
+
+/**
+ * Rewrites each inline line of `body` as a chord line over a lyric line. A line that would be read differently in
+ * that form is kept: the lyric of `[G]Em` would become a chord.
+ */
+export function convertToChordsOverLyrics(body: string): string {
+  return convertLines(body, (lines) =>
+    lines.flatMap((line, lineIndex) => {
+      if (line.kind !== 'inline') return line.text;
+      const { section, segments } = getInlineContent(line);
+      const texts = hasLyrics(segments) ? formatChordsOverLyrics(segments) : [formatChordsAlone(segments)];
+      // The blank line keeps chords that stand alone from being read as the chords of the next line.
+      if (texts.length === 1 && lines[lineIndex + 1]?.kind === 'lyrics') texts.push('');
+      return keepsChords(line, texts) ? [...formatLabel(section), ...texts] : line.text;
+    }),
+  );
+}

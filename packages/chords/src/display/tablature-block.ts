@@ -1,0 +1,42 @@
+import { getTokenColumns } from '../sheet/columns.ts';
+import { expandTabs } from '../sheet/format-sheet.ts';
+import type { ParsedLine } from '../types.ts';
+import { normalizeText } from './lyrics.ts';
+import { formatSymbol, getAnchoredSymbols, splitRaisedSuffix } from './symbols.ts';
+import type { DisplaySymbol, MonospaceLine } from './types.ts';
+
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const WORD_PATTERN = /\p{L}{2}/u;
+
+function formatMonospaceSymbol(symbol: DisplaySymbol): string {
+  const parts = splitRaisedSuffix(symbol);
+  if (!parts) return formatSymbol(symbol);
+  const suffix = parts.suffix.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
+  return parts.root + suffix + parts.rest;
+}
+
+/** Puts each chord at its source column, or one space after a longer chord that covers that column. */
+function formatChordLine(line: ParsedLine): string {
+  let text = '';
+  for (const { symbol, anchor } of getAnchoredSymbols(line, getTokenColumns(line))) {
+    text += `${' '.repeat(Math.max(0, anchor - text.length))}${formatMonospaceSymbol(symbol)} `;
+  }
+  return text.trimEnd();
+}
+
+/** Strumming arrows, finger letters and beat counts under a staff are aligned with it. */
+function continuesTablature({ kind, text }: ParsedLine): boolean {
+  return kind === 'tablature' || (kind === 'lyrics' && !WORD_PATTERN.test(text));
+}
+
+/** Reads the block that starts at `startIndex` with tablature or with the chord line above it. */
+export function readTablatureBlock(lines: readonly ParsedLine[], startIndex: number): MonospaceLine[] {
+  const block: MonospaceLine[] = [];
+  for (let line = lines[startIndex]; line; line = lines[startIndex + block.length]) {
+    const isChordLine = block.length === 0 && line.kind === 'chords';
+    if (!isChordLine && !continuesTablature(line)) break;
+    const text = isChordLine ? formatChordLine(line) : normalizeText(expandTabs(line.text)).trimEnd();
+    block.push({ text, isChordLine });
+  }
+  return block;
+}
