@@ -1,2 +1,3 @@
-/** `npm run dev` sets the variable. An exported preview has none, and its web server forwards /api. */
-export const API_URL = process.env.EXPO_PUBLIC_API_URL || window.location.origin;
+/** End-to-end tests store an `apiUrl` per device, so that one build of the preview works with any server. */
+export const API_URL =
+  localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
