@@ -10,8 +10,8 @@ export interface AnchoredSymbol {
 export interface RaisedSuffixParts {
   root: string;
   suffix: string;
-  /** The bass and any punctuation after it. */
-  rest: string;
+  /** With its slash, or empty. */
+  bass: string;
 }
 
 /** A symbol does not wrap, so a longer instruction stays in several symbols. */
@@ -35,14 +35,9 @@ export function formatSymbol({ textBefore, text, textAfter }: DisplaySymbol): st
 }
 
 /** Splits a degree whose suffix starts with a digit, so that `57/7` can be drawn as 5⁷/7. */
-export function splitRaisedSuffix({
-  degree,
-  textBefore,
-  textAfter,
-}: DisplaySymbol): RaisedSuffixParts | undefined {
+export function splitRaisedSuffix({ degree }: DisplaySymbol): RaisedSuffixParts | undefined {
   if (!degree || !/^\d/.test(degree.suffix)) return undefined;
-  const bass = degree.bass ? `/${degree.bass}` : '';
-  return { root: textBefore + degree.root, suffix: degree.suffix, rest: bass + textAfter };
+  return { root: degree.root, suffix: degree.suffix, bass: degree.bass ? `/${degree.bass}` : '' };
 }
 
 /** Returns `symbol` extended by `token`, which is `gapLength` characters after it, if they read as one. */

@@ -12,7 +12,7 @@ function formatMonospaceSymbol(symbol: DisplaySymbol): string {
   const parts = splitRaisedSuffix(symbol);
   if (!parts) return formatSymbol(symbol);
   const suffix = parts.suffix.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
-  return parts.root + suffix + parts.rest;
+  return formatSymbol({ ...symbol, text: parts.root + suffix + parts.bass });
 }
 
 /** Puts each chord at its source column, or one space after a longer chord that covers that column. */

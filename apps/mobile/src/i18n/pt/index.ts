@@ -1,6 +1,7 @@
 import { artistsMessages } from './artists.ts';
 import { authMessages } from './auth.ts';
 import { bandsMessages } from './bands.ts';
+import { chordSheetMessages } from './chord-sheet.ts';
 import { commonMessages } from './common.ts';
 import { diagramsMessages } from './diagrams.ts';
 import { editorMessages } from './editor.ts';
@@ -18,6 +19,7 @@ export const portugueseMessages = {
   ...artistsMessages,
   ...authMessages,
   ...bandsMessages,
+  ...chordSheetMessages,
   ...commonMessages,
   ...diagramsMessages,
   ...editorMessages,

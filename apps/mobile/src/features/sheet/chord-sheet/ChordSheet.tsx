@@ -1,0 +1,106 @@
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, useWindowDimensions, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useComposedEventHandler,
+  useSharedValue,
+  type AnimatedRef,
+  type ScrollHandlerProcessed,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from '../layout/sheet-position.ts';
+import type { SheetLayout } from '../layout/types.ts';
+import type { ChordPressHandler } from './row-options.ts';
+import { SheetRows } from './SheetRows.tsx';
+
+/** The render window moves, and React renders, once per this many points of scrolling. */
+const WINDOW_STEP = 320;
+/** Rendered above and below the viewport, in window heights, so that a scroll by one screen shows no blank. */
+const OVERSCAN_RATIO = 1;
+
+interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'> {
+  layout: SheetLayout;
+  header?: ReactNode;
+  footer?: ReactNode;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
+  /** The result of `useAnimatedScrollHandler`. */
+  onScroll?: ScrollHandlerProcessed;
+  /** Receives the scroll offset of the first row: the top padding plus the height of `header`. */
+  onRowsOffsetChange?: (rowsOffset: number) => void;
+  onChordPress?: ChordPressHandler;
+}
+
+/**
+ * A scrolling sheet that renders only the rows near the viewport. When `layout` changes, the line at the top stays
+ * there, so give each song its own `key`.
+ */
+export function ChordSheet({
+  layout,
+  header,
+  footer,
+  scrollRef: providedScrollRef,
+  onScroll,
+  onRowsOffsetChange,
+  onChordPress,
+  ...scrollViewProps
+}: ChordSheetProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const ownScrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = providedScrollRef ?? ownScrollRef;
+  const scrollOffset = useSharedValue(0);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [rowsOffset, setRowsOffset] = useState(0);
+  const previousLayoutRef = useRef(layout);
+
+  const windowScrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
+    const previousStepIndex = Math.trunc(scrollOffset.get() / WINDOW_STEP);
+    const nextStepIndex = Math.trunc(contentOffset.y / WINDOW_STEP);
+    scrollOffset.set(contentOffset.y);
+    if (nextStepIndex !== previousStepIndex) scheduleOnRN(setStepIndex, nextStepIndex);
+  });
+  const scrollHandler = useComposedEventHandler([windowScrollHandler, onScroll ?? null]);
+
+  useLayoutEffect(() => {
+    const previousLayout = previousLayoutRef.current;
+    previousLayoutRef.current = layout;
+    if (previousLayout === layout) return;
+    const previousOffset = scrollOffset.get() - rowsOffset;
+    if (previousOffset <= 0) return;
+    const nextOffset = getOffsetOfLinePosition(
+      layout,
+      getLinePositionAtOffset(previousLayout, previousOffset),
+    );
+    if (Math.abs(nextOffset - previousOffset) < 1) return;
+    scrollRef.current?.scrollTo({ y: rowsOffset + nextOffset, animated: false });
+    // A pinch can change `layout` again before the scroll event arrives.
+    scrollOffset.set(rowsOffset + nextOffset);
+    setStepIndex(Math.trunc((rowsOffset + nextOffset) / WINDOW_STEP));
+  }, [layout, rowsOffset, scrollOffset, scrollRef]);
+
+  function handleRowsLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setRowsOffset(nativeEvent.layout.y);
+    onRowsOffsetChange?.(nativeEvent.layout.y);
+  }
+
+  const viewportOffset = stepIndex * WINDOW_STEP - rowsOffset;
+  const overscan = windowHeight * OVERSCAN_RATIO;
+  const range = findRowRange(
+    layout,
+    viewportOffset - overscan,
+    viewportOffset + WINDOW_STEP + windowHeight + overscan,
+  );
+  return (
+    <Animated.ScrollView testID="chord-sheet" {...scrollViewProps} ref={scrollRef} onScroll={scrollHandler}>
+      {header}
+      <View
+        onLayout={handleRowsLayout}
+        style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
+      >
+        <SheetRows layout={layout} {...range} onChordPress={onChordPress} />
+      </View>
+      {footer}
+    </Animated.ScrollView>
+  );
+}

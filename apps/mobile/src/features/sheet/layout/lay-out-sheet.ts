@@ -1,0 +1,162 @@
+import {
+  formatSymbol,
+  splitRaisedSuffix,
+  type DisplayLine,
+  type DisplaySegment,
+  type DisplaySymbol,
+  type MonospaceLine,
+} from '@setlist/chords';
+
+import {
+  CHORUS_INDENT,
+  RAISED_SUFFIX_SCALE,
+  TABLATURE_PADDING,
+  getSheetMetrics,
+  type SheetMetrics,
+} from './sheet-metrics.ts';
+import { measureText } from './text-width.ts';
+import type { RowContent, SheetLayout, SheetRow } from './types.ts';
+import { wrapSegments } from './wrap-segments.ts';
+
+export interface LayoutOptions {
+  /** Width available to the rows, without the screen's margins. */
+  width: number;
+  fontSize: number;
+  /** The system text scale. */
+  fontScale: number;
+}
+
+interface SizedContent {
+  content: RowContent;
+  height: number;
+}
+
+/** Leaves room for the rounding of each text view to whole pixels. */
+const USABLE_WIDTH_RATIO = 0.985;
+const MONOSPACE_WIDTH_RATIO = 0.6;
+/** Bounds the height of one row when staves follow each other with no blank line. Holds four guitar staves. */
+const MAX_TABLATURE_LINES_PER_ROW = 25;
+const FIGURE_SPACE = '\u2007';
+const MAX_REST_LENGTH = 4;
+
+/**
+ * A chord over several spaces is played before the next word is sung. Inter's space is half as wide as the
+ * author's monospace one, so figure spaces keep the rest visible.
+ */
+function widenLeadingRest(segment: DisplaySegment): DisplaySegment {
+  if (!segment.text.startsWith('  ')) return segment;
+  const words = segment.text.trimStart();
+  const restLength = words === '' ? 1 : Math.min(segment.text.length - words.length, MAX_REST_LENGTH);
+  return { symbol: segment.symbol, text: FIGURE_SPACE.repeat(restLength) + words };
+}
+
+export function measureSymbol(symbol: DisplaySymbol, { chord, flagPadding }: SheetMetrics): number {
+  const fullWidth = measureText(formatSymbol(symbol), 'bold', chord.fontSize);
+  if (symbol.isFlagged) return fullWidth + 2 * flagPadding;
+  const raisedSuffix = splitRaisedSuffix(symbol)?.suffix ?? '';
+  return fullWidth - measureText(raisedSuffix, 'bold', chord.fontSize * (1 - RAISED_SUFFIX_SCALE));
+}
+
+function layOutSegments(
+  segments: readonly DisplaySegment[],
+  symbolSpacing: number,
+  maxWidth: number,
+  metrics: SheetMetrics,
+): SizedContent[] {
+  const rows = wrapSegments(segments, {
+    maxWidth,
+    symbolSpacing,
+    minJoinerWidth: metrics.minJoinerWidth,
+    measureLyrics: (text) => measureText(text, 'regular', metrics.lyrics.fontSize),
+    measureSymbol: (symbol) => measureSymbol(symbol, metrics),
+  });
+  return rows.map((rowSegments) => {
+    const hasSymbols = rowSegments.some((segment) => segment.symbol !== undefined);
+    const hasLyrics = rowSegments.some((segment) => segment.text.trim() !== '');
+    return {
+      content: { kind: 'segments', segments: rowSegments, hasSymbols, hasLyrics, symbolSpacing },
+      height: (hasSymbols ? metrics.chord.lineHeight : 0) + (hasLyrics ? metrics.lyrics.lineHeight : 0),
+    };
+  });
+}
+
+function wrapText(text: string, maxWidth: number, measureLyrics: (text: string) => number): string[] {
+  const options = { maxWidth, symbolSpacing: 0, minJoinerWidth: 0, measureLyrics, measureSymbol: () => 0 };
+  return wrapSegments([{ symbol: undefined, text }], options)
+    .flat()
+    .map((segment) => segment.text);
+}
+
+function layOutSection(label: string, maxWidth: number, { section }: SheetMetrics): SizedContent[] {
+  return wrapText(
+    label,
+    maxWidth,
+    (text) => measureText(text.toUpperCase(), 'bold', section.fontSize) + text.length * section.letterSpacing,
+  ).map((text) => ({ content: { kind: 'section', text }, height: section.lineHeight }));
+}
+
+function layOutComment(commentText: string, maxWidth: number, { comment }: SheetMetrics): SizedContent[] {
+  return wrapText(commentText, maxWidth, (text) => measureText(text, 'regular', comment.fontSize)).map(
+    (text) => ({ content: { kind: 'comment', text }, height: comment.lineHeight }),
+  );
+}
+
+function layOutTablature(
+  allLines: readonly MonospaceLine[],
+  maxWidth: number,
+  { tablature }: SheetMetrics,
+): SizedContent[] {
+  const maxColumnCount = (maxWidth - 2 * TABLATURE_PADDING) / (tablature.fontSize * MONOSPACE_WIDTH_RATIO);
+  const rows: SizedContent[] = [];
+  for (let start = 0; start < allLines.length; start += MAX_TABLATURE_LINES_PER_ROW) {
+    const lines = allLines.slice(start, start + MAX_TABLATURE_LINES_PER_ROW);
+    const isWiderThanRow = lines.some((line) => line.text.length > maxColumnCount);
+    rows.push({
+      content: { kind: 'tablature', lines, isWiderThanRow },
+      height: lines.length * tablature.lineHeight + 2 * TABLATURE_PADDING,
+    });
+  }
+  return rows;
+}
+
+function layOutLine(line: DisplayLine, maxWidth: number, metrics: SheetMetrics): SizedContent[] {
+  switch (line.kind) {
+    case 'lyrics':
+      return layOutSegments(line.segments.map(widenLeadingRest), metrics.chordSpacing, maxWidth, metrics);
+    case 'chords': {
+      const segments = line.symbols.map((symbol) => ({ symbol, text: '' }));
+      return layOutSegments(segments, metrics.chordOnlySpacing, maxWidth, metrics);
+    }
+    case 'section':
+      return layOutSection(line.text, maxWidth, metrics);
+    case 'comment':
+      return layOutComment(line.text, maxWidth, metrics);
+    case 'tablature':
+      return layOutTablature(line.lines, maxWidth, metrics);
+    case 'gap':
+      return [{ content: { kind: 'gap' }, height: metrics.gapHeight }];
+  }
+}
+
+/** Breaks `lines` into rows whose heights and offsets are exact, without rendering them. */
+export function layOutSheet(
+  lines: readonly DisplayLine[],
+  { width, fontSize, fontScale }: LayoutOptions,
+): SheetLayout {
+  const metrics = getSheetMetrics(fontSize, fontScale);
+  const rows: SheetRow[] = [];
+  let offset = 0;
+  let isSectionStart = true;
+  for (const line of lines) {
+    const { sourceLineIndex, isChorus } = line;
+    const maxWidth = Math.max(1, (width - (isChorus ? CHORUS_INDENT : 0)) * USABLE_WIDTH_RATIO);
+    let spacing = line.kind === 'gap' || line.kind === 'section' ? 0 : metrics.lineSpacing;
+    for (const { content, height } of layOutLine(line, maxWidth, metrics)) {
+      rows.push({ content, offset, height: spacing + height, sourceLineIndex, isChorus, isSectionStart });
+      offset += spacing + height;
+      spacing = 0;
+      isSectionStart = content.kind === 'gap';
+    }
+  }
+  return { rows, width, height: offset, metrics };
+}

@@ -1,0 +1,51 @@
+import type { DisplaySegment, MonospaceLine } from '@setlist/chords';
+
+import type { SheetMetrics } from './sheet-metrics.ts';
+
+export interface RowSegment extends DisplaySegment {
+  /** The symbol stretches the lyrics inside a word, so a line joins `text` to the next segment. */
+  hasJoiner: boolean;
+  /** 1, or less for a symbol that is wider than the whole row. */
+  symbolScale: number;
+}
+
+export interface SegmentsContent {
+  kind: 'segments';
+  segments: readonly RowSegment[];
+  hasSymbols: boolean;
+  hasLyrics: boolean;
+  symbolSpacing: number;
+}
+
+export interface TablatureContent {
+  kind: 'tablature';
+  lines: readonly MonospaceLine[];
+  isWiderThanRow: boolean;
+}
+
+export type RowContent =
+  SegmentsContent | TablatureContent | { kind: 'section' | 'comment'; text: string } | { kind: 'gap' };
+
+export interface SheetRow {
+  content: RowContent;
+  /** Distance from the top of the first row. */
+  offset: number;
+  height: number;
+  sourceLineIndex: number;
+  isChorus: boolean;
+  /** The row is the first of the sheet or follows a gap, so it is a good first row for a column. */
+  isSectionStart: boolean;
+}
+
+export interface SheetLayout {
+  rows: readonly SheetRow[];
+  width: number;
+  height: number;
+  metrics: SheetMetrics;
+}
+
+export interface RowRange {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
