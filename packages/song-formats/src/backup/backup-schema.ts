@@ -1,0 +1,64 @@
+import {
+  LIMITS,
+  artistFieldsSchema,
+  headingItemFieldsSchema,
+  setlistFieldsSchema,
+  songFieldsSchema,
+  songItemFieldsSchema,
+  songNoteFieldsSchema,
+  songSourceSchema,
+} from '@setlist/protocol';
+import { z } from 'zod';
+
+export const BACKUP_FORMAT = 'chord-sheet-setlist';
+export const BACKUP_VERSION = 1;
+
+const MAX_RECORD_COUNT = 100_000;
+
+/** A large library continues in more files, because one JSON text is parsed in one blocking call. */
+export function getPartFileName(partIndex: number): string {
+  return partIndex === 0 ? `${BACKUP_FORMAT}.json` : `${BACKUP_FORMAT}-${partIndex + 1}.json`;
+}
+
+/** The fields that every version of the format keeps. */
+export const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+
+/** Records are validated one at a time, so that an invalid one does not fail the others. */
+export const partSchema = versionSchema.extend({
+  partCount: z.int().min(1).max(MAX_RECORD_COUNT),
+  /** The number of records in all parts together. */
+  recordCount: z.int().min(0).max(MAX_RECORD_COUNT),
+  records: z.array(z.unknown()),
+});
+
+const songRecordSchema = songFieldsSchema.omit({ artistId: true }).extend({
+  type: z.literal('song'),
+  /** Links setlist items to this song. An import assigns a new id. */
+  id: z.string(),
+  artistName: artistFieldsSchema.shape.name.nullable(),
+  source: songSourceSchema,
+  note: songNoteFieldsSchema.shape.text.nullable(),
+});
+
+const setlistRecordSchema = setlistFieldsSchema.extend({
+  type: z.literal('setlist'),
+  items: z
+    .array(
+      z.discriminatedUnion('kind', [
+        songItemFieldsSchema.extend({ kind: z.literal('song'), songId: z.string() }),
+        headingItemFieldsSchema.extend({ kind: z.literal('heading') }),
+      ]),
+    )
+    .max(LIMITS.itemsPerSetlist),
+});
+
+export const recordSchema = z.discriminatedUnion('type', [
+  artistFieldsSchema.extend({ type: z.literal('artist') }),
+  songRecordSchema,
+  setlistRecordSchema,
+]);
+
+export type BackupPart = z.infer<typeof partSchema>;
+export type BackupRecord = z.infer<typeof recordSchema>;
+export type SongRecord = z.infer<typeof songRecordSchema>;
+export type SetlistRecord = z.infer<typeof setlistRecordSchema>;

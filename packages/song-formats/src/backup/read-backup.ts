@@ -1,0 +1,99 @@
+import { decodeUtf8 } from '../draft/source-text.ts';
+import { ImportError } from '../import-error.ts';
+import { buildFailure, tryReadItem, type ImportItem, type ImportStep } from '../import-step.ts';
+import type { ImportFile, SetlistDraft, SetlistItemDraft, SongDraft } from '../types.ts';
+import {
+  BACKUP_VERSION,
+  getPartFileName,
+  partSchema,
+  recordSchema,
+  versionSchema,
+  type BackupPart,
+  type SetlistRecord,
+  type SongRecord,
+} from './backup-schema.ts';
+
+function parsePart(file: ImportFile): BackupPart {
+  const json: unknown = JSON.parse(decodeUtf8(file));
+  const version = versionSchema.safeParse(json).data?.version;
+  if (version === undefined) throw new ImportError('notASong', file.fileName);
+  if (version > BACKUP_VERSION)
+    throw new ImportError('newerBackupVersion', file.fileName, { limit: BACKUP_VERSION });
+  return partSchema.parse(json);
+}
+
+function convertSong({ type, id, ...song }: SongRecord): SongDraft {
+  return {
+    ...song,
+    artistName: song.artistName ?? undefined,
+    originalKey: song.originalKey ?? undefined,
+    isKeySuggested: false,
+    bpm: song.bpm ?? undefined,
+    durationSeconds: song.durationSeconds ?? undefined,
+    timeSignature: song.timeSignature ?? undefined,
+    referenceUrl: song.referenceUrl ?? undefined,
+    note: song.note ?? undefined,
+  };
+}
+
+/** An item is omitted if its song's record is damaged; that record has its own failure. */
+function convertSetlist(
+  { type, ...setlist }: SetlistRecord,
+  songs: ReadonlyMap<string, SongDraft>,
+): SetlistDraft {
+  const items = setlist.items.flatMap((item): SetlistItemDraft[] => {
+    if (item.kind === 'heading') return [item];
+    const song = songs.get(item.songId);
+    return song ? [{ kind: 'song', song, keyOverride: item.keyOverride, note: item.note }] : [];
+  });
+  return { ...setlist, items };
+}
+
+/** Reads one record, and adds a song to `songs` for the setlists that follow. */
+function readRecord(json: unknown, songs: Map<string, SongDraft>): ImportItem {
+  const record = recordSchema.parse(json);
+  if (record.type === 'artist') return { kind: 'artist', artistName: record.name };
+  if (record.type === 'setlist') return { kind: 'setlist', setlist: convertSetlist(record, songs) };
+  const song = convertSong(record);
+  songs.set(record.id, song);
+  return { kind: 'song', song };
+}
+
+/** Reads a backup from its first JSON file. `loadPart` returns a later file by name, or undefined if it is missing. */
+export function* readBackup(
+  firstFile: ImportFile,
+  loadPart: (partFileName: string) => ImportFile | undefined,
+): Generator<ImportStep, void> {
+  const { fileName } = firstFile;
+  const firstPart = parsePart(firstFile);
+  const totalCount = firstPart.recordCount;
+  if (totalCount === 0) throw new ImportError('empty', fileName);
+  const songs = new Map<string, SongDraft>();
+  let completedCount = 0;
+
+  function loadRecords(partIndex: number): unknown[] {
+    if (partIndex === 0) return firstPart.records;
+    const file = loadPart(getPartFileName(partIndex));
+    if (!file) throw new ImportError('damaged', getPartFileName(partIndex));
+    return parsePart(file).records;
+  }
+
+  for (let partIndex = 0; partIndex < firstPart.partCount; partIndex++) {
+    let records: unknown[] = [];
+    try {
+      records = loadRecords(partIndex);
+    } catch (error) {
+      yield { ...buildFailure(error, fileName), fileName, completedCount, totalCount };
+    }
+    if (completedCount + records.length > totalCount) throw new ImportError('damaged', fileName);
+    for (const record of records) {
+      completedCount++;
+      yield {
+        ...tryReadItem(fileName, () => readRecord(record, songs)),
+        fileName,
+        completedCount,
+        totalCount,
+      };
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { LIMITS } from '@setlist/protocol';
+
+import { getExtension } from './draft/file-name.ts';
+import { ImportError } from './import-error.ts';
+
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  /** A text file, or one unpacked ZIP entry. */
+  fileBytes: 32 * MEGABYTE,
+  /** XML or HTML, which is parsed in one step: a web page, an OpenSong file, the text of a Word document. */
+  markupBytes: 10 * MEGABYTE,
+  zipBytes: 500 * MEGABYTE,
+  /** The sum of the entries unpacked from one ZIP. A backup is bounded by the account's limits instead. */
+  unpackedBytes: 200 * MEGABYTE,
+  songsPerFile: LIMITS.songsPerUser,
+} as const;
+
+const ZIP_EXTENSIONS = ['zip', 'sbpbackup', 'sbp', 'docx'];
+
+export function hasZipExtension(fileName: string): boolean {
+  return ZIP_EXTENSIONS.includes(getExtension(fileName));
+}
+
+/** Returns the size limit in bytes for `fileName`, so that a caller can refuse a file before loading it. */
+export function getFileSizeLimit(fileName: string): number {
+  return hasZipExtension(fileName) ? IMPORT_LIMITS.zipBytes : IMPORT_LIMITS.fileBytes;
+}
+
+export function checkSongCount(songCount: number, fileName: string): void {
+  if (songCount > IMPORT_LIMITS.songsPerFile) {
+    throw new ImportError('tooManySongs', fileName, { limit: IMPORT_LIMITS.songsPerFile });
+  }
+}

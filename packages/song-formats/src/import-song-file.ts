@@ -1,0 +1,40 @@
+import type { ImportError } from './import-error.ts';
+import { catchFailure, type ImportStep } from './import-step.ts';
+import { readPickedFile } from './readers/zip.ts';
+import type { ImportFile, SetlistDraft, SongDraft } from './types.ts';
+
+export interface ImportResult {
+  songs: SongDraft[];
+  setlists: SetlistDraft[];
+  /** The artists of a backup, including those that have no song. */
+  artistNames: string[];
+  /** The entries and songs that could not be read. */
+  failures: ImportError[];
+}
+
+/**
+ * Reads one song, setlist or failure per step, and never throws. The caller can pause between steps to keep
+ * the screen responsive, and cancels by leaving the loop.
+ */
+export function importSongFileInSteps(file: ImportFile): Generator<ImportStep, void> {
+  return catchFailure(file.fileName, () => readPickedFile(file));
+}
+
+/**
+ * Reads all of `file` in one call.
+ *
+ * @throws ImportError, the first failure, if nothing in `file` could be read.
+ */
+export function importSongFile(file: ImportFile): ImportResult {
+  const result: ImportResult = { songs: [], setlists: [], artistNames: [], failures: [] };
+  for (const step of importSongFileInSteps(file)) {
+    if (step.kind === 'song') result.songs.push(step.song);
+    else if (step.kind === 'setlist') result.setlists.push(step.setlist);
+    else if (step.kind === 'artist') result.artistNames.push(step.artistName);
+    else result.failures.push(step.error);
+  }
+  const [firstFailure] = result.failures;
+  const itemCount = result.songs.length + result.setlists.length + result.artistNames.length;
+  if (firstFailure && itemCount === 0) throw firstFailure;
+  return result;
+}

@@ -1,0 +1,100 @@
+import {
+  getSemitonesBetweenKeys,
+  normalizeKey,
+  parseDirective,
+  parseSheet,
+  type Directive,
+} from '@setlist/chords';
+
+import {
+  isFieldName,
+  mergeFields,
+  normalizeCapoFret,
+  parseField,
+  type DeclaredFields,
+  type SourceSong,
+} from '../draft/declared-fields.ts';
+import { parseHeaderLine } from './header-line.ts';
+import { hasChords } from './text-header.ts';
+
+/** Written beside `{key}` and `{capo}` by our own export, where the chords must not overrule the two. */
+export const SOUNDING_KEY_DIRECTIVE = 'x_sounding_key';
+
+const NEW_SONG_PATTERN = /\{ *(?:new_song|ns)(?:[: ][^{}\n]*)?\}/i;
+const DIRECTIVE_ROW_PATTERN = /^\s*(?:\{[^{}]*\}\s*){2,}$/;
+const UNICODE_ESCAPE_PATTERN = /\\u([\da-f]{4})/gi;
+
+/** Splits `text` at each `{new_song}`, and omits the parts that hold only blank lines and `#` comments. */
+export function splitChordProSongs(text: string): string[] {
+  const songTexts = text.split(NEW_SONG_PATTERN);
+  return songTexts.length === 1 ? songTexts : songTexts.filter((songText) => /^[ \t]*[^#\s]/m.test(songText));
+}
+
+function splitDirectiveRow(line: string): string[] {
+  return DIRECTIVE_ROW_PATTERN.test(line) ? (line.match(/\{[^{}]*\}/g) ?? []) : [line];
+}
+
+function lowerDirectiveName(line: string): string {
+  return parseDirective(line) ? line.replace(/[\w-]+/, (name) => name.toLowerCase()) : line;
+}
+
+/** Parses `line`, reading `{meta: artist Name}` as `{artist: Name}`. */
+function parseMetadata(line: string): Directive | undefined {
+  const directive = parseDirective(line);
+  if (!directive) return undefined;
+  const { name, value } = (directive.name === 'meta' && parseDirective(`{${directive.value}}`)) || directive;
+  return {
+    name,
+    value: value.replace(UNICODE_ESCAPE_PATTERN, (_, code: string) =>
+      String.fromCharCode(parseInt(code, 16)),
+    ),
+  };
+}
+
+/** Returns whether there are chords both before and after the line at `lineIndex`. */
+function isBetweenChords(lines: readonly string[], lineIndex: number): boolean {
+  const containsChords = (line: string): boolean => parseSheet(line).some(hasChords);
+  return lines.slice(0, lineIndex).some(containsChords) && lines.slice(lineIndex).some(containsChords);
+}
+
+/** Sets both keys if `soundingKeyText` agrees with the key and the capo; another editor may have changed those. */
+function confirmSoundingKey(fields: DeclaredFields, soundingKeyText: string): DeclaredFields {
+  const soundingKey = normalizeKey(soundingKeyText);
+  if (!soundingKey || !fields.key) return fields;
+  const capoFret = normalizeCapoFret(getSemitonesBetweenKeys(fields.key, soundingKey));
+  return capoFret === fields.capoFret ? { ...fields, key: soundingKey, shapeKey: fields.key } : fields;
+}
+
+/** Moves the metadata directives into the fields. A key change and a second, different tempo stay. */
+export function extractDirectives(song: SourceSong): SourceSong {
+  const lines = song.lines.flatMap(splitDirectiveRow).map(lowerDirectiveName);
+  const directives = lines.map(parseMetadata);
+  const findDirectiveIndex = (name: string): number => directives.findIndex((found) => found?.name === name);
+  const hasArtist = findDirectiveIndex('artist') >= 0;
+  const keyIndex = findDirectiveIndex('key');
+  const soundingKeyIndex = findDirectiveIndex(SOUNDING_KEY_DIRECTIVE);
+
+  function readDirective({ name, value }: Directive, index: number): DeclaredFields | undefined {
+    if (value === '' && isFieldName(name)) return {};
+    if (name === 'key' && (index > keyIndex || isBetweenChords(lines, index))) return undefined;
+    if (name !== 'subtitle') return parseField(name, value);
+    // Before `{artist}` and `{capo}` existed, both were written as subtitles.
+    const headerLine = parseHeaderLine(value);
+    if (headerLine) return headerLine.hasRemark ? undefined : headerLine.fields;
+    return hasArtist ? undefined : parseField('artist', value);
+  }
+
+  let { fields } = song;
+  const remainingLines: string[] = [];
+  for (const [index, line] of lines.entries()) {
+    const directive = directives[index];
+    const addedFields = directive && readDirective(directive, index);
+    const mergedFields = addedFields && mergeFields(fields, addedFields);
+    if (mergedFields) fields = mergedFields;
+    else if (index !== soundingKeyIndex) remainingLines.push(line);
+  }
+  return {
+    fields: confirmSoundingKey(fields, directives[soundingKeyIndex]?.value ?? ''),
+    lines: remainingLines,
+  };
+}

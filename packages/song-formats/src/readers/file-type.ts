@@ -1,0 +1,33 @@
+import { getExtension } from '../draft/file-name.ts';
+import { ImportError } from '../import-error.ts';
+
+/** Formats that can hold a song and have no reader. The user can save these again as text or `.docx`. */
+const UNSUPPORTED_EXTENSIONS = new Set([
+  'pdf',
+  'doc',
+  'rtf',
+  'odt',
+  'pages',
+  'rar',
+  'gp',
+  'gp4',
+  'gp5',
+  'gpx',
+]);
+const NON_SONG_EXTENSIONS = new Set([
+  ...['jpg', 'jpeg', 'png', 'gif', 'webp', 'heic', 'bmp', 'tif', 'tiff', 'svg'],
+  ...['mp3', 'm4a', 'wav', 'ogg', 'opus', 'aac', 'flac', 'mid', 'midi', 'mp4', 'mov', 'avi', 'mkv'],
+  ...['xls', 'xlsx', 'csv', 'ppt', 'pptx', 'exe', 'apk', 'bin', 'dat', 'db', 'sqlite', 'sqlite3', 'gz'],
+]);
+
+/** Refuses a file by its extension, so that a photo is not reported as text in the wrong encoding. */
+export function checkFileType(fileName: string): void {
+  const extension = getExtension(fileName);
+  if (UNSUPPORTED_EXTENSIONS.has(extension)) throw new ImportError('unsupportedFormat', fileName);
+  if (NON_SONG_EXTENSIONS.has(extension)) throw new ImportError('notASong', fileName);
+}
+
+export function isReadableFileType(fileName: string): boolean {
+  const extension = getExtension(fileName);
+  return !UNSUPPORTED_EXTENSIONS.has(extension) && !NON_SONG_EXTENSIONS.has(extension);
+}

@@ -1,0 +1,131 @@
+import type { ParsedLine } from '@setlist/chords';
+import { foldText } from '@setlist/protocol';
+
+import { parseField, type DeclaredFields, type SourceSong } from '../draft/declared-fields.ts';
+import { parseHeaderLine } from './header-line.ts';
+import { isMusicLine, parseLeadingLines } from './text-header.ts';
+
+// Plain text does not mark its title. A missed title is typed in seconds, while a lyric taken as the title is
+// missing on stage, so a line becomes the title only on evidence.
+
+const MAX_NAME_WORD_COUNT = 16;
+const MAX_SENTENCE_CASE_WORD_COUNT = 8;
+const RULE_PATTERN = /^\s*[-=_*~]{4,}$/;
+const BOLD_PATTERN = /^\*(?!\*+$)(.+)\*$/;
+const ITALIC_PATTERN = /^_(.+)_$/;
+/** A remark, a label with its value, a link, a numbered verse or an unfinished sentence. */
+const NOT_A_NAME_PATTERN =
+  /^[([{*-]|: |:\/\/|^\d[.)] |[,;:]$|\p{Ll}{4}\.+$|^(?:chords|tabbed|transcribed|written) by /iu;
+/** Title case leaves short words, such as `de` and `the`, in lower case. */
+const LOWER_CASE_WORD_PATTERN = /^\p{Ll}|\s(?!with |from |feat|part\.|para )\p{Ll}{4}|\s\p{Ll}\S*$/u;
+const SHEET_TYPE_SUFFIX_PATTERN = / (?:chords|tabs?|\(?cifra\)?)[ *]*$/i;
+const CHORDS_BY_ARTIST_PATTERN = /^(?<title>.+?) (?:chords|tabs?)(?: \(ver \d+\))? by (?<artist>.+)$/i;
+const QUOTED_TITLE_PATTERN = /^["“](?<title>.+)["”] (?:[-–—]|by) (?<artist>.+)$/;
+/** The order of Cifra Club's text files. A number before the dash is a hymn number. */
+const ARTIST_DASH_TITLE_PATTERN = /^(?!\d+ [-–—])(?<artist>.+?) [-–—] (?<title>.+)$/;
+
+function parseNames(title: string, artistName?: string): DeclaredFields | undefined {
+  const titleField = parseField('title', title);
+  const artistField = artistName === undefined ? {} : parseField('artist', artistName);
+  return titleField && artistField && { ...titleField, ...artistField };
+}
+
+/** Reads `Rain Road chords by The Ferrymen`, the form of Ultimate Guitar's titles. */
+export function parseChordsByArtist(text: string): DeclaredFields | undefined {
+  const { title, artist } = CHORDS_BY_ARTIST_PATTERN.exec(text)?.groups ?? {};
+  return title ? parseNames(title, artist) : undefined;
+}
+
+function splitTitleLine(text: string): DeclaredFields | undefined {
+  const match = QUOTED_TITLE_PATTERN.exec(text) ?? ARTIST_DASH_TITLE_PATTERN.exec(text);
+  return parseChordsByArtist(text) ?? parseNames(match?.groups?.title ?? text, match?.groups?.artist);
+}
+
+/** Returns the text of `line` if it can be a title or an artist's name. */
+function getNameText(line: ParsedLine | undefined): string | undefined {
+  if (line?.kind !== 'lyrics' || parseHeaderLine(line.text)) return undefined;
+  const text = line.text.trim().replace(SHEET_TYPE_SUFFIX_PATTERN, '');
+  const isName = countWords(text) <= MAX_NAME_WORD_COUNT && !NOT_A_NAME_PATTERN.test(text);
+  return isName ? text : undefined;
+}
+
+function countWords(text: string): number {
+  return text.split(/\s+/).length;
+}
+
+function isTitleCase(text: string): boolean {
+  return !LOWER_CASE_WORD_PATTERN.test(text.trim().replace(/ \([^()]*\)$| (?:chords|tabs?)(?= by )/, ''));
+}
+
+/** Returns whether `names` are a heading, given the lines after them. */
+function isHeading(names: readonly string[], followingLines: readonly ParsedLine[]): boolean {
+  const [nextLine] = followingLines;
+  const textLines = followingLines.filter((line) => line.kind !== 'blank');
+  if (!nextLine || !textLines[0]) return false;
+  if (parseHeaderLine(textLines[0].text)) return true;
+
+  // Letter case is no evidence in a sheet whose lyrics are all capitalized.
+  const lyricLines = textLines.filter((line) => line.kind === 'lyrics' || line.kind === 'inline');
+  const isCaseDistinct = lyricLines.length === 0 || lyricLines.some((line) => !isTitleCase(line.text));
+  const [title = '', artistName] = names;
+  const isCapitalized = isTitleCase(artistName ?? splitTitleLine(title)?.artistName ?? title);
+  const isSetApart =
+    nextLine.kind === 'blank' || nextLine.section !== undefined || nextLine.text.includes(': ');
+  if (!isSetApart) {
+    const isOneWord = countWords(names.join(' ')) === 1;
+    return isMusicLine(nextLine) && isCaseDistinct && names.every(isTitleCase) && !isOneWord;
+  }
+  if (isCapitalized && isCaseDistinct) return true;
+  const isShortLine =
+    !artistName && countWords(title) <= MAX_SENTENCE_CASE_WORD_COUNT && /^\P{Ll}/u.test(title);
+  const isBeforeMusic = isMusicLine(textLines[0]) || textLines[0].section !== undefined;
+  return isBeforeMusic && (isCapitalized || isShortLine);
+}
+
+interface Heading {
+  fields: DeclaredFields | undefined;
+  lineCount: number;
+}
+
+/** Reads WhatsApp's `*Title*` and `_Artist_`. A bold label directly above music is a section. */
+function readBoldHeading([firstLine, secondLine]: readonly ParsedLine[]): Heading | undefined {
+  const title = BOLD_PATTERN.exec(firstLine?.text ?? '')?.[1];
+  if (!firstLine || title === undefined || parseHeaderLine(firstLine.text)) return undefined;
+  const secondText = secondLine?.text ?? '';
+  const artistName = ITALIC_PATTERN.exec(secondText)?.[1];
+  const isSetApart =
+    secondText === '' || artistName !== undefined || parseHeaderLine(secondText) !== undefined;
+  const isAboveMusic = firstLine.kind === 'lyrics' && secondLine !== undefined && isMusicLine(secondLine);
+  if (!isSetApart && !isAboveMusic) return undefined;
+  return { fields: parseNames(title.replace(BOLD_PATTERN, '$1'), artistName), lineCount: artistName ? 2 : 1 };
+}
+
+function readPlainHeading(lines: readonly ParsedLine[], fileTitle: string): Heading | undefined {
+  const title = getNameText(lines[0]);
+  if (title === undefined) return undefined;
+  const artistName = getNameText(lines[1])?.replace(/^by /i, '');
+  if (artistName !== undefined && isHeading([title, artistName], lines.slice(2))) {
+    return { fields: parseNames(title, artistName), lineCount: 2 };
+  }
+  // A first lyric line often gives the song its name, so the file name is evidence only for a line that stands alone.
+  const isFileTitle = foldText(title) === foldText(fileTitle) && lines[1]?.kind === 'blank';
+  return isFileTitle || isHeading([title], lines.slice(1))
+    ? { fields: splitTitleLine(title), lineCount: 1 }
+    : undefined;
+}
+
+/** Moves an unlabelled title and artist from the first lines into the fields. `song` starts with text. */
+export function extractTitleLines(song: SourceSong, fileTitle: string): SourceSong {
+  const leadingLines = parseLeadingLines(song.lines);
+  if (leadingLines.some((line) => line.text.includes(':') && parseHeaderLine(line.text)?.fields.title))
+    return song;
+
+  const textLines = leadingLines.filter((line) => !RULE_PATTERN.test(line.text));
+  const heading = readBoldHeading(textLines) ?? readPlainHeading(textLines, fileTitle);
+  if (!heading?.fields || (heading.fields.artistName && song.fields.artistName)) return song;
+  const headingIndexes = textLines.slice(0, heading.lineCount).map((line) => leadingLines.indexOf(line));
+  return {
+    fields: { ...song.fields, ...heading.fields },
+    lines: song.lines.filter((_, index) => !headingIndexes.includes(index)),
+  };
+}

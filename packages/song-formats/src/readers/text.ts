@@ -1,0 +1,95 @@
+import { parseSheet } from '@setlist/chords';
+import { LIMITS } from '@setlist/protocol';
+
+import type { DeclaredFields, SourceSong } from '../draft/declared-fields.ts';
+import { getExtension, getTitleFromFileName } from '../draft/file-name.ts';
+import type { KeyConvention } from '../draft/resolve-key.ts';
+import { buildDraft, ensureTitle } from '../draft/song-draft.ts';
+import { splitSourceLines } from '../draft/source-text.ts';
+import { ImportError } from '../import-error.ts';
+import type { PastedSongDraft, SongDraft } from '../types.ts';
+import { extractDirectives } from './chordpro.ts';
+import { convertFlowTag, extractOnSongTitle, hasOnSongTags } from './onsong.ts';
+import { convertPlanningCenterLine } from './planning-center.ts';
+import { extractHeaderLines, isMusicLine } from './text-header.ts';
+import { extractTitleLines } from './text-title.ts';
+
+// Plain text, ChordPro, OnSong and Planning Center share the `.txt` extension, and people mix them in one
+// file, so one reader applies the rules of all four.
+
+/** Markup and trailing spaces are not saved, so a source can be longer than its body. */
+const MAX_SOURCE_LENGTH = 4 * LIMITS.songBodyLength;
+const MAX_LYRIC_LINE_LENGTH = 120;
+const MIN_LYRIC_LINE_COUNT = 2;
+/** Two or more words, with none of the characters of code and tables. */
+const LYRIC_LINE_PATTERN = /^(?=.*\p{L},? \p{L})(?!.*[,;]\S.*[,;]\S)[^{}<>=@\\]*$/u;
+const MIN_LYRIC_LINE_SHARE = 0.6;
+
+interface TextSource {
+  fileName: string;
+  /** What the text's container states: a web page or a SongbookPro record. The text does not overrule it. */
+  fields?: DeclaredFields;
+  convention?: KeyConvention;
+}
+
+function trimLeadingBlankLines({ fields, lines }: SourceSong): SourceSong {
+  const startIndex = lines.findIndex((line) => line !== '');
+  return { fields, lines: startIndex < 0 ? [] : lines.slice(startIndex) };
+}
+
+function extractTitle(song: SourceSong, fileName: string): SourceSong {
+  if (song.fields.title) return song;
+  return getExtension(fileName) === 'onsong'
+    ? extractOnSongTitle(song)
+    : extractTitleLines(song, getTitleFromFileName(fileName));
+}
+
+/** Reads the text of one song. Every line that does not become a field stays in the body. */
+export function readSongText(
+  text: string,
+  { fileName, fields = {}, convention }: TextSource,
+): PastedSongDraft {
+  const lines = splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH));
+  const isOnSong = getExtension(fileName) === 'onsong' || hasOnSongTags(lines);
+  const chordProLines = lines.map((line) => convertFlowTag(convertPlanningCenterLine(line)));
+  const chordProSong = trimLeadingBlankLines(extractDirectives({ fields, lines: chordProLines }));
+  if (text.length > MAX_SOURCE_LENGTH) {
+    const songTitle = chordProSong.fields.title;
+    throw new ImportError('bodyTooLong', fileName, { limit: LIMITS.songBodyLength, songTitle });
+  }
+
+  const song = extractHeaderLines(extractTitle(chordProSong, fileName));
+  const hasKeyDirective = chordProSong.fields.key !== fields.key;
+  const textConvention = isOnSong ? 'viewCapo' : 'soundingKey';
+  return buildDraft(song, convention ?? (hasKeyDirective ? 'shapeKey' : textConvention), fileName);
+}
+
+/** Returns whether `body` has chords, tablature, a section label, or lines that look like verse. */
+function isSongBody(body: string): boolean {
+  const lines = parseSheet(body).filter((line) => line.kind !== 'blank');
+  if (lines.some((line) => isMusicLine(line) || (line.section && line.section.type !== 'other'))) return true;
+  if (lines.some((line) => line.text.length > MAX_LYRIC_LINE_LENGTH)) return false;
+  const lyricLineCount = lines.filter((line) => LYRIC_LINE_PATTERN.test(line.text)).length;
+  return lyricLineCount >= Math.max(MIN_LYRIC_LINE_COUNT, MIN_LYRIC_LINE_SHARE * lines.length);
+}
+
+/** Reads the text of one song in a file. Unlike pasted text, a picked file may be anything, so it is checked. */
+export function readTextFile(text: string, fileName: string): SongDraft {
+  if (text.trim() === '') throw new ImportError('empty', fileName);
+  const draft = readSongText(text, { fileName });
+  const hasTitleDirective = /\{ *(?:t|title)[: ]/i.test(text);
+  if (!draft.originalKey && !hasTitleDirective && !isSongBody(draft.body)) {
+    throw new ImportError('notASong', fileName);
+  }
+  return ensureTitle(draft, fileName);
+}
+
+/**
+ * Reads pasted or shared text.
+ *
+ * @throws ImportError with code `empty` or `bodyTooLong`.
+ */
+export function importSongText(text: string): PastedSongDraft {
+  if (text.trim() === '') throw new ImportError('empty', '');
+  return readSongText(text, { fileName: '' });
+}

@@ -1,0 +1,46 @@
+import type { HeadingItem, SetlistFields, SongItem, SongSource } from '@setlist/protocol';
+
+export interface ImportFile {
+  fileName: string;
+  bytes: Uint8Array;
+}
+
+/** A song that was read and is not saved yet. Every value is valid for the protocol's field schemas. */
+export interface SongDraft {
+  title: string;
+  artistName?: string;
+  /** The sounding key. Missing only when the source has neither a key nor chords, or is a backup. */
+  originalKey?: string;
+  /** True when the source declares no key, so `originalKey` was detected from the chords. */
+  isKeySuggested: boolean;
+  writtenCapoFret: number;
+  bpm?: number;
+  durationSeconds?: number;
+  timeSignature?: string;
+  tags: string[];
+  referenceUrl?: string;
+  body: string;
+  /** The user's private note. */
+  note?: string;
+  /** Set by a backup only: how the song was first created. */
+  source?: SongSource;
+}
+
+/** Pasted text has no file name to fall back on, so its title can be missing. */
+export type PastedSongDraft = Omit<SongDraft, 'title'> & { title?: string };
+
+export type SetlistItemDraft =
+  | (Omit<SongItem, 'id' | 'songId'> & {
+      /** The same object as one of the songs read earlier from this file. */
+      song: SongDraft;
+    })
+  | Omit<HeadingItem, 'id'>;
+
+export interface SetlistDraft extends SetlistFields {
+  items: SetlistItemDraft[];
+}
+
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}
