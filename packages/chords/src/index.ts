@@ -34,3 +34,11 @@ export {
 export { convertSheetToDegrees } from './transform/degrees.ts';
 export { transposeSheet, type TransposeOptions } from './transform/transpose-sheet.ts';
 export type * from './types.ts';
+export { getChordNoteNames } from './fingerings/chord-notes.ts';
+export { findFingerings } from './fingerings/find-fingerings.ts';
+export { inferDialect } from './fingerings/infer-dialect.ts';
+export { INSTRUMENTS } from './fingerings/instruments.ts';
+export { getChordIntervals, type Interval } from './fingerings/intervals.ts';
+export { findPianoVoicings, type PianoKey } from './fingerings/piano-voicings.ts';
+export { suggestCapoFrets, type CapoOptions, type CapoSuggestion } from './fingerings/suggest-capo.ts';
+export type * from './fingerings/types.ts';
