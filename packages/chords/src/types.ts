@@ -1,3 +1,5 @@
+import type { ChordExtension } from './chord/spellings.ts';
+
 export type ChordQuality = 'maj' | 'm' | 'dim' | 'aug' | 'sus2' | 'sus4' | '5';
 
 export interface Chord {
@@ -6,7 +8,7 @@ export interface Chord {
   rootSpelling: string;
   quality: ChordQuality;
   /** Normalized and independent of the dialect, for example `['7', 'b9']` for both `7(b9)` and `7(9-)`. */
-  extensions: readonly string[];
+  extensions: readonly ChordExtension[];
   /** The text between the root and the bass, as the author wrote it. */
   suffix: string;
   bass?: number;
