@@ -1,5 +1,6 @@
 import { registerApp } from './src/register-app.tsx';
 import { appState } from './src/services/app-state.ts';
+import { createHttpBackend } from './src/services/backend-http.ts';
 import { clipboard } from './src/services/clipboard.ts';
 import { connectivity } from './src/services/connectivity.ts';
 import { deviceLocale } from './src/services/device-locale.ts';
@@ -10,8 +11,12 @@ import { secureStorage } from './src/services/secure-storage.ts';
 import { sqlite } from './src/services/sqlite.ts';
 import { systemBars } from './src/services/system-bars.ts';
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address when the app is built");
+
 registerApp({
   appState,
+  backend: createHttpBackend(apiUrl),
   clipboard,
   connectivity,
   deviceLocale,

@@ -2,9 +2,11 @@
 import '@expo/metro-runtime';
 import { registerApp } from '../src/register-app.tsx';
 import { appState } from '../src/services/app-state.ts';
+import { createHttpBackend } from '../src/services/backend-http.ts';
 import { clipboard } from '../src/services/clipboard.ts';
 import { deviceLocale } from '../src/services/device-locale.ts';
 import { ids } from '../src/services/ids.ts';
+import { API_URL } from './api-url.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
 import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
 import { secureStorage } from './stand-ins/secure-storage.ts';
@@ -12,6 +14,7 @@ import { sqlite } from './stand-ins/sqlite.ts';
 
 registerApp({
   appState,
+  backend: createHttpBackend(API_URL),
   clipboard,
   connectivity,
   deviceLocale,

@@ -1,17 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createEmitter } from '../src/services/emitter.ts';
 import type { HapticEffect } from '../src/services/haptics.ts';
+import { createInMemoryBackend } from './in-memory-backend.ts';
 import { createNodeSqlite } from './node-sqlite.ts';
-
-function createEmitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
-    subscribe(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
 
 function createFakeAppState() {
   const { subscribe, emit } = createEmitter<boolean>();
@@ -90,6 +81,7 @@ function createFakeSystemBars() {
 export function createFakeServices({ languageTags = ['en-US'] } = {}) {
   return {
     appState: createFakeAppState(),
+    backend: createInMemoryBackend(),
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),
     deviceLocale: { getLanguageTags: () => languageTags },

@@ -73,3 +73,8 @@ export function applyChanges<Target extends object>(
   }
   return result;
 }
+
+export function applySongChanges<Target extends SongFields>(target: Target, changes: SongChanges): Target {
+  const { sheet, ...detailChanges } = changes;
+  return { ...target, ...applyChanges<SongFields>(target, detailChanges), ...sheet?.value };
+}

@@ -1,6 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AppShell } from '../features/shell/AppShell.tsx';
 
 export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppShell>
+  );
 }

@@ -1,4 +1,5 @@
 import type { AppState } from './app-state.ts';
+import type { Backend } from './backend.ts';
 import type { Clipboard } from './clipboard.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DeviceLocale } from './device-locale.ts';
@@ -15,6 +16,7 @@ import type { SystemBars } from './system-bars.ts';
  */
 export interface Services {
   appState: AppState;
+  backend: Backend;
   clipboard: Clipboard;
   connectivity: Connectivity;
   deviceLocale: DeviceLocale;

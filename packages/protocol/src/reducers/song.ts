@@ -1,4 +1,4 @@
-import { applyChanges } from '../changes.ts';
+import { applyChanges, applySongChanges } from '../changes.ts';
 import type { Song, SongConflict, SongNote } from '../entities.ts';
 import { EMPTY_SONG_FIELDS } from '../fields.ts';
 import type { Reducer } from './reducer.ts';
@@ -23,10 +23,8 @@ export const reduceSong: Reducer<Song> = (song, mutation, author) => {
           replacedSheetHashes: [],
         }
       );
-    case 'updateSong': {
-      const { sheet, ...detailChanges } = mutation.changes;
-      return song && { ...applyChanges(song, detailChanges), ...sheet?.value };
-    }
+    case 'updateSong':
+      return song && applySongChanges(song, mutation.changes);
     case 'deleteSong':
       return song && { ...song, deletedAt: song.deletedAt ?? mutation.createdAt };
     case 'restoreSong':

@@ -1,0 +1,99 @@
+import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createEmitter } from '../services/emitter.ts';
+import type { Sqlite, SqliteConnection } from '../services/sqlite.ts';
+import { MIGRATIONS } from './migrations.ts';
+
+/** A query builder with exclusive use of the connection. It is valid only inside `read` or `write`. */
+export type Executor = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+
+/** One user's SQLite file. `read` and `write` run one at a time, so calling one inside another deadlocks. */
+export interface Database {
+  read<Result>(query: (executor: Executor) => PromiseLike<Result>): Promise<Result>;
+  /** Runs `change` in a transaction. */
+  write<Result>(change: (executor: Executor) => PromiseLike<Result>): Promise<Result>;
+  /** Calls `listener` after each commit with the names of the tables that it wrote. */
+  subscribe(listener: (tableNames: ReadonlySet<string>) => void): () => void;
+  close(): Promise<void>;
+  deleteFile(): Promise<void>;
+}
+
+const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
+
+function createDatabase(connection: SqliteConnection): Database {
+  const mutex = new Mutex();
+  const commits = createEmitter<ReadonlySet<string>>();
+  let writtenTableNames = new Set<string>();
+
+  const executor = drizzle(
+    async (statement, parameters, method) => {
+      const tableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
+      if (tableName) writtenTableNames.add(tableName);
+      const rows = await connection.executeRaw(statement, parameters);
+      // For `get`, drizzle expects the row itself or undefined, although its type says array.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    // drizzle reads `casing` only from its third argument.
+    undefined,
+    { casing: 'snake_case' },
+  );
+
+  async function runTransaction<Result>(
+    change: (executor: Executor) => PromiseLike<Result>,
+  ): Promise<Result> {
+    await connection.executeRaw('begin immediate', []);
+    try {
+      const result = await change(executor);
+      await connection.executeRaw('commit', []);
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has already rolled back. That second error must not replace the cause.
+      await Promise.allSettled([connection.executeRaw('rollback', [])]);
+      throw error;
+    }
+  }
+
+  return {
+    read: (query) => mutex.runExclusive(async () => query(executor)),
+    write: (change) =>
+      mutex.runExclusive(async () => {
+        writtenTableNames = new Set();
+        const result = await runTransaction(change);
+        commits.emit(writtenTableNames);
+        return result;
+      }),
+    subscribe: commits.subscribe,
+    close: () => mutex.runExclusive(() => connection.close()),
+    deleteFile: () => mutex.runExclusive(() => connection.deleteFile()),
+  };
+}
+
+async function migrateDatabase(database: Database): Promise<void> {
+  const [version] = await database.read((executor) => executor.get<[number]>(sql`pragma user_version`));
+  if (version > MIGRATIONS.length) {
+    throw new Error(`Database schema version ${version} is newer than the supported ${MIGRATIONS.length}`);
+  }
+  if (version === MIGRATIONS.length) return;
+  await database.write(async (executor) => {
+    for (const statement of MIGRATIONS.slice(version).flat()) await executor.run(sql.raw(statement));
+    await executor.run(sql.raw(`pragma user_version = ${MIGRATIONS.length}`));
+  });
+}
+
+/** Opens the file of `userId`, creating and migrating it as needed. */
+export async function openDatabase(sqlite: Sqlite, userId: string): Promise<Database> {
+  const connection = await sqlite.openConnection(`user-${userId}.sqlite`);
+  const database = createDatabase(connection);
+  try {
+    // The app has one connection, so it can keep its lock, and WAL then needs no shared memory.
+    for (const pragma of ['locking_mode = exclusive', 'journal_mode = wal', 'foreign_keys = on']) {
+      await connection.executeRaw(`pragma ${pragma}`, []);
+    }
+    await migrateDatabase(database);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,21 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// Data that stays on this phone.
+
+/** How this player reads a song. A song with no row uses the defaults. */
+export const songViews = sqliteTable('song_views', {
+  songId: text().notNull(),
+  transpose: integer().notNull(),
+  notation: text({ enum: ['chords', 'degrees', 'lyrics'] }).notNull(),
+  accidentals: text({ enum: ['sharps', 'flats'] }),
+  playerCapoFret: integer(),
+  fontSize: integer().notNull(),
+  sessionFontSize: integer().notNull(),
+  scrollSpeed: integer().notNull(),
+});
+
+/** Settings and drafts by key; see local-values.ts. */
+export const localValues = sqliteTable('local_values', {
+  key: text().notNull(),
+  json: text().notNull(),
+});

@@ -1,0 +1,41 @@
+import type { Mutation, RejectionCode, SongFields, SyncDocument } from '@setlist/protocol';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// The state of the sync loop. Keys, indexes and triggers of all tables are in migrations.ts.
+
+/** Each document as the server last sent it. */
+export const serverDocuments = sqliteTable('server_documents', {
+  documentId: text().notNull(),
+  version: text().notNull(),
+  document: text({ mode: 'json' }).$type<SyncDocument>().notNull(),
+});
+
+/** The mutations that the server has not answered, sent in order of `priority`, then `sequence`. */
+export const outbox = sqliteTable('outbox', {
+  sequence: integer().primaryKey(),
+  priority: integer().notNull(),
+  mutationId: text().notNull(),
+  name: text().$type<Mutation['name']>().notNull(),
+  mutation: text({ mode: 'json' }).$type<Mutation>().notNull(),
+});
+
+/** The documents that each mutation in the outbox addresses. */
+export const outboxDocuments = sqliteTable('outbox_documents', {
+  documentId: text().notNull(),
+  mutationId: text().notNull(),
+});
+
+/** Has exactly one row. */
+export const syncState = sqliteTable('sync_state', {
+  manifestEtag: text(),
+  hasCompletedFirstSync: integer({ mode: 'boolean' }).notNull(),
+});
+
+/** A song as the user saved it in a mutation that the server rejected, kept until they save or discard it. */
+export const rejectedSongEdits = sqliteTable('rejected_song_edits', {
+  mutationId: text().notNull(),
+  songId: text().notNull(),
+  rejection: text().$type<RejectionCode>().notNull(),
+  editedAt: integer().notNull(),
+  fields: text({ mode: 'json' }).$type<SongFields>().notNull(),
+});

@@ -1,0 +1,122 @@
+import type { BandMember, Profile, SetlistItem, SetlistKind, SongSource, VoteValue } from '@setlist/protocol';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// What screens read: the server's documents with the outbox replayed. Only src/sync writes these tables.
+
+/** Has one row, the signed-in user's. */
+export const profiles = sqliteTable('profiles', {
+  id: text().notNull(),
+  displayName: text().notNull(),
+  locale: text().$type<Profile['locale']>().notNull(),
+  theme: text().$type<Profile['theme']>().notNull(),
+  preferFlats: integer({ mode: 'boolean' }).notNull(),
+  createdAt: integer().notNull(),
+  formerBandShares: text({ mode: 'json' }).$type<Profile['formerBandShares']>().notNull(),
+});
+
+/** Own artists and those of shared songs. A deleted artist has no row. */
+export const artists = sqliteTable('artists', {
+  id: text().notNull(),
+  ownerId: text().notNull(),
+  name: text().notNull(),
+  /** `foldText(name)`. Artists with the same value are shown as one. */
+  foldedName: text().notNull(),
+  createdAt: integer().notNull(),
+});
+
+/** Own and shared songs, deleted ones included. */
+export const songs = sqliteTable('songs', {
+  /** The rowid in the full-text table `song_search(title, artist_name, lyrics)`. */
+  searchId: integer().primaryKey(),
+  id: text().notNull(),
+  ownerId: text().notNull(),
+  title: text().notNull(),
+  foldedTitle: text().notNull(),
+  artistId: text(),
+  /** Copied from `artists`; null when the song has no artist or its artist is deleted. */
+  artistName: text(),
+  foldedArtistName: text(),
+  originalKey: text(),
+  writtenCapoFret: integer().notNull(),
+  bpm: integer(),
+  durationSeconds: integer(),
+  timeSignature: text(),
+  tags: text({ mode: 'json' }).$type<string[]>().notNull(),
+  referenceUrl: text(),
+  source: text().$type<SongSource>().notNull(),
+  createdAt: integer().notNull(),
+  updatedAt: integer().notNull(),
+  deletedAt: integer(),
+  isErased: integer({ mode: 'boolean' }).notNull(),
+  body: text().notNull(),
+  /** The body without chords, labels and tablature. */
+  lyrics: text().notNull(),
+});
+
+/** The tags of own songs that are not deleted. */
+export const songTags = sqliteTable('song_tags', {
+  songId: text().notNull(),
+  foldedTag: text().notNull(),
+  tag: text().notNull(),
+});
+
+/** An empty note has no row. */
+export const songNotes = sqliteTable('song_notes', {
+  songId: text().notNull(),
+  text: text().notNull(),
+});
+
+/** A dismissed conflict has no row. */
+export const songConflicts = sqliteTable('song_conflicts', {
+  id: text().notNull(),
+  songId: text().notNull(),
+  createdAt: integer().notNull(),
+  originalKey: text(),
+  writtenCapoFret: integer().notNull(),
+  body: text().notNull(),
+});
+
+export const bands = sqliteTable('bands', {
+  id: text().notNull(),
+  name: text().notNull(),
+  ownerId: text().notNull(),
+  inviteCode: text(),
+  createdAt: integer().notNull(),
+  members: text({ mode: 'json' }).$type<BandMember[]>().notNull(),
+});
+
+/** Rows of a band that the user has just left remain until the next sync, so a query joins `bands`. */
+export const repertoireEntries = sqliteTable('repertoire_entries', {
+  /** `bandId:songId` */
+  id: text().notNull(),
+  bandId: text().notNull(),
+  songId: text().notNull(),
+  addedBy: text(),
+  addedAt: integer().notNull(),
+  score: integer().notNull(),
+  ownVote: integer().$type<VoteValue>().notNull(),
+});
+
+/** A deleted setlist has no row. Like `repertoireEntries`, a band's setlist is shown only with its band. */
+export const setlists = sqliteTable('setlists', {
+  id: text().notNull(),
+  ownerId: text().notNull(),
+  bandId: text(),
+  name: text().notNull(),
+  kind: text().$type<SetlistKind>().notNull(),
+  date: text(),
+  notes: text(),
+  createdAt: integer().notNull(),
+  updatedAt: integer().notNull(),
+});
+
+export const setlistItems = sqliteTable('setlist_items', {
+  setlistId: text().notNull(),
+  position: integer().notNull(),
+  /** Null for a heading. The song may have no row in `songs`. */
+  songId: text(),
+  item: text({ mode: 'json' }).$type<SetlistItem>().notNull(),
+});
+
+export type SongRow = typeof songs.$inferSelect;
+export type SetlistRow = typeof setlists.$inferSelect;

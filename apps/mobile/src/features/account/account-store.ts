@@ -1,0 +1,81 @@
+import type { AuthTokenResponse } from '@setlist/protocol';
+import { Mutex } from 'async-mutex';
+import { createEmitter } from '../../services/emitter.ts';
+import type { Services } from '../../services/services.ts';
+import { openAccount, type Account } from './account.ts';
+import { deleteCredential, readCredential, revokeQueuedTokens, saveCredential } from './credential-store.ts';
+
+export type AccountState =
+  | { status: 'loading' }
+  | { status: 'signedOut' }
+  | { status: 'signedIn'; account: Account }
+  | { status: 'failed'; error: unknown };
+
+export interface AccountStore {
+  getState: () => AccountState;
+  subscribe: (listener: () => void) => () => void;
+  /** Opens the account of the saved credential, if there is one. */
+  load(): Promise<void>;
+  /** Replaces the open account, whose file and outbox stay on the phone for its next sign-in. */
+  signIn(response: AuthTokenResponse): Promise<void>;
+  /** Deletes the user's file from the phone and revokes the token. */
+  signOut(): Promise<void>;
+  unload(): Promise<void>;
+}
+
+export function createAccountStore(services: Services): AccountStore {
+  const changes = createEmitter<AccountState>();
+  const mutex = new Mutex();
+  let state: AccountState = { status: 'loading' };
+
+  function setState(nextState: AccountState): void {
+    state = nextState;
+    changes.emit(state);
+  }
+
+  /** Stops the open account, passes it to `release`, then enters the state that `getNextState` returns. */
+  function changeAccount(
+    getNextState: () => Promise<AccountState>,
+    release = (account: Account): Promise<void> => account.database.close(),
+  ): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const previousState = state;
+      setState({ status: 'loading' });
+      try {
+        if (previousState.status === 'signedIn') {
+          previousState.account.sync.stop();
+          previousState.account.queryClient.clear();
+          await release(previousState.account);
+        }
+        setState(await getNextState());
+      } catch (error) {
+        setState({ status: 'failed', error });
+      }
+    });
+  }
+
+  async function loadSavedState(): Promise<AccountState> {
+    const credential = await readCredential(services);
+    void revokeQueuedTokens(services);
+    return credential
+      ? { status: 'signedIn', account: await openAccount(services, credential) }
+      : { status: 'signedOut' };
+  }
+
+  return {
+    getState: () => state,
+    subscribe: changes.subscribe,
+    load: () => changeAccount(loadSavedState),
+    signIn: ({ credential, profile }) =>
+      changeAccount(async () => {
+        await saveCredential(services, credential);
+        return { status: 'signedIn', account: await openAccount(services, credential, [profile]) };
+      }),
+    signOut: () =>
+      changeAccount(loadSavedState, async (account) => {
+        await account.database.deleteFile();
+        await deleteCredential(services, account.authToken);
+      }),
+    unload: () => changeAccount(async () => ({ status: 'loading' })),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Credential, SyncDocument } from '@setlist/protocol';
+import type { QueryClient } from '@tanstack/react-query';
+import { openDatabase, type Database } from '../../database/database.ts';
+import type { Services } from '../../services/services.ts';
+import { storeQueryResult } from '../../sync/pull-documents.ts';
+import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
+import { createQueryClient } from './query-client.ts';
+
+/** Everything that belongs to the signed-in user. Nothing in it is shared with the phone's next user. */
+export interface Account extends Credential {
+  /** Differs each time that an account is opened. */
+  instanceId: string;
+  database: Database;
+  queryClient: QueryClient;
+  sync: SyncClient;
+}
+
+/** Opens the user's database, stores `documents` in it and starts syncing. It needs no network. */
+export async function openAccount(
+  services: Services,
+  credential: Credential,
+  documents: SyncDocument[] = [],
+): Promise<Account> {
+  const { backend, ids, sqlite } = services;
+  const database = await openDatabase(sqlite, credential.userId);
+  const context = { ...credential, backend, database, ids, getTime: () => Date.now() };
+  if (documents.length > 0) {
+    await storeQueryResult(context, { documents, missingIds: [] }).catch(async (error: unknown) => {
+      await database.close();
+      throw error;
+    });
+  }
+  return {
+    ...credential,
+    instanceId: ids.createId(),
+    database,
+    queryClient: createQueryClient(database),
+    sync: startSyncClient(context, services),
+  };
+}

@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
+import type { Executor } from '../../database/database.ts';
+import { useAccount } from './account-context.ts';
+
+export interface DatabaseQuery<Data> {
+  /** Identifies the query and all of its arguments. */
+  key: QueryKey;
+  /** Every table that `read` uses. A commit to one of them runs it again. */
+  tables: readonly Table[];
+  /** Must not resolve with undefined: use null for a missing row. */
+  read: (executor: Executor, userId: string) => PromiseLike<Data>;
+  /** Shows the result of the previous `key` while the new one loads, as a search does. */
+  keepsPreviousData?: boolean;
+}
+
+/** Returns the result of `query`, and renders again whenever it changes. */
+export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
+  const { database, userId } = useAccount();
+  return useQuery({
+    queryKey: query.key,
+    queryFn: () => database.read((executor) => query.read(executor, userId)),
+    meta: { tableNames: query.tables.map(getTableName) },
+    placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

@@ -1,0 +1,33 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Library from 'lucide-react-native/icons/library';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { TabBar } from '../../ui/TabBar.tsx';
+
+const TABS = [
+  { name: 'index', titleKey: 'common.tab.library', TabIcon: Library },
+  { name: 'setlists', titleKey: 'common.tab.setlists', TabIcon: ListMusic },
+  { name: 'bands', titleKey: 'common.tab.bands', TabIcon: Users },
+  { name: 'settings', titleKey: 'common.tab.settings', TabIcon: Settings },
+] as const;
+
+export function MainTabs(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name, titleKey, TabIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: translate(titleKey),
+            tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

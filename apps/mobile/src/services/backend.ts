@@ -1,0 +1,58 @@
+import type {
+  AuthTokenRequest,
+  AuthTokenResponse,
+  ClientMessage,
+  DocumentQueryResult,
+  ErrorCode,
+  JoinBandResult,
+  Manifest,
+  MutationBatch,
+  MutationResult,
+  ServerMessage,
+  SignInCodeRequest,
+} from '@setlist/protocol';
+
+/** `offline` also covers a response that is not the server's, such as a Wi-Fi login page. */
+export type BackendErrorCode = ErrorCode | 'offline' | 'timeout';
+
+export class BackendError extends Error {
+  override readonly name = 'BackendError';
+  readonly code: BackendErrorCode;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(code: BackendErrorCode, options: ErrorOptions & { retryAfterSeconds?: number } = {}) {
+    super(`Request failed with code ${code}`, options);
+    this.code = code;
+    this.retryAfterSeconds = options.retryAfterSeconds;
+  }
+}
+
+export interface LiveSocketHandlers {
+  onMessage(message: ServerMessage): void;
+  /** Not called after `LiveSocket.close`. */
+  onClose(): void;
+}
+
+export interface LiveSocket {
+  /** May be called only after the `ready` message. */
+  sendMessage(message: ClientMessage): void;
+  close(): void;
+}
+
+/** The app's server. Each request rejects with a `BackendError`. */
+export interface Backend {
+  requestSignInCode(request: SignInCodeRequest): Promise<void>;
+  createAuthToken(request: AuthTokenRequest): Promise<AuthTokenResponse>;
+  revokeAuthToken(authToken: string): Promise<void>;
+  deleteAccount(authToken: string): Promise<void>;
+  sendMutations(authToken: string, batch: MutationBatch): Promise<MutationResult[]>;
+  /** Resolves with undefined when the manifest still has `etag`. */
+  fetchManifest(
+    authToken: string,
+    etag: string | null,
+  ): Promise<{ manifest: Manifest; etag: string | null } | undefined>;
+  queryDocuments(authToken: string, documentIds: string[]): Promise<DocumentQueryResult>;
+  joinBand(authToken: string, inviteCode: string): Promise<JoinBandResult>;
+  regenerateInviteCode(authToken: string, bandId: string): Promise<void>;
+  openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;
+}

@@ -1,0 +1,156 @@
+import { buildDocumentId, buildSongChanges, hashSheet, LIMITS } from '@setlist/protocol';
+import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../test/builders.ts';
+import { createSyncedDevice } from '../../test/synced-device.ts';
+import { outbox, syncState } from '../database/sync-tables.ts';
+import { songs } from '../database/view-tables.ts';
+import { BackendError } from '../services/backend.ts';
+import { compareManifest, pullDocuments } from './pull-documents.ts';
+import { pushMutations } from './push-mutations.ts';
+
+const song = buildSong();
+const songDocumentId = buildDocumentId('song', song.id);
+
+test("another user's document is dropped when it leaves the manifest", async () => {
+  const device = await createSyncedDevice({ song: [{ ...song, ownerId: OTHER_USER_ID }] });
+
+  device.server.removeDocument(songDocumentId);
+  await compareManifest(device.context);
+
+  expect(await device.readRows(songs)).toEqual([]);
+});
+
+test('a comparison fetches only changed documents', async () => {
+  const device = await createSyncedDevice({ song: [song, buildSong()] });
+  const queryDocuments = jest.spyOn(device.services.backend, 'queryDocuments');
+
+  device.server.putDocument('song', { ...song, bpm: 92 });
+  await compareManifest(device.context);
+
+  expect(queryDocuments.mock.calls).toEqual([[device.context.authToken, [songDocumentId]]]);
+});
+
+test('a comparison reports its progress', async () => {
+  const device = await createSyncedDevice();
+  const totalCount = LIMITS.documentsPerQuery + 1;
+  for (let index = 0; index < totalCount; index++) device.server.putDocument('song', buildSong());
+  const onProgress = jest.fn();
+
+  await compareManifest(device.context, onProgress);
+
+  expect(onProgress).toHaveBeenLastCalledWith({ downloadedCount: LIMITS.documentsPerQuery, totalCount });
+});
+
+test('storing a document outside a comparison clears the ETag', async () => {
+  const device = await createSyncedDevice();
+
+  device.server.putDocument('song', song);
+  await pullDocuments(device.context, [songDocumentId]);
+
+  expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: null }]);
+});
+
+test('an interrupted comparison is completed by the next', async () => {
+  const device = await createSyncedDevice();
+  device.server.putDocument('song', song);
+  jest.spyOn(device.services.backend, 'queryDocuments').mockRejectedValueOnce(new BackendError('offline'));
+  await expect(compareManifest(device.context)).rejects.toThrow('offline');
+
+  await compareManifest(device.context);
+
+  expect(await device.readRows(songs)).toHaveLength(1);
+});
+
+test('a manifest without the profile counts as offline', async () => {
+  const device = await createSyncedDevice();
+  jest
+    .spyOn(device.services.backend, 'fetchManifest')
+    .mockResolvedValue({ manifest: { login: 'required' }, etag: null });
+
+  await expect(compareManifest(device.context)).rejects.toMatchObject({ code: 'offline' });
+});
+
+describe('after the server is restored from a backup', () => {
+  test('missing own documents are uploaded in dependency order', async () => {
+    const [artist, setlist] = [buildArtist(), buildSetlist()];
+    const device = await createSyncedDevice({ setlist: [setlist], song: [song], artist: [artist] });
+    const documentIds = [
+      buildDocumentId('setlist', setlist.id),
+      songDocumentId,
+      buildDocumentId('artist', artist.id),
+    ];
+
+    for (const documentId of documentIds) {
+      device.server.removeDocument(documentId);
+      await compareManifest(device.context);
+    }
+    await pushMutations(device.context);
+
+    expect(device.server.receivedMutations).toMatchObject(
+      ['artist', 'song', 'setlist'].map((kind) => ({ document: { kind } })),
+    );
+  });
+
+  test('an own document that went backwards is retained and uploaded', async () => {
+    const device = await createSyncedDevice({ song: [song] });
+    const restoreBackup = device.server.createBackup();
+    device.server.putDocument('song', { ...song, bpm: 92 });
+    await compareManifest(device.context);
+
+    restoreBackup();
+    await compareManifest(device.context);
+
+    expect(await device.readRows(songs)).toMatchObject([{ bpm: 92 }]);
+    expect(await device.readRows(outbox)).toMatchObject([
+      { mutation: { document: { content: { bpm: 92 } } } },
+    ]);
+  });
+
+  test("a sheet that is not in a newer song's history is uploaded", async () => {
+    const device = await createSyncedDevice({ song: [song] });
+
+    device.server.putDocument('song', { ...song, body: 'C F' });
+    await compareManifest(device.context);
+
+    expect(await device.readRows(outbox)).toMatchObject([
+      { mutation: { document: { content: { body: song.body } } } },
+    ]);
+  });
+
+  test('a sheet that an edit replaced is not uploaded', async () => {
+    const device = await createSyncedDevice({ song: [song] });
+
+    device.server.putDocument('song', { ...song, body: 'C F', replacedSheetHashes: [hashSheet(song)] });
+    await compareManifest(device.context);
+
+    expect(await device.readRows(outbox)).toEqual([]);
+  });
+
+  test('an edit rejected because its song was missing runs again after the upload', async () => {
+    const { server, context, commitMutations } = await createSyncedDevice({ song: [song] });
+    server.removeDocument(songDocumentId);
+    server.getRejection = ({ name }) =>
+      name === 'updateSong' && !server.getDocument(songDocumentId) ? 'noAccess' : null;
+    await commitMutations({
+      name: 'updateSong',
+      songId: song.id,
+      changes: buildSongChanges(song, { bpm: 92 }),
+    });
+
+    await pushMutations(context);
+    await pushMutations(context);
+
+    expect(server.listContents('song')).toMatchObject([{ bpm: 92 }]);
+  });
+
+  test('a rejected upload keeps the document and does not block the outbox', async () => {
+    const device = await createSyncedDevice({ song: [song] });
+    device.server.removeDocument(songDocumentId);
+    device.server.getRejection = () => 'limitExceeded';
+
+    await compareManifest(device.context);
+    await pushMutations(device.context);
+
+    expect(await device.readRows(songs)).toHaveLength(1);
+    expect(await device.readRows(outbox)).toEqual([]);
+  });
+});

@@ -1,0 +1,82 @@
+import { isOwnDocument, isRolledBack, type DocumentQueryResult, type SyncDocument } from '@setlist/protocol';
+import { inArray } from 'drizzle-orm';
+import { insertRows } from '../database/chunks.ts';
+import type { Executor } from '../database/database.ts';
+import { serverDocuments, syncState } from '../database/sync-tables.ts';
+import { appendMutations, readPendingMutations } from './outbox.ts';
+import type { SyncContext } from './sync-context.ts';
+
+export async function readServerDocuments(
+  executor: Executor,
+  documentIds: string[],
+): Promise<Map<string, SyncDocument>> {
+  const rows = await executor
+    .select()
+    .from(serverDocuments)
+    .where(inArray(serverDocuments.documentId, documentIds));
+  return new Map(rows.map((row) => [row.documentId, row.document]));
+}
+
+export async function readStoredVersions(executor: Executor): Promise<Map<string, string>> {
+  const rows = await executor
+    .select({ documentId: serverDocuments.documentId, version: serverDocuments.version })
+    .from(serverDocuments);
+  return new Map(rows.map((row) => [row.documentId, row.version]));
+}
+
+/** Appends an upload for each of `documents` that has none in the outbox. */
+async function queueUploads(
+  executor: Executor,
+  context: SyncContext,
+  documents: SyncDocument[],
+): Promise<void> {
+  if (documents.length === 0) return;
+  const pendingMutations = await readPendingMutations(
+    executor,
+    documents.map((document) => document.documentId),
+  );
+  const uploads = documents
+    .filter(
+      ({ documentId }) => !pendingMutations.get(documentId)?.some(({ name }) => name === 'uploadDocument'),
+    )
+    .map((document) => ({ name: 'uploadDocument', document }) as const);
+  await appendMutations(executor, context, uploads);
+}
+
+/**
+ * Stores the documents of `result` and deletes its missing ones. An own document that the server lost in a
+ * restore from backup is uploaded, and is retained unless the server's copy is newer.
+ */
+export async function storeServerDocuments(
+  executor: Executor,
+  context: SyncContext,
+  result: DocumentQueryResult,
+): Promise<{ changedIds: string[]; retainedIds: string[] }> {
+  const receivedDocuments = new Map(result.documents.map((document) => [document.documentId, document]));
+  const documentIds = [...receivedDocuments.keys(), ...result.missingIds];
+  const storedDocuments = await readServerDocuments(executor, documentIds);
+
+  const rolledBackDocuments = [...storedDocuments.values()].filter(
+    (stored) =>
+      isOwnDocument(stored, context.userId) && isRolledBack(stored, receivedDocuments.get(stored.documentId)),
+  );
+  await queueUploads(executor, context, rolledBackDocuments);
+  const retainedIds = rolledBackDocuments
+    .filter((stored) => stored.updatedAt > (receivedDocuments.get(stored.documentId)?.updatedAt ?? -1))
+    .map((stored) => stored.documentId);
+
+  const changedIds = documentIds.filter(
+    (id) =>
+      storedDocuments.get(id)?.version !== receivedDocuments.get(id)?.version && !retainedIds.includes(id),
+  );
+  if (changedIds.length > 0) {
+    const rows = changedIds
+      .flatMap((id) => receivedDocuments.get(id) ?? [])
+      .map((document) => ({ documentId: document.documentId, version: document.version, document }));
+    await executor.delete(serverDocuments).where(inArray(serverDocuments.documentId, changedIds));
+    await insertRows(executor, serverDocuments, rows);
+    // The saved ETag described the versions that were stored before.
+    await executor.update(syncState).set({ manifestEtag: null });
+  }
+  return { changedIds, retainedIds };
+}

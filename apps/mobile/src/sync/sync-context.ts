@@ -1,0 +1,14 @@
+import type { Database } from '../database/database.ts';
+import type { Backend } from '../services/backend.ts';
+import type { Ids } from '../services/ids.ts';
+
+/** What every step of the sync needs. */
+export interface SyncContext {
+  userId: string;
+  authToken: string;
+  backend: Backend;
+  database: Database;
+  ids: Ids;
+  /** Returns the phone's time in milliseconds since the Unix epoch. */
+  getTime: () => number;
+}

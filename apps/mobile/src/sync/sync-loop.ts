@@ -1,0 +1,114 @@
+import { BackendError } from '../services/backend.ts';
+import { createEmitter } from '../services/emitter.ts';
+import { getBackoffDelayMs } from './backoff.ts';
+import { compareManifest, pullDocuments } from './pull-documents.ts';
+import { pushMutations, type Outcome } from './push-mutations.ts';
+import type { SyncContext } from './sync-context.ts';
+import { classifyFailure, type SyncStatus } from './sync-status.ts';
+
+function mayHaveChangedAccess({ mutation, rejection }: Outcome): boolean {
+  return rejection === 'noAccess' || mutation.name === 'leaveBand' || mutation.name === 'deleteBand';
+}
+
+/** Runs all exchanges of one device with the server, one at a time, and retries with backoff. */
+export class SyncLoop {
+  readonly statusChanges = createEmitter<SyncStatus>();
+  /** Emits the rejected mutations of a batch after they have been rolled back. */
+  readonly rejections = createEmitter<Outcome[]>();
+  status: SyncStatus = { failure: null, download: null };
+
+  private readonly context: SyncContext;
+  private readonly changedIds = new Set<string>();
+  private isManifestStale = true;
+  private hasWork = false;
+  private isStopped = false;
+  private failureCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private currentRun: Promise<void> | undefined;
+
+  constructor(context: SyncContext) {
+    this.context = context;
+  }
+
+  /** Sends the outbox and fetches `documentIds`. During a backoff, both wait for the retry. */
+  requestSync(documentIds: readonly string[] = []): void {
+    for (const documentId of documentIds) this.changedIds.add(documentId);
+    if (this.retryTimer === undefined) void this.startRun();
+  }
+
+  /** Compares the manifest and sends the outbox at once. Resolves when that ends; `status` tells how. */
+  syncAll(): Promise<void> {
+    this.isManifestStale = true;
+    return this.startRun();
+  }
+
+  /** Starts no further pass. A request in flight is not awaited, since it can take a whole timeout. */
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private startRun(): Promise<void> {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    this.hasWork = true;
+    if (this.isStopped) return Promise.resolve();
+    this.currentRun ??= this.runUntilIdle();
+    return this.currentRun;
+  }
+
+  private async runUntilIdle(): Promise<void> {
+    try {
+      while (this.hasWork && !this.isStopped) {
+        this.hasWork = false;
+        await this.runPass();
+        this.failureCount = 0;
+        this.updateStatus({ failure: null });
+      }
+    } catch (error) {
+      this.scheduleRetry(error);
+      this.updateStatus({ failure: classifyFailure(error), download: null });
+    } finally {
+      this.currentRun = undefined;
+    }
+  }
+
+  private async runPass(): Promise<void> {
+    const changedIds = [...this.changedIds];
+    this.changedIds.clear();
+    // Pulling precedes pushing, so that a document lost by a restore from backup is uploaded before its edits.
+    if (this.isManifestStale) {
+      this.isManifestStale = false;
+      await compareManifest(this.context, (download) => this.updateStatus({ failure: null, download }));
+      this.updateStatus({ download: null });
+    } else {
+      await pullDocuments(this.context, changedIds);
+    }
+
+    while (!this.isStopped) {
+      const outcomes = await pushMutations(this.context);
+      if (!outcomes) break;
+      this.updateStatus({ failure: null });
+      if (outcomes.some(mayHaveChangedAccess)) this.isManifestStale = this.hasWork = true;
+      const rejectedOutcomes = outcomes.filter((outcome) => outcome.rejection);
+      if (rejectedOutcomes.length > 0) this.rejections.emit(rejectedOutcomes);
+    }
+  }
+
+  private scheduleRetry(error: unknown): void {
+    if (this.isStopped) return;
+    this.failureCount += 1;
+    const retryAfterMs = error instanceof BackendError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
+    this.retryTimer = setTimeout(
+      () => void this.syncAll(),
+      Math.max(retryAfterMs, getBackoffDelayMs(this.failureCount)),
+    );
+  }
+
+  private updateStatus(changes: Partial<SyncStatus>): void {
+    const status = { ...this.status, ...changes };
+    if (status.failure === this.status.failure && status.download === this.status.download) return;
+    this.status = status;
+    this.statusChanges.emit(status);
+  }
+}

@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildDocumentId,
+  CODE_ALPHABET,
+  CODE_LENGTH,
+  getAddressedDocumentIds,
+  mutationSchema,
+  normalizeCode,
+  type Band,
+  type ClientMessage,
+  type Mutation,
+  type MutationResult,
+  type Profile,
+  type RejectionCode,
+  type ServerMessage,
+} from '@setlist/protocol';
+import {
+  BackendError,
+  type Backend,
+  type BackendErrorCode,
+  type LiveSocketHandlers,
+} from '../src/services/backend.ts';
+import { buildMember, buildProfile } from './builders.ts';
+import { createInMemoryDocuments } from './in-memory-documents.ts';
+
+function createCode() {
+  return Array.from(
+    { length: CODE_LENGTH },
+    () => CODE_ALPHABET[Math.floor(Math.random() * CODE_ALPHABET.length)],
+  ).join('');
+}
+
+/** The server's side of one user. Access rules are the real server's, and are tested there. */
+function createServerAccount(email: string, profile: Profile) {
+  const sockets = new Set<LiveSocketHandlers>();
+  const sendToSocket = (socket: LiveSocketHandlers, message: ServerMessage) =>
+    void Promise.resolve().then(() => sockets.has(socket) && socket.onMessage(message));
+  const sendMessage = (message: ServerMessage) => sockets.forEach((socket) => sendToSocket(socket, message));
+  const documents = createInMemoryDocuments((documentId) =>
+    sendMessage({ type: 'documentsChanged', documentIds: [documentId] }),
+  );
+  documents.putDocument('profile', profile);
+  return {
+    ...documents,
+    email,
+    userId: profile.id,
+    sockets,
+    sendToSocket,
+    /** Sends `message` to the user's open sockets. */
+    sendMessage,
+    receivedMessages: [] as ClientMessage[],
+    receivedMutations: [] as Mutation[],
+    /** Replace it to reject mutations. */
+    getRejection: (() => null) as (mutation: Mutation) => RejectionCode | null,
+  };
+}
+
+type ServerAccount = ReturnType<typeof createServerAccount>;
+
+function runMutation(account: ServerAccount, mutation: Mutation): MutationResult {
+  account.receivedMutations.push(mutation);
+  const rejection = account.getRejection(mutation);
+  if (!rejection) {
+    account.applyMutation(mutation, {
+      userId: account.userId,
+      displayName: account.listContents('profile')[0].displayName,
+    });
+    for (const band of account.listContents('band')) {
+      if (band.inviteCode === null) account.putDocument('band', { ...band, inviteCode: createCode() });
+    }
+  }
+  return {
+    mutationId: mutation.id,
+    rejection,
+    documentIds: getAddressedDocumentIds(mutation, account.userId),
+  };
+}
+
+export function createInMemoryBackend() {
+  const accountsByEmail = new Map<string, ServerAccount>();
+  const accountsByToken = new Map<string, ServerAccount>();
+  const signInCodes = new Map<string, string>();
+  const results = new Map<string, MutationResult>();
+  const joinableBands: Band[] = [];
+  let failure: BackendErrorCode | null = null;
+
+  function throwFailure() {
+    if (failure) throw new BackendError(failure);
+  }
+
+  function authenticateRequest(authToken: string) {
+    throwFailure();
+    const account = accountsByToken.get(authToken);
+    if (!account) throw new BackendError('unauthorized');
+    return account;
+  }
+
+  function createAccount(email: string, profile = buildProfile()) {
+    const account = createServerAccount(email, profile);
+    accountsByEmail.set(email, account);
+    return account;
+  }
+
+  function createCredential(account: ServerAccount) {
+    const authToken = randomUUID();
+    accountsByToken.set(authToken, account);
+    return { userId: account.userId, email: account.email, authToken };
+  }
+
+  const backend: Backend = {
+    async requestSignInCode({ email }) {
+      throwFailure();
+      signInCodes.set(email, createCode());
+    },
+    async createAuthToken({ email, code }) {
+      throwFailure();
+      if (!signInCodes.has(email)) throw new BackendError('expiredCode');
+      if (signInCodes.get(email) !== normalizeCode(code)) throw new BackendError('wrongCode');
+      signInCodes.delete(email);
+      const account =
+        accountsByEmail.get(email) ??
+        createAccount(email, buildProfile({ id: randomUUID(), displayName: '' }));
+      return {
+        credential: createCredential(account),
+        profile: account.getDocument(buildDocumentId('profile', account.userId))!,
+      };
+    },
+    async revokeAuthToken(authToken) {
+      authenticateRequest(authToken);
+      accountsByToken.delete(authToken);
+    },
+    async deleteAccount(authToken) {
+      accountsByEmail.delete(authenticateRequest(authToken).email);
+      accountsByToken.delete(authToken);
+    },
+    async sendMutations(authToken, { mutations }) {
+      const account = authenticateRequest(authToken);
+      return mutations.map((mutation) => {
+        if (!results.has(mutation.id))
+          results.set(mutation.id, runMutation(account, mutationSchema.parse(mutation)));
+        return results.get(mutation.id)!;
+      });
+    },
+    async fetchManifest(authToken, knownEtag) {
+      const manifest = authenticateRequest(authToken).getManifest();
+      const etag = JSON.stringify(manifest);
+      return etag === knownEtag ? undefined : { manifest, etag };
+    },
+    async queryDocuments(authToken, documentIds) {
+      const { getDocument } = authenticateRequest(authToken);
+      return {
+        documents: documentIds.flatMap((id) => getDocument(id) ?? []),
+        missingIds: documentIds.filter((id) => !getDocument(id)),
+      };
+    },
+    async joinBand(authToken, inviteCode) {
+      const account = authenticateRequest(authToken);
+      const band = [...account.listContents('band'), ...joinableBands].find(
+        (candidate) => candidate.inviteCode === normalizeCode(inviteCode),
+      );
+      if (!band) throw new BackendError('invalidInviteCode');
+      const wasMember = band.members.some((member) => member.userId === account.userId);
+      if (!wasMember)
+        account.putDocument('band', {
+          ...band,
+          members: [...band.members, buildMember({ userId: account.userId })],
+        });
+      return { bandId: band.id, wasMember };
+    },
+    async regenerateInviteCode(authToken, bandId) {
+      const account = authenticateRequest(authToken);
+      const band = account.listContents('band').find(({ id }) => id === bandId);
+      if (!band) throw new BackendError('notFound');
+      account.putDocument('band', { ...band, inviteCode: createCode() });
+    },
+    openLiveSocket(authToken, handlers) {
+      const account = failure ? undefined : accountsByToken.get(authToken);
+      let isClosed = false;
+      account?.sockets.add(handlers);
+      account?.sendToSocket(handlers, { type: 'ready' });
+      if (!account) void Promise.resolve().then(() => isClosed || handlers.onClose());
+      return {
+        sendMessage(message) {
+          if (message.type === 'ping') account?.sendToSocket(handlers, { type: 'pong' });
+          else account?.receivedMessages.push(message);
+        },
+        close() {
+          isClosed = true;
+          account?.sockets.delete(handlers);
+        },
+      };
+    },
+  };
+
+  return {
+    ...backend,
+    accountsByEmail,
+    /** Clear it to expire every token. */
+    accountsByToken,
+    /** The pending code of each address. Clear it to expire them. */
+    signInCodes,
+    joinableBands,
+    createAccount,
+    createCredential,
+    /** Makes every request fail with `code` and closes the sockets. Null ends the failure. */
+    setFailure(code: BackendErrorCode | null) {
+      failure = code;
+      if (!code) return;
+      for (const { sockets } of accountsByEmail.values()) sockets.forEach((socket) => socket.onClose());
+    },
+  };
+}

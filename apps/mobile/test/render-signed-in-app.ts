@@ -1,0 +1,30 @@
+import { act } from '@testing-library/react-native';
+import { saveCredential } from '../src/features/account/credential-store.ts';
+import { createFakeServices } from './fake-services.ts';
+import { renderApp } from './render-app.tsx';
+import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
+
+/**
+ * Renders the app for a signed-in user whose phone has already synced `documents`.
+ *
+ * @example await renderSignedInApp({ initialUrl: `/songs/${song.id}`, documents: { song: [song] } })
+ */
+export async function renderSignedInApp({
+  initialUrl = '/',
+  documents = {} as DocumentsByKind,
+  isOffline = false,
+  services = createFakeServices(),
+} = {}) {
+  const { server, credential, context } = await createSyncedDevice(documents, services);
+  await context.database.close();
+  await saveCredential(services, credential);
+
+  function applyOffline(value: boolean) {
+    services.backend.setFailure(value ? 'offline' : null);
+    services.connectivity.setConnected(!value);
+  }
+
+  applyOffline(isOffline);
+  const app = await renderApp({ initialUrl, services });
+  return { ...app, server, setOffline: (value: boolean) => act(async () => applyOffline(value)) };
+}
