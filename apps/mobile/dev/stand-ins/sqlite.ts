@@ -1,4 +1,5 @@
 import { sqlite as opSqlite, type Sqlite } from '../../src/services/sqlite.ts';
+import { acquireSingleTabLock } from '../single-tab-lock.ts';
 
 const RESET_STATEMENTS = [
   'PRAGMA writable_schema = ON',
@@ -8,9 +9,12 @@ const RESET_STATEMENTS = [
   'VACUUM',
 ];
 
+const singleTabLock = acquireSingleTabLock();
+
 /** op-sqlite's browser build cannot delete a file, so `deleteFile` resets the database to an empty one. */
 export const sqlite: Sqlite = {
   async openConnection(fileName) {
+    await singleTabLock;
     const connection = await opSqlite.openConnection(fileName);
     return {
       ...connection,

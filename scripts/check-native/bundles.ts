@@ -1,0 +1,44 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
+
+const MAX_BUNDLE_BYTES = 9_000_000;
+const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
+const ENTRY_SOURCE = '/apps/mobile/index.ts';
+/** Matched against the paths in a source map, which start at the workspace root. */
+const FORBIDDEN_SOURCE_PATTERNS = [
+  /^\/(apps|packages)\/[^/]+\/(dev|test)\//,
+  /^\/(apps|packages)\/.+\.test\.tsx?$/,
+  /^\/(apps\/server|bench|e2e|scripts)\//,
+  /\/node_modules\/(react-native-web|@sqlite\.org|@testing-library)\//,
+];
+
+interface ExportMetadata {
+  fileMetadata: Record<'ios' | 'android', { bundle: string }>;
+}
+
+async function checkBundle(platform: string, bundlePath: string): Promise<string[]> {
+  const { size } = await stat(bundlePath);
+  const { sources }: { sources: string[] } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
+
+  const problems = sources
+    .filter((source) => FORBIDDEN_SOURCE_PATTERNS.some((pattern) => pattern.test(source)))
+    .map((source) => `contains ${source}`);
+  // If the format of the paths changed, the patterns would match nothing and pass.
+  if (!sources.includes(ENTRY_SOURCE)) problems.push(`has a source map without ${ENTRY_SOURCE}`);
+  if (path.extname(bundlePath) !== '.hbc') problems.push('is not Hermes bytecode');
+  if (size > MAX_BUNDLE_BYTES) problems.push(`has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
+  return problems.map((problem) => `The ${platform} bundle ${problem}`);
+}
+
+/** Exports the production entry point for iOS and Android, and returns the problems of both bundles. */
+export async function checkBundles(): Promise<string[]> {
+  await runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]);
+  const metadataPath = path.join(OUTPUT_DIRECTORY, 'metadata.json');
+  const { fileMetadata }: ExportMetadata = JSON.parse(await readFile(metadataPath, 'utf8'));
+  return [
+    ...(await checkBundle('iOS', path.join(OUTPUT_DIRECTORY, fileMetadata.ios.bundle))),
+    ...(await checkBundle('Android', path.join(OUTPUT_DIRECTORY, fileMetadata.android.bundle))),
+  ];
+}

@@ -1,0 +1,69 @@
+import { globSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import mobilePackage from '../../apps/mobile/package.json' with { type: 'json' };
+import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
+
+/** Every permission that the app may declare, with what uses it. */
+const PERMISSION_USES: Record<string, string> = {
+  'android.permission.ACCESS_NETWORK_STATE': 'the connectivity service',
+  'android.permission.ACCESS_WIFI_STATE': 'the connectivity service',
+  'android.permission.INTERNET': 'sync',
+  'android.permission.VIBRATE': 'the haptics service',
+  NSLocalNetworkUsageDescription: 'a server on the local network',
+};
+const LIBRARY_MANIFEST_GLOB = '{.,../..}/node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
+
+interface IntrospectedConfig {
+  locales: Record<string, string>;
+  android: { blockedPermissions: string[] };
+  _internal: {
+    modResults: {
+      ios: { infoPlist: { UIBackgroundModes?: string[] } };
+      android: { manifest: { manifest: { 'uses-permission': { $: { 'android:name': string } }[] } } };
+    };
+  };
+}
+
+/** Returns the permissions that Gradle merges in from libraries, which introspection does not show. */
+function readLibraryPermissions(): string[] {
+  return globSync(LIBRARY_MANIFEST_GLOB, { cwd: MOBILE_DIRECTORY }).flatMap((manifestPath) => {
+    const manifest = readFileSync(path.join(MOBILE_DIRECTORY, manifestPath), 'utf8');
+    return manifest.match(/(?<=<uses-permission[^>]*android:name=")[^"]+/g) ?? [];
+  });
+}
+
+function getAndroidPermissions(config: IntrospectedConfig): string[] {
+  const { manifest } = config._internal.modResults.android.manifest;
+  const appPermissions = manifest['uses-permission'].map((element) => element.$['android:name']);
+  return [...new Set([...appPermissions, ...readLibraryPermissions()])].filter(
+    (permission) => !config.android.blockedPermissions.includes(permission),
+  );
+}
+
+function checkTranslations(config: IntrospectedConfig, usageKeys: readonly string[]): string[] {
+  return Object.values(config.locales).flatMap((localePath) => {
+    const { ios }: { ios: object } = JSON.parse(
+      readFileSync(path.join(MOBILE_DIRECTORY, localePath), 'utf8'),
+    );
+    return usageKeys.filter((key) => !(key in ios)).map((key) => `${localePath} has no text for ${key}`);
+  });
+}
+
+/** Applies the config plugins, and returns the problems of the native configuration that results. */
+export async function checkConfiguration(): Promise<string[]> {
+  const config: IntrospectedConfig = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
+  const { infoPlist } = config._internal.modResults.ios;
+  const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const permissions = [...getAndroidPermissions(config), ...usageKeys];
+  console.log(`Permissions: ${permissions.join(', ')}`);
+
+  return [
+    ...permissions
+      .filter((permission) => !(permission in PERMISSION_USES))
+      .map((permission) => `${permission} is not in PERMISSION_USES; add its use or remove it in app.json`),
+    ...(infoPlist.UIBackgroundModes ?? []).map((mode) => `UIBackgroundModes has the unused mode "${mode}"`),
+    ...checkTranslations(config, usageKeys),
+    // The SQLite builds of the tests and the preview always have FTS5, so no test detects this.
+    ...(mobilePackage['op-sqlite']?.fts5 ? [] : ['op-sqlite.fts5 must be true in apps/mobile/package.json']),
+  ];
+}
