@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Overlay } from './overlay/Overlay.tsx';
 import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './overlay/SheetPanel.tsx';
+import { useConfirmDiscard } from './use-confirm.ts';
 
 /**
  * A modal sheet. `onClose` is called only when the user dismisses it, and must set `isOpen` to false.
@@ -10,7 +11,8 @@ import { SHEET_ANIMATION, SheetPanel, type SheetPanelProps } from './overlay/She
  * of the screen, and receive new props one render late: keep the state of a text input in a child component.
  */
 export function BottomSheet(props: SheetPanelProps): ReactElement | null {
-  const { isOpen, onClose } = props;
+  const { isOpen, hasUnsavedChanges, onClose } = props;
+  const confirmDiscard = useConfirmDiscard();
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
   const [openCount, setOpenCount] = useState(0);
 
@@ -27,10 +29,14 @@ export function BottomSheet(props: SheetPanelProps): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, [phase]);
 
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
   if (phase === 'closed') return null;
   return (
-    <Overlay isActive={isOpen} onRequestClose={onClose}>
-      <SheetPanel key={openCount} {...props} />
+    <Overlay isActive={isOpen} onRequestClose={requestClose}>
+      <SheetPanel key={openCount} {...props} onClose={requestClose} />
     </Overlay>
   );
 }

@@ -129,6 +129,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   texts: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
-  trailing: { flexDirection: 'row', alignItems: 'center', marginLeft: SPACING.sm },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   menuButton: { marginRight: -SPACING.md },
 }));

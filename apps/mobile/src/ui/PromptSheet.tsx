@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,7 @@ interface PromptFormProps extends Pick<
   /** Receives the trimmed text. If it rejects, the sheet stays open with the text and an error. */
   onSubmit: (text: string) => unknown;
   onClose: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
 function PromptForm({
@@ -31,10 +32,13 @@ function PromptForm({
   getError,
   onSubmit,
   onClose,
+  onDirtyChange,
   ...fieldProps
 }: PromptFormProps): ReactElement {
   const translate = useTranslate();
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: initialValue } });
+
+  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   function validateText(text: string): string | undefined {
     if (text.trim() !== '') return getError?.(text.trim());
@@ -70,7 +74,7 @@ function PromptForm({
   );
 }
 
-interface PromptSheetProps extends PromptFormProps {
+interface PromptSheetProps extends Omit<PromptFormProps, 'onDirtyChange'> {
   isOpen: boolean;
   title: string;
   subtitle?: string;
@@ -78,9 +82,16 @@ interface PromptSheetProps extends PromptFormProps {
 
 /** A sheet that asks for one text value and closes once it is saved. */
 export function PromptSheet({ isOpen, title, subtitle, ...formProps }: PromptSheetProps): ReactElement {
+  const [isDirty, setIsDirty] = useState(false);
   return (
-    <BottomSheet isOpen={isOpen} title={title} subtitle={subtitle} onClose={formProps.onClose}>
-      <PromptForm {...formProps} />
+    <BottomSheet
+      isOpen={isOpen}
+      title={title}
+      subtitle={subtitle}
+      hasUnsavedChanges={isDirty}
+      onClose={formProps.onClose}
+    >
+      <PromptForm {...formProps} onDirtyChange={setIsDirty} />
     </BottomSheet>
   );
 }

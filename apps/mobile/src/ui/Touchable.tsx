@@ -7,11 +7,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button that dims while it is pressed or disabled. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  const isUnavailable = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isUnavailable && styles.disabled]}
       {...pressableProps}
     />
   );

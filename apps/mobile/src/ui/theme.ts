@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens.ts';
 
@@ -31,7 +31,7 @@ export function createThemedStyles<const Styles extends Record<string, ViewStyle
   const stylesByTheme = new Map<Theme, Styles>();
 
   function getStyles(theme: Theme): Styles {
-    const styles = stylesByTheme.get(theme) ?? buildStyles(theme);
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   }

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -36,6 +36,7 @@ export function SheetContent({
 }: SheetContentProps): ReactElement {
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const padding = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg };
   const content = (
     <>
@@ -64,11 +65,12 @@ export function SheetContent({
     </>
   );
   if (layout === 'list') {
+    // The sheet has no height in its first layout pass. Without `maxHeight` a list would render every row.
     return (
       <View
         role="dialog"
         aria-label={title}
-        style={[styles.listLayout, padding, !footer && styles.noBottomPadding]}
+        style={[styles.listLayout, { maxHeight: windowHeight }, padding, !footer && styles.noBottomPadding]}
       >
         {content}
       </View>

@@ -16,6 +16,8 @@ const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 export interface SheetPanelProps extends SheetContentProps {
   isOpen: boolean;
+  /** Makes the sheet ask before the user dismisses it. */
+  hasUnsavedChanges?: boolean;
 }
 
 // The library's own background and handle announce themselves to screen readers in English.
@@ -37,7 +39,7 @@ const RetainedSheetContent = memo<SheetPanelProps>(
 
 /** Slides in on mount, and out when `isOpen` becomes false. */
 export function SheetPanel(props: SheetPanelProps): ReactElement {
-  const { isOpen, layout, onClose } = props;
+  const { isOpen, hasUnsavedChanges, layout, onClose } = props;
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
   const sheetRef = useRef<GorhomBottomSheet>(null);
@@ -64,7 +66,9 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
         snapPoints={isList ? LIST_SNAP_POINTS : undefined}
         enableDynamicSizing={!isList}
         enableContentPanningGesture={!isList}
-        enablePanDownToClose
+        enablePanDownToClose={!hasUnsavedChanges}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableBlurKeyboardOnGesture
         activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         keyboardBehavior={isList ? 'extend' : 'interactive'}

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -14,6 +15,7 @@ import { DARK_COLORS, FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '..
 
 /** Clears a tab bar, a footer or the sheet toolbar. */
 const BOTTOM_BAR_CLEARANCE = 84;
+const TOAST_ANIMATION = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 export interface ToastProps {
   message: string;
@@ -48,6 +50,7 @@ export function ToastHost(): ReactElement {
     <ThemeContext value={DARK_THEME}>
       <Toaster
         position="bottom-center"
+        animation={TOAST_ANIMATION}
         offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE}
         visibleToasts={2}
         gap={SPACING.sm}
