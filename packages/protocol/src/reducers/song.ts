@@ -3,9 +3,16 @@ import type { Song, SongConflict, SongNote } from '../entities.ts';
 import { EMPTY_SONG_FIELDS } from '../fields.ts';
 import type { Reducer } from './reducer.ts';
 
+export const ERASED_SONG_FIELDS = {
+  ...EMPTY_SONG_FIELDS,
+  source: 'manual',
+  replacedSheetHashes: [],
+  isErased: true,
+} satisfies Partial<Song>;
+
 /** Returns the tombstone of the deleted `song`, which holds nothing that its owner wrote. */
 export function eraseSong(song: Song): Song {
-  return { ...song, ...EMPTY_SONG_FIELDS, source: 'manual', replacedSheetHashes: [], isErased: true };
+  return { ...song, ...ERASED_SONG_FIELDS };
 }
 
 export const reduceSong: Reducer<Song> = (song, mutation, author) => {

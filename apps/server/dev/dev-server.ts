@@ -1,0 +1,106 @@
+import cors from '@fastify/cors';
+import type { FastifyInstance, LogLevel } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { SignInCodeMessage } from '../src/auth/mailer.ts';
+import { systemClock, type Clock } from '../src/clock.ts';
+import { closeDatabase, openDatabase } from '../src/database/database.ts';
+import { migrateDatabase } from '../src/database/migrate.ts';
+import { ApiError } from '../src/http/errors.ts';
+import { DEFAULT_RATE_LIMITS, type RateLimits } from '../src/http/rate-limits.ts';
+import { createServer } from '../src/server.ts';
+import { createDatabaseIfMissing } from './databases.ts';
+import { seedDemoData } from './demo/seed.ts';
+import { createInMemoryMailer, type InMemoryMailer } from './in-memory-mailer.ts';
+
+export const DEV_AUTH_SECRET = 'development-only';
+
+export const UNLIMITED_RATE_LIMITS = Object.fromEntries(
+  Object.keys(DEFAULT_RATE_LIMITS).map((name) => [name, { maxCount: 1_000_000_000, windowSeconds: 60 }]),
+) as RateLimits;
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  host?: string;
+  /** Defaults to a free port. */
+  port?: number;
+  shouldSeedDemoData?: boolean;
+  onSignInCode?: (message: SignInCodeMessage) => void;
+  clock?: Clock;
+  rateLimits?: RateLimits;
+  logLevel?: LogLevel;
+}
+
+export interface DevServer {
+  url: string;
+  port: number;
+  findSignInCode(email: string): string | undefined;
+  close(): Promise<void>;
+}
+
+/** The preview is served from another origin, and a test in another process needs the mailed code. */
+async function addDevRoutes(server: FastifyInstance, mailer: InMemoryMailer): Promise<void> {
+  await server.register(cors, {
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: ['ETag', 'Retry-After'],
+    maxAge: 3600,
+  });
+  server.withTypeProvider<ZodTypeProvider>().route({
+    method: 'GET',
+    url: '/dev/sign-in-code',
+    config: { cors: false },
+    schema: { hide: true, querystring: z.object({ email: z.string() }) },
+    handler: async (request) => {
+      const code = mailer.findSignInCode(request.query.email);
+      if (!code) throw new ApiError('notFound', 'no code was sent to email');
+      return { code };
+    },
+  });
+}
+
+/** Creates and migrates the database, then listens with a mailer that sends nothing. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, host = '127.0.0.1', port = 0, clock = systemClock } = options;
+  await createDatabaseIfMissing(databaseUrl);
+  const database = openDatabase(databaseUrl);
+  await migrateDatabase(database);
+
+  // The demo users sign in before the server listens, and their codes are not reported.
+  const mailer = createInMemoryMailer((message) => {
+    if (server.server.listening) options.onSignInCode?.(message);
+  });
+  const server = await createServer({
+    database,
+    mailer,
+    clock,
+    authSecret: DEV_AUTH_SECRET,
+    rateLimits: options.rateLimits ?? UNLIMITED_RATE_LIMITS,
+    trustedProxies: [],
+    logging: { level: options.logLevel ?? 'error' },
+  });
+
+  async function closeServer(): Promise<void> {
+    const closing = server.close();
+    // A browser keeps unused connections open, which would delay the shutdown.
+    server.server.closeAllConnections();
+    for (const socket of server.websocketServer.clients) socket.terminate();
+    await closing;
+    await closeDatabase(database);
+  }
+
+  try {
+    await addDevRoutes(server, mailer);
+    if (options.shouldSeedDemoData) await seedDemoData({ server, mailer, clock }, database);
+    const url = await server.listen({ host, port });
+    return {
+      url,
+      port: Number(new URL(url).port),
+      findSignInCode: mailer.findSignInCode,
+      close: closeServer,
+    };
+  } catch (error) {
+    await closeServer();
+    throw error;
+  }
+}

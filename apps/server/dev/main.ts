@@ -1,0 +1,17 @@
+import { formatCode } from '@setlist/protocol';
+
+import { closeOnSignal, exitWithError } from '../src/operations/exit.ts';
+import { DEFAULT_DATABASE_URL } from './databases.ts';
+import { DEMO_EMAIL } from './demo/users.ts';
+import { startDevServer } from './dev-server.ts';
+
+const server = await startDevServer({
+  databaseUrl: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
+  host: process.env.HOST || undefined,
+  port: Number(process.env.PORT || 3000),
+  shouldSeedDemoData: true,
+  onSignInCode: ({ email, code }) => console.log(`Sign-in code for ${email}: ${formatCode(code)}`),
+}).catch(exitWithError);
+
+closeOnSignal(server.close);
+console.log(`Server: ${server.url}\nDemo account: ${DEMO_EMAIL}`);

@@ -1,0 +1,35 @@
+import { deleteSignInCode } from '../auth/auth-queries.ts';
+import { hashEmail } from '../auth/secrets.ts';
+import { lockBandsOfUser } from '../bands/band-queries.ts';
+import { destroyBand, endMembership } from '../bands/membership.ts';
+import { clearEntryAuthor } from '../bands/repertoire-queries.ts';
+import { publishEvents } from '../live/live-events.ts';
+import type { Services } from '../services.ts';
+import { transferSetlistsToBandOwners } from '../setlists/setlist-queries.ts';
+import { deleteUnsharedSongs, eraseSongsOfOwner } from '../songs/song-erasure-queries.ts';
+import { runUserTransaction } from '../sync/user-transaction.ts';
+import { deleteUser, incrementAccountGeneration } from './account-queries.ts';
+
+/**
+ * Deletes the user's data and the bands that they own. In other bands, their songs become tombstones with
+ * no content and their setlists pass to the band's owner.
+ */
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  await runUserTransaction(services, userId, async (context, user) => {
+    const { transaction, now } = context;
+    for (const band of await lockBandsOfUser(transaction, userId)) {
+      if (band.ownerId === userId) await destroyBand(context, band.id);
+      else await endMembership(context, band, userId);
+    }
+    await transferSetlistsToBandOwners(transaction, userId, now);
+    await clearEntryAuthor(transaction, userId, now);
+    await deleteUnsharedSongs(transaction, userId);
+    await eraseSongsOfOwner(transaction, userId, now);
+
+    const emailHash = hashEmail(services.authSecret, user.email);
+    await deleteSignInCode(transaction, emailHash);
+    await incrementAccountGeneration(transaction, emailHash);
+    await deleteUser(transaction, userId);
+  });
+  await publishEvents(services, [{ type: 'authTokenRevoked', userId }]);
+}

@@ -1,0 +1,62 @@
+import {
+  API_PATHS,
+  authTokenRequestSchema,
+  authTokenResponseSchema,
+  errorResponseSchema,
+  okResponseSchema,
+  signInCodeRequestSchema,
+} from '@setlist/protocol';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { getIpSubject } from '../http/rate-limits.ts';
+import type { Services } from '../services.ts';
+import { revokeAuthToken } from './auth-tokens.ts';
+import { getPrincipal } from './authentication.ts';
+import { sendSignInCode, signIn } from './sign-in.ts';
+
+export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
+  server.route({
+    method: 'POST',
+    url: API_PATHS.signInCodes,
+    schema: {
+      summary: 'Mail a one-time sign-in code',
+      security: [],
+      body: signInCodeRequestSchema,
+      response: { 200: okResponseSchema, default: errorResponseSchema },
+    },
+    handler: async (request) => {
+      await services.rateLimiter.countRequest('signInCodesPerIp', getIpSubject(request.ip));
+      await services.rateLimiter.countRequest('signInCodesPerEmail', request.body.email);
+      await sendSignInCode(services, request.body);
+      return { ok: true } as const;
+    },
+  });
+
+  server.route({
+    method: 'POST',
+    url: API_PATHS.authTokens,
+    schema: {
+      summary: 'Exchange a sign-in code for a bearer token',
+      security: [],
+      body: authTokenRequestSchema,
+      response: { 200: authTokenResponseSchema, default: errorResponseSchema },
+    },
+    handler: async (request) => {
+      await services.rateLimiter.countRequest('signInAttemptsPerIp', getIpSubject(request.ip));
+      return signIn(services, request.body);
+    },
+  });
+
+  server.route({
+    method: 'DELETE',
+    url: API_PATHS.currentAuthToken,
+    schema: {
+      summary: 'Sign out: revoke the bearer token and close its sockets',
+      response: { 200: okResponseSchema, default: errorResponseSchema },
+    },
+    handler: async (request) => {
+      await revokeAuthToken(services, getPrincipal(request));
+      return { ok: true } as const;
+    },
+  });
+};

@@ -1,0 +1,71 @@
+import { applyChanges, buildDocumentId, reduceBand, type MutationOf } from '@setlist/protocol';
+
+import { generateCode } from '../auth/secrets.ts';
+import { mergeChanges } from '../sync/field-merge.ts';
+import {
+  MutationRejection,
+  reduceRow,
+  requireOwnership,
+  type MutationContext,
+} from '../sync/mutation-context.ts';
+import { claimQuota } from '../sync/quotas.ts';
+import { findBand, findBandOfMember, insertBand, touchBand, type BandRow } from './band-queries.ts';
+import { destroyBand, endMembership, requireMembership, startMembership } from './membership.ts';
+
+async function requireOwnBand(context: MutationContext, bandId: string): Promise<BandRow> {
+  const band = await findBand(context.transaction, bandId);
+  return requireOwnership(context, buildDocumentId('band', bandId), band);
+}
+
+export async function createBand(
+  context: MutationContext,
+  mutation: MutationOf<'createBand'>,
+): Promise<void> {
+  const stored = await findBand(context.transaction, mutation.bandId);
+  if (stored) {
+    await requireOwnership(context, buildDocumentId('band', stored.id), stored);
+    return;
+  }
+  await claimQuota(context, 'bandsPerUser');
+  const { members, ...band } = reduceRow(context, reduceBand, undefined, mutation);
+  await insertBand(context.transaction, { ...band, inviteCode: generateCode() });
+  await startMembership(context, band.id);
+}
+
+export async function updateBand(
+  context: MutationContext,
+  mutation: MutationOf<'updateBand'>,
+): Promise<void> {
+  const band = await requireOwnBand(context, mutation.bandId);
+  const { changes, fieldTimes } = mergeChanges(band, mutation);
+  const { name } = applyChanges(band, changes);
+  await touchBand(context.transaction, band.id, context.now, { name, fieldTimes });
+}
+
+export async function deleteBand(
+  context: MutationContext,
+  { bandId }: MutationOf<'deleteBand'>,
+): Promise<void> {
+  await requireOwnBand(context, bandId);
+  await destroyBand(context, bandId);
+}
+
+export async function leaveBand(
+  context: MutationContext,
+  { bandId }: MutationOf<'leaveBand'>,
+): Promise<void> {
+  const band = await requireMembership(context, bandId);
+  if (band.ownerId === context.userId) throw new MutationRejection('forbidden');
+  await endMembership(context, band, context.userId);
+}
+
+/** Also replaces the invite code, so that the removed member cannot join again with it. */
+export async function removeBandMember(
+  context: MutationContext,
+  { bandId, userId }: MutationOf<'removeBandMember'>,
+): Promise<void> {
+  const band = await requireOwnBand(context, bandId);
+  if (userId === band.ownerId) throw new MutationRejection('forbidden');
+  await touchBand(context.transaction, bandId, context.now, { inviteCode: generateCode() });
+  if (await findBandOfMember(context.transaction, bandId, userId)) await endMembership(context, band, userId);
+}

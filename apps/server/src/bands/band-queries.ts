@@ -1,0 +1,107 @@
+import { buildDocumentId, type BandMember, type SyncDocument } from '@setlist/protocol';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+
+import type { Executor } from '../database/database.ts';
+import { bands, formerMemberships, memberships, users } from '../database/schema.ts';
+import { buildRevisionUpdate } from '../sync/revision.ts';
+
+export type BandRow = typeof bands.$inferSelect;
+
+/** Locks, in id order, every band that `userId` can change: those that they are or were a member of. */
+export function lockBandsOfUser(transaction: Executor, userId: string): Promise<BandRow[]> {
+  const currentIds = transaction
+    .select({ bandId: memberships.bandId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const formerIds = transaction
+    .select({ bandId: formerMemberships.bandId })
+    .from(formerMemberships)
+    .where(eq(formerMemberships.userId, userId));
+  return transaction
+    .select()
+    .from(bands)
+    .where(inArray(bands.id, currentIds.unionAll(formerIds)))
+    .orderBy(bands.id)
+    .for('update');
+}
+
+export async function lockBandByInviteCode(
+  transaction: Executor,
+  inviteCode: string,
+): Promise<BandRow | undefined> {
+  const [band] = await transaction.select().from(bands).where(eq(bands.inviteCode, inviteCode)).for('update');
+  return band;
+}
+
+export async function findBand(executor: Executor, bandId: string): Promise<BandRow | undefined> {
+  const [band] = await executor.select().from(bands).where(eq(bands.id, bandId));
+  return band;
+}
+
+/** Returns undefined unless `userId` is a member of the band. */
+export async function findBandOfMember(
+  executor: Executor,
+  bandId: string,
+  userId: string,
+): Promise<BandRow | undefined> {
+  const [band] = await executor
+    .select(getTableColumns(bands))
+    .from(bands)
+    .innerJoin(memberships, eq(memberships.bandId, bands.id))
+    .where(and(eq(bands.id, bandId), eq(memberships.userId, userId)));
+  return band;
+}
+
+export async function insertBand(executor: Executor, band: typeof bands.$inferInsert): Promise<void> {
+  await executor.insert(bands).values(band);
+}
+
+/** Gives the band a new version, and sets `values`. */
+export async function touchBand(
+  executor: Executor,
+  bandId: string,
+  now: number,
+  values?: Partial<Pick<BandRow, 'name' | 'inviteCode' | 'fieldTimes'>>,
+): Promise<void> {
+  await executor
+    .update(bands)
+    .set({ ...values, ...buildRevisionUpdate(bands, now) })
+    .where(eq(bands.id, bandId));
+}
+
+/** Gives every band of `userId` a new version, and returns their ids. */
+export async function touchBandsOfMember(executor: Executor, userId: string, now: number): Promise<string[]> {
+  const rows = await executor
+    .update(bands)
+    .set(buildRevisionUpdate(bands, now))
+    .from(memberships)
+    .where(and(eq(memberships.bandId, bands.id), eq(memberships.userId, userId)))
+    .returning({ id: bands.id });
+  return rows.map(({ id }) => id);
+}
+
+/** Cascades to the band's memberships, entries, votes and setlists. */
+export async function deleteBandRow(executor: Executor, bandId: string): Promise<void> {
+  await executor.delete(bands).where(eq(bands.id, bandId));
+}
+
+export async function loadBandDocuments(executor: Executor, bandIds: string[]): Promise<SyncDocument[]> {
+  const bandRows = await executor.select().from(bands).where(inArray(bands.id, bandIds));
+  const memberRows = await executor
+    .select({ ...getTableColumns(memberships), displayName: users.displayName })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(inArray(memberships.bandId, bandIds))
+    .orderBy(memberships.joinedAt, memberships.userId);
+
+  return bandRows.map(({ version, updatedAt, fieldTimes, ...band }) => {
+    const members = memberRows
+      .filter(({ bandId }) => bandId === band.id)
+      .map(({ bandId, ...member }): BandMember => ({
+        ...member,
+        role: member.userId === band.ownerId ? 'owner' : 'member',
+      }));
+    const documentId = buildDocumentId('band', band.id);
+    return { kind: 'band', documentId, version, updatedAt, content: { ...band, members } };
+  });
+}

@@ -1,0 +1,42 @@
+import { buildDocumentId, LIMITS, type JoinBandResult } from '@setlist/protocol';
+
+import { generateCode } from '../auth/secrets.ts';
+import { ApiError } from '../http/errors.ts';
+import type { Services } from '../services.ts';
+import { runUserTransaction } from '../sync/user-transaction.ts';
+import { findBandOfMember, lockBandByInviteCode, lockBandsOfUser, touchBand } from './band-queries.ts';
+import { countBandsOfMember, findMemberIds } from './membership-queries.ts';
+import { startMembership } from './membership.ts';
+
+export function joinBand(services: Services, userId: string, inviteCode: string): Promise<JoinBandResult> {
+  return runUserTransaction(services, userId, async (context) => {
+    const band = await lockBandByInviteCode(context.transaction, inviteCode);
+    if (!band) throw new ApiError('invalidInviteCode', 'Invalid code');
+
+    const memberIds = await findMemberIds(context.transaction, band.id);
+    if (memberIds.includes(userId)) return { bandId: band.id, wasMember: true };
+    if (memberIds.length >= LIMITS.membersPerBand) {
+      throw new ApiError('bandFull', `a band has at most ${LIMITS.membersPerBand} members`);
+    }
+    if ((await countBandsOfMember(context.transaction, userId)) >= LIMITS.bandsPerUser) {
+      throw new ApiError('limitExceeded', `a user is a member of at most ${LIMITS.bandsPerUser} bands`);
+    }
+    await startMembership(context, band.id);
+    return { bandId: band.id, wasMember: false };
+  });
+}
+
+export function regenerateInviteCode(services: Services, userId: string, bandId: string): Promise<string> {
+  return runUserTransaction(services, userId, async ({ transaction, now, changeSet }) => {
+    await lockBandsOfUser(transaction, userId);
+    const band = await findBandOfMember(transaction, bandId, userId);
+    if (!band) throw new ApiError('notFound', 'bandId is not a band of this user');
+    if (band.ownerId !== userId)
+      throw new ApiError('forbidden', 'only the owner regenerates the invite code');
+
+    const inviteCode = generateCode();
+    await touchBand(transaction, bandId, now, { inviteCode });
+    changeSet.documentIds.add(buildDocumentId('band', bandId));
+    return inviteCode;
+  });
+}

@@ -1,0 +1,47 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import type { Executor } from '../database/database.ts';
+import { formerMemberships, memberships } from '../database/schema.ts';
+
+interface MembershipKey {
+  bandId: string;
+  userId: string;
+}
+
+function matchMembership(
+  table: typeof memberships | typeof formerMemberships,
+  { bandId, userId }: MembershipKey,
+): SQL | undefined {
+  return and(eq(table.bandId, bandId), eq(table.userId, userId));
+}
+
+export async function findMemberIds(executor: Executor, bandId: string): Promise<string[]> {
+  const rows = await executor.select().from(memberships).where(eq(memberships.bandId, bandId));
+  return rows.map(({ userId }) => userId);
+}
+
+export async function countBandsOfMember(executor: Executor, userId: string): Promise<number> {
+  return executor.$count(memberships, eq(memberships.userId, userId));
+}
+
+export async function isFormerMember(executor: Executor, key: MembershipKey): Promise<boolean> {
+  return (await executor.$count(formerMemberships, matchMembership(formerMemberships, key))) > 0;
+}
+
+/** Inserts `membership`, which replaces any former membership. */
+export async function insertMembership(
+  executor: Executor,
+  membership: typeof memberships.$inferInsert,
+): Promise<void> {
+  await executor.delete(formerMemberships).where(matchMembership(formerMemberships, membership));
+  await executor.insert(memberships).values(membership);
+}
+
+/** Replaces a membership by `formerMembership`. */
+export async function archiveMembership(
+  executor: Executor,
+  formerMembership: typeof formerMemberships.$inferInsert,
+): Promise<void> {
+  await executor.delete(memberships).where(matchMembership(memberships, formerMembership));
+  await executor.insert(formerMemberships).values(formerMembership).onConflictDoNothing();
+}

@@ -1,0 +1,49 @@
+import { MutationRejection } from '../sync/mutation-context.ts';
+import type { WriteContext } from '../sync/user-transaction.ts';
+import { deleteBandRow, findBandOfMember, touchBand, type BandRow } from './band-queries.ts';
+import { archiveMembership, insertMembership } from './membership-queries.ts';
+import { deleteVotesOfMember } from './repertoire-queries.ts';
+import { findFormerMembersWithShares } from './sharing-queries.ts';
+import { recordBandAccessChange } from './sharing.ts';
+
+// Every function here requires that the transaction has locked the band's row.
+
+/** Returns the band, or rejects the mutation unless the user is a member of it. */
+export async function requireMembership(context: WriteContext, bandId: string): Promise<BandRow> {
+  const band = await findBandOfMember(context.transaction, bandId, context.userId);
+  if (!band) throw new MutationRejection('noAccess');
+  return band;
+}
+
+/** Marks the profile of `userId` as changed if its `formerBandShares` lists the band at this point. */
+async function recordFormerShareChange(context: WriteContext, bandId: string, userId: string): Promise<void> {
+  const formerMemberIds = await findFormerMembersWithShares(context.transaction, bandId);
+  if (formerMemberIds.includes(userId)) context.changeSet.staleProfileIds.add(userId);
+}
+
+export async function startMembership(context: WriteContext, bandId: string): Promise<void> {
+  const { transaction, userId, now } = context;
+  await recordFormerShareChange(context, bandId, userId);
+  await insertMembership(transaction, { bandId, userId, joinedAt: now });
+  await touchBand(transaction, bandId, now);
+  await recordBandAccessChange(context, bandId);
+}
+
+/** Removes `userId` and their votes from `band`. The songs that they shared stay readable. */
+export async function endMembership(context: WriteContext, band: BandRow, userId: string): Promise<void> {
+  const { transaction, now } = context;
+  await recordBandAccessChange(context, band.id);
+  await deleteVotesOfMember(transaction, band.id, userId, now);
+  await archiveMembership(transaction, { bandId: band.id, userId, bandName: band.name });
+  await touchBand(transaction, band.id, now);
+  await recordFormerShareChange(context, band.id, userId);
+}
+
+/** Deletes the band with its memberships, entries, votes and setlists. Songs stay with their owners. */
+export async function destroyBand(context: WriteContext, bandId: string): Promise<void> {
+  await recordBandAccessChange(context, bandId);
+  for (const userId of await findFormerMembersWithShares(context.transaction, bandId)) {
+    context.changeSet.staleProfileIds.add(userId);
+  }
+  await deleteBandRow(context.transaction, bandId);
+}

@@ -1,0 +1,77 @@
+import { reduceRepertoireEntry, type MutationOf } from '@setlist/protocol';
+
+import { applyItemMutation } from '../setlists/setlist-items.ts';
+import { findSetlist, findSetlistIdsWithSong } from '../setlists/setlist-queries.ts';
+import { requireOwnSong } from '../songs/song-mutations.ts';
+import { findSong } from '../songs/song-queries.ts';
+import { MutationRejection, reduceRow, type MutationContext } from '../sync/mutation-context.ts';
+import { claimQuota } from '../sync/quotas.ts';
+import { isFormerMember } from './membership-queries.ts';
+import { requireMembership } from './membership.ts';
+import { deleteEntry, findEntry, insertEntry, saveVote } from './repertoire-queries.ts';
+import { authorizeSharing, recordBandAccessChange, recordRemovedReferences } from './sharing.ts';
+
+async function isSongDeleted(context: MutationContext, songId: string): Promise<boolean> {
+  const song = await findSong(context.transaction, songId);
+  return song?.deletedAt !== null;
+}
+
+export async function addRepertoireEntry(
+  context: MutationContext,
+  mutation: MutationOf<'addRepertoireEntry'>,
+): Promise<void> {
+  const { bandId, songId } = mutation;
+  await requireMembership(context, bandId);
+  if (await findEntry(context.transaction, mutation)) return;
+
+  await authorizeSharing(context, bandId, [songId]);
+  if (await isSongDeleted(context, songId)) throw new MutationRejection('deleted');
+  await claimQuota(context, 'entriesPerRepertoire', bandId);
+  const { score, ownVote, ...entry } = reduceRow(context, reduceRepertoireEntry, undefined, mutation);
+  await insertEntry(context.transaction, entry);
+}
+
+/** An entry is removed by whoever added it or by the band's owner, and by any member once its song is deleted. */
+export async function removeRepertoireEntry(
+  context: MutationContext,
+  mutation: MutationOf<'removeRepertoireEntry'>,
+): Promise<void> {
+  const { bandId, songId } = mutation;
+  const band = await requireMembership(context, bandId);
+  const entry = await findEntry(context.transaction, mutation);
+  if (!entry) return;
+
+  const isAuthorOrOwner = [entry.addedBy, band.ownerId].includes(context.userId);
+  if (!isAuthorOrOwner && !(await isSongDeleted(context, songId))) throw new MutationRejection('forbidden');
+  await deleteEntry(context.transaction, entry);
+  await recordRemovedReferences(context, bandId, [songId]);
+  await recordBandAccessChange(context, bandId);
+}
+
+export async function setVote(
+  context: MutationContext,
+  { bandId, songId, value }: MutationOf<'setVote'>,
+): Promise<void> {
+  const { transaction, userId, now } = context;
+  await requireMembership(context, bandId);
+  const entry = await findEntry(transaction, { bandId, songId });
+  if (entry) await saveVote(transaction, { bandId, songId, userId, value }, now);
+}
+
+/** Removes the user's song from the repertoire and every setlist of a band that they are or were in. */
+export async function unshareSong(
+  context: MutationContext,
+  mutation: MutationOf<'unshareSong'>,
+): Promise<void> {
+  const { transaction, userId } = context;
+  const { bandId, songId } = mutation;
+  await requireOwnSong(context, songId);
+  if (!(await isFormerMember(transaction, { bandId, userId }))) await requireMembership(context, bandId);
+
+  for (const setlistId of await findSetlistIdsWithSong(transaction, bandId, songId)) {
+    const setlist = await findSetlist(transaction, setlistId);
+    if (setlist) await applyItemMutation(context, setlist, mutation);
+  }
+  await deleteEntry(transaction, mutation);
+  await recordRemovedReferences(context, bandId, [songId]);
+}

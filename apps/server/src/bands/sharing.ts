@@ -1,0 +1,47 @@
+import { buildDocumentId } from '@setlist/protocol';
+
+import { findOwnSongIds } from '../songs/song-queries.ts';
+import { buildAccessRejection } from '../sync/mutation-context.ts';
+import type { WriteContext } from '../sync/user-transaction.ts';
+import { findMemberIds } from './membership-queries.ts';
+import { findFormerMembersOwningSongs, findUnsharedSongIds } from './sharing-queries.ts';
+
+/** Sends `manifestChanged`, after the commit, to those who are members of the band at this point. */
+export async function recordBandAccessChange(context: WriteContext, bandId: string): Promise<void> {
+  for (const memberId of await findMemberIds(context.transaction, bandId)) {
+    context.changeSet.accessChangedUserIds.add(memberId);
+  }
+}
+
+/**
+ * Call before the band gets a reference to `songIds`. Rejects the mutation unless each song is the user's
+ * own or is already shared with this band.
+ */
+export async function authorizeSharing(
+  context: WriteContext,
+  bandId: string,
+  songIds: string[],
+): Promise<void> {
+  const unsharedIds = await findUnsharedSongIds(context.transaction, bandId, songIds);
+  if (unsharedIds.length === 0) return;
+
+  const ownIds = await findOwnSongIds(context.transaction, context.userId, unsharedIds);
+  const foreignId = unsharedIds.find((songId) => !ownIds.includes(songId));
+  if (foreignId) throw await buildAccessRejection(context, buildDocumentId('song', foreignId));
+  await recordBandAccessChange(context, bandId);
+}
+
+/** Call after the band lost a reference to `songIds`. Removing a song's last reference ends the access. */
+export async function recordRemovedReferences(
+  context: WriteContext,
+  bandId: string,
+  songIds: string[],
+): Promise<void> {
+  const unsharedIds = await findUnsharedSongIds(context.transaction, bandId, songIds);
+  if (unsharedIds.length === 0) return;
+
+  await recordBandAccessChange(context, bandId);
+  for (const ownerId of await findFormerMembersOwningSongs(context.transaction, bandId, unsharedIds)) {
+    context.changeSet.staleProfileIds.add(ownerId);
+  }
+}

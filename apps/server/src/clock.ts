@@ -1,0 +1,10 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Clock {
+  /** Returns milliseconds since the Unix epoch. */
+  getTime(): number;
+}
+
+export const systemClock: Clock = { getTime: () => Date.now() };

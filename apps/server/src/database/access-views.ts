@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import { pgView, text, uuid } from 'drizzle-orm/pg-core';
+
+// The only definition of read access. The manifest, the document query and the live channel all use it.
+// A view repeats a row for each reference that grants it, so callers select distinct rows.
+
+/** The songs that each band can read. */
+export const bandSongs = pgView('band_songs', {
+  bandId: uuid('band_id').notNull(),
+  songId: uuid('song_id').notNull(),
+}).as(sql`
+  select band_id, song_id from repertoire_entries
+  union all
+  select band_id, song_id from band_setlist_songs
+`);
+
+/** The songs that each user can read through a band. */
+export const memberSongs = pgView('member_songs', {
+  userId: uuid('user_id').notNull(),
+  songId: uuid('song_id').notNull(),
+}).as(sql`
+  select user_id, song_id from memberships join band_songs using (band_id)
+`);
+
+/** The documents that each user can read. `lookup_id` is the last UUID of `document_id`, and is indexed. */
+export const readableDocuments = pgView('readable_documents', {
+  userId: uuid('user_id').notNull(),
+  lookupId: uuid('lookup_id').notNull(),
+  documentId: text('document_id').notNull(),
+  version: text('version').notNull(),
+}).as(sql`
+  select id as user_id, id as lookup_id, 'profile:' || id as document_id, version from users
+  union all
+  select owner_id, id, 'artist:' || id, version from artists
+  union all
+  select owner_id, id, 'song:' || id, version from songs
+  union all
+  select owner_id, song_id, 'songNote:' || song_id, version from song_notes
+  union all
+  select owner_id, id, 'songConflict:' || id, version from song_conflicts
+  union all
+  select owner_id, id, 'setlist:' || id, version from setlists where band_id is null
+  union all
+  select user_id, id, 'band:' || id, version from memberships join bands on bands.id = band_id
+  union all
+  select user_id, id, 'setlist:' || id, version from memberships join setlists using (band_id)
+  union all
+  select user_id, song_id, 'repertoireEntry:' || band_id || ':' || song_id, version
+  from memberships join repertoire_entries using (band_id)
+  union all
+  select user_id, id, 'song:' || id, version from member_songs join songs on songs.id = song_id
+  union all
+  select user_id, artists.id, 'artist:' || artists.id, artists.version
+  from member_songs
+  join songs on songs.id = song_id and songs.deleted_at is null
+  join artists on artists.id = songs.artist_id and artists.owner_id = songs.owner_id
+`);

@@ -1,0 +1,258 @@
+import type { ProfileFields, RejectionCode, SetlistItem, SetlistKind, SongSource } from '@setlist/protocol';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+// Every bigint column is a time in milliseconds since the Unix epoch, as in the protocol.
+
+/** The clock-corrected time of the last edit of each field, by field name. */
+export type FieldTimes = Record<string, number>;
+
+const revisionColumns = { version: text().notNull(), updatedAt: bigint({ mode: 'number' }).notNull() };
+const editableColumns = { ...revisionColumns, fieldTimes: jsonb().$type<FieldTimes>().notNull().default({}) };
+const identityColumns = { id: uuid().primaryKey(), createdAt: bigint({ mode: 'number' }).notNull() };
+const lifecycleColumns = { ...identityColumns, deletedAt: bigint({ mode: 'number' }) };
+const sheetColumns = { body: text().notNull(), originalKey: text(), writtenCapoFret: smallint().notNull() };
+const CASCADE = { onDelete: 'cascade' } as const;
+
+export const users = pgTable('users', {
+  ...identityColumns,
+  email: text().notNull().unique(),
+  displayName: text().notNull(),
+  locale: text().$type<ProfileFields['locale']>().notNull(),
+  theme: text().$type<ProfileFields['theme']>().notNull(),
+  preferFlats: boolean().notNull(),
+  ...editableColumns,
+});
+
+const userId = uuid()
+  .notNull()
+  .references(() => users.id, CASCADE);
+const ownerId = uuid()
+  .notNull()
+  .references(() => users.id, CASCADE);
+
+/** How many accounts of an email address were deleted. The next account's id depends on it. */
+export const accountGenerations = pgTable('account_generations', {
+  emailHash: text().primaryKey(),
+  generation: integer().notNull(),
+});
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: bigint({ mode: 'number' }).notNull(),
+});
+
+export const authTokens = pgTable(
+  'auth_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    userId,
+    expiresAt: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const artists = pgTable(
+  'artists',
+  {
+    ...lifecycleColumns,
+    ownerId,
+    name: text().notNull(),
+    ...editableColumns,
+  },
+  (table) => [index().on(table.ownerId)],
+);
+
+export const songs = pgTable(
+  'songs',
+  {
+    ...lifecycleColumns,
+    // No foreign key: the tombstone of a shared song outlives its owner's account.
+    ownerId: uuid().notNull(),
+    title: text().notNull(),
+    // No foreign key: after a restore from backup, a song may be uploaded before its artist.
+    artistId: uuid(),
+    bpm: smallint(),
+    durationSeconds: integer(),
+    timeSignature: text(),
+    tags: jsonb().$type<string[]>().notNull(),
+    referenceUrl: text(),
+    source: text().$type<SongSource>().notNull(),
+    isErased: boolean().notNull(),
+    ...editableColumns,
+    ...sheetColumns,
+    replacedSheetHashes: jsonb().$type<string[]>().notNull(),
+  },
+  (table) => [
+    // Covers the manifest, which then reads no song bodies.
+    index().on(table.ownerId, table.id, table.version),
+    index().on(table.artistId),
+    index()
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null and not is_erased`),
+  ],
+);
+
+export const songNotes = pgTable(
+  'song_notes',
+  {
+    ownerId,
+    songId: uuid().notNull(),
+    text: text().notNull(),
+    ...editableColumns,
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.songId] }), index().on(table.songId)],
+);
+
+export const songConflicts = pgTable(
+  'song_conflicts',
+  {
+    ...lifecycleColumns,
+    ownerId,
+    songId: uuid().notNull(),
+    ...revisionColumns,
+    ...sheetColumns,
+  },
+  (table) => [index().on(table.ownerId, table.songId)],
+);
+
+export const bands = pgTable(
+  'bands',
+  {
+    ...identityColumns,
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    inviteCode: text().notNull().unique('bands_invite_code_unique'),
+    ...editableColumns,
+  },
+  (table) => [index().on(table.ownerId)],
+);
+
+const bandId = uuid()
+  .notNull()
+  .references(() => bands.id, CASCADE);
+const songId = uuid()
+  .notNull()
+  .references(() => songs.id);
+
+export const memberships = pgTable(
+  'memberships',
+  { bandId, userId, joinedAt: bigint({ mode: 'number' }).notNull() },
+  (table) => [primaryKey({ columns: [table.bandId, table.userId] }), index().on(table.userId)],
+);
+
+/** `bandName` is the name at the time of leaving, so a former member does not see a later one. */
+export const formerMemberships = pgTable(
+  'former_memberships',
+  { bandId, userId, bandName: text().notNull() },
+  (table) => [primaryKey({ columns: [table.bandId, table.userId] }), index().on(table.userId)],
+);
+
+export const repertoireEntries = pgTable(
+  'repertoire_entries',
+  {
+    bandId,
+    songId,
+    addedBy: uuid().references(() => users.id),
+    addedAt: bigint({ mode: 'number' }).notNull(),
+    ...revisionColumns,
+  },
+  (table) => [
+    primaryKey({ columns: [table.bandId, table.songId] }),
+    index().on(table.songId),
+    index().on(table.addedBy),
+  ],
+);
+
+/** A neutral vote has no row. */
+export const votes = pgTable(
+  'votes',
+  { bandId: uuid().notNull(), songId: uuid().notNull(), userId, value: smallint().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.bandId, table.songId, table.userId] }),
+    foreignKey({
+      name: 'votes_entry_fk',
+      columns: [table.bandId, table.songId],
+      foreignColumns: [repertoireEntries.bandId, repertoireEntries.songId],
+    }).onDelete('cascade'),
+    index().on(table.userId, table.bandId),
+    check('votes_value_check', sql`value in (-1, 1)`),
+  ],
+);
+
+export const setlists = pgTable(
+  'setlists',
+  {
+    ...lifecycleColumns,
+    ownerId,
+    bandId: uuid().references(() => bands.id, CASCADE),
+    name: text().notNull(),
+    kind: text().$type<SetlistKind>().notNull(),
+    date: date({ mode: 'string' }),
+    notes: text(),
+    ...editableColumns,
+    items: jsonb().$type<SetlistItem[]>().notNull(),
+    fieldTimesByItemId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
+  },
+  (table) => [index().on(table.ownerId), index().on(table.bandId)],
+);
+
+/** The distinct songs in the `items` of each band setlist, indexed for the access views. */
+export const bandSetlistSongs = pgTable(
+  'band_setlist_songs',
+  {
+    setlistId: uuid()
+      .notNull()
+      .references(() => setlists.id, CASCADE),
+    bandId,
+    songId,
+  },
+  (table) => [
+    primaryKey({ columns: [table.setlistId, table.songId] }),
+    index().on(table.bandId, table.songId),
+    index().on(table.songId),
+  ],
+);
+
+export const mutationResults = pgTable(
+  'mutation_results',
+  {
+    userId,
+    mutationId: uuid().notNull(),
+    rejection: text().$type<RejectionCode>(),
+    documentIds: jsonb().$type<string[]>().notNull(),
+    receivedAt: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.mutationId] }), index().on(table.receivedAt)],
+);
+
+export const lyrics = pgTable(
+  'lyrics',
+  { artistKey: text().notNull(), titleKey: text().notNull(), text: text().notNull() },
+  (table) => [primaryKey({ columns: [table.artistKey, table.titleKey] })],
+);
+
+/** rate-limiter-flexible requires these columns, in this order. */
+export const rateLimitCounters = pgTable('rate_limit_counters', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

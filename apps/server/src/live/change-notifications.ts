@@ -1,0 +1,45 @@
+import { getDocumentKind } from '@setlist/protocol';
+
+import type { Executor } from '../database/database.ts';
+import type { Services } from '../services.ts';
+import { findReaders } from '../sync/access-queries.ts';
+import type { ChangeSet } from '../sync/change-set.ts';
+import { buildMessageEvents, publishEvents, type LiveEvent } from './live-events.ts';
+
+/** A user with more changed documents gets `manifestChanged`. 50 of the longest ids take 4,600 bytes. */
+export const MAX_DOCUMENT_IDS_PER_MESSAGE = 50;
+
+async function buildChangeEvents(
+  executor: Executor,
+  authorId: string,
+  changeSet: ChangeSet,
+): Promise<LiveEvent[]> {
+  const readers = await findReaders(executor, changeSet.documentIds);
+  // Every user's note on a song has the same document id, and only the author's note changed.
+  const recipients = readers.filter(
+    ({ readerId, documentId }) => readerId === authorId || getDocumentKind(documentId) !== 'songNote',
+  );
+
+  const manifestUserIds = new Set(changeSet.accessChangedUserIds);
+  const events: LiveEvent[] = [];
+  for (const [userId, rows] of Map.groupBy(recipients, ({ readerId }) => readerId)) {
+    if (rows.length > MAX_DOCUMENT_IDS_PER_MESSAGE) manifestUserIds.add(userId);
+    if (manifestUserIds.has(userId)) continue;
+    const documentIds = rows.map(({ documentId }) => documentId);
+    events.push(...buildMessageEvents([userId], { type: 'documentsChanged', documentIds }));
+  }
+  return [...events, ...buildMessageEvents([...manifestUserIds], { type: 'manifestChanged' })];
+}
+
+/** Notifies the users who can read the changes that `authorId` has just committed. It never throws. */
+export async function publishChangeSet(
+  services: Services,
+  authorId: string,
+  changeSet: ChangeSet,
+): Promise<void> {
+  try {
+    await publishEvents(services, await buildChangeEvents(services.database, authorId, changeSet));
+  } catch (error) {
+    services.log.error({ err: error }, 'finding the readers of changed documents failed');
+  }
+}

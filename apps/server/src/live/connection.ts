@@ -1,0 +1,31 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { ServerMessage } from '@setlist/protocol';
+
+import type { Principal } from '../auth/auth-tokens.ts';
+
+const MAX_BUFFERED_BYTES = 256 * 1024;
+
+/** A code from 4000 is 4000 plus the matching HTTP status. */
+export const CLOSE_CODES = {
+  serverError: 1011,
+  invalidMessage: 4400,
+  unauthorized: 4401,
+  authenticationTimeout: 4408,
+  tooManySockets: 4409,
+  rateLimited: 4429,
+} as const;
+
+/** An authenticated socket. */
+export interface Connection extends Principal {
+  socket: WebSocket;
+}
+
+export function closeSocket(socket: WebSocket, reason: keyof typeof CLOSE_CODES): void {
+  socket.close(CLOSE_CODES[reason], reason);
+}
+
+/** Drops a client that has stopped reading. It compares the manifest when it reconnects. */
+export function sendMessage(socket: WebSocket, message: ServerMessage): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(message));
+}

@@ -1,0 +1,65 @@
+import pg from 'pg';
+
+import type { Services } from '../services.ts';
+import { LIVE_EVENT_CHANNEL, liveEventSchema, type LiveEvent } from './live-events.ts';
+
+interface EventListenerOptions {
+  reconnectDelayMs: number;
+  onEvent(event: LiveEvent): Promise<void>;
+  /** Called after a lost connection is replaced. Events that were published in between are lost. */
+  onReconnect(): Promise<void>;
+}
+
+/** Receives the events of all instances on a dedicated connection. Returns the function that stops it. */
+export async function startEventListener(
+  { database, log }: Services,
+  options: EventListenerOptions,
+): Promise<() => Promise<void>> {
+  let activeClient: pg.Client | undefined;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnection: Promise<void> | undefined;
+  let isStopped = false;
+
+  async function handleNotification({ payload = '' }: pg.Notification): Promise<void> {
+    try {
+      await options.onEvent(liveEventSchema.parse(JSON.parse(payload)));
+    } catch (error) {
+      log.error({ err: error }, 'handling a live event failed');
+    }
+  }
+
+  async function openConnection(onListening?: () => Promise<void>): Promise<void> {
+    const client = new pg.Client({ ...database.$client.options, application_name: LIVE_EVENT_CHANNEL });
+    client.on('error', (error) => log.warn({ err: error }, 'LISTEN connection lost'));
+    client.on('notification', handleNotification);
+    try {
+      await client.connect();
+      await client.query(`listen ${LIVE_EVENT_CHANNEL}`);
+      client.once('end', scheduleReconnect);
+      activeClient = client;
+      await onListening?.();
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+  }
+
+  function scheduleReconnect(): void {
+    if (isStopped) return;
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(() => {
+      reconnection = openConnection(options.onReconnect).catch((error: unknown) => {
+        log.warn({ err: error }, 'LISTEN reconnection failed');
+        scheduleReconnect();
+      });
+    }, options.reconnectDelayMs);
+  }
+
+  await openConnection();
+  return async () => {
+    isStopped = true;
+    clearTimeout(reconnectTimer);
+    await reconnection;
+    await activeClient?.end();
+  };
+}

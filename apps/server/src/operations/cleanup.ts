@@ -1,0 +1,28 @@
+import { LIMITS } from '@setlist/protocol';
+
+import { DAY_MS } from '../clock.ts';
+import type { Services } from '../services.ts';
+import {
+  deleteOrphanedTombstones,
+  eraseSongsOfOwner,
+  findOwnersOfExpiredSongs,
+} from '../songs/song-erasure-queries.ts';
+import { runUserTransaction } from '../sync/user-transaction.ts';
+import { deleteExpiredRows } from './cleanup-queries.ts';
+
+async function eraseExpiredSongs(services: Services): Promise<void> {
+  const deletedBefore = services.clock.getTime() - LIMITS.songRestoreDays * DAY_MS;
+  for (const ownerId of await findOwnersOfExpiredSongs(services.database, deletedBefore)) {
+    await runUserTransaction(services, ownerId, async ({ transaction, now, changeSet }) => {
+      await eraseSongsOfOwner(transaction, ownerId, now, deletedBefore);
+      changeSet.accessChangedUserIds.add(ownerId);
+    });
+  }
+}
+
+/** Removes all that has expired. Several instances may run it at the same time. */
+export async function runCleanup(services: Services): Promise<void> {
+  await deleteExpiredRows(services.database, services.clock.getTime());
+  await eraseExpiredSongs(services);
+  await deleteOrphanedTombstones(services.database);
+}

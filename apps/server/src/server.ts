@@ -1,0 +1,73 @@
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@setlist/protocol';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { accountRoutes } from './account/account-routes.ts';
+import { authRoutes } from './auth/auth-routes.ts';
+import { requireAuthentication } from './auth/authentication.ts';
+import { bandRoutes } from './bands/band-routes.ts';
+import { HOUR_MS, MINUTE_MS } from './clock.ts';
+import { ApiError, sendError } from './http/errors.ts';
+import { buildLoggerOptions, type LoggingOptions } from './http/logging.ts';
+import { OPENAPI_OPTIONS } from './http/openapi.ts';
+import { createRateLimiter, type RateLimits } from './http/rate-limits.ts';
+import { DEFAULT_LIVE_OPTIONS, type LiveOptions } from './live/live-options.ts';
+import { liveRoutes } from './live/live-routes.ts';
+import { lyricsRoutes } from './lyrics/lyrics-routes.ts';
+import { runCleanup } from './operations/cleanup.ts';
+import { healthRoutes } from './operations/health-routes.ts';
+import { schedulePeriodicTask } from './operations/periodic-task.ts';
+import type { Services } from './services.ts';
+import { syncRoutes } from './sync/sync-routes.ts';
+
+export interface ServerDependencies extends Pick<Services, 'database' | 'mailer' | 'clock' | 'authSecret'> {
+  rateLimits: RateLimits;
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  logging: LoggingOptions;
+  liveOptions?: Partial<LiveOptions>;
+}
+
+/** Returns a server that is not listening yet. The caller migrates `database` first and closes it last. */
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { database, mailer, clock, authSecret, rateLimits, trustedProxies, logging, liveOptions } =
+    dependencies;
+  const server = Fastify({
+    logger: buildLoggerOptions(logging),
+    trustProxy: trustedProxies,
+    bodyLimit: LIMITS.requestBytes,
+    requestTimeout: 2 * MINUTE_MS,
+    frameworkErrors: sendError,
+    // A request that arrives during shutdown is served. Fastify's own 503 has another error format.
+    return503OnClosing: false,
+  });
+  const rateLimiter = createRateLimiter(database, rateLimits, authSecret);
+  const services: Services = { database, mailer, clock, authSecret, rateLimiter, log: server.log };
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendError);
+  server.setNotFoundHandler((request, reply) =>
+    sendError(new ApiError('notFound', 'no route matches the method and path'), request, reply),
+  );
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  });
+
+  await server.register(swagger, OPENAPI_OPTIONS);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
+
+  await server.register(async (api) => {
+    requireAuthentication(api, services);
+    for (const routes of [healthRoutes, authRoutes, accountRoutes, syncRoutes, bandRoutes, lyricsRoutes]) {
+      await api.register(routes, { services });
+    }
+    await api.register(liveRoutes, { services, options: { ...DEFAULT_LIVE_OPTIONS, ...liveOptions } });
+  });
+  schedulePeriodicTask(server, { name: 'cleanup', intervalMs: HOUR_MS, run: () => runCleanup(services) });
+  return server;
+}

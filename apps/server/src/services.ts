@@ -1,0 +1,17 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Mailer } from './auth/mailer.ts';
+import type { Clock } from './clock.ts';
+import type { Database } from './database/database.ts';
+import type { RateLimiter } from './http/rate-limits.ts';
+
+/** What `createServer` hands to every feature. */
+export interface Services {
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  /** The key of the hashes of sign-in codes and email addresses, from which user ids are derived. */
+  authSecret: string;
+  rateLimiter: RateLimiter;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,98 @@
+import {
+  appendSheetHashes,
+  areSheetsEqual,
+  buildDocumentId,
+  hashSheet,
+  reduceSong,
+  type MutationOf,
+  type Song,
+} from '@setlist/protocol';
+
+import { findBandReaderIds } from '../bands/sharing-queries.ts';
+import { mergeChanges } from '../sync/field-merge.ts';
+import {
+  MutationRejection,
+  reduceRow,
+  rejectIfDeleted,
+  requireOwnership,
+  type MutationContext,
+} from '../sync/mutation-context.ts';
+import { addsToQuota, claimQuota } from '../sync/quotas.ts';
+import type { Revision } from '../sync/revision.ts';
+import { createSongConflict } from './conflict-mutations.ts';
+import { findSong, insertSong, saveSong, type SongRow } from './song-queries.ts';
+
+export async function requireOwnSong(context: MutationContext, songId: string): Promise<SongRow> {
+  const song = await findSong(context.transaction, songId);
+  return requireOwnership(context, buildDocumentId('song', songId), song);
+}
+
+/** Saves `song` over `stored`, with the effects that this has on the quota and on access. */
+export async function replaceSong(
+  context: MutationContext,
+  stored: Song,
+  song: Song & Revision,
+): Promise<void> {
+  if (addsToQuota(stored, song)) await claimQuota(context, 'songsPerUser');
+  await saveSong(context.transaction, song);
+
+  // A shared song grants access to its artist, unless the song is deleted.
+  if (song.artistId === stored.artistId && song.deletedAt === stored.deletedAt) return;
+  for (const readerId of await findBandReaderIds(context.transaction, song.id)) {
+    context.changeSet.accessChangedUserIds.add(readerId);
+  }
+}
+
+export async function createSong(
+  context: MutationContext,
+  mutation: MutationOf<'createSong'>,
+): Promise<void> {
+  const stored = await findSong(context.transaction, mutation.songId);
+  if (stored) {
+    await requireOwnership(context, buildDocumentId('song', stored.id), stored);
+    return;
+  }
+  await claimQuota(context, 'songsPerUser');
+  await insertSong(context.transaction, reduceRow(context, reduceSong, undefined, mutation));
+}
+
+/** When two devices edited the sheet concurrently, the later edit wins and the other becomes a conflict. */
+export async function updateSong(
+  context: MutationContext,
+  mutation: MutationOf<'updateSong'>,
+): Promise<void> {
+  const stored = await requireOwnSong(context, mutation.songId);
+  rejectIfDeleted(stored);
+
+  const storedSheetHash = hashSheet(stored);
+  const { changes, fieldTimes } = mergeChanges({ ...stored, sheet: storedSheetHash }, mutation);
+  const song = { ...reduceRow(context, reduceSong, stored, { ...mutation, changes }), fieldTimes };
+
+  const { sheet } = mutation.changes;
+  if (sheet && !areSheetsEqual(sheet.value, stored)) {
+    const droppedSheet = changes.sheet ? stored : sheet.value;
+    song.replacedSheetHashes = appendSheetHashes(stored.replacedSheetHashes, [hashSheet(droppedSheet)]);
+    if (sheet.base !== storedSheetHash) await createSongConflict(context, song.id, droppedSheet);
+  }
+  await replaceSong(context, stored, song);
+}
+
+export async function deleteSong(
+  context: MutationContext,
+  mutation: MutationOf<'deleteSong'>,
+): Promise<void> {
+  const stored = await requireOwnSong(context, mutation.songId);
+  // The restore period starts now. A deletion that was queued for a month would otherwise be erased at
+  // once, together with any text that another device wrote in that month.
+  const song = reduceRow(context, reduceSong, stored, { ...mutation, createdAt: context.now });
+  await replaceSong(context, stored, song);
+}
+
+export async function restoreSong(
+  context: MutationContext,
+  mutation: MutationOf<'restoreSong'>,
+): Promise<void> {
+  const stored = await requireOwnSong(context, mutation.songId);
+  if (stored.isErased) throw new MutationRejection('deleted');
+  await replaceSong(context, stored, reduceRow(context, reduceSong, stored, mutation));
+}

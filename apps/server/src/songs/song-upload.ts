@@ -1,0 +1,49 @@
+import {
+  appendSheetHashes,
+  areSheetsEqual,
+  eraseSong,
+  hashSheet,
+  isSheetLost,
+  type Song,
+} from '@setlist/protocol';
+
+import { MutationRejection, requireOwnership, type MutationContext } from '../sync/mutation-context.ts';
+import { addsToQuota, claimQuota } from '../sync/quotas.ts';
+import { buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
+import { createSongConflict } from './conflict-mutations.ts';
+import { replaceSong } from './song-mutations.ts';
+import { findSong, insertSong } from './song-queries.ts';
+
+/** Checks what the schema cannot: only a deleted song is erased, and only an erased song has no title. */
+function validateUploadedSong(song: Song): Song {
+  const isValid = song.isErased ? song.deletedAt !== null : song.title !== '';
+  if (!isValid) throw new MutationRejection('invalid');
+  return song.isErased ? eraseSong(song) : song;
+}
+
+function mergeSheetHistories(kept: Song, dropped: Song): string[] {
+  if (kept.isErased || dropped.isErased) return kept.replacedSheetHashes;
+  const history = appendSheetHashes(dropped.replacedSheetHashes, kept.replacedSheetHashes);
+  return areSheetsEqual(kept, dropped) ? history : appendSheetHashes(history, [hashSheet(dropped)]);
+}
+
+/** Keeps the newer of the uploaded and the stored song. A sheet that only the other had becomes a conflict. */
+export async function uploadSong(context: MutationContext, upload: Upload<Song>): Promise<void> {
+  const uploaded = validateUploadedSong(upload.content);
+  const stored = await findSong(context.transaction, uploaded.id);
+  const revision = buildUploadRevision(upload, context.now, stored);
+  if (!stored) {
+    if (addsToQuota(stored, uploaded)) await claimQuota(context, 'songsPerUser');
+    await insertSong(context.transaction, { ...uploaded, ...revision });
+    return;
+  }
+
+  await requireOwnership(context, upload.documentId, stored);
+  const [kept, dropped] = isUploadNewer(upload, stored) ? [uploaded, stored] : [stored, uploaded];
+  const replacedSheetHashes = mergeSheetHistories(kept, dropped);
+  const hasNewHashes = replacedSheetHashes.some((hash) => !stored.replacedSheetHashes.includes(hash));
+  if (kept === stored && !hasNewHashes) return;
+
+  if (isSheetLost(dropped, kept)) await createSongConflict(context, stored.id, dropped);
+  await replaceSong(context, stored, { ...kept, replacedSheetHashes, ...revision });
+}

@@ -1,0 +1,60 @@
+import { idSchema } from '@setlist/protocol';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import { readableDocuments } from '../database/access-views.ts';
+import type { Executor } from '../database/database.ts';
+
+const { userId: readerId, documentId, lookupId, version } = readableDocuments;
+
+/** Matches a superset of `documentIds`: a song, its note and its repertoire entries share a lookup id. */
+function matchLookupIds(documentIds: string[]): SQL {
+  const uuids = documentIds.map((id) => id.slice(id.lastIndexOf(':') + 1));
+  return inArray(
+    lookupId,
+    uuids.filter((uuid) => idSchema.safeParse(uuid).success),
+  );
+}
+
+/** Returns those of `documentIds` that exist and that `userId` may read. An id may be any text. */
+export async function findReadableIds(
+  executor: Executor,
+  userId: string,
+  documentIds: string[],
+): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ documentId })
+    .from(readableDocuments)
+    .where(and(eq(readerId, userId), matchLookupIds(documentIds)));
+  return rows.map((row) => row.documentId).filter((id) => documentIds.includes(id));
+}
+
+export async function findReaders(
+  executor: Executor,
+  documentIds: Set<string>,
+): Promise<{ readerId: string; documentId: string }[]> {
+  const rows = await executor
+    .selectDistinct({ readerId, documentId })
+    .from(readableDocuments)
+    .where(matchLookupIds([...documentIds]));
+  return rows.filter((row) => documentIds.has(row.documentId));
+}
+
+async function aggregateManifest(executor: Executor, userId: string, aggregate: SQL): Promise<string> {
+  const manifest = executor
+    .selectDistinct({ documentId, version })
+    .from(readableDocuments)
+    .where(eq(readerId, userId))
+    .as('manifest');
+  const [row] = await executor.select({ value: sql<string>`(${aggregate})::text` }).from(manifest);
+  if (!row) throw new TypeError('aggregate query returned no row');
+  return row.value;
+}
+
+/** Returns a checksum of the manifest. It is a sum, so it needs no sort, and no row leaves PostgreSQL. */
+export function computeManifestChecksum(executor: Executor, userId: string): Promise<string> {
+  return aggregateManifest(executor, userId, sql`sum(hashtextextended(document_id || version, 0))`);
+}
+
+export function loadManifestJson(executor: Executor, userId: string): Promise<string> {
+  return aggregateManifest(executor, userId, sql`json_object_agg(document_id, version)`);
+}

@@ -1,0 +1,66 @@
+import type { MutationName, MutationOf } from '@setlist/protocol';
+
+import { updateProfile } from '../account/profile-mutations.ts';
+import { createBand, deleteBand, leaveBand, removeBandMember, updateBand } from '../bands/band-mutations.ts';
+import {
+  addRepertoireEntry,
+  removeRepertoireEntry,
+  setVote,
+  unshareSong,
+} from '../bands/repertoire-mutations.ts';
+import {
+  createSetlist,
+  deleteSetlist,
+  editSetlistItems,
+  updateSetlist,
+  updateSetlistItem,
+} from '../setlists/setlist-mutations.ts';
+import { createArtist, deleteArtist, updateArtist } from '../songs/artist-mutations.ts';
+import { dismissSongConflict } from '../songs/conflict-mutations.ts';
+import { updateSongNote } from '../songs/note-mutations.ts';
+import { createSong, deleteSong, restoreSong, updateSong } from '../songs/song-mutations.ts';
+import type { MutationContext } from './mutation-context.ts';
+import { uploadDocument } from './upload-document.ts';
+
+type MutationHandlers = {
+  [Name in MutationName]: (context: MutationContext, mutation: MutationOf<Name>) => Promise<void>;
+};
+
+const HANDLERS: MutationHandlers = {
+  updateProfile,
+  createArtist,
+  updateArtist,
+  deleteArtist,
+  createSong,
+  updateSong,
+  deleteSong,
+  restoreSong,
+  updateSongNote,
+  dismissSongConflict,
+  createSetlist,
+  updateSetlist,
+  deleteSetlist,
+  updateSetlistItem,
+  addSetlistItems: editSetlistItems,
+  moveSetlistItem: editSetlistItems,
+  removeSetlistItems: editSetlistItems,
+  createBand,
+  updateBand,
+  deleteBand,
+  leaveBand,
+  removeBandMember,
+  addRepertoireEntry,
+  removeRepertoireEntry,
+  setVote,
+  unshareSong,
+  uploadDocument,
+};
+
+/** Applies `mutation`, whose `createdAt` must be clock-corrected, or throws a `MutationRejection`. */
+export function handleMutation<Name extends MutationName>(
+  context: MutationContext,
+  name: Name,
+  mutation: MutationOf<Name>,
+): Promise<void> {
+  return HANDLERS[name](context, mutation);
+}

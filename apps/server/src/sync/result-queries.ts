@@ -1,0 +1,26 @@
+import type { MutationResult } from '@setlist/protocol';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { mutationResults } from '../database/schema.ts';
+import type { WriteContext } from './user-transaction.ts';
+
+export function findResults(
+  { transaction, userId }: WriteContext,
+  mutationIds: string[],
+): Promise<MutationResult[]> {
+  const { mutationId, rejection, documentIds } = mutationResults;
+  return transaction
+    .select({ mutationId, rejection, documentIds })
+    .from(mutationResults)
+    .where(and(eq(mutationResults.userId, userId), inArray(mutationId, mutationIds)));
+}
+
+export async function insertResults(
+  { transaction, userId, now }: WriteContext,
+  results: MutationResult[],
+): Promise<void> {
+  if (results.length === 0) return;
+  await transaction
+    .insert(mutationResults)
+    .values(results.map((result) => ({ ...result, userId, receivedAt: now })));
+}
