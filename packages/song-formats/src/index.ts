@@ -1,3 +1,4 @@
+export { exportLibrary, exportLibraryInSteps, type ExportLibrary } from './backup/write-backup.ts';
 export { convertDraftToSongFields } from './draft/song-draft.ts';
 export { ImportError, type ImportErrorCode } from './import-error.ts';
 export { IMPORT_LIMITS, getFileSizeLimit } from './import-limits.ts';
@@ -6,3 +7,12 @@ export { importSongPage } from './import-song-page.ts';
 export type { ImportItem, ImportStep } from './import-step.ts';
 export { importSongText } from './readers/text.ts';
 export type * from './types.ts';
+export { buildExportFileName } from './writers/export-file-name.ts';
+export { PRINT_MARGIN } from './writers/print/html.ts';
+export { formatSetlistAsFloorHtml } from './writers/print/setlist-floor-html.ts';
+export { formatSetlistAsSheetsHtml } from './writers/print/setlist-sheets-html.ts';
+export { formatSongAsHtml } from './writers/print/song-html.ts';
+export { formatSetlistAsText } from './writers/setlist-text.ts';
+export { formatSongAsChordPro } from './writers/song-chordpro.ts';
+export { formatSongAsText } from './writers/song-text.ts';
+export type * from './writers/types.ts';

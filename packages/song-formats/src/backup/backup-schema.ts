@@ -17,7 +17,7 @@ const MAX_RECORD_COUNT = 100_000;
 
 /** A large library continues in more files, because one JSON text is parsed in one blocking call. */
 export function getPartFileName(partIndex: number): string {
-  return partIndex === 0 ? `${BACKUP_FORMAT}.json` : `${BACKUP_FORMAT}-${partIndex + 1}.json`;
+  return partIndex === 0 ? `${BACKUP_FORMAT}.json` : `parts/${partIndex + 1}.json`;
 }
 
 /** The fields that every version of the format keeps. */

@@ -51,7 +51,7 @@ export function readOpenLyrics(song: Element, fileName: string): SongDraft {
   });
   const sheetLines = findElements('lyrics > verse, lyrics > instrument', song).flatMap(convertVerse);
   return ensureTitle(
-    buildDraft({ fields, lines: [...lines, ...sheetLines] }, 'viewCapo', fileName),
+    buildDraft({ fields, lines: [...sheetLines, '', ...lines] }, 'viewCapo', fileName),
     fileName,
   );
 }

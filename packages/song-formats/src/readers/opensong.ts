@@ -82,5 +82,5 @@ export function readOpenSong(song: Element, fileName: string): SongDraft {
   });
   const sections = splitSections(splitSourceLines(findText('lyrics', song))).flatMap(expandVerses);
   const sheet = sections.map(convertSection).filter(Boolean).join('\n\n');
-  return ensureTitle(buildDraft({ fields, lines: [...lines, '', sheet] }, 'viewCapo', fileName), fileName);
+  return ensureTitle(buildDraft({ fields, lines: [sheet, '', ...lines] }, 'viewCapo', fileName), fileName);
 }

@@ -93,7 +93,7 @@ function readSong(record: SongRecord, folderNames: ReadonlyMap<number, string>, 
     copyright: record.Copyright,
     comment: isNoteTooLong ? note : '',
   });
-  const draft = readSongText([...lines, record.content].join('\n'), {
+  const draft = readSongText([record.content.trimEnd(), '', ...lines].join('\n'), {
     fileName,
     fields,
     convention: 'viewCapo',

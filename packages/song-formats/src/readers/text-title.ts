@@ -11,6 +11,7 @@ import { isMusicLine, parseLeadingLines } from './text-header.ts';
 const MAX_NAME_WORD_COUNT = 16;
 const MAX_SENTENCE_CASE_WORD_COUNT = 8;
 const RULE_PATTERN = /^\s*[-=_*~]{4,}$/;
+const TITLE_LABEL_PATTERN = /^\s*(?:title|song|t[ií]tulo) *:/i;
 const BOLD_PATTERN = /^\*(?!\*+$)(.+)\*$/;
 const ITALIC_PATTERN = /^_(.+)_$/;
 /** A remark, a label with its value, a link, a numbered verse or an unfinished sentence. */
@@ -102,7 +103,7 @@ function readBoldHeading([firstLine, secondLine]: readonly ParsedLine[]): Headin
 
 function readPlainHeading(lines: readonly ParsedLine[], fileTitle: string): Heading | undefined {
   const title = getNameText(lines[0]);
-  if (title === undefined) return undefined;
+  if (title === undefined || lines.some((line) => TITLE_LABEL_PATTERN.test(line.text))) return undefined;
   const artistName = getNameText(lines[1])?.replace(/^by /i, '');
   if (artistName !== undefined && isHeading([title, artistName], lines.slice(2))) {
     return { fields: parseNames(title, artistName), lineCount: 2 };
@@ -117,9 +118,6 @@ function readPlainHeading(lines: readonly ParsedLine[], fileTitle: string): Head
 /** Moves an unlabelled title and artist from the first lines into the fields. `song` starts with text. */
 export function extractTitleLines(song: SourceSong, fileTitle: string): SourceSong {
   const leadingLines = parseLeadingLines(song.lines);
-  if (leadingLines.some((line) => line.text.includes(':') && parseHeaderLine(line.text)?.fields.title))
-    return song;
-
   const textLines = leadingLines.filter((line) => !RULE_PATTERN.test(line.text));
   const heading = readBoldHeading(textLines) ?? readPlainHeading(textLines, fileTitle);
   if (!heading?.fields || (heading.fields.artistName && song.fields.artistName)) return song;

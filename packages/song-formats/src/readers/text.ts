@@ -64,6 +64,14 @@ export function readSongText(
   return buildDraft(song, convention ?? (hasKeyDirective ? 'shapeKey' : textConvention), fileName);
 }
 
+/** Returns whether `body` has a line that an import takes as the capo, unless an earlier line declares one. */
+export function declaresCapo(body: string): boolean {
+  if (!/capo|cejilla/i.test(body)) return false;
+  return Boolean(
+    extractHeaderLines(extractDirectives({ fields: {}, lines: splitSourceLines(body) })).fields.capoFret,
+  );
+}
+
 /** Returns whether `body` has chords, tablature, a section label, or lines that look like verse. */
 function isSongBody(body: string): boolean {
   const lines = parseSheet(body).filter((line) => line.kind !== 'blank');

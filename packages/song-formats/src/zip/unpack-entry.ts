@@ -6,7 +6,7 @@ import type { ImportFile } from '../types.ts';
 import { getCompressedBytes, type ZipEntry } from './zip-directory.ts';
 
 const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
+export const DEFLATE_METHOD = 8;
 /** DEFLATE expands at most 1,032 times, so one chunk overshoots the claimed size by at most 17 MB. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
 

@@ -1,0 +1,145 @@
+import {
+  foldText,
+  type Artist,
+  type Setlist,
+  type SetlistFields,
+  type Song,
+  type SongFields,
+  type SongNote,
+} from '@setlist/protocol';
+
+import type { Progress } from '../types.ts';
+import { buildExportFileName } from '../writers/export-file-name.ts';
+import { formatSongAsChordPro } from '../writers/song-chordpro.ts';
+import { createZipWriter } from '../zip/zip-writer.ts';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  getPartFileName,
+  type BackupPart,
+  type BackupRecord,
+  type SetlistRecord,
+  type SongRecord,
+} from './backup-schema.ts';
+
+/** All that is given is exported, so the caller leaves deleted entities out. */
+export interface ExportLibrary {
+  artists: readonly Pick<Artist, 'id' | 'name'>[];
+  songs: readonly (SongFields & Pick<Song, 'id' | 'source'>)[];
+  songNotes: readonly SongNote[];
+  setlists: readonly (SetlistFields & Pick<Setlist, 'items'>)[];
+}
+
+/** The characters in one JSON file, which is compressed and parsed in one step. */
+const PART_LENGTH = 250_000;
+/** About the length of a record's property names and short values. */
+const RECORD_BASE_LENGTH = 250;
+
+function buildSongRecords({ artists, songs, songNotes }: ExportLibrary): SongRecord[] {
+  const artistNames = new Map<string | null, string>(artists.map((artist) => [artist.id, artist.name]));
+  const notes = new Map(songNotes.map((note) => [note.songId, note.text]));
+  return songs.map((song) => ({
+    type: 'song',
+    id: song.id,
+    title: song.title,
+    artistName: artistNames.get(song.artistId) ?? null,
+    originalKey: song.originalKey,
+    writtenCapoFret: song.writtenCapoFret,
+    bpm: song.bpm,
+    durationSeconds: song.durationSeconds,
+    timeSignature: song.timeSignature,
+    tags: song.tags,
+    referenceUrl: song.referenceUrl,
+    source: song.source,
+    note: notes.get(song.id) || null,
+    body: song.body,
+  }));
+}
+
+/** An item whose song is not exported, such as a removed one, is omitted. */
+function buildSetlistRecords({ songs, setlists }: ExportLibrary): SetlistRecord[] {
+  const songIds = new Set(songs.map((song) => song.id));
+  return setlists.map(({ name, kind, date, notes, items }) => ({
+    type: 'setlist',
+    name,
+    kind,
+    date,
+    notes,
+    items: items
+      .filter((item) => item.kind === 'heading' || songIds.has(item.songId))
+      .map(({ id, ...item }) => item),
+  }));
+}
+
+function estimateRecordLength(record: BackupRecord): number {
+  if (record.type === 'song') return RECORD_BASE_LENGTH + record.body.length + (record.note?.length ?? 0);
+  return RECORD_BASE_LENGTH * (record.type === 'setlist' ? record.items.length + 1 : 1);
+}
+
+function splitParts(records: readonly BackupRecord[]): BackupRecord[][] {
+  const parts: BackupRecord[][] = [[]];
+  let partLength = 0;
+  for (const record of records) {
+    if (partLength >= PART_LENGTH) {
+      parts.push([]);
+      partLength = 0;
+    }
+    parts.at(-1)?.push(record);
+    partLength += estimateRecordLength(record);
+  }
+  return parts;
+}
+
+/** Returns a function that gives each song a path of its own, also on a file system that ignores case. */
+function createPathAllocator(): (song: SongRecord) => string {
+  const nameCounts = new Map<string, number>();
+  return ({ title, artistName }) => {
+    // A repeated name gets a number in square brackets, which no other name has.
+    const name = buildExportFileName(artistName ? `${title} - ${artistName}` : title)
+      .replaceAll('[', '(')
+      .replaceAll(']', ')');
+    const nameCount = (nameCounts.get(foldText(name)) ?? 0) + 1;
+    nameCounts.set(foldText(name), nameCount);
+    return nameCount === 1 ? `songs/${name}.cho` : `songs/${name} [${nameCount}].cho`;
+  };
+}
+
+/** Writes one file of the backup per step, and returns the ZIP. The caller can pause or stop between steps. */
+export function* exportLibraryInSteps(library: ExportLibrary): Generator<Progress, Uint8Array> {
+  const songRecords = buildSongRecords(library);
+  const records: BackupRecord[] = [
+    ...library.artists.map(({ name }) => ({ type: 'artist' as const, name })),
+    ...songRecords,
+    ...buildSetlistRecords(library),
+  ];
+  const parts = splitParts(records);
+  const totalCount = parts.length + songRecords.length;
+  const zip = createZipWriter();
+
+  for (const [index, partRecords] of parts.entries()) {
+    const part: BackupPart = {
+      format: BACKUP_FORMAT,
+      version: BACKUP_VERSION,
+      partCount: parts.length,
+      recordCount: records.length,
+      records: partRecords,
+    };
+    zip.addText(getPartFileName(index), JSON.stringify(part, null, 2));
+    yield { completedCount: index + 1, totalCount };
+  }
+
+  const allocatePath = createPathAllocator();
+  for (const [index, song] of songRecords.entries()) {
+    zip.addText(allocatePath(song), formatSongAsChordPro(song));
+    yield { completedCount: parts.length + index + 1, totalCount };
+  }
+  return zip.finish();
+}
+
+/** Returns the ZIP of `exportLibraryInSteps` in one call. */
+export function exportLibrary(library: ExportLibrary): Uint8Array {
+  const steps = exportLibraryInSteps(library);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}

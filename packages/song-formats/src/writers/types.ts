@@ -1,0 +1,42 @@
+import type { ArrangeOptions, DisplayOptions } from '@setlist/chords';
+import type { SongFields } from '@setlist/protocol';
+
+export interface ExportSong extends Omit<SongFields, 'artistId'> {
+  artistName?: string | null;
+}
+
+/** How the user sees a song: transposition, capo, spelling and notation. Empty means as written. */
+export type ExportView = Omit<ArrangeOptions, 'originalKey' | 'writtenCapoFret'>;
+
+/** Words in the user's language. Text imports back only with labels that the text reader knows. */
+export interface ExportLabels {
+  /** `Key` or `Tom`. */
+  key: string;
+  /** `Capo` or `Capotraste`. */
+  capo: string;
+  /** Precedes the key of the shapes: `shapes in` or `forma de`. */
+  shapes: string;
+  sectionNames?: DisplayOptions['sectionNames'];
+}
+
+export interface ExportSongItem {
+  kind: 'song';
+  song: ExportSong;
+  keyOverride: number;
+  note: string | null;
+  /** `keyOverride` replaces its `transpose`. */
+  view?: ExportView;
+}
+
+export interface ExportHeadingItem {
+  kind: 'heading';
+  title: string;
+}
+
+export interface ExportSetlist {
+  name: string;
+  /** Formatted by the caller, for example the band and the date. */
+  subtitle?: string;
+  notes: string | null;
+  items: readonly (ExportSongItem | ExportHeadingItem)[];
+}
