@@ -1,3 +1,7 @@
+const NAMES = `concat_ws(' ', new.title, new.artist_name)`;
+/** The title and artist with and without apostrophes, so that both "don't" and "dont" find "Don't". */
+const INDEXED_NAMES = `${NAMES} || ' ' || replace(replace(${NAMES}, '''', ''), '’', '')`;
+
 const INITIAL_SCHEMA = [
   `create table server_documents (document_id text primary key, version text not null, document text not null)`,
   `create index server_documents_versions on server_documents (document_id, version)`,
@@ -37,20 +41,28 @@ const INITIAL_SCHEMA = [
   `create index songs_by_artist on songs (artist_id)`,
   `create virtual table song_search using fts5(
     title, artist_name, lyrics, content = 'songs', content_rowid = 'search_id',
-    tokenize = 'unicode61 remove_diacritics 2')`,
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3')`,
+  // A column filter on song_search would read the entries of the lyrics too.
+  `create virtual table song_name_search using fts5(
+    names, content = '', contentless_delete = 1,
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2')`,
   `create trigger songs_after_insert after insert on songs begin
     insert into song_search (rowid, title, artist_name, lyrics)
       values (new.search_id, new.title, new.artist_name, new.lyrics);
+    insert into song_name_search (rowid, names) values (new.search_id, ${INDEXED_NAMES});
   end`,
   `create trigger songs_after_delete after delete on songs begin
     insert into song_search (song_search, rowid, title, artist_name, lyrics)
       values ('delete', old.search_id, old.title, old.artist_name, old.lyrics);
+    delete from song_name_search where rowid = old.search_id;
   end`,
   `create trigger songs_after_update after update on songs begin
     insert into song_search (song_search, rowid, title, artist_name, lyrics)
       values ('delete', old.search_id, old.title, old.artist_name, old.lyrics);
+    delete from song_name_search where rowid = old.search_id;
     insert into song_search (rowid, title, artist_name, lyrics)
       values (new.search_id, new.title, new.artist_name, new.lyrics);
+    insert into song_name_search (rowid, names) values (new.search_id, ${INDEXED_NAMES});
   end`,
   `create table song_tags (
     song_id text not null, folded_tag text not null, tag text not null,

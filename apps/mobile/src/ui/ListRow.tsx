@@ -16,6 +16,8 @@ interface ListRowProps extends Pick<PressableProps, 'accessibilityActions' | 'on
   titleColor?: ColorName;
   /** A string, or `Text` spans. */
   subtitle?: ReactNode;
+  /** Content under the subtitle. */
+  detail?: ReactNode;
   /** The line limit of the title and of the subtitle; 0 removes it. */
   maxLineCount?: number;
   leading?: ReactNode;
@@ -42,6 +44,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  detail,
   maxLineCount = 2,
   leading,
   value,
@@ -72,6 +75,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {detail}
       </View>
       {value ? (
         <Text preset="secondary" color="textMuted" numberOfLines={2} style={styles.value}>

@@ -1,3 +1,30 @@
 import type { artistsMessages as englishMessages } from '../en/artists.ts';
 
-export const artistsMessages: typeof englishMessages = {};
+export const artistsMessages: typeof englishMessages = {
+  'artists.title': 'Artistas',
+  'artists.artist': 'Artista',
+  'artists.name': 'Nome do artista',
+  'artists.new': 'Novo artista',
+  'artists.search': 'Buscar artistas',
+  'artists.created': '“{name}” entrou na lista',
+  'artists.duplicate': 'Você já tem esse artista',
+  'artists.rename.title': 'Renomear artista',
+  'artists.rename.hint': 'Usar o nome de outro artista junta os dois.',
+  'artists.delete.title': 'Excluir “{name}”?',
+  'artists.delete.message':
+    '{count, plural, =0 {Esse artista não tem músicas.} one {A música continua na sua biblioteca, sem artista.} other {As # músicas continuam na sua biblioteca, sem artista.}}',
+  'artists.empty.title': 'Nenhum artista ainda',
+  'artists.empty.message': 'Adicione um aqui ou informe o artista ao criar ou importar uma música.',
+  'artists.noResults.title': 'Nenhum artista encontrado',
+  'artists.noResults.message': 'Nenhum nome tem “{text}”.',
+  'artists.noSongs.title': 'Nenhuma música ainda',
+  'artists.noSongs.message': 'Escolha esse artista ao criar ou editar uma música, e ela aparece aqui.',
+  'artists.missing.title': 'Artista não encontrado',
+  'artists.missing.message': 'Pode ter sido excluído em outro aparelho.',
+  'artists.missing.action': 'Ver todos os artistas',
+  'artists.picker.placeholder': 'Busque ou digite um nome',
+  'artists.picker.none': 'Sem artista',
+  'artists.picker.add': 'Adicionar “{name}”',
+  'artists.picker.empty': 'Digite um nome para adicionar seu primeiro artista.',
+  'artists.picker.noResults': 'Esse artista ainda não está na sua biblioteca.',
+};
