@@ -16,6 +16,7 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ModalHost } from './overlay/ModalHost.tsx';
 import { ToastHost } from './overlay/Toast.tsx';
@@ -52,7 +53,7 @@ interface UiProviderProps {
 }
 
 /**
- * Provides the theme, fonts, gestures and keyboard, and hosts sheets, the confirmation dialog and toasts.
+ * Provides the theme, fonts, gestures, safe area and keyboard, and hosts sheets, dialogs and toasts.
  * Sheet content renders here, so every provider that it reads must be an ancestor of this component.
  */
 export function UiProvider({ themePreference, children }: UiProviderProps): ReactElement | null {
@@ -70,15 +71,17 @@ export function UiProvider({ themePreference, children }: UiProviderProps): Reac
   if (!areFontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <NavigationThemeProvider value={navigationTheme}>
-          <ThemeContext value={theme}>
-            <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
-            <ModalHost>{children}</ModalHost>
-            <ToastHost />
-          </ThemeContext>
-        </NavigationThemeProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <NavigationThemeProvider value={navigationTheme}>
+            <ThemeContext value={theme}>
+              <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
+              <ModalHost>{children}</ModalHost>
+              <ToastHost />
+            </ThemeContext>
+          </NavigationThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
