@@ -1,0 +1,33 @@
+import { connect, createServer, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { listenOnLoopback } from './listen-on-loopback.ts';
+
+/** Starts the TCP proxy between one device and the server. Blocking it drops HTTP and WebSocket alike. */
+export async function startApiProxy(serverPort: number) {
+  const sockets = new Set<Socket>();
+  let isBlocked = false;
+
+  const proxy = createServer({ noDelay: true }, (socket) => {
+    if (isBlocked) {
+      socket.destroy();
+      return;
+    }
+    sockets.add(socket);
+    const serverSocket = connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
+    pipeline(socket, serverSocket, socket, () => sockets.delete(socket));
+  });
+
+  function setBlocked(value: boolean) {
+    isBlocked = value;
+    if (isBlocked) sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    url: await listenOnLoopback(proxy),
+    setBlocked,
+    close() {
+      setBlocked(true);
+      proxy.close();
+    },
+  };
+}
