@@ -1,1 +1,21 @@
-export const diagramsMessages = {};
+export const diagramsMessages = {
+  'diagrams.instrument': 'Instrument',
+  'diagrams.instrument.guitar': 'Guitar',
+  'diagrams.instrument.ukulele': 'Ukulele',
+  'diagrams.instrument.cavaquinho': 'Cavaco',
+  'diagrams.instrument.piano': 'Piano',
+  'diagrams.leftHanded': 'Left-handed',
+  'diagrams.previousShape': 'Previous shape',
+  'diagrams.nextShape': 'Next shape',
+  'diagrams.shapePosition': 'Shape {position} of {count}',
+  'diagrams.noShape.title': 'No shape for this chord',
+  'diagrams.noShape.message': 'Its notes do not fit under one hand on this instrument.',
+  'diagrams.noShape.showPiano': 'Show on piano',
+  'diagrams.description.mutedString': 'String {string}: not played.',
+  'diagrams.description.openString': 'String {string}: open.',
+  'diagrams.description.pressedString': 'String {string}: fret {fret}, finger {finger}.',
+  'diagrams.description.barre':
+    'Barre at fret {fret} with finger {finger}, strings {string} to {lastString}.',
+  'diagrams.description.piano': 'Keys from low to high: {notes}.',
+  'diagrams.description.note': '{letter}{accidental, select, sharp { sharp} flat { flat} other {}}',
+};
