@@ -6,8 +6,9 @@ export const MAX_SYMBOL_LENGTH = 32;
 
 /** Reads the note after the last slash of `symbol`. The slash in `D7/9` introduces a tension instead. */
 function readBass(symbol: string): Note | undefined {
+  if (!symbol.includes('/')) return undefined;
   const index = symbol.lastIndexOf('/') + 1;
-  const note = index > 0 ? readNote(symbol, index) : undefined;
+  const note = readNote(symbol, index);
   return note && index + note.spelling.length === symbol.length ? note : undefined;
 }
 

@@ -2,6 +2,8 @@ import type { Chord, ChordQuality } from '../types.ts';
 import { CHORD_EXTENSIONS, type ChordExtension } from './spellings.ts';
 import { splitSuffix } from './split-suffix.ts';
 
+type Harmony = Pick<Chord, 'quality' | 'extensions'>;
+
 /** When a suffix names several qualities, the first in this list is the chord's. */
 const QUALITY_PRECEDENCE: readonly ChordQuality[] = ['dim', 'm', 'sus4', 'sus2', 'aug', 'maj', '5'];
 /** The tone that a quality adds when another takes precedence: `m7(4)` is a minor chord with an eleventh. */
@@ -17,10 +19,12 @@ const STACKED_TONES: Partial<Record<ChordExtension, ChordExtension>> = {
   add13: '13',
 };
 const SIXTHS_AND_SEVENTHS: readonly ChordExtension[] = ['6', '7', 'maj7', '7+'];
+const ALTERNATIVE_SIGN_PATTERN = /^-|[♭♯]/;
 const LEADING_TENSION_PATTERN = /^[^\d(/]*(?:9|11|13)/;
 
 /** Rewrites `♭` and `♯` in ASCII, and a leading minus as `m`, since `C-9` is a minor chord and `C7-9` is not. */
 function normalizeSuffix(suffix: string): string {
+  if (!ALTERNATIVE_SIGN_PATTERN.test(suffix)) return suffix;
   return suffix
     .replace(/^-(?!5)/, 'm')
     .replaceAll('♭', 'b')
@@ -40,9 +44,7 @@ function normalizeExtensions(extensions: readonly ChordExtension[], suffix: stri
   );
 }
 
-/** Reads the text between a chord's root and its bass: `m7(5-)` is quality `m` with extensions `7` and `b5`. */
-export function parseSuffix(suffix: string): Pick<Chord, 'quality' | 'extensions'> | undefined {
-  if (suffix === '') return { quality: 'maj', extensions: [] };
+function interpretSuffix(suffix: string): Harmony | undefined {
   const parts = splitSuffix(normalizeSuffix(suffix));
   // A repeated part is a typing error: `Amm`, `G77`.
   if (!parts || parts.some((part, index) => part === parts[index - 1])) return undefined;
@@ -59,4 +61,17 @@ export function parseSuffix(suffix: string): Pick<Chord, 'quality' | 'extensions
     return { quality: 'aug', extensions: [] };
   }
   return { quality, extensions: normalizeExtensions(extensions, suffix) };
+}
+
+/** These suffixes make up nine in ten chords of real sheets. */
+const COMMON_HARMONIES = new Map(
+  ['', 'm', '7', 'm7', '9', '7M', '7+', 'maj7', '4', '5', '6'].map((suffix) => [
+    suffix,
+    interpretSuffix(suffix),
+  ]),
+);
+
+/** Reads the text between a chord's root and its bass: `m7(5-)` is quality `m` with extensions `7` and `b5`. */
+export function parseSuffix(suffix: string): Harmony | undefined {
+  return COMMON_HARMONIES.get(suffix) ?? interpretSuffix(suffix);
 }

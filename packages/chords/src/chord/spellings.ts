@@ -52,7 +52,7 @@ export const SUFFIX_PARTS: readonly SuffixPart[] = [
   { spellings: ['ø', 'Ø', 'ø7', 'Ø7'], quality: 'm', extensions: ['7', 'b5'] },
 
   { spellings: ['6', '6M', 'add6'], extensions: ['6'] },
-  { spellings: ['7', '7-', '7b', 'b7', 'dom7', 'add7'], extensions: ['7'] },
+  { spellings: ['7', '7-', '7b', 'b7', 'dom7', 'add7', '#13', '13+'], extensions: ['7'] },
   { spellings: ['7+'], extensions: ['7+'] },
   { spellings: ['7M', 'M7', 'maj7', 'Maj7', 'MAJ7', 'ma7', '7maj', 'j7', '#7'], extensions: ['maj7'] },
   { spellings: ['Δ', '∆', '△', 'Δ7', '∆7', '△7', '^7'], extensions: ['maj7'] },
@@ -79,6 +79,7 @@ export const SUFFIX_PARTS: readonly SuffixPart[] = [
   { spellings: ['no3', 'no3rd', 'omit3'], extensions: ['no3'] },
   { spellings: ['no5', 'no5th', 'omit5'], extensions: ['no5'] },
 
-  // Positions on the neck, which change no tone.
+  // Marks for another voicing or a position on the neck, which change no tone.
+  { spellings: ['*', '**', '***', "'", '"', '’'] },
   { spellings: ['(I)', '(II)', '(III)', '(IV)', '(V)', '(VI)', '(VII)', '(VIII)', '(IX)'] },
 ];

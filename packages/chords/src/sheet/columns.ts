@@ -8,7 +8,7 @@ const ZERO_WIDTH_PATTERN = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff\r]|
 
 function getCharacterWidth(character: string, column: number): number {
   if (character === '\t') return TAB_WIDTH - (column % TAB_WIDTH);
-  return ZERO_WIDTH_PATTERN.test(character) ? 0 : 1;
+  return character > '~' && ZERO_WIDTH_PATTERN.test(character) ? 0 : 1;
 }
 
 /** Returns the number of columns that `text` fills when it starts at `startColumn`. */

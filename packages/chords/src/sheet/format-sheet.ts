@@ -25,11 +25,12 @@ function alignLyrics(lyricText: string, chordLine: ParsedLine): string {
   let addedColumnCount = 0;
   getSyllableIndexes(chordLine, lyricText).forEach((syllableIndex, tokenIndex) => {
     const { chord, columnOffset = 0 } = chordLine.tokens[tokenIndex] ?? {};
-    if (!chord || columnOffset <= addedColumnCount || syllableIndex >= lyricLength) return;
+    if (!chord || syllableIndex >= lyricLength) return;
+    const columnCount = Math.max(0, columnOffset - addedColumnCount);
     const segment = lyricText.slice(copiedLength, syllableIndex);
-    alignedText += padSegment(segment, lyricText.charAt(syllableIndex), columnOffset - addedColumnCount);
+    alignedText += padSegment(segment, lyricText.charAt(syllableIndex), columnCount);
     copiedLength = syllableIndex;
-    addedColumnCount = columnOffset;
+    addedColumnCount += columnCount;
   });
   return alignedText + lyricText.slice(copiedLength);
 }

@@ -1,30 +1,45 @@
 import type { ParsedLine, Token } from '../types.ts';
-import { readChordTokens } from './chord-line.ts';
+import { isChordWord, locateTokens, readChordTokens, readWords } from './chord-line.ts';
+import { isPlainText } from './plain-text.ts';
+import { AMBIGUOUS_SYMBOLS } from './vocabulary.ts';
 import type { WordReader } from './words.ts';
 
-const BRACKET_PATTERN = /\[([^[\]]*)\]/g;
-const SHORT_TYPO_PATTERN = /^[A-H][a-z]{0,2}$/;
+const BRACKET_PATTERN = /\[[^[\]]*\]/g;
+const LETTER_PATTERN = /\p{L}/u;
+/** Verse, pre-chorus, chorus or bridge with a number. `C2` and `B2` are chords. */
+const SHORT_LABEL_PATTERN = /^(?:[I-Z]\d|[A-H][13])$/;
 
-function readBracket(content: string, readWord: WordReader): readonly Token[] {
-  if (content.startsWith('*')) return [{ text: content.slice(1), col: 1 }];
-  const roles = content.split(/\s+/).map((word) => readWord(word).role);
-  if (roles.every((role) => role === 'mark')) return [{ text: content, col: 0 }];
-  if (roles[0] === 'lyric' && SHORT_TYPO_PATTERN.test(content))
-    return [{ text: content, col: 0, isFlagged: true }];
+/** Returns the tokens of the bracket whose `content` starts at index `col` of `text`. A label has none. */
+function readBracket(content: string, text: string, col: number, readWord: WordReader): Token[] {
+  if (content.length > 1 && content.startsWith('*')) return [{ text: content.slice(1), col: col + 1 }];
+  if (SHORT_LABEL_PATTERN.test(content) && text.trim() === `[${content}]`) return [];
+  const words = readWords(content, readWord);
   // The letter in `[Chorus A]` is part of the label.
-  if (roles.includes('lyric') || roles.includes('instruction')) return [];
-  return readChordTokens(content, 0, readWord) ?? [];
+  if (words.every((word) => isChordWord(word) || word.role === 'mark')) return locateTokens(words, text, col);
+  const word = words.length === 1 ? words[0] : undefined;
+  if (word?.role !== 'lyric') return [];
+  const isOnSyllable = LETTER_PATTERN.test(text.charAt(col + content.length + 1));
+  return isOnSyllable || word.tokens[0]?.isFlagged ? [{ text: content, col, isFlagged: true }] : [];
 }
 
-/** Returns the chords, marks (`[N.C.]`) and annotations (`[*softly]`) in the brackets of `text`, but no label. */
-export function readInlineTokens(text: string, readWord: WordReader): Token[] {
-  const tokens: Token[] = [];
-  for (const { 1: content = '', index } of text.matchAll(BRACKET_PATTERN)) {
-    for (const token of readBracket(content, readWord)) {
-      if (token.text.trim() !== '') tokens.push({ ...token, col: index + 1 + token.col });
-    }
-  }
-  return tokens;
+/** Returns whether the text outside the brackets of `line` is chords too, as in `G  [C]  D`. */
+function hasChordsOutsideBrackets(line: ParsedLine, readWord: WordReader): boolean {
+  const lyrics = getInlineLyrics(line).text;
+  const tokens = isPlainText(lyrics) ? undefined : readChordTokens(lyrics, 0, readWord);
+  return tokens?.some((token) => token.chord && !AMBIGUOUS_SYMBOLS.has(token.text)) ?? false;
+}
+
+/** Parses a line that has chords, marks (`[N.C.]`) or annotations (`[*softly]`) in brackets. */
+export function parseInlineLine(text: string, readWord: WordReader): ParsedLine | undefined {
+  let endIndex = 0;
+  const tokens = (text.match(BRACKET_PATTERN) ?? []).flatMap((bracket) => {
+    const index = text.indexOf(bracket, endIndex);
+    endIndex = index + bracket.length;
+    return readBracket(bracket.slice(1, -1), text, index + 1, readWord);
+  });
+  if (tokens.length === 0) return undefined;
+  const line: ParsedLine = { kind: 'inline', text, tokens };
+  return hasChordsOutsideBrackets(line, readWord) && readChordTokens(text, 0, readWord) ? undefined : line;
 }
 
 export interface InlineLyrics {

@@ -1,13 +1,22 @@
-import { MAX_SYMBOL_LENGTH, parseChord } from '../chord/parse-chord.ts';
+import { parseChord } from '../chord/parse-chord.ts';
 import type { Token } from '../types.ts';
+import { LETTERS } from './characters.ts';
 
-const PUNCTUATION = String.raw`[-–—_|‖¦/\\()[\]{}<>.,;:!?*'"’‘“”´\x60^~=%+&…•·→↓↑¹²³𝄆𝄇]`;
-const REPEAT_MARK = String.raw`(?:[xX×]\d{1,2}|\d{1,2}[xX×])(?![\p{L}\d])`;
-const NO_CHORD = String.raw`(?:N[./]?C|n\.c)\b\.?`;
+const PUNCTUATION = String.raw`[-–—_|‖¦/\\()[\]{}<>.,;:!?*'"’‘“”´\x60^~=%+&…•·→↓↑¹²³]`;
+const REPEAT_MARK = String.raw`(?:[xX×]\d{1,2}|\d{1,2}[xX×])(?!\w)`;
+/** No chord, da capo and dal segno. */
+const ABBREVIATION = String.raw`(?:N[./]?C|n\.c|D\.[CS])\b\.?`;
 /** A repeat mark directly after a chord is a typing error: `Cx9`. */
-const MARK_PATTERN = new RegExp(`(?:${PUNCTUATION}|(?<![\\w#])(?:${REPEAT_MARK}|${NO_CHORD}))+`, 'uy');
-const INSTRUCTION_PATTERN = /(?<=\()\p{L}{3}[\p{L}\p{M}]*/uy;
-const PUNCTUATION_PATTERN = new RegExp(PUNCTUATION, 'u');
+const MARK_PATTERN = new RegExp(
+  String.raw`(?:${PUNCTUATION}|(?<![\w#])(?:${REPEAT_MARK}|${ABBREVIATION}))+`,
+  'y',
+);
+const INSTRUCTION_PATTERN = new RegExp(String.raw`(?<=\()[${LETTERS}]{3,}`, 'y');
+const PUNCTUATION_PATTERN = new RegExp(PUNCTUATION);
+/** Endings that `parseChord` accepts but that are marks in a sheet: `G*`, `C-`. The minus in `C7/9-` is not one. */
+export const TRAILING_MARK_PATTERN = /(?:[*'"’]|[\D7]-)$/;
+/** The most text that one chord can span: up to the next root, unless that is a bass note. */
+const CHORD_EXTENT_PATTERN = /[A-G](?:[^A-G[\]|]|[AD](?=[diuJ])){0,24}(?:(?<=\/)[A-G][#b♯♭]?)?/y;
 const CAPITALS_PATTERN = /^[A-Z]+$/;
 const ROOT_PATTERN = /[A-G]/;
 
@@ -18,16 +27,15 @@ function readText(pattern: RegExp, word: string, col: number): Token | undefined
 }
 
 function canEndChord(symbol: string, nextCharacter: string): boolean {
-  // The hyphen in `C-G` joins two chords; the one in `C7/9-` alters a tension.
-  if (/\D-$|7-$/.test(symbol) || (symbol.endsWith('-') && ROOT_PATTERN.test(nextCharacter))) return false;
-  // `Am7D7` is two chords; `FACE` is a word.
-  if (ROOT_PATTERN.test(nextCharacter)) return !CAPITALS_PATTERN.test(symbol);
+  if (TRAILING_MARK_PATTERN.test(symbol)) return false;
+  // `Am7D7` and `C9-G` are two chords each; `FACE` is a word.
+  if (ROOT_PATTERN.test(nextCharacter)) return !symbol.endsWith('-') && !CAPITALS_PATTERN.test(symbol);
   return nextCharacter === '' || PUNCTUATION_PATTERN.test(nextCharacter);
 }
 
 function readChord(word: string, col: number): Token | undefined {
-  if (!ROOT_PATTERN.test(word.charAt(col))) return undefined;
-  for (let end = Math.min(word.length, col + MAX_SYMBOL_LENGTH); end > col; end--) {
+  const maxLength = readText(CHORD_EXTENT_PATTERN, word, col)?.text.length ?? 0;
+  for (let end = col + maxLength; end > col; end--) {
     const text = word.slice(col, end);
     const chord = canEndChord(text, word.charAt(end)) ? parseChord(text) : undefined;
     if (chord) return { text, col, chord };

@@ -1,10 +1,21 @@
-const STRING_NAME = String.raw`(?:[A-Ga-g][#b]?\d?|\d)`;
-const STRING_START = String.raw`^\s*(?:${STRING_NAME}\s{0,3})?[|:[\]]{0,3}`;
+import type { ParsedLine } from '../types.ts';
+
+/** The number of notes in a guitar tuning. */
+export const STRING_COUNT = 6;
+
+const DASH = '[-–—]';
+const STRING_NAME = String.raw`(?:[A-Ga-g][#b]?|\d)`;
+const STRING_START = String.raw`^\u200b*(?:${STRING_NAME}\s{0,3})?[|:[\]]{0,3}`;
+const FRETTED_NOTE = String.raw`[(/\\]?[\dxX]{1,2}[-–—hpbrs/\\~)|]`;
+/** The rest of `----- Chorus -----`. */
+const HEADING = String.raw` ?[A-Z][^-|]{3,30}-{2}`;
 /** A string with nothing played. A chord after the dashes makes it a chord line: `G------C------`. */
-const EMPTY_STRING = String.raw`${STRING_START}[-–—]{4}[-–—|:*]*(?![-–—|:*]|\s*[A-G](?![a-z]{3}|[#b]?\|))`;
-const FIRST_FRET = String.raw`${STRING_START}(?:[-–—]+|(?<=\|))[(/\\]?[\dxX]{1,2}[-–—hpbrs/\\~)][^\sA-G]{2}`;
-const INNER_FRET = String.raw`[-|]-[(/\\]?[\dxX]{1,2}[-hpbrs/\\~)|][^\sA-G]`;
-const TABLATURE_PATTERN = new RegExp(`${EMPTY_STRING}|${FIRST_FRET}|${INNER_FRET}`);
+const EMPTY_STRING = String.raw`${DASH}{4}[-–—|:*]*(?![-–—|:*]|\s*[A-G](?![a-z]{4}|[#b]?\|)|${HEADING})`;
+const PLAYED_STRING = String.raw`(?:${DASH}+|(?<=\|))${FRETTED_NOTE}[^\sA-G]{2}`;
+const SPACED_STRING = String.raw`(?<=\w\s?\|)[-\s\dhpbx/\\~|]{8,}$`;
+const STRING_PATTERN = new RegExp(`${STRING_START}(?:${EMPTY_STRING}|${PLAYED_STRING}|${SPACED_STRING})`);
+/** Tablature after other text: `Riff: e|--3--5--|`. */
+const INNER_NOTE_PATTERN = new RegExp(String.raw`[-|]-${FRETTED_NOTE}[^\sA-G]`);
 
 const TUNING_LABEL_PATTERN = /\b(?:tuning|tuned|tune|afina\S{2,6}|drop d|standard)(?![a-z])/i;
 const NOTE_SEQUENCE_PATTERN = /(?:[A-G][#b♯♭]?[\s,-]{0,3}){4}/;
@@ -13,14 +24,14 @@ const NOTE_SEPARATOR_PATTERN = /[ ,-]{1,3}/g;
 const COMMON_TUNINGS = new Set(['EADGBE', 'DADGBE', 'EBABDBGBBBEB', 'D#G#C#F#A#D#', 'EBGDAE']);
 
 const FRET = String.raw`P?(?:[xX]|\d{1,2})`;
-const FINGERING_PATTERN = new RegExp(
-  String.raw`(?<![\w#/])(?:[\dxXoO]{4,7}|${FRET}(?:[ .,-]{1,2}${FRET}){3,6})(?!\w)`,
-  'g',
-);
+const FINGERING = String.raw`(?<![\w#/])(?!19\d\d\b)(?:[\dxXoO]{4,7}|${FRET}(?:[ .,-]{1,2}${FRET}){3,6})(?!\w)`;
+const FINGERING_PATTERN = new RegExp(FINGERING, 'g');
+const DEFINITION_PATTERN = new RegExp(String.raw`^\[?[A-G][^\s=]{0,31}\s*=\s*${FINGERING}`);
 
-/** Returns whether `text` is one string of tablature: `E|--0--3h5--|`. */
+/** Returns whether the trimmed line `text` is one string of tablature: `E|--0--3h5--|`. */
 export function isTablatureLine(text: string): boolean {
-  return TABLATURE_PATTERN.test(text);
+  const hasDash = text.includes('-') || text.includes('–') || text.includes('—');
+  return hasDash && (STRING_PATTERN.test(text) || INNER_NOTE_PATTERN.test(text));
 }
 
 /** Returns whether `text` lists the notes of the open strings: `Tuning: D A D G A D`, `E-A-D-G-B-E`. */
@@ -30,7 +41,13 @@ export function isTuningLine(text: string): boolean {
   return COMMON_TUNINGS.has(notes.toUpperCase()) || TUNING_LABEL_PATTERN.test(text);
 }
 
-/** Counts the fret lists in `text`, such as `xx0232` and `3 2 0 0 0 3`. */
-export function countFingerings(text: string): number {
-  return text.match(FINGERING_PATTERN)?.length ?? 0;
+/** Returns whether `text` starts with a definition such as `D = xx0232`. */
+export function isFingeringDefinition(text: string): boolean {
+  return text.includes('=') && DEFINITION_PATTERN.test(text);
+}
+
+/** Returns whether a `chords` line has a fingering for each chord: `G 320003  C x32010`. */
+export function isFingeringList({ text, tokens }: ParsedLine): boolean {
+  const chordCount = tokens.filter((token) => token.chord ?? token.isFlagged).length;
+  return (text.match(FINGERING_PATTERN)?.length ?? 0) >= chordCount;
 }

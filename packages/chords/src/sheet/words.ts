@@ -1,27 +1,36 @@
 import { MAX_SYMBOL_LENGTH, parseChord } from '../chord/parse-chord.ts';
 import { foldText } from '../fold-text.ts';
-import type { Token } from '../types.ts';
-import { splitWord } from './split-word.ts';
+import { memoize } from '../memoize.ts';
+import type { Chord, Token } from '../types.ts';
+import { LETTERS } from './characters.ts';
+import { splitWord, TRAILING_MARK_PATTERN } from './split-word.ts';
 import { INSTRUCTION_WORDS } from './vocabulary.ts';
 
 /** A `mark` is a bar line, a repeat, a number or punctuation. A `lyric` is any word that is nothing else. */
-export type WordRole = 'chord' | 'mistypedChord' | 'mark' | 'instruction' | 'lyric';
+type WordRole = 'chord' | 'mistypedChord' | 'mark' | 'instruction' | 'lyric';
 
 /** The reading of a run of non-blank characters. */
 export interface Word {
+  text: string;
   role: WordRole;
-  /** Each `col` is an index in the word. */
+  /** The word's tokens if it stands on a chord line. Each `col` is an index in `text`. */
   tokens: readonly Token[];
+  /** Set if the word is one chord and nothing else. */
+  chord?: Chord;
 }
 
 export type WordReader = (text: string) => Word;
 
-const LETTERS_PATTERN = /[\p{L}\p{M}]+/gu;
-const NUMBER_PATTERN = /^[^\p{L}]*(?:[xX]|\d(?:[ªºao]|st|nd|rd|th)|[xX][\dxX]{3,6})?[^\p{L}]{0,8}$/u;
-const CHORD_START_PATTERN = /^[(|]*[A-H]/;
-const CHORD_SIGN_PATTERN = /[\d#♯♭º°]|\/[A-Ha-g]b?\)?$|^[A-H]b?m?(?:sus|maj|dim|aug)\w?$/;
+const LETTER_PATTERN = new RegExp(`[${LETTERS}]`);
+/** The letters in a number or a fingering: `2nd`, `1a`, `xx0232`, `P2`. */
+const NUMBER_LETTERS_PATTERN = /[xX]|P(?=\d)|\d(?:[ao]|st|nd|rd|th)/g;
+const PLAIN_WORD_PATTERN = /^(?:[A-Za-zÀ-ÿ][a-zß-ÿ]*|[A-ZÀ-Þ]{3,})$/;
+const CHORD_START_PATTERN = /^[(|]*[A-Ha-g]/;
+const CHORD_SIGN_PATTERN = /[\d#♯♭º°]|\/[A-Ha-g]b?\)?$|^.b?m?(?:sus[^a-ru-z]?|maj\w?|dim|aug)$|^[A-G]b?mm$/;
 const SUFFIX_WORD_PATTERN = /maj|min|dim|aug|sus|add/g;
-const LONG_WORD_PATTERN = /\p{L}{5}/u;
+const LONG_WORD_PATTERN = /\p{L}{5}|[aeiou]\p{L}{2}/u;
+/** Text that is a mistyped chord among chords, and may be a word anywhere else: `Hm`, `Gn`, `bm`, `S7`. */
+const POSSIBLE_TYPO_PATTERN = /^(?:[A-H][^\Waeiouhy]{0,3}|[b-dfg]m?|am|[I-Z][#b]?m?\d{1,2})$/;
 
 /** Returns whether `text` starts like a chord and has a sign that words lack: `Cx9`, `H7`, `F#n`, `G/H`. */
 function isMistypedChord(text: string): boolean {
@@ -34,30 +43,23 @@ function isMistypedChord(text: string): boolean {
 
 function getNonChordRole(text: string): WordRole {
   if (text.length > MAX_SYMBOL_LENGTH) return 'lyric';
-  if (NUMBER_PATTERN.test(text)) return 'mark';
-  if (text.match(LETTERS_PATTERN)?.every((part) => INSTRUCTION_WORDS.has(foldText(part))))
-    return 'instruction';
+  if (!LETTER_PATTERN.test(text.replace(NUMBER_LETTERS_PATTERN, ''))) return 'mark';
+  if (INSTRUCTION_WORDS.has(foldText(text).replace(/[^a-z]/g, ''))) return 'instruction';
   return isMistypedChord(text) ? 'mistypedChord' : 'lyric';
 }
 
 function readWord(text: string): Word {
   const chord = parseChord(text);
-  if (chord) return { role: 'chord', tokens: [{ text, col: 0, chord }] };
-  const tokens = splitWord(text);
-  if (tokens) return { role: tokens.some((token) => token.chord) ? 'chord' : 'mark', tokens };
+  if (chord && !TRAILING_MARK_PATTERN.test(text))
+    return { text, role: 'chord', tokens: [{ text, col: 0, chord }], chord };
+  const tokens = PLAIN_WORD_PATTERN.test(text) ? undefined : splitWord(text);
+  if (tokens) return { text, role: tokens.some((token) => token.chord) ? 'chord' : 'mark', tokens };
   const role = getNonChordRole(text);
-  return { role, tokens: [role === 'mistypedChord' ? { text, col: 0, isFlagged: true } : { text, col: 0 }] };
+  const isFlagged = role === 'mistypedChord' || (role === 'lyric' && POSSIBLE_TYPO_PATTERN.test(text));
+  return { text, role, tokens: [isFlagged ? { text, col: 0, isFlagged } : { text, col: 0 }] };
 }
 
 /** Returns a reader for one sheet. A sheet repeats its few chords many times, so each word is read once. */
 export function createWordReader(): WordReader {
-  const wordsByText = new Map<string, Word>();
-  return (text) => {
-    let word = wordsByText.get(text);
-    if (!word) {
-      word = readWord(text);
-      wordsByText.set(text, word);
-    }
-    return word;
-  };
+  return memoize(readWord);
 }

@@ -33,7 +33,7 @@ export interface ArrangedSheet {
   soundingKey?: string;
   /** The key of the shown chord shapes. */
   shapeKey?: string;
-  /** The state of the sharps/flats toggle. */
+  /** The state of the sharps/flats toggle. For a sheet shown as written, it is the author's spelling. */
   accidentals: Accidentals;
   /** Whether the shapes are in a flat key, where the toggle has no effect. */
   areFlatsForced: boolean;
@@ -73,6 +73,17 @@ function getKeys(options: ArrangeOptions): Pick<ArrangedSheet, 'soundingKey' | '
   return { soundingKey, shapeKey: shiftKey(writtenKey, getShapeShift(options), options) };
 }
 
+/** Returns the accidental of the first chord that has one. */
+function findWrittenAccidentals(lines: readonly ParsedLine[]): Accidentals | undefined {
+  for (const line of lines) {
+    for (const { chord } of line.tokens) {
+      const accidental = chord?.rootSpelling[1] ?? chord?.bassSpelling?.[1];
+      if (accidental) return '#♯'.includes(accidental) ? 'sharps' : 'flats';
+    }
+  }
+  return undefined;
+}
+
 function applyNotation(
   lines: readonly ParsedLine[],
   notation: Notation,
@@ -100,12 +111,14 @@ export function arrangeSheet(lines: readonly ParsedLine[], options: ArrangeOptio
     ? lines
     : respellSheet(lines, { semitones, targetKey: shapeKey, preferFlats });
   const notation = options.notation === 'degrees' && !shapeKey ? 'chords' : (options.notation ?? 'chords');
+  const writtenAccidentals = isShownAsWritten ? findWrittenAccidentals(lines) : undefined;
+  const preferredAccidentals = preferFlats ? 'flats' : 'sharps';
   return {
     lines: applyNotation(shapeLines, notation, shapeKey),
     notation,
     soundingKey,
     shapeKey,
-    accidentals: preferFlats || areFlatsForced ? 'flats' : 'sharps',
+    accidentals: areFlatsForced ? 'flats' : (writtenAccidentals ?? preferredAccidentals),
     areFlatsForced,
   };
 }

@@ -1,23 +1,22 @@
-import { getPitchName } from '../chord/pitch.ts';
+import { getDegreeName } from '../chord/pitch.ts';
 import { requireKey } from '../key/parse-key.ts';
 import type { Chord, Degree, ParsedLine } from '../types.ts';
-import { getDeclaredKey } from './key-directive.ts';
+import { getDeclaredKey } from './directive-lines.ts';
 import { renameChords, type ChordRenamer } from './rename-chords.ts';
 
-const DEGREE_NAMES = ['1', 'b2', '2', 'b3', '3', '4', 'b5', '5', 'b6', '6', 'b7', '7'];
 const MINOR_SPELLING_PATTERN = /^(?:minor|min|mi|[-−])/i;
 
 function getDegree(chord: Chord, tonic: number): Degree {
-  const root = getPitchName(DEGREE_NAMES, chord.root - tonic);
+  const root = getDegreeName(chord.root - tonic);
   const suffix = chord.quality === 'm' ? chord.suffix.replace(MINOR_SPELLING_PATTERN, 'm') : chord.suffix;
   if (chord.bass === undefined) return { root, suffix };
-  return { root, suffix, bass: getPitchName(DEGREE_NAMES, chord.bass - tonic) };
+  return { root, suffix, bass: getDegreeName(chord.bass - tonic) };
 }
 
 function createDegreeRenamer(tonic: number): ChordRenamer {
-  return (chord) => {
+  return (chord, col) => {
     const degree = getDegree(chord, tonic);
-    return { text: degree.root + degree.suffix + (degree.bass ? `/${degree.bass}` : ''), chord, degree };
+    return { text: degree.root + degree.suffix + (degree.bass ? `/${degree.bass}` : ''), col, chord, degree };
   };
 }
 

@@ -1,7 +1,11 @@
 import { getTextWidth } from '../sheet/columns.ts';
+import { listChords } from '../sheet/list-tokens.ts';
+import { parseSheet } from '../sheet/parse-sheet.ts';
 import type { Chord, ParsedLine, Token } from '../types.ts';
+import { replaceDirectiveValue } from './directive-lines.ts';
 
-export type ChordRenamer = (chord: Chord) => Pick<Token, 'text' | 'chord' | 'degree'>;
+/** Returns the token that replaces `chord`, at index `col` of the new line. */
+export type ChordRenamer = (chord: Chord, col: number) => Token;
 
 const IRREGULAR_SPACE_PATTERN = /[\t\u200b-\u200f\u2060\ufeff]/;
 
@@ -26,7 +30,7 @@ function renameInlineChords(line: ParsedLine, renameChord: ChordRenamer): Parsed
   let sourceIndex = 0;
   const tokens = line.tokens.map((token) => {
     text += line.text.slice(sourceIndex, token.col);
-    const renamedToken = { ...(token.chord ? renameChord(token.chord) : token), col: text.length };
+    const renamedToken = token.chord ? renameChord(token.chord, text.length) : { ...token, col: text.length };
     text += renamedToken.text;
     sourceIndex = token.col + token.text.length;
     return renamedToken;
@@ -43,24 +47,34 @@ function renameAlignedChords(line: ParsedLine, renameChord: ChordRenamer): Parse
   let sourceIndex = 0;
   let lineOffset = 0;
   const tokens = line.tokens.map((token) => {
-    if (token.col > sourceIndex) {
-      lineOffset = Math.max(lineOffset, text.length + 1 - token.col);
-      text += ' '.repeat(token.col + lineOffset - text.length);
+    const { col, chord, columnOffset = 0 } = token;
+    if (col > sourceIndex) {
+      if (col + lineOffset <= text.length) lineOffset = text.length + 1 - col;
+      text = text.padEnd(col + lineOffset);
     }
-    const renamedToken: Token = { ...(token.chord ? renameChord(token.chord) : token), col: text.length };
-    const columnOffset = (token.columnOffset ?? 0) + text.length - token.col;
-    if (columnOffset !== 0 || token.columnOffset) renamedToken.columnOffset = columnOffset;
-    if (token.chord) lineOffset = Math.max(lineOffset, text.length - token.col);
+    const offset = text.length - col;
+    if (chord && offset > lineOffset) lineOffset = offset;
+    const renamedToken = chord ? renameChord(chord, text.length) : { ...token, col: text.length };
+    if (offset !== 0) renamedToken.columnOffset = columnOffset + offset;
     text += renamedToken.text;
-    sourceIndex = token.col + token.text.length;
+    sourceIndex = col + token.text.length;
     return renamedToken;
   });
-  return { ...line, text: text + line.text.slice(sourceIndex), tokens };
+  return { kind: 'chords', text: text + line.text.slice(sourceIndex), tokens, section: line.section };
+}
+
+/** Renames the progression in a comment such as `{c: Intro: G D}`. The letter in `{c: A}` is a rehearsal mark. */
+function renameCommentChords(line: ParsedLine, comment: string, renameChord: ChordRenamer): ParsedLine {
+  const [commentLine] = parseSheet(comment);
+  if (!commentLine || listChords([commentLine]).length < (commentLine.section ? 1 : 2)) return line;
+  return replaceDirectiveValue(line, renameChords(commentLine, renameChord).text);
 }
 
 /** Returns `line` with each chord replaced by the result of `renameChord`. Separate tokens stay separate. */
 export function renameChords(line: ParsedLine, renameChord: ChordRenamer): ParsedLine {
   if (line.kind === 'inline') return renameInlineChords(line, renameChord);
+  if (line.directive?.name.startsWith('comment'))
+    return renameCommentChords(line, line.directive.value, renameChord);
   if (line.kind !== 'chords') return line;
   return renameAlignedChords(
     IRREGULAR_SPACE_PATTERN.test(line.text) ? normalizeGaps(line) : line,

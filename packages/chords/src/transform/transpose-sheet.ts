@@ -2,8 +2,9 @@ import { formatChord } from '../chord/parse-chord.ts';
 import { getPitchClass } from '../chord/pitch.ts';
 import { transposeChord } from '../chord/transpose-chord.ts';
 import { isFlatKey, transposeKey } from '../key/keys.ts';
-import type { ParsedLine } from '../types.ts';
-import { getDeclaredKey, replaceDeclaredKey } from './key-directive.ts';
+import { memoize } from '../memoize.ts';
+import type { Chord, ParsedLine } from '../types.ts';
+import { getDeclaredKey, replaceDirectiveValue } from './directive-lines.ts';
 import { renameChords, type ChordRenamer } from './rename-chords.ts';
 
 export interface TransposeOptions {
@@ -19,9 +20,13 @@ function createTransposer(
   preferFlats: boolean,
 ): ChordRenamer {
   const useFlats = preferFlats || (targetKey !== undefined && isFlatKey(targetKey));
-  return (writtenChord) => {
+  const getTransposedChord = memoize((writtenChord: Chord) => {
     const chord = transposeChord(writtenChord, semitones, useFlats);
     return { text: formatChord(chord), chord };
+  });
+  return (writtenChord, col) => {
+    const { text, chord } = getTransposedChord(writtenChord);
+    return { text, col, chord };
   };
 }
 
@@ -36,7 +41,7 @@ export function respellSheet(
     if (!declaredKey) return renameChords(line, renameChord);
     const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
     renameChord = createTransposer(semitones, transposedKey, preferFlats);
-    return replaceDeclaredKey(line, transposedKey);
+    return replaceDirectiveValue(line, transposedKey);
   });
 }
 
