@@ -19,7 +19,10 @@ interface PromptFormProps extends Pick<
   isOptional?: boolean;
   /** Returns the message to show for invalid text. */
   getError?: (text: string) => string | undefined;
-  /** Receives the trimmed text. If it rejects, the sheet stays open with the text and an error. */
+  /**
+   * Receives the trimmed text. The sheet stays open if it rejects, which shows an error, or returns false
+   * for a failure that it has reported itself.
+   */
   onSubmit: (text: string) => unknown;
   onClose: () => void;
   onDirtyChange: (isDirty: boolean) => void;
@@ -48,8 +51,8 @@ function PromptForm({
   const { field, fieldState } = useController({ control, name: 'text', rules: { validate: validateText } });
   const submitText = handleSubmit(async ({ text }) => {
     try {
-      await onSubmit(text.trim());
-      onClose();
+      const result = await onSubmit(text.trim());
+      if (result !== false) onClose();
     } catch {
       setError('text', { message: translate('common.error.saveFailed') });
     }
