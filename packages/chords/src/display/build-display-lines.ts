@@ -3,6 +3,7 @@ import { removeChords } from '../transform/remove-chords.ts';
 import type { ParsedLine, Section, SectionType } from '../types.ts';
 import { normalizeText, removePadding } from './lyrics.ts';
 import { formatDirectiveName, readBlock } from './read-block.ts';
+import { isInstrumental } from './segments.ts';
 import type { DisplayContent, DisplayLine } from './types.ts';
 
 export interface DisplayOptions {
@@ -25,6 +26,11 @@ function getSectionLabel(section: Section, { directive }: ParsedLine, options: D
   const label = normalizeText(section.label).trim();
   if (label !== '' || !directive) return label;
   return options.sectionNames?.[section.type] ?? formatDirectiveName(directive);
+}
+
+/** `{chorus}` stands for a whole repeated chorus, and an intro or a solo has no content in lyrics notation. */
+function isLabelOnly(section: Section, { directive }: ParsedLine, { notation }: DisplayOptions): boolean {
+  return directive?.name === 'chorus' || (notation === 'lyrics' && isInstrumental(section));
 }
 
 /**
@@ -56,34 +62,34 @@ export function buildDisplayLines(
     };
   }
 
+  function endSection(sourceLineIndex: number): void {
+    chorusEnd = undefined;
+    requestGap(sourceLineIndex);
+  }
+
+  function startSection(section: Section, line: ParsedLine, sourceLineIndex: number): void {
+    endSection(sourceLineIndex);
+    if (section.type === 'chorus') {
+      chorusEnd = hasVerseLabels || line.directive?.name === 'start_of_chorus' ? 'nextSection' : 'nextGap';
+    }
+    appendLine({ kind: 'section', text: getSectionLabel(section, line, options) }, sourceLineIndex);
+    if (isLabelOnly(section, line, options)) endSection(sourceLineIndex);
+  }
+
+  function endStanza(sourceLineIndex: number): void {
+    if (displayLines.at(-1)?.kind === 'section') return;
+    if (chorusEnd === 'nextGap') chorusEnd = undefined;
+    requestGap(sourceLineIndex);
+  }
+
   let lineIndex = 0;
   for (let line = lines[0]; line; line = lines[lineIndex]) {
     const { lineCount, section, content } = readBlock(line, lineIndex, lines);
     const sourceLineIndex = line.sourceLineIndex ?? lineIndex;
-    const directiveName = line.directive?.name;
-    if (section || directiveName?.startsWith('end_of_')) {
-      chorusEnd = undefined;
-      requestGap(sourceLineIndex);
-    }
-    if (section) {
-      if (section.type === 'chorus') {
-        chorusEnd = hasVerseLabels || directiveName === 'start_of_chorus' ? 'nextSection' : 'nextGap';
-      }
-      appendLine({ kind: 'section', text: getSectionLabel(section, line, options) }, sourceLineIndex);
-    }
-    // `{chorus}` stands for a whole repeated chorus, so the lines after it are not part of it.
-    if (directiveName === 'chorus') {
-      chorusEnd = undefined;
-      requestGap(sourceLineIndex);
-    }
-    if (content?.kind === 'gap') {
-      if (displayLines.at(-1)?.kind !== 'section') {
-        if (chorusEnd === 'nextGap') chorusEnd = undefined;
-        requestGap(sourceLineIndex);
-      }
-    } else if (content) {
-      appendLine(content, sourceLineIndex);
-    }
+    if (line.directive?.name.startsWith('end_of_')) endSection(sourceLineIndex);
+    if (section) startSection(section, line, sourceLineIndex);
+    if (content?.kind === 'gap') endStanza(sourceLineIndex);
+    else if (content) appendLine(content, sourceLineIndex);
     lineIndex += lineCount;
   }
   return displayLines;

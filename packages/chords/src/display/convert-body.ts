@@ -7,6 +7,8 @@ import { getInlineContent, getPairedSegments, hasLyrics, isLyricLineOf } from '.
 import { formatSymbol, getAnchoredSymbols, isMark } from './symbols.ts';
 import type { DisplaySegment, DisplaySymbol } from './types.ts';
 
+const NO_CHORD_PATTERN = /^N\.?C\.?$/;
+
 function formatLabel(section: Section | undefined): string[] {
   return section ? [`[${section.label}]`] : [];
 }
@@ -20,9 +22,9 @@ function keepsChords(line: ParsedLine, convertedTexts: readonly string[]): boole
   );
 }
 
-/** An instruction becomes a ChordPro annotation, because `[hold]` would be a section label. */
+/** A mark other than `N.C.` becomes a ChordPro annotation, so that it is read as neither a chord nor a label. */
 function formatBracket(symbol: DisplaySymbol): string {
-  const isAnnotation = isMark(symbol) && parseSheet(`[${symbol.text}]`)[0]?.tokens[0]?.text !== symbol.text;
+  const isAnnotation = isMark(symbol) && !NO_CHORD_PATTERN.test(symbol.text);
   return `[${isAnnotation ? '*' : ''}${formatSymbol(symbol)}]`;
 }
 

@@ -25,15 +25,13 @@ function splitLyrics(lyrics: string, symbols: readonly AnchoredSymbol[]): Displa
   return segments;
 }
 
+export function isInstrumental(section: Section | undefined): boolean {
+  return section?.type === 'intro' || section?.type === 'instrumental';
+}
+
 /** Returns whether the chords of `chordLine` belong over `nextLine`. Those of an intro or a solo stand alone. */
 export function isLyricLineOf(chordLine: ParsedLine, nextLine: ParsedLine): boolean {
-  const sectionType = chordLine.section?.type;
-  return (
-    nextLine.kind === 'lyrics' &&
-    !nextLine.section &&
-    sectionType !== 'intro' &&
-    sectionType !== 'instrumental'
-  );
+  return nextLine.kind === 'lyrics' && !nextLine.section && !isInstrumental(chordLine.section);
 }
 
 export function getPairedSegments(chordLine: ParsedLine, lyricLine: ParsedLine): DisplaySegment[] {

@@ -4,6 +4,11 @@ import { ScrollView, Text, View } from 'react-native';
 import type { TablatureContent } from '../layout/types.ts';
 import type { RowOptions } from './row-options.ts';
 
+/** JetBrains Mono joins `|-` and `--` into ligatures, and React Native on a phone cannot turn them off. */
+function replaceStringHyphens(text: string): string {
+  return /--|\|-/.test(text) ? text.replaceAll('-', '─') : text;
+}
+
 export function TablatureBlock({
   content,
   options,
@@ -27,7 +32,7 @@ export function TablatureBlock({
             allowFontScaling={false}
             style={[styles.tablature, isChordLine && styles.tablatureChords]}
           >
-            {text}
+            {replaceStringHyphens(text)}
           </Text>
         ))}
       </View>

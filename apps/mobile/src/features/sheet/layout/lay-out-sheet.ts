@@ -154,7 +154,7 @@ export function layOutSheet(
     for (const { content, height } of layOutLine(line, maxWidth, metrics)) {
       rows.push({ content, offset, height: spacing + height, sourceLineIndex, isChorus, isSectionStart });
       offset += spacing + height;
-      spacing = 0;
+      spacing = line.kind === 'lyrics' ? metrics.wrappedRowSpacing : 0;
       isSectionStart = content.kind === 'gap';
     }
   }

@@ -10,8 +10,10 @@ export interface SheetMetrics {
   section: TextMetrics & { letterSpacing: number };
   comment: TextMetrics;
   tablature: TextMetrics;
-  /** Space above the first row of a line. Wrapped rows have none, so that they read as one line. */
+  /** Space above the first row of a line. */
   lineSpacing: number;
+  /** Less than `lineSpacing`, so that the rows of a wrapped line read as one. */
+  wrappedRowSpacing: number;
   gapHeight: number;
   /** Minimum space between two chords above lyrics. */
   chordSpacing: number;
@@ -43,11 +45,12 @@ export function getSheetMetrics(fontSize: number, fontScale: number): SheetMetri
   const tablatureFontSize = (4 + fontSize / 2) * fontScale;
   return {
     lyrics: buildTextMetrics(em, 1.42),
-    chord: buildTextMetrics(em * 0.95, 1.3),
+    chord: buildTextMetrics(em * 0.95, 1.25),
     section: { ...buildTextMetrics(sectionFontSize, 1.34), letterSpacing: sectionFontSize * 0.06 },
     comment: buildTextMetrics(em * 0.88, 1.4),
     tablature: buildTextMetrics(tablatureFontSize, 1.35),
-    lineSpacing: Math.round(em * 0.25),
+    lineSpacing: Math.round(em * 0.28),
+    wrappedRowSpacing: Math.round(em * 0.08),
     gapHeight: Math.round(em * 0.9),
     chordSpacing: Math.round(em * 0.45),
     chordOnlySpacing: Math.round(em * 0.95),

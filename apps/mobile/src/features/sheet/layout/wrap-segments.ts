@@ -73,6 +73,15 @@ function splitIntoWords(segments: readonly DisplaySegment[]): Word[] {
   return words;
 }
 
+/** Joins the chords that follow the lyrics to the last word where both fit a row, so that they do not wrap alone. */
+function joinTrailingSymbols(words: readonly Word[], options: WrapOptions): readonly Word[] {
+  const lastWordIndex = words.findLastIndex((word) => word.some((part) => part.text.trim() !== ''));
+  if (lastWordIndex === -1) return words;
+  const lineEnd = words.slice(lastWordIndex).flat();
+  const fitsRow = advancePastAll(ROW_START, lineEnd, options).rowWidth <= options.maxWidth;
+  return fitsRow ? [...words.slice(0, lastWordIndex), lineEnd] : words;
+}
+
 function breakIntoRows(segments: readonly DisplaySegment[], options: WrapOptions): DisplaySegment[][] {
   const rows: DisplaySegment[][] = [];
   let cursor = ROW_START;
@@ -97,7 +106,7 @@ function breakIntoRows(segments: readonly DisplaySegment[], options: WrapOptions
     cursor = cursorInNewRow;
   }
 
-  splitIntoWords(segments).forEach(appendWord);
+  joinTrailingSymbols(splitIntoWords(segments), options).forEach(appendWord);
   return rows;
 }
 
