@@ -1,4 +1,11 @@
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View, useWindowDimensions, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -53,6 +60,7 @@ export function ChordSheet({
   const [stepIndex, setStepIndex] = useState(0);
   const [rowsOffset, setRowsOffset] = useState(0);
   const previousLayoutRef = useRef(layout);
+  const deferredLayout = useDeferredValue<SheetLayout | null>(layout, null);
 
   const windowScrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
     const previousStepIndex = Math.trunc(scrollOffset.get() / WINDOW_STEP);
@@ -85,7 +93,8 @@ export function ChordSheet({
   }
 
   const viewportOffset = stepIndex * WINDOW_STEP - rowsOffset;
-  const overscan = windowHeight * OVERSCAN_RATIO;
+  // A new `layout` renders its visible rows first, and the overscan in a deferred render.
+  const overscan = deferredLayout === layout ? windowHeight * OVERSCAN_RATIO : 0;
   const range = findRowRange(
     layout,
     viewportOffset - overscan,

@@ -1,12 +1,26 @@
-import type { ReactElement } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, Text, View, type TextStyle } from 'react-native';
 
 import type { TablatureContent } from '../layout/types.ts';
 import type { RowOptions } from './row-options.ts';
 
-/** JetBrains Mono joins `|-` and `--` into ligatures, and React Native on a phone cannot turn them off. */
-function replaceStringHyphens(text: string): string {
-  return /--|\|-/.test(text) ? text.replaceAll('-', '─') : text;
+const STRING_LINE_PATTERN = /--|\|-/;
+
+/**
+ * Draws the hyphens of a string as one faint line. JetBrains Mono joins `|-` and `--` into ligatures, and React
+ * Native on a phone cannot turn them off.
+ */
+function renderLine(text: string, stringStyle: TextStyle): ReactNode {
+  if (!STRING_LINE_PATTERN.test(text)) return text;
+  return text.split(/(-+)/).map((part, index) =>
+    part.startsWith('-') ? (
+      <Text key={index} allowFontScaling={false} style={stringStyle}>
+        {'─'.repeat(part.length)}
+      </Text>
+    ) : (
+      part
+    ),
+  );
 }
 
 export function TablatureBlock({
@@ -32,7 +46,7 @@ export function TablatureBlock({
             allowFontScaling={false}
             style={[styles.tablature, isChordLine && styles.tablatureChords]}
           >
-            {replaceStringHyphens(text)}
+            {isChordLine ? text : renderLine(text, styles.tablatureString)}
           </Text>
         ))}
       </View>

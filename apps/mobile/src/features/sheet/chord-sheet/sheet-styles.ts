@@ -19,9 +19,19 @@ type ViewStyleName =
   | 'tablatureBlock'
   | 'tablatureContent';
 type TextStyleName =
-  'lyrics' | 'chord' | 'mark' | 'flagText' | 'section' | 'comment' | 'tablature' | 'tablatureChords';
+  | 'lyrics'
+  | 'chord'
+  | 'mark'
+  | 'flagText'
+  | 'section'
+  | 'comment'
+  | 'tablature'
+  | 'tablatureChords'
+  | 'tablatureString';
 
 export type SheetStyles = Record<ViewStyleName, ViewStyle> & Record<TextStyleName, TextStyle>;
+
+const HALF_OPACITY_HEX = '80';
 
 export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetStyles {
   const joinerMargin = metrics.minJoinerWidth / 6;
@@ -73,6 +83,7 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
       fontFamily: FONT_FAMILIES.monospace,
       color: colors.text,
     },
+    tablatureString: { color: colors.textMuted + HALF_OPACITY_HEX },
     tablatureChords: { color: colors.accent },
   };
 }
