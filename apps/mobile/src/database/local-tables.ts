@@ -9,6 +9,8 @@ export const songViews = sqliteTable('song_views', {
   notation: text({ enum: ['chords', 'degrees', 'lyrics'] }).notNull(),
   accidentals: text({ enum: ['sharps', 'flats'] }),
   playerCapoFret: integer(),
+  /** Used as the original key of a bandmate's song that has none. */
+  assumedKey: text(),
   fontSize: integer().notNull(),
   sessionFontSize: integer().notNull(),
   scrollSpeed: integer().notNull(),
@@ -18,4 +20,13 @@ export const songViews = sqliteTable('song_views', {
 export const localValues = sqliteTable('local_values', {
   key: text().notNull(),
   json: text().notNull(),
+});
+
+/** The unsaved state of each song editor; see features/editor/editor-draft.ts. */
+export const songDrafts = sqliteTable('song_drafts', {
+  songId: text().notNull(),
+  title: text().notNull(),
+  isNewSong: integer({ mode: 'boolean' }).notNull(),
+  updatedAt: integer().notNull(),
+  draft: text({ mode: 'json' }).notNull(),
 });

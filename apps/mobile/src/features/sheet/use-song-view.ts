@@ -10,6 +10,7 @@ export const DEFAULT_SONG_VIEW: SongView = {
   notation: 'chords',
   accidentals: null,
   playerCapoFret: null,
+  assumedKey: null,
   fontSize: 18,
   sessionFontSize: 24,
   scrollSpeed: 4,

@@ -1,0 +1,38 @@
+import { songFieldsSchema, type SongFields, type SongSource } from '@setlist/protocol';
+import type { SongDraft } from '@setlist/song-formats';
+
+import type { SongRow } from '../../database/view-tables.ts';
+import { buildFormValues, type SongFormValues } from './song-form.ts';
+
+/** The state of one editor, which is stored until it is saved or discarded. */
+export interface EditorDraft {
+  /** The edited song, or the id that a new song will get. */
+  songId: string;
+  /** The song when the form was first opened. Null for a new song. */
+  base: (SongFields & { artistName: string | null }) | null;
+  source: SongSource;
+  /** An imported private note, which is saved with the new song. */
+  note: string;
+  values: SongFormValues;
+}
+
+/** A key that `song` only suggests is left unset, so that the editor offers it. */
+export function buildNewSongDraft(
+  songId: string,
+  source: SongSource = 'manual',
+  song: Partial<SongDraft> = {},
+): EditorDraft {
+  const originalKey = song.isKeySuggested ? null : song.originalKey;
+  return {
+    songId,
+    base: null,
+    source,
+    note: song.note ?? '',
+    values: buildFormValues({ ...song, originalKey }),
+  };
+}
+
+export function buildExistingSongDraft(song: SongRow): EditorDraft {
+  const base = { ...songFieldsSchema.parse(song), artistName: song.artistName };
+  return { songId: song.id, base, source: song.source, note: '', values: buildFormValues(base) };
+}

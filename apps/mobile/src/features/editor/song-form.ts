@@ -1,0 +1,60 @@
+import { artistFieldsSchema, songFieldsSchema, type SongFields } from '@setlist/protocol';
+import { z } from 'zod';
+
+const SECONDS_PER_MINUTE = 60;
+const HOST_NAME_START_PATTERN = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
+
+const { shape: fieldSchemas } = songFieldsSchema;
+
+function addMissingScheme(url: string): string {
+  return HOST_NAME_START_PATTERN.test(url) ? `https://${url}` : url;
+}
+
+const digitsSchema = z.string().trim().regex(/^\d*$/);
+
+/** Converts the text of the form's fields, then validates it with the protocol's schemas. */
+export const songFormSchema = songFieldsSchema
+  .omit({ artistId: true, durationSeconds: true })
+  .extend({
+    artistName: artistFieldsSchema.shape.name.nullable(),
+    bpm: digitsSchema.transform((text) => (text === '' ? null : Number(text))).pipe(fieldSchemas.bpm),
+    duration: z
+      .object({ minutes: digitsSchema, seconds: digitsSchema })
+      .transform(({ minutes, seconds }) => Number(minutes) * SECONDS_PER_MINUTE + Number(seconds) || null)
+      .pipe(fieldSchemas.durationSeconds),
+    referenceUrl: z
+      .string()
+      .trim()
+      .transform((text) => addMissingScheme(text) || null)
+      .pipe(fieldSchemas.referenceUrl),
+  })
+  .transform(({ duration, ...fields }) => ({ ...fields, durationSeconds: duration }));
+
+/** What the user typed, valid or not. */
+export type SongFormValues = z.input<typeof songFormSchema>;
+
+/** A song's fields with its artist by name: a new artist is created only when the song is saved. */
+export type EditedSong = Omit<SongFields, 'artistId'> & { artistName: string | null };
+
+function splitDuration(durationSeconds: number | null): SongFormValues['duration'] {
+  if (durationSeconds === null) return { minutes: '', seconds: '' };
+  return {
+    minutes: String(Math.floor(durationSeconds / SECONDS_PER_MINUTE)),
+    seconds: String(durationSeconds % SECONDS_PER_MINUTE).padStart(2, '0'),
+  };
+}
+
+export function buildFormValues(song: Partial<EditedSong>): SongFormValues {
+  return {
+    title: song.title ?? '',
+    artistName: song.artistName ?? null,
+    body: (song.body ?? '').replaceAll('\r\n', '\n'),
+    originalKey: song.originalKey ?? null,
+    writtenCapoFret: song.writtenCapoFret ?? 0,
+    bpm: String(song.bpm ?? ''),
+    timeSignature: song.timeSignature ?? null,
+    duration: splitDuration(song.durationSeconds ?? null),
+    tags: song.tags ?? [],
+    referenceUrl: song.referenceUrl ?? '',
+  };
+}

@@ -1,0 +1,41 @@
+import type { SongSource } from '@setlist/protocol';
+import type { SongDraft } from '@setlist/song-formats';
+import { useRouter } from 'expo-router';
+
+import { useServices } from '../../services/services-context.tsx';
+import { useAccount } from '../account/account-context.ts';
+import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { writeDraft } from './draft-queries.ts';
+import { buildNewSongDraft } from './editor-draft.ts';
+
+interface OpenEditorOptions {
+  source: SongSource;
+  song: Partial<SongDraft>;
+  /** Removes the calling screen from the history. */
+  replacesScreen?: boolean;
+}
+
+/**
+ * Returns a function that stores `song` as a draft of its own and opens it in the editor. After a failed write it
+ * tells the user and resolves with false.
+ */
+export function useOpenEditor(): (options: OpenEditorOptions) => Promise<boolean> {
+  const router = useRouter();
+  const { database } = useAccount();
+  const { ids } = useServices();
+  const reportWriteFailure = useReportWriteFailure();
+
+  return async ({ source, song, replacesScreen = false }) => {
+    const draft = buildNewSongDraft(ids.createId(), source, song);
+    try {
+      await database.write((executor) => writeDraft(executor, draft, Date.now()));
+    } catch (error) {
+      reportWriteFailure(error);
+      return false;
+    }
+    const href = `/songs/new?draftId=${draft.songId}`;
+    if (replacesScreen) router.replace(href);
+    else router.push(href);
+    return true;
+  };
+}

@@ -1,0 +1,66 @@
+import type { Accidentals } from '@setlist/chords';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { BottomSheet } from '../../ui/BottomSheet.tsx';
+import { useProfile } from '../account/use-profile.ts';
+import { OptionGrid } from './OptionGrid.tsx';
+import { isSameShift, listTranspositions } from './transposition.ts';
+
+interface KeyPickerSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  /** With no key, the choices are semitones. */
+  originalKey: string | null;
+  semitones: number;
+  onChange: (semitones: number) => void;
+  subtitle?: string;
+  /** The sharps/flats toggle of the song, which overrides the user's default. */
+  accidentals?: Accidentals;
+  /** Controls under the keys. Without them, a choice closes the sheet. */
+  children?: ReactNode;
+}
+
+/** Picks the key that a song is played in, as a shift from `originalKey`. */
+export function KeyPickerSheet({
+  originalKey,
+  semitones,
+  onChange,
+  accidentals,
+  children,
+  subtitle,
+  ...sheetProps
+}: KeyPickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  const { preferFlats } = useProfile();
+  const transpositions = listTranspositions(originalKey, accidentals ? accidentals === 'flats' : preferFlats);
+  const options = transpositions.map(({ semitones: value, label }) => ({
+    value,
+    label,
+    caption: value === 0 ? translate('sheet.key.original') : undefined,
+  }));
+
+  function pickSemitones(value: number): void {
+    if (!children) sheetProps.onClose();
+    onChange(value);
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={translate('sheet.key')}
+      subtitle={subtitle ?? (originalKey ? undefined : translate('sheet.key.semitonesHint'))}
+      headerAction={
+        semitones === 0 ? undefined : { label: translate('sheet.reset'), onPress: () => pickSemitones(0) }
+      }
+    >
+      <OptionGrid
+        label={translate('sheet.key')}
+        options={options}
+        value={options.find(({ value }) => isSameShift(value, semitones))?.value}
+        onChange={pickSemitones}
+      />
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { INSTRUMENTS } from '@setlist/chords';
+import { z } from 'zod';
+
+import type { LocalValue } from '../../database/local-values.ts';
+import { useLocalValue } from '../account/use-stored-value.ts';
+
+const readingSettingsSchema = z.object({
+  prefersNoCapo: z.boolean(),
+  instrument: z.enum(INSTRUMENTS),
+  isLeftHanded: z.boolean(),
+});
+
+type ReadingSettings = z.infer<typeof readingSettingsSchema>;
+
+export const READING_SETTINGS: LocalValue<ReadingSettings> = {
+  key: 'readingSettings',
+  schema: readingSettingsSchema,
+  defaultValue: { prefersNoCapo: false, instrument: 'guitar', isLeftHanded: false },
+};
+
+interface ReadingSettingsState extends ReadingSettings {
+  /** Until this is true, the settings are the defaults. */
+  isLoaded: boolean;
+  updateSettings: (changes: Partial<ReadingSettings>) => void;
+}
+
+/** Returns the player's choices that apply to every song. */
+export function useReadingSettings(): ReadingSettingsState {
+  const [settings, updateValue] = useLocalValue(READING_SETTINGS);
+  return {
+    ...(settings ?? READING_SETTINGS.defaultValue),
+    isLoaded: settings !== undefined,
+    updateSettings: (changes) => updateValue((currentSettings) => ({ ...currentSettings, ...changes })),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Chord, ParsedLine } from '@setlist/chords';
+import { useState, type ComponentProps } from 'react';
+
+import type { ChordDiagramSheet } from '../diagrams/ChordDiagramSheet.tsx';
+import { useDialect } from '../diagrams/use-dialect.ts';
+import { useReadingSettings } from './reading-settings.ts';
+
+interface ChordDiagram {
+  /** Keeps its identity, as `ChordSheet` expects of `onChordPress`. */
+  showChord: (chord: Chord) => void;
+  diagramProps: ComponentProps<typeof ChordDiagramSheet>;
+}
+
+/** Connects a `ChordDiagramSheet` to the tapped chord, the player's instrument and the dialect of `sourceLines`. */
+export function useChordDiagram(sourceLines: readonly ParsedLine[]): ChordDiagram {
+  const [chord, setChord] = useState<Chord>();
+  const dialect = useDialect(sourceLines);
+  const { instrument, isLeftHanded, updateSettings } = useReadingSettings();
+  return {
+    showChord: setChord,
+    diagramProps: {
+      chord,
+      dialect,
+      instrument,
+      isLeftHanded,
+      onInstrumentChange: (value) => updateSettings({ instrument: value }),
+      onLeftHandedChange: (value) => updateSettings({ isLeftHanded: value }),
+      onClose: () => setChord(undefined),
+    },
+  };
+}
