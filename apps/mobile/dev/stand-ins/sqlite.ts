@@ -1,6 +1,7 @@
 import { sqlite as opSqlite, type Sqlite } from '../../src/services/sqlite.ts';
 import { acquireSingleTabLock } from '../single-tab-lock.ts';
 
+const SLOTS_STORAGE_KEY = 'sqliteSlots';
 const RESET_STATEMENTS = [
   'PRAGMA writable_schema = ON',
   'DELETE FROM sqlite_schema',
@@ -11,16 +12,36 @@ const RESET_STATEMENTS = [
 
 const singleTabLock = acquireSingleTabLock();
 
-/** op-sqlite's browser build cannot delete a file, so `deleteFile` resets the database to an empty one. */
+/** Returns the `fileName` that each slot holds, or null for a free slot. */
+function readSlots(): (string | null)[] {
+  return JSON.parse(localStorage.getItem(SLOTS_STORAGE_KEY) ?? '[]');
+}
+
+function writeSlot(slotIndex: number, fileName: string | null): void {
+  localStorage.setItem(SLOTS_STORAGE_KEY, JSON.stringify(readSlots().toSpliced(slotIndex, 1, fileName)));
+}
+
+function findSlotIndex(fileName: string): number {
+  const slots = [...readSlots(), null];
+  return slots.indexOf(slots.includes(fileName) ? fileName : null);
+}
+
+/**
+ * op-sqlite's browser build holds at most six files and cannot delete one. So each database is stored in a
+ * numbered slot, which `deleteFile` empties for the next user who signs in.
+ */
 export const sqlite: Sqlite = {
   async openConnection(fileName) {
     await singleTabLock;
-    const connection = await opSqlite.openConnection(fileName);
+    const slotIndex = findSlotIndex(fileName);
+    writeSlot(slotIndex, fileName);
+    const connection = await opSqlite.openConnection(`slot-${slotIndex}.sqlite`);
     return {
       ...connection,
       async deleteFile() {
         for (const statement of RESET_STATEMENTS) await connection.executeRaw(statement, []);
         await connection.close();
+        writeSlot(slotIndex, null);
       },
     };
   },
