@@ -43,8 +43,12 @@ test('offers the barre shape as an alternative to an open shape', () => {
   expect(findShapes('G', 'guitar')).toContain('355433');
 });
 
-test('omits a shape that only mutes strings of a better one', () => {
-  expect(findShapes('F', 'guitar')).not.toContain('xx3211');
+test('offers the four-string F as an alternative to the full barre', () => {
+  expect(findShapes('F', 'guitar')).toContain('xx3211');
+});
+
+test('omits a shape that only mutes a treble string of a better one', () => {
+  expect(findShapes('C', 'guitar')).not.toContain('x3201x');
 });
 
 test('returns no shape if the defining notes outnumber the strings', () => {

@@ -1,5 +1,6 @@
 import { getPitchClass } from '../chord/pitch.ts';
 import { isBarre } from './assign-fingers.ts';
+import { getBassStringIndex } from './search-frets.ts';
 import type { Fingering } from './types.ts';
 
 /** The input of the rules in this file. Each rule counts its violations in one shape. */
@@ -70,7 +71,7 @@ export function countOpenStringsOutOfPosition(shape: Shape): number {
 }
 
 export function countMutedBassStrings({ frets }: Shape): number {
-  return frets.findIndex((fret) => fret !== null);
+  return getBassStringIndex(frets);
 }
 
 export function countMutedInnerStrings(shape: Shape): number {

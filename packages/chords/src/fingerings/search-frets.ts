@@ -72,6 +72,11 @@ interface PartialShape {
 /** The only string that can be muted between sounding ones is the one that the bass finger leans on. */
 function canSoundNextString(frets: Frets): boolean {
   if (frets.at(-1) !== null) return true;
-  const bassStringIndex = frets.findIndex((fret) => fret !== null);
+  const bassStringIndex = getBassStringIndex(frets);
   return bassStringIndex === -1 || (bassStringIndex === frets.length - 2 && frets[bassStringIndex] !== 0);
+}
+
+/** Returns the index of the first sounding string, or -1 if all are muted. */
+export function getBassStringIndex(frets: Frets): number {
+  return frets.findIndex((fret) => fret !== null);
 }

@@ -3,6 +3,7 @@ import { transposeChord } from '../chord/transpose-chord.ts';
 import { transposeKey } from '../key/keys.ts';
 import type { Chord } from '../types.ts';
 import { rankShapes } from './rank-shapes.ts';
+import { getBassStringIndex } from './search-frets.ts';
 import type { Dialect } from './types.ts';
 
 const CAPO_FRETS = [1, 2, 3, 4, 5, 6, 7];
@@ -92,6 +93,6 @@ function hasOpenShape(chord: Chord, dialect: Dialect): boolean {
     ({ frets, penalty }) =>
       penalty <= MAX_OPEN_SHAPE_PENALTY &&
       frets.includes(0) &&
-      frets.lastIndexOf(null) < frets.findIndex((fret) => fret !== null),
+      frets.lastIndexOf(null) < getBassStringIndex(frets),
   );
 }
