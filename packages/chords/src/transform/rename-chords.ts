@@ -55,7 +55,7 @@ function renameAlignedChords(line: ParsedLine, renameChord: ChordRenamer): Parse
     const offset = text.length - col;
     if (chord && offset > lineOffset) lineOffset = offset;
     const renamedToken = chord ? renameChord(chord, text.length) : { ...token, col: text.length };
-    if (offset !== 0) renamedToken.columnOffset = columnOffset + offset;
+    if (offset !== 0 || columnOffset !== 0) renamedToken.columnOffset = columnOffset + offset;
     text += renamedToken.text;
     sourceIndex = col + token.text.length;
     return renamedToken;
