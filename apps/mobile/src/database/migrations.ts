@@ -34,11 +34,12 @@ const INITIAL_SCHEMA = [
     tags text not null, reference_url text, source text not null, created_at integer not null,
     updated_at integer not null, deleted_at integer, is_erased integer not null, body text not null,
     lyrics text not null)`,
-  `create index songs_by_title on songs (owner_id, deleted_at, folded_title)`,
+  `create index songs_by_title on songs (owner_id, deleted_at, folded_title, id)`,
   `create index songs_by_artist_name on songs (owner_id, deleted_at, folded_artist_name, folded_title)`,
   `create index songs_by_update on songs (owner_id, deleted_at, updated_at)`,
   `create index songs_by_key on songs (owner_id, deleted_at, original_key, folded_title)`,
   `create index songs_by_artist on songs (artist_id)`,
+  // Without the prefix indexes, a half-typed word such as "t" merges the entries of every word that it starts.
   `create virtual table song_search using fts5(
     title, artist_name, lyrics, content = 'songs', content_rowid = 'search_id',
     tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3')`,

@@ -26,7 +26,7 @@ export const artists = sqliteTable('artists', {
 
 /** Own and shared songs, deleted ones included. */
 export const songs = sqliteTable('songs', {
-  /** The rowid in the full-text table `song_search(title, artist_name, lyrics)`. */
+  /** The rowid in the full-text tables `song_search` and `song_name_search`. */
   searchId: integer().primaryKey(),
   id: text().notNull(),
   ownerId: text().notNull(),

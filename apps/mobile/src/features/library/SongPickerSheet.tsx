@@ -1,5 +1,4 @@
 import Music from 'lucide-react-native/icons/music';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { NoSongsFound } from './NoSongsFound.tsx';
 import { PagedList } from './PagedList.tsx';
 import type { SongSummary } from './song-list-queries.ts';
 import { SongListRow } from './SongListRow.tsx';
@@ -64,12 +64,7 @@ function SongPicker({
         message={translate(`library.picker.empty.${source}`)}
       />
     ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={translate('library.noResults.title')}
-        message={translate('library.noResults.search', { text: searchText.trim() })}
-      />
+      <NoSongsFound searchText={searchText} />
     );
 
   return (

@@ -10,8 +10,9 @@ import { Chip } from '../../ui/Chip.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { USED_TAGS_QUERY } from './filter-option-queries.ts';
 import { addTags, includesTag, removeTags } from './tags.ts';
-import { useUsedTags } from './use-used-tags.ts';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -24,7 +25,7 @@ interface TagInputProps {
 /** Edits a list of tags. A comma or the return key ends a tag, and the most used tags are suggested. */
 export function TagInput({ initialTags, onChange }: TagInputProps): ReactElement {
   const translate = useTranslate();
-  const usedTags = useUsedTags().data ?? [];
+  const usedTags = useDatabaseQuery(USED_TAGS_QUERY).data ?? [];
   const [tags, setTags] = useState(initialTags);
   const [text, setText] = useState('');
   const isFull = tags.length >= LIMITS.tagsPerSong;

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { count, eq, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import {
@@ -7,16 +7,10 @@ import {
   setlistItems,
   setlists,
   songs,
-  songTags,
   type SongRow,
 } from '../../database/view-tables.ts';
 import { isInLibrary } from './song-list-queries.ts';
-
-/** A key or a tag, and how many of the user's songs have it. */
-export interface FilterOption {
-  value: string;
-  songCount: number;
-}
+import type { TaggedSong } from './tags.ts';
 
 export interface BandUses {
   repertoireCount: number;
@@ -28,27 +22,7 @@ export async function countSongs(executor: Executor, userId: string): Promise<nu
   return row?.songCount ?? 0;
 }
 
-export async function listUsedKeys(executor: Executor, userId: string): Promise<FilterOption[]> {
-  return executor
-    .select({ value: sql<string>`${songs.originalKey}`, songCount: count() })
-    .from(songs)
-    .where(and(isInLibrary(userId), isNotNull(songs.originalKey)))
-    .groupBy(songs.originalKey);
-}
-
-/** Tags that differ only in case or accents count as one. */
-export async function listUsedTags(executor: Executor): Promise<FilterOption[]> {
-  return executor
-    .select({ value: sql<string>`min(${songTags.tag})`, songCount: count() })
-    .from(songTags)
-    .groupBy(songTags.foldedTag)
-    .orderBy(songTags.foldedTag);
-}
-
-export async function readSongTags(
-  executor: Executor,
-  songIds: readonly string[],
-): Promise<{ id: string; tags: string[] }[]> {
+export async function readSongTags(executor: Executor, songIds: readonly string[]): Promise<TaggedSong[]> {
   return executor.select({ id: songs.id, tags: songs.tags }).from(songs).where(inArray(songs.id, songIds));
 }
 

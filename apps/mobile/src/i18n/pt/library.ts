@@ -4,14 +4,12 @@ export const libraryMessages: typeof englishMessages = {
   'library.import': 'Importar',
   'library.newSong': 'Nova música',
   'library.search.placeholder': 'Título, artista ou letra',
-  'library.search.names': 'Títulos e artistas',
-  'library.search.lyrics': 'Na letra',
+  'library.search.results': 'Melhores resultados',
   'library.filter.all': 'Todas {count, number}',
   'library.filter.key': 'Tom',
   'library.filter.key.title': 'Filtrar por tom',
   'library.filter.key.major': 'Maior',
   'library.filter.key.minor': 'Menor',
-  'library.filter.key.option': '{key}, {count, plural, =0 {0 músicas} one {# música} other {# músicas}}',
   'library.filter.key.empty': 'Nenhuma música tem tom ainda. Defina o tom ao editar uma música.',
   'library.filter.tag.title': 'Filtrar por tag',
   'library.filter.tag.selected': 'Tag {tag}',
@@ -30,7 +28,8 @@ export const libraryMessages: typeof englishMessages = {
   'library.select': 'Selecionar',
   'library.select.all': 'Selecionar todas',
   'library.select.none': 'Limpar seleção',
-  'library.select.count': '{count, plural, =0 {Selecione} one {# selecionada} other {# selecionadas}}',
+  'library.select.count':
+    '{count, plural, =0 {Nenhuma selecionada} one {# selecionada} other {# selecionadas}}',
   'library.select.setlist': 'Setlist',
   'library.select.band': 'Banda',
   'library.addToSetlist': 'Adicionar ao setlist',
@@ -49,6 +48,7 @@ export const libraryMessages: typeof englishMessages = {
   'library.noResults.title': 'Nenhuma música encontrada',
   'library.noResults.search': 'Nenhum título, artista ou letra tem “{text}”.',
   'library.noResults.filters': 'Nenhuma música aparece com esses filtros.',
+  'library.noResults.import': 'Importar uma música',
   'library.delete.title': '{count, plural, =1 {Excluir “{title}”?} other {Excluir # músicas?}}',
   'library.delete.bandUses':
     '{count, plural, =1 {Ela está em} other {Elas estão em}} {repertoireCount, plural, =0 {{setlistCount, plural, =1 {1 setlist de banda} other {# setlists de banda}}} other {{repertoireCount, plural, =1 {1 repertório de banda} other {# repertórios de banda}}{setlistCount, plural, =0 {} other { e {setlistCount, plural, =1 {1 setlist de banda} other {# setlists de banda}}}}}}. Os integrantes vão ver “Música removida” no lugar.',
@@ -69,6 +69,7 @@ export const libraryMessages: typeof englishMessages = {
   'library.tags.overflow':
     'Nada foi salvo: {count, plural, =1 {1 música ficaria} other {# músicas ficariam}} com mais de {limit, number} tags.',
   'library.tags.saved': 'Tags salvas',
+  'library.tags.edit': 'Editar tags',
   'library.picker.add':
     '{count, plural, =0 {Escolha as músicas} one {Adicionar # música} other {Adicionar # músicas}}',
   'library.picker.added': 'Já incluída',

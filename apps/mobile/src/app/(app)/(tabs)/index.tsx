@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/LoadingState.tsx';
+export { LibraryScreen as default } from '../../../features/library/LibraryScreen.tsx';

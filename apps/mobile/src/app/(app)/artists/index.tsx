@@ -1,0 +1,1 @@
+export { ArtistsScreen as default } from '../../../features/artists/ArtistsScreen.tsx';

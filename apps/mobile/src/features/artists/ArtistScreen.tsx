@@ -1,0 +1,104 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Music from 'lucide-react-native/icons/music';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+
+import { artists, songs } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useGoBack } from '../../ui/use-go-back.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { SongList } from '../library/SongList.tsx';
+import { useSongList } from '../library/use-song-list.ts';
+import { readArtist, type ArtistSummary } from './artist-queries.ts';
+import { ArtistMenu } from './ArtistMenu.tsx';
+
+function ArtistSongs({ artist }: { artist: ArtistSummary }): ReactElement {
+  const translate = useTranslate();
+  const songList = useSongList({ artistName: artist.name });
+  return (
+    <>
+      <ScreenTitle
+        overline={translate('artists.artist')}
+        title={artist.name}
+        subtitle={translate('common.songCount', { count: artist.songCount })}
+      />
+      <SongList
+        songList={songList}
+        hidesArtist
+        emptyState={
+          <EmptyState
+            icon={Music}
+            title={translate('artists.noSongs.title')}
+            message={translate('artists.noSongs.message')}
+          >
+            <Button
+              icon={Plus}
+              label={translate('library.newSong')}
+              onPress={() => router.navigate('/songs/new')}
+            />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}
+
+export function ArtistScreen(): ReactElement {
+  const { artistId } = useLocalSearchParams<{ artistId: string }>();
+  const translate = useTranslate();
+  const goBack = useGoBack('/artists');
+  const [menuArtist, setMenuArtist] = useState<ArtistSummary | null>(null);
+  const {
+    data: artist,
+    isError,
+    refetch,
+  } = useDatabaseQuery({
+    key: ['artist', artistId],
+    tables: [artists, songs],
+    read: (executor, userId) => readArtist(executor, userId, artistId),
+  });
+
+  function renderContent(): ReactElement {
+    if (artist) return <ArtistSongs artist={artist} />;
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (artist === undefined) return <LoadingState />;
+    return (
+      <EmptyState
+        icon={MicOff}
+        tone="neutral"
+        title={translate('artists.missing.title')}
+        message={translate('artists.missing.message')}
+      >
+        <Button
+          variant="muted"
+          label={translate('artists.missing.action')}
+          onPress={() => router.dismissTo('/artists')}
+        />
+      </EmptyState>
+    );
+  }
+
+  const menuButton = artist && (
+    <IconButton
+      icon={Ellipsis}
+      label={translate('common.moreOptions')}
+      onPress={() => setMenuArtist(artist)}
+    />
+  );
+  return (
+    <Screen header={<StackHeader fallbackHref="/artists" actions={menuButton} />}>
+      {renderContent()}
+      <ArtistMenu artist={menuArtist} onDeleted={goBack} onClose={() => setMenuArtist(null)} />
+    </Screen>
+  );
+}

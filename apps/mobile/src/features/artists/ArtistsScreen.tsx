@@ -1,0 +1,105 @@
+import { LIMITS } from '@setlist/protocol';
+import { router } from 'expo-router';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { PromptSheet } from '../../ui/PromptSheet.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { PagedList } from '../library/PagedList.tsx';
+import type { ArtistSummary } from './artist-queries.ts';
+import { ArtistMenu } from './ArtistMenu.tsx';
+import { useArtistActions } from './use-artist-actions.ts';
+import { useArtistList } from './use-artist-list.ts';
+
+function openArtist(artistId: string): void {
+  Keyboard.dismiss();
+  router.navigate(`/artists/${artistId}`);
+}
+
+export function ArtistsScreen(): ReactElement {
+  const translate = useTranslate();
+  const { createArtist } = useArtistActions();
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const [menuArtist, setMenuArtist] = useState<ArtistSummary | null>(null);
+  const typedName = searchText.trim();
+  const artistList = useArtistList(typedName);
+  const createAction = { icon: Plus, label: translate('artists.new'), onPress: () => setIsCreating(true) };
+
+  function renderArtist({ item: artist }: { item: ArtistSummary }): ReactElement {
+    return (
+      <ListRow
+        title={artist.name}
+        subtitle={translate('common.songCount', { count: artist.songCount })}
+        leading={<Avatar name={artist.name} />}
+        onPress={() => openArtist(artist.id)}
+        onLongPress={() => setMenuArtist(artist)}
+        onMenuPress={() => setMenuArtist(artist)}
+      />
+    );
+  }
+
+  const emptyState =
+    typedName === '' ? (
+      <EmptyState
+        icon={MicVocal}
+        title={translate('artists.empty.title')}
+        message={translate('artists.empty.message')}
+      >
+        <Button {...createAction} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={translate('artists.noResults.title')}
+        message={translate('artists.noResults.message', { text: typedName })}
+      >
+        <Button {...createAction} variant="muted" />
+      </EmptyState>
+    );
+
+  return (
+    <Screen
+      header={<StackHeader fallbackHref="/" actions={<IconButton {...createAction} />} />}
+      contentStyle={styles.content}
+    >
+      <ScreenTitle title={translate('artists.title')} />
+      <SearchField
+        label={translate('artists.search')}
+        placeholder={translate('artists.search')}
+        value={searchText}
+        maxLength={LIMITS.artistNameLength}
+        onChangeText={setSearchText}
+      />
+      <PagedList pagedRows={artistList} renderItem={renderArtist} emptyState={emptyState} />
+      <ArtistMenu artist={menuArtist} onClose={() => setMenuArtist(null)} />
+      <PromptSheet
+        isOpen={isCreating}
+        title={translate('artists.new')}
+        label={translate('artists.name')}
+        initialValue={typedName}
+        maxLength={LIMITS.artistNameLength}
+        autoCapitalize="words"
+        submitLabel={translate('common.create')}
+        onSubmit={createArtist}
+        onClose={() => setIsCreating(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.xs } });

@@ -1,0 +1,64 @@
+import { buildChanges, type MutationInput } from '@setlist/protocol';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { showToast } from '../../ui/toast.ts';
+import { useConfirm } from '../../ui/use-confirm.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { findArtistsByName, type ArtistSummary, type NamedArtist } from './artist-queries.ts';
+import { useResolveArtists } from './use-resolve-artists.ts';
+
+/** Each action covers all artists with the same name. The first two reject on a failed write, for `PromptSheet`. */
+interface ArtistActions {
+  createArtist: (name: string) => Promise<void>;
+  /** An artist that already has `newName` takes its spelling too, and the two are then shown as one. */
+  renameArtist: (oldName: string, newName: string) => Promise<void>;
+  /** Asks for confirmation, and resolves with whether the artist was deleted. */
+  deleteArtist: (artist: ArtistSummary) => Promise<boolean>;
+}
+
+export function useArtistActions(): ArtistActions {
+  const { database, sync, userId } = useAccount();
+  const commitMutations = useCommitMutations();
+  const confirmAction = useConfirm();
+  const resolveArtists = useResolveArtists();
+  const translate = useTranslate();
+
+  function findArtists(names: string[]): Promise<NamedArtist[]> {
+    return database.read((executor) => findArtistsByName(executor, userId, names));
+  }
+
+  async function createArtist(name: string): Promise<void> {
+    const { mutations } = await resolveArtists([name]);
+    await sync.commitMutations(mutations);
+    showToast(translate(mutations.length > 0 ? 'artists.created' : 'artists.duplicate', { name }));
+  }
+
+  async function renameArtist(oldName: string, newName: string): Promise<void> {
+    const artists = await findArtists([oldName, newName]);
+    const mutations = artists
+      .filter((artist) => artist.name !== newName)
+      .map((artist): MutationInput => ({
+        name: 'updateArtist',
+        artistId: artist.id,
+        changes: buildChanges(artist, { name: newName }),
+      }));
+    await sync.commitMutations(mutations);
+  }
+
+  async function deleteArtist({ name, songCount }: ArtistSummary): Promise<boolean> {
+    const isConfirmed = await confirmAction({
+      title: translate('artists.delete.title', { name }),
+      message: translate('artists.delete.message', { count: songCount }),
+      confirmLabel: translate('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    const artists = await findArtists([name]);
+    return commitMutations(
+      ...artists.map(({ id }): MutationInput => ({ name: 'deleteArtist', artistId: id })),
+    );
+  }
+
+  return { createArtist, renameArtist, deleteArtist };
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { TabHeader } from '../../ui/TabHeader.tsx';
+import type { SelectMode } from './use-select-mode.ts';
+
+export function LibraryHeader({ selectMode }: { selectMode: SelectMode }): ReactElement {
+  const translate = useTranslate();
+  const actions = selectMode.isActive ? (
+    <Button size="compact" label={translate('common.done')} onPress={selectMode.stopSelecting} />
+  ) : (
+    <>
+      <IconButton
+        icon={Download}
+        variant="muted"
+        label={translate('library.import')}
+        onPress={() => router.navigate('/import')}
+      />
+      <IconButton
+        icon={Plus}
+        variant="filled"
+        label={translate('library.newSong')}
+        onPress={() => router.navigate('/songs/new')}
+      />
+    </>
+  );
+  return <TabHeader title={translate('common.tab.library')} actions={actions} />;
+}

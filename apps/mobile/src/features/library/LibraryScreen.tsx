@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import type { LocalValue } from '../../database/local-values.ts';
+import { songs } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { TabHeader } from '../../ui/TabHeader.tsx';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useLocalValue } from '../account/use-stored-value.ts';
+import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { EmptyLibrary } from './EmptyLibrary.tsx';
+import { FirstSyncState } from './FirstSyncState.tsx';
+import { countSongs } from './library-queries.ts';
+import { SONG_SORTS, type SongSort } from './song-list-queries.ts';
+import { SongBrowser } from './SongBrowser.tsx';
+
+const LIBRARY_SORT: LocalValue<SongSort> = {
+  key: 'librarySort',
+  schema: z.enum(SONG_SORTS),
+  defaultValue: 'title',
+};
+
+export function LibraryScreen(): ReactElement {
+  const translate = useTranslate();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
+  const [sort, updateSort] = useLocalValue(LIBRARY_SORT);
+  const {
+    data: songCount,
+    isError,
+    refetch,
+  } = useDatabaseQuery({ key: ['librarySongCount'], tables: [songs], read: countSongs });
+
+  function renderStateWithoutSongs(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (songCount !== 0) return <LoadingState />;
+    return hasCompletedFirstSync ? <EmptyLibrary /> : <FirstSyncState />;
+  }
+
+  if (songCount && sort) {
+    return (
+      <SongBrowser songCount={songCount} sort={sort} onSortChange={(value) => updateSort(() => value)} />
+    );
+  }
+  return (
+    <Screen header={<TabHeader title={translate('common.tab.library')} />}>
+      {renderStateWithoutSongs()}
+    </Screen>
+  );
+}

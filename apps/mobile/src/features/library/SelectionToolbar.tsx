@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { SONG_ACTIONS, type SongActionName } from './use-song-actions.ts';
+
+interface SelectionToolbarProps {
+  isDisabled: boolean;
+  onAction: (name: SongActionName) => void;
+}
+
+export function SelectionToolbar({ isDisabled, onAction }: SelectionToolbarProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  return (
+    <View style={styles.toolbar}>
+      {SONG_ACTIONS.map(({ name, icon, labelKey, shortLabelKey }) => {
+        const color = name === 'delete' ? 'danger' : 'text';
+        return (
+          <Touchable
+            key={name}
+            aria-label={translate(labelKey)}
+            disabled={isDisabled}
+            onPress={() => onAction(name)}
+            style={styles.action}
+          >
+            <Icon icon={icon} color={color} />
+            <Text
+              preset="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
+              {translate(shortLabelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toolbar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  action: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+}));

@@ -1,0 +1,95 @@
+import { LIMITS } from '@setlist/protocol';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useAccount } from '../account/account-context.ts';
+import { FilterChips, type SongFilters } from './FilterChips.tsx';
+import { LibraryHeader } from './LibraryHeader.tsx';
+import { NoSongsFound } from './NoSongsFound.tsx';
+import { SelectionToolbar } from './SelectionToolbar.tsx';
+import { listSongs, type SongSort } from './song-list-queries.ts';
+import { SongActionSheets } from './SongActionSheets.tsx';
+import { SongList } from './SongList.tsx';
+import { SongListHeader } from './SongListHeader.tsx';
+import { SongSearchField } from './SongSearchField.tsx';
+import { useSelectMode } from './use-select-mode.ts';
+import { useSongActions } from './use-song-actions.ts';
+import { useSongList } from './use-song-list.ts';
+
+interface SongBrowserProps {
+  songCount: number;
+  sort: SongSort;
+  onSortChange: (sort: SongSort) => void;
+}
+
+/** The Library once it has songs: search, filters, the list and Select mode. */
+export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps): ReactElement {
+  const translate = useTranslate();
+  const { database, userId } = useAccount();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState<SongFilters>({});
+  const listOptions = { ...filters, searchText: searchText.trim(), sort };
+  const songList = useSongList(listOptions);
+  const selectMode = useSelectMode();
+  const selectionActions = useSongActions(selectMode.stopSelecting);
+  const { selectedIds } = selectMode;
+  const hasFilters = Boolean(filters.originalKey ?? filters.tag);
+
+  /** Also selects the matching songs that the list has not loaded. */
+  async function selectAllSongs(): Promise<void> {
+    const songs = await database.read((executor) =>
+      listSongs(executor, userId, listOptions, LIMITS.songsPerUser),
+    );
+    selectMode.setSelectedIds([...new Set([...selectedIds, ...songs.map((song) => song.id)])]);
+  }
+
+  const toolbar = selectMode.isActive && (
+    <SelectionToolbar
+      isDisabled={selectedIds.length === 0}
+      onAction={(name) => selectionActions.startAction(name, selectedIds)}
+    />
+  );
+  const emptyState = (
+    <NoSongsFound searchText={searchText} hasFilters={hasFilters}>
+      {hasFilters ? (
+        <Button variant="muted" label={translate('library.filter.clearAll')} onPress={() => setFilters({})} />
+      ) : (
+        <Button
+          variant="muted"
+          icon={Download}
+          label={translate('library.noResults.import')}
+          onPress={() => router.navigate('/import')}
+        />
+      )}
+    </NoSongsFound>
+  );
+
+  return (
+    <Screen header={<LibraryHeader selectMode={selectMode} />} footer={toolbar}>
+      <View style={styles.controls}>
+        <SongSearchField value={searchText} onChangeText={setSearchText} />
+        <FilterChips songCount={songCount} filters={filters} onChange={setFilters} />
+      </View>
+      {songList.rows?.length !== 0 && (
+        <SongListHeader
+          sort={sort}
+          isSearching={listOptions.searchText !== ''}
+          selectMode={selectMode}
+          isEveryRowSelected={songList.rows?.every((song) => selectedIds.includes(song.id)) ?? false}
+          onSortChange={onSortChange}
+          onSelectAll={selectAllSongs}
+        />
+      )}
+      <SongList songList={songList} emptyState={emptyState} selectMode={selectMode} />
+      <SongActionSheets actions={selectionActions} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: SPACING.sm } });

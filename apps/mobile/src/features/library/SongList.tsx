@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
+import { PagedList } from './PagedList.tsx';
+import type { SongSummary } from './song-list-queries.ts';
+import { SongActionSheets } from './SongActionSheets.tsx';
+import { SongListRow } from './SongListRow.tsx';
+import type { PagedRows } from './use-paged-query.ts';
+import type { SelectMode } from './use-select-mode.ts';
+import { SONG_ACTIONS, useSongActions } from './use-song-actions.ts';
+
+function openSong(song: SongSummary): void {
+  Keyboard.dismiss();
+  router.navigate(`/songs/${song.id}`);
+}
+
+interface SongListProps {
+  songList: PagedRows<SongSummary>;
+  emptyState: ReactElement;
+  hidesArtist?: boolean;
+  selectMode?: SelectMode;
+}
+
+/** A list of the user's own songs, each with its menu. */
+export function SongList({ songList, emptyState, hidesArtist, selectMode }: SongListProps): ReactElement {
+  const translate = useTranslate();
+  const songActions = useSongActions();
+  const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
+
+  function renderSong({ item: song }: { item: SongSummary }): ReactElement {
+    const rowProps = selectMode?.isActive
+      ? { isChecked: selectMode.selectedIds.includes(song.id), onPress: selectMode.toggleSong }
+      : { onPress: openSong, onMenuPress: setMenuSong };
+    return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
+  }
+
+  function listMenuActions(songId: string): MenuAction[] {
+    const editAction = {
+      label: translate('common.edit'),
+      icon: Pencil,
+      onPress: () => router.navigate(`/songs/${songId}/edit`),
+    };
+    const selectAction = selectMode && {
+      label: translate('library.select'),
+      icon: CircleCheck,
+      onPress: () => selectMode.startSelecting([songId]),
+    };
+    const sharedActions = SONG_ACTIONS.map(({ name, icon, labelKey }) => ({
+      label: translate(labelKey),
+      icon,
+      isDestructive: name === 'delete',
+      onPress: () => songActions.startAction(name, [songId]),
+    }));
+    return [editAction, selectAction, ...sharedActions].filter((action) => action !== undefined);
+  }
+
+  return (
+    <>
+      <PagedList pagedRows={songList} renderItem={renderSong} emptyState={emptyState} />
+      <ActionMenu
+        isOpen={menuSong !== null}
+        title={menuSong?.title ?? ''}
+        subtitle={menuSong?.artistName ?? undefined}
+        actions={menuSong ? listMenuActions(menuSong.id) : []}
+        onClose={() => setMenuSong(null)}
+      />
+      <SongActionSheets actions={songActions} />
+    </>
+  );
+}

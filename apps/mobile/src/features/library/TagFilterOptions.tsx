@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Chip } from '../../ui/Chip.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import type { FilterOptionsProps } from './FilterSheet.tsx';
+
+export function TagFilterOptions({ options, value, onChange }: FilterOptionsProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <View style={styles.chips}>
+      {options.map(({ value: tag, songCount: count }) => (
+        <Chip
+          key={tag}
+          label={tag}
+          value={String(count)}
+          isSelected={tag === value}
+          accessibilityLabel={`${tag}, ${translate('common.songCount', { count })}`}
+          onPress={() => onChange(tag)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

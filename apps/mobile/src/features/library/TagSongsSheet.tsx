@@ -1,0 +1,118 @@
+import { areValuesEqual, LIMITS } from '@setlist/protocol';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { songs } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { BottomSheet } from '../../ui/BottomSheet.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { readSongTags } from './library-queries.ts';
+import { TagInput } from './TagInput.tsx';
+import { buildTagEdit, getCommonTags, type TaggedSong } from './tags.ts';
+
+interface TagFormCallbacks {
+  onDirtyChange: (isDirty: boolean) => void;
+  onSaved: () => void;
+}
+
+function TagForm({
+  taggedSongs,
+  onDirtyChange,
+  onSaved,
+}: TagFormCallbacks & { taggedSongs: readonly TaggedSong[] }): ReactElement {
+  const translate = useTranslate();
+  const commitMutations = useCommitMutations();
+  const [initialTags] = useState(() => getCommonTags(taggedSongs));
+  const [editedTags, setEditedTags] = useState(initialTags);
+  const [overflowCount, setOverflowCount] = useState(0);
+  const [isSaving, setIsSaving] = useState(false);
+
+  function changeTags(tags: string[]): void {
+    setEditedTags(tags);
+    setOverflowCount(0);
+    onDirtyChange(!areValuesEqual(tags, initialTags));
+  }
+
+  async function saveTags(): Promise<void> {
+    const edit = buildTagEdit(taggedSongs, initialTags, editedTags);
+    setOverflowCount(edit.overflowCount);
+    if (edit.overflowCount > 0) return;
+    setIsSaving(true);
+    const isSaved = await commitMutations(...edit.mutations);
+    setIsSaving(false);
+    if (!isSaved) return;
+    showToast(translate('library.tags.saved'));
+    onSaved();
+  }
+
+  return (
+    <View style={styles.form}>
+      <TagInput initialTags={initialTags} onChange={changeTags} />
+      {overflowCount > 0 && (
+        <Banner
+          tone="danger"
+          message={translate('library.tags.overflow', { count: overflowCount, limit: LIMITS.tagsPerSong })}
+        />
+      )}
+      <Button label={translate('common.save')} isLoading={isSaving} onPress={saveTags} />
+    </View>
+  );
+}
+
+function TagFormLoader({
+  songIds,
+  ...callbacks
+}: TagFormCallbacks & { songIds: readonly string[] }): ReactElement {
+  const { data, isError, refetch } = useDatabaseQuery({
+    key: ['songTags', songIds],
+    tables: [songs],
+    read: (executor) => readSongTags(executor, songIds),
+  });
+  if (data) return <TagForm taggedSongs={data} {...callbacks} />;
+  return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
+}
+
+interface TagSongsSheetProps {
+  isOpen: boolean;
+  songIds: readonly string[];
+  onSaved?: () => void;
+  onClose: () => void;
+}
+
+/** Edits the tags that all of `songIds` have in common. */
+export function TagSongsSheet({ isOpen, songIds, onSaved, onClose }: TagSongsSheetProps): ReactElement {
+  const translate = useTranslate();
+  const [isDirty, setIsDirty] = useState(false);
+  const count = songIds.length;
+
+  function closeSheet(): void {
+    setIsDirty(false);
+    onClose();
+  }
+
+  function finishEditing(): void {
+    closeSheet();
+    onSaved?.();
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title={translate('library.tags.edit')}
+      subtitle={count > 1 ? translate('library.tags.shared', { count }) : undefined}
+      hasUnsavedChanges={isDirty}
+      onClose={closeSheet}
+    >
+      <TagFormLoader songIds={songIds} onDirtyChange={setIsDirty} onSaved={finishEditing} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: SPACING.lg } });

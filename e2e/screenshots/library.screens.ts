@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { API_PATHS, EMPTY_SONG_FIELDS } from '@setlist/protocol';
+import { defineScreenshots } from '../support/screenshots.ts';
+import { seedSong } from '../support/seed.ts';
+
+defineScreenshots('finding a song', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
+  const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
+  await page.getByText('Amanhecer no Cais').waitFor();
+  await captureScreen('songs');
+
+  await page.getByRole('searchbox').fill('night');
+  await captureScreen('search');
+  await page.getByRole('searchbox').fill('zabumba elétrica');
+  await captureScreen('no-results');
+  await tapButton(translate('common.clearSearch'));
+
+  await tapButton(translate('library.sort.current', { sort: translate('library.sort.title') }));
+  await captureScreen('sort');
+  await tapButton(translate('common.close'));
+
+  await tapButton(translate('library.filter.key'));
+  await page.getByRole('radio', { name: /^G,/ }).tap();
+  await captureScreen('filtered');
+  await tapButton(`${translate('library.filter.key')} G`);
+  await captureScreen('key-filter');
+  await tapButton(translate('library.filter.clear'));
+
+  await tapButton(translate('library.tags'));
+  await captureScreen('tag-filter');
+});
+
+defineScreenshots('song actions', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
+  const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
+  await tapButton(translate('common.moreOptionsFor', { name: 'Borrowed Suit' }));
+  await captureScreen('row-menu');
+
+  await tapButton(translate('library.select'));
+  await page.getByRole('checkbox', { name: 'Amanhecer no Cais' }).tap();
+  await captureScreen('select');
+
+  await tapButton(translate('library.tags.edit'));
+  await page.getByRole('textbox', { name: translate('library.tags') }).fill('Encore,');
+  await captureScreen('edit-tags');
+  await tapButton(translate('common.save'));
+
+  await page.getByRole('searchbox').fill('rain road');
+  await tapButton(translate('common.moreOptionsFor', { name: 'Rain Road' }));
+  await tapButton(translate('common.delete'));
+  await captureScreen('delete');
+});
+
+defineScreenshots(
+  'new library',
+  { user: 'new', isMainScreen: true },
+  async ({ page, account, translate, captureScreen }) => {
+    await page.getByText(translate('library.empty.title')).waitFor();
+    await captureScreen('empty');
+
+    const artistId = randomUUID();
+    const name = 'Orquestra Popular de Cordas e Sopros da Serra da Mantiqueira com Convidados Especiais';
+    await account.sendMutations([{ name: 'createArtist', artistId, fields: { name } }]);
+    await seedSong(account, { title: 'Sketch', originalKey: null });
+    await seedSong(account, {
+      title: 'A Longa Balada do Pescador que Perdeu o Último Barco (ao vivo, versão estendida)',
+      artistId,
+      originalKey: 'G#m',
+    });
+    await page.getByText(name).waitFor();
+    await captureScreen('long-names');
+
+    await page.getByRole('button', { name: translate('library.tags') }).tap();
+    await captureScreen('no-tags');
+  },
+);
+
+defineScreenshots(
+  'first sync',
+  { user: 'none' },
+  async ({ page, device, account, translate, captureScreen }) => {
+    await account.sendMutations(
+      Array.from({ length: 240 }, (_, index) => ({
+        name: 'createSong',
+        songId: randomUUID(),
+        source: 'manual',
+        fields: {
+          ...EMPTY_SONG_FIELDS,
+          title: `Hymn ${101 + index}`,
+          originalKey: 'CDEFGA'.charAt(index % 6),
+        },
+      })),
+    );
+    device.setServerReachable(false);
+    await page.evaluate(
+      (json) => localStorage.setItem('credential', json),
+      JSON.stringify(account.credential),
+    );
+    await device.restartApp();
+    await page.getByText(translate('library.firstSync.failed.title')).waitFor();
+    await captureScreen('first-sync-offline');
+
+    // Only the first batch of documents gets a response, so the download stays in progress.
+    await page.route(`**${API_PATHS.documentQuery}`, () => undefined);
+    await page.route(`**${API_PATHS.documentQuery}`, (route) => route.continue(), { times: 1 });
+    device.setServerReachable(true);
+    await page.getByText('Hymn').first().waitFor();
+    await captureScreen('first-sync');
+  },
+);
