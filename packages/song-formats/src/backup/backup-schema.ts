@@ -20,8 +20,9 @@ export function getPartFileName(partIndex: number): string {
   return partIndex === 0 ? `${BACKUP_FORMAT}.json` : `parts/${partIndex + 1}.json`;
 }
 
+export const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 /** The fields that every version of the format keeps. */
-export const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+export const versionSchema = formatSchema.extend({ version: z.int().min(1) });
 
 /** Records are validated one at a time, so that an invalid one does not fail the others. */
 export const partSchema = versionSchema.extend({

@@ -1,9 +1,12 @@
+import { songDetailsSchema } from '@setlist/protocol';
+
 import { decodeUtf8 } from '../draft/source-text.ts';
 import { ImportError } from '../import-error.ts';
-import { buildFailure, tryReadItem, type ImportItem, type ImportStep } from '../import-step.ts';
+import { buildFailure, type ImportItem, type ImportStep } from '../import-step.ts';
 import type { ImportFile, SetlistDraft, SetlistItemDraft, SongDraft } from '../types.ts';
 import {
   BACKUP_VERSION,
+  formatSchema,
   getPartFileName,
   partSchema,
   recordSchema,
@@ -15,9 +18,8 @@ import {
 
 function parsePart(file: ImportFile): BackupPart {
   const json: unknown = JSON.parse(decodeUtf8(file));
-  const version = versionSchema.safeParse(json).data?.version;
-  if (version === undefined) throw new ImportError('notASong', file.fileName);
-  if (version > BACKUP_VERSION)
+  if (!formatSchema.safeParse(json).success) throw new ImportError('notASong', file.fileName);
+  if (versionSchema.parse(json).version > BACKUP_VERSION)
     throw new ImportError('newerBackupVersion', file.fileName, { limit: BACKUP_VERSION });
   return partSchema.parse(json);
 }
@@ -50,8 +52,12 @@ function convertSetlist(
 }
 
 /** Reads one record, and adds a song to `songs` for the setlists that follow. */
-function readRecord(json: unknown, songs: Map<string, SongDraft>): ImportItem {
-  const record = recordSchema.parse(json);
+function readRecord(json: unknown, songs: Map<string, SongDraft>, fileName: string): ImportItem {
+  const { data: record, error } = recordSchema.safeParse(json);
+  if (!record) {
+    const songTitle = songDetailsSchema.pick({ title: true }).safeParse(json).data?.title;
+    return { kind: 'failure', error: new ImportError('damaged', fileName, { songTitle, cause: error }) };
+  }
   if (record.type === 'artist') return { kind: 'artist', artistName: record.name };
   if (record.type === 'setlist') return { kind: 'setlist', setlist: convertSetlist(record, songs) };
   const song = convertSong(record);
@@ -89,7 +95,7 @@ export function* readBackup(
     for (const record of records) {
       completedCount++;
       yield {
-        ...tryReadItem(fileName, () => readRecord(record, songs)),
+        ...readRecord(record, songs, fileName),
         fileName,
         completedCount,
         totalCount,

@@ -21,13 +21,33 @@ import { hasChords } from './text-header.ts';
 export const SOUNDING_KEY_DIRECTIVE = 'x_sounding_key';
 
 const NEW_SONG_PATTERN = /\{ *(?:new_song|ns)(?:[: ][^{}\n]*)?\}/i;
+const TITLE_LINE_PATTERN = /^[ \t\ufeff]*\{ *(?:t|title)[: ]/gim;
 const DIRECTIVE_ROW_PATTERN = /^\s*(?:\{[^{}]*\}\s*){2,}$/;
 const UNICODE_ESCAPE_PATTERN = /\\u([\da-f]{4})/gi;
 
-/** Splits `text` at each `{new_song}`, and omits the parts that hold only blank lines and `#` comments. */
+function hasTextLine(text: string): boolean {
+  return /^[ \t]*[^#{\s]/m.test(text);
+}
+
+/** Files that were concatenated have no `{new_song}`, so a title that follows a titled song's text starts a song. */
+function splitAtTitles(text: string): string[] {
+  const titleIndexes = [...text.matchAll(TITLE_LINE_PATTERN)].map((match) => match.index);
+  const startIndexes = titleIndexes.filter(
+    (titleIndex, index) => index > 0 && hasTextLine(text.slice(titleIndexes[index - 1], titleIndex)),
+  );
+  return [0, ...startIndexes].map((startIndex, index) => text.slice(startIndex, startIndexes[index]));
+}
+
+export function hasTitleDirective(text: string): boolean {
+  return text.search(TITLE_LINE_PATTERN) >= 0;
+}
+
+/** Splits `text` into songs, and omits the parts that have neither a title nor text. */
 export function splitChordProSongs(text: string): string[] {
-  const songTexts = text.split(NEW_SONG_PATTERN);
-  return songTexts.length === 1 ? songTexts : songTexts.filter((songText) => /^[ \t]*[^#\s]/m.test(songText));
+  return text
+    .split(NEW_SONG_PATTERN)
+    .flatMap(splitAtTitles)
+    .filter((songText) => hasTextLine(songText) || hasTitleDirective(songText));
 }
 
 function splitDirectiveRow(line: string): string[] {

@@ -13,7 +13,7 @@ const BARE_LABEL_PATTERN = /^(key|tom|capo|capotraste|tempo|bpm|time)(?: of | de
 const UNLABELLED_VALUE_PATTERNS = { bpm: /^\d+ ?bpm$/i, capo: /^(?:no capo|sem capo(?:traste)?)$/i };
 const ENCLOSED_TEXT_PATTERN = /^[([*_]+([^()[\]*_]+)[)\]*_]+$/;
 const FIELD_SEPARATOR_PATTERN =
-  /[|·•;]|(?:,| [-–/])? (?=(?:key|tom|capo|capotraste|tempo|bpm|time|compasso) ?:|capo(?:traste)? (?:\d|on|na)|\d+ ?bpm)/i;
+  /[|·•;]| (?=\(capo)|(?:,| [-–/])? (?=(?:key|tom|capo|capotraste|tempo|bpm|time|compasso) ?:|capo(?:traste)? (?:\d|on|na)|\d+ ?bpm)/i;
 const REMARK_START_PATTERN = /[(,;|]|\. | [-–/] | (?:for|to|para|pra) /i;
 
 function parseHeaderField(text: string): DeclaredFields | undefined {

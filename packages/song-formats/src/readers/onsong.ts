@@ -6,9 +6,13 @@ import { parseLeadingLines } from './text-header.ts';
 /** A bracketed key, or a tag that sheets from other sources do not have. */
 const ONSONG_TAG_PATTERN = /^(?:key: *\[|(?:flow|keywords|book|ccli):)/i;
 const FLOW_TAG_PATTERN = /^flow:/i;
+/** A capo tag that is only a number, a label such as `Verse 1:`, and an inline chord before a syllable. */
+const ONSONG_LAYOUT_PATTERNS = [/^capo: *-?\d+$/i, /^[\w -]+:$/, /\[[A-G][^\s[\]]{0,5}\]\p{L}/u];
 
-export function hasOnSongTags(lines: readonly string[]): boolean {
-  return lines.some((line) => ONSONG_TAG_PATTERN.test(line));
+/** Recognizes OnSong's text where no `.onsong` extension does. */
+export function isOnSongText(lines: readonly string[]): boolean {
+  const hasLine = (pattern: RegExp): boolean => lines.some((line) => pattern.test(line));
+  return hasLine(ONSONG_TAG_PATTERN) || ONSONG_LAYOUT_PATTERNS.every(hasLine);
 }
 
 /** Turns `Flow: V1 C B C` into a comment, because its section names would be read as chords. */

@@ -17,8 +17,30 @@ const ITALIC_PATTERN = /^_(.+)_$/;
 /** A remark, a label with its value, a link, a numbered verse or an unfinished sentence. */
 const NOT_A_NAME_PATTERN =
   /^[([{*-]|: |:\/\/|^\d[.)] |[,;:]$|\p{Ll}{4}\.+$|^(?:chords|tabbed|transcribed|written) by /iu;
-/** Title case leaves short words, such as `de` and `the`, in lower case. */
-const LOWER_CASE_WORD_PATTERN = /^\p{Ll}|\s(?!with |from |feat|part\.|para )\p{Ll}{4}|\s\p{Ll}\S*$/u;
+/** The words that title case leaves in lower case. */
+const CONNECTING_WORDS = new Set([
+  ...['a', 'an', 'and', 'at', 'by', 'for', 'from', 'in', 'of', 'on', 'or', 'the', 'to', 'with', 'chords'],
+  ...[
+    'ao',
+    'as',
+    'com',
+    'da',
+    'das',
+    'de',
+    'do',
+    'dos',
+    'e',
+    'em',
+    'na',
+    'no',
+    'o',
+    'os',
+    'para',
+    'por',
+    'pra',
+  ],
+  ...['feat.', 'ft.', 'part.'],
+]);
 const SHEET_TYPE_SUFFIX_PATTERN = / (?:chords|tabs?|\(?cifra\)?)[ *]*$/i;
 const CHORDS_BY_ARTIST_PATTERN = /^(?<title>.+?) (?:chords|tabs?)(?: \(ver \d+\))? by (?<artist>.+)$/i;
 const QUOTED_TITLE_PATTERN = /^["“](?<title>.+)["”] (?:[-–—]|by) (?<artist>.+)$/;
@@ -55,7 +77,11 @@ function countWords(text: string): number {
 }
 
 function isTitleCase(text: string): boolean {
-  return !LOWER_CASE_WORD_PATTERN.test(text.trim().replace(/ \([^()]*\)$| (?:chords|tabs?)(?= by )/, ''));
+  const words = text
+    .trim()
+    .replace(/ \([^()]*\)$/, '')
+    .split(' ');
+  return words.every((word, index) => !/^\p{Ll}/u.test(word) || (index > 0 && CONNECTING_WORDS.has(word)));
 }
 
 /** Returns whether `names` are a heading, given the lines after them. */
@@ -88,25 +114,24 @@ interface Heading {
   lineCount: number;
 }
 
-/** Reads WhatsApp's `*Title*` and `_Artist_`. A bold label directly above music is a section. */
+/** Reads WhatsApp's `*Title*` and `_Artist_`. People also set section labels and lyrics in bold. */
 function readBoldHeading([firstLine, secondLine]: readonly ParsedLine[]): Heading | undefined {
-  const title = BOLD_PATTERN.exec(firstLine?.text ?? '')?.[1];
+  const title = BOLD_PATTERN.exec(firstLine?.text ?? '')?.[1]?.replace(BOLD_PATTERN, '$1');
   if (!firstLine || title === undefined || parseHeaderLine(firstLine.text)) return undefined;
   const secondText = secondLine?.text ?? '';
   const artistName = ITALIC_PATTERN.exec(secondText)?.[1];
-  const isSetApart =
-    secondText === '' || artistName !== undefined || parseHeaderLine(secondText) !== undefined;
-  const isAboveMusic = firstLine.kind === 'lyrics' && secondLine !== undefined && isMusicLine(secondLine);
-  if (!isSetApart && !isAboveMusic) return undefined;
-  return { fields: parseNames(title.replace(BOLD_PATTERN, '$1'), artistName), lineCount: artistName ? 2 : 1 };
+  if (artistName !== undefined) return { fields: parseNames(title, artistName), lineCount: 2 };
+  const isName = firstLine.kind === 'lyrics' && (secondText === '' || isTitleCase(title));
+  return isName || parseHeaderLine(secondText) ? { fields: parseNames(title), lineCount: 1 } : undefined;
 }
 
 function readPlainHeading(lines: readonly ParsedLine[], fileTitle: string): Heading | undefined {
   const title = getNameText(lines[0]);
   if (title === undefined || lines.some((line) => TITLE_LABEL_PATTERN.test(line.text))) return undefined;
-  const artistName = getNameText(lines[1])?.replace(/^by /i, '');
-  if (artistName !== undefined && isHeading([title, artistName], lines.slice(2))) {
-    return { fields: parseNames(title, artistName), lineCount: 2 };
+  const artistIndex = lines[1]?.kind === 'blank' && !splitTitleLine(title)?.artistName ? 2 : 1;
+  const artistName = getNameText(lines[artistIndex])?.replace(/^by /i, '');
+  if (artistName !== undefined && isHeading([title, artistName], lines.slice(artistIndex + 1))) {
+    return { fields: parseNames(title, artistName), lineCount: artistIndex + 1 };
   }
   // A first lyric line often gives the song its name, so the file name is evidence only for a line that stands alone.
   const isFileTitle = foldText(title) === foldText(fileTitle) && lines[1]?.kind === 'blank';

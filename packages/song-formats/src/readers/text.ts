@@ -8,8 +8,8 @@ import { buildDraft, ensureTitle } from '../draft/song-draft.ts';
 import { splitSourceLines } from '../draft/source-text.ts';
 import { ImportError } from '../import-error.ts';
 import type { PastedSongDraft, SongDraft } from '../types.ts';
-import { extractDirectives } from './chordpro.ts';
-import { convertFlowTag, extractOnSongTitle, hasOnSongTags } from './onsong.ts';
+import { extractDirectives, hasTitleDirective } from './chordpro.ts';
+import { convertFlowTag, extractOnSongTitle, isOnSongText } from './onsong.ts';
 import { convertPlanningCenterLine } from './planning-center.ts';
 import { extractHeaderLines, isMusicLine } from './text-header.ts';
 import { extractTitleLines } from './text-title.ts';
@@ -50,7 +50,7 @@ export function readSongText(
   { fileName, fields = {}, convention }: TextSource,
 ): PastedSongDraft {
   const lines = splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH));
-  const isOnSong = getExtension(fileName) === 'onsong' || hasOnSongTags(lines);
+  const isOnSong = getExtension(fileName) === 'onsong' || isOnSongText(lines);
   const chordProLines = lines.map((line) => convertFlowTag(convertPlanningCenterLine(line)));
   const chordProSong = trimLeadingBlankLines(extractDirectives({ fields, lines: chordProLines }));
   if (text.length > MAX_SOURCE_LENGTH) {
@@ -85,8 +85,7 @@ function isSongBody(body: string): boolean {
 export function readTextFile(text: string, fileName: string): SongDraft {
   if (text.trim() === '') throw new ImportError('empty', fileName);
   const draft = readSongText(text, { fileName });
-  const hasTitleDirective = /\{ *(?:t|title)[: ]/i.test(text);
-  if (!draft.originalKey && !hasTitleDirective && !isSongBody(draft.body)) {
+  if (!draft.originalKey && !hasTitleDirective(text) && !isSongBody(draft.body)) {
     throw new ImportError('notASong', fileName);
   }
   return ensureTitle(draft, fileName);

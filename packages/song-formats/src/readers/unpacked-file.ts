@@ -14,6 +14,7 @@ import { readTextFile } from './text.ts';
 
 const HTML_START_PATTERN = /^\s*<(?:!doctype html|html)/i;
 const XML_START_PATTERN = /^\s*<(?:\?xml|!--|song[\s>])/i;
+const UTF16_LINE_BREAK = '\0\n\0';
 const RTF_START = '{\\rtf';
 
 function readXmlFile(xml: string, fileName: string): SongDraft {
@@ -52,8 +53,9 @@ export function readUnpackedFile(file: ImportFile): Iterable<ImportStep> {
   if (extension === 'json') return readBackup(file, () => undefined);
 
   const text = decodeUtf8(file);
-  // NUL is valid UTF-8, but no text file has it: UTF-16 does, in every other byte.
-  if (text.includes('\0')) throw new ImportError('notUtf8', fileName);
+  // NUL decodes without an error, but no intact text file has it.
+  if (text.includes('\0'))
+    throw new ImportError(text.includes(UTF16_LINE_BREAK) ? 'notUtf8' : 'damaged', fileName);
   if (text.startsWith(RTF_START)) throw new ImportError('unsupportedFormat', fileName);
   if (['html', 'htm'].includes(extension) || HTML_START_PATTERN.test(text)) {
     return readHtmlFile(text, fileName);

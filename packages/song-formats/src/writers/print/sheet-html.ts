@@ -24,7 +24,8 @@ export const SHEET_STYLES = `
 .chorus { border-left: 1.5pt solid var(--accent); padding-left: 10pt; }
 .label { padding-bottom: 2pt; color: var(--muted); font-size: 8.5pt; font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; }
 .comment { color: var(--muted); font-size: 10pt; font-style: italic; }
-.line { padding-bottom: 1.5pt; line-height: 20px; white-space: pre-wrap; }
+.line { padding: 0 0 1.5pt 1em; text-indent: -1em; line-height: 20px; white-space: pre-wrap; }
+.line * { text-indent: 0; }
 .word, .segment { display: inline-block; max-width: 100%; }
 .chord, .mark { display: block; padding-right: 0.5em; font-size: 10.5pt; line-height: 16px; }
 .chord { color: var(--accent); font-weight: 700; }
