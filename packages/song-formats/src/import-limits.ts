@@ -16,6 +16,9 @@ export const IMPORT_LIMITS = {
   songsPerFile: LIMITS.songsPerUser,
 } as const;
 
+/** Markup and trailing spaces are not saved, so a song's source text can be longer than its body. */
+export const MAX_SOURCE_LENGTH = 4 * LIMITS.songBodyLength;
+
 const ZIP_EXTENSIONS = ['zip', 'sbpbackup', 'sbp', 'docx'];
 
 export function hasZipExtension(fileName: string): boolean {
@@ -30,5 +33,12 @@ export function getFileSizeLimit(fileName: string): number {
 export function checkSongCount(songCount: number, fileName: string): void {
   if (songCount > IMPORT_LIMITS.songsPerFile) {
     throw new ImportError('tooManySongs', fileName, { limit: IMPORT_LIMITS.songsPerFile });
+  }
+}
+
+/** Refuses `sourceText` before it is converted, if no conversion could bring it within the body limit. */
+export function checkSourceLength(sourceText: string, fileName: string, songTitle: string | undefined): void {
+  if (sourceText.length > MAX_SOURCE_LENGTH) {
+    throw new ImportError('bodyTooLong', fileName, { limit: LIMITS.songBodyLength, songTitle });
   }
 }

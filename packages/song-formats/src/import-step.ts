@@ -22,7 +22,7 @@ export function buildFailure(error: unknown, fileName: string): ImportItem {
 }
 
 /** Returns the result of `readItem`, or its exception as a failure, so that the next item is still read. */
-export function tryReadItem(fileName: string, readItem: ItemReader): ImportItem {
+function tryReadItem(fileName: string, readItem: ItemReader): ImportItem {
   try {
     return readItem();
   } catch (error) {

@@ -14,6 +14,7 @@ import {
   type DeclaredFields,
   type SourceSong,
 } from '../draft/declared-fields.ts';
+import { IMPORT_LIMITS, checkSongCount } from '../import-limits.ts';
 import { parseHeaderLine } from './header-line.ts';
 import { hasChords } from './text-header.ts';
 
@@ -43,9 +44,11 @@ export function hasTitleDirective(text: string): boolean {
 }
 
 /** Splits `text` into songs, and omits the parts that have neither a title nor text. */
-export function splitChordProSongs(text: string): string[] {
-  return text
-    .split(NEW_SONG_PATTERN)
+export function splitChordProSongs(text: string, fileName: string): string[] {
+  // The split stops one part past the limit. The first and the last part may be empty, so two are not counted.
+  const parts = text.split(NEW_SONG_PATTERN, IMPORT_LIMITS.songsPerFile + 3);
+  checkSongCount(parts.length - 2, fileName);
+  return parts
     .flatMap(splitAtTitles)
     .filter((songText) => hasTextLine(songText) || hasTitleDirective(songText));
 }

@@ -4,6 +4,7 @@ import type { Element } from 'domhandler';
 import { formatBodyDirective, readProperties } from '../draft/properties.ts';
 import { buildDraft, ensureTitle } from '../draft/song-draft.ts';
 import { joinLines, splitSourceLines } from '../draft/source-text.ts';
+import { checkSourceLength } from '../import-limits.ts';
 import type { SongDraft } from '../types.ts';
 import { findText, findTexts } from './markup.ts';
 import { formatSectionLabel } from './section-codes.ts';
@@ -80,7 +81,9 @@ export function readOpenSong(song: Element, fileName: string): SongDraft {
     ccli: findText('ccli', song),
     comment: presentation && `Flow: ${presentation}`,
   });
-  const sections = splitSections(splitSourceLines(findText('lyrics', song))).flatMap(expandVerses);
+  const lyrics = findText('lyrics', song);
+  checkSourceLength(lyrics, fileName, fields.title);
+  const sections = splitSections(splitSourceLines(lyrics)).flatMap(expandVerses);
   const sheet = sections.map(convertSection).filter(Boolean).join('\n\n');
   return ensureTitle(buildDraft({ fields, lines: [sheet, '', ...lines] }, 'viewCapo', fileName), fileName);
 }

@@ -1,5 +1,4 @@
 import { parseSheet } from '@setlist/chords';
-import { LIMITS } from '@setlist/protocol';
 
 import type { DeclaredFields, SourceSong } from '../draft/declared-fields.ts';
 import { getExtension, getTitleFromFileName } from '../draft/file-name.ts';
@@ -7,6 +6,7 @@ import type { KeyConvention } from '../draft/resolve-key.ts';
 import { buildDraft, ensureTitle } from '../draft/song-draft.ts';
 import { splitSourceLines } from '../draft/source-text.ts';
 import { ImportError } from '../import-error.ts';
+import { MAX_SOURCE_LENGTH, checkSourceLength } from '../import-limits.ts';
 import type { PastedSongDraft, SongDraft } from '../types.ts';
 import { extractDirectives, hasTitleDirective } from './chordpro.ts';
 import { convertFlowTag, extractOnSongTitle, isOnSongText } from './onsong.ts';
@@ -17,8 +17,6 @@ import { extractTitleLines } from './text-title.ts';
 // Plain text, ChordPro, OnSong and Planning Center share the `.txt` extension, and people mix them in one
 // file, so one reader applies the rules of all four.
 
-/** Markup and trailing spaces are not saved, so a source can be longer than its body. */
-const MAX_SOURCE_LENGTH = 4 * LIMITS.songBodyLength;
 const MAX_LYRIC_LINE_LENGTH = 120;
 const MIN_LYRIC_LINE_COUNT = 2;
 /** Two or more words, with none of the characters of code and tables. */
@@ -53,10 +51,7 @@ export function readSongText(
   const isOnSong = getExtension(fileName) === 'onsong' || isOnSongText(lines);
   const chordProLines = lines.map((line) => convertFlowTag(convertPlanningCenterLine(line)));
   const chordProSong = trimLeadingBlankLines(extractDirectives({ fields, lines: chordProLines }));
-  if (text.length > MAX_SOURCE_LENGTH) {
-    const songTitle = chordProSong.fields.title;
-    throw new ImportError('bodyTooLong', fileName, { limit: LIMITS.songBodyLength, songTitle });
-  }
+  checkSourceLength(text, fileName, chordProSong.fields.title);
 
   const song = extractHeaderLines(extractTitle(chordProSong, fileName));
   const hasKeyDirective = chordProSong.fields.key !== fields.key;

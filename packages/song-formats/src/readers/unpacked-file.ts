@@ -61,5 +61,5 @@ export function readUnpackedFile(file: ImportFile): Iterable<ImportStep> {
     return readHtmlFile(text, fileName);
   }
   if (XML_START_PATTERN.test(text)) return readSongs([text], fileName, readXmlFile);
-  return readSongs(splitChordProSongs(text), fileName, readTextFile);
+  return readSongs(splitChordProSongs(text, fileName), fileName, readTextFile);
 }
