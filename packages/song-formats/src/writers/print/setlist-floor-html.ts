@@ -35,7 +35,7 @@ main { display: flex; gap: ${COLUMN_GAP}em; }
 .song { display: flex; align-items: center; height: ${SONG_HEIGHT}em; font-weight: 700; }
 .position { flex: none; }
 .number { display: block; color: var(--muted); font-size: 0.6em; font-weight: 400; }
-.title { display: -webkit-box; flex: 1; min-width: 0; overflow: hidden; line-height: 1.2; -webkit-box-orient: vertical; }
+.title { display: -webkit-box; flex: 1; min-width: 0; margin-top: -0.15em; padding-top: 0.15em; overflow: hidden; line-height: 1.2; -webkit-box-orient: vertical; }
 .key { flex: none; width: ${KEY_WIDTH}em; color: var(--accent); text-align: right; white-space: nowrap; }
 .remarks { margin-top: -0.35em; font-size: 0.5em; font-style: italic; line-height: 1.25; }
 .notes { padding-top: ${NOTES_LINE_HEIGHT}pt; font-size: ${NOTES_FONT_SIZE}pt; line-height: ${NOTES_LINE_HEIGHT}pt; }
