@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { getNewSetlistHref, getSetlistHref } from './setlist-routes.ts';
+import { sortBySchedule } from './setlist-schedule.ts';
+import { SetlistListRow } from './SetlistListRow.tsx';
+import { useSetlistSummaries } from './use-setlist.ts';
+import { useToday } from './use-today.ts';
+
+/** The rows are not virtualized, and a weekly service adds up to hundreds of setlists. */
+const PAGE_SIZE = 20;
+
+/** The setlists section of Band detail. */
+export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
+  const translate = useTranslate();
+  const router = useRouter();
+  const today = useToday();
+  const query = useSetlistSummaries();
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const setlists = sortBySchedule(query.data?.filter((setlist) => setlist.bandId === bandId) ?? [], today);
+
+  return (
+    <View>
+      <SectionHeader
+        title={translate('common.tab.setlists')}
+        action={{ label: translate('setlists.new'), onPress: () => router.push(getNewSetlistHref(bandId)) }}
+      />
+      {query.isError && (
+        <Banner
+          tone="danger"
+          message={translate('common.error.loadFailed')}
+          action={{ label: translate('common.retry'), onPress: query.refetch }}
+        />
+      )}
+      {query.isSuccess && setlists.length === 0 && (
+        <Text preset="secondary" color="textMuted">
+          {translate('setlists.band.empty')}
+        </Text>
+      )}
+      {setlists.slice(0, rowLimit).map((setlist) => (
+        <SetlistListRow
+          key={setlist.id}
+          setlist={setlist}
+          today={today}
+          hidesBand
+          hasChevron
+          onPress={() => router.push(getSetlistHref(setlist.id))}
+        />
+      ))}
+      {setlists.length > rowLimit && (
+        <Button
+          variant="text"
+          size="compact"
+          label={translate('setlists.band.showMore')}
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+}

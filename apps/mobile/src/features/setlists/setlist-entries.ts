@@ -1,0 +1,58 @@
+import type { Band, HeadingItem, SetlistItem, SongItem } from '@setlist/protocol';
+
+import type { SetlistRow, SongRow } from '../../database/view-tables.ts';
+
+export type SetlistSong = Pick<
+  SongRow,
+  'id' | 'ownerId' | 'title' | 'artistName' | 'originalKey' | 'bpm' | 'durationSeconds'
+>;
+
+export interface SongEntry extends SongItem {
+  /** Null when the song is removed or has not been downloaded. */
+  song: SetlistSong | null;
+  isRemoved: boolean;
+}
+
+/** A setlist item, joined with its song. */
+export type SetlistEntry = SongEntry | HeadingItem;
+
+export interface SetlistDetail extends SetlistRow {
+  band: Band | null;
+  entries: SetlistEntry[];
+}
+
+export function createSongItem(id: string, songId: string): SongItem {
+  return { id, kind: 'song', songId, keyOverride: 0, note: null };
+}
+
+export function convertEntryToItem(entry: SetlistEntry): SetlistItem {
+  if (entry.kind === 'heading') return entry;
+  const { song, isRemoved, ...item } = entry;
+  return item;
+}
+
+export function listSongEntries(entries: readonly SetlistEntry[]): SongEntry[] {
+  return entries.filter((entry) => entry.kind === 'song');
+}
+
+export function listSongIds(items: readonly SetlistItem[]): string[] {
+  return items.flatMap((item) => (item.kind === 'song' ? [item.songId] : []));
+}
+
+/** Returns the id of the item before `itemId`, or null for the first item. */
+export function findPreviousItemId(items: readonly SetlistItem[], itemId: string): string | null {
+  return items[items.findIndex(({ id }) => id === itemId) - 1]?.id ?? null;
+}
+
+/** Returns the `afterItemId` that moves `itemId` to `targetIndex`. */
+export function findAfterItemId(
+  items: readonly SetlistItem[],
+  itemId: string,
+  targetIndex: number,
+): string | null {
+  return items.filter(({ id }) => id !== itemId)[targetIndex - 1]?.id ?? null;
+}
+
+export function canDeleteSetlist(setlist: SetlistDetail, userId: string): boolean {
+  return setlist.ownerId === userId || setlist.band?.ownerId === userId;
+}

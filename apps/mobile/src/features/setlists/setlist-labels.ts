@@ -1,0 +1,42 @@
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
+import type { SetlistEntry } from './setlist-entries.ts';
+import type { Timing } from './setlist-timing.ts';
+
+export const LABEL_SEPARATOR = ' · ';
+
+/** Joins the `labels` that are present. */
+export function joinLabels(...labels: (string | false | null | undefined)[]): string {
+  return labels.filter(Boolean).join(LABEL_SEPARATOR);
+}
+
+export function getEntryTitle(entry: SetlistEntry, translate: Translate): string {
+  if (entry.kind === 'heading') return entry.title;
+  return (
+    entry.song?.title ?? translate(entry.isRemoved ? 'setlists.item.removed' : 'setlists.item.notDownloaded')
+  );
+}
+
+interface TimingFormatters {
+  /** "52 min", "52 min+" when a song has no duration, or undefined when none has. */
+  formatTotal: (timing: Timing) => string | undefined;
+  /** "12 songs · 52 min" */
+  formatSummary: (timing: Timing) => string;
+}
+
+export function useTimingFormatters(): TimingFormatters {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+
+  function formatTotal({ durationSeconds, untimedCount }: Timing): string | undefined {
+    if (durationSeconds === 0) return undefined;
+    const duration = formatDuration(durationSeconds);
+    return untimedCount === 0 ? duration : translate('setlists.durationAtLeast', { duration });
+  }
+
+  return {
+    formatTotal,
+    formatSummary: (timing) =>
+      joinLabels(translate('common.songCount', { count: timing.songCount }), formatTotal(timing)),
+  };
+}

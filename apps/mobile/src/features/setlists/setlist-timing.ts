@@ -1,0 +1,45 @@
+import { listSongEntries, type SetlistEntry, type SongEntry } from './setlist-entries.ts';
+
+export const SECONDS_PER_MINUTE = 60;
+
+export interface Timing {
+  songCount: number;
+  /** The sum of the known durations of songs and breaks. */
+  durationSeconds: number;
+  /** The playable songs that have no duration. */
+  untimedCount: number;
+}
+
+function getDurationSeconds(entry: SetlistEntry): number {
+  return (entry.kind === 'heading' ? entry : entry.song)?.durationSeconds ?? 0;
+}
+
+export function getTiming(entries: readonly SetlistEntry[]): Timing {
+  const songEntries = listSongEntries(entries);
+  return {
+    songCount: songEntries.length,
+    durationSeconds: entries.reduce((total, entry) => total + getDurationSeconds(entry), 0),
+    untimedCount: songEntries.filter(({ song }) => song?.durationSeconds === null).length,
+  };
+}
+
+/** Returns the timing of the songs under each heading id. The key null has the songs before the first heading. */
+export function getTimingsByHeadingId(entries: readonly SetlistEntry[]): Map<string | null, Timing> {
+  let currentSet: SongEntry[] = [];
+  const setsByHeadingId = new Map<string | null, SongEntry[]>([[null, currentSet]]);
+  for (const entry of entries) {
+    if (entry.kind === 'song') {
+      currentSet.push(entry);
+    } else {
+      currentSet = [];
+      setsByHeadingId.set(entry.id, currentSet);
+    }
+  }
+  return new Map([...setsByHeadingId].map(([headingId, songEntries]) => [headingId, getTiming(songEntries)]));
+}
+
+/** @example formatSongDuration(245) // '4:05' */
+export function formatSongDuration(durationSeconds: number): string {
+  const seconds = String(durationSeconds % SECONDS_PER_MINUTE).padStart(2, '0');
+  return `${Math.floor(durationSeconds / SECONDS_PER_MINUTE)}:${seconds}`;
+}

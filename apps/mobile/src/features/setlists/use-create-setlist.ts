@@ -1,0 +1,46 @@
+import { LIMITS, type MutationInput, type SetlistFields, type SetlistItem } from '@setlist/protocol';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { showErrorToast } from '../../ui/toast.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { countOwnSetlists } from './setlist-queries.ts';
+import { checkItemLimit } from './use-add-items.ts';
+import { useResolveForeignSongs } from './use-resolve-foreign-songs.ts';
+
+export interface NewSetlist extends SetlistFields {
+  bandId: string | null;
+}
+
+export const EMPTY_SETLIST: NewSetlist = { name: '', kind: 'show', date: null, notes: null, bandId: null };
+
+/** Returns a function that resolves with the id of the new setlist, or with null when nothing was created. */
+export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) => Promise<string | null> {
+  const { database, userId } = useAccount();
+  const { ids } = useServices();
+  const translate = useTranslate();
+  const commitMutations = useCommitMutations();
+  const resolveForeignSongs = useResolveForeignSongs();
+
+  return async ({ bandId, ...fields }, items) => {
+    const setlistCount = await database.read((executor) => countOwnSetlists(executor, userId));
+    if (setlistCount >= LIMITS.setlistsPerUser) {
+      showErrorToast(translate('setlists.limit.setlists', { limit: LIMITS.setlistsPerUser }));
+      return null;
+    }
+    if (!checkItemLimit(0, items.length, translate)) return null;
+    const resolved = await resolveForeignSongs(bandId, items);
+    if (!resolved) return null;
+
+    const setlistId = ids.createId();
+    const mutations: MutationInput[] = [
+      ...resolved.mutations,
+      { name: 'createSetlist', setlistId, bandId, fields },
+    ];
+    if (items.length > 0) {
+      mutations.push({ name: 'addSetlistItems', setlistId, afterItemId: null, items: resolved.items });
+    }
+    return (await commitMutations(...mutations)) ? setlistId : null;
+  };
+}

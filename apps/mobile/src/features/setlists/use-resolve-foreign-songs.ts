@@ -1,0 +1,70 @@
+import type { MutationInput, SetlistItem } from '@setlist/protocol';
+
+import type { SongRow } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { useConfirm } from '../../ui/use-confirm.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useResolveArtists } from '../artists/use-resolve-artists.ts';
+import { listSongIds } from './setlist-entries.ts';
+import { listForeignSongs } from './setlist-queries.ts';
+
+interface ResolvedItems {
+  items: SetlistItem[];
+  /** Creates the copies that `items` refer to. */
+  mutations: MutationInput[];
+}
+
+/**
+ * Returns a function that offers "Copy to my library" for the songs of `items` that a setlist of `bandId` cannot
+ * keep access to. A personal setlist may do without the copies. For a band, a refusal resolves with null.
+ */
+export function useResolveForeignSongs(): (
+  bandId: string | null,
+  items: SetlistItem[],
+) => Promise<ResolvedItems | null> {
+  const { database, userId } = useAccount();
+  const { ids } = useServices();
+  const translate = useTranslate();
+  const confirmAction = useConfirm();
+  const resolveArtists = useResolveArtists();
+
+  async function replaceWithCopies(items: SetlistItem[], songs: SongRow[]): Promise<ResolvedItems> {
+    const artists = await resolveArtists(songs.map((song) => song.artistName));
+    const mutations = [...artists.mutations];
+    const copyIds = new Map<string, string>();
+    for (const song of songs) {
+      const songId = ids.createId();
+      const fields = { ...song, artistId: artists.getArtistId(song.artistName) };
+      mutations.push({ name: 'createSong', songId, source: song.source, fields });
+      copyIds.set(song.id, songId);
+    }
+    return {
+      mutations,
+      items: items.map((item) =>
+        item.kind === 'song' ? { ...item, songId: copyIds.get(item.songId) ?? item.songId } : item,
+      ),
+    };
+  }
+
+  return async (bandId, items) => {
+    const foreignSongs = await database.read((executor) =>
+      listForeignSongs(executor, { userId, bandId, songIds: listSongIds(items) }),
+    );
+    const [firstSong] = foreignSongs;
+    if (!firstSong) return { items, mutations: [] };
+
+    const isPersonal = bandId === null;
+    const shouldCopy = await confirmAction({
+      title: translate(isPersonal ? 'setlists.copy.title' : 'setlists.copy.requiredTitle'),
+      message: translate(isPersonal ? 'setlists.copy.personal' : 'setlists.copy.required', {
+        count: foreignSongs.length,
+        title: firstSong.title,
+      }),
+      confirmLabel: translate('library.copy.action'),
+      cancelLabel: translate(isPersonal ? 'setlists.copy.decline' : 'common.cancel'),
+    });
+    if (shouldCopy) return replaceWithCopies(items, foreignSongs);
+    return isPersonal ? { items, mutations: [] } : null;
+  };
+}

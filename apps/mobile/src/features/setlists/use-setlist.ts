@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import type { SetlistDetail } from './setlist-entries.ts';
+import { listSetlistSummaries, readSetlist, SETLIST_TABLES, type SetlistSummary } from './setlist-queries.ts';
+
+export function useSetlist(setlistId: string): UseQueryResult<SetlistDetail | null> {
+  return useDatabaseQuery({
+    key: ['setlist', setlistId],
+    tables: SETLIST_TABLES,
+    read: (executor) => readSetlist(executor, setlistId),
+  });
+}
+
+export function useSetlistSummaries(): UseQueryResult<SetlistSummary[]> {
+  return useDatabaseQuery({ key: ['setlistSummaries'], tables: SETLIST_TABLES, read: listSetlistSummaries });
+}
