@@ -17,7 +17,7 @@ export {
   transposeKey,
 } from './key/keys.ts';
 export { normalizeKey, parseKey, type Key, type KeyMode } from './key/parse-key.ts';
-export { getSyllableIndexes, getTokenColumns } from './sheet/columns.ts';
+export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';
 export { formatSheet } from './sheet/format-sheet.ts';
 export { getInlineLyrics, type InlineLyrics } from './sheet/inline-line.ts';

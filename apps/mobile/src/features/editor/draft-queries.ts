@@ -1,3 +1,4 @@
+import { LIMITS } from '@setlist/protocol';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
@@ -24,7 +25,12 @@ export async function listDrafts(executor: Executor): Promise<DraftSummary[]> {
 }
 
 export async function writeDraft(executor: Executor, draft: EditorDraft, updatedAt: number): Promise<void> {
-  const columns = { title: draft.values.title.trim(), isNewSong: draft.base === null, updatedAt, draft };
+  const columns = {
+    title: draft.values.title.trim().slice(0, LIMITS.songTitleLength),
+    isNewSong: draft.base === null,
+    updatedAt,
+    draft,
+  };
   await executor
     .insert(songDrafts)
     .values({ songId: draft.songId, ...columns })

@@ -1,4 +1,5 @@
 import { artistFieldsSchema, songFieldsSchema, type SongFields } from '@setlist/protocol';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 const SECONDS_PER_MINUTE = 60;
@@ -10,17 +11,25 @@ function addMissingScheme(url: string): string {
   return HOST_NAME_START_PATTERN.test(url) ? `https://${url}` : url;
 }
 
-const digitsSchema = z.string().trim().regex(/^\d*$/);
+/** Returns NaN unless `text` is digits or blank. `Number` alone would also accept "3.45" and "1e2". */
+function parseDigits(text: string): number {
+  return /^\d*$/.test(text.trim()) ? Number(text) : NaN;
+}
 
 /** Converts the text of the form's fields, then validates it with the protocol's schemas. */
 export const songFormSchema = songFieldsSchema
   .omit({ artistId: true, durationSeconds: true })
   .extend({
     artistName: artistFieldsSchema.shape.name.nullable(),
-    bpm: digitsSchema.transform((text) => (text === '' ? null : Number(text))).pipe(fieldSchemas.bpm),
+    bpm: z
+      .string()
+      .trim()
+      .transform((text) => (text === '' ? null : parseDigits(text)))
+      .pipe(fieldSchemas.bpm),
     duration: z
-      .object({ minutes: digitsSchema, seconds: digitsSchema })
-      .transform(({ minutes, seconds }) => Number(minutes) * SECONDS_PER_MINUTE + Number(seconds) || null)
+      .object({ minutes: z.string(), seconds: z.string() })
+      .transform(({ minutes, seconds }) => parseDigits(minutes) * SECONDS_PER_MINUTE + parseDigits(seconds))
+      .transform((seconds) => (seconds === 0 ? null : seconds))
       .pipe(fieldSchemas.durationSeconds),
     referenceUrl: z
       .string()
@@ -36,6 +45,8 @@ export type SongFormValues = z.input<typeof songFormSchema>;
 /** A song's fields with its artist by name: a new artist is created only when the song is saved. */
 export type EditedSong = Omit<SongFields, 'artistId'> & { artistName: string | null };
 
+export type SongForm = UseFormReturn<SongFormValues, unknown, EditedSong>;
+
 function splitDuration(durationSeconds: number | null): SongFormValues['duration'] {
   if (durationSeconds === null) return { minutes: '', seconds: '' };
   return {
@@ -44,11 +55,16 @@ function splitDuration(durationSeconds: number | null): SongFormValues['duration
   };
 }
 
+/** A text input counts CRLF as one character or two, depending on the platform, which would move the cursor. */
+export function normalizeLineEndings(body: string): string {
+  return body.replaceAll('\r\n', '\n');
+}
+
 export function buildFormValues(song: Partial<EditedSong>): SongFormValues {
   return {
     title: song.title ?? '',
     artistName: song.artistName ?? null,
-    body: (song.body ?? '').replaceAll('\r\n', '\n'),
+    body: normalizeLineEndings(song.body ?? ''),
     originalKey: song.originalKey ?? null,
     writtenCapoFret: song.writtenCapoFret ?? 0,
     bpm: String(song.bpm ?? ''),

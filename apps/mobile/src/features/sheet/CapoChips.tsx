@@ -19,7 +19,7 @@ export function CapoChips({ sheet }: { sheet: PlayerSheet }): ReactElement {
   const { playerCapoFret } = options;
   const dialect = useDialect(sourceLines);
   const choices = useMemo(
-    () => [{ fret: 0, shapeKey: undefined }, ...listSuggestedCapoChoices(sourceLines, options, dialect)],
+    () => [{ fret: 0 }, ...listSuggestedCapoChoices(sourceLines, options, dialect)],
     [sourceLines, options, dialect],
   );
 

@@ -12,7 +12,7 @@ import type { Translate } from '../../i18n/use-translate.ts';
 export interface CapoChoice {
   fret: number;
   /** The key of the shapes that the sheet shows at `fret`. Undefined for a song with no key. */
-  shapeKey: string | undefined;
+  shapeKey?: string;
 }
 
 /** Returns the written fret, if there is one, and then the frets with the most open shapes in the sounding key. */

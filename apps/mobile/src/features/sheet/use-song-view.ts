@@ -5,6 +5,8 @@ import { useStoredValue } from '../account/use-stored-value.ts';
 
 export type SongView = Omit<typeof songViews.$inferSelect, 'songId'>;
 
+export const FONT_SIZE_RANGE = { min: 12, max: 40, step: 2 };
+
 export const DEFAULT_SONG_VIEW: SongView = {
   transpose: 0,
   notation: 'chords',

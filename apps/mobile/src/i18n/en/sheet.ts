@@ -50,6 +50,7 @@ export const sheetMessages = {
   'sheet.note.add': 'Add a private note',
   'sheet.note.edit': 'Edit private note',
   'sheet.note.label': 'Note',
+  'sheet.note.tooLong': 'This note has {length, number} characters. The limit is {limit, number}.',
   'sheet.note.hint': 'Only you see it, here and on stage.',
   'sheet.note.placeholder': 'Come in on the second verse',
   'sheet.action.addToSetlist': 'Add to setlist',

@@ -52,6 +52,7 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.note.add': 'Fazer uma anotação particular',
   'sheet.note.edit': 'Editar anotação particular',
   'sheet.note.label': 'Anotação',
+  'sheet.note.tooLong': 'Esta anotação tem {length, number} caracteres. O limite é {limit, number}.',
   'sheet.note.hint': 'Só você vê, aqui e no palco.',
   'sheet.note.placeholder': 'Entrar na segunda estrofe',
   'sheet.action.addToSetlist': 'Adicionar ao setlist',

@@ -37,6 +37,7 @@ interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'>
   /** Receives the scroll offset of the first row: the top padding plus the height of `header`. */
   onRowsOffsetChange?: (rowsOffset: number) => void;
   onChordPress?: ChordPressHandler;
+  highlightsFlags?: boolean;
 }
 
 /**
@@ -51,6 +52,7 @@ export function ChordSheet({
   onScroll,
   onRowsOffsetChange,
   onChordPress,
+  highlightsFlags,
   ...scrollViewProps
 }: ChordSheetProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
@@ -107,7 +109,7 @@ export function ChordSheet({
         onLayout={handleRowsLayout}
         style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
       >
-        <SheetRows layout={layout} {...range} onChordPress={onChordPress} />
+        <SheetRows layout={layout} {...range} highlightsFlags={highlightsFlags} onChordPress={onChordPress} />
       </View>
       {footer}
     </Animated.ScrollView>

@@ -1,0 +1,1 @@
+export { SongEditorScreen as default } from '../../../../features/editor/SongEditorScreen.tsx';

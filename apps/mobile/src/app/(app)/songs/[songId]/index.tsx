@@ -1,0 +1,1 @@
+export { SongSheetScreen as default } from '../../../../features/sheet/SongSheetScreen.tsx';

@@ -1,0 +1,91 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { KeySuggestionBanner } from '../sheet/KeySuggestionBanner.tsx';
+import { suggestOriginalKey } from '../sheet/suggest-original-key.ts';
+import { getTokenRange } from './body-geometry.ts';
+import { BodyInput, type BodyInputHandle } from './BodyInput.tsx';
+import { BodyProblemBanner } from './BodyProblemBanner.tsx';
+import { listChordRowSymbols } from './chord-row-symbols.ts';
+import { ChordRow } from './ChordRow.tsx';
+import { ConvertButton } from './ConvertButton.tsx';
+import { PreviewPane } from './PreviewPane.tsx';
+import type { SongForm } from './song-form.ts';
+import { useEditorSpace } from './use-editor-space.ts';
+import { useParsedBody } from './use-parsed-body.ts';
+
+interface BodyEditorProps {
+  form: SongForm;
+  /** Whether the keyboard leaves room only for the text and its problems. */
+  isExpanded: boolean;
+  onFocusChange: (isFocused: boolean) => void;
+  onPickKey: () => void;
+}
+
+/** The text of the sheet, with everything that is derived from it: flags, key, preview and chord row. */
+export function BodyEditor({ form, isExpanded, onFocusChange, onPickKey }: BodyEditorProps): ReactElement {
+  const { isWide } = useEditorSpace();
+  const inputRef = useRef<BodyInputHandle>(null);
+  const [cursorLineIndex, setCursorLineIndex] = useState(0);
+  const [originalKey, writtenCapoFret] = useWatch({
+    control: form.control,
+    name: ['originalKey', 'writtenCapoFret'],
+  });
+  const { lines, excessLength } = useParsedBody(form);
+  const suggestedKey = useMemo(
+    () => (originalKey ? undefined : suggestOriginalKey(lines, writtenCapoFret)),
+    [lines, originalKey, writtenCapoFret],
+  );
+  const symbols = useMemo(
+    () => listChordRowSymbols(lines, originalKey, writtenCapoFret),
+    [lines, originalKey, writtenCapoFret],
+  );
+
+  return (
+    <>
+      <View style={[styles.panes, isWide && styles.widePanes]}>
+        <View style={styles.inputPane}>
+          <BodyInput
+            ref={inputRef}
+            form={form}
+            isInvalid={excessLength > 0}
+            onFocusChange={onFocusChange}
+            onCursorLineChange={setCursorLineIndex}
+          />
+          <BodyProblemBanner
+            lines={lines}
+            excessLength={excessLength}
+            onShowToken={(token) =>
+              inputRef.current?.selectRange(getTokenRange(form.getValues('body'), token))
+            }
+          />
+          {suggestedKey && !isExpanded ? (
+            <KeySuggestionBanner
+              suggestedKey={suggestedKey}
+              writtenCapoFret={writtenCapoFret}
+              onAccept={(key) => form.setValue('originalKey', key, { shouldDirty: true })}
+            />
+          ) : null}
+        </View>
+        <PreviewPane
+          lines={lines}
+          cursorLineIndex={cursorLineIndex}
+          action={<ConvertButton form={form} lines={lines} />}
+        />
+      </View>
+      <ChordRow
+        symbols={symbols}
+        onInsert={(symbol) => inputRef.current?.insertChord(symbol)}
+        onPickKey={originalKey ? undefined : onPickKey}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
+  widePanes: { flexDirection: 'row', gap: SPACING.xxl, paddingBottom: SPACING.md },
+  inputPane: { flex: 1.25, gap: SPACING.sm },
+});

@@ -1,0 +1,37 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useServices } from '../../services/services-context.tsx';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { SongErrorScreen, SongLoadingScreen } from '../sheet/SongStateScreens.tsx';
+import { openDraft, type EditorParams } from './open-draft.ts';
+import { SongEditor } from './SongEditor.tsx';
+
+export function SongEditorScreen(): ReactElement {
+  const { songId, draftId } = useLocalSearchParams<EditorParams>();
+  const { ids } = useServices();
+  // Identifies one opening of the form, and is the id of a new song.
+  const [formId, setFormId] = useState(() => ids.createId());
+  const {
+    data: openedDraft,
+    isError,
+    refetch,
+  } = useDatabaseQuery({
+    key: ['openedDraft', formId, songId, draftId],
+    // Read once: a later change to the song must not replace what the user types, nor its base.
+    tables: [],
+    read: (executor, userId) => openDraft(executor, userId, { songId, draftId }, formId),
+  });
+
+  if (openedDraft === undefined)
+    return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
+  // The song sheet shows why: the song is removed, not shared any more, or a bandmate's.
+  if (openedDraft === null) return <Redirect href={`/songs/${songId}`} />;
+  return (
+    <SongEditor
+      key={`${formId} ${openedDraft.draft.songId}`}
+      openedDraft={openedDraft}
+      onReopen={() => setFormId(ids.createId())}
+    />
+  );
+}

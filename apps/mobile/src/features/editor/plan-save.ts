@@ -1,0 +1,53 @@
+import { buildChanges, buildSongChanges, type MutationInput } from '@setlist/protocol';
+
+import type { Executor } from '../../database/database.ts';
+import type { Ids } from '../../services/ids.ts';
+import { resolveArtistNames } from '../artists/resolve-artist-names.ts';
+import { readSong } from '../library/library-queries.ts';
+import type { EditorDraft } from './editor-draft.ts';
+import { normalizeLineEndings, type EditedSong } from './song-form.ts';
+
+interface SavePlan {
+  songId: string;
+  mutations: MutationInput[];
+}
+
+/** Returns the mutations that save `editedSong`. If the song of `draft` has been deleted, they create a new one. */
+export async function planSave(
+  executor: Executor,
+  { userId, ids }: { userId: string; ids: Ids },
+  draft: EditorDraft,
+  { artistName, ...editedFields }: EditedSong,
+): Promise<SavePlan> {
+  const song = await readSong(executor, draft.songId);
+  const artists = await resolveArtistNames(executor, userId, [artistName], ids);
+  const fields = { ...editedFields, artistId: artists.getArtistId(artistName) };
+
+  if (!song || song.deletedAt !== null) {
+    const songId = song || draft.base ? ids.createId() : draft.songId;
+    const mutations: MutationInput[] = [
+      ...artists.mutations,
+      { name: 'createSong', songId, source: draft.source, fields },
+    ];
+    if (draft.note !== '') {
+      mutations.push({
+        name: 'updateSongNote',
+        songId,
+        changes: buildChanges({ text: '' }, { text: draft.note }),
+      });
+    }
+    return { songId, mutations };
+  }
+
+  // A new song exists already if the app stopped between saving it and deleting its draft.
+  const base = draft.base ?? song;
+  const isArtistChanged = artistName !== base.artistName;
+  const changes = buildSongChanges(base, {
+    ...fields,
+    artistId: isArtistChanged ? fields.artistId : base.artistId,
+    body: fields.body === normalizeLineEndings(base.body) ? base.body : fields.body,
+  });
+  const mutations = isArtistChanged ? [...artists.mutations] : [];
+  if (Object.keys(changes).length > 0) mutations.push({ name: 'updateSong', songId: song.id, changes });
+  return { songId: song.id, mutations };
+}

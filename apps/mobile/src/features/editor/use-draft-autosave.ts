@@ -1,0 +1,76 @@
+import { areValuesEqual } from '@setlist/protocol';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useServices } from '../../services/services-context.tsx';
+import { useAccount } from '../account/account-context.ts';
+import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { deleteDraft, writeDraft } from './draft-queries.ts';
+import type { OpenedDraft } from './open-draft.ts';
+import type { SongForm } from './song-form.ts';
+
+/** The most typing that a crash can lose. Later keystrokes do not postpone a write. */
+const WRITE_DELAY_MS = 300;
+
+interface DraftAutosave {
+  /** Whether the latest write failed. The next change tries again. */
+  hasWriteFailed: boolean;
+  /** Deletes the stored draft and stops writing it. */
+  removeDraft: () => Promise<void>;
+}
+
+/** Stores the values of `form` after each change, and at once when the app leaves the foreground. */
+export function useDraftAutosave(form: SongForm, { draft, origin }: OpenedDraft): DraftAutosave {
+  const { database } = useAccount();
+  const { appState } = useServices();
+  const reportWriteFailure = useReportWriteFailure();
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const isRemovedRef = useRef(false);
+  const { subscribe: subscribeToForm } = form;
+
+  const storeValues = useEffectEvent(() => {
+    if (isRemovedRef.current) return;
+    const values = form.getValues();
+    const isReverted = origin === 'created' && areValuesEqual(values, draft.values);
+    database
+      .write((executor) =>
+        isReverted
+          ? deleteDraft(executor, draft.songId)
+          : writeDraft(executor, { ...draft, values }, Date.now()),
+      )
+      .then(
+        () => setHasWriteFailed(false),
+        () => setHasWriteFailed(true),
+      );
+  });
+
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function flushPendingWrite(): void {
+      if (timeoutId === undefined) return;
+      clearTimeout(timeoutId);
+      timeoutId = undefined;
+      storeValues();
+    }
+
+    const unsubscribeFromForm = subscribeToForm({
+      formState: { values: true },
+      callback: () => {
+        timeoutId ??= setTimeout(flushPendingWrite, WRITE_DELAY_MS);
+      },
+    });
+    const unsubscribeFromAppState = appState.subscribe(flushPendingWrite);
+    return () => {
+      unsubscribeFromForm();
+      unsubscribeFromAppState();
+      flushPendingWrite();
+    };
+  }, [appState, subscribeToForm]);
+
+  async function removeDraft(): Promise<void> {
+    isRemovedRef.current = true;
+    await database.write((executor) => deleteDraft(executor, draft.songId)).catch(reportWriteFailure);
+  }
+
+  return { hasWriteFailed, removeDraft };
+}

@@ -1,0 +1,183 @@
+import type { Notation } from '@setlist/chords';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Stepper } from '../../ui/Stepper.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { showToast } from '../../ui/toast.ts';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { formatSemitones, stepSemitones } from './transposition.ts';
+import type { PlayerSheet } from './use-player-sheet.ts';
+
+/** The height that the toolbar covers above the bottom inset, with the space around it. */
+export const TOOLBAR_CLEARANCE = 96;
+/** Under this window width, the seven touch targets leave no room for the regular margins. */
+const NARROW_WINDOW_WIDTH = 360;
+/** The labels have only one touch target to grow in. */
+const LABEL_FONT_SCALE_LIMIT = 1.1;
+
+interface KeyControlProps {
+  sheet: PlayerSheet;
+  onKeyPress: () => void;
+}
+
+function KeyControl({ sheet, onKeyPress }: KeyControlProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { haptics } = useServices();
+  const { soundingKey } = sheet;
+  const { transpose } = sheet.options;
+  const keyLabel = soundingKey
+    ? translate('sheet.key.current', { key: soundingKey })
+    : translate('sheet.key');
+
+  function stepKey(step: 1 | -1): void {
+    haptics.playEffect('selection');
+    sheet.updateView((view) => ({ transpose: stepSemitones(view.transpose, step) }));
+  }
+
+  return (
+    <Stepper
+      value={transpose}
+      decrementLabel={translate('sheet.transposeDown')}
+      incrementLabel={translate('sheet.transposeUp')}
+      onChange={(value) => stepKey(value > transpose ? 1 : -1)}
+    >
+      <Touchable
+        aria-label={transpose === 0 ? keyLabel : `${keyLabel}, ${formatSemitones(transpose)}`}
+        aria-live="polite"
+        onPress={onKeyPress}
+        style={styles.button}
+      >
+        <Text preset="chord" color="accent" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT} style={styles.key}>
+          {soundingKey ?? translate('sheet.key')}
+        </Text>
+        {transpose !== 0 && (
+          <Text preset="caption" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
+            {formatSemitones(transpose)}
+          </Text>
+        )}
+      </Touchable>
+    </Stepper>
+  );
+}
+
+interface SheetToolbarProps extends KeyControlProps {
+  onNotationChange: (notation: Notation) => void;
+  onDisplayPress: () => void;
+  onPlay: () => void;
+}
+
+export function SheetToolbar({
+  sheet,
+  onKeyPress,
+  onNotationChange,
+  onDisplayPress,
+  onPlay,
+}: SheetToolbarProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const showsDegrees = sheet.notation === 'degrees';
+  const usesFlats = sheet.accidentals === 'flats';
+
+  function toggleAccidentals(): void {
+    if (sheet.areFlatsForced) showToast(translate('sheet.accidentals.forced', { key: sheet.shapeKey ?? '' }));
+    else sheet.updateView({ accidentals: usesFlats ? 'sharps' : 'flats' });
+  }
+
+  return (
+    <View
+      style={[
+        styles.container,
+        isNarrow && styles.narrowContainer,
+        { bottom: Math.max(insets.bottom, SPACING.md) },
+      ]}
+    >
+      <View role="toolbar" style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
+        <KeyControl sheet={sheet} onKeyPress={onKeyPress} />
+        <Touchable
+          aria-label={`${translate('sheet.accidentals')}: ${translate(`sheet.accidentals.${sheet.accidentals}`)}`}
+          onPress={toggleAccidentals}
+          style={styles.button}
+        >
+          <Text preset="bodyStrong" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
+            <Text preset={usesFlats ? 'body' : 'chord'} color={usesFlats ? 'textMuted' : 'text'}>
+              #
+            </Text>
+            /
+            <Text preset={usesFlats ? 'chord' : 'body'} color={usesFlats ? 'text' : 'textMuted'}>
+              b
+            </Text>
+          </Text>
+        </Touchable>
+        <Touchable
+          role="switch"
+          aria-label={translate('sheet.notation.degrees')}
+          aria-checked={showsDegrees}
+          onPress={() => onNotationChange(showsDegrees ? 'chords' : 'degrees')}
+          style={[styles.button, showsDegrees && styles.checkedButton]}
+        >
+          <Text
+            preset="bodyStrong"
+            color={showsDegrees ? 'accent' : 'text'}
+            maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+          >
+            145
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={ALargeSmall}
+          label={translate('sheet.display')}
+          isSelected={sheet.notation === 'lyrics'}
+          onPress={onDisplayPress}
+        />
+        <IconButton icon={Play} variant="filled" label={translate('sheet.play')} onPress={onPlay} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  narrowContainer: { paddingHorizontal: 3 },
+  toolbar: {
+    width: '100%',
+    maxWidth: 420,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 7,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  narrowToolbar: { padding: 2 },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  checkedButton: { backgroundColor: colors.accentMuted },
+  key: { fontSize: 18, lineHeight: 21 },
+}));

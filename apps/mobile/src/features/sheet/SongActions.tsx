@@ -1,0 +1,91 @@
+import { useRouter } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import type { SongRow } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { useGoBack } from '../../ui/use-go-back.ts';
+import { useCopySong } from '../library/use-copy-song.ts';
+import { useDeleteSongs } from '../library/use-delete-songs.ts';
+import type { PlayerSheet } from './use-player-sheet.ts';
+
+type SheetName = 'menu' | 'setlist' | 'band' | 'sharing' | 'export';
+
+interface SongActionsProps {
+  song: SongRow;
+  sheet: PlayerSheet;
+  hasNote: boolean;
+  /** Undefined for a bandmate's song, which can be copied instead. */
+  onEdit?: () => void;
+  onEditNote: () => void;
+}
+
+/** The buttons in the header of the song sheet, and the sheets that they open. */
+export function SongActions({ song, hasNote, onEdit, onEditNote }: SongActionsProps): ReactElement {
+  const router = useRouter();
+  const translate = useTranslate();
+  const goBack = useGoBack('/');
+  const copySong = useCopySong();
+  const deleteSongs = useDeleteSongs();
+  const [openSheetName, setOpenSheetName] = useState<SheetName>();
+  const [isCopying, setIsCopying] = useState(false);
+
+  function getSheetProps(sheetName: SheetName): { isOpen: boolean; onClose: () => void } {
+    return { isOpen: openSheetName === sheetName, onClose: () => setOpenSheetName(undefined) };
+  }
+
+  async function openCopy(): Promise<void> {
+    setIsCopying(true);
+    const copyId = await copySong(song.id);
+    if (copyId) router.replace(`/songs/${copyId}`);
+    else setIsCopying(false);
+  }
+
+  async function deleteSong(): Promise<void> {
+    if (await deleteSongs([song.id])) goBack();
+  }
+
+  const copyAction = {
+    icon: CopyPlus,
+    label: translate('library.copy.action'),
+    isDisabled: isCopying,
+    onPress: openCopy,
+  };
+  const ownerActions: MenuAction[] = [
+    { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
+  ];
+  const menuActions: MenuAction[] = [
+    {
+      icon: StickyNote,
+      label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
+      onPress: onEditNote,
+    },
+    ...(onEdit ? ownerActions : [{ ...copyAction, description: translate('sheet.action.copyHint') }]),
+  ];
+  return (
+    <>
+      {onEdit ? (
+        <IconButton icon={Pencil} label={translate('common.edit')} onPress={onEdit} />
+      ) : (
+        <IconButton {...copyAction} />
+      )}
+      <IconButton
+        icon={Ellipsis}
+        label={translate('common.moreOptions')}
+        onPress={() => setOpenSheetName('menu')}
+      />
+      <ActionMenu
+        {...getSheetProps('menu')}
+        title={song.title}
+        subtitle={song.artistName ?? undefined}
+        actions={menuActions}
+      />
+    </>
+  );
+}

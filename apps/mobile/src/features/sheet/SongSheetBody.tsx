@@ -1,0 +1,90 @@
+import FileMusic from 'lucide-react-native/icons/file-music';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { SCREEN_MARGIN } from '../../ui/tokens.ts';
+import { ChordDiagramSheet } from '../diagrams/ChordDiagramSheet.tsx';
+import { ChordSheet } from './chord-sheet/ChordSheet.tsx';
+import { useSheetLayout } from './chord-sheet/use-sheet-layout.ts';
+import { TOOLBAR_CLEARANCE } from './SheetToolbar.tsx';
+import { useChordDiagram } from './use-chord-diagram.ts';
+import type { PlayerSheet } from './use-player-sheet.ts';
+
+function NoLyricsState({ onShowChords }: { onShowChords: () => void }): ReactElement {
+  const translate = useTranslate();
+  return (
+    <EmptyState
+      icon={MicOff}
+      tone="neutral"
+      title={translate('sheet.noLyrics.title')}
+      message={translate('sheet.noLyrics.message')}
+    >
+      <Button variant="muted" label={translate('sheet.showChords')} onPress={onShowChords} />
+    </EmptyState>
+  );
+}
+
+function EmptyBodyState({ onEdit }: { onEdit?: () => void }): ReactElement {
+  const translate = useTranslate();
+  return (
+    <EmptyState
+      icon={FileMusic}
+      title={translate('sheet.empty.title')}
+      message={translate(onEdit ? 'sheet.empty.ownMessage' : 'sheet.empty.sharedMessage')}
+    >
+      {onEdit && <Button icon={Pencil} label={translate('sheet.empty.action')} onPress={onEdit} />}
+    </EmptyState>
+  );
+}
+
+interface SongSheetBodyProps {
+  sheet: PlayerSheet;
+  hasBody: boolean;
+  header: ReactNode;
+  /** Undefined for a bandmate's song. */
+  onEdit?: () => void;
+}
+
+/** The scrolling part of the song sheet. */
+export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const { showChord, diagramProps } = useChordDiagram(sheet.sourceLines);
+  // The toolbar shows a tap at once, and quick taps skip the layouts between them.
+  const { lines, notation, view } = useDeferredValue(sheet);
+  const layout = useSheetLayout({
+    lines,
+    notation,
+    fontSize: view.fontSize,
+    width: windowWidth - insets.left - insets.right - 2 * SCREEN_MARGIN,
+  });
+  const emptyState =
+    hasBody && notation === 'lyrics' ? (
+      <NoLyricsState onShowChords={() => sheet.updateView({ notation: 'chords' })} />
+    ) : (
+      <EmptyBodyState onEdit={onEdit} />
+    );
+
+  return (
+    <>
+      <ChordSheet
+        layout={layout}
+        header={header}
+        footer={layout.rows.length === 0 && emptyState}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + TOOLBAR_CLEARANCE }]}
+        onChordPress={showChord}
+      />
+      <ChordDiagramSheet {...diagramProps} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+});

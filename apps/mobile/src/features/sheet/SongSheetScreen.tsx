@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useSong } from '../library/use-song.ts';
+import { SongSheet } from './SongSheet.tsx';
+import {
+  SongErrorScreen,
+  SongLoadingScreen,
+  SongMissingScreen,
+  SongRemovedScreen,
+} from './SongStateScreens.tsx';
+
+export function SongSheetScreen(): ReactElement {
+  const { songId } = useLocalSearchParams<{ songId: string }>();
+  const { data: song, isError, refetch } = useSong(songId);
+
+  if (song === undefined) return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
+  if (song === null) return <SongMissingScreen />;
+  if (song.deletedAt !== null) return <SongRemovedScreen song={song} />;
+  return <SongSheet key={song.id} song={song} />;
+}

@@ -1,0 +1,121 @@
+import { openURL } from 'expo-linking';
+import Clock from 'lucide-react-native/icons/clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Metronome from 'lucide-react-native/icons/metronome';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Tag from 'lucide-react-native/icons/tag';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { SongRow } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Chip, ChipRow } from '../../ui/Chip.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { showErrorToast } from '../../ui/toast.ts';
+import { RADIUS, SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { describeCapo } from './capo-choices.ts';
+import { describeTempo, formatSongDuration, getHostName } from './song-details.ts';
+import type { PlayerSheet } from './use-player-sheet.ts';
+
+const MAX_NOTE_LINE_COUNT = 5;
+
+function ReferenceLinkChip({ url }: { url: string }): ReactElement {
+  const translate = useTranslate();
+  const host = getHostName(url);
+  return (
+    <Chip
+      icon={ExternalLink}
+      label={host}
+      accessibilityLabel={translate('sheet.link.open', { host })}
+      onPress={() => openURL(url).catch(() => showErrorToast(translate('sheet.link.failed')))}
+    />
+  );
+}
+
+interface SongSummaryProps {
+  song: SongRow;
+  sheet: PlayerSheet;
+  noteText: string;
+  onCapoPress: () => void;
+  onNotePress: () => void;
+}
+
+/** What is above the first line of the sheet: the title, the player's view, the song's details and the note. */
+export function SongSummary({
+  song,
+  sheet,
+  noteText,
+  onCapoPress,
+  onNotePress,
+}: SongSummaryProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { originalKey, transpose, playerCapoFret } = sheet.options;
+  const tempo = describeTempo(song, translate);
+  return (
+    <View style={styles.summary}>
+      <ScreenTitle title={song.title} subtitle={song.artistName ?? undefined} />
+      <ChipRow>
+        {transpose !== 0 && (
+          <Chip
+            icon={RotateCcw}
+            label={originalKey ? translate('sheet.resetTo', { key: originalKey }) : translate('sheet.reset')}
+            onPress={() => sheet.updateView({ transpose: 0 })}
+          />
+        )}
+        {sheet.notation === 'lyrics' ? (
+          <Chip
+            icon={X}
+            label={translate('sheet.lyricsOnly')}
+            isSelected
+            onPress={() => sheet.updateView({ notation: 'chords' })}
+          />
+        ) : (
+          <Chip
+            label={describeCapo({ fret: playerCapoFret, shapeKey: sheet.shapeKey }, translate)}
+            onPress={onCapoPress}
+          />
+        )}
+        {tempo !== '' && <Chip icon={Metronome} label={tempo} />}
+        {song.referenceUrl !== null && <ReferenceLinkChip url={song.referenceUrl} />}
+        {song.durationSeconds !== null && (
+          <Chip icon={Clock} label={formatSongDuration(song.durationSeconds)} />
+        )}
+        {[...new Set(song.tags)].map((tag) => (
+          <Chip key={tag} icon={Tag} label={tag} />
+        ))}
+      </ChipRow>
+      {noteText !== '' && (
+        <Touchable
+          aria-label={`${translate('sheet.note')}: ${noteText}`}
+          onPress={onNotePress}
+          style={styles.note}
+        >
+          <Icon icon={StickyNote} size={18} color="textMuted" />
+          <Text preset="secondary" numberOfLines={MAX_NOTE_LINE_COUNT} style={styles.noteText}>
+            {noteText}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: { paddingBottom: SPACING.lg },
+  note: {
+    flexDirection: 'row',
+    gap: 10,
+    marginTop: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  noteText: { flex: 1 },
+}));
