@@ -1,6 +1,6 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { KeySuggestionBanner } from '../sheet/KeySuggestionBanner.tsx';
@@ -18,6 +18,7 @@ import { useParsedBody } from './use-parsed-body.ts';
 
 interface BodyEditorProps {
   form: SongForm;
+  header: ReactNode;
   /** Whether the keyboard leaves room only for the text and its problems. */
   isExpanded: boolean;
   onFocusChange: (isFocused: boolean) => void;
@@ -25,7 +26,13 @@ interface BodyEditorProps {
 }
 
 /** The text of the sheet, with everything that is derived from it: flags, key, preview and chord row. */
-export function BodyEditor({ form, isExpanded, onFocusChange, onPickKey }: BodyEditorProps): ReactElement {
+export function BodyEditor({
+  form,
+  header,
+  isExpanded,
+  onFocusChange,
+  onPickKey,
+}: BodyEditorProps): ReactElement {
   const { isWide } = useEditorSpace();
   const inputRef = useRef<BodyInputHandle>(null);
   const [cursorLineIndex, setCursorLineIndex] = useState(0);
@@ -45,36 +52,44 @@ export function BodyEditor({ form, isExpanded, onFocusChange, onPickKey }: BodyE
 
   return (
     <>
-      <View style={[styles.panes, isWide && styles.widePanes]}>
-        <View style={styles.inputPane}>
-          <BodyInput
-            ref={inputRef}
-            form={form}
-            isInvalid={excessLength > 0}
-            onFocusChange={onFocusChange}
-            onCursorLineChange={setCursorLineIndex}
-          />
-          <BodyProblemBanner
-            lines={lines}
-            excessLength={excessLength}
-            onShowToken={(token) =>
-              inputRef.current?.selectRange(getTokenRange(form.getValues('body'), token))
-            }
-          />
-          {suggestedKey && !isExpanded ? (
-            <KeySuggestionBanner
-              suggestedKey={suggestedKey}
-              writtenCapoFret={writtenCapoFret}
-              onAccept={(key) => form.setValue('originalKey', key, { shouldDirty: true })}
+      {/* Scrolls only when large system text makes the minimum heights overflow. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.content}
+      >
+        {header}
+        <View style={[styles.panes, isWide && styles.widePanes]}>
+          <View style={isWide ? styles.sideInputPane : styles.inputPane}>
+            <BodyInput
+              ref={inputRef}
+              form={form}
+              isInvalid={excessLength > 0}
+              onFocusChange={onFocusChange}
+              onCursorLineChange={setCursorLineIndex}
             />
-          ) : null}
+            <BodyProblemBanner
+              lines={lines}
+              excessLength={excessLength}
+              onShowToken={(token) =>
+                inputRef.current?.selectRange(getTokenRange(form.getValues('body'), token))
+              }
+            />
+            {suggestedKey && !isExpanded ? (
+              <KeySuggestionBanner
+                suggestedKey={suggestedKey}
+                writtenCapoFret={writtenCapoFret}
+                onAccept={(key) => form.setValue('originalKey', key, { shouldDirty: true })}
+              />
+            ) : null}
+          </View>
+          <PreviewPane
+            lines={lines}
+            cursorLineIndex={cursorLineIndex}
+            action={<ConvertButton form={form} lines={lines} />}
+          />
         </View>
-        <PreviewPane
-          lines={lines}
-          cursorLineIndex={cursorLineIndex}
-          action={<ConvertButton form={form} lines={lines} />}
-        />
-      </View>
+      </ScrollView>
       <ChordRow
         symbols={symbols}
         onInsert={(symbol) => inputRef.current?.insertChord(symbol)}
@@ -85,7 +100,9 @@ export function BodyEditor({ form, isExpanded, onFocusChange, onPickKey }: BodyE
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
+  content: { flexGrow: 1 },
+  panes: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   widePanes: { flexDirection: 'row', gap: SPACING.xxl, paddingBottom: SPACING.md },
-  inputPane: { flex: 1.25, gap: SPACING.sm },
+  inputPane: { flexGrow: 1.5, gap: SPACING.sm },
+  sideInputPane: { flex: 1.25, gap: SPACING.sm },
 });

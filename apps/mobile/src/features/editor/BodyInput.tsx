@@ -23,6 +23,7 @@ import { useRevealScroll } from './use-reveal-scroll.ts';
 
 /** The advance width of JetBrains Mono, in ems. */
 const CHARACTER_WIDTH_RATIO = 0.6;
+const MIN_HEIGHT = 96;
 const PADDING = SPACING.lg;
 /** The native text grows before JavaScript resizes the input. These columns keep it from wrapping meanwhile. */
 const SPARE_COLUMN_COUNT = 6;
@@ -153,7 +154,8 @@ export function BodyInput({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    flex: 1,
+    height: MIN_HEIGHT,
+    flexGrow: 1,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
@@ -168,8 +170,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: PADDING,
     paddingLeft: PADDING,
     fontFamily: TEXT_PRESETS.monospace.fontFamily,
-    // The font would draw the `|-` and `--` of tablature as ligatures.
-    fontVariant: ['no-contextual'],
     textAlignVertical: 'top',
   },
 }));

@@ -16,6 +16,7 @@ import { getOffsetOfLinePosition } from '../sheet/layout/sheet-position.ts';
 import { useEditorSpace } from './use-editor-space.ts';
 
 const FONT_SIZE = 17;
+const MIN_HEIGHT = 96;
 
 interface PreviewProps {
   lines: readonly ParsedLine[];
@@ -44,6 +45,8 @@ const ScrollingPreview = memo(function ScrollingPreview({
       layout={layout}
       scrollRef={scrollRef}
       highlightsFlags
+      nestedScrollEnabled
+      style={styles.preview}
       footer={
         layout.rows.length === 0 && (
           <Text preset="secondary" color="textMuted">
@@ -74,7 +77,7 @@ export function PreviewPane({
     </Text>
   );
   return (
-    <View style={isOpen && styles.openPane}>
+    <View style={isWide ? styles.sidePane : isOpen && styles.openPane}>
       <View style={styles.header}>
         {isWide ? (
           title
@@ -92,7 +95,9 @@ export function PreviewPane({
 }
 
 const styles = StyleSheet.create({
-  openPane: { flex: 1 },
+  openPane: { flexGrow: 1 },
+  sidePane: { flex: 1 },
+  preview: { height: MIN_HEIGHT },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

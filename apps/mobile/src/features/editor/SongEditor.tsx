@@ -52,8 +52,8 @@ export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactEle
       )}
     />
   );
-  return (
-    <Screen isFullWidth header={header}>
+  const fields = (
+    <>
       {hasWriteFailed && (
         <Banner tone="danger" message={translate('editor.draft.writeFailed')} style={styles.banner} />
       )}
@@ -72,8 +72,13 @@ export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactEle
           <FieldChips form={form} onOpenSheet={setOpenSheetName} />
         </View>
       </View>
+    </>
+  );
+  return (
+    <Screen isFullWidth header={header}>
       <BodyEditor
         form={form}
+        header={fields}
         isExpanded={isBodyExpanded}
         onFocusChange={setIsBodyFocused}
         onPickKey={() => setOpenSheetName('key')}

@@ -28,6 +28,7 @@ export function useRevealScroll(axis: 'x' | 'y'): RevealScroll {
       ref: scrollRef,
       horizontal: axis === 'x',
       keyboardShouldPersistTaps: 'always',
+      nestedScrollEnabled: true,
       scrollEventThrottle: 16,
       onLayout: ({ nativeEvent: { layout } }) =>
         setViewportLength(axis === 'x' ? layout.width : layout.height),

@@ -2,8 +2,7 @@ export const editorMessages = {
   'editor.newSong': 'New song',
   'editor.editSong': 'Edit song',
   'editor.saveAsNew': 'Save as new',
-  'editor.songDeleted':
-    'This song was deleted while you were editing. You can save your version as a new song.',
+  'editor.songDeleted': 'This song was deleted. You can save your version as a new song.',
   'editor.title': 'Title',
   'editor.title.placeholder': 'Song title',
   'editor.title.required': 'Give the song a title',
@@ -14,7 +13,7 @@ export const editorMessages = {
   'editor.body.tooLong':
     'A sheet can have up to {limit, number} characters. Nothing was cut: remove {excessLength, number} to save.',
   'editor.flag': 'Line {line}: “{text}” is not a known chord',
-  'editor.flag.position': '{message} ({position} of {count})',
+  'editor.flag.position': '{message} ({position}/{count})',
   'editor.flag.show': 'Show',
   'editor.flag.next': 'Next',
   'editor.preview': 'Preview',

@@ -4,8 +4,7 @@ export const editorMessages: typeof englishMessages = {
   'editor.newSong': 'Nova música',
   'editor.editSong': 'Editar música',
   'editor.saveAsNew': 'Salvar nova',
-  'editor.songDeleted':
-    'Esta música foi excluída enquanto você editava. Você pode salvar a sua versão como uma música nova.',
+  'editor.songDeleted': 'Esta música foi excluída. Salve a sua versão como nova.',
   'editor.title': 'Título',
   'editor.title.placeholder': 'Título da música',
   'editor.title.required': 'Dê um título à música',
@@ -16,7 +15,7 @@ export const editorMessages: typeof englishMessages = {
   'editor.body.tooLong':
     'Uma cifra pode ter até {limit, number} caracteres. Nada foi cortado: remova {excessLength, number} para salvar.',
   'editor.flag': 'Linha {line}: “{text}” não é um acorde conhecido',
-  'editor.flag.position': '{message} ({position} de {count})',
+  'editor.flag.position': '{message} ({position}/{count})',
   'editor.flag.show': 'Ver',
   'editor.flag.next': 'Próximo',
   'editor.preview': 'Prévia',

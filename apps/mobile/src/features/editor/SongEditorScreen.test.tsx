@@ -1,0 +1,222 @@
+import { LIMITS, type Song } from '@setlist/protocol';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildSong } from '../../../test/builders.ts';
+import { createFakeServices } from '../../../test/fake-services.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+
+/** Returns services whose database refuses to insert while `disk.isFull` is set. */
+function createServicesWithDisk() {
+  const services = createFakeServices();
+  const disk = { isFull: false };
+  const { openConnection } = services.sqlite;
+  services.sqlite.openConnection = async (fileName) => {
+    const connection = await openConnection(fileName);
+    return {
+      ...connection,
+      async executeRaw(sql, parameters) {
+        if (disk.isFull && sql.startsWith('insert')) throw new Error('database or disk is full');
+        return connection.executeRaw(sql, parameters);
+      },
+    };
+  };
+  return { services, disk };
+}
+
+/** Opens the editor for `song`, or for a new song. */
+async function renderEditor(song?: Song) {
+  const { services, disk } = createServicesWithDisk();
+  const editorUrl = song ? `/songs/${song.id}/edit` : '/songs/new';
+  const app = await renderSignedInApp({
+    initialUrl: editorUrl,
+    documents: { song: song ? [song] : [] },
+    services,
+  });
+  return {
+    ...app,
+    disk,
+    pressButton: async (name: string) => app.user.press(await screen.findByRole('button', { name })),
+    fillField: async (label: string, text: string) =>
+      fireEvent.changeText(await screen.findByLabelText(label), text),
+    expectSyncedSongs: (songs: Partial<Song>[]) =>
+      waitFor(() => expect(app.server.listContents('song')).toMatchObject(songs)),
+    async restartApp(initialUrl = editorUrl) {
+      await act(async () => services.appState.setForeground(false));
+      await app.unmount();
+      await renderApp({ initialUrl, services });
+    },
+  };
+}
+
+const BODY_LABEL = 'Chords and lyrics';
+
+test('a new song is saved and leads to its sheet', async () => {
+  const { fillField, pressButton, expectSyncedSongs } = await renderEditor();
+  await fillField('Title', 'Rain Road');
+  await fillField(BODY_LABEL, 'G D/F# Em7 C(add9)');
+  await pressButton('Use G');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Transpose up' })).toBeOnTheScreen();
+  await expectSyncedSongs([{ title: 'Rain Road', originalKey: 'G', body: 'G D/F# Em7 C(add9)' }]);
+});
+
+test('a song needs a title', async () => {
+  const { pressButton } = await renderEditor();
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: 'Give the song a title' })).toBeOnTheScreen();
+});
+
+test('with a capo the offered key is the sounding key', async () => {
+  await renderEditor(buildSong({ originalKey: null, writtenCapoFret: 3 }));
+
+  expect(await screen.findByRole('button', { name: 'Use Bb' })).toBeOnTheScreen();
+});
+
+test('Show and Next select the flagged tokens in turn', async () => {
+  const { pressButton } = await renderEditor(buildSong({ body: 'G  Cx9\nD  Ax7' }));
+
+  await pressButton('Show');
+  await pressButton('Next');
+
+  expect(screen.getByText('Line 2: “Ax7” is not a known chord (2 of 2)')).toBeOnTheScreen();
+  expect(screen.getByLabelText(BODY_LABEL).props.selection).toMatchObject({ start: 10, end: 13 });
+});
+
+test('a paste past the limit is kept whole and is not saved', async () => {
+  const { fillField, pressButton } = await renderEditor(buildSong());
+  const body = 'Walking down\n'.repeat(5000).slice(0, LIMITS.songBodyLength + 7);
+
+  await fillField(BODY_LABEL, body);
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: /remove 7 to save/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText(BODY_LABEL).props.value).toBe(body);
+});
+
+test('the body converts to inline chords', async () => {
+  const { pressButton, user } = await renderEditor(buildSong({ body: 'G       D\nWalking down' }));
+  await pressButton('Convert');
+
+  await user.press(await screen.findByRole('button', { name: /Chords in brackets/ }));
+
+  expect(await screen.findByDisplayValue('[G]Walking [D]down')).toBeOnTheScreen();
+});
+
+test('tap tempo fills in the BPM', async () => {
+  const { pressButton } = await renderEditor();
+  await pressButton('Tempo');
+  const pad = await screen.findByRole('button', { name: 'Tap tempo' });
+
+  await fireEvent.press(pad);
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await fireEvent.press(pad);
+
+  expect(screen.getByLabelText('BPM')).toHaveDisplayValue('120');
+});
+
+test('saving reopens the sheet of an invalid field', async () => {
+  const { pressButton, fillField } = await renderEditor(buildSong());
+  await pressButton('Duration');
+  await fillField('Minutes', '400');
+  await pressButton('Close');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: /up to 360 minutes/ })).toBeOnTheScreen();
+});
+
+test('a duration is saved in seconds', async () => {
+  const { pressButton, fillField, expectSyncedSongs } = await renderEditor(buildSong());
+  await pressButton('Duration');
+  await fillField('Minutes', '3');
+  await fillField('Seconds', '5');
+  await pressButton('Done');
+
+  await pressButton('Save');
+
+  await expectSyncedSongs([{ durationSeconds: 185 }]);
+});
+
+test('a restored draft keeps its base, so it does not undo another device’s edit', async () => {
+  const song = buildSong();
+  const { fillField, pressButton, restartApp, expectSyncedSongs, server } = await renderEditor(song);
+  await fillField(BODY_LABEL, 'Am F');
+  await act(async () => server.putEditedSong({ ...song, bpm: 120 }));
+
+  await restartApp();
+  await pressButton('Save');
+
+  await expectSyncedSongs([{ body: 'Am F', bpm: 120 }]);
+});
+
+test('Cancel asks first, and keeps the text if the user declines', async () => {
+  const { fillField, pressButton } = await renderEditor();
+  await fillField('Title', 'Rain Road');
+
+  await pressButton('Cancel');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('Rain Road')).toBeOnTheScreen();
+});
+
+test('a discarded draft is not restored', async () => {
+  const { fillField, pressButton, restartApp } = await renderEditor();
+  await fillField('Title', 'Rain Road');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  await restartApp();
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('discarding a restored draft shows the saved song', async () => {
+  const { fillField, pressButton, restartApp } = await renderEditor(buildSong());
+  await fillField('Title', 'Rain');
+  await restartApp();
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+
+  expect(await screen.findByDisplayValue('Rain Road')).toBeOnTheScreen();
+});
+
+test('a draft that cannot be written is reported', async () => {
+  const { fillField, disk } = await renderEditor();
+  await screen.findByLabelText('Title');
+  disk.isFull = true;
+
+  await fillField('Title', 'Rain Road');
+
+  expect(await screen.findByRole('alert', { name: /Could not keep a draft/ })).toBeOnTheScreen();
+});
+
+test('a save on a full disk is reported and can be repeated', async () => {
+  const { fillField, pressButton, expectSyncedSongs, disk } = await renderEditor();
+  await fillField('Title', 'Rain Road');
+  disk.isFull = true;
+  await pressButton('Save');
+  expect(await screen.findByText(/this phone is out of space/)).toBeOnTheScreen();
+
+  disk.isFull = false;
+  await pressButton('Save');
+
+  await expectSyncedSongs([{ title: 'Rain Road' }]);
+});
+
+test('a song that is deleted elsewhere can be saved as new', async () => {
+  const song = buildSong();
+  const { fillField, pressButton, expectSyncedSongs, server } = await renderEditor(song);
+  await fillField(BODY_LABEL, 'Am F');
+  await act(async () => server.putEditedSong({ ...song, deletedAt: Date.now() }));
+
+  await pressButton('Save as new');
+
+  await expectSyncedSongs([{ id: song.id }, { body: 'Am F', deletedAt: null }]);
+});

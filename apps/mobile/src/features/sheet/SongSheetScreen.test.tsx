@@ -1,0 +1,173 @@
+import { buildDocumentId, type Song } from '@setlist/protocol';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
+
+import { buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { getShownChords } from '../../../test/sheet-queries.ts';
+
+async function renderSongSheet(overrides: Partial<Song> = {}) {
+  const song = buildSong(overrides);
+  const app = await renderSignedInApp({ initialUrl: `/songs/${song.id}`, documents: { song: [song] } });
+  const pressControl = async (role: string, name: string | RegExp) =>
+    app.user.press(await screen.findByRole(role, { name }));
+  return { ...app, song, pressControl };
+}
+
+function expectChords(expectedChords: string) {
+  return waitFor(() => expect(getShownChords().join(' ')).toBe(expectedChords));
+}
+
+test('two taps on transpose up raise the song by a tone', async () => {
+  const { pressControl } = await renderSongSheet();
+
+  await pressControl('button', 'Transpose up');
+  await pressControl('button', 'Transpose up');
+
+  await expectChords('A E/G# F#m7 D(add9)');
+  expect(screen.getByRole('button', { name: 'Key A, +2' })).toBeOnTheScreen();
+});
+
+test('reset returns to the original key', async () => {
+  const { pressControl } = await renderSongSheet();
+  await pressControl('button', 'Transpose down');
+
+  await pressControl('button', 'Reset to G');
+
+  await expectChords('G D/F# Em7 C(add9)');
+});
+
+test('the view is remembered after a restart', async () => {
+  const { pressControl, song, services, unmount } = await renderSongSheet();
+  await pressControl('button', 'Key G');
+  await pressControl('radio', 'C');
+
+  await unmount();
+  await renderApp({ initialUrl: `/songs/${song.id}`, services });
+
+  await expectChords('C G/B Am7 F(add9)');
+});
+
+test('a suggested capo changes the shapes and keeps the key', async () => {
+  const { pressControl } = await renderSongSheet({ originalKey: 'Bb', body: 'Bb F/A Gm7 Eb' });
+  await pressControl('button', 'No capo');
+
+  await pressControl('button', '3 · G shapes');
+  await pressControl('button', 'Close');
+
+  await expectChords('G D/F# Em7 C');
+  expect(screen.getByRole('button', { name: 'Key Bb' })).toBeOnTheScreen();
+});
+
+test('the sharps/flats toggle respells the chords', async () => {
+  const { pressControl } = await renderSongSheet();
+
+  await pressControl('button', 'Sharps or flats: Sharps');
+
+  await expectChords('G D/Gb Em7 C(add9)');
+});
+
+test('in a flat key the sharps/flats toggle says why it has no effect', async () => {
+  const { pressControl } = await renderSongSheet({ originalKey: 'F', body: 'F Bb C' });
+
+  await pressControl('button', 'Sharps or flats: Flats');
+
+  expect(await screen.findByText(/F is a flat key/)).toBeOnTheScreen();
+});
+
+test('degrees with no key save the suggested key in an own song', async () => {
+  const { pressControl, server } = await renderSongSheet({ originalKey: null });
+
+  await pressControl('switch', 'Degrees');
+  await pressControl('button', 'Use G');
+
+  await expectChords('1 5/7 6m7 4(add9)');
+  await waitFor(() => expect(server.listContents('song')).toMatchObject([{ originalKey: 'G' }]));
+});
+
+test('degrees with no key leave a bandmate’s song unchanged', async () => {
+  const { pressControl, server } = await renderSongSheet({ originalKey: null, ownerId: OTHER_USER_ID });
+
+  await pressControl('switch', 'Degrees');
+  await pressControl('button', 'Use G');
+
+  await expectChords('1 5/7 6m7 4(add9)');
+  expect(server.listContents('song')).toMatchObject([{ originalKey: null }]);
+});
+
+test('lyrics only hides the chords', async () => {
+  const { pressControl } = await renderSongSheet({ body: '[G]Walking [D]down' });
+  await pressControl('button', 'Text size and notation');
+
+  await pressControl('radio', 'Lyrics');
+  await pressControl('button', 'Close');
+
+  expect(await screen.findByText('Walking down')).toBeOnTheScreen();
+  expect(getShownChords()).toEqual([]);
+});
+
+test('larger text enlarges the lyrics', async () => {
+  const { pressControl } = await renderSongSheet({ body: 'Walking down' });
+  await pressControl('button', 'Text size and notation');
+
+  await pressControl('button', 'Larger text');
+  await pressControl('button', 'Close');
+
+  expect(await screen.findByText('Walking down')).toHaveStyle({ fontSize: 20 * PixelRatio.getFontScale() });
+});
+
+test('a tap on a chord opens its diagram', async () => {
+  const { pressControl } = await renderSongSheet();
+
+  await pressControl('button', 'Em7');
+
+  expect(await screen.findByRole('heading', { name: 'Em7' })).toBeOnTheScreen();
+});
+
+test('a private note on a bandmate’s song is shown and synced', async () => {
+  const { pressControl, user, server } = await renderSongSheet({ ownerId: OTHER_USER_ID });
+  await pressControl('button', 'More options');
+  await pressControl('button', 'Add a private note');
+
+  await user.paste(await screen.findByLabelText('Note'), 'Slowly');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByRole('button', { name: 'Private note: Slowly' })).toBeOnTheScreen();
+  await waitFor(() => expect(server.listContents('songNote')).toMatchObject([{ text: 'Slowly' }]));
+});
+
+test('copying a bandmate’s song opens a copy that can be edited', async () => {
+  const { pressControl, server } = await renderSongSheet({ ownerId: OTHER_USER_ID });
+
+  await pressControl('button', 'Copy to my library');
+
+  expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  await waitFor(() => expect(server.listContents('song').map(({ ownerId }) => ownerId)).toContain(USER_ID));
+});
+
+test('a song that stops being shared while it is open says so', async () => {
+  const { server, song } = await renderSongSheet({ ownerId: OTHER_USER_ID });
+  await expectChords('G D/F# Em7 C(add9)');
+
+  await act(async () => server.removeDocument(buildDocumentId('song', song.id)));
+
+  expect(await screen.findByRole('heading', { name: 'You no longer have access' })).toBeOnTheScreen();
+});
+
+test('a removed own song can be restored', async () => {
+  const { pressControl } = await renderSongSheet({ deletedAt: Date.now() });
+  await screen.findByRole('heading', { name: 'Song removed' });
+
+  await pressControl('button', 'Restore song');
+
+  await expectChords('G D/F# Em7 C(add9)');
+});
+
+test('a song with an empty body leads to the editor', async () => {
+  const { pressControl, getPathname, song } = await renderSongSheet({ body: '' });
+
+  await pressControl('button', 'Write the sheet');
+
+  expect(getPathname()).toBe(`/songs/${song.id}/edit`);
+});

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures.ts';
+import { seedSong } from './support/seed.ts';
+
+function getBodyField(page: Page) {
+  return page.getByRole('textbox', { name: 'Chords and lyrics' });
+}
+
+test('the chord row inserts at the cursor, and typing continues after the chord', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const { page } = await openDevice({ account: await createAccount(), path: '/songs/new' });
+  await getBodyField(page).pressSequentially('Walking down');
+  await page.keyboard.press('Control+ArrowLeft');
+
+  await page.getByRole('button', { name: 'Insert Am', exact: true }).click();
+  await page.keyboard.type('on ');
+
+  await expect(getBodyField(page)).toHaveValue('Walking [Am]on down');
+});
+
+test('a long line does not wrap', async ({ createAccount, openDevice }) => {
+  const { page } = await openDevice({ account: await createAccount(), path: '/songs/new', size: 'small' });
+
+  await getBodyField(page).fill(`G\t\tD 🎸 ${'Walking down the road '.repeat(10)}\n`.repeat(40));
+
+  expect(await getBodyField(page).evaluate((field) => field.scrollHeight - field.clientHeight)).toBe(0);
+});
+
+test('Show scrolls the text and the preview to a distant flagged token', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const { page } = await openDevice({ account: await createAccount(), path: '/songs/new' });
+  await getBodyField(page).fill(`${'G\nWalking down\n'.repeat(200)}G${' '.repeat(80)}Cx9`);
+
+  await page.getByRole('button', { name: 'Show', exact: true }).click();
+
+  await expect(page.getByTestId('sheet-flag')).toBeInViewport();
+  const { x, y } = (await getBodyField(page).boundingBox())!;
+  expect(x).toBeLessThan(-300);
+  expect(y).toBeLessThan(-8000);
+});
+
+test('a draft survives a crash', async ({ createAccount, openDevice }) => {
+  const { page, restartApp } = await openDevice({ account: await createAccount(), path: '/songs/new' });
+  await getBodyField(page).fill('G D Em C');
+  await page.getByRole('textbox', { name: 'Title' }).pressSequentially('Rain Road', { delay: 200 });
+
+  await restartApp('/songs/new');
+
+  await expect(getBodyField(page)).toHaveValue('G D Em C');
+});
+
+test('Save returns to the song sheet that opened the editor', async ({ createAccount, openDevice }) => {
+  const account = await createAccount();
+  const { page } = await openDevice({ account, path: `/songs/${await seedSong(account)}` });
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await getBodyField(page).fill('G C D');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByTestId('sheet-chord')).toHaveText(['G', 'C', 'D']);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/');
+});
