@@ -39,5 +39,6 @@ defineScreenshots('no artists', { user: 'new' }, async ({ page, device, translat
 
   await page.getByRole('button', { name: translate('common.create') }).tap();
   await page.getByRole('button', { name: /^Os Faróis/ }).tap();
+  await page.getByText(translate('artists.noSongs.title')).waitFor();
   await captureScreen('no-songs');
 });

@@ -9,8 +9,10 @@ defineScreenshots('finding a song', { isMainScreen: true }, async ({ page, trans
   await captureScreen('songs');
 
   await page.getByRole('searchbox').fill('night');
+  await page.getByText('night', { exact: true }).first().waitFor();
   await captureScreen('search');
   await page.getByRole('searchbox').fill('zabumba elétrica');
+  await page.getByText(translate('library.noResults.title')).waitFor();
   await captureScreen('no-results');
   await tapButton(translate('common.clearSearch'));
 
@@ -46,6 +48,7 @@ defineScreenshots('song actions', { isMainScreen: true }, async ({ page, transla
   await page.getByRole('searchbox').fill('rain road');
   await tapButton(translate('common.moreOptionsFor', { name: 'Rain Road' }));
   await tapButton(translate('common.delete'));
+  await page.getByRole('alertdialog').waitFor();
   await captureScreen('delete');
 });
 

@@ -9,11 +9,12 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
 import type { SelectMode } from './use-select-mode.ts';
 
-export function LibraryHeader({ selectMode }: { selectMode: SelectMode }): ReactElement {
+function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement {
   const translate = useTranslate();
-  const actions = selectMode.isActive ? (
-    <Button size="compact" label={translate('common.done')} onPress={selectMode.stopSelecting} />
-  ) : (
+  if (selectMode.isActive) {
+    return <Button size="compact" label={translate('common.done')} onPress={selectMode.stopSelecting} />;
+  }
+  return (
     <>
       <IconButton
         icon={Download}
@@ -29,5 +30,15 @@ export function LibraryHeader({ selectMode }: { selectMode: SelectMode }): React
       />
     </>
   );
-  return <TabHeader title={translate('common.tab.library')} actions={actions} />;
+}
+
+/** The header of the Library in every state. A Library without songs has no `selectMode` and no buttons. */
+export function LibraryHeader({ selectMode }: { selectMode?: SelectMode }): ReactElement {
+  const translate = useTranslate();
+  return (
+    <TabHeader
+      title={translate('common.tab.library')}
+      actions={selectMode && <HeaderActions selectMode={selectMode} />}
+    />
+  );
 }

@@ -3,17 +3,16 @@ import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
 import { songs } from '../../database/view-tables.ts';
-import { useTranslate } from '../../i18n/use-translate.ts';
 import { ErrorState } from '../../ui/ErrorState.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { TabHeader } from '../../ui/TabHeader.tsx';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { useLocalValue } from '../account/use-stored-value.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { FirstSyncState } from './FirstSyncState.tsx';
 import { countSongs } from './library-queries.ts';
+import { LibraryHeader } from './LibraryHeader.tsx';
 import { SONG_SORTS, type SongSort } from './song-list-queries.ts';
 import { SongBrowser } from './SongBrowser.tsx';
 
@@ -24,7 +23,6 @@ const LIBRARY_SORT: LocalValue<SongSort> = {
 };
 
 export function LibraryScreen(): ReactElement {
-  const translate = useTranslate();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const [sort, updateSort] = useLocalValue(LIBRARY_SORT);
   const {
@@ -44,9 +42,5 @@ export function LibraryScreen(): ReactElement {
       <SongBrowser songCount={songCount} sort={sort} onSortChange={(value) => updateSort(() => value)} />
     );
   }
-  return (
-    <Screen header={<TabHeader title={translate('common.tab.library')} />}>
-      {renderStateWithoutSongs()}
-    </Screen>
-  );
+  return <Screen header={<LibraryHeader />}>{renderStateWithoutSongs()}</Screen>;
 }

@@ -1,15 +1,23 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
 
 import { ErrorState } from '../../ui/ErrorState.tsx';
 import { List } from '../../ui/List.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import type { PagedRows } from './use-paged-query.ts';
 
+export interface PagedListHandle {
+  scrollToTop: () => void;
+}
+
 interface PagedListProps<Row> {
+  ref?: Ref<PagedListHandle>;
   pagedRows: PagedRows<Row>;
   renderItem: ListRenderItem<Row>;
   emptyState: ReactElement;
+  /** Space after the last row, for a control that floats over the list. */
+  bottomPadding?: number;
 }
 
 function getRowId(row: { id: string }): string {
@@ -18,13 +26,16 @@ function getRowId(row: { id: string }): string {
 
 /** Shows the result of `usePagedQuery` in each of its states, and returns to the top for a new query. */
 export function PagedList<Row extends { id: string }>({
+  ref,
   pagedRows,
   renderItem,
   emptyState,
+  bottomPadding = 0,
 }: PagedListProps<Row>): ReactElement {
   const { keyHash, rows, isError, loadMore, retry } = pagedRows;
   const listRef = useRef<FlashListRef<Row>>(null);
 
+  useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: true }) }));
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [keyHash]);
@@ -38,6 +49,7 @@ export function PagedList<Row extends { id: string }>({
       data={rows}
       keyExtractor={getRowId}
       renderItem={renderItem}
+      ListFooterComponent={<View style={{ height: bottomPadding }} />}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
     />

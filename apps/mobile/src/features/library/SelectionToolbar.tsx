@@ -5,15 +5,18 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { SONG_ACTIONS, type SongActionName } from './use-song-actions.ts';
+
+export const SELECTION_TOOLBAR_HEIGHT = 60;
 
 interface SelectionToolbarProps {
   isDisabled: boolean;
   onAction: (name: SongActionName) => void;
 }
 
+/** Floats over the bottom of its parent. */
 export function SelectionToolbar({ isDisabled, onAction }: SelectionToolbarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -47,12 +50,23 @@ export function SelectionToolbar({ isDisabled, onAction }: SelectionToolbarProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: SPACING.md,
     flexDirection: 'row',
     paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
   },
-  action: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  action: {
+    flex: 1,
+    minHeight: SELECTION_TOOLBAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 }));

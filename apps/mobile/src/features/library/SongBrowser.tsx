@@ -46,13 +46,13 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
     const songs = await database.read((executor) =>
       listSongs(executor, userId, listOptions, LIMITS.songsPerUser),
     );
-    selectMode.setSelectedIds([...new Set([...selectedIds, ...songs.map((song) => song.id)])]);
+    selectMode.replaceSelection([...selectedIds, ...songs.map((song) => song.id)]);
   }
 
   const toolbar = selectMode.isActive && (
     <SelectionToolbar
-      isDisabled={selectedIds.length === 0}
-      onAction={(name) => selectionActions.startAction(name, selectedIds)}
+      isDisabled={selectedIds.size === 0}
+      onAction={(name) => selectionActions.startAction(name, [...selectedIds])}
     />
   );
   const emptyState = (
@@ -71,7 +71,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
   );
 
   return (
-    <Screen header={<LibraryHeader selectMode={selectMode} />} footer={toolbar}>
+    <Screen header={<LibraryHeader selectMode={selectMode} />}>
       <View style={styles.controls}>
         <SongSearchField value={searchText} onChangeText={setSearchText} />
         <FilterChips songCount={songCount} filters={filters} onChange={setFilters} />
@@ -81,12 +81,13 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
           sort={sort}
           isSearching={listOptions.searchText !== ''}
           selectMode={selectMode}
-          isEveryRowSelected={songList.rows?.every((song) => selectedIds.includes(song.id)) ?? false}
+          isEveryRowSelected={songList.rows?.every((song) => selectedIds.has(song.id)) ?? false}
           onSortChange={onSortChange}
           onSelectAll={selectAllSongs}
         />
       )}
       <SongList songList={songList} emptyState={emptyState} selectMode={selectMode} />
+      {toolbar}
       <SongActionSheets actions={selectionActions} />
     </Screen>
   );

@@ -1,12 +1,14 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
-import { PagedList } from './PagedList.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { PagedList, type PagedListHandle } from './PagedList.tsx';
+import { SELECTION_TOOLBAR_HEIGHT } from './SelectionToolbar.tsx';
 import type { SongSummary } from './song-list-queries.ts';
 import { SongActionSheets } from './SongActionSheets.tsx';
 import { SongListRow } from './SongListRow.tsx';
@@ -31,10 +33,12 @@ export function SongList({ songList, emptyState, hidesArtist, selectMode }: Song
   const translate = useTranslate();
   const songActions = useSongActions();
   const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
+  const listRef = useRef<PagedListHandle>(null);
+  useScrollToTop(listRef);
 
   function renderSong({ item: song }: { item: SongSummary }): ReactElement {
     const rowProps = selectMode?.isActive
-      ? { isChecked: selectMode.selectedIds.includes(song.id), onPress: selectMode.toggleSong }
+      ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
       : { onPress: openSong, onMenuPress: setMenuSong };
     return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
   }
@@ -61,7 +65,13 @@ export function SongList({ songList, emptyState, hidesArtist, selectMode }: Song
 
   return (
     <>
-      <PagedList pagedRows={songList} renderItem={renderSong} emptyState={emptyState} />
+      <PagedList
+        ref={listRef}
+        bottomPadding={selectMode?.isActive ? SELECTION_TOOLBAR_HEIGHT + SPACING.md : 0}
+        pagedRows={songList}
+        renderItem={renderSong}
+        emptyState={emptyState}
+      />
       <ActionMenu
         isOpen={menuSong !== null}
         title={menuSong?.title ?? ''}

@@ -32,13 +32,13 @@ export function SongListHeader({
     return (
       <View style={styles.header}>
         <Text aria-live="polite" preset="secondaryStrong" style={styles.label}>
-          {translate('library.select.count', { count: selectMode.selectedIds.length })}
+          {translate('library.select.count', { count: selectMode.selectedIds.size })}
         </Text>
         <Button
           variant="text"
           size="compact"
           label={translate(isEveryRowSelected ? 'library.select.none' : 'library.select.all')}
-          onPress={isEveryRowSelected ? () => selectMode.setSelectedIds([]) : onSelectAll}
+          onPress={isEveryRowSelected ? () => selectMode.replaceSelection([]) : onSelectAll}
           style={styles.label}
         />
       </View>

@@ -48,7 +48,7 @@ function SongPicker({
     return (
       <SongListRow
         song={song}
-        isChecked={isDisabled || selection.selectedIds.includes(song.id)}
+        isChecked={isDisabled || selection.selectedIds.has(song.id)}
         isDisabled={isDisabled}
         status={isAdded ? translate('library.picker.added') : undefined}
         onPress={selection.toggleSong}
@@ -107,11 +107,11 @@ export function SongPickerSheet({
   const translate = useTranslate();
   const selection = useSongSelection();
   const [isAdding, setIsAdding] = useState(false);
-  const count = selection.selectedIds.length;
+  const count = selection.selectedIds.size;
 
   function closeSheet(): void {
     onClose();
-    selection.setSelectedIds([]);
+    selection.replaceSelection([]);
   }
 
   async function addSongs(): Promise<void> {

@@ -19,7 +19,7 @@ test('returns the longer part of a match that crosses a line break', () => {
 
 test('truncates long text before the match at a word boundary', () => {
   expect(formatMatchingLine('Every light along the way is calling me [home] again')).toBe(
-    '…the way is calling me [home] again',
+    '…light along the way is calling me [home] again',
   );
 });
 

@@ -2,8 +2,8 @@
 export const MATCH_START = '\u0002';
 export const MATCH_END = '\u0003';
 
-/** More characters than this before the first match could push it out of a narrow row. */
-const MAX_LEADING_LENGTH = 24;
+/** More characters than this before the first match could push it out of the two lines of a narrow row. */
+const MAX_LEADING_LENGTH = 36;
 
 export interface TextSpan {
   text: string;

@@ -27,7 +27,7 @@ export function useSelectMode(): SelectMode {
   );
 
   function startSelecting(songIds: readonly string[]): void {
-    selection.setSelectedIds(songIds);
+    selection.replaceSelection(songIds);
     setIsActive(true);
   }
 

@@ -2,15 +2,20 @@ import { useCallback, useState } from 'react';
 
 export interface SongSelection {
   /** In the order of selection. */
-  selectedIds: readonly string[];
+  selectedIds: ReadonlySet<string>;
   toggleSong: (song: { id: string }) => void;
-  setSelectedIds: (songIds: readonly string[]) => void;
+  replaceSelection: (songIds: readonly string[]) => void;
 }
 
 export function useSongSelection(): SongSelection {
-  const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
-  const toggleSong = useCallback(({ id: songId }: { id: string }) => {
-    setSelectedIds((ids) => (ids.includes(songId) ? ids.filter((id) => id !== songId) : [...ids, songId]));
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const toggleSong = useCallback(({ id }: { id: string }) => {
+    setSelectedIds((ids) => {
+      const nextIds = new Set(ids);
+      if (ids.has(id)) nextIds.delete(id);
+      else nextIds.add(id);
+      return nextIds;
+    });
   }, []);
-  return { selectedIds, toggleSong, setSelectedIds };
+  return { selectedIds, toggleSong, replaceSelection: (songIds) => setSelectedIds(new Set(songIds)) };
 }

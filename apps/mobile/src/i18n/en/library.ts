@@ -61,7 +61,7 @@ export const libraryMessages = {
   'library.tags.add': 'Add tag {tag}',
   'library.tags.remove': 'Remove tag {tag}',
   'library.tags.limit': 'A song can have up to {limit, number} tags.',
-  'library.tags.shared': 'For all {count, number} selected songs',
+  'library.tags.shared': 'For the {count, number} selected songs',
   'library.tags.overflow':
     'Nothing was saved: {count, plural, =1 {1 song} other {# songs}} would have more than {limit, number} tags.',
   'library.tags.saved': 'Tags saved',
