@@ -7,11 +7,13 @@ import { clipboard } from '../src/services/clipboard.ts';
 import { deviceLocale } from '../src/services/device-locale.ts';
 import { ids } from '../src/services/ids.ts';
 import { API_URL } from './api-url.ts';
+import { preventClickAfterLongPress } from './long-press-click.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
 import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
 import { secureStorage } from './stand-ins/secure-storage.ts';
 import { sqlite } from './stand-ins/sqlite.ts';
 
+preventClickAfterLongPress();
 registerApp({
   appState,
   backend: createHttpBackend(API_URL),
