@@ -5,6 +5,7 @@ import { clipboard } from './src/services/clipboard.ts';
 import { connectivity } from './src/services/connectivity.ts';
 import { deviceLocale } from './src/services/device-locale.ts';
 import { haptics } from './src/services/haptics.ts';
+import { hardwareKeys } from './src/services/hardware-keys.ts';
 import { ids } from './src/services/ids.ts';
 import { keepAwake } from './src/services/keep-awake.ts';
 import { secureStorage } from './src/services/secure-storage.ts';
@@ -21,6 +22,7 @@ registerApp({
   connectivity,
   deviceLocale,
   haptics,
+  hardwareKeys,
   ids,
   keepAwake,
   secureStorage,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { useEffect } from 'react';
 import { createEmitter } from '../src/services/emitter.ts';
 import type { HapticEffect } from '../src/services/haptics.ts';
+import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
 import { createNodeSqlite } from './node-sqlite.ts';
 
@@ -37,6 +39,15 @@ function createFakeConnectivity() {
 function createFakeHaptics() {
   const playedEffects: HapticEffect[] = [];
   return { playedEffects, playEffect: (effect: HapticEffect) => void playedEffects.push(effect) };
+}
+
+function createFakeHardwareKeys() {
+  const { subscribe, emit } = createEmitter<KeyPress>();
+  function KeyListener({ onKeyPress }: KeyListenerProps) {
+    useEffect(() => subscribe(onKeyPress), [onKeyPress]);
+    return null;
+  }
+  return { KeyListener, pressKey: (key: string, { isRepeat = false } = {}) => emit({ key, isRepeat }) };
 }
 
 function createFakeKeepAwake() {
@@ -86,6 +97,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     connectivity: createFakeConnectivity(),
     deviceLocale: { getLanguageTags: () => languageTags },
     haptics: createFakeHaptics(),
+    hardwareKeys: createFakeHardwareKeys(),
     ids: { createId: (): string => randomUUID() },
     keepAwake: createFakeKeepAwake(),
     secureStorage: createFakeSecureStorage(),

@@ -6,6 +6,7 @@ export * from './codes.ts';
 export * from './documents.ts';
 export * from './entities.ts';
 export * from './fields.ts';
+export * from './led-sessions.ts';
 export * from './limits.ts';
 export * from './live-messages.ts';
 export * from './mutations.ts';

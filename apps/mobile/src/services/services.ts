@@ -4,6 +4,7 @@ import type { Clipboard } from './clipboard.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DeviceLocale } from './device-locale.ts';
 import type { Haptics } from './haptics.ts';
+import type { HardwareKeys } from './hardware-keys.ts';
 import type { Ids } from './ids.ts';
 import type { KeepAwake } from './keep-awake.ts';
 import type { SecureStorage } from './secure-storage.ts';
@@ -21,6 +22,7 @@ export interface Services {
   connectivity: Connectivity;
   deviceLocale: DeviceLocale;
   haptics: Haptics;
+  hardwareKeys: HardwareKeys;
   ids: Ids;
   keepAwake: KeepAwake;
   secureStorage: SecureStorage;
