@@ -46,6 +46,19 @@ CREATE TABLE "former_memberships" (
 	CONSTRAINT "former_memberships_band_id_user_id_pk" PRIMARY KEY("band_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "led_sessions" (
+	"band_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"lease_id" uuid NOT NULL,
+	"leader_id" uuid NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"position" jsonb NOT NULL,
+	"line_position" double precision,
+	"followers" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"expires_at" bigint NOT NULL,
+	CONSTRAINT "led_sessions_band_id_target_id_pk" PRIMARY KEY("band_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "lyrics" (
 	"artist_key" text NOT NULL,
 	"title_key" text NOT NULL,
@@ -186,6 +199,7 @@ ALTER TABLE "band_setlist_songs" ADD CONSTRAINT "band_setlist_songs_song_id_song
 ALTER TABLE "bands" ADD CONSTRAINT "bands_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_memberships" ADD CONSTRAINT "former_memberships_band_id_bands_id_fk" FOREIGN KEY ("band_id") REFERENCES "public"."bands"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_memberships" ADD CONSTRAINT "former_memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "led_sessions" ADD CONSTRAINT "led_sessions_membership_fk" FOREIGN KEY ("band_id","leader_id") REFERENCES "public"."memberships"("band_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_band_id_bands_id_fk" FOREIGN KEY ("band_id") REFERENCES "public"."bands"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,11 +1,31 @@
 import { z } from 'zod';
 
 import { documentIdSchema } from './documents.ts';
+import { idSchema } from './fields.ts';
+import {
+  leaseSchema,
+  ledSessionSchema,
+  linePositionSchema,
+  sessionPositionSchema,
+  sessionTargetSchema,
+} from './led-sessions.ts';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   // The first message of a socket. The token is not part of the URL, which proxies log.
   z.object({ type: z.literal('authenticate'), authToken: z.string() }),
   z.object({ type: z.literal('ping') }),
+  // Acquires or renews `lease`. The leader sends it after each change, and as a heartbeat.
+  z.object({
+    type: z.literal('leadSession'),
+    target: sessionTargetSchema,
+    lease: leaseSchema,
+    position: sessionPositionSchema,
+    linePosition: linePositionSchema,
+  }),
+  // Counts the sender as a follower. Every member receives the leader's position without it.
+  z.object({ type: z.literal('followSession'), target: sessionTargetSchema }),
+  // Stops leading or following, as closing the socket does.
+  z.object({ type: z.literal('leaveSession') }),
 ]);
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
@@ -14,6 +34,10 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('documentsChanged'), documentIds: z.array(documentIdSchema) }),
   z.object({ type: z.literal('manifestChanged') }),
+  // Every led session of one band. Sent after each change, and after `ready` for a band that has any.
+  z.object({ type: z.literal('ledSessionsChanged'), bandId: idSchema, sessions: z.array(ledSessionSchema) }),
+  // The answer to `leadSession` while another lease holds the target.
+  z.object({ type: z.literal('leaseRefused'), leaseId: idSchema }),
 ]);
 
 export type ClientMessage = z.infer<typeof clientMessageSchema>;

@@ -1,6 +1,7 @@
 import type { MutationInput, ServerMessage } from '@setlist/protocol';
 import type { Services } from '../services/services.ts';
 import { commitMutations } from './commit-mutations.ts';
+import { LedSessionStore } from './led-session-store.ts';
 import { LiveChannel } from './live-channel.ts';
 import type { SyncContext } from './sync-context.ts';
 import { SyncLoop } from './sync-loop.ts';
@@ -11,6 +12,7 @@ export const POLLING_INTERVAL_MS = 5 * 60_000;
 export interface SyncClient {
   loop: SyncLoop;
   liveChannel: LiveChannel;
+  ledSessions: LedSessionStore;
   /** Resolves when `inputs` are saved on the phone. The loop sends them afterwards. */
   commitMutations(inputs: readonly MutationInput[]): Promise<void>;
   stop(): void;
@@ -52,6 +54,7 @@ export function startSyncClient(
   return {
     loop,
     liveChannel,
+    ledSessions: new LedSessionStore(liveChannel),
     async commitMutations(inputs) {
       await commitMutations(context, inputs);
       loop.requestSync();

@@ -1,10 +1,18 @@
-import type { ProfileFields, RejectionCode, SetlistItem, SetlistKind, SongSource } from '@setlist/protocol';
+import type {
+  ProfileFields,
+  RejectionCode,
+  SessionPosition,
+  SetlistItem,
+  SetlistKind,
+  SongSource,
+} from '@setlist/protocol';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   check,
   date,
+  doublePrecision,
   foreignKey,
   index,
   integer,
@@ -213,6 +221,32 @@ export const setlists = pgTable(
     fieldTimesByItemId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
   },
   (table) => [index().on(table.ownerId), index().on(table.bandId)],
+);
+
+/** The leader of a band setlist or rehearsal. An expired row has no effect. */
+export const ledSessions = pgTable(
+  'led_sessions',
+  {
+    bandId: uuid().notNull(),
+    /** The id of the setlist, or the nil UUID for the rehearsal. */
+    targetId: uuid().notNull(),
+    leaseId: uuid().notNull(),
+    leaderId: uuid().notNull(),
+    connectionId: uuid().notNull(),
+    position: jsonb().$type<SessionPosition>().notNull(),
+    linePosition: doublePrecision(),
+    /** The user id of each following socket, by connection id. */
+    followers: jsonb().$type<Record<string, string>>().notNull().default({}),
+    expiresAt: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.bandId, table.targetId] }),
+    foreignKey({
+      name: 'led_sessions_membership_fk',
+      columns: [table.bandId, table.leaderId],
+      foreignColumns: [memberships.bandId, memberships.userId],
+    }).onDelete('cascade'),
+  ],
 );
 
 /** The distinct songs in the `items` of each band setlist, indexed for the access views. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { WebSocket } from '@fastify/websocket';
 import { clientMessageSchema, LIMITS, type ClientMessage } from '@setlist/protocol';
 
@@ -5,6 +7,8 @@ import { verifyAuthToken } from '../auth/auth-tokens.ts';
 import type { Services } from '../services.ts';
 import type { ConnectionRegistry } from './connection-registry.ts';
 import { closeSocket, sendMessage, type Connection } from './connection.ts';
+import type { LedSessionBroadcaster } from './led-session-broadcaster.ts';
+import { leaveSession } from './led-sessions.ts';
 import type { LiveOptions } from './live-options.ts';
 import { handleClientMessage } from './message-handlers.ts';
 
@@ -22,6 +26,7 @@ export function acceptSocket(
   socket: WebSocket,
   services: Services,
   registry: ConnectionRegistry,
+  broadcaster: LedSessionBroadcaster,
   options: LiveOptions,
 ): void {
   let connection: Connection | undefined;
@@ -48,9 +53,10 @@ export function acceptSocket(
       return closeSocket(socket, 'tooManySockets');
     }
     clearTimeout(authenticationTimer);
-    connection = { ...principal, socket };
+    connection = { ...principal, id: randomUUID(), socket };
     registry.addConnection(connection);
     sendMessage(socket, { type: 'ready' });
+    await broadcaster.broadcastBandsOfUser(principal.userId);
   }
 
   async function dispatchMessage(text: string): Promise<void> {
@@ -78,5 +84,9 @@ export function acceptSocket(
   socket.once('close', () => {
     clearTimeout(authenticationTimer);
     clearInterval(heartbeatTimer);
+    // After a failure, a session that the socket led ends at its expiry.
+    messageQueue
+      .then(() => connection && leaveSession(services, connection))
+      .catch((error: unknown) => services.log.warn({ err: error }, 'leaving a led session failed'));
   });
 }

@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import type { ServerMessage } from '@setlist/protocol';
+import type { ServerMessage, SessionTarget } from '@setlist/protocol';
 
 import type { Principal } from '../auth/auth-tokens.ts';
 
@@ -17,7 +17,11 @@ export const CLOSE_CODES = {
 
 /** An authenticated socket. */
 export interface Connection extends Principal {
+  /** Unique across instances. */
+  id: string;
   socket: WebSocket;
+  /** The one session that the socket leads or follows. */
+  sessionTarget?: SessionTarget;
 }
 
 export function closeSocket(socket: WebSocket, reason: keyof typeof CLOSE_CODES): void {

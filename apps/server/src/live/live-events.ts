@@ -13,6 +13,7 @@ const USER_IDS_PER_EVENT = 50;
 export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), userIds: z.array(z.string()), message: serverMessageSchema }),
   z.object({ type: z.literal('authTokenRevoked'), userId: z.string() }),
+  z.object({ type: z.literal('ledSessionsChanged'), bandId: z.string() }),
 ]);
 
 export type LiveEvent = z.infer<typeof liveEventSchema>;

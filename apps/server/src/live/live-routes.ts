@@ -9,6 +9,7 @@ import { acceptSocket } from './accept-socket.ts';
 import { ConnectionRegistry } from './connection-registry.ts';
 import { closeSocket, sendMessage, type Connection } from './connection.ts';
 import { startEventListener } from './event-listener.ts';
+import { LedSessionBroadcaster } from './led-session-broadcaster.ts';
 import type { LiveEvent } from './live-events.ts';
 import type { LiveOptions } from './live-options.ts';
 
@@ -28,6 +29,7 @@ async function closeRevokedConnections(
 async function handleLiveEvent(
   services: Services,
   registry: ConnectionRegistry,
+  broadcaster: LedSessionBroadcaster,
   event: LiveEvent,
 ): Promise<void> {
   switch (event.type) {
@@ -38,6 +40,8 @@ async function handleLiveEvent(
       return;
     case 'authTokenRevoked':
       return closeRevokedConnections(services, registry.getUserConnections(event.userId));
+    case 'ledSessionsChanged':
+      return broadcaster.broadcastBand(event.bandId);
   }
 }
 
@@ -52,9 +56,10 @@ export const liveRoutes: FastifyPluginAsync<{ services: Services; options: LiveO
   { services, options },
 ) => {
   const registry = new ConnectionRegistry();
+  const broadcaster = new LedSessionBroadcaster(services, registry);
   const stopEventListener = await startEventListener(services, {
     reconnectDelayMs: options.reconnectDelayMs,
-    onEvent: (event) => handleLiveEvent(services, registry, event),
+    onEvent: (event) => handleLiveEvent(services, registry, broadcaster, event),
     onReconnect: () => recoverFromLostEvents(services, registry),
   });
   server.addHook('onClose', stopEventListener);
@@ -75,6 +80,6 @@ export const liveRoutes: FastifyPluginAsync<{ services: Services; options: LiveO
       onRequest: async (request) =>
         services.rateLimiter.countRequest('socketConnectionsPerIp', getIpSubject(request.ip)),
     },
-    (socket) => acceptSocket(socket, services, registry, options),
+    (socket) => acceptSocket(socket, services, registry, broadcaster, options),
   );
 };

@@ -2,7 +2,13 @@ import { lt } from 'drizzle-orm';
 
 import { DAY_MS } from '../clock.ts';
 import type { Executor } from '../database/database.ts';
-import { authTokens, mutationResults, rateLimitCounters, signInCodes } from '../database/schema.ts';
+import {
+  authTokens,
+  ledSessions,
+  mutationResults,
+  rateLimitCounters,
+  signInCodes,
+} from '../database/schema.ts';
 
 /** A phone that missed a response repeats the mutation when it is next online, which may be months later. */
 export const MUTATION_RESULT_RETENTION_MS = 730 * DAY_MS;
@@ -10,6 +16,7 @@ export const MUTATION_RESULT_RETENTION_MS = 730 * DAY_MS;
 export async function deleteExpiredRows(executor: Executor, now: number): Promise<void> {
   await executor.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
   await executor.delete(authTokens).where(lt(authTokens.expiresAt, now));
+  await executor.delete(ledSessions).where(lt(ledSessions.expiresAt, now));
   await executor
     .delete(mutationResults)
     .where(lt(mutationResults.receivedAt, now - MUTATION_RESULT_RETENTION_MS));
