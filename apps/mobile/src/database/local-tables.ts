@@ -12,7 +12,8 @@ export const songViews = sqliteTable('song_views', {
   /** Used as the original key of a bandmate's song that has none. */
   assumedKey: text(),
   fontSize: integer().notNull(),
-  sessionFontSize: integer().notNull(),
+  /** Null uses the size that the player set for all songs. */
+  sessionFontSize: integer(),
   scrollSpeed: integer().notNull(),
 });
 

@@ -92,7 +92,7 @@ const INITIAL_SCHEMA = [
   `create table song_views (
     song_id text primary key, transpose integer not null, notation text not null, accidentals text,
     player_capo_fret integer, assumed_key text, font_size integer not null,
-    session_font_size integer not null, scroll_speed integer not null)`,
+    session_font_size integer, scroll_speed integer not null)`,
   `create table song_drafts (
     song_id text primary key, title text not null, is_new_song integer not null,
     updated_at integer not null, draft text not null)`,

@@ -12,6 +12,8 @@ export type SongSort = (typeof SONG_SORTS)[number];
 export interface SongListOptions {
   /** Lists that band's repertoire instead of the user's own songs. */
   bandId?: string;
+  /** Lists every song that the user can read instead of only their own. */
+  includesSharedSongs?: boolean;
   searchText?: string;
   originalKey?: string;
   tag?: string;
@@ -63,9 +65,10 @@ function hasTag(tag: string): SQL {
 }
 
 function buildFilter(userId: string, options: SongListOptions): SQL | undefined {
-  const { bandId, originalKey, tag, artistName } = options;
+  const { bandId, includesSharedSongs, originalKey, tag, artistName } = options;
+  const isListed = includesSharedSongs ? isNull(songs.deletedAt) : isInLibrary(userId);
   return and(
-    bandId ? isInRepertoire(bandId) : isInLibrary(userId),
+    bandId ? isInRepertoire(bandId) : isListed,
     originalKey ? eq(songs.originalKey, originalKey) : undefined,
     tag ? hasTag(tag) : undefined,
     artistName ? eq(songs.foldedArtistName, foldText(artistName)) : undefined,

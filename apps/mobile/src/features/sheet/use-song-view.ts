@@ -14,7 +14,7 @@ export const DEFAULT_SONG_VIEW: SongView = {
   playerCapoFret: null,
   assumedKey: null,
   fontSize: 18,
-  sessionFontSize: 24,
+  sessionFontSize: null,
   scrollSpeed: 4,
 };
 

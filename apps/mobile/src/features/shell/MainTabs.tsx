@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { TabBar } from '../../ui/TabBar.tsx';
+import { SessionOffers } from '../session/SessionOffers.tsx';
 
 const TABS = [
   { name: 'index', titleKey: 'common.tab.library', TabIcon: Library },
@@ -17,7 +18,15 @@ const TABS = [
 export function MainTabs(): ReactElement {
   const translate = useTranslate();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <SessionOffers />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       {TABS.map(({ name, titleKey, TabIcon }) => (
         <Tabs.Screen
           key={name}

@@ -1,0 +1,110 @@
+import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useId, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { StageTheme } from '../../ui/StageTheme.tsx';
+import { STAGE_THEME } from '../../ui/theme.ts';
+import { useGoBack } from '../../ui/use-go-back.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useLocalValue } from '../account/use-stored-value.ts';
+import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { getItemPosition } from './queue/queue-state.ts';
+import { buildSourceQuery, type SourceContent } from './queue/source-queries.ts';
+import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
+import { SESSION_SETTINGS } from './session-settings.ts';
+import { getSessionSource, type SessionParams, type SessionSource } from './session-source.ts';
+import { Stage } from './Stage.tsx';
+import type { SessionStart } from './use-stage.ts';
+
+const FALLBACK_HREFS: Record<SessionSource['kind'], Href> = {
+  setlist: '/setlists',
+  rehearsal: '/bands',
+  song: '/',
+};
+
+function getSessionStart(
+  content: SourceContent,
+  params: SessionParams,
+  resumePoint: ResumePoint | null,
+): SessionStart {
+  if (params.startMode === 'resume' && resumePoint?.source.id === content.source.id) return resumePoint;
+  const startItem = content.items.find(({ id }) => id === params.itemId);
+  const isFollower = params.startMode === 'follow' && content.target !== null;
+  return {
+    position: startItem && getItemPosition(startItem),
+    role: { kind: isFollower ? 'follower' : 'alone' },
+  };
+}
+
+function Session({ source, params }: { source: SessionSource; params: SessionParams }): ReactElement | null {
+  const translate = useTranslate();
+  const fallbackHref = FALLBACK_HREFS[source.kind];
+  const goBack = useGoBack(fallbackHref);
+  const {
+    data: latestContent,
+    isPending,
+    isError,
+    refetch,
+  } = useDatabaseQuery(buildSourceQuery(source, useId()));
+  const [settings, updateSettings] = useLocalValue(SESSION_SETTINGS);
+  const [resumePoint] = useLocalValue(RESUME_POINT);
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
+
+  // The last content with a song is kept, so the session outlives a deleted setlist and lost access.
+  const [content, setContent] = useState<SourceContent>();
+  if (latestContent !== content && latestContent?.items.some(({ kind }) => kind === 'song'))
+    setContent(latestContent);
+
+  if (isPending || !settings || resumePoint === undefined) return null;
+  if (content) {
+    return (
+      <Stage
+        content={content}
+        start={getSessionStart(content, params, resumePoint)}
+        settings={settings}
+        onSettingsChange={(changes) => updateSettings((current) => ({ ...current, ...changes }))}
+        onExit={goBack}
+      />
+    );
+  }
+
+  function renderState(): ReactElement {
+    if (isError) return <ErrorState onRetry={() => void refetch()} />;
+    if (!hasCompletedFirstSync) return <LoadingState message={translate('sheet.downloading')} />;
+    const reason = latestContent ? 'empty' : 'missing';
+    return (
+      <EmptyState
+        icon={ListMusic}
+        title={translate(`session.${reason}.title`)}
+        message={translate(`session.${reason}.message`, { kind: source.kind })}
+      >
+        <Button label={translate('session.exit')} onPress={goBack} />
+      </EmptyState>
+    );
+  }
+
+  return <Screen header={<StackHeader fallbackHref={fallbackHref} />}>{renderState()}</Screen>;
+}
+
+export function SessionScreen(): ReactElement {
+  const params = useLocalSearchParams<SessionParams>();
+  const source = getSessionSource(params);
+  if (!source) return <Redirect href="/" />;
+  return (
+    <StageTheme>
+      <View style={styles.screen}>
+        <Session key={source.id} source={source} params={params} />
+      </View>
+    </StageTheme>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: STAGE_THEME.colors.background } });

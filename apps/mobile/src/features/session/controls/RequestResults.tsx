@@ -1,0 +1,47 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { PagedList } from '../../library/PagedList.tsx';
+import type { SongSummary } from '../../library/song-list-queries.ts';
+import { SongListRow } from '../../library/SongListRow.tsx';
+import { useSongList } from '../../library/use-song-list.ts';
+import { buildRequest, findSongItem, type QueueItem } from '../queue/queue-items.ts';
+import type { QueueState } from '../queue/queue-state.ts';
+import { useItemLabels } from '../queue/use-item-labels.ts';
+
+interface RequestResultsProps {
+  searchText: string;
+  queue: QueueState;
+  onItemPress: (request: QueueItem) => void;
+}
+
+/** Lists the own and shared songs that match. A song of the queue is requested in the key that it has there. */
+export function RequestResults({ searchText, queue, onItemPress }: RequestResultsProps): ReactElement {
+  const translate = useTranslate();
+  const getItemLabels = useItemLabels(queue);
+  const pagedRows = useSongList({ searchText, includesSharedSongs: true });
+
+  function renderSong({ item: song }: { item: SongSummary }): ReactElement {
+    const { id, title, originalKey } = song;
+    const request = buildRequest(id, { ...findSongItem(queue.sourceItems, id), title, originalKey });
+    const shownSong = { ...song, originalKey: getItemLabels(request).keyName ?? null };
+    return <SongListRow song={shownSong} onPress={() => onItemPress(request)} />;
+  }
+
+  return (
+    <PagedList
+      pagedRows={pagedRows}
+      renderItem={renderSong}
+      emptyState={
+        <EmptyState
+          icon={Search}
+          tone="neutral"
+          title={translate('session.request.notFound.title')}
+          message={translate('session.request.notFound.message')}
+        />
+      }
+    />
+  );
+}

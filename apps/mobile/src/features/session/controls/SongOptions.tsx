@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { Stepper } from '../../../ui/Stepper.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { NotationControl } from '../../sheet/NotationControl.tsx';
+import { stepSemitones } from '../../sheet/transposition.ts';
+import { FONT_SIZE_RANGE } from '../../sheet/use-song-view.ts';
+import { getCurrentPosition } from '../queue/queue-state.ts';
+import { useItemLabels } from '../queue/use-item-labels.ts';
+import type { CurrentSong } from '../use-current-song.ts';
+import type { StageController } from '../use-stage.ts';
+import { BarText } from './BarText.tsx';
+
+interface SongOptionsProps {
+  stage: StageController;
+  currentSong: CurrentSong;
+  defaultFontSize: number;
+  onDefaultFontSizeChange: (fontSize: number) => void;
+  onKeyPickerOpen: () => void;
+}
+
+/** The options of the song on screen: notation, temporary key and text size. */
+export function SongOptions(props: SongOptionsProps): ReactElement {
+  const { stage, currentSong, defaultFontSize, onDefaultFontSizeChange, onKeyPickerOpen } = props;
+  const translate = useTranslate();
+  const getItemLabels = useItemLabels(stage.queue);
+  const { song, view, updateView } = currentSong;
+  const { semitones } = getCurrentPosition(stage.queue);
+  const fontSize = view.sessionFontSize ?? defaultFontSize;
+  const canShowDegrees = (song.originalKey ?? view.assumedKey) !== null;
+  const hasOwnFontSize = fontSize !== defaultFontSize;
+
+  return (
+    <>
+      <View style={styles.notation}>
+        <NotationControl
+          value={view.notation === 'degrees' && !canShowDegrees ? 'chords' : view.notation}
+          canShowDegrees={canShowDegrees}
+          onChange={(notation) => updateView({ notation })}
+        />
+      </View>
+      <ListRow
+        title={translate('sheet.key')}
+        subtitle={
+          <Text preset="secondary" color="accent">
+            {translate('session.key.open')}
+          </Text>
+        }
+        onPress={onKeyPickerOpen}
+        trailing={
+          <Stepper
+            value={semitones}
+            decrementLabel={translate('sheet.transposeDown')}
+            incrementLabel={translate('sheet.transposeUp')}
+            onChange={(value) => stage.changeKey(stepSemitones(semitones, value > semitones ? 1 : -1))}
+          >
+            <BarText preset="chord" color="accent" aria-live="polite" style={styles.stepperValue}>
+              {getItemLabels(stage.queue.currentItem).keyName ?? semitones}
+            </BarText>
+          </Stepper>
+        }
+      />
+      <ListRow
+        title={translate('sheet.fontSize')}
+        subtitle={
+          <Text preset="secondary" color={hasOwnFontSize ? 'accent' : 'textMuted'}>
+            {translate(hasOwnFontSize ? 'session.fontSize.useForAll' : 'session.fontSize.hint')}
+          </Text>
+        }
+        onPress={hasOwnFontSize ? () => onDefaultFontSizeChange(fontSize) : undefined}
+        trailing={
+          <Stepper
+            {...FONT_SIZE_RANGE}
+            value={fontSize}
+            decrementLabel={translate('sheet.fontSize.smaller')}
+            incrementLabel={translate('sheet.fontSize.larger')}
+            onChange={(sessionFontSize) => updateView({ sessionFontSize })}
+          >
+            <BarText preset="bodyStrong" aria-live="polite" style={styles.stepperValue}>
+              {fontSize}
+            </BarText>
+          </Stepper>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notation: { marginVertical: SPACING.xs },
+  stepperValue: { minWidth: 40, textAlign: 'center' },
+});

@@ -1,0 +1,142 @@
+import List from 'lucide-react-native/icons/list';
+import Radio from 'lucide-react-native/icons/radio';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Icon } from '../../../ui/Icon.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { ProgressBar } from '../../../ui/ProgressBar.tsx';
+import { createThemedStyles } from '../../../ui/theme.ts';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+import { isRequest, listCountedIds } from '../queue/queue-items.ts';
+import { useItemLabels } from '../queue/use-item-labels.ts';
+import type { StageController } from '../use-stage.ts';
+import { BarText } from './BarText.tsx';
+import { ItemTitle } from './ItemTitle.tsx';
+import { useExitConfirmation } from './use-exit-confirmation.ts';
+
+interface StageHeaderProps {
+  stage: StageController;
+  /** Shown under the title when there is no band status. */
+  subtitle: string | null | undefined;
+  onExit: () => void;
+  onOptionsPress: () => void;
+  onPositionPress: () => void;
+}
+
+function Titles({ stage, subtitle }: Pick<StageHeaderProps, 'stage' | 'subtitle'>): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const getItemLabels = useItemLabels(stage.queue);
+  const { currentItem } = stage.queue;
+  const { status } = stage.bandLink;
+  const detail = status?.text ?? (isRequest(currentItem) ? translate('session.request') : subtitle);
+  const color = status?.isSynchronized ? 'positive' : 'textMuted';
+  return (
+    <>
+      <ItemTitle role="heading" preset="bodyStrong" {...getItemLabels(currentItem)} />
+      {detail ? (
+        <View style={styles.detailRow}>
+          {status && <Icon icon={Radio} size={14} color={color} />}
+          <BarText preset="caption" color={color} style={styles.detail}>
+            {detail}
+          </BarText>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+export function StageHeader({
+  stage,
+  subtitle,
+  onExit,
+  onOptionsPress,
+  onPositionPress,
+}: StageHeaderProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const insets = useSafeAreaInsets();
+  const { isAwaitingConfirmation, requestExit } = useExitConfirmation(onExit);
+  const { items, currentItem } = stage.queue;
+  const songCount = listCountedIds(items).length;
+  const reachedIds = listCountedIds(items.slice(0, items.indexOf(currentItem) + 1));
+  const position = `${reachedIds.at(-1) === currentItem.id ? reachedIds.length : '–'}/${songCount}`;
+
+  return (
+    <View>
+      <View
+        style={[styles.bar, { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }]}
+      >
+        <IconButton
+          icon={X}
+          variant={isAwaitingConfirmation ? 'filled' : 'plain'}
+          color={isAwaitingConfirmation ? undefined : 'textMuted'}
+          label={translate('session.exit')}
+          onPress={requestExit}
+        />
+        <View style={styles.titles}>
+          {isAwaitingConfirmation ? (
+            <BarText preset="secondaryStrong" color="accent" numberOfLines={2} style={styles.exitHint}>
+              {translate('session.exit.hint')}
+            </BarText>
+          ) : (
+            <Titles stage={stage} subtitle={subtitle} />
+          )}
+        </View>
+        <IconButton
+          icon={SlidersHorizontal}
+          color="textMuted"
+          label={translate('session.options')}
+          onPress={onOptionsPress}
+        />
+        <Touchable
+          aria-label={translate('session.jump.open', { position })}
+          onPress={onPositionPress}
+          style={styles.positionTarget}
+        >
+          <View style={styles.positionPill}>
+            <Icon icon={List} size={16} />
+            <BarText preset="secondaryStrong">{position}</BarText>
+          </View>
+        </Touchable>
+      </View>
+      <ProgressBar
+        label={translate('session.progress')}
+        value={reachedIds.length}
+        max={songCount}
+        height={2}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: 56,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
+  titles: { flex: 1, marginLeft: SPACING.xs },
+  exitHint: { marginLeft: SPACING.xs },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  detail: { flex: 1 },
+  positionTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  positionPill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 34,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.pill,
+  },
+}));

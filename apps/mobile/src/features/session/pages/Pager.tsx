@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { QueueItem } from '../queue/queue-items.ts';
+import { getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
+import { SLIDE_TIMING, usePagerGesture, type PagerGestureProps } from './use-pager-gesture.ts';
+
+interface SlotProps {
+  slotIndex: number;
+  slotPosition: SharedValue<number>;
+  isCurrent: boolean;
+  children: ReactNode;
+}
+
+function Slot({ slotIndex, slotPosition, isCurrent, children }: SlotProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const translation = useAnimatedStyle(() => ({
+    transform: [{ translateX: (slotIndex - slotPosition.get()) * width }],
+  }));
+  return (
+    <Animated.View
+      testID={isCurrent ? 'current-page' : 'adjacent-page'}
+      aria-hidden={!isCurrent}
+      style={[StyleSheet.absoluteFill, translation]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+interface PagerProps extends PagerGestureProps {
+  queue: QueueState;
+  renderPage: (item: QueueItem, isCurrent: boolean) => ReactNode;
+}
+
+/** Shows the current item, with its two neighbours rendered off screen so that a step never shows a blank. */
+export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): ReactElement {
+  const { currentItem, slotIndex } = queue;
+  const previousItem = getAdjacentItem(queue, -1);
+  const nextItem = getAdjacentItem(queue, 1);
+  const slotPosition = useSharedValue(slotIndex);
+  const gesture = usePagerGesture({
+    ...gestureProps,
+    slotIndex,
+    slotPosition,
+    hasPrevious: previousItem !== undefined,
+    hasNext: nextItem !== undefined,
+  });
+
+  useEffect(() => {
+    slotPosition.set(withTiming(slotIndex, SLIDE_TIMING));
+  }, [slotIndex, slotPosition]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.pager}>
+        {[previousItem, currentItem, nextItem].map(
+          (item, index) =>
+            item && (
+              <Slot
+                key={item.id}
+                slotIndex={slotIndex + index - 1}
+                slotPosition={slotPosition}
+                isCurrent={item === currentItem}
+              >
+                {renderPage(item, item === currentItem)}
+              </Slot>
+            ),
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ pager: { flex: 1, overflow: 'hidden' } });

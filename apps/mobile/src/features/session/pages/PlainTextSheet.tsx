@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import type { ScrollPace } from '../scroll/auto-scroll.ts';
+import { buildPlainTextScale } from '../scroll/line-scale.ts';
+import { useSheetScroll } from '../scroll/use-sheet-scroll.ts';
+import type { PageControls } from './page-controls.ts';
+
+/** Monospace text is wider than lyrics, and a wrapped line no longer aligns with its chords. */
+const FONT_SIZE_RATIO = 0.65;
+const LINE_HEIGHT_RATIO = 1.5;
+
+interface PlainTextSheetProps {
+  body: string;
+  fontSize: number;
+  pace: ScrollPace;
+  controls: PageControls;
+}
+
+/** The fallback after a render error: `body` as it is stored, with no parsing and no layout. */
+export function PlainTextSheet({ body, fontSize, pace, controls }: PlainTextSheetProps): ReactElement {
+  const translate = useTranslate();
+  const textSize = Math.round(fontSize * FONT_SIZE_RATIO);
+  const lineHeight = textSize * LINE_HEIGHT_RATIO;
+  const lineScale = useMemo(() => buildPlainTextScale(body, lineHeight), [body, lineHeight]);
+  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, pace);
+  return (
+    <Animated.ScrollView {...scrollViewProps} ref={scrollRef}>
+      <Banner message={translate('session.plainText')} style={styles.banner} />
+      <Text preset="monospace" style={{ fontSize: textSize, lineHeight }}>
+        {body}
+      </Text>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.md } });

@@ -1,0 +1,68 @@
+import Guitar from 'lucide-react-native/icons/guitar';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Icon } from '../../../ui/Icon.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { createThemedStyles } from '../../../ui/theme.ts';
+import { RADIUS, SPACING } from '../../../ui/tokens.ts';
+import { describeCapo } from '../../sheet/capo-choices.ts';
+import type { PlayerSheet } from '../../sheet/use-player-sheet.ts';
+
+interface SongNotesProps {
+  sheet: PlayerSheet;
+  itemNote: string | null;
+  privateNote: string;
+}
+
+/** What a player needs before the first chord: their capo, the setlist's note and their own. */
+export function SongNotes({ sheet, itemNote, privateNote }: SongNotesProps): ReactElement | null {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { lines, notation, shapeKey, options } = sheet;
+  const hasCapo = options.playerCapoFret !== 0 && notation === 'chords';
+  const isBlank = lines.every(({ text }) => text.trim() === '');
+  const notes = [
+    { icon: Guitar, text: hasCapo && describeCapo({ fret: options.playerCapoFret, shapeKey }, translate) },
+    { icon: StickyNote, text: itemNote },
+    { icon: Lock, text: privateNote },
+    {
+      icon: Info,
+      text: isBlank && translate(notation === 'lyrics' ? 'sheet.noLyrics.title' : 'sheet.empty.title'),
+    },
+  ].filter(({ text }) => text);
+
+  if (notes.length === 0) return null;
+  return (
+    <View style={styles.notes}>
+      {notes.map(({ icon, text }, index) => (
+        <View key={index} style={styles.note}>
+          <Icon icon={icon} size={18} color="accent" />
+          <Text preset="secondary" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  notes: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: SPACING.lg },
+  note: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,104 @@
+import Music from 'lucide-react-native/icons/music';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+import type { SongRow } from '../../../database/view-tables.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { usePlayerSheet } from '../../sheet/use-player-sheet.ts';
+import { useSongNote } from '../../sheet/use-song-note.ts';
+import { useSongView } from '../../sheet/use-song-view.ts';
+import type { QueueSong } from '../queue/queue-items.ts';
+import { getScrollPace, type ScrollPace } from '../scroll/auto-scroll.ts';
+import type { SessionSettings } from '../session-settings.ts';
+import { usePlayableSong } from '../use-current-song.ts';
+import type { PageControls } from './page-controls.ts';
+import { PagedSheet } from './PagedSheet.tsx';
+import { PlainTextSheet } from './PlainTextSheet.tsx';
+import { ScrollingSheet } from './ScrollingSheet.tsx';
+import { SongNotes } from './SongNotes.tsx';
+import { usePageFrame } from './use-page-frame.ts';
+
+function MissingSong({ item }: { item: QueueSong }): ReactElement {
+  const translate = useTranslate();
+  const { padding } = usePageFrame();
+  const reason = item.isRequest ? 'unavailable' : 'removed';
+  return (
+    <View style={[styles.missingSong, padding]}>
+      <EmptyState
+        icon={Music}
+        tone="neutral"
+        title={translate(`session.${reason}.title`)}
+        message={translate(`session.${reason}.message`)}
+      />
+    </View>
+  );
+}
+
+interface FormattedSongProps {
+  song: SongRow;
+  itemNote: string | null;
+  semitones: number;
+  usesTwoColumns: boolean;
+  fontSize: number;
+  pace: ScrollPace;
+  controls: PageControls;
+}
+
+function FormattedSong(props: FormattedSongProps): ReactElement | null {
+  const { song, itemNote, semitones, usesTwoColumns, fontSize, pace, controls } = props;
+  const sheet = usePlayerSheet(song, semitones);
+  const privateNote = useSongNote(song.id);
+  if (!sheet || privateNote.isLoading) return null;
+
+  const header = <SongNotes sheet={sheet} itemNote={itemNote} privateNote={privateNote.text} />;
+  const sheetProps = { sheet, fontSize, header, controls };
+  return usesTwoColumns ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} pace={pace} />;
+}
+
+interface SongPageProps {
+  item: QueueSong;
+  /** Replaces the stored song while the page is on screen. */
+  songSnapshot?: SongRow;
+  semitones: number;
+  settings: SessionSettings;
+  controls: PageControls;
+}
+
+export function SongPage({
+  item,
+  songSnapshot,
+  semitones,
+  settings,
+  controls,
+}: SongPageProps): ReactElement | null {
+  const storedSong = usePlayableSong(item.songId);
+  const [view] = useSongView(item.songId);
+  const { fitsTwoColumns } = usePageFrame();
+  const song = songSnapshot ?? storedSong;
+  if (song === null) return <MissingSong item={item} />;
+  if (!song || !view) return null;
+
+  const sheetProps = {
+    fontSize: view.sessionFontSize ?? settings.fontSize,
+    pace: getScrollPace(view.scrollSpeed, song.durationSeconds, settings.isScrollTimed),
+    controls,
+  };
+  return (
+    <ErrorBoundary
+      fallback={<PlainTextSheet {...sheetProps} body={song.body} />}
+      resetKeys={[song, semitones, view.notation, settings.usesTwoColumns]}
+    >
+      <FormattedSong
+        {...sheetProps}
+        song={song}
+        itemNote={item.note}
+        semitones={semitones}
+        usesTwoColumns={settings.usesTwoColumns && fitsTwoColumns}
+      />
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({ missingSong: { flex: 1 } });

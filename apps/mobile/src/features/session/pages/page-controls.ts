@@ -1,0 +1,33 @@
+import type { Ref } from 'react';
+
+import type { Direction } from '../queue/queue-items.ts';
+
+/** How often a leader reads `getLinePosition` and sends a change. */
+export const LINE_POSITION_INTERVAL_MS = 300;
+
+export interface PageHandle {
+  /** Scrolls most of a screen, or turns a two-column page. Returns false at that end of the song. */
+  turnPage(direction: Direction): boolean;
+  /** Returns the line being read, or null when the whole song is on screen. */
+  getLinePosition(): number | null;
+}
+
+export interface PageNumbers {
+  pageNumber: number;
+  pageCount: number;
+}
+
+/** How the stage drives a page. */
+export interface PageControls {
+  handleRef?: Ref<PageHandle>;
+  isAutoScrolling: boolean;
+  leaderLinePosition: number | null;
+  onAutoScrollEnd: () => void;
+  onDrag: () => void;
+  onPageNumbersChange?: (pageNumbers: PageNumbers | undefined) => void;
+}
+
+/** Returns the controls of a neighbouring page, which has no handle and does not move. */
+export function getIdleControls({ onAutoScrollEnd, onDrag }: PageControls): PageControls {
+  return { isAutoScrolling: false, leaderLinePosition: null, onAutoScrollEnd, onDrag };
+}

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../ui/tokens.ts';
+
+const TABLET_MARGIN = 40;
+/** The narrowest window that fits two columns: a small phone in landscape. */
+const MIN_TWO_COLUMN_WIDTH = 640;
+
+interface PageFrame {
+  padding: { paddingLeft: number; paddingRight: number };
+  contentWidth: number;
+  fitsTwoColumns: boolean;
+}
+
+/** Returns the side padding of a page, clear of a notch in landscape, and the width between. */
+export function usePageFrame(): PageFrame {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const margin = width > MAX_CONTENT_WIDTH ? TABLET_MARGIN : SCREEN_MARGIN;
+  const paddingLeft = Math.max(margin, insets.left);
+  const paddingRight = Math.max(margin, insets.right);
+  return {
+    padding: { paddingLeft, paddingRight },
+    contentWidth: width - paddingLeft - paddingRight,
+    fitsTwoColumns: width >= MIN_TWO_COLUMN_WIDTH,
+  };
+}

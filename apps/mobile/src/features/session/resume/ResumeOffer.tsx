@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { OfferCard } from '../OfferCard.tsx';
+import { buildSessionHref } from '../session-source.ts';
+import { useSourceTitle } from '../use-source-title.ts';
+import { isResumable, type ResumePoint } from './resume-point.ts';
+
+interface ResumeOfferProps {
+  point: ResumePoint;
+  onDismiss: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ResumeOffer({ point, onDismiss, style }: ResumeOfferProps): ReactElement | null {
+  const translate = useTranslate();
+  const router = useRouter();
+  const sourceTitle = useSourceTitle(point.source);
+  const [mountTime] = useState(() => Date.now());
+
+  if (sourceTitle === undefined || !isResumable(point, mountTime)) return null;
+  return (
+    <OfferCard
+      tone="accent"
+      title={point.itemTitle}
+      subtitle={point.source.kind === 'song' ? translate('session.resume.interrupted') : sourceTitle}
+      action={{
+        label: translate('session.resume.action'),
+        onPress: () => router.navigate(buildSessionHref(point.source, 'resume')),
+      }}
+      dismissAction={{ label: translate('session.resume.dismiss'), onPress: onDismiss }}
+      style={style}
+    />
+  );
+}

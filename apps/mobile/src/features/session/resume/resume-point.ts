@@ -1,0 +1,30 @@
+import { sessionPositionSchema } from '@setlist/protocol';
+import { z } from 'zod';
+
+import type { LocalValue } from '../../../database/local-values.ts';
+import { bandRoleSchema } from '../follow/band-role.ts';
+import { sessionSourceSchema } from '../session-source.ts';
+
+/** Longer than any break, and too short to offer last night's show. */
+const MAX_RESUME_AGE_MS = 6 * 60 * 60_000;
+
+const resumePointSchema = z.object({
+  source: sessionSourceSchema,
+  position: sessionPositionSchema,
+  role: bandRoleSchema,
+  itemTitle: z.string(),
+  savedAt: z.number(),
+});
+
+export type ResumePoint = z.infer<typeof resumePointSchema>;
+
+/** Saved during a session and cleared on exit, so it remains only after a crash or a restart. */
+export const RESUME_POINT: LocalValue<ResumePoint | null> = {
+  key: 'sessionResumePoint',
+  schema: resumePointSchema.nullable(),
+  defaultValue: null,
+};
+
+export function isResumable({ savedAt }: ResumePoint, now: number): boolean {
+  return now - savedAt <= MAX_RESUME_AGE_MS;
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import type { SongRow } from '../../database/view-tables.ts';
+import { useSong } from '../library/use-song.ts';
+import { DEFAULT_SONG_VIEW, useSongView, type SongView } from '../sheet/use-song-view.ts';
+import type { QueueItem } from './queue/queue-items.ts';
+
+/** Matches no row. A heading has no song, and the queries cannot be called conditionally. */
+const NO_SONG_ID = '';
+
+export interface CurrentSong {
+  song: SongRow;
+  view: SongView;
+  updateView: (changes: Partial<SongView>) => void;
+}
+
+/** Returns the song `songId`: undefined while it loads, and null when it is deleted, missing or unreadable. */
+export function usePlayableSong(songId: string): SongRow | null | undefined {
+  const { data: song, isPending } = useSong(songId);
+  if (isPending) return undefined;
+  return song?.deletedAt === null ? song : null;
+}
+
+/** Returns the song of `item` as it was when the item appeared. An edit, a deletion or lost access changes nothing. */
+export function useCurrentSong(item: QueueItem): CurrentSong | undefined {
+  const songId = item.kind === 'song' ? item.songId : NO_SONG_ID;
+  const latestSong = usePlayableSong(songId);
+  const [view = DEFAULT_SONG_VIEW, replaceView] = useSongView(songId);
+  const [snapshot, setSnapshot] = useState({ itemId: item.id, song: latestSong });
+
+  const song = (snapshot.itemId === item.id ? snapshot.song : undefined) ?? latestSong;
+  if (snapshot.itemId !== item.id || snapshot.song !== song) setSnapshot({ itemId: item.id, song });
+
+  if (!song) return undefined;
+  return { song, view, updateView: (changes) => replaceView((current) => ({ ...current, ...changes })) };
+}

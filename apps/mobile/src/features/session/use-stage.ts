@@ -1,0 +1,116 @@
+import type { SessionPosition } from '@setlist/protocol';
+import { useCallback, useRef, useState } from 'react';
+
+import { useServices } from '../../services/services-context.tsx';
+import type { BandRole } from './follow/band-role.ts';
+import { useBandLink, type BandLink } from './follow/use-band-link.ts';
+import type { PageControls, PageHandle, PageNumbers } from './pages/page-controls.ts';
+import type { PedalPress } from './pedal/PedalListener.tsx';
+import type { Direction, QueueItem } from './queue/queue-items.ts';
+import { getAdjacentItem, type QueueState } from './queue/queue-state.ts';
+import type { SourceContent } from './queue/source-queries.ts';
+import { useQueue } from './queue/use-queue.ts';
+import { useAutoScrollStatus } from './scroll/use-auto-scroll-status.ts';
+import { useCurrentSong, type CurrentSong } from './use-current-song.ts';
+
+export interface SessionStart {
+  /** Defaults to the first song. */
+  position?: SessionPosition;
+  role: BandRole;
+}
+
+/** The state of a running session, and everything that the player can do to it. */
+export interface StageController {
+  queue: QueueState;
+  /** Undefined on a heading and on a removed song. */
+  currentSong: CurrentSong | undefined;
+  bandLink: BandLink;
+  pageControls: PageControls;
+  /** Set while the song is shown as two-column pages. */
+  pageNumbers: PageNumbers | undefined;
+  stepQueue: (direction: Direction) => void;
+  showItem: (item: QueueItem) => void;
+  changeKey: (semitones: number) => void;
+  toggleAutoScroll: () => void;
+  handleTap: (direction: Direction) => void;
+  handlePedalPress: (press: PedalPress) => void;
+}
+
+export function useStage(content: SourceContent, start: SessionStart): StageController {
+  const { haptics } = useServices();
+  const pageRef = useRef<PageHandle>(null);
+  const [pageNumbers, setPageNumbers] = useState<PageNumbers>();
+  const [queue, dispatch] = useQueue(content, start.position);
+  const currentSong = useCurrentSong(queue.currentItem);
+  const autoScroll = useAutoScrollStatus(queue.currentItem.id, currentSong !== undefined && !pageNumbers);
+  const bandLink = useBandLink({ target: content.target, initialRole: start.role, queue, dispatch, pageRef });
+  const { detachFromLeader, leaderLinePosition } = bandLink;
+  const handleDrag = useCallback(() => detachFromLeader('line'), [detachFromLeader]);
+
+  if (leaderLinePosition !== null && autoScroll.status !== 'stopped') autoScroll.stopAutoScroll();
+
+  function showItem(item: QueueItem | undefined): void {
+    if (!item || item.id === queue.currentItem.id) return;
+    haptics.playEffect('impactLight');
+    detachFromLeader('item');
+    dispatch({ type: 'showItem', item });
+  }
+
+  function stepQueue(direction: Direction): void {
+    showItem(getAdjacentItem(queue, direction));
+  }
+
+  /** Returns false when the song has no more to show in `direction`. */
+  function turnPage(direction: Direction): boolean {
+    if (!pageRef.current?.turnPage(direction)) return false;
+    haptics.playEffect('selection');
+    detachFromLeader('line');
+    return true;
+  }
+
+  function toggleAutoScroll(): void {
+    detachFromLeader('line');
+    autoScroll.toggleAutoScroll();
+  }
+
+  function changeKey(semitones: number): void {
+    detachFromLeader('line');
+    dispatch({ type: 'changeKey', semitones });
+  }
+
+  /** A tap never changes the song and never starts a scroll, because it can be accidental. */
+  function handleTap(direction: Direction): void {
+    if (pageNumbers) turnPage(direction);
+    else if (autoScroll.status !== 'stopped') toggleAutoScroll();
+  }
+
+  function handlePedalPress({ action, isPossibleRepeat }: PedalPress): void {
+    if (action === undefined) return;
+    const direction = action === 'back' || action === 'previousSong' ? -1 : 1;
+    const hasTurnedPage = (action === 'forward' || action === 'back') && turnPage(direction);
+    if (hasTurnedPage || isPossibleRepeat) return;
+    if (action === 'toggleScroll') toggleAutoScroll();
+    else stepQueue(direction);
+  }
+
+  return {
+    queue,
+    currentSong,
+    bandLink,
+    pageControls: {
+      handleRef: pageRef,
+      isAutoScrolling: autoScroll.status === 'running',
+      leaderLinePosition,
+      onAutoScrollEnd: autoScroll.stopAutoScroll,
+      onDrag: handleDrag,
+      onPageNumbersChange: setPageNumbers,
+    },
+    pageNumbers,
+    stepQueue,
+    showItem,
+    changeKey,
+    toggleAutoScroll,
+    handleTap,
+    handlePedalPress,
+  };
+}
