@@ -8,6 +8,7 @@ import { haptics } from './src/services/haptics.ts';
 import { hardwareKeys } from './src/services/hardware-keys.ts';
 import { ids } from './src/services/ids.ts';
 import { keepAwake } from './src/services/keep-awake.ts';
+import { createSentryMonitoring } from './src/services/monitoring-sentry.ts';
 import { secureStorage } from './src/services/secure-storage.ts';
 import { sqlite } from './src/services/sqlite.ts';
 import { systemBars } from './src/services/system-bars.ts';
@@ -25,6 +26,7 @@ registerApp({
   hardwareKeys,
   ids,
   keepAwake,
+  monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
   secureStorage,
   sqlite,
   systemBars,

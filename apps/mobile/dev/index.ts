@@ -6,6 +6,7 @@ import { createHttpBackend } from '../src/services/backend-http.ts';
 import { clipboard } from '../src/services/clipboard.ts';
 import { deviceLocale } from '../src/services/device-locale.ts';
 import { ids } from '../src/services/ids.ts';
+import { disabledMonitoring } from '../src/services/monitoring.ts';
 import { API_URL } from './api-url.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
@@ -25,6 +26,7 @@ registerApp({
   hardwareKeys,
   ids,
   keepAwake,
+  monitoring: disabledMonitoring,
   secureStorage,
   sqlite,
   systemBars,

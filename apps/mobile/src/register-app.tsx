@@ -1,11 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { ServicesProvider } from './services/services-context.tsx';
 import type { Services } from './services/services.ts';
 
 /** Registers the root component, which renders the routes in src/app with `services`. */
 export function registerApp(services: Services): void {
+  // features/shell/Appearance.tsx hides the splash screen.
+  void preventAutoHideAsync();
   const routeContext = require.context('./app');
 
   function App(): ReactElement {

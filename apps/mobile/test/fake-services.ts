@@ -63,6 +63,17 @@ function createFakeKeepAwake() {
   return keepAwake;
 }
 
+function createFakeMonitoring() {
+  const reportedErrors: unknown[] = [];
+  const reportedChords: string[] = [];
+  return {
+    reportedErrors,
+    reportedChords,
+    reportError: (error: unknown) => void reportedErrors.push(error),
+    reportUnrecognizedChord: (token: string) => void reportedChords.push(token),
+  };
+}
+
 function createFakeSecureStorage() {
   const items = new Map<string, string>();
   return {
@@ -100,6 +111,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     hardwareKeys: createFakeHardwareKeys(),
     ids: { createId: (): string => randomUUID() },
     keepAwake: createFakeKeepAwake(),
+    monitoring: createFakeMonitoring(),
     secureStorage: createFakeSecureStorage(),
     sqlite: createNodeSqlite(),
     systemBars: createFakeSystemBars(),

@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../ui/LoadingState.tsx';
+export { SignInScreen as default } from '../features/auth/SignInScreen.tsx';

@@ -81,9 +81,19 @@ async function migrateDatabase(database: Database): Promise<void> {
   });
 }
 
+function openUserConnection(sqlite: Sqlite, userId: string): Promise<SqliteConnection> {
+  return sqlite.openConnection(`user-${userId}.sqlite`);
+}
+
+/** Deletes the file of `userId` without reading it, so it works on a corrupt file. The file must be closed. */
+export async function deleteDatabaseFile(sqlite: Sqlite, userId: string): Promise<void> {
+  const connection = await openUserConnection(sqlite, userId);
+  await connection.deleteFile();
+}
+
 /** Opens the file of `userId`, creating and migrating it as needed. */
 export async function openDatabase(sqlite: Sqlite, userId: string): Promise<Database> {
-  const connection = await sqlite.openConnection(`user-${userId}.sqlite`);
+  const connection = await openUserConnection(sqlite, userId);
   const database = createDatabase(connection);
   try {
     // The app has one connection, so it can keep its lock, and WAL then needs no shared memory.

@@ -7,6 +7,7 @@ import type { Haptics } from './haptics.ts';
 import type { HardwareKeys } from './hardware-keys.ts';
 import type { Ids } from './ids.ts';
 import type { KeepAwake } from './keep-awake.ts';
+import type { Monitoring } from './monitoring.ts';
 import type { SecureStorage } from './secure-storage.ts';
 import type { Sqlite } from './sqlite.ts';
 import type { SystemBars } from './system-bars.ts';
@@ -25,6 +26,7 @@ export interface Services {
   hardwareKeys: HardwareKeys;
   ids: Ids;
   keepAwake: KeepAwake;
+  monitoring: Monitoring;
   secureStorage: SecureStorage;
   sqlite: Sqlite;
   systemBars: SystemBars;

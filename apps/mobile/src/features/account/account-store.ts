@@ -1,5 +1,6 @@
-import type { AuthTokenResponse } from '@setlist/protocol';
+import type { AuthTokenResponse, Language, MutationInput } from '@setlist/protocol';
 import { Mutex } from 'async-mutex';
+import { deleteDatabaseFile } from '../../database/database.ts';
 import { createEmitter } from '../../services/emitter.ts';
 import type { Services } from '../../services/services.ts';
 import { openAccount, type Account } from './account.ts';
@@ -9,17 +10,22 @@ export type AccountState =
   | { status: 'loading' }
   | { status: 'signedOut' }
   | { status: 'signedIn'; account: Account }
-  | { status: 'failed'; error: unknown };
+  | { status: 'failed' };
 
 export interface AccountStore {
   getState: () => AccountState;
   subscribe: (listener: () => void) => () => void;
   /** Opens the account of the saved credential, if there is one. */
   load(): Promise<void>;
-  /** Replaces the open account, whose file and outbox stay on the phone for its next sign-in. */
-  signIn(response: AuthTokenResponse): Promise<void>;
+  /**
+   * Replaces the open account, whose file and outbox stay on the phone for its next sign-in.
+   * `language` becomes the locale of a profile that follows the system.
+   */
+  signIn(response: AuthTokenResponse, language?: Language): Promise<void>;
   /** Deletes the user's file from the phone and revokes the token. */
   signOut(): Promise<void>;
+  /** Replaces a file that fails to open with an empty one, which the next sync fills. */
+  resetDatabase(): Promise<void>;
   unload(): Promise<void>;
 }
 
@@ -49,7 +55,8 @@ export function createAccountStore(services: Services): AccountStore {
         }
         setState(await getNextState());
       } catch (error) {
-        setState({ status: 'failed', error });
+        services.monitoring.reportError(error);
+        setState({ status: 'failed' });
       }
     });
   }
@@ -66,15 +73,28 @@ export function createAccountStore(services: Services): AccountStore {
     getState: () => state,
     subscribe: changes.subscribe,
     load: () => changeAccount(loadSavedState),
-    signIn: ({ credential, profile }) =>
+    signIn: ({ credential, profile }, language) =>
       changeAccount(async () => {
         await saveCredential(services, credential);
-        return { status: 'signedIn', account: await openAccount(services, credential, [profile]) };
+        const mutations: MutationInput[] = [];
+        if (language && profile.kind === 'profile' && profile.content.locale === 'system') {
+          mutations.push({ name: 'updateProfile', changes: { locale: { base: 'system', value: language } } });
+        }
+        return {
+          status: 'signedIn',
+          account: await openAccount(services, credential, { profile, mutations }),
+        };
       }),
     signOut: () =>
       changeAccount(loadSavedState, async (account) => {
         await account.database.deleteFile();
         await deleteCredential(services, account.authToken);
+      }),
+    resetDatabase: () =>
+      changeAccount(async () => {
+        const credential = await readCredential(services);
+        if (credential) await deleteDatabaseFile(services.sqlite, credential.userId);
+        return loadSavedState();
       }),
     unload: () => changeAccount(async () => ({ status: 'loading' })),
   };

@@ -1,7 +1,8 @@
-import type { Credential, SyncDocument } from '@setlist/protocol';
+import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { openDatabase, type Database } from '../../database/database.ts';
 import type { Services } from '../../services/services.ts';
+import { commitMutations } from '../../sync/commit-mutations.ts';
 import { storeQueryResult } from '../../sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
 import { createQueryClient } from './query-client.ts';
@@ -15,20 +16,23 @@ export interface Account extends Credential {
   sync: SyncClient;
 }
 
-/** Opens the user's database, stores `documents` in it and starts syncing. It needs no network. */
+/** Opens the user's database, stores `signInData` in it and starts syncing. It needs no network. */
 export async function openAccount(
   services: Services,
   credential: Credential,
-  documents: SyncDocument[] = [],
+  signInData?: { profile: SyncDocument; mutations: MutationInput[] },
 ): Promise<Account> {
   const { backend, ids, sqlite } = services;
   const database = await openDatabase(sqlite, credential.userId);
   const context = { ...credential, backend, database, ids, getTime: () => Date.now() };
-  if (documents.length > 0) {
-    await storeQueryResult(context, { documents, missingIds: [] }).catch(async (error: unknown) => {
+  if (signInData) {
+    try {
+      await storeQueryResult(context, { documents: [signInData.profile], missingIds: [] });
+      await commitMutations(context, signInData.mutations);
+    } catch (error) {
       await database.close();
       throw error;
-    });
+    }
   }
   return {
     ...credential,

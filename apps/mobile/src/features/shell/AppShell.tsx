@@ -1,29 +1,33 @@
-import type { ProfileFields } from '@setlist/protocol';
-import { QueryClientProvider } from '@tanstack/react-query';
+import type { Language } from '@setlist/protocol';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
-import { resolveLocale } from '../../i18n/locale.ts';
-import { LocaleProvider } from '../../i18n/LocaleProvider.tsx';
 import { useServices } from '../../services/services-context.tsx';
-import { UiProvider } from '../../ui/UiProvider.tsx';
 import { AccountContext, AccountStoreContext } from '../account/account-context.ts';
 import { createAccountStore } from '../account/account-store.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { PROFILE_QUERY } from '../account/use-profile.ts';
+import { PendingLinkProvider } from '../auth/PendingLink.tsx';
+import { SignInLanguageContext } from '../auth/sign-in-language.ts';
+import { DatabaseErrorScreen } from '../recovery/DatabaseErrorScreen.tsx';
+import { Appearance } from './Appearance.tsx';
 
-type AppearanceProps = PropsWithChildren<Partial<Pick<ProfileFields, 'locale' | 'theme'>>>;
-
-function Appearance({ locale = 'system', theme = 'system', children }: AppearanceProps): ReactNode {
-  const { deviceLocale } = useServices();
+function SignedOutProviders({ children }: PropsWithChildren): ReactNode {
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }),
+  );
+  const [language, setLanguage] = useState<Language>();
   return (
-    <LocaleProvider locale={resolveLocale(locale, deviceLocale.getLanguageTags())}>
-      <UiProvider themePreference={theme}>{children}</UiProvider>
-    </LocaleProvider>
+    <QueryClientProvider client={queryClient}>
+      <SignInLanguageContext value={{ language, setLanguage }}>
+        <Appearance locale={language}>{children}</Appearance>
+      </SignInLanguageContext>
+    </QueryClientProvider>
   );
 }
 
 function ProfileAppearance({ children }: PropsWithChildren): ReactNode {
-  const { data: profile, isPending } = useDatabaseQuery(PROFILE_QUERY);
-  if (isPending) return null;
+  const { data: profile, isFetched } = useDatabaseQuery(PROFILE_QUERY);
+  if (!isFetched) return null;
   return (
     <Appearance locale={profile?.locale} theme={profile?.theme}>
       {children}
@@ -42,17 +46,23 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
     return () => void store.unload();
   }, [store]);
 
-  if (state.status === 'failed') throw state.error;
   return (
     <AccountStoreContext value={store}>
-      {state.status === 'signedOut' && <Appearance>{children}</Appearance>}
-      {state.status === 'signedIn' && (
-        <AccountContext key={state.account.instanceId} value={state.account}>
-          <QueryClientProvider client={state.account.queryClient}>
-            <ProfileAppearance>{children}</ProfileAppearance>
-          </QueryClientProvider>
-        </AccountContext>
-      )}
+      <PendingLinkProvider>
+        {state.status === 'failed' && (
+          <Appearance>
+            <DatabaseErrorScreen />
+          </Appearance>
+        )}
+        {state.status === 'signedOut' && <SignedOutProviders>{children}</SignedOutProviders>}
+        {state.status === 'signedIn' && (
+          <AccountContext key={state.account.instanceId} value={state.account}>
+            <QueryClientProvider client={state.account.queryClient}>
+              <ProfileAppearance>{children}</ProfileAppearance>
+            </QueryClientProvider>
+          </AccountContext>
+        )}
+      </PendingLinkProvider>
     </AccountStoreContext>
   );
 }

@@ -4,9 +4,13 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { TabBar } from '../../ui/TabBar.tsx';
+import { READABLE_WIDTH, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { ScreenErrorBoundary } from '../recovery/RenderErrorScreen.tsx';
 import { SessionOffers } from '../session/SessionOffers.tsx';
+import { SyncIndicator } from './SyncIndicator.tsx';
 
 const TABS = [
   { name: 'index', titleKey: 'common.tab.library', TabIcon: Library },
@@ -20,8 +24,12 @@ export function MainTabs(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       tabBar={(props) => (
         <>
+          <View style={READABLE_WIDTH}>
+            <SyncIndicator style={styles.syncIndicator} />
+          </View>
           <SessionOffers />
           <TabBar {...props} />
         </>
@@ -40,3 +48,7 @@ export function MainTabs(): ReactElement {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  syncIndicator: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.sm },
+});

@@ -1,1 +1,31 @@
-export const authMessages = {};
+export const authMessages = {
+  'auth.headline': '[G]The whole [D/F#]band\n[Em7]on the same\n[C(add9)]page.',
+  'auth.email': 'Email',
+  'auth.email.placeholder': 'you@example.com',
+  'auth.email.invalid': 'Enter an address like you@example.com',
+  'auth.email.submit': 'Send me a code',
+  'auth.email.hint': 'No password. We email you a one-time code.',
+  'auth.code': 'Code',
+  'auth.code.title': 'Check your email',
+  'auth.code.sentTo': 'Enter the code we sent to',
+  'auth.code.hint': 'It works for 10 minutes. Not there? Look in your spam folder.',
+  'auth.code.incomplete': 'The code has {length, number} letters and numbers',
+  'auth.code.paste': 'Paste code',
+  'auth.code.notInClipboard': 'Copy the code from the email first',
+  'auth.code.submit': 'Sign in',
+  'auth.code.resend': 'Send a new code',
+  'auth.code.resent': 'New code sent. Earlier ones no longer work.',
+  'auth.error.wrongCode': 'That code is not right. Check the latest email and try again.',
+  'auth.error.expiredCode': 'That code has expired or was tried too many times. Send a new one.',
+  'auth.error.rateLimited':
+    'Too many tries. Wait {minuteCount, plural, one {# minute} other {# minutes}} and try again.',
+  'auth.error.offline': 'No connection. Check your internet and try again.',
+  'auth.error.timeout': 'The server took too long to answer. Please try again.',
+  'auth.error.server': 'Something went wrong on our side. Please try again.',
+  'auth.name': 'Your name',
+  'auth.name.title': 'What should we call you?',
+  'auth.name.hint': 'Your bandmates see this name, never your email.',
+  'auth.expired.title': 'Sign in again',
+  'auth.expired.message':
+    'Your sign-in has expired. Your songs and changes are safe on this phone, and sync once you are back in.',
+};

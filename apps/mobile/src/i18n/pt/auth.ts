@@ -1,3 +1,33 @@
 import type { authMessages as englishMessages } from '../en/auth.ts';
 
-export const authMessages: typeof englishMessages = {};
+export const authMessages: typeof englishMessages = {
+  'auth.headline': '[G]A banda [D/F#]toda\n[Em7]no mesmo\n[C(add9)]tom.',
+  'auth.email': 'E-mail',
+  'auth.email.placeholder': 'voce@exemplo.com',
+  'auth.email.invalid': 'Digite um endereço como voce@exemplo.com',
+  'auth.email.submit': 'Receber um código',
+  'auth.email.hint': 'Sem senha. Enviamos um código por e-mail.',
+  'auth.code': 'Código',
+  'auth.code.title': 'Confira seu e-mail',
+  'auth.code.sentTo': 'Digite o código que enviamos para',
+  'auth.code.hint': 'Ele vale por 10 minutos. Não chegou? Olhe na caixa de spam.',
+  'auth.code.incomplete': 'O código tem {length, number} letras e números',
+  'auth.code.paste': 'Colar código',
+  'auth.code.notInClipboard': 'Copie antes o código do e-mail',
+  'auth.code.submit': 'Entrar',
+  'auth.code.resend': 'Enviar novo código',
+  'auth.code.resent': 'Novo código enviado. Os anteriores não valem mais.',
+  'auth.error.wrongCode': 'Código incorreto. Confira o e-mail mais recente e tente de novo.',
+  'auth.error.expiredCode': 'O código expirou ou teve tentativas demais. Peça um novo.',
+  'auth.error.rateLimited':
+    'Muitas tentativas. Espere {minuteCount, plural, =0 {um instante} one {# minuto} other {# minutos}} e tente de novo.',
+  'auth.error.offline': 'Sem conexão. Confira a internet e tente de novo.',
+  'auth.error.timeout': 'O servidor demorou para responder. Tente de novo.',
+  'auth.error.server': 'Algo deu errado do nosso lado. Tente de novo.',
+  'auth.name': 'Seu nome',
+  'auth.name.title': 'Como podemos chamar você?',
+  'auth.name.hint': 'Quem toca com você vê este nome, nunca o seu e-mail.',
+  'auth.expired.title': 'Entre de novo',
+  'auth.expired.message':
+    'Seu acesso expirou. Suas músicas e alterações estão guardadas neste celular e sincronizam assim que você entrar.',
+};

@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/LoadingState.tsx';
+export { SettingsScreen as default } from '../../../features/settings/SettingsScreen.tsx';

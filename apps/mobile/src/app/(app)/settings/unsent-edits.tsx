@@ -1,0 +1,1 @@
+export { UnsentEditsScreen as default } from '../../../features/recovery/UnsentEditsScreen.tsx';

@@ -1,0 +1,100 @@
+import type { AuthTokenResponse } from '@setlist/protocol';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { useCodeForm } from './use-code-form.ts';
+
+interface CodeStepProps {
+  email: string;
+  onSignIn: (response: AuthTokenResponse) => void;
+  onCancel: () => void;
+}
+
+export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactElement {
+  const translate = useTranslate();
+  const form = useCodeForm(email, onSignIn);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onCancel();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onCancel]);
+
+  const header = (
+    <View style={styles.header}>
+      <Button variant="text" label={translate('common.cancel')} onPress={onCancel} />
+    </View>
+  );
+  const resendButton = (
+    <Button
+      variant={form.isCodeExpired ? 'filled' : 'text'}
+      label={translate('auth.code.resend')}
+      isLoading={form.isResending}
+      isDisabled={form.isSubmitting}
+      onPress={form.resendCode}
+    />
+  );
+  const submitButton = (
+    <Button
+      label={translate(form.canRetry ? 'common.retry' : 'auth.code.submit')}
+      isLoading={form.isSubmitting}
+      onPress={form.submitCode}
+    />
+  );
+  return (
+    <Screen isScrollable header={header} footer={form.isCodeExpired ? resendButton : submitButton}>
+      <ScreenTitle title={translate('auth.code.title')} />
+      <Text color="textMuted">
+        {translate('auth.code.sentTo')} <Text preset="bodyStrong">{email}</Text>
+      </Text>
+      <TextField
+        label={translate('auth.code')}
+        placeholder="•••• ••••"
+        hint={translate('auth.code.hint')}
+        error={form.errorMessage}
+        value={form.text}
+        onChangeText={form.changeText}
+        onSubmitEditing={form.submitCode}
+        autoFocus
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="go"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        trailing={
+          <IconButton
+            icon={ClipboardPaste}
+            color="accent"
+            label={translate('auth.code.paste')}
+            onPress={form.pasteCode}
+            style={styles.pasteButton}
+          />
+        }
+        style={styles.input}
+        containerStyle={styles.field}
+      />
+      {form.isResent && <Banner tone="positive" message={translate('auth.code.resent')} />}
+      {!form.isCodeExpired && <View style={styles.link}>{resendButton}</View>}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-start', paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  field: { marginTop: SPACING.xxl, marginBottom: SPACING.md },
+  input: { minHeight: 64, fontFamily: FONT_FAMILIES.monospace, fontSize: 26, letterSpacing: 3 },
+  pasteButton: { marginRight: SPACING.sm },
+  link: { alignItems: 'flex-start' },
+});

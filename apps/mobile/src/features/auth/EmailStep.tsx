@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInCodeRequestSchema } from '@setlist/protocol';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { FormTextField } from '../../ui/FormTextField.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { describeAuthError } from './auth-errors.ts';
+import { useCodeRequest } from './use-code-request.ts';
+
+const emailFormSchema = signInCodeRequestSchema.pick({ email: true });
+
+interface EmailStepProps {
+  initialEmail: string;
+  header: ReactNode;
+  introduction: ReactNode;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, header, introduction, onCodeSent }: EmailStepProps): ReactElement {
+  const translate = useTranslate();
+  const codeRequest = useCodeRequest();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const submitForm = handleSubmit(({ email }) => {
+    if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+  });
+
+  const footer = (
+    <>
+      {codeRequest.error && (
+        <Banner tone="danger" message={describeAuthError(codeRequest.error, translate)} />
+      )}
+      <Button
+        label={translate(codeRequest.error ? 'common.retry' : 'auth.email.submit')}
+        isLoading={codeRequest.isPending}
+        onPress={submitForm}
+      />
+      <Text preset="secondary" color="textMuted" style={styles.hint}>
+        {translate('auth.email.hint')}
+      </Text>
+    </>
+  );
+  return (
+    <Screen isScrollable header={header} footer={footer} contentStyle={styles.content}>
+      {introduction}
+      <FormTextField
+        control={control}
+        name="email"
+        label={translate('auth.email')}
+        placeholder={translate('auth.email.placeholder')}
+        invalidMessage={translate('auth.email.invalid')}
+        icon={Mail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submitForm()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingBottom: 0 },
+  hint: { textAlign: 'center' },
+});

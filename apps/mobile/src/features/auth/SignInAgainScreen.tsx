@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useAccount } from '../account/account-context.ts';
+import { SignInSteps } from './SignInSteps.tsx';
+
+/** Replaces an expired token. The open account stays usable until a sign-in succeeds. */
+export function SignInAgainScreen(): ReactElement {
+  const translate = useTranslate();
+  const { email } = useAccount();
+  return (
+    <SignInSteps
+      initialEmail={email}
+      header={<StackHeader fallbackHref="/" />}
+      introduction={
+        <ScreenTitle title={translate('auth.expired.title')} subtitle={translate('auth.expired.message')} />
+      }
+    />
+  );
+}

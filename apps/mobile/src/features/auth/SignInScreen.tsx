@@ -1,0 +1,41 @@
+import { Redirect } from 'expo-router';
+import { use, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLocale, useTranslate } from '../../i18n/use-translate.ts';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { Headline } from './Headline.tsx';
+import { SignInLanguageContext } from './sign-in-language.ts';
+import { SignInSteps } from './SignInSteps.tsx';
+
+const LANGUAGES = ['pt', 'en'] as const;
+
+export function SignInScreen(): ReactElement {
+  const translate = useTranslate();
+  const locale = useLocale();
+  const languageChoice = use(SignInLanguageContext);
+  const isSignedIn = languageChoice === undefined;
+  if (isSignedIn) return <Redirect href="/" />;
+
+  const languagePicker = (
+    <SegmentedControl
+      label={translate('settings.language')}
+      options={LANGUAGES.map((value) => ({
+        value,
+        label: value.toUpperCase(),
+        accessibilityLabel: translate(`settings.language.${value}`),
+      }))}
+      value={locale}
+      onChange={languageChoice.setLanguage}
+      style={styles.languagePicker}
+    />
+  );
+  return (
+    <SignInSteps header={languagePicker} introduction={<Headline />} language={languageChoice.language} />
+  );
+}
+
+const styles = StyleSheet.create({
+  languagePicker: { alignSelf: 'flex-end', marginTop: SPACING.sm, marginRight: SCREEN_MARGIN },
+});

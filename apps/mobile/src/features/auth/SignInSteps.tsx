@@ -1,0 +1,44 @@
+import type { Language } from '@setlist/protocol';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { useAccountStore } from '../account/account-context.ts';
+import { CodeStep } from './CodeStep.tsx';
+import { EmailStep } from './EmailStep.tsx';
+
+interface SignInStepsProps {
+  /** The header of the email step. */
+  header: ReactNode;
+  /** The content above the email field. */
+  introduction: ReactNode;
+  initialEmail?: string;
+  /** The language that the user picked, if they did. */
+  language?: Language;
+}
+
+export function SignInSteps({
+  header,
+  introduction,
+  initialEmail = '',
+  language,
+}: SignInStepsProps): ReactElement {
+  const store = useAccountStore();
+  const [{ step, email }, setProgress] = useState({ step: 'email', email: initialEmail });
+
+  if (step === 'code') {
+    return (
+      <CodeStep
+        email={email}
+        onSignIn={(response) => store.signIn(response, language)}
+        onCancel={() => setProgress({ step: 'email', email })}
+      />
+    );
+  }
+  return (
+    <EmailStep
+      initialEmail={email}
+      header={header}
+      introduction={introduction}
+      onCodeSent={(recipient) => setProgress({ step: 'code', email: recipient })}
+    />
+  );
+}

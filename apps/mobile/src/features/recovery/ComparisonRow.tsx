@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../ui/tokens.ts';
+
+/** Narrower than the screen margin, which the text reaches with `CELL_PADDING`. */
+export const COMPARISON_MARGIN = 10;
+const CELL_PADDING = 10;
+const COLUMN_GAP = SPACING.xs;
+const SIDES = ['current', 'other'] as const;
+
+export type Side = (typeof SIDES)[number];
+
+/** Returns the width that the content of one cell has. */
+export function useCellWidth(): number {
+  const insets = useSafeAreaInsets();
+  const screenWidth = Math.min(useWindowDimensions().width - insets.left - insets.right, MAX_CONTENT_WIDTH);
+  return (screenWidth - 2 * COMPARISON_MARGIN - COLUMN_GAP) / 2 - 2 * CELL_PADDING;
+}
+
+interface ComparisonRowProps {
+  isDifferent?: boolean;
+  renderCell: (side: Side) => ReactNode;
+}
+
+/** Two cells side by side. A difference has a tint, a rule and a label for screen readers. */
+export function ComparisonRow({ isDifferent = false, renderCell }: ComparisonRowProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  return (
+    <View style={styles.row}>
+      {SIDES.map((side) => (
+        <View
+          key={side}
+          testID={isDifferent ? `difference-${side}` : undefined}
+          style={[styles.cell, isDifferent && styles.differentCell]}
+        >
+          {isDifferent && (
+            <View
+              accessible
+              role="img"
+              aria-label={translate(`recovery.conflict.${side}.difference`)}
+              style={styles.rule}
+            />
+          )}
+          {renderCell(side)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: COLUMN_GAP },
+  cell: { flex: 1, paddingHorizontal: CELL_PADDING },
+  differentCell: {
+    marginVertical: SPACING.xs,
+    paddingVertical: 6,
+    borderTopRightRadius: RADIUS.badge,
+    borderBottomRightRadius: RADIUS.badge,
+    backgroundColor: colors.accentMuted,
+  },
+  rule: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.accent },
+}));

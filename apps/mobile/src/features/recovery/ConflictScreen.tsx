@@ -1,0 +1,119 @@
+import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { songConflicts, songs } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { useConfirm } from '../../ui/use-confirm.ts';
+import { useGoBack } from '../../ui/use-go-back.ts';
+import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { readConflict, type Conflict } from './conflict-queries.ts';
+import { buildResolutionMutations, type Resolution } from './conflict-resolution.ts';
+import { SheetComparison } from './SheetComparison.tsx';
+
+function ResolutionButtons({
+  conflict,
+  onResolved,
+}: {
+  conflict: Conflict;
+  onResolved: () => void;
+}): ReactElement {
+  const translate = useTranslate();
+  const confirmAction = useConfirm();
+  const commitMutations = useCommitMutations();
+  const { ids } = useServices();
+
+  async function confirmResolution(resolution: Resolution): Promise<boolean> {
+    if (resolution === 'both') return true;
+    return confirmAction({
+      title: translate('recovery.conflict.confirm.title'),
+      message: translate(`recovery.conflict.confirm.${resolution}`),
+      confirmLabel: translate(`recovery.conflict.keep.${resolution}`),
+    });
+  }
+
+  const { mutate: resolveConflict, isPending } = useMutation({
+    mutationFn: async (resolution: Resolution) => {
+      if (!(await confirmResolution(resolution))) return;
+      const copy = { songId: ids.createId(), titleSuffix: translate('recovery.conflict.copySuffix') };
+      if (!(await commitMutations(...buildResolutionMutations(conflict, resolution, copy)))) return;
+      showToast(translate(`recovery.conflict.kept.${resolution}`));
+      onResolved();
+    },
+  });
+
+  return (
+    <>
+      <View style={styles.sideButtons}>
+        {(['current', 'other'] as const).map((side) => (
+          <Button
+            key={side}
+            variant="muted"
+            size="compact"
+            label={translate(`recovery.conflict.keep.${side}`)}
+            isDisabled={isPending}
+            onPress={() => resolveConflict(side)}
+            style={styles.sideButton}
+          />
+        ))}
+      </View>
+      <Button
+        label={translate('recovery.conflict.keep.both')}
+        isDisabled={isPending}
+        onPress={() => resolveConflict('both')}
+      />
+    </>
+  );
+}
+
+export function ConflictScreen(): ReactElement {
+  const translate = useTranslate();
+  const goBack = useGoBack('/');
+  const { conflictId } = useLocalSearchParams<{ conflictId: string }>();
+  const query = useDatabaseQuery({
+    key: ['conflict', conflictId],
+    tables: [songConflicts, songs],
+    read: (executor) => readConflict(executor, conflictId),
+  });
+
+  function renderContent(): ReactElement {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (query.isPending) return <LoadingState />;
+    if (query.data) return <SheetComparison conflict={query.data} />;
+    return (
+      <EmptyState
+        tone="positive"
+        icon={CircleCheck}
+        title={translate('recovery.conflict.resolved.title')}
+        message={translate('recovery.conflict.resolved.message')}
+      >
+        <Button label={translate('common.done')} onPress={goBack} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader fallbackHref="/" title={translate('recovery.conflict.title')} />}
+      footer={query.data && <ResolutionButtons conflict={query.data} onResolved={goBack} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideButtons: { flexDirection: 'row', gap: 10 },
+  sideButton: { flex: 1, paddingHorizontal: 0 },
+});

@@ -1,0 +1,83 @@
+import { LIMITS } from '@setlist/protocol';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { songs } from '../../database/view-tables.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { List } from '../../ui/List.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { listDeletedSongs, type DeletedSong } from './deleted-song-queries.ts';
+
+function DeletedSongRow({ song }: { song: DeletedSong }): ReactElement {
+  const translate = useTranslate();
+  const commitMutations = useCommitMutations();
+  const { id: songId, title, artistName, remainingDayCount } = song;
+
+  async function restoreSong(): Promise<void> {
+    if (await commitMutations({ name: 'restoreSong', songId })) {
+      showToast(translate('recovery.deleted.restored', { title }));
+    }
+  }
+
+  const remainingDays = translate('recovery.deleted.daysLeft', { dayCount: remainingDayCount });
+  return (
+    <ListRow
+      title={title}
+      subtitle={artistName ? `${remainingDays} · ${artistName}` : remainingDays}
+      trailing={
+        <Button
+          variant="text"
+          label={translate('recovery.deleted.restore')}
+          accessibilityLabel={translate('recovery.deleted.restoreSong', { title })}
+          onPress={restoreSong}
+        />
+      }
+    />
+  );
+}
+
+export function RecentlyDeletedScreen(): ReactElement {
+  const translate = useTranslate();
+  const query = useDatabaseQuery({ key: ['deletedSongs'], tables: [songs], read: listDeletedSongs });
+  const hint = translate('recovery.deleted.hint', { dayCount: LIMITS.songRestoreDays });
+
+  function renderContent(): ReactElement {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (!query.data) return <LoadingState />;
+    if (query.data.length === 0) {
+      return <EmptyState icon={ArchiveRestore} title={translate('recovery.deleted.empty')} message={hint} />;
+    }
+    return (
+      <List
+        data={query.data}
+        ListHeaderComponent={
+          <Text color="textMuted" style={styles.hint}>
+            {hint}
+          </Text>
+        }
+        keyExtractor={(song) => song.id}
+        renderItem={({ item }) => <DeletedSongRow song={item} />}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader fallbackHref="/settings" title={translate('recovery.deleted.title')} />}>
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingVertical: SPACING.sm } });

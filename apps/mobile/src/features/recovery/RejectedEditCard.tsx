@@ -1,0 +1,107 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { showToast } from '../../ui/toast.ts';
+import { RADIUS, SPACING } from '../../ui/tokens.ts';
+import { useConfirm } from '../../ui/use-confirm.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { deleteRejectedEdit, type RejectedEdit } from './unsent-queries.ts';
+import { useFormatEditTime } from './use-format-edit-time.ts';
+
+const EXCERPT_LINE_COUNT = 4;
+
+export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const formatEditTime = useFormatEditTime();
+  const confirmAction = useConfirm();
+  const reportWriteFailure = useReportWriteFailure();
+  const { ids } = useServices();
+  const { database, sync } = useAccount();
+  const title = edit.fields.title || translate('recovery.rejected.untitled');
+  const excerptLines = edit.fields.body
+    .split('\n')
+    .filter((line) => line.trim() !== '')
+    .slice(0, EXCERPT_LINE_COUNT);
+
+  function deleteEdit(): Promise<void> {
+    return database.write((executor) => deleteRejectedEdit(executor, edit.mutationId));
+  }
+
+  const save = useMutation({
+    mutationFn: async () => {
+      const fields = { ...edit.fields, title };
+      await sync.commitMutations([{ name: 'createSong', songId: ids.createId(), source: 'manual', fields }]);
+      await deleteEdit();
+    },
+    onSuccess: () => showToast(translate('recovery.rejected.saved', { title })),
+    onError: reportWriteFailure,
+  });
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: translate('recovery.rejected.discard.title', { title }),
+      message: translate('recovery.rejected.discard.message'),
+      confirmLabel: translate('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteEdit().catch(reportWriteFailure);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text preset="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text preset="secondary" color="textMuted">
+          {formatEditTime(edit.editedAt)}
+        </Text>
+        <Text preset="secondary" color="danger">
+          {translate(`recovery.rejected.reason.${edit.rejection}`)}
+        </Text>
+      </View>
+      {excerptLines.length > 0 && (
+        <View style={styles.excerpt}>
+          {excerptLines.map((line, index) => (
+            <Text key={index} preset="monospace" numberOfLines={1}>
+              {line.replaceAll(' ', '\u00a0')}
+            </Text>
+          ))}
+        </View>
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant="muted"
+          size="compact"
+          label={translate('recovery.rejected.save')}
+          isLoading={save.isPending}
+          onPress={save.mutate}
+          style={styles.action}
+        />
+        <Button
+          variant="danger"
+          size="compact"
+          label={translate('common.discard.confirm')}
+          onPress={confirmDiscard}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: SPACING.md, marginBottom: SPACING.md },
+  excerpt: { padding: SPACING.md, borderRadius: RADIUS.badge, backgroundColor: colors.background },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,84 @@
+import { buildDisplayLines, parseSheet } from '@setlist/chords';
+import type { Sheet } from '@setlist/protocol';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { getSectionNames } from '../sheet/chord-sheet/use-sheet-layout.ts';
+import { compareSheets } from './compare-sheets.ts';
+import { COMPARISON_MARGIN, ComparisonRow } from './ComparisonRow.tsx';
+import type { Conflict } from './conflict-queries.ts';
+import { HunkRow } from './HunkRow.tsx';
+
+const COLUMN_TITLES_INDEX = 1;
+
+function describeKey({ originalKey, writtenCapoFret }: Sheet, translate: Translate): string {
+  const key = originalKey
+    ? translate('recovery.conflict.key', { key: originalKey })
+    : translate('recovery.conflict.noKey');
+  return writtenCapoFret === 0
+    ? key
+    : `${key} · ${translate('recovery.conflict.capo', { fret: writtenCapoFret })}`;
+}
+
+export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const hunks = useMemo(() => {
+    const options = { sectionNames: getSectionNames(translate) };
+    return compareSheets(
+      buildDisplayLines(parseSheet(song.body), options),
+      buildDisplayLines(parseSheet(otherSheet.body), options),
+    );
+  }, [song.body, otherSheet.body, translate]);
+  const keys = { current: describeKey(song, translate), other: describeKey(otherSheet, translate) };
+  const isKeyDifferent = keys.current !== keys.other;
+  const differenceCount = hunks.filter((hunk) => hunk.isDifferent).length + Number(isKeyDifferent);
+
+  return (
+    <ScrollView
+      stickyHeaderIndices={[COLUMN_TITLES_INDEX]}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.summary}>
+        <Text role="heading" preset="title" numberOfLines={2}>
+          {song.title}
+        </Text>
+        <Text preset="secondary" color="textMuted">
+          {translate('recovery.conflict.differenceCount', { count: differenceCount })}
+        </Text>
+      </View>
+      <View style={styles.columnTitles}>
+        <ComparisonRow
+          renderCell={(side) => <Text preset="bodyStrong">{translate(`recovery.conflict.${side}`)}</Text>}
+        />
+      </View>
+      <View style={styles.keys}>
+        <ComparisonRow
+          isDifferent={isKeyDifferent}
+          renderCell={(side) => <Text preset="secondary">{keys[side]}</Text>}
+        />
+      </View>
+      {hunks.map((hunk, index) => (
+        <HunkRow key={index} hunk={hunk} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  content: { paddingHorizontal: COMPARISON_MARGIN, paddingBottom: SPACING.lg },
+  summary: { gap: 2, paddingHorizontal: SCREEN_MARGIN - COMPARISON_MARGIN, paddingVertical: SPACING.sm },
+  columnTitles: {
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  keys: { paddingVertical: SPACING.sm },
+}));

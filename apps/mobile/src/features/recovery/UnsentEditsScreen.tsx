@@ -1,0 +1,115 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ReactElement } from 'react';
+
+import type { Executor } from '../../database/database.ts';
+import { outbox, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
+import type { MessageKey } from '../../i18n/messages.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { List } from '../../ui/List.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useSyncStatus } from '../account/use-sync-status.ts';
+import { RejectedEditCard } from './RejectedEditCard.tsx';
+import { SyncRetry } from './SyncRetry.tsx';
+import {
+  listRejectedEdits,
+  listUnsentMutations,
+  type RejectedEdit,
+  type UnsentMutation,
+} from './unsent-queries.ts';
+import { useFormatEditTime } from './use-format-edit-time.ts';
+
+type Row =
+  | { kind: 'header'; titleKey: MessageKey; rowCount: number }
+  | ({ kind: 'rejectedEdit' } & RejectedEdit)
+  | ({ kind: 'mutation' } & UnsentMutation);
+
+function buildSection(titleKey: MessageKey, rows: Row[]): Row[] {
+  return rows.length === 0 ? [] : [{ kind: 'header', titleKey, rowCount: rows.length }, ...rows];
+}
+
+async function readRows(executor: Executor): Promise<Row[]> {
+  const edits = await listRejectedEdits(executor);
+  const mutations = await listUnsentMutations(executor);
+  return [
+    ...buildSection(
+      'recovery.rejected.section',
+      edits.map((edit) => ({ kind: 'rejectedEdit', ...edit })),
+    ),
+    ...buildSection(
+      'recovery.unsent.waiting',
+      mutations.map((mutation) => ({ kind: 'mutation', ...mutation })),
+    ),
+  ];
+}
+
+function MutationRow({ mutation }: { mutation: UnsentMutation }): ReactElement {
+  const translate = useTranslate();
+  const formatEditTime = useFormatEditTime();
+  const action = translate(`recovery.mutation.${mutation.name}`);
+  const time = formatEditTime(mutation.createdAt);
+  if (!mutation.targetName) return <ListRow title={action} subtitle={time} />;
+  return <ListRow title={mutation.targetName} subtitle={`${action} · ${time}`} />;
+}
+
+function UnsentRow({ row }: { row: Row }): ReactElement {
+  const translate = useTranslate();
+  switch (row.kind) {
+    case 'header':
+      return <SectionHeader title={translate(row.titleKey)} detail={String(row.rowCount)} />;
+    case 'rejectedEdit':
+      return <RejectedEditCard edit={row} />;
+    case 'mutation':
+      return <MutationRow mutation={row} />;
+  }
+}
+
+export function UnsentEditsScreen(): ReactElement {
+  const translate = useTranslate();
+  const { failure } = useSyncStatus();
+  // The view tables that `readRows` joins change only together with `outbox` or `serverDocuments`.
+  const query = useDatabaseQuery({
+    key: ['unsentEdits'],
+    tables: [outbox, serverDocuments, rejectedSongEdits],
+    read: readRows,
+  });
+  const hasMutations = query.data?.some((row) => row.kind === 'mutation');
+
+  function renderContent(): ReactElement {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (!query.data) return <LoadingState />;
+    if (query.data.length === 0) {
+      return (
+        <EmptyState
+          tone="positive"
+          icon={CloudCheck}
+          title={translate('recovery.unsent.empty.title')}
+          message={translate('recovery.unsent.empty.message')}
+        />
+      );
+    }
+    return (
+      <List
+        data={query.data}
+        keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
+        getItemType={(row) => row.kind}
+        renderItem={({ item }) => <UnsentRow row={item} />}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader fallbackHref="/settings" title={translate('recovery.unsent.title')} />}
+      footer={hasMutations && failure && <SyncRetry failure={failure} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { MutationName, RejectionCode, SongFields } from '@setlist/protocol';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Executor } from '../../database/database.ts';
+import { songDrafts } from '../../database/local-tables.ts';
+import { outbox, outboxDocuments, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
+import { artists, bands, setlists, songs } from '../../database/view-tables.ts';
+
+/** The work that exists only on this phone. */
+export interface UnsentCounts {
+  mutationCount: number;
+  draftCount: number;
+  rejectedEditCount: number;
+}
+
+export interface UnsentMutation {
+  mutationId: string;
+  name: MutationName;
+  createdAt: number;
+  /** The title or name of what the mutation changes, if it has one. */
+  targetName: string | null;
+}
+
+export interface RejectedEdit {
+  mutationId: string;
+  rejection: RejectionCode;
+  editedAt: number;
+  fields: SongFields;
+}
+
+export async function countUnsentWork(executor: Executor): Promise<UnsentCounts> {
+  return {
+    mutationCount: await executor.$count(outbox),
+    draftCount: await executor.$count(songDrafts),
+    rejectedEditCount: await executor.$count(rejectedSongEdits),
+  };
+}
+
+function extractMutationField<Value>(path: string): SQL<Value> {
+  return sql`json_extract(${outbox.mutation}, ${`$.${path}`})`;
+}
+
+/** Returns the outbox, newest first, without loading song bodies. */
+export async function listUnsentMutations(executor: Executor): Promise<UnsentMutation[]> {
+  // A deleted setlist, band or artist has no view row, so its name comes from the server's copy.
+  const serverName = executor
+    .select({ name: sql`json_extract(${serverDocuments.document}, '$.content.name')` })
+    .from(outboxDocuments)
+    .innerJoin(serverDocuments, eq(serverDocuments.documentId, outboxDocuments.documentId))
+    .where(eq(outboxDocuments.mutationId, outbox.mutationId));
+  const candidateNames = [
+    songs.title,
+    setlists.name,
+    bands.name,
+    artists.name,
+    extractMutationField('fields.name'),
+    extractMutationField('document.content.title'),
+    serverName,
+  ];
+  return executor
+    .select({
+      mutationId: outbox.mutationId,
+      name: outbox.name,
+      createdAt: extractMutationField<number>('createdAt'),
+      targetName: sql<string | null>`coalesce(${sql.join(candidateNames, sql`, `)})`,
+    })
+    .from(outbox)
+    .leftJoin(songs, eq(songs.id, extractMutationField('songId')))
+    .leftJoin(setlists, eq(setlists.id, extractMutationField('setlistId')))
+    .leftJoin(bands, eq(bands.id, extractMutationField('bandId')))
+    .leftJoin(artists, eq(artists.id, extractMutationField('artistId')))
+    .orderBy(desc(outbox.sequence));
+}
+
+/** Returns the rejected song edits, newest first. An artist that no longer exists is removed from `fields`. */
+export async function listRejectedEdits(executor: Executor): Promise<RejectedEdit[]> {
+  const rows = await executor
+    .select({ edit: rejectedSongEdits, artistId: artists.id })
+    .from(rejectedSongEdits)
+    .leftJoin(artists, eq(artists.id, sql`json_extract(${rejectedSongEdits.fields}, '$.artistId')`))
+    .orderBy(desc(rejectedSongEdits.editedAt));
+  return rows.map(({ edit, artistId }) => ({ ...edit, fields: { ...edit.fields, artistId } }));
+}
+
+export async function deleteRejectedEdit(executor: Executor, mutationId: string): Promise<void> {
+  await executor.delete(rejectedSongEdits).where(eq(rejectedSongEdits.mutationId, mutationId));
+}

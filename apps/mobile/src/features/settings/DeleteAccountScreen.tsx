@@ -1,0 +1,99 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Library from 'lucide-react-native/icons/library';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Music from 'lucide-react-native/icons/music';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { IconBadge } from '../../ui/Badge.tsx';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useConfirm } from '../../ui/use-confirm.ts';
+import { useAccount, useAccountStore } from '../account/account-context.ts';
+import { describeAuthError, hasErrorCode } from '../auth/auth-errors.ts';
+import { useBands } from '../bands/use-bands.ts';
+
+const CONSEQUENCES = [
+  { name: 'library', icon: Library, tone: 'danger' },
+  { name: 'bands', icon: Users, tone: 'danger' },
+  { name: 'sharedSongs', icon: Music, tone: 'danger' },
+  { name: 'setlists', icon: ListMusic, tone: 'neutral' },
+] as const;
+
+function DeletionErrorBanner({ error }: { error: Error }): ReactElement {
+  const translate = useTranslate();
+  if (!hasErrorCode(error, 'unauthorized')) {
+    return <Banner tone="danger" message={describeAuthError(error, translate)} />;
+  }
+  return (
+    <Banner
+      tone="danger"
+      message={translate('settings.deleteAccount.error.unauthorized')}
+      action={{ label: translate('auth.code.submit'), onPress: () => router.navigate('/sign-in-again') }}
+    />
+  );
+}
+
+export function DeleteAccountScreen(): ReactElement {
+  const translate = useTranslate();
+  const confirmAction = useConfirm();
+  const { backend } = useServices();
+  const store = useAccountStore();
+  const { authToken, email, userId } = useAccount();
+  const ownedBands = useBands().data?.filter((band) => band.ownerId === userId) ?? [];
+  const bandValues = { count: ownedBands.length, names: ownedBands.map((band) => band.name).join(', ') };
+  const deletion = useMutation({
+    mutationFn: async () => {
+      await backend.deleteAccount(authToken);
+      await store.signOut();
+    },
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: translate('settings.deleteAccount.confirm.title'),
+      message: translate('settings.deleteAccount.intro', { email }),
+      requiredText: translate('settings.deleteAccount.confirm.word'),
+      confirmLabel: translate('settings.deleteAccount.confirm.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  const footer = (
+    <>
+      {deletion.error && <DeletionErrorBanner error={deletion.error} />}
+      <Button
+        variant="danger"
+        label={translate('settings.deleteAccount.action')}
+        isLoading={deletion.isPending}
+        onPress={confirmDeletion}
+      />
+    </>
+  );
+  return (
+    <Screen isScrollable header={<StackHeader fallbackHref="/settings" />} footer={footer}>
+      <ScreenTitle
+        title={translate('settings.deleteAccount')}
+        subtitle={translate('settings.deleteAccount.intro', { email })}
+      />
+      {CONSEQUENCES.map(({ name, icon, tone }) => (
+        <ListRow
+          key={name}
+          leading={<IconBadge icon={icon} tone={tone} />}
+          title={translate(`settings.deleteAccount.${name}.title`)}
+          subtitle={translate(`settings.deleteAccount.${name}.message`, bandValues)}
+          maxLineCount={0}
+          hasDivider={false}
+        />
+      ))}
+    </Screen>
+  );
+}

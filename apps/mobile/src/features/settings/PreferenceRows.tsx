@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { useProfile, useUpdateProfile } from '../account/use-profile.ts';
+import { ControlRow } from './ControlRow.tsx';
+import { ThemePicker } from './ThemePicker.tsx';
+
+const LOCALE_PREFERENCES = ['system', 'pt', 'en'] as const;
+
+export function ThemeRow(): ReactElement {
+  const translate = useTranslate();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+  return (
+    <ControlRow title={translate('settings.theme')}>
+      <ThemePicker value={profile.theme} onChange={(theme) => updateProfile({ theme })} />
+    </ControlRow>
+  );
+}
+
+export function LanguageRow(): ReactElement {
+  const translate = useTranslate();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+  return (
+    <ControlRow title={translate('settings.language')}>
+      <SegmentedControl
+        label={translate('settings.language')}
+        options={LOCALE_PREFERENCES.map((value) => ({
+          value,
+          label: translate(`settings.language.${value}`),
+        }))}
+        value={profile.locale}
+        onChange={(locale) => updateProfile({ locale })}
+      />
+    </ControlRow>
+  );
+}
+
+export function AccidentalsRow(): ReactElement {
+  const translate = useTranslate();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+  return (
+    <ControlRow title={translate('settings.accidentals')} subtitle={translate('settings.accidentals.hint')}>
+      <SegmentedControl
+        label={translate('settings.accidentals')}
+        options={[
+          { value: false, label: `${translate('settings.accidentals.sharps')} · F#` },
+          { value: true, label: `${translate('settings.accidentals.flats')} · Gb` },
+        ]}
+        value={profile.preferFlats}
+        onChange={(preferFlats) => updateProfile({ preferFlats })}
+      />
+    </ControlRow>
+  );
+}

@@ -1,0 +1,41 @@
+import { LIMITS } from '@setlist/protocol';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { PromptSheet } from '../../ui/PromptSheet.tsx';
+import { useAccount } from '../account/account-context.ts';
+import { useProfile, useUpdateProfile } from '../account/use-profile.ts';
+
+export function ProfileRow(): ReactElement {
+  const translate = useTranslate();
+  const { email } = useAccount();
+  const { displayName } = useProfile();
+  const updateProfile = useUpdateProfile();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={displayName}
+        subtitle={email}
+        leading={<Avatar name={displayName || email} size={52} />}
+        accessory={<Icon icon={Pencil} size={18} color="textMuted" />}
+        accessibilityLabel={`${translate('settings.profile.edit', { name: displayName })}, ${email}`}
+        onPress={() => setIsPromptOpen(true)}
+      />
+      <PromptSheet
+        isOpen={isPromptOpen}
+        title={translate('auth.name.title')}
+        label={translate('auth.name')}
+        initialValue={displayName}
+        maxLength={LIMITS.displayNameLength}
+        submitLabel={translate('common.save')}
+        onSubmit={(name) => updateProfile({ displayName: name })}
+        onClose={() => setIsPromptOpen(false)}
+      />
+    </>
+  );
+}
