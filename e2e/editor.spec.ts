@@ -43,12 +43,13 @@ test('Show scrolls the text and the preview to a distant flagged token', async (
   expect(y).toBeLessThan(-8000);
 });
 
-test('a draft survives a crash', async ({ createAccount, openDevice }) => {
+test('after a crash the Library leads back to the draft', async ({ createAccount, openDevice }) => {
   const { page, restartApp } = await openDevice({ account: await createAccount(), path: '/songs/new' });
   await getBodyField(page).fill('G D Em C');
   await page.getByRole('textbox', { name: 'Title' }).pressSequentially('Rain Road', { delay: 200 });
 
-  await restartApp('/songs/new');
+  await restartApp();
+  await page.getByRole('button', { name: 'Continue' }).click();
 
   await expect(getBodyField(page)).toHaveValue('G D Em C');
 });

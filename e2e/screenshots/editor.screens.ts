@@ -70,6 +70,7 @@ defineScreenshots(
     const body = readDemoSheet('Night Shift Blues');
     const songId = await seedSong(account, { title: 'Night Shift Blues', originalKey: 'E', body });
     const bodyField = page.getByRole('textbox', { name: translate('editor.body') });
+    const continueButton = page.getByRole('button', { name: translate('common.continue') });
     await device.restartApp(`/songs/${songId}`);
     await page.getByRole('button', { name: translate('common.edit') }).click();
     await bodyField.waitFor();
@@ -82,11 +83,22 @@ defineScreenshots(
     await page.getByRole('button', { name: translate('editor.flag.show'), exact: true }).click();
     await captureScreen('several-flags');
 
-    await device.restartApp(`/songs/${songId}/edit`);
+    await device.restartApp();
+    await continueButton.waitFor();
+    await captureScreen('library-draft');
+    await continueButton.click();
     await page.getByText(translate('editor.draft.restored')).waitFor();
     await captureScreen('restored');
     await account.sendMutations([{ name: 'deleteSong', songId }]);
     await page.getByText(translate('editor.songDeleted')).waitFor();
     await captureScreen('deleted-elsewhere');
+
+    await device.restartApp('/songs/new');
+    await bodyField.fill(FLAGGED_BODY);
+    await page.getByRole('button', { name: translate('common.cancel') }).click();
+    await captureScreen('discard');
+    await device.restartApp();
+    await continueButton.click();
+    await captureScreen('draft-list');
   },
 );

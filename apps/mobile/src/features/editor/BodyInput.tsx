@@ -18,6 +18,7 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING, TEXT_PRESETS } from '../../ui/tokens.ts';
 import { getCell, getLinePosition, measureBody, type TextRange } from './body-geometry.ts';
 import { insertChord } from './insert-chord.ts';
+import { undoPeriodShortcut } from './period-shortcut.ts';
 import type { SongForm } from './song-form.ts';
 import { useRevealScroll } from './use-reveal-scroll.ts';
 
@@ -63,6 +64,7 @@ export function BodyInput({
     field: { value: body, onChange: setBody },
   } = useController({ control: form.control, name: 'body' });
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const lastKeyRef = useRef('');
   const horizontalScroll = useRevealScroll('x');
   const verticalScroll = useRevealScroll('y');
   const [selection, setSelection] = useState<Selection>({ start: 0, end: 0 });
@@ -115,7 +117,7 @@ export function BodyInput({
   }
 
   function changeText(text: string): void {
-    setBody(text);
+    setBody(Platform.OS === 'ios' && lastKeyRef.current !== '.' ? undoPeriodShortcut(body, text) : text);
     setSelection(({ start, end }) => ({ start, end }));
   }
 
@@ -140,6 +142,9 @@ export function BodyInput({
             smartInsertDelete={false}
             // React Native has no prop for smart quotes and dashes; iOS derives them from the keyboard type.
             keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+            onKeyPress={({ nativeEvent }) => {
+              lastKeyRef.current = nativeEvent.key;
+            }}
             onChangeText={changeText}
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
             onFocus={() => changeFocus(true)}

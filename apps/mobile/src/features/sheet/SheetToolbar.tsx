@@ -17,8 +17,8 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { formatSemitones, stepSemitones } from './transposition.ts';
 import type { PlayerSheet } from './use-player-sheet.ts';
 
-/** The height that the toolbar covers above the bottom inset, with the space around it. */
-export const TOOLBAR_CLEARANCE = 96;
+/** The toolbar floats this far over the end of the sheet, which is half of its height. */
+export const TOOLBAR_OVERLAP = 30;
 /** Under this window width, the seven touch targets leave no room for the regular margins. */
 const NARROW_WINDOW_WIDTH = 360;
 /** The labels have only one touch target to grow in. */
@@ -57,7 +57,12 @@ function KeyControl({ sheet, onKeyPress }: KeyControlProps): ReactElement {
         onPress={onKeyPress}
         style={styles.button}
       >
-        <Text preset="chord" color="accent" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT} style={styles.key}>
+        <Text
+          preset="chord"
+          color="accent"
+          maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+          style={soundingKey && soundingKey.length < 3 ? styles.shortKey : undefined}
+        >
           {soundingKey ?? translate('sheet.key')}
         </Text>
         {transpose !== 0 && (
@@ -100,7 +105,7 @@ export function SheetToolbar({
       style={[
         styles.container,
         isNarrow && styles.narrowContainer,
-        { bottom: Math.max(insets.bottom, SPACING.md) },
+        { paddingBottom: Math.max(insets.bottom, SPACING.md) },
       ]}
     >
       <View role="toolbar" style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
@@ -149,9 +154,7 @@ export function SheetToolbar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
+    marginTop: -TOOLBAR_OVERLAP,
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
@@ -179,5 +182,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
   },
   checkedButton: { backgroundColor: colors.accentMuted },
-  key: { fontSize: 18, lineHeight: 21 },
+  shortKey: { fontSize: 18 },
 }));

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { useCopySong } from '../library/use-copy-song.ts';
 import { useDeleteSongs } from '../library/use-delete-songs.ts';
+import { AddToSetlistSheet } from '../setlists/AddToSetlistSheet.tsx';
 import type { PlayerSheet } from './use-player-sheet.ts';
 
 type SheetName = 'menu' | 'setlist' | 'band' | 'sharing' | 'export';
@@ -70,6 +72,11 @@ export function SongActions({ song, hasNote, onEdit, onEditNote }: SongActionsPr
   ];
   return (
     <>
+      <IconButton
+        icon={ListPlus}
+        label={translate('sheet.action.addToSetlist')}
+        onPress={() => setOpenSheetName('setlist')}
+      />
       {onEdit ? (
         <IconButton icon={Pencil} label={translate('common.edit')} onPress={onEdit} />
       ) : (
@@ -86,6 +93,7 @@ export function SongActions({ song, hasNote, onEdit, onEditNote }: SongActionsPr
         subtitle={song.artistName ?? undefined}
         actions={menuActions}
       />
+      <AddToSetlistSheet {...getSheetProps('setlist')} songIds={[song.id]} />
     </>
   );
 }

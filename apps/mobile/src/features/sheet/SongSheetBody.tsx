@@ -8,11 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { SCREEN_MARGIN } from '../../ui/tokens.ts';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { ChordDiagramSheet } from '../diagrams/ChordDiagramSheet.tsx';
 import { ChordSheet } from './chord-sheet/ChordSheet.tsx';
 import { useSheetLayout } from './chord-sheet/use-sheet-layout.ts';
-import { TOOLBAR_CLEARANCE } from './SheetToolbar.tsx';
+import { TOOLBAR_OVERLAP } from './SheetToolbar.tsx';
 import { useChordDiagram } from './use-chord-diagram.ts';
 import type { PlayerSheet } from './use-player-sheet.ts';
 
@@ -77,7 +77,7 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
         layout={layout}
         header={header}
         footer={layout.rows.length === 0 && emptyState}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + TOOLBAR_CLEARANCE }]}
+        contentContainerStyle={styles.content}
         onChordPress={showChord}
       />
       <ChordDiagramSheet {...diagramProps} />
@@ -86,5 +86,5 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: TOOLBAR_OVERLAP + SPACING.xxl },
 });

@@ -19,8 +19,9 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { showErrorToast } from '../../ui/toast.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { formatSongDuration } from '../setlists/setlist-timing.ts';
 import { describeCapo } from './capo-choices.ts';
-import { describeTempo, formatSongDuration, getHostName } from './song-details.ts';
+import { describeTempo, getHostName } from './song-details.ts';
 import type { PlayerSheet } from './use-player-sheet.ts';
 
 const MAX_NOTE_LINE_COUNT = 5;
@@ -57,6 +58,7 @@ export function SongSummary({
   const styles = useStyles();
   const translate = useTranslate();
   const { originalKey, transpose, playerCapoFret } = sheet.options;
+  const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
   const tempo = describeTempo(song, translate);
   return (
     <View style={styles.summary}>
@@ -77,10 +79,7 @@ export function SongSummary({
             onPress={() => sheet.updateView({ notation: 'chords' })}
           />
         ) : (
-          <Chip
-            label={describeCapo({ fret: playerCapoFret, shapeKey: sheet.shapeKey }, translate)}
-            onPress={onCapoPress}
-          />
+          <Chip label={describeCapo({ fret: playerCapoFret, shapeKey }, translate)} onPress={onCapoPress} />
         )}
         {tempo !== '' && <Chip icon={Metronome} label={tempo} />}
         {song.referenceUrl !== null && <ReferenceLinkChip url={song.referenceUrl} />}

@@ -3,11 +3,6 @@ import type { Translate } from '../../i18n/use-translate.ts';
 /** A browser reads a backslash as a slash, and what precedes the last `@` as credentials. */
 const HOST_PATTERN = /^https?:\/\/(?:[^/\\?#]*@)?(?:www\.)?(?<host>[^/\\?#]*)/i;
 
-/** Returns "3:05" for 185. */
-export function formatSongDuration(durationSeconds: number): string {
-  return `${Math.floor(durationSeconds / 60)}:${String(durationSeconds % 60).padStart(2, '0')}`;
-}
-
 /** Returns "92 BPM · 4/4", one of the two parts, or an empty string. */
 export function describeTempo(
   { bpm, timeSignature }: { bpm: number | string | null; timeSignature: string | null },

@@ -32,7 +32,7 @@ export const sheetMessages = {
   'sheet.capo.lower': 'Capo one fret lower',
   'sheet.capo.higher': 'Capo one fret higher',
   'sheet.originalKey': 'Original key',
-  'sheet.originalKey.question': 'What key is this song in?',
+  'sheet.originalKey.question': 'What is the original key?',
   'sheet.originalKey.ownHint': 'Degrees are counted from the key. It is saved with the song.',
   'sheet.originalKey.sharedHint':
     'Degrees are counted from the key, and the song’s owner has not set one. Your choice stays on this phone.',

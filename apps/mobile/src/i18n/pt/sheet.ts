@@ -34,7 +34,7 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.capo.lower': 'Capotraste uma casa abaixo',
   'sheet.capo.higher': 'Capotraste uma casa acima',
   'sheet.originalKey': 'Tom original',
-  'sheet.originalKey.question': 'Qual é o tom desta música?',
+  'sheet.originalKey.question': 'Qual é o tom original?',
   'sheet.originalKey.ownHint': 'Os graus são contados a partir do tom. Ele fica salvo na música.',
   'sheet.originalKey.sharedHint':
     'Os graus são contados a partir do tom, e quem criou a música não definiu um. Sua escolha fica só neste celular.',
