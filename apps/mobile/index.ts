@@ -3,6 +3,7 @@ import { appState } from './src/services/app-state.ts';
 import { createHttpBackend } from './src/services/backend-http.ts';
 import { clipboard } from './src/services/clipboard.ts';
 import { connectivity } from './src/services/connectivity.ts';
+import { datePicker } from './src/services/date-picker.tsx';
 import { deviceLocale } from './src/services/device-locale.ts';
 import { haptics } from './src/services/haptics.ts';
 import { hardwareKeys } from './src/services/hardware-keys.ts';
@@ -21,6 +22,7 @@ registerApp({
   backend: createHttpBackend(apiUrl),
   clipboard,
   connectivity,
+  datePicker,
   deviceLocale,
   haptics,
   hardwareKeys,

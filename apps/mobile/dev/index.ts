@@ -11,6 +11,7 @@ import { API_URL } from './api-url.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
 import { hardwareKeys } from './stand-ins/hardware-keys.ts';
+import { datePicker } from './stand-ins/date-picker.tsx';
 import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
 import { secureStorage } from './stand-ins/secure-storage.ts';
 import { sqlite } from './stand-ins/sqlite.ts';
@@ -21,6 +22,7 @@ registerApp({
   backend: createHttpBackend(API_URL),
   clipboard,
   connectivity,
+  datePicker,
   deviceLocale,
   haptics,
   hardwareKeys,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
+import type { DatePicker } from '../src/services/date-picker.tsx';
 import { createEmitter } from '../src/services/emitter.ts';
 import type { HapticEffect } from '../src/services/haptics.ts';
 import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.ts';
@@ -106,6 +107,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     backend: createInMemoryBackend(),
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),
+    datePicker: { Dialog: () => null } as DatePicker,
     deviceLocale: { getLanguageTags: () => languageTags },
     haptics: createFakeHaptics(),
     hardwareKeys: createFakeHardwareKeys(),

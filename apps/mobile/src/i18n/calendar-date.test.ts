@@ -4,7 +4,7 @@ import { countDaysBetween, formatCalendarDate } from './calendar-date.ts';
 
 /** Uses a child process because Jest cannot change the time zone of its own. */
 function evaluateInTimeZone(expression: string, timeZone: string) {
-  const script = `import { formatCalendarDate, getCalendarDate } from './calendar-date.ts'; console.log(${expression});`;
+  const script = `import { formatCalendarDate, getCalendarDate, getLocalNoon } from './calendar-date.ts'; console.log(${expression});`;
   return execFileSync(process.execPath, ['--input-type=module', '--eval', script], {
     cwd: __dirname,
     env: { ...process.env, TZ: timeZone },
@@ -17,6 +17,10 @@ describe.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('in the time zone %s'
     expect(evaluateInTimeZone("formatCalendarDate('2027-01-01', 'en', 'medium')", timeZone)).toBe(
       'Jan 1, 2027',
     );
+  });
+
+  test('a calendar date survives the round trip through a date picker', () => {
+    expect(evaluateInTimeZone("getCalendarDate(getLocalNoon('2027-01-01'))", timeZone)).toBe('2027-01-01');
   });
 
   test.each([0, 23])('hour %i belongs to the local day', (hour) => {

@@ -43,6 +43,12 @@ export function getCalendarDate(instant: Date): string {
   return new Date(utcTimestamp).toISOString().slice(0, 10);
 }
 
+/** Returns noon of `calendarDate` in the device's time zone. Daylight saving time can skip a midnight. */
+export function getLocalNoon(calendarDate: string): Date {
+  const utcDate = new Date(getUtcTimestamp(calendarDate));
+  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
+}
+
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (getUtcTimestamp(endDate) - getUtcTimestamp(startDate)) / MILLISECONDS_PER_DAY;

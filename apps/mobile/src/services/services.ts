@@ -2,6 +2,7 @@ import type { AppState } from './app-state.ts';
 import type { Backend } from './backend.ts';
 import type { Clipboard } from './clipboard.ts';
 import type { Connectivity } from './connectivity.ts';
+import type { DatePicker } from './date-picker.tsx';
 import type { DeviceLocale } from './device-locale.ts';
 import type { Haptics } from './haptics.ts';
 import type { HardwareKeys } from './hardware-keys.ts';
@@ -21,6 +22,7 @@ export interface Services {
   backend: Backend;
   clipboard: Clipboard;
   connectivity: Connectivity;
+  datePicker: DatePicker;
   deviceLocale: DeviceLocale;
   haptics: Haptics;
   hardwareKeys: HardwareKeys;

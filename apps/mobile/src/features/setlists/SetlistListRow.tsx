@@ -2,7 +2,6 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { countDaysBetween } from '../../i18n/calendar-date.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
@@ -12,9 +11,8 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { joinLabels } from './setlist-labels.ts';
 import type { SetlistSummary } from './setlist-queries.ts';
+import { needsYear } from './setlist-schedule.ts';
 
-/** Within half a year of today, a month and day identify one date. */
-const MAX_DAYS_WITHOUT_YEAR = 182;
 const BADGE_SIZE = 48;
 
 function DateBadge({ date }: { date: string | null }): ReactElement {
@@ -58,7 +56,7 @@ export function SetlistListRow({
   const translate = useTranslate();
   const { formatDate } = useFormatters();
   const { date } = setlist;
-  const needsYear = date !== null && Math.abs(countDaysBetween(today, date)) > MAX_DAYS_WITHOUT_YEAR;
+  const year = date && needsYear(date, today) && date.slice(0, 4);
   const description = joinLabels(
     translate(`setlists.kind.${setlist.kind}`),
     !hidesBand && (setlist.bandName ?? translate('setlists.personal')),
@@ -68,7 +66,7 @@ export function SetlistListRow({
     <ListRow
       {...rowProps}
       title={setlist.name}
-      subtitle={joinLabels(needsYear && date.slice(0, 4), description)}
+      subtitle={joinLabels(year, description)}
       leading={<DateBadge date={date} />}
       value={status}
       accessibilityLabel={joinLabels(setlist.name, date && formatDate(date, 'long'), description, status)}

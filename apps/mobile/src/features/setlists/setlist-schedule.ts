@@ -1,4 +1,7 @@
 import type { SetlistRow } from '../../database/view-tables.ts';
+import { countDaysBetween } from '../../i18n/calendar-date.ts';
+
+const HALF_YEAR_DAYS = 182;
 
 export const SCHEDULE_SECTIONS = ['upcoming', 'undated', 'past'] as const;
 export type ScheduleSection = (typeof SCHEDULE_SECTIONS)[number];
@@ -29,4 +32,9 @@ export function sortBySchedule<Setlist extends Scheduled>(
 ): Setlist[] {
   const groups = groupBySchedule(setlists, today);
   return SCHEDULE_SECTIONS.flatMap((section) => groups[section]);
+}
+
+/** Within half a year of `today`, a month and day are enough to identify `date`. */
+export function needsYear(date: string, today: string): boolean {
+  return Math.abs(countDaysBetween(today, date)) > HALF_YEAR_DAYS;
 }

@@ -1,4 +1,4 @@
-import { listSongEntries, type SetlistEntry, type SongEntry } from './setlist-entries.ts';
+import { listSongEntries, type SetlistEntry } from './setlist-entries.ts';
 
 export const SECONDS_PER_MINUTE = 60;
 
@@ -23,19 +23,10 @@ export function getTiming(entries: readonly SetlistEntry[]): Timing {
   };
 }
 
-/** Returns the timing of the songs under each heading id. The key null has the songs before the first heading. */
-export function getTimingsByHeadingId(entries: readonly SetlistEntry[]): Map<string | null, Timing> {
-  let currentSet: SongEntry[] = [];
-  const setsByHeadingId = new Map<string | null, SongEntry[]>([[null, currentSet]]);
-  for (const entry of entries) {
-    if (entry.kind === 'song') {
-      currentSet.push(entry);
-    } else {
-      currentSet = [];
-      setsByHeadingId.set(entry.id, currentSet);
-    }
-  }
-  return new Map([...setsByHeadingId].map(([headingId, songEntries]) => [headingId, getTiming(songEntries)]));
+/** Returns the timing of the songs from `startIndex` to the next heading. */
+export function getSetTiming(entries: readonly SetlistEntry[], startIndex: number): Timing {
+  const endIndex = entries.findIndex((entry, index) => index >= startIndex && entry.kind === 'heading');
+  return getTiming(entries.slice(startIndex, endIndex === -1 ? undefined : endIndex));
 }
 
 /** @example formatSongDuration(245) // '4:05' */

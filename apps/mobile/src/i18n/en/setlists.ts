@@ -13,6 +13,7 @@ export const setlistsMessages = {
   'setlists.empty.title': 'Plan your next show',
   'setlists.empty.message':
     'Put songs in order, choose their keys and play them with no signal. For shows, rehearsals and services.',
+  'setlists.empty.action': 'Create a setlist',
   'setlists.noResults.title': 'No setlists here yet',
   'setlists.noResults.personal': 'A personal setlist is for your eyes only.',
   'setlists.noResults.band': 'Create one and everyone in the band can open and edit it.',
@@ -37,6 +38,8 @@ export const setlistsMessages = {
   'setlists.delete.done': 'Setlist deleted',
   'setlists.form.editTitle': 'Edit setlist',
   'setlists.form.duplicateTitle': 'Duplicate setlist',
+  'setlists.form.notDownloaded':
+    'Some songs have not been downloaded yet. Connect to the internet and try again.',
   'setlists.form.copyName': '{name} (copy)',
   'setlists.form.name': 'Name',
   'setlists.form.namePlaceholder': 'The event or the venue',
@@ -104,6 +107,7 @@ export const setlistsMessages = {
   'setlists.item.moved': 'Moved to row {position} of {count}',
   'setlists.item.remove': 'Remove from setlist',
   'setlists.remove.done': 'Removed “{title}”',
+  'setlists.remove.doneUntitled': 'Removed from the setlist',
   'setlists.remove.title': 'Remove “{title}”?',
   'setlists.remove.lastReference':
     'This is the band’s only use of this song. Once it is removed, only its owner can add it again.',

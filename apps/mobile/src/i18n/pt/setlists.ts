@@ -15,6 +15,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.empty.title': 'Planeje o próximo show',
   'setlists.empty.message':
     'Ponha as músicas em ordem, escolha os tons e toque mesmo sem sinal. Para shows, ensaios e cultos.',
+  'setlists.empty.action': 'Criar um setlist',
   'setlists.noResults.title': 'Ainda não há setlists aqui',
   'setlists.noResults.personal': 'Um setlist pessoal só aparece para você.',
   'setlists.noResults.band': 'Crie um, e todos da banda poderão abrir e editar.',
@@ -40,6 +41,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.delete.done': 'Setlist excluído',
   'setlists.form.editTitle': 'Editar setlist',
   'setlists.form.duplicateTitle': 'Duplicar setlist',
+  'setlists.form.notDownloaded':
+    'Algumas músicas ainda não foram baixadas. Conecte-se à internet e tente de novo.',
   'setlists.form.copyName': '{name} (cópia)',
   'setlists.form.name': 'Nome',
   'setlists.form.namePlaceholder': 'O evento ou o local',
@@ -59,8 +62,8 @@ export const setlistsMessages: typeof englishMessages = {
     'Nada foi adicionado. Um setlist comporta até {limit, number} músicas e títulos, e este {count, plural, =0 {está cheio} other {só tem espaço para mais #}}.',
   'setlists.unavailable.message': 'Este setlist foi excluído, ou você não faz mais parte da banda.',
   'setlists.unavailable.action': 'Ir para Setlists',
-  'setlists.start': 'Iniciar sessão',
-  'setlists.detail.empty.message': 'Adicione pelo menos uma música para iniciar uma sessão.',
+  'setlists.start': 'Começar',
+  'setlists.detail.empty.message': 'Adicione pelo menos uma música para começar a tocar.',
   'setlists.detail.untimed':
     '{count, plural, =0 {# músicas estão sem duração e não entram nos totais.} one {# música está sem duração e não entra nos totais.} other {# músicas estão sem duração e não entram nos totais.}}',
   'setlists.detail.afterBreak': 'Depois, {summary}',
@@ -108,6 +111,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.item.moved': 'Agora na linha {position} de {count}',
   'setlists.item.remove': 'Tirar do setlist',
   'setlists.remove.done': '“{title}” saiu do setlist',
+  'setlists.remove.doneUntitled': 'Saiu do setlist',
   'setlists.remove.title': 'Tirar “{title}”?',
   'setlists.remove.lastReference':
     'A banda só tem esta música aqui. Depois de tirá-la, só o dono poderá adicioná-la de novo.',

@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/LoadingState.tsx';
+export { SetlistsScreen as default } from '../../../features/setlists/SetlistsScreen.tsx';

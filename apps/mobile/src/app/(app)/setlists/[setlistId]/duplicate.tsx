@@ -1,0 +1,1 @@
+export { DuplicateSetlistScreen as default } from '../../../../features/setlists/form/SetlistFormScreens.tsx';

@@ -1,0 +1,1 @@
+export { EditSetlistScreen as default } from '../../../../features/setlists/form/SetlistFormScreens.tsx';

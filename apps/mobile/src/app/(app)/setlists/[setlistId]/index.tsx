@@ -1,0 +1,1 @@
+export { SetlistDetailScreen as default } from '../../../../features/setlists/detail/SetlistDetailScreen.tsx';

@@ -1,0 +1,1 @@
+export { NewSetlistScreen as default } from '../../../features/setlists/form/SetlistFormScreens.tsx';

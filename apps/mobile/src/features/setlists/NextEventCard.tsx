@@ -1,0 +1,88 @@
+import { useRouter } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { joinLabels, useTimingFormatters } from './setlist-labels.ts';
+import type { SetlistSummary } from './setlist-queries.ts';
+import { getReadiness } from './setlist-readiness.ts';
+import { getSessionHref, getSetlistHref } from './setlist-routes.ts';
+
+const READINESS_STYLES = {
+  ready: { icon: CircleCheck, color: 'positive' },
+  empty: { icon: Music, color: 'textMuted' },
+  notDownloaded: { icon: CloudDownload, color: 'danger' },
+  removed: { icon: TriangleAlert, color: 'danger' },
+} as const;
+
+export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; today: string }): ReactElement {
+  const translate = useTranslate();
+  const router = useRouter();
+  const { formatRelativeDay } = useFormatters();
+  const { formatSummary } = useTimingFormatters();
+  const { status, songCount } = getReadiness(setlist);
+  const { icon, color } = READINESS_STYLES[status];
+
+  return (
+    <Card variant="accent" style={styles.card}>
+      <Touchable onPress={() => router.push(getSetlistHref(setlist.id))} style={styles.summary}>
+        <Text preset="overline" color="accent">
+          {translate('setlists.next.overline', { day: formatRelativeDay(setlist.date ?? today, today) })}
+        </Text>
+        <Text preset="title" numberOfLines={2}>
+          {setlist.name}
+        </Text>
+        <Text preset="secondary" color="textMuted">
+          {joinLabels(
+            translate(`setlists.kind.${setlist.kind}`),
+            setlist.bandName ?? translate('setlists.personal'),
+            formatSummary(setlist),
+          )}
+        </Text>
+      </Touchable>
+      <View style={styles.footer}>
+        <View style={styles.readiness}>
+          <Icon icon={icon} size={18} color={color} />
+          <Text preset="secondaryStrong" color={color} style={styles.readinessText}>
+            {translate(`setlists.readiness.${status}`, { count: songCount })}
+          </Text>
+        </View>
+        <Button
+          size="compact"
+          icon={Play}
+          label={translate('setlists.next.start')}
+          accessibilityLabel={translate('setlists.next.startLabel', { name: setlist.name })}
+          isDisabled={setlist.playableCount === 0}
+          onPress={() => router.push(getSessionHref(setlist.id))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.md },
+  // The touch target covers the card's padding.
+  summary: {
+    gap: SPACING.xs,
+    margin: -SPACING.xl,
+    marginBottom: 0,
+    padding: SPACING.xl,
+    paddingBottom: SPACING.md,
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  readiness: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  readinessText: { flex: 1 },
+});

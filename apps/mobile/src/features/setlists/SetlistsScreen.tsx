@@ -1,0 +1,88 @@
+import { useRouter } from 'expo-router';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Chip, ChipRow } from '../../ui/Chip.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { TabHeader } from '../../ui/TabHeader.tsx';
+import { useBands } from '../bands/use-bands.ts';
+import { ScheduleList } from './ScheduleList.tsx';
+import { getNewSetlistHref } from './setlist-routes.ts';
+import { useIsFirstSyncRunning, useSetlistSummaries } from './use-setlist.ts';
+
+/** A band's id, null for personal setlists, or undefined for all. */
+type BandFilter = string | null | undefined;
+
+export function SetlistsScreen(): ReactElement {
+  const translate = useTranslate();
+  const router = useRouter();
+  const query = useSetlistSummaries();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
+  const { data: bands = [] } = useBands();
+  const [selectedFilter, setSelectedFilter] = useState<BandFilter>();
+
+  const bandChips = bands.map((band) => ({ bandId: band.id, label: band.name }));
+  const fixedChips = [
+    { bandId: undefined, label: translate('setlists.filter.all') },
+    { bandId: null, label: translate('setlists.filter.personal') },
+  ];
+  const chips = bands.length > 0 ? [...fixedChips, ...bandChips] : [];
+  // The selected band can disappear in a sync.
+  const filter = chips.find(({ bandId }) => bandId === selectedFilter)?.bandId;
+  const openNewSetlist = (): void => router.push(getNewSetlistHref(filter));
+
+  function renderContent(): ReactElement {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    const setlists = query.data?.filter(({ bandId }) => filter === undefined || bandId === filter);
+    if (setlists?.length) return <ScheduleList key={String(filter)} setlists={setlists} />;
+    if (!setlists || isFirstSyncRunning) return <LoadingState />;
+
+    const filteredMessage = filter === null ? 'setlists.noResults.personal' : 'setlists.noResults.band';
+    return (
+      <EmptyState
+        icon={ListMusic}
+        title={translate(filter === undefined ? 'setlists.empty.title' : 'setlists.noResults.title')}
+        message={translate(filter === undefined ? 'setlists.empty.message' : filteredMessage)}
+      >
+        <Button icon={Plus} label={translate('setlists.empty.action')} onPress={openNewSetlist} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={translate('common.tab.setlists')}
+          actions={
+            <IconButton
+              icon={Plus}
+              variant="filled"
+              label={translate('setlists.new')}
+              onPress={openNewSetlist}
+            />
+          }
+        />
+      }
+    >
+      <ChipRow>
+        {chips.map(({ bandId, label }) => (
+          <Chip
+            key={String(bandId)}
+            label={label}
+            isSelected={bandId === filter}
+            onPress={() => setSelectedFilter(bandId)}
+          />
+        ))}
+      </ChipRow>
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { Icon } from '../../../ui/Icon.tsx';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
+
+/** Hidden from screen readers, which use the row's Move up and Move down actions. */
+export function DragHandle(): ReactElement {
+  const startDrag = useReorderableDrag();
+  return (
+    <Pressable
+      testID="drag-handle"
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPressIn={startDrag}
+      style={styles.handle}
+    >
+      <Icon icon={GripVertical} size={20} color="textMuted" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -SPACING.md,
+  },
+});

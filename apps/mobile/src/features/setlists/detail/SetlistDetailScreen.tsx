@@ -1,0 +1,131 @@
+import { useRouter } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { KeyPickerSheet } from '../../sheet/KeyPickerSheet.tsx';
+import { listSongEntries, type SetlistDetail, type SetlistEntry } from '../setlist-entries.ts';
+import { getSessionHref } from '../setlist-routes.ts';
+import { SetlistLoader } from '../SetlistLoader.tsx';
+import { AddItemSheets, type AddStep } from './AddItemSheets.tsx';
+import { EntryList } from './EntryList.tsx';
+import { EntryMenu } from './EntryMenu.tsx';
+import { SetlistMenu } from './SetlistMenu.tsx';
+import { SetlistOverview } from './SetlistOverview.tsx';
+import { useEntryActions } from './use-entry-actions.ts';
+
+function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
+  const translate = useTranslate();
+  const router = useRouter();
+  const { updateSong } = useEntryActions(setlist.id);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [addStep, setAddStep] = useState<AddStep>(null);
+  const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
+  const [keyEntryId, setKeyEntryId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<SetlistEntry>>(null);
+  const hasAppendedRowsRef = useRef(false);
+
+  const songEntries = listSongEntries(setlist.entries);
+  const keyEntry = songEntries.find(({ id }) => id === keyEntryId);
+
+  function scrollToAppendedRows(_contentWidth: number, contentHeight: number): void {
+    if (hasAppendedRowsRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    hasAppendedRowsRef.current = false;
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          fallbackHref="/setlists"
+          actions={
+            <IconButton
+              icon={Ellipsis}
+              label={translate('common.moreOptions')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+        />
+      }
+      footer={
+        <View style={styles.footer}>
+          <Button
+            variant="muted"
+            icon={Plus}
+            label={translate('common.add')}
+            onPress={() => setAddStep('menu')}
+            style={styles.addButton}
+          />
+          <Button
+            icon={Play}
+            label={translate('setlists.start')}
+            isDisabled={!songEntries.some(({ song }) => song !== null)}
+            onPress={() => router.push(getSessionHref(setlist.id))}
+            style={styles.startButton}
+          />
+        </View>
+      }
+    >
+      <EntryList
+        ref={listRef}
+        setlist={setlist}
+        header={<SetlistOverview setlist={setlist} />}
+        emptyState={
+          <EmptyState
+            icon={Music}
+            title={translate('setlists.readiness.empty')}
+            message={translate('setlists.detail.empty.message')}
+          >
+            <Button icon={Plus} label={translate('setlists.add.songs')} onPress={() => setAddStep('songs')} />
+          </EmptyState>
+        }
+        onEntryPress={setMenuEntryId}
+        onKeyPress={setKeyEntryId}
+        onContentSizeChange={scrollToAppendedRows}
+      />
+      <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <AddItemSheets
+        setlist={setlist}
+        step={addStep}
+        onStepChange={setAddStep}
+        onAdded={() => {
+          hasAppendedRowsRef.current = true;
+        }}
+      />
+      <EntryMenu
+        setlist={setlist}
+        entry={setlist.entries.find(({ id }) => id === menuEntryId)}
+        onKeyPress={setKeyEntryId}
+        onClose={() => setMenuEntryId(null)}
+      />
+      <KeyPickerSheet
+        isOpen={keyEntry !== undefined}
+        subtitle={translate('setlists.item.keySubtitle', { title: keyEntry?.song?.title ?? '' })}
+        originalKey={keyEntry?.song?.originalKey ?? null}
+        semitones={keyEntry?.keyOverride ?? 0}
+        onChange={(keyOverride) => keyEntry && updateSong(keyEntry, { keyOverride })}
+        onClose={() => setKeyEntryId(null)}
+      />
+    </Screen>
+  );
+}
+
+export function SetlistDetailScreen(): ReactElement {
+  return <SetlistLoader>{(setlist) => <SetlistContent setlist={setlist} />}</SetlistLoader>;
+}
+
+const styles = StyleSheet.create({
+  // With large text the buttons wrap to one each line.
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  addButton: { flexGrow: 1 },
+  startButton: { flexGrow: 100 },
+});

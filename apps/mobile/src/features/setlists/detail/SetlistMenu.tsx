@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { ActionMenu } from '../../../ui/ActionMenu.tsx';
+import { showToast } from '../../../ui/toast.ts';
+import { useConfirm } from '../../../ui/use-confirm.ts';
+import { useGoBack } from '../../../ui/use-go-back.ts';
+import { useAccount } from '../../account/account-context.ts';
+import { useCommitMutations } from '../../account/use-commit-mutations.ts';
+import { canDeleteSetlist, type SetlistDetail } from '../setlist-entries.ts';
+
+interface SetlistMenuProps {
+  setlist: SetlistDetail;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function SetlistMenu({ setlist, ...menuProps }: SetlistMenuProps): ReactElement {
+  const translate = useTranslate();
+  const router = useRouter();
+  const goBack = useGoBack('/setlists');
+  const confirmAction = useConfirm();
+  const commitMutations = useCommitMutations();
+  const canDelete = canDeleteSetlist(setlist, useAccount().userId);
+
+  async function deleteSetlist(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: translate('setlists.delete.title', { name: setlist.name }),
+      message: setlist.band
+        ? translate('setlists.delete.band', { bandName: setlist.band.name })
+        : translate('setlists.delete.personal'),
+      confirmLabel: translate('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await commitMutations({ name: 'deleteSetlist', setlistId: setlist.id }))) return;
+    goBack();
+    showToast(translate('setlists.delete.done'));
+  }
+
+  return (
+    <ActionMenu
+      {...menuProps}
+      title={setlist.name}
+      actions={[
+        {
+          icon: Pencil,
+          label: translate('setlists.edit'),
+          onPress: () => router.push(`/setlists/${setlist.id}/edit`),
+        },
+        {
+          icon: Copy,
+          label: translate('setlists.duplicate'),
+          onPress: () => router.push(`/setlists/${setlist.id}/duplicate`),
+        },
+        {
+          icon: Trash,
+          label: translate('setlists.delete.action'),
+          description: canDelete ? undefined : translate('setlists.delete.notAllowed'),
+          isDestructive: true,
+          isDisabled: !canDelete,
+          onPress: deleteSetlist,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { buildChanges, type HeadingItem, type SongItem } from '@setlist/protocol';
+import { AccessibilityInfo } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useServices } from '../../../services/services-context.tsx';
+import { useAccount } from '../../account/account-context.ts';
+import { useCommitMutations } from '../../account/use-commit-mutations.ts';
+import { useCopySong } from '../../library/use-copy-song.ts';
+import { findAfterItemId, type SetlistEntry, type SongEntry } from '../setlist-entries.ts';
+import { getSetlistQueryKey } from '../use-setlist.ts';
+import type { HeadingFields } from './heading-form.ts';
+
+export interface EntryActions {
+  updateSong: (entry: SongEntry, fields: Partial<Pick<SongItem, 'keyOverride' | 'note'>>) => Promise<boolean>;
+  updateHeading: (entry: HeadingItem, fields: HeadingFields) => Promise<boolean>;
+  /** Moves `entries[fromIndex]`, and resolves once the setlist query has the stored order. */
+  moveEntry: (entries: readonly SetlistEntry[], fromIndex: number, toIndex: number) => Promise<void>;
+  /** Copies a bandmate's song to the library, and makes the entry refer to the copy. */
+  replaceWithCopy: (entry: SongEntry) => Promise<void>;
+}
+
+export function useEntryActions(setlistId: string): EntryActions {
+  const { queryClient } = useAccount();
+  const { ids } = useServices();
+  const translate = useTranslate();
+  const commitMutations = useCommitMutations();
+  const copySong = useCopySong();
+
+  return {
+    updateSong: (entry, fields) =>
+      commitMutations({
+        name: 'updateSetlistItem',
+        setlistId,
+        itemId: entry.id,
+        changes: buildChanges(entry, fields),
+      }),
+
+    updateHeading: (entry, fields) =>
+      commitMutations({
+        name: 'updateSetlistItem',
+        setlistId,
+        itemId: entry.id,
+        changes: buildChanges(entry, fields),
+      }),
+
+    async moveEntry(entries, fromIndex, toIndex) {
+      const itemId = entries[fromIndex]?.id;
+      if (!itemId || !entries[toIndex] || fromIndex === toIndex) return;
+      const afterItemId = findAfterItemId(entries, itemId, toIndex);
+      if (!(await commitMutations({ name: 'moveSetlistItem', setlistId, itemId, afterItemId }))) return;
+      AccessibilityInfo.announceForAccessibility(
+        translate('setlists.item.moved', { position: toIndex + 1, count: entries.length }),
+      );
+      await queryClient.refetchQueries({ queryKey: getSetlistQueryKey(setlistId) });
+    },
+
+    async replaceWithCopy({ id, songId, keyOverride, note }) {
+      const copyId = await copySong(songId);
+      if (copyId === null) return;
+      const item: SongItem = { id: ids.createId(), kind: 'song', songId: copyId, keyOverride, note };
+      await commitMutations(
+        { name: 'addSetlistItems', setlistId, afterItemId: id, items: [item] },
+        { name: 'removeSetlistItems', setlistId, itemIds: [id] },
+      );
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { HeadingItem } from '@setlist/protocol';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useServices } from '../../../services/services-context.tsx';
+import type { SetlistDetail } from '../setlist-entries.ts';
+import { useAddItems } from '../use-add-items.ts';
+import { DEFAULT_BREAK_SECONDS, getNextSetNumber, type HeadingFields } from './heading-form.ts';
+import type { HeadingRequest } from './HeadingSheet.tsx';
+import { useEntryActions } from './use-entry-actions.ts';
+
+interface HeadingRequestBuilders {
+  /** `index` is the position that the heading will have. */
+  buildNewSetRequest: (index: number) => HeadingRequest;
+  buildNewBreakRequest: () => HeadingRequest;
+  buildEditRequest: (heading: HeadingItem) => HeadingRequest;
+}
+
+export function useHeadingRequests({ id: setlistId, entries }: SetlistDetail): HeadingRequestBuilders {
+  const translate = useTranslate();
+  const { ids } = useServices();
+  const addItems = useAddItems();
+  const { updateHeading } = useEntryActions(setlistId);
+
+  function insertHeading(fields: HeadingFields, index: number): Promise<boolean> {
+    const heading: HeadingItem = { ...fields, id: ids.createId(), kind: 'heading' };
+    return addItems(setlistId, [heading], entries[index - 1]?.id ?? null);
+  }
+
+  return {
+    buildNewSetRequest: (index) => ({
+      sheetTitle: translate('setlists.add.heading'),
+      initialFields: {
+        title: translate('setlists.heading.defaultTitle', {
+          number: getNextSetNumber(entries.slice(0, index)),
+        }),
+        durationSeconds: null,
+      },
+      onSave: (fields) => insertHeading(fields, index),
+    }),
+    buildNewBreakRequest: () => ({
+      sheetTitle: translate('setlists.add.break'),
+      initialFields: {
+        title: translate('setlists.heading.defaultBreak'),
+        durationSeconds: DEFAULT_BREAK_SECONDS,
+      },
+      onSave: (fields) => insertHeading(fields, entries.length),
+    }),
+    buildEditRequest: (heading) => ({
+      sheetTitle: translate(heading.durationSeconds ? 'setlists.heading.editBreak' : 'setlists.heading.edit'),
+      initialFields: heading,
+      onSave: (fields) => updateHeading(heading, fields),
+    }),
+  };
+}

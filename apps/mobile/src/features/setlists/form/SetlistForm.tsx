@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS, setlistFieldsSchema } from '@setlist/protocol';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { FormHeader } from '../../../ui/FormHeader.tsx';
+import { FormTextField } from '../../../ui/FormTextField.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { useGoBack } from '../../../ui/use-go-back.ts';
+import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard.ts';
+import type { NewSetlist } from '../use-create-setlist.ts';
+import { BandField } from './BandField.tsx';
+import { DateField } from './DateField.tsx';
+import { buildSetlistFormValues, setlistFormSchema } from './setlist-form.ts';
+
+interface SetlistFormProps {
+  title: string;
+  initialSetlist: NewSetlist;
+  /** Only a new setlist can choose its band. */
+  isNew: boolean;
+  /** After a successful save, it calls `allowNavigation` and leaves the screen. */
+  onSave: (setlist: NewSetlist, allowNavigation: () => void) => Promise<void>;
+}
+
+export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFormProps): ReactElement {
+  const translate = useTranslate();
+  const goBack = useGoBack('/setlists');
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(setlistFormSchema),
+    defaultValues: buildSetlistFormValues(initialSetlist),
+  });
+  const allowNavigation = useUnsavedChangesGuard(formState.isDirty);
+  const kindOptions = setlistFieldsSchema.shape.kind.options.map((kind) => ({
+    value: kind,
+    label: translate(`setlists.kind.${kind}`),
+  }));
+
+  return (
+    <Screen
+      isScrollable
+      contentStyle={styles.form}
+      header={
+        <FormHeader
+          title={title}
+          saveLabel={translate(isNew ? 'common.create' : 'common.save')}
+          isSaving={formState.isSubmitting}
+          onCancel={goBack}
+          onSave={handleSubmit((setlist) => onSave(setlist, allowNavigation))}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={translate('setlists.form.name')}
+        placeholder={translate('setlists.form.namePlaceholder')}
+        maxLength={LIMITS.setlistNameLength}
+        autoFocus={isNew}
+        returnKeyType="done"
+      />
+      <View style={styles.field}>
+        <Text preset="secondaryStrong">{translate('setlists.form.kind')}</Text>
+        <Controller
+          control={control}
+          name="kind"
+          render={({ field: { value, onChange } }) => (
+            <SegmentedControl
+              label={translate('setlists.form.kind')}
+              options={kindOptions}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="date"
+        render={({ field: { value, onChange } }) => <DateField value={value} onChange={onChange} />}
+      />
+      <Controller
+        control={control}
+        name="bandId"
+        render={({ field: { value, onChange } }) => (
+          <BandField value={value} isReadOnly={!isNew} onChange={onChange} />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={translate('setlists.form.notes')}
+        placeholder={translate('setlists.form.notesPlaceholder')}
+        multiline
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.xl, paddingTop: SPACING.md },
+  field: { gap: 6 },
+});
