@@ -7,6 +7,7 @@ import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
 import { useSong } from '../library/use-song.ts';
+import { listChordsToReport } from '../monitoring/chord-reports.ts';
 import type { OpenedDraft } from './open-draft.ts';
 import { planSave } from './plan-save.ts';
 import { songFormSchema, type EditedSong, type SongForm } from './song-form.ts';
@@ -23,7 +24,7 @@ interface SongEditorState extends ReturnType<typeof useDraftAutosave> {
 export function useSongEditor(openedDraft: OpenedDraft): SongEditorState {
   const { draft, origin } = openedDraft;
   const router = useRouter();
-  const { ids } = useServices();
+  const { ids, monitoring } = useServices();
   const { database, sync, userId } = useAccount();
   const reportWriteFailure = useReportWriteFailure();
   const form = useForm({ resolver: zodResolver(songFormSchema), defaultValues: draft.values });
@@ -43,6 +44,9 @@ export function useSongEditor(openedDraft: OpenedDraft): SongEditorState {
     } catch (error) {
       reportWriteFailure(error);
       return;
+    }
+    for (const token of listChordsToReport(editedSong.body, draft.base?.body)) {
+      monitoring.reportUnrecognizedChord(token);
     }
     await autosave.removeDraft();
     allowNavigation();

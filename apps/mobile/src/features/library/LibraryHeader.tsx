@@ -2,11 +2,15 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { DraftsBanner } from '../editor/DraftsBanner.tsx';
+import { ConflictBanner, RejectedEditsBanner } from '../recovery/RecoveryBanners.tsx';
 import type { SelectMode } from './use-select-mode.ts';
 
 function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement {
@@ -36,9 +40,16 @@ function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement
 export function LibraryHeader({ selectMode }: { selectMode?: SelectMode }): ReactElement {
   const translate = useTranslate();
   return (
-    <TabHeader
-      title={translate('common.tab.library')}
-      actions={selectMode && <HeaderActions selectMode={selectMode} />}
-    />
+    <>
+      <TabHeader
+        title={translate('common.tab.library')}
+        actions={selectMode && <HeaderActions selectMode={selectMode} />}
+      />
+      <ConflictBanner style={styles.banner} />
+      <RejectedEditsBanner style={styles.banner} />
+      <DraftsBanner style={styles.banner} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm } });

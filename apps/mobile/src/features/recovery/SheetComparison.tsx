@@ -7,6 +7,7 @@ import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { describeCapo } from '../sheet/capo-choices.ts';
 import { getSectionNames } from '../sheet/chord-sheet/use-sheet-layout.ts';
 import { compareSheets } from './compare-sheets.ts';
 import { COMPARISON_MARGIN, ComparisonRow } from './ComparisonRow.tsx';
@@ -21,7 +22,7 @@ function describeKey({ originalKey, writtenCapoFret }: Sheet, translate: Transla
     : translate('recovery.conflict.noKey');
   return writtenCapoFret === 0
     ? key
-    : `${key} · ${translate('recovery.conflict.capo', { fret: writtenCapoFret })}`;
+    : `${key} · ${describeCapo({ fret: writtenCapoFret, shapeKey: undefined }, translate)}`;
 }
 
 export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {

@@ -9,6 +9,7 @@ import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { RecoverySettingsRows } from '../recovery/RecoverySettingsRows.tsx';
+import { PedalSettingsRow } from '../session/pedal/PedalSettingsRow.tsx';
 import { ReadingSettingsRows } from '../sheet/ReadingSettingsRows.tsx';
 import { AccidentalsRow, LanguageRow, ThemeRow } from './PreferenceRows.tsx';
 import { ProfileRow } from './ProfileRow.tsx';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <AccidentalsRow />
         <ReadingSettingsRows />
+        <PedalSettingsRow />
       </RowGroup>
 
       <SectionHeader title={translate('settings.section.data')} />

@@ -20,6 +20,7 @@ import { showErrorToast } from '../../ui/toast.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { formatSongDuration } from '../setlists/setlist-timing.ts';
+import { ConflictBanner } from '../recovery/RecoveryBanners.tsx';
 import { describeCapo } from './capo-choices.ts';
 import { describeTempo, getHostName } from './song-details.ts';
 import type { PlayerSheet } from './use-player-sheet.ts';
@@ -90,6 +91,7 @@ export function SongSummary({
           <Chip key={tag} icon={Tag} label={tag} />
         ))}
       </ChipRow>
+      <ConflictBanner songId={song.id} style={styles.banner} />
       {noteText !== '' && (
         <Touchable
           aria-label={`${translate('sheet.note')}: ${noteText}`}
@@ -108,6 +110,7 @@ export function SongSummary({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { paddingBottom: SPACING.lg },
+  banner: { marginTop: SPACING.sm },
   note: {
     flexDirection: 'row',
     gap: 10,

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { TabBar } from '../../ui/TabBar.tsx';
-import { READABLE_WIDTH, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { READABLE_WIDTH, SPACING } from '../../ui/tokens.ts';
 import { ScreenErrorBoundary } from '../recovery/RenderErrorScreen.tsx';
 import { SessionOffers } from '../session/SessionOffers.tsx';
 import { SyncIndicator } from './SyncIndicator.tsx';
@@ -50,5 +50,5 @@ export function MainTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  syncIndicator: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.sm },
+  syncIndicator: { marginHorizontal: SPACING.md, marginTop: SPACING.xs, marginBottom: SPACING.sm },
 });

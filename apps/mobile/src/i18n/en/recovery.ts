@@ -95,7 +95,6 @@ export const recoveryMessages = {
   'recovery.conflict.other.difference': 'Differs in the other version',
   'recovery.conflict.key': 'Key {key}',
   'recovery.conflict.noKey': 'No key',
-  'recovery.conflict.capo': 'Capo {fret, number}',
   'recovery.conflict.missingLines': 'Not in this version',
   'recovery.conflict.showEqualLines': 'Show {count, plural, one {# matching line} other {# matching lines}}',
   'recovery.conflict.keep.current': 'Keep current',

@@ -98,7 +98,6 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.conflict.other.difference': 'Diferente na outra versão',
   'recovery.conflict.key': 'Tom {key}',
   'recovery.conflict.noKey': 'Sem tom',
-  'recovery.conflict.capo': 'Capo {fret, number}',
   'recovery.conflict.missingLines': 'Não está nesta versão',
   'recovery.conflict.showEqualLines':
     'Mostrar {count, plural, =0 {0 linhas iguais} one {# linha igual} other {# linhas iguais}}',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../../../services/services-context.tsx';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
@@ -76,6 +77,7 @@ export function SongPage({
   const storedSong = usePlayableSong(item.songId);
   const [view] = useSongView(item.songId);
   const { fitsTwoColumns } = usePageFrame();
+  const { monitoring } = useServices();
   const song = songSnapshot ?? storedSong;
   if (song === null) return <MissingSong item={item} />;
   if (!song || !view) return null;
@@ -87,6 +89,7 @@ export function SongPage({
   };
   return (
     <ErrorBoundary
+      onError={monitoring.reportError}
       fallback={<PlainTextSheet {...sheetProps} body={song.body} />}
       resetKeys={[song, semitones, view.notation, settings.usesTwoColumns]}
     >
