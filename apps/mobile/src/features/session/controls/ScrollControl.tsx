@@ -10,7 +10,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { Stepper } from '../../../ui/Stepper.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
-import { formatSongDuration } from '../../sheet/song-details.ts';
+import { formatSongDuration } from '../../setlists/setlist-timing.ts';
 import { getScrollPace, MAX_SCROLL_SPEED, MIN_SCROLL_SPEED } from '../scroll/auto-scroll.ts';
 import type { CurrentSong } from '../use-current-song.ts';
 import { BarText } from './BarText.tsx';
