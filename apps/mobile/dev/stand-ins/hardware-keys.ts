@@ -5,12 +5,13 @@ function isBrowserShortcut({ code, altKey, ctrlKey, metaKey }: KeyboardEvent): b
   return altKey || ctrlKey || metaKey || code === 'Tab' || /^F\d/.test(code);
 }
 
-/** Consumes each key. The browser would otherwise also scroll the sheet or press the focused button. */
+/** Consumes each key. The browser would otherwise also scroll the sheet, or outline and press the focused button. */
 function KeyListener({ onKeyPress }: KeyListenerProps): null {
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     if (isBrowserShortcut(event)) return;
     event.preventDefault();
     event.stopPropagation();
+    if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
     onKeyPress({ key: event.code, isRepeat: event.repeat });
   });
 

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { useId, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -13,15 +13,15 @@ import { StackHeader } from '../../ui/StackHeader.tsx';
 import { StageTheme } from '../../ui/StageTheme.tsx';
 import { STAGE_THEME } from '../../ui/theme.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { useLocalValue } from '../account/use-stored-value.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { getItemPosition } from './queue/queue-state.ts';
-import { buildSourceQuery, type SourceContent } from './queue/source-queries.ts';
+import type { SourceContent } from './queue/source-queries.ts';
 import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
 import { SESSION_SETTINGS } from './session-settings.ts';
 import { getSessionSource, type SessionParams, type SessionSource } from './session-source.ts';
 import { Stage } from './Stage.tsx';
+import { useSourceContent } from './use-source-content.ts';
 import type { SessionStart } from './use-stage.ts';
 
 const FALLBACK_HREFS: Record<SessionSource['kind'], Href> = {
@@ -48,12 +48,7 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   const translate = useTranslate();
   const fallbackHref = FALLBACK_HREFS[source.kind];
   const goBack = useGoBack(fallbackHref);
-  const {
-    data: latestContent,
-    isPending,
-    isError,
-    refetch,
-  } = useDatabaseQuery(buildSourceQuery(source, useId()));
+  const { data: latestContent, isPending, isError, refetch } = useSourceContent(source);
   const [settings, updateSettings] = useLocalValue(SESSION_SETTINGS);
   const [resumePoint] = useLocalValue(RESUME_POINT);
   const hasCompletedFirstSync = useHasCompletedFirstSync();

@@ -18,7 +18,7 @@ import { useItemLabels } from './queue/use-item-labels.ts';
 import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
 import type { SessionSettings } from './session-settings.ts';
 import { TempoPulse } from './tempo/TempoPulse.tsx';
-import { formatSourceTitle } from './use-source-title.ts';
+import { getSourceTitle } from './use-source-content.ts';
 import { useStageMode } from './use-stage-mode.ts';
 import { useStage, type SessionStart } from './use-stage.ts';
 
@@ -39,7 +39,7 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   const getItemLabels = useItemLabels(queue);
   const [openSheet, setOpenSheet] = useState<'jump' | 'options' | 'key'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const sourceTitle = formatSourceTitle(content.source, content.name, translate);
+  const sourceTitle = getSourceTitle(content, translate);
   const bpm = currentSong?.song.bpm;
 
   useStageMode();

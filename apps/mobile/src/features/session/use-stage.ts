@@ -1,5 +1,5 @@
 import type { SessionPosition } from '@setlist/protocol';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../services/services-context.tsx';
 import type { BandRole } from './follow/band-role.ts';
@@ -45,14 +45,24 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
   const autoScroll = useAutoScrollStatus(queue.currentItem.id, currentSong !== undefined && !pageNumbers);
   const bandLink = useBandLink({ target: content.target, initialRole: start.role, queue, dispatch, pageRef });
   const { detachFromLeader, leaderLinePosition } = bandLink;
-  const handleDrag = useCallback(() => detachFromLeader('line'), [detachFromLeader]);
+  const followsLine = leaderLinePosition !== null;
+  const song = currentSong?.song;
 
-  if (leaderLinePosition !== null && autoScroll.status !== 'stopped') autoScroll.stopAutoScroll();
+  // A leader whose screen fits the whole song sends no line, so a follower who scrolls is still with them.
+  const handleOwnScroll = useCallback(() => {
+    if (followsLine) detachFromLeader('withinItem');
+  }, [detachFromLeader, followsLine]);
+
+  useLayoutEffect(() => {
+    if (song) dispatch({ type: 'describeSong', title: song.title, originalKey: song.originalKey });
+  }, [dispatch, queue.currentItem.id, song]);
+
+  if (followsLine && autoScroll.status !== 'stopped') autoScroll.stopAutoScroll();
 
   function showItem(item: QueueItem | undefined): void {
     if (!item || item.id === queue.currentItem.id) return;
     haptics.playEffect('impactLight');
-    detachFromLeader('item');
+    detachFromLeader('otherItem');
     dispatch({ type: 'showItem', item });
   }
 
@@ -64,17 +74,17 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
   function turnPage(direction: Direction): boolean {
     if (!pageRef.current?.turnPage(direction)) return false;
     haptics.playEffect('selection');
-    detachFromLeader('line');
+    handleOwnScroll();
     return true;
   }
 
   function toggleAutoScroll(): void {
-    detachFromLeader('line');
+    handleOwnScroll();
     autoScroll.toggleAutoScroll();
   }
 
   function changeKey(semitones: number): void {
-    detachFromLeader('line');
+    detachFromLeader('withinItem');
     dispatch({ type: 'changeKey', semitones });
   }
 
@@ -102,7 +112,7 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
       isAutoScrolling: autoScroll.status === 'running',
       leaderLinePosition,
       onAutoScrollEnd: autoScroll.stopAutoScroll,
-      onDrag: handleDrag,
+      onDrag: handleOwnScroll,
       onPageNumbersChange: setPageNumbers,
     },
     pageNumbers,

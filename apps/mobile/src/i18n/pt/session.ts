@@ -19,8 +19,8 @@ export const sessionMessages: typeof englishMessages = {
   'session.removed.title': 'Música removida',
   'session.removed.message':
     'Ela foi excluída ou não está mais compartilhada com você. Deslize para continuar.',
-  'session.unavailable.title': 'Esta música não está no seu celular',
-  'session.unavailable.message': 'Ela aparece aqui assim que for compartilhada com a banda.',
+  'session.unavailable.title': 'Não está no celular',
+  'session.unavailable.message': 'Esta música aparece aqui assim que for compartilhada com você e baixada.',
   'session.plainText':
     'Não foi possível formatar esta cifra. Ela aparece como foi escrita, sem mudança de tom.',
   'session.scroll.start': 'Iniciar a rolagem',
@@ -69,8 +69,7 @@ export const sessionMessages: typeof englishMessages = {
   'session.resume.interrupted': 'De onde você parou',
   'session.pedal.title': 'Pedal',
   'session.pedal.settingsHint': 'Teste um pedal Bluetooth e defina as teclas',
-  'session.pedal.pairHint':
-    'Conecte-o nos ajustes de Bluetooth do celular, no modo teclado. A maioria já funciona assim.',
+  'session.pedal.pairHint': 'Conecte-o nos ajustes de Bluetooth do celular, no modo teclado.',
   'session.pedal.waiting.title': 'Pise no pedal',
   'session.pedal.waiting.message': 'A tecla que ele envia aparece aqui.',
   'session.pedal.assigned': 'No palco: {action}',

@@ -7,7 +7,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { OfferCard } from '../OfferCard.tsx';
 import { buildSessionHref, type SessionSource } from '../session-source.ts';
-import { useSourceTitle } from '../use-source-title.ts';
+import { getSourceTitle, useSourceContent } from '../use-source-content.ts';
 import { useLedSessions } from './use-led-sessions.ts';
 
 interface LiveNowProps {
@@ -30,14 +30,14 @@ function JoinOffer({
   const source: SessionSource = setlistId
     ? { kind: 'setlist', id: setlistId }
     : { kind: 'rehearsal', id: bandId };
-  const title = useSourceTitle(source);
+  const { data: content } = useSourceContent(source);
 
-  if (title === undefined) return null;
+  if (!content) return null;
   return (
     <OfferCard
       tone="positive"
       icon={Radio}
-      title={title}
+      title={getSourceTitle(content, translate)}
       subtitle={translate('session.live.with', { name: session.leaderName })}
       action={{
         label: translate('session.live.join'),

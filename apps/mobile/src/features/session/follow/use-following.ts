@@ -6,10 +6,10 @@ import { resolvePosition } from '../queue/queue-items.ts';
 import type { QueueAction, QueueState } from '../queue/queue-state.ts';
 
 /**
- * How far a follower has moved away from the leader. `line` ends at the leader's next song, so a follower who
- * scrolls by hand misses no song change. `item` ends when both are on one item again.
+ * How a follower has moved away from the leader. `withinItem` ends at the leader's next song, so a follower who
+ * scrolls by hand misses no song change. `otherItem` ends when both are on the same item again.
  */
-export type Detachment = 'line' | 'item';
+export type Detachment = 'withinItem' | 'otherItem';
 
 export interface Following {
   isDetached: boolean;
@@ -30,7 +30,7 @@ export function useFollowing(
   const [detachment, setDetachment] = useState<Detachment>();
   const leaderItemId = ledSession && resolvePosition(queue.items, ledSession.position)?.id;
   const isOnLeaderItem = leaderItemId === queue.currentItem.id;
-  const followsItem = detachment !== 'item';
+  const followsItem = detachment !== 'otherItem';
   const leaseId = ledSession?.leaseId;
 
   const hasDetachmentEnded = !ledSession || (followsItem ? !isOnLeaderItem : isOnLeaderItem);
@@ -56,7 +56,7 @@ export function useFollowing(
 
   const detachFromLeader = useCallback(
     (requested: Detachment) => {
-      if (leaseId !== undefined) setDetachment((current) => (current === 'item' ? current : requested));
+      if (leaseId !== undefined) setDetachment((current) => (current === 'otherItem' ? current : requested));
     },
     [leaseId],
   );

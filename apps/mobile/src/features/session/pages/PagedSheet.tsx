@@ -32,13 +32,14 @@ export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProp
   const width = (contentWidth - COLUMN_GAP) / COLUMNS_PER_PAGE;
   const layout = useSheetLayout({ lines: sheet.lines, notation: sheet.notation, fontSize, width });
   const [columnHeight, setColumnHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
   // A line and not a page index, so that it stays on screen when the pages are laid out again.
   const [linePosition, setLinePosition] = useState(0);
   if (leaderLinePosition !== null && leaderLinePosition !== linePosition) setLinePosition(leaderLinePosition);
 
   const pages = useMemo(
-    () => (columnHeight > 0 ? paginateSheet(layout, columnHeight) : []),
-    [layout, columnHeight],
+    () => (columnHeight > 0 ? paginateSheet(layout, columnHeight, headerHeight) : []),
+    [layout, columnHeight, headerHeight],
   );
   const pageIndex = findPageIndex(pages, linePosition);
   const pageCount = Math.max(1, pages.length);
@@ -60,21 +61,25 @@ export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProp
 
   return (
     <View style={[styles.page, padding]}>
-      <ScrollView alwaysBounceVertical={false} style={styles.header}>
-        {header}
-      </ScrollView>
       <View
         testID="sheet-columns"
         onLayout={({ nativeEvent }) => setColumnHeight(nativeEvent.layout.height)}
         style={styles.columns}
       >
-        {page?.columns.map(({ startIndex, endIndex, height }) => (
-          <View
-            key={startIndex}
-            testID="sheet-column"
-            style={[styles.column, { height, transform: [{ scale: Math.min(1, columnHeight / height) }] }]}
-          >
-            <SheetRows layout={layout} startIndex={startIndex} endIndex={endIndex} />
+        {page?.columns.map(({ height, ...range }, columnIndex) => (
+          <View key={columnIndex} style={{ width }}>
+            {pageIndex === 0 && columnIndex === 0 && (
+              <ScrollView
+                alwaysBounceVertical={false}
+                onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+                style={[styles.header, { maxHeight: columnHeight }]}
+              >
+                {header}
+              </ScrollView>
+            )}
+            <View style={[styles.rows, { transform: [{ scale: Math.min(1, columnHeight / height) }] }]}>
+              <SheetRows layout={layout} {...range} />
+            </View>
           </View>
         ))}
       </View>
@@ -83,8 +88,8 @@ export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProp
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, paddingTop: SPACING.lg },
-  header: { flexGrow: 0, maxHeight: '30%' },
+  page: { flex: 1, paddingTop: SPACING.md },
   columns: { flex: 1, flexDirection: 'row', gap: COLUMN_GAP, overflow: 'hidden' },
-  column: { transformOrigin: 'left top' },
+  header: { flexGrow: 0, flexShrink: 0 },
+  rows: { transformOrigin: 'left top' },
 });

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../../services/services-context.tsx';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useServices } from '../../../services/services-context.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { usePlayerSheet } from '../../sheet/use-player-sheet.ts';
 import { useSongNote } from '../../sheet/use-song-note.ts';
@@ -24,7 +24,7 @@ import { usePageFrame } from './use-page-frame.ts';
 function MissingSong({ item }: { item: QueueSong }): ReactElement {
   const translate = useTranslate();
   const { padding } = usePageFrame();
-  const reason = item.isRequest ? 'unavailable' : 'removed';
+  const reason = item.isRemoved ? 'removed' : 'unavailable';
   return (
     <View style={[styles.missingSong, padding]}>
       <EmptyState

@@ -59,21 +59,28 @@ function splitRange(layout: SheetLayout, range: RowRange, columnHeight: number, 
   );
 }
 
-function fillColumns(layout: SheetLayout, columnHeight: number): SheetColumn[] {
+function fillColumns(layout: SheetLayout, columnHeight: number, headerHeight: number): SheetColumn[] {
   const columns: SheetColumn[] = [];
+  let column = measureRange(layout, { startIndex: 0, endIndex: 0 });
   for (const block of splitRange(layout, { startIndex: 0, endIndex: layout.rows.length }, columnHeight)) {
-    const lastColumn = columns.at(-1);
-    const extendedColumn = lastColumn && measureRange(layout, { ...lastColumn, endIndex: block.endIndex });
-    if (extendedColumn && extendedColumn.height <= columnHeight) columns[columns.length - 1] = extendedColumn;
-    else columns.push(measureRange(layout, block));
+    const extendedColumn = measureRange(layout, { ...column, endIndex: block.endIndex });
+    if (extendedColumn.height <= columnHeight - (columns.length === 0 ? headerHeight : 0)) {
+      column = extendedColumn;
+    } else {
+      if (column.height > 0 || headerHeight > 0) columns.push(column);
+      column = measureRange(layout, block);
+    }
   }
-  return columns;
+  return [...columns, column];
 }
 
-/** Returns the two-column pages of `layout`. A column breaks inside a section only if the section is taller. */
-export function paginateSheet(layout: SheetLayout, columnHeight: number): SheetPage[] {
+/**
+ * Returns the two-column pages of `layout`, at least one. A column breaks inside a section only if the section is
+ * taller than `columnHeight`. The first column leaves room for `headerHeight`, and may then hold no row.
+ */
+export function paginateSheet(layout: SheetLayout, columnHeight: number, headerHeight = 0): SheetPage[] {
   const pages: SheetPage[] = [];
-  for (const column of fillColumns(layout, columnHeight)) {
+  for (const column of fillColumns(layout, columnHeight, headerHeight)) {
     const lastPage = pages.at(-1);
     if (lastPage && lastPage.columns.length < COLUMNS_PER_PAGE) {
       lastPage.columns.push(column);

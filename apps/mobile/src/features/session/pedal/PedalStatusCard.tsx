@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.lg,
     minHeight: 112,
+    marginTop: SPACING.md,
     padding: SPACING.xl,
     borderRadius: RADIUS.card,
   },

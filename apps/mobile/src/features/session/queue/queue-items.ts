@@ -10,6 +10,8 @@ export interface QueueSong {
   originalKey: string | null;
   semitones: number;
   note: string | null;
+  /** The song is deleted or no longer shared, as opposed to not downloaded yet. */
+  isRemoved?: boolean;
   /** A request is in the queue only while it is on screen. */
   isRequest?: boolean;
 }

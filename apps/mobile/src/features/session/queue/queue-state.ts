@@ -19,6 +19,7 @@ export type QueueAction =
   | { type: 'updateSource'; sourceItems: readonly QueueItem[]; preservesOrder: boolean }
   | { type: 'showItem'; item: QueueItem }
   | { type: 'showPosition'; position: SessionPosition }
+  | { type: 'describeSong'; title: string; originalKey: string | null }
   | { type: 'changeKey'; semitones: number };
 
 function findItemIndex(items: readonly QueueItem[], item: QueueItem | undefined): number {
@@ -55,6 +56,13 @@ function changeKey(state: QueueState, semitones: number): QueueState {
   return { ...state, semitonesByItemId: { ...state.semitonesByItemId, [state.currentItem.id]: semitones } };
 }
 
+/** Labels `currentItem` after its loaded song. A leader's request, or a song that arrives late, has no title before. */
+function describeSong(state: QueueState, title: string, originalKey: string | null): QueueState {
+  const item = state.currentItem;
+  if (item.kind !== 'song' || (item.title === title && item.originalKey === originalKey)) return state;
+  return rebuildItems({ ...state, currentItem: { ...item, title, originalKey } });
+}
+
 export function reduceQueue(state: QueueState, action: QueueAction): QueueState {
   switch (action.type) {
     case 'updateSource': {
@@ -70,6 +78,8 @@ export function reduceQueue(state: QueueState, action: QueueAction): QueueState 
       const item = resolvePosition(state.items, action.position);
       return item ? changeKey(showItem(state, item), action.position.semitones) : state;
     }
+    case 'describeSong':
+      return describeSong(state, action.title, action.originalKey);
     case 'changeKey':
       return changeKey(state, action.semitones);
   }

@@ -1,114 +1,89 @@
 import type { SessionTarget } from '@setlist/protocol';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../../../database/database.ts';
 import { songViews } from '../../../database/local-tables.ts';
 import { readLocalValue } from '../../../database/local-values.ts';
-import { bands, repertoireEntries, setlistItems, setlists, songs } from '../../../database/view-tables.ts';
+import { bands, repertoireEntries, songs } from '../../../database/view-tables.ts';
 import type { DatabaseQuery } from '../../account/use-database-query.ts';
 import { getRepertoireOrder, REPERTOIRE_SORT } from '../../repertoire/repertoire-sort.ts';
+import { readSetlist, SETLIST_TABLES } from '../../setlists/setlist-queries.ts';
 import type { SessionSource } from '../session-source.ts';
 import { buildQueueSong, groupHeadings, type QueueItem } from './queue-items.ts';
 
-export interface SourceSummary {
+export interface SourceContent {
+  source: SessionSource;
   /** The name of the setlist or band, or the title of the song. */
   name: string;
   /** Null unless the source belongs to a band. */
   target: SessionTarget | null;
-}
-
-export interface SourceContent extends SourceSummary {
-  source: SessionSource;
   items: QueueItem[];
 }
 
 const SONG_COLUMNS = { title: songs.title, originalKey: songs.originalKey };
 
-function isPlayableSong(songId: SQLiteColumn | string): SQL | undefined {
-  return and(eq(songs.id, songId), isNull(songs.deletedAt));
+async function readSetlistContent(executor: Executor, source: SessionSource): Promise<SourceContent | null> {
+  const setlist = await readSetlist(executor, source.id);
+  if (!setlist) return null;
+  const entries = setlist.entries.map((entry) => {
+    if (entry.kind === 'heading') return entry;
+    const { id, songId, song, keyOverride: semitones, note, isRemoved } = entry;
+    const songFields = song && { title: song.title, originalKey: song.originalKey };
+    return buildQueueSong(songId, { ...songFields, id, semitones, note, isRemoved });
+  });
+  const target = setlist.bandId ? { bandId: setlist.bandId, setlistId: setlist.id } : null;
+  return { source, name: setlist.name, target, items: groupHeadings(entries) };
 }
 
-/** Returns null when `source` is not on this phone. */
-export async function readSourceSummary(
+async function readRehearsalContent(
   executor: Executor,
-  { kind, id }: SessionSource,
-): Promise<SourceSummary | null> {
-  switch (kind) {
-    case 'setlist': {
-      const setlist = await executor.select().from(setlists).where(eq(setlists.id, id)).get();
-      if (!setlist) return null;
-      return {
-        name: setlist.name,
-        target: setlist.bandId ? { bandId: setlist.bandId, setlistId: id } : null,
-      };
-    }
-    case 'rehearsal': {
-      const band = await executor.select({ name: bands.name }).from(bands).where(eq(bands.id, id)).get();
-      return band ? { name: band.name, target: { bandId: id, setlistId: null } } : null;
-    }
-    case 'song': {
-      const song = await executor.select({ title: songs.title }).from(songs).where(isPlayableSong(id)).get();
-      return song ? { name: song.title, target: null } : null;
-    }
-  }
-}
-
-async function listSetlistItems(executor: Executor, setlistId: string): Promise<QueueItem[]> {
+  source: SessionSource,
+): Promise<SourceContent | null> {
+  const band = await executor.select({ name: bands.name }).from(bands).where(eq(bands.id, source.id)).get();
+  if (!band) return null;
   const rows = await executor
-    .select({ item: setlistItems.item, ...SONG_COLUMNS })
-    .from(setlistItems)
-    .leftJoin(songs, isPlayableSong(setlistItems.songId))
-    .where(eq(setlistItems.setlistId, setlistId))
-    .orderBy(setlistItems.position);
-  return groupHeadings(
-    rows.map(({ item, ...song }) =>
-      item.kind === 'song'
-        ? buildQueueSong(item.songId, { ...song, id: item.id, semitones: item.keyOverride, note: item.note })
-        : item,
-    ),
-  );
-}
-
-async function listRehearsalItems(executor: Executor, bandId: string): Promise<QueueItem[]> {
-  const rows = await executor
-    .select({ songId: repertoireEntries.songId, ...SONG_COLUMNS })
+    .select({ songId: songs.id, ...SONG_COLUMNS })
     .from(repertoireEntries)
-    .leftJoin(songs, isPlayableSong(repertoireEntries.songId))
-    .where(eq(repertoireEntries.bandId, bandId))
+    .innerJoin(songs, eq(songs.id, repertoireEntries.songId))
+    .where(and(eq(repertoireEntries.bandId, source.id), isNull(songs.deletedAt)))
     .orderBy(...getRepertoireOrder(await readLocalValue(executor, REPERTOIRE_SORT)));
-  return rows.map(({ songId, ...song }) => buildQueueSong(songId, song));
+  const items = rows.map((row) => buildQueueSong(row.songId, row));
+  return { source, name: band.name, target: { bandId: source.id, setlistId: null }, items };
 }
 
 /** This is the only source that uses the player's own transposition. */
-async function listSongItems(executor: Executor, songId: string): Promise<QueueItem[]> {
-  const rows = await executor
+async function readSongContent(executor: Executor, source: SessionSource): Promise<SourceContent | null> {
+  const row = await executor
     .select({ transpose: songViews.transpose, ...SONG_COLUMNS })
     .from(songs)
     .leftJoin(songViews, eq(songViews.songId, songs.id))
-    .where(isPlayableSong(songId));
-  return rows.map(({ transpose, ...song }) => buildQueueSong(songId, { ...song, semitones: transpose ?? 0 }));
+    .where(and(eq(songs.id, source.id), isNull(songs.deletedAt)))
+    .get();
+  if (!row) return null;
+  const { transpose, ...songFields } = row;
+  const item = buildQueueSong(source.id, { ...songFields, semitones: transpose ?? 0 });
+  return { source, name: row.title, target: null, items: [item] };
 }
 
-const ITEM_READERS = {
-  setlist: { listItems: listSetlistItems, tables: [setlists, setlistItems, songs] },
+const CONTENT_READERS = {
+  setlist: { readContent: readSetlistContent, tables: SETLIST_TABLES },
   // Without `localValues`: each song change saves the resume point there, and the order is needed only once.
-  rehearsal: { listItems: listRehearsalItems, tables: [bands, repertoireEntries, songs] },
-  song: { listItems: listSongItems, tables: [songs, songViews] },
+  rehearsal: { readContent: readRehearsalContent, tables: [bands, repertoireEntries, songs] },
+  song: { readContent: readSongContent, tables: [songs, songViews] },
 };
 
-/** `screenId` keeps a new session from starting with the cached order of an earlier one. */
+/**
+ * The result is null when `source` is not on this phone. `callerId` keeps a new session from starting with the
+ * cached order of an earlier one.
+ */
 export function buildSourceQuery(
   source: SessionSource,
-  screenId: string,
+  callerId: string,
 ): DatabaseQuery<SourceContent | null> {
-  const { listItems, tables } = ITEM_READERS[source.kind];
+  const { readContent, tables } = CONTENT_READERS[source.kind];
   return {
-    key: ['sessionSource', source, screenId],
+    key: ['sessionSource', source, callerId],
     tables,
-    async read(executor) {
-      const summary = await readSourceSummary(executor, source);
-      return summary && { ...summary, source, items: await listItems(executor, source.id) };
-    },
+    read: (executor) => readContent(executor, source),
   };
 }

@@ -20,7 +20,7 @@ export function useItemLabels(queue: QueueState): (item: QueueItem) => ItemLabel
     if (item.kind === 'headings') return { title: item.headings.map(({ title }) => title).join(' · ') };
     const { title, originalKey } = item;
     if (title === null)
-      return { title: translate(item.isRequest ? 'session.request' : 'session.removed.title') };
+      return { title: translate(item.isRemoved ? 'session.removed.title' : 'session.unavailable.title') };
     const semitones = getSemitones(queue, item);
     if (originalKey) return { title, keyName: transposeKey(originalKey, semitones, preferFlats) };
     return { title, keyName: semitones === 0 ? undefined : formatSemitones(semitones) };

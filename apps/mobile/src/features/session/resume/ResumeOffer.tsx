@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { OfferCard } from '../OfferCard.tsx';
 import { buildSessionHref } from '../session-source.ts';
-import { useSourceTitle } from '../use-source-title.ts';
+import { getSourceTitle, useSourceContent } from '../use-source-content.ts';
 import { isResumable, type ResumePoint } from './resume-point.ts';
 
 interface ResumeOfferProps {
@@ -17,15 +17,19 @@ interface ResumeOfferProps {
 export function ResumeOffer({ point, onDismiss, style }: ResumeOfferProps): ReactElement | null {
   const translate = useTranslate();
   const router = useRouter();
-  const sourceTitle = useSourceTitle(point.source);
+  const { data: content } = useSourceContent(point.source);
   const [mountTime] = useState(() => Date.now());
 
-  if (sourceTitle === undefined || !isResumable(point, mountTime)) return null;
+  if (!content || !isResumable(point, mountTime)) return null;
   return (
     <OfferCard
       tone="accent"
       title={point.itemTitle}
-      subtitle={point.source.kind === 'song' ? translate('session.resume.interrupted') : sourceTitle}
+      subtitle={
+        point.source.kind === 'song'
+          ? translate('session.resume.interrupted')
+          : getSourceTitle(content, translate)
+      }
       action={{
         label: translate('session.resume.action'),
         onPress: () => router.navigate(buildSessionHref(point.source, 'resume')),

@@ -105,9 +105,13 @@ export function useScrollDriver(options: ScrollDriverOptions): ScrollDriver {
   const frameCallback = useFrameCallback(advanceFrame, false);
 
   useEffect(() => {
-    if (isAutoScrolling) delayMs.set(offset.get() < 1 ? START_DELAY_MS : 0);
+    if (isAutoScrolling) {
+      delayMs.set(offset.get() < 1 ? START_DELAY_MS : 0);
+      // A drag that another gesture cancels may have no end event.
+      isDragging.set(false);
+    }
     frameCallback.setActive(isAutoScrolling);
-  }, [delayMs, frameCallback, isAutoScrolling, offset]);
+  }, [delayMs, frameCallback, isAutoScrolling, isDragging, offset]);
 
   const animateToOffset = useCallback(
     (target: number, timing: WithTimingConfig) => {

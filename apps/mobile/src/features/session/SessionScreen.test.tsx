@@ -1,0 +1,309 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { buildHeadingItem, buildSetlist, buildSong, buildSongItem } from '../../../test/builders.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+import {
+  advanceTime,
+  buildShow,
+  findTitle,
+  measureSheet,
+  renderSession,
+} from '../../../test/render-session.ts';
+import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { getShownChords } from '../../../test/sheet-queries.ts';
+import * as layoutModule from '../sheet/layout/lay-out-sheet.ts';
+import { EXIT_CONFIRMATION_TIMEOUT_MS } from './controls/use-exit-confirmation.ts';
+
+async function fireGesture(testId: string, event: object) {
+  const events = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END].map((state) => ({ ...event, state }));
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  await advanceTime(0);
+}
+
+function swipePage(translationX: number) {
+  return fireGesture('session-swipe', { translationX, velocityX: 0 });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('navigation', () => {
+  test('swipes reach the last song and stop there', async () => {
+    await renderSession();
+
+    for (let swipeCount = 0; swipeCount < 3; swipeCount++) await swipePage(-200);
+
+    expect(screen.getByText('3/3')).toBeOnTheScreen();
+  });
+
+  test('a short swipe does not change the song', async () => {
+    await renderSession();
+
+    await swipePage(-30);
+
+    expect(screen.getByText('1/3')).toBeOnTheScreen();
+  });
+
+  test('a song change plays a haptic effect', async () => {
+    const { pressButton, services } = await renderSession();
+
+    await pressButton('Next song');
+
+    expect(services.haptics.playedEffects).toEqual(['impactLight']);
+  });
+
+  test('the next song is rendered before it is shown', async () => {
+    const { pressButton } = await renderSession();
+    const hiddenChord = await screen.findByText('F', { includeHiddenElements: true });
+
+    await pressButton('Next song');
+
+    expect(screen.getByText('F')).toBe(hiddenChord);
+  });
+
+  test('a break has its own page and is not counted', async () => {
+    const show = buildShow();
+    show.setlist.items.splice(1, 0, buildHeadingItem({ title: 'Break', durationSeconds: 900 }));
+    const { pressButton } = await renderSession(show);
+
+    await pressButton('Next song');
+
+    expect(screen.getByText('15 min')).toBeOnTheScreen();
+    expect(screen.getByText('–/3')).toBeOnTheScreen();
+  });
+
+  test('a deleted song shows as removed', async () => {
+    const show = buildShow();
+    show.songs[1].deletedAt = 1;
+    const { pressButton } = await renderSession(show);
+
+    await pressButton('Next song');
+
+    expect(await screen.findByText(/deleted or is no longer shared/)).toBeOnTheScreen();
+  });
+
+  test('the jump sheet goes to any song', async () => {
+    const { pressButton } = await renderSession();
+
+    await pressButton(/jump to a song/);
+    await pressButton(/Winter Radio/);
+
+    expect(await findTitle('Winter Radio · D')).toBeOnTheScreen();
+  });
+
+  test('a request plays and returns to the interrupted song', async () => {
+    const show = buildShow();
+    show.songs.push(buildSong({ title: 'Café e Saudade', originalKey: 'Bb' }));
+    const { user, pressButton } = await renderSession(show);
+
+    await pressButton(/jump to a song/);
+    await user.paste(screen.getByRole('searchbox'), 'cafe');
+    await pressButton(/Café e Saudade/);
+    await findTitle('Café e Saudade · Bb');
+    await pressButton('Back to the list');
+
+    expect(await findTitle('Rain Road · G')).toBeOnTheScreen();
+  });
+
+  test('a setlist with no song does not start', async () => {
+    const setlist = buildSetlist({ items: [buildHeadingItem()] });
+
+    await renderSignedInApp({
+      initialUrl: `/session?setlistId=${setlist.id}`,
+      documents: { setlist: [setlist] },
+    });
+
+    expect(await findTitle('No songs to play yet')).toBeOnTheScreen();
+  });
+});
+
+describe('exit and resume', () => {
+  test('the screen stays awake and full until a double tap exits', async () => {
+    const { pressButton, services } = await renderSession();
+    const getStageMode = () => [services.keepAwake.isActive, services.systemBars.isHidden];
+
+    await pressButton('Exit session');
+    expect(getStageMode()).toEqual([true, true]);
+    await pressButton('Exit session');
+
+    expect(getStageMode()).toEqual([false, false]);
+  });
+
+  test('a second tap after the timeout only shows the hint again', async () => {
+    const { pressButton } = await renderSession();
+
+    await pressButton('Exit session');
+    await advanceTime(EXIT_CONFIRMATION_TIMEOUT_MS);
+    await pressButton('Exit session');
+
+    expect(screen.getByText('Tap again to exit')).toBeOnTheScreen();
+  });
+
+  test('a restart resumes the song in its temporary key', async () => {
+    const { pressButton, pressOption, services, unmount } = await renderSession();
+    await pressButton('Next song');
+    await pressOption('button', 'Transpose down');
+
+    await unmount();
+    await renderApp({ services });
+    await pressButton('Resume: Slow River, Harbor Festival');
+
+    expect(await findTitle('Slow River · B')).toBeOnTheScreen();
+  });
+
+  test('an exited session is not offered for resuming', async () => {
+    const { pressButton } = await renderSession();
+
+    await pressButton('Exit session');
+    await pressButton('Exit session');
+    await screen.findByRole('tab', { name: 'Library' });
+    await advanceTime(100);
+
+    expect(screen.queryByRole('button', { name: /^Resume/ })).not.toBeOnTheScreen();
+  });
+});
+
+describe("the player's view", () => {
+  test("shows the item's key and note, the private note and the next song", async () => {
+    const show = buildShow();
+    show.setlist.items[0] = buildSongItem(show.songs[0], { keyOverride: 2, note: 'Guitar alone' });
+    const { server } = await renderSession(show);
+
+    server.putDocument('songNote', { songId: show.songs[0].id, text: 'Watch Sam' });
+
+    expect(await screen.findByText('Watch Sam')).toBeOnTheScreen();
+    expect(screen.getByText('Guitar alone')).toBeOnTheScreen();
+    expect(getShownChords()).toEqual(['A', 'E/G#', 'F#m7', 'D(add9)']);
+    expect(screen.getByLabelText('Next: Slow River · C')).toBeOnTheScreen();
+  });
+
+  test('shows degrees', async () => {
+    const { pressOption } = await renderSession();
+
+    await pressOption('radio', 'Degrees');
+
+    expect(getShownChords()).toEqual(['1', '5/7', '6m7', '4(add9)']);
+  });
+
+  test('a capo changes the shapes and not the key', async () => {
+    const { pressButton } = await renderSession(
+      buildShow({ originalKey: 'Bb', writtenCapoFret: 3, body: 'G D/F#' }),
+    );
+
+    for (const name of ['Options', /All keys and capo/, 'None', 'Close']) await pressButton(name);
+
+    expect(getShownChords()).toEqual(['Bb', 'F/A']);
+    expect(await findTitle('Rain Road · Bb')).toBeOnTheScreen();
+  });
+
+  test('a pinched size can be used for all songs', async () => {
+    const show = buildShow();
+    show.songs[1].body = 'Cottonwood seed';
+    const { pressButton, pressOption } = await renderSession(show);
+
+    await fireGesture('session-pinch', { scale: 1.25 });
+    await pressOption('button', /Use for all songs/);
+    await pressButton('Next song');
+
+    expect(screen.getByText(/Cottonwood/)).toHaveStyle({ fontSize: 30 * PixelRatio.getFontScale() });
+  });
+
+  test('a tap turns a two-column page', async () => {
+    const body = Array.from({ length: 3 }, (_, index) => `Line ${index + 1}`).join('\n');
+    const { pressOption } = await renderSession(buildShow({ body }));
+    await pressOption('switch', /Two columns/);
+    await fireEvent(screen.getByTestId('sheet-columns'), 'layout', {
+      nativeEvent: { layout: { height: 50 } },
+    });
+
+    await fireGesture('session-tap', { x: 600 });
+
+    expect(screen.getByText('Page 2 of 2')).toBeOnTheScreen();
+    expect(screen.getByTestId('sheet-row')).toHaveTextContent('Line 3');
+  });
+});
+
+describe('auto-scroll', () => {
+  test('the speed belongs to one song', async () => {
+    const { pressButton } = await renderSession();
+
+    await pressButton('Scroll faster');
+    await pressButton('Next song');
+    expect(await screen.findByText('Speed 4')).toBeOnTheScreen();
+    await pressButton('Previous song');
+
+    expect(await screen.findByText('Speed 5')).toBeOnTheScreen();
+  });
+
+  test('it stops at the end of the song', async () => {
+    // Reanimated's `scrollTo` only logs a warning under Jest.
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { pressButton, pressOption } = await renderSession(buildShow({ durationSeconds: 5 }));
+    await pressOption('switch', /Scroll by song length/);
+    await measureSheet(1000);
+
+    await pressButton('Start scrolling');
+    await advanceTime(4000);
+    expect(screen.getByRole('button', { name: 'Pause scrolling' })).toBeOnTheScreen();
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Start scrolling' })).toBeOnTheScreen();
+    expect(screen.getByText('1/3')).toBeOnTheScreen();
+  });
+});
+
+describe('the song on screen', () => {
+  const ORIGINAL_CHORDS = ['G', 'D/F#', 'Em7', 'C(add9)'];
+
+  test('shows an edit only after the player has left it', async () => {
+    const { server, songs, pressButton } = await renderSession();
+
+    server.putDocument('song', { ...songs[0], body: 'G C' });
+    server.putDocument('song', { ...songs[1], title: 'Fast River' });
+    await screen.findByLabelText('Next: Fast River · C');
+    expect(getShownChords()).toEqual(ORIGINAL_CHORDS);
+    await pressButton('Next song');
+    await pressButton('Previous song');
+
+    expect(getShownChords()).toEqual(['G', 'C']);
+  });
+
+  test('outlasts lost access to the band', async () => {
+    const { server, songs, setlist, band } = await renderSession();
+
+    server.removeDocument(`band:${band.id}`);
+    server.removeDocument(`setlist:${setlist.id}`);
+    for (const { id } of songs) server.removeDocument(`song:${id}`);
+    await screen.findByText('Not on this phone', { includeHiddenElements: true });
+
+    expect(getShownChords()).toEqual(ORIGINAL_CHORDS);
+  });
+
+  test('outlasts an expired token', async () => {
+    const { services, setOffline } = await renderSession();
+
+    services.backend.accountsByToken.clear();
+    await setOffline(true);
+    await setOffline(false);
+    await advanceTime(5000);
+
+    expect(getShownChords()).toEqual(ORIGINAL_CHORDS);
+  });
+
+  test('falls back to plain text after a render error, and the session continues', async () => {
+    const { pressButton, pressOption } = await renderSession();
+    await screen.findByText('F', { includeHiddenElements: true });
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(layoutModule, 'layOutSheet').mockImplementation(() => {
+      throw new Error('layout failed');
+    });
+
+    await pressOption('button', 'Larger text');
+    expect(screen.getByText('G D/F# Em7 C(add9)')).toBeOnTheScreen();
+    await pressButton('Next song');
+
+    await waitFor(() => expect(getShownChords()).toEqual(['C', 'F']));
+  });
+});
