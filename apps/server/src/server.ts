@@ -18,10 +18,14 @@ import { DEFAULT_LIVE_OPTIONS, type LiveOptions } from './live/live-options.ts';
 import { liveRoutes } from './live/live-routes.ts';
 import { lyricsRoutes } from './lyrics/lyrics-routes.ts';
 import { runCleanup } from './operations/cleanup.ts';
+import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
 import type { Services } from './services.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
+
+// `closeTimeout` bounds how long a phone that has lost its signal delays the shutdown.
+const WEBSOCKET_OPTIONS = { maxPayload: LIMITS.socketMessageBytes, closeTimeout: 2_000 };
 
 export interface ServerDependencies extends Pick<Services, 'database' | 'mailer' | 'clock' | 'authSecret'> {
   rateLimits: RateLimits;
@@ -59,7 +63,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   await server.register(swagger, OPENAPI_OPTIONS);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await server.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
+  await server.register(websocket, { options: WEBSOCKET_OPTIONS });
 
   await server.register(async (api) => {
     requireAuthentication(api, services);
@@ -69,5 +73,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     await api.register(liveRoutes, { services, options: { ...DEFAULT_LIVE_OPTIONS, ...liveOptions } });
   });
   schedulePeriodicTask(server, { name: 'cleanup', intervalMs: HOUR_MS, run: () => runCleanup(services) });
+  drainConnectionsOnClose(server);
   return server;
 }
