@@ -1,0 +1,1 @@
+export const OPENAPI_FILE_URL = new URL('../../../docs/openapi.json', import.meta.url);

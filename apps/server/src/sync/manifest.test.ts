@@ -1,0 +1,59 @@
+import { gunzipSync } from 'node:zlib';
+
+import { API_PATHS } from '@setlist/protocol';
+
+import type { ApiClient } from '../../dev/api-client.ts';
+import { buildCreateSong, buildUpdateSong, createSong } from '../../test/builders.ts';
+import { setUpTestServer } from '../../test/test-server.ts';
+import { HOUR_MS } from '../clock.ts';
+
+const testServer = setUpTestServer();
+
+function requestManifest(client: ApiClient, headers = {}) {
+  return client.sendRequest({ url: API_PATHS.manifest, headers });
+}
+
+test("the manifest is a 304 while none of the user's documents change", async () => {
+  const client = await testServer.signIn();
+  const { etag } = (await requestManifest(client)).headers;
+  await createSong(await testServer.signIn());
+
+  const response = await requestManifest(client, { 'if-none-match': etag });
+
+  expect([response.statusCode, response.body, response.headers.etag]).toEqual([304, '', etag]);
+});
+
+test("after an edit the manifest has the document's new version", async () => {
+  const client = await testServer.signIn();
+  const songId = await createSong(client);
+  const { etag } = (await requestManifest(client)).headers;
+
+  await client.applyMutations(buildUpdateSong(songId, { title: 'Slow River' }));
+
+  const response = await requestManifest(client, { 'if-none-match': etag });
+  expect(response.json()[`song:${songId}`]).toBe((await client.fetchDocument(`song:${songId}`))!.version);
+});
+
+test('a large response is compressed', async () => {
+  const client = await testServer.signIn();
+  await client.applyMutations(...Array.from({ length: 30 }, () => buildCreateSong()));
+
+  const response = await requestManifest(client, { 'accept-encoding': 'gzip' });
+
+  expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(await client.fetchManifest());
+});
+
+test('a response may not be cached', async () => {
+  expect((await requestManifest(await testServer.signIn())).headers['cache-control']).toBe('no-store');
+});
+
+test("updatedAt increases when the server's clock goes backwards", async () => {
+  const client = await testServer.signIn();
+  const songId = await createSong(client);
+  const { updatedAt } = (await client.fetchDocument(`song:${songId}`))!;
+
+  testServer.clock.advanceTime(-HOUR_MS);
+  await client.applyMutations(buildUpdateSong(songId, { title: 'Slow River' }));
+
+  expect((await client.fetchDocument(`song:${songId}`))!.updatedAt).toBeGreaterThan(updatedAt);
+});

@@ -1,0 +1,132 @@
+import { API_PATHS, DOCUMENT_KINDS, getDocumentKind } from '@setlist/protocol';
+import type { InjectOptions } from 'fastify';
+
+import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
+import { setUpTestServer } from '../../test/test-server.ts';
+import { HEALTH_PATH } from '../operations/health-routes.ts';
+
+const testServer = setUpTestServer();
+
+describe('documents', () => {
+  let clients: AccessScenario['clients'];
+  let sharedIds: string[];
+  let allIds: string[];
+
+  beforeAll(async () => {
+    const scenario = await createAccessScenario(testServer);
+    const { bandId, songId } = scenario;
+    clients = scenario.clients;
+    sharedIds = [
+      `band:${bandId}`,
+      `artist:${scenario.artistId}`,
+      `song:${songId}`,
+      `repertoireEntry:${bandId}:${songId}`,
+      `setlist:${scenario.bandSetlist.setlistId}`,
+    ];
+    allIds = [
+      ...sharedIds,
+      `profile:${clients.owner.userId}`,
+      `artist:${scenario.privateArtistId}`,
+      `song:${scenario.privateSongId}`,
+      `songNote:${songId}`,
+      `songConflict:${scenario.conflictId}`,
+      `setlist:${scenario.personalSetlist.setlistId}`,
+    ];
+  });
+
+  test('the scenario has every document kind', () => {
+    expect(new Set(allIds.map(getDocumentKind))).toEqual(new Set(DOCUMENT_KINDS));
+  });
+
+  describe.each([
+    ['owner', () => allIds],
+    ['member', () => sharedIds],
+    ['removedMember', (): string[] => []],
+    ['stranger', (): string[] => []],
+  ] as const)('as %s', (role, getReadableIds) => {
+    test('the manifest lists the readable documents and no other', async () => {
+      const manifest = await clients[role].fetchManifest();
+
+      expect(new Set(Object.keys(manifest))).toEqual(
+        new Set([...getReadableIds(), `profile:${clients[role].userId}`]),
+      );
+    });
+
+    test('a query returns the readable documents and reports the others as missing', async () => {
+      const { documents, missingIds } = await clients[role].queryDocuments(allIds);
+
+      expect(documents.map(({ documentId }) => documentId).sort()).toEqual(getReadableIds().toSorted());
+      expect(missingIds).toEqual(allIds.filter((id) => !getReadableIds().includes(id)));
+    });
+  });
+
+  test('no document holds an email address', async () => {
+    expect(JSON.stringify(await clients.owner.queryDocuments(allIds))).not.toContain('@');
+  });
+
+  test('a malformed document id is reported as missing', async () => {
+    const documentIds = [
+      '',
+      'song:',
+      "song:' or 1=1 --",
+      'song:\0',
+      `unknown:${clients.owner.userId}`,
+      sharedIds[0]!.toUpperCase(),
+    ];
+
+    expect(await clients.owner.queryDocuments(documentIds)).toEqual({
+      documents: [],
+      missingIds: documentIds,
+    });
+  });
+});
+
+describe('routes', () => {
+  const ROLES = ['signedOut', 'stranger', 'removedMember', 'member', 'owner'] as const;
+  const PUBLIC = [200, 200, 200, 200, 200];
+  const SIGNED_IN = [401, 200, 200, 200, 200];
+  const email = 'new@example.com';
+
+  type RouteCase = [
+    method: 'GET' | 'POST' | 'DELETE',
+    url: string,
+    expectedByRole: number[],
+    buildOptions: (scenario: AccessScenario) => InjectOptions,
+  ];
+  const CASES: RouteCase[] = [
+    ['GET', HEALTH_PATH, PUBLIC, () => ({})],
+    ['POST', API_PATHS.signInCodes, PUBLIC, () => ({ body: { email, language: 'en' } })],
+    ['POST', API_PATHS.authTokens, [400, 400, 400, 400, 400], () => ({ body: { email, code: 'wrong' } })],
+    ['DELETE', API_PATHS.currentAuthToken, SIGNED_IN, () => ({})],
+    ['DELETE', API_PATHS.account, SIGNED_IN, () => ({})],
+    ['POST', API_PATHS.mutations, SIGNED_IN, () => ({ body: { sentAt: 0, mutations: [] } })],
+    ['GET', API_PATHS.manifest, SIGNED_IN, () => ({})],
+    ['POST', API_PATHS.documentQuery, SIGNED_IN, () => ({ body: { documentIds: [] } })],
+    ['POST', API_PATHS.memberships, [401, 404, 404, 404, 404], () => ({ body: { inviteCode: 'wrong' } })],
+    ['POST', API_PATHS.inviteCodes, [401, 404, 404, 403, 200], ({ bandId }) => ({ body: { bandId } })],
+    [
+      'GET',
+      API_PATHS.lyrics,
+      [401, 404, 404, 404, 404],
+      () => ({ query: { artist: 'North', title: 'Unknown' } }),
+    ],
+  ];
+
+  test('the table covers every HTTP route', () => {
+    expect(CASES.map(([, url]) => url).sort()).toEqual(
+      Object.keys(testServer.server.swagger().paths!).sort(),
+    );
+  });
+
+  test.each(CASES)(`%s %s answers %j to ${ROLES.join(', ')}`, async (method, url, expected, buildOptions) => {
+    const scenario = await createAccessScenario(testServer);
+
+    const statusCodes = [];
+    for (const role of ROLES) {
+      const response = await scenario.clients[role].sendRequest({ method, url, ...buildOptions(scenario) });
+      statusCodes.push(response.statusCode);
+    }
+
+    expect(statusCodes).toEqual(expected);
+  });
+});

@@ -1,0 +1,50 @@
+import { ApiClient } from '../dev/api-client.ts';
+import {
+  buildUpdateNote,
+  createArtist,
+  createBand,
+  createConflict,
+  createSetlist,
+  createSong,
+} from './builders.ts';
+import type { TestServer } from './test-server.ts';
+
+/** Creates a band whose owner has one document of every kind, and a client for each role. */
+export async function createAccessScenario(testServer: TestServer) {
+  const [owner, member, removedMember, stranger] = await Promise.all([
+    testServer.signIn(),
+    testServer.signIn(),
+    testServer.signIn(),
+    testServer.signIn(),
+  ]);
+  const signedOut = new ApiClient(testServer, { userId: owner.userId, email: owner.email, authToken: '' });
+
+  const bandId = await createBand(owner, member, removedMember);
+  const artistId = await createArtist(owner);
+  const songId = await createSong(owner, { artistId });
+  const privateArtistId = await createArtist(owner);
+  const privateSongId = await createSong(owner, { artistId: privateArtistId });
+  const conflictId = await createConflict(owner, songId);
+  const bandSetlist = await createSetlist(owner, bandId, [songId]);
+  const personalSetlist = await createSetlist(owner, null, [songId]);
+  await owner.applyMutations(
+    { name: 'addRepertoireEntry', bandId, songId },
+    buildUpdateNote(songId, 'Breathe before the bridge'),
+    { name: 'removeBandMember', bandId, userId: removedMember.userId },
+  );
+
+  const clients = { owner, member, removedMember, stranger, signedOut };
+  return {
+    clients,
+    bandId,
+    artistId,
+    songId,
+    privateArtistId,
+    privateSongId,
+    conflictId,
+    bandSetlist,
+    personalSetlist,
+  };
+}
+
+export type AccessScenario = Awaited<ReturnType<typeof createAccessScenario>>;
