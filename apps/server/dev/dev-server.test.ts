@@ -1,6 +1,6 @@
 import { API_PATHS } from '@setlist/protocol';
 
-import { setUpTestServer } from '../test/test-server.ts';
+import { setUpTestServer } from '../test/set-up-test-server.ts';
 import { deriveDemoId } from './demo/mutations.ts';
 import { seedDemoData } from './demo/seed.ts';
 import { DEMO_EMAIL } from './demo/users.ts';

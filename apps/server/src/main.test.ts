@@ -1,19 +1,17 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { execFile, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 import { API_PATHS, type Language } from '@setlist/protocol';
 import pg from 'pg';
 
 import { buildCreateSetlist } from '../test/builders.ts';
+import { MAIN_PATH, startProductionProcess } from '../test/production-process.ts';
 import { startSmtpReceiver } from '../test/smtp-receiver.ts';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../test/temporary-database.ts';
 import { createEmail } from '../test/test-server.ts';
 import { openSocket } from '../test/test-socket.ts';
 import { waitUntil } from '../test/wait-until.ts';
-
-const MAIN_PATH = fileURLToPath(new URL('main.ts', import.meta.url));
 
 test('the server refuses to start without valid settings, and names each one but not its value', async () => {
   const env = { AUTH_SECRET: 'short-secret', SMTP_URL: '', PORT: 'http', TRUSTED_PROXIES: 'all' };
@@ -41,20 +39,14 @@ describe('the production process', () => {
   const processes: ChildProcess[] = [];
 
   async function startProcess() {
-    const env = {
+    const instance = await startProductionProcess({
       DATABASE_URL: temporaryDatabase.databaseUrl,
-      AUTH_SECRET: 'x'.repeat(32),
       SMTP_URL: receiver.smtpUrl,
-      MAIL_FROM: 'Setlist <codes@example.com>',
-      PORT: '0',
       TZ: 'Pacific/Kiritimati',
-    };
-    const child = spawn(process.execPath, [MAIN_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    processes.push(child);
-    let output = '';
-    child.stdout.on('data', (chunk) => (output += chunk));
-    await waitUntil(() => output.includes('Server listening'));
-    return { child, url: output.match(/http:\/\/127\.0\.0\.1:\d+/)![0] };
+      NODE_OPTIONS: '--max-old-space-size=256',
+    });
+    processes.push(instance.child);
+    return instance;
   }
 
   async function postJson(requestUrl: string, body: object, authToken = '') {
@@ -116,6 +108,16 @@ describe('the production process', () => {
     );
 
     expect(documents[0].content.date).toBe('2030-01-01');
+  });
+
+  test('rejects a mutation with 900,000 invalid values within a heap of 256 MB', async () => {
+    const { userId, authToken } = await signIn();
+    const changes = { tags: { value: [], base: Array(900_000).fill(0) } };
+    const mutations = [{ id: userId, createdAt: 0, name: 'updateSong', songId: userId, changes }];
+
+    const { results } = await postJson(url + API_PATHS.mutations, { sentAt: 0, mutations }, authToken);
+
+    expect(results).toMatchObject([{ rejection: 'invalid' }]);
   });
 
   test('has no route that reveals a code', async () => {

@@ -43,6 +43,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     logger: buildLoggerOptions(logging),
     trustProxy: trustedProxies,
     bodyLimit: LIMITS.requestBytes,
+    connectionTimeout: MINUTE_MS,
     requestTimeout: 2 * MINUTE_MS,
     frameworkErrors: sendError,
     // A request that arrives during shutdown is served. Fastify's own 503 has another error format.

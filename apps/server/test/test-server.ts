@@ -8,7 +8,7 @@ import { createInMemoryMailer } from '../dev/in-memory-mailer.ts';
 import { closeDatabase, openDatabase, type Database } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { createServer, type ServerDependencies } from '../src/server.ts';
-import { createTemporaryDatabase, type TemporaryDatabase } from './temporary-database.ts';
+import { waitUntil } from './wait-until.ts';
 
 /** A clock that moves only when a test moves it. */
 function createTestClock() {
@@ -53,15 +53,15 @@ export class TestServer {
     await closeDatabase(this.database);
   }
 
-  /** Runs `useInstance` with a second instance on the same database and clock, then closes it. */
+  /** Runs `action` with a second instance on the same database and clock, then closes it. */
   async runSecondInstance<Result>(
-    useInstance: (instance: TestServer) => Promise<Result>,
+    action: (instance: TestServer) => Promise<Result>,
     overrides?: Partial<ServerDependencies>,
   ) {
     const instance = new TestServer();
     await instance.start(this.databaseUrl, { clock: this.clock, ...overrides });
     try {
-      return await useInstance(instance);
+      return await action(instance);
     } finally {
       await instance.close();
     }
@@ -81,6 +81,11 @@ export class TestServer {
     return (await this.database.$client.query(statement, values)).rows;
   }
 
+  waitForBlockedQuery() {
+    const statement = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    return waitUntil(async () => (await this.queryRows(statement)).length > 0);
+  }
+
   /** Returns the text of every row of every table. */
   async dumpRows(): Promise<string> {
     const [{ dump }] = await this.queryRows(`
@@ -92,19 +97,4 @@ export class TestServer {
 
 export function createEmail() {
   return `${randomUUID()}@example.com`;
-}
-
-/** Returns a server with its own database, which runs for the tests of the enclosing file or `describe`. */
-export function setUpTestServer(overrides?: Partial<ServerDependencies>) {
-  const testServer = new TestServer();
-  let temporaryDatabase: TemporaryDatabase;
-  beforeAll(async () => {
-    temporaryDatabase = await createTemporaryDatabase();
-    await testServer.start(temporaryDatabase.databaseUrl, overrides);
-  });
-  afterAll(async () => {
-    await testServer.close();
-    await temporaryDatabase.drop();
-  });
-  return testServer;
 }

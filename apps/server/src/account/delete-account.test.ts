@@ -12,7 +12,7 @@ import {
   createSetlist,
   createSong,
 } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 
 const testServer = setUpTestServer();
 

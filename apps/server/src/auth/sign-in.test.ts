@@ -1,6 +1,7 @@
 import { API_PATHS, authTokenResponseSchema } from '@setlist/protocol';
 
-import { createEmail, setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { createEmail } from '../../test/test-server.ts';
 import { DAY_MS, MINUTE_MS } from '../clock.ts';
 import { AUTH_TOKEN_LIFETIME_MS } from './auth-tokens.ts';
 

@@ -8,8 +8,7 @@ import {
   createSetlist,
   createSong,
 } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
-import { waitUntil } from '../../test/wait-until.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 
 const testServer = setUpTestServer();
 
@@ -119,12 +118,7 @@ describe('concurrency', () => {
 
     const outcome = member.tryMutation({ name: 'setVote', bandId, songId, value: 1 });
     try {
-      await waitUntil(async () => {
-        const blockedRows = await testServer.queryRows(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        );
-        return blockedRows.length > 0;
-      });
+      await testServer.waitForBlockedQuery();
       await removal.query('delete from memberships where user_id = $1', [member.userId]);
       await removal.query('commit');
     } finally {

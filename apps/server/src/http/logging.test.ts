@@ -5,7 +5,7 @@ import { WebSocket } from 'ws';
 
 import { buildCreateSetlist, buildCreateSong, createBand } from '../../test/builders.ts';
 import { REFUSED_EMAIL, startSmtpReceiver } from '../../test/smtp-receiver.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { openAuthenticatedSocket } from '../../test/test-socket.ts';
 import { createSmtpMailer } from '../auth/smtp-mailer.ts';
 

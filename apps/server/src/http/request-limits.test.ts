@@ -3,7 +3,8 @@ import type { InjectOptions } from 'fastify';
 
 import { UNLIMITED_RATE_LIMITS } from '../../dev/dev-server.ts';
 import { buildCreateSong } from '../../test/builders.ts';
-import { createEmail, setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { createEmail } from '../../test/test-server.ts';
 import type { RateLimits } from './rate-limits.ts';
 
 const PROXY_ADDRESS = '192.0.2.1';

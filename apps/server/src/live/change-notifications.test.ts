@@ -14,7 +14,7 @@ import {
   createSetlist,
   createSong,
 } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { openAuthenticatedSocket } from '../../test/test-socket.ts';
 import { MAX_DOCUMENT_IDS_PER_MESSAGE } from './change-notifications.ts';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { API_PATHS, LIMITS } from '@setlist/protocol';
 
 import { createSong } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { openAuthenticatedSocket, openSocket } from '../../test/test-socket.ts';
 import { AUTH_TOKEN_LIFETIME_MS } from '../auth/auth-tokens.ts';
 import { CLOSE_CODES } from './connection.ts';

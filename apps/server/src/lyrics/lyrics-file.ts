@@ -32,13 +32,16 @@ function decodeUtf8(bytes: Uint8Array): string {
   }
 }
 
-/** Returns the lyrics in `bytes` with LF line endings, composed accents and no outer or trailing whitespace. */
+/** Returns the lyrics in `bytes` with LF line endings, composed accents and plain spaces, trimmed. */
 export function parseLyricsText(bytes: Uint8Array): string {
   const text = decodeUtf8(bytes);
   if (CONTROL_CHARACTER_PATTERN.test(text))
     throw new Error(`has control characters, so it is ${ENCODING_MESSAGE}`);
 
-  const lines = text.normalize('NFC').split(/\r\n|\r|\n/);
+  const lines = text
+    .normalize('NFC')
+    .replaceAll('\u00a0', ' ')
+    .split(/\r\n|\r|\n/);
   const lyrics = lines
     .map((line) => line.trimEnd())
     .join('\n')

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 import { API_PATHS } from '@setlist/protocol';
 
 import { createArtist, createSong } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { importLyrics } from './import-lyrics.ts';
 
 const LYRICS = 'Pus duas xícaras sobre a mesa\n\nFoi só costume';
@@ -75,6 +75,7 @@ describe('an import', () => {
     ['an upper-case extension', 'Trio Maré - Café.TXT', LYRICS],
     ['an en dash', 'Trio Maré – Café.txt', LYRICS],
     ['decomposed accents', 'Trio Maré/Café.txt'.normalize('NFD'), LYRICS.normalize('NFD')],
+    ['no-break spaces', 'Trio Maré/Café.txt', LYRICS.replaceAll(' ', '\u00a0')],
     ['CRLF', 'Trio Maré/Café.txt', LYRICS.replaceAll('\n', '\r\n')],
     ['a byte order mark', 'Trio Maré/Café.txt', `\ufeff${LYRICS}`],
     [

@@ -7,7 +7,7 @@ import {
   createSetlist,
   fetchItemIds,
 } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { HOUR_MS } from '../clock.ts';
 
 const testServer = setUpTestServer();

@@ -13,7 +13,7 @@ import {
   buildUpdateSong,
   buildUpload,
 } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 
 const testServer = setUpTestServer();
 

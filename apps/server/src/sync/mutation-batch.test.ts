@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildCreateSetlist, buildCreateSong, createSong } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 
 const testServer = setUpTestServer();
 
@@ -43,11 +43,14 @@ describe('a repeated mutation', () => {
     expect(results.map(({ rejection }) => rejection)).toEqual(['noAccess', null, 'noAccess']);
   });
 
-  test('is applied once when its requests arrive together', async () => {
+  test('is applied once when it reaches two instances together', async () => {
     const client = await testServer.signIn();
     const id = randomUUID();
 
-    await Promise.all(Array.from({ length: 5 }, () => client.applyMutations({ ...buildCreateSong(), id })));
+    await testServer.runSecondInstance(async (instance) => {
+      const clients = [client, await instance.signIn(client.email)];
+      await Promise.all(clients.map((sender) => sender.applyMutations({ ...buildCreateSong(), id })));
+    });
 
     expect(Object.keys(await client.fetchManifest()).filter((key) => key.startsWith('song:'))).toHaveLength(
       1,

@@ -8,6 +8,7 @@ import {
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
+import { z } from 'zod';
 
 import { lockBandsOfUser } from '../bands/band-queries.ts';
 import type { Services } from '../services.ts';
@@ -45,9 +46,10 @@ function recordChangedDocuments(
 /** Validates and applies one mutation in a savepoint, so that its failure leaves the rest of the batch. */
 async function applyMutation(context: BatchContext, input: { id: string }): Promise<MutationResult> {
   const mutationId = input.id;
-  const { data: mutation } = mutationSchema.safeParse(input);
-  if (!mutation) return { mutationId, rejection: 'invalid', documentIds: [] };
+  // `validate` stops at the first problem. Collecting one issue for each of a million items exhausts the heap.
+  if (!z.validate(mutationSchema, input)) return { mutationId, rejection: 'invalid', documentIds: [] };
 
+  const mutation = mutationSchema.parse(input);
   const documentIds = getAddressedDocumentIds(mutation, context.userId);
   const resultDocumentIds = [...documentIds];
   const createdAt = correctEditTime({

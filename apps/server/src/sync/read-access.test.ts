@@ -1,8 +1,8 @@
-import { API_PATHS, DOCUMENT_KINDS, getDocumentKind } from '@setlist/protocol';
+import { API_PATHS, DOCUMENT_KINDS, documentQueryResultSchema, getDocumentKind } from '@setlist/protocol';
 import type { InjectOptions } from 'fastify';
 
 import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
 
 const testServer = setUpTestServer();
@@ -58,6 +58,12 @@ describe('documents', () => {
       expect(documents.map(({ documentId }) => documentId).sort()).toEqual(getReadableIds().toSorted());
       expect(missingIds).toEqual(allIds.filter((id) => !getReadableIds().includes(id)));
     });
+  });
+
+  test('a document has no field that the protocol does not define', async () => {
+    const result = await clients.owner.queryDocuments(allIds);
+
+    expect(documentQueryResultSchema.parse(result)).toEqual(result);
   });
 
   test('no document holds an email address', async () => {

@@ -1,3 +1,5 @@
+import { finished, Readable } from 'node:stream';
+
 import {
   API_PATHS,
   documentQueryResultSchema,
@@ -6,16 +8,36 @@ import {
   manifestSchema,
   mutationBatchSchema,
   mutationResponseSchema,
+  type DocumentQueryResult,
 } from '@setlist/protocol';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getPrincipal } from '../auth/authentication.ts';
+import { KeyedQueue } from '../http/keyed-queue.ts';
 import type { Services } from '../services.ts';
 import { applyMutationBatch } from './mutation-batch.ts';
 import { queryDocuments, readManifest } from './read-documents.ts';
 
+function* serializeQueryResult({ documents, missingIds }: DocumentQueryResult): Generator<string> {
+  yield '{"documents":[';
+  for (const [index, document] of documents.entries())
+    yield (index > 0 ? ',' : '') + JSON.stringify(document);
+  yield `],"missingIds":${JSON.stringify(missingIds)}}`;
+}
+
+/** Resolves when the response is complete or aborted. Awaiting `reply` itself never ends after an abort. */
+async function streamQueryResult(reply: FastifyReply, result: DocumentQueryResult): Promise<void> {
+  if (reply.raw.destroyed) return;
+  reply.type('application/json; charset=utf-8');
+  reply.send(Readable.from(serializeQueryResult(result), { objectMode: false }));
+  await new Promise((resolve) => finished(reply.raw, resolve));
+}
+
 export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
+  const batchQueue = new KeyedQueue();
+  const queryQueue = new KeyedQueue();
+
   server.route({
     method: 'POST',
     url: API_PATHS.mutations,
@@ -26,9 +48,14 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       body: mutationBatchSchema,
       response: { 200: mutationResponseSchema, default: errorResponseSchema },
     },
-    handler: async (request) => ({
-      results: await applyMutationBatch(services, getPrincipal(request).userId, request.body),
-    }),
+    // Batches that waited for the user's lock in PostgreSQL instead could occupy every pooled connection.
+    handler: async (request) => {
+      const { userId } = getPrincipal(request);
+      const results = await batchQueue.runTask(userId, () =>
+        applyMutationBatch(services, userId, request.body),
+      );
+      return { results };
+    },
   });
 
   server.route({
@@ -56,7 +83,16 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       body: documentQuerySchema,
       response: { 200: documentQueryResultSchema, default: errorResponseSchema },
     },
-    handler: (request) =>
-      queryDocuments(services.database, getPrincipal(request).userId, request.body.documentIds),
+    // A result can hold tens of megabytes, so it is streamed, and a user has only one in memory at a time.
+    handler: async (request, reply) => {
+      const { userId } = getPrincipal(request);
+      await queryQueue.runTask(userId, async () => {
+        await streamQueryResult(
+          reply,
+          await queryDocuments(services.database, userId, request.body.documentIds),
+        );
+      });
+      return reply;
+    },
   });
 };

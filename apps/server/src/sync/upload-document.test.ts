@@ -14,7 +14,7 @@ import {
   createSong,
   fetchConflictBodies,
 } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { DAY_MS, HOUR_MS } from '../clock.ts';
 
 const testServer = setUpTestServer();

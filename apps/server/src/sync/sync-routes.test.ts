@@ -1,10 +1,12 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { gunzipSync } from 'node:zlib';
 
 import { API_PATHS } from '@setlist/protocol';
 
 import type { ApiClient } from '../../dev/api-client.ts';
 import { buildCreateSong, buildUpdateSong, createSong } from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { HOUR_MS } from '../clock.ts';
 
 const testServer = setUpTestServer();
@@ -56,4 +58,27 @@ test("updatedAt increases when the server's clock goes backwards", async () => {
   await client.applyMutations(buildUpdateSong(songId, { title: 'Slow River' }));
 
   expect((await client.fetchDocument(`song:${songId}`))!.updatedAt).toBeGreaterThan(updatedAt);
+});
+
+test("queries that a phone aborts do not block the user's next query", async () => {
+  const client = await testServer.signIn();
+  const documentIds = [`song:${await createSong(client)}`];
+  const lockHolder = await testServer.database.$client.connect();
+  await lockHolder.query('begin; lock table songs');
+  const headers = {
+    'content-type': 'application/json',
+    'accept-encoding': 'gzip',
+    authorization: `Bearer ${client.authToken}`,
+  };
+  const requests = [1, 2].map(() =>
+    request(testServer.url + API_PATHS.documentQuery, { method: 'POST', headers }).end(
+      JSON.stringify({ documentIds }),
+    ),
+  );
+  await testServer.waitForBlockedQuery();
+
+  await Promise.all(requests.map((pending) => once(pending.destroy(), 'error')));
+  lockHolder.release(true);
+
+  expect((await client.queryDocuments(documentIds)).documents).toHaveLength(1);
 });
