@@ -16,6 +16,9 @@ import { TOOLBAR_OVERLAP } from './SheetToolbar.tsx';
 import { useChordDiagram } from './use-chord-diagram.ts';
 import type { PlayerSheet } from './use-player-sheet.ts';
 
+/** In a wider window, the sheet is a centered column that grows with the font size. */
+const MAX_WIDTH_EMS = 38;
+
 function NoLyricsState({ onShowChords }: { onShowChords: () => void }): ReactElement {
   const translate = useTranslate();
   return (
@@ -54,16 +57,13 @@ interface SongSheetBodyProps {
 /** The scrolling part of the song sheet. */
 export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { showChord, diagramProps } = useChordDiagram(sheet.sourceLines);
   // The toolbar shows a tap at once, and quick taps skip the layouts between them.
   const { lines, notation, view } = useDeferredValue(sheet);
-  const layout = useSheetLayout({
-    lines,
-    notation,
-    fontSize: view.fontSize,
-    width: windowWidth - insets.left - insets.right - 2 * SCREEN_MARGIN,
-  });
+  const safeWidth = windowWidth - insets.left - insets.right;
+  const width = Math.min(safeWidth - 2 * SCREEN_MARGIN, view.fontSize * fontScale * MAX_WIDTH_EMS);
+  const layout = useSheetLayout({ lines, notation, fontSize: view.fontSize, width });
   const emptyState =
     hasBody && notation === 'lyrics' ? (
       <NoLyricsState onShowChords={() => sheet.updateView({ notation: 'chords' })} />
@@ -77,7 +77,7 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
         layout={layout}
         header={header}
         footer={layout.rows.length === 0 && emptyState}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingHorizontal: (safeWidth - width) / 2 }]}
         onChordPress={showChord}
       />
       <ChordDiagramSheet {...diagramProps} />
@@ -86,5 +86,5 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: TOOLBAR_OVERLAP + SPACING.xxl },
+  content: { flexGrow: 1, paddingBottom: TOOLBAR_OVERLAP + SPACING.xxl },
 });

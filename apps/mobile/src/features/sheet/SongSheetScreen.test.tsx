@@ -155,6 +155,26 @@ test('a song that stops being shared while it is open says so', async () => {
   expect(await screen.findByRole('heading', { name: 'You no longer have access' })).toBeOnTheScreen();
 });
 
+test('deleting a song returns to the Library', async () => {
+  const { pressControl, getPathname } = await renderSongSheet();
+  await pressControl('button', 'More options');
+
+  await pressControl('button', 'Delete song');
+  await pressControl('button', 'Delete');
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+});
+
+test('Play starts a session in the transposed key', async () => {
+  const { pressControl, getPathname } = await renderSongSheet();
+  await pressControl('button', 'Transpose up');
+
+  await pressControl('button', 'Play');
+
+  expect(getPathname()).toBe('/session');
+  await expectChords('Ab Eb/G Fm7 Db(add9)');
+});
+
 test('a removed own song can be restored', async () => {
   const { pressControl } = await renderSongSheet({ deletedAt: Date.now() });
   await screen.findByRole('heading', { name: 'Song removed' });

@@ -12,7 +12,7 @@ const readingSettingsSchema = z.object({
 
 type ReadingSettings = z.infer<typeof readingSettingsSchema>;
 
-export const READING_SETTINGS: LocalValue<ReadingSettings> = {
+const READING_SETTINGS: LocalValue<ReadingSettings> = {
   key: 'readingSettings',
   schema: readingSettingsSchema,
   defaultValue: { prefersNoCapo: false, instrument: 'guitar', isLeftHanded: false },
