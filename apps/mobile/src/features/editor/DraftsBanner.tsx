@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { useState, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { songDrafts } from '../../database/local-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -11,7 +12,7 @@ import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { listDrafts, type DraftSummary } from './draft-queries.ts';
 
 /** Leads back to the drafts that were open when the app stopped. */
-export function DraftsBanner(): ReactElement | null {
+export function DraftsBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const router = useRouter();
   const translate = useTranslate();
   const [isListOpen, setIsListOpen] = useState(false);
@@ -37,6 +38,7 @@ export function DraftsBanner(): ReactElement | null {
           label: translate('common.continue'),
           onPress: () => (drafts.length === 1 ? openEditor(latestDraft) : setIsListOpen(true)),
         }}
+        style={style}
       />
       <BottomSheet
         isOpen={isListOpen}

@@ -9,7 +9,6 @@ import { Screen } from '../../ui/Screen.tsx';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { useLocalValue } from '../account/use-stored-value.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
-import { DraftsBanner } from '../editor/DraftsBanner.tsx';
 import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { FirstSyncState } from './FirstSyncState.tsx';
 import { countSongs } from './library-queries.ts';
@@ -43,10 +42,5 @@ export function LibraryScreen(): ReactElement {
       <SongBrowser songCount={songCount} sort={sort} onSortChange={(value) => updateSort(() => value)} />
     );
   }
-  return (
-    <Screen header={<LibraryHeader />}>
-      <DraftsBanner />
-      {renderStateWithoutSongs()}
-    </Screen>
-  );
+  return <Screen header={<LibraryHeader />}>{renderStateWithoutSongs()}</Screen>;
 }

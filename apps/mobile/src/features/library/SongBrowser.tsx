@@ -9,7 +9,6 @@ import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
-import { DraftsBanner } from '../editor/DraftsBanner.tsx';
 import { FilterChips, type SongFilters } from './FilterChips.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { NoSongsFound } from './NoSongsFound.tsx';
@@ -74,7 +73,6 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
   return (
     <Screen header={<LibraryHeader selectMode={selectMode} />}>
       <View style={styles.controls}>
-        <DraftsBanner />
         <SongSearchField value={searchText} onChangeText={setSearchText} />
         <FilterChips songCount={songCount} filters={filters} onChange={setFilters} />
       </View>
