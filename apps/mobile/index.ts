@@ -5,14 +5,19 @@ import { clipboard } from './src/services/clipboard.ts';
 import { connectivity } from './src/services/connectivity.ts';
 import { datePicker } from './src/services/date-picker.tsx';
 import { deviceLocale } from './src/services/device-locale.ts';
+import { filePicker } from './src/services/file-picker.ts';
 import { haptics } from './src/services/haptics.ts';
 import { hardwareKeys } from './src/services/hardware-keys.ts';
 import { ids } from './src/services/ids.ts';
+import { incomingShares } from './src/services/incoming-shares.ts';
 import { keepAwake } from './src/services/keep-awake.ts';
+import { createHttpLyrics } from './src/services/lyrics.ts';
 import { createSentryMonitoring } from './src/services/monitoring-sentry.ts';
 import { secureStorage } from './src/services/secure-storage.ts';
+import { shareSheet } from './src/services/share-sheet.ts';
 import { sqlite } from './src/services/sqlite.ts';
 import { systemBars } from './src/services/system-bars.ts';
+import { WebView } from './src/services/web-view.tsx';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address when the app is built");
@@ -24,12 +29,17 @@ registerApp({
   connectivity,
   datePicker,
   deviceLocale,
+  filePicker,
   haptics,
   hardwareKeys,
   ids,
+  incomingShares,
   keepAwake,
+  lyrics: createHttpLyrics(apiUrl),
   monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
   secureStorage,
+  shareSheet,
   sqlite,
   systemBars,
+  WebView,
 });

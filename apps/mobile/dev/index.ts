@@ -10,11 +10,16 @@ import { disabledMonitoring } from '../src/services/monitoring.ts';
 import { API_URL } from './api-url.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
+import { filePicker } from './stand-ins/file-picker.ts';
 import { hardwareKeys } from './stand-ins/hardware-keys.ts';
 import { datePicker } from './stand-ins/date-picker.tsx';
+import { incomingShares } from './stand-ins/incoming-shares.ts';
+import { lyrics } from './stand-ins/lyrics.ts';
 import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
 import { secureStorage } from './stand-ins/secure-storage.ts';
+import { shareSheet } from './stand-ins/share-sheet.ts';
 import { sqlite } from './stand-ins/sqlite.ts';
+import { WebView } from './stand-ins/WebView.tsx';
 
 preventClickAfterLongPress();
 registerApp({
@@ -24,12 +29,17 @@ registerApp({
   connectivity,
   datePicker,
   deviceLocale,
+  filePicker,
   haptics,
   hardwareKeys,
   ids,
+  incomingShares,
   keepAwake,
+  lyrics,
   monitoring: disabledMonitoring,
   secureStorage,
+  shareSheet,
   sqlite,
   systemBars,
+  WebView,
 });

@@ -4,6 +4,8 @@ import type { DatePicker } from '../src/services/date-picker.tsx';
 import { createEmitter } from '../src/services/emitter.ts';
 import type { HapticEffect } from '../src/services/haptics.ts';
 import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.ts';
+import type { OutgoingFile } from '../src/services/share-sheet.ts';
+import { createFakeImportServices } from './fake-import-services.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
 import { createNodeSqlite } from './node-sqlite.ts';
 
@@ -87,6 +89,20 @@ function createFakeSecureStorage() {
   };
 }
 
+function createFakeShareSheet() {
+  const sharedTexts: string[] = [];
+  const sharedFiles: OutgoingFile[] = [];
+  const sharedPdfs: { fileName: string; html: string }[] = [];
+  return {
+    sharedTexts,
+    sharedFiles,
+    sharedPdfs,
+    shareText: async (text: string) => void sharedTexts.push(text),
+    shareFile: async (file: OutgoingFile) => void sharedFiles.push(file),
+    sharePdf: async (fileName: string, html: string) => void sharedPdfs.push({ fileName, html }),
+  };
+}
+
 function createFakeSystemBars() {
   const systemBars = {
     isHidden: false,
@@ -103,6 +119,7 @@ function createFakeSystemBars() {
 /** Returns the device services of one phone. Each fake adds the members that a test needs to drive or read it. */
 export function createFakeServices({ languageTags = ['en-US'] } = {}) {
   return {
+    ...createFakeImportServices(),
     appState: createFakeAppState(),
     backend: createInMemoryBackend(),
     clipboard: createFakeClipboard(),
@@ -115,6 +132,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     keepAwake: createFakeKeepAwake(),
     monitoring: createFakeMonitoring(),
     secureStorage: createFakeSecureStorage(),
+    shareSheet: createFakeShareSheet(),
     sqlite: createNodeSqlite(),
     systemBars: createFakeSystemBars(),
   };

@@ -5,6 +5,7 @@ const ERROR_DESCRIPTIONS = {
   notUtf8: 'is not valid UTF-8',
   fileNameNotUtf8: 'has no title, and its ZIP entry name is not valid UTF-8',
   damaged: 'is truncated or corrupt',
+  unreadable: 'could not be loaded from storage',
   encrypted: 'is encrypted',
   tooLarge: 'exceeds the size limit in bytes',
   unpackedTooLarge: 'exceeds the unpacked size limit in bytes',

@@ -4,14 +4,19 @@ import type { Clipboard } from './clipboard.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DatePicker } from './date-picker.tsx';
 import type { DeviceLocale } from './device-locale.ts';
+import type { FilePicker } from './file-picker.ts';
 import type { Haptics } from './haptics.ts';
 import type { HardwareKeys } from './hardware-keys.ts';
 import type { Ids } from './ids.ts';
+import type { IncomingShares } from './incoming-shares.ts';
 import type { KeepAwake } from './keep-awake.ts';
+import type { Lyrics } from './lyrics.ts';
 import type { Monitoring } from './monitoring.ts';
 import type { SecureStorage } from './secure-storage.ts';
+import type { ShareSheet } from './share-sheet.ts';
 import type { Sqlite } from './sqlite.ts';
 import type { SystemBars } from './system-bars.ts';
+import type { WebViewComponent } from './web-view.tsx';
 
 /**
  * The device and network capabilities of the app. An adapter's file loads its native module, so only an
@@ -24,12 +29,17 @@ export interface Services {
   connectivity: Connectivity;
   datePicker: DatePicker;
   deviceLocale: DeviceLocale;
+  filePicker: FilePicker;
   haptics: Haptics;
   hardwareKeys: HardwareKeys;
   ids: Ids;
+  incomingShares: IncomingShares;
   keepAwake: KeepAwake;
+  lyrics: Lyrics;
   monitoring: Monitoring;
   secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
   sqlite: Sqlite;
   systemBars: SystemBars;
+  WebView: WebViewComponent;
 }

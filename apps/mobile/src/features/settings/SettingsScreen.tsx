@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
 import { useSignOut } from '../auth/use-sign-out.ts';
+import { ExportEverythingRow } from '../export/ExportEverythingRow.tsx';
 import { RecoverySettingsRows } from '../recovery/RecoverySettingsRows.tsx';
 import { PedalSettingsRow } from '../session/pedal/PedalSettingsRow.tsx';
 import { ReadingSettingsRows } from '../sheet/ReadingSettingsRows.tsx';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title={translate('settings.section.data')} />
       <RowGroup>
+        <ExportEverythingRow />
         <RecoverySettingsRows />
       </RowGroup>
 

@@ -3,6 +3,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { useGoBack } from '../../ui/use-go-back.ts';
+import { SongExportMenu } from '../export/SongExportMenu.tsx';
 import { useCopySong } from '../library/use-copy-song.ts';
 import { useDeleteSongs } from '../library/use-delete-songs.ts';
 import { AddToSetlistSheet } from '../setlists/AddToSetlistSheet.tsx';
@@ -29,7 +31,7 @@ interface SongActionsProps {
 }
 
 /** The buttons in the header of the song sheet, and the sheets that they open. */
-export function SongActions({ song, hasNote, onEdit, onEditNote }: SongActionsProps): ReactElement {
+export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongActionsProps): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const goBack = useGoBack('/');
@@ -63,6 +65,7 @@ export function SongActions({ song, hasNote, onEdit, onEditNote }: SongActionsPr
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
   ];
   const menuActions: MenuAction[] = [
+    { icon: Share, label: translate('sheet.action.export'), onPress: () => setOpenSheetName('export') },
     {
       icon: StickyNote,
       label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
@@ -93,6 +96,7 @@ export function SongActions({ song, hasNote, onEdit, onEditNote }: SongActionsPr
         subtitle={song.artistName ?? undefined}
         actions={menuActions}
       />
+      <SongExportMenu {...getSheetProps('export')} song={song} view={sheet.options} />
       <AddToSetlistSheet {...getSheetProps('setlist')} songIds={[song.id]} />
     </>
   );

@@ -1,1 +1,34 @@
-export const exportMessages = {};
+export const exportMessages = {
+  // The text reader recognizes these three labels when an exported song is imported again.
+  'export.label.key': 'Key',
+  'export.label.capo': 'Capo',
+  'export.label.shapes': 'shapes in',
+  'export.failed': 'Could not export. Check that this phone has free space and try again.',
+  'export.preparingPdf': 'Preparing the PDF',
+  'export.text': 'Send as text',
+  'export.song.title': 'Share this song',
+  'export.song.subtitle': 'In the key and notation on your screen',
+  'export.song.textHint': 'Laid out for WhatsApp and other chats',
+  'export.song.pdf': 'PDF',
+  'export.song.pdfHint': 'To print or to read on any device',
+  'export.song.chordPro': 'ChordPro file',
+  'export.song.chordProHint': 'For other apps, always with chord names',
+  'export.setlist.title': 'Share this setlist',
+  'export.setlist.textHint': 'The running order with its keys',
+  'export.setlist.floor': 'PDF for the stage floor',
+  'export.setlist.floorHint': 'One page in large type',
+  'export.setlist.sheets': 'PDF with every sheet',
+  'export.setlist.sheetsHint': 'Each song in its setlist key',
+  'export.setlist.sheetsFileName': '{name} (sheets)',
+  'export.everything.title': 'Export everything',
+  'export.everything.hint': 'A backup of your songs and setlists',
+  'export.everything.subtitle': 'One ZIP file to keep wherever you like',
+  'export.everything.backup': 'A backup for this app',
+  'export.everything.backupHint':
+    'Import the ZIP to get your songs, artists, private notes and setlists back.',
+  'export.everything.chordPro': 'Every song as ChordPro',
+  'export.everything.chordProHint': 'Plain text that other chord apps open.',
+  'export.everything.incomplete':
+    'Your library has not finished downloading. The ZIP will have only what is on this phone.',
+  'export.everything.submit': 'Export ZIP',
+};

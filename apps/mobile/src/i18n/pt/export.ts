@@ -1,3 +1,35 @@
 import type { exportMessages as englishMessages } from '../en/export.ts';
 
-export const exportMessages: typeof englishMessages = {};
+export const exportMessages: typeof englishMessages = {
+  // The text reader recognizes these three labels when an exported song is imported again.
+  'export.label.key': 'Tom',
+  'export.label.capo': 'Capotraste',
+  'export.label.shapes': 'forma de',
+  'export.failed': 'Não deu para exportar. Veja se há espaço no celular e tente de novo.',
+  'export.preparingPdf': 'Preparando o PDF',
+  'export.text': 'Enviar como texto',
+  'export.song.title': 'Compartilhar a música',
+  'export.song.subtitle': 'No tom e na notação que estão na tela',
+  'export.song.textHint': 'Pronto para o WhatsApp e outras conversas',
+  'export.song.pdf': 'PDF',
+  'export.song.pdfHint': 'Para imprimir ou ler em qualquer aparelho',
+  'export.song.chordPro': 'Arquivo ChordPro',
+  'export.song.chordProHint': 'Para outros apps, sempre com os acordes',
+  'export.setlist.title': 'Compartilhar o setlist',
+  'export.setlist.textHint': 'A ordem das músicas com os tons',
+  'export.setlist.floor': 'PDF para o chão do palco',
+  'export.setlist.floorHint': 'Uma página com letras grandes',
+  'export.setlist.sheets': 'PDF com todas as cifras',
+  'export.setlist.sheetsHint': 'Cada música no tom do setlist',
+  'export.setlist.sheetsFileName': '{name} (cifras)',
+  'export.everything.title': 'Exportar tudo',
+  'export.everything.hint': 'Um backup das suas músicas e setlists',
+  'export.everything.subtitle': 'Um arquivo ZIP para guardar onde quiser',
+  'export.everything.backup': 'Um backup para este app',
+  'export.everything.backupHint': 'Importe o ZIP para recuperar músicas, artistas, anotações e setlists.',
+  'export.everything.chordPro': 'Cada música em ChordPro',
+  'export.everything.chordProHint': 'Texto simples que outros apps de cifra abrem.',
+  'export.everything.incomplete':
+    'Sua biblioteca ainda não terminou de baixar. O ZIP terá só o que já está no celular.',
+  'export.everything.submit': 'Exportar ZIP',
+};

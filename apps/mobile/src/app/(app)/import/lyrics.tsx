@@ -1,0 +1,1 @@
+export { LyricsLookupScreen as default } from '../../../features/import/lyrics/LyricsLookupScreen.tsx';

@@ -1,0 +1,1 @@
+export { IncomingShareScreen as default } from '../../../features/import/share/IncomingShareScreen.tsx';

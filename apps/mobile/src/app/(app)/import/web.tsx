@@ -1,0 +1,1 @@
+export { WebImportScreen as default } from '../../../features/import/web/WebImportScreen.tsx';

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '../features/import/share/redirect-system-path.ts';

@@ -1,0 +1,69 @@
+import type { SongDraft } from '@setlist/song-formats';
+import Eye from 'lucide-react-native/icons/eye';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
+import { CheckboxMark } from '../../../ui/CheckboxMark.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { joinLabels } from '../../setlists/setlist-labels.ts';
+import type { ReviewEntry } from './import-review.ts';
+
+interface EntryRowProps {
+  entry: ReviewEntry;
+  isSelected: boolean;
+  onToggle: () => void;
+  onPreview: (song: SongDraft) => void;
+}
+
+export function EntryRow({ entry, isSelected, onToggle, onPreview }: EntryRowProps): ReactElement {
+  const translate = useTranslate();
+  const { formatDate } = useFormatters();
+  const leading = (
+    <>
+      <CheckboxMark isChecked={isSelected} />
+      {entry.kind === 'song' ? (
+        <KeyBadge keyName={entry.song.originalKey} />
+      ) : (
+        <IconBadge icon={ListMusic} tone="neutral" />
+      )}
+    </>
+  );
+  const rowProps = { role: 'checkbox', isChecked: isSelected, onPress: onToggle, leading } as const;
+
+  if (entry.kind === 'setlist') {
+    const { name, date, items } = entry.setlist;
+    const songCount = items.filter((item) => item.kind === 'song').length;
+    const subtitle = joinLabels(
+      translate('import.review.setlist'),
+      translate('common.songCount', { count: songCount }),
+      date && formatDate(date),
+    );
+    return <ListRow {...rowProps} title={name} subtitle={subtitle} />;
+  }
+
+  const { song, hasDifferentBody } = entry;
+  return (
+    <ListRow
+      {...rowProps}
+      title={song.title}
+      subtitle={joinLabels(song.artistName, hasDifferentBody && translate('import.review.differentBody'))}
+      trailing={
+        <IconButton
+          icon={Eye}
+          color="textMuted"
+          label={translate('import.review.preview', { title: song.title })}
+          onPress={() => onPreview(song)}
+          style={styles.previewButton}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ previewButton: { marginRight: -SPACING.sm } });

@@ -1,0 +1,27 @@
+import type { ImportError } from '@setlist/song-formats';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { IconBadge } from '../../../ui/Badge.tsx';
+import { List } from '../../../ui/List.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { joinLabels } from '../../setlists/setlist-labels.ts';
+import { describeImportError } from '../describe-import-error.ts';
+
+export function FailureList({ failures }: { failures: readonly ImportError[] }): ReactElement {
+  const translate = useTranslate();
+  return (
+    <List
+      data={failures}
+      renderItem={({ item: failure }) => (
+        <ListRow
+          title={joinLabels(failure.songTitle, failure.fileName)}
+          subtitle={describeImportError(failure, translate)}
+          maxLineCount={0}
+          leading={<IconBadge icon={FileX} tone="danger" />}
+        />
+      )}
+    />
+  );
+}

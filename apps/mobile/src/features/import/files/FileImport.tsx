@@ -1,0 +1,66 @@
+import Download from 'lucide-react-native/icons/download';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import type { PickedFile } from '../../../services/file-picker.ts';
+import { ErrorState } from '../../../ui/ErrorState.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { ImportProgress } from './ImportProgress.tsx';
+import { ReviewScreen } from './ReviewScreen.tsx';
+import { useImportReview } from './use-import-review.ts';
+import { useSaveImport } from './use-save-import.ts';
+
+interface FileImportProps {
+  /** Read once, on mount. */
+  files: readonly PickedFile[];
+  onCancel: () => void;
+}
+
+/** The three stages of an import of files: reading, review and saving. */
+export function FileImport({ files, onCancel }: FileImportProps): ReactElement {
+  const translate = useTranslate();
+  const { review, isReading, progress, rebuildReview } = useImportReview(files);
+  const { isSaving, savedCount, submittedKeys, startSaving, stopSaving } = useSaveImport(rebuildReview);
+
+  if (isReading) {
+    return (
+      <ImportProgress
+        icon={FolderOpen}
+        title={translate('import.files.reading')}
+        message={progress.fileName}
+        status={translate('import.files.foundCount', { count: progress.songCount })}
+        fraction={progress.fraction}
+        action={{ label: translate('common.cancel'), onPress: onCancel }}
+      />
+    );
+  }
+  if (isSaving && submittedKeys) {
+    return (
+      <ImportProgress
+        icon={Download}
+        title={translate('import.files.saving')}
+        message={translate('import.files.keepOpen')}
+        status={translate('import.files.savedCount', { savedCount, totalCount: submittedKeys.size })}
+        fraction={savedCount / submittedKeys.size}
+        action={{ label: translate('import.files.stop'), onPress: stopSaving }}
+      />
+    );
+  }
+  if (!review) {
+    return (
+      <Screen header={<StackHeader fallbackHref="/" />}>
+        <ErrorState onRetry={rebuildReview} />
+      </Screen>
+    );
+  }
+  return (
+    <ReviewScreen
+      review={review}
+      previousKeys={submittedKeys}
+      onSubmit={(selectedKeys) => startSaving(review, selectedKeys)}
+      onCancel={onCancel}
+    />
+  );
+}

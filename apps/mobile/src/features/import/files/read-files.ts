@@ -1,0 +1,107 @@
+import {
+  getFileSizeLimit,
+  ImportError,
+  importSongFileInSteps,
+  type ImportStep,
+  type Progress,
+  type SetlistDraft,
+  type SongDraft,
+} from '@setlist/song-formats';
+
+import type { PickedFile } from '../../../services/file-picker.ts';
+import { runSteps, type TaskOptions } from '../run-steps.ts';
+
+export interface FileContents {
+  songs: SongDraft[];
+  /** Each item's `song` is an element of `songs`. */
+  setlists: SetlistDraft[];
+  artistNames: string[];
+  failures: ImportError[];
+  /** The songs that were omitted because an earlier one is equal in every field. */
+  repeatedSongCount: number;
+}
+
+export interface ReadProgress {
+  fileName: string;
+  songCount: number;
+  /** From 0 to 1, over all files. */
+  fraction: number;
+}
+
+/** Returns a function that maps equal songs to the first of them. A backup is restored as it was, copies included. */
+function createSongInterner(): (song: SongDraft) => SongDraft {
+  const songsByJson = new Map<string, SongDraft>();
+  return (song) => {
+    const isFromBackup = song.source !== undefined;
+    if (isFromBackup) return song;
+    const json = JSON.stringify(song);
+    const firstSong = songsByJson.get(json) ?? song;
+    songsByJson.set(json, firstSong);
+    return firstSong;
+  };
+}
+
+function buildFailureSteps(error: ImportError): ImportStep[] {
+  return [{ kind: 'failure', error, fileName: error.fileName, completedCount: 1, totalCount: 1 }];
+}
+
+/** Loads `file`, unless its size is over the limit, and returns the steps that parse it. */
+async function loadSteps(file: PickedFile): Promise<Iterable<ImportStep>> {
+  const { fileName, byteCount } = file;
+  const limit = getFileSizeLimit(fileName);
+  if (byteCount > limit) return buildFailureSteps(new ImportError('tooLarge', fileName, { limit }));
+  try {
+    return importSongFileInSteps({ fileName, bytes: await file.readBytes() });
+  } catch (cause) {
+    return buildFailureSteps(new ImportError('unreadable', fileName, { cause }));
+  }
+}
+
+/** Reads `files` one at a time without blocking the screen. A file that fails becomes one of `failures`. */
+export async function readFiles(
+  files: readonly PickedFile[],
+  { signal, onProgress }: TaskOptions<ReadProgress>,
+): Promise<FileContents> {
+  const contents: FileContents = {
+    songs: [],
+    setlists: [],
+    artistNames: [],
+    failures: [],
+    repeatedSongCount: 0,
+  };
+  const internSong = createSongInterner();
+
+  function addSong(song: SongDraft): void {
+    if (internSong(song) === song) contents.songs.push(song);
+    else contents.repeatedSongCount += 1;
+  }
+
+  function addSetlist(setlist: SetlistDraft): void {
+    const items = setlist.items.map((item) =>
+      item.kind === 'song' ? { ...item, song: internSong(item.song) } : item,
+    );
+    contents.setlists.push({ ...setlist, items });
+  }
+
+  function* collectSteps(steps: Iterable<ImportStep>): Generator<Progress, void> {
+    for (const step of steps) {
+      if (step.kind === 'song') addSong(step.song);
+      else if (step.kind === 'setlist') addSetlist(step.setlist);
+      else if (step.kind === 'artist') contents.artistNames.push(step.artistName);
+      else contents.failures.push(step.error);
+      yield step;
+    }
+  }
+
+  for (const [fileIndex, file] of files.entries()) {
+    const reportProgress = ({ completedCount, totalCount }: Progress): void =>
+      onProgress({
+        fileName: file.fileName,
+        songCount: contents.songs.length,
+        fraction: (fileIndex + completedCount / totalCount) / files.length,
+      });
+    reportProgress({ completedCount: 0, totalCount: 1 });
+    await runSteps(collectSteps(await loadSteps(file)), { signal, onProgress: reportProgress });
+  }
+  return contents;
+}

@@ -1,0 +1,90 @@
+import type { MutationInput, SetlistItem } from '@setlist/protocol';
+import { convertDraftToSongFields, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
+
+import { splitIntoChunks } from '../../../database/chunks.ts';
+import type { Ids } from '../../../services/ids.ts';
+import type { OptionalName, ResolvedArtists } from '../../artists/resolve-artist-names.ts';
+import type { TaskOptions } from '../run-steps.ts';
+import type { ImportCounts, ImportReview } from './import-review.ts';
+
+/** Small enough that the screen handles touches between the statements of a transaction. */
+const RECORDS_PER_TRANSACTION = 50;
+
+export interface ImportTarget {
+  ids: Ids;
+  resolveArtists: (names: readonly OptionalName[]) => Promise<ResolvedArtists>;
+  commitMutations: (inputs: readonly MutationInput[]) => Promise<void>;
+}
+
+type SongIds = Map<SongDraft, string | undefined>;
+
+function buildSongMutations(song: SongDraft, songId: string, artistId: string | null): MutationInput[] {
+  const fields = convertDraftToSongFields(song, artistId);
+  const creation: MutationInput = { name: 'createSong', songId, source: song.source ?? 'file', fields };
+  if (!song.note) return [creation];
+  return [creation, { name: 'updateSongNote', songId, changes: { text: { base: '', value: song.note } } }];
+}
+
+/** An item whose song was neither saved nor already in the library is omitted. */
+function buildSetlistMutations(
+  { items, ...fields }: SetlistDraft,
+  songIds: SongIds,
+  ids: Ids,
+): MutationInput[] {
+  const setlistId = ids.createId();
+  const savedItems = items.flatMap((item): SetlistItem[] => {
+    if (item.kind === 'heading') return [{ ...item, id: ids.createId() }];
+    const { song, ...itemFields } = item;
+    const songId = songIds.get(song);
+    return songId ? [{ ...itemFields, id: ids.createId(), songId }] : [];
+  });
+  return [
+    { name: 'createSetlist', setlistId, bandId: null, fields },
+    { name: 'addSetlistItems', setlistId, afterItemId: null, items: savedItems },
+  ];
+}
+
+/**
+ * Saves the entries of `review` that have one of `selectedKeys`, songs before setlists, in many transactions.
+ * After an abort or a failed write the finished transactions stay, and a new review finds them as duplicates.
+ */
+export async function saveImport(
+  { ids, resolveArtists, commitMutations }: ImportTarget,
+  review: ImportReview,
+  selectedKeys: ReadonlySet<string>,
+  { signal, onProgress }: TaskOptions<ImportCounts>,
+): Promise<ImportCounts> {
+  const songEntries = review.entries.filter((entry) => entry.kind === 'song');
+  const setlistEntries = review.entries.filter((entry) => entry.kind === 'setlist');
+  const isSelected = (entry: { key: string }): boolean => selectedKeys.has(entry.key);
+  // A duplicate that is not saved keeps the id of the library's song, which then takes its position in a setlist.
+  const songIds: SongIds = new Map(songEntries.map((entry) => [entry.song, entry.existingId]));
+  const savedCounts = { songCount: 0, setlistCount: 0 };
+
+  for (const chunk of splitIntoChunks(songEntries.filter(isSelected), RECORDS_PER_TRANSACTION)) {
+    if (signal.aborted) return savedCounts;
+    const { getArtistId, mutations } = await resolveArtists(chunk.map(({ song }) => song.artistName));
+    for (const { song } of chunk) {
+      const songId = ids.createId();
+      songIds.set(song, songId);
+      mutations.push(...buildSongMutations(song, songId, getArtistId(song.artistName)));
+    }
+    await commitMutations(mutations);
+    savedCounts.songCount += chunk.length;
+    onProgress({ ...savedCounts });
+  }
+
+  for (const { setlist } of setlistEntries.filter(isSelected)) {
+    if (signal.aborted) return savedCounts;
+    await commitMutations(buildSetlistMutations(setlist, songIds, ids));
+    savedCounts.setlistCount += 1;
+    onProgress({ ...savedCounts });
+  }
+
+  const songArtistNames = new Set(songEntries.map(({ song }) => song.artistName));
+  const unusedArtistNames = review.artistNames.filter((name) => !songArtistNames.has(name));
+  for (const chunk of splitIntoChunks(unusedArtistNames, RECORDS_PER_TRANSACTION)) {
+    await commitMutations((await resolveArtists(chunk)).mutations);
+  }
+  return savedCounts;
+}

@@ -1,0 +1,66 @@
+import type { LyricsQuery } from '@setlist/protocol';
+import { useRouter } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Globe from 'lucide-react-native/icons/globe';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import type { MenuAction } from '../../../ui/ActionMenu.tsx';
+import { RowGroup } from '../../../ui/Card.tsx';
+import { Icon } from '../../../ui/Icon.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { SectionHeader } from '../../../ui/SectionHeader.tsx';
+import { useOpenEditor } from '../../editor/use-open-editor.ts';
+import { buildWebImportHref } from '../web/web-address.ts';
+
+interface LookupAlternativesProps {
+  query: LyricsQuery;
+  onPickFiles: () => void;
+}
+
+/** The other ways to add a song whose lyrics were not found. */
+export function LookupAlternatives({
+  query: { artist, title },
+  onPickFiles,
+}: LookupAlternativesProps): ReactElement {
+  const translate = useTranslate();
+  const router = useRouter();
+  const openEditor = useOpenEditor();
+  const actions: MenuAction[] = [
+    {
+      icon: Globe,
+      label: translate('import.web.title'),
+      onPress: () => router.push(buildWebImportHref(`${artist} ${title}`)),
+    },
+    {
+      icon: ClipboardPaste,
+      label: translate('import.paste.title'),
+      onPress: () => router.push('/import/paste'),
+    },
+    { icon: FolderOpen, label: translate('import.files.choose'), onPress: onPickFiles },
+    {
+      icon: Pencil,
+      label: translate('import.lyrics.write'),
+      onPress: () =>
+        openEditor({ source: 'manual', song: { title, artistName: artist }, replacesScreen: true }),
+    },
+  ];
+  return (
+    <>
+      <SectionHeader title={translate('import.lyrics.alternatives')} />
+      <RowGroup>
+        {actions.map(({ icon, label, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            leading={<Icon icon={icon} color="accent" />}
+            hasChevron
+            onPress={onPress}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

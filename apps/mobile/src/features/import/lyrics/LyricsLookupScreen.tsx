@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { lyricsQuerySchema } from '@setlist/protocol';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { FormTextField } from '../../../ui/FormTextField.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
+import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { FileImport } from '../files/FileImport.tsx';
+import { usePickedFiles } from '../files/use-picked-files.ts';
+import { LookupAlternatives } from './LookupAlternatives.tsx';
+import { useLyricsLookup } from './use-lyrics-lookup.ts';
+
+export function LyricsLookupScreen(): ReactElement {
+  const translate = useTranslate();
+  const { lookUpLyrics, isPending, missedQuery, errorKey } = useLyricsLookup();
+  const { files, pickFiles, clearFiles } = usePickedFiles();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(lyricsQuerySchema),
+    defaultValues: { artist: '', title: '' },
+  });
+  const submitForm = handleSubmit((query) => {
+    Keyboard.dismiss();
+    lookUpLyrics(query);
+  });
+
+  if (files.length > 0) return <FileImport files={files} onCancel={clearFiles} />;
+  const messageKey = missedQuery ? 'import.lyrics.notFound' : errorKey;
+  const footer = (
+    <>
+      {messageKey && <Banner tone="danger" message={translate(messageKey)} />}
+      <Button
+        icon={Search}
+        label={translate('import.lyrics.submit')}
+        isLoading={isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen isScrollable header={<StackHeader fallbackHref="/" />} footer={footer}>
+      <ScreenTitle
+        title={translate('import.lyrics.title')}
+        subtitle={translate('import.lyrics.description')}
+      />
+      <FormTextField
+        control={control}
+        name="artist"
+        label={translate('import.lyrics.artist')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('title')}
+        containerStyle={styles.field}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label={translate('import.lyrics.songTitle')}
+        autoCapitalize="words"
+        enterKeyHint="search"
+        onSubmitEditing={() => submitForm()}
+        containerStyle={styles.field}
+      />
+      {missedQuery && <LookupAlternatives query={missedQuery} onPickFiles={pickFiles} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { marginTop: SPACING.md } });

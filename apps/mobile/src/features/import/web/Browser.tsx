@@ -1,0 +1,117 @@
+import { useFocusEffect } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Download from 'lucide-react-native/icons/download';
+import { useCallback, useState, type ReactElement } from 'react';
+import { BackHandler, View } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useServices } from '../../../services/services-context.tsx';
+import type { WebNavigation, WebViewHandle } from '../../../services/web-view.tsx';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { ErrorState } from '../../../ui/ErrorState.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { ProgressBar } from '../../../ui/ProgressBar.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { createThemedStyles } from '../../../ui/theme.ts';
+import { RADIUS } from '../../../ui/tokens.ts';
+import { AddressBar } from './AddressBar.tsx';
+import { usePageImport } from './use-page-import.ts';
+import { isWebUrl } from './web-address.ts';
+
+/** WebView opens a URL outside this list in another app, so all pass it and `isWebUrl` then decides. */
+const ALL_ORIGINS = ['*'];
+
+interface BrowserProps {
+  initialUrl: string;
+  onOpenAddress: (address: string) => void;
+}
+
+export function Browser({ initialUrl, onOpenAddress }: BrowserProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { WebView } = useServices();
+  const [webView, setWebView] = useState<WebViewHandle | null>(null);
+  const [{ url, canGoBack }, setNavigation] = useState<WebNavigation>({ url: initialUrl, canGoBack: false });
+  const [loadProgress, setLoadProgress] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+  const { importPage, handleMessage, isPending, failureMessage } = usePageImport(url);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!canGoBack || !webView) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        webView.goBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [canGoBack, webView]),
+  );
+
+  const header = <AddressBar url={url} onSubmit={onOpenAddress} />;
+  if (hasFailed) {
+    return (
+      <Screen header={header}>
+        <ErrorState
+          title={translate('import.web.failed.title')}
+          message={translate('import.web.failed.message')}
+          onRetry={() => onOpenAddress(url)}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {failureMessage !== undefined && <Banner tone="danger" message={failureMessage} />}
+      <View style={styles.toolbar}>
+        <IconButton
+          variant="muted"
+          icon={ArrowLeft}
+          label={translate('import.web.previousPage')}
+          onPress={() => (canGoBack ? webView?.goBack() : onOpenAddress(''))}
+          style={styles.backButton}
+        />
+        <Button
+          icon={Download}
+          label={translate('import.web.submit')}
+          isLoading={isPending}
+          onPress={() => webView && importPage(webView)}
+          style={styles.importButton}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen isFullWidth header={header} footer={footer} contentStyle={styles.page}>
+      <WebView
+        ref={setWebView}
+        source={{ uri: initialUrl }}
+        originWhitelist={ALL_ORIGINS}
+        onShouldStartLoadWithRequest={(request) => isWebUrl(request.url)}
+        onNavigationStateChange={setNavigation}
+        onLoadProgress={({ nativeEvent }) => setLoadProgress(nativeEvent.progress)}
+        onMessage={({ nativeEvent }) => handleMessage(nativeEvent.data)}
+        onOpenWindow={({ nativeEvent }) =>
+          isWebUrl(nativeEvent.targetUrl) && onOpenAddress(nativeEvent.targetUrl)
+        }
+        onError={() => setHasFailed(true)}
+        onRenderProcessGone={() => setHasFailed(true)}
+        onContentProcessDidTerminate={() => setHasFailed(true)}
+      />
+      {loadProgress < 1 && (
+        <View style={styles.progress}>
+          <ProgressBar label={translate('common.loading')} value={loadProgress} max={1} height={3} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  page: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
+  toolbar: { flexDirection: 'row', gap: 10 },
+  backButton: { width: 52, height: 'auto', borderRadius: RADIUS.button },
+  importButton: { flex: 1 },
+}));

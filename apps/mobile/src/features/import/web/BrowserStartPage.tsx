@@ -1,0 +1,52 @@
+import Globe from 'lucide-react-native/icons/globe';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Avatar } from '../../../ui/Avatar.tsx';
+import { Banner } from '../../../ui/Banner.tsx';
+import { RowGroup } from '../../../ui/Card.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
+import { SectionHeader } from '../../../ui/SectionHeader.tsx';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
+import { AddressBar } from './AddressBar.tsx';
+
+const CHORD_SITES = [
+  { name: 'Cifra Club', host: 'www.cifraclub.com.br' },
+  { name: 'Ultimate Guitar', host: 'www.ultimate-guitar.com' },
+];
+
+export function BrowserStartPage({
+  onOpenAddress,
+}: {
+  onOpenAddress: (address: string) => void;
+}): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Screen isScrollable header={<AddressBar onSubmit={onOpenAddress} />} contentStyle={styles.content}>
+      <ScreenTitle title={translate('import.web.title')} subtitle={translate('import.web.instructions')} />
+      <SectionHeader title={translate('import.web.sites')} />
+      <RowGroup>
+        {CHORD_SITES.map(({ name, host }) => (
+          <ListRow
+            key={host}
+            title={name}
+            subtitle={host}
+            maxLineCount={1}
+            leading={<Avatar name={name} shape="square" size={MIN_TOUCH_SIZE} />}
+            hasChevron
+            onPress={() => onOpenAddress(host)}
+          />
+        ))}
+      </RowGroup>
+      <Banner icon={Globe} message={translate('import.web.otherSites')} style={styles.hint} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.lg },
+  hint: { marginTop: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,48 @@
+import { PRINT_MARGIN } from '@setlist/song-formats';
+import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+/** In points. */
+const A4_SIZE = { width: 595, height: 842 };
+const LETTER_SIZE = { width: 612, height: 792 };
+const LETTER_REGION_CODES = ['US', 'CA', 'MX'];
+const PAGE_MARGINS = { top: PRINT_MARGIN, right: PRINT_MARGIN, bottom: PRINT_MARGIN, left: PRINT_MARGIN };
+
+export interface OutgoingFile {
+  fileName: string;
+  /** iOS appends this type's extension to a `fileName` that has another one. */
+  mimeType: string;
+  content: string | Uint8Array;
+}
+
+/** The system's share sheet. Each call also resolves when the user dismisses it. */
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  shareFile(file: OutgoingFile): Promise<void>;
+  sharePdf(fileName: string, html: string): Promise<void>;
+}
+
+function getPaperSize(): typeof A4_SIZE {
+  return LETTER_REGION_CODES.includes(getLocales()[0].regionCode ?? '') ? LETTER_SIZE : A4_SIZE;
+}
+
+export const shareSheet: ShareSheet = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  async shareFile({ fileName, mimeType, content }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+  async sharePdf(fileName, html) {
+    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS, ...getPaperSize() });
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf' });
+  },
+};

@@ -1,0 +1,62 @@
+import type { LyricsQuery } from '@setlist/protocol';
+import { useImperativeHandle, useRef } from 'react';
+import { BackendError, type BackendErrorCode } from '../src/services/backend.ts';
+import type { PickedFile } from '../src/services/file-picker.ts';
+import type { IncomingShare } from '../src/services/incoming-shares.ts';
+import type { WebViewProps } from '../src/services/web-view.tsx';
+import { runPageScript } from './run-page-script.ts';
+
+export function buildPickedFile(fileName: string, content: string | Uint8Array): PickedFile {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+}
+
+function createFakeLyrics() {
+  const lyrics = {
+    failure: null as BackendErrorCode | null,
+    async findLyrics(_authToken: string, { artist, title }: LyricsQuery) {
+      if (lyrics.failure) throw new BackendError(lyrics.failure);
+      const isBundled = artist === 'The Lanterns' && title === 'Rain Road';
+      return isBundled ? 'Walking down the quiet road\nUnder the falling rain' : null;
+    },
+  };
+  return lyrics;
+}
+
+function createFakeFilePicker() {
+  const filePicker = { files: [] as PickedFile[], pickFiles: async () => filePicker.files };
+  return filePicker;
+}
+
+function createFakeIncomingShares() {
+  const incomingShares = { share: null as IncomingShare | null, takeShare: async () => incomingShares.share };
+  return incomingShares;
+}
+
+/** Renders nothing. Every address has the markup that a test assigns to `html`. */
+function createFakeWebView() {
+  function WebView({ ref, onMessage }: WebViewProps) {
+    const onMessageRef = useRef(onMessage);
+    useImperativeHandle(
+      ref,
+      () => ({
+        goBack: () => {},
+        injectJavaScript: (script) =>
+          onMessageRef.current({ nativeEvent: { data: runPageScript(script, WebView.html) } }),
+      }),
+      [],
+    );
+    return null;
+  }
+  WebView.html = '';
+  return WebView;
+}
+
+export function createFakeImportServices() {
+  return {
+    filePicker: createFakeFilePicker(),
+    incomingShares: createFakeIncomingShares(),
+    lyrics: createFakeLyrics(),
+    WebView: createFakeWebView(),
+  };
+}
