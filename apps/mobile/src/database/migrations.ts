@@ -78,9 +78,11 @@ const INITIAL_SCHEMA = [
     created_at integer not null, members text not null)`,
   `create table repertoire_entries (
     id text primary key, band_id text not null, song_id text not null, added_by text,
-    added_at integer not null, score integer not null, own_vote integer not null)`,
-  `create index repertoire_entries_by_band on repertoire_entries (band_id, score)`,
+    added_at integer not null)`,
+  `create index repertoire_entries_by_band on repertoire_entries (band_id)`,
   `create index repertoire_entries_by_song on repertoire_entries (song_id)`,
+  `create table repertoire_votes (
+    entry_id text primary key, score integer not null, own_vote integer not null) without rowid`,
   `create table setlists (
     id text primary key, owner_id text not null, band_id text, name text not null, kind text not null,
     date text, notes text, created_at integer not null, updated_at integer not null)`,

@@ -93,6 +93,11 @@ export const repertoireEntries = sqliteTable('repertoire_entries', {
   songId: text().notNull(),
   addedBy: text(),
   addedAt: integer().notNull(),
+});
+
+/** One row per entry. It is a separate table so that a vote does not rerun the queries that list entries. */
+export const repertoireVotes = sqliteTable('repertoire_votes', {
+  entryId: text().notNull(),
   score: integer().notNull(),
   ownVote: integer().$type<VoteValue>().notNull(),
 });

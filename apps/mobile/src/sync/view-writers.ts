@@ -9,6 +9,7 @@ import {
   bands,
   profiles,
   repertoireEntries,
+  repertoireVotes,
   setlistItems,
   setlists,
   songConflicts,
@@ -83,9 +84,30 @@ const writeSongNotes: ViewWriter<'songNote'> = (scope, views) => {
   return replaceRows(scope, songNotes, songNotes.songId, rows);
 };
 
-const writeRepertoireEntries: ViewWriter<'repertoireEntry'> = (scope, views) => {
+type EntryRow = typeof repertoireEntries.$inferSelect;
+
+async function haveEntriesChanged({ executor, keys }: WriteScope, rows: EntryRow[]): Promise<boolean> {
+  const storedRows = await executor
+    .select()
+    .from(repertoireEntries)
+    .where(inArray(repertoireEntries.id, keys));
+  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+  return (
+    rows.length !== storedRows.length ||
+    rows.some(({ id, addedBy, addedAt }) => {
+      const storedRow = storedRowsById.get(id);
+      return storedRow?.addedBy !== addedBy || storedRow.addedAt !== addedAt;
+    })
+  );
+}
+
+const writeRepertoireEntries: ViewWriter<'repertoireEntry'> = async (scope, views) => {
   const rows = views.map((entry) => ({ ...entry, id: `${entry.bandId}:${entry.songId}` }));
-  return replaceRows(scope, repertoireEntries, repertoireEntries.id, rows);
+  const voteRows = rows.map(({ id, score, ownVote }) => ({ entryId: id, score, ownVote }));
+  await replaceRows(scope, repertoireVotes, repertoireVotes.entryId, voteRows);
+  if (await haveEntriesChanged(scope, rows)) {
+    await replaceRows(scope, repertoireEntries, repertoireEntries.id, rows);
+  }
 };
 
 const writeSetlists: ViewWriter<'setlist'> = async (scope, views) => {

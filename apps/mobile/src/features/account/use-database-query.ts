@@ -12,6 +12,10 @@ export interface DatabaseQuery<Data> {
   read: (executor: Executor, userId: string) => PromiseLike<Data>;
   /** Shows the result of the previous `key` while the new one loads, as a search does. */
   keepsPreviousData?: boolean;
+  /** While true the query does not run. It runs afterwards if a commit changed one of `tables`. */
+  isPaused?: boolean;
+  /** Caches no result for a later mount. Required when `tables` omits a table that `read` uses. */
+  isDiscardedWhenUnused?: boolean;
 }
 
 /** Returns the result of `query`, and renders again whenever it changes. */
@@ -22,5 +26,7 @@ export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResu
     queryFn: () => database.read((executor) => query.read(executor, userId)),
     meta: { tableNames: query.tables.map(getTableName) },
     placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
+    enabled: !query.isPaused,
+    ...(query.isDiscardedWhenUnused && { gcTime: 0 }),
   });
 }

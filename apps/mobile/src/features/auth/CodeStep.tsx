@@ -1,17 +1,15 @@
 import type { AuthTokenResponse } from '@setlist/protocol';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { IconButton } from '../../ui/IconButton.tsx';
+import { CodeField } from '../../ui/CodeField.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { TextField } from '../../ui/TextField.tsx';
-import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { useCodeForm } from './use-code-form.ts';
 
 interface CodeStepProps {
@@ -59,9 +57,8 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
       <Text color="textMuted">
         {translate('auth.code.sentTo')} <Text preset="bodyStrong">{email}</Text>
       </Text>
-      <TextField
+      <CodeField
         label={translate('auth.code')}
-        placeholder="•••• ••••"
         hint={translate('auth.code.hint')}
         error={form.errorMessage}
         value={form.text}
@@ -69,20 +66,7 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
         onSubmitEditing={form.submitCode}
         autoFocus
         autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="go"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        trailing={
-          <IconButton
-            icon={ClipboardPaste}
-            color="accent"
-            label={translate('auth.code.paste')}
-            onPress={form.pasteCode}
-            style={styles.pasteButton}
-          />
-        }
-        style={styles.input}
+        pasteAction={{ label: translate('auth.code.paste'), onPress: form.pasteCode }}
         containerStyle={styles.field}
       />
       {form.isResent && <Banner tone="positive" message={translate('auth.code.resent')} />}
@@ -94,7 +78,5 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start', paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   field: { marginTop: SPACING.xxl, marginBottom: SPACING.md },
-  input: { minHeight: 64, fontFamily: FONT_FAMILIES.monospace, fontSize: 26, letterSpacing: 3 },
-  pasteButton: { marginRight: SPACING.sm },
   link: { alignItems: 'flex-start' },
 });

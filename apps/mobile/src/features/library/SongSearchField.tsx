@@ -7,6 +7,7 @@ const MAX_SEARCH_LENGTH = 200;
 
 interface SongSearchFieldProps {
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 

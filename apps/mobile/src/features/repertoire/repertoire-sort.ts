@@ -2,32 +2,36 @@ import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
-import { repertoireEntries, songs } from '../../database/view-tables.ts';
+import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 
-const repertoireSortSchema = z.enum([
+export const REPERTOIRE_SORTS = [
   'votesDescending',
   'votesAscending',
   'titleAscending',
   'titleDescending',
-]);
+] as const;
 
-export type RepertoireSort = z.infer<typeof repertoireSortSchema>;
+export type RepertoireSort = (typeof REPERTOIRE_SORTS)[number];
 
 /** The order of the Repertoire screen, which is also the order of a rehearsal. */
 export const REPERTOIRE_SORT: LocalValue<RepertoireSort> = {
   key: 'repertoireSort',
-  schema: repertoireSortSchema,
+  schema: z.enum(REPERTOIRE_SORTS),
   defaultValue: 'votesDescending',
 };
 
 const SORT_TERMS: Record<RepertoireSort, SQL[]> = {
-  votesDescending: [desc(repertoireEntries.score), asc(songs.foldedTitle)],
-  votesAscending: [asc(repertoireEntries.score), asc(songs.foldedTitle)],
+  votesDescending: [desc(repertoireVotes.score), asc(songs.foldedTitle)],
+  votesAscending: [asc(repertoireVotes.score), asc(songs.foldedTitle)],
   titleAscending: [asc(songs.foldedTitle)],
   titleDescending: [desc(songs.foldedTitle)],
 };
 
-/** Returns the ORDER BY terms for `repertoireEntries` left-joined with `songs`. Removed songs come last. */
+export function isSortedByVotes(sort: RepertoireSort): boolean {
+  return sort === 'votesDescending' || sort === 'votesAscending';
+}
+
+/** Returns the ORDER BY terms for entries joined with their votes and songs. Removed songs come last. */
 export function getRepertoireOrder(sort: RepertoireSort): SQL[] {
   return [
     sql`(${songs.id} is null or ${songs.deletedAt} is not null)`,

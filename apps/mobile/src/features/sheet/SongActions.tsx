@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
 import type { SongRow } from '../../database/view-tables.ts';
@@ -16,6 +18,8 @@ import { useGoBack } from '../../ui/use-go-back.ts';
 import { SongExportMenu } from '../export/SongExportMenu.tsx';
 import { useCopySong } from '../library/use-copy-song.ts';
 import { useDeleteSongs } from '../library/use-delete-songs.ts';
+import { AddToBandSheet } from '../repertoire/AddToBandSheet.tsx';
+import { SongSharingSheet } from '../repertoire/SongSharingSheet.tsx';
 import { AddToSetlistSheet } from '../setlists/AddToSetlistSheet.tsx';
 import type { PlayerSheet } from './use-player-sheet.ts';
 
@@ -62,6 +66,7 @@ export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongAc
     onPress: openCopy,
   };
   const ownerActions: MenuAction[] = [
+    { icon: Eye, label: translate('sheet.action.sharing'), onPress: () => setOpenSheetName('sharing') },
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
   ];
   const menuActions: MenuAction[] = [
@@ -79,6 +84,11 @@ export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongAc
         icon={ListPlus}
         label={translate('sheet.action.addToSetlist')}
         onPress={() => setOpenSheetName('setlist')}
+      />
+      <IconButton
+        icon={Users}
+        label={translate('sheet.action.addToBand')}
+        onPress={() => setOpenSheetName('band')}
       />
       {onEdit ? (
         <IconButton icon={Pencil} label={translate('common.edit')} onPress={onEdit} />
@@ -98,6 +108,8 @@ export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongAc
       />
       <SongExportMenu {...getSheetProps('export')} song={song} view={sheet.options} />
       <AddToSetlistSheet {...getSheetProps('setlist')} songIds={[song.id]} />
+      <AddToBandSheet {...getSheetProps('band')} songIds={[song.id]} />
+      <SongSharingSheet {...getSheetProps('sharing')} songId={song.id} />
     </>
   );
 }

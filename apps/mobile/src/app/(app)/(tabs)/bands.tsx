@@ -1,1 +1,1 @@
-export { LoadingState as default } from '../../../ui/LoadingState.tsx';
+export { BandsScreen as default } from '../../../features/bands/BandsScreen.tsx';

@@ -4,7 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../../database/database.ts';
 import { songViews } from '../../../database/local-tables.ts';
 import { readLocalValue } from '../../../database/local-values.ts';
-import { bands, repertoireEntries, songs } from '../../../database/view-tables.ts';
+import { bands, repertoireEntries, repertoireVotes, songs } from '../../../database/view-tables.ts';
 import type { DatabaseQuery } from '../../account/use-database-query.ts';
 import { getRepertoireOrder, REPERTOIRE_SORT } from '../../repertoire/repertoire-sort.ts';
 import { readSetlist, SETLIST_TABLES } from '../../setlists/setlist-queries.ts';
@@ -44,6 +44,7 @@ async function readRehearsalContent(
   const rows = await executor
     .select({ songId: songs.id, ...SONG_COLUMNS })
     .from(repertoireEntries)
+    .innerJoin(repertoireVotes, eq(repertoireVotes.entryId, repertoireEntries.id))
     .innerJoin(songs, eq(songs.id, repertoireEntries.songId))
     .where(and(eq(repertoireEntries.bandId, source.id), isNull(songs.deletedAt)))
     .orderBy(...getRepertoireOrder(await readLocalValue(executor, REPERTOIRE_SORT)));
@@ -67,7 +68,7 @@ async function readSongContent(executor: Executor, source: SessionSource): Promi
 
 const CONTENT_READERS = {
   setlist: { readContent: readSetlistContent, tables: SETLIST_TABLES },
-  // Without `localValues`: each song change saves the resume point there, and the order is needed only once.
+  // Without `localValues` and `repertoireVotes`, which change often: the order is needed only once.
   rehearsal: { readContent: readRehearsalContent, tables: [bands, repertoireEntries, songs] },
   song: { readContent: readSongContent, tables: [songs, songViews] },
 };

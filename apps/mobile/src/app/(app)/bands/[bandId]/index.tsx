@@ -1,0 +1,1 @@
+export { BandDetailScreen as default } from '../../../../features/bands/BandDetailScreen.tsx';

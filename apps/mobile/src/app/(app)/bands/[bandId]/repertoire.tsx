@@ -1,0 +1,1 @@
+export { RepertoireScreen as default } from '../../../../features/repertoire/RepertoireScreen.tsx';

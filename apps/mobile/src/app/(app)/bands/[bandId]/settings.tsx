@@ -1,0 +1,1 @@
+export { BandSettingsScreen as default } from '../../../../features/bands/BandSettingsScreen.tsx';

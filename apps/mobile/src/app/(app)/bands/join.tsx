@@ -1,0 +1,1 @@
+export { JoinBandScreen as default } from '../../../features/bands/JoinBandScreen.tsx';

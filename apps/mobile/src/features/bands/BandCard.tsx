@@ -1,0 +1,59 @@
+import type { Band } from '@setlist/protocol';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Avatar, AvatarStack } from '../../ui/Avatar.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { SPACING } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { useAccount } from '../account/account-context.ts';
+import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
+import { getRole, sortMembers } from './band-members.ts';
+
+export function BandCard({ band }: { band: Band }): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const role = getRole(band, useAccount().userId);
+  const counts = useRepertoireCounts(band.id);
+  return (
+    <Touchable onPress={() => router.navigate(`/bands/${band.id}`)}>
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <Avatar name={band.name} shape="square" size={56} />
+          <View style={styles.texts}>
+            <Text preset="title" numberOfLines={2}>
+              {band.name}
+            </Text>
+            <Text preset="secondaryStrong" color={role === 'owner' ? 'accent' : 'textMuted'}>
+              {translate(`bands.role.${role}`)}
+            </Text>
+          </View>
+          <Icon icon={ChevronRight} size={20} color="textMuted" />
+        </View>
+        <View style={[styles.row, styles.summary]}>
+          <AvatarStack
+            names={sortMembers(band.members).map((member) => member.displayName)}
+            ringColor="surface"
+          />
+          <Text preset="secondary" color="textMuted" style={styles.texts}>
+            {translate('bands.memberCount', { count: band.members.length })}
+            {counts && ` · ${translate('common.songCount', { count: counts.songCount })}`}
+          </Text>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: SPACING.lg, paddingBottom: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+  summary: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
+}));

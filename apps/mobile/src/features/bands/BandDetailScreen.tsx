@@ -1,0 +1,110 @@
+import type { Band } from '@setlist/protocol';
+import { router } from 'expo-router';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Avatar, AvatarStack } from '../../ui/Avatar.tsx';
+import { IconBadge } from '../../ui/Badge.tsx';
+import { BottomSheet } from '../../ui/BottomSheet.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { RowGroup } from '../../ui/Card.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
+import { LiveNow } from '../session/follow/LiveNow.tsx';
+import { BandSetlists } from '../setlists/BandSetlists.tsx';
+import { getRole, sortMembers } from './band-members.ts';
+import { BandRoute } from './BandRoute.tsx';
+import { InviteCard } from './InviteCard.tsx';
+import { MemberRows } from './MemberRows.tsx';
+
+function BandDetail({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const { userId } = useAccount();
+  const counts = useRepertoireCounts(band.id);
+  const [isMemberListOpen, setIsMemberListOpen] = useState(false);
+
+  const settingsButton = (
+    <IconButton
+      icon={Settings}
+      label={translate('bands.settings')}
+      onPress={() => router.navigate(`/bands/${band.id}/settings`)}
+    />
+  );
+  return (
+    <Screen isScrollable header={<StackHeader fallbackHref="/bands" actions={settingsButton} />}>
+      <View style={styles.overview}>
+        <View style={styles.identity}>
+          <Avatar name={band.name} shape="square" size={68} />
+          <View style={styles.titles}>
+            <Text role="heading" preset="largeTitle" numberOfLines={3}>
+              {band.name}
+            </Text>
+            <Text preset="secondary" color="textMuted">
+              {translate(`bands.ownRole.${getRole(band, userId)}`)}
+            </Text>
+          </View>
+        </View>
+        <LiveNow bandId={band.id} />
+        <Button
+          icon={Play}
+          label={translate('repertoire.rehearsal')}
+          isDisabled={counts?.songCount === 0}
+          onPress={() => router.navigate(`/session?bandId=${band.id}`)}
+        />
+        <RowGroup>
+          <ListRow
+            title={translate('repertoire.title')}
+            subtitle={counts ? translate('repertoire.summary', { ...counts }) : translate('common.loading')}
+            leading={<IconBadge icon={Music} />}
+            hasChevron
+            onPress={() => router.navigate(`/bands/${band.id}/repertoire`)}
+          />
+          <ListRow
+            title={translate('bands.memberCount', { count: band.members.length })}
+            leading={
+              <View style={styles.avatars}>
+                <AvatarStack
+                  names={sortMembers(band.members).map((member) => member.displayName)}
+                  ringColor="surface"
+                />
+              </View>
+            }
+            hasChevron
+            onPress={() => setIsMemberListOpen(true)}
+          />
+        </RowGroup>
+        <InviteCard band={band} />
+      </View>
+      <BandSetlists bandId={band.id} />
+      <BottomSheet
+        isOpen={isMemberListOpen}
+        title={translate('bands.members')}
+        subtitle={band.name}
+        onClose={() => setIsMemberListOpen(false)}
+      >
+        <MemberRows members={band.members} />
+      </BottomSheet>
+    </Screen>
+  );
+}
+
+export function BandDetailScreen(): ReactElement {
+  return <BandRoute component={BandDetail} />;
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingBottom: 6 },
+  titles: { flex: 1 },
+  avatars: { paddingVertical: 5 },
+});

@@ -1,0 +1,51 @@
+import type { Band } from '@setlist/protocol';
+import { router, useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ComponentType, ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { BandsDownloadState } from './BandsDownloadState.tsx';
+import { useBands } from './use-bands.ts';
+
+/** Renders `component` with the band of the route's `bandId`, or says why that band is unavailable. */
+export function BandRoute({
+  component: Component,
+}: {
+  component: ComponentType<{ band: Band }>;
+}): ReactElement {
+  const translate = useTranslate();
+  const { bandId } = useLocalSearchParams<{ bandId: string }>();
+  const { data: bands, isError, refetch } = useBands();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
+  const band = bands?.find(({ id }) => id === bandId);
+
+  function renderUnavailableState(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (!bands) return <LoadingState />;
+    if (!hasCompletedFirstSync) return <BandsDownloadState />;
+    return (
+      <EmptyState
+        icon={Lock}
+        tone="neutral"
+        title={translate('common.error.accessLost')}
+        message={translate('bands.accessLost.message')}
+      >
+        <Button
+          variant="muted"
+          label={translate('bands.accessLost.action')}
+          onPress={() => router.dismissTo('/bands')}
+        />
+      </EmptyState>
+    );
+  }
+
+  if (band) return <Component key={band.id} band={band} />;
+  return <Screen header={<StackHeader fallbackHref="/bands" />}>{renderUnavailableState()}</Screen>;
+}

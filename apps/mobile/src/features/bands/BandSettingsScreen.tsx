@@ -1,0 +1,116 @@
+import { LIMITS, type Band } from '@setlist/protocol';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { RowGroup } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { PromptSheet } from '../../ui/PromptSheet.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useAccount } from '../account/account-context.ts';
+import { BandRoute } from './BandRoute.tsx';
+import { MemberRows } from './MemberRows.tsx';
+import { useBandActions } from './use-band-actions.ts';
+
+function OwnerSettings({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const { renameBand, removeMember, deleteBand } = useBandActions(band);
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <View>
+      <RowGroup>
+        <ListRow
+          title={band.name}
+          subtitle={translate('bands.rename')}
+          leading={<Avatar name={band.name} shape="square" size={40} />}
+          accessory={
+            <View style={styles.renameIcon}>
+              <Icon icon={Pencil} size={20} color="textMuted" />
+            </View>
+          }
+          onPress={() => setIsRenaming(true)}
+        />
+      </RowGroup>
+      <SectionHeader
+        title={translate('bands.members')}
+        detail={translate('bands.members.capacity', {
+          count: band.members.length,
+          limit: LIMITS.membersPerBand,
+        })}
+      />
+      <RowGroup>
+        <MemberRows members={band.members} onRemove={removeMember} />
+      </RowGroup>
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={translate('bands.delete')}
+        onPress={deleteBand}
+        style={styles.deleteButton}
+      />
+      <Text preset="secondary" color="textMuted" style={styles.hint}>
+        {translate('bands.delete.hint')}
+      </Text>
+      <PromptSheet
+        isOpen={isRenaming}
+        title={translate('bands.rename')}
+        label={translate('bands.name')}
+        initialValue={band.name}
+        maxLength={LIMITS.bandNameLength}
+        autoCapitalize="words"
+        onSubmit={renameBand}
+        onClose={() => setIsRenaming(false)}
+      />
+    </View>
+  );
+}
+
+function MemberSettings({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const { leaveBand } = useBandActions(band);
+  return (
+    <View>
+      <Button variant="danger" icon={LogOut} label={translate('bands.leave')} onPress={leaveBand} />
+      <Text preset="secondary" color="textMuted" style={styles.hint}>
+        {translate('bands.leave.hint')}
+      </Text>
+    </View>
+  );
+}
+
+function BandSettings({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const { userId } = useAccount();
+  return (
+    <Screen
+      isScrollable
+      header={<StackHeader fallbackHref={`/bands/${band.id}`} />}
+      contentStyle={styles.content}
+    >
+      <ScreenTitle overline={band.name} title={translate('bands.settings')} />
+      {band.ownerId === userId ? <OwnerSettings band={band} /> : <MemberSettings band={band} />}
+    </Screen>
+  );
+}
+
+export function BandSettingsScreen(): ReactElement {
+  return <BandRoute component={BandSettings} />;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  renameIcon: { paddingHorizontal: SPACING.md },
+  deleteButton: { marginTop: SPACING.xxl },
+  hint: { paddingTop: SPACING.sm, textAlign: 'center' },
+});

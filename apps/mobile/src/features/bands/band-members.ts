@@ -1,0 +1,14 @@
+import { foldText, type Band, type BandMember } from '@setlist/protocol';
+
+export function getRole(band: Band, userId: string): BandMember['role'] {
+  return band.ownerId === userId ? 'owner' : 'member';
+}
+
+/** Returns the owner, then the other members by name. */
+export function sortMembers(members: readonly BandMember[]): BandMember[] {
+  return [...members].sort(
+    (first, second) =>
+      Number(second.role === 'owner') - Number(first.role === 'owner') ||
+      foldText(first.displayName).localeCompare(foldText(second.displayName)),
+  );
+}

@@ -1,0 +1,67 @@
+import { buildChanges, type Band, type BandMember } from '@setlist/protocol';
+import { router } from 'expo-router';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { showToast } from '../../ui/toast.ts';
+import { useConfirm } from '../../ui/use-confirm.ts';
+import { useCommitMutations } from '../account/use-commit-mutations.ts';
+
+interface BandActions {
+  renameBand: (name: string) => Promise<boolean>;
+  removeMember: (member: BandMember) => Promise<void>;
+  leaveBand: () => Promise<void>;
+  deleteBand: () => Promise<void>;
+}
+
+/** The actions of Band settings. Each destructive one asks for confirmation. */
+export function useBandActions(band: Band): BandActions {
+  const translate = useTranslate();
+  const confirmAction = useConfirm();
+  const commitMutations = useCommitMutations();
+  const bandId = band.id;
+
+  function renameBand(name: string): Promise<boolean> {
+    return commitMutations({ name: 'updateBand', bandId, changes: buildChanges(band, { name }) });
+  }
+
+  async function removeMember({ userId, displayName }: BandMember): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: translate('bands.removeMember.title', { name: displayName }),
+      message: translate('bands.removeMember.message'),
+      confirmLabel: translate('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await commitMutations({ name: 'removeBandMember', bandId, userId }))) {
+      showToast(translate('bands.removeMember.done', { name: displayName }));
+    }
+  }
+
+  async function leaveBand(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: translate('bands.leave.title', { name: band.name }),
+      message: translate('bands.leave.message'),
+      confirmLabel: translate('bands.leave'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await commitMutations({ name: 'leaveBand', bandId }))) {
+      router.dismissTo('/bands');
+      showToast(translate('bands.leave.done', { name: band.name }));
+    }
+  }
+
+  async function deleteBand(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: translate('bands.delete.title', { name: band.name }),
+      message: translate('bands.delete.message'),
+      confirmLabel: translate('common.delete'),
+      isDestructive: true,
+      requiredText: band.name,
+    });
+    if (isConfirmed && (await commitMutations({ name: 'deleteBand', bandId }))) {
+      router.dismissTo('/bands');
+      showToast(translate('bands.delete.done', { name: band.name }));
+    }
+  }
+
+  return { renameBand, removeMember, leaveBand, deleteBand };
+}

@@ -1,0 +1,125 @@
+import type { Band } from '@setlist/protocol';
+import type { FlashListRef } from '@shopify/flash-list';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { List } from '../../ui/List.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { useAccount } from '../account/account-context.ts';
+import { NoSongsFound } from '../library/NoSongsFound.tsx';
+import { EntryMenu } from './EntryMenu.tsx';
+import { EntryRow } from './EntryRow.tsx';
+import type { EntrySummary } from './repertoire-queries.ts';
+import { canRemoveEntry } from './repertoire-rules.ts';
+import type { RepertoireSort } from './repertoire-sort.ts';
+import { SortBar } from './SortBar.tsx';
+import { useEntrySearch } from './use-entry-search.ts';
+import type { RepertoireActions } from './use-repertoire-actions.ts';
+import { VoteControl } from './VoteControl.tsx';
+
+interface EntryListProps {
+  band: Band;
+  entries: EntrySummary[];
+  searchText: string;
+  sort: RepertoireSort;
+  isOrderOutdated: boolean;
+  /** Replaces the vote controls with remove buttons. */
+  isRemoving: boolean;
+  actions: RepertoireActions;
+  onSortChange: (sort: RepertoireSort) => void;
+  /** Called for each touch, and for each vote, which a screen reader casts without a touch. */
+  onInteraction: () => void;
+}
+
+function getEntryId(entry: EntrySummary): string {
+  return entry.id;
+}
+
+export function EntryList({
+  band,
+  entries,
+  searchText,
+  sort,
+  isOrderOutdated,
+  isRemoving,
+  actions,
+  onSortChange,
+  onInteraction,
+}: EntryListProps): ReactElement {
+  const translate = useTranslate();
+  const { userId } = useAccount();
+  const listRef = useRef<FlashListRef<EntrySummary>>(null);
+  const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
+  const shownEntries = useEntrySearch(entries, searchText);
+  const removedEntries = useMemo(() => shownEntries.filter((entry) => entry.isSongRemoved), [shownEntries]);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [searchText, sort]);
+
+  function renderControl(entry: EntrySummary): ReactElement {
+    if (entry.isSongRemoved) {
+      return (
+        <Button
+          variant="text"
+          size="compact"
+          label={translate('repertoire.removedSong.cleanUp')}
+          onPress={() => actions.deleteEntries([entry])}
+        />
+      );
+    }
+    if (!isRemoving) return <VoteControl entry={entry} onVote={onInteraction} />;
+    return (
+      <IconButton
+        variant="muted"
+        icon={CircleMinus}
+        color="danger"
+        label={translate('repertoire.remove.song', { title: entry.title })}
+        isDisabled={!canRemoveEntry(entry, band, userId)}
+        onPress={() => actions.removeEntry(entry)}
+      />
+    );
+  }
+
+  if (shownEntries.length === 0) return <NoSongsFound searchText={searchText} />;
+  const cleanUpButton = (
+    <Button
+      variant="muted"
+      size="compact"
+      label={translate('repertoire.removedSong.cleanUpAll', { count: removedEntries.length })}
+      onPress={() => actions.deleteEntries(removedEntries)}
+      style={styles.cleanUpButton}
+    />
+  );
+  return (
+    <>
+      <SortBar
+        songCount={shownEntries.length - removedEntries.length}
+        sort={sort}
+        isOrderOutdated={isOrderOutdated}
+        onSortChange={onSortChange}
+      />
+      <View style={styles.list} onTouchStart={onInteraction}>
+        <List
+          ref={listRef}
+          data={shownEntries}
+          keyExtractor={getEntryId}
+          renderItem={({ item: entry }) => (
+            <EntryRow entry={entry} control={renderControl(entry)} onOpenMenu={() => setMenuEntry(entry)} />
+          )}
+          ListFooterComponent={removedEntries.length > 1 ? cleanUpButton : null}
+        />
+      </View>
+      <EntryMenu band={band} entry={menuEntry} actions={actions} onClose={() => setMenuEntry(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  cleanUpButton: { marginTop: SPACING.lg },
+});

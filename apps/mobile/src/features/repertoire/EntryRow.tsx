@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ListRow } from '../../ui/ListRow.tsx';
+import type { EntrySummary } from './repertoire-queries.ts';
+
+interface EntryRowProps {
+  entry: EntrySummary;
+  control: ReactNode;
+  onOpenMenu: () => void;
+}
+
+export function EntryRow({ entry, control, onOpenMenu }: EntryRowProps): ReactElement {
+  const translate = useTranslate();
+  if (entry.isSongRemoved) {
+    return (
+      <ListRow
+        title={translate('repertoire.removedSong')}
+        titleColor="textMuted"
+        subtitle={translate('repertoire.removedSong.reason')}
+        trailing={control}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={entry.title}
+      subtitle={[entry.artistName, entry.originalKey].filter(Boolean).join(' · ')}
+      trailing={control}
+      accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
+      onAccessibilityAction={onOpenMenu}
+      onPress={() => router.navigate(`/songs/${entry.songId}`)}
+      onLongPress={onOpenMenu}
+    />
+  );
+}

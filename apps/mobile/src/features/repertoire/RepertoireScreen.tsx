@@ -1,0 +1,161 @@
+import type { Band } from '@setlist/protocol';
+import ListMinus from 'lucide-react-native/icons/list-minus';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useLocalValue } from '../account/use-stored-value.ts';
+import { BandRoute } from '../bands/BandRoute.tsx';
+import { SongPickerSheet } from '../library/SongPickerSheet.tsx';
+import { SongSearchField } from '../library/SongSearchField.tsx';
+import { SyncIndicator } from '../shell/SyncIndicator.tsx';
+import { EntryList } from './EntryList.tsx';
+import { REPERTOIRE_SORT, type RepertoireSort } from './repertoire-sort.ts';
+import { useRepertoireActions } from './use-repertoire-actions.ts';
+import { useRepertoire } from './use-repertoire.ts';
+
+interface SortedRepertoireProps {
+  band: Band;
+  sort: RepertoireSort;
+  onSortChange: (sort: RepertoireSort) => void;
+}
+
+function SortedRepertoire({ band, sort, onSortChange }: SortedRepertoireProps): ReactElement {
+  const translate = useTranslate();
+  const { entries, isError, isOrderOutdated, freezeOrder, updateOrder } = useRepertoire(band.id, sort);
+  const actions = useRepertoireActions(band, updateOrder);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const songIds = useMemo(() => entries?.map((entry) => entry.songId), [entries]);
+  const hasEntries = Boolean(entries?.length);
+  const isSearching = hasEntries && searchText !== null;
+
+  function changeSort(nextSort: RepertoireSort): void {
+    onSortChange(nextSort);
+    updateOrder();
+  }
+
+  function openPicker(): void {
+    setSearchText(null);
+    setIsRemoving(false);
+    setIsPickerOpen(true);
+  }
+
+  function renderContent(): ReactElement {
+    if (isError) return <ErrorState onRetry={updateOrder} />;
+    if (!entries) return <LoadingState />;
+    if (entries.length === 0) {
+      return (
+        <EmptyState
+          icon={Music}
+          title={translate('repertoire.empty.title')}
+          message={translate('repertoire.empty.message')}
+        >
+          <Button icon={Plus} label={translate('repertoire.addSongs')} onPress={openPicker} />
+        </EmptyState>
+      );
+    }
+    return (
+      <EntryList
+        band={band}
+        entries={entries}
+        searchText={searchText ?? ''}
+        sort={sort}
+        isOrderOutdated={isOrderOutdated}
+        isRemoving={isRemoving}
+        actions={actions}
+        onSortChange={changeSort}
+        onInteraction={freezeOrder}
+      />
+    );
+  }
+
+  const headerButtons = hasEntries && (
+    <>
+      <IconButton
+        icon={Search}
+        label={translate(isSearching ? 'repertoire.closeSearch' : 'common.search')}
+        isSelected={isSearching}
+        onPress={() => setSearchText(isSearching ? null : '')}
+      />
+      <IconButton
+        icon={ListMinus}
+        label={translate('repertoire.remove.mode')}
+        isSelected={isRemoving}
+        onPress={() => setIsRemoving(!isRemoving)}
+      />
+      <IconButton icon={Plus} label={translate('repertoire.addSongs')} onPress={openPicker} />
+    </>
+  );
+  const mainButton = isRemoving ? (
+    <Button label={translate('common.done')} onPress={() => setIsRemoving(false)} />
+  ) : (
+    <Button
+      icon={Play}
+      label={translate('repertoire.rehearsal')}
+      isDisabled={entries?.every((entry) => entry.isSongRemoved)}
+      onPress={actions.startRehearsal}
+    />
+  );
+  // The sync banner is under the list: above it, the first offline vote would move every row.
+  const footer = (
+    <>
+      <SyncIndicator />
+      {hasEntries && !isSearching && mainButton}
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <StackHeader
+          fallbackHref={`/bands/${band.id}`}
+          title={isSearching ? translate('repertoire.title') : undefined}
+          actions={headerButtons}
+        />
+      }
+      footer={footer}
+    >
+      {isSearching ? (
+        <SongSearchField autoFocus value={searchText} onChangeText={setSearchText} />
+      ) : (
+        <ScreenTitle overline={band.name} title={translate('repertoire.title')} />
+      )}
+      {renderContent()}
+      <SongPickerSheet
+        isOpen={isPickerOpen}
+        title={translate('repertoire.addSongs')}
+        addedSongIds={songIds}
+        onAdd={actions.addSongs}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+function BandRepertoire({ band }: { band: Band }): ReactElement {
+  const [sort, updateSort] = useLocalValue(REPERTOIRE_SORT);
+  if (!sort) {
+    return (
+      <Screen header={<StackHeader fallbackHref={`/bands/${band.id}`} />}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return <SortedRepertoire band={band} sort={sort} onSortChange={(nextSort) => updateSort(() => nextSort)} />;
+}
+
+export function RepertoireScreen(): ReactElement {
+  return <BandRoute component={BandRepertoire} />;
+}

@@ -1,0 +1,87 @@
+import type { RepertoireEntry } from '@setlist/protocol';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/database.ts';
+import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { matchesSearchText } from '../library/song-search.ts';
+import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
+
+export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
+
+export interface EntrySummary extends EntryVotes {
+  id: string;
+  bandId: string;
+  songId: string;
+  addedBy: string | null;
+  /** The song was deleted, so `title` is empty. */
+  isSongRemoved: boolean;
+  title: string;
+  artistName: string | null;
+  originalKey: string | null;
+}
+
+export interface RepertoireCounts {
+  songCount: number;
+  unvotedCount: number;
+}
+
+const PLAYABLE_SONG_JOIN = and(eq(songs.id, repertoireEntries.songId), isNull(songs.deletedAt));
+const VOTES_JOIN = eq(repertoireVotes.entryId, repertoireEntries.id);
+const VOTE_COLUMNS = { score: repertoireVotes.score, ownVote: repertoireVotes.ownVote };
+
+export async function listEntries(
+  executor: Executor,
+  bandId: string,
+  sort: RepertoireSort,
+): Promise<EntrySummary[]> {
+  return executor
+    .select({
+      id: repertoireEntries.id,
+      bandId: repertoireEntries.bandId,
+      songId: repertoireEntries.songId,
+      addedBy: repertoireEntries.addedBy,
+      isSongRemoved: isNull(songs.id).mapWith(Boolean),
+      title: sql<string>`coalesce(${songs.title}, '')`,
+      artistName: songs.artistName,
+      originalKey: songs.originalKey,
+      ...VOTE_COLUMNS,
+    })
+    .from(repertoireEntries)
+    .innerJoin(repertoireVotes, VOTES_JOIN)
+    .leftJoin(songs, PLAYABLE_SONG_JOIN)
+    .where(eq(repertoireEntries.bandId, bandId))
+    .orderBy(...getRepertoireOrder(sort));
+}
+
+/** Returns null when the entry no longer exists. */
+export async function readEntryVotes(executor: Executor, entryId: string): Promise<EntryVotes | null> {
+  const votes = await executor
+    .select(VOTE_COLUMNS)
+    .from(repertoireVotes)
+    .where(eq(repertoireVotes.entryId, entryId))
+    .get();
+  return votes ?? null;
+}
+
+/** Deleted songs are not counted. */
+export async function countEntries(executor: Executor, bandId: string): Promise<RepertoireCounts> {
+  const counts = await executor
+    .select({
+      songCount: count(),
+      unvotedCount: sql<number>`count(*) filter (where ${repertoireVotes.ownVote} = 0)`,
+    })
+    .from(repertoireEntries)
+    .innerJoin(repertoireVotes, VOTES_JOIN)
+    .innerJoin(songs, PLAYABLE_SONG_JOIN)
+    .where(eq(repertoireEntries.bandId, bandId))
+    .get();
+  return counts ?? { songCount: 0, unvotedCount: 0 };
+}
+
+/** Returns the ids of all songs that match `searchText`, or null when it has no words. */
+export async function findSongIds(executor: Executor, searchText: string): Promise<Set<string> | null> {
+  const condition = matchesSearchText(searchText);
+  if (!condition) return null;
+  const rows = await executor.select({ id: songs.id }).from(songs).where(condition);
+  return new Set(rows.map((row) => row.id));
+}

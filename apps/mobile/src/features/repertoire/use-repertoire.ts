@@ -1,0 +1,89 @@
+import { getTableName } from 'drizzle-orm';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+
+import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { listEntries, type EntrySummary } from './repertoire-queries.ts';
+import { preserveOrder } from './repertoire-rules.ts';
+import { isSortedByVotes, type RepertoireSort } from './repertoire-sort.ts';
+
+/** How long the order stays frozen after the last touch. It allows for a pause between two votes. */
+export const FREEZE_TIMEOUT_MS = 20_000;
+/** Other members' votes that arrive within this interval cause one sort. */
+const SORT_DELAY_MS = 800;
+
+interface FrozenOrder {
+  entries: EntrySummary[];
+  /** The query result that `entries` was last updated from. */
+  sortedEntries: EntrySummary[];
+}
+
+export interface Repertoire {
+  /** Undefined until they have been read. Their votes may be outdated; `useEntryVotes` has the current ones. */
+  entries: EntrySummary[] | undefined;
+  isError: boolean;
+  /** Votes changed while the order was frozen. */
+  isOrderOutdated: boolean;
+  /** Keeps every row at its index until `FREEZE_TIMEOUT_MS` after the last call. */
+  freezeOrder: () => void;
+  /** Ends the freeze, and reads the entries again. */
+  updateOrder: () => void;
+}
+
+/** Returns the entries of `bandId` in an order that does not change while the user is voting. */
+export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire {
+  const { database } = useAccount();
+  const isFocused = useIsFocused();
+  const [frozenOrder, setFrozenOrder] = useState<FrozenOrder>();
+  const [hasUnsortedVotes, setHasUnsortedVotes] = useState(false);
+  const {
+    data: sortedEntries,
+    isError,
+    refetch,
+  } = useDatabaseQuery({
+    key: ['repertoire', bandId, sort],
+    // Without `repertoireVotes`, so that a vote does not reload the list.
+    tables: [repertoireEntries, songs],
+    read: (executor) => listEntries(executor, bandId, sort),
+    keepsPreviousData: true,
+    isDiscardedWhenUnused: true,
+  });
+
+  if (frozenOrder && sortedEntries && frozenOrder.sortedEntries !== sortedEntries) {
+    setFrozenOrder({ entries: preserveOrder(frozenOrder.entries, sortedEntries), sortedEntries });
+  }
+
+  const freezeOrder = useCallback(() => {
+    // Always a new object, which restarts the timeout below.
+    if (sortedEntries) setFrozenOrder((order) => ({ entries: sortedEntries, sortedEntries, ...order }));
+  }, [sortedEntries]);
+
+  const updateOrder = useCallback(() => {
+    setFrozenOrder(undefined);
+    setHasUnsortedVotes(false);
+    void refetch();
+  }, [refetch]);
+
+  useEffect(() => {
+    if (!isSortedByVotes(sort)) return undefined;
+    return database.subscribe((tableNames) => {
+      if (tableNames.has(getTableName(repertoireVotes))) setHasUnsortedVotes(true);
+    });
+  }, [database, sort]);
+
+  useEffect(() => {
+    if (!isFocused || !(frozenOrder || hasUnsortedVotes)) return undefined;
+    const timeoutId = setTimeout(updateOrder, frozenOrder ? FREEZE_TIMEOUT_MS : SORT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [frozenOrder, hasUnsortedVotes, isFocused, updateOrder]);
+
+  return {
+    entries: frozenOrder?.entries ?? sortedEntries,
+    isError,
+    isOrderOutdated: frozenOrder !== undefined && hasUnsortedVotes,
+    freezeOrder,
+    updateOrder,
+  };
+}
