@@ -4,6 +4,7 @@ import type { SetlistEntry } from './setlist-entries.ts';
 import type { Timing } from './setlist-timing.ts';
 
 export const LABEL_SEPARATOR = ' · ';
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Joins the `labels` that are present. */
 export function joinLabels(...labels: (string | false | null | undefined)[]): string {
@@ -20,7 +21,7 @@ export function getEntryTitle(entry: SetlistEntry, translate: Translate): string
 interface TimingFormatters {
   /** "52 min", "52 min+" when a song has no duration, or undefined when none has. */
   formatTotal: (timing: Timing) => string | undefined;
-  /** "12 songs · 52 min" */
+  /** "12 songs · 52 min", which wraps as a whole. */
   formatSummary: (timing: Timing) => string;
 }
 
@@ -37,6 +38,9 @@ export function useTimingFormatters(): TimingFormatters {
   return {
     formatTotal,
     formatSummary: (timing) =>
-      joinLabels(translate('common.songCount', { count: timing.songCount }), formatTotal(timing)),
+      joinLabels(translate('common.songCount', { count: timing.songCount }), formatTotal(timing)).replaceAll(
+        ' ',
+        NO_BREAK_SPACE,
+      ),
   };
 }

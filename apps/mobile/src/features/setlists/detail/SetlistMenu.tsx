@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { ActionMenu } from '../../../ui/ActionMenu.tsx';
+import { ActionMenu, type MenuAction } from '../../../ui/ActionMenu.tsx';
 import { showToast } from '../../../ui/toast.ts';
 import { useConfirm } from '../../../ui/use-confirm.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
@@ -41,30 +41,33 @@ export function SetlistMenu({ setlist, ...menuProps }: SetlistMenuProps): ReactE
     showToast(translate('setlists.delete.done'));
   }
 
+  const actions: MenuAction[] = [
+    {
+      icon: Pencil,
+      label: translate('setlists.edit'),
+      onPress: () => router.push(`/setlists/${setlist.id}/edit`),
+    },
+    {
+      icon: Copy,
+      label: translate('setlists.duplicate'),
+      onPress: () => router.push(`/setlists/${setlist.id}/duplicate`),
+    },
+  ];
+  if (canDelete) {
+    actions.push({
+      icon: Trash,
+      label: translate('setlists.delete.action'),
+      isDestructive: true,
+      onPress: deleteSetlist,
+    });
+  }
+
   return (
     <ActionMenu
       {...menuProps}
       title={setlist.name}
-      actions={[
-        {
-          icon: Pencil,
-          label: translate('setlists.edit'),
-          onPress: () => router.push(`/setlists/${setlist.id}/edit`),
-        },
-        {
-          icon: Copy,
-          label: translate('setlists.duplicate'),
-          onPress: () => router.push(`/setlists/${setlist.id}/duplicate`),
-        },
-        {
-          icon: Trash,
-          label: translate('setlists.delete.action'),
-          description: canDelete ? undefined : translate('setlists.delete.notAllowed'),
-          isDestructive: true,
-          isDisabled: !canDelete,
-          onPress: deleteSetlist,
-        },
-      ]}
+      subtitle={canDelete ? undefined : translate('setlists.delete.notAllowed')}
+      actions={actions}
     />
   );
 }

@@ -71,13 +71,19 @@ export function SongEntryRow({
     );
   }
 
+  const subtitle = renderSubtitle(entry);
   return (
     <ListRow
       {...interactions}
       title={getEntryTitle(entry, translate)}
       titleColor={entry.song ? 'text' : 'textMuted'}
-      subtitle={renderSubtitle(entry)}
-      maxLineCount={1}
+      detail={
+        subtitle ? (
+          <Text preset="secondary" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null
+      }
       leading={
         <Text
           preset="secondaryStrong"

@@ -1,0 +1,140 @@
+import { LIMITS } from '@setlist/protocol';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildHeadingItem, buildSong, buildSongItem } from '../../../../test/builders.ts';
+import { renderSetlist } from '../../../../test/render-setlist.ts';
+
+const rainRoad = buildSong({ title: 'Rain Road', durationSeconds: 245 });
+const slowRiver = buildSong({ title: 'Slow River', durationSeconds: 300 });
+const untimedSong = buildSong({ title: 'Compass Rose' });
+const documents = { song: [rainRoad, slowRiver, untimedSong] };
+const firstItem = buildSongItem(rainRoad);
+const secondItem = buildSongItem(slowRiver, { keyOverride: 2, note: 'Sam sings' });
+const thirdItem = buildSongItem(untimedSong);
+const items = [firstItem, secondItem, thirdItem];
+
+test('a setlist with no song cannot start a session', async () => {
+  await renderSetlist({ items: [buildHeadingItem()] });
+
+  expect(screen.getByRole('button', { name: 'Start session' })).toBeDisabled();
+});
+
+test('appends several songs in the order that they were picked', async () => {
+  const { addSongs, expectItems } = await renderSetlist({ items: [thirdItem] }, documents);
+
+  await addSongs('Slow River', 'Rain Road');
+
+  await expectItems([thirdItem, { songId: slowRiver.id }, { songId: rainRoad.id }]);
+});
+
+test('refuses songs past the item limit', async () => {
+  const headings = Array.from({ length: LIMITS.itemsPerSetlist - 1 }, () => buildHeadingItem());
+  const { addSongs, expectItems } = await renderSetlist({ items: headings }, documents);
+
+  await addSongs('Slow River', 'Rain Road');
+
+  expect(
+    await screen.findByText(/up to 500 songs and headings, and this one has room for 1 more/),
+  ).toBeOnTheScreen();
+  await expectItems(headings);
+});
+
+test('Move down in the menu swaps a song with the next one', async () => {
+  const { pressButton, expectItems } = await renderSetlist({ items }, documents);
+
+  await pressButton(/^Rain Road/);
+  await pressButton('Move down');
+
+  await expectItems([secondItem, firstItem, thirdItem]);
+});
+
+test('a screen reader action moves a song up', async () => {
+  const { expectItems } = await renderSetlist({ items }, documents);
+
+  await fireEvent(screen.getByRole('button', { name: /^Compass Rose/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+
+  await expectItems([firstItem, thirdItem, secondItem]);
+});
+
+test('Undo restores a removed song with its position, key and note', async () => {
+  const { pressButton, expectItems } = await renderSetlist({ items }, documents);
+  await pressButton(/^Slow River/);
+  await pressButton('Remove from setlist');
+  await expectItems([firstItem, thirdItem]);
+
+  await pressButton('Undo');
+
+  await expectItems(items);
+});
+
+test("picking a key stores the item's override", async () => {
+  const { user, pressButton, expectItems } = await renderSetlist({ items: [firstItem] }, documents);
+
+  await pressButton('Key of Rain Road: G');
+  await user.press(await screen.findByRole('radio', { name: 'Bb' }));
+
+  expect(await screen.findByRole('button', { name: 'Key of Rain Road: Bb' })).toBeVisible();
+  await expectItems([{ keyOverride: 3 }]);
+});
+
+test("saves an item's note", async () => {
+  const { pressButton, expectItems } = await renderSetlist({ items: [firstItem] }, documents);
+  await pressButton(/^Rain Road/);
+  await pressButton('Add note');
+
+  await fireEvent.changeText(await screen.findByLabelText('Note'), 'Guitar alone');
+  await pressButton('Save');
+
+  await expectItems([{ note: 'Guitar alone' }]);
+});
+
+test('each set shows its own total, marked when a duration is unknown', async () => {
+  const sets = [
+    buildHeadingItem(),
+    firstItem,
+    secondItem,
+    buildHeadingItem({ title: 'Set 2' }),
+    buildSongItem(rainRoad),
+    thirdItem,
+  ];
+  await renderSetlist({ items: sets }, documents);
+
+  expect(screen.getByRole('button', { name: /Set 1/ })).toHaveTextContent(/9 min$/);
+  expect(screen.getByRole('button', { name: /Set 2/ })).toHaveTextContent(/4 min\+$/);
+});
+
+test('a new break counts in the total time', async () => {
+  const { pressButton } = await renderSetlist({ items: [secondItem] }, documents);
+  await pressButton('Add');
+  await pressButton(/Add break/);
+
+  await fireEvent.changeText(await screen.findByLabelText('Minutes'), '20');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Personal · 1 song · 25 min')).toBeVisible();
+});
+
+test('inserts a heading above a song', async () => {
+  const { pressButton, expectItems } = await renderSetlist({ items }, documents);
+  await pressButton(/^Slow River/);
+
+  await pressButton('Add heading above');
+  await pressButton('Save');
+
+  await expectItems([firstItem, { title: 'Set 2', durationSeconds: null }, secondItem, thirdItem]);
+});
+
+test('deletes the setlist after a confirmation', async () => {
+  const { server, pressButton, getPathname } = await renderSetlist({ items }, documents);
+  await pressButton('More options');
+  await pressButton('Delete setlist');
+
+  await pressButton('Delete');
+
+  await waitFor(() =>
+    expect(server.listContents('setlist')).toMatchObject([{ deletedAt: expect.any(Number) }]),
+  );
+  expect(getPathname()).toBe('/setlists');
+});
