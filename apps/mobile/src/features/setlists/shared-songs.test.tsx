@@ -79,7 +79,7 @@ describe('a band setlist', () => {
       { bandId: band.id, items: [buildSongItem(bandmateSong)] },
       { ...documents, repertoireEntry: [] },
     );
-    await pressButton(/^Winter Radio/);
+    await pressButton(/^\d Winter Radio/);
     await pressButton('Remove from setlist');
 
     await pressButton('Remove');
@@ -92,7 +92,7 @@ describe('a band setlist', () => {
 test("Copy to my library replaces a bandmate's song in a personal setlist", async () => {
   const items = [buildSongItem(bandmateSong, { keyOverride: -2 }), buildSongItem(ownSong)];
   const app = await renderSetlist({ items }, documents);
-  await app.pressButton(/^Winter Radio/);
+  await app.pressButton(/^\d Winter Radio/);
 
   await app.pressButton(/Copy to my library/);
 

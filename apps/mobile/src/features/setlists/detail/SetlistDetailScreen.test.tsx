@@ -42,7 +42,7 @@ test('refuses songs past the item limit', async () => {
 test('Move down in the menu swaps a song with the next one', async () => {
   const { pressButton, expectItems } = await renderSetlist({ items }, documents);
 
-  await pressButton(/^Rain Road/);
+  await pressButton(/^\d Rain Road/);
   await pressButton('Move down');
 
   await expectItems([secondItem, firstItem, thirdItem]);
@@ -51,7 +51,7 @@ test('Move down in the menu swaps a song with the next one', async () => {
 test('a screen reader action moves a song up', async () => {
   const { expectItems } = await renderSetlist({ items }, documents);
 
-  await fireEvent(screen.getByRole('button', { name: /^Compass Rose/ }), 'accessibilityAction', {
+  await fireEvent(screen.getByRole('button', { name: /^\d Compass Rose/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveUp' },
   });
 
@@ -60,7 +60,7 @@ test('a screen reader action moves a song up', async () => {
 
 test('Undo restores a removed song with its position, key and note', async () => {
   const { pressButton, expectItems } = await renderSetlist({ items }, documents);
-  await pressButton(/^Slow River/);
+  await pressButton(/^\d Slow River/);
   await pressButton('Remove from setlist');
   await expectItems([firstItem, thirdItem]);
 
@@ -81,7 +81,7 @@ test("picking a key stores the item's override", async () => {
 
 test("saves an item's note", async () => {
   const { pressButton, expectItems } = await renderSetlist({ items: [firstItem] }, documents);
-  await pressButton(/^Rain Road/);
+  await pressButton(/^\d Rain Road/);
   await pressButton('Add note');
 
   await fireEvent.changeText(await screen.findByLabelText('Note'), 'Guitar alone');
@@ -118,7 +118,7 @@ test('a new break counts in the total time', async () => {
 
 test('inserts a heading above a song', async () => {
   const { pressButton, expectItems } = await renderSetlist({ items }, documents);
-  await pressButton(/^Slow River/);
+  await pressButton(/^\d Slow River/);
 
   await pressButton('Add heading above');
   await pressButton('Save');
