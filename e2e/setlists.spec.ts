@@ -33,6 +33,18 @@ test('dragging a song by its handle reorders the setlist', async ({ createAccoun
   await expect.poll(() => fetchSongIds(account, setlistId)).toEqual([songIds[1], songIds[2], songIds[0]]);
 });
 
+test('a row released exactly on its new slot is moved too', async ({ createAccount, openDevice }) => {
+  const account = await createAccount('Ana');
+  const { songIds, setlistId } = await seedThreeSongs(account);
+  const { page } = await openDevice({ account, path: `/setlists/${setlistId}` });
+  const handles = page.getByTestId('drag-handle');
+  const rowHeight = (await handles.nth(1).boundingBox())!.y - (await handles.first().boundingBox())!.y;
+
+  await dragElement(handles.first(), { deltaY: rowHeight, holdMs: HOLD_MS });
+
+  await expect.poll(() => fetchSongIds(account, setlistId)).toEqual([songIds[1], songIds[0], songIds[2]]);
+});
+
 test('a date picked east of the date line is the same day west of it', async ({
   createAccount,
   openDevice,

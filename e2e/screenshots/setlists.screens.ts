@@ -54,6 +54,18 @@ defineScreenshots('setlists', { isMainScreen: true }, async ({ page, translate, 
   await captureScreen('new-invalid');
   await getButton(new RegExp(`^${translate('setlists.form.band')}:`)).click();
   await captureScreen('band-picker');
+  await closeSheet();
+  await getButton(translate('common.cancel')).click();
+
+  await getButton(/New material/).click();
+  await getButton(/Winter Radio/).click();
+  await getButton(translate('setlists.item.open')).click();
+  await getButton(translate('setlists.add.title')).click();
+  await expect(getButton(/Sunday morning/)).toBeVisible();
+  await captureScreen('add-to-setlist');
+  await getButton(/Sunday morning/).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen('copy-offer');
 });
 
 defineScreenshots(

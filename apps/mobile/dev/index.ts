@@ -9,6 +9,7 @@ import { ids } from '../src/services/ids.ts';
 import { disabledMonitoring } from '../src/services/monitoring.ts';
 import { API_URL } from './api-url.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
+import { restoreReorderableListScroll } from './reorderable-list-scroll.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
 import { filePicker } from './stand-ins/file-picker.ts';
 import { hardwareKeys } from './stand-ins/hardware-keys.ts';
@@ -22,6 +23,7 @@ import { sqlite } from './stand-ins/sqlite.ts';
 import { WebView } from './stand-ins/WebView.tsx';
 
 preventClickAfterLongPress();
+restoreReorderableListScroll();
 registerApp({
   appState,
   backend: createHttpBackend(API_URL),

@@ -6,6 +6,9 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../../ui/Icon.tsx';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
 
+/** `onPressIn` also fires for a tap that ended while JavaScript was busy, and that drag would never end. */
+const DRAG_DELAY_MS = 10;
+
 /** Hidden from screen readers, which use the row's Move up and Move down actions. */
 export function DragHandle(): ReactElement {
   const startDrag = useReorderableDrag();
@@ -15,7 +18,8 @@ export function DragHandle(): ReactElement {
       aria-hidden
       accessible={false}
       tabIndex={-1}
-      onPressIn={startDrag}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={startDrag}
       style={styles.handle}
     >
       <Icon icon={GripVertical} size={20} color="textMuted" />

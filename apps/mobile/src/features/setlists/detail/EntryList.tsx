@@ -91,6 +91,7 @@ export function EntryList({
     <ReorderableList
       {...dragProps}
       {...listProps}
+      testID="reorderable-list"
       renderItem={renderEntry}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}

@@ -3,8 +3,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
@@ -22,6 +22,7 @@ import { EntryMenu } from './EntryMenu.tsx';
 import { SetlistMenu } from './SetlistMenu.tsx';
 import { SetlistOverview } from './SetlistOverview.tsx';
 import { useEntryActions } from './use-entry-actions.ts';
+import { useFollowListEnd } from './use-follow-list-end.ts';
 
 function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const translate = useTranslate();
@@ -31,16 +32,10 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const [addStep, setAddStep] = useState<AddStep>(null);
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const [keyEntryId, setKeyEntryId] = useState<string | null>(null);
-  const listRef = useRef<FlatList<SetlistEntry>>(null);
-  const hasAppendedRowsRef = useRef(false);
+  const { listRef, followEnd, handleContentSizeChange } = useFollowListEnd<SetlistEntry>();
 
   const songEntries = listSongEntries(setlist.entries);
   const keyEntry = songEntries.find(({ id }) => id === keyEntryId);
-
-  function scrollToAppendedRows(_contentWidth: number, contentHeight: number): void {
-    if (hasAppendedRowsRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
-    hasAppendedRowsRef.current = false;
-  }
 
   return (
     <Screen
@@ -90,17 +85,10 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         }
         onEntryPress={setMenuEntryId}
         onKeyPress={setKeyEntryId}
-        onContentSizeChange={scrollToAppendedRows}
+        onContentSizeChange={handleContentSizeChange}
       />
       <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      <AddItemSheets
-        setlist={setlist}
-        step={addStep}
-        onStepChange={setAddStep}
-        onAdded={() => {
-          hasAppendedRowsRef.current = true;
-        }}
-      />
+      <AddItemSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={followEnd} />
       <EntryMenu
         setlist={setlist}
         entry={setlist.entries.find(({ id }) => id === menuEntryId)}

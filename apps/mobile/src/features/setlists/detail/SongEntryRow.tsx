@@ -57,7 +57,7 @@ export function SongEntryRow({
       note ||
       joinLabels(
         song.artistName,
-        song.bpm !== null && `${song.bpm} BPM`,
+        song.bpm !== null && translate('sheet.bpm', { bpm: song.bpm }),
         song.durationSeconds !== null && formatSongDuration(song.durationSeconds),
       );
     if (keyOverride === 0 || !song.originalKey) return details;
