@@ -15,6 +15,13 @@ import type { DocumentsByKind } from '../../../test/synced-device.ts';
 import { getCalendarDate } from '../../i18n/calendar-date.ts';
 import { datePicker } from '../../services/date-picker.tsx';
 
+// The package loads its native modules on import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const band = buildBand();
 const song = buildSong({ durationSeconds: 240 });
 
@@ -134,12 +141,12 @@ describe('the setlist form', () => {
 
     if (Platform.OS === 'android') {
       jest
-        .spyOn(DateTimePickerAndroid, 'open')
+        .mocked(DateTimePickerAndroid.open)
         .mockImplementationOnce(({ onValueChange }) => onValueChange?.(event, pickedInstant));
       await pressButton('Date: No date');
     } else {
       await pressButton('Date: No date');
-      await fireEvent(await screen.findByTestId('date-picker'), 'change', event);
+      await fireEvent(await screen.findByTestId('date-picker'), 'valueChange', event, pickedInstant);
       await pressButton('Done');
     }
 

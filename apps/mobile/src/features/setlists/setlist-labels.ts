@@ -21,7 +21,7 @@ export function getEntryTitle(entry: SetlistEntry, translate: Translate): string
 interface TimingFormatters {
   /** "52 min", "52 min+" when a song has no duration, or undefined when none has. */
   formatTotal: (timing: Timing) => string | undefined;
-  /** "12 songs · 52 min", which wraps as a whole. */
+  /** "12 songs · 52 min", which wraps only at the separator. */
   formatSummary: (timing: Timing) => string;
 }
 
@@ -35,12 +35,10 @@ export function useTimingFormatters(): TimingFormatters {
     return untimedCount === 0 ? duration : translate('setlists.durationAtLeast', { duration });
   }
 
-  return {
-    formatTotal,
-    formatSummary: (timing) =>
-      joinLabels(translate('common.songCount', { count: timing.songCount }), formatTotal(timing)).replaceAll(
-        ' ',
-        NO_BREAK_SPACE,
-      ),
-  };
+  function formatSummary(timing: Timing): string {
+    const labels = [translate('common.songCount', { count: timing.songCount }), formatTotal(timing)];
+    return joinLabels(...labels.map((label) => label?.replaceAll(' ', NO_BREAK_SPACE)));
+  }
+
+  return { formatTotal, formatSummary };
 }

@@ -8,6 +8,7 @@ import { Banner } from '../../../ui/Banner.tsx';
 import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { LiveNow } from '../../session/follow/LiveNow.tsx';
 import { listSongEntries, type SetlistDetail } from '../setlist-entries.ts';
 import { joinLabels, useTimingFormatters } from '../setlist-labels.ts';
 import { needsYear } from '../setlist-schedule.ts';
@@ -44,6 +45,7 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
             {setlist.notes}
           </Text>
         ) : null}
+        {band && <LiveNow bandId={band.id} setlistId={setlist.id} />}
         {removedCount > 0 && (
           <Banner
             message={translate('setlists.cleanUp.message', { count: removedCount })}
