@@ -117,7 +117,8 @@ export function BodyInput({
   }
 
   function changeText(text: string): void {
-    setBody(Platform.OS === 'ios' && lastKeyRef.current !== '.' ? undoPeriodShortcut(body, text) : text);
+    const isSpaceOnIos = Platform.OS === 'ios' && lastKeyRef.current.includes(' ');
+    setBody(isSpaceOnIos ? undoPeriodShortcut(body, text) : text);
     setSelection(({ start, end }) => ({ start, end }));
   }
 
