@@ -17,6 +17,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useOpenEditor } from '../editor/use-open-editor.ts';
 import { SongList } from '../library/SongList.tsx';
 import { useSongList } from '../library/use-song-list.ts';
 import { readArtist, type ArtistSummary } from './artist-queries.ts';
@@ -24,6 +25,7 @@ import { ArtistMenu } from './ArtistMenu.tsx';
 
 function ArtistSongs({ artist }: { artist: ArtistSummary }): ReactElement {
   const translate = useTranslate();
+  const openEditor = useOpenEditor();
   const songList = useSongList({ artistName: artist.name });
   return (
     <>
@@ -44,7 +46,7 @@ function ArtistSongs({ artist }: { artist: ArtistSummary }): ReactElement {
             <Button
               icon={Plus}
               label={translate('library.newSong')}
-              onPress={() => router.navigate('/songs/new')}
+              onPress={() => openEditor({ source: 'manual', song: { artistName: artist.name } })}
             />
           </EmptyState>
         }

@@ -8,17 +8,17 @@ import { useCommitMutations } from '../account/use-commit-mutations.ts';
 import { findArtistsByName, type ArtistSummary, type NamedArtist } from './artist-queries.ts';
 import { useResolveArtists } from './use-resolve-artists.ts';
 
-/** Each action covers all artists with the same name. The first two reject on a failed write, for `PromptSheet`. */
+/** Each action covers all artists with the same name, and resolves with whether it was saved. */
 interface ArtistActions {
-  createArtist: (name: string) => Promise<void>;
+  createArtist: (name: string) => Promise<boolean>;
   /** An artist that already has `newName` takes its spelling too, and the two are then shown as one. */
-  renameArtist: (oldName: string, newName: string) => Promise<void>;
-  /** Asks for confirmation, and resolves with whether the artist was deleted. */
+  renameArtist: (oldName: string, newName: string) => Promise<boolean>;
+  /** Asks for confirmation first. */
   deleteArtist: (artist: ArtistSummary) => Promise<boolean>;
 }
 
 export function useArtistActions(): ArtistActions {
-  const { database, sync, userId } = useAccount();
+  const { database, userId } = useAccount();
   const commitMutations = useCommitMutations();
   const confirmAction = useConfirm();
   const resolveArtists = useResolveArtists();
@@ -28,13 +28,14 @@ export function useArtistActions(): ArtistActions {
     return database.read((executor) => findArtistsByName(executor, userId, names));
   }
 
-  async function createArtist(name: string): Promise<void> {
+  async function createArtist(name: string): Promise<boolean> {
     const { mutations } = await resolveArtists([name]);
-    await sync.commitMutations(mutations);
+    if (!(await commitMutations(...mutations))) return false;
     showToast(translate(mutations.length > 0 ? 'artists.created' : 'artists.duplicate', { name }));
+    return true;
   }
 
-  async function renameArtist(oldName: string, newName: string): Promise<void> {
+  async function renameArtist(oldName: string, newName: string): Promise<boolean> {
     const artists = await findArtists([oldName, newName]);
     const mutations = artists
       .filter((artist) => artist.name !== newName)
@@ -43,7 +44,7 @@ export function useArtistActions(): ArtistActions {
         artistId: artist.id,
         changes: buildChanges(artist, { name: newName }),
       }));
-    await sync.commitMutations(mutations);
+    return commitMutations(...mutations);
   }
 
   async function deleteArtist({ name, songCount }: ArtistSummary): Promise<boolean> {
