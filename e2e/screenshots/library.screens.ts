@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { API_PATHS, EMPTY_SONG_FIELDS } from '@setlist/protocol';
 import { defineScreenshots } from '../support/screenshots.ts';
-import { seedSong } from '../support/seed.ts';
+import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
 
 defineScreenshots('finding a song', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
   const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
@@ -109,3 +109,23 @@ defineScreenshots(
     await captureScreen('first-sync');
   },
 );
+
+defineScreenshots('pickers', {}, async ({ page, device, account, translate, captureScreen }) => {
+  const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
+  await page.getByText('Amanhecer no Cais').waitFor();
+  await tapButton(translate('library.newSong'));
+  await tapButton(translate('artists.artist'));
+  await page.getByRole('radio', { name: 'Coral do Vale' }).waitFor();
+  await captureScreen('artist-picker');
+  await page.getByRole('searchbox', { name: translate('artists.name') }).fill('Trio');
+  await captureScreen('artist-picker-search');
+
+  const { bandId } = await seedBand(account, { name: 'Duo' });
+  await device.restartApp(`/setlists/${await seedSetlist(account, { bandId })}`);
+  await tapButton(translate('setlists.add.songs'));
+  await page.getByText(translate('library.picker.empty.repertoire')).waitFor();
+  await captureScreen('song-picker-empty');
+  await page.getByRole('radio', { name: translate('library.picker.source.library') }).tap();
+  await page.getByRole('checkbox', { name: 'Borrowed Suit' }).tap();
+  await captureScreen('song-picker');
+});

@@ -220,6 +220,16 @@ describe('Select mode', () => {
     );
   });
 
+  test('the selected songs can be added to a setlist', async () => {
+    const { server, pressButton } = await selectAllSongs({ setlist: [buildSetlist()] });
+
+    await pressButton('Add to setlist');
+    await pressButton(/Harbor Festival/);
+
+    const expectedItems = [{ songId: cafe.id }, { songId: rainRoad.id }];
+    await waitFor(() => expect(server.listContents('setlist')[0].items).toMatchObject(expectedItems));
+  });
+
   test('deleting every song shows the empty state', async () => {
     const { pressButton } = await selectAllSongs();
 
