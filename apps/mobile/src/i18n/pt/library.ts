@@ -45,7 +45,7 @@ export const libraryMessages: typeof englishMessages = {
   'library.firstSync.failed.storage':
     'Não foi possível salvar sua biblioteca neste celular. Libere espaço e tente de novo.',
   'library.firstSync.failed.unauthorized': 'Entre de novo para baixar sua biblioteca.',
-  'library.noResults.title': 'Nenhuma música encontrada',
+  'library.noResults.title': 'Nada encontrado',
   'library.noResults.search': 'Nenhum título, artista ou letra tem “{text}”.',
   'library.noResults.filters': 'Nenhuma música aparece com esses filtros.',
   'library.noResults.import': 'Importar uma música',
