@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { Executor } from '../../database/database.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 
-export const FIRST_PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
 
 interface PagedQuery<Row> {
   key: QueryKey;

@@ -11,7 +11,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import type { Action } from '../../ui/action.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { useSyncStatus } from '../account/use-sync-status.ts';
+import { useHasCompletedFirstSync, useSyncStatus } from '../account/use-sync-status.ts';
 import { useUnsentCounts } from '../recovery/use-unsent-counts.ts';
 import { getSyncNotice } from './sync-notice.ts';
 
@@ -29,6 +29,7 @@ const NOTICE_ICONS = {
 export function SyncIndicator({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const translate = useTranslate();
   const status = useSyncStatus();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
   const { mutationCount } = useUnsentCounts();
   const notice = getSyncNotice(status, mutationCount);
   if (!notice) return null;
@@ -44,12 +45,13 @@ export function SyncIndicator({ style }: { style?: StyleProp<ViewStyle> }): Reac
     };
   }
 
+  const messageName = notice === 'offline' && !hasCompletedFirstSync ? 'downloadPaused' : notice;
   const fraction = status.download ? status.download.downloadedCount / status.download.totalCount : 0;
   return (
     <Banner
       icon={NOTICE_ICONS[notice]}
       tone={notice === 'storage' ? 'danger' : 'neutral'}
-      message={translate(`recovery.sync.${notice}`, { count: mutationCount, fraction })}
+      message={translate(`recovery.sync.${messageName}`, { count: mutationCount, fraction })}
       action={getAction()}
       style={style}
     />

@@ -1,5 +1,6 @@
 export const recoveryMessages = {
   'recovery.sync.offline': 'Offline. Your songs are on this phone.',
+  'recovery.sync.downloadPaused': 'Offline. The download is paused.',
   'recovery.sync.offlineWithChanges':
     'Offline. {count, plural, one {# change} other {# changes}} will sync later.',
   'recovery.sync.server':

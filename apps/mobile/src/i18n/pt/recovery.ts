@@ -2,6 +2,7 @@ import type { recoveryMessages as englishMessages } from '../en/recovery.ts';
 
 export const recoveryMessages: typeof englishMessages = {
   'recovery.sync.offline': 'Sem conexão. Suas músicas estão aqui.',
+  'recovery.sync.downloadPaused': 'Sem conexão. O download está pausado.',
   'recovery.sync.offlineWithChanges':
     'Sem conexão. {count, plural, =0 {0 alterações} one {# alteração} other {# alterações}} a enviar.',
   'recovery.sync.server':
