@@ -230,6 +230,15 @@ describe('Select mode', () => {
     await waitFor(() => expect(server.listContents('setlist')[0].items).toMatchObject(expectedItems));
   });
 
+  test('the selected songs can be added to a band', async () => {
+    const { server, pressButton } = await selectAllSongs({ band: [buildBand()] });
+
+    await pressButton('Add to band repertoire');
+    await pressButton(/North/);
+
+    await waitFor(() => expect(server.listContents('repertoireEntry')).toHaveLength(2));
+  });
+
   test('deleting every song shows the empty state', async () => {
     const { pressButton } = await selectAllSongs();
 
