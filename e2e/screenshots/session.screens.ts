@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { SetlistItem } from '@setlist/protocol';
+import type { SetlistItem, SongItem } from '@setlist/protocol';
 import { DEMO_SONGS, readDemoSheet } from '../../apps/server/dev/demo/songs.ts';
 import type { Account } from '../support/account.ts';
+import { getCdpSession } from '../support/cdp-session.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
 import { getCurrentPage } from '../support/session.ts';
 
-async function seedSongItem(account: Account, title: string, fields = {}): Promise<SetlistItem> {
+async function seedSongItem(account: Account, title: string, fields = {}): Promise<SongItem> {
   const song = DEMO_SONGS.find((demoSong) => demoSong.fields.title === title)!;
   const songId = await seedSong(account, { ...song.fields, body: readDemoSheet(title) });
   return { id: randomUUID(), kind: 'song', songId, keyOverride: 0, note: null, ...fields };
@@ -18,6 +19,9 @@ async function seedShow(account: Account, members: Account[] = []) {
   const { bandId } = await seedBand(account, { members });
   const setlistId = await seedSetlist(account, { name: 'Harbor Festival', bandId });
   const removedSongId = await seedSong(account);
+  const lastItem = await seedSongItem(account, 'Compass Rose', {
+    note: 'Thank the crew before the last chorus',
+  });
   const items: SetlistItem[] = [
     { id: randomUUID(), kind: 'heading', title: 'Set 1', durationSeconds: null },
     await seedSongItem(account, 'Samba do Último Ônibus'),
@@ -26,12 +30,17 @@ async function seedShow(account: Account, members: Account[] = []) {
     { id: randomUUID(), kind: 'heading', title: 'Break', durationSeconds: 900 },
     { id: randomUUID(), kind: 'heading', title: 'Set 2', durationSeconds: null },
     { id: randomUUID(), kind: 'song', songId: removedSongId, keyOverride: 0, note: null },
-    await seedSongItem(account, 'Compass Rose', { note: 'Thank the crew before the last chorus' }),
+    lastItem,
   ];
   await seedSongItem(account, 'Café e Saudade');
   await account.sendMutations([
     { name: 'addSetlistItems', setlistId, afterItemId: null, items },
     { name: 'deleteSong', songId: removedSongId },
+    {
+      name: 'updateSongNote',
+      songId: lastItem.songId,
+      changes: { text: { base: '', value: 'Low harmony in the verses. Watch Sam for the ending.' } },
+    },
   ]);
   return `/session?setlistId=${setlistId}&itemId=${items[2]!.id}`;
 }
@@ -82,6 +91,12 @@ defineScreenshots(
     await captureScreen('break');
     await tapButton(page, translate('session.nextSong'));
     await captureScreen('removed');
+    await tapButton(page, translate('session.nextSong'));
+    await tapButton(page, translate('session.options'));
+    await page.getByRole('switch', { name: translate('session.timed') }).tap();
+    await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).tap();
+    await tapButton(page, translate('common.close'));
+    await captureScreen('lyrics-and-notes');
 
     await device.restartApp();
     await page.getByRole('button', { name: translate('session.resume.dismiss') }).waitFor();
@@ -98,7 +113,11 @@ defineScreenshots(
   { user: 'new', isMainScreen: true },
   async ({ page, device, account, translate, captureScreen }) => {
     const { width, height } = page.viewportSize()!;
-    await page.setViewportSize({ width: Math.max(width, height, 667), height: Math.min(width, height) });
+    if (width < height) {
+      await page.setViewportSize({ width: Math.max(height, 667), height: width });
+      const insets = { top: 0, bottom: 21, left: 47, right: 47 };
+      await (await getCdpSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    }
     await device.restartApp(await seedShow(account));
     await waitForSheet(page);
     await captureScreen('landscape');
@@ -107,6 +126,12 @@ defineScreenshots(
     await page.getByRole('switch', { name: translate('session.twoColumns') }).tap();
     await tapButton(page, translate('common.close'));
     await captureScreen('two-columns');
+
+    // The two-column page calls this method on each render, so removing it causes a render error.
+    await page.evaluate(() => Reflect.deleteProperty(Array.prototype, 'findLastIndex'));
+    await tapButton(page, translate('session.nextSong'));
+    await page.getByText(translate('session.plainText')).first().waitFor();
+    await captureScreen('plain-text');
   },
 );
 
