@@ -198,16 +198,16 @@ describe("the player's view", () => {
     expect(await findTitle('Rain Road · Bb')).toBeOnTheScreen();
   });
 
-  test('a pinched size can be used for all songs', async () => {
+  test('a pinched size, at most 40, can be used for all songs', async () => {
     const show = buildShow();
     show.songs[1].body = 'Cottonwood seed';
     const { pressButton, pressOption } = await renderSession(show);
 
-    await fireGesture('session-pinch', { scale: 1.25 });
+    await fireGesture('session-pinch', { scale: 5 });
     await pressOption('button', /Use for all songs/);
     await pressButton('Next song');
 
-    expect(screen.getByText(/Cottonwood/)).toHaveStyle({ fontSize: 30 * PixelRatio.getFontScale() });
+    expect(screen.getByText(/Cottonwood/)).toHaveStyle({ fontSize: 40 * PixelRatio.getFontScale() });
   });
 
   test('a tap turns a two-column page', async () => {

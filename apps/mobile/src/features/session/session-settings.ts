@@ -1,6 +1,15 @@
+import { Dimensions } from 'react-native';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
+
+const MIN_TABLET_SIDE = 600;
+
+/** A tablet is read from a stand, further away than a phone. */
+function getDefaultFontSize(): number {
+  const { width, height } = Dimensions.get('window');
+  return Math.min(width, height) >= MIN_TABLET_SIDE ? 32 : 24;
+}
 
 const sessionSettingsSchema = z.object({
   /** The size of every song that has no `sessionFontSize` of its own. */
@@ -16,5 +25,10 @@ export type SessionSettings = z.infer<typeof sessionSettingsSchema>;
 export const SESSION_SETTINGS: LocalValue<SessionSettings> = {
   key: 'sessionSettings',
   schema: sessionSettingsSchema,
-  defaultValue: { fontSize: 24, isScrollTimed: false, showsTempoPulse: false, usesTwoColumns: false },
+  defaultValue: {
+    fontSize: getDefaultFontSize(),
+    isScrollTimed: false,
+    showsTempoPulse: false,
+    usesTwoColumns: false,
+  },
 };

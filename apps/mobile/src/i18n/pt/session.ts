@@ -53,7 +53,8 @@ export const sessionMessages: typeof englishMessages = {
   'session.band.lead': 'Conduzir a banda',
   'session.band.leadHint': 'Todos seguem sua música, tom e rolagem',
   'session.band.takeOver': 'Assumir no lugar de {name}',
-  'session.band.leading': '{count, plural, =0 {Conduzindo} other {Conduzindo · # seguindo}}',
+  'session.band.leading':
+    '{count, plural, =0 {Conduzindo} one {Conduzindo · # segue} other {Conduzindo · # seguem}}',
   'session.band.connecting': 'Conectando à banda…',
   'session.band.followLeader': 'Seguir quem conduz',
   'session.band.follow': 'Seguir',

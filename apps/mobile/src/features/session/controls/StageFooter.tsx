@@ -17,8 +17,6 @@ import { UpNextRow } from './UpNextRow.tsx';
 
 /** A lower window, such as a phone in landscape, has a footer of one row. */
 const MIN_TWO_ROW_HEIGHT = 500;
-/** At 100% system text, a narrower window has no room for the word "Speed". */
-const MIN_SPEED_LABEL_WIDTH = 360;
 
 interface StageFooterProps {
   stage: StageController;
@@ -28,8 +26,8 @@ interface StageFooterProps {
 export function StageFooter({ stage, isScrollTimed }: StageFooterProps): ReactElement {
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const { padding } = usePageFrame();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { padding, isCompact } = usePageFrame();
+  const { height } = useWindowDimensions();
   const { queue, currentSong, pageNumbers } = stage;
   const { isAutoScrolling } = stage.pageControls;
   const hasTwoRows = height >= MIN_TWO_ROW_HEIGHT;
@@ -54,7 +52,7 @@ export function StageFooter({ stage, isScrollTimed }: StageFooterProps): ReactEl
             currentSong={currentSong}
             isScrollTimed={isScrollTimed}
             isAutoScrolling={isAutoScrolling}
-            isCompact={width / fontScale < MIN_SPEED_LABEL_WIDTH}
+            isCompact={isCompact}
             onToggle={stage.toggleAutoScroll}
           />
         )}

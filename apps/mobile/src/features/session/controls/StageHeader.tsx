@@ -13,6 +13,7 @@ import { ProgressBar } from '../../../ui/ProgressBar.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import { usePageFrame } from '../pages/use-page-frame.ts';
 import { isRequest, listCountedIds } from '../queue/queue-items.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import type { StageController } from '../use-stage.ts';
@@ -62,6 +63,7 @@ export function StageHeader({
   const styles = useStyles();
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
+  const { isCompact } = usePageFrame();
   const { isAwaitingConfirmation, requestExit } = useExitConfirmation(onExit);
   const { items, currentItem } = stage.queue;
   const songCount = listCountedIds(items).length;
@@ -101,7 +103,7 @@ export function StageHeader({
           style={styles.positionTarget}
         >
           <View style={styles.positionPill}>
-            <Icon icon={List} size={16} />
+            {!isCompact && <Icon icon={List} size={16} />}
             <BarText preset="secondaryStrong">{position}</BarText>
           </View>
         </Touchable>

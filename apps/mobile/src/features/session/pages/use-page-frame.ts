@@ -6,16 +6,19 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../ui/tokens.ts';
 const TABLET_MARGIN = 40;
 /** The narrowest window that fits two columns: a small phone in landscape. */
 const MIN_TWO_COLUMN_WIDTH = 640;
+/** At 100% system text. In a narrower window the bars omit what is decorative. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface PageFrame {
   padding: { paddingLeft: number; paddingRight: number };
   contentWidth: number;
   fitsTwoColumns: boolean;
+  isCompact: boolean;
 }
 
 /** Returns the side padding of a page, clear of a notch in landscape, and the width between. */
 export function usePageFrame(): PageFrame {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const margin = width > MAX_CONTENT_WIDTH ? TABLET_MARGIN : SCREEN_MARGIN;
   const paddingLeft = Math.max(margin, insets.left);
@@ -24,5 +27,6 @@ export function usePageFrame(): PageFrame {
     padding: { paddingLeft, paddingRight },
     contentWidth: width - paddingLeft - paddingRight,
     fitsTwoColumns: width >= MIN_TWO_COLUMN_WIDTH,
+    isCompact: width / fontScale < MIN_REGULAR_WIDTH,
   };
 }
