@@ -144,6 +144,13 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   const joinButton = page.getByRole('button', { name: translate('session.live.with', { name: 'Bruno' }) });
   await joinButton.waitFor();
   await captureScreen('live-offer');
+  await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
+  await page
+    .getByRole('button', { name: /^Harbor Festival/ })
+    .first()
+    .tap();
+  await page.getByRole('heading', { name: 'Harbor Festival' }).waitFor();
+  await captureScreen('live-setlist');
 
   await joinButton.tap();
   await waitForSheet(page);
