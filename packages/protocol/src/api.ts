@@ -86,6 +86,8 @@ export const manifestSchema = z.record(z.string(), z.string());
 /** POST `documentQuery` */
 export const documentQuerySchema = z.object({
   documentIds: z.array(documentIdSchema).max(LIMITS.documentsPerQuery),
+  /** The query fails with `notFound` if a restore from backup has undone one of these mutations. */
+  acceptedMutationIds: z.array(idSchema).max(LIMITS.mutationsPerBatch).optional(),
 });
 export const documentQueryResultSchema = z.object({
   documents: z.array(documentSchema),
@@ -117,6 +119,7 @@ export type MutationBatch = z.infer<typeof mutationBatchSchema>;
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 export type MutationResult = z.infer<typeof mutationResultSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
+export type DocumentQuery = z.infer<typeof documentQuerySchema>;
 export type DocumentQueryResult = z.infer<typeof documentQueryResultSchema>;
 export type JoinBandResult = z.infer<typeof joinBandResultSchema>;
 export type LyricsQuery = z.infer<typeof lyricsQuerySchema>;

@@ -21,17 +21,38 @@ export function isOwnDocument(document: SyncDocument, userId: string): boolean {
   }
 }
 
-/** Returns whether replacing `replaced` by `replacement` drops a sheet that `replacement` never had. */
+/**
+ * Returns whether `replacement` drops the sheet of `replaced` although no edit of that sheet led to it.
+ * Occurrences are counted, because the owner may have replaced the sheet once and then typed it again.
+ */
 export function isSheetLost(replaced: Song, replacement: Song): boolean {
   if (replaced.isErased || replacement.isErased || areSheetsEqual(replaced, replacement)) return false;
-  return !replacement.replacedSheetHashes.includes(hashSheet(replaced));
+  const sheetHash = hashSheet(replaced);
+  const countReplacements = (song: Song): number =>
+    song.replacedSheetHashes.filter((hash) => hash === sheetHash).length;
+  return countReplacements(replacement) <= countReplacements(replaced);
 }
 
 /**
- * Returns whether the server has lost changes that `stored`, an own document that it sent earlier, holds.
- * An edit made after a restore advances `updatedAt` again, so a song's sheet history is checked too.
+ * Returns whether `tombstone` was erased for a deletion that `song` has since undone. That happens when a
+ * restore from backup brings the deletion back.
+ */
+export function isErasureObsolete(tombstone: Song, song: Song, songUpdatedAt: number): boolean {
+  const { isErased, deletedAt } = tombstone;
+  if (!isErased || deletedAt === null || song.isErased) return false;
+  return song.deletedAt !== deletedAt && songUpdatedAt > deletedAt;
+}
+
+/**
+ * Returns whether the server may have lost changes that `stored`, an own document that it sent earlier, holds.
+ * A change made after a restore advances `updatedAt` again, so a song's content is checked too. That includes
+ * a sheet that lost a concurrent edit, since only the server knows whether it still has that conflict.
  */
 export function isRolledBack(stored: SyncDocument, received: SyncDocument | undefined): boolean {
   if (!received || received.updatedAt < stored.updatedAt) return true;
-  return stored.kind === 'song' && received.kind === 'song' && isSheetLost(stored.content, received.content);
+  if (stored.kind !== 'song' || received.kind !== 'song') return false;
+  return (
+    isSheetLost(stored.content, received.content) ||
+    isErasureObsolete(received.content, stored.content, stored.updatedAt)
+  );
 }

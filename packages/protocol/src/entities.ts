@@ -37,7 +37,7 @@ export const songSchema = songFieldsSchema.extend({
   source: songSourceSchema,
   /** True for a tombstone with no content: another user's deleted song, or one past the restore period. */
   isErased: z.boolean(),
-  /** The latest sheets that an edit replaced or that became a conflict, oldest first. */
+  /** The latest sheets that the owner replaced in an edit, oldest first, once for each time. */
   replacedSheetHashes: z.array(sheetHashSchema).max(SHEET_HISTORY_LENGTH),
 });
 

@@ -27,8 +27,7 @@ export function hashSheet({ body, originalKey, writtenCapoFret }: Sheet): string
   return bytesToHex(digest.subarray(0, HASH_BYTE_COUNT));
 }
 
-/** Returns `history` with `hashes` at its end, without duplicates and cut to `SHEET_HISTORY_LENGTH`. */
+/** Returns `history` with `hashes` at its end, cut to `SHEET_HISTORY_LENGTH`. */
 export function appendSheetHashes(history: readonly string[], hashes: readonly string[]): string[] {
-  const olderHashes = history.filter((hash) => !hashes.includes(hash));
-  return [...olderHashes, ...new Set(hashes)].slice(-SHEET_HISTORY_LENGTH);
+  return [...history, ...hashes].slice(-SHEET_HISTORY_LENGTH);
 }

@@ -90,10 +90,10 @@ export function createHttpBackend(apiUrl: string): Backend {
       if (response.status === NOT_MODIFIED) return undefined;
       return { manifest: parseResponse(response, manifestSchema), etag: response.headers.get('ETag') };
     },
-    queryDocuments: (authToken, documentIds) =>
+    queryDocuments: (authToken, documentIds, acceptedMutationIds) =>
       callRoute(API_PATHS.documentQuery, documentQueryResultSchema, {
         headers: buildAuthHeaders(authToken),
-        body: { documentIds },
+        body: { documentIds, acceptedMutationIds },
         timeoutMs: SYNC_TIMEOUT_MS,
       }),
     joinBand: (authToken, inviteCode) =>

@@ -51,7 +51,12 @@ export interface Backend {
     authToken: string,
     etag: string | null,
   ): Promise<{ manifest: Manifest; etag: string | null } | undefined>;
-  queryDocuments(authToken: string, documentIds: string[]): Promise<DocumentQueryResult>;
+  /** Rejects with `notFound` unless the documents hold the effects of all `acceptedMutationIds`. */
+  queryDocuments(
+    authToken: string,
+    documentIds: string[],
+    acceptedMutationIds?: string[],
+  ): Promise<DocumentQueryResult>;
   joinBand(authToken: string, inviteCode: string): Promise<JoinBandResult>;
   regenerateInviteCode(authToken: string, bandId: string): Promise<void>;
   openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;

@@ -1,4 +1,4 @@
-import { buildDocumentId, buildSongChanges, hashSheet, LIMITS } from '@setlist/protocol';
+import { buildDocumentId, buildSongChanges, eraseSong, hashSheet, LIMITS } from '@setlist/protocol';
 import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../test/builders.ts';
 import { createSyncedDevice } from '../../test/synced-device.ts';
 import { outbox, syncState } from '../database/sync-tables.ts';
@@ -47,6 +47,25 @@ test('storing a document outside a comparison clears the ETag', async () => {
   await pullDocuments(device.context, [songDocumentId]);
 
   expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: null }]);
+});
+
+test('a comparison saves no ETag when a document changed after its manifest', async () => {
+  const device = await createSyncedDevice();
+  const { backend, authToken } = device.context;
+  device.server.putDocument('song', song);
+  const earlierResponse = await backend.fetchManifest(authToken, null);
+  jest.spyOn(backend, 'fetchManifest').mockResolvedValue(earlierResponse);
+  device.server.putDocument('song', { ...song, bpm: 92 });
+
+  await compareManifest(device.context);
+
+  expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: null }]);
+});
+
+test('a completed comparison saves the ETag', async () => {
+  const device = await createSyncedDevice({ song: [song] });
+
+  expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: expect.any(String) }]);
 });
 
 test('an interrupted comparison is completed by the next', async () => {
@@ -123,6 +142,42 @@ describe('after the server is restored from a backup', () => {
     await compareManifest(device.context);
 
     expect(await device.readRows(outbox)).toEqual([]);
+  });
+
+  test('a sheet that was replaced and then typed again is uploaded', async () => {
+    const history = [hashSheet(song), hashSheet({ ...song, body: 'C F' })];
+    const device = await createSyncedDevice({ song: [{ ...song, replacedSheetHashes: history }] });
+
+    device.server.putDocument('song', { ...song, body: 'C F', replacedSheetHashes: [hashSheet(song)] });
+    await compareManifest(device.context);
+
+    expect(await device.readRows(outbox)).toHaveLength(1);
+  });
+
+  test('a sheet that a second restore loses is uploaded behind the pending first', async () => {
+    const device = await createSyncedDevice({ song: [song] });
+
+    for (const body of ['After the first restore', 'After the second restore']) {
+      device.server.putDocument('song', { ...song, body });
+      await compareManifest(device.context);
+    }
+
+    expect(await device.readRows(outbox)).toMatchObject(
+      [song.body, 'After the first restore'].map((body) => ({
+        mutation: { document: { content: { body } } },
+      })),
+    );
+  });
+
+  test('a song that was erased for a deletion which it has undone is uploaded', async () => {
+    const device = await createSyncedDevice({ song: [song] });
+
+    device.server.putDocument('song', eraseSong({ ...song, deletedAt: 1 }));
+    await compareManifest(device.context);
+
+    expect(await device.readRows(outbox)).toMatchObject([
+      { mutation: { document: { content: { body: song.body } } } },
+    ]);
   });
 
   test('an edit rejected because its song was missing runs again after the upload', async () => {

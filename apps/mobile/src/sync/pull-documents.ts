@@ -66,7 +66,15 @@ export async function compareManifest(
     await storeQueryResult(context, { documents: [], missingIds });
   }
   await pullDocuments(context, staleIds, onProgress);
-  await database.write((executor) =>
-    executor.update(syncState).set({ manifestEtag: etag, hasCompletedFirstSync: true }),
-  );
+  await database.write(async (executor) => {
+    // A document may have changed since the manifest, or be retained. A restore from backup can bring this
+    // manifest back, and a 304 would then hide the difference.
+    const versions = await readStoredVersions(executor);
+    const isMatch = sortByKind([...staleIds, ...unlistedIds]).every(
+      (id) => versions.get(id) === manifest[id],
+    );
+    await executor
+      .update(syncState)
+      .set({ manifestEtag: isMatch ? etag : null, hasCompletedFirstSync: true });
+  });
 }

@@ -67,6 +67,17 @@ test('a mutation stays in the outbox until its documents are stored', async () =
   expect(await device.readRows(outbox)).toHaveLength(1);
 });
 
+test('the query after a batch names its accepted mutations', async () => {
+  const device = await createSyncedDevice({ song: [song] });
+  device.server.getRejection = ({ name }) => (name === 'createSong' ? 'limitExceeded' : null);
+  await device.commitMutations(renameSong, buildSongCreation(buildSong()));
+  const queryDocuments = jest.spyOn(device.services.backend, 'queryDocuments');
+
+  await pushMutations(device.context);
+
+  expect(queryDocuments.mock.lastCall?.[2]).toEqual([device.server.receivedMutations[0].id]);
+});
+
 test.each(['offline', 'timeout', 'unauthorized', 'rateLimited', 'serverError'] as const)(
   'the error %s keeps the outbox',
   async (code) => {

@@ -32,13 +32,16 @@ function matchResults(mutations: Mutation[], results: MutationResult[], userId: 
   });
 }
 
+/** Rejects if a restore from backup has undone an accepted mutation, which then stays in the outbox. */
 async function fetchDocuments(
   { backend, authToken }: SyncContext,
   documentIds: string[],
+  outcomes: Outcome[],
 ): Promise<DocumentQueryResult> {
+  const acceptedIds = outcomes.filter(({ rejection }) => !rejection).map(({ mutation }) => mutation.id);
   const result: DocumentQueryResult = { documents: [], missingIds: [] };
   for (const chunk of splitIntoChunks(documentIds, LIMITS.documentsPerQuery)) {
-    const { documents, missingIds } = await backend.queryDocuments(authToken, chunk);
+    const { documents, missingIds } = await backend.queryDocuments(authToken, chunk, acceptedIds);
     result.documents.push(...documents);
     result.missingIds.push(...missingIds);
   }
@@ -86,7 +89,7 @@ export async function pushMutations(context: SyncContext): Promise<Outcome[] | u
   const results = await backend.sendMutations(authToken, { sentAt: context.getTime(), mutations });
   const outcomes = matchResults(mutations, results, userId);
   const documentIds = [...new Set(outcomes.flatMap((outcome) => outcome.documentIds))];
-  const queryResult = await fetchDocuments(context, documentIds);
+  const queryResult = await fetchDocuments(context, documentIds, outcomes);
 
   // One transaction, so that a screen never shows a document without an edit that left the outbox.
   return database.write(async (executor) => {

@@ -24,7 +24,7 @@ export async function readStoredVersions(executor: Executor): Promise<Map<string
   return new Map(rows.map((row) => [row.documentId, row.version]));
 }
 
-/** Appends an upload for each of `documents` that has none in the outbox. */
+/** Appends an upload for each of `documents` unless the outbox has one of the same version. */
 async function queueUploads(
   executor: Executor,
   context: SyncContext,
@@ -35,10 +35,12 @@ async function queueUploads(
     executor,
     documents.map((document) => document.documentId),
   );
+  const isQueued = ({ documentId, version }: SyncDocument): boolean =>
+    (pendingMutations.get(documentId) ?? []).some(
+      (mutation) => mutation.name === 'uploadDocument' && mutation.document.version === version,
+    );
   const uploads = documents
-    .filter(
-      ({ documentId }) => !pendingMutations.get(documentId)?.some(({ name }) => name === 'uploadDocument'),
-    )
+    .filter((document) => !isQueued(document))
     .map((document) => ({ name: 'uploadDocument', document }) as const);
   await appendMutations(executor, context, uploads);
 }

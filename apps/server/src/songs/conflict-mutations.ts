@@ -2,32 +2,42 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildDocumentId,
+  hashSheet,
   pickSheet,
   reduceSongConflict,
   type MutationOf,
-  type Sheet,
+  type Song,
   type SongConflict,
 } from '@setlist/protocol';
+import { v5 as createNameBasedUuid } from 'uuid';
 
 import { reduceRow, requireOwnership, type MutationContext } from '../sync/mutation-context.ts';
 import { buildRevision, buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
 import { findConflict, insertConflict, saveConflict } from './conflict-queries.ts';
 
-/** Keeps `sheet` for the song's owner, and lists the new document in the mutation's result. */
-export async function createSongConflict(
-  context: MutationContext,
-  songId: string,
-  sheet: Sheet,
-): Promise<void> {
+/** Every copy of `song` gives the same id, whichever device holds it. */
+function deriveConflictId(song: Song): string {
+  return createNameBasedUuid([...song.replacedSheetHashes, hashSheet(song)].join(), song.id);
+}
+
+/** Returns whether the sheet of `song` has become a conflict, which the owner may have dismissed since. */
+export async function hasSongConflict(context: MutationContext, song: Song): Promise<boolean> {
+  const conflict = await findConflict(context.transaction, deriveConflictId(song));
+  return conflict?.ownerId === context.userId;
+}
+
+/** Keeps the sheet of `song` for its owner, and lists the new document in the mutation's result. */
+export async function createSongConflict(context: MutationContext, song: Song): Promise<void> {
   const { transaction, userId, now } = context;
-  const id = randomUUID();
+  const derivedId = deriveConflictId(song);
+  const id = (await findConflict(transaction, derivedId)) ? randomUUID() : derivedId;
   await insertConflict(transaction, {
     id,
     ownerId: userId,
-    songId,
+    songId: song.id,
     createdAt: now,
     deletedAt: null,
-    ...pickSheet(sheet),
+    ...pickSheet(song),
     ...buildRevision(now),
   });
   context.resultDocumentIds.push(buildDocumentId('songConflict', id));

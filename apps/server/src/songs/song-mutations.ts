@@ -70,9 +70,9 @@ export async function updateSong(
 
   const { sheet } = mutation.changes;
   if (sheet && !areSheetsEqual(sheet.value, stored)) {
-    const droppedSheet = changes.sheet ? stored : sheet.value;
-    song.replacedSheetHashes = appendSheetHashes(stored.replacedSheetHashes, [hashSheet(droppedSheet)]);
-    if (sheet.base !== storedSheetHash) await createSongConflict(context, song.id, droppedSheet);
+    if (changes.sheet) song.replacedSheetHashes = appendSheetHashes(stored.replacedSheetHashes, [sheet.base]);
+    const losingSong = changes.sheet ? stored : { ...stored, ...sheet.value };
+    if (sheet.base !== storedSheetHash) await createSongConflict(context, losingSong);
   }
   await replaceSong(context, stored, song);
 }

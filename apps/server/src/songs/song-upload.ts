@@ -1,18 +1,11 @@
-import {
-  appendSheetHashes,
-  areSheetsEqual,
-  eraseSong,
-  hashSheet,
-  isSheetLost,
-  type Song,
-} from '@setlist/protocol';
+import { appendSheetHashes, eraseSong, isErasureObsolete, isSheetLost, type Song } from '@setlist/protocol';
 
 import { MutationRejection, requireOwnership, type MutationContext } from '../sync/mutation-context.ts';
 import { addsToQuota, claimQuota } from '../sync/quotas.ts';
 import { buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
-import { createSongConflict } from './conflict-mutations.ts';
+import { createSongConflict, hasSongConflict } from './conflict-mutations.ts';
 import { replaceSong } from './song-mutations.ts';
-import { findSong, insertSong } from './song-queries.ts';
+import { findSong, insertSong, type SongRow } from './song-queries.ts';
 
 /** Checks what the schema cannot: only a deleted song is erased, and only an erased song has no title. */
 function validateUploadedSong(song: Song): Song {
@@ -23,8 +16,13 @@ function validateUploadedSong(song: Song): Song {
 
 function mergeSheetHistories(kept: Song, dropped: Song): string[] {
   if (kept.isErased || dropped.isErased) return kept.replacedSheetHashes;
-  const history = appendSheetHashes(dropped.replacedSheetHashes, kept.replacedSheetHashes);
-  return areSheetsEqual(kept, dropped) ? history : appendSheetHashes(history, [hashSheet(dropped)]);
+  const otherHashes = dropped.replacedSheetHashes.filter((hash) => !kept.replacedSheetHashes.includes(hash));
+  return appendSheetHashes(otherHashes, kept.replacedSheetHashes);
+}
+
+function shouldKeepUpload(upload: Upload<Song>, stored: SongRow): boolean {
+  if (isErasureObsolete(stored, upload.content, upload.updatedAt)) return true;
+  return isUploadNewer(upload, stored) && !isErasureObsolete(upload.content, stored, stored.updatedAt);
 }
 
 /** Keeps the newer of the uploaded and the stored song. A sheet that only the other had becomes a conflict. */
@@ -39,11 +37,14 @@ export async function uploadSong(context: MutationContext, upload: Upload<Song>)
   }
 
   await requireOwnership(context, upload.documentId, stored);
-  const [kept, dropped] = isUploadNewer(upload, stored) ? [uploaded, stored] : [stored, uploaded];
-  const replacedSheetHashes = mergeSheetHistories(kept, dropped);
-  const hasNewHashes = replacedSheetHashes.some((hash) => !stored.replacedSheetHashes.includes(hash));
-  if (kept === stored && !hasNewHashes) return;
+  const [kept, dropped] = shouldKeepUpload(upload, stored) ? [uploaded, stored] : [stored, uploaded];
+  if (isSheetLost(dropped, kept) && !(await hasSongConflict(context, dropped))) {
+    await createSongConflict(context, dropped);
+  }
 
-  if (isSheetLost(dropped, kept)) await createSongConflict(context, stored.id, dropped);
+  const replacedSheetHashes = mergeSheetHistories(kept, dropped);
+  const hasNewHashes = replacedSheetHashes.length > stored.replacedSheetHashes.length;
+  // A device retains its copy for as long as the server's `updatedAt` is older.
+  if (kept === stored && !hasNewHashes && !isUploadNewer(upload, stored)) return;
   await replaceSong(context, stored, { ...kept, replacedSheetHashes, ...revision });
 }

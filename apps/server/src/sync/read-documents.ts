@@ -3,6 +3,7 @@ import {
   getDocumentKey,
   getDocumentKind,
   type DocumentKind,
+  type DocumentQuery,
   type DocumentQueryResult,
   type SyncDocument,
 } from '@setlist/protocol';
@@ -12,12 +13,14 @@ import { requireUser } from '../account/current-user.ts';
 import { loadBandDocuments } from '../bands/band-queries.ts';
 import { loadEntryDocuments } from '../bands/repertoire-queries.ts';
 import { runTransaction, type Database, type Executor } from '../database/database.ts';
+import { ApiError } from '../http/errors.ts';
 import { loadSetlistDocuments } from '../setlists/setlist-queries.ts';
 import { loadArtistDocuments } from '../songs/artist-queries.ts';
 import { loadConflictDocuments } from '../songs/conflict-queries.ts';
 import { loadNoteDocuments } from '../songs/note-queries.ts';
 import { loadSongDocuments } from '../songs/song-queries.ts';
 import { computeManifestChecksum, findReadableIds, loadManifestJson } from './access-queries.ts';
+import { areMutationsAccepted } from './result-queries.ts';
 
 /** Loads documents as `userId` sees them. It checks no access. */
 type DocumentLoader = (executor: Executor, keys: string[], userId: string) => Promise<SyncDocument[]>;
@@ -67,9 +70,15 @@ export function readManifest(
 export function queryDocuments(
   database: Database,
   userId: string,
-  documentIds: string[],
+  { documentIds, acceptedMutationIds = [] }: DocumentQuery,
 ): Promise<DocumentQueryResult> {
   return readSnapshot(database, userId, async (snapshot) => {
+    if (!(await areMutationsAccepted(snapshot, userId, acceptedMutationIds))) {
+      throw new ApiError(
+        'notFound',
+        'acceptedMutationIds holds a mutation that is not accepted; send it again',
+      );
+    }
     const readableIds = await findReadableIds(snapshot, userId, documentIds);
     const documents: SyncDocument[] = [];
     for (const kind of DOCUMENT_KINDS) {

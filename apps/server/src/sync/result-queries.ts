@@ -1,6 +1,7 @@
 import type { MutationResult } from '@setlist/protocol';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
+import type { Executor } from '../database/database.ts';
 import { mutationResults } from '../database/schema.ts';
 import type { WriteContext } from './user-transaction.ts';
 
@@ -13,6 +14,23 @@ export function findResults(
     .select({ mutationId, rejection, documentIds })
     .from(mutationResults)
     .where(and(eq(mutationResults.userId, userId), inArray(mutationId, mutationIds)));
+}
+
+export async function areMutationsAccepted(
+  executor: Executor,
+  userId: string,
+  mutationIds: string[],
+): Promise<boolean> {
+  if (mutationIds.length === 0) return true;
+  const acceptedCount = await executor.$count(
+    mutationResults,
+    and(
+      eq(mutationResults.userId, userId),
+      inArray(mutationResults.mutationId, mutationIds),
+      isNull(mutationResults.rejection),
+    ),
+  );
+  return acceptedCount === new Set(mutationIds).size;
 }
 
 export async function insertResults(

@@ -36,6 +36,29 @@ test("after an edit the manifest has the document's new version", async () => {
   expect(response.json()[`song:${songId}`]).toBe((await client.fetchDocument(`song:${songId}`))!.version);
 });
 
+describe('a query that names an accepted mutation', () => {
+  async function acceptMutation() {
+    const client = await testServer.signIn();
+    const [result] = await client.sendBatch([buildCreateSong()]);
+    return { client, query: { documentIds: result!.documentIds, acceptedMutationIds: [result!.mutationId] } };
+  }
+
+  test('returns its documents', async () => {
+    const { client, query } = await acceptMutation();
+
+    expect((await client.postJson(API_PATHS.documentQuery, query)).json().documents).toHaveLength(1);
+  });
+
+  test('fails after a restore has undone the mutation', async () => {
+    const { client, query } = await acceptMutation();
+    await testServer.queryRows('delete from mutation_results where user_id = $1', [client.userId]);
+
+    expect((await client.postJson(API_PATHS.documentQuery, query)).json()).toMatchObject({
+      code: 'notFound',
+    });
+  });
+});
+
 test('a large response is compressed', async () => {
   const client = await testServer.signIn();
   await client.applyMutations(...Array.from({ length: 30 }, () => buildCreateSong()));

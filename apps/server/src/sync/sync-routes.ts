@@ -87,10 +87,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     handler: async (request, reply) => {
       const { userId } = getPrincipal(request);
       await queryQueue.runTask(userId, async () => {
-        await streamQueryResult(
-          reply,
-          await queryDocuments(services.database, userId, request.body.documentIds),
-        );
+        await streamQueryResult(reply, await queryDocuments(services.database, userId, request.body));
       });
       return reply;
     },
