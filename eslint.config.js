@@ -2,7 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'simulation/**'];
 const PHONE_SOURCE_FILES = ['apps/mobile/src/**', 'packages/*/src/**'];
 const MOBILE_SOURCE = './apps/mobile/src';
 const MOBILE_BASE_LAYERS = ['ui', 'sync', 'database', 'services', 'i18n'].map(

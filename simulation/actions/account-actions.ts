@@ -1,0 +1,39 @@
+import type { Device } from '../device.ts';
+import type { Operations } from '../operation.ts';
+import type { World } from '../world.ts';
+import { callOnlineRoute } from './online-route.ts';
+
+/** The server closes the sockets of invalid tokens too, but at a time that the seed does not control. */
+function closeSocketsOfUser({ devices }: World, userId: string) {
+  for (const device of devices) if (device.userId === userId) device.app.socket?.close();
+}
+
+async function signInWithEmptyDatabase(device: Device) {
+  device.app.kill();
+  device.editorBase = undefined;
+  await device.app.database.deleteFile();
+  await device.signIn();
+}
+
+export const ACCOUNT_ACTIONS: Operations = {
+  signOutAndIn: {
+    weight: 3,
+    async run(world, device) {
+      if (!(await callOnlineRoute(world, device, (backend, token) => backend.revokeAuthToken(token))))
+        return false;
+      closeSocketsOfUser(world, device.userId);
+      await world.texts.runDestructiveOperation('discardedAtSignOut', () => signInWithEmptyDatabase(device));
+      return true;
+    },
+  },
+  deleteAccount: {
+    weight: 1,
+    async run(world, device) {
+      if (!(await callOnlineRoute(world, device, (backend, token) => backend.deleteAccount(token))))
+        return false;
+      closeSocketsOfUser(world, device.userId);
+      await signInWithEmptyDatabase(device);
+      return true;
+    },
+  },
+};

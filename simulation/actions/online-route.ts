@@ -1,0 +1,17 @@
+import { BackendError, type Backend } from '../../apps/mobile/src/services/backend.ts';
+import type { Device } from '../device.ts';
+import type { World } from '../world.ts';
+
+/** Calls a route that bypasses the outbox, and returns whether it succeeded. */
+export async function callOnlineRoute(
+  world: World,
+  device: Device,
+  request: (backend: Backend, authToken: string) => Promise<unknown>,
+) {
+  if (!device.isOnline) return false;
+  const response = await world.network.sendRequest((backend) =>
+    request(backend, device.credential.authToken),
+  );
+  world.recordServerWrite();
+  return !(response instanceof BackendError);
+}

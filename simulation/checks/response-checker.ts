@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+
+import { getDocumentKind, type Mutation, type MutationResult } from '@setlist/protocol';
+
+import type { Backend } from '../../apps/mobile/src/services/backend.ts';
+import type { World } from '../world.ts';
+import { computeReadableDocuments } from './access-oracle.ts';
+import { findTextIds } from './text-tracker.ts';
+
+/** Checks each response when the server sends it, so a leak that a later sync would hide is found too. */
+export class ResponseChecker {
+  /** While requests race, the rows that a response was computed from are unknown. */
+  isRacing = false;
+
+  private readonly world: World;
+  private readonly resultsByMutationId = new Map<string, MutationResult>();
+
+  constructor(world: World) {
+    this.world = world;
+  }
+
+  get resultCount() {
+    return this.resultsByMutationId.size;
+  }
+
+  /** Call after a restore, which also rolls back the server's stored results. */
+  clearResults() {
+    this.resultsByMutationId.clear();
+  }
+
+  wrapBackend(backend: Backend, userId: string): Backend {
+    const { world } = this;
+    const readExpectedDocuments = async () => computeReadableDocuments(await world.readServerRows(), userId);
+    return {
+      ...backend,
+
+      fetchManifest: async (...parameters) => {
+        const response = await backend.fetchManifest(...parameters);
+        if (!response || this.isRacing) return response;
+        const versions = [...(await readExpectedDocuments())].map(([id, { version }]) => [id, version]);
+        assert.deepEqual(
+          response.manifest,
+          Object.fromEntries(versions),
+          'a manifest differs from the oracle',
+        );
+        world.log.countEvent('check', 'manifestResponse');
+        return response;
+      },
+
+      queryDocuments: async (...parameters) => {
+        const result = await backend.queryDocuments(...parameters);
+        if (this.isRacing) return result;
+        const expected = await readExpectedDocuments();
+        const documents = result.documents.map(({ documentId }) => expected.get(documentId));
+        const missingIds = parameters[1].filter((documentId) => !expected.has(documentId));
+        assert.deepEqual(result, { documents, missingIds }, 'a query result differs from the oracle');
+        world.log.countEvent('check', 'queryResponse');
+        return result;
+      },
+
+      sendMutations: async (authToken, batch) => {
+        const isRepeated = batch.mutations.every(({ id }) => this.resultsByMutationId.has(id));
+        const rowsBefore = isRepeated && !this.isRacing ? await world.readServerRows() : undefined;
+        const results = await backend.sendMutations(authToken, batch);
+        world.recordServerWrite();
+        results.forEach((result, index) => this.checkResult(batch.mutations[index] as Mutation, result));
+        if (rowsBefore) {
+          assert.deepEqual(await world.readServerRows(), rowsBefore, 'a repeated batch changed rows');
+          world.log.countEvent('check', 'repeatedBatch');
+        }
+        return results;
+      },
+    };
+  }
+
+  private checkResult(mutation: Mutation, result: MutationResult) {
+    const firstResult = this.resultsByMutationId.get(mutation.id);
+    if (firstResult) {
+      assert.deepEqual(result, firstResult, `a repeated ${mutation.name} got a different result`);
+      return;
+    }
+    assert.notEqual(result.rejection, 'invalid', `the server found ${mutation.name} invalid`);
+    this.resultsByMutationId.set(mutation.id, result);
+    this.recordResult(mutation, result);
+  }
+
+  private recordResult(mutation: Mutation, { rejection, documentIds }: MutationResult) {
+    const { log } = this.world;
+    const detail = `${documentIds[0]} ${findTextIds(mutation).join()}`;
+    if (rejection) log.recordEvent('rejected', rejection, `${mutation.name} ${detail}`);
+    else if (mutation.name === 'uploadDocument') log.recordEvent('upload', mutation.document.kind, detail);
+    else log.recordEvent('accepted', mutation.name, detail);
+
+    const conflictId = documentIds.slice(1).find((id) => getDocumentKind(id) === 'songConflict');
+    if (conflictId) log.recordEvent('outcome', `conflict:${mutation.name}`, conflictId);
+  }
+}

@@ -1,0 +1,54 @@
+import type {
+  Artist,
+  Band,
+  Profile,
+  RepertoireEntry,
+  Setlist,
+  Song,
+  SongConflict,
+  SongNote,
+} from '@setlist/protocol';
+import { toCamelCase } from 'drizzle-orm/casing';
+
+import type { Cluster } from '../cluster.ts';
+
+type Rows<Content> = (Content & { version: string })[];
+
+/** The server's base tables. The checks use none of its views, queries or derived tables. */
+export interface ServerRows {
+  users: Rows<Omit<Profile, 'formerBandShares'>>;
+  artists: Rows<Artist>;
+  songs: Rows<Song>;
+  songNotes: Rows<SongNote & { ownerId: string }>;
+  songConflicts: Rows<SongConflict & { ownerId: string }>;
+  bands: Rows<Omit<Band, 'members'>>;
+  memberships: { bandId: string; userId: string; joinedAt: number }[];
+  formerMemberships: { bandId: string; userId: string; bandName: string }[];
+  repertoireEntries: Rows<Omit<RepertoireEntry, 'score' | 'ownVote'>>;
+  votes: { bandId: string; songId: string; userId: string; value: number }[];
+  setlists: Rows<Setlist>;
+}
+
+const TABLE_NAMES = [
+  'users',
+  'artists',
+  'songs',
+  'song_notes',
+  'song_conflicts',
+  'bands',
+  'memberships',
+  'former_memberships',
+  'repertoire_entries',
+  'votes',
+  'setlists',
+];
+
+function convertKeysToCamelCase(record: object) {
+  return Object.fromEntries(Object.entries(record).map(([key, value]) => [toCamelCase(key), value]));
+}
+
+export async function loadServerRows(cluster: Cluster): Promise<ServerRows> {
+  const tables = Object.entries(await cluster.dumpTables(TABLE_NAMES));
+  const entries = tables.map(([name, rows]) => [toCamelCase(name), rows.map(convertKeysToCamelCase)]);
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+
+import { outbox, rejectedSongEdits, serverDocuments } from '../../apps/mobile/src/database/sync-tables.ts';
+import { songConflicts, songs } from '../../apps/mobile/src/database/view-tables.ts';
+import type { Device } from '../device.ts';
+import type { World } from '../world.ts';
+
+/** The only reasons for which a saved text may be gone. */
+type ReleaseReason =
+  | 'replacedByAuthor'
+  | 'declinedByAuthor'
+  | 'erasedAfterDeletion'
+  | 'discardedAtSignOut'
+  | 'accountDeleted'
+  | 'noCopyAfterRestore';
+
+/** Returns the ids of the song texts that occur anywhere in `value`. */
+export function findTextIds(value: unknown): string[] {
+  return JSON.stringify(value).match(/verse\d+/g) ?? [];
+}
+
+/** Returns the texts that the device shows as a song, a recently deleted song or a conflict. */
+async function readVisibleTextIds(device: Device) {
+  const songRows = (await device.readRows(songs)).filter(({ isErased }) => !isErased);
+  const conflicts = await device.readRows(songConflicts);
+  return findTextIds([songRows, conflicts.filter(({ songId }) => songRows.some(({ id }) => id === songId))]);
+}
+
+/** Gives each song text a unique id, and tracks which texts must still exist. */
+export class TextTracker {
+  private readonly world: World;
+  private readonly requiredTexts = new Map<string, { userId: string; songIds: string[]; savedAt: number }>();
+  private textCount = 0;
+
+  constructor(world: World) {
+    this.world = world;
+  }
+
+  createText() {
+    this.textCount += 1;
+    return `G    D/F#\nThis is verse${this.textCount}`;
+  }
+
+  recordSavedText(body: string, userId: string, songId: string) {
+    const [textId] = findTextIds(body);
+    this.requiredTexts.set(textId!, { userId, songIds: [songId], savedAt: this.world.cluster.time });
+    this.world.log.recordEvent('outcome', 'text:saved', `${textId} song:${songId}`);
+  }
+
+  recordCopiedText(body: string, songId: string) {
+    for (const textId of findTextIds(body)) this.requiredTexts.get(textId)?.songIds.push(songId);
+  }
+
+  releaseText(body: string, reason: ReleaseReason) {
+    for (const textId of findTextIds(body)) {
+      if (this.requiredTexts.delete(textId)) this.world.log.recordEvent('outcome', `text:${reason}`, textId);
+    }
+  }
+
+  releaseTextsOfUser(userId: string) {
+    for (const [textId, text] of this.requiredTexts) {
+      if (text.userId === userId) this.releaseText(textId, 'accountDeleted');
+    }
+  }
+
+  /** Releases the texts of erased songs, except those that were saved after the song was deleted. */
+  async releaseErasedTexts() {
+    for (const song of (await this.world.readServerRows()).songs.filter(({ isErased }) => isErased)) {
+      for (const [textId, { songIds, savedAt }] of this.requiredTexts) {
+        if (songIds.includes(song.id) && savedAt <= song.deletedAt!)
+          this.releaseText(textId, 'erasedAfterDeletion');
+      }
+    }
+  }
+
+  /** Runs `destroyData`, and releases exactly the texts whose last copy it destroyed. */
+  async runDestructiveOperation(reason: ReleaseReason, destroyData: () => Promise<void>) {
+    assert.deepEqual(await this.findTextsWithNoCopy(), [], 'saved texts are lost');
+    await destroyData();
+    this.world.recordServerWrite();
+    for (const textId of await this.findTextsWithNoCopy()) this.releaseText(textId, reason);
+  }
+
+  /** Each required text must be visible on all devices of its author, or be a rejected edit on one. */
+  async checkTextsAreVisible() {
+    for (const [userId, devices] of Map.groupBy(this.world.devices, (device) => device.userId)) {
+      const rejectedIds = findTextIds(
+        await Promise.all(devices.map((device) => device.readRows(rejectedSongEdits))),
+      );
+      const requiredIds = [...this.requiredTexts]
+        .filter(([, text]) => text.userId === userId)
+        .map(([id]) => id);
+      for (const device of devices) {
+        const offeredIds = [...rejectedIds, ...(await readVisibleTextIds(device))];
+        const lostIds = requiredIds.filter((textId) => !offeredIds.includes(textId));
+        assert.deepEqual(lostIds, [], `saved texts are lost on ${device.name}`);
+      }
+      this.world.log.countEvent('check', 'requiredText', requiredIds.length);
+    }
+  }
+
+  /** Returns the required texts that are neither on the server nor on a device of their author. */
+  private async findTextsWithNoCopy() {
+    const heldIds = new Set(findTextIds(await this.world.readServerRows()));
+    for (const device of this.world.devices) {
+      for (const table of [serverDocuments, outbox, rejectedSongEdits]) {
+        for (const textId of findTextIds(await device.readRows(table))) {
+          if (this.requiredTexts.get(textId)?.userId === device.userId) heldIds.add(textId);
+        }
+      }
+    }
+    return [...this.requiredTexts.keys()].filter((textId) => !heldIds.has(textId));
+  }
+}

@@ -1,0 +1,103 @@
+import pg from 'pg';
+
+import { createHttpBackend } from '../apps/mobile/src/services/backend-http.ts';
+import { createInMemoryMailer } from '../apps/server/dev/in-memory-mailer.ts';
+import { DAY_MS } from '../apps/server/src/clock.ts';
+import { runCleanup } from '../apps/server/src/operations/cleanup.ts';
+import type { Services } from '../apps/server/src/services.ts';
+import { TestServer } from '../apps/server/test/test-server.ts';
+import { waitUntil } from '../apps/server/test/wait-until.ts';
+
+export const START_TIME = Date.UTC(2030, 0, 1);
+
+/** The rows of each table, by table name. */
+export type Backup = Record<string, object[]>;
+
+/** Two real server instances on one database and one simulated clock. All runs share it. */
+export class Cluster {
+  time = START_TIME;
+  readonly mailer = createInMemoryMailer();
+  readonly instances = [new TestServer(), new TestServer()];
+  errorLogLines: string[] = [];
+
+  private readonly clock = { getTime: () => this.time };
+  private readonly databaseUrl: string;
+  private readonly client: pg.Client;
+  private tableNames: string[] = [];
+
+  constructor(databaseUrl: string) {
+    this.databaseUrl = databaseUrl;
+    this.client = new pg.Client(databaseUrl);
+  }
+
+  async start() {
+    await this.client.connect();
+    await this.queryRows(`alter database ${this.client.database} set synchronous_commit = off`);
+    await this.queryRows('set synchronous_commit = off');
+    for (const instance of this.instances) await this.startInstance(instance);
+    const tables = await this.queryRows(`select tablename from pg_tables where schemaname = 'public'`);
+    this.tableNames = tables.map(({ tablename }) => tablename);
+  }
+
+  async close() {
+    await Promise.all([...this.instances.map((instance) => instance.close()), this.client.end()]);
+  }
+
+  async reset() {
+    this.time = START_TIME;
+    this.errorLogLines = [];
+    await this.restoreBackup({});
+  }
+
+  /** Returns the app's HTTP backend for each instance. */
+  getBackends() {
+    return this.instances.map(({ url }) => createHttpBackend(url));
+  }
+
+  async restartInstance(instance: TestServer) {
+    await instance.close();
+    await this.startInstance(instance);
+  }
+
+  /** Runs the hourly task without waiting for its timer. */
+  runCleanup() {
+    const { database, server } = this.instances[0]!;
+    return runCleanup({ database, clock: this.clock, log: server.log } as Services);
+  }
+
+  async queryRows(statement: string, values?: unknown[]) {
+    return (await this.client.query(statement, values)).rows;
+  }
+
+  async dumpTables(tableNames = this.tableNames): Promise<Backup> {
+    const columns = tableNames.map(
+      (name) => `(select coalesce(json_agg(t), '[]') from ${name} t) as ${name}`,
+    );
+    const [tables] = await this.queryRows(`select ${columns.join()}`);
+    return tables;
+  }
+
+  /** Foreign keys are checked at the end of a statement, so one statement writes all tables in any order. */
+  async restoreBackup(backup: Backup) {
+    const deletions = this.tableNames.map((name) => `delete_${name} as (delete from ${name})`);
+    const insertions = this.tableNames.map(
+      (name) =>
+        `insert_${name} as (insert into ${name} select * from json_populate_recordset(null::${name}, $1::json -> '${name}'))`,
+    );
+    await this.queryRows(`with ${deletions.join()} select`);
+    await this.queryRows(`with ${insertions.join()} select`, [backup]);
+  }
+
+  private async startInstance(instance: TestServer) {
+    await instance.start(this.databaseUrl, {
+      clock: this.clock,
+      mailer: this.mailer,
+      logging: { level: 'error', stream: { write: (line) => this.errorLogLines.push(line) } },
+      // The heartbeat runs in real time, which a seed does not control.
+      liveOptions: { heartbeatIntervalMs: DAY_MS },
+    });
+    // An instance starts the cleanup in the background.
+    const pool = instance.database.$client;
+    await waitUntil(() => pool.idleCount === pool.totalCount);
+  }
+}

@@ -1,0 +1,44 @@
+import type { Sqlite, SqliteConnection } from '../apps/mobile/src/services/sqlite.ts';
+import { createNodeSqlite } from '../apps/mobile/test/node-sqlite.ts';
+
+export class InjectedStorageError extends Error {}
+
+interface StorageFault {
+  /** How many statements succeed first. */
+  statementCount: number;
+  /** Whether every later statement of the connection fails too, a rollback included. */
+  isPermanent: boolean;
+  onTrigger(): void;
+}
+
+/** Real SQLite that can fail at any statement. */
+export class FaultyStorage implements Sqlite {
+  scheduledFault: StorageFault | undefined;
+  hasInjectedFault = false;
+  private readonly sqlite = createNodeSqlite();
+
+  async openConnection(fileName: string): Promise<SqliteConnection> {
+    const connection = await this.sqlite.openConnection(fileName);
+    return {
+      ...connection,
+      executeRaw: async (statement, parameters) => {
+        const fault = this.scheduledFault;
+        if (!fault || fault.statementCount-- > 0) return connection.executeRaw(statement, parameters);
+        this.scheduledFault = undefined;
+        this.hasInjectedFault = true;
+        if (fault.isPermanent) await connection.close();
+        fault.onTrigger();
+        throw new InjectedStorageError();
+      },
+    };
+  }
+
+  /** Suspends the scheduled fault while the simulation itself uses the database. */
+  async runWithoutFault<Result>(operation: () => Promise<Result>) {
+    const fault = this.scheduledFault;
+    this.scheduledFault = undefined;
+    const result = await operation();
+    this.scheduledFault = fault;
+    return result;
+  }
+}

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+
+import { DAY_MS } from '../apps/server/src/clock.ts';
+import { addRepertoireEntry, createBand, joinBand } from './actions/band-actions.ts';
+import { createArtist } from './actions/library-actions.ts';
+import { createSetlist } from './actions/setlist-actions.ts';
+import { createSong } from './actions/song-actions.ts';
+import { checkStateAfterNotifications, checkStateAfterPolling } from './checks/state-checks.ts';
+import {
+  advanceTime,
+  deliverSocketMessages,
+  needsRecovery,
+  recoverDevice,
+  runRandomDelivery,
+  runRandomStep,
+} from './steps.ts';
+import type { World } from './world.ts';
+
+const STEP_COUNT = 200;
+const YEAR_MS = 365 * DAY_MS;
+/** Far more than a correct sync needs, so exceeding either means that it never ends. */
+const MAX_DELIVERY_COUNT = 500;
+const MAX_ROUND_COUNT = 10;
+
+/** Delivers requests and socket messages until none is left. */
+async function drainNetwork(world: World) {
+  const { devices, network } = world;
+  network.deliveries.push(...network.delayedDeliveries.splice(0));
+  for (let deliveryCount = 0; deliveryCount < MAX_DELIVERY_COUNT; deliveryCount++) {
+    await world.waitUntilIdle();
+    for (const device of devices) deliverSocketMessages(device);
+    await world.waitUntilIdle();
+    if (network.deliveries.length === 0) return;
+    advanceTime(world);
+    await runRandomDelivery(world, network.deliveries);
+  }
+  assert.fail(`devices still send requests after ${MAX_DELIVERY_COUNT} deliveries`);
+}
+
+/** Gives each user an artist, a song and a setlist, and makes all users members of one band. */
+async function setUpUsers(world: World) {
+  const { backups, cluster, devices, log, random } = world;
+  backups.push(await cluster.dumpTables());
+  for (const device of devices) {
+    device.clockOffsetMs = random.pickItem([0, 0, -YEAR_MS, YEAR_MS])!;
+    if (device.clockOffsetMs !== 0) log.recordEvent('fault', 'clockOffByOneYear', device.name);
+    await device.signIn();
+  }
+  await world.waitUntilIdle();
+
+  const firstDevices = [...Map.groupBy(devices, ({ userId }) => userId).values()].map(([device]) => device!);
+  const bandOwner = random.pickItem(firstDevices)!;
+  await createBand(world, bandOwner);
+  for (const device of firstDevices) {
+    for (const createRow of [createArtist, createSong, createSetlist]) await createRow(world, device);
+  }
+  await addRepertoireEntry(world, bandOwner);
+  await drainNetwork(world);
+  for (const device of firstDevices) if (device !== bandOwner) await joinBand(world, device, bandOwner);
+  for (const { app } of devices) app.timers.fireIntervals();
+  await world.waitUntilIdle();
+  backups.push(await cluster.dumpTables());
+}
+
+/** Ends all faults and lets failed devices retry. A device that has not failed is not prompted to sync. */
+async function recoverFromFaults(world: World) {
+  world.network.hasFaults = false;
+  for (const { storage } of world.devices) storage.scheduledFault = undefined;
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    await drainNetwork(world);
+    const failedDevices = world.devices.filter((device) => needsRecovery(world, device));
+    if (failedDevices.length === 0) return;
+    for (const device of failedDevices) {
+      await recoverDevice(world, device);
+      await world.waitUntilIdle();
+    }
+  }
+  assert.fail(`a device still fails to sync after ${MAX_ROUND_COUNT} retries`);
+}
+
+/** Fires the polling timers until a round in which no device fails or sends a mutation. */
+async function pollUntilStable(world: World) {
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const { resultCount } = world.responseChecker;
+    for (const { app } of world.devices) app.timers.fireIntervals();
+    await recoverFromFaults(world);
+    if (world.responseChecker.resultCount === resultCount) return;
+  }
+  assert.fail(`devices still send mutations after ${MAX_ROUND_COUNT} polls`);
+}
+
+/** Runs one seed, and throws at the first failed check. */
+export async function runSimulation(world: World) {
+  await world.cluster.reset();
+  try {
+    await setUpUsers(world);
+    world.network.hasFaults = true;
+    for (let step = 0; step < STEP_COUNT; step++) await runRandomStep(world);
+
+    world.log.recordEvent('check', world.scenario.hasLiveChannel ? 'run:live' : 'run:pollingOnly');
+    await recoverFromFaults(world);
+    if (world.scenario.hasLiveChannel) await checkStateAfterNotifications(world);
+    await pollUntilStable(world);
+    await checkStateAfterPolling(world);
+  } finally {
+    for (const device of world.devices) device.app?.kill();
+  }
+}
