@@ -126,6 +126,9 @@ describe('labels, comments and gaps', () => {
     ['# Slowly', ['// Slowly']],
     ['{key: D}', ['// Key: D']],
     ['{new_page}\n{textsize: 12}', []],
+    ['{meta: backing: RC}\n{X_Midi: 12}\n{image: cover.png}', []],
+    ['{define: G base-fret 1 frets 3 2 0 0 0 3}\n{chord: G}', []],
+    ['{composer: Ana Lima}', ['// Composer: Ana Lima']],
   ])('shows %j as %j', (body, expected) => {
     expect(formatLines(body)).toEqual(expected);
   });

@@ -22,6 +22,9 @@ export interface Block {
 const FORMATTING_DIRECTIVE_PATTERN =
   /^(?:end_of_|new_)|^(?:np|npp|col|colb|columns|column_break|g|grid|ng|no_grid|pagetype|titles|diagrams)$|(?:font|size|colou?r)$/;
 
+/** Data for other programs and catalogs: custom fields, fingering definitions, image paths and sort keys. */
+const DATA_DIRECTIVE_PATTERN = /^x_|^(?:meta|define|chord|image|sorttitle|sortartist|tag)$/;
+
 function createLyrics(sourceSegments: readonly DisplaySegment[]): DisplayContent | undefined {
   const segments = sourceSegments
     .map(({ symbol, text }) => ({
@@ -45,7 +48,7 @@ export function formatDirectiveName({ name }: Directive): string {
 
 function getDirectiveContent(directive: Directive): DisplayContent | undefined {
   const { name, value } = directive;
-  if (FORMATTING_DIRECTIVE_PATTERN.test(name)) return undefined;
+  if (FORMATTING_DIRECTIVE_PATTERN.test(name) || DATA_DIRECTIVE_PATTERN.test(name)) return undefined;
   if (name.startsWith('comment') || name === 'highlight') return createComment(value);
   return createComment(formatDirectiveName(directive) + (value === '' ? '' : `: ${value}`));
 }
