@@ -15,6 +15,8 @@ export interface SyncClient {
   ledSessions: LedSessionStore;
   /** Resolves when `inputs` are saved on the phone. The loop sends them afterwards. */
   commitMutations(inputs: readonly MutationInput[]): Promise<void>;
+  /** Like `commitMutations`, but starts no sync. The caller of a long series requests one after the last. */
+  commitWithoutSync(inputs: readonly MutationInput[]): Promise<void>;
   stop(): void;
 }
 
@@ -59,6 +61,7 @@ export function startSyncClient(
       await commitMutations(context, inputs);
       loop.requestSync();
     },
+    commitWithoutSync: (inputs) => commitMutations(context, inputs),
     stop() {
       clearInterval(pollingTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();

@@ -66,7 +66,7 @@ export const importMessages = {
   'import.review.failed': 'Failed',
   'import.review.new.hint':
     '{repeatedSongCount, plural, =0 {Nothing is saved yet} one {# exact copy was left out} other {# exact copies were left out}}',
-  'import.review.duplicate.hint': 'Already in your library. Select one to add it as a copy.',
+  'import.review.duplicate.hint': 'Skipped unless selected',
   'import.review.differentBody': 'Differs from yours',
   'import.review.setlist': 'Setlist',
   'import.review.selectAll': 'Select all',
@@ -77,8 +77,7 @@ export const importMessages = {
   'import.review.overCapacity': 'This is more than your library can hold. Deselect {items}.',
   'import.error.empty': 'This file is empty.',
   'import.error.notASong': 'This is not a song: it has no lyrics or chords.',
-  'import.error.unsupportedFormat':
-    'This format cannot be read. Save it as Word (.docx) or text, and use ZIP for a folder.',
+  'import.error.unsupportedFormat': 'This format cannot be read. Save it as text, Word (.docx) or ZIP.',
   'import.error.notUtf8':
     'Its accents would come out wrong. Open it in a text editor, choose Save as, and pick the UTF-8 encoding.',
   'import.error.fileNameNotUtf8': 'Its name is garbled inside the ZIP. Unzip it and choose the file itself.',

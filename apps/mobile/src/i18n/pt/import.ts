@@ -69,7 +69,7 @@ export const importMessages: typeof englishMessages = {
   'import.review.failed': 'Com erro',
   'import.review.new.hint':
     '{repeatedSongCount, plural, =0 {Nada foi salvo ainda} one {# cópia idêntica ficou de fora} other {# cópias idênticas ficaram de fora}}',
-  'import.review.duplicate.hint': 'Já estão na sua biblioteca. Marque para criar uma cópia.',
+  'import.review.duplicate.hint': 'Só entram se você marcar',
   'import.review.differentBody': 'Diferente da sua',
   'import.review.setlist': 'Setlist',
   'import.review.selectAll': 'Marcar tudo',
@@ -80,8 +80,7 @@ export const importMessages: typeof englishMessages = {
   'import.review.overCapacity': 'Não cabe tudo na sua biblioteca. Desmarque {items}.',
   'import.error.empty': 'O arquivo está vazio.',
   'import.error.notASong': 'Isto não é uma música: não tem letra nem acordes.',
-  'import.error.unsupportedFormat':
-    'Não dá para ler este formato. Salve como Word (.docx) ou texto, e use ZIP para uma pasta.',
+  'import.error.unsupportedFormat': 'Não dá para ler este formato. Salve como texto, Word (.docx) ou ZIP.',
   'import.error.notUtf8':
     'Os acentos sairiam errados. Abra no Bloco de Notas, vá em Salvar como e escolha a codificação UTF-8.',
   'import.error.fileNameNotUtf8':

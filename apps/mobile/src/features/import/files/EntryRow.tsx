@@ -10,6 +10,7 @@ import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
 import { CheckboxMark } from '../../../ui/CheckboxMark.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { joinLabels } from '../../setlists/setlist-labels.ts';
 import type { ReviewEntry } from './import-review.ts';
@@ -52,7 +53,14 @@ export function EntryRow({ entry, isSelected, onToggle, onPreview }: EntryRowPro
     <ListRow
       {...rowProps}
       title={song.title}
-      subtitle={joinLabels(song.artistName, hasDifferentBody && translate('import.review.differentBody'))}
+      subtitle={song.artistName}
+      detail={
+        hasDifferentBody && (
+          <Text preset="caption" color="accent">
+            {translate('import.review.differentBody')}
+          </Text>
+        )
+      }
       trailing={
         <IconButton
           icon={Eye}

@@ -17,6 +17,8 @@ export interface SongEntry {
   song: SongDraft;
   /** The library's song that `song` duplicates. */
   existingId: string | undefined;
+  /** The `originalKey` of that song. */
+  existingKey: string | undefined;
   hasDifferentBody: boolean;
 }
 
@@ -70,6 +72,7 @@ async function buildSongEntries(
         key: `song:${entries.length}`,
         song,
         existingId: duplicate?.id,
+        existingKey: duplicate?.originalKey ?? undefined,
         hasDifferentBody,
       });
     }

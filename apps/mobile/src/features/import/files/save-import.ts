@@ -1,3 +1,4 @@
+import { getSemitonesBetweenKeys, transposeKey } from '@setlist/chords';
 import type { MutationInput, SetlistItem } from '@setlist/protocol';
 import { convertDraftToSongFields, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
 
@@ -16,7 +17,8 @@ export interface ImportTarget {
   commitMutations: (inputs: readonly MutationInput[]) => Promise<void>;
 }
 
-type SongIds = Map<SongDraft, string | undefined>;
+/** The library's song that each draft was saved as, or was skipped for. */
+type SavedSongs = Map<SongDraft, { id: string | undefined; originalKey: string | undefined }>;
 
 function buildSongMutations(song: SongDraft, songId: string, artistId: string | null): MutationInput[] {
   const fields = convertDraftToSongFields(song, artistId);
@@ -25,18 +27,26 @@ function buildSongMutations(song: SongDraft, songId: string, artistId: string | 
   return [creation, { name: 'updateSongNote', songId, changes: { text: { base: '', value: song.note } } }];
 }
 
+/** Returns the override that takes a song in `savedKey` to the key that `keyOverride` gives one in `draftKey`. */
+function convertKeyOverride(keyOverride: number, draftKey?: string, savedKey?: string): number {
+  if (!draftKey || !savedKey || draftKey === savedKey) return keyOverride;
+  return getSemitonesBetweenKeys(savedKey, transposeKey(draftKey, keyOverride));
+}
+
 /** An item whose song was neither saved nor already in the library is omitted. */
 function buildSetlistMutations(
   { items, ...fields }: SetlistDraft,
-  songIds: SongIds,
+  savedSongs: SavedSongs,
   ids: Ids,
 ): MutationInput[] {
   const setlistId = ids.createId();
   const savedItems = items.flatMap((item): SetlistItem[] => {
     if (item.kind === 'heading') return [{ ...item, id: ids.createId() }];
     const { song, ...itemFields } = item;
-    const songId = songIds.get(song);
-    return songId ? [{ ...itemFields, id: ids.createId(), songId }] : [];
+    const savedSong = savedSongs.get(song);
+    if (!savedSong?.id) return [];
+    const keyOverride = convertKeyOverride(item.keyOverride, song.originalKey, savedSong.originalKey);
+    return [{ ...itemFields, id: ids.createId(), songId: savedSong.id, keyOverride }];
   });
   return [
     { name: 'createSetlist', setlistId, bandId: null, fields },
@@ -57,8 +67,12 @@ export async function saveImport(
   const songEntries = review.entries.filter((entry) => entry.kind === 'song');
   const setlistEntries = review.entries.filter((entry) => entry.kind === 'setlist');
   const isSelected = (entry: { key: string }): boolean => selectedKeys.has(entry.key);
-  // A duplicate that is not saved keeps the id of the library's song, which then takes its position in a setlist.
-  const songIds: SongIds = new Map(songEntries.map((entry) => [entry.song, entry.existingId]));
+  const savedSongs: SavedSongs = new Map(
+    songEntries.map(({ song, existingId, existingKey }) => [
+      song,
+      { id: existingId, originalKey: existingKey },
+    ]),
+  );
   const savedCounts = { songCount: 0, setlistCount: 0 };
 
   for (const chunk of splitIntoChunks(songEntries.filter(isSelected), RECORDS_PER_TRANSACTION)) {
@@ -66,7 +80,7 @@ export async function saveImport(
     const { getArtistId, mutations } = await resolveArtists(chunk.map(({ song }) => song.artistName));
     for (const { song } of chunk) {
       const songId = ids.createId();
-      songIds.set(song, songId);
+      savedSongs.set(song, { id: songId, originalKey: song.originalKey });
       mutations.push(...buildSongMutations(song, songId, getArtistId(song.artistName)));
     }
     await commitMutations(mutations);
@@ -76,7 +90,7 @@ export async function saveImport(
 
   for (const { setlist } of setlistEntries.filter(isSelected)) {
     if (signal.aborted) return savedCounts;
-    await commitMutations(buildSetlistMutations(setlist, songIds, ids));
+    await commitMutations(buildSetlistMutations(setlist, savedSongs, ids));
     savedCounts.setlistCount += 1;
     onProgress({ ...savedCounts });
   }

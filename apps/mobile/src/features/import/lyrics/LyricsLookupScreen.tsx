@@ -34,15 +34,12 @@ export function LyricsLookupScreen(): ReactElement {
   if (files.length > 0) return <FileImport files={files} onCancel={clearFiles} />;
   const messageKey = missedQuery ? 'import.lyrics.notFound' : errorKey;
   const footer = (
-    <>
-      {messageKey && <Banner tone="danger" message={translate(messageKey)} />}
-      <Button
-        icon={Search}
-        label={translate('import.lyrics.submit')}
-        isLoading={isPending}
-        onPress={submitForm}
-      />
-    </>
+    <Button
+      icon={Search}
+      label={translate('import.lyrics.submit')}
+      isLoading={isPending}
+      onPress={submitForm}
+    />
   );
   return (
     <Screen isScrollable header={<StackHeader fallbackHref="/" />} footer={footer}>
@@ -70,9 +67,10 @@ export function LyricsLookupScreen(): ReactElement {
         onSubmitEditing={() => submitForm()}
         containerStyle={styles.field}
       />
+      {messageKey && <Banner tone="danger" message={translate(messageKey)} style={styles.message} />}
       {missedQuery && <LookupAlternatives query={missedQuery} onPickFiles={pickFiles} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ field: { marginTop: SPACING.md } });
+const styles = StyleSheet.create({ field: { marginTop: SPACING.md }, message: { marginTop: SPACING.lg } });

@@ -28,5 +28,6 @@ export function formatAddress(url: string): string {
 
 /** Returns the route of the in-app browser, opened at a URL or at a search for `address`. */
 export function buildWebImportHref(address: string): string {
-  return `/import/web?${new URLSearchParams({ address })}`;
+  // `useLocalSearchParams` decodes a value a second time, which would remove a URL's own percent-encoding.
+  return `/import/web?${new URLSearchParams({ address: encodeURIComponent(address) })}`;
 }

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { SetlistExportMenu } from '../../export/SetlistExportMenu.tsx';
 import { KeyPickerSheet } from '../../sheet/KeyPickerSheet.tsx';
 import { listSongEntries, type SetlistDetail, type SetlistEntry } from '../setlist-entries.ts';
 import { getSessionHref } from '../setlist-routes.ts';
@@ -29,12 +31,14 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const router = useRouter();
   const { updateSong } = useEntryActions(setlist.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isExportMenuOpen, setIsExportMenuOpen] = useState(false);
   const [addStep, setAddStep] = useState<AddStep>(null);
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const [keyEntryId, setKeyEntryId] = useState<string | null>(null);
   const { listRef, followEnd, handleContentSizeChange } = useFollowListEnd<SetlistEntry>();
 
   const songEntries = listSongEntries(setlist.entries);
+  const hasPlayableSong = songEntries.some(({ song }) => song !== null);
   const keyEntry = songEntries.find(({ id }) => id === keyEntryId);
 
   return (
@@ -43,11 +47,19 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         <StackHeader
           fallbackHref="/setlists"
           actions={
-            <IconButton
-              icon={Ellipsis}
-              label={translate('common.moreOptions')}
-              onPress={() => setIsMenuOpen(true)}
-            />
+            <>
+              <IconButton
+                icon={Share}
+                label={translate('common.share')}
+                isDisabled={!hasPlayableSong}
+                onPress={() => setIsExportMenuOpen(true)}
+              />
+              <IconButton
+                icon={Ellipsis}
+                label={translate('common.moreOptions')}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </>
           }
         />
       }
@@ -63,7 +75,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
           <Button
             icon={Play}
             label={translate('setlists.start')}
-            isDisabled={!songEntries.some(({ song }) => song !== null)}
+            isDisabled={!hasPlayableSong}
             onPress={() => router.push(getSessionHref(setlist.id))}
             style={styles.startButton}
           />
@@ -88,6 +100,11 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         onContentSizeChange={handleContentSizeChange}
       />
       <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <SetlistExportMenu
+        setlistId={setlist.id}
+        isOpen={isExportMenuOpen}
+        onClose={() => setIsExportMenuOpen(false)}
+      />
       <AddItemSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={followEnd} />
       <EntryMenu
         setlist={setlist}

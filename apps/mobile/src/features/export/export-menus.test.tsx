@@ -1,0 +1,70 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildSetlist, buildSong, buildSongItem } from '../../../test/builders.ts';
+import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+
+const song = buildSong();
+const removedSong = buildSong({ title: 'Slow River', deletedAt: Date.now() });
+const setlist = buildSetlist({
+  items: [buildSongItem(removedSong), buildSongItem(song, { keyOverride: 2 })],
+});
+
+async function renderScreen(initialUrl: string) {
+  const { user, services } = await renderSignedInApp({
+    initialUrl,
+    documents: { song: [song, removedSong], setlist: [setlist] },
+  });
+  async function pressButtons(...names: (string | RegExp)[]) {
+    for (const name of names) await user.press(await screen.findByRole('button', { name }));
+  }
+  return { pressButtons, shareSheet: services.shareSheet };
+}
+
+test('a song is shared as text in the key on screen', async () => {
+  const { pressButtons, shareSheet } = await renderScreen(`/songs/${song.id}`);
+
+  await pressButtons('Transpose up', 'Transpose up', 'More options', 'Share or export', /^Send as text/);
+
+  expect(shareSheet.sharedTexts).toEqual([expect.stringContaining('A E/G# F#m7 D(add9)')]);
+});
+
+test("a song's PDF is named after its title", async () => {
+  const { pressButtons, shareSheet } = await renderScreen(`/songs/${song.id}`);
+
+  await pressButtons('More options', 'Share or export', /^PDF/);
+
+  expect(shareSheet.sharedPdfs).toEqual([
+    { fileName: 'Rain Road.pdf', html: expect.stringContaining('Em7') },
+  ]);
+});
+
+test('a setlist is shared as text without its removed songs', async () => {
+  const { pressButtons, shareSheet } = await renderScreen(`/setlists/${setlist.id}`);
+
+  await pressButtons('Share', /^Send as text/);
+
+  await waitFor(() => expect(shareSheet.sharedTexts).toEqual([expect.stringContaining('1. Rain Road')]));
+});
+
+test('the PDF with every sheet is in the setlist keys', async () => {
+  const { pressButtons, shareSheet } = await renderScreen(`/setlists/${setlist.id}`);
+
+  await pressButtons('Share', /^PDF with every sheet/);
+
+  await waitFor(() =>
+    expect(shareSheet.sharedPdfs).toEqual([
+      { fileName: 'Harbor Festival (sheets).pdf', html: expect.stringContaining('D(add9)') },
+    ]),
+  );
+});
+
+test('a failed "Export everything" is reported and can be tried again', async () => {
+  const { pressButtons, shareSheet } = await renderScreen('/settings');
+  jest.spyOn(shareSheet, 'shareFile').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await pressButtons(/^Export everything/, 'Export ZIP');
+  expect(await screen.findByRole('alert', { name: /^Could not export/ })).toBeOnTheScreen();
+  await pressButtons('Export ZIP');
+
+  await waitFor(() => expect(shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]));
+});

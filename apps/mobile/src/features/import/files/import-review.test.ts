@@ -1,0 +1,61 @@
+import { LIMITS } from '@setlist/protocol';
+
+import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../../../test/builders.ts';
+import { buildPickedFile } from '../../../../test/fake-import-services.ts';
+import { buildBackupFile, createImportDevice } from '../../../../test/import-device.ts';
+
+const artist = buildArtist({ name: 'Trio Maré' });
+const song = buildSong({ title: 'Maré Cheia', artistId: artist.id, body: '[G]Sobe a maré' });
+
+function buildChordProFile({ title = song.title, artistName = artist.name, body = song.body } = {}) {
+  return buildPickedFile('song.cho', `{title: ${title}}\n{artist: ${artistName}}\n${body}`);
+}
+
+test.each([
+  [
+    'other case and accents',
+    { title: 'MARE CHEIA', artistName: 'trio mare' },
+    { existingId: song.id, hasDifferentBody: false },
+  ],
+  ['another body', { body: '[A]Sobe a maré' }, { existingId: song.id, hasDifferentBody: true }],
+  ['no artist', { artistName: '' }, { existingId: song.id }],
+  ['another artist and body', { artistName: 'North', body: '[A]High tide' }, { existingId: undefined }],
+  ['another title', { title: 'Vento Sul' }, { existingId: undefined }],
+])('compares a song that has %s with the library', async (_, fields, expectedEntry) => {
+  const device = await createImportDevice({ artist: [artist], song: [song] });
+
+  const { entries } = await device.reviewFiles(buildChordProFile(fields));
+
+  expect(entries).toMatchObject([expectedEntry]);
+});
+
+test.each([
+  ['a deleted song', { deletedAt: Date.now() }],
+  ["a bandmate's song", { ownerId: OTHER_USER_ID }],
+])('%s is not a duplicate', async (_, overrides) => {
+  const device = await createImportDevice({ song: [{ ...song, ...overrides }] });
+
+  const { entries } = await device.reviewFiles(buildChordProFile());
+
+  expect(entries).toMatchObject([{ existingId: undefined }]);
+});
+
+test('a setlist is a duplicate only with the same name and date', async () => {
+  const setlist = buildSetlist({ name: 'Sunday', date: '2027-01-10' });
+  const backup = await buildBackupFile({
+    setlist: [setlist, buildSetlist({ name: 'Sunday', date: '2027-01-17' })],
+  });
+  const device = await createImportDevice({ setlist: [setlist] });
+
+  const { entries } = await device.reviewFiles(backup);
+
+  expect(entries.filter((entry) => entry.existingId)).toMatchObject([{ setlist: { date: '2027-01-10' } }]);
+});
+
+test('the capacity is the account limit less the songs in the library', async () => {
+  const device = await createImportDevice({ song: [song] });
+
+  const { capacity } = await device.reviewFiles(buildChordProFile());
+
+  expect(capacity.songCount).toBe(LIMITS.songsPerUser - 1);
+});

@@ -1,0 +1,42 @@
+import { exportLibrary } from '@setlist/song-formats';
+import { resolveArtistNames } from '../src/features/artists/resolve-artist-names.ts';
+import { readLibrary } from '../src/features/export/read-library.ts';
+import {
+  buildImportReview,
+  isNewEntry,
+  type ImportReview,
+} from '../src/features/import/files/import-review.ts';
+import { readFiles } from '../src/features/import/files/read-files.ts';
+import { saveImport, type ImportTarget } from '../src/features/import/files/save-import.ts';
+import type { PickedFile } from '../src/services/file-picker.ts';
+import { buildPickedFile } from './fake-import-services.ts';
+import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
+
+const TASK_OPTIONS = { signal: new AbortController().signal, onProgress: () => {} };
+
+/** Returns a device that has synced `documents`, with the stages of a file import and "Export everything". */
+export async function createImportDevice(documents: DocumentsByKind = {}) {
+  const device = await createSyncedDevice(documents);
+  const { context } = device;
+  const { database, userId, ids } = context;
+  const target: ImportTarget = {
+    ids,
+    resolveArtists: (names) => database.read((executor) => resolveArtistNames(executor, userId, names, ids)),
+    commitMutations: (inputs) => device.commitMutations(...inputs),
+  };
+  return {
+    ...device,
+    readLibrary: () => readLibrary(context),
+    exportBackup: async () => buildPickedFile('backup.zip', exportLibrary(await readLibrary(context))),
+    reviewFiles: async (...files: PickedFile[]) =>
+      buildImportReview(context, await readFiles(files, TASK_OPTIONS)),
+    saveReview(review: ImportReview, { isSelected = isNewEntry, taskOptions = TASK_OPTIONS } = {}) {
+      const selectedKeys = new Set(review.entries.filter(isSelected).map((entry) => entry.key));
+      return saveImport(target, review, selectedKeys, taskOptions);
+    },
+  };
+}
+
+export async function buildBackupFile(documents: DocumentsByKind) {
+  return (await createImportDevice(documents)).exportBackup();
+}
