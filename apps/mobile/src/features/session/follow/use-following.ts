@@ -9,7 +9,7 @@ import type { QueueAction, QueueState } from '../queue/queue-state.ts';
  * How a follower has moved away from the leader. `withinItem` ends at the leader's next song, so a follower who
  * scrolls by hand misses no song change. `otherItem` ends when both are on the same item again.
  */
-export type Detachment = 'withinItem' | 'otherItem';
+type Detachment = 'withinItem' | 'otherItem';
 
 export interface Following {
   isDetached: boolean;

@@ -3,7 +3,7 @@ import type { RowRange, SheetLayout, SheetRow } from '../../sheet/layout/types.t
 
 export const COLUMNS_PER_PAGE = 2;
 
-export interface SheetColumn extends RowRange {
+interface SheetColumn extends RowRange {
   /** Exceeds the column height only for a single row that does, such as a long tablature block. */
   height: number;
 }
