@@ -27,6 +27,8 @@ import { BandRoute } from './BandRoute.tsx';
 import { InviteCard } from './InviteCard.tsx';
 import { MemberRows } from './MemberRows.tsx';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 function BandDetail({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const { userId } = useAccount();
@@ -46,7 +48,7 @@ function BandDetail({ band }: { band: Band }): ReactElement {
         <View style={styles.identity}>
           <Avatar name={band.name} shape="square" size={68} />
           <View style={styles.titles}>
-            <Text role="heading" preset="largeTitle" numberOfLines={3}>
+            <Text role="heading" preset={band.name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}>
               {band.name}
             </Text>
             <Text preset="secondary" color="textMuted">

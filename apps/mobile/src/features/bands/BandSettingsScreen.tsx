@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
+import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { RowGroup } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -80,12 +81,17 @@ function MemberSettings({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const { leaveBand } = useBandActions(band);
   return (
-    <View>
-      <Button variant="danger" icon={LogOut} label={translate('bands.leave')} onPress={leaveBand} />
-      <Text preset="secondary" color="textMuted" style={styles.hint}>
-        {translate('bands.leave.hint')}
-      </Text>
-    </View>
+    <RowGroup>
+      <ListRow
+        title={translate('bands.leave')}
+        titleColor="danger"
+        subtitle={translate('bands.leave.hint')}
+        maxLineCount={0}
+        leading={<IconBadge icon={LogOut} tone="danger" />}
+        accessibilityLabel={translate('bands.leave')}
+        onPress={leaveBand}
+      />
+    </RowGroup>
   );
 }
 

@@ -54,7 +54,7 @@ export function EntryList({
   const { userId } = useAccount();
   const listRef = useRef<FlashListRef<EntrySummary>>(null);
   const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
-  const shownEntries = useEntrySearch(entries, searchText);
+  const shownEntries = useEntrySearch(band.id, entries, searchText);
   const removedEntries = useMemo(() => shownEntries.filter((entry) => entry.isSongRemoved), [shownEntries]);
 
   useEffect(() => {

@@ -1,10 +1,11 @@
 import type { Band } from '@setlist/protocol';
-import ListMinus from 'lucide-react-native/icons/list-minus';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -15,6 +16,7 @@ import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { useLocalValue } from '../account/use-stored-value.ts';
 import { BandRoute } from '../bands/BandRoute.tsx';
 import { SongPickerSheet } from '../library/SongPickerSheet.tsx';
@@ -91,7 +93,7 @@ function SortedRepertoire({ band, sort, onSortChange }: SortedRepertoireProps): 
         onPress={() => setSearchText(isSearching ? null : '')}
       />
       <IconButton
-        icon={ListMinus}
+        icon={CircleMinus}
         label={translate('repertoire.remove.mode')}
         isSelected={isRemoving}
         onPress={() => setIsRemoving(!isRemoving)}
@@ -126,6 +128,7 @@ function SortedRepertoire({ band, sort, onSortChange }: SortedRepertoireProps): 
         />
       }
       footer={footer}
+      contentStyle={isSearching && styles.searchContent}
     >
       {isSearching ? (
         <SongSearchField autoFocus value={searchText} onChangeText={setSearchText} />
@@ -159,3 +162,5 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
 export function RepertoireScreen(): ReactElement {
   return <BandRoute component={BandRepertoire} />;
 }
+
+const styles = StyleSheet.create({ searchContent: { paddingTop: SPACING.sm, gap: SPACING.xs } });

@@ -1,9 +1,9 @@
 import type { RepertoireEntry } from '@setlist/protocol';
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
-import { matchesSearchText } from '../library/song-search.ts';
+import { buildMatchQueries, matchesNames, matchesSearchText } from '../library/song-search.ts';
 import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
 
 export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
@@ -78,10 +78,30 @@ export async function countEntries(executor: Executor, bandId: string): Promise<
   return counts ?? { songCount: 0, unvotedCount: 0 };
 }
 
-/** Returns the ids of all songs that match `searchText`, or null when it has no words. */
-export async function findSongIds(executor: Executor, searchText: string): Promise<Set<string> | null> {
-  const condition = matchesSearchText(searchText);
-  if (!condition) return null;
-  const rows = await executor.select({ id: songs.id }).from(songs).where(condition);
+async function listSongIds(
+  executor: Executor,
+  bandId: string,
+  condition: SQL | undefined,
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ id: songs.id })
+    .from(repertoireEntries)
+    .innerJoin(songs, PLAYABLE_SONG_JOIN)
+    .where(and(eq(repertoireEntries.bandId, bandId), condition));
   return new Set(rows.map((row) => row.id));
+}
+
+/**
+ * Returns the band's songs whose title or artist matches `searchText`, or null when it has no words. The list
+ * keeps its order instead of ranking them, so lyrics are searched only when no title or artist matches.
+ */
+export async function findSongIds(
+  executor: Executor,
+  bandId: string,
+  searchText: string,
+): Promise<Set<string> | null> {
+  const queries = buildMatchQueries(searchText);
+  if (!queries) return null;
+  const nameMatchIds = await listSongIds(executor, bandId, matchesNames(queries.prefixes));
+  return nameMatchIds.size > 0 ? nameMatchIds : listSongIds(executor, bandId, matchesSearchText(searchText));
 }

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 
-import { songs } from '../../database/view-tables.ts';
+import { repertoireEntries, songs } from '../../database/view-tables.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { findSongIds, type EntrySummary } from './repertoire-queries.ts';
 
-/** Returns those of `entries` whose title, artist or lyrics match `searchText`, in the same order. */
-export function useEntrySearch(entries: EntrySummary[], searchText: string): EntrySummary[] {
+/** Returns those of `entries` that match `searchText`, in the same order. */
+export function useEntrySearch(bandId: string, entries: EntrySummary[], searchText: string): EntrySummary[] {
   const { data: songIds, error } = useDatabaseQuery({
-    key: ['matchingSongIds', searchText],
-    tables: [songs],
-    read: (executor) => findSongIds(executor, searchText),
+    key: ['repertoireSearch', bandId, searchText],
+    tables: [repertoireEntries, songs],
+    read: (executor) => findSongIds(executor, bandId, searchText),
     keepsPreviousData: true,
     isDiscardedWhenUnused: true,
   });

@@ -11,7 +11,7 @@ import { isSortedByVotes, type RepertoireSort } from './repertoire-sort.ts';
 
 /** How long the order stays frozen after the last touch. It allows for a pause between two votes. */
 export const FREEZE_TIMEOUT_MS = 20_000;
-/** Other members' votes that arrive within this interval cause one sort. */
+/** Votes that arrive within this interval cause one sort. */
 const SORT_DELAY_MS = 800;
 
 interface FrozenOrder {

@@ -72,6 +72,6 @@ export const bandsMessages = {
   'bands.delete.title': 'Delete {name}?',
   'bands.delete.message':
     'Its repertoire, votes and setlists are deleted for everyone. Each song stays in its owner’s library. This cannot be undone.',
-  'bands.delete.hint': 'As the owner you cannot leave the band, only delete it.',
+  'bands.delete.hint': 'An owner cannot leave, only delete the band.',
   'bands.delete.done': '{name} was deleted',
 };

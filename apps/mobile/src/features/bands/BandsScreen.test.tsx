@@ -1,0 +1,158 @@
+import { buildDocumentId } from '@setlist/protocol';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildBand, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+
+const ownBand = buildBand();
+const joinedBand = buildBand({ name: 'South', ownerId: OTHER_USER_ID, inviteCode: 'ABCD2345' });
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+function renderBands(initialUrl: string) {
+  return renderSignedInApp({ initialUrl, documents: { band: [ownBand, joinedBand] } });
+}
+
+describe('Bands tab', () => {
+  test('lists each band with the role of the user', async () => {
+    await renderBands('/bands');
+
+    expect(await findButton(/North.*Owner/)).toBeOnTheScreen();
+    expect(await findButton(/South.*Member/)).toBeOnTheScreen();
+  });
+
+  test('a band created offline has a pending invite code until it syncs', async () => {
+    const { user, setOffline } = await renderSignedInApp({ initialUrl: '/bands', isOffline: true });
+
+    await user.press(await findButton('Create a band'));
+    await user.paste(screen.getByLabelText('Band name'), 'West');
+    await user.press(await findButton('Create'));
+    expect(await screen.findByText(/^Pending/)).toBeOnTheScreen();
+    await setOffline(false);
+
+    expect(await findButton(/^Copy invite code/)).toBeOnTheScreen();
+  });
+});
+
+describe('joining', () => {
+  test('an invite link fills in the code, and Join opens the band', async () => {
+    const { user, services } = await renderSignedInApp({ initialUrl: '/bands/join?code=abcd2345' });
+    const members = joinedBand.members.filter((member) => member.userId !== USER_ID);
+    services.backend.joinableBands.push({ ...joinedBand, members });
+    expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('ABCD 2345');
+
+    await user.press(await findButton('Join'));
+
+    expect(await screen.findByRole('heading', { name: 'South' })).toBeOnTheScreen();
+  });
+
+  test('joining twice says that the user is a member', async () => {
+    const { user } = await renderBands('/bands/join?code=ABCD2345');
+
+    await user.press(await findButton('Join'));
+
+    expect(await screen.findByText('You are already in this band')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['invalidInviteCode', /^Invalid code/],
+    ['bandFull', /already has 50 members/],
+    ['offline', /needs a connection/],
+    ['rateLimited', /^Too many/],
+  ] as const)('%s shows its message and keeps the code', async (errorCode, expectedMessage) => {
+    const { user, services } = await renderSignedInApp({ initialUrl: '/bands/join?code=ABCD2345' });
+    const joinButton = await findButton('Join');
+    await act(async () => services.backend.setFailure(errorCode));
+
+    await user.press(joinButton);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD 2345');
+  });
+});
+
+describe('Band detail', () => {
+  test('a tap on the invite code copies it', async () => {
+    const { user, services } = await renderBands(`/bands/${ownBand.id}`);
+
+    await user.press(await findButton('Copy invite code K7QD 4XNP'));
+
+    expect(await services.clipboard.readText()).toBe('K7QD4XNP');
+  });
+
+  test('the shared invite has the code and the link', async () => {
+    const { user, services } = await renderBands(`/bands/${ownBand.id}`);
+
+    await user.press(await findButton('Share invite'));
+
+    expect(services.shareSheet.sharedTexts).toEqual([
+      'Join North on Chord Sheet Setlist with the invite code K7QD 4XNP, or open chordsheet://bands/join?code=K7QD4XNP',
+    ]);
+  });
+
+  test('the owner regenerates the invite code', async () => {
+    const { user } = await renderBands(`/bands/${ownBand.id}`);
+
+    await user.press(await findButton('Get a new code'));
+    await screen.findByRole('heading', { name: 'Get a new invite code?' });
+    await user.press(await findButton('Get a new code'));
+
+    expect(await findButton(/^Copy invite code (?!K7QD 4XNP)/)).toBeOnTheScreen();
+  });
+
+  test('a member cannot regenerate the invite code', async () => {
+    await renderBands(`/bands/${joinedBand.id}`);
+    await findButton('Show QR code');
+
+    expect(screen.queryByRole('button', { name: 'Get a new code' })).toBeNull();
+  });
+
+  test('an empty repertoire cannot start a rehearsal', async () => {
+    await renderBands(`/bands/${ownBand.id}`);
+    await screen.findByText('Add the first songs');
+
+    expect(await findButton('Rehearsal')).toBeDisabled();
+  });
+
+  test('losing access replaces the open screen', async () => {
+    const { server } = await renderBands(`/bands/${joinedBand.id}`);
+    await screen.findByRole('heading', { name: 'South' });
+
+    await act(async () => server.removeDocument(buildDocumentId('band', joinedBand.id)));
+
+    expect(await screen.findByRole('heading', { name: 'You no longer have access' })).toBeOnTheScreen();
+  });
+});
+
+describe('Band settings', () => {
+  test('the owner renames the band', async () => {
+    const { user, server } = await renderBands(`/bands/${ownBand.id}/settings`);
+
+    await user.press(await findButton(/Rename band/));
+    await user.paste(screen.getByLabelText('Band name'), 'True North');
+    await user.press(await findButton('Save'));
+
+    await waitFor(() => expect(server.listContents('band')[0].name).toBe('True North'));
+  });
+
+  test('the owner removes a member', async () => {
+    const { user, server } = await renderBands(`/bands/${ownBand.id}/settings`);
+
+    await user.press(await findButton('Remove Bruno'));
+    await user.press(await findButton('Remove'));
+
+    await waitFor(() => expect(server.listContents('band')[0].members).toMatchObject([{ userId: USER_ID }]));
+  });
+
+  test('a member who leaves returns to a Bands tab without that band', async () => {
+    const { user, server } = await renderBands(`/bands/${joinedBand.id}/settings`);
+
+    await user.press(await findButton('Leave band'));
+    await screen.findByRole('heading', { name: 'Leave South?' });
+    await user.press(await findButton('Leave band'));
+
+    expect(await findButton(/North.*Owner/)).toBeOnTheScreen();
+    expect(server.listContents('band')).toEqual([ownBand]);
+  });
+});

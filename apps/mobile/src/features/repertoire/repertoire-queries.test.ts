@@ -1,0 +1,73 @@
+import { buildBand, buildEntry, buildSong } from '../../../test/builders.ts';
+import { createSyncedDevice } from '../../../test/synced-device.ts';
+import { pushMutations } from '../../sync/push-mutations.ts';
+import { countEntries, findSongIds, listEntries } from './repertoire-queries.ts';
+
+const band = buildBand();
+const otherBand = buildBand();
+const zebra = buildSong({ title: 'Zebra' });
+const agua = buildSong({ title: 'água' });
+const blue = buildSong({ title: 'Blue', body: 'A zebra in the rain' });
+const deletedSong = buildSong({ title: 'Deleted', deletedAt: 1 });
+
+function createDevice() {
+  return createSyncedDevice({
+    band: [band, otherBand],
+    song: [zebra, agua, blue, deletedSong],
+    repertoireEntry: [
+      buildEntry(band, zebra, { score: 2, ownVote: 1 }),
+      buildEntry(band, deletedSong, { score: 1 }),
+      buildEntry(band, blue),
+      buildEntry(band, agua, { score: 2 }),
+      buildEntry(otherBand, blue, { score: 9 }),
+    ],
+  });
+}
+
+test.each([
+  ['votesDescending', ['água', 'Zebra', 'Blue']],
+  ['votesAscending', ['Blue', 'água', 'Zebra']],
+  ['titleAscending', ['água', 'Blue', 'Zebra']],
+  ['titleDescending', ['Zebra', 'Blue', 'água']],
+] as const)('%s lists %j, then the removed song', async (sort, expectedTitles) => {
+  const { context } = await createDevice();
+
+  const entries = await context.database.read((executor) => listEntries(executor, band.id, sort));
+
+  expect(entries).toMatchObject([
+    ...expectedTitles.map((title) => ({ title, isSongRemoved: false })),
+    { title: '', isSongRemoved: true },
+  ]);
+});
+
+test('the counts exclude removed songs and other bands', async () => {
+  const { context } = await createDevice();
+
+  const counts = await context.database.read((executor) => countEntries(executor, band.id));
+
+  expect(counts).toEqual({ songCount: 3, unvotedCount: 2 });
+});
+
+test.each([
+  ['ignores case and accents', 'AGU', agua],
+  ['prefers a title to lyrics', 'zebra', zebra],
+  ['finds lyrics when no title matches', 'rain', blue],
+])('search %s', async (_description, searchText, expectedSong) => {
+  const { context } = await createDevice();
+
+  const songIds = await context.database.read((executor) => findSongIds(executor, band.id, searchText));
+
+  expect(songIds).toEqual(new Set([expectedSong.id]));
+});
+
+test('committing and sending a vote does not write the table of entries', async () => {
+  const { context, commitMutations } = await createDevice();
+  const writtenTableNames: string[] = [];
+  context.database.subscribe((tableNames) => writtenTableNames.push(...tableNames));
+
+  await commitMutations({ name: 'setVote', bandId: band.id, songId: blue.id, value: 1 });
+  await pushMutations(context);
+
+  expect(writtenTableNames).toContain('repertoire_votes');
+  expect(writtenTableNames).not.toContain('repertoire_entries');
+});
