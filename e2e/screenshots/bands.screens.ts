@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { longPressElement } from '../support/gestures.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
@@ -92,7 +91,7 @@ defineScreenshots(
     const { bandId } = await seedBand(owner, { members: [account] });
     const formerBand = await seedBand(owner, { name: 'Trio Maré', members: [account] });
     await seedBand(account, { name: LONG_BAND_NAME });
-    await seedSetlist(account, { bandId, songIds: [songId] });
+    const setlistId = await seedSetlist(account, { bandId, songIds: [...deletedSongIds, songId] });
     await account.sendMutations([
       ...[songId, ...deletedSongIds].map((id) => ({
         name: 'addRepertoireEntry' as const,
@@ -116,6 +115,11 @@ defineScreenshots(
     await device.restartApp(`/bands/${bandId}/repertoire`);
     await page.getByText(translate('repertoire.removedSong')).first().waitFor();
     await captureScreen('repertoire-removed-songs');
+    await device.restartApp(`/session?setlistId=${setlistId}`);
+    await page.getByRole('button', { name: translate('session.removed.cleanUp') }).waitFor();
+    await captureScreen('session-removed-song');
+    await pressButton(page, translate('session.removed.cleanUp'));
+    await captureScreen('session-cleaned-up');
     await device.restartApp(`/bands/${bandId}/settings`);
     await page.getByText(translate('bands.leave')).waitFor();
     await captureScreen('settings-member');

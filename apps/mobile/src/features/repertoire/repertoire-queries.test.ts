@@ -36,8 +36,16 @@ test.each([
 
   expect(entries).toMatchObject([
     ...expectedTitles.map((title) => ({ title, isSongRemoved: false })),
-    { title: '', isSongRemoved: true },
+    { songId: deletedSong.id, isSongRemoved: true },
   ]);
+});
+
+test('an entry whose song has not been downloaded is not offered for clean-up', async () => {
+  const { context } = await createSyncedDevice({ band: [band], repertoireEntry: [buildEntry(band, blue)] });
+
+  expect(await context.database.read((executor) => listEntries(executor, band.id, 'titleAscending'))).toEqual(
+    [],
+  );
 });
 
 test('the counts exclude removed songs and other bands', async () => {

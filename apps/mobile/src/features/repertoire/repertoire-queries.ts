@@ -1,5 +1,5 @@
 import type { RepertoireEntry } from '@setlist/protocol';
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
@@ -13,7 +13,6 @@ export interface EntrySummary extends EntryVotes {
   bandId: string;
   songId: string;
   addedBy: string | null;
-  /** The song was deleted, so `title` is empty. */
   isSongRemoved: boolean;
   title: string;
   artistName: string | null;
@@ -25,10 +24,12 @@ export interface RepertoireCounts {
   unvotedCount: number;
 }
 
-const PLAYABLE_SONG_JOIN = and(eq(songs.id, repertoireEntries.songId), isNull(songs.deletedAt));
+const SONG_JOIN = eq(songs.id, repertoireEntries.songId);
+const PLAYABLE_SONG_JOIN = and(SONG_JOIN, isNull(songs.deletedAt));
 const VOTES_JOIN = eq(repertoireVotes.entryId, repertoireEntries.id);
 const VOTE_COLUMNS = { score: repertoireVotes.score, ownVote: repertoireVotes.ownVote };
 
+/** Omits an entry whose song has not been downloaded yet. A deleted song has a tombstone. */
 export async function listEntries(
   executor: Executor,
   bandId: string,
@@ -40,15 +41,15 @@ export async function listEntries(
       bandId: repertoireEntries.bandId,
       songId: repertoireEntries.songId,
       addedBy: repertoireEntries.addedBy,
-      isSongRemoved: isNull(songs.id).mapWith(Boolean),
-      title: sql<string>`coalesce(${songs.title}, '')`,
+      isSongRemoved: isNotNull(songs.deletedAt).mapWith(Boolean),
+      title: songs.title,
       artistName: songs.artistName,
       originalKey: songs.originalKey,
       ...VOTE_COLUMNS,
     })
     .from(repertoireEntries)
     .innerJoin(repertoireVotes, VOTES_JOIN)
-    .leftJoin(songs, PLAYABLE_SONG_JOIN)
+    .innerJoin(songs, SONG_JOIN)
     .where(eq(repertoireEntries.bandId, bandId))
     .orderBy(...getRepertoireOrder(sort));
 }

@@ -1,4 +1,4 @@
-import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, isNotNull, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
@@ -33,9 +33,5 @@ export function isSortedByVotes(sort: RepertoireSort): boolean {
 
 /** Returns the ORDER BY terms for entries joined with their votes and songs. Removed songs come last. */
 export function getRepertoireOrder(sort: RepertoireSort): SQL[] {
-  return [
-    sql`(${songs.id} is null or ${songs.deletedAt} is not null)`,
-    ...SORT_TERMS[sort],
-    asc(repertoireEntries.songId),
-  ];
+  return [isNotNull(songs.deletedAt), ...SORT_TERMS[sort], asc(repertoireEntries.songId)];
 }

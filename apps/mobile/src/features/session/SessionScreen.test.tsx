@@ -84,6 +84,20 @@ describe('navigation', () => {
     expect(await screen.findByText(/deleted or is no longer shared/)).toBeOnTheScreen();
   });
 
+  test('a removed song is cleaned up from its page', async () => {
+    const show = buildShow();
+    show.songs[1].deletedAt = 1;
+    const { pressButton, server } = await renderSession(show);
+    await pressButton('Next song');
+
+    await pressButton('Remove from the setlist');
+
+    await screen.findByText('Removed from the setlist');
+    expect(server.listContents('setlist')[0].items).toEqual(
+      show.setlist.items.filter((item) => item.kind !== 'song' || item.songId !== show.songs[1].id),
+    );
+  });
+
   test('the jump sheet goes to any song', async () => {
     const { pressButton } = await renderSession();
 

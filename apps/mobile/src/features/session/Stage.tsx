@@ -63,6 +63,7 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
     return (
       <SongPage
         item={item}
+        source={content.source}
         songSnapshot={isCurrent ? currentSong?.song : undefined}
         semitones={getSemitones(queue, item)}
         settings={settings}

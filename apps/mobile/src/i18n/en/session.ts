@@ -15,6 +15,7 @@ export const sessionMessages = {
   'session.missing.message':
     '{kind, select, setlist {This setlist} rehearsal {This band} other {This song}} was deleted, or you no longer have access to it.',
   'session.removed.title': 'Song removed',
+  'session.removed.cleanUp': 'Remove from the setlist',
   'session.removed.message': 'It was deleted or is no longer shared with you. Swipe to carry on.',
   'session.unavailable.title': 'Not on this phone',
   'session.unavailable.message': 'This song shows here as soon as it is shared with you and downloaded.',

@@ -17,6 +17,7 @@ export const sessionMessages: typeof englishMessages = {
   'session.missing.message':
     '{kind, select, setlist {Este setlist foi excluído} rehearsal {Esta banda foi excluída} other {Esta música foi excluída}}, ou você não tem mais acesso.',
   'session.removed.title': 'Música removida',
+  'session.removed.cleanUp': 'Tirar do setlist',
   'session.removed.message':
     'Ela foi excluída ou não está mais compartilhada com você. Deslize para continuar.',
   'session.unavailable.title': 'Não está no celular',

@@ -13,7 +13,9 @@ import { useSongView } from '../../sheet/use-song-view.ts';
 import type { QueueSong } from '../queue/queue-items.ts';
 import { getScrollPace, type ScrollPace } from '../scroll/auto-scroll.ts';
 import type { SessionSettings } from '../session-settings.ts';
+import type { SessionSource } from '../session-source.ts';
 import { usePlayableSong } from '../use-current-song.ts';
+import { CleanUpButton } from './CleanUpButton.tsx';
 import type { PageControls } from './page-controls.ts';
 import { PagedSheet } from './PagedSheet.tsx';
 import { PlainTextSheet } from './PlainTextSheet.tsx';
@@ -21,7 +23,7 @@ import { ScrollingSheet } from './ScrollingSheet.tsx';
 import { SongNotes } from './SongNotes.tsx';
 import { usePageFrame } from './use-page-frame.ts';
 
-function MissingSong({ item }: { item: QueueSong }): ReactElement {
+function MissingSong({ item, source }: { item: QueueSong; source: SessionSource }): ReactElement {
   const translate = useTranslate();
   const { padding } = usePageFrame();
   const reason = item.isRemoved ? 'removed' : 'unavailable';
@@ -32,7 +34,11 @@ function MissingSong({ item }: { item: QueueSong }): ReactElement {
         tone="neutral"
         title={translate(`session.${reason}.title`)}
         message={translate(`session.${reason}.message`)}
-      />
+      >
+        {item.isRemoved && source.kind === 'setlist' && (
+          <CleanUpButton key={item.id} setlistId={source.id} itemId={item.id} />
+        )}
+      </EmptyState>
     </View>
   );
 }
@@ -60,6 +66,7 @@ function FormattedSong(props: FormattedSongProps): ReactElement | null {
 
 interface SongPageProps {
   item: QueueSong;
+  source: SessionSource;
   /** Replaces the stored song while the page is on screen. */
   songSnapshot?: SongRow;
   semitones: number;
@@ -69,6 +76,7 @@ interface SongPageProps {
 
 export function SongPage({
   item,
+  source,
   songSnapshot,
   semitones,
   settings,
@@ -79,7 +87,7 @@ export function SongPage({
   const { fitsTwoColumns } = usePageFrame();
   const { monitoring } = useServices();
   const song = songSnapshot ?? storedSong;
-  if (song === null) return <MissingSong item={item} />;
+  if (song === null) return <MissingSong item={item} source={source} />;
   if (!song || !view) return null;
 
   const sheetProps = {

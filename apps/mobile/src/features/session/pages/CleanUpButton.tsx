@@ -1,0 +1,20 @@
+import { useState, type ReactElement } from 'react';
+
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { useCommitMutations } from '../../account/use-commit-mutations.ts';
+
+/** Removes the item of a removed song from its setlist. Its page stays until the player leaves it. */
+export function CleanUpButton({ setlistId, itemId }: { setlistId: string; itemId: string }): ReactElement {
+  const translate = useTranslate();
+  const commitMutations = useCommitMutations();
+  const [isRemoved, setIsRemoved] = useState(false);
+
+  async function removeItem(): Promise<void> {
+    setIsRemoved(await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds: [itemId] }));
+  }
+
+  if (isRemoved) return <Banner tone="positive" message={translate('setlists.remove.doneUntitled')} />;
+  return <Button variant="muted" label={translate('session.removed.cleanUp')} onPress={removeItem} />;
+}
