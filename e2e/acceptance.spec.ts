@@ -107,9 +107,9 @@ test('4. a song in F transposed by +1 and then −2 is spelled with flats', asyn
   const { page } = await openDevice({ account: ana, path: `/songs/${songId}` });
 
   await getButton(page, 'Transpose up').click();
-  await expect(getChords(page)).toHaveText(['Gb', /^(B|Cb)$/, 'Db7', 'Ebm']);
+  await expect(getChords(page)).toHaveText(['Gb', 'B', 'Db7', 'Ebm']);
 
-  // From +1 to −2.
+  // From +1 to −2, which is Eb. A net shift of −1 would be E, a key without flats.
   for (let tapCount = 0; tapCount < 3; tapCount++) await getButton(page, 'Transpose down').click();
   await expect(getChords(page)).toHaveText(['Eb', 'Ab', 'Bb7', 'Cm']);
   await expect(page.getByText('D#')).toHaveCount(0);

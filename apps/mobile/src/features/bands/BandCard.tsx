@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Avatar, AvatarStack } from '../../ui/Avatar.tsx';
+import { Avatar } from '../../ui/Avatar.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -14,7 +14,8 @@ import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
-import { getRole, sortMembers } from './band-members.ts';
+import { getRole } from './band-members.ts';
+import { MemberAvatars } from './MemberAvatars.tsx';
 
 export function BandCard({ band }: { band: Band }): ReactElement {
   const styles = useStyles();
@@ -37,10 +38,7 @@ export function BandCard({ band }: { band: Band }): ReactElement {
           <Icon icon={ChevronRight} size={20} color="textMuted" />
         </View>
         <View style={[styles.row, styles.summary]}>
-          <AvatarStack
-            names={sortMembers(band.members).map((member) => member.displayName)}
-            ringColor="surface"
-          />
+          <MemberAvatars members={band.members} />
           <Text preset="secondary" color="textMuted" style={styles.texts}>
             {translate('bands.memberCount', { count: band.members.length })}
             {counts && ` · ${translate('common.songCount', { count: counts.songCount })}`}

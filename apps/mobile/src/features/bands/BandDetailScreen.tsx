@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Avatar, AvatarStack } from '../../ui/Avatar.tsx';
+import { Avatar } from '../../ui/Avatar.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { BottomSheet } from '../../ui/BottomSheet.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -22,9 +22,10 @@ import { useAccount } from '../account/account-context.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
 import { LiveNow } from '../session/follow/LiveNow.tsx';
 import { BandSetlists } from '../setlists/BandSetlists.tsx';
-import { getRole, sortMembers } from './band-members.ts';
+import { getRole } from './band-members.ts';
 import { BandRoute } from './BandRoute.tsx';
 import { InviteCard } from './InviteCard.tsx';
+import { MemberAvatars } from './MemberAvatars.tsx';
 import { MemberRows } from './MemberRows.tsx';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
@@ -75,10 +76,7 @@ function BandDetail({ band }: { band: Band }): ReactElement {
             title={translate('bands.memberCount', { count: band.members.length })}
             leading={
               <View style={styles.avatars}>
-                <AvatarStack
-                  names={sortMembers(band.members).map((member) => member.displayName)}
-                  ringColor="surface"
-                />
+                <MemberAvatars members={band.members} />
               </View>
             }
             hasChevron

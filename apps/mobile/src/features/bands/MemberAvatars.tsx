@@ -1,0 +1,18 @@
+import type { BandMember } from '@setlist/protocol';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { AvatarStack } from '../../ui/Avatar.tsx';
+import { sortMembers } from './band-members.ts';
+
+/** In a narrower window, or with larger text, a full stack leaves too little width for the text beside it. */
+const MIN_WIDTH_FOR_FULL_STACK = 360;
+const COMPACT_STACK_LENGTH = 2;
+
+/** The avatars of the first members, for use on a `Card`. */
+export function MemberAvatars({ members }: { members: readonly BandMember[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const names = sortMembers(members).map((member) => member.displayName);
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_STACK;
+  return <AvatarStack names={isCompact ? names.slice(0, COMPACT_STACK_LENGTH) : names} ringColor="surface" />;
+}
