@@ -87,3 +87,12 @@ test('a file from a newer release is refused', async () => {
 
   await expect(openDatabase(sqlite, USER_ID)).rejects.toThrow('schema version 999');
 });
+
+test('a connection keeps its temporary data in memory', async () => {
+  const database = await openDatabase(createNodeSqlite(), USER_ID);
+  const memoryTempStore = 2;
+
+  const row = await database.read((executor) => executor.get(sql`pragma temp_store`));
+
+  expect(row).toEqual([memoryTempStore]);
+});

@@ -19,6 +19,14 @@ export interface Database {
   deleteFile(): Promise<void>;
 }
 
+const CONNECTION_PRAGMAS = [
+  // The app has one connection, so it can keep its lock, and WAL then needs no shared memory.
+  'locking_mode = exclusive',
+  'journal_mode = wal',
+  'foreign_keys = on',
+  // An Android app cannot write to SQLite's default temporary directories, which a large write or sort uses.
+  'temp_store = memory',
+];
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
 function createDatabase(connection: SqliteConnection): Database {
@@ -96,10 +104,7 @@ export async function openDatabase(sqlite: Sqlite, userId: string): Promise<Data
   const connection = await openUserConnection(sqlite, userId);
   const database = createDatabase(connection);
   try {
-    // The app has one connection, so it can keep its lock, and WAL then needs no shared memory.
-    for (const pragma of ['locking_mode = exclusive', 'journal_mode = wal', 'foreign_keys = on']) {
-      await connection.executeRaw(`pragma ${pragma}`, []);
-    }
+    for (const pragma of CONNECTION_PRAGMAS) await connection.executeRaw(`pragma ${pragma}`, []);
     await migrateDatabase(database);
   } catch (error) {
     await connection.close();
