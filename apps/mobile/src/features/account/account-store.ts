@@ -29,9 +29,14 @@ export interface AccountStore {
   unload(): Promise<void>;
 }
 
+/**
+ * Shared by all stores. Android recreates the activity for a new font size or language, which mounts a second
+ * store while the first still holds the database's exclusive lock.
+ */
+const mutex = new Mutex();
+
 export function createAccountStore(services: Services): AccountStore {
   const changes = createEmitter<AccountState>();
-  const mutex = new Mutex();
   let state: AccountState = { status: 'loading' };
 
   function setState(nextState: AccountState): void {
