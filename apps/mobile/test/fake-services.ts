@@ -106,6 +106,11 @@ function createFakeShareSheet() {
 function createFakeSystemBars() {
   const systemBars = {
     isHidden: false,
+    themePreference: 'system',
+    followTheme(preference: string) {
+      systemBars.themePreference = preference;
+      return () => {};
+    },
     hideBars() {
       systemBars.isHidden = true;
       return () => {

@@ -22,3 +22,11 @@ test('the language follows a profile change from another device', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Biblioteca' })).toBeOnTheScreen();
 });
+
+test("the system bars follow the profile's theme", async () => {
+  const { server, services } = await renderSignedInApp();
+
+  server.putDocument('profile', buildProfile({ theme: 'dark' }));
+
+  await waitFor(() => expect(services.systemBars.themePreference).toBe('dark'));
+});

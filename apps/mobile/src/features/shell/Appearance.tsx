@@ -21,7 +21,8 @@ type AppearanceProps = PropsWithChildren<Partial<Pick<ProfileFields, 'locale' | 
 
 /** Provides the language and the theme. Catches render errors outside a screen, such as in a sheet. */
 export function Appearance({ locale = 'system', theme = 'system', children }: AppearanceProps): ReactElement {
-  const { deviceLocale, monitoring } = useServices();
+  const { deviceLocale, monitoring, systemBars } = useServices();
+  useEffect(() => systemBars.followTheme(theme), [systemBars, theme]);
 
   function renderThemed(content: ReactNode): ReactElement {
     return (
