@@ -51,40 +51,42 @@ export function Screen({
       </View>
     </View>
   ) : null;
+  const headerBar = <View style={!isFullWidth && READABLE_WIDTH}>{header}</View>;
+  const screenStyle = [
+    styles.screen,
+    { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+  ];
 
+  // Not a disabled KeyboardAvoidingView: one that is disabled while the keyboard is open keeps its padding.
+  if (isScrollable) {
+    return (
+      <View style={screenStyle}>
+        {headerBar}
+        <KeyboardAwareScrollView
+          bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            columnStyle,
+            { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+      </View>
+    );
+  }
   return (
     <KeyboardAvoidingView
-      enabled={!isScrollable}
       behavior="padding"
       keyboardVerticalOffset={footer ? -bottomInset : 0}
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
+      style={screenStyle}
     >
-      <View style={!isFullWidth && READABLE_WIDTH}>{header}</View>
-      {isScrollable ? (
-        <>
-          <KeyboardAwareScrollView
-            bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.scrollContent,
-              columnStyle,
-              { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) },
-              contentStyle,
-            ]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
-        </>
-      ) : (
-        <>
-          <View style={[styles.fixedContent, columnStyle, contentStyle]}>{children}</View>
-          {footerBar}
-        </>
-      )}
+      {headerBar}
+      <View style={[styles.fixedContent, columnStyle, contentStyle]}>{children}</View>
+      {footerBar}
     </KeyboardAvoidingView>
   );
 }

@@ -1,10 +1,11 @@
-import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { KEYBOARD_STATUS, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import {
   Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, useTheme } from './theme.ts';
 import { TEXT_PRESETS } from './tokens.ts';
@@ -31,7 +32,12 @@ export function TextInput({ style, onFocus, onBlur, ...inputProps }: TextInputPr
       style={[styles.input, style]}
       onFocus={(event) => {
         const { target } = event.nativeEvent;
-        sheetKeyboardState?.set((state) => ({ ...state, target }));
+        // Android sends no event for a keyboard that was already open when the sheet mounted.
+        const openKeyboardState = KeyboardController.isVisible() && {
+          status: KEYBOARD_STATUS.SHOWN,
+          height: KeyboardController.state().height,
+        };
+        sheetKeyboardState?.set((state) => ({ ...state, ...openKeyboardState, target }));
         onFocus?.(event);
       }}
       onBlur={(event) => {
