@@ -36,7 +36,8 @@ export function Banner({
       <Icon icon={icon} size={18} color={content} />
       <Text
         role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
+        // A neutral banner can show progress, which would interrupt a screen reader at every step.
+        aria-live={tone === 'neutral' ? undefined : 'polite'}
         preset="secondary"
         color={content}
         style={styles.message}

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme.ts';
 import { TEXT_PRESETS, type ColorName, type TextPreset } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 /** At 200%, one word of a title would be wider than a small phone. */
 const FONT_SCALE_LIMITS: Partial<Record<TextPreset, number>> = { largeTitle: 1.25, title: 1.6 };
@@ -12,10 +13,17 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
+/** Implements `aria-live` for plain text, since React Native's `Text` ignores it and iOS has no live regions. */
+function LiveText(props: NativeTextProps): ReactElement {
+  useAnnouncement(Children.toArray(props.children).join(''), { skipsMount: props.role !== 'alert' });
+  return <NativeText {...props} />;
+}
+
 export function Text({ preset = 'body', color = 'text', style, ...textProps }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const Component = textProps['aria-live'] ? LiveText : NativeText;
   return (
-    <NativeText
+    <Component
       maxFontSizeMultiplier={FONT_SCALE_LIMITS[preset]}
       style={[TEXT_PRESETS[preset], { color: colors[color] }, style]}
       {...textProps}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { renderUi } from '../../test/render-ui.tsx';
@@ -34,6 +35,15 @@ describe('FormTextField', () => {
     await user.type(screen.getByLabelText('Nome'), text);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
+  });
+
+  test('an error is announced to screen readers', async () => {
+    const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const { user } = await renderUi({ index: NameForm });
+
+    await user.type(screen.getByLabelText('Nome'), ' ');
+
+    expect(announceText.mock.calls).toEqual([['Fill in this field']]);
   });
 });
 

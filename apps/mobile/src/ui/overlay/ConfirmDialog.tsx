@@ -10,6 +10,7 @@ import { Text } from '../Text.tsx';
 import { TextField } from '../TextField.tsx';
 import { createThemedStyles } from '../theme.ts';
 import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../tokens.ts';
+import { useAnnouncement } from '../use-announcement.ts';
 import { Backdrop } from './Backdrop.tsx';
 
 export interface ConfirmOptions {
@@ -51,6 +52,7 @@ export function ConfirmDialog({
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
   const [typedText, setTypedText] = useState('');
+  useAnnouncement(title);
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.layer}>
       <KeyboardAvoidingView behavior="padding" style={styles.centeredLayer}>

@@ -10,6 +10,7 @@ import { Button } from '../Button.tsx';
 import { IconButton } from '../IconButton.tsx';
 import { Text } from '../Text.tsx';
 import { SCREEN_MARGIN, SPACING, type ColorName } from '../tokens.ts';
+import { useAnnouncement } from '../use-announcement.ts';
 
 export interface SheetContentProps {
   title: string;
@@ -37,6 +38,7 @@ export function SheetContent({
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  useAnnouncement(title);
   const padding = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg };
   const content = (
     <>

@@ -49,6 +49,8 @@ export function ToastHost(): ReactElement {
   return (
     <ThemeContext value={DARK_THEME}>
       <Toaster
+        // The native overlay is modal for VoiceOver, which would hide the screen for as long as a toast shows.
+        fullWindowOverlay={false}
         position="bottom-center"
         animation={TOAST_ANIMATION}
         offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE}
