@@ -24,7 +24,12 @@ export function TabBar({
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};

@@ -80,7 +80,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sections: { gap: SPACING.xl, paddingTop: SPACING.sm },
   section: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { width: '25%', padding: SPACING.xs },
+  // Slightly under a quarter, so that rounding to pixels never wraps the fourth cell.
+  cell: { width: '24.9%', padding: SPACING.xs },
   option: {
     flexGrow: 1,
     minHeight: 56,

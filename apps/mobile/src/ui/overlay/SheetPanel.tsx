@@ -76,7 +76,9 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
         topInset={insets.top + SPACING.xxxl}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_CONTENT_WIDTH) / 2) }}
+        style={{
+          marginHorizontal: Math.max(insets.left, insets.right, (windowWidth - MAX_CONTENT_WIDTH) / 2),
+        }}
         onClose={() => isOpen && onClose()}
       >
         <RetainedSheetContent {...props} />

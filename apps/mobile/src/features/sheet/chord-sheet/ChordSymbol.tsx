@@ -75,7 +75,7 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
   const top = Math.min(missingHeight / 2, metrics.lineSpacing);
   return (
     <Touchable
-      style={containerStyle}
+      style={[containerStyle, styles.chordButton]}
       hitSlop={{ left, right: missingWidth - left, top, bottom: missingHeight - top }}
       onPress={() => onChordPress(chord)}
     >

@@ -14,6 +14,7 @@ type ViewStyleName =
   | 'horizontal'
   | 'segment'
   | 'symbol'
+  | 'chordButton'
   | 'flag'
   | 'joiner'
   | 'tablatureBlock'
@@ -46,6 +47,8 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
     horizontal: { flexDirection: 'row' },
     segment: { justifyContent: 'flex-end' },
     symbol: { flexDirection: 'row', alignItems: 'flex-start', alignSelf: 'flex-start' },
+    // Above the lyrics, which would otherwise receive the touches in its `hitSlop`.
+    chordButton: { zIndex: 1 },
     flag: {
       paddingHorizontal: metrics.flagPadding,
       borderRadius: metrics.flagPadding,
