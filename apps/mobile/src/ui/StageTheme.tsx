@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -5,9 +6,10 @@ import { STAGE_THEME, ThemeContext } from './theme.ts';
 
 /** Forces the dark theme on pure black for `children` and their bottom sheets. */
 export function StageTheme({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
   return (
     <ThemeContext value={STAGE_THEME}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       {children}
     </ThemeContext>
   );

@@ -1,4 +1,5 @@
-import { createElement, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { createElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
@@ -39,16 +40,19 @@ export function showUndoToast(message: string, onUndo: () => void): void {
   }
 }
 
-/** Hides toasts while the calling component is mounted. Errors from that time are shown when it unmounts. */
+/** Returns the function that ends the suppression. */
+function suppressToasts(): () => void {
+  suppressorCount += 1;
+  toast.dismiss();
+  return () => {
+    suppressorCount -= 1;
+    const errorMessages = [...deferredErrorMessages];
+    deferredErrorMessages.clear();
+    errorMessages.forEach(showErrorToast);
+  };
+}
+
+/** Hides toasts while the calling screen has the focus. Errors from that time are shown afterwards. */
 export function useSuppressToasts(): void {
-  useEffect(() => {
-    suppressorCount += 1;
-    toast.dismiss();
-    return () => {
-      suppressorCount -= 1;
-      const errorMessages = [...deferredErrorMessages];
-      deferredErrorMessages.clear();
-      errorMessages.forEach(showErrorToast);
-    };
-  }, []);
+  useFocusEffect(suppressToasts);
 }

@@ -1,6 +1,7 @@
 import type { AuthTokenResponse } from '@setlist/protocol';
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -10,6 +11,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { useBackButton } from '../../ui/use-back-button.ts';
 import { useCodeForm } from './use-code-form.ts';
 
 interface CodeStepProps {
@@ -22,13 +24,7 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
   const translate = useTranslate();
   const form = useCodeForm(email, onSignIn);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onCancel();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onCancel]);
+  useBackButton(useIsFocused(), onCancel);
 
   const header = (
     <View style={styles.header}>

@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
+import { useBackButton } from '../../ui/use-back-button.ts';
 import { useSongSelection, type SongSelection } from './use-song-selection.ts';
 
 export interface SelectMode extends SongSelection {
@@ -15,16 +15,7 @@ export function useSelectMode(): SelectMode {
   const selection = useSongSelection();
   const [isActive, setIsActive] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsActive(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  useBackButton(useIsFocused() && isActive, () => setIsActive(false));
 
   function startSelecting(songIds: readonly string[]): void {
     selection.replaceSelection(songIds);

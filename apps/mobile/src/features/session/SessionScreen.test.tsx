@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { PixelRatio } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -145,6 +146,14 @@ describe('exit and resume', () => {
     expect(getStageMode()).toEqual([false, false]);
   });
 
+  test('a link that opens over the session shows the system bars again', async () => {
+    const { services } = await renderSession();
+
+    await act(() => router.push('/bands/join'));
+
+    expect(services.systemBars.isHidden).toBe(false);
+  });
+
   test('a second tap after the timeout only shows the hint again', async () => {
     const { pressButton } = await renderSession();
 
@@ -180,6 +189,15 @@ describe('exit and resume', () => {
 });
 
 describe("the player's view", () => {
+  test('a second finger locks the scroll view for a pinch', async () => {
+    await renderSession();
+    const sheet = screen.getByTestId('chord-sheet');
+
+    await fireEvent(sheet, 'touchStart', { nativeEvent: { touches: [{ pageY: 200 }, { pageY: 400 }] } });
+
+    expect(sheet).toHaveProp('scrollEnabled', false);
+  });
+
   test("shows the item's key and note, the private note and the next song", async () => {
     const show = buildShow();
     show.setlist.items[0] = buildSongItem(show.songs[0], { keyOverride: 2, note: 'Guitar alone' });

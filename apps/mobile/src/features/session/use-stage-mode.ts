@@ -1,15 +1,18 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useServices } from '../../services/services-context.tsx';
 import { useSuppressToasts } from '../../ui/toast.ts';
 
-/** Keeps the screen awake, with no system bars and no toasts, while the calling component is mounted. */
+/** Keeps the screen awake, with no system bars and no toasts, while the calling screen has the focus. */
 export function useStageMode(): void {
   const { keepAwake, systemBars } = useServices();
   useSuppressToasts();
-  useEffect(() => systemBars.hideBars(), [systemBars]);
-  useEffect(() => {
-    void keepAwake.activate();
-    return () => void keepAwake.deactivate();
-  }, [keepAwake]);
+  useFocusEffect(useCallback(() => systemBars.hideBars(), [systemBars]));
+  useFocusEffect(
+    useCallback(() => {
+      void keepAwake.activate();
+      return () => void keepAwake.deactivate();
+    }, [keepAwake]),
+  );
 }

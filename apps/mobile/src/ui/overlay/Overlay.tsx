@@ -4,16 +4,16 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ThemeContext, useTheme } from '../theme.ts';
+import { useBackButton } from '../use-back-button.ts';
 
 interface OverlayStack {
   topOverlayId: string | undefined;
@@ -62,10 +62,7 @@ export function Overlay({ isActive, onRequestClose, children }: OverlayProps): R
   const { topOverlayId, registerOverlay } = overlayStack;
   const overlayId = useId();
   const theme = useTheme();
-  const handleBackPress = useEffectEvent(() => {
-    onRequestClose();
-    return true;
-  });
+  useBackButton(isActive, onRequestClose);
 
   useEffect(
     () => (isActive ? registerOverlay(overlayId) : undefined),
@@ -74,12 +71,6 @@ export function Overlay({ isActive, onRequestClose, children }: OverlayProps): R
 
   // The keyboard would cover an opening overlay and outlive a closing one.
   useEffect(() => Keyboard.dismiss(), [isActive]);
-
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isActive]);
 
   return (
     <Portal name={overlayId}>

@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Download from 'lucide-react-native/icons/download';
-import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
@@ -15,6 +15,7 @@ import { ProgressBar } from '../../../ui/ProgressBar.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS } from '../../../ui/tokens.ts';
+import { useBackButton } from '../../../ui/use-back-button.ts';
 import { AddressBar } from './AddressBar.tsx';
 import { usePageImport } from './use-page-import.ts';
 import { isWebUrl } from './web-address.ts';
@@ -37,16 +38,7 @@ export function Browser({ initialUrl, onOpenAddress }: BrowserProps): ReactEleme
   const [hasFailed, setHasFailed] = useState(false);
   const { importPage, handleMessage, isPending, failureMessage } = usePageImport(url);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!canGoBack || !webView) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        webView.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canGoBack, webView]),
-  );
+  useBackButton(useIsFocused() && canGoBack && webView !== null, () => webView?.goBack());
 
   const header = <AddressBar url={url} onSubmit={onOpenAddress} />;
   if (hasFailed) {

@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useBackButton } from '../../../ui/use-back-button.ts';
 
 export const EXIT_CONFIRMATION_TIMEOUT_MS = 2500;
 
@@ -21,16 +23,7 @@ export function useExitConfirmation(onExit: () => void): ExitConfirmation {
     else AccessibilityInfo.announceForAccessibility(translate('session.exit.hint'));
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    requestExit();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(useIsFocused(), requestExit);
 
   useEffect(() => {
     if (!isAwaitingConfirmation) return undefined;

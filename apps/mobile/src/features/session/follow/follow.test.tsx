@@ -1,5 +1,5 @@
 import { LED_SESSION_TIMEOUT_MS, type LedSession } from '@setlist/protocol';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildEntry, buildSong, OTHER_USER_ID } from '../../../../test/builders.ts';
@@ -144,6 +144,20 @@ describe('a follower', () => {
 
     expect(screen.getByText('2/3')).toBeOnTheScreen();
     expect(screen.getByText('Following Bruno')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a tap that slips', 3, false],
+    ['a drag', 30, true],
+  ])('after %s by %i points has left the leader: %s', async (_gesture, distance, expected) => {
+    await renderFollower();
+    const sheet = screen.getByTestId('chord-sheet');
+
+    await fireEvent(sheet, 'touchStart', { nativeEvent: { touches: [{ pageY: 300 }] } });
+    await fireEvent(sheet, 'touchMove', { nativeEvent: { touches: [{ pageY: 300 - distance }] } });
+    await advanceTime(0);
+
+    expect(screen.queryByRole('button', { name: 'Back to leader' }) !== null).toBe(expected);
   });
 
   type Follower = Awaited<ReturnType<typeof renderFollower>>;

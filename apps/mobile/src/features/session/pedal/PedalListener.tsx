@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import type { KeyPress } from '../../../services/hardware-keys.ts';
@@ -16,8 +17,9 @@ export interface PedalPress {
 }
 
 /** Reports each press of a pedal, without the repeats that the system generates for a held key. */
-export function PedalListener({ onPress }: { onPress: (press: PedalPress) => void }): ReactElement {
+export function PedalListener({ onPress }: { onPress: (press: PedalPress) => void }): ReactElement | null {
   const { appState, hardwareKeys } = useServices();
+  const isFocused = useIsFocused();
   const [pedalKeys] = useLocalValue(PEDAL_KEYS);
   const lastPressRef = useRef<{ key: string; time: number }>(undefined);
   const [foregroundCount, setForegroundCount] = useState(0);
@@ -40,5 +42,7 @@ export function PedalListener({ onPress }: { onPress: (press: PedalPress) => voi
     onPress({ key, action: pedalKeys?.[key], isPossibleRepeat });
   }
 
+  // A text field of a screen above this one takes the keyboard focus, which only a new listener takes back.
+  if (!isFocused) return null;
   return <hardwareKeys.KeyListener key={foregroundCount} onKeyPress={handleKeyPress} />;
 }

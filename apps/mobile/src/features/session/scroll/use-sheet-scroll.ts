@@ -9,6 +9,7 @@ import { usePageFrame } from '../pages/use-page-frame.ts';
 import { getPointsPerSecond, type ScrollPace } from './auto-scroll.ts';
 import type { LineScale } from './line-scale.ts';
 import { useScrollDriver } from './use-scroll-driver.ts';
+import { useSheetTouches } from './use-sheet-touches.ts';
 
 /** The fraction of the viewport that a pedal press scrolls. The rest keeps the line being sung in view. */
 const PAGE_TURN_RATIO = 0.75;
@@ -40,6 +41,8 @@ export function useSheetScroll(controls: PageControls, lineScale: LineScale, pac
     onAutoScrollEnd,
     onDrag,
   });
+
+  const touchProps = useSheetTouches(handleDrag);
 
   useImperativeHandle(handleRef, () => ({
     turnPage(direction) {
@@ -74,10 +77,7 @@ export function useSheetScroll(controls: PageControls, lineScale: LineScale, pac
       onScroll: scrollHandler,
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => setContentHeight(height),
-      // Precedes the scroll view's own drag event. Two touches are a pinch.
-      onTouchMove: ({ nativeEvent }) => {
-        if (nativeEvent.touches.length === 1) handleDrag();
-      },
+      ...touchProps,
     },
   };
 }
