@@ -35,9 +35,9 @@ function buildException({ type, value = '', mechanism, stacktrace }: Exception):
 
 /**
  * Returns a new event with only the fields of `event` that cannot hold user text. Error messages are
- * excluded: a failed query's message includes its parameters.
+ * excluded: a failed query's message includes its parameters. Returns null for the SDK's own statistics.
  */
-export function buildAllowedEvent(event: ErrorEvent): ErrorEvent {
+export function buildAllowedEvent(event: ErrorEvent): ErrorEvent | null {
   const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
   const { os, device } = event.contexts ?? {};
   const metadata = {
@@ -56,5 +56,6 @@ export function buildAllowedEvent(event: ErrorEvent): ErrorEvent {
   if (typeof chordToken === 'string') {
     return { ...metadata, message: `Unrecognized chord: ${chordToken}`, fingerprint: [chordToken] };
   }
-  return { ...metadata, debug_meta, exception: { values: event.exception?.values?.map(buildException) } };
+  if (!event.exception?.values) return null;
+  return { ...metadata, debug_meta, exception: { values: event.exception.values.map(buildException) } };
 }

@@ -19,6 +19,7 @@ const NATIVE_COLLECTION_DISABLED: ReactNativeOptions = {
   enableWatchdogTerminationTracking: false,
   enableAutoSessionTracking: false,
   enableAutoPerformanceTracing: false,
+  enableNativeFramesTracking: false,
   enableCaptureFailedRequests: false,
   tracePropagationTargets: [],
 };

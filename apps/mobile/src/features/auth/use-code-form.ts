@@ -1,4 +1,4 @@
-import { CODE_LENGTH, normalizeCode, type AuthTokenResponse } from '@setlist/protocol';
+import { CODE_LENGTH, formatCode, normalizeCode, type AuthTokenResponse } from '@setlist/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -47,7 +47,7 @@ export function useCodeForm(email: string, onSignIn: (response: AuthTokenRespons
 
   function changeText(nextText: string): void {
     const code = findSignInCode(nextText);
-    setText(code ?? nextText);
+    setText(code ? formatCode(code) : nextText);
     setErrorMessage(undefined);
     if (code) requestToken(code);
   }

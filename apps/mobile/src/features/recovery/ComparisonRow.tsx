@@ -1,8 +1,10 @@
+import EqualNot from 'lucide-react-native/icons/equal-not';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { Icon } from '../../ui/Icon.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../ui/tokens.ts';
 
@@ -10,6 +12,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../ui/tokens.ts';
 export const COMPARISON_MARGIN = 10;
 const CELL_PADDING = 10;
 const COLUMN_GAP = SPACING.xs;
+const MARKER_SIZE = 18;
 const SIDES = ['current', 'other'] as const;
 
 export type Side = (typeof SIDES)[number];
@@ -26,7 +29,7 @@ interface ComparisonRowProps {
   renderCell: (side: Side) => ReactNode;
 }
 
-/** Two cells side by side. A difference has a tint, a rule and a label for screen readers. */
+/** Two cells side by side. A difference has a tint and a ≠ sign between the cells. */
 export function ComparisonRow({ isDifferent = false, renderCell }: ComparisonRowProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -38,17 +41,19 @@ export function ComparisonRow({ isDifferent = false, renderCell }: ComparisonRow
           testID={isDifferent ? `difference-${side}` : undefined}
           style={[styles.cell, isDifferent && styles.differentCell]}
         >
-          {isDifferent && (
-            <View
-              accessible
-              role="img"
-              aria-label={translate(`recovery.conflict.${side}.difference`)}
-              style={styles.rule}
-            />
-          )}
           {renderCell(side)}
         </View>
       ))}
+      {isDifferent && (
+        <View
+          accessible
+          role="img"
+          aria-label={translate('recovery.conflict.difference')}
+          style={styles.marker}
+        >
+          <Icon icon={EqualNot} size={12} color="onAccent" />
+        </View>
+      )}
     </View>
   );
 }
@@ -59,9 +64,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
   differentCell: {
     marginVertical: SPACING.xs,
     paddingVertical: 6,
-    borderTopRightRadius: RADIUS.badge,
-    borderBottomRightRadius: RADIUS.badge,
+    borderRadius: RADIUS.badge,
     backgroundColor: colors.accentMuted,
   },
-  rule: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.accent },
+  marker: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    margin: -MARKER_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -15,7 +15,7 @@ import type { Hunk } from './compare-sheets.ts';
 import { ComparisonRow, useCellWidth } from './ComparisonRow.tsx';
 
 const FONT_SIZE = 14;
-const MIN_COLLAPSED_LINE_COUNT = 6;
+const MIN_COLLAPSED_LINE_COUNT = 4;
 
 function SheetLines({ lines }: { lines: DisplayLine[] }): ReactElement {
   const translate = useTranslate();
@@ -35,7 +35,7 @@ function SheetLines({ lines }: { lines: DisplayLine[] }): ReactElement {
   );
 }
 
-/** Shows both versions of `hunk`. A long run of equal lines shows only its ends until it is expanded. */
+/** Shows both versions of `hunk`. A long run of equal lines shows only its last line until it is expanded. */
 export function HunkRow({ hunk }: { hunk: Hunk }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -47,10 +47,9 @@ export function HunkRow({ hunk }: { hunk: Hunk }): ReactElement {
       <ComparisonRow isDifferent={isDifferent} renderCell={(side) => <SheetLines lines={hunk[side]} />} />
     );
   }
-  const hiddenLineCount = lines.slice(1, -1).filter((line) => line.kind !== 'gap').length;
+  const hiddenLineCount = lines.slice(0, -1).filter((line) => line.kind !== 'gap').length;
   return (
     <>
-      <ComparisonRow renderCell={() => <SheetLines lines={lines.slice(0, 1)} />} />
       <Touchable onPress={() => setIsExpanded(true)} style={styles.expander}>
         <View style={styles.divider} />
         <Icon icon={ChevronsUpDown} size={16} color="textMuted" />

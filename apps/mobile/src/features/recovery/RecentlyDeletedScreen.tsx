@@ -1,7 +1,6 @@
 import { LIMITS } from '@setlist/protocol';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -12,10 +11,9 @@ import { List } from '../../ui/List.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { showToast } from '../../ui/toast.ts';
-import { SPACING } from '../../ui/tokens.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { listDeletedSongs, type DeletedSong } from './deleted-song-queries.ts';
@@ -52,32 +50,29 @@ export function RecentlyDeletedScreen(): ReactElement {
   const translate = useTranslate();
   const query = useDatabaseQuery({ key: ['deletedSongs'], tables: [songs], read: listDeletedSongs });
   const hint = translate('recovery.deleted.hint', { dayCount: LIMITS.songRestoreDays });
+  const title = translate('recovery.deleted.title');
 
-  function renderContent(): ReactElement {
+  function renderStateWithoutRows(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    if (!query.data) return <LoadingState />;
-    if (query.data.length === 0) {
-      return <EmptyState icon={ArchiveRestore} title={translate('recovery.deleted.empty')} message={hint} />;
-    }
-    return (
-      <List
-        data={query.data}
-        ListHeaderComponent={
-          <Text color="textMuted" style={styles.hint}>
-            {hint}
-          </Text>
-        }
-        keyExtractor={(song) => song.id}
-        renderItem={({ item }) => <DeletedSongRow song={item} />}
-      />
-    );
+    if (query.isPending) return <LoadingState />;
+    return <EmptyState icon={ArchiveRestore} title={translate('recovery.deleted.empty')} message={hint} />;
   }
 
   return (
-    <Screen header={<StackHeader fallbackHref="/settings" title={translate('recovery.deleted.title')} />}>
-      {renderContent()}
+    <Screen header={<StackHeader fallbackHref="/settings" />}>
+      {query.data?.length ? (
+        <List
+          data={query.data}
+          ListHeaderComponent={<ScreenTitle title={title} subtitle={hint} />}
+          keyExtractor={(song) => song.id}
+          renderItem={({ item }) => <DeletedSongRow song={item} />}
+        />
+      ) : (
+        <>
+          <ScreenTitle title={title} />
+          {renderStateWithoutRows()}
+        </>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingVertical: SPACING.sm } });

@@ -30,7 +30,6 @@ export function ConflictBanner({ songId, style }: ConflictBannerProps): ReactEle
   const songCount = new Set(conflicts.map((candidate) => candidate.songId)).size;
   return (
     <Banner
-      tone="danger"
       icon={Columns2}
       message={
         songId

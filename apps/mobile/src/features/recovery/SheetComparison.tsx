@@ -22,7 +22,7 @@ function describeKey({ originalKey, writtenCapoFret }: Sheet, translate: Transla
     : translate('recovery.conflict.noKey');
   return writtenCapoFret === 0
     ? key
-    : `${key} · ${describeCapo({ fret: writtenCapoFret, shapeKey: undefined }, translate)}`;
+    : `${key}\n${describeCapo({ fret: writtenCapoFret, shapeKey: undefined }, translate)}`;
 }
 
 export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {

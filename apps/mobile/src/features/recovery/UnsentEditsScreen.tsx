@@ -11,6 +11,7 @@ import { List } from '../../ui/List.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
@@ -80,36 +81,40 @@ export function UnsentEditsScreen(): ReactElement {
     read: readRows,
   });
   const hasMutations = query.data?.some((row) => row.kind === 'mutation');
+  const title = <ScreenTitle title={translate('recovery.unsent.title')} />;
 
-  function renderContent(): ReactElement {
+  function renderStateWithoutRows(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    if (!query.data) return <LoadingState />;
-    if (query.data.length === 0) {
-      return (
-        <EmptyState
-          tone="positive"
-          icon={CloudCheck}
-          title={translate('recovery.unsent.empty.title')}
-          message={translate('recovery.unsent.empty.message')}
-        />
-      );
-    }
+    if (query.isPending) return <LoadingState />;
     return (
-      <List
-        data={query.data}
-        keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
-        getItemType={(row) => row.kind}
-        renderItem={({ item }) => <UnsentRow row={item} />}
+      <EmptyState
+        tone="positive"
+        icon={CloudCheck}
+        title={translate('recovery.unsent.empty.title')}
+        message={translate('recovery.unsent.empty.message')}
       />
     );
   }
 
   return (
     <Screen
-      header={<StackHeader fallbackHref="/settings" title={translate('recovery.unsent.title')} />}
+      header={<StackHeader fallbackHref="/settings" />}
       footer={hasMutations && failure && <SyncRetry failure={failure} />}
     >
-      {renderContent()}
+      {query.data?.length ? (
+        <List
+          data={query.data}
+          ListHeaderComponent={title}
+          keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
+          getItemType={(row) => row.kind}
+          renderItem={({ item }) => <UnsentRow row={item} />}
+        />
+      ) : (
+        <>
+          {title}
+          {renderStateWithoutRows()}
+        </>
+      )}
     </Screen>
   );
 }

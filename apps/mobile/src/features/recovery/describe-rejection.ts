@@ -30,5 +30,6 @@ export function describeRejection(
   if (rejection === 'limitExceeded' && limitName) {
     return translate(`recovery.limit.${limitName}`, { limit: LIMITS[limitName] });
   }
+  if (name === 'createSong' || name === 'updateSong') return translate('recovery.rejection.songEdit');
   return translate(`recovery.rejection.${rejection}`);
 }

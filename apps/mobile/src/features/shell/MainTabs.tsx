@@ -4,10 +4,11 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { TabBar } from '../../ui/TabBar.tsx';
-import { READABLE_WIDTH, SPACING } from '../../ui/tokens.ts';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/tokens.ts';
 import { ScreenErrorBoundary } from '../recovery/RenderErrorScreen.tsx';
 import { SessionOffers } from '../session/SessionOffers.tsx';
 import { SyncIndicator } from './SyncIndicator.tsx';
@@ -20,6 +21,7 @@ const TABS = [
 ] as const;
 
 export function MainTabs(): ReactElement {
+  const styles = useStyles();
   const translate = useTranslate();
   return (
     <Tabs
@@ -27,10 +29,10 @@ export function MainTabs(): ReactElement {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       tabBar={(props) => (
         <>
-          <View style={READABLE_WIDTH}>
+          <SessionOffers />
+          <View style={styles.syncStrip}>
             <SyncIndicator style={styles.syncIndicator} />
           </View>
-          <SessionOffers />
           <TabBar {...props} />
         </>
       )}
@@ -49,6 +51,7 @@ export function MainTabs(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  syncIndicator: { marginHorizontal: SPACING.md, marginTop: SPACING.xs, marginBottom: SPACING.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  syncStrip: { backgroundColor: colors.surfaceMuted },
+  syncIndicator: { ...READABLE_WIDTH, paddingHorizontal: SCREEN_MARGIN, borderRadius: 0 },
+}));

@@ -6,7 +6,7 @@ export const authMessages: typeof englishMessages = {
   'auth.email.placeholder': 'voce@exemplo.com',
   'auth.email.invalid': 'Digite um endereço como voce@exemplo.com',
   'auth.email.submit': 'Receber um código',
-  'auth.email.hint': 'Sem senha. Enviamos um código por e-mail.',
+  'auth.email.hint': 'Sem senha. O código chega por e-mail.',
   'auth.code': 'Código',
   'auth.code.title': 'Confira seu e-mail',
   'auth.code.sentTo': 'Digite o código que enviamos para',

@@ -14,6 +14,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.sync.sending':
     'Enviando {count, plural, =0 {0 alterações} one {# alteração} other {# alterações}}…',
   'recovery.sync.view': 'Ver',
+  'recovery.rejection.songEdit': 'Uma edição de música não foi aceita. Revise na Biblioteca.',
   'recovery.rejection.forbidden': 'Você não tem permissão para essa alteração, e ela foi desfeita.',
   'recovery.rejection.deleted': 'O que você alterou já tinha sido excluído.',
   'recovery.rejection.invalid': 'Uma alteração não foi aceita e foi desfeita.',
@@ -95,8 +96,7 @@ export const recoveryMessages: typeof englishMessages = {
     'Editada em dois aparelhos. {count, plural, =0 {Os acordes e a letra são iguais.} one {# diferença marcada.} other {# diferenças marcadas.}}',
   'recovery.conflict.current': 'Atual',
   'recovery.conflict.other': 'Outra',
-  'recovery.conflict.current.difference': 'Diferente na versão atual',
-  'recovery.conflict.other.difference': 'Diferente na outra versão',
+  'recovery.conflict.difference': 'As versões são diferentes aqui',
   'recovery.conflict.key': 'Tom {key}',
   'recovery.conflict.noKey': 'Sem tom',
   'recovery.conflict.missingLines': 'Não está nesta versão',
