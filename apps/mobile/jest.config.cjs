@@ -4,6 +4,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 const ES_MODULE_PACKAGES = [
   '@formatjs',
   '@noble',
+  '@sentry',
   '@shopify/flash-list',
   'boolbase',
   'css-select',

@@ -1,5 +1,17 @@
 import { DatabaseSync } from 'node:sqlite';
-import type { Sqlite } from '../src/services/sqlite.ts';
+import type { Sqlite, SqlValue } from '../src/services/sqlite.ts';
+
+/** Copies rows and errors, because objects from outside Jest's sandbox fail strict equality and `instanceof`. */
+function executeStatement(database: DatabaseSync, sql: string, parameters: readonly SqlValue[]) {
+  try {
+    const statement = database.prepare(sql);
+    statement.setReturnArrays(true);
+    const rows = statement.all(...parameters) as unknown as unknown[][];
+    return Array.from(rows, (row) => [...row]);
+  } catch (error) {
+    throw new Error((error as Error).message);
+  }
+}
 
 /**
  * Returns the `Sqlite` service of one device, on in-memory node:sqlite databases. Opening a `fileName` again
@@ -30,11 +42,7 @@ export function createNodeSqlite(): Sqlite {
       return {
         async executeRaw(sql, parameters) {
           assertOpen();
-          const statement = database.prepare(sql);
-          statement.setReturnArrays(true);
-          const rows = statement.all(...parameters) as unknown as unknown[][];
-          // Copied because Jest's strict equality rejects arrays created outside its sandbox.
-          return Array.from(rows, (row) => [...row]);
+          return executeStatement(database, sql, parameters);
         },
         close: async () => closeConnection(),
         async deleteFile() {

@@ -1,3 +1,4 @@
+import type { MutationInput } from '@setlist/protocol';
 import { act } from '@testing-library/react-native';
 import { saveCredential } from '../src/features/account/credential-store.ts';
 import { createFakeServices } from './fake-services.ts';
@@ -12,10 +13,12 @@ import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
 export async function renderSignedInApp({
   initialUrl = '/',
   documents = {} as DocumentsByKind,
+  unsentMutations = [] as MutationInput[],
   isOffline = false,
   services = createFakeServices(),
 } = {}) {
-  const { server, credential, context } = await createSyncedDevice(documents, services);
+  const { server, credential, context, commitMutations } = await createSyncedDevice(documents, services);
+  await commitMutations(...unsentMutations);
   await context.database.close();
   await saveCredential(services, credential);
 
