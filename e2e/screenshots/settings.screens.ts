@@ -37,7 +37,7 @@ defineScreenshots(
     await device.restartApp();
     await getButton(translate('auth.code.submit')).waitFor();
     await page.getByText('Borrowed Suit').waitFor();
-  await captureScreen('expired-token');
+    await captureScreen('expired-token');
 
     await getButton(translate('auth.code.submit')).tap();
     await captureScreen('sign-in-again');

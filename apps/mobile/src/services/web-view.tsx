@@ -25,8 +25,14 @@ export interface WebViewProps {
 
 export type WebViewComponent = ComponentType<WebViewProps>;
 
+/** `incognito` keeps a site login from outliving the screen, and so from reaching the phone's next user. */
 export function WebView(props: WebViewProps): ReactElement {
   return (
-    <NativeWebView<object> mediaCapturePermissionGrantType="deny" allowsInlineMediaPlayback {...props} />
+    <NativeWebView<object>
+      incognito
+      mediaCapturePermissionGrantType="deny"
+      allowsInlineMediaPlayback
+      {...props}
+    />
   );
 }
