@@ -34,7 +34,7 @@ function overrideOnlineStatus() {
 }
 
 /** Opens the app as a fresh installation, in a browser context with its own storage and database. */
-export async function launchDevice(browser: Browser, options: LaunchOptions) {
+export async function launchDevice(browser: Pick<Browser, 'newContext'>, options: LaunchOptions) {
   const { previewUrl, serverPort, credential, path = '/', language = 'en', size = 'phone' } = options;
   const apiProxy = await startApiProxy(serverPort);
   const storageItems = [{ name: 'apiUrl', value: apiProxy.url }];
