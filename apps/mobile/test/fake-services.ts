@@ -100,6 +100,10 @@ function createFakeShareSheet() {
     shareText: async (text: string) => void sharedTexts.push(text),
     shareFile: async (file: OutgoingFile) => void sharedFiles.push(file),
     sharePdf: async (fileName: string, html: string) => void sharedPdfs.push({ fileName, html }),
+    deleteSharedFiles() {
+      sharedFiles.length = 0;
+      sharedPdfs.length = 0;
+    },
   };
 }
 

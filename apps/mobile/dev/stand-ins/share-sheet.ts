@@ -10,15 +10,20 @@ async function downloadFile({ fileName, mimeType, content }: OutgoingFile): Prom
   URL.revokeObjectURL(link.href);
 }
 
+function removePrintFrame(): void {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
 /** Downloads text and files. A PDF opens the browser's print dialog, which can save it. */
 export const shareSheet: ShareSheet = {
   shareText: (text) => downloadFile({ fileName: 'message.txt', mimeType: 'text/plain', content: text }),
   shareFile: downloadFile,
   async sharePdf(fileName, html) {
-    document.getElementById(PRINT_FRAME_ID)?.remove();
+    removePrintFrame();
     const frame = document.createElement('iframe');
     Object.assign(frame, { id: PRINT_FRAME_ID, title: fileName, srcdoc: html, hidden: true });
     frame.addEventListener('load', () => frame.contentWindow?.print());
     document.body.append(frame);
   },
+  deleteSharedFiles: removePrintFrame,
 };

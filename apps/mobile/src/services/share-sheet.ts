@@ -1,5 +1,5 @@
 import { PRINT_MARGIN } from '@setlist/song-formats';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -23,10 +23,18 @@ export interface ShareSheet {
   shareText(text: string): Promise<void>;
   shareFile(file: OutgoingFile): Promise<void>;
   sharePdf(fileName: string, html: string): Promise<void>;
+  /** Deletes the app's copies, which stay after a share because the receiving app may read them later. */
+  deleteSharedFiles(): void;
 }
 
 function getPaperSize(): typeof A4_SIZE {
   return LETTER_REGION_CODES.includes(getLocales()[0].regionCode ?? '') ? LETTER_SIZE : A4_SIZE;
+}
+
+function createExportDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'exports');
+  directory.create({ idempotent: true });
+  return directory;
 }
 
 export const shareSheet: ShareSheet = {
@@ -34,15 +42,16 @@ export const shareSheet: ShareSheet = {
     await Share.share({ message: text });
   },
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(createExportDirectory(), fileName);
     file.create({ overwrite: true });
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS, ...getPaperSize() });
-    const file = new File(Paths.cache, fileName);
+    const file = new File(createExportDirectory(), fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
   },
+  deleteSharedFiles: () => createExportDirectory().delete(),
 };

@@ -93,6 +93,7 @@ export function createAccountStore(services: Services): AccountStore {
     signOut: () =>
       changeAccount(loadSavedState, async (account) => {
         await account.database.deleteFile();
+        services.shareSheet.deleteSharedFiles();
         await deleteCredential(services, account.authToken);
       }),
     resetDatabase: () =>

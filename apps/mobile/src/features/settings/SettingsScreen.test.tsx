@@ -58,6 +58,15 @@ describe('sign-out', () => {
     expect(services.backend.accountsByToken.size).toBe(0);
   });
 
+  test('deletes exported files', async () => {
+    const { services } = await renderSettings();
+    await services.shareSheet.shareFile({ fileName: 'Rain Road.cho', mimeType: 'text/plain', content: 'G' });
+
+    await signOut();
+
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+  });
+
   test('deletes the user’s data from the phone, also offline', async () => {
     const { services } = await renderSettings({ documents: { song: [buildSong()] }, isOffline: true });
 
