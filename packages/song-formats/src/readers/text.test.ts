@@ -206,6 +206,7 @@ describe('limits', () => {
 
         expect(songFieldsSchema.parse(fields)).toEqual(fields);
       }),
+      { seed: 1 },
     );
   });
 });

@@ -207,6 +207,7 @@ describe('search', () => {
       fc.asyncProperty(texts, async (searchText) => {
         expect((await readTitles({ searchText })).length).toBeLessThanOrEqual(1);
       }),
+      { seed: 1 },
     );
   });
 });

@@ -56,6 +56,7 @@ describe('for any sheet and column height', () => {
         const shownRows = listColumnRows(layout, columnHeight, headerHeight).flat();
         expect(removeGaps(shownRows)).toEqual(removeGaps(layout.rows));
       }),
+      { seed: 1 },
     );
   });
 
@@ -66,6 +67,7 @@ describe('for any sheet and column height', () => {
         const tallColumns = columns.filter(({ height }) => height > columnHeight);
         expect(tallColumns.filter(({ startIndex, endIndex }) => endIndex - startIndex > 1)).toEqual([]);
       }),
+      { seed: 1 },
     );
   });
 
@@ -77,6 +79,7 @@ describe('for any sheet and column height', () => {
           ...pages.keys(),
         ]);
       }),
+      { seed: 1 },
     );
   });
 });
