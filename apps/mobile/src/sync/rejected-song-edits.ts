@@ -35,13 +35,11 @@ export async function keepRejectedSongEdit(
     mutation.name === 'createSong'
       ? mutation.fields
       : applySongChanges(await readPreviousFields(executor, mutation.songId), mutation.changes);
-  await executor
-    .insert(rejectedSongEdits)
-    .values({
-      mutationId: mutation.id,
-      songId: mutation.songId,
-      rejection,
-      editedAt: mutation.createdAt,
-      fields,
-    });
+  await executor.insert(rejectedSongEdits).values({
+    mutationId: mutation.id,
+    songId: mutation.songId,
+    rejection,
+    editedAt: mutation.createdAt,
+    fields,
+  });
 }

@@ -49,14 +49,16 @@ export const libraryMessages: typeof englishMessages = {
   'library.noResults.search': 'Nenhum título, artista ou letra tem “{text}”.',
   'library.noResults.filters': 'Nenhuma música aparece com esses filtros.',
   'library.noResults.import': 'Importar uma música',
-  'library.delete.title': '{count, plural, =0 {Excluir # músicas?} =1 {Excluir “{title}”?} other {Excluir # músicas?}}',
+  'library.delete.title':
+    '{count, plural, =0 {Excluir # músicas?} =1 {Excluir “{title}”?} other {Excluir # músicas?}}',
   'library.delete.bandUses':
     '{count, plural, =0 {Elas estão em} =1 {Ela está em} other {Elas estão em}} {repertoireCount, plural, =0 {{setlistCount, plural, =0 {# setlists de banda} =1 {1 setlist de banda} other {# setlists de banda}}} other {{repertoireCount, plural, =0 {# repertórios de banda} =1 {1 repertório de banda} other {# repertórios de banda}}{setlistCount, plural, =0 {} other { e {setlistCount, plural, =0 {# setlists de banda} =1 {1 setlist de banda} other {# setlists de banda}}}}}}. Os integrantes vão ver “Música removida” no lugar.',
   'library.delete.formerBands':
     '{bandCount, plural, =0 {Nenhuma banda da qual você saiu usa} =1 {Uma banda da qual você saiu ainda usa} other {# bandas das quais você saiu ainda usam}} {count, plural, =0 {estas músicas} =1 {esta música} other {algumas delas}}.',
   'library.delete.restoreHint':
     'Você pode {count, plural, =0 {restaurá-las} =1 {restaurá-la} other {restaurá-las}} em Ajustes por {dayCount, number} dias.',
-  'library.delete.done': '{count, plural, =0 {Nenhuma música excluída} =1 {“{title}” excluída} other {# músicas excluídas}}',
+  'library.delete.done':
+    '{count, plural, =0 {Nenhuma música excluída} =1 {“{title}” excluída} other {# músicas excluídas}}',
   'library.copy.action': 'Copiar para minha biblioteca',
   'library.copy.done': 'Copiada para sua biblioteca',
   'library.tags': 'Tags',
