@@ -46,7 +46,9 @@ test('Show scrolls the text and the preview to a distant flagged token', async (
 test('after a crash the Library leads back to the draft', async ({ createAccount, openDevice }) => {
   const { page, restartApp } = await openDevice({ account: await createAccount(), path: '/songs/new' });
   await getBodyField(page).fill('G D Em C');
-  await page.getByRole('textbox', { name: 'Title' }).pressSequentially('Rain Road', { delay: 200 });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Rain Road');
+  // The Library, below the editor in the stack, renders its banner once the draft is stored.
+  await expect(page.getByText('Unsaved draft: Rain Road')).toBeAttached();
 
   await restartApp();
   await page.getByRole('button', { name: 'Continue' }).click();

@@ -3,9 +3,6 @@ import { expect, test } from './support/fixtures.ts';
 import { seedSetlist, seedSong } from './support/seed.ts';
 import { getCurrentPage } from './support/session.ts';
 
-/** Longer than the longest backoff between two attempts to sync. */
-const RECONNECTION_TIMEOUT_MS = 45_000;
-
 /** Replaces the body of the song whose sheet is open. */
 async function editSongBody(page: Page, body: string) {
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
@@ -53,9 +50,7 @@ test('a restarted app opens, edits and plays without the server, and syncs once 
 
   await test.step('sends the edit to the second device', async () => {
     await server.start();
-    await expect(secondPage.getByTestId('sheet-chord')).toHaveText(['G', 'Bm', 'Am7'], {
-      timeout: RECONNECTION_TIMEOUT_MS,
-    });
+    await expect(secondPage.getByTestId('sheet-chord')).toHaveText(['G', 'Bm', 'Am7']);
   });
 });
 
@@ -75,9 +70,7 @@ test('a Wi-Fi login page counts as offline and loses no edit', async ({ createAc
   await page.unrouteAll();
   setServerReachable(true);
 
-  await expect
-    .poll(() => account.fetchContent('song', songId), { timeout: RECONNECTION_TIMEOUT_MS })
-    .toMatchObject({ body: 'G Bm Am7' });
+  await expect.poll(() => account.fetchContent('song', songId)).toMatchObject({ body: 'G Bm Am7' });
 });
 
 test('an offline edit that loses to another device is offered and can be kept', async ({

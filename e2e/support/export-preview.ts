@@ -3,8 +3,16 @@ import { MOBILE_DIRECTORY, runExpo } from '../../scripts/expo-cli.ts';
 
 export const PREVIEW_OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dev/dist');
 
-/** Makes a production web build of the preview's entry point, unless `SKIP_EXPORT` is set. */
+/** Makes an unminified production web build of the preview's entry point, unless `SKIP_EXPORT` is set. */
 export default async function exportPreview() {
   if (process.env.SKIP_EXPORT) return;
-  await runExpo(['export', '--platform', 'web', '--output-dir', PREVIEW_OUTPUT_DIRECTORY, 'dev']);
+  await runExpo([
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    '--output-dir',
+    PREVIEW_OUTPUT_DIRECTORY,
+    'dev',
+  ]);
 }
