@@ -2,11 +2,11 @@ import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme.ts';
-import { TEXT_PRESETS, type ColorName, type TextPreset } from './tokens.ts';
+import { FONT_SCALE_LIMIT, TEXT_PRESETS, type ColorName, type TextPreset } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
 /** At 200%, one word of a title would be wider than a small phone. */
-const FONT_SCALE_LIMITS: Partial<Record<TextPreset, number>> = { largeTitle: 1.25, title: 1.6 };
+const TITLE_FONT_SCALE_LIMITS: Partial<Record<TextPreset, number>> = { largeTitle: 1.25, title: 1.6 };
 
 interface TextProps extends NativeTextProps {
   preset?: TextPreset;
@@ -24,7 +24,7 @@ export function Text({ preset = 'body', color = 'text', style, ...textProps }: T
   const Component = textProps['aria-live'] ? LiveText : NativeText;
   return (
     <Component
-      maxFontSizeMultiplier={FONT_SCALE_LIMITS[preset]}
+      maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMITS[preset] ?? FONT_SCALE_LIMIT}
       style={[TEXT_PRESETS[preset], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -8,7 +8,7 @@ import {
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, useTheme } from './theme.ts';
-import { TEXT_PRESETS } from './tokens.ts';
+import { FONT_SCALE_LIMIT, TEXT_PRESETS } from './tokens.ts';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<ComponentRef<typeof NativeTextInput>>;
@@ -24,6 +24,7 @@ export function TextInput({ style, onFocus, onBlur, ...inputProps }: TextInputPr
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   return (
     <NativeTextInput
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}

@@ -73,6 +73,9 @@ export const READABLE_WIDTH = {
 /** The `boxShadow` of toolbars, toasts and dialogs that float over content. */
 export const FLOATING_SHADOW = '0 6px 24px rgba(0, 0, 0, 0.18)';
 
+/** iOS scales text up to 357%, where the fixed headers alone would fill a phone. */
+export const FONT_SCALE_LIMIT = 2;
+
 /** Limits system text scaling in controls whose size cannot grow, such as badges and bars. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 

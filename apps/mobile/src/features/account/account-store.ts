@@ -30,7 +30,7 @@ export interface AccountStore {
 }
 
 /**
- * Shared by all stores. Android recreates the activity for a new font size or language, which mounts a second
+ * Shared by all stores. Android recreates the activity for a new font or display size, which mounts a second
  * store while the first still holds the database's exclusive lock.
  */
 const mutex = new Mutex();

@@ -37,5 +37,6 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  languagePicker: { alignSelf: 'flex-end', marginTop: SPACING.sm, marginRight: SCREEN_MARGIN },
+  // Without a width, Yoga stretches a row of growing children over the whole screen.
+  languagePicker: { width: 112, alignSelf: 'flex-end', marginTop: SPACING.sm, marginRight: SCREEN_MARGIN },
 });

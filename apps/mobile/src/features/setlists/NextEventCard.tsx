@@ -5,7 +5,7 @@ import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -20,6 +20,8 @@ import type { SetlistSummary } from './setlist-queries.ts';
 import { getReadiness } from './setlist-readiness.ts';
 import { getSessionHref, getSetlistHref } from './setlist-routes.ts';
 
+/** At 100% system text. With less room, the button wraps under the readiness. */
+const MIN_READINESS_WIDTH = 80;
 const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },
   empty: { icon: Music, color: 'textMuted' },
@@ -30,6 +32,7 @@ const READINESS_STYLES = {
 export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; today: string }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
+  const { fontScale } = useWindowDimensions();
   const { formatRelativeDay } = useFormatters();
   const { formatSummary } = useTimingFormatters();
   const { status, songCount } = getReadiness(setlist);
@@ -53,7 +56,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
         </Text>
       </Touchable>
       <View style={styles.footer}>
-        <View style={styles.readiness}>
+        <View style={[styles.readiness, { minWidth: MIN_READINESS_WIDTH * fontScale }]}>
           <Icon icon={icon} size={18} color={color} />
           <Text preset="secondaryStrong" color={color} style={styles.readinessText}>
             {translate(`setlists.readiness.${status}`, { count: songCount })}
@@ -82,7 +85,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     paddingBottom: SPACING.md,
   },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   readiness: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   readinessText: { flex: 1 },
 });

@@ -116,11 +116,19 @@ export function SheetToolbar({
           style={styles.button}
         >
           <Text preset="bodyStrong" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
-            <Text preset={usesFlats ? 'body' : 'chord'} color={usesFlats ? 'textMuted' : 'text'}>
+            <Text
+              preset={usesFlats ? 'body' : 'chord'}
+              color={usesFlats ? 'textMuted' : 'text'}
+              maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+            >
               #
             </Text>
             /
-            <Text preset={usesFlats ? 'chord' : 'body'} color={usesFlats ? 'text' : 'textMuted'}>
+            <Text
+              preset={usesFlats ? 'chord' : 'body'}
+              color={usesFlats ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+            >
               b
             </Text>
           </Text>

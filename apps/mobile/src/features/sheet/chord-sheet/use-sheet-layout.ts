@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTranslate, type Translate } from '../../../i18n/use-translate.ts';
+import { FONT_SCALE_LIMIT } from '../../../ui/tokens.ts';
 import { layOutSheet } from '../layout/lay-out-sheet.ts';
 import type { SheetLayout } from '../layout/types.ts';
 
@@ -26,7 +27,7 @@ export function getSectionNames(translate: Translate): DisplayOptions['sectionNa
 
 export function useSheetLayout({ lines, notation, fontSize, width }: SheetLayoutOptions): SheetLayout {
   const translate = useTranslate();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, FONT_SCALE_LIMIT);
   const displayLines = useMemo(
     () => buildDisplayLines(lines, { notation, sectionNames: getSectionNames(translate) }),
     [lines, notation, translate],
