@@ -5,9 +5,10 @@ import { createIntl } from 'react-intl';
 import { MESSAGES_BY_LOCALE } from '../../apps/mobile/src/i18n/messages.ts';
 import type { Translate } from '../../apps/mobile/src/i18n/use-translate.ts';
 import { DEMO_EMAIL } from '../../apps/server/dev/demo/users.ts';
+import { findAccessibilityViolations } from './accessibility.ts';
 import { signInAccount, type Account } from './account.ts';
 import { DEVICE_SIZES, type Device } from './device.ts';
-import { test, type Fixtures } from './fixtures.ts';
+import { expect, test, type Fixtures } from './fixtures.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 400;
@@ -91,6 +92,9 @@ export function defineScreenshots(
               path: path.join(OUTPUT_DIRECTORY, featureName, fileName),
               style: DEVICE_SIZES[size].insets.bottom > 0 ? HOME_INDICATOR_STYLE : undefined,
             });
+            if (process.env.CHECK_ACCESSIBILITY) {
+              expect.soft(await findAccessibilityViolations(page), fileName).toEqual([]);
+            }
           }
         }
 
