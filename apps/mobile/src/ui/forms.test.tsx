@@ -89,7 +89,7 @@ describe('PromptSheet', () => {
 
     await user.press(screen.getByRole('button', { name: 'Save' }));
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Could not save. Please try again.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Could not save. Try again.');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('North');
   });
 

@@ -153,7 +153,7 @@ describe('files', () => {
 
     await user.press(await findButton('Import 1 song'));
 
-    expect(await screen.findByText('Could not save. Please try again.')).toBeOnTheScreen();
+    expect(await screen.findByText('Could not save. Try again.')).toBeOnTheScreen();
     expect(await findButton('Import 1 song')).toBeEnabled();
   });
 });

@@ -62,7 +62,11 @@ function SongPicker({
         icon={Music}
         title={translate('library.picker.empty.title')}
         message={translate(`library.picker.empty.${source}`)}
-      />
+      >
+        {source === 'repertoire' && (
+          <Button variant="muted" label={translate('library.picker.empty.showLibrary')} onPress={() => setSource('library')} />
+        )}
+      </EmptyState>
     ) : (
       <NoSongsFound searchText={searchText} />
     );

@@ -91,7 +91,7 @@ describe('navigation', () => {
     const { pressButton, server } = await renderSession(show);
     await pressButton('Next song');
 
-    await pressButton('Remove from the setlist');
+    await pressButton('Remove from setlist');
 
     await screen.findByText('Removed from the setlist');
     expect(server.listContents('setlist')[0].items).toEqual(
@@ -273,7 +273,7 @@ describe('auto-scroll', () => {
     // Reanimated's `scrollTo` only logs a warning under Jest.
     jest.spyOn(console, 'warn').mockImplementation();
     const { pressButton, pressOption } = await renderSession(buildShow({ durationSeconds: 5 }));
-    await pressOption('switch', /Scroll by song length/);
+    await pressOption('switch', /Scroll by duration/);
     await measureSheet(1000);
 
     await pressButton('Start scrolling');

@@ -20,8 +20,8 @@ export const authMessages = {
   'auth.error.rateLimited':
     'Too many tries. Wait {minuteCount, plural, one {# minute} other {# minutes}} and try again.',
   'auth.error.offline': 'No connection. Check your internet and try again.',
-  'auth.error.timeout': 'The server took too long to answer. Please try again.',
-  'auth.error.server': 'Something went wrong on our side. Please try again.',
+  'auth.error.timeout': 'The server took too long to answer. Try again.',
+  'auth.error.server': 'Something went wrong on our side. Try again.',
   'auth.name': 'Your name',
   'auth.name.title': 'What should we call you?',
   'auth.name.hint': 'Your bandmates see this name, never your email.',

@@ -33,7 +33,7 @@ export const libraryMessages = {
   'library.addToBand': 'Add to band repertoire',
   'library.empty.title': 'Add your first song',
   'library.empty.message': 'Paste a chord sheet, share a link or bring your files from another app.',
-  'library.firstSync.loading': 'Getting your songs…',
+  'library.firstSync.loading': 'Downloading your songs…',
   'library.firstSync.failed.title': 'Your songs are not here yet',
   'library.firstSync.failed.offline':
     'Connect to the internet once to download your library. After that it works offline.',
@@ -43,7 +43,7 @@ export const libraryMessages = {
   'library.firstSync.failed.unauthorized': 'Sign in again to download your library.',
   'library.noResults.title': 'No songs found',
   'library.noResults.search': 'No title, artist or lyrics match “{text}”.',
-  'library.noResults.filters': 'No song matches with these filters on.',
+  'library.noResults.filters': 'No song matches these filters.',
   'library.noResults.import': 'Import a song',
   'library.delete.title': '{count, plural, =1 {Delete “{title}”?} other {Delete # songs?}}',
   'library.delete.bandUses':
@@ -72,6 +72,7 @@ export const libraryMessages = {
   'library.picker.source.repertoire': 'Repertoire',
   'library.picker.source.library': 'My library',
   'library.picker.empty.title': 'No songs yet',
-  'library.picker.empty.repertoire': 'The band’s repertoire is empty. Pick from your own library instead.',
+  'library.picker.empty.repertoire': 'The band’s repertoire is empty.',
+  'library.picker.empty.showLibrary': 'Pick from my library',
   'library.picker.empty.library': 'Write or import songs in the Library tab, then pick them here.',
 };

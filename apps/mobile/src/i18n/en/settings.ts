@@ -29,7 +29,7 @@ export const settingsMessages = {
     '{count, plural, one {# song edit that was not accepted} other {# song edits that were not accepted}}',
   'settings.deleteAccount': 'Delete account',
   'settings.deleteAccount.intro': 'This deletes {email} for good. It cannot be undone.',
-  'settings.deleteAccount.library.title': 'Your library is erased',
+  'settings.deleteAccount.library.title': 'Your library is deleted',
   'settings.deleteAccount.library.message':
     'Your songs, notes and personal setlists are deleted. Export them first to keep a copy.',
   'settings.deleteAccount.bands.title': 'Bands you own are deleted',

@@ -13,12 +13,12 @@ export const authMessages: typeof englishMessages = {
   'auth.code.hint': 'Ele vale por 10 minutos. Não chegou? Olhe na caixa de spam.',
   'auth.code.incomplete': 'O código tem {length, number} letras e números',
   'auth.code.paste': 'Colar código',
-  'auth.code.notInClipboard': 'Copie antes o código do e-mail',
+  'auth.code.notInClipboard': 'Primeiro copie o código do e-mail',
   'auth.code.submit': 'Entrar',
   'auth.code.resend': 'Enviar novo código',
   'auth.code.resent': 'Novo código enviado. Os anteriores não valem mais.',
   'auth.error.wrongCode': 'Código incorreto. Confira o e-mail mais recente e tente de novo.',
-  'auth.error.expiredCode': 'O código expirou ou teve tentativas demais. Peça um novo.',
+  'auth.error.expiredCode': 'O código expirou ou houve tentativas demais. Peça um novo.',
   'auth.error.rateLimited':
     'Muitas tentativas. Espere {minuteCount, plural, =0 {um instante} one {# minuto} other {# minutos}} e tente de novo.',
   'auth.error.offline': 'Sem conexão. Confira a internet e tente de novo.',
@@ -26,7 +26,7 @@ export const authMessages: typeof englishMessages = {
   'auth.error.server': 'Algo deu errado do nosso lado. Tente de novo.',
   'auth.name': 'Seu nome',
   'auth.name.title': 'Como podemos chamar você?',
-  'auth.name.hint': 'Quem toca com você vê este nome, nunca o seu e-mail.',
+  'auth.name.hint': 'É assim que a banda vê você. Seu e-mail não aparece para ninguém.',
   'auth.expired.title': 'Entre de novo',
   'auth.expired.message':
     'Seu acesso expirou. Suas músicas e alterações estão guardadas neste celular e sincronizam assim que você entrar.',

@@ -6,7 +6,6 @@ export const commonMessages: typeof englishMessages = {
   'common.cancel': 'Cancelar',
   'common.close': 'Fechar',
   'common.continue': 'Continuar',
-  'common.copy': 'Copiar',
   'common.create': 'Criar',
   'common.delete': 'Excluir',
   'common.done': 'Concluir',

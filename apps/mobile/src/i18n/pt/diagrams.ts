@@ -11,7 +11,7 @@ export const diagramsMessages: typeof englishMessages = {
   'diagrams.nextShape': 'Próxima posição',
   'diagrams.shapePosition': 'Posição {position} de {count}',
   'diagrams.noShape.title': 'Sem posição para este acorde',
-  'diagrams.noShape.message': 'As notas não cabem em uma mão neste instrumento.',
+  'diagrams.noShape.message': 'Não dá para montar este acorde neste instrumento.',
   'diagrams.noShape.showPiano': 'Ver no teclado',
   'diagrams.description.mutedString': 'Corda {string}: não toque.',
   'diagrams.description.openString': 'Corda {string}: solta.',

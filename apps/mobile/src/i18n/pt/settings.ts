@@ -14,11 +14,11 @@ export const settingsMessages: typeof englishMessages = {
   'settings.theme.system': 'Sistema',
   'settings.theme.light': 'Claro',
   'settings.theme.dark': 'Escuro',
-  'settings.accidentals': 'Acidentes padrão',
+  'settings.accidentals': 'Sustenidos ou bemóis',
   'settings.accidentals.hint': 'Usados ao mudar o tom. Tons com bemol sempre usam bemóis.',
   'settings.accidentals.sharps': 'Sustenidos',
   'settings.accidentals.flats': 'Bemóis',
-  'settings.signOut': 'Sair',
+  'settings.signOut': 'Sair da conta',
   'settings.signOut.title': 'Sair da conta?',
   'settings.signOut.message':
     'Suas músicas ficam na sua conta e saem deste celular. Para entrar de novo, você vai precisar de internet.',
@@ -33,7 +33,7 @@ export const settingsMessages: typeof englishMessages = {
     '{count, plural, =0 {0 edições de música não aceitas} one {# edição de música não aceita} other {# edições de música não aceitas}}',
   'settings.deleteAccount': 'Excluir conta',
   'settings.deleteAccount.intro': 'A conta {email} será excluída para sempre. Não dá para desfazer.',
-  'settings.deleteAccount.library.title': 'Sua biblioteca é apagada',
+  'settings.deleteAccount.library.title': 'Sua biblioteca é excluída',
   'settings.deleteAccount.library.message':
     'Suas músicas, anotações e setlists pessoais são excluídos. Exporte antes para guardar uma cópia.',
   'settings.deleteAccount.bands.title': 'As bandas que você criou são excluídas',

@@ -1,8 +1,6 @@
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 
-import { useTranslate } from '../../../i18n/use-translate.ts';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { NoSongsFound } from '../../library/NoSongsFound.tsx';
 import { PagedList } from '../../library/PagedList.tsx';
 import type { SongSummary } from '../../library/song-list-queries.ts';
 import { SongListRow } from '../../library/SongListRow.tsx';
@@ -19,7 +17,6 @@ interface RequestResultsProps {
 
 /** Lists the own and shared songs that match. A song of the queue is requested in the key that it has there. */
 export function RequestResults({ searchText, queue, onItemPress }: RequestResultsProps): ReactElement {
-  const translate = useTranslate();
   const getItemLabels = useItemLabels(queue);
   const pagedRows = useSongList({ searchText, includesSharedSongs: true });
 
@@ -34,14 +31,7 @@ export function RequestResults({ searchText, queue, onItemPress }: RequestResult
     <PagedList
       pagedRows={pagedRows}
       renderItem={renderSong}
-      emptyState={
-        <EmptyState
-          icon={Search}
-          tone="neutral"
-          title={translate('session.request.notFound.title')}
-          message={translate('session.request.notFound.message')}
-        />
-      }
+      emptyState={<NoSongsFound searchText={searchText} />}
     />
   );
 }
