@@ -6,9 +6,11 @@ import { useTheme } from './theme.ts';
 import { AVATAR_COLORS, FONT_FAMILIES, RADIUS, SPACING, type ColorName } from './tokens.ts';
 
 const MAX_STACK_LENGTH = 4;
+const HASH_BASE = 33;
+const HASH_MODULUS = 1009;
 
 function getAvatarFill(name: string): string | undefined {
-  const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = [...name].reduce((value, character) => (value * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS, 0);
   return AVATAR_COLORS.fills[hash % AVATAR_COLORS.fills.length];
 }
 

@@ -25,7 +25,7 @@ export function KeyBadge({ keyName }: { keyName: string | null | undefined }): R
   if (!keyName) return <IconBadge icon={Music} tone="neutral" />;
   return (
     <View style={[styles.badge, { backgroundColor: colors.accentMuted }]}>
-      <Text preset="chord" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+      <Text preset="chord" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={keyName.length > 2 && styles.longKey}>
         {keyName}
       </Text>
     </View>
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.badge,
   },
+  longKey: { fontSize: 14 },
 });

@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
 import { RADIUS, SPACING, TONE_COLORS, type Tone } from './tokens.ts';
+
+/** In a shorter window the graphic would push the buttons off the screen. */
+const MIN_HEIGHT_FOR_GRAPHIC = 660;
 
 interface EmptyStateProps {
   title: string;
@@ -29,6 +32,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
+  const hasRoomForGraphic = useWindowDimensions().height >= MIN_HEIGHT_FOR_GRAPHIC;
   const graphic = illustration ?? (icon && <Icon icon={icon} size={40} color={content} />);
   const diameter = illustration ? 188 : 104;
   return (
@@ -38,7 +42,7 @@ export function EmptyState({
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >
-      {graphic ? (
+      {graphic && hasRoomForGraphic ? (
         <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor: colors[fill] }]}>
           {graphic}
         </View>

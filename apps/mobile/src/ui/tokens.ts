@@ -54,7 +54,7 @@ export type Tone = keyof typeof TONE_COLORS;
 /** Each fill keeps a contrast above 4.5 with `text`, in both themes. */
 export const AVATAR_COLORS = {
   text: '#FFFFFF',
-  fills: ['#8A4A9E', '#24706F', '#A8531A', '#3A5BA9', '#A63A5B', '#55702A'],
+  fills: ['#55702A', '#A63A5B', '#24706F', '#8A4A9E', '#A8531A', '#3A5BA9'],
 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;

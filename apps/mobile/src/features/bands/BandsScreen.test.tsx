@@ -149,7 +149,7 @@ describe('Band settings', () => {
     const { user, server } = await renderBands(`/bands/${joinedBand.id}/settings`);
 
     await user.press(await findButton('Leave band'));
-    await screen.findByRole('heading', { name: 'Leave South?' });
+    await screen.findByRole('heading', { name: 'Leave “South”?' });
     await user.press(await findButton('Leave band'));
 
     expect(await findButton(/North.*Owner/)).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -19,18 +19,14 @@ const G_MAJOR_FINGERING: Fingering = {
   ],
 };
 
-/** In a shorter window the illustration would push the buttons off the screen. */
-const MIN_ILLUSTRATED_HEIGHT = 660;
-
 export function EmptyLibrary(): ReactElement {
   const translate = useTranslate();
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <EmptyState
       title={translate('library.empty.title')}
       message={translate('library.empty.message')}
       illustration={
-        hasIllustration && (
+        (
           <View aria-hidden>
             <FretboardDiagram fingering={G_MAJOR_FINGERING} width={124} />
           </View>

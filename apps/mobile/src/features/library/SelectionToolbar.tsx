@@ -9,14 +9,14 @@ import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, RADIUS, SPACING } from '../.
 import { Touchable } from '../../ui/Touchable.tsx';
 import { SONG_ACTIONS, type SongActionName } from './use-song-actions.ts';
 
-export const SELECTION_TOOLBAR_HEIGHT = 60;
+const TOOLBAR_HEIGHT = 60;
 
 interface SelectionToolbarProps {
   isDisabled: boolean;
   onAction: (name: SongActionName) => void;
 }
 
-/** Floats over the bottom of its parent. */
+/** Overlaps the end of the list before it by half of its height, so that no row shows under it. */
 export function SelectionToolbar({ isDisabled, onAction }: SelectionToolbarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -50,10 +50,9 @@ export function SelectionToolbar({ isDisabled, onAction }: SelectionToolbarProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    bottom: SPACING.md,
+    marginTop: -TOOLBAR_HEIGHT / 2,
+    marginBottom: SPACING.md,
+    marginHorizontal: -SPACING.sm,
     flexDirection: 'row',
     paddingHorizontal: SPACING.sm,
     borderWidth: 1,
@@ -64,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   action: {
     flex: 1,
-    minHeight: SELECTION_TOOLBAR_HEIGHT,
+    minHeight: TOOLBAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

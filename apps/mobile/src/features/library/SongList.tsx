@@ -8,7 +8,6 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { PagedList, type PagedListHandle } from './PagedList.tsx';
-import { SELECTION_TOOLBAR_HEIGHT } from './SelectionToolbar.tsx';
 import type { SongSummary } from './song-list-queries.ts';
 import { SongActionSheets } from './SongActionSheets.tsx';
 import { SongListRow } from './SongListRow.tsx';
@@ -67,7 +66,7 @@ export function SongList({ songList, emptyState, hidesArtist, selectMode }: Song
     <>
       <PagedList
         ref={listRef}
-        bottomPadding={selectMode?.isActive ? SELECTION_TOOLBAR_HEIGHT + SPACING.md : 0}
+        bottomPadding={selectMode?.isActive ? SPACING.lg : 0}
         pagedRows={songList}
         renderItem={renderSong}
         emptyState={emptyState}

@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
-import { joinLabels } from './setlist-labels.ts';
+import { joinLabels, preventLineBreaks } from './setlist-labels.ts';
 import type { SetlistSummary } from './setlist-queries.ts';
 import { needsYear } from './setlist-schedule.ts';
 
@@ -60,7 +60,7 @@ export function SetlistListRow({
   const description = joinLabels(
     translate(`setlists.kind.${setlist.kind}`),
     !hidesBand && (setlist.bandName ?? translate('setlists.personal')),
-    translate('common.songCount', { count: setlist.songCount }),
+    preventLineBreaks(translate('common.songCount', { count: setlist.songCount })),
   );
   return (
     <ListRow

@@ -35,6 +35,7 @@ export function SetlistLoader({ children }: SetlistLoaderProps): ReactElement {
         message={translate('setlists.unavailable.message')}
       >
         <Button
+          variant="muted"
           label={translate('setlists.unavailable.action')}
           onPress={() => router.dismissTo('/setlists')}
         />

@@ -36,11 +36,11 @@ export function SetlistsScreen(): ReactElement {
   const chips = bands.length > 0 ? [...fixedChips, ...bandChips] : [];
   // The selected band can disappear in a sync.
   const filter = chips.find(({ bandId }) => bandId === selectedFilter)?.bandId;
+  const setlists = query.data?.filter(({ bandId }) => filter === undefined || bandId === filter);
   const openNewSetlist = (): void => router.push(getNewSetlistHref(filter));
 
   function renderContent(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    const setlists = query.data?.filter(({ bandId }) => filter === undefined || bandId === filter);
     if (setlists?.length) return <ScheduleList key={String(filter)} setlists={setlists} />;
     if (!setlists || isFirstSyncRunning) return <LoadingState />;
 
@@ -64,7 +64,7 @@ export function SetlistsScreen(): ReactElement {
           actions={
             <IconButton
               icon={Plus}
-              variant="filled"
+              variant={setlists?.length === 0 ? 'muted' : 'filled'}
               label={translate('setlists.new')}
               onPress={openNewSetlist}
             />

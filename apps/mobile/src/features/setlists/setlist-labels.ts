@@ -11,6 +11,10 @@ export function joinLabels(...labels: (string | false | null | undefined)[]): st
   return labels.filter(Boolean).join(LABEL_SEPARATOR);
 }
 
+export function preventLineBreaks(label: string): string {
+  return label.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 export function getEntryTitle(entry: SetlistEntry, translate: Translate): string {
   if (entry.kind === 'heading') return entry.title;
   return (
@@ -37,7 +41,7 @@ export function useTimingFormatters(): TimingFormatters {
 
   function formatSummary(timing: Timing): string {
     const labels = [translate('common.songCount', { count: timing.songCount }), formatTotal(timing)];
-    return joinLabels(...labels.map((label) => label?.replaceAll(' ', NO_BREAK_SPACE)));
+    return joinLabels(...labels.map((label) => label && preventLineBreaks(label)));
   }
 
   return { formatTotal, formatSummary };

@@ -1,4 +1,4 @@
-import Heading from 'lucide-react-native/icons/heading';
+import ListTree from 'lucide-react-native/icons/list-tree';
 import Music from 'lucide-react-native/icons/music';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
@@ -50,7 +50,7 @@ export function AddItemSheets({ setlist, step, onStepChange, onAdded }: AddItemS
             onPress: () => onStepChange('songs'),
           },
           {
-            icon: Heading,
+            icon: ListTree,
             label: translate('setlists.add.heading'),
             description: translate('setlists.add.headingDescription'),
             onPress: () => setHeadingRequest(buildNewSetRequest(setlist.entries.length)),

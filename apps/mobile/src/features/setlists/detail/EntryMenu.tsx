@@ -5,7 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
-import Heading from 'lucide-react-native/icons/heading';
+import ListTree from 'lucide-react-native/icons/list-tree';
 import Music from 'lucide-react-native/icons/music';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -71,7 +71,7 @@ export function EntryMenu({ setlist, entry, onKeyPress, onClose }: EntryMenuProp
         onPress: () => setNoteEntry(songEntry),
       },
       {
-        icon: Heading,
+        icon: ListTree,
         label: translate('setlists.item.addHeadingAbove'),
         onPress: () => setHeadingRequest(buildNewSetRequest(index)),
       },

@@ -52,21 +52,20 @@ export function SetlistMenu({ setlist, ...menuProps }: SetlistMenuProps): ReactE
       label: translate('setlists.duplicate'),
       onPress: () => router.push(`/setlists/${setlist.id}/duplicate`),
     },
-  ];
-  if (canDelete) {
-    actions.push({
+    {
       icon: Trash,
       label: translate('setlists.delete.action'),
+      description: canDelete ? undefined : translate('setlists.delete.notAllowed'),
       isDestructive: true,
+      isDisabled: !canDelete,
       onPress: deleteSetlist,
-    });
-  }
+    },
+  ];
 
   return (
     <ActionMenu
       {...menuProps}
       title={setlist.name}
-      subtitle={canDelete ? undefined : translate('setlists.delete.notAllowed')}
       actions={actions}
     />
   );
