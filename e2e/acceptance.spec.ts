@@ -175,12 +175,12 @@ test('7. opposite votes cancel out, and a second tap makes a vote neutral', asyn
 
   await voteAgainstButton.click();
   await expectRepertoire([anaPage, brunoPage], ['Rain Road: 0']);
-  await expect(voteAgainstButton).toHaveAttribute('aria-selected', 'true');
+  await expect(voteAgainstButton).toHaveAttribute('aria-pressed', 'true');
 
   await voteAgainstButton.click();
   await expectRepertoire([anaPage, brunoPage], ['Rain Road: 1']);
-  await expect(voteAgainstButton).toHaveAttribute('aria-selected', 'false');
-  await expect(getButton(brunoPage, 'Vote for Rain Road')).toHaveAttribute('aria-selected', 'false');
+  await expect(voteAgainstButton).toHaveAttribute('aria-pressed', 'false');
+  await expect(getButton(brunoPage, 'Vote for Rain Road')).toHaveAttribute('aria-pressed', 'false');
 });
 
 test('8. sorting by most votes orders equal scores by title', async ({ ana, bruno, openDevice }) => {

@@ -125,7 +125,7 @@ defineScreenshots('pickers', {}, async ({ page, device, account, translate, capt
   await tapButton(translate('setlists.add.songs'));
   await page.getByText(translate('library.picker.empty.repertoire')).waitFor();
   await captureScreen('song-picker-empty');
-  await page.getByRole('radio', { name: translate('library.picker.source.library') }).tap();
+  await tapButton(translate('library.picker.empty.showLibrary'));
   await page.getByRole('checkbox', { name: 'Borrowed Suit' }).tap();
   await captureScreen('song-picker');
 });

@@ -144,6 +144,11 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   const joinButton = page.getByRole('button', { name: translate('session.live.with', { name: 'Bruno' }) });
   await joinButton.waitFor();
   await captureScreen('live-offer');
+  await page.getByRole('tab', { name: translate('common.tab.bands') }).tap();
+  await page.getByRole('button', { name: /^North/ }).tap();
+  await page.getByRole('heading', { name: 'North' }).waitFor();
+  await captureScreen('live-band');
+  await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
   await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
   await page
     .getByRole('button', { name: /^Harbor Festival/ })

@@ -86,6 +86,10 @@ defineScreenshots(
     await page.getByText(translate('sheet.removed.title')).waitFor();
     await captureScreen('removed');
 
+    const title = 'Beira de Estrada';
+    const tablatureSongId = await seedSong(account, { title, originalKey: 'E', body: readDemoSheet(title) });
+    await captureSong(tablatureSongId, title, 'tablature');
+
     await device.restartApp(`/songs/${await seedSong(account)}`);
     await page.getByRole('button', { name: translate('sheet.display') }).click();
     await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).click();

@@ -22,7 +22,7 @@ const MAIN_SCREEN_DEVICES = [
   { size: 'small', language: 'pt' },
   { size: 'tablet', language: 'en' },
 ] as const;
-const HOME_INDICATOR_STYLE = `html::after {
+const HOME_INDICATOR_STYLE = `#root::after {
   content: ''; position: fixed; z-index: 99999; bottom: 8px; left: calc(50% - 67px);
   width: 134px; height: 5px; border-radius: 3px; background: gray;
 }`;
@@ -56,6 +56,7 @@ function isVariantSelected(variantParts: string[]) {
 /**
  * Runs `runScenario` once per device. In `<feature>.screens.ts`, each `captureScreen(stateName)` writes
  * `screenshots/<feature>/<stateName>.<size>-<language>-<theme>.png`.
+ * With `CHECK_ACCESSIBILITY` set, a serious accessibility violation in a captured state fails its scenario.
  */
 export function defineScreenshots(
   title: string,

@@ -10,7 +10,10 @@ const HASH_BASE = 33;
 const HASH_MODULUS = 1009;
 
 function getAvatarFill(name: string): string | undefined {
-  const hash = [...name].reduce((value, character) => (value * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS, 0);
+  const hash = [...name].reduce(
+    (value, character) => (value * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
   return AVATAR_COLORS.fills[hash % AVATAR_COLORS.fills.length];
 }
 

@@ -25,7 +25,12 @@ export function KeyBadge({ keyName }: { keyName: string | null | undefined }): R
   if (!keyName) return <IconBadge icon={Music} tone="neutral" />;
   return (
     <View style={[styles.badge, { backgroundColor: colors.accentMuted }]}>
-      <Text preset="chord" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={keyName.length > 2 && styles.longKey}>
+      <Text
+        preset="chord"
+        color="accent"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={keyName.length > 2 && styles.longKey}
+      >
         {keyName}
       </Text>
     </View>

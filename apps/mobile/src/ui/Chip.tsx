@@ -53,7 +53,7 @@ export function Chip({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-selected={isSelected}
+      isSelected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.target}

@@ -43,7 +43,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      isSelected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}

@@ -26,11 +26,9 @@ export function EmptyLibrary(): ReactElement {
       title={translate('library.empty.title')}
       message={translate('library.empty.message')}
       illustration={
-        (
-          <View aria-hidden>
-            <FretboardDiagram fingering={G_MAJOR_FINGERING} width={124} />
-          </View>
-        )
+        <View aria-hidden>
+          <FretboardDiagram fingering={G_MAJOR_FINGERING} width={124} />
+        </View>
       }
     >
       <Button

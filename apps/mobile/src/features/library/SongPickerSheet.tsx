@@ -64,7 +64,11 @@ function SongPicker({
         message={translate(`library.picker.empty.${source}`)}
       >
         {source === 'repertoire' && (
-          <Button variant="muted" label={translate('library.picker.empty.showLibrary')} onPress={() => setSource('library')} />
+          <Button
+            variant="muted"
+            label={translate('library.picker.empty.showLibrary')}
+            onPress={() => setSource('library')}
+          />
         )}
       </EmptyState>
     ) : (

@@ -35,7 +35,7 @@ export function VoteControl({ entry, onVote }: VoteControlProps): ReactElement {
     return (
       <Touchable
         aria-label={translate(`repertoire.vote.${direction}`, { title: entry.title })}
-        aria-selected={isSelected}
+        isSelected={isSelected}
         disabled={isEntryRemoved}
         onPress={() => {
           onVote();

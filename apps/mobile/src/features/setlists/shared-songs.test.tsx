@@ -49,7 +49,9 @@ describe('a band setlist', () => {
     await pressButton('More options');
     await screen.findByRole('button', { name: 'Duplicate' });
 
-    expect(screen.queryByRole('button', { name: /^Delete setlist/, disabled: false }) !== null).toBe(expected);
+    expect(screen.queryByRole('button', { name: /^Delete setlist/, disabled: false }) !== null).toBe(
+      expected,
+    );
   });
 
   test('shows the loss of access while it is open', async () => {

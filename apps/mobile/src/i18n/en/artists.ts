@@ -9,7 +9,8 @@ export const artistsMessages = {
   'artists.rename.title': 'Rename artist',
   'artists.rename.hint': 'Using another artist’s name merges the two.',
   'artists.delete.title': 'Delete “{name}”?',
-  'artists.delete.message': '{count, plural, =0 {This artist has no songs.} one {Their song stays in your library, with no artist.} other {Their # songs stay in your library, with no artist.}}',
+  'artists.delete.message':
+    '{count, plural, =0 {This artist has no songs.} one {Their song stays in your library, with no artist.} other {Their # songs stay in your library, with no artist.}}',
   'artists.empty.title': 'No artists yet',
   'artists.empty.message': 'Add one here, or name the artist when you write or import a song.',
   'artists.noResults.title': 'No artists found',

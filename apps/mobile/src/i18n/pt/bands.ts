@@ -73,7 +73,8 @@ export const bandsMessages: typeof englishMessages = {
   'bands.leave.done': 'Você saiu da banda “{name}”',
   'bands.delete': 'Excluir banda',
   'bands.delete.title': 'Excluir “{name}”?',
-  'bands.delete.message': 'O repertório, os votos e os setlists são excluídos para todos. As músicas continuam na biblioteca de cada um. Não dá para desfazer.',
+  'bands.delete.message':
+    'O repertório, os votos e os setlists são excluídos para todos. As músicas continuam na biblioteca de cada um. Não dá para desfazer.',
   'bands.delete.hint': 'Como responsável, você não pode sair da banda, só excluí-la.',
   'bands.delete.done': 'Banda “{name}” excluída',
 };

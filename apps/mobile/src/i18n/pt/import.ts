@@ -44,9 +44,11 @@ export const importMessages: typeof englishMessages = {
   'import.web.noSheet': 'Não há cifra nesta página. Abra a página de uma música e tente de novo.',
   'import.web.failed.title': 'A página não abriu',
   'import.web.failed.message': 'Confira sua conexão e o endereço.',
-  'import.share.hint': 'No WhatsApp ou em outro app, toque em Compartilhar para mandar um texto, link ou arquivo para cá.',
+  'import.share.hint':
+    'No WhatsApp ou em outro app, toque em Compartilhar para mandar um texto, link ou arquivo para cá.',
   'import.share.missing.title': 'Não chegou nada',
-  'import.share.missing.message': 'Não foi possível abrir o que você compartilhou. Escolha o arquivo aqui, ou copie e cole o texto.',
+  'import.share.missing.message':
+    'Não foi possível abrir o que você compartilhou. Escolha o arquivo aqui, ou copie e cole o texto.',
   'import.files.title': 'Traga todas as suas cifras',
   'import.files.description':
     'Vários arquivos de uma vez, ou um ZIP: texto, Word, ChordPro, OnSong, OpenSong, OpenLyrics e backups do SongbookPro ou deste app.',

@@ -13,7 +13,8 @@ export const libraryMessages: typeof englishMessages = {
   'library.filter.key.empty': 'Nenhuma música tem tom ainda. Defina o tom ao editar uma música.',
   'library.filter.tag.title': 'Filtrar por tag',
   'library.filter.tag.selected': 'Tag {tag}',
-  'library.filter.tag.empty': 'Nenhuma tag ainda. As tags agrupam músicas por estilo ou ocasião. Toque em Selecionar para pôr tags em várias de uma vez.',
+  'library.filter.tag.empty':
+    'Nenhuma tag ainda. As tags agrupam músicas por estilo ou ocasião. Toque em Selecionar para pôr tags em várias de uma vez.',
   'library.filter.clear': 'Limpar',
   'library.filter.clearAll': 'Limpar filtros',
   'library.sort': 'Ordenar por',

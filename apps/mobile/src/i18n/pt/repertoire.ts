@@ -27,7 +27,8 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.remove.song': 'Remover {title}',
   'repertoire.remove.notAllowed': 'Só quem adicionou ou é responsável pela banda pode remover.',
   'repertoire.remove.title': 'Remover “{title}”?',
-  'repertoire.remove.message': 'Ela sai do repertório para todos e perde os votos. Continua nos setlists e na biblioteca de quem a compartilhou.',
+  'repertoire.remove.message':
+    'Ela sai do repertório para todos e perde os votos. Continua nos setlists e na biblioteca de quem a compartilhou.',
   'repertoire.removedSong': 'Música removida',
   'repertoire.removedSong.reason': 'Excluída por quem compartilhou',
   'repertoire.removedSong.cleanUp': 'Limpar',

@@ -52,7 +52,8 @@ export const sessionMessages: typeof englishMessages = {
   'session.band.lead': 'Conduzir a banda',
   'session.band.leadHint': 'Todos seguem sua música, tom e rolagem',
   'session.band.takeOver': 'Assumir no lugar de {name}',
-  'session.band.leading': '{count, plural, =0 {Conduzindo} one {Conduzindo # músico} other {Conduzindo # músicos}}',
+  'session.band.leading':
+    '{count, plural, =0 {Conduzindo} one {Conduzindo # músico} other {Conduzindo # músicos}}',
   'session.band.connecting': 'Conectando à banda…',
   'session.band.followLeader': 'Seguir quem conduz',
   'session.band.follow': 'Seguir',

@@ -13,7 +13,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.section.undated': 'Sem data',
   'setlists.section.past': 'Anteriores',
   'setlists.empty.title': 'Planeje o próximo show',
-  'setlists.empty.message': 'Monte a ordem das músicas, escolha os tons e toque mesmo sem internet. Para shows, ensaios e cultos.',
+  'setlists.empty.message':
+    'Monte a ordem das músicas, escolha os tons e toque mesmo sem internet. Para shows, ensaios e cultos.',
   'setlists.empty.action': 'Criar um setlist',
   'setlists.noResults.title': 'Nenhum setlist ainda',
   'setlists.noResults.personal': 'Um setlist pessoal só aparece para você.',
@@ -35,7 +36,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.delete.notAllowed': 'Só quem criou o setlist ou é responsável pela banda pode excluir.',
   'setlists.delete.title': 'Excluir “{name}”?',
   'setlists.delete.personal': 'As músicas continuam na sua biblioteca. Não dá para desfazer.',
-  'setlists.delete.band': 'Ele some para toda a banda {bandName}. As músicas continuam na biblioteca de cada um. Não dá para desfazer.',
+  'setlists.delete.band':
+    'Ele some para toda a banda {bandName}. As músicas continuam na biblioteca de cada um. Não dá para desfazer.',
   'setlists.delete.done': 'Setlist excluído',
   'setlists.form.editTitle': 'Editar setlist',
   'setlists.form.duplicateTitle': 'Duplicar setlist',
@@ -56,7 +58,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.form.notes': 'Observações',
   'setlists.form.notesPlaceholder': 'Endereço, passagem de som, o que levar',
   'setlists.limit.setlists': 'Você chegou ao limite de {limit, number} setlists. Exclua um antigo primeiro.',
-  'setlists.limit.items': 'Nada foi adicionado. Em um setlist cabem até {limit, number} músicas, blocos e intervalos, e este {count, plural, =0 {está cheio} other {só tem espaço para mais #}}.',
+  'setlists.limit.items':
+    'Nada foi adicionado. Em um setlist cabem até {limit, number} músicas, blocos e intervalos, e este {count, plural, =0 {está cheio} other {só tem espaço para mais #}}.',
   'setlists.unavailable.message': 'Este setlist foi excluído, ou você não faz mais parte da banda.',
   'setlists.unavailable.action': 'Ir para Setlists',
   'setlists.start': 'Começar',
@@ -110,7 +113,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.remove.done': '“{title}” saiu do setlist',
   'setlists.remove.doneUntitled': 'Saiu do setlist',
   'setlists.remove.title': 'Remover “{title}”?',
-  'setlists.remove.lastReference': 'A banda só tem esta música aqui. Se ela sair, só quem a compartilhou poderá adicioná-la de novo.',
+  'setlists.remove.lastReference':
+    'A banda só tem esta música aqui. Se ela sair, só quem a compartilhou poderá adicioná-la de novo.',
   'setlists.cleanUp.message':
     '{count, plural, =0 {# músicas foram excluídas ou não são mais compartilhadas.} one {# música foi excluída ou não é mais compartilhada.} other {# músicas foram excluídas ou não são mais compartilhadas.}}',
   'setlists.cleanUp.action': 'Limpar',

@@ -36,7 +36,8 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.originalKey': 'Tom original',
   'sheet.originalKey.question': 'Qual é o tom original?',
   'sheet.originalKey.ownHint': 'Os graus são contados a partir do tom. Ele fica salvo na música.',
-  'sheet.originalKey.sharedHint': 'Os graus são contados a partir do tom, e quem criou a cifra não definiu um. Sua escolha fica só neste celular.',
+  'sheet.originalKey.sharedHint':
+    'Os graus são contados a partir do tom, e quem criou a cifra não definiu um. Sua escolha fica só neste celular.',
   'sheet.originalKey.set': 'Definir o tom original',
   'sheet.originalKey.mode': 'Maior ou menor',
   'sheet.originalKey.major': 'Maior',
@@ -71,7 +72,8 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.removed.ownMessage':
     'Você excluiu “{title}”. Uma música excluída pode ser restaurada por {dayCount} dias.',
   'sheet.removed.restore': 'Restaurar música',
-  'sheet.accessLost.message': 'Esta música não está em nenhuma das suas bandas. Peça para compartilharem de novo.',
+  'sheet.accessLost.message':
+    'Esta música não está em nenhuma das suas bandas. Peça para compartilharem de novo.',
   'sheet.downloading': 'Baixando suas músicas…',
   'sheet.goToLibrary': 'Ir para a Biblioteca',
   'sheet.settings.noCapoHint': 'Mostra os acordes como soam, mesmo em cifras com capotraste',

@@ -62,11 +62,5 @@ export function SetlistMenu({ setlist, ...menuProps }: SetlistMenuProps): ReactE
     },
   ];
 
-  return (
-    <ActionMenu
-      {...menuProps}
-      title={setlist.name}
-      actions={actions}
-    />
-  );
+  return <ActionMenu {...menuProps} title={setlist.name} actions={actions} />;
 }
