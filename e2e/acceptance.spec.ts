@@ -241,7 +241,7 @@ test('10. only the owner can delete a band, which disappears for both and leaves
     await getButton(page, /^North/).click();
     await getButton(page, 'Band settings').click();
   }
-  await expect(getButton(brunoPage, 'Leave band')).toBeVisible();
+  await expect(getButton(brunoPage, /^Leave band/)).toBeVisible();
   await expect(getButton(brunoPage, /Delete/)).toHaveCount(0);
 
   await getButton(anaPage, 'Delete band').click();

@@ -67,7 +67,7 @@ test.describe('no serious accessibility violation in', () => {
       account: await signInAccount(server, DEMO_EMAIL),
       path: '/settings',
     });
-    await expectAccessibleScreen(page, /^Change your name/);
+    await expectAccessibleScreen(page, /^Ana/);
 
     await page.getByRole('tab', { name: 'Bands' }).tap();
     await expectAccessibleScreen(page, /^North/);

@@ -87,7 +87,7 @@ test('a leader and two followers stay together through a song change, a key chan
     await getButton(leader, 'Options').tap();
     await leader.getByRole('switch', { name: /Lead the band/ }).tap();
     await getButton(leader, 'Close').tap();
-    for (const page of followers) await getButton(page, 'Join: Friday Show, Live with Ana').tap();
+    for (const page of followers) await getButton(page, 'Friday Show, Live with Ana, Join').tap();
     await expect(leader.getByText('Leading · 2 following')).toBeVisible();
   });
 
@@ -133,7 +133,7 @@ test('after a restart the app offers to resume at the same song', async ({ creat
   await expect(page.getByTestId('chord-sheet')).toHaveCount(3);
 
   await restartApp();
-  await getButton(page, 'Resume: Song 2, Friday Show').tap();
+  await getButton(page, 'Song 2, Friday Show, Resume').tap();
 
   await expect(getButton(page, '2/3, jump to a song')).toBeVisible();
 });

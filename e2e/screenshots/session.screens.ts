@@ -151,7 +151,7 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
   await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
   await page
-    .getByRole('button', { name: /^Harbor Festival/ })
+    .getByRole('button', { name: /Harbor Festival/ })
     .first()
     .tap();
   await page.getByRole('heading', { name: 'Harbor Festival' }).waitFor();

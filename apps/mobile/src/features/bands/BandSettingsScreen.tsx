@@ -88,7 +88,6 @@ function MemberSettings({ band }: { band: Band }): ReactElement {
         subtitle={translate('bands.leave.hint')}
         maxLineCount={0}
         leading={<IconBadge icon={LogOut} tone="danger" />}
-        accessibilityLabel={translate('bands.leave')}
         onPress={leaveBand}
       />
     </RowGroup>

@@ -148,7 +148,7 @@ describe('Band settings', () => {
   test('a member who leaves returns to a Bands tab without that band', async () => {
     const { user, server } = await renderBands(`/bands/${joinedBand.id}/settings`);
 
-    await user.press(await findButton('Leave band'));
+    await user.press(await findButton(/^Leave band/));
     await screen.findByRole('heading', { name: 'Leave “South”?' });
     await user.press(await findButton('Leave band'));
 

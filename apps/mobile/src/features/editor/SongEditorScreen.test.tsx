@@ -130,7 +130,7 @@ test('the body converts to inline chords', async () => {
 test('tap tempo fills in the BPM', async () => {
   const { pressButton } = await renderEditor();
   await pressButton('Tempo');
-  const pad = await screen.findByRole('button', { name: 'Tap tempo' });
+  const pad = await screen.findByRole('button', { name: /^Tap tempo/ });
 
   await fireEvent.press(pad);
   await act(() => jest.advanceTimersByTimeAsync(500));

@@ -33,7 +33,7 @@ function TapTempoPad({ onChange }: { onChange: (bpm: number) => void }): ReactEl
   }
 
   return (
-    <Touchable aria-label={translate('editor.tapTempo')} onPress={recordTap} style={styles.pad}>
+    <Touchable onPress={recordTap} style={styles.pad}>
       <Icon icon={Pointer} color="accent" />
       <Text preset="bodyStrong" color="accent">
         {translate('editor.tapTempo')}

@@ -39,7 +39,7 @@ export function OfferCard({
   return (
     <View style={[styles.card, { backgroundColor: colors[fill] }, style]}>
       <Touchable
-        aria-label={`${action.label}: ${title}, ${subtitle}`}
+        aria-label={`${title}, ${subtitle}, ${action.label}`}
         onPress={() => action.onPress()}
         style={[styles.button, dismissAction && styles.buttonBeforeDismiss]}
       >

@@ -171,7 +171,7 @@ describe('exit and resume', () => {
 
     await unmount();
     await renderApp({ services });
-    await pressButton('Resume: Slow River, Harbor Festival');
+    await pressButton('Slow River, Harbor Festival, Resume');
 
     expect(await findTitle('Slow River · B')).toBeOnTheScreen();
   });
@@ -184,7 +184,7 @@ describe('exit and resume', () => {
     await screen.findByRole('tab', { name: 'Library' });
     await advanceTime(100);
 
-    expect(screen.queryByRole('button', { name: /^Resume/ })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Resume$/ })).not.toBeOnTheScreen();
   });
 });
 

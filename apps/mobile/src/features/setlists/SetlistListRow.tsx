@@ -54,10 +54,9 @@ export function SetlistListRow({
   ...rowProps
 }: SetlistListRowProps): ReactElement {
   const translate = useTranslate();
-  const { formatDate } = useFormatters();
   const { date } = setlist;
-  const year = date && needsYear(date, today) && date.slice(0, 4);
-  const description = joinLabels(
+  const subtitle = joinLabels(
+    date && needsYear(date, today) && date.slice(0, 4),
     translate(`setlists.kind.${setlist.kind}`),
     !hidesBand && (setlist.bandName ?? translate('setlists.personal')),
     preventLineBreaks(translate('common.songCount', { count: setlist.songCount })),
@@ -66,10 +65,9 @@ export function SetlistListRow({
     <ListRow
       {...rowProps}
       title={setlist.name}
-      subtitle={joinLabels(year, description)}
+      subtitle={subtitle}
       leading={<DateBadge date={date} />}
       value={status}
-      accessibilityLabel={joinLabels(setlist.name, date && formatDate(date, 'long'), description, status)}
     />
   );
 }

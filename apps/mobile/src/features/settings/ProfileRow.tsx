@@ -1,6 +1,7 @@
 import { LIMITS } from '@setlist/protocol';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
@@ -22,8 +23,11 @@ export function ProfileRow(): ReactElement {
         title={displayName}
         subtitle={email}
         leading={<Avatar name={displayName || email} size={52} />}
-        accessory={<Icon icon={Pencil} size={18} color="textMuted" />}
-        accessibilityLabel={`${translate('settings.profile.edit', { name: displayName })}, ${email}`}
+        accessory={
+          <View role="img" aria-label={translate('settings.profile.edit')}>
+            <Icon icon={Pencil} size={18} color="textMuted" />
+          </View>
+        }
         onPress={() => setIsPromptOpen(true)}
       />
       <PromptSheet

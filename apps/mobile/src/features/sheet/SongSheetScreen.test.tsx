@@ -63,7 +63,7 @@ test('a suggested capo changes the shapes and keeps the key', async () => {
 test('the sharps/flats toggle respells the chords', async () => {
   const { pressControl } = await renderSongSheet();
 
-  await pressControl('button', 'Sharps or flats: Sharps');
+  await pressControl('button', 'Sharps or flats, #/b: Sharps');
 
   await expectChords('G D/Gb Em7 C(add9)');
 });
@@ -71,7 +71,7 @@ test('the sharps/flats toggle respells the chords', async () => {
 test('in a flat key the sharps/flats toggle says why it has no effect', async () => {
   const { pressControl } = await renderSongSheet({ originalKey: 'F', body: 'F Bb C' });
 
-  await pressControl('button', 'Sharps or flats: Flats');
+  await pressControl('button', 'Sharps or flats, #/b: Flats');
 
   expect(await screen.findByText(/F is a flat key/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 export const settingsMessages = {
-  'settings.profile.edit': 'Change your name, {name}',
+  'settings.profile.edit': 'Change your name',
   'settings.section.appearance': 'Appearance',
   'settings.section.playing': 'Playing',
   'settings.section.data': 'Your songs',

@@ -8,7 +8,7 @@ export const sheetMessages = {
   'sheet.reset': 'Reset',
   'sheet.resetTo': 'Reset to {key}',
   'sheet.play': 'Play',
-  'sheet.accidentals': 'Sharps or flats',
+  'sheet.accidentals': 'Sharps or flats, #/b',
   'sheet.accidentals.sharps': 'Sharps',
   'sheet.accidentals.flats': 'Flats',
   'sheet.accidentals.forced': '{key} is a flat key, so its chords are always written with flats.',

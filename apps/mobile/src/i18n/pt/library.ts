@@ -31,7 +31,7 @@ export const libraryMessages: typeof englishMessages = {
   'library.select.count':
     '{count, plural, =0 {Nenhuma selecionada} one {# selecionada} other {# selecionadas}}',
   'library.select.setlist': 'Setlist',
-  'library.select.band': 'Banda',
+  'library.select.band': 'Repertório',
   'library.addToSetlist': 'Adicionar ao setlist',
   'library.addToBand': 'Adicionar ao repertório',
   'library.empty.title': 'Adicione sua primeira música',

@@ -1,7 +1,7 @@
 import type { settingsMessages as englishMessages } from '../en/settings.ts';
 
 export const settingsMessages: typeof englishMessages = {
-  'settings.profile.edit': 'Alterar seu nome, {name}',
+  'settings.profile.edit': 'Alterar seu nome',
   'settings.section.appearance': 'Aparência',
   'settings.section.playing': 'Para tocar',
   'settings.section.data': 'Suas músicas',

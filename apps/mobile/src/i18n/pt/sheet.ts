@@ -10,7 +10,7 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.reset': 'Restaurar',
   'sheet.resetTo': 'Voltar para {key}',
   'sheet.play': 'Tocar',
-  'sheet.accidentals': 'Sustenidos ou bemóis',
+  'sheet.accidentals': 'Sustenidos ou bemóis, #/b',
   'sheet.accidentals.sharps': 'Sustenidos',
   'sheet.accidentals.flats': 'Bemóis',
   'sheet.accidentals.forced': 'O tom de {key} tem bemóis, então os acordes sempre usam bemóis.',

@@ -86,7 +86,7 @@ test('one tap on the tabs joins a led rehearsal at its song', async () => {
     target: { bandId: band.id, setlistId: null },
     position: { itemId: songs[2].id, songId: songs[2].id, semitones: 0 },
   });
-  await pressButton('Join: Rehearsal · North, Live with Bruno');
+  await pressButton('Rehearsal · North, Live with Bruno, Join');
 
   expect(await findTitle('Winter Radio · D')).toBeOnTheScreen();
 });

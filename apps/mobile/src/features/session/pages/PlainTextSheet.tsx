@@ -30,7 +30,7 @@ export function PlainTextSheet({ body, fontSize, pace, controls }: PlainTextShee
   const lineScale = useMemo(() => buildPlainTextScale(body, lineHeight), [body, lineHeight]);
   const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, pace);
   return (
-    <Animated.ScrollView {...scrollViewProps} ref={scrollRef}>
+    <Animated.ScrollView tabIndex={0} {...scrollViewProps} ref={scrollRef}>
       <Banner message={translate('session.plainText')} style={styles.banner} />
       <Text preset="monospace" style={{ fontSize: textSize, lineHeight }}>
         {body}

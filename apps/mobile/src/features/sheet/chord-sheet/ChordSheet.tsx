@@ -103,7 +103,13 @@ export function ChordSheet({
     viewportOffset + WINDOW_STEP + windowHeight + overscan,
   );
   return (
-    <Animated.ScrollView testID="chord-sheet" {...scrollViewProps} ref={scrollRef} onScroll={scrollHandler}>
+    <Animated.ScrollView
+      testID="chord-sheet"
+      tabIndex={0}
+      {...scrollViewProps}
+      ref={scrollRef}
+      onScroll={scrollHandler}
+    >
       {header}
       <View
         onLayout={handleRowsLayout}
