@@ -10,7 +10,9 @@ export type * from './display/types.ts';
 export { detectKey } from './key/detect-key.ts';
 export {
   getDiatonicChords,
+  getRelativeMajorKey,
   getSemitonesBetweenKeys,
+  getShortestShift,
   getWrittenKey,
   isFlatKey,
   listKeys,

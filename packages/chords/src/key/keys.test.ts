@@ -1,5 +1,6 @@
 import {
   getDiatonicChords,
+  getRelativeMajorKey,
   getSemitonesBetweenKeys,
   getWrittenKey,
   isFlatKey,
@@ -83,4 +84,12 @@ test.each([
   ['F#', -1, 'G'],
 ])('%s with writtenCapoFret %i is written in %s', (key, fret, expected) => {
   expect(getWrittenKey(key, fret)).toBe(expected);
+});
+
+test.each([
+  ['G', 'G'],
+  ['Em', 'G'],
+  ['Ebm', 'Gb'],
+])('the relative major of %s is %s', (key, expected) => {
+  expect(getRelativeMajorKey(key)).toBe(expected);
 });

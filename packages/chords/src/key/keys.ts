@@ -26,10 +26,21 @@ export function listKeys(mode: KeyMode, preferFlats = false): string[] {
   return Array.from({ length: 12 }, (_, tonic) => getKeyName(tonic, mode, preferFlats));
 }
 
+/** Returns the shift from -5 to 6 that gives the same key as `semitones`. */
+export function getShortestShift(semitones: number): number {
+  const upwardShift = getPitchClass(semitones);
+  return upwardShift > 6 ? upwardShift - 12 : upwardShift;
+}
+
 /** Returns the shortest shift, from -5 to 6, from the tonic of `fromKey` to the tonic of `toKey`. */
 export function getSemitonesBetweenKeys(fromKey: string, toKey: string): number {
-  const semitones = getPitchClass(requireKey(toKey).tonic - requireKey(fromKey).tonic);
-  return semitones > 6 ? semitones - 12 : semitones;
+  return getShortestShift(requireKey(toKey).tonic - requireKey(fromKey).tonic);
+}
+
+/** Returns the major key that has the notes of `key`: C for both C and Am. */
+export function getRelativeMajorKey(key: string): string {
+  const { name, tonic, mode } = requireKey(key);
+  return mode === 'major' ? name : getKeyName(tonic + 3, 'major', isFlatKey(name));
 }
 
 /** Returns the symbols of the seven triads of `key`: G, Am, Bm, C, D, Em and F#dim for G. */

@@ -1,6 +1,6 @@
 import {
   detectKey,
-  getPitchClass,
+  getRelativeMajorKey,
   getSemitonesBetweenKeys,
   getWrittenKey,
   listChords,
@@ -25,15 +25,14 @@ function detectBodyKey(body: string): string | undefined {
   return detectKey(listChords(parseSheet(body)));
 }
 
-/** Returns the pitch class of the major key that has the notes of `key`: 0 for both C and Am. */
-function getMajorTonic(key: string): number {
-  return getPitchClass(getSemitonesBetweenKeys(key.endsWith('m') ? 'Am' : 'C', key));
-}
-
 /** Returns `expectedKey`, unless the chords of `body` are in `alternativeKey` or its relative key. */
 export function chooseWrittenKey(body: string, expectedKey: string, alternativeKey: string): string {
   const detectedKey = detectBodyKey(body) ?? expectedKey;
-  return getMajorTonic(detectedKey) === getMajorTonic(alternativeKey) ? alternativeKey : expectedKey;
+  const semitones = getSemitonesBetweenKeys(
+    getRelativeMajorKey(detectedKey),
+    getRelativeMajorKey(alternativeKey),
+  );
+  return semitones === 0 ? alternativeKey : expectedKey;
 }
 
 function suggestKey(body: string, writtenCapoFret: number): ResolvedKey {

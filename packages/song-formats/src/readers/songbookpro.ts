@@ -1,4 +1,4 @@
-import { getSemitonesBetweenKeys, transposeKey } from '@setlist/chords';
+import { getShortestShift, transposeKey } from '@setlist/chords';
 import { LIMITS, sanitizeText, setlistFieldsSchema } from '@setlist/protocol';
 import { z } from 'zod';
 
@@ -107,7 +107,7 @@ function readSetItem(item: SetItemRecord, song: SongDraft | string): SetlistItem
   return {
     kind: 'song',
     song,
-    keyOverride: getSemitonesBetweenKeys('C', transposeKey('C', item.keyOfset)),
+    keyOverride: getShortestShift(item.keyOfset),
     note: shortenText(item.NotesText, LIMITS.setlistItemNoteLength) || null,
   };
 }

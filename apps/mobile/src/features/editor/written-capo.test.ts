@@ -6,6 +6,10 @@ test('a key that matches the shapes rises with the capo', () => {
   expect(getKeyAfterCapoChange({ ...G_SHAPES, originalKey: 'G' }, 3)).toBe('Bb');
 });
 
+test('the relative minor of the detected key rises with the capo', () => {
+  expect(getKeyAfterCapoChange({ ...G_SHAPES, originalKey: 'Em' }, 2)).toBe('F#m');
+});
+
 test('a sounding key that was chosen before the capo is kept', () => {
   expect(getKeyAfterCapoChange({ ...G_SHAPES, originalKey: 'Bb' }, 3)).toBe('Bb');
 });

@@ -1,7 +1,15 @@
-import { getSemitonesBetweenKeys, parseSheet, transposeKey } from '@setlist/chords';
+import { getRelativeMajorKey, getSemitonesBetweenKeys, parseSheet, transposeKey } from '@setlist/chords';
 import type { Sheet } from '@setlist/protocol';
 
 import { suggestOriginalKey } from '../sheet/suggest-original-key.ts';
+
+/** The same chords can be named for any of these keys: a body that is detected as G may be in Em. */
+function isParallelOrRelativeKey(firstKey: string, secondKey: string): boolean {
+  return (
+    getSemitonesBetweenKeys(firstKey, secondKey) === 0 ||
+    getSemitonesBetweenKeys(getRelativeMajorKey(firstKey), getRelativeMajorKey(secondKey)) === 0
+  );
+}
 
 /**
  * Returns the sounding key of `sheet` once its written capo is at `fret`. A key that matches the body moves with the
@@ -12,6 +20,6 @@ export function getKeyAfterCapoChange(
   fret: number,
 ): string | null {
   const bodyKey = suggestOriginalKey(parseSheet(body), writtenCapoFret);
-  const matchesBody = originalKey && bodyKey && getSemitonesBetweenKeys(originalKey, bodyKey) === 0;
+  const matchesBody = originalKey && bodyKey && isParallelOrRelativeKey(originalKey, bodyKey);
   return matchesBody ? transposeKey(originalKey, fret - writtenCapoFret) : originalKey;
 }

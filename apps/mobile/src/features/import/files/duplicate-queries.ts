@@ -4,16 +4,19 @@ import type { Executor } from '../../../database/database.ts';
 import { songs, type SongRow } from '../../../database/view-tables.ts';
 import { isInLibrary } from '../../library/song-list-queries.ts';
 
-export type LibrarySong = Pick<SongRow, 'id' | 'foldedTitle' | 'foldedArtistName' | 'originalKey' | 'body'>;
+export type LibrarySong = Pick<
+  SongRow,
+  'id' | 'foldedTitle' | 'foldedArtistName' | 'originalKey' | 'writtenCapoFret' | 'body'
+>;
 
 export async function listSongsByTitle(
   executor: Executor,
   userId: string,
   foldedTitles: string[],
 ): Promise<LibrarySong[]> {
-  const { id, foldedTitle, foldedArtistName, originalKey, body } = getTableColumns(songs);
+  const { id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, body } = getTableColumns(songs);
   return executor
-    .select({ id, foldedTitle, foldedArtistName, originalKey, body })
+    .select({ id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, body })
     .from(songs)
     .where(and(isInLibrary(userId), inArray(foldedTitle, foldedTitles)));
 }

@@ -1,3 +1,4 @@
+import { getRelativeMajorKey, getSemitonesBetweenKeys } from '@setlist/chords';
 import { foldText, LIMITS, type SetlistFields } from '@setlist/protocol';
 import type { SetlistDraft, SongDraft } from '@setlist/song-formats';
 
@@ -17,8 +18,8 @@ export interface SongEntry {
   song: SongDraft;
   /** The library's song that `song` duplicates. */
   existingId: string | undefined;
-  /** The `originalKey` of that song. */
-  existingKey: string | undefined;
+  /** The semitones by which `song` sounds higher than that song. */
+  semitonesAboveExisting: number;
   hasDifferentBody: boolean;
 }
 
@@ -56,6 +57,16 @@ function findDuplicate(song: SongDraft, librarySongs: readonly LibrarySong[]): L
   return artistMatches.find(hasSameBody) ?? titleMatches.find(hasSameBody) ?? artistMatches[0];
 }
 
+function getSemitonesAbove(song: SongDraft, duplicate: LibrarySong): number {
+  // Equal chords differ only by their capos, whichever key each source declares.
+  if (song.body === duplicate.body) return song.writtenCapoFret - duplicate.writtenCapoFret;
+  if (!song.originalKey || !duplicate.originalKey) return 0;
+  return getSemitonesBetweenKeys(
+    getRelativeMajorKey(duplicate.originalKey),
+    getRelativeMajorKey(song.originalKey),
+  );
+}
+
 async function buildSongEntries(
   { database, userId }: Library,
   songs: readonly SongDraft[],
@@ -72,7 +83,7 @@ async function buildSongEntries(
         key: `song:${entries.length}`,
         song,
         existingId: duplicate?.id,
-        existingKey: duplicate?.originalKey ?? undefined,
+        semitonesAboveExisting: duplicate ? getSemitonesAbove(song, duplicate) : 0,
         hasDifferentBody,
       });
     }

@@ -125,6 +125,26 @@ describe('an imported setlist', () => {
     expect((await device.readLibrary()).setlists).toMatchObject([{ items: [{ keyOverride: -3 }] }]);
   });
 
+  test.each([
+    { difference: 'the same chords under another key name', fields: { originalKey: 'D' }, expected: 2 },
+    {
+      difference: 'the relative minor as its key',
+      fields: { originalKey: 'Em', body: 'Em C G D' },
+      expected: 2,
+    },
+    {
+      difference: 'the same chords with a capo',
+      fields: { originalKey: 'Bb', writtenCapoFret: 3 },
+      expected: -1,
+    },
+  ])("keeps its pitch when the library's song has $difference", async ({ fields, expected }) => {
+    const device = await createImportDevice({ song: [buildSong(fields)] });
+
+    await device.saveReview(await device.reviewFiles(await buildBackupFile(documents)));
+
+    expect((await device.readLibrary()).setlists).toMatchObject([{ items: [{ keyOverride: expected }] }]);
+  });
+
   test('refers to the copy when its duplicate is selected', async () => {
     const librarySong = buildSong();
     const device = await createImportDevice({ song: [librarySong] });

@@ -1,4 +1,4 @@
-import { getSemitonesBetweenKeys, transposeKey } from '@setlist/chords';
+import { getShortestShift } from '@setlist/chords';
 import type { MutationInput, SetlistItem } from '@setlist/protocol';
 import { convertDraftToSongFields, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
 
@@ -18,7 +18,7 @@ export interface ImportTarget {
 }
 
 /** The library's song that each draft was saved as, or was skipped for. */
-type SavedSongs = Map<SongDraft, { id: string | undefined; originalKey: string | undefined }>;
+type SavedSongs = Map<SongDraft, { id: string | undefined; semitonesToDraft: number }>;
 
 function buildSongMutations(song: SongDraft, songId: string, artistId: string | null): MutationInput[] {
   const fields = convertDraftToSongFields(song, artistId);
@@ -27,10 +27,9 @@ function buildSongMutations(song: SongDraft, songId: string, artistId: string | 
   return [creation, { name: 'updateSongNote', songId, changes: { text: { base: '', value: song.note } } }];
 }
 
-/** Returns the override that takes a song in `savedKey` to the key that `keyOverride` gives one in `draftKey`. */
-function convertKeyOverride(keyOverride: number, draftKey?: string, savedKey?: string): number {
-  if (!draftKey || !savedKey || draftKey === savedKey) return keyOverride;
-  return getSemitonesBetweenKeys(savedKey, transposeKey(draftKey, keyOverride));
+/** Returns the shortest shift that equals `keyOverride` plus `semitones`. Adding 0 keeps `keyOverride` as it is. */
+function shiftKeyOverride(keyOverride: number, semitones: number): number {
+  return semitones === 0 ? keyOverride : getShortestShift(keyOverride + semitones);
 }
 
 /** An item whose song was neither saved nor already in the library is omitted. */
@@ -45,7 +44,7 @@ function buildSetlistMutations(
     const { song, ...itemFields } = item;
     const savedSong = savedSongs.get(song);
     if (!savedSong?.id) return [];
-    const keyOverride = convertKeyOverride(item.keyOverride, song.originalKey, savedSong.originalKey);
+    const keyOverride = shiftKeyOverride(item.keyOverride, savedSong.semitonesToDraft);
     return [{ ...itemFields, id: ids.createId(), songId: savedSong.id, keyOverride }];
   });
   return [
@@ -68,9 +67,9 @@ export async function saveImport(
   const setlistEntries = review.entries.filter((entry) => entry.kind === 'setlist');
   const isSelected = (entry: { key: string }): boolean => selectedKeys.has(entry.key);
   const savedSongs: SavedSongs = new Map(
-    songEntries.map(({ song, existingId, existingKey }) => [
+    songEntries.map(({ song, existingId, semitonesAboveExisting }) => [
       song,
-      { id: existingId, originalKey: existingKey },
+      { id: existingId, semitonesToDraft: semitonesAboveExisting },
     ]),
   );
   const savedCounts = { songCount: 0, setlistCount: 0 };
@@ -80,7 +79,7 @@ export async function saveImport(
     const { getArtistId, mutations } = await resolveArtists(chunk.map(({ song }) => song.artistName));
     for (const { song } of chunk) {
       const songId = ids.createId();
-      savedSongs.set(song, { id: songId, originalKey: song.originalKey });
+      savedSongs.set(song, { id: songId, semitonesToDraft: 0 });
       mutations.push(...buildSongMutations(song, songId, getArtistId(song.artistName)));
     }
     await commitMutations(mutations);
