@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -6,4 +6,14 @@ export async function pressButton(name: string | RegExp) {
 
 export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Delivers two presses with no timer between them, as a busy JavaScript thread receives a double tap. */
+export async function doublePressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  const event = { currentTarget: button, target: button, nativeEvent: {} };
+  await act(async () => {
+    button.props.onClick(event);
+    button.props.onClick(event);
+  });
 }

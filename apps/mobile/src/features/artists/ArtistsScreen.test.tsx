@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildArtist, buildSong } from '../../../test/builders.ts';
+import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { doublePressButton } from '../../../test/user-actions.ts';
 
 const duplicateArtists = [buildArtist({ name: 'Trio Maré' }), buildArtist({ name: 'Trio Maré' })];
 const north = buildArtist({ name: 'North' });
@@ -98,4 +100,18 @@ test('an open artist that another device deletes shows as not found', async () =
   server.putDocument('artist', { ...north, deletedAt: Date.now() });
 
   expect(await screen.findByText('Artist not found')).toBeOnTheScreen();
+});
+
+test('a double tap on New song stores one draft', async () => {
+  const { services, unmount } = await renderSignedInApp({
+    initialUrl: `/artists/${north.id}`,
+    documents: { artist: [north] },
+  });
+  await doublePressButton('New song');
+  await screen.findByRole('button', { name: 'Save' });
+
+  await unmount();
+  await renderApp({ services });
+
+  expect(await screen.findByText(/Untitled/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { SongSource } from '@setlist/protocol';
 import type { SongDraft } from '@setlist/song-formats';
 import { useRouter } from 'expo-router';
+import { useRef } from 'react';
 
 import { useServices } from '../../services/services-context.tsx';
 import { useAccount } from '../account/account-context.ts';
@@ -17,21 +18,26 @@ interface OpenEditorOptions {
 
 /**
  * Returns a function that stores `song` as a draft of its own and opens it in the editor. After a failed write it
- * tells the user and resolves with false.
+ * tells the user and resolves with false. A call during the write, as from a double tap, does nothing.
  */
 export function useOpenEditor(): (options: OpenEditorOptions) => Promise<boolean> {
   const router = useRouter();
   const { database } = useAccount();
   const { ids } = useServices();
   const reportWriteFailure = useReportWriteFailure();
+  const isWritingRef = useRef(false);
 
   return async ({ source, song, replacesScreen = false }) => {
+    if (isWritingRef.current) return false;
+    isWritingRef.current = true;
     const draft = buildNewSongDraft(ids.createId(), source, song);
     try {
       await database.write((executor) => writeDraft(executor, draft, Date.now()));
     } catch (error) {
       reportWriteFailure(error);
       return false;
+    } finally {
+      isWritingRef.current = false;
     }
     const href = `/songs/new?draftId=${draft.songId}`;
     if (replacesScreen) router.replace(href);

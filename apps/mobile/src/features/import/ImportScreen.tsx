@@ -61,7 +61,7 @@ export function ImportScreen(): ReactElement {
             maxLineCount={0}
             leading={<IconBadge icon={icon} />}
             hasChevron
-            onPress={() => router.push(`/import/${name}`)}
+            onPress={() => router.navigate(`/import/${name}`)}
           />
         ))}
       </RowGroup>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { showToast } from '../../ui/toast.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
+import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
@@ -43,7 +43,7 @@ function ResolutionButtons({
     });
   }
 
-  const { mutate: resolveConflict, isPending } = useMutation({
+  const { mutate: resolveConflict, isPending } = useExclusiveMutation({
     mutationFn: async (resolution: Resolution) => {
       if (!(await confirmResolution(resolution))) return;
       const copy = { songId: ids.createId(), titleSuffix: translate('recovery.conflict.copySuffix') };

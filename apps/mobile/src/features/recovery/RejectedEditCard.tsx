@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
+import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
 import { deleteRejectedEdit, type RejectedEdit } from './unsent-queries.ts';
@@ -36,7 +36,7 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
     return database.write((executor) => deleteRejectedEdit(executor, edit.mutationId));
   }
 
-  const save = useMutation({
+  const save = useExclusiveMutation({
     mutationFn: async () => {
       const fields = { ...edit.fields, title };
       await sync.commitMutations([{ name: 'createSong', songId: ids.createId(), source: 'manual', fields }]);

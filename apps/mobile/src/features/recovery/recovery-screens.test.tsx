@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { buildSong, buildSongConflict } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
-import { fillField, pressButton } from '../../../test/user-actions.ts';
+import { doublePressButton, fillField, pressButton } from '../../../test/user-actions.ts';
 import * as textField from '../../ui/TextField.tsx';
 import * as emptyLibrary from '../library/EmptyLibrary.tsx';
 
@@ -46,6 +46,15 @@ describe('a conflict', () => {
     await pressButton('Keep both');
 
     expect(await screen.findByText('Rain Road (other version)')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Keep both adds one song', async () => {
+    const { server } = await renderComparison();
+
+    await doublePressButton('Keep both');
+
+    await screen.findAllByText('Rain Road (other version)');
+    await waitFor(() => expect(server.listContents('song')).toHaveLength(2));
   });
 
   test('says so when another device has resolved it', async () => {

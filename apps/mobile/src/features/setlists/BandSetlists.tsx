@@ -29,7 +29,10 @@ export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
     <View>
       <SectionHeader
         title={translate('common.tab.setlists')}
-        action={{ label: translate('setlists.new'), onPress: () => router.push(getNewSetlistHref(bandId)) }}
+        action={{
+          label: translate('setlists.new'),
+          onPress: () => router.navigate(getNewSetlistHref(bandId)),
+        }}
       />
       {query.isError && (
         <Banner
@@ -50,7 +53,7 @@ export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
           today={today}
           hidesBand
           hasChevron
-          onPress={() => router.push(getSetlistHref(setlist.id))}
+          onPress={() => router.navigate(getSetlistHref(setlist.id))}
         />
       ))}
       {setlists.length > rowLimit && (

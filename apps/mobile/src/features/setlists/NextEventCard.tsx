@@ -40,7 +40,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
 
   return (
     <Card variant="accent" style={styles.card}>
-      <Touchable onPress={() => router.push(getSetlistHref(setlist.id))} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(getSetlistHref(setlist.id))} style={styles.summary}>
         <Text preset="overline" color="accent">
           {translate('setlists.next.overline', { day: formatRelativeDay(setlist.date ?? today, today) })}
         </Text>
@@ -68,7 +68,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
           label={translate('setlists.next.start')}
           accessibilityLabel={translate('setlists.next.startLabel', { name: setlist.name })}
           isDisabled={setlist.playableCount === 0}
-          onPress={() => router.push(getSessionHref(setlist.id))}
+          onPress={() => router.navigate(getSessionHref(setlist.id))}
         />
       </View>
     </Card>

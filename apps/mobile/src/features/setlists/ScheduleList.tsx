@@ -33,7 +33,7 @@ export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[]
         setlist={row}
         today={today}
         hasChevron
-        onPress={() => router.push(getSetlistHref(row.id))}
+        onPress={() => router.navigate(getSetlistHref(row.id))}
       />
     );
   }

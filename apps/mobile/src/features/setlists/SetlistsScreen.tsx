@@ -37,7 +37,7 @@ export function SetlistsScreen(): ReactElement {
   // The selected band can disappear in a sync.
   const filter = chips.find(({ bandId }) => bandId === selectedFilter)?.bandId;
   const setlists = query.data?.filter(({ bandId }) => filter === undefined || bandId === filter);
-  const openNewSetlist = (): void => router.push(getNewSetlistHref(filter));
+  const openNewSetlist = (): void => router.navigate(getNewSetlistHref(filter));
 
   function renderContent(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showErrorToast } from '../../../ui/toast.ts';
+import { useExclusiveMutation } from '../../../ui/use-exclusive-mutation.ts';
 
 interface PickedFiles {
   files: PickedFile[];
@@ -16,7 +15,7 @@ interface PickedFiles {
 export function usePickedFiles(): PickedFiles {
   const translate = useTranslate();
   const { filePicker } = useServices();
-  const { data, isPending, mutate, reset } = useMutation({
+  const { data, isPending, mutate, reset } = useExclusiveMutation({
     mutationFn: () => filePicker.pickFiles(),
     onError: () => showErrorToast(translate('import.files.pickFailed')),
   });

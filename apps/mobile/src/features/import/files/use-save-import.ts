@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showToast } from '../../../ui/toast.ts';
+import { useExclusiveMutation } from '../../../ui/use-exclusive-mutation.ts';
 import { useAccount } from '../../account/account-context.ts';
 import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
 import { useResolveArtists } from '../../artists/use-resolve-artists.ts';
@@ -40,7 +40,7 @@ export function useSaveImport(onInterrupted: () => void): SaveImportState {
   const reportWriteFailure = useReportWriteFailure();
   const [savedCount, setSavedCount] = useState(0);
 
-  const { mutate, variables, isPending, isSuccess } = useMutation({
+  const { mutate, variables, isPending, isSuccess } = useExclusiveMutation({
     mutationFn: ({ review, selectedKeys, controller }: SaveRequest) =>
       saveImport({ ids, resolveArtists, commitMutations: commitWithoutSync }, review, selectedKeys, {
         signal: controller.signal,

@@ -32,12 +32,12 @@ export function LookupAlternatives({
     {
       icon: Globe,
       label: translate('import.web.title'),
-      onPress: () => router.push(buildWebImportHref(`${artist} ${title}`)),
+      onPress: () => router.navigate(buildWebImportHref(`${artist} ${title}`)),
     },
     {
       icon: ClipboardPaste,
       label: translate('import.paste.title'),
-      onPress: () => router.push('/import/paste'),
+      onPress: () => router.navigate('/import/paste'),
     },
     { icon: FolderOpen, label: translate('import.files.choose'), onPress: onPickFiles },
     {

@@ -12,7 +12,7 @@ export function PedalSettingsRow(): ReactElement {
       title={translate('session.pedal.title')}
       subtitle={translate('session.pedal.settingsHint')}
       hasChevron
-      onPress={() => router.push('/settings/pedal')}
+      onPress={() => router.navigate('/settings/pedal')}
     />
   );
 }

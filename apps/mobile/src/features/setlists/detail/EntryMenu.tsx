@@ -57,12 +57,12 @@ export function EntryMenu({ setlist, entry, onKeyPress, onClose }: EntryMenuProp
       {
         icon: Play,
         label: translate('setlists.item.play'),
-        onPress: () => router.push(getSessionHref(setlist.id, id)),
+        onPress: () => router.navigate(getSessionHref(setlist.id, id)),
       },
       {
         icon: FileText,
         label: translate('setlists.item.open'),
-        onPress: () => router.push(`/songs/${song.id}`),
+        onPress: () => router.navigate(`/songs/${song.id}`),
       },
       { icon: Music, label: translate('setlists.item.changeKey'), onPress: () => onKeyPress(id) },
       {

@@ -1,8 +1,10 @@
 import { LIMITS } from '@setlist/protocol';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildHeadingItem, buildSong, buildSongItem } from '../../../../test/builders.ts';
 import { renderSetlist } from '../../../../test/render-setlist.ts';
+import { doublePressButton } from '../../../../test/user-actions.ts';
 
 const rainRoad = buildSong({ title: 'Rain Road', durationSeconds: 245 });
 const slowRiver = buildSong({ title: 'Slow River', durationSeconds: 300 });
@@ -17,6 +19,16 @@ test('a setlist with no song cannot start a session', async () => {
   await renderSetlist({ items: [buildHeadingItem()] });
 
   expect(screen.getByRole('button', { name: 'Start session' })).toBeDisabled();
+});
+
+test('a double tap on Start session opens one session', async () => {
+  const { setlist, getPathname } = await renderSetlist({ items }, documents);
+  await doublePressButton('Start session');
+  await screen.findByText('1/3');
+
+  await act(async () => router.back());
+
+  expect(getPathname()).toBe(`/setlists/${setlist.id}`);
 });
 
 test('appends several songs in the order that they were picked', async () => {

@@ -76,7 +76,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             icon={Play}
             label={translate('setlists.start')}
             isDisabled={!hasPlayableSong}
-            onPress={() => router.push(getSessionHref(setlist.id))}
+            onPress={() => router.navigate(getSessionHref(setlist.id))}
             style={styles.startButton}
           />
         </View>

@@ -45,12 +45,12 @@ export function SetlistMenu({ setlist, ...menuProps }: SetlistMenuProps): ReactE
     {
       icon: Pencil,
       label: translate('setlists.edit'),
-      onPress: () => router.push(`/setlists/${setlist.id}/edit`),
+      onPress: () => router.navigate(`/setlists/${setlist.id}/edit`),
     },
     {
       icon: Copy,
       label: translate('setlists.duplicate'),
-      onPress: () => router.push(`/setlists/${setlist.id}/duplicate`),
+      onPress: () => router.navigate(`/setlists/${setlist.id}/duplicate`),
     },
     {
       icon: Trash,
