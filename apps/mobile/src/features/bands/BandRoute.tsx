@@ -1,11 +1,9 @@
 import type { Band } from '@setlist/protocol';
-import { router, useLocalSearchParams } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
+import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
+import { AccessLostState } from '../../ui/AccessLostState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -31,18 +29,11 @@ export function BandRoute({
     if (!bands) return <LoadingState />;
     if (!hasCompletedFirstSync) return <BandsDownloadState />;
     return (
-      <EmptyState
-        icon={Lock}
-        tone="neutral"
-        title={translate('common.error.accessLost')}
+      <AccessLostState
         message={translate('bands.accessLost.message')}
-      >
-        <Button
-          variant="muted"
-          label={translate('bands.accessLost.action')}
-          onPress={() => router.dismissTo('/bands')}
-        />
-      </EmptyState>
+        exitLabel={translate('bands.accessLost.action')}
+        exitHref="/bands"
+      />
     );
   }
 

@@ -1,7 +1,6 @@
 import type { Fingering } from '@setlist/chords';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { FretboardDiagram } from '../diagrams/FretboardDiagram.tsx';
+import { NewSongButton } from './NewSongButton.tsx';
 
 const G_MAJOR_FINGERING: Fingering = {
   frets: [3, 2, 0, 0, 0, 3],
@@ -36,12 +36,7 @@ export function EmptyLibrary(): ReactElement {
         label={translate('library.import')}
         onPress={() => router.navigate('/import')}
       />
-      <Button
-        icon={Plus}
-        variant="muted"
-        label={translate('library.newSong')}
-        onPress={() => router.navigate('/songs/new')}
-      />
+      <NewSongButton />
     </EmptyState>
   );
 }

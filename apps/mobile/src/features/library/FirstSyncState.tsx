@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -12,8 +10,8 @@ import { LoadingState } from '../../ui/LoadingState.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { useSyncStatus } from '../account/use-sync-status.ts';
 
-/** Shown while the Library has no songs only because the first sync has not delivered any. */
-export function FirstSyncState(): ReactElement {
+/** Shown while a song or setlist may be missing only because the first sync has not ended. `children` are buttons. */
+export function FirstSyncState({ children }: PropsWithChildren): ReactElement {
   const translate = useTranslate();
   const { loop } = useAccount().sync;
   const { failure } = useSyncStatus();
@@ -35,12 +33,7 @@ export function FirstSyncState(): ReactElement {
           onPress={retry.mutate}
         />
       )}
-      <Button
-        icon={Plus}
-        variant="muted"
-        label={translate('library.newSong')}
-        onPress={() => router.navigate('/songs/new')}
-      />
+      {children}
     </EmptyState>
   );
 }

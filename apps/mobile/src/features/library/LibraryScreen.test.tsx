@@ -40,13 +40,13 @@ async function expectTitles(expectedTitles: string[]) {
 }
 
 describe('without songs', () => {
-  async function renderBeforeFirstSync() {
+  async function renderBeforeFirstSync(initialUrl = '/') {
     const services = createFakeServices();
     const server = services.backend.createAccount('ana@example.com');
     server.putDocument('song', cafe);
     await saveCredential(services, services.backend.createCredential(server));
     services.backend.setFailure('offline');
-    return renderApp({ services });
+    return renderApp({ initialUrl, services });
   }
 
   test('an empty library offers Import and New song', async () => {
@@ -62,6 +62,17 @@ describe('without songs', () => {
 
     expect(await screen.findByText(/Connect to the internet once/)).toBeOnTheScreen();
     expect(screen.queryByText('Add your first song')).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    { screenName: 'a song sheet', initialUrl: `/songs/${cafe.id}` },
+    { screenName: 'the Setlists tab', initialUrl: '/setlists' },
+    { screenName: 'a setlist', initialUrl: `/setlists/${buildSetlist().id}` },
+    { screenName: 'a session', initialUrl: `/session?songId=${cafe.id}` },
+  ])('$screenName says that the first sync failed', async ({ initialUrl }) => {
+    await renderBeforeFirstSync(initialUrl);
+
+    expect(await screen.findByText(/Connect to the internet once/)).toBeOnTheScreen();
   });
 
   test('retrying a failed first sync downloads the songs', async () => {

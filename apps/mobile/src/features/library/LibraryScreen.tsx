@@ -13,6 +13,7 @@ import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { FirstSyncState } from './FirstSyncState.tsx';
 import { countSongs } from './library-queries.ts';
 import { LibraryHeader } from './LibraryHeader.tsx';
+import { NewSongButton } from './NewSongButton.tsx';
 import { SONG_SORTS, type SongSort } from './song-list-queries.ts';
 import { SongBrowser } from './SongBrowser.tsx';
 
@@ -34,7 +35,13 @@ export function LibraryScreen(): ReactElement {
   function renderStateWithoutSongs(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
     if (songCount !== 0) return <LoadingState />;
-    return hasCompletedFirstSync ? <EmptyLibrary /> : <FirstSyncState />;
+    return hasCompletedFirstSync ? (
+      <EmptyLibrary />
+    ) : (
+      <FirstSyncState>
+        <NewSongButton />
+      </FirstSyncState>
+    );
   }
 
   if (songCount && sort) {

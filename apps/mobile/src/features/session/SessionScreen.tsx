@@ -7,7 +7,6 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { StageTheme } from '../../ui/StageTheme.tsx';
@@ -15,6 +14,7 @@ import { STAGE_THEME } from '../../ui/theme.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { useLocalValue } from '../account/use-stored-value.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { FirstSyncState } from '../library/FirstSyncState.tsx';
 import { getItemPosition } from './queue/queue-state.ts';
 import type { SourceContent } from './queue/source-queries.ts';
 import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
@@ -73,7 +73,7 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
 
   function renderState(): ReactElement {
     if (isError) return <ErrorState onRetry={() => void refetch()} />;
-    if (!hasCompletedFirstSync) return <LoadingState message={translate('sheet.downloading')} />;
+    if (!hasCompletedFirstSync) return <FirstSyncState />;
     const reason = latestContent ? 'empty' : 'missing';
     return (
       <EmptyState

@@ -1,16 +1,16 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
+import { AccessLostState } from '../../ui/AccessLostState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
+import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { FirstSyncState } from '../library/FirstSyncState.tsx';
 import type { SetlistDetail } from './setlist-entries.ts';
-import { useIsFirstSyncRunning, useSetlist } from './use-setlist.ts';
+import { useSetlist } from './use-setlist.ts';
 
 interface SetlistLoaderProps {
   children: (setlist: SetlistDetail) => ReactElement;
@@ -20,26 +20,19 @@ interface SetlistLoaderProps {
 export function SetlistLoader({ children }: SetlistLoaderProps): ReactElement {
   const { setlistId } = useLocalSearchParams<{ setlistId: string }>();
   const translate = useTranslate();
-  const router = useRouter();
   const query = useSetlist(setlistId);
-  const isFirstSyncRunning = useIsFirstSyncRunning();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
 
   function renderState(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    if (query.isPending || isFirstSyncRunning) return <LoadingState />;
+    if (query.isPending) return <LoadingState />;
+    if (!hasCompletedFirstSync) return <FirstSyncState />;
     return (
-      <EmptyState
-        icon={Lock}
-        tone="neutral"
-        title={translate('common.error.accessLost')}
+      <AccessLostState
         message={translate('setlists.unavailable.message')}
-      >
-        <Button
-          variant="muted"
-          label={translate('setlists.unavailable.action')}
-          onPress={() => router.dismissTo('/setlists')}
-        />
-      </EmptyState>
+        exitLabel={translate('setlists.unavailable.action')}
+        exitHref="/setlists"
+      />
     );
   }
 

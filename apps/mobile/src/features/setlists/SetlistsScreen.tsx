@@ -12,10 +12,12 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
+import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { useBands } from '../bands/use-bands.ts';
+import { FirstSyncState } from '../library/FirstSyncState.tsx';
 import { ScheduleList } from './ScheduleList.tsx';
 import { getNewSetlistHref } from './setlist-routes.ts';
-import { useIsFirstSyncRunning, useSetlistSummaries } from './use-setlist.ts';
+import { useSetlistSummaries } from './use-setlist.ts';
 
 /** A band's id, null for personal setlists, or undefined for all. */
 type BandFilter = string | null | undefined;
@@ -24,7 +26,7 @@ export function SetlistsScreen(): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
   const query = useSetlistSummaries();
-  const isFirstSyncRunning = useIsFirstSyncRunning();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
   const { data: bands = [] } = useBands();
   const [selectedFilter, setSelectedFilter] = useState<BandFilter>();
 
@@ -42,7 +44,8 @@ export function SetlistsScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
     if (setlists?.length) return <ScheduleList key={String(filter)} setlists={setlists} />;
-    if (!setlists || isFirstSyncRunning) return <LoadingState />;
+    if (!setlists) return <LoadingState />;
+    if (!hasCompletedFirstSync) return <FirstSyncState />;
 
     const filteredMessage = filter === null ? 'setlists.noResults.personal' : 'setlists.noResults.band';
     return (

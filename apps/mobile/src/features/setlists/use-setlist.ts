@@ -1,7 +1,6 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { useHasCompletedFirstSync, useSyncStatus } from '../account/use-sync-status.ts';
 import type { SetlistDetail } from './setlist-entries.ts';
 import { listSetlistSummaries, readSetlist, SETLIST_TABLES, type SetlistSummary } from './setlist-queries.ts';
 
@@ -19,10 +18,4 @@ export function useSetlist(setlistId: string): UseQueryResult<SetlistDetail | nu
 
 export function useSetlistSummaries(): UseQueryResult<SetlistSummary[]> {
   return useDatabaseQuery({ key: ['setlistSummaries'], tables: SETLIST_TABLES, read: listSetlistSummaries });
-}
-
-/** While this is true, a missing setlist may only be on its way. */
-export function useIsFirstSyncRunning(): boolean {
-  const { failure } = useSyncStatus();
-  return !useHasCompletedFirstSync() && failure === null;
 }

@@ -1,12 +1,12 @@
 import { LIMITS } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { AccessLostState } from '../../ui/AccessLostState.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { FirstSyncState } from '../library/FirstSyncState.tsx';
 
 // What the song sheet and the editor show instead of a song.
 
@@ -30,10 +31,10 @@ function LibraryButton(): ReactElement {
   );
 }
 
-export function SongLoadingScreen({ message }: { message?: string }): ReactElement {
+export function SongLoadingScreen(): ReactElement {
   return (
     <StateScreen>
-      <LoadingState message={message} />
+      <LoadingState />
     </StateScreen>
   );
 }
@@ -49,17 +50,20 @@ export function SongErrorScreen({ onRetry }: { onRetry: () => void }): ReactElem
 /** For a song that is not on this phone. Before the first sync ends, it may still arrive. */
 export function SongMissingScreen(): ReactElement {
   const translate = useTranslate();
-  if (!useHasCompletedFirstSync()) return <SongLoadingScreen message={translate('sheet.downloading')} />;
+  if (!useHasCompletedFirstSync()) {
+    return (
+      <StateScreen>
+        <FirstSyncState />
+      </StateScreen>
+    );
+  }
   return (
     <StateScreen>
-      <EmptyState
-        icon={Lock}
-        tone="neutral"
-        title={translate('common.error.accessLost')}
+      <AccessLostState
         message={translate('sheet.accessLost.message')}
-      >
-        <LibraryButton />
-      </EmptyState>
+        exitLabel={translate('sheet.goToLibrary')}
+        exitHref="/"
+      />
     </StateScreen>
   );
 }

@@ -71,7 +71,6 @@ export const sheetMessages = {
   'sheet.removed.restore': 'Restore song',
   'sheet.accessLost.message':
     'This song is not shared with any of your bands. Ask its owner to share it again.',
-  'sheet.downloading': 'Downloading your songs…',
   'sheet.goToLibrary': 'Go to Library',
   'sheet.settings.noCapoHint': 'Show chords as they sound, even in songs written for a capo',
   'sheet.settings.instrumentHint': 'For the diagram that opens when you tap a chord',

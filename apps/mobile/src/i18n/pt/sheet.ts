@@ -74,7 +74,6 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.removed.restore': 'Restaurar música',
   'sheet.accessLost.message':
     'Esta música não está em nenhuma das suas bandas. Peça para compartilharem de novo.',
-  'sheet.downloading': 'Baixando suas músicas…',
   'sheet.goToLibrary': 'Ir para a Biblioteca',
   'sheet.settings.noCapoHint': 'Mostra os acordes como soam, mesmo em cifras com capotraste',
   'sheet.settings.instrumentHint': 'Para o diagrama que abre quando você toca em um acorde',
