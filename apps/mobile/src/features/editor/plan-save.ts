@@ -1,9 +1,10 @@
-import { buildChanges, buildSongChanges, type MutationInput } from '@setlist/protocol';
+import { buildSongChanges, type MutationInput } from '@setlist/protocol';
 
 import type { Executor } from '../../database/database.ts';
 import type { Ids } from '../../services/ids.ts';
 import { resolveArtistNames } from '../artists/resolve-artist-names.ts';
 import { readSong } from '../library/library-queries.ts';
+import { buildCreationMutations } from '../library/song-creation.ts';
 import type { EditorDraft } from './editor-draft.ts';
 import { normalizeLineEndings, type EditedSong } from './song-form.ts';
 
@@ -25,18 +26,8 @@ export async function planSave(
 
   if (!song || song.deletedAt !== null) {
     const songId = song || draft.base ? ids.createId() : draft.songId;
-    const mutations: MutationInput[] = [
-      ...artists.mutations,
-      { name: 'createSong', songId, source: draft.source, fields },
-    ];
-    if (draft.note !== '') {
-      mutations.push({
-        name: 'updateSongNote',
-        songId,
-        changes: buildChanges({ text: '' }, { text: draft.note }),
-      });
-    }
-    return { songId, mutations };
+    const creation = buildCreationMutations({ songId, source: draft.source, fields }, draft.note);
+    return { songId, mutations: [...artists.mutations, ...creation] };
   }
 
   // A new song exists already if the app stopped between saving it and deleting its draft.

@@ -5,7 +5,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useAccount } from '../account/account-context.ts';
-import { useResolveArtists } from '../artists/use-resolve-artists.ts';
+import { planSongCopies } from '../library/song-creation.ts';
 import { listSongIds } from './setlist-entries.ts';
 import { listForeignSongs } from './setlist-queries.ts';
 
@@ -27,20 +27,12 @@ export function useResolveForeignSongs(): (
   const { ids } = useServices();
   const translate = useTranslate();
   const confirmAction = useConfirm();
-  const resolveArtists = useResolveArtists();
 
   async function replaceWithCopies(items: SetlistItem[], songs: SongRow[]): Promise<ResolvedItems> {
-    const artists = await resolveArtists(songs.map((song) => song.artistName));
-    const mutations = [...artists.mutations];
-    const copyIds = new Map<string, string>();
-    for (const song of songs) {
-      const songId = ids.createId();
-      const fields = { ...song, artistId: artists.getArtistId(song.artistName) };
-      mutations.push({ name: 'createSong', songId, source: song.source, fields });
-      copyIds.set(song.id, songId);
-    }
+    const copies = songs.map((song) => ({ song, copyId: ids.createId() }));
+    const copyIds = new Map(copies.map(({ song, copyId }) => [song.id, copyId]));
     return {
-      mutations,
+      mutations: await database.read((executor) => planSongCopies(executor, { userId, ids }, copies)),
       items: items.map((item) =>
         item.kind === 'song' ? { ...item, songId: copyIds.get(item.songId) ?? item.songId } : item,
       ),

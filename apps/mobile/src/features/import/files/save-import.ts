@@ -5,6 +5,7 @@ import { convertDraftToSongFields, type SetlistDraft, type SongDraft } from '@se
 import { splitIntoChunks } from '../../../database/chunks.ts';
 import type { Ids } from '../../../services/ids.ts';
 import type { OptionalName, ResolvedArtists } from '../../artists/resolve-artist-names.ts';
+import { buildCreationMutations } from '../../library/song-creation.ts';
 import type { TaskOptions } from '../run-steps.ts';
 import type { ImportCounts, ImportReview } from './import-review.ts';
 
@@ -19,13 +20,6 @@ export interface ImportTarget {
 
 /** The library's song that each draft was saved as, or was skipped for. */
 type SavedSongs = Map<SongDraft, { id: string | undefined; semitonesToDraft: number }>;
-
-function buildSongMutations(song: SongDraft, songId: string, artistId: string | null): MutationInput[] {
-  const fields = convertDraftToSongFields(song, artistId);
-  const creation: MutationInput = { name: 'createSong', songId, source: song.source ?? 'file', fields };
-  if (!song.note) return [creation];
-  return [creation, { name: 'updateSongNote', songId, changes: { text: { base: '', value: song.note } } }];
-}
 
 /** Returns the shortest shift that equals `keyOverride` plus `semitones`. Adding 0 keeps `keyOverride` as it is. */
 function shiftKeyOverride(keyOverride: number, semitones: number): number {
@@ -80,7 +74,8 @@ export async function saveImport(
     for (const { song } of chunk) {
       const songId = ids.createId();
       savedSongs.set(song, { id: songId, semitonesToDraft: 0 });
-      mutations.push(...buildSongMutations(song, songId, getArtistId(song.artistName)));
+      const fields = convertDraftToSongFields(song, getArtistId(song.artistName));
+      mutations.push(...buildCreationMutations({ songId, source: song.source ?? 'file', fields }, song.note));
     }
     await commitMutations(mutations);
     savedCounts.songCount += chunk.length;
