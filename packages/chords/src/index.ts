@@ -18,7 +18,7 @@ export {
   listKeys,
   transposeKey,
 } from './key/keys.ts';
-export { normalizeKey, parseKey, type Key, type KeyMode } from './key/parse-key.ts';
+export { KEY_MODES, normalizeKey, parseKey, type Key, type KeyMode } from './key/parse-key.ts';
 export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';
 export { formatSheet } from './sheet/format-sheet.ts';

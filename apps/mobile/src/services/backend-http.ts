@@ -11,7 +11,13 @@ import {
   type ClientMessage,
 } from '@setlist/protocol';
 import type { z } from 'zod';
-import { parseJson, parseResponse, sendJsonRequest, type JsonRequest } from './backend-request.ts';
+import {
+  buildAuthHeaders,
+  parseJson,
+  parseResponse,
+  sendJsonRequest,
+  type JsonRequest,
+} from './backend-request.ts';
 import type { Backend, LiveSocket, LiveSocketHandlers } from './backend.ts';
 
 /** For a request that the user waits for. */
@@ -19,10 +25,6 @@ const INTERACTIVE_TIMEOUT_MS = 20_000;
 /** For a sync request, which may carry a few hundred kilobytes over a weak signal. */
 const SYNC_TIMEOUT_MS = 60_000;
 const NOT_MODIFIED = 304;
-
-function buildAuthHeaders(authToken: string): Record<string, string> {
-  return { Authorization: `Bearer ${authToken}` };
-}
 
 function openWebSocket(url: string, authToken: string, handlers: LiveSocketHandlers): LiveSocket {
   const socket = new WebSocket(url);

@@ -18,6 +18,10 @@ interface JsonResponse {
   body: unknown;
 }
 
+export function buildAuthHeaders(authToken: string): Record<string, string> {
+  return { Authorization: `Bearer ${authToken}` };
+}
+
 /** Returns undefined when `text` is not JSON. */
 export function parseJson(text: string): unknown {
   try {

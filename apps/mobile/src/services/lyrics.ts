@@ -1,5 +1,5 @@
 import { API_PATHS, lyricsMissSchema, lyricsResponseSchema, type LyricsQuery } from '@setlist/protocol';
-import { parseResponse, sendJsonRequest } from './backend-request.ts';
+import { buildAuthHeaders, parseResponse, sendJsonRequest } from './backend-request.ts';
 
 const LOOKUP_TIMEOUT_MS = 10_000;
 
@@ -15,7 +15,7 @@ export function createHttpLyrics(apiUrl: string): Lyrics {
       const response = await sendJsonRequest(`${endpointUrl}?${new URLSearchParams(query)}`, {
         method: 'GET',
         timeoutMs: LOOKUP_TIMEOUT_MS,
-        headers: { Authorization: `Bearer ${authToken}` },
+        headers: buildAuthHeaders(authToken),
       });
       if (response.status === 404 && lyricsMissSchema.safeParse(response.body).success) return null;
       return parseResponse(response, lyricsResponseSchema).lyrics;

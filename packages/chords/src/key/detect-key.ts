@@ -1,6 +1,6 @@
 import { getDegreeName } from '../chord/pitch.ts';
 import type { Chord } from '../types.ts';
-import { getKeyName, type KeyMode } from './parse-key.ts';
+import { getKeyName, KEY_MODES, type KeyMode } from './parse-key.ts';
 
 /** The points that one chord gives a key, by its degree in that key. Any other degree gives none. */
 const DEGREE_POINTS: Record<KeyMode, Record<string, number>> = {
@@ -67,7 +67,7 @@ export function detectKey(chords: readonly Chord[]): string | undefined {
   let bestKey: string | undefined;
   let bestScore = -Infinity;
   for (const [tonic, spelling] of spellingsByRoot) {
-    for (const mode of ['major', 'minor'] as const) {
+    for (const mode of KEY_MODES) {
       const score = scoreKey(chords, tonic, mode);
       if (score <= bestScore) continue;
       bestScore = score;

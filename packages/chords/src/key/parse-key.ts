@@ -1,7 +1,9 @@
 import { getPitchName, readNote } from '../chord/pitch.ts';
 import { foldText } from '../fold-text.ts';
 
-export type KeyMode = 'major' | 'minor';
+export const KEY_MODES = ['major', 'minor'] as const;
+
+export type KeyMode = (typeof KEY_MODES)[number];
 
 export interface Key {
   /** The normalized name, such as `G` or `Bbm`. */

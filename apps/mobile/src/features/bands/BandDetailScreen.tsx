@@ -21,6 +21,7 @@ import { SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
 import { LiveNow } from '../session/follow/LiveNow.tsx';
+import { buildSessionHref } from '../session/session-source.ts';
 import { BandSetlists } from '../setlists/BandSetlists.tsx';
 import { getRole } from './band-members.ts';
 import { BandRoute } from './BandRoute.tsx';
@@ -62,7 +63,7 @@ function BandDetail({ band }: { band: Band }): ReactElement {
           icon={Play}
           label={translate('repertoire.rehearsal')}
           isDisabled={counts?.songCount === 0}
-          onPress={() => router.navigate(`/session?bandId=${band.id}`)}
+          onPress={() => router.navigate(buildSessionHref({ kind: 'rehearsal', id: band.id }))}
         />
         <RowGroup>
           <ListRow

@@ -2,7 +2,8 @@ import { artistFieldsSchema, songFieldsSchema, type SongFields } from '@setlist/
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-const SECONDS_PER_MINUTE = 60;
+import { SECONDS_PER_MINUTE, splitDuration } from '../../i18n/duration.ts';
+
 const HOST_NAME_START_PATTERN = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
 
 const { shape: fieldSchemas } = songFieldsSchema;
@@ -47,14 +48,6 @@ export type EditedSong = Omit<SongFields, 'artistId'> & { artistName: string | n
 
 export type SongForm = UseFormReturn<SongFormValues, unknown, EditedSong>;
 
-function splitDuration(durationSeconds: number | null): SongFormValues['duration'] {
-  if (durationSeconds === null) return { minutes: '', seconds: '' };
-  return {
-    minutes: String(Math.floor(durationSeconds / SECONDS_PER_MINUTE)),
-    seconds: String(durationSeconds % SECONDS_PER_MINUTE).padStart(2, '0'),
-  };
-}
-
 /** A text input counts CRLF as one character or two, depending on the platform, which would move the cursor. */
 export function normalizeLineEndings(body: string): string {
   return body.replaceAll('\r\n', '\n');
@@ -69,7 +62,7 @@ export function buildFormValues(song: Partial<EditedSong>): SongFormValues {
     writtenCapoFret: song.writtenCapoFret ?? 0,
     bpm: String(song.bpm ?? ''),
     timeSignature: song.timeSignature ?? null,
-    duration: splitDuration(song.durationSeconds ?? null),
+    duration: song.durationSeconds ? splitDuration(song.durationSeconds) : { minutes: '', seconds: '' },
     tags: song.tags ?? [],
     referenceUrl: song.referenceUrl ?? '',
   };

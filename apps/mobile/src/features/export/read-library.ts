@@ -2,6 +2,7 @@ import type { ExportLibrary } from '@setlist/song-formats';
 
 import { splitIntoChunks } from '../../database/chunks.ts';
 import type { Account } from '../account/account.ts';
+import { listSongIds } from '../setlists/setlist-entries.ts';
 import { listSetlistSummaries } from '../setlists/setlist-queries.ts';
 import {
   listLibrarySongIds,
@@ -32,7 +33,7 @@ export function readLibrary({
 
     const songIds = new Set([
       ...(await listLibrarySongIds(executor, userId)),
-      ...setlists.flatMap(({ items }) => items.flatMap((item) => (item.kind === 'song' ? item.songId : []))),
+      ...setlists.flatMap(({ items }) => listSongIds(items)),
       ...songNotes.map((note) => note.songId),
     ]);
     const songs: ExportedSong[] = [];

@@ -2,6 +2,7 @@ import { getPlayerCapoFret } from '@setlist/chords';
 import type { ExportSetlist } from '@setlist/song-formats';
 
 import type { Executor } from '../../database/database.ts';
+import { listSongIds } from '../setlists/setlist-entries.ts';
 import { listSetlistItems, listSongsById } from './export-queries.ts';
 
 interface ReadingPreferences {
@@ -19,7 +20,7 @@ export async function readSetlistItems(
   { preferFlats, prefersNoCapo }: ReadingPreferences,
 ): Promise<ExportSetlist['items']> {
   const items = await listSetlistItems(executor, setlistId);
-  const songIds = items.flatMap((item) => (item.kind === 'song' ? item.songId : []));
+  const songIds = listSongIds(items);
   const songsById = new Map((await listSongsById(executor, songIds)).map((song) => [song.id, song]));
   return items.flatMap((item): ExportSetlist['items'] => {
     if (item.kind === 'heading') return [item];

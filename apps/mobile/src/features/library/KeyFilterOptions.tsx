@@ -1,4 +1,4 @@
-import { parseKey, type KeyMode } from '@setlist/chords';
+import { KEY_MODES, parseKey, type KeyMode } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,8 +9,6 @@ import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import type { FilterOptionsProps } from './FilterSheet.tsx';
 import type { FilterOption } from './filter-option-queries.ts';
-
-const KEY_MODES: readonly KeyMode[] = ['major', 'minor'];
 
 function listOptionsByPitch(options: readonly FilterOption[], mode: KeyMode): FilterOption[] {
   return options

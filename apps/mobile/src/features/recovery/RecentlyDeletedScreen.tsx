@@ -7,6 +7,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { List } from '../../ui/List.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
@@ -33,7 +34,7 @@ function DeletedSongRow({ song }: { song: DeletedSong }): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={artistName ? `${remainingDays} · ${artistName}` : remainingDays}
+      subtitle={joinLabels(remainingDays, artistName)}
       trailing={
         <Button
           variant="text"

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
@@ -20,9 +21,7 @@ function describeKey({ originalKey, writtenCapoFret }: Sheet, translate: Transla
   const key = originalKey
     ? translate('recovery.conflict.key', { key: originalKey })
     : translate('recovery.conflict.noKey');
-  return writtenCapoFret === 0
-    ? key
-    : `${key}\n${describeCapo({ fret: writtenCapoFret, shapeKey: undefined }, translate)}`;
+  return joinLabels(key, writtenCapoFret !== 0 && describeCapo({ fret: writtenCapoFret }, translate));
 }
 
 export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {

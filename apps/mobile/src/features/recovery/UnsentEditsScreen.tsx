@@ -7,6 +7,7 @@ import type { MessageKey } from '../../i18n/messages.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { List } from '../../ui/List.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
@@ -56,7 +57,7 @@ function MutationRow({ mutation }: { mutation: UnsentMutation }): ReactElement {
   const action = translate(`recovery.mutation.${mutation.name}`);
   const time = formatEditTime(mutation.createdAt);
   if (!mutation.targetName) return <ListRow title={action} subtitle={time} />;
-  return <ListRow title={mutation.targetName} subtitle={`${action} · ${time}`} />;
+  return <ListRow title={mutation.targetName} subtitle={joinLabels(action, time)} />;
 }
 
 function UnsentRow({ row }: { row: Row }): ReactElement {

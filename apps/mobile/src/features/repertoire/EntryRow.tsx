@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import type { EntrySummary } from './repertoire-queries.ts';
 
@@ -26,7 +27,7 @@ export function EntryRow({ entry, control, onOpenMenu }: EntryRowProps): ReactEl
   return (
     <ListRow
       title={entry.title}
-      subtitle={[entry.artistName, entry.originalKey].filter(Boolean).join(' · ')}
+      subtitle={joinLabels(entry.artistName, entry.originalKey)}
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}

@@ -8,6 +8,7 @@ import { IconBadge } from '../../ui/Badge.tsx';
 import { BottomSheet } from '../../ui/BottomSheet.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
@@ -17,12 +18,10 @@ import { listSongShares, type SongShare } from './sharing-queries.ts';
 function describeShare(share: SongShare, translate: Translate): string {
   if (share.isFormerBand) return translate('repertoire.sharing.formerBand');
   const count = share.setlistIds.length;
-  return [
+  return joinLabels(
     share.isInRepertoire && translate('repertoire.title'),
     count > 0 && translate('repertoire.sharing.setlistCount', { count }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 interface SongSharingSheetProps {

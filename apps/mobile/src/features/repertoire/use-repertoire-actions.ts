@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { buildSessionHref } from '../session/session-source.ts';
 import type { EntrySummary } from './repertoire-queries.ts';
 import { useAddToRepertoire } from './use-add-to-repertoire.ts';
 
@@ -48,7 +49,7 @@ export function useRepertoireActions(band: Band, updateOrder: () => void): Reper
 
   function startRehearsal(firstSongId?: string): void {
     updateOrder();
-    router.navigate({ pathname: '/session', params: { bandId, itemId: firstSongId } });
+    router.navigate(buildSessionHref({ kind: 'rehearsal', id: bandId }, { itemId: firstSongId }));
   }
 
   return { addSongs, removeEntry, deleteEntries, startRehearsal };

@@ -28,6 +28,9 @@ export function getSessionSource({ setlistId, bandId, songId }: SessionParams): 
   return songId ? { kind: 'song', id: songId } : undefined;
 }
 
-export function buildSessionHref(source: SessionSource, startMode: SessionParams['startMode']): Href {
-  return { pathname: '/session', params: { [PARAM_NAMES[source.kind]]: source.id, startMode } };
+export function buildSessionHref(
+  source: SessionSource,
+  start: Pick<SessionParams, 'itemId' | 'startMode'> = {},
+): Href {
+  return { pathname: '/session', params: { [PARAM_NAMES[source.kind]]: source.id, ...start } };
 }

@@ -12,13 +12,15 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { joinLabels, useTimingFormatters } from './setlist-labels.ts';
+import { buildSessionHref } from '../session/session-source.ts';
+import { useTimingFormatters } from './setlist-labels.ts';
 import type { SetlistSummary } from './setlist-queries.ts';
 import { getReadiness } from './setlist-readiness.ts';
-import { getSessionHref, getSetlistHref } from './setlist-routes.ts';
+import { getSetlistHref } from './setlist-routes.ts';
 
 /** At 100% system text. With less room, the button wraps under the readiness. */
 const MIN_READINESS_WIDTH = 80;
@@ -68,7 +70,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
           label={translate('setlists.next.start')}
           accessibilityLabel={translate('setlists.next.startLabel', { name: setlist.name })}
           isDisabled={setlist.playableCount === 0}
-          onPress={() => router.navigate(getSessionHref(setlist.id))}
+          onPress={() => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }))}
         />
       </View>
     </Card>

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
-import { joinLabels, preventLineBreaks } from './setlist-labels.ts';
+import { preventLineBreaks } from './setlist-labels.ts';
 import type { SetlistSummary } from './setlist-queries.ts';
 import { needsYear } from './setlist-schedule.ts';
 

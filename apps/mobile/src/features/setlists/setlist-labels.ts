@@ -1,15 +1,10 @@
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
 import type { SetlistEntry } from './setlist-entries.ts';
 import type { Timing } from './setlist-timing.ts';
 
-export const LABEL_SEPARATOR = ' · ';
 const NO_BREAK_SPACE = '\u00A0';
-
-/** Joins the `labels` that are present. */
-export function joinLabels(...labels: (string | false | null | undefined)[]): string {
-  return labels.filter(Boolean).join(LABEL_SEPARATOR);
-}
 
 export function preventLineBreaks(label: string): string {
   return label.replaceAll(' ', NO_BREAK_SPACE);

@@ -1,7 +1,5 @@
 import { listSongEntries, type SetlistEntry } from './setlist-entries.ts';
 
-export const SECONDS_PER_MINUTE = 60;
-
 export interface Timing {
   songCount: number;
   /** The sum of the known durations of songs and breaks. */
@@ -27,10 +25,4 @@ export function getTiming(entries: readonly SetlistEntry[]): Timing {
 export function getSetTiming(entries: readonly SetlistEntry[], startIndex: number): Timing {
   const endIndex = entries.findIndex((entry, index) => index >= startIndex && entry.kind === 'heading');
   return getTiming(entries.slice(startIndex, endIndex === -1 ? undefined : endIndex));
-}
-
-/** @example formatSongDuration(245) // '4:05' */
-export function formatSongDuration(durationSeconds: number): string {
-  const seconds = String(durationSeconds % SECONDS_PER_MINUTE).padStart(2, '0');
-  return `${Math.floor(durationSeconds / SECONDS_PER_MINUTE)}:${seconds}`;
 }

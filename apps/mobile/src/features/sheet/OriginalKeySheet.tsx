@@ -1,4 +1,4 @@
-import { listKeys, parseKey, parseSheet, type KeyMode } from '@setlist/chords';
+import { KEY_MODES, listKeys, parseKey, parseSheet } from '@setlist/chords';
 import type { Sheet } from '@setlist/protocol';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,8 +12,6 @@ import { useProfile } from '../account/use-profile.ts';
 import { KeySuggestionBanner } from './KeySuggestionBanner.tsx';
 import { OptionGrid } from './OptionGrid.tsx';
 import { suggestOriginalKey } from './suggest-original-key.ts';
-
-const KEY_MODES: readonly KeyMode[] = ['major', 'minor'];
 
 interface OriginalKeyPickerProps {
   song: Sheet;

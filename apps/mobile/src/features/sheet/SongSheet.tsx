@@ -10,6 +10,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { buildSessionHref } from '../session/session-source.ts';
 import { CapoChips } from './CapoChips.tsx';
 import { DisplaySheet } from './DisplaySheet.tsx';
 import { KeyPickerSheet } from './KeyPickerSheet.tsx';
@@ -86,7 +87,7 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
           onKeyPress={() => setOpenSheetName('key')}
           onNotationChange={changeNotation}
           onDisplayPress={() => setOpenSheetName('display')}
-          onPlay={() => router.navigate(`/session?songId=${song.id}`)}
+          onPlay={() => router.navigate(buildSessionHref({ kind: 'song', id: song.id }))}
         />
       )}
       <KeyPickerSheet

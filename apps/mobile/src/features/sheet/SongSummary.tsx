@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SongRow } from '../../database/view-tables.ts';
+import { formatSongDuration } from '../../i18n/duration.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -19,7 +20,6 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { showErrorToast } from '../../ui/toast.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { formatSongDuration } from '../setlists/setlist-timing.ts';
 import { ConflictBanner } from '../recovery/RecoveryBanners.tsx';
 import { describeCapo } from './capo-choices.ts';
 import { describeTempo, getHostName } from './song-details.ts';

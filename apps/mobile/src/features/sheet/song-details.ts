@@ -1,4 +1,5 @@
 import type { Translate } from '../../i18n/use-translate.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
 
 /** A browser reads a backslash as a slash, and what precedes the last `@` as credentials. */
 const HOST_PATTERN = /^https?:\/\/(?:[^/\\?#]*@)?(?:www\.)?(?<host>[^/\\?#]*)/i;
@@ -8,7 +9,7 @@ export function describeTempo(
   { bpm, timeSignature }: { bpm: number | string | null; timeSignature: string | null },
   translate: Translate,
 ): string {
-  return [bpm && translate('sheet.bpm', { bpm }), timeSignature].filter(Boolean).join(' · ');
+  return joinLabels(bpm ? translate('sheet.bpm', { bpm }) : null, timeSignature);
 }
 
 /** Returns the site that the http or https `url` opens, without `www.`. */

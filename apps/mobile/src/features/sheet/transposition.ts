@@ -14,6 +14,16 @@ export function formatSemitones(semitones: number): string {
   return `${semitones > 0 ? '+' : '−'}${Math.abs(semitones)}`;
 }
 
+/** Returns the sounding key, else the shift of a transposed song that has no key, else null. */
+export function formatShiftedKey(
+  originalKey: string | null,
+  semitones: number,
+  preferFlats: boolean,
+): string | null {
+  if (originalKey) return transposeKey(originalKey, semitones, preferFlats);
+  return semitones === 0 ? null : formatSemitones(semitones);
+}
+
 /** Adds `step` to `semitones`. A full octave is the original key again, so the result is from -11 to 11. */
 export function stepSemitones(semitones: number, step: 1 | -1): number {
   return Math.abs(semitones + step) === OCTAVE_SEMITONES ? 0 : semitones + step;

@@ -9,10 +9,10 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
 import { CheckboxMark } from '../../../ui/CheckboxMark.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
+import { joinLabels } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
-import { joinLabels } from '../../setlists/setlist-labels.ts';
 import type { ReviewEntry } from './import-review.ts';
 
 interface EntryRowProps {

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconBadge } from '../../../ui/Badge.tsx';
+import { joinLabels } from '../../../ui/join-labels.ts';
 import { List } from '../../../ui/List.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
-import { joinLabels } from '../../setlists/setlist-labels.ts';
 import { describeImportError } from '../describe-import-error.ts';
 
 export function FailureList({ failures }: { failures: readonly ImportError[] }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { BottomSheet } from '../../../ui/BottomSheet.tsx';
 import { SwitchRow } from '../../../ui/SwitchRow.tsx';
-import { formatSongDuration } from '../../setlists/setlist-timing.ts';
 import { describeTempo } from '../../sheet/song-details.ts';
 import type { BandLink } from '../follow/use-band-link.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';

@@ -41,7 +41,7 @@ function JoinOffer({
       subtitle={translate('session.live.with', { name: session.leaderName })}
       action={{
         label: translate('session.live.join'),
-        onPress: () => router.navigate(buildSessionHref(source, 'follow')),
+        onPress: () => router.navigate(buildSessionHref(source, { startMode: 'follow' })),
       }}
       style={style}
     />

@@ -1,8 +1,7 @@
-import { transposeKey } from '@setlist/chords';
-
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { joinLabels } from '../../../ui/join-labels.ts';
 import { useProfile } from '../../account/use-profile.ts';
-import { formatSemitones } from '../../sheet/transposition.ts';
+import { formatShiftedKey } from '../../sheet/transposition.ts';
 import type { QueueItem } from './queue-items.ts';
 import { getSemitones, type QueueState } from './queue-state.ts';
 
@@ -17,12 +16,13 @@ export function useItemLabels(queue: QueueState): (item: QueueItem) => ItemLabel
   const { preferFlats } = useProfile();
 
   return (item) => {
-    if (item.kind === 'headings') return { title: item.headings.map(({ title }) => title).join(' · ') };
+    if (item.kind === 'headings') return { title: joinLabels(...item.headings.map(({ title }) => title)) };
     const { title, originalKey } = item;
     if (title === null)
       return { title: translate(item.isRemoved ? 'session.removed.title' : 'session.unavailable.title') };
-    const semitones = getSemitones(queue, item);
-    if (originalKey) return { title, keyName: transposeKey(originalKey, semitones, preferFlats) };
-    return { title, keyName: semitones === 0 ? undefined : formatSemitones(semitones) };
+    return {
+      title,
+      keyName: formatShiftedKey(originalKey, getSemitones(queue, item), preferFlats) ?? undefined,
+    };
   };
 }

@@ -32,7 +32,7 @@ export function ResumeOffer({ point, onDismiss, style }: ResumeOfferProps): Reac
       }
       action={{
         label: translate('session.resume.action'),
-        onPress: () => router.navigate(buildSessionHref(point.source, 'resume')),
+        onPress: () => router.navigate(buildSessionHref(point.source, { startMode: 'resume' })),
       }}
       dismissAction={{ label: translate('session.resume.dismiss'), onPress: onDismiss }}
       style={style}

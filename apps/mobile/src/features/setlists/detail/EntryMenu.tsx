@@ -15,9 +15,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/ActionMenu.tsx';
 import { useAccount } from '../../account/account-context.ts';
+import { buildSessionHref } from '../../session/session-source.ts';
 import type { SetlistDetail, SetlistEntry, SongEntry } from '../setlist-entries.ts';
 import { getEntryTitle } from '../setlist-labels.ts';
-import { getSessionHref } from '../setlist-routes.ts';
 import { HeadingSheet, type HeadingRequest } from './HeadingSheet.tsx';
 import { NoteSheet } from './NoteSheet.tsx';
 import { useEntryActions } from './use-entry-actions.ts';
@@ -57,7 +57,7 @@ export function EntryMenu({ setlist, entry, onKeyPress, onClose }: EntryMenuProp
       {
         icon: Play,
         label: translate('setlists.item.play'),
-        onPress: () => router.navigate(getSessionHref(setlist.id, id)),
+        onPress: () => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }, { itemId: id })),
       },
       {
         icon: FileText,

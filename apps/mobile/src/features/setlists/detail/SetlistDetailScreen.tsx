@@ -14,9 +14,9 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
 import { SetlistExportMenu } from '../../export/SetlistExportMenu.tsx';
+import { buildSessionHref } from '../../session/session-source.ts';
 import { KeyPickerSheet } from '../../sheet/KeyPickerSheet.tsx';
 import { listSongEntries, type SetlistDetail, type SetlistEntry } from '../setlist-entries.ts';
-import { getSessionHref } from '../setlist-routes.ts';
 import { SetlistLoader } from '../SetlistLoader.tsx';
 import { AddItemSheets, type AddStep } from './AddItemSheets.tsx';
 import { EntryList } from './EntryList.tsx';
@@ -76,7 +76,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             icon={Play}
             label={translate('setlists.start')}
             isDisabled={!hasPlayableSong}
-            onPress={() => router.navigate(getSessionHref(setlist.id))}
+            onPress={() => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }))}
             style={styles.startButton}
           />
         </View>

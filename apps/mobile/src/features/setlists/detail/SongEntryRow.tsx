@@ -1,20 +1,20 @@
-import { transposeKey } from '@setlist/chords';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
+import { joinLabels, LABEL_SEPARATOR } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useProfile } from '../../account/use-profile.ts';
-import { formatSemitones } from '../../sheet/transposition.ts';
+import { formatSemitones, formatShiftedKey } from '../../sheet/transposition.ts';
 import type { SongEntry } from '../setlist-entries.ts';
-import { getEntryTitle, joinLabels, LABEL_SEPARATOR } from '../setlist-labels.ts';
-import { formatSongDuration } from '../setlist-timing.ts';
+import { getEntryTitle } from '../setlist-labels.ts';
 import { DragHandle } from './DragHandle.tsx';
 import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts';
 
@@ -24,8 +24,7 @@ function KeyButton({ entry, onPress }: { entry: SongEntry; onPress: () => void }
   const { song, keyOverride } = entry;
   if (!song) return <IconBadge icon={entry.isRemoved ? FileX : CloudDownload} tone="neutral" />;
 
-  const shift = keyOverride === 0 ? null : formatSemitones(keyOverride);
-  const keyName = song.originalKey ? transposeKey(song.originalKey, keyOverride, preferFlats) : shift;
+  const keyName = formatShiftedKey(song.originalKey, keyOverride, preferFlats);
   const key = keyName ?? translate('setlists.item.noKey');
   return (
     <Touchable aria-label={translate('setlists.item.keyLabel', { title: song.title, key })} onPress={onPress}>

@@ -1,8 +1,8 @@
 import { headingItemFieldsSchema, LIMITS } from '@setlist/protocol';
 import { z } from 'zod';
 
+import { SECONDS_PER_MINUTE } from '../../../i18n/duration.ts';
 import type { SetlistEntry } from '../setlist-entries.ts';
-import { SECONDS_PER_MINUTE } from '../setlist-timing.ts';
 
 export type HeadingFields = z.infer<typeof headingItemFieldsSchema>;
 
