@@ -37,7 +37,7 @@ function overwriteSpaces(lineText: string, col: number, symbol: string): LineEdi
 }
 
 /** Returns the text of `chordLine`, or of a new one, with `symbol` at `column`. It replaces a chord that starts there. */
-function placeAtColumn(chordLine: ParsedLine | undefined, column: number, symbol: string): string {
+function insertAtColumn(chordLine: ParsedLine | undefined, column: number, symbol: string): string {
   const tokenColumns = chordLine ? getTokenColumns(chordLine) : [];
   const spacedText = (chordLine?.tokens ?? []).reduce((text, token, tokenIndex) => {
     const tokenColumn = tokenColumns[tokenIndex] ?? 0;
@@ -93,7 +93,7 @@ export function insertChord(body: string, selection: TextRange, symbol: string):
 
   if (chordLine || needsChordLine) {
     const start = getLineStartIndex(body, chordLine ? lineIndex - 1 : lineIndex);
-    const text = `${placeAtColumn(chordLine, getTextWidth(line.text.slice(0, col), 0), symbol)}\n`;
+    const text = `${insertAtColumn(chordLine, getTextWidth(line.text.slice(0, col), 0), symbol)}\n`;
     return {
       body: replaceRange(body, { start, end: lineStart }, text),
       cursorIndex: start + text.length + col,

@@ -1,4 +1,4 @@
-import { preserveOrder, toggleVote } from './repertoire-rules.ts';
+import { retainRowIndexes, toggleVote } from './repertoire-rules.ts';
 
 test.each([
   [0, 1, { score: 4, ownVote: 1 }],
@@ -10,20 +10,20 @@ test.each([
   expect(toggleVote({ score: 3, ownVote }, value)).toEqual(expected);
 });
 
-describe('preserveOrder', () => {
+describe('retainRowIndexes', () => {
   const [first, second, third] = [{ id: 'first' }, { id: 'second' }, { id: 'third' }];
 
   test('updates a row at its previous index', () => {
     const renamed = { ...second, title: 'Autumn' };
 
-    expect(preserveOrder([first, second], [renamed, first])).toEqual([first, renamed]);
+    expect(retainRowIndexes([first, second], [renamed, first])).toEqual([first, renamed]);
   });
 
   test('appends a new row', () => {
-    expect(preserveOrder([first, second], [third, first, second])).toEqual([first, second, third]);
+    expect(retainRowIndexes([first, second], [third, first, second])).toEqual([first, second, third]);
   });
 
   test('retains a row that no longer exists', () => {
-    expect(preserveOrder([first, second], [second])).toEqual([first, second]);
+    expect(retainRowIndexes([first, second], [second])).toEqual([first, second]);
   });
 });

@@ -17,7 +17,7 @@ export function canRemoveEntry(entry: EntrySummary, band: Band, userId: string):
  * Returns `latestRows` with each of `shownRows` at its previous index. New rows come last, and a row that no
  * longer exists is retained, because removing it would move the rows after it.
  */
-export function preserveOrder<Row extends { id: string }>(
+export function retainRowIndexes<Row extends { id: string }>(
   shownRows: readonly Row[],
   latestRows: readonly Row[],
 ): Row[] {

@@ -6,7 +6,7 @@ import { repertoireEntries, repertoireVotes, songs } from '../../database/view-t
 import { useAccount } from '../account/account-context.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { listEntries, type EntrySummary } from './repertoire-queries.ts';
-import { preserveOrder } from './repertoire-rules.ts';
+import { retainRowIndexes } from './repertoire-rules.ts';
 import { isSortedByVotes, type RepertoireSort } from './repertoire-sort.ts';
 
 /** How long the order stays frozen after the last touch. It allows for a pause between two votes. */
@@ -52,7 +52,7 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
   });
 
   if (frozenOrder && sortedEntries && frozenOrder.sortedEntries !== sortedEntries) {
-    setFrozenOrder({ entries: preserveOrder(frozenOrder.entries, sortedEntries), sortedEntries });
+    setFrozenOrder({ entries: retainRowIndexes(frozenOrder.entries, sortedEntries), sortedEntries });
   }
 
   const freezeOrder = useCallback(() => {
