@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // Packages that publish only ES modules, in addition to those that jest-expo transforms.
@@ -26,8 +27,20 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 const ROOTS = ['<rootDir>/src', '<rootDir>/test'];
 
 function getTransformOptions(preset) {
+  const [transformerPath, { caller }] = preset.transform[SOURCE_PATTERN];
+  const transformer = [
+    transformerPath,
+    {
+      babelrc: false,
+      configFile: false,
+      presets: [require.resolve('./test/babel-preset.cjs')],
+      // As in Metro. Without `engine`, the preset also compiles classes and async functions to ES5.
+      caller: { ...caller, engine: 'hermes' },
+      inputSourceMap: false,
+    },
+  ];
   return {
-    transform: { ...preset.transform, '\\.mjs$': preset.transform[SOURCE_PATTERN] },
+    transform: { ...preset.transform, [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ),
@@ -44,13 +57,18 @@ function createPlatformProject(displayName, preset) {
     roots: ROOTS,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     setupFilesAfterEnv: ['<rootDir>/test/set-up-jest.ts'],
   };
 }
 
 module.exports = {
-  // With an empty cache, the first render transforms every module that the routes import.
-  testTimeout: 400_000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '2GB',
+  // With an empty cache, the first render transforms every module that it uses.
+  testTimeout: 600_000,
   projects: [
     createPlatformProject('ios', getIOSPreset()),
     createPlatformProject('android', getAndroidPreset()),

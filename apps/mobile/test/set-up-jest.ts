@@ -13,3 +13,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// React's scheduler reads this clock. The preset's mock reads real time, which makes the time slices of a
+// render depend on the machine's speed, and it retains a record of every call.
+performance.now = () => Date.now();
+
+// sonner-native passes the dependency lists that Reanimated needs in a browser, and ignores on a phone.
+const IGNORED_WARNING = '[Reanimated] Dependencies should only be used on the web';
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith(IGNORED_WARNING)) logWarning(message, ...details);
+};
