@@ -69,9 +69,9 @@ export const BAND_ACTIONS: Operations = {
     weight: 2,
     async run({ random }, device) {
       const band = await device.pickRow(bands);
-      if (!band) return false;
-      const { userId } = random.pickItem(band.members)!;
-      return device.commitMutations({ name: 'removeBandMember', bandId: band.id, userId });
+      const member = band && random.pickItem(band.members);
+      if (!band || !member) return false;
+      return device.commitMutations({ name: 'removeBandMember', bandId: band.id, userId: member.userId });
     },
   },
   regenerateInviteCode: {
