@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { renderUi } from '../../test/render-ui.tsx';
 import { ActionMenu } from './ActionMenu.tsx';
@@ -57,6 +57,15 @@ describe('BottomSheet', () => {
     await openMenu();
 
     expect(screen.queryByRole('button', { name: 'Song in G' })).toBeNull();
+  });
+
+  test('an incoming link closes the sheet', async () => {
+    await openMenu();
+    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+
+    await act(() => handleUrl({ url: 'chordsheet://bands/join' }));
+
+    expect(screen.getByRole('button', { name: 'Song in G' })).toBeOnTheScreen();
   });
 
   test('the close button unmounts the sheet after its exit animation', async () => {

@@ -4,13 +4,14 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useId,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Linking, StyleSheet, View } from 'react-native';
 
 import { ThemeContext, useTheme } from '../theme.ts';
 import { useBackButton } from '../use-back-button.ts';
@@ -47,7 +48,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 interface OverlayProps {
   /** False during the exit animation, when the overlay is visible but takes no input. */
   isActive: boolean;
-  /** Called for Android's back button and VoiceOver's escape gesture. */
+  /** Called for Android's back button, VoiceOver's escape gesture and an incoming link. */
   onRequestClose: () => void;
   children: ReactNode;
 }
@@ -68,6 +69,14 @@ export function Overlay({ isActive, onRequestClose, children }: OverlayProps): R
     () => (isActive ? registerOverlay(overlayId) : undefined),
     [isActive, overlayId, registerOverlay],
   );
+
+  // An incoming link or share opens another screen, which the overlay would cover.
+  const handleIncomingUrl = useEffectEvent(onRequestClose);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = Linking.addEventListener('url', () => handleIncomingUrl());
+    return () => subscription.remove();
+  }, [isActive]);
 
   // The keyboard would cover an opening overlay and outlive a closing one.
   useEffect(() => Keyboard.dismiss(), [isActive]);
