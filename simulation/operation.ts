@@ -2,7 +2,7 @@ import type { Device } from './device.ts';
 import type { World } from './world.ts';
 
 /** A user action or a fault. */
-export interface Operation {
+interface Operation {
   weight: number;
   /** Resolves with a falsy value when it did nothing, as when `device` has no row to act on. */
   run(world: World, device: Device): Promise<boolean | undefined>;

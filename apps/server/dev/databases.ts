@@ -4,7 +4,7 @@ export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
-export class DatabaseUnreachableError extends Error {
+class DatabaseUnreachableError extends Error {
   constructor(databaseUrl: string, cause: unknown) {
     const address = URL.parse(databaseUrl)?.host || 'DATABASE_URL';
     const reason = cause instanceof Error && cause.message ? ` (${cause.message})` : '';

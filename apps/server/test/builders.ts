@@ -63,7 +63,7 @@ export function buildCreateSetlist(bandId: string | null = null, fields?: Partia
   } satisfies MutationInput;
 }
 
-export function buildSongItem(songId: string = randomUUID()): SongItem {
+function buildSongItem(songId: string = randomUUID()): SongItem {
   return { id: randomUUID(), kind: 'song', songId, keyOverride: 0, note: null };
 }
 

@@ -1,6 +1,5 @@
 export { formatChord, parseChord } from './chord/parse-chord.ts';
-export { getPitchClass, spellPitch } from './chord/pitch.ts';
-export { CHORD_EXTENSIONS, type ChordExtension } from './chord/spellings.ts';
+export { getPitchClass } from './chord/pitch.ts';
 export { transposeChord } from './chord/transpose-chord.ts';
 export { buildDisplayLines, type DisplayOptions } from './display/build-display-lines.ts';
 export { convertToChordsOverLyrics, convertToInlineChords } from './display/convert-body.ts';
@@ -14,15 +13,14 @@ export {
   getSemitonesBetweenKeys,
   getShortestShift,
   getWrittenKey,
-  isFlatKey,
   listKeys,
   transposeKey,
 } from './key/keys.ts';
-export { KEY_MODES, normalizeKey, parseKey, type Key, type KeyMode } from './key/parse-key.ts';
+export { KEY_MODES, normalizeKey, parseKey, type KeyMode } from './key/parse-key.ts';
 export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';
 export { formatSheet } from './sheet/format-sheet.ts';
-export { getInlineLyrics, type InlineLyrics } from './sheet/inline-line.ts';
+export { getInlineLyrics } from './sheet/inline-line.ts';
 export { listChords, listFlaggedTokens, type FlaggedToken } from './sheet/list-tokens.ts';
 export { parseSheet } from './sheet/parse-sheet.ts';
 export {
@@ -34,13 +32,13 @@ export {
   type Notation,
 } from './transform/arrange-sheet.ts';
 export { convertSheetToDegrees } from './transform/degrees.ts';
-export { transposeSheet, type TransposeOptions } from './transform/transpose-sheet.ts';
+export { transposeSheet } from './transform/transpose-sheet.ts';
 export type * from './types.ts';
 export { getChordNoteNames } from './fingerings/chord-notes.ts';
 export { findFingerings } from './fingerings/find-fingerings.ts';
 export { inferDialect } from './fingerings/infer-dialect.ts';
 export { INSTRUMENTS } from './fingerings/instruments.ts';
-export { getChordIntervals, type Interval } from './fingerings/intervals.ts';
+export { getChordIntervals } from './fingerings/intervals.ts';
 export { findPianoVoicings, type PianoKey } from './fingerings/piano-voicings.ts';
-export { suggestCapoFrets, type CapoOptions, type CapoSuggestion } from './fingerings/suggest-capo.ts';
+export { suggestCapoFrets } from './fingerings/suggest-capo.ts';
 export type * from './fingerings/types.ts';

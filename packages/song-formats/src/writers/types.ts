@@ -19,7 +19,7 @@ export interface ExportLabels {
   sectionNames?: DisplayOptions['sectionNames'];
 }
 
-export interface ExportSongItem {
+interface ExportSongItem {
   kind: 'song';
   song: ExportSong;
   keyOverride: number;

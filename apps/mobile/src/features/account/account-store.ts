@@ -6,7 +6,7 @@ import type { Services } from '../../services/services.ts';
 import { openAccount, type Account } from './account.ts';
 import { deleteCredential, readCredential, revokeQueuedTokens, saveCredential } from './credential-store.ts';
 
-export type AccountState =
+type AccountState =
   | { status: 'loading' }
   | { status: 'signedOut' }
   | { status: 'signedIn'; account: Account }

@@ -10,7 +10,7 @@ import { SPACING } from '../../ui/tokens.ts';
 
 const MAX_PAGER_WIDTH = 400;
 
-export interface ShapePage {
+interface ShapePage {
   drawing: ReactElement;
   /** Read by screen readers in place of `drawing`. */
   description: string;

@@ -15,7 +15,7 @@ const COLUMN_GAP = SPACING.xs;
 const MARKER_SIZE = 18;
 const SIDES = ['current', 'other'] as const;
 
-export type Side = (typeof SIDES)[number];
+type Side = (typeof SIDES)[number];
 
 /** Returns the width that the content of one cell has. */
 export function useCellWidth(): number {

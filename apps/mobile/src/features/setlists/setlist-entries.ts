@@ -2,7 +2,7 @@ import type { Band, HeadingItem, SetlistItem, SongItem } from '@setlist/protocol
 
 import type { SetlistRow, SongRow } from '../../database/view-tables.ts';
 
-export type SetlistSong = Pick<
+type SetlistSong = Pick<
   SongRow,
   'id' | 'ownerId' | 'title' | 'artistName' | 'originalKey' | 'bpm' | 'durationSeconds'
 >;

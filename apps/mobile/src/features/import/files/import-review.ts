@@ -11,7 +11,7 @@ import type { FileContents } from './read-files.ts';
 
 const SONGS_PER_QUERY = 200;
 
-export interface SongEntry {
+interface SongEntry {
   kind: 'song';
   /** The same each time that the same files are read. */
   key: string;
@@ -23,7 +23,7 @@ export interface SongEntry {
   hasDifferentBody: boolean;
 }
 
-export interface SetlistEntry {
+interface SetlistEntry {
   kind: 'setlist';
   key: string;
   setlist: SetlistDraft;

@@ -1,4 +1,4 @@
-export interface TextMetrics {
+interface TextMetrics {
   fontSize: number;
   lineHeight: number;
 }
