@@ -100,6 +100,9 @@ defineScreenshots(
     await device.restartApp();
     await page.getByText(translate('library.firstSync.failed.title')).waitFor();
     await captureScreen('first-sync-offline');
+    await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
+    await captureScreen('first-sync-offline-setlists');
+    await page.getByRole('tab', { name: translate('common.tab.library') }).tap();
 
     // Only the first batch of documents gets a response, so the download stays in progress.
     await page.route(`**${API_PATHS.documentQuery}`, () => undefined);

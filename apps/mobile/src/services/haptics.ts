@@ -1,7 +1,6 @@
 import { trigger } from 'react-native-haptic-feedback';
 
-export type HapticEffect =
-  'selection' | 'impactLight' | 'impactMedium' | 'notificationSuccess' | 'notificationWarning';
+export type HapticEffect = 'selection' | 'impactLight';
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;

@@ -14,7 +14,6 @@ interface FormHeaderProps {
   /** Defaults to "Save". */
   saveLabel?: string;
   isSaving?: boolean;
-  isSaveDisabled?: boolean;
 }
 
 export function FormHeader({
@@ -23,7 +22,6 @@ export function FormHeader({
   onSave,
   saveLabel,
   isSaving = false,
-  isSaveDisabled = false,
 }: FormHeaderProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -43,12 +41,7 @@ export function FormHeader({
       >
         {title}
       </Text>
-      <Touchable
-        aria-busy={isSaving}
-        disabled={isSaving || isSaveDisabled}
-        onPress={() => onSave()}
-        style={styles.target}
-      >
+      <Touchable aria-busy={isSaving} disabled={isSaving} onPress={() => onSave()} style={styles.target}>
         <View style={styles.savePill}>
           <Text preset="bodyStrong" color="onAccent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {saveLabel ?? translate('common.save')}

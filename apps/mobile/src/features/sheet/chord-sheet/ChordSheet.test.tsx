@@ -144,10 +144,10 @@ describe('SheetPreview', () => {
     expect(screen.getByTestId('sheet-flag')).toHaveTextContent('Cx9');
   });
 
-  test('shows the part of a long body around focusLineIndex', async () => {
-    await renderInEnglish(<SheetPreview lines={LONG_SHEET} focusLineIndex={500} />);
+  test('shows only the start of a long body', async () => {
+    await renderInEnglish(<SheetPreview lines={LONG_SHEET} />);
 
-    expect(screen.getByText('Boat 500')).toBeOnTheScreen();
-    expect(screen.getByText('Showing lines 461 to 540 of 1,000.')).toBeOnTheScreen();
+    expect(screen.getByText('Boat 79')).toBeOnTheScreen();
+    expect(screen.getByText('Showing lines 1 to 80 of 1,000.')).toBeOnTheScreen();
   });
 });

@@ -34,8 +34,6 @@ interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'>
   scrollRef?: AnimatedRef<Animated.ScrollView>;
   /** The result of `useAnimatedScrollHandler`. */
   onScroll?: ScrollHandlerProcessed;
-  /** Receives the scroll offset of the first row: the top padding plus the height of `header`. */
-  onRowsOffsetChange?: (rowsOffset: number) => void;
   onChordPress?: ChordPressHandler;
   highlightsFlags?: boolean;
 }
@@ -50,7 +48,6 @@ export function ChordSheet({
   footer,
   scrollRef: providedScrollRef,
   onScroll,
-  onRowsOffsetChange,
   onChordPress,
   highlightsFlags,
   ...scrollViewProps
@@ -91,7 +88,6 @@ export function ChordSheet({
 
   function handleRowsLayout({ nativeEvent }: LayoutChangeEvent): void {
     setRowsOffset(nativeEvent.layout.y);
-    onRowsOffsetChange?.(nativeEvent.layout.y);
   }
 
   const viewportOffset = stepIndex * WINDOW_STEP - rowsOffset;

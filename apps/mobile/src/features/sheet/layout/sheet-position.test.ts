@@ -2,12 +2,7 @@ import { buildDisplayLines, parseSheet, type Notation } from '@setlist/chords';
 import * as fc from 'fast-check';
 
 import { layOutSheet } from './lay-out-sheet.ts';
-import {
-  findRowRange,
-  findRowRangeAroundLine,
-  getLinePositionAtOffset,
-  getOffsetOfLinePosition,
-} from './sheet-position.ts';
+import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from './sheet-position.ts';
 import type { SheetLayout } from './types.ts';
 
 const VERSE = '[Verse]\nC            G\nWe count the paper boats along the quay\n\n';
@@ -64,12 +59,4 @@ test('findRowRange includes rows that are partly inside the interval', () => {
     startIndex: 3,
     endIndex: 7,
   });
-});
-
-test.each([
-  [0, { startIndex: 0, endIndex: 10 }],
-  [50, { startIndex: 45, endIndex: 55 }],
-  [99, { startIndex: 90, endIndex: 100 }],
-])('findRowRangeAroundLine for line %i of 100 is %j', (lineIndex, expected) => {
-  expect(findRowRangeAroundLine(buildLayout('Sail on\n'.repeat(100)), lineIndex, 10)).toEqual(expected);
 });

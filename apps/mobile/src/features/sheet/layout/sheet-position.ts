@@ -59,10 +59,3 @@ export function getOffsetOfLinePosition(layout: SheetLayout, linePosition: numbe
   if (!span) return 0;
   return span.offset + Math.min(1, (linePosition - span.startLineIndex) / span.lineCount) * span.height;
 }
-
-/** Returns at most `rowCount` rows that include `lineIndex`, centered on it where the sheet allows. */
-export function findRowRangeAroundLine({ rows }: SheetLayout, lineIndex: number, rowCount: number): RowRange {
-  const centerIndex = findFirstRowIndex(rows, (row) => row.sourceLineIndex >= lineIndex);
-  const startIndex = Math.max(0, Math.min(centerIndex - Math.floor(rowCount / 2), rows.length - rowCount));
-  return { startIndex, endIndex: Math.min(rows.length, startIndex + rowCount) };
-}
