@@ -6,6 +6,7 @@ import { listenOnLoopback } from './listen-on-loopback.ts';
 export async function startApiProxy(serverPort: number) {
   const sockets = new Set<Socket>();
   let isBlocked = false;
+  let byteCount = 0;
 
   const proxy = createServer({ noDelay: true }, (socket) => {
     if (isBlocked) {
@@ -15,6 +16,7 @@ export async function startApiProxy(serverPort: number) {
     sockets.add(socket);
     const serverSocket = connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
     pipeline(socket, serverSocket, socket, () => sockets.delete(socket));
+    for (const source of [socket, serverSocket]) source.on('data', (chunk) => (byteCount += chunk.length));
   });
 
   function setBlocked(value: boolean) {
@@ -25,6 +27,8 @@ export async function startApiProxy(serverPort: number) {
   return {
     url: await listenOnLoopback(proxy),
     setBlocked,
+    /** Returns the bytes forwarded so far, in both directions. */
+    getByteCount: () => byteCount,
     close() {
       setBlocked(true);
       proxy.close();

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
 
-const MAX_BUNDLE_BYTES = 9_000_000;
+export const MAX_BUNDLE_BYTES = 9_000_000;
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const ENTRY_SOURCE = '/apps/mobile/index.ts';
 /** Matched against the paths in a source map, which start at the workspace root. */
@@ -32,13 +32,22 @@ async function checkBundle(platform: string, bundlePath: string): Promise<string
   return problems.map((problem) => `The ${platform} bundle ${problem}`);
 }
 
-/** Exports the production entry point for iOS and Android, and returns the problems of both bundles. */
-export async function checkBundles(): Promise<string[]> {
+/** Exports the production entry point, and returns the path of each platform's bundle. */
+export async function exportBundles(): Promise<Record<'iOS' | 'Android', string>> {
   await runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]);
   const metadataPath = path.join(OUTPUT_DIRECTORY, 'metadata.json');
   const { fileMetadata }: ExportMetadata = JSON.parse(await readFile(metadataPath, 'utf8'));
+  return {
+    iOS: path.join(OUTPUT_DIRECTORY, fileMetadata.ios.bundle),
+    Android: path.join(OUTPUT_DIRECTORY, fileMetadata.android.bundle),
+  };
+}
+
+/** Exports both bundles and returns their problems. */
+export async function checkBundles(): Promise<string[]> {
+  const bundlePaths = await exportBundles();
   return [
-    ...(await checkBundle('iOS', path.join(OUTPUT_DIRECTORY, fileMetadata.ios.bundle))),
-    ...(await checkBundle('Android', path.join(OUTPUT_DIRECTORY, fileMetadata.android.bundle))),
+    ...(await checkBundle('iOS', bundlePaths.iOS)),
+    ...(await checkBundle('Android', bundlePaths.Android)),
   ];
 }

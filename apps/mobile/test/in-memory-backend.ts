@@ -63,7 +63,7 @@ function runMutation(account: ServerAccount, mutation: Mutation): MutationResult
   if (!rejection) {
     account.applyMutation(mutation, {
       userId: account.userId,
-      displayName: account.listContents('profile')[0].displayName,
+      displayName: account.listContents('profile')[0]!.displayName,
     });
     for (const band of account.listContents('band')) {
       if (band.inviteCode === null) account.putDocument('band', { ...band, inviteCode: createCode() });

@@ -70,7 +70,7 @@ export function createInMemoryDocuments(onChange: (documentId: string) => void) 
         const content = replayMutations(kind, documents.get(documentId)?.content, [mutation], author);
         if (!content) removeDocument(documentId);
         else if (kind === 'song') putEditedSong(content as Song);
-        else putDocument(kind, content);
+        else putDocument<DocumentKind>(kind, content);
       }
     },
     /** Returns the function that restores the backup. */

@@ -8,6 +8,7 @@ export const MAIN_PATH = fileURLToPath(new URL('../src/main.ts', import.meta.url
 /** Starts the production entry on a free loopback port. `settings` needs DATABASE_URL and SMTP_URL. */
 export async function startProductionProcess(settings: Record<string, string>) {
   const env = {
+    NODE_ENV: 'production' as const,
     AUTH_SECRET: 'x'.repeat(32),
     MAIL_FROM: 'Setlist <codes@example.com>',
     PORT: '0',

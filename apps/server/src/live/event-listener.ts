@@ -16,7 +16,7 @@ export async function startEventListener(
   options: EventListenerOptions,
 ): Promise<() => Promise<void>> {
   let activeClient: pg.Client | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnection: Promise<void> | undefined;
   let isStopped = false;
 

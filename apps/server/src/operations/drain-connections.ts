@@ -7,7 +7,7 @@ const DRAIN_INTERVAL_MS = 100;
  * are idle at the start, so one request in progress would delay the exit by the whole keep-alive timeout.
  */
 export function drainConnectionsOnClose(server: FastifyInstance): void {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   server.addHook('preClose', async () => {
     timer = setInterval(() => server.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
   });

@@ -8,7 +8,7 @@ interface PeriodicTask {
 
 /** Runs `task` when `server` is ready and then at its interval. Runs never overlap, and closing awaits one. */
 export function schedulePeriodicTask(server: FastifyInstance, task: PeriodicTask): void {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let activeRun: Promise<void> | undefined;
 
   function startRun(): void {
