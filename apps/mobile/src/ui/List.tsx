@@ -7,6 +7,8 @@ import { SCREEN_MARGIN, SPACING } from './tokens.ts';
 
 /** By default FlashList follows the first visible row, which hides rows that a sort or search puts above it. */
 const NO_SCROLL_ANCHOR = { disabled: true };
+/** The points rendered beyond the viewport. Every row in them renders again for each search keystroke. */
+const DRAW_DISTANCE = 250;
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -18,6 +20,7 @@ export function List<Item>(listProps: ListProps<Item>): ReactElement {
   return (
     <View style={styles.container}>
       <FlashList
+        drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

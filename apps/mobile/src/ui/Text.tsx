@@ -1,5 +1,5 @@
 import { Children, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme.ts';
 import { FONT_SCALE_LIMIT, TEXT_PRESETS, type ColorName, type TextPreset } from './tokens.ts';
@@ -25,8 +25,10 @@ export function Text({ preset = 'body', color = 'text', style, ...textProps }: T
   return (
     <Component
       maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMITS[preset] ?? FONT_SCALE_LIMIT}
-      style={[TEXT_PRESETS[preset], { color: colors[color] }, style]}
+      style={[presetStyles[preset], { color: colors[color] }, style]}
       {...textProps}
     />
   );
 }
+
+const presetStyles = StyleSheet.create(TEXT_PRESETS);

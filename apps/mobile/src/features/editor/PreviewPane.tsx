@@ -43,6 +43,7 @@ const ScrollingPreview = memo(function ScrollingPreview({
     <ChordSheet
       testID="editor-preview"
       layout={layout}
+      viewportHeight={Math.max(height, MIN_HEIGHT)}
       scrollRef={scrollRef}
       highlightsFlags
       nestedScrollEnabled

@@ -1,7 +1,7 @@
 import type { Band } from '@setlist/protocol';
 import type { FlashListRef } from '@shopify/flash-list';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -39,6 +39,23 @@ function getEntryId(entry: EntrySummary): string {
   return entry.id;
 }
 
+interface VotingRowProps {
+  entry: EntrySummary;
+  onVote: () => void;
+  onOpenMenu: (entry: EntrySummary) => void;
+}
+
+/** Memoized, because each touch on the list renders the screen again. */
+const VotingRow = memo(function VotingRow({ entry, onVote, onOpenMenu }: VotingRowProps): ReactElement {
+  return (
+    <EntryRow
+      entry={entry}
+      control={<VoteControl entry={entry} onVote={onVote} />}
+      onOpenMenu={() => onOpenMenu(entry)}
+    />
+  );
+});
+
 export function EntryList({
   band,
   entries,
@@ -61,7 +78,7 @@ export function EntryList({
     listRef.current?.scrollToTop({ animated: false });
   }, [searchText, sort]);
 
-  function renderControl(entry: EntrySummary): ReactElement {
+  function renderRemoveButton(entry: EntrySummary): ReactElement {
     if (entry.isSongRemoved) {
       return (
         <Button
@@ -72,7 +89,6 @@ export function EntryList({
         />
       );
     }
-    if (!isRemoving) return <VoteControl entry={entry} onVote={onInteraction} />;
     return (
       <IconButton
         variant="muted"
@@ -83,6 +99,15 @@ export function EntryList({
         onPress={() => actions.removeEntry(entry)}
       />
     );
+  }
+
+  function renderEntry({ item: entry }: { item: EntrySummary }): ReactElement {
+    if (entry.isSongRemoved || isRemoving) {
+      return (
+        <EntryRow entry={entry} control={renderRemoveButton(entry)} onOpenMenu={() => setMenuEntry(entry)} />
+      );
+    }
+    return <VotingRow entry={entry} onVote={onInteraction} onOpenMenu={setMenuEntry} />;
   }
 
   if (shownEntries.length === 0) return <NoSongsFound searchText={searchText} />;
@@ -108,9 +133,7 @@ export function EntryList({
           ref={listRef}
           data={shownEntries}
           keyExtractor={getEntryId}
-          renderItem={({ item: entry }) => (
-            <EntryRow entry={entry} control={renderControl(entry)} onOpenMenu={() => setMenuEntry(entry)} />
-          )}
+          renderItem={renderEntry}
           ListFooterComponent={removedEntries.length > 1 ? cleanUpButton : null}
         />
       </View>

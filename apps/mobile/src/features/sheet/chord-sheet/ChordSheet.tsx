@@ -23,12 +23,14 @@ import type { ChordPressHandler } from './row-options.ts';
 import { SheetRows } from './SheetRows.tsx';
 
 /** The render window moves, and React renders, once per this many points of scrolling. */
-const WINDOW_STEP = 320;
-/** Rendered above and below the viewport, in window heights, so that a scroll by one screen shows no blank. */
+const WINDOW_STEP = 160;
+/** Rendered above and below the viewport, in viewport heights, so that a scroll by one screen shows no blank. */
 const OVERSCAN_RATIO = 1;
 
 interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'> {
   layout: SheetLayout;
+  /** The height of the scroll view, or more. Defaults to that of the window. */
+  viewportHeight?: number;
   header?: ReactNode;
   footer?: ReactNode;
   scrollRef?: AnimatedRef<Animated.ScrollView>;
@@ -44,6 +46,7 @@ interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'>
  */
 export function ChordSheet({
   layout,
+  viewportHeight: providedViewportHeight,
   header,
   footer,
   scrollRef: providedScrollRef,
@@ -53,6 +56,7 @@ export function ChordSheet({
   ...scrollViewProps
 }: ChordSheetProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
+  const viewportHeight = providedViewportHeight ?? windowHeight;
   const ownScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollRef = providedScrollRef ?? ownScrollRef;
   const scrollOffset = useSharedValue(0);
@@ -92,11 +96,11 @@ export function ChordSheet({
 
   const viewportOffset = stepIndex * WINDOW_STEP - rowsOffset;
   // A new `layout` renders its visible rows first, and the overscan in a deferred render.
-  const overscan = deferredLayout === layout ? windowHeight * OVERSCAN_RATIO : 0;
+  const overscan = deferredLayout === layout ? viewportHeight * OVERSCAN_RATIO : 0;
   const range = findRowRange(
     layout,
     viewportOffset - overscan,
-    viewportOffset + WINDOW_STEP + windowHeight + overscan,
+    viewportOffset + WINDOW_STEP + viewportHeight + overscan,
   );
   return (
     <Animated.ScrollView

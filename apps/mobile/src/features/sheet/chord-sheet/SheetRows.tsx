@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useMemo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
@@ -39,14 +40,23 @@ function renderContent(content: RowContent, options: RowOptions): ReactElement |
   }
 }
 
-const Row = memo(function Row({ row, options }: { row: SheetRow; options: RowOptions }): ReactElement {
+interface RowProps extends Pick<SheetRow, 'content' | 'height' | 'isChorus'> {
+  options: RowOptions;
+}
+
+/** Each layout has new row objects, although an edit changes few rows. */
+function arePropsDeeplyEqual(previousProps: RowProps, nextProps: RowProps): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
+const Row = memo(function Row({ content, height, isChorus, options }: RowProps): ReactElement {
   const { styles } = options;
   return (
-    <View testID="sheet-row" style={[styles.row, row.isChorus && styles.chorusRow, { height: row.height }]}>
-      {renderContent(row.content, options)}
+    <View testID="sheet-row" style={[styles.row, isChorus && styles.chorusRow, { height }]}>
+      {renderContent(content, options)}
     </View>
   );
-});
+}, arePropsDeeplyEqual);
 
 /** Draws the rows from `startIndex` to `endIndex`. No text scales by itself: `layout` includes the system scale. */
 export function SheetRows({
@@ -65,8 +75,14 @@ export function SheetRows({
   );
   return (
     <View style={{ width: layout.width }}>
-      {layout.rows.slice(startIndex, endIndex).map((row, index) => (
-        <Row key={startIndex + index} row={row} options={options} />
+      {layout.rows.slice(startIndex, endIndex).map(({ content, height, isChorus }, index) => (
+        <Row
+          key={startIndex + index}
+          content={content}
+          height={height}
+          isChorus={isChorus}
+          options={options}
+        />
       ))}
     </View>
   );

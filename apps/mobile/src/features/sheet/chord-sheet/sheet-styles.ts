@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { FONT_FAMILIES, RADIUS, type Colors } from '../../../ui/tokens.ts';
 import {
@@ -37,7 +37,7 @@ const HALF_OPACITY_HEX = '80';
 export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetStyles {
   const joinerMargin = metrics.minJoinerWidth / 6;
   const symbolText = { ...metrics.chord, fontFamily: FONT_FAMILIES.bold };
-  return {
+  return StyleSheet.create({
     row: { justifyContent: 'flex-end' },
     chorusRow: {
       borderLeftWidth: CHORUS_RULE_WIDTH,
@@ -88,5 +88,5 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
     },
     tablatureString: { color: colors.textMuted + HALF_OPACITY_HEX },
     tablatureChords: { color: colors.accent },
-  };
+  });
 }
