@@ -8,6 +8,7 @@ import { deviceLocale } from '../src/services/device-locale.ts';
 import { ids } from '../src/services/ids.ts';
 import { disabledMonitoring } from '../src/services/monitoring.ts';
 import { API_URL } from './api-url.ts';
+import { preserveCoveredScreenLayout } from './covered-screen-layout.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
 import { restoreReorderableListScroll } from './reorderable-list-scroll.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
@@ -22,6 +23,7 @@ import { shareSheet } from './stand-ins/share-sheet.ts';
 import { sqlite } from './stand-ins/sqlite.ts';
 import { WebView } from './stand-ins/WebView.tsx';
 
+preserveCoveredScreenLayout();
 preventClickAfterLongPress();
 restoreReorderableListScroll();
 registerApp({
