@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -49,6 +49,7 @@ export function BodyEditor({
     () => listChordRowSymbols(lines, originalKey, writtenCapoFret),
     [lines, originalKey, writtenCapoFret],
   );
+  const insertChord = useCallback((symbol: string) => inputRef.current?.insertChord(symbol), []);
 
   return (
     <>
@@ -90,11 +91,7 @@ export function BodyEditor({
           />
         </View>
       </ScrollView>
-      <ChordRow
-        symbols={symbols}
-        onInsert={(symbol) => inputRef.current?.insertChord(symbol)}
-        onPickKey={originalKey ? undefined : onPickKey}
-      />
+      <ChordRow symbols={symbols} onInsert={insertChord} onPickKey={originalKey ? undefined : onPickKey} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,7 +19,11 @@ interface ChordRowProps {
 }
 
 /** The bar of chords at the bottom of the editor, which stays above the keyboard. */
-export function ChordRow({ symbols, onInsert, onPickKey }: ChordRowProps): ReactElement {
+export const ChordRow = memo(function ChordRow({
+  symbols,
+  onInsert,
+  onPickKey,
+}: ChordRowProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
@@ -67,7 +71,7 @@ export function ChordRow({ symbols, onInsert, onPickKey }: ChordRowProps): React
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {

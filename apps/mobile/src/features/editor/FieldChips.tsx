@@ -4,7 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -33,7 +33,7 @@ interface FieldChipsProps {
 }
 
 /** Shows each optional field as a chip that opens its sheet. */
-export function FieldChips({ form, onOpenSheet }: FieldChipsProps): ReactElement {
+export const FieldChips = memo(function FieldChips({ form, onOpenSheet }: FieldChipsProps): ReactElement {
   const translate = useTranslate();
   const [artistName, originalKey, fret, bpm, timeSignature, { minutes, seconds }, tags, referenceUrl] =
     useWatch({
@@ -93,4 +93,4 @@ export function FieldChips({ form, onOpenSheet }: FieldChipsProps): ReactElement
       />
     </ChipRow>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -37,7 +37,11 @@ function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement
 }
 
 /** The header of the Library in every state. A Library without songs has no `selectMode` and no buttons. */
-export function LibraryHeader({ selectMode }: { selectMode?: SelectMode }): ReactElement {
+export const LibraryHeader = memo(function LibraryHeader({
+  selectMode,
+}: {
+  selectMode?: SelectMode;
+}): ReactElement {
   const translate = useTranslate();
   return (
     <>
@@ -50,6 +54,6 @@ export function LibraryHeader({ selectMode }: { selectMode?: SelectMode }): Reac
       <DraftsBanner style={styles.banner} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm } });

@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AddToBandSheet } from '../repertoire/AddToBandSheet.tsx';
 import { AddToSetlistSheet } from '../setlists/AddToSetlistSheet.tsx';
 import { TagSongsSheet } from './TagSongsSheet.tsx';
 import type { SongActions } from './use-song-actions.ts';
 
-export function SongActionSheets({ actions }: { actions: SongActions }): ReactElement {
-  const { openAction, closeAction, onCompleted } = actions;
+export const SongActionSheets = memo(function SongActionSheets({
+  openAction,
+  closeAction,
+  onCompleted,
+}: SongActions['sheetProps']): ReactElement {
   const sheetProps = { songIds: openAction?.songIds ?? [], onClose: closeAction };
   return (
     <>
@@ -15,4 +18,4 @@ export function SongActionSheets({ actions }: { actions: SongActions }): ReactEl
       <TagSongsSheet {...sheetProps} isOpen={openAction?.name === 'tags'} onSaved={onCompleted} />
     </>
   );
-}
+});

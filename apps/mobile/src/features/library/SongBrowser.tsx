@@ -88,7 +88,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
       )}
       <SongList songList={songList} emptyState={emptyState} selectMode={selectMode} />
       {toolbar}
-      <SongActionSheets actions={selectionActions} />
+      <SongActionSheets {...selectionActions.sheetProps} />
     </Screen>
   );
 }

@@ -78,7 +78,7 @@ export function SongList({ songList, emptyState, hidesArtist, selectMode }: Song
         actions={menuSong ? listMenuActions(menuSong.id) : []}
         onClose={() => setMenuSong(null)}
       />
-      <SongActionSheets actions={songActions} />
+      <SongActionSheets {...songActions.sheetProps} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useBackButton } from '../../ui/use-back-button.ts';
 import { useSongSelection, type SongSelection } from './use-song-selection.ts';
@@ -17,10 +17,16 @@ export function useSelectMode(): SelectMode {
 
   useBackButton(useIsFocused() && isActive, () => setIsActive(false));
 
-  function startSelecting(songIds: readonly string[]): void {
-    selection.replaceSelection(songIds);
-    setIsActive(true);
-  }
-
-  return { ...selection, isActive, startSelecting, stopSelecting: () => setIsActive(false) };
+  return useMemo(
+    () => ({
+      ...selection,
+      isActive,
+      startSelecting(songIds) {
+        selection.replaceSelection(songIds);
+        setIsActive(true);
+      },
+      stopSelecting: () => setIsActive(false),
+    }),
+    [selection, isActive],
+  );
 }

@@ -2,7 +2,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useDeleteSongs } from './use-delete-songs.ts';
 
@@ -21,23 +21,27 @@ export const SONG_ACTIONS = [
 
 export type SongActionName = (typeof SONG_ACTIONS)[number]['name'];
 
+/** The action whose sheet is open. */
+interface OpenAction {
+  name: SongActionName;
+  songIds: string[];
+}
+
 export interface SongActions {
-  /** The action whose sheet is open. */
-  openAction: { name: SongActionName; songIds: string[] } | null;
   startAction: (name: SongActionName, songIds: readonly string[]) => Promise<void>;
-  closeAction: () => void;
-  onCompleted?: () => void;
+  sheetProps: { openAction: OpenAction | null; closeAction: () => void; onCompleted?: () => void };
 }
 
 /** Returns the state for `SongActionSheets`. `onCompleted` is not called for a cancelled action. */
 export function useSongActions(onCompleted?: () => void): SongActions {
   const deleteSongs = useDeleteSongs();
-  const [openAction, setOpenAction] = useState<SongActions['openAction']>(null);
+  const [openAction, setOpenAction] = useState<OpenAction | null>(null);
+  const closeAction = useCallback(() => setOpenAction(null), []);
 
   async function startAction(name: SongActionName, songIds: readonly string[]): Promise<void> {
     if (name !== 'delete') setOpenAction({ name, songIds: [...songIds] });
     else if (await deleteSongs(songIds)) onCompleted?.();
   }
 
-  return { openAction, startAction, closeAction: () => setOpenAction(null), onCompleted };
+  return { startAction, sheetProps: { openAction, closeAction, onCompleted } };
 }

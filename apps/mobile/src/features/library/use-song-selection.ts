@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 export interface SongSelection {
   /** In the order of selection. */
@@ -17,5 +17,8 @@ export function useSongSelection(): SongSelection {
       return nextIds;
     });
   }, []);
-  return { selectedIds, toggleSong, replaceSelection: (songIds) => setSelectedIds(new Set(songIds)) };
+  return useMemo(
+    () => ({ selectedIds, toggleSong, replaceSelection: (songIds) => setSelectedIds(new Set(songIds)) }),
+    [selectedIds, toggleSong],
+  );
 }
