@@ -23,7 +23,7 @@ import type { ChordPressHandler } from './row-options.ts';
 import { SheetRows } from './SheetRows.tsx';
 
 /** The render window moves, and React renders, once per this many points of scrolling. */
-const WINDOW_STEP = 160;
+const WINDOW_STEP = 320;
 /** Rendered above and below the viewport, in viewport heights, so that a scroll by one screen shows no blank. */
 const OVERSCAN_RATIO = 1;
 
@@ -97,10 +97,12 @@ export function ChordSheet({
   const viewportOffset = stepIndex * WINDOW_STEP - rowsOffset;
   // A new `layout` renders its visible rows first, and the overscan in a deferred render.
   const overscan = deferredLayout === layout ? viewportHeight * OVERSCAN_RATIO : 0;
+  // The viewport is anywhere within the step, except in the first render, when it is at the top.
+  const stepMargin = deferredLayout === null ? 0 : WINDOW_STEP;
   const range = findRowRange(
     layout,
     viewportOffset - overscan,
-    viewportOffset + WINDOW_STEP + viewportHeight + overscan,
+    viewportOffset + stepMargin + viewportHeight + overscan,
   );
   return (
     <Animated.ScrollView

@@ -1,6 +1,6 @@
 import { formatSymbol, splitRaisedSuffix, type DisplaySymbol } from '@setlist/chords';
 import type { ReactElement } from 'react';
-import { Text, View, type StyleProp, type TextStyle } from 'react-native';
+import { Text, View, type TextStyle } from 'react-native';
 
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { MIN_TOUCH_SIZE } from '../../../ui/tokens.ts';
@@ -15,7 +15,7 @@ interface ChordSymbolProps {
   options: RowOptions;
 }
 
-function renderText(text: string, style: StyleProp<TextStyle>): ReactElement | null {
+function renderText(text: string, style: TextStyle): ReactElement | null {
   return text === '' ? null : (
     <Text allowFontScaling={false} style={style}>
       {text}
@@ -27,7 +27,7 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
   const { metrics, styles, highlightsFlags, onChordPress } = options;
   const { chord } = symbol;
   const fontSize = Math.max(1, Math.floor(metrics.chord.fontSize * scale));
-  const markStyle = [styles.mark, { fontSize }];
+  const markStyle = { ...styles.mark, fontSize };
   const containerStyle = [styles.symbol, { marginRight }];
 
   if (!chord) {
@@ -37,12 +37,12 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
         testID={isHighlighted ? 'sheet-flag' : undefined}
         style={[containerStyle, isHighlighted && styles.flag]}
       >
-        {renderText(formatSymbol(symbol), isHighlighted ? [styles.flagText, { fontSize }] : markStyle)}
+        {renderText(formatSymbol(symbol), isHighlighted ? { ...styles.flagText, fontSize } : markStyle)}
       </View>
     );
   }
 
-  const chordStyle = [styles.chord, { fontSize }];
+  const chordStyle = { ...styles.chord, fontSize };
   const raisedParts = splitRaisedSuffix(symbol);
   const content = (
     <>
@@ -51,10 +51,11 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
         // React Native cannot shift the baseline of nested text, so the suffix is a shorter sibling at the top.
         <View testID="sheet-chord" style={styles.symbol}>
           {renderText(raisedParts.root, chordStyle)}
-          {renderText(raisedParts.suffix, [
-            chordStyle,
-            { fontSize: fontSize * RAISED_SUFFIX_SCALE, lineHeight: metrics.raisedSuffixLineHeight },
-          ])}
+          {renderText(raisedParts.suffix, {
+            ...chordStyle,
+            fontSize: fontSize * RAISED_SUFFIX_SCALE,
+            lineHeight: metrics.raisedSuffixLineHeight,
+          })}
           {renderText(raisedParts.bass, chordStyle)}
         </View>
       ) : (
