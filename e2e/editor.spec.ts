@@ -44,7 +44,9 @@ test('Show scrolls the text and the preview to a distant flagged token', async (
 });
 
 test('after a crash the Library leads back to the draft', async ({ createAccount, openDevice }) => {
-  const { page, restartApp } = await openDevice({ account: await createAccount(), path: '/songs/new' });
+  const { page, restartApp } = await openDevice({ account: await createAccount() });
+  await page.getByRole('heading', { name: 'Add your first song' }).waitFor();
+  await page.getByRole('button', { name: 'New song', exact: true }).last().click();
   await getBodyField(page).fill('G D Em C');
   await page.getByRole('textbox', { name: 'Title' }).fill('Rain Road');
   // The Library, below the editor in the stack, renders its banner once the draft is stored.
