@@ -76,6 +76,7 @@ defineScreenshots('first band', { user: 'new' }, async ({ page, device, translat
   await page.getByRole('textbox').fill(LONG_BAND_NAME);
   await captureScreen('create');
   await pressButton(page, translate('common.create'));
+  await page.getByText(translate('setlists.band.empty')).waitFor();
   await captureScreen('detail-pending');
   await pressButton(page, new RegExp(`^${translate('repertoire.title')}`));
   await captureScreen('repertoire-empty');

@@ -1,16 +1,51 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Action } from './action.ts';
 import { BottomSheet } from './BottomSheet.tsx';
 import { Icon } from './Icon.tsx';
 import { ListRow } from './ListRow.tsx';
+import { Text } from './Text.tsx';
+import { SPACING } from './tokens.ts';
+
+const ICON_SIZE = 22;
 
 export interface MenuAction extends Action {
   icon: LucideIcon;
   description?: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
+}
+
+/** A disabled row is dimmed, so its `description`, which gives the reason, is rendered outside it. */
+function ActionRow({
+  label,
+  icon,
+  description,
+  isDestructive,
+  isDisabled,
+  onPress,
+}: MenuAction): ReactElement {
+  return (
+    <>
+      <ListRow
+        title={label}
+        titleColor={isDestructive ? 'danger' : 'text'}
+        subtitle={!isDisabled && description}
+        maxLineCount={0}
+        leading={<Icon icon={icon} size={ICON_SIZE} color={isDestructive ? 'danger' : 'textMuted'} />}
+        hasDivider={false}
+        isDisabled={isDisabled}
+        onPress={onPress}
+      />
+      {isDisabled && description ? (
+        <Text preset="secondary" color="textMuted" style={styles.reason}>
+          {description}
+        </Text>
+      ) : null}
+    </>
+  );
 }
 
 interface ActionMenuProps {
@@ -26,15 +61,9 @@ export function ActionMenu({ actions, onClose, ...sheetProps }: ActionMenuProps)
   return (
     <BottomSheet {...sheetProps} onClose={onClose}>
       {actions.map((action) => (
-        <ListRow
+        <ActionRow
           key={action.label}
-          title={action.label}
-          titleColor={action.isDestructive ? 'danger' : 'text'}
-          subtitle={action.description}
-          maxLineCount={0}
-          leading={<Icon icon={action.icon} color={action.isDestructive ? 'danger' : 'textMuted'} />}
-          hasDivider={false}
-          isDisabled={action.isDisabled}
+          {...action}
           onPress={() => {
             onClose();
             action.onPress();
@@ -44,3 +73,7 @@ export function ActionMenu({ actions, onClose, ...sheetProps }: ActionMenuProps)
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { marginTop: -SPACING.md, marginLeft: ICON_SIZE + SPACING.md, marginBottom: SPACING.sm },
+});

@@ -5,7 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -72,7 +72,7 @@ export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongAc
   const menuActions: MenuAction[] = [
     { icon: Share, label: translate('sheet.action.export'), onPress: () => setOpenSheetName('export') },
     {
-      icon: StickyNote,
+      icon: Lock,
       label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
       onPress: onEditNote,
     },

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Metronome from 'lucide-react-native/icons/metronome';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Lock from 'lucide-react-native/icons/lock';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -98,7 +98,7 @@ export function SongSummary({
           onPress={onNotePress}
           style={styles.note}
         >
-          <Icon icon={StickyNote} size={18} color="textMuted" />
+          <Icon icon={Lock} size={18} color="textMuted" />
           <Text preset="secondary" numberOfLines={MAX_NOTE_LINE_COUNT} style={styles.noteText}>
             {noteText}
           </Text>

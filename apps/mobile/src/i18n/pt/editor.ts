@@ -14,7 +14,7 @@ export const editorMessages: typeof englishMessages = {
     'Digite ou cole a cifra:\n\nG             D\nAcordes acima da letra,\n\nou [Em]entre [C]colchetes.',
   'editor.body.tooLong':
     'Uma cifra pode ter até {limit, number} caracteres. Nada foi cortado: remova {excessLength, number} para salvar.',
-  'editor.flag': 'Linha {line}: acorde “{text}” não reconhecido',
+  'editor.flag': 'Linha {line}: “{text}” não é um acorde',
   'editor.flag.position': '{message} ({position}/{count})',
   'editor.flag.show': 'Ver',
   'editor.flag.next': 'Próximo',
