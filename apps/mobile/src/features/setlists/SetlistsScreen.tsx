@@ -67,7 +67,7 @@ export function SetlistsScreen(): ReactElement {
           actions={
             <IconButton
               icon={Plus}
-              variant={setlists?.length === 0 ? 'muted' : 'filled'}
+              variant={query.isError || setlists?.length === 0 ? 'muted' : 'filled'}
               label={translate('setlists.new')}
               onPress={openNewSetlist}
             />

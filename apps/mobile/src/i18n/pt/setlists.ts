@@ -24,7 +24,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.next.overline': 'Próximo · {day}',
   'setlists.next.start': 'Começar',
   'setlists.next.startLabel': 'Começar {name}',
-  'setlists.readiness.ready': 'Disponível offline',
+  'setlists.readiness.ready': 'Funciona offline',
   'setlists.readiness.empty': 'Nenhuma música ainda',
   'setlists.readiness.notDownloaded':
     '{count, plural, =0 {# músicas não baixadas} one {# música não baixada} other {# músicas não baixadas}}',

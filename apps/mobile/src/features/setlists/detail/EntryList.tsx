@@ -127,6 +127,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
   row: { marginHorizontal: -SPACING.md, paddingHorizontal: SPACING.md, borderRadius: RADIUS.field },
   breakRow: { marginVertical: SPACING.sm, backgroundColor: colors.surfaceMuted },
-  draggedRow: { backgroundColor: colors.surfaceRaised, boxShadow: FLOATING_SHADOW },
+  draggedRow: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   footnote: { paddingTop: SPACING.lg },
 }));
