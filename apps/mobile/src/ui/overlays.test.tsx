@@ -179,6 +179,15 @@ describe('toast', () => {
     expect(screen.queryByText('Copied')).toBeNull();
   });
 
+  test('a repeated error is shown once', async () => {
+    await renderUi(ROUTES);
+
+    await act(() => showErrorToast('Could not save'));
+    await act(() => showErrorToast('Could not save'));
+
+    expect(screen.getAllByRole('alert')).toHaveLength(1);
+  });
+
   test('Undo calls its handler and dismisses the toast', async () => {
     const onUndo = jest.fn();
     const { user } = await renderUi(ROUTES);

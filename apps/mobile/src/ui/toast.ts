@@ -11,11 +11,11 @@ const LONG_DURATION_MS = 6000;
 let suppressorCount = 0;
 const deferredErrorMessages = new Set<string>();
 
-/** Returns the id of the toast, or undefined while toasts are suppressed. */
-function presentToast(props: ToastProps, duration: number): string | number | undefined {
+/** Replaces a visible toast with the same `id`. Returns the toast's id, or undefined while toasts are suppressed. */
+function presentToast(props: ToastProps, duration: number, id?: string): string | number | undefined {
   if (suppressorCount > 0) return undefined;
   AccessibilityInfo.announceForAccessibility(props.message);
-  return toast.custom(createElement(Toast, props), { duration });
+  return toast.custom(createElement(Toast, props), { id, duration });
 }
 
 export function showToast(message: string): void {
@@ -24,7 +24,7 @@ export function showToast(message: string): void {
 
 export function showErrorToast(message: string): void {
   if (suppressorCount > 0) deferredErrorMessages.add(message);
-  presentToast({ message, isError: true }, LONG_DURATION_MS);
+  presentToast({ message, isError: true }, LONG_DURATION_MS, message);
 }
 
 /** Shows `message` with an Undo button. `onUndo` runs at most once. */

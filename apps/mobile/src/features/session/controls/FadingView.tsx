@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-/** Still enough to find a control, which keeps working while it is faded. */
-const FADED_OPACITY = 0.25;
+/** A faded control still works, so its label keeps a contrast of 4.5. */
+const FADED_OPACITY = 0.55;
 const FADE_DELAY_MS = 2500;
 const FADE_TIMING = { duration: 600 };
 
