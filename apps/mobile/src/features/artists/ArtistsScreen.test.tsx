@@ -87,7 +87,7 @@ test('deleting removes every artist with that name', async () => {
 
   await pressButton('More options for Trio Maré');
   await pressButton('Delete');
-  await screen.findByText('Its 2 songs stay in your library, with no artist.');
+  await screen.findByText('Their 2 songs stay in your library, with no artist.');
   await pressButton('Delete');
 
   await waitFor(() => expect(listServerNames()).toEqual(['North']));
