@@ -1,4 +1,5 @@
 import { sqlite as opSqlite, type Sqlite } from '../../src/services/sqlite.ts';
+import { waitUntilFilesUnlocked } from '../file-locks.ts';
 import { acquireSingleTabLock } from '../single-tab-lock.ts';
 
 const SLOTS_STORAGE_KEY = 'sqliteSlots';
@@ -10,7 +11,12 @@ const RESET_STATEMENTS = [
   'VACUUM',
 ];
 
-const singleTabLock = acquireSingleTabLock();
+async function acquireStorage(): Promise<void> {
+  await acquireSingleTabLock();
+  await waitUntilFilesUnlocked(await navigator.storage.getDirectory());
+}
+
+const storageAccess = acquireStorage();
 
 /** Returns the `fileName` that each slot holds, or null for a free slot. */
 function readSlots(): (string | null)[] {
@@ -32,7 +38,7 @@ function findSlotIndex(fileName: string): number {
  */
 export const sqlite: Sqlite = {
   async openConnection(fileName) {
-    await singleTabLock;
+    await storageAccess;
     const slotIndex = findSlotIndex(fileName);
     writeSlot(slotIndex, fileName);
     const connection = await opSqlite.openConnection(`slot-${slotIndex}.sqlite`);
