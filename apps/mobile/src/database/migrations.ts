@@ -101,9 +101,23 @@ const INITIAL_SCHEMA = [
   `create table local_values (key text primary key, json text not null)`,
 ];
 
+// Indexing is most of the cost of writing a song, and most updates leave the indexed text as it is.
+const REINDEX_CHANGED_TEXT_ONLY = [
+  `drop trigger songs_after_update`,
+  `create trigger songs_after_update after update on songs
+  when (old.title, old.artist_name, old.lyrics) is not (new.title, new.artist_name, new.lyrics) begin
+    insert into song_search (song_search, rowid, title, artist_name, lyrics)
+      values ('delete', old.search_id, old.title, old.artist_name, old.lyrics);
+    delete from song_name_search where rowid = old.search_id;
+    insert into song_search (rowid, title, artist_name, lyrics)
+      values (new.search_id, new.title, new.artist_name, new.lyrics);
+    insert into song_name_search (rowid, names) values (new.search_id, ${INDEXED_NAMES});
+  end`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one, and migrate the JSON in `outbox` and
  * `server_documents` with it.
  */
-export const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
+export const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA, REINDEX_CHANGED_TEXT_ONLY];

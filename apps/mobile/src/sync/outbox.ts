@@ -6,14 +6,26 @@ import {
   type Mutation,
   type MutationInput,
 } from '@setlist/protocol';
-import { eq, inArray, sql } from 'drizzle-orm';
-import { insertRows } from '../database/chunks.ts';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
 import { outbox, outboxDocuments } from '../database/sync-tables.ts';
+import { isInList, prepareDelete, prepareInsert, prepareSelect } from './prepared-statements.ts';
 import type { SyncContext } from './sync-context.ts';
 
 /** Well under `LIMITS.requestBytes`, so that a batch can finish on a weak signal. */
 const MAX_BATCH_BYTES = 384 * 1024;
+
+const insertMutations = prepareInsert(outbox);
+const insertAddressedDocuments = prepareInsert(outboxDocuments);
+const selectPendingMutations = prepareSelect((executor) =>
+  executor
+    .select({ documentId: outboxDocuments.documentId, mutation: outbox.mutation })
+    .from(outboxDocuments)
+    .innerJoin(outbox, eq(outbox.mutationId, outboxDocuments.mutationId))
+    .where(isInList(outboxDocuments.documentId))
+    .orderBy(outbox.sequence),
+);
+export const deleteMutations = prepareDelete(outbox, outbox.mutationId);
 
 /** An upload precedes the edits that depend on it, and follows the uploads that it refers to. */
 function getPriority(mutation: Mutation): number {
@@ -43,8 +55,8 @@ export async function appendMutations(
       mutationId: mutation.id,
     })),
   );
-  await insertRows(executor, outbox, outboxRows);
-  await insertRows(executor, outboxDocuments, documentRows);
+  await insertMutations(executor, outboxRows);
+  await insertAddressedDocuments(executor, documentRows);
   return documentRows.map((row) => row.documentId);
 }
 
@@ -70,12 +82,7 @@ export async function readPendingMutations(
   executor: Executor,
   documentIds: string[],
 ): Promise<Map<string, Mutation[]>> {
-  const rows = await executor
-    .select({ documentId: outboxDocuments.documentId, mutation: outbox.mutation })
-    .from(outboxDocuments)
-    .innerJoin(outbox, eq(outbox.mutationId, outboxDocuments.mutationId))
-    .where(inArray(outboxDocuments.documentId, documentIds))
-    .orderBy(outbox.sequence);
+  const rows = await selectPendingMutations(executor, documentIds);
   const mutationsByDocumentId = new Map<string, Mutation[]>();
   for (const { documentId, mutation } of rows) {
     const mutations = mutationsByDocumentId.get(documentId) ?? [];
@@ -83,10 +90,6 @@ export async function readPendingMutations(
     mutationsByDocumentId.set(documentId, mutations);
   }
   return mutationsByDocumentId;
-}
-
-export async function deleteMutations(executor: Executor, mutationIds: string[]): Promise<void> {
-  await executor.delete(outbox).where(inArray(outbox.mutationId, mutationIds));
 }
 
 /** Gives `mutation` the id `mutationId`, so that the server runs it again instead of repeating its result. */

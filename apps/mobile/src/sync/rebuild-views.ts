@@ -3,7 +3,6 @@ import {
   getDocumentKey,
   getDocumentKind,
   replayMutations,
-  type Author,
   type DocumentKind,
 } from '@setlist/protocol';
 import { splitIntoChunks } from '../database/chunks.ts';
@@ -15,14 +14,23 @@ import { writeViews } from './view-writers.ts';
 
 const DOCUMENTS_PER_CHUNK = 200;
 
+async function readDisplayName(executor: Executor): Promise<string> {
+  const profile = await executor.select({ displayName: profiles.displayName }).from(profiles).get();
+  return profile?.displayName ?? '';
+}
+
 async function rebuildViewsOfKind(
   executor: Executor,
-  author: Author,
+  userId: string,
   kind: DocumentKind,
   documentIds: string[],
 ): Promise<void> {
-  const documents = await readServerDocuments(executor, documentIds);
-  const pendingMutations = await readPendingMutations(executor, documentIds);
+  // Only the reducer of a band reads the author's name.
+  const author = { userId, displayName: kind === 'band' ? await readDisplayName(executor) : '' };
+  const [documents, pendingMutations] = await Promise.all([
+    readServerDocuments(executor, documentIds),
+    readPendingMutations(executor, documentIds),
+  ]);
   const views = documentIds.flatMap((documentId) => {
     const document = documents.get(documentId);
     const mutations = pendingMutations.get(documentId) ?? [];
@@ -30,7 +38,7 @@ async function rebuildViewsOfKind(
     const updatedAt = Math.max(document?.updatedAt ?? 0, mutations.at(-1)?.createdAt ?? 0);
     return content ? [{ ...content, updatedAt }] : [];
   });
-  await writeViews(kind, { executor, userId: author.userId, keys: documentIds.map(getDocumentKey) }, views);
+  await writeViews(kind, { executor, userId, keys: documentIds.map(getDocumentKey) }, views);
 }
 
 /** Rewrites the view rows of `documentIds` from the server's documents and their pending mutations. */
@@ -39,12 +47,10 @@ export async function rebuildViews(
   userId: string,
   documentIds: readonly string[],
 ): Promise<void> {
-  const profile = await executor.select({ displayName: profiles.displayName }).from(profiles).get();
-  const author = { userId, displayName: profile?.displayName ?? '' };
   const uniqueIds = [...new Set(documentIds)];
   for (const kind of DOCUMENT_KINDS) {
     const idsOfKind = uniqueIds.filter((documentId) => getDocumentKind(documentId) === kind);
     for (const chunk of splitIntoChunks(idsOfKind, DOCUMENTS_PER_CHUNK))
-      await rebuildViewsOfKind(executor, author, kind, chunk);
+      await rebuildViewsOfKind(executor, userId, kind, chunk);
   }
 }

@@ -1,19 +1,21 @@
 import { isOwnDocument, isRolledBack, type DocumentQueryResult, type SyncDocument } from '@setlist/protocol';
-import { inArray } from 'drizzle-orm';
-import { insertRows } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
 import { serverDocuments, syncState } from '../database/sync-tables.ts';
 import { appendMutations, readPendingMutations } from './outbox.ts';
+import { isInList, prepareDelete, prepareSelect, prepareUpsert } from './prepared-statements.ts';
 import type { SyncContext } from './sync-context.ts';
+
+const selectDocuments = prepareSelect((executor) =>
+  executor.select().from(serverDocuments).where(isInList(serverDocuments.documentId)),
+);
+const upsertDocuments = prepareUpsert(serverDocuments, serverDocuments.documentId);
+const deleteDocuments = prepareDelete(serverDocuments, serverDocuments.documentId);
 
 export async function readServerDocuments(
   executor: Executor,
   documentIds: string[],
 ): Promise<Map<string, SyncDocument>> {
-  const rows = await executor
-    .select()
-    .from(serverDocuments)
-    .where(inArray(serverDocuments.documentId, documentIds));
+  const rows = await selectDocuments(executor, documentIds);
   return new Map(rows.map((row) => [row.documentId, row.document]));
 }
 
@@ -75,8 +77,11 @@ export async function storeServerDocuments(
     const rows = changedIds
       .flatMap((id) => receivedDocuments.get(id) ?? [])
       .map((document) => ({ documentId: document.documentId, version: document.version, document }));
-    await executor.delete(serverDocuments).where(inArray(serverDocuments.documentId, changedIds));
-    await insertRows(executor, serverDocuments, rows);
+    await deleteDocuments(
+      executor,
+      changedIds.filter((id) => !receivedDocuments.has(id)),
+    );
+    await upsertDocuments(executor, rows);
     // The saved ETag described the versions that were stored before.
     await executor.update(syncState).set({ manifestEtag: null });
   }

@@ -1,11 +1,5 @@
-import { extractLyrics } from '@setlist/chords';
-import { foldText, type ContentByKind, type DocumentKind } from '@setlist/protocol';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { insertRows } from '../database/chunks.ts';
-import type { Executor } from '../database/database.ts';
+import { buildEntryDocumentId, getDocumentKey, type DocumentKind } from '@setlist/protocol';
 import {
-  artists,
   bands,
   profiles,
   repertoireEntries,
@@ -14,83 +8,41 @@ import {
   setlists,
   songConflicts,
   songNotes,
-  songs,
-  songTags,
 } from '../database/view-tables.ts';
+import { isInList, prepareSelect } from './prepared-statements.ts';
+import {
+  createRowWriter,
+  createUniqueRowWriter,
+  type RowWriter,
+  type View,
+  type WriteScope,
+} from './row-writers.ts';
+import { writeArtists, writeSongs } from './song-view-writers.ts';
 
-type View<Kind extends DocumentKind> = ContentByKind[Kind] & { updatedAt: number };
+type ViewWriter<Kind extends DocumentKind> = RowWriter<View<Kind>>;
+type EntryRow = typeof repertoireEntries.$inferSelect;
 
-interface WriteScope {
-  executor: Executor;
-  userId: string;
-  /** The keys of the documents being written. One that has no view no longer exists. */
-  keys: string[];
-}
-
-type ViewWriter<Kind extends DocumentKind> = (scope: WriteScope, views: View<Kind>[]) => Promise<void>;
-
-async function replaceRows<Table extends SQLiteTable>(
-  { executor, keys }: WriteScope,
-  table: Table,
-  keyColumn: SQLiteColumn,
-  rows: SQLiteInsertValue<Table>[],
-): Promise<void> {
-  await executor.delete(table).where(inArray(keyColumn, keys));
-  await insertRows(executor, table, rows);
-}
+const writeNoteRows = createUniqueRowWriter(songNotes, songNotes.songId);
+const writeConflictRows = createUniqueRowWriter(songConflicts, songConflicts.id);
+const writeEntryRows = createUniqueRowWriter(repertoireEntries, repertoireEntries.id);
+const writeVoteRows = createUniqueRowWriter(repertoireVotes, repertoireVotes.entryId);
+const writeSetlistRows = createUniqueRowWriter(setlists, setlists.id);
+const writeItemRows = createRowWriter(setlistItems, setlistItems.setlistId);
+const selectEntries = prepareSelect((executor) =>
+  executor.select().from(repertoireEntries).where(isInList(repertoireEntries.id)),
+);
 
 function isNotDeleted(view: { deletedAt: number | null }): boolean {
   return view.deletedAt === null;
 }
 
-const writeArtists: ViewWriter<'artist'> = async (scope, views) => {
-  const rows = views.filter(isNotDeleted).map((artist) => ({ ...artist, foldedName: foldText(artist.name) }));
-  await replaceRows(scope, artists, artists.id, rows);
-
-  const isSongArtist = and(eq(artists.id, songs.artistId), eq(artists.ownerId, songs.ownerId));
-  const selectFromArtist = (column: SQLiteColumn): SQL =>
-    sql`(select ${column} from ${artists} where ${isSongArtist})`;
-  await scope.executor
-    .update(songs)
-    .set({
-      artistName: selectFromArtist(artists.name),
-      foldedArtistName: selectFromArtist(artists.foldedName),
-    })
-    .where(inArray(songs.artistId, scope.keys));
-};
-
-const writeSongs: ViewWriter<'song'> = async (scope, views) => {
-  const artistIds = views.flatMap((song) => song.artistId ?? []);
-  const artistRows = await scope.executor.select().from(artists).where(inArray(artists.id, artistIds));
-  const songRows = views.map((song) => {
-    const artist = artistRows.find(({ id, ownerId }) => id === song.artistId && ownerId === song.ownerId);
-    return {
-      ...song,
-      foldedTitle: foldText(song.title),
-      artistName: artist?.name,
-      foldedArtistName: artist?.foldedName,
-      lyrics: extractLyrics(song.body),
-    };
-  });
-  const tagRows = views
-    .filter((song) => song.ownerId === scope.userId && isNotDeleted(song))
-    .flatMap((song) => song.tags.map((tag) => ({ songId: song.id, foldedTag: foldText(tag), tag })));
-  await replaceRows(scope, songs, songs.id, songRows);
-  await replaceRows(scope, songTags, songTags.songId, tagRows);
-};
-
 const writeSongNotes: ViewWriter<'songNote'> = (scope, views) => {
   const rows = views.filter((note) => note.text !== '');
-  return replaceRows(scope, songNotes, songNotes.songId, rows);
+  return writeNoteRows(scope, rows);
 };
 
-type EntryRow = typeof repertoireEntries.$inferSelect;
-
 async function haveEntriesChanged({ executor, keys }: WriteScope, rows: EntryRow[]): Promise<boolean> {
-  const storedRows = await executor
-    .select()
-    .from(repertoireEntries)
-    .where(inArray(repertoireEntries.id, keys));
+  const storedRows = await selectEntries(executor, keys);
   const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
   return (
     rows.length !== storedRows.length ||
@@ -102,12 +54,13 @@ async function haveEntriesChanged({ executor, keys }: WriteScope, rows: EntryRow
 }
 
 const writeRepertoireEntries: ViewWriter<'repertoireEntry'> = async (scope, views) => {
-  const rows = views.map((entry) => ({ ...entry, id: `${entry.bandId}:${entry.songId}` }));
+  const rows = views.map((entry) => ({
+    ...entry,
+    id: getDocumentKey(buildEntryDocumentId(entry.bandId, entry.songId)),
+  }));
   const voteRows = rows.map(({ id, score, ownVote }) => ({ entryId: id, score, ownVote }));
-  await replaceRows(scope, repertoireVotes, repertoireVotes.entryId, voteRows);
-  if (await haveEntriesChanged(scope, rows)) {
-    await replaceRows(scope, repertoireEntries, repertoireEntries.id, rows);
-  }
+  await writeVoteRows(scope, voteRows);
+  if (await haveEntriesChanged(scope, rows)) await writeEntryRows(scope, rows);
 };
 
 const writeSetlists: ViewWriter<'setlist'> = async (scope, views) => {
@@ -120,18 +73,17 @@ const writeSetlists: ViewWriter<'setlist'> = async (scope, views) => {
       item,
     })),
   );
-  await replaceRows(scope, setlists, setlists.id, setlistRows);
-  await replaceRows(scope, setlistItems, setlistItems.setlistId, itemRows);
+  await writeSetlistRows(scope, setlistRows);
+  await writeItemRows(scope, itemRows);
 };
 
 const VIEW_WRITERS: { [Kind in DocumentKind]: ViewWriter<Kind> } = {
-  profile: (scope, views) => replaceRows(scope, profiles, profiles.id, views),
+  profile: createUniqueRowWriter(profiles, profiles.id),
   artist: writeArtists,
   song: writeSongs,
   songNote: writeSongNotes,
-  songConflict: (scope, views) =>
-    replaceRows(scope, songConflicts, songConflicts.id, views.filter(isNotDeleted)),
-  band: (scope, views) => replaceRows(scope, bands, bands.id, views),
+  songConflict: (scope, views) => writeConflictRows(scope, views.filter(isNotDeleted)),
+  band: createUniqueRowWriter(bands, bands.id),
   repertoireEntry: writeRepertoireEntries,
   setlist: writeSetlists,
 };

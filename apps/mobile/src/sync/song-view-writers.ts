@@ -1,0 +1,67 @@
+import { extractLyrics } from '@setlist/chords';
+import { foldText } from '@setlist/protocol';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { artists, songs, songTags } from '../database/view-tables.ts';
+import { isInList, prepareSelect, prepareWrite } from './prepared-statements.ts';
+import { createRowWriter, createUniqueRowWriter, type View, type WriteScope } from './row-writers.ts';
+
+const writeArtistRows = createUniqueRowWriter(artists, artists.id);
+const writeSongRows = createUniqueRowWriter(songs, songs.id);
+const writeTagRows = createRowWriter(songTags, songTags.songId);
+const selectArtists = prepareSelect((executor) =>
+  executor.select().from(artists).where(isInList(artists.id)),
+);
+const selectSongTexts = prepareSelect((executor) =>
+  executor
+    .select({ id: songs.id, body: songs.body, lyrics: songs.lyrics })
+    .from(songs)
+    .where(isInList(songs.id)),
+);
+
+const copyArtistNamesToSongs = prepareWrite((executor) => {
+  const isSongArtist = and(eq(artists.id, songs.artistId), eq(artists.ownerId, songs.ownerId));
+  const selectFromArtist = (column: SQLiteColumn): SQL =>
+    sql`(select ${column} from ${artists} where ${isSongArtist})`;
+  const artistName = selectFromArtist(artists.name);
+  return executor
+    .update(songs)
+    .set({ artistName, foldedArtistName: selectFromArtist(artists.foldedName) })
+    .where(and(isInList(songs.artistId), sql`${songs.artistName} is not ${artistName}`));
+});
+
+export async function writeArtists(scope: WriteScope, views: View<'artist'>[]): Promise<void> {
+  const rows = views
+    .filter((artist) => artist.deletedAt === null)
+    .map((artist) => ({ ...artist, foldedName: foldText(artist.name) }));
+  await writeArtistRows(scope, rows);
+  await copyArtistNamesToSongs(scope.executor, scope.keys);
+}
+
+export async function writeSongs(scope: WriteScope, views: View<'song'>[]): Promise<void> {
+  const artistIds = views.flatMap((song) => song.artistId ?? []);
+  const [artistRows, storedTexts] = await Promise.all([
+    selectArtists(scope.executor, artistIds),
+    selectSongTexts(scope.executor, scope.keys),
+  ]);
+  const artistsById = new Map(artistRows.map((artist) => [artist.id, artist]));
+  const storedTextsById = new Map(storedTexts.map((text) => [text.id, text]));
+
+  const songRows = views.map((song) => {
+    const referencedArtist = artistsById.get(song.artistId ?? '');
+    const artist = referencedArtist?.ownerId === song.ownerId ? referencedArtist : undefined;
+    const storedText = storedTextsById.get(song.id);
+    return {
+      ...song,
+      foldedTitle: foldText(song.title),
+      artistName: artist?.name,
+      foldedArtistName: artist?.foldedName,
+      lyrics: storedText?.body === song.body ? storedText.lyrics : extractLyrics(song.body),
+    };
+  });
+  const tagRows = views
+    .filter((song) => song.ownerId === scope.userId && song.deletedAt === null)
+    .flatMap((song) => song.tags.map((tag) => ({ songId: song.id, foldedTag: foldText(tag), tag })));
+  await writeSongRows(scope, songRows);
+  await writeTagRows(scope, tagRows);
+}
