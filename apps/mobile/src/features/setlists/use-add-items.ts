@@ -4,6 +4,7 @@ import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { showErrorToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
 import { readSetlist } from './setlist-queries.ts';
 import { useResolveForeignSongs } from './use-resolve-foreign-songs.ts';
 
@@ -22,9 +23,10 @@ export function useAddItems(): AddItems {
   const { database } = useAccount();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
+  const reportWriteFailure = useReportWriteFailure();
   const resolveForeignSongs = useResolveForeignSongs();
 
-  return async (setlistId, items, afterItemId) => {
+  const addItems: AddItems = async (setlistId, items, afterItemId) => {
     const setlist = await database.read((executor) => readSetlist(executor, setlistId));
     if (!setlist) {
       showErrorToast(translate('common.error.accessLost'));
@@ -42,4 +44,10 @@ export function useAddItems(): AddItems {
       items: resolved.items,
     });
   };
+
+  return (setlistId, items, afterItemId) =>
+    addItems(setlistId, items, afterItemId).catch((error: unknown) => {
+      reportWriteFailure(error);
+      return false;
+    });
 }

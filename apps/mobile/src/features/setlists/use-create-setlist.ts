@@ -5,6 +5,7 @@ import { useServices } from '../../services/services-context.tsx';
 import { showErrorToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
 import { countOwnSetlists } from './setlist-queries.ts';
 import { checkItemLimit } from './use-add-items.ts';
 import { useResolveForeignSongs } from './use-resolve-foreign-songs.ts';
@@ -21,9 +22,13 @@ export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) 
   const { ids } = useServices();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
+  const reportWriteFailure = useReportWriteFailure();
   const resolveForeignSongs = useResolveForeignSongs();
 
-  return async ({ bandId, ...fields }, items) => {
+  async function createSetlist(
+    { bandId, ...fields }: NewSetlist,
+    items: SetlistItem[],
+  ): Promise<string | null> {
     const setlistCount = await database.read((executor) => countOwnSetlists(executor, userId));
     if (setlistCount >= LIMITS.setlistsPerUser) {
       showErrorToast(translate('setlists.limit.setlists', { limit: LIMITS.setlistsPerUser }));
@@ -42,5 +47,11 @@ export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) 
       mutations.push({ name: 'addSetlistItems', setlistId, afterItemId: null, items: resolved.items });
     }
     return (await commitMutations(...mutations)) ? setlistId : null;
-  };
+  }
+
+  return (setlist, items) =>
+    createSetlist(setlist, items).catch((error: unknown) => {
+      reportWriteFailure(error);
+      return null;
+    });
 }

@@ -5,6 +5,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { useAccount } from '../../account/account-context.ts';
 import { useCommitMutations } from '../../account/use-commit-mutations.ts';
+import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
 import { useCopySong } from '../../library/use-copy-song.ts';
 import { findAfterItemId, type SetlistEntry, type SongEntry } from '../setlist-entries.ts';
 import { getSetlistQueryKey } from '../use-setlist.ts';
@@ -24,7 +25,18 @@ export function useEntryActions(setlistId: string): EntryActions {
   const { ids } = useServices();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
+  const reportWriteFailure = useReportWriteFailure();
   const copySong = useCopySong();
+
+  async function replaceWithCopy({ id, songId, keyOverride, note }: SongEntry): Promise<void> {
+    const copyId = await copySong(songId);
+    if (copyId === null) return;
+    const item: SongItem = { id: ids.createId(), kind: 'song', songId: copyId, keyOverride, note };
+    await commitMutations(
+      { name: 'addSetlistItems', setlistId, afterItemId: id, items: [item] },
+      { name: 'removeSetlistItems', setlistId, itemIds: [id] },
+    );
+  }
 
   return {
     updateSong: (entry, fields) =>
@@ -54,14 +66,6 @@ export function useEntryActions(setlistId: string): EntryActions {
       await queryClient.refetchQueries({ queryKey: getSetlistQueryKey(setlistId) });
     },
 
-    async replaceWithCopy({ id, songId, keyOverride, note }) {
-      const copyId = await copySong(songId);
-      if (copyId === null) return;
-      const item: SongItem = { id: ids.createId(), kind: 'song', songId: copyId, keyOverride, note };
-      await commitMutations(
-        { name: 'addSetlistItems', setlistId, afterItemId: id, items: [item] },
-        { name: 'removeSetlistItems', setlistId, itemIds: [id] },
-      );
-    },
+    replaceWithCopy: (entry) => replaceWithCopy(entry).catch(reportWriteFailure),
   };
 }

@@ -1,8 +1,9 @@
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { showToast, showUndoToast } from '../../../ui/toast.ts';
+import { showErrorToast, showToast, showUndoToast } from '../../../ui/toast.ts';
 import { useConfirm } from '../../../ui/use-confirm.ts';
 import { useAccount } from '../../account/account-context.ts';
 import { useCommitMutations } from '../../account/use-commit-mutations.ts';
+import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
 import {
   convertEntryToItem,
   findPreviousItemId,
@@ -26,6 +27,7 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
   const translate = useTranslate();
   const confirmAction = useConfirm();
   const commitMutations = useCommitMutations();
+  const reportWriteFailure = useReportWriteFailure();
   const { id: setlistId, bandId } = setlist;
 
   /** Removing a band's last reference to a bandmate's song unshares it, so the server would reject an undo. */
@@ -42,7 +44,11 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
 
   async function restoreEntries(entries: readonly SetlistEntry[]): Promise<void> {
     const stored = await database.read((executor) => readSetlist(executor, setlistId));
-    if (!stored || !checkItemLimit(stored.entries.length, entries.length, translate)) return;
+    if (!stored) {
+      showErrorToast(translate('common.error.accessLost'));
+      return;
+    }
+    if (!checkItemLimit(stored.entries.length, entries.length, translate)) return;
     await commitMutations(
       ...entries.map((entry) => ({
         name: 'addSetlistItems' as const,
@@ -60,7 +66,7 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
   ): Promise<void> {
     const itemIds = entries.map(({ id }) => id);
     if (!(await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds }))) return;
-    if (canUndo) showUndoToast(message, () => restoreEntries(entries));
+    if (canUndo) showUndoToast(message, () => restoreEntries(entries).catch(reportWriteFailure));
     else showToast(message);
   }
 
@@ -73,24 +79,27 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
     });
   }
 
-  return {
-    async removeEntry(entry) {
-      const title = getEntryTitle(entry, translate);
-      const canUndo = await canUndoRemoval([entry]);
-      const unsharesSong = !canUndo && entry.kind === 'song' && !entry.isRemoved;
-      if (unsharesSong && !(await confirmUnsharing(title))) return;
-      const hasTitle = entry.kind === 'heading' || entry.song !== null;
-      await commitRemoval(
-        [entry],
-        translate(hasTitle ? 'setlists.remove.done' : 'setlists.remove.doneUntitled', { title }),
-        canUndo,
-      );
-    },
+  async function removeEntry(entry: SetlistEntry): Promise<void> {
+    const title = getEntryTitle(entry, translate);
+    const canUndo = await canUndoRemoval([entry]);
+    const unsharesSong = !canUndo && entry.kind === 'song' && !entry.isRemoved;
+    if (unsharesSong && !(await confirmUnsharing(title))) return;
+    const hasTitle = entry.kind === 'heading' || entry.song !== null;
+    await commitRemoval(
+      [entry],
+      translate(hasTitle ? 'setlists.remove.done' : 'setlists.remove.doneUntitled', { title }),
+      canUndo,
+    );
+  }
 
-    async cleanUpRemovedSongs() {
-      const entries = listSongEntries(setlist.entries).filter(({ isRemoved }) => isRemoved);
-      const message = translate('setlists.cleanUp.done', { count: entries.length });
-      await commitRemoval(entries, message, await canUndoRemoval(entries));
-    },
+  async function cleanUpRemovedSongs(): Promise<void> {
+    const entries = listSongEntries(setlist.entries).filter(({ isRemoved }) => isRemoved);
+    const message = translate('setlists.cleanUp.done', { count: entries.length });
+    await commitRemoval(entries, message, await canUndoRemoval(entries));
+  }
+
+  return {
+    removeEntry: (entry) => removeEntry(entry).catch(reportWriteFailure),
+    cleanUpRemovedSongs: () => cleanUpRemovedSongs().catch(reportWriteFailure),
   };
 }
