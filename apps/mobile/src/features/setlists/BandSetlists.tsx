@@ -60,7 +60,7 @@ export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
         <Button
           variant="text"
           size="compact"
-          label={translate('setlists.band.showMore')}
+          label={translate('setlists.showMore')}
           onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
         />
       )}

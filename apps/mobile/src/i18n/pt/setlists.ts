@@ -20,7 +20,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.noResults.personal': 'Um setlist pessoal só aparece para você.',
   'setlists.noResults.band': 'Crie um, e todos da banda poderão abrir e editar.',
   'setlists.band.empty': 'Nenhum setlist ainda. Crie um, e todos da banda poderão abrir e editar.',
-  'setlists.band.showMore': 'Mostrar mais',
+  'setlists.showMore': 'Mostrar mais',
+  'setlists.showLess': 'Mostrar menos',
   'setlists.next.overline': 'Próximo · {day}',
   'setlists.next.start': 'Começar',
   'setlists.next.startLabel': 'Começar {name}',
@@ -71,7 +72,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.add.songs': 'Adicionar músicas',
   'setlists.add.songsPersonal': 'Da sua biblioteca',
   'setlists.add.songsBand':
-    'Do repertório ou da sua biblioteca. A banda poderá ler as músicas que você adicionar.',
+    'Do repertório ou da sua biblioteca. A banda vai ter acesso às que você adicionar.',
   'setlists.add.heading': 'Adicionar bloco',
   'setlists.add.headingDescription': 'Agrupa músicas e soma o tempo delas',
   'setlists.add.break': 'Adicionar intervalo',
@@ -127,5 +128,5 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.heading.defaultBreak': 'Intervalo',
   'setlists.heading.minutes': 'Minutos',
   'setlists.heading.minutesHint': 'Para um intervalo ou uma fala. Deixe em branco para um bloco de músicas.',
-  'setlists.heading.minutesInvalid': 'Digite minutos inteiros, de 1 a {max}',
+  'setlists.heading.minutesInvalid': 'Digite só os minutos, de 1 a {max}',
 };

@@ -2,7 +2,8 @@ import { LIMITS } from '@setlist/protocol';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildHeadingItem, buildSong, buildSongItem } from '../../../../test/builders.ts';
+import { buildBand, buildHeadingItem, buildSong, buildSongItem } from '../../../../test/builders.ts';
+import { failDatabaseStatements } from '../../../../test/database-fault.ts';
 import { renderSetlist } from '../../../../test/render-setlist.ts';
 import { doublePressButton } from '../../../../test/user-actions.ts';
 
@@ -149,4 +150,34 @@ test('deletes the setlist after a confirmation', async () => {
     expect(server.listContents('setlist')).toMatchObject([{ deletedAt: expect.any(Number) }]),
   );
   expect(getPathname()).toBe('/setlists');
+});
+
+test('long notes are shown whole after Show more', async () => {
+  const { pressButton } = await renderSetlist({ notes: 'Amp\nCapo\nCables\nStand\nTuner' });
+  expect(screen.queryByText(/Tuner/)).not.toBeOnTheScreen();
+
+  await pressButton('Show more');
+
+  expect(screen.getByText(/Tuner/)).toBeOnTheScreen();
+});
+
+describe('a failed read', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    { action: 'adding', setupButtons: ['Add', /Add break/], button: 'Save' },
+    { action: 'removing', setupButtons: [/^\d Rain Road/], button: 'Remove from setlist' },
+    { action: 'undoing', setupButtons: [/^\d Rain Road/, 'Remove from setlist'], button: 'Undo' },
+    { action: 'duplicating', setupButtons: ['More options', 'Duplicate'], button: 'Create' },
+  ])('shows an error when $action', async ({ setupButtons, button }) => {
+    const band = buildBand();
+    const { pressButton } = await renderSetlist({ items, bandId: band.id }, { ...documents, band: [band] });
+    for (const name of setupButtons) await pressButton(name);
+    await screen.findByRole('button', { name: button });
+    failDatabaseStatements();
+
+    await pressButton(button);
+
+    expect(await screen.findByText('Could not save. Try again.')).toBeOnTheScreen();
+  });
 });

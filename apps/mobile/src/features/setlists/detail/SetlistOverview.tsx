@@ -15,6 +15,7 @@ import { useTimingFormatters } from '../setlist-labels.ts';
 import { needsYear } from '../setlist-schedule.ts';
 import { getTiming } from '../setlist-timing.ts';
 import { useToday } from '../use-today.ts';
+import { SetlistNotes } from './SetlistNotes.tsx';
 import { useRemoveEntries } from './use-remove-entries.ts';
 
 /** The title, band, totals and notes above a setlist's rows. */
@@ -41,11 +42,7 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
             {joinLabels(band?.name ?? translate('setlists.personal'), formatSummary(getTiming(entries)))}
           </Text>
         </View>
-        {setlist.notes ? (
-          <Text preset="secondary" selectable>
-            {setlist.notes}
-          </Text>
-        ) : null}
+        {setlist.notes ? <SetlistNotes notes={setlist.notes} /> : null}
         {band && <LiveNow bandId={band.id} setlistId={setlist.id} />}
         {removedCount > 0 && (
           <Banner

@@ -6,6 +6,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { LoadingState } from '../../../ui/LoadingState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
+import { StackHeader } from '../../../ui/StackHeader.tsx';
 import { showErrorToast } from '../../../ui/toast.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useCommitMutations } from '../../account/use-commit-mutations.ts';
@@ -85,7 +86,7 @@ export function NewSetlistScreen(): ReactElement {
   const { data: bands, isPending } = useBands();
   if (isPending) {
     return (
-      <Screen>
+      <Screen header={<StackHeader fallbackHref="/setlists" />}>
         <LoadingState />
       </Screen>
     );

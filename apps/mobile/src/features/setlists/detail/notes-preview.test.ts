@@ -1,0 +1,17 @@
+import { getNotesPreview } from './notes-preview.ts';
+
+test('short notes are returned unchanged', () => {
+  expect(getNotesPreview('Pier stage.\nLoad in at 5.')).toBe('Pier stage.\nLoad in at 5.');
+});
+
+test('notes are cut after four lines', () => {
+  expect(getNotesPreview('Amp\nCapo\nCables\nStand\nTuner')).toBe('Amp\nCapo\nCables\nStand…');
+});
+
+test('a long paragraph is cut between two words', () => {
+  expect(getNotesPreview('cables '.repeat(30))).toBe(`${'cables '.repeat(22).trimEnd()}…`);
+});
+
+test('text with no space is cut between two code points', () => {
+  expect(getNotesPreview('🎸'.repeat(200))).toBe(`${'🎸'.repeat(160)}…`);
+});
