@@ -24,7 +24,7 @@ interface KeySheetProps {
 export function KeySheet({ stage, ...sheetProps }: KeySheetProps): ReactElement | null {
   const translate = useTranslate();
   if (!stage.currentSong) return null;
-  const { song } = stage.currentSong;
+  const { song, view } = stage.currentSong;
   const { semitones } = getCurrentPosition(stage.queue);
   return (
     <KeyPickerSheet
@@ -32,7 +32,8 @@ export function KeySheet({ stage, ...sheetProps }: KeySheetProps): ReactElement 
       subtitle={translate(
         stage.bandLink.role.kind === 'leader' ? 'session.key.leaderHint' : 'session.key.hint',
       )}
-      originalKey={song.originalKey}
+      originalKey={song.originalKey ?? view.assumedKey}
+      accidentals={view.accidentals ?? undefined}
       semitones={semitones}
       onChange={stage.changeKey}
     >

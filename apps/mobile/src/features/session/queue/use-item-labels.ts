@@ -1,28 +1,41 @@
+import { arrangeSheet } from '@setlist/chords';
+
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { joinLabels } from '../../../ui/join-labels.ts';
+import { useDatabaseQuery } from '../../account/use-database-query.ts';
 import { useProfile } from '../../account/use-profile.ts';
-import { formatShiftedKey } from '../../sheet/transposition.ts';
-import type { QueueItem } from './queue-items.ts';
+import { formatSemitones } from '../../sheet/transposition.ts';
+import { KEY_CHOICES_QUERY } from './key-choice-queries.ts';
+import type { QueueItem, QueueSong } from './queue-items.ts';
 import { getSemitones, type QueueState } from './queue-state.ts';
 
 export interface ItemLabels {
   title: string;
-  /** The sounding key, or the shift of a transposed song that has no key. */
+  /** The sounding key, spelled as the player's sheet is, or the shift of a transposed song that has no key. */
   keyName?: string;
 }
 
 export function useItemLabels(queue: QueueState): (item: QueueItem) => ItemLabels {
   const translate = useTranslate();
   const { preferFlats } = useProfile();
+  const { data: keyChoices } = useDatabaseQuery(KEY_CHOICES_QUERY);
+
+  function getKeyName(item: QueueSong): string | undefined {
+    const choices = keyChoices?.[item.songId];
+    const transpose = getSemitones(queue, item);
+    const { soundingKey } = arrangeSheet([], {
+      originalKey: item.originalKey ?? choices?.assumedKey ?? undefined,
+      accidentals: choices?.accidentals ?? undefined,
+      transpose,
+      preferFlats,
+    });
+    return soundingKey ?? (transpose === 0 ? undefined : formatSemitones(transpose));
+  }
 
   return (item) => {
     if (item.kind === 'headings') return { title: joinLabels(...item.headings.map(({ title }) => title)) };
-    const { title, originalKey } = item;
-    if (title === null)
+    if (item.title === null)
       return { title: translate(item.isRemoved ? 'session.removed.title' : 'session.unavailable.title') };
-    return {
-      title,
-      keyName: formatShiftedKey(originalKey, getSemitones(queue, item), preferFlats) ?? undefined,
-    };
+    return { title: item.title, keyName: getKeyName(item) };
   };
 }
