@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildHeadingItem, buildSetlist, buildSong, buildSongItem } from '../../../test/builders.ts';
+import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import {
   advanceTime,
@@ -106,6 +107,17 @@ describe('navigation', () => {
     await pressButton(/Winter Radio/);
 
     expect(await findTitle('Winter Radio · D')).toBeOnTheScreen();
+  });
+
+  test('the jump sheet goes to a break', async () => {
+    const show = buildShow();
+    show.setlist.items.push(buildHeadingItem({ title: 'Break', durationSeconds: 900 }));
+    const { pressButton } = await renderSession(show);
+
+    await pressButton(/jump to a song/);
+    await pressButton('Break · 15 min');
+
+    expect(await screen.findByText('–/3')).toBeOnTheScreen();
   });
 
   test('a request plays and returns to the interrupted song', async () => {
@@ -230,6 +242,27 @@ describe("the player's view", () => {
     expect(await findTitle('Rain Road · Bb')).toBeOnTheScreen();
   });
 
+  test("the key is spelled with the song's sharps or flats toggle", async () => {
+    const { pressButton, songs } = await renderSession(buildShow({ originalKey: 'F#', body: 'F# C#' }));
+
+    await act(() => router.push(`/songs/${songs[0].id}`));
+    await pressButton(/Sharps or flats/);
+    await act(() => router.back());
+
+    expect(await findTitle('Rain Road · Gb')).toBeOnTheScreen();
+    expect(getShownChords()).toEqual(['Gb', 'Db']);
+  });
+
+  test('a song with no key shows the key that the player assumed', async () => {
+    const { pressButton, songs } = await renderSession(buildShow({ originalKey: null, body: 'G C D G' }));
+
+    await act(() => router.push(`/songs/${songs[0].id}`));
+    for (const name of ['Key', 'Set the original key', 'Use G']) await pressButton(name);
+    await act(() => router.back());
+
+    expect(await findTitle('Rain Road · G')).toBeOnTheScreen();
+  });
+
   test('a pinched size, at most 40, can be used for all songs', async () => {
     const show = buildShow();
     show.songs[1].body = 'Cottonwood seed';
@@ -337,5 +370,32 @@ describe('the song on screen', () => {
     await pressButton('Next song');
 
     await waitFor(() => expect(getShownChords()).toEqual(['C', 'F']));
+  });
+});
+
+describe('a database failure', () => {
+  test('in the clean-up of a removed song is shown on its page', async () => {
+    const show = buildShow();
+    show.songs[1].deletedAt = 1;
+    const { pressButton } = await renderSession(show);
+    await pressButton('Next song');
+    await screen.findByText('A', { includeHiddenElements: true });
+    failDatabaseStatements();
+
+    await pressButton('Remove from setlist');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Could not save. Try again.');
+  });
+
+  test('in the read of the next song leaves the current song on screen', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { pressButton } = await renderSession();
+    await screen.findByText('F', { includeHiddenElements: true });
+    failDatabaseStatements();
+
+    await pressButton('Next song');
+    await screen.findByText('Something went wrong', { includeHiddenElements: true });
+
+    expect(getShownChords()).toEqual(['C', 'F']);
   });
 });

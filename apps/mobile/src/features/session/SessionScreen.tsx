@@ -20,6 +20,7 @@ import type { SourceContent } from './queue/source-queries.ts';
 import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
 import { SESSION_SETTINGS } from './session-settings.ts';
 import { getSessionSource, type SessionParams, type SessionSource } from './session-source.ts';
+import { SessionLoadingScreen } from './SessionLoadingScreen.tsx';
 import { Stage } from './Stage.tsx';
 import { useSourceContent } from './use-source-content.ts';
 import type { SessionStart } from './use-stage.ts';
@@ -44,7 +45,7 @@ function getSessionStart(
   };
 }
 
-function Session({ source, params }: { source: SessionSource; params: SessionParams }): ReactElement | null {
+function Session({ source, params }: { source: SessionSource; params: SessionParams }): ReactElement {
   const translate = useTranslate();
   const fallbackHref = FALLBACK_HREFS[source.kind];
   const goBack = useGoBack(fallbackHref);
@@ -58,7 +59,8 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   if (latestContent !== content && latestContent?.items.some(({ kind }) => kind === 'song'))
     setContent(latestContent);
 
-  if (isPending || !settings || resumePoint === undefined) return null;
+  if (isPending || !settings || resumePoint === undefined)
+    return <SessionLoadingScreen fallbackHref={fallbackHref} />;
   if (content) {
     return (
       <Stage

@@ -14,17 +14,15 @@ export interface CurrentSong {
   updateView: (changes: Partial<SongView>) => void;
 }
 
-/** Returns the song `songId`: undefined while it loads, and null when it is deleted, missing or unreadable. */
-export function usePlayableSong(songId: string): SongRow | null | undefined {
-  const { data: song, isPending } = useSong(songId);
-  if (isPending) return undefined;
-  return song?.deletedAt === null ? song : null;
+/** Returns null for a deleted song, as `useSong` does for a missing one. */
+export function getPlayableSong(song: SongRow | null | undefined): SongRow | null | undefined {
+  return song && song.deletedAt !== null ? null : song;
 }
 
 /** Returns the song of `item` as it was when the item appeared. An edit, a deletion or lost access changes nothing. */
 export function useCurrentSong(item: QueueItem): CurrentSong | undefined {
   const songId = item.kind === 'song' ? item.songId : NO_SONG_ID;
-  const latestSong = usePlayableSong(songId);
+  const latestSong = getPlayableSong(useSong(songId).data);
   const [view = DEFAULT_SONG_VIEW, replaceView] = useSongView(songId);
   const [snapshot, setSnapshot] = useState({ itemId: item.id, song: latestSong });
 

@@ -31,6 +31,7 @@ export const sessionMessages = {
   'session.jump.open': '{position}, jump to a song',
   'session.jump.hint': 'Jump to a song, or search to play a request.',
   'session.jump.current': 'Now playing',
+  'session.jump.currentBreak': 'Now',
   'session.request': 'Request',
   'session.request.return': 'Back to the list',
   'session.key.open': 'All keys and capo',

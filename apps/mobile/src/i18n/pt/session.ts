@@ -1,7 +1,7 @@
 import type { sessionMessages as englishMessages } from '../en/session.ts';
 
 export const sessionMessages: typeof englishMessages = {
-  'session.exit': 'Sair da sessão',
+  'session.exit': 'Sair do modo palco',
   'session.exit.hint': 'Toque de novo para sair',
   'session.options': 'Opções',
   'session.progress': 'Músicas tocadas',
@@ -12,7 +12,7 @@ export const sessionMessages: typeof englishMessages = {
   'session.rehearsalOf': 'Ensaio · {name}',
   'session.empty.title': 'Ainda não há o que tocar',
   'session.empty.message':
-    '{kind, select, rehearsal {Adicione uma música ao repertório da banda e comece o ensaio.} other {Adicione uma música a este setlist e comece a sessão.}}',
+    '{kind, select, rehearsal {Adicione uma música ao repertório da banda para começar o ensaio.} other {Adicione uma música a este setlist para começar.}}',
   'session.missing.title': 'Não está mais disponível',
   'session.missing.message':
     '{kind, select, setlist {Este setlist foi excluído} rehearsal {Esta banda foi excluída} other {Esta música foi excluída}}, ou você não tem mais acesso.',
@@ -35,11 +35,12 @@ export const sessionMessages: typeof englishMessages = {
   'session.jump.open': '{position}, ir para uma música',
   'session.jump.hint': 'Pule para uma música ou busque um pedido.',
   'session.jump.current': 'Tocando agora',
+  'session.jump.currentBreak': 'Agora',
   'session.request': 'Pedido',
   'session.request.return': 'Voltar à lista',
   'session.key.open': 'Tons e capotraste',
-  'session.key.hint': 'O tom muda só nesta sessão.',
-  'session.key.leaderHint': 'O tom muda para todos que seguem você, só nesta sessão.',
+  'session.key.hint': 'O novo tom vale até você sair do modo palco.',
+  'session.key.leaderHint': 'O novo tom vale para todos que seguem você, até saírem do modo palco.',
   'session.fontSize.hint': 'Ou dê zoom na cifra',
   'session.fontSize.useForAll': 'Usar em todas',
   'session.twoColumns': 'Duas colunas',

@@ -9,12 +9,20 @@ import { useCommitMutations } from '../../account/use-commit-mutations.ts';
 export function CleanUpButton({ setlistId, itemId }: { setlistId: string; itemId: string }): ReactElement {
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
-  const [isRemoved, setIsRemoved] = useState(false);
+  const [result, setResult] = useState<'removed' | 'failed'>();
 
   async function removeItem(): Promise<void> {
-    setIsRemoved(await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds: [itemId] }));
+    const isRemoved = await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds: [itemId] });
+    setResult(isRemoved ? 'removed' : 'failed');
   }
 
-  if (isRemoved) return <Banner tone="positive" message={translate('setlists.remove.doneUntitled')} />;
-  return <Button variant="muted" label={translate('session.removed.cleanUp')} onPress={removeItem} />;
+  if (result === 'removed')
+    return <Banner tone="positive" message={translate('setlists.remove.doneUntitled')} />;
+  return (
+    <>
+      <Button variant="muted" label={translate('session.removed.cleanUp')} onPress={removeItem} />
+      {/* The error toast is deferred until the session ends. */}
+      {result === 'failed' && <Banner tone="danger" message={translate('common.error.saveFailed')} />}
+    </>
+  );
 }

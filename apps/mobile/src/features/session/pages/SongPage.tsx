@@ -1,12 +1,9 @@
-import Music from 'lucide-react-native/icons/music';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
 
 import type { SongRow } from '../../../database/view-tables.ts';
-import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { useSong } from '../../library/use-song.ts';
 import { usePlayerSheet } from '../../sheet/use-player-sheet.ts';
 import { useSongNote } from '../../sheet/use-song-note.ts';
 import { useSongView } from '../../sheet/use-song-view.ts';
@@ -14,34 +11,14 @@ import type { QueueSong } from '../queue/queue-items.ts';
 import { getScrollPace, type ScrollPace } from '../scroll/auto-scroll.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import type { SessionSource } from '../session-source.ts';
-import { usePlayableSong } from '../use-current-song.ts';
-import { CleanUpButton } from './CleanUpButton.tsx';
+import { getPlayableSong } from '../use-current-song.ts';
+import { MissingSongPage, ReadErrorPage } from './MessagePages.tsx';
 import type { PageControls } from './page-controls.ts';
 import { PagedSheet } from './PagedSheet.tsx';
 import { PlainTextSheet } from './PlainTextSheet.tsx';
 import { ScrollingSheet } from './ScrollingSheet.tsx';
 import { SongNotes } from './SongNotes.tsx';
 import { usePageFrame } from './use-page-frame.ts';
-
-function MissingSong({ item, source }: { item: QueueSong; source: SessionSource }): ReactElement {
-  const translate = useTranslate();
-  const { padding } = usePageFrame();
-  const reason = item.isRemoved ? 'removed' : 'unavailable';
-  return (
-    <View style={[styles.missingSong, padding]}>
-      <EmptyState
-        icon={Music}
-        tone="neutral"
-        title={translate(`session.${reason}.title`)}
-        message={translate(`session.${reason}.message`)}
-      >
-        {item.isRemoved && source.kind === 'setlist' && (
-          <CleanUpButton key={item.id} setlistId={source.id} itemId={item.id} />
-        )}
-      </EmptyState>
-    </View>
-  );
-}
 
 interface FormattedSongProps {
   song: SongRow;
@@ -74,7 +51,7 @@ interface SongPageProps {
   controls: PageControls;
 }
 
-export function SongPage({
+function StoredSong({
   item,
   source,
   songSnapshot,
@@ -82,12 +59,13 @@ export function SongPage({
   settings,
   controls,
 }: SongPageProps): ReactElement | null {
-  const storedSong = usePlayableSong(item.songId);
+  const { data: storedSong, error } = useSong(item.songId);
   const [view] = useSongView(item.songId);
   const { fitsTwoColumns } = usePageFrame();
   const { monitoring } = useServices();
-  const song = songSnapshot ?? storedSong;
-  if (song === null) return <MissingSong item={item} source={source} />;
+  const song = songSnapshot ?? getPlayableSong(storedSong);
+  if (song === undefined && error) throw error;
+  if (song === null) return <MissingSongPage item={item} source={source} />;
   if (!song || !view) return null;
 
   const sheetProps = {
@@ -112,4 +90,12 @@ export function SongPage({
   );
 }
 
-const styles = StyleSheet.create({ missingSong: { flex: 1 } });
+/** A failed read replaces only its own page, which is usually a neighbour of the song being played. */
+export function SongPage(props: SongPageProps): ReactElement {
+  const { monitoring } = useServices();
+  return (
+    <ErrorBoundary FallbackComponent={ReadErrorPage} onError={monitoring.reportError}>
+      <StoredSong {...props} />
+    </ErrorBoundary>
+  );
+}
