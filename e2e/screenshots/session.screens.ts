@@ -1,49 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { SetlistItem, SongItem } from '@setlist/protocol';
-import { DEMO_SONGS, readDemoSheet } from '../../apps/server/dev/demo/songs.ts';
-import type { Account } from '../support/account.ts';
+import { readDemoSheet } from '../../apps/server/dev/demo/songs.ts';
 import { getCdpSession } from '../support/cdp-session.ts';
+import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
+import { blockSongDownload } from '../support/download-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
+import { seedLongestShow, seedShow } from '../support/seed-show.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
 import { getCurrentPage } from '../support/session.ts';
-
-async function seedSongItem(account: Account, title: string, fields = {}): Promise<SongItem> {
-  const song = DEMO_SONGS.find((demoSong) => demoSong.fields.title === title)!;
-  const songId = await seedSong(account, { ...song.fields, body: readDemoSheet(title) });
-  return { id: randomUUID(), kind: 'song', songId, keyOverride: 0, note: null, ...fields };
-}
-
-/** Creates a band setlist with every kind of item. Returns the path of its session, at its second song. */
-async function seedShow(account: Account, members: Account[] = []) {
-  const { bandId } = await seedBand(account, { members });
-  const setlistId = await seedSetlist(account, { name: 'Harbor Festival', bandId });
-  const removedSongId = await seedSong(account);
-  const lastItem = await seedSongItem(account, 'Compass Rose', {
-    note: 'Thank the crew before the last chorus',
-  });
-  const items: SetlistItem[] = [
-    { id: randomUUID(), kind: 'heading', title: 'Set 1', durationSeconds: null },
-    await seedSongItem(account, 'Samba do Último Ônibus'),
-    await seedSongItem(account, 'Rain Road', { keyOverride: 2, note: 'Guitar alone until the first chorus' }),
-    await seedSongItem(account, 'Slow River'),
-    { id: randomUUID(), kind: 'heading', title: 'Break', durationSeconds: 900 },
-    { id: randomUUID(), kind: 'heading', title: 'Set 2', durationSeconds: null },
-    { id: randomUUID(), kind: 'song', songId: removedSongId, keyOverride: 0, note: null },
-    lastItem,
-  ];
-  await seedSongItem(account, 'Café e Saudade');
-  await account.sendMutations([
-    { name: 'addSetlistItems', setlistId, afterItemId: null, items },
-    { name: 'deleteSong', songId: removedSongId },
-    {
-      name: 'updateSongNote',
-      songId: lastItem.songId,
-      changes: { text: { base: '', value: 'Low harmony in the verses. Watch Sam for the ending.' } },
-    },
-  ]);
-  return `/session?setlistId=${setlistId}&itemId=${items[2]!.id}`;
-}
 
 function tapButton(page: Page, name: string) {
   return page.getByRole('button', { name }).tap();
@@ -136,7 +100,7 @@ defineScreenshots(
 );
 
 defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, account, translate, captureScreen, createAccount, openDevice } = scenario;
+  const { page, device, account, translate, captureScreen, createAccount, openDevice } = scenario;
   const bruno = await createAccount('Bruno');
   const { page: leader } = await openDevice({ account: bruno, path: await seedShow(bruno, [account]) });
   await tapButton(leader, 'Options');
@@ -157,9 +121,16 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   await page.getByRole('heading', { name: 'Harbor Festival' }).waitFor();
   await captureScreen('live-setlist');
 
-  await joinButton.tap();
+  await tapButton(page, translate('setlists.start'));
   await waitForSheet(page);
+  await captureScreen('follow-offer');
+  await tapButton(page, translate('session.band.follow'));
   await captureScreen('following');
+  await device.setOffline(true);
+  await page.getByText(translate('session.band.alone')).waitFor();
+  await captureScreen('follower-offline');
+  await device.setOffline(false);
+  await page.getByText(translate('session.band.following', { name: 'Bruno' })).waitFor();
 
   await tapButton(page, translate('session.previousSong'));
   await captureScreen('detached');
@@ -171,20 +142,83 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   await leader.getByRole('switch', { name: 'Follow the leader' }).tap();
   await page.getByText(translate('session.band.leading', { count: 1 })).waitFor();
   await captureScreen('leading');
+  await device.setOffline(true);
+  await page.getByText(translate('session.band.connecting')).waitFor();
+  await captureScreen('leader-offline');
 });
 
-defineScreenshots(
-  'pedal',
-  { user: 'new', isMainScreen: true },
-  async ({ page, device, translate, captureScreen }) => {
-    await device.restartApp('/settings/pedal');
-    await page.getByText(translate('session.pedal.waiting.title')).waitFor();
-    await captureScreen('pedal');
+defineScreenshots('unusual content', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, device, account, translate, captureScreen } = scenario;
+  const title = 'Beira de Estrada';
+  const songId = await seedSong(account, { title, originalKey: 'E', body: readDemoSheet(title) });
+  const blankSongId = await seedSong(account, { title: 'Kitchen Table Sketch', originalKey: null, body: '' });
+  const { bandId } = await seedBand(account, { songIds: [songId, blankSongId] });
+  await device.restartApp(`/session?bandId=${bandId}`);
+  await waitForSheet(page);
+  await captureScreen('rehearsal');
+  await tapButton(page, translate('session.nextSong'));
+  await captureScreen('blank-sheet');
+  await tapButton(page, translate('session.options'));
+  await captureScreen('options-no-key');
 
-    await tapButton(page, translate('session.pedal.action.back'));
-    await captureScreen('pedal-assign');
+  await device.restartApp(`/session?setlistId=${await seedLongestShow(account)}`);
+  await waitForSheet(page);
+  await captureScreen('longest');
+  await tapButton(page, translate('session.nextSong'));
+  await captureScreen('longest-break');
+  await tapButton(page, translate('session.jump.open', { position: '' }));
+  await captureScreen('longest-jump');
+});
 
-    await page.keyboard.press('b');
-    await captureScreen('pedal-pressed');
-  },
-);
+defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
+  const { page, device, account, translate, captureScreen } = scenario;
+  const { bandId } = await seedBand(account);
+  const songId = await seedSong(account);
+  const removedSongId = await seedSong(account);
+  await device.setServerReachable(false);
+  const songIds = [songId, await seedSong(account), removedSongId, songId, await seedSong(account)];
+  await blockSongDownload(page, songIds[1]!);
+  await device.setServerReachable(true);
+  const setlistId = await seedSetlist(account, { bandId, songIds });
+  await account.sendMutations([{ name: 'deleteSong', songId: removedSongId }]);
+
+  async function openSetlist() {
+    await device.restartApp(`/setlists/${setlistId}`);
+    await page.getByText('Rain Road').last().waitFor();
+  }
+
+  await openSetlist();
+  await blockDatabaseStatements(page);
+  await tapButton(page, translate('setlists.start'));
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen('loading');
+
+  await openSetlist();
+  await failDatabaseStatements(page, 'disk I/O error');
+  await tapButton(page, translate('setlists.start'));
+  await page.getByRole('button', { name: translate('common.retry') }).waitFor();
+  await captureScreen('error');
+
+  await openSetlist();
+  await tapButton(page, translate('setlists.start'));
+  await tapButton(page, translate('session.nextSong'));
+  await captureScreen('not-downloaded');
+  await tapButton(page, translate('session.nextSong'));
+  await page.getByTestId('sheet-row').waitFor();
+  await failDatabaseStatements(page, 'disk I/O error');
+  await tapButton(page, translate('session.removed.cleanUp'));
+  await captureScreen('clean-up-failed');
+  await tapButton(page, translate('session.nextSong'));
+  await tapButton(page, translate('session.nextSong'));
+  await captureScreen('song-error');
+
+  await device.restartApp(`/session?setlistId=${setlistId}`);
+  await tapButton(page, translate('session.nextSong'));
+  await tapButton(page, translate('session.nextSong'));
+  await tapButton(page, translate('session.removed.cleanUp'));
+  await captureScreen('cleaned-up');
+
+  await device.restartApp(`/session?setlistId=${randomUUID()}`);
+  await page.getByText(translate('session.missing.title')).waitFor();
+  await captureScreen('access-lost');
+});
