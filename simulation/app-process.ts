@@ -5,6 +5,7 @@ import { BackendError, type Backend, type LiveSocketHandlers } from '../apps/mob
 import { createEmitter } from '../apps/mobile/src/services/emitter.ts';
 import { storeQueryResult } from '../apps/mobile/src/sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../apps/mobile/src/sync/sync-client.ts';
+import { nodeHashing } from '../apps/mobile/test/node-hashing.ts';
 import type { Device } from './device.ts';
 import { SimulatedSocket } from './simulated-socket.ts';
 import { SimulatedTimers } from './simulated-timers.ts';
@@ -36,6 +37,7 @@ export class AppProcess {
       ...credential,
       backend: this.createBackend(credential.userId),
       database: this.database,
+      hashing: nodeHashing,
       ids: device.ids,
       getTime: () => this.world.cluster.time + device.clockOffsetMs,
     };
@@ -93,6 +95,8 @@ export class AppProcess {
     this.socket = socket;
     if (scenario.hasLiveChannel && this.device.isOnline) {
       network.deliveries.push(() => socket.open(network.pickBackend(), authToken));
+    } else {
+      socket.close();
     }
     return {
       sendMessage: (message) => network.deliveries.push(() => socket.sendMessage(message)),

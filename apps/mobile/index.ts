@@ -8,6 +8,7 @@ import { deviceLocale } from './src/services/device-locale.ts';
 import { filePicker } from './src/services/file-picker.ts';
 import { haptics } from './src/services/haptics.ts';
 import { hardwareKeys } from './src/services/hardware-keys.ts';
+import { hashing } from './src/services/hashing.ts';
 import { ids } from './src/services/ids.ts';
 import { incomingShares } from './src/services/incoming-shares.ts';
 import { keepAwake } from './src/services/keep-awake.ts';
@@ -32,6 +33,7 @@ registerApp({
   filePicker,
   haptics,
   hardwareKeys,
+  hashing,
   ids,
   incomingShares,
   keepAwake,

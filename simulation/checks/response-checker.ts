@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { getDocumentKind, type Mutation, type MutationResult } from '@setlist/protocol';
 
 import type { Backend } from '../../apps/mobile/src/services/backend.ts';
+import { computeManifestEtag } from '../../apps/mobile/test/node-hashing.ts';
 import type { World } from '../world.ts';
 import { computeReadableDocuments } from './access-oracle.ts';
 import { findTextIds } from './text-tracker.ts';
@@ -34,17 +35,15 @@ export class ResponseChecker {
     return {
       ...backend,
 
-      fetchManifest: async (...parameters) => {
-        const response = await backend.fetchManifest(...parameters);
-        if (!response || this.isRacing) return response;
+      fetchManifest: async (authToken, etag) => {
+        const manifest = await backend.fetchManifest(authToken, etag);
+        if (this.isRacing) return manifest;
         const versions = [...(await readExpectedDocuments())].map(([id, { version }]) => [id, version]);
-        assert.deepEqual(
-          response.manifest,
-          Object.fromEntries(versions),
-          'a manifest differs from the oracle',
-        );
-        world.log.countEvent('check', 'manifestResponse');
-        return response;
+        const expected = Object.fromEntries(versions);
+        const isCurrent = etag === computeManifestEtag(expected);
+        assert.deepEqual(manifest, isCurrent ? undefined : expected, 'a manifest differs from the oracle');
+        world.log.countEvent('check', manifest ? 'manifestResponse' : 'notModifiedResponse');
+        return manifest;
       },
 
       queryDocuments: async (...parameters) => {

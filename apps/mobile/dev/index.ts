@@ -5,6 +5,7 @@ import { appState } from '../src/services/app-state.ts';
 import { createHttpBackend } from '../src/services/backend-http.ts';
 import { clipboard } from '../src/services/clipboard.ts';
 import { deviceLocale } from '../src/services/device-locale.ts';
+import { hashing } from '../src/services/hashing.ts';
 import { ids } from '../src/services/ids.ts';
 import { disabledMonitoring } from '../src/services/monitoring.ts';
 import { API_URL } from './api-url.ts';
@@ -36,6 +37,7 @@ registerApp({
   filePicker,
   haptics,
   hardwareKeys,
+  hashing,
   ids,
   incomingShares,
   keepAwake,

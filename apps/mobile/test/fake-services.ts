@@ -7,6 +7,7 @@ import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.t
 import type { OutgoingFile } from '../src/services/share-sheet.ts';
 import { createFakeImportServices } from './fake-import-services.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
+import { nodeHashing } from './node-hashing.ts';
 import { createNodeSqlite } from './node-sqlite.ts';
 
 function createFakeAppState() {
@@ -137,6 +138,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     deviceLocale: { getLanguageTags: () => languageTags },
     haptics: createFakeHaptics(),
     hardwareKeys: createFakeHardwareKeys(),
+    hashing: nodeHashing,
     ids: { createId: (): string => randomUUID() },
     keepAwake: createFakeKeepAwake(),
     monitoring: createFakeMonitoring(),

@@ -22,6 +22,7 @@ import {
 } from '../src/services/backend.ts';
 import { buildMember, buildProfile } from './builders.ts';
 import { createInMemoryDocuments } from './in-memory-documents.ts';
+import { computeManifestEtag } from './node-hashing.ts';
 
 function createCode() {
   return Array.from(
@@ -36,8 +37,12 @@ function createServerAccount(email: string, profile: Profile) {
   const sendToSocket = (socket: LiveSocketHandlers, message: ServerMessage) =>
     void Promise.resolve().then(() => sockets.has(socket) && socket.onMessage(message));
   const sendMessage = (message: ServerMessage) => sockets.forEach((socket) => sendToSocket(socket, message));
-  const documents = createInMemoryDocuments((documentId) =>
-    sendMessage({ type: 'documentsChanged', documentIds: [documentId] }),
+  const documents = createInMemoryDocuments((documentId, version) =>
+    sendMessage({
+      type: 'documentsChanged',
+      documentIds: [documentId],
+      versions: version ? [version] : undefined,
+    }),
   );
   documents.putDocument('profile', profile);
   return {
@@ -143,8 +148,7 @@ export function createInMemoryBackend() {
     },
     async fetchManifest(authToken, knownEtag) {
       const manifest = authenticateRequest(authToken).getManifest();
-      const etag = JSON.stringify(manifest);
-      return etag === knownEtag ? undefined : { manifest, etag };
+      return computeManifestEtag(manifest) === knownEtag ? undefined : manifest;
     },
     async queryDocuments(authToken, documentIds) {
       const { getDocument } = authenticateRequest(authToken);

@@ -25,7 +25,7 @@ function getDocumentId(document: SyncDocument): string {
 }
 
 /** The documents that one user may read. A test puts and removes them to model other users and devices. */
-export function createInMemoryDocuments(onChange: (documentId: string) => void) {
+export function createInMemoryDocuments(onChange: (documentId: string, version?: string) => void) {
   let documents = new Map<string, SyncDocument>();
   let lastUpdatedAt = 0;
 
@@ -34,7 +34,7 @@ export function createInMemoryDocuments(onChange: (documentId: string) => void) 
     const document = { kind, content, version: randomUUID(), updatedAt: lastUpdatedAt } as SyncDocument;
     document.documentId = getDocumentId(document);
     documents.set(document.documentId, document);
-    onChange(document.documentId);
+    onChange(document.documentId, document.version);
   }
 
   function removeDocument(documentId: string) {

@@ -9,14 +9,14 @@ export type DocumentsByKind = { [Kind in DocumentKind]?: ContentByKind[Kind][] }
 
 /** Returns a device whose database has synced `documents`, and `server`, the user's side of its backend. */
 export async function createSyncedDevice(documents: DocumentsByKind = {}, services = createFakeServices()) {
-  const { backend, ids, sqlite } = services;
+  const { backend, hashing, ids, sqlite } = services;
   const server = backend.createAccount('ana@example.com');
   for (const [kind, contents] of Object.entries(documents)) {
     for (const content of contents) server.putDocument(kind as DocumentKind, content);
   }
   const credential = backend.createCredential(server);
   const database = await openDatabase(sqlite, credential.userId);
-  const context = { ...credential, backend, database, ids, getTime: () => Date.now() };
+  const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
   await compareManifest(context);
   return {
     services,

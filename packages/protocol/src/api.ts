@@ -83,6 +83,14 @@ export const mutationResponseSchema = z.object({ results: z.array(mutationResult
 /** GET `manifest`: the version of every document that the user may read, by `documentId`. */
 export const manifestSchema = z.record(z.string(), z.string());
 
+/**
+ * Returns the ETag of a manifest. `sha256` is the hexadecimal digest of its JSON, with sorted keys and no
+ * whitespace, so that a phone can compute the ETag of the documents that it stores.
+ */
+export function buildManifestEtag(sha256: string): string {
+  return `W/"${sha256}"`;
+}
+
 /** POST `documentQuery` */
 export const documentQuerySchema = z.object({
   documentIds: z.array(documentIdSchema).max(LIMITS.documentsPerQuery),

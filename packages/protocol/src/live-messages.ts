@@ -32,8 +32,14 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   // The answer to `authenticate`. The socket receives every later change.
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
-  z.object({ type: z.literal('documentsChanged'), documentIds: z.array(documentIdSchema) }),
-  z.object({ type: z.literal('manifestChanged') }),
+  // `versions` has the version of each of `documentIds`, in the same order, as read after the change.
+  z.object({
+    type: z.literal('documentsChanged'),
+    documentIds: z.array(documentIdSchema),
+    versions: z.array(z.string()).optional(),
+  }),
+  // `isLargeBatch` is true if no access changed, and there were only too many ids to list. More batches may follow.
+  z.object({ type: z.literal('manifestChanged'), isLargeBatch: z.boolean().optional() }),
   // Every led session of one band. Sent after each change, and after `ready` for a band that has any.
   z.object({ type: z.literal('ledSessionsChanged'), bandId: idSchema, sessions: z.array(ledSessionSchema) }),
   // The answer to `leadSession` while another lease holds the target.

@@ -115,9 +115,15 @@ const REINDEX_CHANGED_TEXT_ONLY = [
   end`,
 ];
 
+const DROP_SAVED_ETAG = [`alter table sync_state drop column manifest_etag`];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one, and migrate the JSON in `outbox` and
  * `server_documents` with it.
  */
-export const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA, REINDEX_CHANGED_TEXT_ONLY];
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  INITIAL_SCHEMA,
+  REINDEX_CHANGED_TEXT_ONLY,
+  DROP_SAVED_ETAG,
+];

@@ -27,7 +27,6 @@ export const outboxDocuments = sqliteTable('outbox_documents', {
 
 /** Has exactly one row. */
 export const syncState = sqliteTable('sync_state', {
-  manifestEtag: text(),
   hasCompletedFirstSync: integer({ mode: 'boolean' }).notNull(),
 });
 

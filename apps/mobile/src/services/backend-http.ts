@@ -83,14 +83,13 @@ export function createHttpBackend(apiUrl: string): Backend {
       return (await callRoute(API_PATHS.mutations, mutationResponseSchema, request)).results;
     },
     async fetchManifest(authToken, etag) {
-      const headers = { ...buildAuthHeaders(authToken), ...(etag && { 'If-None-Match': etag }) };
+      const headers = { ...buildAuthHeaders(authToken), 'If-None-Match': etag };
       const response = await sendJsonRequest(baseUrl + API_PATHS.manifest, {
         method: 'GET',
         headers,
         timeoutMs: SYNC_TIMEOUT_MS,
       });
-      if (response.status === NOT_MODIFIED) return undefined;
-      return { manifest: parseResponse(response, manifestSchema), etag: response.headers.get('ETag') };
+      return response.status === NOT_MODIFIED ? undefined : parseResponse(response, manifestSchema);
     },
     queryDocuments: (authToken, documentIds, acceptedMutationIds) =>
       callRoute(API_PATHS.documentQuery, documentQueryResultSchema, {

@@ -46,11 +46,8 @@ export interface Backend {
   revokeAuthToken(authToken: string): Promise<void>;
   deleteAccount(authToken: string): Promise<void>;
   sendMutations(authToken: string, batch: MutationBatch): Promise<MutationResult[]>;
-  /** Resolves with undefined when the manifest still has `etag`. */
-  fetchManifest(
-    authToken: string,
-    etag: string | null,
-  ): Promise<{ manifest: Manifest; etag: string | null } | undefined>;
+  /** Resolves with undefined when the manifest has `etag`. */
+  fetchManifest(authToken: string, etag: string): Promise<Manifest | undefined>;
   /** Rejects with `notFound` unless the documents hold the effects of all `acceptedMutationIds`. */
   queryDocuments(
     authToken: string,

@@ -7,6 +7,7 @@ import type { DeviceLocale } from './device-locale.ts';
 import type { FilePicker } from './file-picker.ts';
 import type { Haptics } from './haptics.ts';
 import type { HardwareKeys } from './hardware-keys.ts';
+import type { Hashing } from './hashing.ts';
 import type { Ids } from './ids.ts';
 import type { IncomingShares } from './incoming-shares.ts';
 import type { KeepAwake } from './keep-awake.ts';
@@ -32,6 +33,7 @@ export interface Services {
   filePicker: FilePicker;
   haptics: Haptics;
   hardwareKeys: HardwareKeys;
+  hashing: Hashing;
   ids: Ids;
   incomingShares: IncomingShares;
   keepAwake: KeepAwake;

@@ -11,6 +11,8 @@ export class LiveChannel {
   /** Emits `ready` first on every connection. */
   readonly messages = createEmitter<ServerMessage>();
   readonly connectionChanges = createEmitter<boolean>();
+  /** Emits when a socket closes or times out before it is ready. */
+  readonly failedAttempts = createEmitter<undefined>();
   isConnected = false;
 
   private readonly backend: Backend;
@@ -63,6 +65,7 @@ export class LiveChannel {
   }
 
   private handleDisconnection(): void {
+    if (!this.isConnected) this.failedAttempts.emit(undefined);
     this.disconnect();
     this.failureCount += 1;
     this.scheduleStep(() => this.connect(), getBackoffDelayMs(this.failureCount));

@@ -4,7 +4,7 @@ import { createSyncedDevice } from '../../test/synced-device.ts';
 import { outbox, syncState } from '../database/sync-tables.ts';
 import { songs } from '../database/view-tables.ts';
 import { BackendError } from '../services/backend.ts';
-import { compareManifest, pullDocuments } from './pull-documents.ts';
+import { compareManifest, pullChanges, pullDocuments } from './pull-documents.ts';
 import { pushMutations } from './push-mutations.ts';
 
 const song = buildSong();
@@ -40,32 +40,76 @@ test('a comparison reports its progress', async () => {
   expect(onProgress).toHaveBeenLastCalledWith({ downloadedCount: LIMITS.documentsPerQuery, totalCount });
 });
 
-test('storing a document outside a comparison clears the ETag', async () => {
+test('a comparison downloads no manifest after a change that is already stored', async () => {
   const device = await createSyncedDevice();
-
   device.server.putDocument('song', song);
   await pullDocuments(device.context, [songDocumentId]);
-
-  expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: null }]);
-});
-
-test('a comparison saves no ETag when a document changed after its manifest', async () => {
-  const device = await createSyncedDevice();
-  const { backend, authToken } = device.context;
-  device.server.putDocument('song', song);
-  const earlierResponse = await backend.fetchManifest(authToken, null);
-  jest.spyOn(backend, 'fetchManifest').mockResolvedValue(earlierResponse);
-  device.server.putDocument('song', { ...song, bpm: 92 });
+  const fetchManifest = jest.spyOn(device.services.backend, 'fetchManifest');
 
   await compareManifest(device.context);
 
-  expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: null }]);
+  expect(await fetchManifest.mock.results[0].value).toBeUndefined();
 });
 
-test('a completed comparison saves the ETag', async () => {
-  const device = await createSyncedDevice({ song: [song] });
+test('a document stored between two comparisons is dropped when the earlier manifest returns', async () => {
+  const device = await createSyncedDevice();
+  device.server.putDocument('song', { ...song, ownerId: OTHER_USER_ID });
+  await pullDocuments(device.context, [songDocumentId]);
 
-  expect(await device.readRows(syncState)).toMatchObject([{ manifestEtag: expect.any(String) }]);
+  device.server.removeDocument(songDocumentId);
+  await compareManifest(device.context);
+
+  expect(await device.readRows(songs)).toEqual([]);
+});
+
+test('a document newer than the compared manifest is replaced when that manifest returns', async () => {
+  const device = await createSyncedDevice();
+  device.server.putDocument('song', { ...song, ownerId: OTHER_USER_ID, bpm: 80 });
+  const restoreBackup = device.server.createBackup();
+  jest.spyOn(device.services.backend, 'fetchManifest').mockResolvedValueOnce(device.server.getManifest());
+  device.server.putDocument('song', { ...song, ownerId: OTHER_USER_ID, bpm: 92 });
+  await compareManifest(device.context);
+
+  restoreBackup();
+  await compareManifest(device.context);
+
+  expect(await device.readRows(songs)).toMatchObject([{ bpm: 80 }]);
+});
+
+test('a comparison that finds no difference completes the first sync', async () => {
+  const device = await createSyncedDevice();
+  await device.context.database.write((executor) =>
+    executor.update(syncState).set({ hasCompletedFirstSync: false }),
+  );
+
+  await compareManifest(device.context);
+
+  expect(await device.readRows(syncState)).toEqual([{ hasCompletedFirstSync: true }]);
+});
+
+test('a change is pulled when the notification of the stored version arrives after its own', async () => {
+  const device = await createSyncedDevice({ song: [song] });
+  const storedDocument = device.server.getDocument(songDocumentId)!;
+  device.server.putDocument('song', { ...song, bpm: 92 });
+
+  await pullChanges(device.context, [device.server.getDocument(songDocumentId)!, storedDocument]);
+
+  expect(await device.readRows(songs)).toMatchObject([{ bpm: 92 }]);
+});
+
+test('a failed query keeps the documents of the query before it', async () => {
+  const device = await createSyncedDevice();
+  for (let index = 0; index <= LIMITS.documentsPerQuery; index++)
+    device.server.putDocument('song', buildSong());
+  const { queryDocuments } = device.services.backend;
+  jest
+    .spyOn(device.services.backend, 'queryDocuments')
+    .mockImplementationOnce(queryDocuments)
+    .mockRejectedValueOnce(new BackendError('offline'));
+
+  await expect(compareManifest(device.context)).rejects.toThrow('offline');
+
+  expect(await device.readRows(songs)).toHaveLength(LIMITS.documentsPerQuery);
 });
 
 test('an interrupted comparison is completed by the next', async () => {
@@ -81,9 +125,7 @@ test('an interrupted comparison is completed by the next', async () => {
 
 test('a manifest without the profile counts as offline', async () => {
   const device = await createSyncedDevice();
-  jest
-    .spyOn(device.services.backend, 'fetchManifest')
-    .mockResolvedValue({ manifest: { login: 'required' }, etag: null });
+  jest.spyOn(device.services.backend, 'fetchManifest').mockResolvedValue({ login: 'required' });
 
   await expect(compareManifest(device.context)).rejects.toMatchObject({ code: 'offline' });
 });

@@ -1,6 +1,7 @@
 import { isOwnDocument, isRolledBack, type DocumentQueryResult, type SyncDocument } from '@setlist/protocol';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
-import { serverDocuments, syncState } from '../database/sync-tables.ts';
+import { serverDocuments } from '../database/sync-tables.ts';
 import { appendMutations, readPendingMutations } from './outbox.ts';
 import { isInList, prepareDelete, prepareSelect, prepareUpsert } from './prepared-statements.ts';
 import type { SyncContext } from './sync-context.ts';
@@ -19,11 +20,13 @@ export async function readServerDocuments(
   return new Map(rows.map((row) => [row.documentId, row.document]));
 }
 
-export async function readStoredVersions(executor: Executor): Promise<Map<string, string>> {
-  const rows = await executor
-    .select({ documentId: serverDocuments.documentId, version: serverDocuments.version })
-    .from(serverDocuments);
-  return new Map(rows.map((row) => [row.documentId, row.version]));
+/** Returns the manifest of the stored documents, in the JSON form that `buildManifestEtag` describes. */
+export async function readStoredManifestJson(executor: Executor): Promise<string> {
+  const { documentId, version } = serverDocuments;
+  const [json] = await executor.get<[string]>(
+    sql`select json_group_object(${documentId}, ${version} order by ${documentId}) from ${serverDocuments}`,
+  );
+  return json;
 }
 
 /** Appends an upload for each of `documents` unless the outbox has one of the same version. */
@@ -73,17 +76,11 @@ export async function storeServerDocuments(
     (id) =>
       storedDocuments.get(id)?.version !== receivedDocuments.get(id)?.version && !retainedIds.includes(id),
   );
-  if (changedIds.length > 0) {
-    const rows = changedIds
-      .flatMap((id) => receivedDocuments.get(id) ?? [])
-      .map((document) => ({ documentId: document.documentId, version: document.version, document }));
-    await deleteDocuments(
-      executor,
-      changedIds.filter((id) => !receivedDocuments.has(id)),
-    );
-    await upsertDocuments(executor, rows);
-    // The saved ETag described the versions that were stored before.
-    await executor.update(syncState).set({ manifestEtag: null });
-  }
+  const deletedIds = changedIds.filter((id) => !receivedDocuments.has(id));
+  const rows = changedIds
+    .flatMap((id) => receivedDocuments.get(id) ?? [])
+    .map((document) => ({ documentId: document.documentId, version: document.version, document }));
+  await deleteDocuments(executor, deletedIds);
+  await upsertDocuments(executor, rows);
   return { changedIds, retainedIds };
 }

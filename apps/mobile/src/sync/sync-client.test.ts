@@ -1,9 +1,11 @@
+import { LIMITS } from '@setlist/protocol';
 import { buildSong } from '../../test/builders.ts';
 import { buildSongCreation, createSyncedDevice } from '../../test/synced-device.ts';
 import { songs } from '../database/view-tables.ts';
 import { BackendError } from '../services/backend.ts';
 import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from './live-channel.ts';
 import { POLLING_INTERVAL_MS, startSyncClient } from './sync-client.ts';
+import { COMPARISON_DEBOUNCE_MS } from './sync-loop.ts';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -12,16 +14,6 @@ async function startDevice() {
   const client = startSyncClient(device.context, device.services);
   await jest.advanceTimersByTimeAsync(0);
   return { ...device, client, backend: device.services.backend };
-}
-
-/** Returns a device whose server has a song that no notification announced. */
-async function startDeviceWithLostNotification() {
-  const device = await startDevice();
-  device.client.liveChannel.disconnect();
-  jest.spyOn(device.client.liveChannel, 'connect').mockReturnValue();
-  await jest.advanceTimersByTimeAsync(0);
-  device.server.putDocument('song', buildSong());
-  return device;
 }
 
 test('a document named by the live channel is fetched without the manifest', async () => {
@@ -35,8 +27,111 @@ test('a document named by the live channel is fetched without the manifest', asy
   expect(fetchManifest).not.toHaveBeenCalled();
 });
 
+test("the notification of a device's own edit causes no second query", async () => {
+  const { backend, client } = await startDevice();
+  const queryDocuments = jest.spyOn(backend, 'queryDocuments');
+
+  await client.commitMutations([buildSongCreation(buildSong())]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(queryDocuments).toHaveBeenCalledTimes(1);
+});
+
+test("a change made while the result of a device's own edit is in transit is fetched", async () => {
+  const { server, backend, client, readRows } = await startDevice();
+  const song = buildSong();
+  const { queryDocuments } = backend;
+  jest.spyOn(backend, 'queryDocuments').mockImplementationOnce(async (...parameters) => {
+    const result = await queryDocuments(...parameters);
+    server.putDocument('song', { ...song, bpm: 92 });
+    return result;
+  });
+
+  await client.commitMutations([buildSongCreation(song)]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await readRows(songs)).toMatchObject([{ bpm: 92 }]);
+});
+
+describe('at start-up the manifest is compared', () => {
+  async function startDeviceWithPendingSocket() {
+    const { context, services } = await createSyncedDevice();
+    const fetchManifest = jest.spyOn(services.backend, 'fetchManifest');
+    const openLiveSocket = jest
+      .spyOn(services.backend, 'openLiveSocket')
+      .mockReturnValue({ sendMessage: jest.fn(), close: jest.fn() });
+    startSyncClient(context, services);
+    await jest.advanceTimersByTimeAsync(0);
+    return { fetchManifest, socketHandlers: openLiveSocket.mock.calls[0][1] };
+  }
+
+  test('once, after the socket is ready', async () => {
+    const { fetchManifest, socketHandlers } = await startDeviceWithPendingSocket();
+    expect(fetchManifest).not.toHaveBeenCalled();
+
+    socketHandlers.onMessage({ type: 'ready' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fetchManifest).toHaveBeenCalledTimes(1);
+  });
+
+  test('at once when the socket is refused', async () => {
+    const { fetchManifest, socketHandlers } = await startDeviceWithPendingSocket();
+
+    socketHandlers.onClose();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fetchManifest).toHaveBeenCalledTimes(1);
+  });
+
+  test('once when every socket times out', async () => {
+    const { fetchManifest } = await startDeviceWithPendingSocket();
+
+    await jest.advanceTimersByTimeAsync(5 * RESPONSE_TIMEOUT_MS);
+
+    expect(fetchManifest).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a series of large batches causes one comparison', async () => {
+  const { server, backend } = await startDevice();
+  const fetchManifest = jest.spyOn(backend, 'fetchManifest');
+
+  for (let batchIndex = 0; batchIndex < 10; batchIndex++) {
+    server.sendMessage({ type: 'manifestChanged', isLargeBatch: true });
+    await jest.advanceTimersByTimeAsync(COMPARISON_DEBOUNCE_MS / 2);
+  }
+  await jest.advanceTimersByTimeAsync(COMPARISON_DEBOUNCE_MS);
+
+  expect(fetchManifest).toHaveBeenCalledTimes(1);
+});
+
+test('a change of access causes a comparison at once', async () => {
+  const { server, backend } = await startDevice();
+  const fetchManifest = jest.spyOn(backend, 'fetchManifest');
+
+  server.sendMessage({ type: 'manifestChanged' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(fetchManifest).toHaveBeenCalledTimes(1);
+});
+
+test('an outbox of several batches is sent whole', async () => {
+  const { server, client } = await startDevice();
+  const songCount = LIMITS.mutationsPerBatch + 1;
+  server.sockets.clear();
+
+  await client.commitMutations(Array.from({ length: songCount }, () => buildSongCreation(buildSong())));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.listContents('song')).toHaveLength(songCount);
+});
+
 test('polling recovers from a lost notification', async () => {
-  const { readRows } = await startDeviceWithLostNotification();
+  const { server, client, readRows } = await startDevice();
+  client.liveChannel.disconnect();
+  await jest.advanceTimersByTimeAsync(0);
+  server.putDocument('song', buildSong());
 
   await jest.advanceTimersByTimeAsync(POLLING_INTERVAL_MS);
 
@@ -44,7 +139,9 @@ test('polling recovers from a lost notification', async () => {
 });
 
 test('entering the foreground recovers from a lost notification', async () => {
-  const { services, readRows } = await startDeviceWithLostNotification();
+  const { server, services, readRows } = await startDevice();
+  server.sockets.clear();
+  server.putDocument('song', buildSong());
 
   services.appState.setForeground(true);
   await jest.advanceTimersByTimeAsync(0);
@@ -110,6 +207,7 @@ test('a socket that answers the heartbeat is kept', async () => {
 
 test('a stopped client leaves no timer', async () => {
   const { backend, client } = await startDevice();
+  client.loop.debounceSyncAll();
   backend.setFailure('offline');
   await jest.advanceTimersByTimeAsync(0);
 

@@ -15,8 +15,6 @@ export interface SyncClient {
   ledSessions: LedSessionStore;
   /** Resolves when `inputs` are saved on the phone. The loop sends them afterwards. */
   commitMutations(inputs: readonly MutationInput[]): Promise<void>;
-  /** Like `commitMutations`, but starts no sync. The caller of a long series requests one after the last. */
-  commitWithoutSync(inputs: readonly MutationInput[]): Promise<void>;
   stop(): void;
 }
 
@@ -27,22 +25,36 @@ export function startSyncClient(
 ): SyncClient {
   const loop = new SyncLoop(context);
   const liveChannel = new LiveChannel(context.backend, context.authToken);
+  let isAwaitingSocket = false;
 
-  function refreshConnection(): void {
-    liveChannel.connect();
+  function startComparison(): void {
+    isAwaitingSocket = false;
     void loop.syncAll();
   }
 
-  function handleMessage(message: ServerMessage): void {
-    if (message.type === 'documentsChanged') loop.requestSync(message.documentIds);
-    if (message.type === 'manifestChanged') void loop.syncAll();
+  function refreshConnection(): void {
+    liveChannel.connect();
+    // A comparison must begin after a new socket is ready, so one that began earlier would be repeated.
+    if (liveChannel.isConnected) startComparison();
+    else isAwaitingSocket = true;
   }
 
-  const pollingTimer = setInterval(() => void loop.syncAll(), POLLING_INTERVAL_MS);
+  function handleMessage(message: ServerMessage): void {
+    if (message.type === 'documentsChanged') loop.requestSync(message.documentIds, message.versions);
+    if (message.type !== 'manifestChanged') return;
+    if (message.isLargeBatch) loop.debounceSyncAll();
+    else startComparison();
+  }
+
+  const pollingTimer = setInterval(startComparison, POLLING_INTERVAL_MS);
   const unsubscribers = [
     liveChannel.messages.subscribe(handleMessage),
     // A new socket may have missed changes. After a lost one, the attempt tells whether the phone is offline.
-    liveChannel.connectionChanges.subscribe(() => void loop.syncAll()),
+    liveChannel.connectionChanges.subscribe(startComparison),
+    // Some networks block WebSockets and allow HTTP.
+    liveChannel.failedAttempts.subscribe(() => {
+      if (isAwaitingSocket) startComparison();
+    }),
     appState.subscribe((isForeground) => {
       if (isForeground) refreshConnection();
     }),
@@ -61,7 +73,6 @@ export function startSyncClient(
       await commitMutations(context, inputs);
       loop.requestSync();
     },
-    commitWithoutSync: (inputs) => commitMutations(context, inputs),
     stop() {
       clearInterval(pollingTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();

@@ -1,5 +1,6 @@
 import type { Database } from '../database/database.ts';
 import type { Backend } from '../services/backend.ts';
+import type { Hashing } from '../services/hashing.ts';
 import type { Ids } from '../services/ids.ts';
 
 /** What every step of the sync needs. */
@@ -8,6 +9,7 @@ export interface SyncContext {
   authToken: string;
   backend: Backend;
   database: Database;
+  hashing: Hashing;
   ids: Ids;
   /** Returns the phone's time in milliseconds since the Unix epoch. */
   getTime: () => number;

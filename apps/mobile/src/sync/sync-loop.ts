@@ -1,10 +1,13 @@
 import { BackendError } from '../services/backend.ts';
 import { createEmitter } from '../services/emitter.ts';
 import { getBackoffDelayMs } from './backoff.ts';
-import { compareManifest, pullDocuments } from './pull-documents.ts';
+import { compareManifest, pullChanges, type DocumentChange } from './pull-documents.ts';
 import { pushMutations, type Outcome } from './push-mutations.ts';
 import type { SyncContext } from './sync-context.ts';
 import { classifyFailure, type SyncStatus } from './sync-status.ts';
+
+/** Longer than the time between two batches of an import on a usable connection. */
+export const COMPARISON_DEBOUNCE_MS = 5_000;
 
 function mayHaveChangedAccess({ mutation, rejection }: Outcome): boolean {
   return rejection === 'noAccess' || mutation.name === 'leaveBand' || mutation.name === 'deleteBand';
@@ -18,21 +21,28 @@ export class SyncLoop {
   status: SyncStatus = { failure: null, download: null };
 
   private readonly context: SyncContext;
-  private readonly changedIds = new Set<string>();
+  /** Notifications can arrive out of order, so a later change of a document does not replace an earlier one. */
+  private readonly pendingChanges: DocumentChange[] = [];
   private isManifestStale = true;
   private hasWork = false;
   private isStopped = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private debounceTimer: ReturnType<typeof setTimeout> | undefined;
   private currentRun: Promise<void> | undefined;
 
   constructor(context: SyncContext) {
     this.context = context;
   }
 
-  /** Sends the outbox and fetches `documentIds`. During a backoff, both wait for the retry. */
-  requestSync(documentIds: readonly string[] = []): void {
-    for (const documentId of documentIds) this.changedIds.add(documentId);
+  /**
+   * Sends the outbox and fetches `documentIds`, except those that are stored with their entry of `versions`.
+   * During a backoff, both wait for the retry.
+   */
+  requestSync(documentIds: readonly string[] = [], versions: readonly string[] = []): void {
+    this.pendingChanges.push(
+      ...documentIds.map((documentId, index) => ({ documentId, version: versions[index] })),
+    );
     if (this.retryTimer === undefined) void this.startRun();
   }
 
@@ -42,9 +52,16 @@ export class SyncLoop {
     return this.startRun();
   }
 
+  /** Calls `syncAll` when `COMPARISON_DEBOUNCE_MS` have passed with no further call. */
+  debounceSyncAll(): void {
+    clearTimeout(this.debounceTimer);
+    this.debounceTimer = setTimeout(() => void this.syncAll(), COMPARISON_DEBOUNCE_MS);
+  }
+
   /** Starts no further pass. A request in flight is not awaited, since it can take a whole timeout. */
   stop(): void {
     this.isStopped = true;
+    clearTimeout(this.debounceTimer);
     clearTimeout(this.retryTimer);
   }
 
@@ -73,26 +90,25 @@ export class SyncLoop {
     }
   }
 
+  /** Sends at most one batch, so that a long outbox does not hold back other devices' changes. */
   private async runPass(): Promise<void> {
-    const changedIds = [...this.changedIds];
-    this.changedIds.clear();
+    const changes = this.pendingChanges.splice(0);
     // Pulling precedes pushing, so that a document lost by a restore from backup is uploaded before its edits.
     if (this.isManifestStale) {
       this.isManifestStale = false;
       await compareManifest(this.context, (download) => this.updateStatus({ failure: null, download }));
       this.updateStatus({ download: null });
     } else {
-      await pullDocuments(this.context, changedIds);
+      await pullChanges(this.context, changes);
     }
 
-    while (!this.isStopped) {
-      const outcomes = await pushMutations(this.context);
-      if (!outcomes) break;
-      this.updateStatus({ failure: null });
-      if (outcomes.some(mayHaveChangedAccess)) this.isManifestStale = this.hasWork = true;
-      const rejectedOutcomes = outcomes.filter((outcome) => outcome.rejection);
-      if (rejectedOutcomes.length > 0) this.rejections.emit(rejectedOutcomes);
-    }
+    if (this.isStopped) return;
+    const outcomes = await pushMutations(this.context);
+    if (!outcomes) return;
+    this.hasWork = true;
+    if (outcomes.some(mayHaveChangedAccess)) this.isManifestStale = true;
+    const rejectedOutcomes = outcomes.filter((outcome) => outcome.rejection);
+    if (rejectedOutcomes.length > 0) this.rejections.emit(rejectedOutcomes);
   }
 
   private scheduleRetry(error: unknown): void {

@@ -203,10 +203,22 @@ test('a removed member is told to refresh, and receives nothing of the band afte
   expect(await socket.drainMessages()).toEqual([{ type: 'manifestChanged' }]);
 });
 
+test("a notification has the document's new version", async () => {
+  const client = await testServer.signIn();
+  const socket = await openAuthenticatedSocket(testServer, client);
+
+  const documentId = `song:${await createSong(client)}`;
+
+  const { version } = (await client.fetchDocument(documentId))!;
+  expect(await socket.drainMessages()).toEqual([
+    { type: 'documentsChanged', documentIds: [documentId], versions: [version] },
+  ]);
+});
+
 test.each([
-  [MAX_DOCUMENT_IDS_PER_MESSAGE, 'documentsChanged'],
-  [MAX_DOCUMENT_IDS_PER_MESSAGE + 1, 'manifestChanged'],
-])('a batch that changes %i of the longest ids sends %s', async (count, type) => {
+  [MAX_DOCUMENT_IDS_PER_MESSAGE, { type: 'documentsChanged' }],
+  [MAX_DOCUMENT_IDS_PER_MESSAGE + 1, { type: 'manifestChanged', isLargeBatch: true }],
+])('a batch that changes %i of the longest ids sends %j', async (count, expectedMessage) => {
   const { owner, member, bandId } = await createBandWithSharedSong(testServer);
   const songs = Array.from({ length: count }, () => buildCreateSong());
   await owner.applyMutations(
@@ -220,5 +232,5 @@ test.each([
     ...songs.map(({ songId }) => ({ name: 'setVote', bandId, songId, value: 1 }) as const),
   );
 
-  expect(await socket.drainMessages()).toMatchObject([{ type }]);
+  expect(await socket.drainMessages()).toMatchObject([expectedMessage]);
 });

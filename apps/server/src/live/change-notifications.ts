@@ -1,4 +1,4 @@
-import { getDocumentKind } from '@setlist/protocol';
+import { getDocumentKind, type ServerMessage } from '@setlist/protocol';
 
 import type { Executor } from '../database/database.ts';
 import type { Services } from '../services.ts';
@@ -6,8 +6,17 @@ import { findReaders } from '../sync/access-queries.ts';
 import type { ChangeSet } from '../sync/change-set.ts';
 import { buildMessageEvents, publishEvents, type LiveEvent } from './live-events.ts';
 
-/** A user with more changed documents gets `manifestChanged`. 50 of the longest ids take 4,600 bytes. */
+/** A user with more changed documents gets `manifestChanged`. 50 ids and versions take up to 5,400 bytes. */
 export const MAX_DOCUMENT_IDS_PER_MESSAGE = 50;
+
+function buildChangeMessage(documents: { documentId: string; version: string }[]): ServerMessage {
+  if (documents.length > MAX_DOCUMENT_IDS_PER_MESSAGE) return { type: 'manifestChanged', isLargeBatch: true };
+  return {
+    type: 'documentsChanged',
+    documentIds: documents.map(({ documentId }) => documentId),
+    versions: documents.map(({ version }) => version),
+  };
+}
 
 async function buildChangeEvents(
   executor: Executor,
@@ -20,15 +29,11 @@ async function buildChangeEvents(
     ({ readerId, documentId }) => readerId === authorId || getDocumentKind(documentId) !== 'songNote',
   );
 
-  const manifestUserIds = new Set(changeSet.accessChangedUserIds);
-  const events: LiveEvent[] = [];
-  for (const [userId, rows] of Map.groupBy(recipients, ({ readerId }) => readerId)) {
-    if (rows.length > MAX_DOCUMENT_IDS_PER_MESSAGE) manifestUserIds.add(userId);
-    if (manifestUserIds.has(userId)) continue;
-    const documentIds = rows.map(({ documentId }) => documentId);
-    events.push(...buildMessageEvents([userId], { type: 'documentsChanged', documentIds }));
-  }
-  return [...events, ...buildMessageEvents([...manifestUserIds], { type: 'manifestChanged' })];
+  const { accessChangedUserIds } = changeSet;
+  const events = [...Map.groupBy(recipients, ({ readerId }) => readerId)]
+    .filter(([userId]) => !accessChangedUserIds.has(userId))
+    .flatMap(([userId, documents]) => buildMessageEvents([userId], buildChangeMessage(documents)));
+  return [...events, ...buildMessageEvents([...accessChangedUserIds], { type: 'manifestChanged' })];
 }
 
 /** Notifies the users who can read the changes that `authorId` has just committed. It never throws. */

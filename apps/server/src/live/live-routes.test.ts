@@ -91,6 +91,7 @@ describe('with two instances', () => {
       expect(await socket.receiveMessage()).toEqual({
         type: 'documentsChanged',
         documentIds: [`song:${songId}`],
+        versions: [expect.any(String)],
       });
     });
   });

@@ -31,9 +31,9 @@ export async function findReadableIds(
 export async function findReaders(
   executor: Executor,
   documentIds: Set<string>,
-): Promise<{ readerId: string; documentId: string }[]> {
+): Promise<{ readerId: string; documentId: string; version: string }[]> {
   const rows = await executor
-    .selectDistinct({ readerId, documentId })
+    .selectDistinct({ readerId, documentId, version })
     .from(readableDocuments)
     .where(matchLookupIds([...documentIds]));
   return rows.filter((row) => documentIds.has(row.documentId));
@@ -50,11 +50,18 @@ async function aggregateManifest(executor: Executor, userId: string, aggregate: 
   return row.value;
 }
 
-/** Returns a checksum of the manifest. It is a sum, so it needs no sort, and no row leaves PostgreSQL. */
-export function computeManifestChecksum(executor: Executor, userId: string): Promise<string> {
-  return aggregateManifest(executor, userId, sql`sum(hashtextextended(document_id || version, 0))`);
+/** The form that `buildManifestEtag` describes. `json_object_agg` would add spaces. No id or version needs escaping. */
+const MANIFEST_JSON = sql`
+  '{' || string_agg('"' || document_id || '":"' || version || '"', ',' order by document_id collate "C") || '}'`;
+
+export function computeManifestSha256(executor: Executor, userId: string): Promise<string> {
+  return aggregateManifest(
+    executor,
+    userId,
+    sql`encode(sha256(convert_to(${MANIFEST_JSON}, 'UTF8')), 'hex')`,
+  );
 }
 
 export function loadManifestJson(executor: Executor, userId: string): Promise<string> {
-  return aggregateManifest(executor, userId, sql`json_object_agg(document_id, version)`);
+  return aggregateManifest(executor, userId, MANIFEST_JSON);
 }

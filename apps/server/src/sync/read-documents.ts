@@ -1,4 +1,5 @@
 import {
+  buildManifestEtag,
   DOCUMENT_KINDS,
   getDocumentKey,
   getDocumentKind,
@@ -19,7 +20,7 @@ import { loadArtistDocuments } from '../songs/artist-queries.ts';
 import { loadConflictDocuments } from '../songs/conflict-queries.ts';
 import { loadNoteDocuments } from '../songs/note-queries.ts';
 import { loadSongDocuments } from '../songs/song-queries.ts';
-import { computeManifestChecksum, findReadableIds, loadManifestJson } from './access-queries.ts';
+import { computeManifestSha256, findReadableIds, loadManifestJson } from './access-queries.ts';
 import { areMutationsAccepted } from './result-queries.ts';
 
 /** Loads documents as `userId` sees them. It checks no access. */
@@ -61,7 +62,7 @@ export function readManifest(
   knownEtag: string | undefined,
 ): Promise<{ etag: string; json?: string }> {
   return readSnapshot(database, userId, async (snapshot) => {
-    const etag = `W/"${await computeManifestChecksum(snapshot, userId)}"`;
+    const etag = buildManifestEtag(await computeManifestSha256(snapshot, userId));
     return etag === knownEtag ? { etag } : { etag, json: await loadManifestJson(snapshot, userId) };
   });
 }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { gunzipSync } from 'node:zlib';
@@ -5,7 +6,13 @@ import { gunzipSync } from 'node:zlib';
 import { API_PATHS } from '@setlist/protocol';
 
 import type { ApiClient } from '../../dev/api-client.ts';
-import { buildCreateSong, buildUpdateSong, createSong } from '../../test/builders.ts';
+import {
+  buildCreateSong,
+  buildUpdateNote,
+  buildUpdateSong,
+  createBandWithSharedSong,
+  createSong,
+} from '../../test/builders.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { HOUR_MS } from '../clock.ts';
 
@@ -34,6 +41,16 @@ test("after an edit the manifest has the document's new version", async () => {
 
   const response = await requestManifest(client, { 'if-none-match': etag });
   expect(response.json()[`song:${songId}`]).toBe((await client.fetchDocument(`song:${songId}`))!.version);
+});
+
+test("the ETag is the SHA-256 of the manifest's JSON with sorted keys", async () => {
+  const { member, songId } = await createBandWithSharedSong(testServer);
+  await member.applyMutations(buildUpdateNote(songId, 'Too slow'), buildCreateSong(), buildCreateSong());
+
+  const response = await requestManifest(member);
+
+  const sortedJson = JSON.stringify(response.json(), Object.keys(response.json()).sort());
+  expect(response.headers.etag).toBe(`W/"${hash('sha256', sortedJson)}"`);
 });
 
 describe('a query that names an accepted mutation', () => {

@@ -63,7 +63,8 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     url: API_PATHS.manifest,
     schema: {
       summary: 'List the version of every readable document',
-      description: 'Answers 304 when If-None-Match is the current ETag.',
+      description:
+        'Answers 304 when If-None-Match is the current ETag, which holds the SHA-256 of the body. The body has sorted keys and no whitespace.',
       response: { 200: manifestSchema, default: errorResponseSchema },
     },
     // The reply is untyped because PostgreSQL has already serialized the manifest.

@@ -22,9 +22,9 @@ export async function openAccount(
   credential: Credential,
   signInData?: { profile: SyncDocument; mutations: MutationInput[] },
 ): Promise<Account> {
-  const { backend, ids, sqlite } = services;
+  const { backend, hashing, ids, sqlite } = services;
   const database = await openDatabase(sqlite, credential.userId);
-  const context = { ...credential, backend, database, ids, getTime: () => Date.now() };
+  const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
   if (signInData) {
     try {
       await storeQueryResult(context, { documents: [signInData.profile], missingIds: [] });

@@ -35,22 +35,20 @@ export function useSaveImport(onInterrupted: () => void): SaveImportState {
   const translate = useTranslate();
   const router = useRouter();
   const { ids } = useServices();
-  const { commitWithoutSync, loop } = useAccount().sync;
+  const { commitMutations } = useAccount().sync;
   const resolveArtists = useResolveArtists();
   const reportWriteFailure = useReportWriteFailure();
   const [savedCount, setSavedCount] = useState(0);
 
   const { mutate, variables, isPending, isSuccess } = useExclusiveMutation({
     mutationFn: ({ review, selectedKeys, controller }: SaveRequest) =>
-      saveImport({ ids, resolveArtists, commitMutations: commitWithoutSync }, review, selectedKeys, {
+      saveImport({ ids, resolveArtists, commitMutations }, review, selectedKeys, {
         signal: controller.signal,
         onProgress: ({ songCount, setlistCount }) => setSavedCount(songCount + setlistCount),
       }),
     onSuccess: (counts) =>
       showToast(translate('import.files.saved', { items: formatImportCounts(counts, translate) })),
     onError: reportWriteFailure,
-    // A sync after each transaction would compete for the database, and download the growing manifest each time.
-    onSettled: () => loop.requestSync(),
     gcTime: 0,
   });
 

@@ -1,0 +1,9 @@
+import { hash } from 'node:crypto';
+import { buildManifestEtag, type Manifest } from '@setlist/protocol';
+import type { Hashing } from '../src/services/hashing.ts';
+
+export const nodeHashing: Hashing = { computeSha256: async (text) => hash('sha256', text) };
+
+export function computeManifestEtag(manifest: Manifest) {
+  return buildManifestEtag(hash('sha256', JSON.stringify(manifest, Object.keys(manifest).sort())));
+}
