@@ -5,7 +5,7 @@ export const bandsMessages = {
   'bands.limit': 'You can be in up to {limit, number} bands. Leave one first.',
   'bands.empty.title': 'Play together',
   'bands.empty.message':
-    'A band shares one repertoire, its votes and its setlists. Create yours and invite the others, or join with the code that a bandmate sent you.',
+    'Share one repertoire, its votes and its setlists. Create a band and invite the others, or join with the code from a bandmate.',
   'bands.empty.create': 'Create a band',
   'bands.downloading': 'Downloading your bands…',
   'bands.notDownloaded.title': 'Your bands are not here yet',
@@ -54,6 +54,7 @@ export const bandsMessages = {
     'The current code, its link and its QR code stop working. Everyone in the band stays.',
   'bands.invite.regenerate.done': 'The old code no longer works',
   'bands.invite.regenerate.offline': 'You are offline. A new code needs a connection.',
+  'bands.invite.regenerate.unauthorized': 'Sign in again to get a new code.',
   'bands.invite.regenerate.failed': 'Could not get a new code. Try again.',
   'bands.settings': 'Band settings',
   'bands.rename': 'Rename band',

@@ -31,4 +31,5 @@ export const exportMessages = {
   'export.everything.incomplete':
     'Your library has not finished downloading. The ZIP will have only what is on this phone.',
   'export.everything.submit': 'Export ZIP',
+  'export.everything.progress': 'Preparing the ZIP… {fraction, number, percent}',
 };

@@ -26,6 +26,7 @@ export const recoveryMessages = {
   'recovery.unsent.none': 'None',
   'recovery.unsent.waiting': 'Waiting to sync',
   'recovery.unsent.retry': 'Send now',
+  'recovery.unsent.signIn': 'Sign in again',
   'recovery.unsent.retryFailed': 'Still could not send. We will keep trying.',
   'recovery.unsent.failure.offline':
     'You are offline. These are saved on this phone and sync when you reconnect.',

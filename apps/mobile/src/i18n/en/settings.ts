@@ -27,11 +27,12 @@ export const settingsMessages = {
   'settings.signOut.draftCount': '{count, plural, one {# unsaved draft} other {# unsaved drafts}}',
   'settings.signOut.rejectedEditCount':
     '{count, plural, one {# song edit that was not accepted} other {# song edits that were not accepted}}',
+  'settings.signOut.unknownCount': 'Any unsent changes and drafts',
+  'settings.signOut.checkFailed': 'Could not check for unsent changes.',
   'settings.deleteAccount': 'Delete account',
   'settings.deleteAccount.intro': 'This deletes {email} for good. It cannot be undone.',
   'settings.deleteAccount.library.title': 'Your library is deleted',
-  'settings.deleteAccount.library.message':
-    'Your songs, notes and personal setlists are deleted. Export them first to keep a copy.',
+  'settings.deleteAccount.library.message': 'Every song, private note and personal setlist.',
   'settings.deleteAccount.bands.title': 'Bands you own are deleted',
   'settings.deleteAccount.bands.message':
     '{count, plural, =0 {You do not own a band.} other {{names}: the repertoire, votes and setlists disappear for every member.}}',
@@ -39,6 +40,7 @@ export const settingsMessages = {
   'settings.deleteAccount.sharedSongs.message': 'Your bandmates see “Song removed” in their place.',
   'settings.deleteAccount.setlists.title': 'Other bands keep your setlists',
   'settings.deleteAccount.setlists.message': 'They pass to the owner of each band.',
+  'settings.deleteAccount.keepCopy': 'Keep a copy first',
   'settings.deleteAccount.action': 'Delete my account',
   'settings.deleteAccount.confirm.title': 'Delete your account?',
   'settings.deleteAccount.confirm.word': 'delete',

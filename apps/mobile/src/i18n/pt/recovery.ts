@@ -29,6 +29,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.unsent.none': 'Nenhuma',
   'recovery.unsent.waiting': 'Aguardando envio',
   'recovery.unsent.retry': 'Enviar agora',
+  'recovery.unsent.signIn': 'Entrar de novo',
   'recovery.unsent.retryFailed': 'Ainda não deu para enviar. Vamos continuar tentando.',
   'recovery.unsent.failure.offline':
     'Você está sem conexão. Tudo está salvo neste celular e será enviado quando a internet voltar.',
@@ -80,8 +81,8 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejected.saved': '“{title}” está na sua biblioteca',
   'recovery.rejected.discard.title': 'Descartar esta edição de “{title}”?',
   'recovery.rejected.discard.message': 'Este texto está só neste celular. Não dá para recuperar depois.',
-  'recovery.deleted.title': 'Excluídas recentemente',
-  'recovery.deleted.hint': 'As músicas excluídas ficam aqui por {dayCount, number} dias.',
+  'recovery.deleted.title': 'Músicas excluídas',
+  'recovery.deleted.hint': 'Dá para restaurar uma música até {dayCount, number} dias depois de excluí-la.',
   'recovery.deleted.empty': 'Nada para restaurar',
   'recovery.deleted.daysLeft': '{dayCount, plural, =0 {Último dia} one {Último dia} other {Restam # dias}}',
   'recovery.deleted.restore': 'Restaurar',
@@ -114,7 +115,8 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.conflict.kept.both': 'As duas versões estão na sua biblioteca',
   'recovery.conflict.resolved.title': 'Nada para comparar',
   'recovery.conflict.resolved.message': 'Uma versão já foi escolhida, ou a música foi excluída.',
-  'recovery.crash.message': 'Esta tela parou de funcionar. Suas músicas e alterações salvas estão seguras.',
+  'recovery.crash.message':
+    'Esta tela parou de funcionar. Suas músicas e tudo o que você salvou continuam aqui.',
   'recovery.database.title': 'Não foi possível abrir sua biblioteca',
   'recovery.database.message':
     'Nada foi excluído. Confira se o celular tem espaço livre e a versão mais recente do app, e tente de novo.',

@@ -24,25 +24,27 @@ export const settingsMessages: typeof englishMessages = {
     'Suas músicas ficam na sua conta e saem deste celular. Para entrar de novo, você vai precisar de internet.',
   'settings.signOut.unsent.title': 'Sair e perder as alterações?',
   'settings.signOut.unsent.message': 'Ao sair, você perde o que está só neste celular:',
-  'settings.signOut.unsent.confirm': 'Excluir e sair',
+  'settings.signOut.unsent.confirm': 'Descartar e sair',
   'settings.signOut.mutationCount':
     '{count, plural, =0 {0 alterações não enviadas} one {# alteração não enviada} other {# alterações não enviadas}}',
   'settings.signOut.draftCount':
     '{count, plural, =0 {0 rascunhos não salvos} one {# rascunho não salvo} other {# rascunhos não salvos}}',
   'settings.signOut.rejectedEditCount':
     '{count, plural, =0 {0 edições de música não aceitas} one {# edição de música não aceita} other {# edições de música não aceitas}}',
+  'settings.signOut.unknownCount': 'Alterações não enviadas e rascunhos, se houver',
+  'settings.signOut.checkFailed': 'Não foi possível conferir o que falta enviar.',
   'settings.deleteAccount': 'Excluir conta',
   'settings.deleteAccount.intro': 'A conta {email} será excluída para sempre. Não dá para desfazer.',
-  'settings.deleteAccount.library.title': 'Sua biblioteca é excluída',
-  'settings.deleteAccount.library.message':
-    'Suas músicas, anotações e setlists pessoais são excluídos. Exporte antes para guardar uma cópia.',
-  'settings.deleteAccount.bands.title': 'As bandas que você criou são excluídas',
+  'settings.deleteAccount.library.title': 'Sua biblioteca será excluída',
+  'settings.deleteAccount.library.message': 'Todas as músicas, anotações e setlists pessoais.',
+  'settings.deleteAccount.bands.title': 'As bandas que você criou serão excluídas',
   'settings.deleteAccount.bands.message':
     '{count, plural, =0 {Você não criou nenhuma banda.} other {{names}: o repertório, os votos e os setlists somem para todos os integrantes.}}',
-  'settings.deleteAccount.sharedSongs.title': 'As músicas que você compartilhou são removidas',
+  'settings.deleteAccount.sharedSongs.title': 'Suas músicas saem das bandas',
   'settings.deleteAccount.sharedSongs.message': 'Os integrantes vão ver “Música removida” no lugar.',
   'settings.deleteAccount.setlists.title': 'As outras bandas ficam com seus setlists',
   'settings.deleteAccount.setlists.message': 'Eles passam para quem criou cada banda.',
+  'settings.deleteAccount.keepCopy': 'Antes, guarde uma cópia',
   'settings.deleteAccount.action': 'Excluir minha conta',
   'settings.deleteAccount.confirm.title': 'Excluir sua conta?',
   'settings.deleteAccount.confirm.word': 'excluir',
