@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildArtist, buildSong } from '../../../test/builders.ts';
+import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { doublePressButton } from '../../../test/user-actions.ts';
@@ -91,6 +92,19 @@ test('deleting removes every artist with that name', async () => {
   await pressButton('Delete');
 
   await waitFor(() => expect(listServerNames()).toEqual(['North']));
+});
+
+test('a deletion that cannot read the database is reported', async () => {
+  const { pressButton } = await renderArtists();
+  await pressButton('More options for North');
+  await pressButton('Delete');
+  await screen.findByRole('heading', { name: 'Delete “North”?' });
+  const fault = failDatabaseStatements();
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Could not save. Try again.')).toBeOnTheScreen();
+  fault.mockRestore();
 });
 
 test('an open artist that another device deletes shows as not found', async () => {

@@ -1,16 +1,20 @@
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import type { ConfirmOptions } from '../../ui/overlay/ConfirmDialog.tsx';
+import { showErrorToast } from '../../ui/toast.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useAccount, useAccountStore } from '../account/account-context.ts';
 import { countUnsentWork, type UnsentCounts } from '../recovery/unsent-queries.ts';
 
 const COUNT_NAMES = ['mutationCount', 'draftCount', 'rejectedEditCount'] as const;
 
-function buildConfirmation(counts: UnsentCounts, translate: Translate): ConfirmOptions {
-  const countLines = COUNT_NAMES.filter((name) => counts[name] > 0).map(
-    (name) => `• ${translate(`settings.signOut.${name}`, { count: counts[name] })}`,
+function describeUnsentWork(counts: UnsentCounts, translate: Translate): string[] {
+  return COUNT_NAMES.filter((name) => counts[name] > 0).map((name) =>
+    translate(`settings.signOut.${name}`, { count: counts[name] }),
   );
-  if (countLines.length === 0) {
+}
+
+function buildConfirmation(unsentItems: string[], translate: Translate): ConfirmOptions {
+  if (unsentItems.length === 0) {
     return {
       title: translate('settings.signOut.title'),
       message: translate('settings.signOut.message'),
@@ -19,7 +23,7 @@ function buildConfirmation(counts: UnsentCounts, translate: Translate): ConfirmO
   }
   return {
     title: translate('settings.signOut.unsent.title'),
-    message: [translate('settings.signOut.unsent.message'), ...countLines].join('\n'),
+    message: [translate('settings.signOut.unsent.message'), ...unsentItems].join('\n• '),
     confirmLabel: translate('settings.signOut.unsent.confirm'),
     isDestructive: true,
   };
@@ -31,8 +35,19 @@ export function useSignOut(): () => Promise<void> {
   const store = useAccountStore();
   const confirmAction = useConfirm();
   const translate = useTranslate();
+
+  /** A failed read must not block the sign-out, which is the only way to delete a damaged database that still opens. */
+  async function listUnsentItems(): Promise<string[]> {
+    try {
+      return describeUnsentWork(await database.read(countUnsentWork), translate);
+    } catch {
+      showErrorToast(translate('settings.signOut.checkFailed'));
+      return [translate('settings.signOut.unknownCount')];
+    }
+  }
+
   return async () => {
-    const counts = await database.read(countUnsentWork);
-    if (await confirmAction(buildConfirmation(counts, translate))) await store.signOut();
+    const confirmation = buildConfirmation(await listUnsentItems(), translate);
+    if (await confirmAction(confirmation)) await store.signOut();
   };
 }
