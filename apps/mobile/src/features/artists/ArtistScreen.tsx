@@ -23,9 +23,8 @@ import { useSongList } from '../library/use-song-list.ts';
 import { readArtist, type ArtistSummary } from './artist-queries.ts';
 import { ArtistMenu } from './ArtistMenu.tsx';
 
-function ArtistSongs({ artist }: { artist: ArtistSummary }): ReactElement {
+function ArtistSongs({ artist, onNewSong }: { artist: ArtistSummary; onNewSong: () => void }): ReactElement {
   const translate = useTranslate();
-  const openEditor = useOpenEditor();
   const songList = useSongList({ artistName: artist.name });
   return (
     <>
@@ -43,11 +42,7 @@ function ArtistSongs({ artist }: { artist: ArtistSummary }): ReactElement {
             title={translate('artists.noSongs.title')}
             message={translate('artists.noSongs.message')}
           >
-            <Button
-              icon={Plus}
-              label={translate('library.newSong')}
-              onPress={() => openEditor({ source: 'manual', song: { artistName: artist.name } })}
-            />
+            <Button icon={Plus} label={translate('library.newSong')} onPress={onNewSong} />
           </EmptyState>
         }
       />
@@ -59,6 +54,7 @@ export function ArtistScreen(): ReactElement {
   const { artistId } = useLocalSearchParams<{ artistId: string }>();
   const translate = useTranslate();
   const goBack = useGoBack('/artists');
+  const openEditor = useOpenEditor();
   const [menuArtist, setMenuArtist] = useState<ArtistSummary | null>(null);
   const {
     data: artist,
@@ -70,8 +66,12 @@ export function ArtistScreen(): ReactElement {
     read: (executor, userId) => readArtist(executor, userId, artistId),
   });
 
+  function openNewSong(): void {
+    void openEditor({ source: 'manual', song: { artistName: artist?.name } });
+  }
+
   function renderContent(): ReactElement {
-    if (artist) return <ArtistSongs artist={artist} />;
+    if (artist) return <ArtistSongs artist={artist} onNewSong={openNewSong} />;
     if (isError) return <ErrorState onRetry={refetch} />;
     if (artist === undefined) return <LoadingState />;
     return (
@@ -90,15 +90,20 @@ export function ArtistScreen(): ReactElement {
     );
   }
 
-  const menuButton = artist && (
-    <IconButton
-      icon={Ellipsis}
-      label={translate('common.moreOptions')}
-      onPress={() => setMenuArtist(artist)}
-    />
+  const actions = artist && (
+    <>
+      {artist.songCount > 0 && (
+        <IconButton icon={Plus} label={translate('library.newSong')} onPress={openNewSong} />
+      )}
+      <IconButton
+        icon={Ellipsis}
+        label={translate('common.moreOptions')}
+        onPress={() => setMenuArtist(artist)}
+      />
+    </>
   );
   return (
-    <Screen header={<StackHeader fallbackHref="/artists" actions={menuButton} />}>
+    <Screen header={<StackHeader fallbackHref="/artists" actions={actions} />}>
       {renderContent()}
       <ArtistMenu artist={menuArtist} onDeleted={goBack} onClose={() => setMenuArtist(null)} />
     </Screen>

@@ -32,11 +32,13 @@ function openArtist(artistId: string): void {
 export function ArtistsScreen(): ReactElement {
   const translate = useTranslate();
   const { createArtist } = useArtistActions();
-  const [searchText, setSearchText] = useState('');
+  // Undefined until the user types, so that clearing a search with no results keeps the field.
+  const [searchText, setSearchText] = useState<string>();
   const [isCreating, setIsCreating] = useState(false);
   const [menuArtist, setMenuArtist] = useState<ArtistSummary | null>(null);
-  const typedName = searchText.trim();
+  const typedName = searchText?.trim() ?? '';
   const artistList = useArtistList(typedName);
+  const hasSearchField = searchText !== undefined || artistList.rows?.length !== 0;
   const createAction = { icon: Plus, label: translate('artists.new'), onPress: () => setIsCreating(true) };
 
   function renderArtist({ item: artist }: { item: ArtistSummary }): ReactElement {
@@ -78,13 +80,15 @@ export function ArtistsScreen(): ReactElement {
       contentStyle={styles.content}
     >
       <ScreenTitle title={translate('artists.title')} />
-      <SearchField
-        label={translate('artists.search')}
-        placeholder={translate('artists.search')}
-        value={searchText}
-        maxLength={LIMITS.artistNameLength}
-        onChangeText={setSearchText}
-      />
+      {hasSearchField && (
+        <SearchField
+          label={translate('artists.search')}
+          placeholder={translate('artists.search')}
+          value={searchText ?? ''}
+          maxLength={LIMITS.artistNameLength}
+          onChangeText={setSearchText}
+        />
+      )}
       <PagedList pagedRows={artistList} renderItem={renderArtist} emptyState={emptyState} />
       <ArtistMenu artist={menuArtist} onClose={() => setMenuArtist(null)} />
       <PromptSheet

@@ -22,23 +22,24 @@ export function SignInSteps({
   language,
 }: SignInStepsProps): ReactElement {
   const store = useAccountStore();
-  const [{ step, email }, setProgress] = useState({ step: 'email', email: initialEmail });
+  const [step, setStep] = useState<'email' | 'code'>('email');
+  const [email, setEmail] = useState(initialEmail);
+
+  function openCodeStep(recipient: string): void {
+    setEmail(recipient);
+    setStep('code');
+  }
 
   if (step === 'code') {
     return (
       <CodeStep
         email={email}
         onSignIn={(response) => store.signIn(response, language)}
-        onCancel={() => setProgress({ step: 'email', email })}
+        onCancel={() => setStep('email')}
       />
     );
   }
   return (
-    <EmailStep
-      initialEmail={email}
-      header={header}
-      introduction={introduction}
-      onCodeSent={(recipient) => setProgress({ step: 'code', email: recipient })}
-    />
+    <EmailStep initialEmail={email} header={header} introduction={introduction} onCodeSent={openCodeStep} />
   );
 }

@@ -11,7 +11,7 @@ import { useCodeRequest } from './use-code-request.ts';
 interface CodeForm {
   text: string;
   errorMessage: string | undefined;
-  /** The code was not judged, so sending it again may succeed. */
+  /** The server did not validate the code, so sending it again may succeed. */
   canRetry: boolean;
   isCodeExpired: boolean;
   isSubmitting: boolean;

@@ -1,7 +1,6 @@
 import type { Band } from '@setlist/protocol';
 import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
-import Play from 'lucide-react-native/icons/play';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,6 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { BottomSheet } from '../../ui/BottomSheet.tsx';
-import { Button } from '../../ui/Button.tsx';
 import { RowGroup } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -21,9 +19,9 @@ import { SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
 import { LiveNow } from '../session/follow/LiveNow.tsx';
-import { buildSessionHref } from '../session/session-source.ts';
 import { BandSetlists } from '../setlists/BandSetlists.tsx';
 import { getRole } from './band-members.ts';
+import { BandMainAction } from './BandMainAction.tsx';
 import { BandRoute } from './BandRoute.tsx';
 import { InviteCard } from './InviteCard.tsx';
 import { MemberAvatars } from './MemberAvatars.tsx';
@@ -59,12 +57,7 @@ function BandDetail({ band }: { band: Band }): ReactElement {
           </View>
         </View>
         <LiveNow bandId={band.id} />
-        <Button
-          icon={Play}
-          label={translate('repertoire.rehearsal')}
-          isDisabled={counts?.songCount === 0}
-          onPress={() => router.navigate(buildSessionHref({ kind: 'rehearsal', id: band.id }))}
-        />
+        <BandMainAction band={band} isRepertoireEmpty={counts?.songCount === 0} />
         <RowGroup>
           <ListRow
             title={translate('repertoire.title')}

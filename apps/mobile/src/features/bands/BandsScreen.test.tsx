@@ -1,6 +1,6 @@
 import { buildDocumentId } from '@setlist/protocol';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildBand, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { buildBand, buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 
 const ownBand = buildBand();
@@ -53,6 +53,16 @@ describe('joining', () => {
     await user.press(await findButton('Join'));
 
     expect(await screen.findByText('You are already in this band')).toBeOnTheScreen();
+  });
+
+  test('an expired token leads to the sign-in', async () => {
+    const { user, services, getPathname } = await renderBands('/bands/join?code=ABCD2345');
+    services.backend.accountsByToken.clear();
+
+    await user.press(await findButton('Join'));
+    await user.press(await findButton('Sign in'));
+
+    expect(getPathname()).toBe('/sign-in-again');
   });
 
   test.each([
@@ -113,6 +123,19 @@ describe('Band detail', () => {
     await screen.findByText('Add the first songs');
 
     expect(await findButton('Rehearsal')).toBeDisabled();
+  });
+
+  test('an empty repertoire offers to add songs', async () => {
+    const { user } = await renderSignedInApp({
+      initialUrl: `/bands/${ownBand.id}`,
+      documents: { band: [ownBand], song: [buildSong()] },
+    });
+
+    await user.press(await findButton('Add songs'));
+    await user.press(await screen.findByRole('checkbox', { name: /Rain Road/ }));
+    await user.press(await findButton('Add 1 song'));
+
+    expect(await findButton(/^Repertoire\s*1 song/)).toBeOnTheScreen();
   });
 
   test('losing access replaces the open screen', async () => {

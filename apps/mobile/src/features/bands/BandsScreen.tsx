@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { TabHeader } from '../../ui/TabHeader.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { BandCard } from './BandCard.tsx';
+import { BandIllustration } from './BandIllustration.tsx';
 import { BandsDownloadState } from './BandsDownloadState.tsx';
 import { NewBandSheet } from './NewBandSheet.tsx';
 import { useBands } from './use-bands.ts';
@@ -51,7 +51,7 @@ export function BandsScreen(): ReactElement {
     if (!hasCompletedFirstSync) return <BandsDownloadState />;
     return (
       <EmptyState
-        icon={Users}
+        illustration={<BandIllustration />}
         title={translate('bands.empty.title')}
         message={translate('bands.empty.message')}
       >

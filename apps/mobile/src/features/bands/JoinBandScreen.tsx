@@ -9,22 +9,27 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { SignInRequiredBanner } from '../auth/SignInRequiredBanner.tsx';
 import { useJoinForm } from './use-join-form.ts';
 
 function JoinBandForm({ linkedCode }: { linkedCode: string }): ReactElement {
   const translate = useTranslate();
   const form = useJoinForm(linkedCode);
+  const footer = (
+    <>
+      {form.isSignInRequired && <SignInRequiredBanner message={translate('bands.join.error.unauthorized')} />}
+      <Button
+        label={translate('bands.join.submit')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitCode}
+      />
+    </>
+  );
   return (
     <Screen
       isScrollable
       header={<StackHeader fallbackHref="/bands" />}
-      footer={
-        <Button
-          label={translate('bands.join.submit')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitCode}
-        />
-      }
+      footer={footer}
       contentStyle={styles.content}
     >
       <ScreenTitle

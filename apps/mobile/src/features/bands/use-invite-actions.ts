@@ -9,6 +9,8 @@ import { useAccount } from '../account/account-context.ts';
 import { hasErrorCode } from '../auth/auth-errors.ts';
 import { buildInviteLink } from './invite-link.ts';
 
+const EXPLAINED_ERROR_CODES = ['offline', 'unauthorized'] as const;
+
 interface InviteActions {
   isRegenerating: boolean;
   copyCode: () => Promise<void>;
@@ -28,7 +30,7 @@ export function useInviteActions(band: Band, inviteCode: string): InviteActions 
       showToast(translate('bands.invite.regenerate.done'));
     },
     onError(error) {
-      const reason = hasErrorCode(error, 'offline') ? 'offline' : 'failed';
+      const reason = EXPLAINED_ERROR_CODES.find((code) => hasErrorCode(error, code)) ?? 'failed';
       showErrorToast(translate(`bands.invite.regenerate.${reason}`));
     },
   });

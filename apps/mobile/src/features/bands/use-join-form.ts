@@ -7,12 +7,14 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { showToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
+import { hasErrorCode } from '../auth/auth-errors.ts';
 import { findInviteCode } from './invite-link.ts';
 import { describeJoinError } from './join-errors.ts';
 
 interface JoinForm {
   text: string;
   errorMessage: string | undefined;
+  isSignInRequired: boolean;
   isSubmitting: boolean;
   changeText: (text: string) => void;
   pasteCode: () => Promise<void>;
@@ -49,6 +51,10 @@ export function useJoinForm(initialText: string): JoinForm {
     }
   }
 
+  function showJoinError(error: Error): void {
+    if (!hasErrorCode(error, 'unauthorized')) setErrorMessage(describeJoinError(error, translate));
+  }
+
   function changeText(nextText: string): void {
     setText(formatInput(nextText));
     setErrorMessage(undefined);
@@ -68,11 +74,16 @@ export function useJoinForm(initialText: string): JoinForm {
       return;
     }
     setErrorMessage(undefined);
-    joinRequest.mutate(inviteCode, {
-      onSuccess: openBand,
-      onError: (error) => setErrorMessage(describeJoinError(error, translate)),
-    });
+    joinRequest.mutate(inviteCode, { onSuccess: openBand, onError: showJoinError });
   }
 
-  return { text, errorMessage, isSubmitting: joinRequest.isPending, changeText, pasteCode, submitCode };
+  return {
+    text,
+    errorMessage,
+    isSignInRequired: hasErrorCode(joinRequest.error, 'unauthorized'),
+    isSubmitting: joinRequest.isPending,
+    changeText,
+    pasteCode,
+    submitCode,
+  };
 }

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
@@ -11,14 +10,18 @@ import { useServices } from '../../services/services-context.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { RowGroup } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useAccount, useAccountStore } from '../account/account-context.ts';
 import { describeAuthError, hasErrorCode } from '../auth/auth-errors.ts';
+import { SignInRequiredBanner } from '../auth/SignInRequiredBanner.tsx';
 import { useBands } from '../bands/use-bands.ts';
+import { ExportEverythingRow } from '../export/ExportEverythingRow.tsx';
 
 const CONSEQUENCES = [
   { name: 'library', icon: Library, tone: 'danger' },
@@ -29,16 +32,10 @@ const CONSEQUENCES = [
 
 function DeletionErrorBanner({ error }: { error: Error }): ReactElement {
   const translate = useTranslate();
-  if (!hasErrorCode(error, 'unauthorized')) {
-    return <Banner tone="danger" message={describeAuthError(error, translate)} />;
+  if (hasErrorCode(error, 'unauthorized')) {
+    return <SignInRequiredBanner message={translate('settings.deleteAccount.error.unauthorized')} />;
   }
-  return (
-    <Banner
-      tone="danger"
-      message={translate('settings.deleteAccount.error.unauthorized')}
-      action={{ label: translate('auth.code.submit'), onPress: () => router.navigate('/sign-in-again') }}
-    />
-  );
+  return <Banner tone="danger" message={describeAuthError(error, translate)} />;
 }
 
 export function DeleteAccountScreen(): ReactElement {
@@ -94,6 +91,10 @@ export function DeleteAccountScreen(): ReactElement {
           hasDivider={false}
         />
       ))}
+      <SectionHeader title={translate('settings.deleteAccount.keepCopy')} />
+      <RowGroup>
+        <ExportEverythingRow />
+      </RowGroup>
     </Screen>
   );
 }

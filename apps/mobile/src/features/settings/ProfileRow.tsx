@@ -34,9 +34,10 @@ export function ProfileRow(): ReactElement {
         isOpen={isPromptOpen}
         title={translate('auth.name.title')}
         label={translate('auth.name')}
+        hint={translate('auth.name.hint')}
         initialValue={displayName}
         maxLength={LIMITS.displayNameLength}
-        submitLabel={translate('common.save')}
+        autoCapitalize="words"
         onSubmit={(name) => updateProfile({ displayName: name })}
         onClose={() => setIsPromptOpen(false)}
       />

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildBand, buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { prepareDatabaseFault } from '../../../test/database-fault.ts';
 import { createFakeServices, type FakeServices } from '../../../test/fake-services.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { buildSongCreation } from '../../../test/synced-device.ts';
@@ -89,6 +90,19 @@ describe('sign-out', () => {
     await waitFor(() => expect(server.listContents('song')).toHaveLength(2));
   });
 
+  test('warns of unsent changes when it cannot count them', async () => {
+    const services = createFakeServices();
+    const failStatements = prepareDatabaseFault(services.sqlite);
+    await renderSettings({ services });
+    await screen.findByText('Guitar');
+    failStatements();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Could not check for unsent changes.')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Delete and sign out' })).toBeEnabled();
+  });
+
   test('counts drafts and rejected edits', async () => {
     const services = createFakeServices();
     const song = buildSong();
@@ -133,6 +147,15 @@ describe('account deletion', () => {
     await screen.findByLabelText('Email');
     expect(services.backend.accountsByEmail.size).toBe(0);
     expect(await countStoredDocuments(services)).toBe(0);
+  });
+
+  test('offers an export first', async () => {
+    const { services } = await renderSettings({ initialUrl, documents: { song: [buildSong()] } });
+
+    await pressButton(/^Export everything/);
+    await pressButton('Export ZIP');
+
+    await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   });
 
   test('says that it needs a connection', async () => {

@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { SignInRequiredBanner } from '../../auth/SignInRequiredBanner.tsx';
 import { FileImport } from '../files/FileImport.tsx';
 import { usePickedFiles } from '../files/use-picked-files.ts';
 import { LookupAlternatives } from './LookupAlternatives.tsx';
@@ -20,7 +21,7 @@ import { useLyricsLookup } from './use-lyrics-lookup.ts';
 
 export function LyricsLookupScreen(): ReactElement {
   const translate = useTranslate();
-  const { lookUpLyrics, isPending, missedQuery, errorKey } = useLyricsLookup();
+  const { lookUpLyrics, isPending, missedQuery, isSignInRequired, errorKey } = useLyricsLookup();
   const { files, pickFiles, clearFiles } = usePickedFiles();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(lyricsQuerySchema),
@@ -68,6 +69,9 @@ export function LyricsLookupScreen(): ReactElement {
         containerStyle={styles.field}
       />
       {messageKey && <Banner tone="danger" message={translate(messageKey)} style={styles.message} />}
+      {isSignInRequired && (
+        <SignInRequiredBanner message={translate('import.lyrics.unauthorized')} style={styles.message} />
+      )}
       {missedQuery && <LookupAlternatives query={missedQuery} onPickFiles={pickFiles} />}
     </Screen>
   );

@@ -5,12 +5,12 @@ import type { MessageKey } from '../../../i18n/messages.ts';
 import { BackendError, type BackendErrorCode } from '../../../services/backend.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { useAccount } from '../../account/account-context.ts';
+import { hasErrorCode } from '../../auth/auth-errors.ts';
 import { useOpenEditor } from '../../editor/use-open-editor.ts';
 
 const ERROR_MESSAGE_KEYS: Partial<Record<BackendErrorCode, MessageKey>> = {
   offline: 'import.lyrics.offline',
   timeout: 'import.lyrics.timeout',
-  unauthorized: 'import.lyrics.unauthorized',
 };
 
 interface LyricsLookup {
@@ -19,6 +19,8 @@ interface LyricsLookup {
   isPending: boolean;
   /** The latest query, if the store had no lyrics for it. */
   missedQuery: LyricsQuery | undefined;
+  isSignInRequired: boolean;
+  /** The message for any other failure. */
   errorKey: MessageKey | undefined;
 }
 
@@ -41,10 +43,12 @@ export function useLyricsLookup(): LyricsLookup {
     });
   }
 
+  const isSignInRequired = hasErrorCode(lookup.error, 'unauthorized');
   return {
     lookUpLyrics: (query) => lookup.mutate(query, { onSuccess: openLyrics }),
     isPending: lookup.isPending,
     missedQuery: lookup.data === null ? lookup.variables : undefined,
-    errorKey: lookup.error ? getErrorKey(lookup.error) : undefined,
+    isSignInRequired,
+    errorKey: lookup.error && !isSignInRequired ? getErrorKey(lookup.error) : undefined,
   };
 }

@@ -1,0 +1,55 @@
+import type { Band } from '@setlist/protocol';
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { SongPickerSheet } from '../library/SongPickerSheet.tsx';
+import { useAddToRepertoire } from '../repertoire/use-add-to-repertoire.ts';
+import { buildSessionHref } from '../session/session-source.ts';
+
+interface BandMainActionProps {
+  band: Band;
+  isRepertoireEmpty: boolean;
+}
+
+/** Starts a rehearsal, or adds the first songs while there is nothing to rehearse. */
+export function BandMainAction({ band, isRepertoireEmpty }: BandMainActionProps): ReactElement {
+  const translate = useTranslate();
+  const addToRepertoire = useAddToRepertoire();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <View style={styles.buttons}>
+      {isRepertoireEmpty && (
+        <Button
+          icon={Plus}
+          label={translate('repertoire.addSongs')}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        variant={isRepertoireEmpty ? 'muted' : 'filled'}
+        icon={Play}
+        label={translate('repertoire.rehearsal')}
+        isDisabled={isRepertoireEmpty}
+        onPress={() => router.navigate(buildSessionHref({ kind: 'rehearsal', id: band.id }))}
+        style={styles.button}
+      />
+      <SongPickerSheet
+        isOpen={isPickerOpen}
+        title={translate('repertoire.addSongs')}
+        onAdd={(songIds) => addToRepertoire(band, songIds)}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  button: { flexGrow: 1, flexShrink: 1 },
+});
