@@ -2,6 +2,9 @@ import { foldText } from '@setlist/protocol';
 import { BackendError } from '../../src/services/backend.ts';
 import type { Lyrics } from '../../src/services/lyrics.ts';
 
+/** A lookup of this title times out, which no bundled song could cause. */
+const TIMEOUT_TITLE = 'timeout';
+
 const BUNDLED_SONGS = [
   {
     artist: 'The Lanterns',
@@ -38,6 +41,7 @@ const BUNDLED_SONGS = [
 export const lyrics: Lyrics = {
   async findLyrics(_authToken, query) {
     if (!navigator.onLine) throw new BackendError('offline');
+    if (foldText(query.title) === TIMEOUT_TITLE) throw new BackendError('timeout');
     const song = BUNDLED_SONGS.find(
       ({ artist, title }) =>
         foldText(artist) === foldText(query.artist) && foldText(title) === foldText(query.title),

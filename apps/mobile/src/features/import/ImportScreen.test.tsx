@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildSong } from '../../../test/builders.ts';
 import { buildPickedFile } from '../../../test/fake-import-services.ts';
@@ -13,6 +15,14 @@ const LAST_TRAIN_FILE = buildPickedFile('train.cho', '{title: Last Train}\n[C]Pl
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
+
+function setKeyboardHeight(height: number) {
+  (useKeyboardState as jest.Mock).mockImplementation((selectState) =>
+    selectState({ isVisible: height > 0, height }),
+  );
+}
+
+beforeEach(() => setKeyboardHeight(0));
 
 describe('paste', () => {
   async function pasteText(text: string) {
@@ -40,6 +50,16 @@ describe('paste', () => {
 
     expect(await screen.findByRole('alert', { name: /limit is 50,000 characters/ })).toBeOnTheScreen();
     expect(await findButton('Continue')).toBeDisabled();
+  });
+
+  test('has a button that hides the keyboard', async () => {
+    setKeyboardHeight(300);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    const { user } = await renderSignedInApp({ initialUrl: '/import/paste' });
+
+    await user.press(await findButton('Hide keyboard'));
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test('asks before discarding the text', async () => {
@@ -112,6 +132,15 @@ describe('files', () => {
     await user.press(await findButton('Preview Last Train'));
 
     expect(getShownChords()).toEqual(['C', 'G']);
+  });
+
+  test("Cancel, or Android's back button, returns to the import choices", async () => {
+    const { user } = await reviewFiles();
+
+    if (Platform.OS === 'android') await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    else await user.press(await findButton('Cancel'));
+
+    expect(await findButton('Choose files')).toBeOnTheScreen();
   });
 
   test('a deselected song is not saved', async () => {

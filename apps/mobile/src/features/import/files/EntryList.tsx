@@ -69,6 +69,6 @@ export function EntryList({ entries, hint, selectedKeys, onSelectionChange }: En
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   hint: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import type { PickedFile } from '../../../services/file-picker.ts';
 import { ErrorState } from '../../../ui/ErrorState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { useBackButton } from '../../../ui/use-back-button.ts';
 import { ImportProgress } from './ImportProgress.tsx';
 import { ReviewScreen } from './ReviewScreen.tsx';
 import { useImportReview } from './use-import-review.ts';
@@ -23,6 +25,7 @@ export function FileImport({ files, onCancel }: FileImportProps): ReactElement {
   const translate = useTranslate();
   const { review, isReading, progress, rebuildReview } = useImportReview(files);
   const { isSaving, savedCount, submittedKeys, startSaving, stopSaving } = useSaveImport(rebuildReview);
+  useBackButton(useIsFocused() && !isSaving, onCancel);
 
   if (isReading) {
     return (

@@ -11,7 +11,7 @@ import { TabHeader } from '../../../ui/TabHeader.tsx';
 import { EntryList } from './EntryList.tsx';
 import { FailureList } from './FailureList.tsx';
 import { formatImportCounts } from './format-import-counts.ts';
-import { countEntries, isNewEntry, type ImportReview } from './import-review.ts';
+import { countEntries, isNewEntry, listDuplicateEntries, type ImportReview } from './import-review.ts';
 import { REVIEW_TABS, ReviewTabs } from './ReviewTabs.tsx';
 
 interface ReviewScreenProps {
@@ -26,7 +26,7 @@ export function ReviewScreen({ review, previousKeys, onSubmit, onCancel }: Revie
   const translate = useTranslate();
   const { entries, failures, capacity, repeatedSongCount } = review;
   const newEntries = entries.filter(isNewEntry);
-  const duplicateEntries = entries.filter((entry) => !isNewEntry(entry));
+  const duplicateEntries = listDuplicateEntries(entries);
   const tabCounts = { new: newEntries.length, duplicate: duplicateEntries.length, failed: failures.length };
 
   const [tab, setTab] = useState(REVIEW_TABS.find((name) => tabCounts[name] > 0) ?? 'new');

@@ -54,7 +54,7 @@ export function ReviewTabs({ counts, value, onChange }: ReviewTabsProps): ReactE
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tabs: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.xs },
+  tabs: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.sm },
   tab: {
     flex: 1,
     paddingHorizontal: 10,

@@ -3,6 +3,7 @@ import { LIMITS } from '@setlist/protocol';
 import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../../../test/builders.ts';
 import { buildPickedFile } from '../../../../test/fake-import-services.ts';
 import { buildBackupFile, createImportDevice } from '../../../../test/import-device.ts';
+import { listDuplicateEntries } from './import-review.ts';
 
 const artist = buildArtist({ name: 'Trio Maré' });
 const song = buildSong({ title: 'Maré Cheia', artistId: artist.id, body: '[G]Sobe a maré' });
@@ -50,6 +51,17 @@ test('a setlist is a duplicate only with the same name and date', async () => {
   const { entries } = await device.reviewFiles(backup);
 
   expect(entries.filter((entry) => entry.existingId)).toMatchObject([{ setlist: { date: '2027-01-10' } }]);
+});
+
+test('a duplicate with another body is listed before an equal one', async () => {
+  const device = await createImportDevice({ artist: [artist], song: [song] });
+
+  const { entries } = await device.reviewFiles(buildChordProFile(), buildChordProFile({ body: '[A]Desce' }));
+
+  expect(listDuplicateEntries(entries)).toMatchObject([
+    { hasDifferentBody: true },
+    { hasDifferentBody: false },
+  ]);
 });
 
 test('the capacity is the account limit less the songs in the library', async () => {

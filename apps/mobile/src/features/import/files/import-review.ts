@@ -130,6 +130,16 @@ export function isNewEntry(entry: ReviewEntry): boolean {
   return entry.existingId === undefined;
 }
 
+function isChangedSong(entry: ReviewEntry): boolean {
+  return entry.kind === 'song' && entry.hasDifferentBody;
+}
+
+/** Returns the entries that the library already has. Songs with a different body come first: they need a decision. */
+export function listDuplicateEntries(entries: readonly ReviewEntry[]): ReviewEntry[] {
+  const duplicates = entries.filter((entry) => !isNewEntry(entry));
+  return [...duplicates.filter(isChangedSong), ...duplicates.filter((entry) => !isChangedSong(entry))];
+}
+
 export function countEntries(entries: readonly ReviewEntry[]): ImportCounts {
   const songCount = entries.filter((entry) => entry.kind === 'song').length;
   return { songCount, setlistCount: entries.length - songCount };

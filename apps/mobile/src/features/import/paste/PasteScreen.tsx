@@ -1,16 +1,18 @@
 import { useRouter } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
 import { showToast, showUndoToast } from '../../../ui/toast.ts';
-import { SPACING } from '../../../ui/tokens.ts';
+import { RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard.ts';
 import { useOpenEditor } from '../../editor/use-open-editor.ts';
 import { buildWebImportHref } from '../web/web-address.ts';
@@ -74,10 +76,26 @@ export function PasteScreen({ initialText = '' }: { initialText?: string }): Rea
       onPress={pasteFromClipboard}
     />
   );
+  // The return key of a multiline input adds a line, and the iPhone's keyboard has no key that hides it.
+  const footer = (
+    <View style={styles.footer}>
+      <View style={styles.mainButton}>{mainButton}</View>
+      {isKeyboardVisible && (
+        <IconButton
+          variant="muted"
+          icon={KeyboardOff}
+          label={translate('editor.hideKeyboard')}
+          onPress={Keyboard.dismiss}
+          style={styles.keyboardButton}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Screen
       header={<StackHeader fallbackHref="/" title={translate('import.paste.title')} actions={clearButton} />}
-      footer={mainButton}
+      footer={footer}
       contentStyle={styles.content}
     >
       <PasteInput value={text} onChangeText={setText} />
@@ -90,4 +108,7 @@ export function PasteScreen({ initialText = '' }: { initialText?: string }): Rea
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.sm },
   clearButton: { paddingHorizontal: SPACING.md },
+  footer: { flexDirection: 'row', gap: 10 },
+  mainButton: { flex: 1 },
+  keyboardButton: { width: 52, height: 'auto', borderRadius: RADIUS.button },
 });
