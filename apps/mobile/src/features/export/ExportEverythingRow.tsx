@@ -10,6 +10,7 @@ import { BottomSheet } from '../../ui/BottomSheet.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { useLibraryExport } from './use-library-export.ts';
 
@@ -32,6 +33,9 @@ export function ExportEverythingRow(): ReactElement {
 
   const footer = progress ? (
     <>
+      <Text preset="secondaryStrong">
+        {translate('export.everything.progress', { fraction: progress.completedCount / progress.totalCount })}
+      </Text>
       <ProgressBar label={title} value={progress.completedCount} max={progress.totalCount} />
       <Button variant="muted" label={translate('common.cancel')} onPress={cancelExport} />
     </>

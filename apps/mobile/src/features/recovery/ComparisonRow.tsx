@@ -11,7 +11,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../ui/tokens.ts';
 /** Narrower than the screen margin, which the text reaches with `CELL_PADDING`. */
 export const COMPARISON_MARGIN = 10;
 const CELL_PADDING = 10;
-const COLUMN_GAP = SPACING.xs;
+const COLUMN_GAP = SPACING.sm;
 const MARKER_SIZE = 18;
 const SIDES = ['current', 'other'] as const;
 

@@ -5,6 +5,7 @@ import type { Executor } from '../../database/database.ts';
 import { outbox, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
 import type { MessageKey } from '../../i18n/messages.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
 import { joinLabels } from '../../ui/join-labels.ts';
@@ -18,7 +19,7 @@ import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { useSyncStatus } from '../account/use-sync-status.ts';
 import { RejectedEditCard } from './RejectedEditCard.tsx';
-import { SyncRetry } from './SyncRetry.tsx';
+import { SyncRetryButton } from './SyncRetryButton.tsx';
 import {
   listRejectedEdits,
   listUnsentMutations,
@@ -82,6 +83,7 @@ export function UnsentEditsScreen(): ReactElement {
     read: readRows,
   });
   const hasMutations = query.data?.some((row) => row.kind === 'mutation');
+  const outboxFailure = hasMutations ? failure : null;
   const title = <ScreenTitle title={translate('recovery.unsent.title')} />;
 
   function renderStateWithoutRows(): ReactElement {
@@ -100,12 +102,17 @@ export function UnsentEditsScreen(): ReactElement {
   return (
     <Screen
       header={<StackHeader fallbackHref="/settings" />}
-      footer={hasMutations && failure && <SyncRetry failure={failure} />}
+      footer={outboxFailure && <SyncRetryButton failure={outboxFailure} />}
     >
       {query.data?.length ? (
         <List
           data={query.data}
-          ListHeaderComponent={title}
+          ListHeaderComponent={
+            <>
+              {title}
+              {outboxFailure && <Banner message={translate(`recovery.unsent.failure.${outboxFailure}`)} />}
+            </>
+          }
           keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
           getItemType={(row) => row.kind}
           renderItem={({ item }) => <UnsentRow row={item} />}
