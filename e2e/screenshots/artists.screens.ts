@@ -1,44 +1,51 @@
 import { defineScreenshots } from '../support/screenshots.ts';
 
-defineScreenshots('artists', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
-  const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
-  await tapButton(translate('artists.title'));
+const LONG_ARTIST_NAME =
+  'Orquestra Filarmônica de Violas da Associação dos Moradores de São Sebastião do Paraíso e Convidados';
+
+defineScreenshots('artists', { isMainScreen: true }, async (scenario) => {
+  const { page, translate, tapButton, captureScreen } = scenario;
+  await tapButton('artists.title');
+  await page.getByRole('button', { name: /^The Lanterns/ }).waitFor();
   await captureScreen('list');
 
   await page.getByRole('searchbox', { name: translate('artists.search') }).fill('Zabumba');
   await captureScreen('no-results');
-  await tapButton(translate('common.clearSearch'));
+  await tapButton('common.clearSearch');
 
   await page.getByRole('button', { name: /^The Lanterns/ }).tap();
   await captureScreen('songs');
 
-  await tapButton(translate('common.moreOptions'));
-  await tapButton(translate('common.delete'));
+  await tapButton('common.moreOptions');
+  await captureScreen('menu');
+  await tapButton('common.delete');
   await captureScreen('delete');
-  await tapButton(translate('common.cancel'));
+  await tapButton('common.cancel');
 
-  await tapButton(translate('common.moreOptions'));
-  await tapButton(translate('common.rename'));
+  await tapButton('common.moreOptions');
+  await tapButton('common.rename');
   await captureScreen('rename');
 });
 
-defineScreenshots('no artists', { user: 'new' }, async ({ page, device, translate, captureScreen }) => {
+defineScreenshots('no artists', { user: 'new' }, async (scenario) => {
+  const { page, device, getField, tapButton, waitForMessage, captureScreen } = scenario;
   await device.restartApp('/artists/unknown');
-  await page.getByText(translate('artists.missing.title')).waitFor();
+  await waitForMessage('artists.missing.title');
   await captureScreen('not-found');
 
-  await page.getByRole('button', { name: translate('artists.missing.action') }).tap();
+  await tapButton('artists.missing.action');
   await captureScreen('empty');
 
-  await page
-    .getByRole('button', { name: translate('artists.new') })
-    .first()
-    .tap();
-  await page.getByRole('textbox', { name: translate('artists.name') }).fill('Os Faróis');
+  await tapButton('artists.new');
+  await getField('artists.name').fill(LONG_ARTIST_NAME);
   await captureScreen('create');
 
-  await page.getByRole('button', { name: translate('common.create') }).tap();
-  await page.getByRole('button', { name: /^Os Faróis/ }).tap();
-  await page.getByText(translate('artists.noSongs.title')).waitFor();
+  await tapButton('common.create');
+  await waitForMessage('artists.created', { name: LONG_ARTIST_NAME });
+  await captureScreen('created');
+
+  await page.getByRole('button', { name: /^Orquestra/ }).tap();
+  await waitForMessage('artists.noSongs.title');
+  await page.getByRole('status').waitFor({ state: 'detached' });
   await captureScreen('no-songs');
 });

@@ -1,29 +1,35 @@
-import type { MessageKey } from '../../apps/mobile/src/i18n/messages.ts';
+import { blockDatabaseStatements } from '../support/database-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 
-defineScreenshots('export', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
-  const tapButton = (key: MessageKey) =>
-    page
-      .getByRole('button', { name: translate(key), exact: true })
-      .last()
-      .tap();
-  const tapTab = (key: MessageKey) => page.getByRole('tab', { name: translate(key) }).tap();
-
+defineScreenshots('export', { isMainScreen: true }, async (scenario) => {
+  const { page, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
   await page.getByText('Amanhecer no Cais').tap();
   await tapButton('common.moreOptions');
   await tapButton('sheet.action.export');
   await captureScreen('song');
-  await tapButton('common.close');
+
+  // The preview's share sheet downloads through an object URL, so every further export fails.
+  await page.evaluate(() => Reflect.deleteProperty(URL, 'createObjectURL'));
+  await tapRow('export.text');
+  await waitForMessage('export.failed');
+  await captureScreen('song-failed');
   await tapButton('common.back');
 
   await tapTab('common.tab.setlists');
   await page.getByText('Harbor Festival').first().tap();
   await tapButton('common.share');
+  await page.getByRole('alert').waitFor({ state: 'detached' });
   await captureScreen('setlist');
   await tapButton('common.close');
   await tapButton('common.back');
 
   await tapTab('common.tab.settings');
-  await page.getByRole('button', { name: translate('export.everything.title') }).tap();
+  await tapRow('export.everything.title');
   await captureScreen('everything');
+  await tapButton('export.everything.submit');
+  await waitForMessage('export.failed');
+  await captureScreen('everything-failed');
+  await blockDatabaseStatements(page);
+  await tapButton('export.everything.submit');
+  await captureScreen('everything-progress');
 });

@@ -1,5 +1,7 @@
-import type { MessageKey } from '../../apps/mobile/src/i18n/messages.ts';
-import { buildFile, buildZipFile, pickFiles, receiveSharedFile } from '../support/import.ts';
+import { LIMITS } from '@setlist/protocol';
+import { blockDatabaseStatements } from '../support/database-fault.ts';
+import { expect } from '../support/fixtures.ts';
+import { blockFileRead, buildFile, buildZipFile, pickFiles, receiveSharedFile } from '../support/import.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 
 const PASTED_SHEET = `Last Train
@@ -28,98 +30,118 @@ const MIXED_FILES = [
   buildFile('poster.jpg', 'JFIF'),
 ];
 
-defineScreenshots(
-  'one song',
-  { user: 'new', isMainScreen: true },
-  async ({ page, device, translate, captureScreen }) => {
-    const tapButton = (key: MessageKey) =>
-      page
-        .getByRole('button', { name: new RegExp(`^${translate(key)}`) })
-        .last()
-        .tap();
-    const getField = (key: MessageKey) => page.getByRole('textbox', { name: translate(key) });
+function buildSongbook(name: string, songCount: number) {
+  const songs = Array.from({ length: songCount }, (_, index) => `{title: ${name} ${index + 1}}\n[G]La\n`);
+  return buildFile(`${name}.cho`, songs.join(''));
+}
 
-    await tapButton('import.title');
-    await captureScreen('start');
+defineScreenshots('lyrics', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { device, getField, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
+  await tapButton('import.title');
+  await captureScreen('start');
 
-    await tapButton('import.lyrics.title');
-    await tapButton('import.lyrics.submit');
-    await captureScreen('lyrics-invalid');
-    await getField('import.lyrics.artist').fill('The Lanterns');
-    await getField('import.lyrics.songTitle').fill('Paper Moon');
-    await device.setOffline(true);
-    await tapButton('import.lyrics.submit');
-    await captureScreen('lyrics-offline');
-    await device.setOffline(false);
-    await tapButton('import.lyrics.submit');
-    await captureScreen('lyrics-not-found');
+  await tapRow('import.lyrics.title');
+  await captureScreen('lyrics');
+  await tapButton('import.lyrics.submit');
+  await captureScreen('lyrics-invalid');
+  await getField('import.lyrics.artist').fill('The Lanterns');
+  await getField('import.lyrics.songTitle').fill('Timeout');
+  await tapButton('import.lyrics.submit');
+  await waitForMessage('import.lyrics.timeout');
+  await captureScreen('lyrics-timeout');
+  await getField('import.lyrics.songTitle').fill('Paper Moon');
+  await device.setOffline(true);
+  await tapButton('import.lyrics.submit');
+  await captureScreen('lyrics-offline');
+  await device.setOffline(false);
+  await tapButton('import.lyrics.submit');
+  await captureScreen('lyrics-not-found');
+});
 
-    await tapButton('import.paste.title');
-    await captureScreen('paste-empty');
-    await getField('import.paste.label').fill(PASTED_SHEET);
-    await captureScreen('paste-song');
-    await getField('import.paste.label').fill('la '.repeat(20_000));
-    await captureScreen('paste-too-long');
-    await getField('import.paste.label').fill('https://chords.example/the-lanterns/last-train');
-    await captureScreen('paste-link');
+defineScreenshots('paste and web', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, device, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await device.restartApp('/import/share');
+  await waitForMessage('import.share.missing.title');
+  await captureScreen('share-missing');
 
-    await tapButton('import.paste.openLink');
-    await captureScreen('web-page');
-    await tapButton('import.web.previousPage');
-    await captureScreen('web-start');
-    await device.setOffline(true);
-    await page.getByRole('button', { name: /cifraclub/ }).tap();
-    await captureScreen('web-offline');
-    await device.setOffline(false);
-    await tapButton('common.retry');
-    await page.frameLocator('iframe').getByRole('heading').waitFor();
-    await tapButton('import.web.submit');
-    await captureScreen('web-no-sheet');
+  await tapButton('import.paste.title');
+  await captureScreen('paste-empty');
+  await getField('import.paste.label').fill(PASTED_SHEET);
+  await captureScreen('paste-song');
+  await tapButton('import.paste.clear');
+  await captureScreen('paste-cleared');
+  await tapButton('common.undo');
+  await getField('import.paste.label').fill('We gather here at break of day\nAnd sing the night away');
+  await captureScreen('paste-no-chords');
+  await getField('import.paste.label').fill('la '.repeat(20_000));
+  await captureScreen('paste-too-long');
+  await getField('import.paste.label').fill('https://chords.example/the-lanterns/last-train');
+  await captureScreen('paste-link');
 
-    await device.restartApp('/import/share');
-    await page.getByText(translate('import.share.missing.title')).waitFor();
-    await captureScreen('share-missing');
-  },
-);
+  await tapButton('import.paste.openLink');
+  await captureScreen('web-page');
+  await tapButton('import.web.previousPage');
+  await captureScreen('web-start');
+  await device.setOffline(true);
+  await page.getByRole('button', { name: /cifraclub/ }).tap();
+  await captureScreen('web-offline');
+  await device.setOffline(false);
+  await tapButton('common.retry');
+  await page.frameLocator('iframe').getByRole('heading').waitFor();
+  await tapButton('import.web.submit');
+  await captureScreen('web-no-sheet');
+});
 
-defineScreenshots('files', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
-  const getButton = (key: MessageKey) => page.getByRole('button', { name: translate(key), exact: true });
-  const tapTab = (key: MessageKey) => page.getByRole('tab', { name: translate(key) }).tap();
-
+defineScreenshots('review', { isMainScreen: true }, async (scenario) => {
+  const { page, getButton, tapButton, tapRow, tapTab, captureScreen } = scenario;
   await page.getByText('Amanhecer no Cais').waitFor();
   await tapTab('common.tab.settings');
-  await page.getByRole('button', { name: translate('export.everything.title') }).tap();
+  await tapRow('export.everything.title');
   const backup = await receiveSharedFile(getButton('export.everything.submit'));
   await tapTab('common.tab.library');
-  await getButton('import.title').tap();
+  await tapButton('import.title');
+
+  await pickFiles(getButton('import.files.choose'), [buildFile('Songbook.pdf', '%PDF-1.7')]);
+  await captureScreen('review-nothing');
+  await tapButton('common.back');
 
   await pickFiles(getButton('import.files.choose'), [...MIXED_FILES, backup]);
   await tapTab('import.review.new');
   await captureScreen('review-new');
-  await page.getByRole('button', { name: translate('import.review.preview', { title: 'Last Train' }) }).tap();
+  await tapButton('import.review.preview', { title: 'Last Train' });
   await captureScreen('review-preview');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: translate('common.close') })
-    .tap();
+  await tapButton('common.close');
   await tapTab('import.review.duplicate');
   await captureScreen('review-duplicates');
   await tapTab('import.review.failed');
   await captureScreen('review-failed');
-  await getButton('common.cancel').tap();
 
-  await pickFiles(getButton('import.files.choose'), [buildFile('Songbook.pdf', '%PDF-1.7')]);
-  await captureScreen('review-nothing');
-  await getButton('common.back').tap();
+  await tapRow('import.review.submit', { items: '' });
+  await page.getByRole('status').waitFor();
+  await captureScreen('saved');
+});
 
-  const songbook = Array.from(
-    { length: 5_000 },
-    (_, index) => `{title: Song ${index}}\n${`${PASTED_SHEET}\n`.repeat(8)}`,
-  );
-  await pickFiles(getButton('import.files.choose'), [buildFile('Songbook.cho', songbook.join(''))]);
+defineScreenshots('many songs', { user: 'new' }, async (scenario) => {
+  const { page, getButton, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
+  const hymnal = buildSongbook('Hymn', 1_200);
+  const songbook = buildSongbook('Song', LIMITS.songsPerUser - 1_000);
+  await tapButton('import.title');
+  await pickFiles(getButton('import.files.choose'), [hymnal, songbook]);
+  await waitForMessage('import.review.title');
+  await captureScreen('review-library-full');
+  await tapButton('import.review.selectNone');
+  await captureScreen('review-no-selection');
+
+  await tapButton('common.cancel');
+  await blockFileRead(page, songbook.name);
+  await pickFiles(getButton('import.files.choose'), [hymnal, songbook]);
+  await page.getByText(songbook.name).waitFor();
   await captureScreen('reading');
-  await page
-    .getByRole('button', { name: translate('common.songCount', { count: songbook.length }) })
-    .tap({ timeout: 60_000 });
+
+  await tapButton('common.cancel');
+  await pickFiles(getButton('import.files.choose'), [hymnal]);
+  await tapRow('import.review.submit', { items: '' });
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d\d/);
+  await blockDatabaseStatements(page);
   await captureScreen('saving');
 });

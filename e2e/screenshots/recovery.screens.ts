@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { buildSongChanges, EMPTY_SONG_FIELDS } from '@setlist/protocol';
+import { buildSongChanges, EMPTY_SONG_FIELDS, LIMITS } from '@setlist/protocol';
+import { rejectMutations } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedSong } from '../support/seed.ts';
 
@@ -12,25 +13,34 @@ const EDITED_BODY = BODY.replace(
   'Bm7               Cmaj7\nUnder the summer',
 ).replace('Em7            D/F#\nI know where I go\n', '');
 
-defineScreenshots('recovery', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, device, account, translate, captureScreen } = scenario;
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
-  await page.getByRole('tab', { name: translate('common.tab.settings') }).tap();
-  await getButton(translate('recovery.deleted.title')).tap();
+const DELETED_TITLES = [
+  'Winter Radio',
+  'Samba do Último Ônibus (ao vivo no Festival do Porto)',
+  'Borrowed Suit',
+];
+
+defineScreenshots('deleted songs', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, account, tapButton, tapTab, waitForMessage, captureScreen } = scenario;
+  await tapTab('common.tab.settings');
+  await tapButton('recovery.deleted.title');
   await captureScreen('deleted-empty');
 
-  for (const title of [
-    'Winter Radio',
-    'Samba do Último Ônibus (ao vivo no Festival do Porto)',
-    'Borrowed Suit',
-  ]) {
+  for (const title of DELETED_TITLES) {
     await account.sendMutations([{ name: 'deleteSong', songId: await seedSong(account, { title }) }]);
   }
   await page.getByText('Borrowed Suit').last().waitFor();
   await captureScreen('deleted');
 
-  await getButton(translate('common.back')).tap();
-  await page.getByRole('button', { name: translate('recovery.unsent.title') }).tap();
+  await tapButton('recovery.deleted.restoreSong', { title: 'Borrowed Suit' });
+  await waitForMessage('recovery.deleted.restored', { title: 'Borrowed Suit' });
+  await captureScreen('deleted-restored');
+});
+
+defineScreenshots('unsent edits', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, device, account, captureScreen } = scenario;
+  const { getButton, getField, tapButton, tapRow, tapTab, waitForMessage } = scenario;
+  await tapTab('common.tab.settings');
+  await tapRow('recovery.unsent.title');
   await captureScreen('unsent-empty');
 
   const songId = await seedSong(account, { body: BODY });
@@ -41,58 +51,82 @@ defineScreenshots('recovery', { user: 'new', isMainScreen: true }, async (scenar
   });
   await account.sendMutations([{ name: 'updateSong', songId, changes }]);
   await device.restartApp(`/songs/${songId}`);
-  await getButton(translate('recovery.conflict.compare')).waitFor();
+  await getButton('recovery.conflict.compare').waitFor();
   await captureScreen('song-banner');
 
-  await getButton(translate('recovery.conflict.compare')).tap();
+  await tapButton('recovery.conflict.compare');
   await captureScreen('conflict');
-  await page.getByText(translate('recovery.conflict.missingLines')).scrollIntoViewIfNeeded();
-  await captureScreen('conflict-scrolled');
-  await getButton(translate('common.back')).tap();
+  await tapButton('recovery.conflict.keep.other');
+  await captureScreen('conflict-confirm');
+  await tapButton('common.cancel');
 
   const deletedSongId = await seedSong(account, { title: 'Slow River' });
   await device.restartApp(`/songs/${deletedSongId}`);
-  await getButton(translate('common.edit')).tap();
+  await tapButton('common.edit');
   await device.setOffline(true);
   await account.sendMutations([{ name: 'deleteSong', songId: deletedSongId }]);
-  await page
-    .getByRole('textbox', { name: translate('editor.body') })
-    .fill('G           D\nSlow river, carry me\nEm        C\nOut where the lanterns end');
-  await getButton(translate('common.save')).tap();
-  await getButton(translate('common.edit')).waitFor();
+  await getField('editor.body').fill(
+    'G           D\nSlow river, carry me\nEm        C\nOut where the lanterns end',
+  );
+  await tapButton('common.save');
+  await getButton('common.edit').waitFor();
   await device.setOffline(false);
-  await page.getByText(translate('recovery.rejection.songEdit')).waitFor();
+  await waitForMessage('recovery.rejection.songEdit');
   await captureScreen('rejection-toast');
 
   await device.setOffline(true);
   await device.restartApp('/songs/new');
-  await page.getByRole('textbox', { name: translate('editor.title') }).fill('Compass Rose');
-  await getButton(translate('common.save')).tap();
-  await getButton(translate('common.back')).tap();
-  await getButton(translate('recovery.sync.view')).waitFor();
+  await getField('editor.title').fill('Compass Rose');
+  await tapButton('common.save');
+  await tapButton('common.back');
+  await getButton('recovery.sync.view').waitFor();
   await captureScreen('library-banners');
 
-  await getButton(translate('recovery.rejected.review')).tap();
+  await tapButton('recovery.sync.view');
   await captureScreen('unsent');
+  await tapButton('common.discard.confirm');
+  await captureScreen('unsent-discard');
+  await tapButton('common.discard.confirm');
+  await tapButton('recovery.unsent.retry');
+  await waitForMessage('recovery.unsent.retryFailed');
+  await captureScreen('unsent-retry-failed');
 
-  await getButton(translate('common.back')).tap();
+  await device.restartApp();
   await page.evaluate(() => Reflect.deleteProperty(Date.prototype, 'toLocaleTimeString'));
-  await getButton(translate('recovery.rejected.review')).tap();
-  await page.getByText(translate('recovery.crash.message')).waitFor();
+  await tapButton('recovery.sync.view');
+  await waitForMessage('recovery.crash.message');
   await captureScreen('render-error');
 });
 
-defineScreenshots('errors', { user: 'new' }, async ({ page, device, translate, captureScreen }) => {
+defineScreenshots('full library', { user: 'new' }, async (scenario) => {
+  const { page, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await rejectMutations(page, 'limitExceeded');
+  await tapButton('library.newSong');
+  await getField('editor.title').fill('Compass Rose');
+  await getField('editor.body').fill('[Em]North of [C]nowhere');
+  await tapButton('common.save');
+  await waitForMessage('recovery.limit.songsPerUser', { limit: LIMITS.songsPerUser });
+  await captureScreen('library-full-toast');
+
+  await tapButton('common.back');
+  await tapButton('recovery.rejected.review');
+  await captureScreen('library-full');
+});
+
+defineScreenshots('errors', { user: 'new' }, async (scenario) => {
+  const { page, device, tapButton, waitForMessage, captureScreen } = scenario;
   await device.restartApp('/conflicts/resolved');
-  await page.getByText(translate('recovery.conflict.resolved.title')).waitFor();
+  await waitForMessage('recovery.conflict.resolved.title');
   await captureScreen('conflict-resolved');
 
   await device.restartApp('/no/such/route');
-  await page.getByText(translate('recovery.notFound.title')).waitFor();
+  await waitForMessage('recovery.notFound.title');
   await captureScreen('not-found');
 
   await page.evaluate(() => localStorage.setItem('sqliteSlots', 'unreadable'));
   await device.restartApp();
-  await page.getByText(translate('recovery.database.title')).waitFor();
+  await waitForMessage('recovery.database.title');
   await captureScreen('database-error');
+  await tapButton('recovery.database.reset');
+  await captureScreen('database-reset');
 });

@@ -2,44 +2,64 @@ import { defineScreenshots } from '../support/screenshots.ts';
 
 const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 
-defineScreenshots(
-  'settings',
-  { isMainScreen: true },
-  async ({ page, device, server, translate, captureScreen }) => {
-    const getButton = (name: string) => page.getByRole('button', { name, exact: true });
-    await page.getByText('Borrowed Suit').waitFor();
-    await page.getByRole('tab', { name: translate('common.tab.settings') }).tap();
-    await captureScreen('top');
+defineScreenshots('settings', { isMainScreen: true }, async (scenario) => {
+  const { page, device, server, translate, captureScreen } = scenario;
+  const { getButton, tapButton, tapTab, waitForMessage } = scenario;
 
-    await getButton(translate('settings.deleteAccount')).scrollIntoViewIfNeeded();
-    await captureScreen('bottom');
-
-    await device.setOffline(true);
-    await page.getByRole('radio', { name: translate('settings.accidentals.flats') }).tap();
-    await getButton(translate('recovery.sync.view')).waitFor();
-    await getButton(translate('settings.signOut')).tap();
-    await captureScreen('sign-out-unsent');
-    await getButton(translate('common.cancel')).tap();
-
-    await getButton(translate('settings.deleteAccount')).tap();
-    await captureScreen('delete-account');
-
-    await getButton(translate('settings.deleteAccount.action')).tap();
+  async function fillDeletionDialog() {
+    await tapButton('settings.deleteAccount.action');
     await page.getByRole('textbox').fill(translate('settings.deleteAccount.confirm.word'));
-    await captureScreen('delete-account-confirm');
+  }
 
-    await getButton(translate('settings.deleteAccount.confirm.action')).tap();
-    await page.getByText(translate('auth.error.offline')).waitFor();
-    await captureScreen('delete-account-offline');
+  await page.getByText('Amanhecer no Cais').waitFor();
+  await tapTab('common.tab.settings');
+  await captureScreen('top');
 
-    server.advanceClock(TEN_YEARS_MS);
-    await device.setOffline(false);
-    await device.restartApp();
-    await getButton(translate('auth.code.submit')).waitFor();
-    await page.getByText('Borrowed Suit').waitFor();
-    await captureScreen('expired-token');
+  await getButton('settings.deleteAccount').scrollIntoViewIfNeeded();
+  await captureScreen('bottom');
 
-    await getButton(translate('auth.code.submit')).tap();
-    await captureScreen('sign-in-again');
-  },
-);
+  await device.setOffline(true);
+  await page.getByRole('radio', { name: translate('settings.accidentals.flats') }).tap();
+  await getButton('recovery.sync.view').waitFor();
+  await tapButton('settings.signOut');
+  await captureScreen('sign-out-unsent');
+  await tapButton('common.cancel');
+
+  await tapButton('settings.deleteAccount');
+  await captureScreen('delete-account');
+  await fillDeletionDialog();
+  await captureScreen('delete-account-confirm');
+  await tapButton('settings.deleteAccount.confirm.action');
+  await waitForMessage('auth.error.offline');
+  await captureScreen('delete-account-offline');
+
+  server.advanceClock(TEN_YEARS_MS);
+  await device.setOffline(false);
+  await fillDeletionDialog();
+  await tapButton('settings.deleteAccount.confirm.action');
+  await waitForMessage('settings.deleteAccount.error.unauthorized');
+  await captureScreen('delete-account-expired-token');
+
+  await device.restartApp();
+  await getButton('auth.code.submit').waitFor();
+  await page.getByText('Amanhecer no Cais').waitFor();
+  await captureScreen('expired-token');
+  await tapButton('auth.code.submit');
+  await captureScreen('sign-in-again');
+});
+
+defineScreenshots('profile', { user: 'new' }, async (scenario) => {
+  const { page, translate, getField, tapButton, tapRow, tapTab, captureScreen } = scenario;
+  await tapTab('common.tab.settings');
+  await page.getByRole('button', { name: translate('settings.profile.edit') }).tap();
+  await captureScreen('rename');
+  await getField('auth.name').fill('Maria Aparecida dos Santos Albuquerque de Oliveira Neta');
+  await tapButton('common.save');
+  await captureScreen('long-name');
+
+  await tapRow('diagrams.instrument');
+  await captureScreen('instrument');
+  await tapButton('common.close');
+  await tapButton('settings.signOut');
+  await captureScreen('sign-out');
+});

@@ -1,44 +1,85 @@
 import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
+import { buildFile, pickFiles } from '../support/import.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedSong } from '../support/seed.ts';
 
-defineScreenshots('full disk', { user: 'new' }, async ({ page, account, translate, captureScreen }) => {
-  const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
-  const retryButton = page.getByRole('button', { name: translate('common.retry') }).first();
-  await seedSong(account);
-  await page.getByText('Rain Road').waitFor();
-  await tapButton(translate('library.newSong'));
-  await page.getByRole('textbox', { name: translate('editor.title') }).fill('Compass Rose');
+defineScreenshots('full disk', { user: 'new' }, async (scenario) => {
+  const { page, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await tapButton('library.newSong');
+  await getField('editor.title').fill('Compass Rose');
   await failDatabaseStatements(page, 'database or disk is full');
 
-  await page.getByRole('textbox', { name: translate('editor.body') }).fill('[Em]North of [C]nowhere');
-  await page.getByText(translate('editor.draft.writeFailed')).waitFor();
+  await getField('editor.body').fill('[Em]North of [C]nowhere');
+  await waitForMessage('editor.draft.writeFailed');
   await captureScreen('draft-failed');
-  await tapButton(translate('common.save'));
-  await page.getByText(translate('common.error.diskFull')).waitFor();
+  await tapButton('common.save');
+  await waitForMessage('common.error.diskFull');
   await captureScreen('save-failed');
-  await tapButton(translate('common.cancel'));
-  await tapButton(translate('common.discard.confirm'));
-
-  await page.getByText('Rain Road').tap();
-  await retryButton.waitFor();
-  await captureScreen('song-error');
-  await tapButton(translate('common.back'));
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
-  await retryButton.waitFor();
-  await captureScreen('setlists-error');
 });
 
-defineScreenshots('slow disk', { user: 'new' }, async ({ page, account, translate, captureScreen }) => {
+defineScreenshots('failed reads', { user: 'new' }, async (scenario) => {
+  const { page, account, getButton, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
+
+  async function captureErrorState(stateName: string) {
+    await getButton('common.retry').waitFor();
+    await captureScreen(stateName);
+  }
+
+  await seedSong(account);
+  await tapTab('common.tab.settings');
+  await waitForMessage('diagrams.instrument');
+  await tapTab('common.tab.library');
+  await page.getByText('Rain Road').waitFor();
+  await failDatabaseStatements(page, 'disk I/O error');
+
+  await page.getByText('Rain Road').tap();
+  await captureErrorState('song-error');
+  await tapButton('common.back');
+  await tapButton('artists.title');
+  await captureErrorState('artists-error');
+  await tapButton('common.back');
+  await tapButton('import.title');
+  await pickFiles(getButton('import.files.choose'), [buildFile('Last Train.cho', '[C]Platform two')]);
+  await captureErrorState('import-error');
+  await tapButton('common.back');
+
+  await tapTab('common.tab.setlists');
+  await captureErrorState('setlists-error');
+  await tapTab('common.tab.bands');
+  await captureErrorState('bands-error');
+  await tapTab('common.tab.settings');
+  await tapRow('recovery.unsent.title');
+  await captureErrorState('unsent-error');
+  await tapButton('common.back');
+  await tapButton('recovery.deleted.title');
+  await captureErrorState('deleted-error');
+  await tapButton('common.back');
+  await tapButton('settings.signOut');
+  await waitForMessage('settings.signOut.checkFailed');
+  await captureScreen('sign-out-error');
+});
+
+defineScreenshots('slow disk', { user: 'new' }, async (scenario) => {
+  const { page, account, tapButton, tapTab, captureScreen } = scenario;
+
+  async function captureLoadingState(stateName: string) {
+    await page.getByRole('progressbar').last().waitFor();
+    await captureScreen(stateName);
+  }
+
   await seedSong(account);
   await page.getByText('Rain Road').waitFor();
   await blockDatabaseStatements(page);
 
   await page.getByText('Rain Road').tap();
-  await page.getByRole('progressbar').waitFor();
-  await captureScreen('song-loading');
-  await page.getByRole('button', { name: translate('common.back') }).tap();
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
-  await page.getByRole('progressbar').waitFor();
-  await captureScreen('setlists-loading');
+  await captureLoadingState('song-loading');
+  await tapButton('common.back');
+  await tapButton('artists.title');
+  await captureLoadingState('artists-loading');
+  await tapButton('common.back');
+  await tapTab('common.tab.setlists');
+  await captureLoadingState('setlists-loading');
+  await tapTab('common.tab.settings');
+  await tapButton('recovery.deleted.title');
+  await captureLoadingState('deleted-loading');
 });

@@ -34,3 +34,12 @@ export async function shareText(page: Page, text: string) {
   }, text);
   await page.dispatchEvent('body', 'drop', { dataTransfer });
 }
+
+/** Makes every further read of a picked file named `fileName` stay pending. */
+export async function blockFileRead(page: Page, fileName: string) {
+  await page.evaluate((blockedName) => {
+    File.prototype.arrayBuffer = function () {
+      return this.name === blockedName ? new Promise(() => undefined) : Blob.prototype.arrayBuffer.call(this);
+    };
+  }, fileName);
+}

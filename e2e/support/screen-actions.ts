@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import type { Translate } from '../../apps/mobile/src/i18n/use-translate.ts';
+
+type Message = Parameters<Translate>;
+
+/** Returns actions that find a control by its message key, so that a scenario runs in both languages. */
+export function createScreenActions(page: Page, translate: Translate) {
+  /** Of several buttons with one name, the last is the one in a sheet or a dialog. */
+  function getButton(...message: Message) {
+    return page.getByRole('button', { name: translate(...message), exact: true }).last();
+  }
+
+  return {
+    getButton,
+    getField: (...message: Message) => page.getByRole('textbox', { name: translate(...message) }),
+    tapButton: (...message: Message) => getButton(...message).tap(),
+    /** Taps a row by its title. Its accessible name continues with its subtitle. */
+    tapRow: (...message: Message) =>
+      page
+        .getByRole('button', { name: new RegExp(`^${translate(...message)}`) })
+        .last()
+        .tap(),
+    tapTab: (...message: Message) => page.getByRole('tab', { name: translate(...message) }).tap(),
+    waitForMessage: (...message: Message) =>
+      page
+        .getByText(translate(...message))
+        .last()
+        .waitFor(),
+  };
+}
+
+export type ScreenActions = ReturnType<typeof createScreenActions>;
