@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildBand, buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
-import { prepareDatabaseFault } from '../../../test/database-fault.ts';
+import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { createFakeServices, type FakeServices } from '../../../test/fake-services.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { buildSongCreation } from '../../../test/synced-device.ts';
@@ -91,16 +91,15 @@ describe('sign-out', () => {
   });
 
   test('warns of unsent changes when it cannot count them', async () => {
-    const services = createFakeServices();
-    const failStatements = prepareDatabaseFault(services.sqlite);
-    await renderSettings({ services });
+    await renderSettings();
     await screen.findByText('Guitar');
-    failStatements();
+    const fault = failDatabaseStatements();
 
     await pressButton('Sign out');
 
     expect(await screen.findByText('Could not check for unsent changes.')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Delete and sign out' })).toBeEnabled();
+    fault.mockRestore();
   });
 
   test('counts drafts and rejected edits', async () => {
