@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildCreateSetlist, buildCreateSong, createSong } from '../../test/builders.ts';
+import {
+  buildCreateSetlist,
+  buildCreateSong,
+  buildUpdateSong,
+  createSong,
+  fetchConflictBodies,
+} from '../../test/builders.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 
 const testServer = setUpTestServer();
@@ -100,6 +106,18 @@ test.each([
 
   expect(results.map(({ rejection }) => rejection)).toEqual([null, 'invalid', null]);
   expect(Object.keys(await client.fetchManifest()).filter((key) => key.startsWith('song:'))).toHaveLength(2);
+});
+
+test('a mutation that precedes a rejected one takes effect once', async () => {
+  const client = await testServer.signIn();
+  const songId = await createSong(client);
+
+  await client.sendBatch([
+    buildUpdateSong(songId, { body: 'Am F' }, { body: 'stale' }),
+    { name: 'deleteSong', songId: randomUUID() },
+  ]);
+
+  expect(await fetchConflictBodies(client)).toHaveLength(1);
 });
 
 test('NUL characters and lone surrogates are removed from text', async () => {

@@ -43,36 +43,61 @@ function recordChangedDocuments(
   for (const documentId of documentIds) changeSet.documentIds.add(documentId);
 }
 
-/** Validates and applies one mutation in a savepoint, so that its failure leaves the rest of the batch. */
-async function applyMutation(context: BatchContext, input: { id: string }): Promise<MutationResult> {
-  const mutationId = input.id;
-  // `validate` stops at the first problem. Collecting one issue for each of a million items exhausts the heap.
-  if (!z.validate(mutationSchema, input)) return { mutationId, rejection: 'invalid', documentIds: [] };
-
-  const mutation = mutationSchema.parse(input);
-  const documentIds = getAddressedDocumentIds(mutation, context.userId);
-  const resultDocumentIds = [...documentIds];
+/** Returns the result of an accepted `mutation`. After a throw, the caller must roll back its effects. */
+async function runMutation(context: BatchContext, mutation: Mutation): Promise<MutationResult> {
+  const resultDocumentIds = getAddressedDocumentIds(mutation, context.userId);
   const createdAt = correctEditTime({
     receivedAt: context.now,
     sentAt: context.sentAt,
     createdAt: mutation.createdAt,
   });
-  try {
-    await context.transaction.transaction((savepoint) =>
-      handleMutation({ ...context, transaction: savepoint, resultDocumentIds }, mutation.name, {
-        ...mutation,
-        createdAt,
-      }),
-    );
-  } catch (error) {
-    if (error instanceof MutationRejection) return { mutationId, rejection: error.code, documentIds };
-    if (isTransientError(error)) throw error;
-    // The same content would fail on every retry and block the phone's outbox.
-    context.log.error({ err: error, mutationName: mutation.name }, 'mutation failed');
-    return { mutationId, rejection: 'invalid', documentIds };
-  }
+  await handleMutation({ ...context, resultDocumentIds }, mutation.name, { ...mutation, createdAt });
   recordChangedDocuments(context, mutation, resultDocumentIds);
-  return { mutationId, rejection: null, documentIds: resultDocumentIds };
+  return { mutationId: mutation.id, rejection: null, documentIds: resultDocumentIds };
+}
+
+function buildRejection(context: BatchContext, mutation: Mutation, error: unknown): MutationResult {
+  const result = { mutationId: mutation.id, documentIds: getAddressedDocumentIds(mutation, context.userId) };
+  if (error instanceof MutationRejection) return { ...result, rejection: error.code };
+  // The same content would fail on every retry and block the phone's outbox.
+  context.log.error({ err: error, mutationName: mutation.name }, 'mutation failed');
+  return { ...result, rejection: 'invalid' };
+}
+
+/**
+ * Applies `mutations` in one savepoint, since each savepoint costs two round trips. If one of them fails, all
+ * are rolled back and applied again one by one, so that the failure leaves the others.
+ */
+async function applyMutations(context: BatchContext, mutations: Mutation[]): Promise<MutationResult[]> {
+  const [firstMutation, ...otherMutations] = mutations;
+  if (!firstMutation) return [];
+  try {
+    return await context.transaction.transaction(async (transaction) => {
+      const results: MutationResult[] = [];
+      for (const mutation of mutations)
+        results.push(await runMutation({ ...context, transaction }, mutation));
+      return results;
+    });
+  } catch (error) {
+    if (isTransientError(error)) throw error;
+    if (otherMutations.length === 0) return [buildRejection(context, firstMutation, error)];
+    const results: MutationResult[] = [];
+    for (const mutation of mutations) results.push(...(await applyMutations(context, [mutation])));
+    return results;
+  }
+}
+
+/** Validates each of `inputs` alone and applies the valid ones. The results are in no particular order. */
+async function applyInputs(context: BatchContext, inputs: { id: string }[]): Promise<MutationResult[]> {
+  const mutations: Mutation[] = [];
+  const invalidResults: MutationResult[] = [];
+  for (const input of inputs) {
+    const mutationId = input.id;
+    // `validate` stops at the first problem. Collecting one issue for each of a million items exhausts the heap.
+    if (z.validate(mutationSchema, input)) mutations.push(mutationSchema.parse(input));
+    else invalidResults.push({ mutationId, rejection: 'invalid', documentIds: [] });
+  }
+  return [...invalidResults, ...(await applyMutations(context, mutations))];
 }
 
 /**
@@ -95,21 +120,16 @@ export function applyMutationBatch(
     // Locking each band when a mutation reaches it would let two batches lock in opposite orders.
     await lockBandsOfUser(context.transaction, userId);
 
-    const storedResults = await findResults(
-      context,
-      batch.mutations.map(({ id }) => id),
+    const mutationIds = batch.mutations.map(({ id }) => id);
+    const storedResults = await findResults(context, mutationIds);
+    const storedIds = new Set(storedResults.map(({ mutationId }) => mutationId));
+    const newInputs = batch.mutations.filter(
+      ({ id }, index) => !storedIds.has(id) && mutationIds.indexOf(id) === index,
     );
-    const newResults: MutationResult[] = [];
-    const results: MutationResult[] = [];
-    for (const input of batch.mutations) {
-      let result = [...storedResults, ...newResults].find(({ mutationId }) => mutationId === input.id);
-      if (!result) {
-        result = await applyMutation(context, input);
-        newResults.push(result);
-      }
-      results.push(result);
-    }
+    const newResults = await applyInputs(context, newInputs);
     await insertResults(context, newResults);
-    return results;
+
+    const results = [...storedResults, ...newResults];
+    return mutationIds.flatMap((id) => results.filter(({ mutationId }) => mutationId === id));
   });
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { gunzipSync } from 'node:zlib';
 
-import { API_PATHS } from '@setlist/protocol';
+import { API_PATHS, LIMITS } from '@setlist/protocol';
 
 import type { ApiClient } from '../../dev/api-client.ts';
 import {
@@ -83,6 +83,17 @@ test('a large response is compressed', async () => {
   const response = await requestManifest(client, { 'accept-encoding': 'gzip' });
 
   expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(await client.fetchManifest());
+});
+
+test('a query result of several chunks is whole', async () => {
+  const client = await testServer.signIn();
+  const body = 'G'.repeat(LIMITS.songBodyLength);
+  const creations = Array.from({ length: 7 }, () => buildCreateSong({ body }));
+  await client.applyMutations(...creations);
+
+  const { documents } = await client.queryDocuments(creations.map(({ songId }) => `song:${songId}`));
+
+  expect(documents).toMatchObject(creations.map(() => ({ content: { body } })));
 });
 
 test('a response may not be cached', async () => {

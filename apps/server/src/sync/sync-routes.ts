@@ -19,11 +19,18 @@ import type { Services } from '../services.ts';
 import { applyMutationBatch } from './mutation-batch.ts';
 import { queryDocuments, readManifest } from './read-documents.ts';
 
+/** Each chunk of a response is one task for the thread that compresses it. */
+const MIN_CHUNK_LENGTH = 128 * 1024;
+
 function* serializeQueryResult({ documents, missingIds }: DocumentQueryResult): Generator<string> {
-  yield '{"documents":[';
-  for (const [index, document] of documents.entries())
-    yield (index > 0 ? ',' : '') + JSON.stringify(document);
-  yield `],"missingIds":${JSON.stringify(missingIds)}}`;
+  let chunk = '{"documents":[';
+  for (const [index, document] of documents.entries()) {
+    chunk += (index > 0 ? ',' : '') + JSON.stringify(document);
+    if (chunk.length < MIN_CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
+  }
+  yield `${chunk}],"missingIds":${JSON.stringify(missingIds)}}`;
 }
 
 /** Resolves when the response is complete or aborted. Awaiting `reply` itself never ends after an abort. */
