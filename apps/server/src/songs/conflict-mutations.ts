@@ -13,7 +13,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 
 import { reduceRow, requireOwnership, type MutationContext } from '../sync/mutation-context.ts';
 import { buildRevision, buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
-import { findConflict, insertConflict, saveConflict } from './conflict-queries.ts';
+import { findConflict, findOpenConflicts, insertConflict, saveConflict } from './conflict-queries.ts';
 
 /** Every copy of `song` gives the same id, whichever device holds it. */
 function deriveConflictId(song: Song): string {
@@ -54,6 +54,21 @@ export async function dismissSongConflict(
     conflict,
   );
   await saveConflict(context.transaction, reduceRow(context, reduceSongConflict, stored, mutation));
+}
+
+/**
+ * Dismisses the conflicts that hold the sheet which `edit` was made on, since their author has replaced that
+ * text. Of several offline saves that lose, only the last is therefore offered.
+ */
+export async function dismissReplacedConflicts(
+  context: MutationContext,
+  edit: MutationOf<'updateSong'>,
+): Promise<void> {
+  for (const conflict of await findOpenConflicts(context.transaction, context.userId, edit.songId)) {
+    if (hashSheet(conflict) !== edit.changes.sheet?.base) continue;
+    await dismissSongConflict(context, { ...edit, name: 'dismissSongConflict', conflictId: conflict.id });
+    context.resultDocumentIds.push(buildDocumentId('songConflict', conflict.id));
+  }
 }
 
 export async function uploadSongConflict(

@@ -19,7 +19,7 @@ import {
 } from '../sync/mutation-context.ts';
 import { addsToQuota, claimQuota } from '../sync/quotas.ts';
 import type { Revision } from '../sync/revision.ts';
-import { createSongConflict } from './conflict-mutations.ts';
+import { createSongConflict, dismissReplacedConflicts } from './conflict-mutations.ts';
 import { findSong, insertSongIfAbsent, saveSong, type SongRow } from './song-queries.ts';
 
 export async function requireOwnSong(context: MutationContext, songId: string): Promise<SongRow> {
@@ -65,6 +65,7 @@ export async function updateSong(
   const song = { ...reduceRow(context, reduceSong, stored, { ...mutation, changes }), fieldTimes };
 
   const { sheet } = mutation.changes;
+  if (sheet && sheet.base !== storedSheetHash) await dismissReplacedConflicts(context, mutation);
   if (sheet && !areSheetsEqual(sheet.value, stored)) {
     if (changes.sheet) song.replacedSheetHashes = appendSheetHashes(stored.replacedSheetHashes, [sheet.base]);
     const losingSong = changes.sheet ? stored : { ...stored, ...sheet.value };
