@@ -22,6 +22,7 @@ import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
 import type { Services } from './services.ts';
+import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/storage-quota.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
 
 // `closeTimeout` bounds how long a phone that has lost its signal delays the shutdown.
@@ -33,6 +34,7 @@ export interface ServerDependencies extends Pick<Services, 'database' | 'mailer'
   trustedProxies: string[];
   logging: LoggingOptions;
   liveOptions?: Partial<LiveOptions>;
+  storageLimits?: StorageLimits;
 }
 
 /** Returns a server that is not listening yet. The caller migrates `database` first and closes it last. */
@@ -50,7 +52,16 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     return503OnClosing: false,
   });
   const rateLimiter = createRateLimiter(database, rateLimits, authSecret);
-  const services: Services = { database, mailer, clock, authSecret, rateLimiter, log: server.log };
+  const { storageLimits = DEFAULT_STORAGE_LIMITS } = dependencies;
+  const services: Services = {
+    database,
+    mailer,
+    clock,
+    authSecret,
+    rateLimiter,
+    storageLimits,
+    log: server.log,
+  };
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

@@ -4,6 +4,7 @@ import type { Mailer } from './auth/mailer.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rate-limits.ts';
+import type { StorageLimits } from './sync/storage-quota.ts';
 
 /** What `createServer` hands to every feature. */
 export interface Services {
@@ -13,5 +14,6 @@ export interface Services {
   /** The key of the hashes of sign-in codes and email addresses, from which user ids are derived. */
   authSecret: string;
   rateLimiter: RateLimiter;
+  storageLimits: StorageLimits;
   log: FastifyBaseLogger;
 }

@@ -69,13 +69,20 @@ export const mutationBatchSchema = z.object({
 });
 
 /** `noAccess`: the target is missing or unreadable. `forbidden`: readable, but this user may not do this. */
-const rejectionCodeSchema = z.enum(['invalid', 'noAccess', 'forbidden', 'deleted', 'limitExceeded']);
+const rejectionCodeSchema = z.enum([
+  'invalid',
+  'noAccess',
+  'forbidden',
+  'deleted',
+  'limitExceeded',
+  'storageFull',
+]);
 
 const mutationResultSchema = z.object({
   mutationId: idSchema,
   /** Null when the mutation was accepted. */
   rejection: rejectionCodeSchema.nullable(),
-  /** The documents that the mutation addressed, and any conflict that it created. */
+  /** The documents that the mutation addressed, except an unshareSong's setlists, and the conflicts that it changed. */
   documentIds: z.array(documentIdSchema),
 });
 export const mutationResponseSchema = z.object({ results: z.array(mutationResultSchema) });

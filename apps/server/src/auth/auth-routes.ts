@@ -24,8 +24,9 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       body: signInCodeRequestSchema,
       response: { 200: okResponseSchema, default: errorResponseSchema },
     },
+    onRequest: async (request) =>
+      services.rateLimiter.countRequest('signInCodesPerIp', getIpSubject(request.ip)),
     handler: async (request) => {
-      await services.rateLimiter.countRequest('signInCodesPerIp', getIpSubject(request.ip));
       await services.rateLimiter.countRequest('signInCodesPerEmail', request.body.email);
       await sendSignInCode(services, request.body);
       return { ok: true } as const;
@@ -41,10 +42,9 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       body: authTokenRequestSchema,
       response: { 200: authTokenResponseSchema, default: errorResponseSchema },
     },
-    handler: async (request) => {
-      await services.rateLimiter.countRequest('signInAttemptsPerIp', getIpSubject(request.ip));
-      return signIn(services, request.body);
-    },
+    onRequest: async (request) =>
+      services.rateLimiter.countRequest('signInAttemptsPerIp', getIpSubject(request.ip)),
+    handler: (request) => signIn(services, request.body),
   });
 
   server.route({

@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../http/errors.ts';
+import { getIpSubject } from '../http/rate-limits.ts';
 import type { Services } from '../services.ts';
 import { verifyAuthToken, type Principal } from './auth-tokens.ts';
 
@@ -17,7 +18,11 @@ export function requireAuthentication(server: FastifyInstance, services: Service
 
     const authToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     const principal = authToken && (await verifyAuthToken(services, authToken));
-    if (!principal) throw new ApiError('unauthorized', 'bearer token is missing, expired or revoked');
+    if (!principal) {
+      // Checked after the lookup, so that one client cannot lock out the valid tokens that share its address.
+      await services.rateLimiter.countRequest('invalidTokensPerIp', getIpSubject(request.ip));
+      throw new ApiError('unauthorized', 'bearer token is missing, expired or revoked');
+    }
     await services.rateLimiter.countRequest('requestsPerUser', principal.userId);
     request.setDecorator('principal', principal);
   });

@@ -15,14 +15,17 @@ export const DEFAULT_RATE_LIMITS = {
   joinAttemptsPerUser: { maxCount: 20, windowSeconds: 900 },
   joinAttemptsPerIp: { maxCount: 200, windowSeconds: 900 },
   socketConnectionsPerIp: { maxCount: 600, windowSeconds: 60 },
+  invalidTokensPerIp: { maxCount: 600, windowSeconds: 60 },
   requestsPerUser: { maxCount: 1_200, windowSeconds: 60 },
+  // Importing a library at every count limit takes 70,000.
+  mutationsPerUser: { maxCount: 100_000, windowSeconds: 3_600 },
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
 
 export interface RateLimiter {
-  /** Counts one request by `subject`, and throws `rateLimited` when it exceeds the limit `name`. */
-  countRequest(name: keyof RateLimits, subject: string): Promise<void>;
+  /** Counts a request by `subject`, `count` times, and throws `rateLimited` when it exceeds the limit `name`. */
+  countRequest(name: keyof RateLimits, subject: string, count?: number): Promise<void>;
 }
 
 /** Returns an IPv4 address whole, and the /64 prefix of an IPv6 address, all of which one client controls. */
@@ -36,24 +39,34 @@ export function createRateLimiter(
   rateLimits: RateLimits,
   authSecret: string,
 ): RateLimiter {
+  const limiters = new Map<keyof RateLimits, RateLimiterPostgres>();
+
+  function createLimiter(name: keyof RateLimits): RateLimiterPostgres {
+    const { maxCount, windowSeconds } = rateLimits[name];
+    return new RateLimiterPostgres({
+      storeClient: database.$client,
+      storeType: 'pool',
+      tableName: getTableName(rateLimitCounters),
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: maxCount,
+      duration: windowSeconds,
+      // After the first refusal, the rest of the window is refused without a write to PostgreSQL.
+      inMemoryBlockOnConsumed: maxCount + 1,
+    });
+  }
+
   return {
-    async countRequest(name, subject) {
-      const { maxCount, windowSeconds } = rateLimits[name];
-      const limiter = new RateLimiterPostgres({
-        storeClient: database.$client,
-        storeType: 'pool',
-        tableName: getTableName(rateLimitCounters),
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points: maxCount,
-        duration: windowSeconds,
-      });
+    async countRequest(name, subject, count = 1) {
+      const limiter = limiters.get(name) ?? createLimiter(name);
+      limiters.set(name, limiter);
       try {
-        await limiter.consume(computeKeyedHash(authSecret, ['rateLimit', subject]));
+        await limiter.consume(computeKeyedHash(authSecret, ['rateLimit', subject]), count);
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
-        const message = `${name} allows ${maxCount} requests in ${windowSeconds} seconds`;
+        const { maxCount, windowSeconds } = rateLimits[name];
+        const message = `${name} is limited to ${maxCount} in ${windowSeconds} seconds`;
         throw new ApiError('rateLimited', message, Math.ceil(error.msBeforeNext / 1000));
       }
     },

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { API_PATHS, errorResponseSchema, LIMITS } from '@setlist/protocol';
 import type { InjectOptions } from 'fastify';
 
@@ -86,6 +88,7 @@ describe('rate limits', () => {
     return { method: 'POST', url: API_PATHS.signInCodes, body: { email, language: 'en' } };
   }
   const joinRequest = { method: 'POST', url: API_PATHS.memberships, body: { inviteCode: 'wrong' } } as const;
+  const invalidTokenRequest = { url: API_PATHS.manifest, headers: { authorization: 'Bearer wrong' } };
 
   test.each<[keyof RateLimits, (index: number) => InjectOptions]>([
     [
@@ -100,6 +103,7 @@ describe('rate limits', () => {
     ['joinAttemptsPerUser', (index) => ({ ...joinRequest, remoteAddress: `203.0.113.${index}` })],
     ['joinAttemptsPerIp', () => joinRequest],
     ['socketConnectionsPerIp', () => ({ url: API_PATHS.live })],
+    ['invalidTokensPerIp', () => invalidTokenRequest],
     ['requestsPerUser', () => ({ url: API_PATHS.manifest })],
   ])('%s refuses the first request past it, and says when to retry', async (name, buildRequest) => {
     const responses = await sendLimitedRequests(name, [1, 2, 3].map(buildRequest));
@@ -109,6 +113,38 @@ describe('rate limits', () => {
       code: 'rateLimited',
       retryAfterSeconds: Number(responses[2]!.headers['retry-after']),
     });
+  });
+
+  test('invalid tokens do not lock out a valid one at the same address', async () => {
+    const requests = [...Array(3).fill(invalidTokenRequest), { url: API_PATHS.manifest }];
+
+    expect((await sendLimitedRequests('invalidTokensPerIp', requests))[3]).toMatchObject({ statusCode: 200 });
+  });
+
+  test('requests after the first refusal write no counter', async () => {
+    await sendLimitedRequests('invalidTokensPerIp', Array(5).fill(invalidTokenRequest));
+
+    expect(await testServer.queryRows('select max(points) from rate_limit_counters')).toEqual([{ max: 3 }]);
+  });
+
+  test.each([
+    ['signInCodesPerIp', API_PATHS.signInCodes],
+    ['signInAttemptsPerIp', API_PATHS.authTokens],
+  ] as const)('%s counts malformed requests', async (name, url) => {
+    const responses = await sendLimitedRequests(name, Array(3).fill({ method: 'POST', url, body: {} }));
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([400, 400, 429]);
+  });
+
+  test('mutationsPerUser counts each mutation of a batch', async () => {
+    const requests = [0, 2, 1].map((length): InjectOptions => {
+      const mutations = Array.from({ length }, () => ({ id: randomUUID() }));
+      return { method: 'POST', url: API_PATHS.mutations, body: { sentAt: 0, mutations } };
+    });
+
+    const responses = await sendLimitedRequests('mutationsPerUser', requests);
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 429]);
   });
 
   test('instances share their counters', async () => {

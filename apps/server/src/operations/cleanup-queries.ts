@@ -1,4 +1,4 @@
-import { lt } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt } from 'drizzle-orm';
 
 import { DAY_MS } from '../clock.ts';
 import type { Executor } from '../database/database.ts';
@@ -12,6 +12,7 @@ import {
 
 /** A phone that missed a response repeats the mutation when it is next online, which may be months later. */
 export const MUTATION_RESULT_RETENTION_MS = 730 * DAY_MS;
+export const MAX_MUTATION_RESULTS_PER_USER = 500_000;
 
 export async function deleteExpiredRows(executor: Executor, now: number): Promise<void> {
   await executor.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
@@ -22,4 +23,25 @@ export async function deleteExpiredRows(executor: Executor, now: number): Promis
     .where(lt(mutationResults.receivedAt, now - MUTATION_RESULT_RETENTION_MS));
   // rate-limiter-flexible writes `expire` by the system clock, not by the injected one.
   await executor.delete(rateLimitCounters).where(lt(rateLimitCounters.expire, Date.now()));
+}
+
+/** Keeps each user's latest `maxCount` results, and those that were received together with the oldest of them. */
+export async function deleteExcessResults(executor: Executor, maxCount: number): Promise<void> {
+  const { userId, receivedAt } = mutationResults;
+  const rows = await executor
+    .select({ userId })
+    .from(mutationResults)
+    .groupBy(userId)
+    .having(gt(count(), maxCount));
+  for (const row of rows) {
+    const isOfUser = eq(userId, row.userId);
+    const oldestKeptTime = executor
+      .select({ receivedAt })
+      .from(mutationResults)
+      .where(isOfUser)
+      .orderBy(desc(receivedAt))
+      .offset(maxCount - 1)
+      .limit(1);
+    await executor.delete(mutationResults).where(and(isOfUser, lt(receivedAt, oldestKeptTime)));
+  }
 }

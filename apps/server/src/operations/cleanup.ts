@@ -8,7 +8,7 @@ import {
   findOwnersOfExpiredSongs,
 } from '../songs/song-erasure-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
-import { deleteExpiredRows } from './cleanup-queries.ts';
+import { deleteExcessResults, deleteExpiredRows, MAX_MUTATION_RESULTS_PER_USER } from './cleanup-queries.ts';
 
 async function eraseExpiredSongs(services: Services): Promise<void> {
   const deletedBefore = services.clock.getTime() - LIMITS.songRestoreDays * DAY_MS;
@@ -25,4 +25,5 @@ export async function runCleanup(services: Services): Promise<void> {
   await deleteExpiredRows(services.database, services.clock.getTime());
   await eraseExpiredSongs(services);
   await deleteOrphanedTombstones(services.database);
+  await deleteExcessResults(services.database, MAX_MUTATION_RESULTS_PER_USER);
 }

@@ -8,7 +8,7 @@ import { TestServer } from '../../test/test-server.ts';
 import { DAY_MS } from '../clock.ts';
 import { closeDatabase, openDatabase } from '../database/database.ts';
 import { migrateDatabase } from '../database/migrate.ts';
-import { MUTATION_RESULT_RETENTION_MS } from './cleanup-queries.ts';
+import { deleteExcessResults, MUTATION_RESULT_RETENTION_MS } from './cleanup-queries.ts';
 import { HEALTH_PATH } from './health-routes.ts';
 
 const testServer = setUpTestServer();
@@ -39,6 +39,23 @@ describe('the cleanup', () => {
     expect(await testServer.queryRows('select key from rate_limit_counters where points = -1')).toEqual([
       { key: 'current' },
     ]);
+  });
+
+  test('deletes the oldest results of a user who has too many', async () => {
+    const [client, otherClient] = [await testServer.signIn(), await testServer.signIn()];
+    const songIds = [];
+    for (const sender of [otherClient, client, client, client]) {
+      testServer.clock.advanceTime(1);
+      songIds.push(await createSong(sender));
+    }
+
+    await deleteExcessResults(testServer.database, 2);
+
+    const rows = await testServer.queryRows(
+      'select document_ids from mutation_results where user_id = any($1) order by received_at',
+      [[client.userId, otherClient.userId]],
+    );
+    expect(rows).toEqual(songIds.toSpliced(1, 1).map((id) => ({ document_ids: [`song:${id}`] })));
   });
 
   test.each([

@@ -16,6 +16,7 @@ import { correctEditTime } from './field-merge.ts';
 import { MutationRejection, type MutationContext } from './mutation-context.ts';
 import { handleMutation } from './mutation-handlers.ts';
 import { findResults, insertResults } from './result-queries.ts';
+import { requireStorage, type StorageLimits } from './storage-quota.ts';
 import { runUserTransaction } from './user-transaction.ts';
 
 /** SQLSTATE classes that a retry cannot fix: data exception, constraint violation, program limit exceeded. */
@@ -24,6 +25,7 @@ const CONTENT_ERROR_CLASSES = ['22', '23', '54'];
 interface BatchContext extends Omit<MutationContext, 'resultDocumentIds'> {
   sentAt: number;
   log: FastifyBaseLogger;
+  storageLimits: StorageLimits;
 }
 
 /** Returns whether a retry may succeed, as after a deadlock, a timeout or a lost connection. */
@@ -33,31 +35,41 @@ function isTransientError(error: unknown): boolean {
   return !CONTENT_ERROR_CLASSES.some((errorClass) => sqlState?.startsWith(errorClass));
 }
 
+/** Omits the `setlistIds` of an unshareSong, thousands of which would be stored with its result. */
+function getResultDocumentIds(mutation: Mutation, userId: string): string[] {
+  return getAddressedDocumentIds(
+    mutation.name === 'unshareSong' ? { ...mutation, setlistIds: [] } : mutation,
+    userId,
+  );
+}
+
 function recordChangedDocuments(
   { changeSet }: BatchContext,
   mutation: Mutation,
   documentIds: string[],
 ): void {
-  // The `setlistIds` of an unshareSong are unchecked, so its handler records what it really changed.
+  // An unshareSong may change none of the documents that it addresses, so its handler records what it really changed.
   if (mutation.name === 'unshareSong') return;
   for (const documentId of documentIds) changeSet.documentIds.add(documentId);
 }
 
 /** Returns the result of an accepted `mutation`. After a throw, the caller must roll back its effects. */
 async function runMutation(context: BatchContext, mutation: Mutation): Promise<MutationResult> {
-  const resultDocumentIds = getAddressedDocumentIds(mutation, context.userId);
+  const resultDocumentIds = getResultDocumentIds(mutation, context.userId);
+  const mutationContext = { ...context, resultDocumentIds };
   const createdAt = correctEditTime({
     receivedAt: context.now,
     sentAt: context.sentAt,
     createdAt: mutation.createdAt,
   });
-  await handleMutation({ ...context, resultDocumentIds }, mutation.name, { ...mutation, createdAt });
+  await requireStorage(mutationContext, context.storageLimits, mutation.name);
+  await handleMutation(mutationContext, mutation.name, { ...mutation, createdAt });
   recordChangedDocuments(context, mutation, resultDocumentIds);
   return { mutationId: mutation.id, rejection: null, documentIds: resultDocumentIds };
 }
 
 function buildRejection(context: BatchContext, mutation: Mutation, error: unknown): MutationResult {
-  const result = { mutationId: mutation.id, documentIds: getAddressedDocumentIds(mutation, context.userId) };
+  const result = { mutationId: mutation.id, documentIds: getResultDocumentIds(mutation, context.userId) };
   if (error instanceof MutationRejection) return { ...result, rejection: error.code };
   // The same content would fail on every retry and block the phone's outbox.
   context.log.error({ err: error, mutationName: mutation.name }, 'mutation failed');
@@ -81,6 +93,8 @@ async function applyMutations(context: BatchContext, mutations: Mutation[]): Pro
   } catch (error) {
     if (isTransientError(error)) throw error;
     if (otherMutations.length === 0) return [buildRejection(context, firstMutation, error)];
+    // The usage may have been read after a deletion that is now rolled back.
+    context.quotaUsage.clear();
     const results: MutationResult[] = [];
     for (const mutation of mutations) results.push(...(await applyMutations(context, [mutation])));
     return results;
@@ -116,6 +130,7 @@ export function applyMutationBatch(
       quotaUsage: new Map(),
       sentAt: batch.sentAt,
       log: services.log,
+      storageLimits: services.storageLimits,
     };
     // Locking each band when a mutation reaches it would let two batches lock in opposite orders.
     await lockBandsOfUser(context.transaction, userId);

@@ -9,7 +9,7 @@ import type { WriteContext } from './user-transaction.ts';
 /** The user and all of their bands are locked while a mutation handler runs. */
 export interface MutationContext extends WriteContext {
   author: Author;
-  /** Upper bounds of the row counts that `claimQuota` has read in this batch, by quota key. */
+  /** The usage that `claimQuota` and `requireStorage` have read in this batch, by quota key. */
   quotaUsage: Map<string, number>;
   /** The `documentIds` of this mutation's result. A handler appends a conflict that it creates. */
   resultDocumentIds: string[];

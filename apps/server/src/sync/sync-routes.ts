@@ -58,6 +58,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     // Batches that waited for the user's lock in PostgreSQL instead could occupy every pooled connection.
     handler: async (request) => {
       const { userId } = getPrincipal(request);
+      await services.rateLimiter.countRequest('mutationsPerUser', userId, request.body.mutations.length);
       const results = await batchQueue.runTask(userId, () =>
         applyMutationBatch(services, userId, request.body),
       );

@@ -15,6 +15,7 @@ export const recoveryMessages = {
   'recovery.rejection.forbidden': 'You are not allowed to make that change, so it was undone.',
   'recovery.rejection.deleted': 'What you changed had already been deleted.',
   'recovery.rejection.invalid': 'A change was not accepted, so it was undone.',
+  'recovery.rejection.storageFull': 'Your account is out of space, so a change was undone.',
   'recovery.rejection.limitExceeded': 'You reached a limit, so a change was undone.',
   'recovery.limit.songsPerUser': 'Your library is full: it holds up to {limit, number} songs.',
   'recovery.limit.artistsPerUser': 'You can have up to {limit, number} artists.',
@@ -72,6 +73,8 @@ export const recoveryMessages = {
   'recovery.rejected.reason.noAccess': 'The song is no longer in your account.',
   'recovery.rejected.reason.forbidden': 'Only the song’s owner can edit it.',
   'recovery.rejected.reason.limitExceeded': 'Your library is full. Delete a song to make room.',
+  'recovery.rejected.reason.storageFull':
+    'Your account is out of space. A deleted song frees its space after 30 days.',
   'recovery.rejected.reason.invalid': 'The server could not read this edit.',
   'recovery.rejected.untitled': 'Recovered song',
   'recovery.rejected.save': 'Save as new song',

@@ -18,6 +18,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejection.forbidden': 'Você não tem permissão para essa alteração, e ela foi desfeita.',
   'recovery.rejection.deleted': 'O que você alterou já tinha sido excluído.',
   'recovery.rejection.invalid': 'Uma alteração não foi aceita e foi desfeita.',
+  'recovery.rejection.storageFull': 'Sua conta está sem espaço, e uma alteração foi desfeita.',
   'recovery.rejection.limitExceeded': 'Você atingiu um limite, e uma alteração foi desfeita.',
   'recovery.limit.songsPerUser': 'Sua biblioteca está cheia: cabem até {limit, number} músicas.',
   'recovery.limit.artistsPerUser': 'Você pode ter até {limit, number} artistas.',
@@ -75,6 +76,8 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejected.reason.noAccess': 'A música não está mais na sua conta.',
   'recovery.rejected.reason.forbidden': 'Só quem criou a cifra pode editá-la.',
   'recovery.rejected.reason.limitExceeded': 'Sua biblioteca está cheia. Exclua uma música para abrir espaço.',
+  'recovery.rejected.reason.storageFull':
+    'Sua conta está sem espaço. Uma música excluída libera espaço após 30 dias.',
   'recovery.rejected.reason.invalid': 'O servidor não conseguiu ler esta edição.',
   'recovery.rejected.untitled': 'Música recuperada',
   'recovery.rejected.save': 'Salvar como nova música',

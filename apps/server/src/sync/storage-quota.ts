@@ -1,0 +1,40 @@
+import type { MutationName } from '@setlist/protocol';
+
+import { MutationRejection, type MutationContext } from './mutation-context.ts';
+import { measureStoredBytes } from './storage-queries.ts';
+
+/**
+ * The stored bytes of a user at which mutations are rejected. A phone keeps a rejected song edit but undoes any
+ * other, so songs stop first and leave room for the rest.
+ */
+export const DEFAULT_STORAGE_LIMITS = { songEdits: 200_000_000, otherEdits: 250_000_000 };
+
+export type StorageLimits = typeof DEFAULT_STORAGE_LIMITS;
+
+/** Every other mutation frees space, or writes a small row whose count is limited. */
+const LIMITS_BY_MUTATION: Partial<Record<MutationName, keyof StorageLimits>> = {
+  createSong: 'songEdits',
+  updateSong: 'songEdits',
+  createArtist: 'otherEdits',
+  updateSongNote: 'otherEdits',
+  createSetlist: 'otherEdits',
+  updateSetlist: 'otherEdits',
+  addSetlistItems: 'otherEdits',
+  updateSetlistItem: 'otherEdits',
+  uploadDocument: 'otherEdits',
+};
+
+const USAGE_KEY = 'storedBytes';
+
+/** Rejects a mutation that is past its limit. A batch measures once, so it can exceed a limit by its own size. */
+export async function requireStorage(
+  { transaction, userId, quotaUsage }: MutationContext,
+  limits: StorageLimits,
+  mutationName: MutationName,
+): Promise<void> {
+  const limitName = LIMITS_BY_MUTATION[mutationName];
+  if (!limitName) return;
+  const storedBytes = quotaUsage.get(USAGE_KEY) ?? (await measureStoredBytes(transaction, userId));
+  quotaUsage.set(USAGE_KEY, storedBytes);
+  if (storedBytes >= limits[limitName]) throw new MutationRejection('storageFull');
+}
