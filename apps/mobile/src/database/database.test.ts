@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { getTableColumns, is, sql, Table, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { OTHER_USER_ID, USER_ID } from '../../test/builders.ts';
@@ -41,6 +42,35 @@ test('a failed write rolls back without affecting a concurrent write', async () 
   ]);
 
   expect(await database.read(readKeys)).toEqual(['concurrent']);
+});
+
+test('a read does not wait for an earlier read', async () => {
+  const database = await openDatabase(createNodeSqlite(), USER_ID);
+  void database.read(() => new Promise(() => undefined));
+
+  expect(await database.read(readKeys)).toEqual([]);
+});
+
+test('a write does not change the rows under an earlier read', async () => {
+  const database = await openDatabase(createNodeSqlite(), USER_ID);
+
+  const [keys] = await Promise.all([
+    database.read(async (executor) => {
+      await setImmediate();
+      return readKeys(executor);
+    }),
+    database.write(insertValue),
+  ]);
+
+  expect(keys).toEqual([]);
+});
+
+test('a read waits for an earlier write that is queued behind another read', async () => {
+  const database = await openDatabase(createNodeSqlite(), USER_ID);
+  void database.read(() => setImmediate());
+  void database.write(insertValue);
+
+  expect(await database.read(readKeys)).toEqual(['key']);
 });
 
 test('a full disk is reported as the cause of a failed write', async () => {

@@ -1,14 +1,17 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createEmitter } from '../services/emitter.ts';
 import type { Sqlite, SqliteConnection } from '../services/sqlite.ts';
 import { MIGRATIONS } from './migrations.ts';
 
-/** A query builder with exclusive use of the connection. It is valid only inside `read` or `write`. */
+/** A query builder. It is valid only inside `read` or `write`. */
 export type Executor = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
-/** One user's SQLite file. `read` and `write` run one at a time, so calling one inside another deadlocks. */
+/**
+ * One user's SQLite file. Calls start in order. Reads overlap and a write runs alone, so calling one inside another
+ * can deadlock.
+ */
 export interface Database {
   read<Result>(query: (executor: Executor) => PromiseLike<Result>): Promise<Result>;
   /** Runs `change` in a transaction. */
@@ -27,10 +30,11 @@ const CONNECTION_PRAGMAS = [
   // An Android app cannot write to SQLite's default temporary directories, which a large write or sort uses.
   'temp_store = memory',
 ];
+const MAX_CONCURRENT_READS = 32;
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
 function createDatabase(connection: SqliteConnection): Database {
-  const mutex = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
   const commits = createEmitter<ReadonlySet<string>>();
   let writtenTableNames = new Set<string>();
 
@@ -62,18 +66,22 @@ function createDatabase(connection: SqliteConnection): Database {
     }
   }
 
+  function runWithExclusiveAccess<Result>(task: () => Promise<Result>): Promise<Result> {
+    return semaphore.runExclusive(task, { weight: MAX_CONCURRENT_READS });
+  }
+
   return {
-    read: (query) => mutex.runExclusive(async () => query(executor)),
+    read: (query) => semaphore.runExclusive(async () => query(executor)),
     write: (change) =>
-      mutex.runExclusive(async () => {
+      runWithExclusiveAccess(async () => {
         writtenTableNames = new Set();
         const result = await runTransaction(change);
         commits.emit(writtenTableNames);
         return result;
       }),
     subscribe: commits.subscribe,
-    close: () => mutex.runExclusive(() => connection.close()),
-    deleteFile: () => mutex.runExclusive(() => connection.deleteFile()),
+    close: () => runWithExclusiveAccess(() => connection.close()),
+    deleteFile: () => runWithExclusiveAccess(() => connection.deleteFile()),
   };
 }
 
