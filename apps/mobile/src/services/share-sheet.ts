@@ -1,4 +1,4 @@
-import { PRINT_MARGIN } from '@setlist/song-formats';
+import { PRINT_MARGIN } from '@setlist/song-formats/writers';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';

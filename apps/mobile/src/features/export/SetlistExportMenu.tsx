@@ -5,7 +5,7 @@ import {
   formatSetlistAsText,
   type ExportLabels,
   type ExportSetlist,
-} from '@setlist/song-formats';
+} from '@setlist/song-formats/writers';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MessageCircle from 'lucide-react-native/icons/message-circle';

@@ -5,7 +5,7 @@ import {
   formatSongAsHtml,
   formatSongAsText,
   type ExportSong,
-} from '@setlist/song-formats';
+} from '@setlist/song-formats/writers';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
