@@ -3,11 +3,15 @@ import type { z } from 'zod';
 import type { Executor } from './database.ts';
 import { localValues } from './local-tables.ts';
 
-/** Describes one setting or draft that stays on this phone. */
+/** Describes one setting that stays on this phone. */
 export interface LocalValue<Value> {
   key: string;
   schema: z.ZodType<Value>;
   defaultValue: Value;
+}
+
+export function parseLocalValue<Value>(definition: LocalValue<Value>, json: string | undefined): Value {
+  return json === undefined ? definition.defaultValue : definition.schema.parse(JSON.parse(json));
 }
 
 export async function readLocalValue<Value>(
@@ -15,7 +19,7 @@ export async function readLocalValue<Value>(
   definition: LocalValue<Value>,
 ): Promise<Value> {
   const row = await executor.select().from(localValues).where(eq(localValues.key, definition.key)).get();
-  return row ? definition.schema.parse(JSON.parse(row.json)) : definition.defaultValue;
+  return parseLocalValue(definition, row?.json);
 }
 
 export async function writeLocalValue<Value>(

@@ -1,6 +1,7 @@
 import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { openDatabase, type Database } from '../../database/database.ts';
+import { loadLocalValueStore, type LocalValueStore } from '../../database/local-value-store.ts';
 import type { Services } from '../../services/services.ts';
 import { commitMutations } from '../../sync/commit-mutations.ts';
 import { storeQueryResult } from '../../sync/pull-documents.ts';
@@ -12,6 +13,7 @@ export interface Account extends Credential {
   /** Differs each time that an account is opened. */
   instanceId: string;
   database: Database;
+  localValues: LocalValueStore;
   queryClient: QueryClient;
   sync: SyncClient;
 }
@@ -25,20 +27,21 @@ export async function openAccount(
   const { backend, hashing, ids, sqlite } = services;
   const database = await openDatabase(sqlite, credential.userId);
   const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
-  if (signInData) {
-    try {
+  try {
+    if (signInData) {
       await storeQueryResult(context, { documents: [signInData.profile], missingIds: [] });
       await commitMutations(context, signInData.mutations);
-    } catch (error) {
-      await database.close();
-      throw error;
     }
+    return {
+      ...credential,
+      instanceId: ids.createId(),
+      database,
+      localValues: await loadLocalValueStore(database),
+      queryClient: createQueryClient(database),
+      sync: startSyncClient(context, services),
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
   }
-  return {
-    ...credential,
-    instanceId: ids.createId(),
-    database,
-    queryClient: createQueryClient(database),
-    sync: startSyncClient(context, services),
-  };
 }

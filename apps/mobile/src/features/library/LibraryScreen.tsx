@@ -7,7 +7,7 @@ import { ErrorState } from '../../ui/ErrorState.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { useLocalValue } from '../account/use-stored-value.ts';
+import { useLocalValue } from '../account/use-local-value.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { FirstSyncState } from './FirstSyncState.tsx';
@@ -44,7 +44,7 @@ export function LibraryScreen(): ReactElement {
     );
   }
 
-  if (songCount && sort) {
+  if (songCount) {
     return (
       <SongBrowser songCount={songCount} sort={sort} onSortChange={(value) => updateSort(() => value)} />
     );

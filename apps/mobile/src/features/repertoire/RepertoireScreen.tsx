@@ -17,7 +17,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { useLocalValue } from '../account/use-stored-value.ts';
+import { useLocalValue } from '../account/use-local-value.ts';
 import { BandRoute } from '../bands/BandRoute.tsx';
 import { SongPickerSheet } from '../library/SongPickerSheet.tsx';
 import { SongSearchField } from '../library/SongSearchField.tsx';
@@ -27,14 +27,9 @@ import { REPERTOIRE_SORT, type RepertoireSort } from './repertoire-sort.ts';
 import { useRepertoireActions } from './use-repertoire-actions.ts';
 import { useRepertoire } from './use-repertoire.ts';
 
-interface SortedRepertoireProps {
-  band: Band;
-  sort: RepertoireSort;
-  onSortChange: (sort: RepertoireSort) => void;
-}
-
-function SortedRepertoire({ band, sort, onSortChange }: SortedRepertoireProps): ReactElement {
+function BandRepertoire({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
+  const [sort, updateSort] = useLocalValue(REPERTOIRE_SORT);
   const { entries, isError, isOrderOutdated, freezeOrder, updateOrder } = useRepertoire(band.id, sort);
   const actions = useRepertoireActions(band, updateOrder);
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -45,7 +40,7 @@ function SortedRepertoire({ band, sort, onSortChange }: SortedRepertoireProps): 
   const isSearching = hasEntries && searchText !== null;
 
   function changeSort(nextSort: RepertoireSort): void {
-    onSortChange(nextSort);
+    updateSort(() => nextSort);
     updateOrder();
   }
 
@@ -145,18 +140,6 @@ function SortedRepertoire({ band, sort, onSortChange }: SortedRepertoireProps): 
       />
     </Screen>
   );
-}
-
-function BandRepertoire({ band }: { band: Band }): ReactElement {
-  const [sort, updateSort] = useLocalValue(REPERTOIRE_SORT);
-  if (!sort) {
-    return (
-      <Screen header={<StackHeader fallbackHref={`/bands/${band.id}`} />}>
-        <LoadingState />
-      </Screen>
-    );
-  }
-  return <SortedRepertoire band={band} sort={sort} onSortChange={(nextSort) => updateSort(() => nextSort)} />;
 }
 
 export function RepertoireScreen(): ReactElement {

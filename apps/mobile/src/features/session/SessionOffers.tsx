@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { READABLE_WIDTH, SPACING } from '../../ui/tokens.ts';
-import { useLocalValue } from '../account/use-stored-value.ts';
+import { useLocalValue } from '../account/use-local-value.ts';
 import { LiveNow } from './follow/LiveNow.tsx';
 import { RESUME_POINT } from './resume/resume-point.ts';
 import { ResumeOffer } from './resume/ResumeOffer.tsx';

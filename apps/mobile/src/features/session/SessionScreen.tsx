@@ -12,7 +12,7 @@ import { StackHeader } from '../../ui/StackHeader.tsx';
 import { StageTheme } from '../../ui/StageTheme.tsx';
 import { STAGE_THEME } from '../../ui/theme.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
-import { useLocalValue } from '../account/use-stored-value.ts';
+import { useLocalValue } from '../account/use-local-value.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { FirstSyncState } from '../library/FirstSyncState.tsx';
 import { getItemPosition } from './queue/queue-state.ts';

@@ -2,7 +2,7 @@ import { INSTRUMENTS } from '@setlist/chords';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
-import { useLocalValue } from '../account/use-stored-value.ts';
+import { useLocalValue } from '../account/use-local-value.ts';
 
 const readingSettingsSchema = z.object({
   prefersNoCapo: z.boolean(),
@@ -19,8 +19,6 @@ const READING_SETTINGS: LocalValue<ReadingSettings> = {
 };
 
 interface ReadingSettingsState extends ReadingSettings {
-  /** Until this is true, the settings are the defaults. */
-  isLoaded: boolean;
   updateSettings: (changes: Partial<ReadingSettings>) => void;
 }
 
@@ -28,8 +26,7 @@ interface ReadingSettingsState extends ReadingSettings {
 export function useReadingSettings(): ReadingSettingsState {
   const [settings, updateValue] = useLocalValue(READING_SETTINGS);
   return {
-    ...(settings ?? READING_SETTINGS.defaultValue),
-    isLoaded: settings !== undefined,
+    ...settings,
     updateSettings: (changes) => updateValue((currentSettings) => ({ ...currentSettings, ...changes })),
   };
 }

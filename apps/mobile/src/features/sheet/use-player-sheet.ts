@@ -28,7 +28,7 @@ export interface PlayerSheet extends ArrangedSheet {
  */
 export function usePlayerSheet(song: Sheet & { id: string }, semitones?: number): PlayerSheet | undefined {
   const { preferFlats } = useProfile();
-  const { prefersNoCapo, isLoaded: areSettingsLoaded } = useReadingSettings();
+  const { prefersNoCapo } = useReadingSettings();
   const [storedView, replaceView] = useSongView(song.id);
   const view = storedView ?? DEFAULT_SONG_VIEW;
 
@@ -49,7 +49,7 @@ export function usePlayerSheet(song: Sheet & { id: string }, semitones?: number)
   const sourceLines = useMemo(() => parseSheet(body), [body]);
   const arrangedSheet = useMemo(() => arrangeSheet(sourceLines, options), [sourceLines, options]);
 
-  if (!storedView || !areSettingsLoaded) return undefined;
+  if (!storedView) return undefined;
   return {
     ...arrangedSheet,
     sourceLines,

@@ -1,7 +1,9 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songViews } from '../../database/local-tables.ts';
-import { useStoredValue } from '../account/use-stored-value.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useDatabaseQuery, type DatabaseQuery } from '../account/use-database-query.ts';
+import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
 
 export type SongView = Omit<typeof songViews.$inferSelect, 'songId'>;
 
@@ -33,10 +35,41 @@ async function writeSongView(executor: Executor, songId: string, view: SongView)
     .onConflictDoUpdate({ target: songViews.songId, set: view });
 }
 
-/** Returns how this player reads `songId` (undefined until it has been read), and a function that changes it. */
-export function useSongView(songId: string): ReturnType<typeof useStoredValue<SongView>> {
-  return useStoredValue(
-    { key: ['songView', songId], tables: [songViews], read: (executor) => readSongView(executor, songId) },
-    (executor, view) => writeSongView(executor, songId, view),
-  );
+export function buildSongViewQuery(songId: string): DatabaseQuery<SongView> {
+  return {
+    key: ['songView', songId],
+    tables: [songViews],
+    read: (executor) => readSongView(executor, songId),
+  };
+}
+
+/**
+ * Returns how this player reads `songId` (undefined until it has been read), and a function that replaces it with
+ * `getNextView`'s result. A change shows before it is written.
+ */
+export function useSongView(
+  songId: string,
+): [SongView | undefined, (getNextView: (view: SongView) => SongView) => void] {
+  const { database, queryClient } = useAccount();
+  const reportWriteFailure = useReportWriteFailure();
+  const query = buildSongViewQuery(songId);
+  const { data: view, error } = useDatabaseQuery(query);
+  if (view === undefined && error) throw error;
+
+  function updateView(getNextView: (view: SongView) => SongView): void {
+    const cachedView = queryClient.getQueryData<SongView>(query.key);
+    const nextView = cachedView && getNextView(cachedView);
+    if (nextView) {
+      // A read in flight would replace the change with the older view.
+      void queryClient.cancelQueries({ queryKey: query.key, exact: true });
+      queryClient.setQueryData(query.key, nextView);
+    }
+    database
+      .write(async (executor) =>
+        writeSongView(executor, songId, nextView ?? getNextView(await readSongView(executor, songId))),
+      )
+      .catch(reportWriteFailure);
+  }
+
+  return [view, updateView];
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import type { KeyPress } from '../../../services/hardware-keys.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { useLocalValue } from '../../account/use-stored-value.ts';
+import { useLocalValue } from '../../account/use-local-value.ts';
 import { PEDAL_KEYS, type PedalAction } from './pedal-keys.ts';
 
 /** Some pedals repeat a held switch as separate presses. Presses of one key closer than this may be such repeats. */

@@ -12,7 +12,7 @@ import { SectionHeader } from '../../../ui/SectionHeader.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
 import { showUndoToast } from '../../../ui/toast.ts';
 import { SPACING } from '../../../ui/tokens.ts';
-import { useLocalValue } from '../../account/use-stored-value.ts';
+import { useLocalValue } from '../../account/use-local-value.ts';
 import { AssignKeysSheet } from './AssignKeysSheet.tsx';
 import {
   getKeyLabel,
