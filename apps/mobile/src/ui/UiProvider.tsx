@@ -1,10 +1,3 @@
-import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
-import { useFonts } from 'expo-font';
 import {
   DefaultTheme,
   ThemeProvider as NavigationThemeProvider,
@@ -21,16 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ModalHost } from './overlay/ModalHost.tsx';
 import { ToastHost } from './overlay/Toast.tsx';
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme, type ThemePreference } from './theme.ts';
-import { FONT_FAMILIES } from './tokens.ts';
-
-const FONT_ASSETS = {
-  [FONT_FAMILIES.display]: BricolageGrotesque_700Bold,
-  [FONT_FAMILIES.regular]: Inter_400Regular,
-  [FONT_FAMILIES.medium]: Inter_500Medium,
-  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
-  [FONT_FAMILIES.bold]: Inter_700Bold,
-  [FONT_FAMILIES.monospace]: JetBrainsMono_400Regular,
-};
+import { useAppFonts } from './use-app-fonts.ts';
 
 function buildNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
   return {
@@ -61,14 +45,13 @@ export function UiProvider({ themePreference, children }: UiProviderProps): Reac
   const colorScheme = themePreference === 'system' ? systemColorScheme : themePreference;
   const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const areFontsReady = useAppFonts();
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
 
-  // After a font error the app continues with the system font.
-  if (!areFontsLoaded && !fontError) return null;
+  if (!areFontsReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -2,6 +2,7 @@ import type { Language } from '@setlist/protocol';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 import { useServices } from '../../services/services-context.tsx';
+import { useAppFonts } from '../../ui/use-app-fonts.ts';
 import { AccountContext, AccountStoreContext } from '../account/account-context.ts';
 import { createAccountStore } from '../account/account-store.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
@@ -40,6 +41,8 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [store] = useState(() => createAccountStore(services));
   const state = useSyncExternalStore(store.subscribe, store.getState);
+  // `UiProvider` waits for the fonts. Here they start to load while the database opens.
+  useAppFonts();
 
   useEffect(() => {
     void store.load();
