@@ -1,22 +1,22 @@
 import type { Notation } from '@setlist/chords';
 import { buildSongChanges } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { SongExportMenu } from '../export/SongExportMenu.tsx';
 import { buildSessionHref } from '../session/session-source.ts';
 import { CapoChips } from './CapoChips.tsx';
 import { DisplaySheet } from './DisplaySheet.tsx';
 import { KeyPickerSheet } from './KeyPickerSheet.tsx';
 import { OriginalKeySheet } from './OriginalKeySheet.tsx';
 import { SheetToolbar } from './SheetToolbar.tsx';
-import { SongActions } from './SongActions.tsx';
+import { SongHeader } from './SongHeader.tsx';
 import { SongNoteSheet } from './SongNoteSheet.tsx';
 import { SongSheetBody } from './SongSheetBody.tsx';
 import { SongLoadingScreen } from './SongStateScreens.tsx';
@@ -24,7 +24,7 @@ import { SongSummary } from './SongSummary.tsx';
 import { usePlayerSheet } from './use-player-sheet.ts';
 import { useSongNote } from './use-song-note.ts';
 
-type SheetName = 'key' | 'originalKey' | 'originalKeyForDegrees' | 'display' | 'note';
+type SheetName = 'key' | 'originalKey' | 'originalKeyForDegrees' | 'display' | 'note' | 'export';
 
 /** The screen of a song that the user can read. */
 export function SongSheet({ song }: { song: SongRow }): ReactElement {
@@ -35,12 +35,13 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   const sheet = usePlayerSheet(song);
   const note = useSongNote(song.id);
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
+  const navigateToEditor = useCallback(() => router.navigate(`/songs/${song.id}/edit`), [router, song.id]);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
 
   const { options, updateView } = sheet;
   const hasBody = song.body.trim() !== '';
   const closeSheet = (): void => setOpenSheetName(undefined);
-  const openEditor = isOwnSong ? () => router.navigate(`/songs/${song.id}/edit`) : undefined;
+  const openEditor = isOwnSong ? navigateToEditor : undefined;
 
   function changeNotation(notation: Notation): void {
     if (notation === 'degrees' && !options.originalKey) setOpenSheetName('originalKeyForDegrees');
@@ -60,14 +61,8 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
     if (openSheetName === 'originalKeyForDegrees') updateView({ notation: 'degrees' });
   }
 
-  const actions = (
-    <SongActions
-      song={song}
-      sheet={sheet}
-      hasNote={note.text !== ''}
-      onEdit={openEditor}
-      onEditNote={() => setOpenSheetName('note')}
-    />
+  const header = (
+    <SongHeader song={song} hasNote={note.text !== ''} onEdit={openEditor} onOpenSheet={setOpenSheetName} />
   );
   const summary = (
     <SongSummary
@@ -79,7 +74,7 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
     />
   );
   return (
-    <Screen isFullWidth header={<StackHeader fallbackHref="/" actions={actions} />}>
+    <Screen isFullWidth header={header}>
       <SongSheetBody sheet={sheet} hasBody={hasBody} header={summary} onEdit={openEditor} />
       {hasBody && (
         <SheetToolbar
@@ -122,6 +117,7 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
         onNotationChange={changeNotation}
       />
       <SongNoteSheet isOpen={openSheetName === 'note'} onClose={closeSheet} note={note} />
+      <SongExportMenu isOpen={openSheetName === 'export'} onClose={closeSheet} song={song} view={options} />
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { ChordDiagramSheet } from '../diagrams/ChordDiagramSheet.tsx';
 import { ChordSheet } from './chord-sheet/ChordSheet.tsx';
 import { useSheetLayout } from './chord-sheet/use-sheet-layout.ts';
@@ -57,10 +57,9 @@ interface SongSheetBodyProps {
 /** The scrolling part of the song sheet. */
 export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const { showChord, diagramProps } = useChordDiagram(sheet.sourceLines);
-  // The toolbar shows a tap at once, and quick taps skip the layouts between them.
-  const { lines, notation, view } = useDeferredValue(sheet);
+  const { lines, notation, view } = sheet;
   const safeWidth = windowWidth - insets.left - insets.right;
   const width = Math.min(safeWidth - 2 * SCREEN_MARGIN, view.fontSize * fontScale * MAX_WIDTH_EMS);
   const layout = useSheetLayout({ lines, notation, fontSize: view.fontSize, width });
@@ -75,6 +74,7 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
     <>
       <ChordSheet
         layout={layout}
+        viewportHeight={windowHeight - insets.top - MIN_TOUCH_SIZE - TOOLBAR_OVERLAP - insets.bottom}
         header={header}
         footer={layout.rows.length === 0 && emptyState}
         contentContainerStyle={[styles.content, { paddingHorizontal: (safeWidth - width) / 2 }]}

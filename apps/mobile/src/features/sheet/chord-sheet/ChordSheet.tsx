@@ -17,6 +17,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { retainOffscreenRows } from '../layout/retain-offscreen-rows.ts';
 import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from '../layout/sheet-position.ts';
 import type { SheetLayout } from '../layout/types.ts';
 import type { ChordPressHandler } from './row-options.ts';
@@ -26,6 +27,12 @@ import { SheetRows } from './SheetRows.tsx';
 const WINDOW_STEP = 320;
 /** Rendered above and below the viewport, in viewport heights, so that a scroll by one screen shows no blank. */
 const OVERSCAN_RATIO = 1;
+
+/** Step 0 is the very top, where a sheet usually is when it opens or is transposed. */
+function getStepIndex(scrollOffset: number): number {
+  'worklet';
+  return Math.max(0, Math.ceil(scrollOffset / WINDOW_STEP));
+}
 
 interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'> {
   layout: SheetLayout;
@@ -66,8 +73,8 @@ export function ChordSheet({
   const deferredLayout = useDeferredValue<SheetLayout | null>(layout, null);
 
   const windowScrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
-    const previousStepIndex = Math.trunc(scrollOffset.get() / WINDOW_STEP);
-    const nextStepIndex = Math.trunc(contentOffset.y / WINDOW_STEP);
+    const previousStepIndex = getStepIndex(scrollOffset.get());
+    const nextStepIndex = getStepIndex(contentOffset.y);
     scrollOffset.set(contentOffset.y);
     if (nextStepIndex !== previousStepIndex) scheduleOnRN(setStepIndex, nextStepIndex);
   });
@@ -87,23 +94,21 @@ export function ChordSheet({
     scrollRef.current?.scrollTo({ y: rowsOffset + nextOffset, animated: false });
     // A pinch can change `layout` again before the scroll event arrives.
     scrollOffset.set(rowsOffset + nextOffset);
-    setStepIndex(Math.trunc((rowsOffset + nextOffset) / WINDOW_STEP));
+    setStepIndex(getStepIndex(rowsOffset + nextOffset));
   }, [layout, rowsOffset, scrollOffset, scrollRef]);
 
   function handleRowsLayout({ nativeEvent }: LayoutChangeEvent): void {
     setRowsOffset(nativeEvent.layout.y);
   }
 
-  const viewportOffset = stepIndex * WINDOW_STEP - rowsOffset;
+  // The viewport is anywhere within the step.
+  const startOffset = Math.max(0, stepIndex - 1) * WINDOW_STEP - rowsOffset;
+  const endOffset = stepIndex * WINDOW_STEP + viewportHeight - rowsOffset;
   // A new `layout` renders its visible rows first, and the overscan in a deferred render.
-  const overscan = deferredLayout === layout ? viewportHeight * OVERSCAN_RATIO : 0;
-  // The viewport is anywhere within the step, except in the first render, when it is at the top.
-  const stepMargin = deferredLayout === null ? 0 : WINDOW_STEP;
-  const range = findRowRange(
-    layout,
-    viewportOffset - overscan,
-    viewportOffset + stepMargin + viewportHeight + overscan,
-  );
+  const overscan = deferredLayout ? viewportHeight * OVERSCAN_RATIO : 0;
+  const range = findRowRange(layout, startOffset - overscan, endOffset + overscan);
+  const visibleRange = findRowRange(layout, startOffset, endOffset);
+  const renderedLayout = retainOffscreenRows(layout, deferredLayout ?? layout, visibleRange);
   return (
     <Animated.ScrollView
       testID="chord-sheet"
@@ -117,7 +122,12 @@ export function ChordSheet({
         onLayout={handleRowsLayout}
         style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
       >
-        <SheetRows layout={layout} {...range} highlightsFlags={highlightsFlags} onChordPress={onChordPress} />
+        <SheetRows
+          layout={renderedLayout}
+          {...range}
+          highlightsFlags={highlightsFlags}
+          onChordPress={onChordPress}
+        />
       </View>
       {footer}
     </Animated.ScrollView>

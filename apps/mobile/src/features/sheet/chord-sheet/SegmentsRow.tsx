@@ -1,5 +1,5 @@
 import type { Chord, DisplaySymbol } from '@setlist/chords';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 
 import type { RowSegment, SegmentsContent } from '../layout/types.ts';
@@ -47,7 +47,12 @@ function getChordActionProps(
   };
 }
 
-function renderLyrics({ text, hasJoiner }: RowSegment, styles: SheetStyles): ReactElement {
+interface LyricsProps extends Pick<RowSegment, 'text' | 'hasJoiner'> {
+  styles: SheetStyles;
+}
+
+/** Memoized, because a transposition changes only the chords. */
+const Lyrics = memo(function Lyrics({ text, hasJoiner, styles }: LyricsProps): ReactElement {
   // An ordinary space at the end of a text view may be left out of its measured width.
   const lyrics = (
     <Text allowFontScaling={false} style={styles.lyrics}>
@@ -61,7 +66,7 @@ function renderLyrics({ text, hasJoiner }: RowSegment, styles: SheetStyles): Rea
       <View style={styles.joiner} />
     </View>
   );
-}
+});
 
 /** Each segment is a column as wide as the wider of its chord and its lyrics. */
 export function SegmentsRow({
@@ -91,7 +96,7 @@ export function SegmentsRow({
               options={options}
             />
           )}
-          {hasLyrics && renderLyrics(segment, styles)}
+          {hasLyrics && <Lyrics text={segment.text} hasJoiner={segment.hasJoiner} styles={styles} />}
         </View>
       ))}
     </View>

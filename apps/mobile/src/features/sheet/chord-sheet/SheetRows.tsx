@@ -1,5 +1,5 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useMemo, type ReactElement } from 'react';
+import isDeepEqual from 'react-fast-compare';
 import { Text, View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
@@ -44,11 +44,7 @@ interface RowProps extends Pick<SheetRow, 'content' | 'height' | 'isChorus'> {
   options: RowOptions;
 }
 
-/** Each layout has new row objects, although an edit changes few rows. */
-function arePropsDeeplyEqual(previousProps: RowProps, nextProps: RowProps): boolean {
-  return replaceEqualDeep(previousProps, nextProps) === previousProps;
-}
-
+/** Compared deeply: each layout has new row objects, although an edit changes few rows. */
 const Row = memo(function Row({ content, height, isChorus, options }: RowProps): ReactElement {
   const { styles } = options;
   return (
@@ -56,7 +52,7 @@ const Row = memo(function Row({ content, height, isChorus, options }: RowProps):
       {renderContent(content, options)}
     </View>
   );
-}, arePropsDeeplyEqual);
+}, isDeepEqual);
 
 /** Draws the rows from `startIndex` to `endIndex`. No text scales by itself: `layout` includes the system scale. */
 export function SheetRows({

@@ -4,6 +4,7 @@ import { FONT_FAMILIES, RADIUS, type Colors } from '../../../ui/tokens.ts';
 import {
   CHORUS_INDENT,
   CHORUS_RULE_WIDTH,
+  RAISED_SUFFIX_SCALE,
   TABLATURE_PADDING,
   type SheetMetrics,
 } from '../layout/sheet-metrics.ts';
@@ -22,6 +23,7 @@ type ViewStyleName =
 type TextStyleName =
   | 'lyrics'
   | 'chord'
+  | 'raisedSuffix'
   | 'mark'
   | 'flagText'
   | 'section'
@@ -72,6 +74,12 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
       color: colors.text,
     },
     chord: { ...symbolText, color: colors.accent },
+    raisedSuffix: {
+      ...symbolText,
+      fontSize: metrics.chord.fontSize * RAISED_SUFFIX_SCALE,
+      lineHeight: metrics.raisedSuffixLineHeight,
+      color: colors.accent,
+    },
     mark: { ...metrics.chord, fontFamily: FONT_FAMILIES.semibold, color: colors.textMuted },
     flagText: { ...symbolText, color: colors.onAccent },
     section: {

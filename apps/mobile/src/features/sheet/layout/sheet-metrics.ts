@@ -37,8 +37,7 @@ function buildTextMetrics(fontSize: number, lineHeightRatio: number): TextMetric
   return { fontSize: Math.round(fontSize), lineHeight: Math.round(fontSize * lineHeightRatio) };
 }
 
-/** `fontSize` is the user's lyrics size and `fontScale` the system text scale. */
-export function getSheetMetrics(fontSize: number, fontScale: number): SheetMetrics {
+function buildSheetMetrics(fontSize: number, fontScale: number): SheetMetrics {
   const em = fontSize * fontScale;
   // Labels grow more slowly than lyrics: 12 points at `fontSize` 18, and 19 at 40.
   const sectionFontSize = Math.max(MIN_LABEL_FONT_SIZE, 6 + fontSize / 3) * fontScale;
@@ -58,4 +57,17 @@ export function getSheetMetrics(fontSize: number, fontScale: number): SheetMetri
     raisedSuffixLineHeight: Math.round(em * 0.8),
     flagPadding: Math.round(em * 0.25),
   };
+}
+
+const metricsBySize = new Map<string, SheetMetrics>();
+
+/**
+ * `fontSize` is the user's lyrics size and `fontScale` the system text scale. Equal arguments return the same object,
+ * so a new layout keeps the styles of its rows.
+ */
+export function getSheetMetrics(fontSize: number, fontScale: number): SheetMetrics {
+  const key = `${fontSize} ${fontScale}`;
+  const metrics = metricsBySize.get(key) ?? buildSheetMetrics(fontSize, fontScale);
+  metricsBySize.set(key, metrics);
+  return metrics;
 }

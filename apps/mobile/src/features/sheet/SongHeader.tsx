@@ -8,34 +8,37 @@ import Share from 'lucide-react-native/icons/share';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useGoBack } from '../../ui/use-go-back.ts';
-import { SongExportMenu } from '../export/SongExportMenu.tsx';
 import { useCopySong } from '../library/use-copy-song.ts';
 import { useDeleteSongs } from '../library/use-delete-songs.ts';
 import { AddToBandSheet } from '../repertoire/AddToBandSheet.tsx';
 import { SongSharingSheet } from '../repertoire/SongSharingSheet.tsx';
 import { AddToSetlistSheet } from '../setlists/AddToSetlistSheet.tsx';
-import type { PlayerSheet } from './use-player-sheet.ts';
 
-type SheetName = 'menu' | 'setlist' | 'band' | 'sharing' | 'export';
+type SheetName = 'menu' | 'setlist' | 'band' | 'sharing';
 
-interface SongActionsProps {
+interface SongHeaderProps {
   song: SongRow;
-  sheet: PlayerSheet;
   hasNote: boolean;
   /** Undefined for a bandmate's song, which can be copied instead. */
   onEdit?: () => void;
-  onEditNote: () => void;
+  onOpenSheet: (sheetName: 'export' | 'note') => void;
 }
 
-/** The buttons in the header of the song sheet, and the sheets that they open. */
-export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongActionsProps): ReactElement {
+/** The header of the song sheet, and the sheets that its buttons open. */
+export const SongHeader = memo(function SongHeader({
+  song,
+  hasNote,
+  onEdit,
+  onOpenSheet,
+}: SongHeaderProps): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const goBack = useGoBack('/');
@@ -70,15 +73,15 @@ export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongAc
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
   ];
   const menuActions: MenuAction[] = [
-    { icon: Share, label: translate('sheet.action.export'), onPress: () => setOpenSheetName('export') },
+    { icon: Share, label: translate('sheet.action.export'), onPress: () => onOpenSheet('export') },
     {
       icon: Lock,
       label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
-      onPress: onEditNote,
+      onPress: () => onOpenSheet('note'),
     },
     ...(onEdit ? ownerActions : [{ ...copyAction, description: translate('sheet.action.copyHint') }]),
   ];
-  return (
+  const buttons = (
     <>
       <IconButton
         icon={ListPlus}
@@ -100,16 +103,20 @@ export function SongActions({ song, sheet, hasNote, onEdit, onEditNote }: SongAc
         label={translate('common.moreOptions')}
         onPress={() => setOpenSheetName('menu')}
       />
+    </>
+  );
+  return (
+    <>
+      <StackHeader fallbackHref="/" actions={buttons} />
       <ActionMenu
         {...getSheetProps('menu')}
         title={song.title}
         subtitle={song.artistName ?? undefined}
         actions={menuActions}
       />
-      <SongExportMenu {...getSheetProps('export')} song={song} view={sheet.options} />
       <AddToSetlistSheet {...getSheetProps('setlist')} songIds={[song.id]} />
       <AddToBandSheet {...getSheetProps('band')} songIds={[song.id]} />
       <SongSharingSheet {...getSheetProps('sharing')} songId={song.id} />
     </>
   );
-}
+});
