@@ -1,7 +1,7 @@
 import { LIMITS, type Band } from '@setlist/protocol';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { repertoireEntries, setlistItems, setlists, songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -46,6 +46,21 @@ function BandOption({ band, songIds, onPress }: BandOptionProps): ReactElement {
   );
 }
 
+interface BandOptionsProps {
+  songIds: readonly string[];
+  onPick: (band: Band) => void;
+}
+
+function BandOptions({ songIds, onPick }: BandOptionsProps): ReactNode {
+  const translate = useTranslate();
+  const { data: bands, isError, refetch } = useBands();
+  if (isError) return <ErrorState onRetry={refetch} />;
+  if (bands?.length === 0) return <Text color="textMuted">{translate('repertoire.add.noBands')}</Text>;
+  return bands?.map((band) => (
+    <BandOption key={band.id} band={band} songIds={songIds} onPress={() => onPick(band)} />
+  ));
+}
+
 interface AddToBandSheetProps {
   isOpen: boolean;
   songIds: readonly string[];
@@ -56,7 +71,6 @@ interface AddToBandSheetProps {
 /** Adds `songIds` to the repertoire of a band that the user picks, or of a new one. */
 export function AddToBandSheet({ isOpen, songIds, onClose, onAdded }: AddToBandSheetProps): ReactElement {
   const translate = useTranslate();
-  const { data: bands, isError, refetch } = useBands();
   const addToRepertoire = useAddToRepertoire();
   const [isCreating, setIsCreating] = useState(false);
 
@@ -85,11 +99,7 @@ export function AddToBandSheet({ isOpen, songIds, onClose, onAdded }: AddToBandS
         }
         onClose={closeSheets}
       >
-        {isError && <ErrorState onRetry={refetch} />}
-        {bands?.length === 0 && <Text color="textMuted">{translate('repertoire.add.noBands')}</Text>}
-        {bands?.map((band) => (
-          <BandOption key={band.id} band={band} songIds={songIds} onPress={() => addSongs(band)} />
-        ))}
+        <BandOptions songIds={songIds} onPick={addSongs} />
       </BottomSheet>
       <NewBandSheet isOpen={isOpen && isCreating} onCreated={addSongs} onClose={closeSheets} />
     </>

@@ -24,15 +24,7 @@ function describeShare(share: SongShare, translate: Translate): string {
   );
 }
 
-interface SongSharingSheetProps {
-  isOpen: boolean;
-  /** One of the user's own songs. */
-  songId: string;
-  onClose: () => void;
-}
-
-/** Lists the bands that can read a song, and lets its owner stop sharing it with each. */
-export function SongSharingSheet({ songId, ...sheetProps }: SongSharingSheetProps): ReactElement {
+function ShareRows({ songId }: { songId: string }): ReactElement {
   const translate = useTranslate();
   const confirmAction = useConfirm();
   const commitMutations = useCommitMutations();
@@ -53,7 +45,7 @@ export function SongSharingSheet({ songId, ...sheetProps }: SongSharingSheetProp
   }
 
   return (
-    <BottomSheet {...sheetProps} title={translate('repertoire.sharing.title')}>
+    <>
       {query.isError && <ErrorState onRetry={query.refetch} />}
       {query.data?.length === 0 && (
         <ListRow
@@ -82,6 +74,23 @@ export function SongSharingSheet({ songId, ...sheetProps }: SongSharingSheetProp
           }
         />
       ))}
+    </>
+  );
+}
+
+interface SongSharingSheetProps {
+  isOpen: boolean;
+  /** One of the user's own songs. */
+  songId: string;
+  onClose: () => void;
+}
+
+/** Lists the bands that can read a song, and lets its owner stop sharing it with each. */
+export function SongSharingSheet({ songId, ...sheetProps }: SongSharingSheetProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <BottomSheet {...sheetProps} title={translate('repertoire.sharing.title')}>
+      <ShareRows songId={songId} />
     </BottomSheet>
   );
 }

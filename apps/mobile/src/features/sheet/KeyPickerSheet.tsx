@@ -21,6 +21,30 @@ interface KeyPickerSheetProps {
   children?: ReactNode;
 }
 
+function KeyGrid({
+  originalKey,
+  semitones,
+  accidentals,
+  onChange,
+}: Pick<KeyPickerSheetProps, 'originalKey' | 'semitones' | 'accidentals' | 'onChange'>): ReactElement {
+  const translate = useTranslate();
+  const { preferFlats } = useProfile();
+  const transpositions = listTranspositions(originalKey, preferFlats, accidentals);
+  const options = transpositions.map(({ semitones: value, label }) => ({
+    value,
+    label,
+    caption: value === 0 ? translate('sheet.key.original') : undefined,
+  }));
+  return (
+    <OptionGrid
+      label={translate('sheet.key')}
+      options={options}
+      value={options.find(({ value }) => isSameShift(value, semitones))?.value}
+      onChange={onChange}
+    />
+  );
+}
+
 /** Picks the key that a song is played in, as a shift from `originalKey`. */
 export function KeyPickerSheet({
   originalKey,
@@ -32,13 +56,6 @@ export function KeyPickerSheet({
   ...sheetProps
 }: KeyPickerSheetProps): ReactElement {
   const translate = useTranslate();
-  const { preferFlats } = useProfile();
-  const transpositions = listTranspositions(originalKey, accidentals ? accidentals === 'flats' : preferFlats);
-  const options = transpositions.map(({ semitones: value, label }) => ({
-    value,
-    label,
-    caption: value === 0 ? translate('sheet.key.original') : undefined,
-  }));
 
   function pickSemitones(value: number): void {
     if (!children) sheetProps.onClose();
@@ -54,10 +71,10 @@ export function KeyPickerSheet({
         semitones === 0 ? undefined : { label: translate('sheet.reset'), onPress: () => pickSemitones(0) }
       }
     >
-      <OptionGrid
-        label={translate('sheet.key')}
-        options={options}
-        value={options.find(({ value }) => isSameShift(value, semitones))?.value}
+      <KeyGrid
+        originalKey={originalKey}
+        semitones={semitones}
+        accidentals={accidentals}
         onChange={pickSemitones}
       />
       {children}

@@ -25,3 +25,7 @@ test('a song with no key lists semitones', () => {
 test('a key is reached by the shortest shift', () => {
   expect(listTranspositions('G', false)).toContainEqual({ label: 'F', semitones: -2 });
 });
+
+test('the flats toggle respells the original key', () => {
+  expect(listTranspositions('F#', false, 'flats')).toContainEqual({ label: 'Gb', semitones: 0 });
+});

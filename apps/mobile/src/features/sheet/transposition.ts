@@ -1,4 +1,10 @@
-import { getPitchClass, getSemitonesBetweenKeys, listKeys, transposeKey } from '@setlist/chords';
+import {
+  arrangeSheet,
+  getPitchClass,
+  getSemitonesBetweenKeys,
+  listKeys,
+  type Accidentals,
+} from '@setlist/chords';
 
 const OCTAVE_SEMITONES = 12;
 
@@ -14,14 +20,20 @@ export function formatSemitones(semitones: number): string {
   return `${semitones > 0 ? '+' : '−'}${Math.abs(semitones)}`;
 }
 
-/** Returns the sounding key, else the shift of a transposed song that has no key, else null. */
+/**
+ * Returns the sounding key, else the shift of a transposed song that has no key, else null. `accidentals` is the
+ * sharps/flats toggle of the song, which overrides `preferFlats`.
+ */
 export function formatShiftedKey(
   originalKey: string | null,
   semitones: number,
   preferFlats: boolean,
+  accidentals?: Accidentals,
 ): string | null {
-  if (originalKey) return transposeKey(originalKey, semitones, preferFlats);
-  return semitones === 0 ? null : formatSemitones(semitones);
+  if (!originalKey) return semitones === 0 ? null : formatSemitones(semitones);
+  return (
+    arrangeSheet([], { originalKey, transpose: semitones, preferFlats, accidentals }).soundingKey ?? null
+  );
 }
 
 /** Adds `step` to `semitones`. A full octave is the original key again, so the result is from -11 to 11. */
@@ -34,11 +46,15 @@ export function isSameShift(firstSemitones: number, secondSemitones: number): bo
 }
 
 /** Returns the 12 shortest shifts, ordered by the resulting key from C, or from -5 to 6 with no `originalKey`. */
-export function listTranspositions(originalKey: string | null, preferFlats: boolean): Transposition[] {
+export function listTranspositions(
+  originalKey: string | null,
+  preferFlats: boolean,
+  accidentals?: Accidentals,
+): Transposition[] {
   const shifts = listKeys('major').map((key) => getSemitonesBetweenKeys(originalKey ?? 'C', key));
   if (!originalKey) shifts.sort((first, second) => first - second);
   return shifts.map((semitones) => ({
     semitones,
-    label: originalKey ? transposeKey(originalKey, semitones, preferFlats) : formatSemitones(semitones),
+    label: formatShiftedKey(originalKey, semitones, preferFlats, accidentals) ?? formatSemitones(semitones),
   }));
 }
