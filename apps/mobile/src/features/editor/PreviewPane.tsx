@@ -47,7 +47,6 @@ const ScrollingPreview = memo(function ScrollingPreview({
       scrollRef={scrollRef}
       highlightsFlags
       nestedScrollEnabled
-      style={styles.preview}
       footer={
         layout.rows.length === 0 && (
           <Text preset="secondary" color="textMuted">
@@ -71,6 +70,8 @@ export function PreviewPane({
   const { isShort, isWide } = useEditorSpace();
   const [isOpenByChoice, setIsOpenByChoice] = useState<boolean>();
   const deferredLineIndex = useDeferredValue(cursorLineIndex);
+  // The first frame of the editor shows the text, and leaves the layout of the preview to a deferred render.
+  const isPreviewMounted = useDeferredValue(true, false);
   const isOpen = isWide || (isOpenByChoice ?? !isShort);
   const title = (
     <Text preset="overline" color="textMuted">
@@ -90,7 +91,11 @@ export function PreviewPane({
         )}
         {action}
       </View>
-      {isOpen && <ScrollingPreview lines={lines} cursorLineIndex={deferredLineIndex} />}
+      {isOpen && (
+        <View style={styles.previewFrame}>
+          {isPreviewMounted && <ScrollingPreview lines={lines} cursorLineIndex={deferredLineIndex} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -98,7 +103,7 @@ export function PreviewPane({
 const styles = StyleSheet.create({
   openPane: { flexGrow: 1 },
   sidePane: { flex: 1 },
-  preview: { height: MIN_HEIGHT },
+  previewFrame: { height: MIN_HEIGHT, flexGrow: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,21 +1,22 @@
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { memo, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { FormHeader } from '../../ui/FormHeader.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { useConfirmDiscard } from '../../ui/use-confirm.ts';
-import { useGoBack } from '../../ui/use-go-back.ts';
 import { BodyEditor } from './BodyEditor.tsx';
-import { FieldChips } from './FieldChips.tsx';
+import { EditorHeader } from './EditorHeader.tsx';
 import { FieldSheets, findInvalidSheetName, type FieldSheetName } from './FieldSheets.tsx';
 import type { OpenedDraft } from './open-draft.ts';
-import { TitleField } from './TitleField.tsx';
+import { OpenedDraftBanner } from './OpenedDraftBanner.tsx';
+import { songFormSchema, type SongForm } from './song-form.ts';
+import { SongFields } from './SongFields.tsx';
+import { useDraftAutosave } from './use-draft-autosave.ts';
 import { useEditorSpace } from './use-editor-space.ts';
-import { useSongEditor } from './use-song-editor.ts';
 
 interface SongEditorProps {
   openedDraft: OpenedDraft;
@@ -23,16 +24,18 @@ interface SongEditorProps {
   onReopen: () => void;
 }
 
-export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactElement {
-  const { draft, origin } = openedDraft;
+/** Memoized, because `useForm` renders its caller again after the mount. Each field subscribes by itself. */
+const EditorLayout = memo(function EditorLayout({
+  form,
+  openedDraft,
+  onReopen,
+}: SongEditorProps & { form: SongForm }): ReactElement {
   const translate = useTranslate();
-  const goBack = useGoBack(draft.base ? `/songs/${draft.songId}` : '/');
   const confirmDiscard = useConfirmDiscard();
-  const { form, isSongDeleted, hasWriteFailed, saveSong, removeDraft } = useSongEditor(openedDraft);
+  const { hasWriteFailed, removeDraft } = useDraftAutosave(form, openedDraft);
   const { isKeyboardVisible, isShort } = useEditorSpace();
   const [openSheetName, setOpenSheetName] = useState<FieldSheetName>();
   const [isBodyFocused, setIsBodyFocused] = useState(false);
-  const { errors, isSubmitting } = form.formState;
   const isBodyExpanded = isBodyFocused && isKeyboardVisible && isShort;
 
   async function discardRestoredDraft(): Promise<void> {
@@ -42,36 +45,27 @@ export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactEle
   }
 
   const header = (
-    <FormHeader
-      title={translate(draft.base ? 'editor.editSong' : 'editor.newSong')}
-      saveLabel={isSongDeleted ? translate('editor.saveAsNew') : undefined}
-      isSaving={isSubmitting}
-      onCancel={goBack}
-      onSave={form.handleSubmit(saveSong, (fieldErrors) =>
-        setOpenSheetName(findInvalidSheetName(fieldErrors)),
-      )}
+    <EditorHeader
+      form={form}
+      openedDraft={openedDraft}
+      onClose={removeDraft}
+      onInvalid={(errors) => setOpenSheetName(findInvalidSheetName(errors))}
     />
+  );
+  const draftBanner = (
+    <OpenedDraftBanner openedDraft={openedDraft} onDiscard={discardRestoredDraft} style={styles.banner} />
   );
   const fields = (
     <>
       {hasWriteFailed && (
         <Banner tone="danger" message={translate('editor.draft.writeFailed')} style={styles.banner} />
       )}
-      <View style={isBodyExpanded && !errors.title && styles.hidden}>
-        {isSongDeleted && <Banner message={translate('editor.songDeleted')} style={styles.banner} />}
-        {origin === 'restored' && !isSongDeleted && (
-          <Banner
-            icon={FilePenLine}
-            message={translate('editor.draft.restored')}
-            action={{ label: translate('common.discard.confirm'), onPress: discardRestoredDraft }}
-            style={styles.banner}
-          />
-        )}
-        <View style={styles.fields}>
-          <TitleField form={form} />
-          <FieldChips form={form} onOpenSheet={setOpenSheetName} />
-        </View>
-      </View>
+      <SongFields
+        form={form}
+        banner={draftBanner}
+        isCollapsed={isBodyExpanded}
+        onOpenSheet={setOpenSheetName}
+      />
     </>
   );
   return (
@@ -86,10 +80,16 @@ export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactEle
       <FieldSheets form={form} openSheetName={openSheetName} onClose={() => setOpenSheetName(undefined)} />
     </Screen>
   );
+});
+
+export function SongEditor(props: SongEditorProps): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(songFormSchema),
+    defaultValues: props.openedDraft.draft.values,
+  });
+  return <EditorLayout {...props} form={form} />;
 }
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm },
-  fields: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
-  hidden: { display: 'none' },
 });

@@ -17,9 +17,8 @@ async function openExistingSong(
   userId: string,
   songId: string,
 ): Promise<OpenedDraft | null> {
-  const draft = await readDraft(executor, songId);
+  const [draft, song] = await Promise.all([readDraft(executor, songId), readSong(executor, songId)]);
   if (draft) return { draft, origin: 'restored' };
-  const song = await readSong(executor, songId);
   const isEditable = song?.ownerId === userId && song.deletedAt === null;
   return isEditable ? { draft: buildExistingSongDraft(song), origin: 'created' } : null;
 }

@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import { useDeferredValue, type ReactElement } from 'react';
+import { useFormState, type FieldErrors } from 'react-hook-form';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { FormHeader } from '../../ui/FormHeader.tsx';
+import { useGoBack } from '../../ui/use-go-back.ts';
+import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard.ts';
+import type { OpenedDraft } from './open-draft.ts';
+import type { EditedSong, SongForm, SongFormValues } from './song-form.ts';
+import { useIsSongDeleted } from './use-is-song-deleted.ts';
+import { useSaveSong } from './use-save-song.ts';
+
+interface EditorHeaderProps {
+  form: SongForm;
+  openedDraft: OpenedDraft;
+  /** Called before the editor closes, after a save or a confirmed discard. */
+  onClose: () => void;
+  onInvalid: (errors: FieldErrors<SongFormValues>) => void;
+}
+
+/** Saves, cancels and guards unsaved changes. It subscribes to the state of `form`, so that the editor need not. */
+export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHeaderProps): ReactElement {
+  const { draft, origin } = openedDraft;
+  const router = useRouter();
+  const translate = useTranslate();
+  const goBack = useGoBack(draft.base ? `/songs/${draft.songId}` : '/');
+  const isSongDeleted = useIsSongDeleted(draft);
+  const saveSong = useSaveSong(draft);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  // Enabling the guard renders the navigators, which would delay the first keystroke.
+  const hasUnsavedChanges = useDeferredValue(isDirty) || origin !== 'created';
+  const allowNavigation = useUnsavedChangesGuard(hasUnsavedChanges, onClose);
+
+  async function saveAndClose(editedSong: EditedSong): Promise<void> {
+    const songId = await saveSong(editedSong);
+    if (songId === undefined) return;
+    onClose();
+    allowNavigation();
+    if (draft.base) router.dismissTo(`/songs/${songId}`);
+    else router.replace(`/songs/${songId}`);
+  }
+
+  return (
+    <FormHeader
+      title={translate(draft.base ? 'editor.editSong' : 'editor.newSong')}
+      saveLabel={isSongDeleted ? translate('editor.saveAsNew') : undefined}
+      isSaving={isSubmitting}
+      onCancel={goBack}
+      onSave={form.handleSubmit(saveAndClose, onInvalid)}
+    />
+  );
+}
