@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { API_PATHS, EMPTY_SONG_FIELDS } from '@setlist/protocol';
+import { failDatabaseStatements } from '../support/database-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
 
@@ -131,4 +132,14 @@ defineScreenshots('pickers', {}, async ({ page, device, account, translate, capt
   await tapButton(translate('library.picker.empty.showLibrary'));
   await page.getByRole('checkbox', { name: 'Borrowed Suit' }).tap();
   await captureScreen('song-picker');
+});
+
+defineScreenshots('storage faults', {}, async ({ page, tapButton, waitForMessage, captureScreen }) => {
+  await page.getByText('Amanhecer no Cais').waitFor();
+  await failDatabaseStatements(page, 'disk I/O error');
+  await page.getByRole('searchbox').fill('night');
+  await waitForMessage('common.retry');
+  await captureScreen('read-error');
+  await tapButton('library.filter.key');
+  await captureScreen('filter-error');
 });

@@ -1,3 +1,4 @@
+import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
 import { longPressElement } from '../support/gestures.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
@@ -70,4 +71,19 @@ defineScreenshots('sharing', { user: 'new' }, async (scenario) => {
   await captureScreen('session-removed-song');
   await tapButton('session.removed.cleanUp');
   await captureScreen('session-cleaned-up');
+});
+
+defineScreenshots('storage faults', {}, async (scenario) => {
+  const { page, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
+  await tapTab('common.tab.bands');
+  await waitForMessage('common.songCount', { count: 16 });
+  await page.getByRole('button', { name: /^North/ }).tap();
+  await waitForMessage('repertoire.rehearsal');
+
+  await failDatabaseStatements(page, 'disk I/O error');
+  await tapRow('repertoire.title');
+  await captureScreen('error');
+  await blockDatabaseStatements(page);
+  await tapButton('common.retry');
+  await captureScreen('loading');
 });

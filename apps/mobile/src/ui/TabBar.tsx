@@ -1,11 +1,45 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { BottomTabBarProps, BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Text } from './Text.tsx';
 import { createThemedStyles, useTheme } from './theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, READABLE_WIDTH } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
+
+interface TabProps extends Pick<BottomTabNavigationOptions, 'title' | 'tabBarIcon'> {
+  routeKey: string;
+  isSelected: boolean;
+  onPress: (routeKey: string, isSelected: boolean) => void;
+}
+
+/** Memoized, because every navigation renders the tab bar, even while another screen covers it. */
+const Tab = memo(function Tab({ routeKey, title, tabBarIcon, isSelected, onPress }: TabProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={title}
+      aria-selected={isSelected}
+      onPress={() => onPress(routeKey, isSelected)}
+      style={styles.tab}
+    >
+      {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 24 })}
+      <Text
+        preset="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={[styles.label, isSelected && styles.selectedLabel]}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** The `tabBar` of expo-router's `Tabs`. It reads the `title` and `tabBarIcon` options of each screen. */
 export function TabBar({
@@ -16,12 +50,10 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-
-  function pressTab(routeKey: string, isSelected: boolean): void {
+  const pressTab = useLatestCallback((routeKey: string, isSelected: boolean) => {
     const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     if (!isSelected && !event.defaultPrevented) navigateToTab(routeKey);
-  }
+  });
 
   return (
     <View
@@ -31,32 +63,16 @@ export function TabBar({
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'textMuted';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-label={title}
-              aria-selected={isSelected}
-              onPress={() => pressTab(route.key, isSelected)}
-              style={styles.tab}
-            >
-              {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 24 })}
-              <Text
-                preset="caption"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-                style={[styles.label, isSelected && styles.selectedLabel]}
-              >
-                {title}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key }, index) => (
+          <Tab
+            key={key}
+            routeKey={key}
+            title={descriptors[key]?.options.title}
+            tabBarIcon={descriptors[key]?.options.tabBarIcon}
+            isSelected={index === state.index}
+            onPress={pressTab}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,7 +1,14 @@
-import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { useAccount } from './account-context.ts';
+import type { Account } from './account.ts';
 
 export interface DatabaseQuery<Data> {
   /** Identifies the query and all of its arguments. */
@@ -18,15 +25,26 @@ export interface DatabaseQuery<Data> {
   isDiscardedWhenUnused?: boolean;
 }
 
-/** Returns the result of `query`, and renders again whenever it changes. */
-export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
-  const { database, userId } = useAccount();
-  return useQuery({
+function buildQueryOptions<Data>(
+  { database, userId }: Account,
+  query: DatabaseQuery<Data>,
+): UseQueryOptions<Data> {
+  return {
     queryKey: query.key,
     queryFn: () => database.read((executor) => query.read(executor, userId)),
     meta: { tableNames: query.tables.map(getTableName) },
     placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
     enabled: !query.isPaused,
     ...(query.isDiscardedWhenUnused && { gcTime: 0 }),
-  });
+  };
+}
+
+/** Returns the result of `query`, and renders again whenever it changes. */
+export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
+  return useQuery(buildQueryOptions(useAccount(), query));
+}
+
+/** Returns the result of `query`, and caches it for `useDatabaseQuery`. */
+export function fetchDatabaseQuery<Data>(account: Account, query: DatabaseQuery<Data>): Promise<Data> {
+  return account.queryClient.query(buildQueryOptions(account, query));
 }

@@ -8,6 +8,7 @@ import {
   buildSong,
   buildSongItem,
 } from '../../../test/builders.ts';
+import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { createFakeServices } from '../../../test/fake-services.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
@@ -157,6 +158,17 @@ describe('deleting a song', () => {
     await app.pressButton('Delete');
     return { ...app, dialog: within(await screen.findByLabelText('Delete “Rain Road”?')) };
   }
+
+  test('a failed read is reported', async () => {
+    const { user, pressButton } = await renderLibrary();
+    await user.longPress(screen.getByText('Rain Road'));
+    const databaseFault = failDatabaseStatements();
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Could not save. Try again.')).toBeOnTheScreen();
+    databaseFault.mockRestore();
+  });
 
   test('cancelling keeps the song', async () => {
     const { pressButton } = await openConfirmation();

@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { ErrorState } from '../../ui/ErrorState.tsx';
@@ -34,6 +34,7 @@ export function PagedList<Row extends { id: string }>({
 }: PagedListProps<Row>): ReactElement {
   const { keyHash, rows, isError, loadMore, retry } = pagedRows;
   const listRef = useRef<FlashListRef<Row>>(null);
+  const footer = useMemo(() => <View style={{ height: bottomPadding }} />, [bottomPadding]);
 
   useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: true }) }));
   useEffect(() => {
@@ -49,7 +50,7 @@ export function PagedList<Row extends { id: string }>({
       data={rows}
       keyExtractor={getRowId}
       renderItem={renderItem}
-      ListFooterComponent={<View style={{ height: bottomPadding }} />}
+      ListFooterComponent={footer}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
     />

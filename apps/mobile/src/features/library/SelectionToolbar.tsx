@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useBackButton } from '../../ui/use-back-button.ts';
 import { SONG_ACTIONS, type SongActionName } from './use-song-actions.ts';
 
 const TOOLBAR_HEIGHT = 60;
@@ -14,12 +16,15 @@ const TOOLBAR_HEIGHT = 60;
 interface SelectionToolbarProps {
   isDisabled: boolean;
   onAction: (name: SongActionName) => void;
+  /** Called for Android's back button. */
+  onClose: () => void;
 }
 
 /** Overlaps the end of the list before it by half of its height, so that no row shows under it. */
-export function SelectionToolbar({ isDisabled, onAction }: SelectionToolbarProps): ReactElement {
+export function SelectionToolbar({ isDisabled, onAction, onClose }: SelectionToolbarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
+  useBackButton(useIsFocused(), onClose);
   return (
     <View style={styles.toolbar}>
       {SONG_ACTIONS.map(({ name, icon, labelKey, shortLabelKey }) => {

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { FilterChips, type SongFilters } from './FilterChips.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { NoSongsFound } from './NoSongsFound.tsx';
@@ -41,18 +42,19 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
   const { selectedIds } = selectMode;
   const hasFilters = Boolean(filters.originalKey ?? filters.tag);
 
-  /** Also selects the matching songs that the list has not loaded. */
-  async function selectAllSongs(): Promise<void> {
+  // Also selects the matching songs that the list has not loaded.
+  const selectAllSongs = useDatabaseAction(async () => {
     const songs = await database.read((executor) =>
       listSongs(executor, userId, listOptions, LIMITS.songsPerUser),
     );
     selectMode.replaceSelection([...selectedIds, ...songs.map((song) => song.id)]);
-  }
+  }, undefined);
 
   const toolbar = selectMode.isActive && (
     <SelectionToolbar
       isDisabled={selectedIds.size === 0}
       onAction={(name) => selectionActions.startAction(name, [...selectedIds])}
+      onClose={selectMode.stopSelecting}
     />
   );
   const emptyState = (

@@ -1,12 +1,12 @@
 import { router, useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useOpenSong } from '../sheet/use-open-song.ts';
 import { PagedList, type PagedListHandle } from './PagedList.tsx';
 import type { SongSummary } from './song-list-queries.ts';
 import { SongActionSheets } from './SongActionSheets.tsx';
@@ -14,11 +14,6 @@ import { SongListRow } from './SongListRow.tsx';
 import type { PagedRows } from './use-paged-query.ts';
 import type { SelectMode } from './use-select-mode.ts';
 import { SONG_ACTIONS, useSongActions } from './use-song-actions.ts';
-
-function openSong(song: SongSummary): void {
-  Keyboard.dismiss();
-  router.navigate(`/songs/${song.id}`);
-}
 
 interface SongListProps {
   songList: PagedRows<SongSummary>;
@@ -30,17 +25,21 @@ interface SongListProps {
 /** A list of the user's own songs, each with its menu. */
 export function SongList({ songList, emptyState, hidesArtist, selectMode }: SongListProps): ReactElement {
   const translate = useTranslate();
+  const openSong = useOpenSong();
   const songActions = useSongActions();
   const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
   const listRef = useRef<PagedListHandle>(null);
   useScrollToTop(listRef);
 
-  function renderSong({ item: song }: { item: SongSummary }): ReactElement {
-    const rowProps = selectMode?.isActive
-      ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
-      : { onPress: openSong, onMenuPress: setMenuSong };
-    return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
-  }
+  const renderSong = useCallback(
+    ({ item: song }: { item: SongSummary }): ReactElement => {
+      const rowProps = selectMode?.isActive
+        ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
+        : { onPress: openSong, onMenuPress: setMenuSong };
+      return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
+    },
+    [hidesArtist, openSong, selectMode],
+  );
 
   function listMenuActions(songId: string): MenuAction[] {
     const editAction = {

@@ -3,6 +3,7 @@ import { useServices } from '../../services/services-context.tsx';
 import { showErrorToast, showToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { readSong } from './library-queries.ts';
 import { planSongCopies } from './song-creation.ts';
 
@@ -16,7 +17,7 @@ export function useCopySong(): (songId: string) => Promise<string | null> {
   const commitMutations = useCommitMutations();
   const translate = useTranslate();
 
-  return async (songId) => {
+  async function copySong(songId: string): Promise<string | null> {
     const song = await database.read((executor) => readSong(executor, songId));
     if (!song || song.isErased) {
       showErrorToast(translate('common.error.accessLost'));
@@ -29,5 +30,7 @@ export function useCopySong(): (songId: string) => Promise<string | null> {
     if (!(await commitMutations(...mutations))) return null;
     showToast(translate('library.copy.done'));
     return copyId;
-  };
+  }
+
+  return useDatabaseAction(copySong, null);
 }

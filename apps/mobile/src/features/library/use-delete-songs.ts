@@ -5,6 +5,7 @@ import { showUndoToast } from '../../ui/toast.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { countBandUses, readFirstTitle } from './library-queries.ts';
 
@@ -31,7 +32,7 @@ export function useDeleteSongs(): (songIds: readonly string[]) => Promise<boolea
     return sentences.filter(Boolean).join('\n\n');
   }
 
-  return async (songIds) => {
+  async function deleteSongs(songIds: readonly string[]): Promise<boolean> {
     const title = await database.read((executor) => readFirstTitle(executor, songIds));
     const values = { count: songIds.length, title };
     const isConfirmed = await confirmAction({
@@ -47,5 +48,7 @@ export function useDeleteSongs(): (songIds: readonly string[]) => Promise<boolea
     if (!(await commitForEachSong('deleteSong'))) return false;
     showUndoToast(translate('library.delete.done', values), () => void commitForEachSong('restoreSong'));
     return true;
-  };
+  }
+
+  return useDatabaseAction(deleteSongs, false);
 }

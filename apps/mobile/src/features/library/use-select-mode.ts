@@ -1,7 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { useBackButton } from '../../ui/use-back-button.ts';
 import { useSongSelection, type SongSelection } from './use-song-selection.ts';
 
 export interface SelectMode extends SongSelection {
@@ -10,12 +8,10 @@ export interface SelectMode extends SongSelection {
   stopSelecting: () => void;
 }
 
-/** The Library's Select mode. Android's back button ends it. */
+/** The Library's Select mode. */
 export function useSelectMode(): SelectMode {
   const selection = useSongSelection();
   const [isActive, setIsActive] = useState(false);
-
-  useBackButton(useIsFocused() && isActive, () => setIsActive(false));
 
   return useMemo(
     () => ({

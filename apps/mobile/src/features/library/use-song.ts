@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { songs, type SongRow } from '../../database/view-tables.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useDatabaseQuery, type DatabaseQuery } from '../account/use-database-query.ts';
 import { readSong } from './library-queries.ts';
+
+export function buildSongQuery(songId: string): DatabaseQuery<SongRow | null> {
+  return { key: ['song', songId], tables: [songs], read: (executor) => readSong(executor, songId) };
+}
 
 /** Returns the song `songId`, even a deleted one, or null when it is not on this phone. */
 export function useSong(songId: string): UseQueryResult<SongRow | null> {
-  return useDatabaseQuery({
-    key: ['song', songId],
-    tables: [songs],
-    read: (executor) => readSong(executor, songId),
-  });
+  return useDatabaseQuery(buildSongQuery(songId));
 }

@@ -1,8 +1,9 @@
 import type { Band } from '@setlist/protocol';
 import type { FlashListRef } from '@shopify/flash-list';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -39,22 +40,36 @@ function getEntryId(entry: EntrySummary): string {
   return entry.id;
 }
 
-interface VotingRowProps {
+interface RemoveButtonProps {
+  band: Band;
   entry: EntrySummary;
-  onVote: () => void;
-  onOpenMenu: (entry: EntrySummary) => void;
+  onPress: () => void;
 }
 
-/** Memoized, because each touch on the list renders the screen again. */
-const VotingRow = memo(function VotingRow({ entry, onVote, onOpenMenu }: VotingRowProps): ReactElement {
+function RemoveButton({ band, entry, onPress }: RemoveButtonProps): ReactElement {
+  const translate = useTranslate();
+  const { userId } = useAccount();
+  if (entry.isSongRemoved) {
+    return (
+      <Button
+        variant="text"
+        size="compact"
+        label={translate('repertoire.removedSong.cleanUp')}
+        onPress={onPress}
+      />
+    );
+  }
   return (
-    <EntryRow
-      entry={entry}
-      control={<VoteControl entry={entry} onVote={onVote} />}
-      onOpenMenu={() => onOpenMenu(entry)}
+    <IconButton
+      variant="muted"
+      icon={CircleMinus}
+      color="danger"
+      label={translate('repertoire.remove.song', { title: entry.title })}
+      isDisabled={!canRemoveEntry(entry, band, userId)}
+      onPress={onPress}
     />
   );
-});
+}
 
 export function EntryList({
   band,
@@ -68,7 +83,6 @@ export function EntryList({
   onInteraction,
 }: EntryListProps): ReactElement {
   const translate = useTranslate();
-  const { userId } = useAccount();
   const listRef = useRef<FlashListRef<EntrySummary>>(null);
   const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
   const shownEntries = useEntrySearch(band.id, entries, searchText);
@@ -78,37 +92,21 @@ export function EntryList({
     listRef.current?.scrollToTop({ animated: false });
   }, [searchText, sort]);
 
-  function renderRemoveButton(entry: EntrySummary): ReactElement {
-    if (entry.isSongRemoved) {
-      return (
-        <Button
-          variant="text"
-          size="compact"
-          label={translate('repertoire.removedSong.cleanUp')}
-          onPress={() => actions.deleteEntries([entry])}
-        />
-      );
-    }
-    return (
-      <IconButton
-        variant="muted"
-        icon={CircleMinus}
-        color="danger"
-        label={translate('repertoire.remove.song', { title: entry.title })}
-        isDisabled={!canRemoveEntry(entry, band, userId)}
-        onPress={() => actions.removeEntry(entry)}
-      />
-    );
-  }
-
-  function renderEntry({ item: entry }: { item: EntrySummary }): ReactElement {
-    if (entry.isSongRemoved || isRemoving) {
-      return (
-        <EntryRow entry={entry} control={renderRemoveButton(entry)} onOpenMenu={() => setMenuEntry(entry)} />
-      );
-    }
-    return <VotingRow entry={entry} onVote={onInteraction} onOpenMenu={setMenuEntry} />;
-  }
+  const removeEntry = useLatestCallback((entry: EntrySummary) =>
+    entry.isSongRemoved ? actions.deleteEntries([entry]) : actions.removeEntry(entry),
+  );
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: EntrySummary }): ReactElement => {
+      const control =
+        entry.isSongRemoved || isRemoving ? (
+          <RemoveButton band={band} entry={entry} onPress={() => removeEntry(entry)} />
+        ) : (
+          <VoteControl entry={entry} onVote={onInteraction} />
+        );
+      return <EntryRow entry={entry} control={control} onOpenMenu={() => setMenuEntry(entry)} />;
+    },
+    [band, isRemoving, onInteraction, removeEntry],
+  );
 
   if (shownEntries.length === 0) return <NoSongsFound searchText={searchText} />;
   const cleanUpButton = (

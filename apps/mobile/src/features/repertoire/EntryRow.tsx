@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { useOpenSong } from '../sheet/use-open-song.ts';
 import type { EntrySummary } from './repertoire-queries.ts';
 
 interface EntryRowProps {
@@ -14,6 +14,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, control, onOpenMenu }: EntryRowProps): ReactElement {
   const translate = useTranslate();
+  const openSong = useOpenSong();
   if (entry.isSongRemoved) {
     return (
       <ListRow
@@ -31,7 +32,7 @@ export function EntryRow({ entry, control, onOpenMenu }: EntryRowProps): ReactEl
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}
-      onPress={() => router.navigate(`/songs/${entry.songId}`)}
+      onPress={() => openSong({ id: entry.songId })}
       onLongPress={onOpenMenu}
     />
   );

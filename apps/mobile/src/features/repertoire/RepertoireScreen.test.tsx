@@ -1,26 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { buildEntryDocumentId } from '@setlist/protocol';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  buildArtist,
-  buildBand,
-  buildEntry,
-  buildProfile,
-  buildSetlist,
-  buildSong,
-  buildSongItem,
-  OTHER_USER_ID,
-} from '../../../test/builders.ts';
+import { buildEntry } from '../../../test/builders.ts';
 import { renderApp } from '../../../test/render-app.tsx';
-import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
-import type { DocumentsByKind } from '../../../test/synced-device.ts';
+import { autumn, band, blue, renderBand, unsharedSong } from '../../../test/render-band.ts';
 import { FREEZE_TIMEOUT_MS } from './use-repertoire.ts';
 
-const band = buildBand({ ownerId: OTHER_USER_ID });
-const artist = buildArtist({ ownerId: OTHER_USER_ID });
-const autumn = buildSong({ title: 'Autumn' });
-const blue = buildSong({ title: 'Blue', ownerId: OTHER_USER_ID, artistId: artist.id });
-const unsharedSong = buildSong({ title: 'Anchor' });
 const REPERTOIRE_URL = `/bands/${band.id}/repertoire`;
 
 function findButton(name: string | RegExp) {
@@ -40,19 +24,6 @@ function expectRows(...expectedRows: string[]) {
       .sort((first, second) => getRowIndex(first) - getRowIndex(second))
       .map(({ props }) => props['aria-label']);
     expect(labels).toEqual(expectedRows.map((row) => `Score of ${row}`));
-  });
-}
-
-function renderBand(initialUrl: string, documents: DocumentsByKind = {}) {
-  return renderSignedInApp({
-    initialUrl,
-    documents: {
-      band: [band],
-      artist: [artist],
-      song: [autumn, blue, unsharedSong],
-      repertoireEntry: [buildEntry(band, autumn), buildEntry(band, blue)],
-      ...documents,
-    },
   });
 }
 
@@ -222,61 +193,5 @@ describe('entries', () => {
     await waitFor(() =>
       expect(server.listContents('repertoireEntry')).toMatchObject([{ songId: autumn.id }]),
     );
-  });
-});
-
-describe('from the song sheet', () => {
-  async function stopSharing(songId: string, bandName: string, documents: DocumentsByKind) {
-    const { user, server } = await renderBand(`/songs/${songId}`, documents);
-    await user.press(await findButton('More options'));
-    await user.press(await findButton('Who can read it'));
-    await user.press(await findButton(`Stop sharing with ${bandName}`));
-    await user.press(await findButton('Stop sharing'));
-    await screen.findByText('Only you');
-    return server;
-  }
-
-  test('adding a song twice says "Already in repertoire" and sends nothing', async () => {
-    const { user, server } = await renderBand(`/songs/${autumn.id}`);
-
-    await user.press(await findButton('Add to band repertoire'));
-    await user.press(await findButton(/North/));
-
-    expect(await screen.findByRole('status', { name: 'Already in repertoire' })).toBeOnTheScreen();
-    expect(server.receivedMutations).toEqual([]);
-  });
-
-  test('a song is added to a band that is created for it', async () => {
-    const { user, server } = await renderBand(`/songs/${unsharedSong.id}`);
-
-    await user.press(await findButton('Add to band repertoire'));
-    await user.press(await findButton('New band'));
-    await user.paste(screen.getByLabelText('Band name'), 'West');
-    await user.press(await findButton('Create'));
-
-    await screen.findByText('Added to West');
-    expect(server.receivedMutations).toMatchObject([
-      { name: 'createBand' },
-      { name: 'addRepertoireEntry', songId: unsharedSong.id },
-    ]);
-  });
-
-  test("Stop sharing removes the song from the band's repertoire and setlists", async () => {
-    const setlist = buildSetlist({ bandId: band.id, items: [buildSongItem(autumn)] });
-
-    const server = await stopSharing(autumn.id, 'North', { setlist: [setlist] });
-
-    expect(server.listContents('repertoireEntry')).toMatchObject([{ songId: blue.id }]);
-    expect(server.listContents('setlist')[0].items).toEqual([]);
-  });
-
-  test('Stop sharing works for a band that the user left', async () => {
-    const share = { bandId: randomUUID(), bandName: 'South', songIds: [unsharedSong.id] };
-
-    const server = await stopSharing(unsharedSong.id, 'South', {
-      profile: [buildProfile({ formerBandShares: [share] })],
-    });
-
-    expect(server.receivedMutations).toMatchObject([{ name: 'unshareSong', bandId: share.bandId }]);
   });
 });

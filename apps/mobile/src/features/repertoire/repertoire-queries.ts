@@ -3,6 +3,7 @@ import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { isInList, prepareSelect } from '../../sync/prepared-statements.ts';
 import { buildMatchQueries, matchesNames, matchesSearchText } from '../library/song-search.ts';
 import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
 
@@ -54,13 +55,14 @@ export async function listEntries(
     .orderBy(...getRepertoireOrder(sort));
 }
 
+/** Prepared, because each vote runs it for every row on screen. */
+const selectVotes = prepareSelect((executor) =>
+  executor.select(VOTE_COLUMNS).from(repertoireVotes).where(isInList(repertoireVotes.entryId)),
+);
+
 /** Returns null when the entry no longer exists. */
 export async function readEntryVotes(executor: Executor, entryId: string): Promise<EntryVotes | null> {
-  const votes = await executor
-    .select(VOTE_COLUMNS)
-    .from(repertoireVotes)
-    .where(eq(repertoireVotes.entryId, entryId))
-    .get();
+  const [votes] = await selectVotes(executor, [entryId]);
   return votes ?? null;
 }
 

@@ -4,6 +4,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { showToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { planAddition } from './sharing-queries.ts';
 
 type AddToRepertoire = (band: Pick<Band, 'id' | 'name'>, songIds: readonly string[]) => Promise<boolean>;
@@ -14,7 +15,7 @@ export function useAddToRepertoire(): AddToRepertoire {
   const { database, userId } = useAccount();
   const commitMutations = useCommitMutations();
 
-  return async ({ id: bandId, name }, songIds) => {
+  const addToRepertoire: AddToRepertoire = async ({ id: bandId, name }, songIds) => {
     const plan = await database.read((executor) => planAddition(executor, userId, bandId, songIds));
     if (plan.refusal) {
       showToast(translate(`repertoire.add.${plan.refusal}`, { limit: LIMITS.entriesPerRepertoire }));
@@ -26,4 +27,6 @@ export function useAddToRepertoire(): AddToRepertoire {
     if (isSaved) showToast(translate('repertoire.add.done', { name, count: plan.songIds.length }));
     return isSaved;
   };
+
+  return useDatabaseAction(addToRepertoire, false);
 }

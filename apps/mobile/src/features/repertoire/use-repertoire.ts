@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 import { useAccount } from '../account/account-context.ts';
@@ -38,6 +39,7 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
   const isFocused = useIsFocused();
   const [frozenOrder, setFrozenOrder] = useState<FrozenOrder>();
   const [hasUnsortedVotes, setHasUnsortedVotes] = useState(false);
+  const updateTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const {
     data: sortedEntries,
     isError,
@@ -55,16 +57,19 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
     setFrozenOrder({ entries: retainRowIndexes(frozenOrder.entries, sortedEntries), sortedEntries });
   }
 
-  const freezeOrder = useCallback(() => {
-    // Always a new object, which restarts the timeout below.
-    if (sortedEntries) setFrozenOrder((order) => ({ entries: sortedEntries, sortedEntries, ...order }));
-  }, [sortedEntries]);
-
   const updateOrder = useCallback(() => {
     setFrozenOrder(undefined);
     setHasUnsortedVotes(false);
     void refetch();
   }, [refetch]);
+
+  const freezeOrder = useLatestCallback(() => {
+    if (!sortedEntries) return;
+    // Only the first call of a freeze renders. A later one restarts the timeout.
+    setFrozenOrder((order) => order ?? { entries: sortedEntries, sortedEntries });
+    clearTimeout(updateTimeoutRef.current);
+    updateTimeoutRef.current = setTimeout(updateOrder, FREEZE_TIMEOUT_MS);
+  });
 
   useEffect(() => {
     if (!isSortedByVotes(sort)) return undefined;
@@ -75,8 +80,8 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
 
   useEffect(() => {
     if (!isFocused || !(frozenOrder || hasUnsortedVotes)) return undefined;
-    const timeoutId = setTimeout(updateOrder, frozenOrder ? FREEZE_TIMEOUT_MS : SORT_DELAY_MS);
-    return () => clearTimeout(timeoutId);
+    updateTimeoutRef.current = setTimeout(updateOrder, frozenOrder ? FREEZE_TIMEOUT_MS : SORT_DELAY_MS);
+    return () => clearTimeout(updateTimeoutRef.current);
   }, [frozenOrder, hasUnsortedVotes, isFocused, updateOrder]);
 
   return {

@@ -2,7 +2,7 @@ import { buildChanges } from '@setlist/protocol';
 
 import { songNotes } from '../../database/view-tables.ts';
 import { useAccount } from '../account/account-context.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useDatabaseQuery, type DatabaseQuery } from '../account/use-database-query.ts';
 import { readSongNote } from './song-note-queries.ts';
 
 export interface SongNoteState {
@@ -13,14 +13,18 @@ export interface SongNoteState {
   saveText: (text: string, baseText?: string) => Promise<void>;
 }
 
-/** Reads and writes the user's private note on `songId`. */
-export function useSongNote(songId: string): SongNoteState {
-  const { sync } = useAccount();
-  const { data: storedText = '', isPending } = useDatabaseQuery({
+export function buildSongNoteQuery(songId: string): DatabaseQuery<string> {
+  return {
     key: ['songNote', songId],
     tables: [songNotes],
     read: (executor) => readSongNote(executor, songId),
-  });
+  };
+}
+
+/** Reads and writes the user's private note on `songId`. */
+export function useSongNote(songId: string): SongNoteState {
+  const { sync } = useAccount();
+  const { data: storedText = '', isPending } = useDatabaseQuery(buildSongNoteQuery(songId));
 
   async function saveText(text: string, baseText = storedText): Promise<void> {
     if (text === baseText) return;
