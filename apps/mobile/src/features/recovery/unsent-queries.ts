@@ -82,6 +82,17 @@ export async function listRejectedEdits(executor: Executor): Promise<RejectedEdi
   return rows.map(({ edit, artistId }) => ({ ...edit, fields: { ...edit.fields, artistId } }));
 }
 
+/** Returns why the server rejected the latest kept edit of `songId`, or null when it has none. */
+export async function readSongRejection(executor: Executor, songId: string): Promise<RejectionCode | null> {
+  const edit = await executor
+    .select({ rejection: rejectedSongEdits.rejection })
+    .from(rejectedSongEdits)
+    .where(eq(rejectedSongEdits.songId, songId))
+    .orderBy(desc(rejectedSongEdits.editedAt))
+    .get();
+  return edit?.rejection ?? null;
+}
+
 export async function deleteRejectedEdit(executor: Executor, mutationId: string): Promise<void> {
   await executor.delete(rejectedSongEdits).where(eq(rejectedSongEdits.mutationId, mutationId));
 }

@@ -6,6 +6,7 @@ import { buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
+import { fillField, pressButton } from '../../../test/user-actions.ts';
 
 async function renderSongSheet(overrides: Partial<Song> = {}) {
   const song = buildSong(overrides);
@@ -153,6 +154,20 @@ test('a song that stops being shared while it is open says so', async () => {
   await act(async () => server.removeDocument(buildDocumentId('song', song.id)));
 
   expect(await screen.findByRole('heading', { name: 'You no longer have access' })).toBeOnTheScreen();
+});
+
+test('a new song that the server rejects says why', async () => {
+  const { server } = await renderSignedInApp({ initialUrl: '/songs/new' });
+  server.getRejection = () => 'limitExceeded';
+  await fillField('Title', 'Rain Road');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(
+      'Your library is full. Delete a song to make room. Your text is kept on this phone.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('deleting a song returns to the Library', async () => {

@@ -15,7 +15,7 @@ export function SongSheetScreen(): ReactElement {
   const { data: song, isError, refetch } = useSong(songId);
 
   if (song === undefined) return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
-  if (song === null) return <SongMissingScreen />;
+  if (song === null) return <SongMissingScreen songId={songId} />;
   if (song.deletedAt !== null) return <SongRemovedScreen song={song} />;
   return <SongSheet key={song.id} song={song} />;
 }

@@ -1,9 +1,11 @@
-import { LIMITS } from '@setlist/protocol';
+import { LIMITS, type RejectionCode } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
+import { rejectedSongEdits } from '../../database/sync-tables.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { AccessLostState } from '../../ui/AccessLostState.tsx';
@@ -14,8 +16,10 @@ import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { FirstSyncState } from '../library/FirstSyncState.tsx';
+import { readSongRejection } from '../recovery/unsent-queries.ts';
 
 // What the song sheet and the editor show instead of a song.
 
@@ -47,25 +51,51 @@ export function SongErrorScreen({ onRetry }: { onRetry: () => void }): ReactElem
   );
 }
 
-/** For a song that is not on this phone. Before the first sync ends, it may still arrive. */
-export function SongMissingScreen(): ReactElement {
+function SongRejectedState({ rejection }: { rejection: RejectionCode }): ReactElement {
+  const router = useRouter();
   const translate = useTranslate();
-  if (!useHasCompletedFirstSync()) {
-    return (
-      <StateScreen>
-        <FirstSyncState />
-      </StateScreen>
-    );
-  }
   return (
-    <StateScreen>
+    <EmptyState
+      icon={CloudOff}
+      tone="danger"
+      title={translate('sheet.rejected.title')}
+      message={translate('sheet.rejected.message', {
+        reason: translate(`recovery.rejected.reason.${rejection}`),
+      })}
+    >
+      <Button
+        label={translate('recovery.rejected.review')}
+        onPress={() => router.replace('/settings/unsent-edits')}
+      />
+      <LibraryButton />
+    </EmptyState>
+  );
+}
+
+/** For a song that is not on this phone: the server rejected it, it has yet to arrive, or it is no longer shared. */
+export function SongMissingScreen({ songId }: { songId: string }): ReactElement {
+  const translate = useTranslate();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
+  const { data: rejection, isPending } = useDatabaseQuery({
+    key: ['songRejection', songId],
+    tables: [rejectedSongEdits],
+    read: (executor) => readSongRejection(executor, songId),
+  });
+
+  function renderState(): ReactElement {
+    if (isPending) return <LoadingState />;
+    if (rejection) return <SongRejectedState rejection={rejection} />;
+    if (!hasCompletedFirstSync) return <FirstSyncState />;
+    return (
       <AccessLostState
         message={translate('sheet.accessLost.message')}
         exitLabel={translate('sheet.goToLibrary')}
         exitHref="/"
       />
-    </StateScreen>
-  );
+    );
+  }
+
+  return <StateScreen>{renderState()}</StateScreen>;
 }
 
 export function SongRemovedScreen({ song }: { song: SongRow }): ReactElement {

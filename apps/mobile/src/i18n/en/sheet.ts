@@ -69,6 +69,8 @@ export const sheetMessages = {
   'sheet.removed.message': 'It was deleted from its owner’s library.',
   'sheet.removed.ownMessage': 'You deleted “{title}”. A deleted song can be restored for {dayCount} days.',
   'sheet.removed.restore': 'Restore song',
+  'sheet.rejected.title': 'This song was not saved',
+  'sheet.rejected.message': '{reason} Your text is kept on this phone.',
   'sheet.accessLost.message':
     'This song is not shared with any of your bands. Ask its owner to share it again.',
   'sheet.goToLibrary': 'Go to Library',

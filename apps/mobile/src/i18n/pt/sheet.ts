@@ -72,6 +72,8 @@ export const sheetMessages: typeof englishMessages = {
   'sheet.removed.ownMessage':
     'Você excluiu “{title}”. Uma música excluída pode ser restaurada por {dayCount} dias.',
   'sheet.removed.restore': 'Restaurar música',
+  'sheet.rejected.title': 'Esta música não foi salva',
+  'sheet.rejected.message': '{reason} Seu texto está guardado neste celular.',
   'sheet.accessLost.message':
     'Esta música não está em nenhuma das suas bandas. Peça para compartilharem de novo.',
   'sheet.goToLibrary': 'Ir para a Biblioteca',
