@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.tsx';
 import { SPACING } from './tokens.ts';
 
+/** A longer title is set smaller, so that more of it fits its three lines. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface ScreenTitleProps {
   title: string;
   overline?: string;
@@ -19,7 +22,11 @@ export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): Re
           {overline}
         </Text>
       ) : null}
-      <Text role="heading" preset="largeTitle" numberOfLines={3}>
+      <Text
+        role="heading"
+        preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        numberOfLines={3}
+      >
         {title}
       </Text>
       {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}

@@ -16,7 +16,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" preset="overline" color="textMuted" style={styles.title}>
+      <Text role="heading" preset="overline" color="textMuted" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {detail ? (

@@ -76,6 +76,7 @@ export function ConfirmDialog({
                 label={translate('common.confirm.typeText', { text: requiredText })}
                 value={typedText}
                 onChangeText={setTypedText}
+                autoFocus
                 autoCapitalize="none"
                 autoCorrect={false}
                 containerStyle={styles.field}
@@ -114,6 +115,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 380,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,

@@ -13,8 +13,8 @@ import { Text } from '../Text.tsx';
 import { DARK_THEME, ThemeContext } from '../theme.ts';
 import { DARK_COLORS, FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../tokens.ts';
 
-/** Clears a tab bar, a footer or the sheet toolbar. */
-const BOTTOM_BAR_CLEARANCE = 84;
+/** Clears a tab bar with its sync notice, a footer or the sheet toolbar. */
+const BOTTOM_BAR_CLEARANCE = 108;
 const TOAST_ANIMATION = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 export interface ToastProps {
