@@ -1,4 +1,11 @@
-import { emailSchema, foldText, normalizeCode, setlistFieldsSchema, songFieldsSchema } from './index.ts';
+import {
+  emailSchema,
+  foldText,
+  normalizeCode,
+  setlistFieldsSchema,
+  songFieldsSchema,
+  voteValueSchema,
+} from './index.ts';
 
 test.each(['javascript:alert(1)', 'file:///song.txt', 'https://', 'example.com'])(
   'the reference link %s is invalid',
@@ -13,6 +20,10 @@ test('a title of only whitespace and NUL is invalid', () => {
 
 test('a date that is not in the calendar is invalid', () => {
   expect(setlistFieldsSchema.shape.date.safeParse('2027-02-29').success).toBe(false);
+});
+
+test.each([-2, 0.5, 2])('the vote %d is invalid', (value) => {
+  expect(voteValueSchema.safeParse(value).success).toBe(false);
 });
 
 test('an email address is trimmed and in lower case', () => {
