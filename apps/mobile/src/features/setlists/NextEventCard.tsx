@@ -3,9 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -22,8 +23,6 @@ import type { SetlistSummary } from './setlist-queries.ts';
 import { getReadiness } from './setlist-readiness.ts';
 import { getSetlistHref } from './setlist-routes.ts';
 
-/** At 100% system text. With less room, the button wraps under the readiness. */
-const MIN_READINESS_WIDTH = 80;
 const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },
   empty: { icon: Music, color: 'textMuted' },
@@ -34,15 +33,15 @@ const READINESS_STYLES = {
 export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; today: string }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
   const { formatRelativeDay } = useFormatters();
   const { formatSummary } = useTimingFormatters();
   const { status, songCount } = getReadiness(setlist);
   const { icon, color } = READINESS_STYLES[status];
+  const openSetlist = (): void => router.navigate(getSetlistHref(setlist.id));
 
   return (
     <Card variant="accent" style={styles.card}>
-      <Touchable onPress={() => router.navigate(getSetlistHref(setlist.id))} style={styles.summary}>
+      <Touchable onPress={openSetlist} style={styles.summary}>
         <Text preset="overline" color="accent">
           {translate('setlists.next.overline', { day: formatRelativeDay(setlist.date ?? today, today) })}
         </Text>
@@ -58,20 +57,31 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
         </Text>
       </Touchable>
       <View style={styles.footer}>
-        <View style={[styles.readiness, { minWidth: MIN_READINESS_WIDTH * fontScale }]}>
+        <View style={styles.readiness}>
           <Icon icon={icon} size={18} color={color} />
           <Text preset="secondaryStrong" color={color} style={styles.readinessText}>
             {translate(`setlists.readiness.${status}`, { count: songCount })}
           </Text>
         </View>
-        <Button
-          size="compact"
-          icon={Play}
-          label={translate('setlists.next.start')}
-          accessibilityLabel={translate('setlists.next.startLabel', { name: setlist.name })}
-          isDisabled={setlist.playableCount === 0}
-          onPress={() => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }))}
-        />
+        {status === 'empty' ? (
+          <Button
+            size="compact"
+            icon={Plus}
+            label={translate('common.add')}
+            onPress={openSetlist}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            size="compact"
+            icon={Play}
+            label={translate('setlists.next.start')}
+            accessibilityLabel={translate('setlists.next.startLabel', { name: setlist.name })}
+            isDisabled={setlist.playableCount === 0}
+            onPress={() => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }))}
+            style={styles.button}
+          />
+        )}
       </View>
     </Card>
   );
@@ -87,7 +97,15 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     paddingBottom: SPACING.md,
   },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  readiness: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  readinessText: { flex: 1 },
+  // When both do not fit on one line, the button takes a line of its own.
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.md,
+  },
+  readiness: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  readinessText: { flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

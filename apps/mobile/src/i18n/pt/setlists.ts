@@ -92,7 +92,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.item.removed': 'Música removida',
   'setlists.item.removedDetail': 'Excluída ou sem acesso',
   'setlists.item.notDownloaded': 'Ainda não baixada',
-  'setlists.item.notDownloadedDetail': 'Chega na próxima sincronização',
+  'setlists.item.notDownloadedDetail': 'Chega ao sincronizar',
   'setlists.item.fromKey': 'De {key}, {shift}',
   'setlists.item.keyLabel': 'Tom de {title}: {key}',
   'setlists.item.noKey': 'não definido',
@@ -115,7 +115,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.remove.doneUntitled': 'Saiu do setlist',
   'setlists.remove.title': 'Remover “{title}”?',
   'setlists.remove.lastReference':
-    'A banda só tem esta música aqui. Se ela sair, só quem a compartilhou poderá adicioná-la de novo.',
+    'Este é o único lugar em que a banda usa esta música. Se ela sair, só quem a compartilhou poderá adicioná-la de novo.',
   'setlists.cleanUp.message':
     '{count, plural, =0 {# músicas foram excluídas ou não são mais compartilhadas.} one {# música foi excluída ou não é mais compartilhada.} other {# músicas foram excluídas ou não são mais compartilhadas.}}',
   'setlists.cleanUp.action': 'Limpar',
