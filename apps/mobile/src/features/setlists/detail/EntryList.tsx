@@ -1,21 +1,25 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View, type FlatList } from 'react-native';
+import Music from 'lucide-react-native/icons/music';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import ReorderableList, { useIsActive } from 'react-native-reorderable-list';
+import ReorderableList from 'react-native-reorderable-list';
+import useLatestCallback from 'use-latest-callback';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { SectionHeader } from '../../../ui/SectionHeader.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { createThemedStyles } from '../../../ui/theme.ts';
-import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
+import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
 import { listSongEntries, type SetlistDetail, type SetlistEntry } from '../setlist-entries.ts';
 import { useTimingFormatters } from '../setlist-labels.ts';
 import { getSetTiming, getTiming } from '../setlist-timing.ts';
 import { HeadingRow } from './HeadingRow.tsx';
+import { SetlistOverview } from './SetlistOverview.tsx';
 import { SongEntryRow } from './SongEntryRow.tsx';
 import { useDragReorder } from './use-drag-reorder.ts';
 import { useEntryActions } from './use-entry-actions.ts';
-import type { RowCallbacks } from './use-row-interactions.ts';
 
 /** By default the list makes the dragged row translucent. */
 const CELL_ANIMATIONS = { opacity: 1 };
@@ -27,33 +31,23 @@ function createPanGesture(): PanGesture {
   return gesture as unknown as PanGesture;
 }
 
-function RowFrame({ isBreak = false, children }: { isBreak?: boolean; children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const isDragged = useIsActive();
-  return (
-    <View style={[styles.row, isBreak && styles.breakRow, isDragged && styles.draggedRow]}>{children}</View>
-  );
-}
-
 interface EntryListProps {
   ref: Ref<FlatList<SetlistEntry>>;
   setlist: SetlistDetail;
-  header: ReactElement;
-  emptyState: ReactElement;
+  onAddSongsPress: () => void;
   onEntryPress: (entryId: string) => void;
   onKeyPress: (entryId: string) => void;
   onContentSizeChange: (width: number, height: number) => void;
 }
 
-export function EntryList({
+/** Memoized, so that opening one of the screen's sheets does not render the list. */
+export const EntryList = memo(function EntryList({
   setlist,
-  header,
-  emptyState,
+  onAddSongsPress,
   onEntryPress,
   onKeyPress,
   ...listProps
 }: EntryListProps): ReactElement {
-  const styles = useStyles();
   const translate = useTranslate();
   const { formatTotal } = useTimingFormatters();
   const { moveEntry } = useEntryActions(setlist.id);
@@ -66,24 +60,22 @@ export function EntryList({
   const firstSet = getSetTiming(entries, 0);
   const hasUntitledSet = firstSet.songCount > 0 && songEntries.length < entries.length;
 
+  const moveRow = useLatestCallback((entryId: string, offset: 1 | -1) => {
+    const index = entries.findIndex(({ id }) => id === entryId);
+    void moveEntry(entries, index, index + offset);
+  });
+
   function renderEntry({ item: entry, index }: { item: SetlistEntry; index: number }): ReactElement {
-    const callbacks: RowCallbacks = {
-      onPress: () => onEntryPress(entry.id),
-      onMove: (offset) => moveEntry(entries, index, index + offset),
-    };
+    const callbacks = { onPress: onEntryPress, onMove: moveRow };
     return entry.kind === 'heading' ? (
-      <RowFrame isBreak={entry.durationSeconds !== null}>
-        <HeadingRow {...callbacks} heading={entry} timing={getSetTiming(entries, index + 1)} />
-      </RowFrame>
+      <HeadingRow {...callbacks} {...getSetTiming(entries, index + 1)} heading={entry} />
     ) : (
-      <RowFrame>
-        <SongEntryRow
-          {...callbacks}
-          entry={entry}
-          songNumber={songEntries.indexOf(entry) + 1}
-          onKeyPress={() => onKeyPress(entry.id)}
-        />
-      </RowFrame>
+      <SongEntryRow
+        {...callbacks}
+        entry={entry}
+        songNumber={songEntries.indexOf(entry) + 1}
+        onKeyPress={onKeyPress}
+      />
     );
   }
 
@@ -96,10 +88,10 @@ export function EntryList({
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       shouldUpdateActiveItem
-      windowSize={7}
+      windowSize={5}
       ListHeaderComponent={
         <>
-          {header}
+          <SetlistOverview setlist={setlist} />
           {hasUntitledSet && (
             <SectionHeader
               title={translate('common.songCount', { count: firstSet.songCount })}
@@ -108,7 +100,15 @@ export function EntryList({
           )}
         </>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Music}
+          title={translate('setlists.readiness.empty')}
+          message={translate('setlists.detail.empty.message')}
+        >
+          <Button icon={Plus} label={translate('setlists.add.songs')} onPress={onAddSongsPress} />
+        </EmptyState>
+      }
       ListFooterComponent={
         untimedCount > 0 && durationSeconds > 0 ? (
           <Text preset="secondary" color="textMuted" style={styles.footnote}>
@@ -120,13 +120,10 @@ export function EntryList({
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
-  row: { marginHorizontal: -SPACING.md, paddingHorizontal: SPACING.md, borderRadius: RADIUS.field },
-  breakRow: { marginVertical: SPACING.sm, backgroundColor: colors.surfaceMuted },
-  draggedRow: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   footnote: { paddingTop: SPACING.lg },
-}));
+});

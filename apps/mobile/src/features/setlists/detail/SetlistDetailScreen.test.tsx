@@ -16,6 +16,8 @@ const secondItem = buildSongItem(slowRiver, { keyOverride: 2, note: 'Sam sings' 
 const thirdItem = buildSongItem(untimedSong);
 const items = [firstItem, secondItem, thirdItem];
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a setlist with no song cannot start a session', async () => {
   await renderSetlist({ items: [buildHeadingItem()] });
 
@@ -92,6 +94,17 @@ test("picking a key stores the item's override", async () => {
   await expectItems([{ keyOverride: 3 }]);
 });
 
+test('a key that could not be stored is not shown', async () => {
+  const { user, pressButton } = await renderSetlist({ items: [firstItem] }, documents);
+  await pressButton('Key of Rain Road: G');
+  failDatabaseStatements();
+
+  await user.press(await screen.findByRole('radio', { name: 'Bb' }));
+  await screen.findByText('Could not save. Try again.');
+
+  expect(await screen.findByRole('button', { name: 'Key of Rain Road: G' })).toBeVisible();
+});
+
 test("saves an item's note", async () => {
   const { pressButton, expectItems } = await renderSetlist({ items: [firstItem] }, documents);
   await pressButton(/^\d Rain Road/);
@@ -162,8 +175,6 @@ test('long notes are shown whole after Show more', async () => {
 });
 
 describe('a failed read', () => {
-  afterEach(() => jest.restoreAllMocks());
-
   test.each([
     { action: 'adding', setupButtons: ['Add', /Add break/], button: 'Save' },
     { action: 'removing', setupButtons: [/^\d Rain Road/], button: 'Remove from setlist' },

@@ -1,15 +1,13 @@
 import { useRouter } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
@@ -22,20 +20,20 @@ import { AddItemSheets, type AddStep } from './AddItemSheets.tsx';
 import { EntryList } from './EntryList.tsx';
 import { EntryMenu } from './EntryMenu.tsx';
 import { SetlistMenu } from './SetlistMenu.tsx';
-import { SetlistOverview } from './SetlistOverview.tsx';
 import { useEntryActions } from './use-entry-actions.ts';
-import { useFollowListEnd } from './use-follow-list-end.ts';
+import { useScrollToEnd } from './use-scroll-to-end.ts';
 
 function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const { updateSong } = useEntryActions(setlist.id);
+  const { changeKey } = useEntryActions(setlist.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isExportMenuOpen, setIsExportMenuOpen] = useState(false);
   const [addStep, setAddStep] = useState<AddStep>(null);
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const [keyEntryId, setKeyEntryId] = useState<string | null>(null);
-  const { listRef, followEnd, handleContentSizeChange } = useFollowListEnd<SetlistEntry>();
+  const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistEntry>();
+  const openSongPicker = useCallback(() => setAddStep('songs'), []);
 
   const songEntries = listSongEntries(setlist.entries);
   const hasPlayableSong = songEntries.some(({ song }) => song !== null);
@@ -85,16 +83,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
       <EntryList
         ref={listRef}
         setlist={setlist}
-        header={<SetlistOverview setlist={setlist} />}
-        emptyState={
-          <EmptyState
-            icon={Music}
-            title={translate('setlists.readiness.empty')}
-            message={translate('setlists.detail.empty.message')}
-          >
-            <Button icon={Plus} label={translate('setlists.add.songs')} onPress={() => setAddStep('songs')} />
-          </EmptyState>
-        }
+        onAddSongsPress={openSongPicker}
         onEntryPress={setMenuEntryId}
         onKeyPress={setKeyEntryId}
         onContentSizeChange={handleContentSizeChange}
@@ -105,7 +94,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         isOpen={isExportMenuOpen}
         onClose={() => setIsExportMenuOpen(false)}
       />
-      <AddItemSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={followEnd} />
+      <AddItemSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={scrollToEnd} />
       <EntryMenu
         setlist={setlist}
         entry={setlist.entries.find(({ id }) => id === menuEntryId)}
@@ -117,7 +106,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         subtitle={translate('setlists.item.keySubtitle', { title: keyEntry?.song?.title ?? '' })}
         originalKey={keyEntry?.song?.originalKey ?? null}
         semitones={keyEntry?.keyOverride ?? 0}
-        onChange={(keyOverride) => keyEntry && updateSong(keyEntry, { keyOverride })}
+        onChange={(keyOverride) => keyEntry && changeKey(keyEntry, keyOverride)}
         onClose={() => setKeyEntryId(null)}
       />
     </Screen>

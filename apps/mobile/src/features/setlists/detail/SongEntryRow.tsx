@@ -1,6 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatSongDuration } from '../../../i18n/duration.ts';
@@ -16,6 +16,7 @@ import { formatSemitones, formatShiftedKey } from '../../sheet/transposition.ts'
 import type { SongEntry } from '../setlist-entries.ts';
 import { getEntryTitle } from '../setlist-labels.ts';
 import { DragHandle } from './DragHandle.tsx';
+import { RowFrame } from './RowFrame.tsx';
 import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts';
 
 function KeyButton({ entry, onPress }: { entry: SongEntry; onPress: () => void }): ReactElement {
@@ -37,17 +38,17 @@ interface SongEntryRowProps extends RowCallbacks {
   entry: SongEntry;
   /** From 1, counting songs only. */
   songNumber: number;
-  onKeyPress: () => void;
+  onKeyPress: (entryId: string) => void;
 }
 
-export function SongEntryRow({
+export const SongEntryRow = memo(function SongEntryRow({
   entry,
   songNumber,
   onKeyPress,
   ...callbacks
 }: SongEntryRowProps): ReactElement {
   const translate = useTranslate();
-  const interactions = useRowInteractions(callbacks);
+  const interactions = useRowInteractions(entry.id, callbacks);
 
   function renderSubtitle({ song, keyOverride, note, isRemoved }: SongEntry): ReactNode {
     if (!song)
@@ -72,35 +73,37 @@ export function SongEntryRow({
 
   const subtitle = renderSubtitle(entry);
   return (
-    <ListRow
-      {...interactions}
-      title={getEntryTitle(entry, translate)}
-      titleColor={entry.song ? 'text' : 'textMuted'}
-      detail={
-        subtitle ? (
-          <Text preset="secondary" color="textMuted" numberOfLines={1}>
-            {subtitle}
+    <RowFrame>
+      <ListRow
+        {...interactions}
+        title={getEntryTitle(entry, translate)}
+        titleColor={entry.song ? 'text' : 'textMuted'}
+        detail={
+          subtitle ? (
+            <Text preset="secondary" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null
+        }
+        leading={
+          <Text
+            preset="secondaryStrong"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.number}
+          >
+            {songNumber}
           </Text>
-        ) : null
-      }
-      leading={
-        <Text
-          preset="secondaryStrong"
-          color="textMuted"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={styles.number}
-        >
-          {songNumber}
-        </Text>
-      }
-      trailing={
-        <>
-          <KeyButton entry={entry} onPress={onKeyPress} />
-          <DragHandle />
-        </>
-      }
-    />
+        }
+        trailing={
+          <>
+            <KeyButton entry={entry} onPress={() => onKeyPress(entry.id)} />
+            <DragHandle />
+          </>
+        }
+      />
+    </RowFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({ number: { minWidth: 18, fontVariant: ['tabular-nums'] } });

@@ -7,12 +7,19 @@ import { useAccount } from '../../account/account-context.ts';
 import { useCommitMutations } from '../../account/use-commit-mutations.ts';
 import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
 import { useCopySong } from '../../library/use-copy-song.ts';
-import { findAfterItemId, type SetlistEntry, type SongEntry } from '../setlist-entries.ts';
+import {
+  findAfterItemId,
+  type SetlistDetail,
+  type SetlistEntry,
+  type SongEntry,
+} from '../setlist-entries.ts';
 import { getSetlistQueryKey } from '../use-setlist.ts';
 import type { HeadingFields } from './heading-form.ts';
 
 export interface EntryActions {
   updateSong: (entry: SongEntry, fields: Partial<Pick<SongItem, 'keyOverride' | 'note'>>) => Promise<boolean>;
+  /** Shows the new key before it is stored, and the old one again if the write fails. */
+  changeKey: (entry: SongEntry, keyOverride: number) => Promise<void>;
   updateHeading: (entry: HeadingItem, fields: HeadingFields) => Promise<boolean>;
   /** Moves `entries[fromIndex]`, and resolves once the setlist query has the stored order. */
   moveEntry: (entries: readonly SetlistEntry[], fromIndex: number, toIndex: number) => Promise<void>;
@@ -28,6 +35,25 @@ export function useEntryActions(setlistId: string): EntryActions {
   const reportWriteFailure = useReportWriteFailure();
   const copySong = useCopySong();
 
+  const updateSong: EntryActions['updateSong'] = (entry, fields) =>
+    commitMutations({
+      name: 'updateSetlistItem',
+      setlistId,
+      itemId: entry.id,
+      changes: buildChanges(entry, fields),
+    });
+
+  function setCachedEntry(entry: SongEntry): void {
+    queryClient.setQueryData<SetlistDetail | null>(
+      getSetlistQueryKey(setlistId),
+      (setlist) =>
+        setlist && {
+          ...setlist,
+          entries: setlist.entries.map((other) => (other.id === entry.id ? entry : other)),
+        },
+    );
+  }
+
   async function replaceWithCopy({ id, songId, keyOverride, note }: SongEntry): Promise<void> {
     const copyId = await copySong(songId);
     if (copyId === null) return;
@@ -39,13 +65,12 @@ export function useEntryActions(setlistId: string): EntryActions {
   }
 
   return {
-    updateSong: (entry, fields) =>
-      commitMutations({
-        name: 'updateSetlistItem',
-        setlistId,
-        itemId: entry.id,
-        changes: buildChanges(entry, fields),
-      }),
+    updateSong,
+
+    async changeKey(entry, keyOverride) {
+      setCachedEntry({ ...entry, keyOverride });
+      if (!(await updateSong(entry, { keyOverride }))) setCachedEntry(entry);
+    },
 
     updateHeading: (entry, fields) =>
       commitMutations({

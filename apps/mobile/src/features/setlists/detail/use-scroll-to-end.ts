@@ -1,27 +1,28 @@
 import { useRef, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** A virtualized list renders new rows in batches, so its height grows more than once. */
-const FOLLOW_DURATION_MS = 1500;
+const SCROLL_TIMEOUT_MS = 1500;
 
-interface ListEndFollower<Item> {
+interface ScrollToEnd<Item> {
   listRef: RefObject<FlatList<Item> | null>;
   /** Call it after appending rows, to bring them into view as they render. */
-  followEnd: () => void;
+  scrollToEnd: () => void;
   handleContentSizeChange: (width: number, height: number) => void;
 }
 
-export function useFollowListEnd<Item>(): ListEndFollower<Item> {
+export function useScrollToEnd<Item>(): ScrollToEnd<Item> {
   const listRef = useRef<FlatList<Item>>(null);
   const deadlineRef = useRef(0);
   return {
     listRef,
-    followEnd() {
-      deadlineRef.current = Date.now() + FOLLOW_DURATION_MS;
+    scrollToEnd() {
+      deadlineRef.current = Date.now() + SCROLL_TIMEOUT_MS;
     },
-    handleContentSizeChange(_width, height) {
+    handleContentSizeChange: useLatestCallback((_width: number, height: number) => {
       if (Date.now() < deadlineRef.current)
         listRef.current?.scrollToOffset({ offset: height, animated: false });
-    },
+    }),
   };
 }
