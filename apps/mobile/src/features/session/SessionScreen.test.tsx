@@ -115,7 +115,7 @@ describe('navigation', () => {
     const { pressButton } = await renderSession(show);
 
     await pressButton(/jump to a song/);
-    await pressButton('Break · 15 min');
+    await pressButton(/^Break/);
 
     expect(await screen.findByText('–/3')).toBeOnTheScreen();
   });

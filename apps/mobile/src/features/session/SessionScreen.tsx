@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -79,7 +80,8 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
     const reason = latestContent ? 'empty' : 'missing';
     return (
       <EmptyState
-        icon={ListMusic}
+        icon={latestContent ? ListMusic : Lock}
+        tone={latestContent ? 'accent' : 'neutral'}
         title={translate(`session.${reason}.title`)}
         message={translate(`session.${reason}.message`, { kind: source.kind })}
       >

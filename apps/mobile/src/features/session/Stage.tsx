@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { JumpSheet } from './controls/JumpSheet.tsx';
@@ -6,13 +7,10 @@ import { KeySheet } from './controls/KeySheet.tsx';
 import { OptionsSheet } from './controls/OptionsSheet.tsx';
 import { StageFooter } from './controls/StageFooter.tsx';
 import { StageHeader } from './controls/StageHeader.tsx';
-import { HeadingsPage } from './pages/HeadingsPage.tsx';
-import { getIdleControls } from './pages/page-controls.ts';
-import { Pager } from './pages/Pager.tsx';
-import { SongPage } from './pages/SongPage.tsx';
+import { useReturnAction } from './controls/use-return-action.ts';
+import { QueuePages } from './pages/QueuePages.tsx';
 import { PedalListener } from './pedal/PedalListener.tsx';
-import type { QueueItem } from './queue/queue-items.ts';
-import { getCurrentPosition, getSemitones } from './queue/queue-state.ts';
+import { getCurrentPosition } from './queue/queue-state.ts';
 import type { SourceContent } from './queue/source-queries.ts';
 import { useItemLabels } from './queue/use-item-labels.ts';
 import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
@@ -31,13 +29,16 @@ interface StageProps {
   onExit: () => void;
 }
 
-/** A running session. */
+/** A running session. It renders several times per song change, so its bars and pages are memoized. */
 export function Stage({ content, start, settings, onSettingsChange, onExit }: StageProps): ReactElement {
   const translate = useTranslate();
   const stage = useStage(content, start);
   const { queue, currentSong, pageControls } = stage;
+  const returnAction = useReturnAction(stage);
   const getItemLabels = useItemLabels(queue);
   const [openSheet, setOpenSheet] = useState<'jump' | 'options' | 'key'>();
+  const openOptionsSheet = useCallback(() => setOpenSheet('options'), []);
+  const openJumpSheet = useCallback(() => setOpenSheet('jump'), []);
   const closeSheet = (): void => setOpenSheet(undefined);
   const sourceTitle = getSourceTitle(content, translate);
   const bpm = currentSong?.song.bpm;
@@ -53,48 +54,46 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   // A leader can move a follower to a heading while the key sheet is open.
   if (openSheet === 'key' && !currentSong) closeSheet();
 
-  function exitSession(): void {
+  const exitSession = useLatestCallback(() => {
     clearResumePoint();
     onExit();
-  }
-
-  function renderPage(item: QueueItem, isCurrent: boolean): ReactElement {
-    if (item.kind === 'headings') return <HeadingsPage item={item} />;
-    return (
-      <SongPage
-        item={item}
-        source={content.source}
-        songSnapshot={isCurrent ? currentSong?.song : undefined}
-        semitones={getSemitones(queue, item)}
-        settings={settings}
-        controls={isCurrent ? pageControls : getIdleControls(pageControls)}
-      />
-    );
-  }
+  });
 
   return (
     <>
       {/* The search field of the jump sheet takes the keyboard focus, and a new listener takes it back. */}
       {openSheet !== 'jump' && <PedalListener onPress={stage.handlePedalPress} />}
       <StageHeader
-        stage={stage}
+        queue={queue}
+        bandStatus={stage.bandLink.status}
         subtitle={content.source.kind === 'song' ? currentSong?.song.artistName : sourceTitle}
         onExit={exitSession}
-        onOptionsPress={() => setOpenSheet('options')}
-        onPositionPress={() => setOpenSheet('jump')}
+        onOptionsPress={openOptionsSheet}
+        onPositionPress={openJumpSheet}
       />
       {settings.showsTempoPulse && bpm ? (
         <TempoPulse key={queue.currentItem.id} bpm={bpm} timeSignature={currentSong.song.timeSignature} />
       ) : null}
-      <Pager
+      <QueuePages
         queue={queue}
-        renderPage={renderPage}
-        fontSize={currentSong?.view.sessionFontSize ?? settings.fontSize}
-        onFontSizeChange={(sessionFontSize) => currentSong?.updateView({ sessionFontSize })}
+        currentSong={currentSong}
+        pageControls={pageControls}
+        source={content.source}
+        settings={settings}
         onSwipe={stage.stepQueue}
         onTap={stage.handleTap}
       />
-      <StageFooter stage={stage} isScrollTimed={settings.isScrollTimed} />
+      <StageFooter
+        queue={queue}
+        currentSong={currentSong}
+        pageNumbers={stage.pageNumbers}
+        returnAction={returnAction}
+        isScrollTimed={settings.isScrollTimed}
+        isAutoScrolling={pageControls.isAutoScrolling}
+        onStep={stage.stepQueue}
+        onPageTurn={stage.handleTap}
+        onScrollToggle={stage.toggleAutoScroll}
+      />
       <JumpSheet
         isOpen={openSheet === 'jump'}
         onClose={closeSheet}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { SongRow } from '../../database/view-tables.ts';
 import { useSong } from '../library/use-song.ts';
@@ -23,12 +24,17 @@ export function getPlayableSong(song: SongRow | null | undefined): SongRow | nul
 export function useCurrentSong(item: QueueItem): CurrentSong | undefined {
   const songId = item.kind === 'song' ? item.songId : NO_SONG_ID;
   const latestSong = getPlayableSong(useSong(songId).data);
-  const [view = DEFAULT_SONG_VIEW, replaceView] = useSongView(songId);
-  const [snapshot, setSnapshot] = useState({ itemId: item.id, song: latestSong });
+  const [snapshot, setSnapshot] = useState({ itemId: item.id, song: latestSong, viewSongId: songId });
 
   const song = (snapshot.itemId === item.id ? snapshot.song : undefined) ?? latestSong;
-  if (snapshot.itemId !== item.id || snapshot.song !== song) setSnapshot({ itemId: item.id, song });
+  // `useSongView` throws after a failed read, so it moves only to a song that could be read.
+  const viewSongId = song?.id ?? snapshot.viewSongId;
+  if (snapshot.itemId !== item.id || snapshot.song !== song)
+    setSnapshot({ itemId: item.id, song, viewSongId });
 
-  if (!song) return undefined;
-  return { song, view, updateView: (changes) => replaceView((current) => ({ ...current, ...changes })) };
+  const [view = DEFAULT_SONG_VIEW, replaceView] = useSongView(viewSongId);
+  const updateView = useLatestCallback((changes: Partial<SongView>) =>
+    replaceView((current) => ({ ...current, ...changes })),
+  );
+  return useMemo(() => (song ? { song, view, updateView } : undefined), [song, view, updateView]);
 }

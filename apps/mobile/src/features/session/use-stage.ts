@@ -1,5 +1,6 @@
 import type { SessionPosition } from '@setlist/protocol';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '../../services/services-context.tsx';
 import type { BandRole } from './follow/band-role.ts';
@@ -66,9 +67,7 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     dispatch({ type: 'showItem', item });
   }
 
-  function stepQueue(direction: Direction): void {
-    showItem(getAdjacentItem(queue, direction));
-  }
+  const stepQueue = useLatestCallback((direction: Direction) => showItem(getAdjacentItem(queue, direction)));
 
   /** Returns false when the song has no more to show in `direction`. */
   function turnPage(direction: Direction): boolean {
@@ -78,10 +77,10 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     return true;
   }
 
-  function toggleAutoScroll(): void {
+  const toggleAutoScroll = useLatestCallback(() => {
     handleOwnScroll();
     autoScroll.toggleAutoScroll();
-  }
+  });
 
   function changeKey(semitones: number): void {
     detachFromLeader('withinItem');
@@ -89,10 +88,10 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
   }
 
   /** A tap never changes the song and never starts a scroll, because it can be accidental. */
-  function handleTap(direction: Direction): void {
+  const handleTap = useLatestCallback((direction: Direction) => {
     if (pageNumbers) turnPage(direction);
     else if (autoScroll.status !== 'stopped') toggleAutoScroll();
-  }
+  });
 
   function handlePedalPress({ action, isPossibleRepeat }: PedalPress): void {
     if (action === undefined) return;
@@ -103,18 +102,24 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     else stepQueue(direction);
   }
 
-  return {
-    queue,
-    currentSong,
-    bandLink,
-    pageControls: {
+  const isAutoScrolling = autoScroll.status === 'running';
+  const pageControls = useMemo(
+    () => ({
       handleRef: pageRef,
-      isAutoScrolling: autoScroll.status === 'running',
+      isAutoScrolling,
       leaderLinePosition,
       onAutoScrollEnd: autoScroll.stopAutoScroll,
       onDrag: handleOwnScroll,
       onPageNumbersChange: setPageNumbers,
-    },
+    }),
+    [isAutoScrolling, leaderLinePosition, autoScroll.stopAutoScroll, handleOwnScroll],
+  );
+
+  return {
+    queue,
+    currentSong,
+    bandLink,
+    pageControls,
     pageNumbers,
     stepQueue,
     showItem,

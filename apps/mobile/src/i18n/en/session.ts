@@ -34,6 +34,7 @@ export const sessionMessages = {
   'session.jump.currentBreak': 'Now',
   'session.request': 'Request',
   'session.request.return': 'Back to the list',
+  'session.degreesNeedKey': 'For degrees, set the original key on the song’s sheet.',
   'session.key.open': 'All keys and capo',
   'session.key.hint': 'The key changes for this session only.',
   'session.key.leaderHint': 'The key changes for everyone following, for this session only.',

@@ -38,6 +38,7 @@ export const sessionMessages: typeof englishMessages = {
   'session.jump.currentBreak': 'Agora',
   'session.request': 'Pedido',
   'session.request.return': 'Voltar à lista',
+  'session.degreesNeedKey': 'Para ver os graus, defina o tom original na cifra.',
   'session.key.open': 'Tons e capotraste',
   'session.key.hint': 'O novo tom vale até você sair do modo palco.',
   'session.key.leaderHint': 'O novo tom vale para todos que seguem você, até saírem do modo palco.',

@@ -9,7 +9,6 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
-import { joinLabels } from '../../../ui/join-labels.ts';
 import { List } from '../../../ui/List.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { SectionHeader } from '../../../ui/SectionHeader.tsx';
@@ -39,7 +38,8 @@ function HeadingRows({ item, isCurrent, onPress }: RowProps<QueueHeadings>): Rea
     ) : (
       <ListRow
         key={id}
-        title={joinLabels(title, formatDuration(durationSeconds))}
+        title={title}
+        value={formatDuration(durationSeconds)}
         titleColor={color}
         subtitle={isCurrent && translate('session.jump.currentBreak')}
         leading={

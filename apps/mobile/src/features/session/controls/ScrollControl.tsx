@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatSongDuration } from '../../../i18n/duration.ts';
@@ -11,26 +11,25 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { Stepper } from '../../../ui/Stepper.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
-import { getScrollPace, MAX_SCROLL_SPEED, MIN_SCROLL_SPEED } from '../scroll/auto-scroll.ts';
+import { MAX_SCROLL_SPEED, MIN_SCROLL_SPEED } from '../scroll/auto-scroll.ts';
 import type { CurrentSong } from '../use-current-song.ts';
 import { BarText } from './BarText.tsx';
 
 interface ScrollControlProps {
-  currentSong: CurrentSong;
-  isScrollTimed: boolean;
+  speed: number;
+  /** Set when it paces the scroll, and then shown instead of `speed`. */
+  durationSeconds: number | null;
   isAutoScrolling: boolean;
   /** Shows the speed as a bare number. */
   isCompact: boolean;
   onToggle: () => void;
+  onViewChange: CurrentSong['updateView'];
 }
 
-export function ScrollControl(props: ScrollControlProps): ReactElement {
-  const { currentSong, isScrollTimed, isAutoScrolling, isCompact, onToggle } = props;
+export const ScrollControl = memo(function ScrollControl(props: ScrollControlProps): ReactElement {
+  const { speed, durationSeconds, isAutoScrolling, isCompact, onToggle, onViewChange } = props;
   const styles = useStyles();
   const translate = useTranslate();
-  const { song, view, updateView } = currentSong;
-  const pace = getScrollPace(view.scrollSpeed, song.durationSeconds, isScrollTimed);
-  const speedLabel = translate('session.scroll.speed', { speed: view.scrollSpeed });
 
   return (
     <View style={styles.pill}>
@@ -40,28 +39,28 @@ export function ScrollControl(props: ScrollControlProps): ReactElement {
         label={translate(isAutoScrolling ? 'session.scroll.pause' : 'session.scroll.start')}
         onPress={onToggle}
       />
-      {pace.kind === 'timed' ? (
+      {durationSeconds !== null ? (
         <View style={styles.duration}>
           <Icon icon={Timer} size={18} color="textMuted" />
-          <BarText preset="secondaryStrong">{formatSongDuration(pace.durationSeconds)}</BarText>
+          <BarText preset="secondaryStrong">{formatSongDuration(durationSeconds)}</BarText>
         </View>
       ) : (
         <Stepper
-          value={pace.speed}
+          value={speed}
           min={MIN_SCROLL_SPEED}
           max={MAX_SCROLL_SPEED}
           decrementLabel={translate('session.scroll.slower')}
           incrementLabel={translate('session.scroll.faster')}
-          onChange={(scrollSpeed) => updateView({ scrollSpeed })}
+          onChange={(scrollSpeed) => onViewChange({ scrollSpeed })}
         >
           <BarText preset="secondaryStrong" aria-live="polite" style={styles.speed}>
-            {isCompact ? pace.speed : speedLabel}
+            {isCompact ? speed : translate('session.scroll.speed', { speed })}
           </BarText>
         </Stepper>
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {

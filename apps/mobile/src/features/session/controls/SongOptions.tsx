@@ -42,6 +42,11 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
           canShowDegrees={canShowDegrees}
           onChange={(notation) => updateView({ notation })}
         />
+        {!canShowDegrees && (
+          <Text preset="secondary" color="textMuted">
+            {translate('session.degreesNeedKey')}
+          </Text>
+        )}
       </View>
       <ListRow
         title={translate('sheet.key')}
@@ -91,6 +96,6 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notation: { marginVertical: SPACING.xs },
+  notation: { gap: SPACING.sm, marginVertical: SPACING.xs },
   stepperValue: { minWidth: 40, textAlign: 'center' },
 });

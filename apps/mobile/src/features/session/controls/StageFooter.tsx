@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,28 +8,65 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
+import type { Direction } from '../queue/queue-items.ts';
 import { getAdjacentItem } from '../queue/queue-state.ts';
 import type { StageController } from '../use-stage.ts';
 import { FadingView } from './FadingView.tsx';
 import { PageStepper } from './PageStepper.tsx';
 import { ScrollControl } from './ScrollControl.tsx';
 import { UpNextRow } from './UpNextRow.tsx';
+import type { ReturnAction } from './use-return-action.ts';
 
 /** A lower window, such as a phone in landscape, has a footer of one row. */
 const MIN_TWO_ROW_HEIGHT = 500;
 
-interface StageFooterProps {
-  stage: StageController;
-  isScrollTimed: boolean;
+interface StepButtonProps {
+  direction: Direction;
+  isDisabled: boolean;
+  onStep: (direction: Direction) => void;
 }
 
-export function StageFooter({ stage, isScrollTimed }: StageFooterProps): ReactElement {
+const StepButton = memo(function StepButton({
+  direction,
+  isDisabled,
+  onStep,
+}: StepButtonProps): ReactElement {
   const translate = useTranslate();
+  return (
+    <IconButton
+      variant="muted"
+      icon={direction > 0 ? ChevronRight : ChevronLeft}
+      label={translate(direction > 0 ? 'session.nextSong' : 'session.previousSong')}
+      isDisabled={isDisabled}
+      onPress={() => onStep(direction)}
+    />
+  );
+});
+
+interface StageFooterProps extends Pick<StageController, 'queue' | 'currentSong' | 'pageNumbers'> {
+  returnAction: ReturnAction | undefined;
+  isScrollTimed: boolean;
+  isAutoScrolling: boolean;
+  onStep: (direction: Direction) => void;
+  onPageTurn: (direction: Direction) => void;
+  onScrollToggle: () => void;
+}
+
+export const StageFooter = memo(function StageFooter(props: StageFooterProps): ReactElement {
+  const {
+    queue,
+    currentSong,
+    pageNumbers,
+    returnAction,
+    isScrollTimed,
+    isAutoScrolling,
+    onStep,
+    onPageTurn,
+    onScrollToggle,
+  } = props;
   const insets = useSafeAreaInsets();
   const { padding, isCompact } = usePageFrame();
   const { height } = useWindowDimensions();
-  const { queue, currentSong, pageNumbers } = stage;
-  const { isAutoScrolling } = stage.pageControls;
   const hasTwoRows = height >= MIN_TWO_ROW_HEIGHT;
   // The second row has its own space under its text.
   const paddingBottom = hasTwoRows
@@ -39,36 +76,25 @@ export function StageFooter({ stage, isScrollTimed }: StageFooterProps): ReactEl
   return (
     <View style={[styles.footer, padding, { paddingBottom }]}>
       <FadingView shouldFade={isAutoScrolling} style={styles.controls}>
-        <IconButton
-          variant="muted"
-          icon={ChevronLeft}
-          label={translate('session.previousSong')}
-          isDisabled={!getAdjacentItem(queue, -1)}
-          onPress={() => stage.stepQueue(-1)}
-        />
-        {pageNumbers && <PageStepper {...pageNumbers} onTurn={stage.handleTap} />}
+        <StepButton direction={-1} isDisabled={!getAdjacentItem(queue, -1)} onStep={onStep} />
+        {pageNumbers && <PageStepper {...pageNumbers} onTurn={onPageTurn} />}
         {!pageNumbers && currentSong && (
           <ScrollControl
-            currentSong={currentSong}
-            isScrollTimed={isScrollTimed}
+            speed={currentSong.view.scrollSpeed}
+            durationSeconds={isScrollTimed ? currentSong.song.durationSeconds : null}
             isAutoScrolling={isAutoScrolling}
             isCompact={isCompact}
-            onToggle={stage.toggleAutoScroll}
+            onToggle={onScrollToggle}
+            onViewChange={currentSong.updateView}
           />
         )}
-        {!hasTwoRows && <UpNextRow stage={stage} style={styles.inlineUpNext} />}
-        <IconButton
-          variant="muted"
-          icon={ChevronRight}
-          label={translate('session.nextSong')}
-          isDisabled={!getAdjacentItem(queue, 1)}
-          onPress={() => stage.stepQueue(1)}
-        />
+        {!hasTwoRows && <UpNextRow queue={queue} returnAction={returnAction} style={styles.inlineUpNext} />}
+        <StepButton direction={1} isDisabled={!getAdjacentItem(queue, 1)} onStep={onStep} />
       </FadingView>
-      {hasTwoRows && <UpNextRow stage={stage} />}
+      {hasTwoRows && <UpNextRow queue={queue} returnAction={returnAction} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { paddingTop: SPACING.sm },

@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import Radio from 'lucide-react-native/icons/radio';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,16 +13,18 @@ import { ProgressBar } from '../../../ui/ProgressBar.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import type { BandStatus } from '../follow/band-role.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import { isRequest, listCountedIds } from '../queue/queue-items.ts';
+import type { QueueState } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
-import type { StageController } from '../use-stage.ts';
 import { BarText } from './BarText.tsx';
 import { ItemTitle } from './ItemTitle.tsx';
 import { useExitConfirmation } from './use-exit-confirmation.ts';
 
 interface StageHeaderProps {
-  stage: StageController;
+  queue: QueueState;
+  bandStatus: BandStatus | undefined;
   /** Shown under the title when there is no band status. */
   subtitle: string | null | undefined;
   onExit: () => void;
@@ -30,12 +32,15 @@ interface StageHeaderProps {
   onPositionPress: () => void;
 }
 
-function Titles({ stage, subtitle }: Pick<StageHeaderProps, 'stage' | 'subtitle'>): ReactElement {
+function Titles({
+  queue,
+  bandStatus: status,
+  subtitle,
+}: Pick<StageHeaderProps, 'queue' | 'bandStatus' | 'subtitle'>): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const getItemLabels = useItemLabels(stage.queue);
-  const { currentItem } = stage.queue;
-  const { status } = stage.bandLink;
+  const getItemLabels = useItemLabels(queue);
+  const { currentItem } = queue;
   const detail = status?.text ?? (isRequest(currentItem) ? translate('session.request') : subtitle);
   const color = status?.isSynchronized ? 'positive' : 'textMuted';
   return (
@@ -53,8 +58,9 @@ function Titles({ stage, subtitle }: Pick<StageHeaderProps, 'stage' | 'subtitle'
   );
 }
 
-export function StageHeader({
-  stage,
+export const StageHeader = memo(function StageHeader({
+  queue,
+  bandStatus,
   subtitle,
   onExit,
   onOptionsPress,
@@ -65,7 +71,7 @@ export function StageHeader({
   const insets = useSafeAreaInsets();
   const { isCompact } = usePageFrame();
   const { isAwaitingConfirmation, requestExit } = useExitConfirmation(onExit);
-  const { items, currentItem } = stage.queue;
+  const { items, currentItem } = queue;
   const songCount = listCountedIds(items).length;
   const reachedIds = listCountedIds(items.slice(0, items.indexOf(currentItem) + 1));
   const position = `${reachedIds.at(-1) === currentItem.id ? reachedIds.length : '–'}/${songCount}`;
@@ -88,7 +94,7 @@ export function StageHeader({
               {translate('session.exit.hint')}
             </BarText>
           ) : (
-            <Titles stage={stage} subtitle={subtitle} />
+            <Titles queue={queue} bandStatus={bandStatus} subtitle={subtitle} />
           )}
         </View>
         <IconButton
@@ -116,7 +122,7 @@ export function StageHeader({
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {

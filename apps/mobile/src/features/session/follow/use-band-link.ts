@@ -1,5 +1,5 @@
 import type { SessionTarget } from '@setlist/protocol';
-import { useState, type Dispatch, type RefObject } from 'react';
+import { useCallback, useMemo, useState, type Dispatch, type RefObject } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
@@ -48,14 +48,19 @@ export function useBandLink({ target, initialRole, queue, dispatch, pageRef }: B
     onLeaseRefused: playAlone,
   });
 
+  // `ledSession` changes at each step of the leader's scroll, and the status does not.
+  const { text, isSynchronized = false } =
+    getBandStatus({ role, ledSession, isDetached: following.isDetached }, translate) ?? {};
+  const status = useMemo(() => (text ? { text, isSynchronized } : undefined), [text, isSynchronized]);
+
   return {
     ...following,
     role,
-    status: getBandStatus({ role, ledSession, isDetached: following.isDetached }, translate),
+    status,
     leaderName: role.kind === 'leader' ? undefined : ledSession?.leaderName,
     startLeading: () =>
       setRole({ kind: 'leader', lease: { id: ids.createId(), replacedId: ledSession?.leaseId ?? null } }),
-    startFollowing: () => setRole({ kind: 'follower' }),
+    startFollowing: useCallback(() => setRole({ kind: 'follower' }), []),
     playAlone,
   };
 }

@@ -1,5 +1,6 @@
 import type { LedSession } from '@setlist/protocol';
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState, type Dispatch } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useAccount } from '../../account/account-context.ts';
 import { resolvePosition } from '../queue/queue-items.ts';
@@ -65,9 +66,9 @@ export function useFollowing(
     isDetached: detachment !== undefined,
     leaderLinePosition: ledSession && isOnLeaderItem && !detachment ? ledSession.linePosition : null,
     detachFromLeader,
-    returnToLeader() {
+    returnToLeader: useLatestCallback(() => {
       setDetachment(undefined);
       showLeaderPosition();
-    },
+    }),
   };
 }

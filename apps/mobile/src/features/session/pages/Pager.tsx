@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -35,6 +35,18 @@ function Slot({ slotIndex, slotPosition, isCurrent, children }: SlotProps): Reac
   );
 }
 
+/** Returns the ids of the pages to render. A new neighbour mounts after the slide, whose frames it would delay. */
+function useMountedIds(currentId: string, previousId?: string, nextId?: string): (string | undefined)[] {
+  const [mountedIds, setMountedIds] = useState<(string | undefined)[]>([currentId]);
+  if (!mountedIds.includes(currentId)) setMountedIds([...mountedIds, currentId]);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setMountedIds([previousId, currentId, nextId]), SLIDE_TIMING.duration);
+    return () => clearTimeout(timeoutId);
+  }, [previousId, currentId, nextId]);
+  return mountedIds;
+}
+
 interface PagerProps extends PagerGestureProps {
   queue: QueueState;
   renderPage: (item: QueueItem, isCurrent: boolean) => ReactNode;
@@ -45,6 +57,7 @@ export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): React
   const { currentItem, slotIndex } = queue;
   const previousItem = getAdjacentItem(queue, -1);
   const nextItem = getAdjacentItem(queue, 1);
+  const mountedIds = useMountedIds(currentItem.id, previousItem?.id, nextItem?.id);
   const slotPosition = useSharedValue(slotIndex);
   const gesture = usePagerGesture({
     ...gestureProps,
@@ -63,7 +76,8 @@ export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): React
       <View collapsable={false} style={styles.pager}>
         {[previousItem, currentItem, nextItem].map(
           (item, index) =>
-            item && (
+            item &&
+            mountedIds.includes(item.id) && (
               <Slot
                 key={item.id}
                 slotIndex={slotIndex + index - 1}

@@ -41,7 +41,7 @@ export function SongNotes({ sheet, itemNote, privateNote }: SongNotesProps): Rea
     <View style={styles.notes}>
       {notes.map(({ icon, text }, index) => (
         <View key={index} style={styles.note}>
-          <Icon icon={icon} size={18} color="accent" />
+          <Icon icon={icon} size={20} color="accent" />
           <Text preset="secondary" style={styles.text}>
             {text}
           </Text>
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   note: {
     flexDirection: 'row',
     flexGrow: 1,
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 10,
     maxWidth: '100%',
     paddingHorizontal: 14,

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { useSong } from '../../library/use-song.ts';
+import { useReadingSettings } from '../../sheet/reading-settings.ts';
 import { usePlayerSheet } from '../../sheet/use-player-sheet.ts';
 import { useSongNote } from '../../sheet/use-song-note.ts';
 import { useSongView } from '../../sheet/use-song-view.ts';
@@ -23,6 +24,7 @@ import { usePageFrame } from './use-page-frame.ts';
 interface FormattedSongProps {
   song: SongRow;
   itemNote: string | null;
+  privateNote: string;
   semitones: number;
   usesTwoColumns: boolean;
   fontSize: number;
@@ -31,12 +33,11 @@ interface FormattedSongProps {
 }
 
 function FormattedSong(props: FormattedSongProps): ReactElement | null {
-  const { song, itemNote, semitones, usesTwoColumns, fontSize, pace, controls } = props;
+  const { song, itemNote, privateNote, semitones, usesTwoColumns, fontSize, pace, controls } = props;
   const sheet = usePlayerSheet(song, semitones);
-  const privateNote = useSongNote(song.id);
-  if (!sheet || privateNote.isLoading) return null;
+  if (!sheet) return null;
 
-  const header = <SongNotes sheet={sheet} itemNote={itemNote} privateNote={privateNote.text} />;
+  const header = <SongNotes sheet={sheet} itemNote={itemNote} privateNote={privateNote} />;
   const sheetProps = { sheet, fontSize, header, controls };
   return usesTwoColumns ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} pace={pace} />;
 }
@@ -61,12 +62,15 @@ function StoredSong({
 }: SongPageProps): ReactElement | null {
   const { data: storedSong, error } = useSong(item.songId);
   const [view] = useSongView(item.songId);
+  const privateNote = useSongNote(item.songId);
+  // `usePlayerSheet` would start this read only after the others had ended.
+  const readingSettings = useReadingSettings();
   const { fitsTwoColumns } = usePageFrame();
   const { monitoring } = useServices();
   const song = songSnapshot ?? getPlayableSong(storedSong);
   if (song === undefined && error) throw error;
   if (song === null) return <MissingSongPage item={item} source={source} />;
-  if (!song || !view) return null;
+  if (!song || !view || privateNote.isLoading || !readingSettings.isLoaded) return null;
 
   const sheetProps = {
     fontSize: view.sessionFontSize ?? settings.fontSize,
@@ -83,6 +87,7 @@ function StoredSong({
         {...sheetProps}
         song={song}
         itemNote={item.note}
+        privateNote={privateNote.text}
         semitones={semitones}
         usesTwoColumns={settings.usesTwoColumns && fitsTwoColumns}
       />
@@ -91,11 +96,11 @@ function StoredSong({
 }
 
 /** A failed read replaces only its own page, which is usually a neighbour of the song being played. */
-export function SongPage(props: SongPageProps): ReactElement {
+export const SongPage = memo(function SongPage(props: SongPageProps): ReactElement {
   const { monitoring } = useServices();
   return (
     <ErrorBoundary FallbackComponent={ReadErrorPage} onError={monitoring.reportError}>
       <StoredSong {...props} />
     </ErrorBoundary>
   );
-}
+});

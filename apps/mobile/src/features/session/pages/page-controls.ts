@@ -27,7 +27,10 @@ export interface PageControls {
   onPageNumbersChange?: (pageNumbers: PageNumbers | undefined) => void;
 }
 
-/** Returns the controls of a neighbouring page, which has no handle and does not move. */
-export function getIdleControls({ onAutoScrollEnd, onDrag }: PageControls): PageControls {
-  return { isAutoScrolling: false, leaderLinePosition: null, onAutoScrollEnd, onDrag };
-}
+/** The controls of a neighbouring page, which has no handle and does not move. */
+export const IDLE_CONTROLS: PageControls = {
+  isAutoScrolling: false,
+  leaderLinePosition: null,
+  onAutoScrollEnd: () => undefined,
+  onDrag: () => undefined,
+};

@@ -67,6 +67,7 @@ export function reduceQueue(state: QueueState, action: QueueAction): QueueState 
   switch (action.type) {
     case 'updateSource': {
       const { sourceItems, preservesOrder } = action;
+      if (sourceItems === state.sourceItems) return state;
       return rebuildItems({
         ...state,
         sourceItems: preservesOrder ? preserveOrder(sourceItems, state.sourceItems) : sourceItems,

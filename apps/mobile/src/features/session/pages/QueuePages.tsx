@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Direction, QueueItem } from '../queue/queue-items.ts';
+import { getSemitones } from '../queue/queue-state.ts';
+import type { SessionSettings } from '../session-settings.ts';
+import type { SessionSource } from '../session-source.ts';
+import type { StageController } from '../use-stage.ts';
+import { HeadingsPage } from './HeadingsPage.tsx';
+import { IDLE_CONTROLS } from './page-controls.ts';
+import { Pager } from './Pager.tsx';
+import { SongPage } from './SongPage.tsx';
+
+interface QueuePagesProps extends Pick<StageController, 'queue' | 'currentSong' | 'pageControls'> {
+  source: SessionSource;
+  settings: SessionSettings;
+  onSwipe: (direction: Direction) => void;
+  onTap: (direction: Direction) => void;
+}
+
+export const QueuePages = memo(function QueuePages(props: QueuePagesProps): ReactElement {
+  const { queue, currentSong, pageControls, source, settings, ...gestureProps } = props;
+
+  function renderPage(item: QueueItem, isCurrent: boolean): ReactElement {
+    if (item.kind === 'headings') return <HeadingsPage item={item} />;
+    return (
+      <SongPage
+        item={item}
+        source={source}
+        songSnapshot={isCurrent ? currentSong?.song : undefined}
+        semitones={getSemitones(queue, item)}
+        settings={settings}
+        controls={isCurrent ? pageControls : IDLE_CONTROLS}
+      />
+    );
+  }
+
+  return (
+    <Pager
+      {...gestureProps}
+      queue={queue}
+      renderPage={renderPage}
+      fontSize={currentSong?.view.sessionFontSize ?? settings.fontSize}
+      onFontSizeChange={(sessionFontSize) => currentSong?.updateView({ sessionFontSize })}
+    />
+  );
+});
