@@ -63,5 +63,5 @@ test('a date picked east of the date line is the same day west of it', async ({
   await cdpSession.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Pago_Pago' });
   await restartApp(`/setlists/${setlistId}/edit`);
 
-  await expect(page.getByRole('button', { name: 'Date: Wednesday, January 1, 2031' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Date: Wed, Jan 1, 2031' })).toBeVisible();
 });

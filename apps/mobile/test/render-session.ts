@@ -43,7 +43,9 @@ export async function renderSession(show = buildShow()) {
 
 /** Reports a 500-point viewport and `contentHeight` to the current sheet, as a device would. */
 export async function measureSheet(contentHeight: number) {
-  const sheet = screen.getByTestId('chord-sheet');
+  const sheet = await screen.findByTestId('chord-sheet');
+  // The mock of `scheduleOnUI` delays by 1 ms the calls made in a timer, so later calls could run before the mount's.
+  await advanceTime(1);
   await fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 500 } } });
   await fireEvent(sheet, 'contentSizeChange', 390, contentHeight);
 }

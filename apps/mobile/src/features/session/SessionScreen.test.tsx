@@ -398,4 +398,18 @@ describe('a database failure', () => {
 
     expect(getShownChords()).toEqual(['C', 'F']);
   });
+
+  test('in the read of a song can be retried on its page', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { pressButton } = await renderSession();
+    const failure = failDatabaseStatements();
+    await pressButton(/jump to a song/);
+    await pressButton(/Winter Radio/);
+    await screen.findByText('Could not open this. Try again.');
+    failure.mockRestore();
+
+    await pressButton('Try again');
+
+    await waitFor(() => expect(getShownChords()).toEqual(['D', 'A']));
+  });
 });

@@ -60,8 +60,7 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   if (latestContent !== content && latestContent?.items.some(({ kind }) => kind === 'song'))
     setContent(latestContent);
 
-  if (isPending || !settings || resumePoint === undefined)
-    return <SessionLoadingScreen fallbackHref={fallbackHref} />;
+  if (isPending) return <SessionLoadingScreen fallbackHref={fallbackHref} />;
   if (content) {
     return (
       <Stage

@@ -79,6 +79,16 @@ describe('the Setlists tab', () => {
     expect(await screen.findByText('Ready offline')).toBeVisible();
   });
 
+  test('a next event with no song offers to add some', async () => {
+    const { pressButton } = await renderScreen('/setlists', {
+      setlist: [{ ...buildEvent('Festival', 1), items: [] }],
+    });
+
+    await pressButton('Add');
+
+    expect(await screen.findByRole('button', { name: 'Add songs' })).toBeVisible();
+  });
+
   test('the next event becomes ready when its last song is downloaded', async () => {
     const setlist = { ...buildEvent('Festival', 1), bandId: band.id };
     const { server } = await renderScreen('/setlists', { band: [band], song: [], setlist: [setlist] });
@@ -150,7 +160,7 @@ describe('the setlist form', () => {
       await pressButton('Done');
     }
 
-    expect(await screen.findByRole('button', { name: 'Date: Wednesday, January 1, 2031' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Date: Wed, Jan 1, 2031' })).toBeVisible();
   });
 
   test('clears the date', async () => {

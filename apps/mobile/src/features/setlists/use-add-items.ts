@@ -4,7 +4,7 @@ import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { showErrorToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { readSetlist } from './setlist-queries.ts';
 import { useResolveForeignSongs } from './use-resolve-foreign-songs.ts';
 
@@ -23,7 +23,6 @@ export function useAddItems(): AddItems {
   const { database } = useAccount();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
-  const reportWriteFailure = useReportWriteFailure();
   const resolveForeignSongs = useResolveForeignSongs();
 
   const addItems: AddItems = async (setlistId, items, afterItemId) => {
@@ -45,9 +44,5 @@ export function useAddItems(): AddItems {
     });
   };
 
-  return (setlistId, items, afterItemId) =>
-    addItems(setlistId, items, afterItemId).catch((error: unknown) => {
-      reportWriteFailure(error);
-      return false;
-    });
+  return useDatabaseAction(addItems, false);
 }

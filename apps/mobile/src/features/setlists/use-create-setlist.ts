@@ -5,7 +5,7 @@ import { useServices } from '../../services/services-context.tsx';
 import { showErrorToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { countOwnSetlists } from './setlist-queries.ts';
 import { checkItemLimit } from './use-add-items.ts';
 import { useResolveForeignSongs } from './use-resolve-foreign-songs.ts';
@@ -22,7 +22,6 @@ export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) 
   const { ids } = useServices();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
-  const reportWriteFailure = useReportWriteFailure();
   const resolveForeignSongs = useResolveForeignSongs();
 
   async function createSetlist(
@@ -49,9 +48,5 @@ export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) 
     return (await commitMutations(...mutations)) ? setlistId : null;
   }
 
-  return (setlist, items) =>
-    createSetlist(setlist, items).catch((error: unknown) => {
-      reportWriteFailure(error);
-      return null;
-    });
+  return useDatabaseAction(createSetlist, null);
 }

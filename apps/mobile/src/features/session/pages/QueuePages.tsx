@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import type { Direction, QueueItem } from '../queue/queue-items.ts';
 import { getSemitones } from '../queue/queue-state.ts';
@@ -6,7 +6,6 @@ import type { SessionSettings } from '../session-settings.ts';
 import type { SessionSource } from '../session-source.ts';
 import type { StageController } from '../use-stage.ts';
 import { HeadingsPage } from './HeadingsPage.tsx';
-import { IDLE_CONTROLS } from './page-controls.ts';
 import { Pager } from './Pager.tsx';
 import { SongPage } from './SongPage.tsx';
 
@@ -19,6 +18,12 @@ interface QueuePagesProps extends Pick<StageController, 'queue' | 'currentSong' 
 
 export const QueuePages = memo(function QueuePages(props: QueuePagesProps): ReactElement {
   const { queue, currentSong, pageControls, source, settings, ...gestureProps } = props;
+  const { onAutoScrollEnd, onDrag } = pageControls;
+  // A neighbouring page has no handle and does not move.
+  const idleControls = useMemo(
+    () => ({ isAutoScrolling: false, leaderLinePosition: null, onAutoScrollEnd, onDrag }),
+    [onAutoScrollEnd, onDrag],
+  );
 
   function renderPage(item: QueueItem, isCurrent: boolean): ReactElement {
     if (item.kind === 'headings') return <HeadingsPage item={item} />;
@@ -29,7 +34,7 @@ export const QueuePages = memo(function QueuePages(props: QueuePagesProps): Reac
         songSnapshot={isCurrent ? currentSong?.song : undefined}
         semitones={getSemitones(queue, item)}
         settings={settings}
-        controls={isCurrent ? pageControls : IDLE_CONTROLS}
+        controls={isCurrent ? pageControls : idleControls}
       />
     );
   }

@@ -4,7 +4,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { useSong } from '../../library/use-song.ts';
-import { useReadingSettings } from '../../sheet/reading-settings.ts';
 import { usePlayerSheet } from '../../sheet/use-player-sheet.ts';
 import { useSongNote } from '../../sheet/use-song-note.ts';
 import { useSongView } from '../../sheet/use-song-view.ts';
@@ -63,14 +62,12 @@ function StoredSong({
   const { data: storedSong, error } = useSong(item.songId);
   const [view] = useSongView(item.songId);
   const privateNote = useSongNote(item.songId);
-  // `usePlayerSheet` would start this read only after the others had ended.
-  const readingSettings = useReadingSettings();
   const { fitsTwoColumns } = usePageFrame();
   const { monitoring } = useServices();
   const song = songSnapshot ?? getPlayableSong(storedSong);
   if (song === undefined && error) throw error;
   if (song === null) return <MissingSongPage item={item} source={source} />;
-  if (!song || !view || privateNote.isLoading || !readingSettings.isLoaded) return null;
+  if (!song || !view || privateNote.isLoading) return null;
 
   const sheetProps = {
     fontSize: view.sessionFontSize ?? settings.fontSize,

@@ -26,11 +26,3 @@ export interface PageControls {
   onDrag: () => void;
   onPageNumbersChange?: (pageNumbers: PageNumbers | undefined) => void;
 }
-
-/** The controls of a neighbouring page, which has no handle and does not move. */
-export const IDLE_CONTROLS: PageControls = {
-  isAutoScrolling: false,
-  leaderLinePosition: null,
-  onAutoScrollEnd: () => undefined,
-  onDrag: () => undefined,
-};

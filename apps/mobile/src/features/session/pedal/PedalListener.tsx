@@ -39,7 +39,7 @@ export function PedalListener({ onPress }: { onPress: (press: PedalPress) => voi
     lastPressRef.current = { key, time };
     if (isRepeat) return;
     const isPossibleRepeat = lastPress?.key === key && time - lastPress.time < MAX_REPEAT_INTERVAL_MS;
-    onPress({ key, action: pedalKeys?.[key], isPossibleRepeat });
+    onPress({ key, action: pedalKeys[key], isPossibleRepeat });
   }
 
   // A text field of a screen above this one takes the keyboard focus, which only a new listener takes back.

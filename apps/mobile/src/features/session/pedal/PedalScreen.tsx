@@ -30,7 +30,7 @@ import { PedalStatusCard, type TestedKey } from './PedalStatusCard.tsx';
 export function PedalScreen(): ReactElement {
   const translate = useTranslate();
   const { haptics } = useServices();
-  const [pedalKeys = PEDAL_KEYS.defaultValue, updatePedalKeys] = useLocalValue(PEDAL_KEYS);
+  const [pedalKeys, updatePedalKeys] = useLocalValue(PEDAL_KEYS);
   const [testedKey, setTestedKey] = useState<TestedKey>();
   const [editedAction, setEditedAction] = useState<PedalAction>();
 

@@ -1,10 +1,8 @@
-import { arrangeSheet } from '@setlist/chords';
-
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { joinLabels } from '../../../ui/join-labels.ts';
 import { useDatabaseQuery } from '../../account/use-database-query.ts';
 import { useProfile } from '../../account/use-profile.ts';
-import { formatSemitones } from '../../sheet/transposition.ts';
+import { formatShiftedKey } from '../../sheet/transposition.ts';
 import { KEY_CHOICES_QUERY } from './key-choice-queries.ts';
 import type { QueueItem, QueueSong } from './queue-items.ts';
 import { getSemitones, type QueueState } from './queue-state.ts';
@@ -22,14 +20,9 @@ export function useItemLabels(queue: QueueState): (item: QueueItem) => ItemLabel
 
   function getKeyName(item: QueueSong): string | undefined {
     const choices = keyChoices?.[item.songId];
-    const transpose = getSemitones(queue, item);
-    const { soundingKey } = arrangeSheet([], {
-      originalKey: item.originalKey ?? choices?.assumedKey ?? undefined,
-      accidentals: choices?.accidentals ?? undefined,
-      transpose,
-      preferFlats,
-    });
-    return soundingKey ?? (transpose === 0 ? undefined : formatSemitones(transpose));
+    const originalKey = item.originalKey ?? choices?.assumedKey ?? null;
+    const accidentals = choices?.accidentals ?? undefined;
+    return formatShiftedKey(originalKey, getSemitones(queue, item), preferFlats, accidentals) ?? undefined;
   }
 
   return (item) => {

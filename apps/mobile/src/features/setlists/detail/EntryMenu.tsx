@@ -16,6 +16,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/ActionMenu.tsx';
 import { useAccount } from '../../account/account-context.ts';
 import { buildSessionHref } from '../../session/session-source.ts';
+import { useOpenSong } from '../../sheet/use-open-song.ts';
 import type { SetlistDetail, SetlistEntry, SongEntry } from '../setlist-entries.ts';
 import { getEntryTitle } from '../setlist-labels.ts';
 import { HeadingSheet, type HeadingRequest } from './HeadingSheet.tsx';
@@ -36,6 +37,7 @@ interface EntryMenuProps {
 export function EntryMenu({ setlist, entry, onKeyPress, onClose }: EntryMenuProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
+  const openSong = useOpenSong();
   const { userId } = useAccount();
   const { moveEntry, replaceWithCopy } = useEntryActions(setlist.id);
   const { removeEntry } = useRemoveEntries(setlist);
@@ -62,7 +64,7 @@ export function EntryMenu({ setlist, entry, onKeyPress, onClose }: EntryMenuProp
       {
         icon: FileText,
         label: translate('setlists.item.open'),
-        onPress: () => router.navigate(`/songs/${song.id}`),
+        onPress: () => openSong(song),
       },
       { icon: Music, label: translate('setlists.item.changeKey'), onPress: () => onKeyPress(id) },
       {

@@ -5,7 +5,6 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { useAccount } from '../../account/account-context.ts';
 import { useCommitMutations } from '../../account/use-commit-mutations.ts';
-import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
 import { useCopySong } from '../../library/use-copy-song.ts';
 import {
   findAfterItemId,
@@ -32,7 +31,6 @@ export function useEntryActions(setlistId: string): EntryActions {
   const { ids } = useServices();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
-  const reportWriteFailure = useReportWriteFailure();
   const copySong = useCopySong();
 
   const updateSong: EntryActions['updateSong'] = (entry, fields) =>
@@ -91,6 +89,6 @@ export function useEntryActions(setlistId: string): EntryActions {
       await queryClient.refetchQueries({ queryKey: getSetlistQueryKey(setlistId) });
     },
 
-    replaceWithCopy: (entry) => replaceWithCopy(entry).catch(reportWriteFailure),
+    replaceWithCopy,
   };
 }

@@ -3,7 +3,7 @@ import { showErrorToast, showToast, showUndoToast } from '../../../ui/toast.ts';
 import { useConfirm } from '../../../ui/use-confirm.ts';
 import { useAccount } from '../../account/account-context.ts';
 import { useCommitMutations } from '../../account/use-commit-mutations.ts';
-import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
+import { useDatabaseAction } from '../../account/use-database-action.ts';
 import {
   convertEntryToItem,
   findPreviousItemId,
@@ -27,7 +27,6 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
   const translate = useTranslate();
   const confirmAction = useConfirm();
   const commitMutations = useCommitMutations();
-  const reportWriteFailure = useReportWriteFailure();
   const { id: setlistId, bandId } = setlist;
 
   /** Removing a band's last reference to a bandmate's song unshares it, so the server would reject an undo. */
@@ -42,7 +41,7 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
     return unsharedSongs.length === 0;
   }
 
-  async function restoreEntries(entries: readonly SetlistEntry[]): Promise<void> {
+  const restoreEntries = useDatabaseAction(async (entries: readonly SetlistEntry[]) => {
     const stored = await database.read((executor) => readSetlist(executor, setlistId));
     if (!stored) {
       showErrorToast(translate('common.error.accessLost'));
@@ -57,7 +56,7 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
         items: [convertEntryToItem(entry)],
       })),
     );
-  }
+  }, undefined);
 
   async function commitRemoval(
     entries: readonly SetlistEntry[],
@@ -66,7 +65,7 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
   ): Promise<void> {
     const itemIds = entries.map(({ id }) => id);
     if (!(await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds }))) return;
-    if (canUndo) showUndoToast(message, () => restoreEntries(entries).catch(reportWriteFailure));
+    if (canUndo) showUndoToast(message, () => restoreEntries(entries));
     else showToast(message);
   }
 
@@ -99,7 +98,7 @@ export function useRemoveEntries(setlist: SetlistDetail): EntryRemoval {
   }
 
   return {
-    removeEntry: (entry) => removeEntry(entry).catch(reportWriteFailure),
-    cleanUpRemovedSongs: () => cleanUpRemovedSongs().catch(reportWriteFailure),
+    removeEntry: useDatabaseAction(removeEntry, undefined),
+    cleanUpRemovedSongs: useDatabaseAction(cleanUpRemovedSongs, undefined),
   };
 }

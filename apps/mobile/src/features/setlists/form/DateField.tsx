@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { needsYear } from '../setlist-schedule.ts';
 import { useToday } from '../use-today.ts';
 import { PickerField } from './PickerField.tsx';
 
@@ -26,11 +25,7 @@ export function DateField({ value, onChange }: DateFieldProps): ReactElement {
       <PickerField
         label={label}
         icon={Calendar}
-        value={
-          value
-            ? formatDate(value, needsYear(value, today) ? 'medium' : 'short')
-            : translate('setlists.form.noDate')
-        }
+        value={value ? formatDate(value, 'mediumWithWeekday') : translate('setlists.form.noDate')}
         isPlaceholder={value === null}
         clearAction={value ? clearAction : undefined}
         onPress={() => setIsOpen(true)}
