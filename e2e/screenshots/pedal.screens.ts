@@ -1,9 +1,9 @@
 import { defineScreenshots } from '../support/screenshots.ts';
 
 defineScreenshots('pedal', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, device, translate, captureScreen } = scenario;
+  const { page, device, translate, waitForMessage, captureScreen } = scenario;
   await device.restartApp('/settings/pedal');
-  await page.getByText(translate('session.pedal.waiting.title')).waitFor();
+  await waitForMessage('session.pedal.waiting.title');
   await captureScreen('waiting');
   await page.keyboard.press('b');
   await captureScreen('unassigned-key');

@@ -3,104 +3,105 @@ import type { Page } from '@playwright/test';
 import { readDemoSheet } from '../../apps/server/dev/demo/songs.ts';
 import { getCdpSession } from '../support/cdp-session.ts';
 import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
-import { blockSongDownload } from '../support/download-fault.ts';
+import { blockSongDownload } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedLongestShow, seedShow } from '../support/seed-show.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
 import { getCurrentPage } from '../support/session.ts';
 
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).tap();
-}
-
 function waitForSheet(page: Page) {
   return getCurrentPage(page).getByTestId('sheet-row').first().waitFor();
 }
 
-defineScreenshots(
-  'stage',
-  { user: 'new', isMainScreen: true },
-  async ({ page, device, account, translate, captureScreen }) => {
-    const emptySetlistId = await seedSetlist(account);
-    await device.restartApp(await seedShow(account));
-    await waitForSheet(page);
-    await captureScreen('song');
+defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, device, account, translate, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
+  const emptySetlistId = await seedSetlist(account);
+  await device.restartApp(await seedShow(account));
+  await waitForSheet(page);
+  await captureScreen('song');
 
-    await tapButton(page, translate('session.exit'));
-    await captureScreen('exit-hint');
+  await tapButton('session.exit');
+  await captureScreen('exit-hint');
 
-    await tapButton(page, translate('session.scroll.start'));
-    await page.waitForTimeout(3500);
-    await captureScreen('scrolling');
+  await tapButton('session.scroll.start');
+  await page.waitForTimeout(3500);
+  await captureScreen('scrolling');
 
-    await tapButton(page, translate('session.nextSong'));
-    await tapButton(page, translate('session.options'));
-    await page.getByRole('switch', { name: translate('session.pulse') }).tap();
-    await captureScreen('options');
-    await tapButton(page, translate('session.key.open'));
-    await captureScreen('key');
-    await tapButton(page, translate('common.close'));
-    await captureScreen('pulse');
+  await tapButton('session.nextSong');
+  await tapButton('session.options');
+  await page.getByRole('switch', { name: translate('session.pulse') }).tap();
+  await captureScreen('options');
+  await tapRow('sheet.key');
+  await captureScreen('key');
+  await tapButton('common.close');
+  await captureScreen('pulse');
 
-    await tapButton(page, translate('session.jump.open', { position: '3/5' }));
-    await captureScreen('jump');
-    await page.getByRole('searchbox').fill('zzz');
-    await captureScreen('request-not-found');
-    await page.getByRole('searchbox').fill('sa');
-    await captureScreen('request-search');
-    await tapButton(page, 'Café e Saudade');
-    await captureScreen('request');
+  await tapButton('session.jump.open', { position: '3/5' });
+  await captureScreen('jump');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen('request-not-found');
+  await page.getByRole('searchbox').fill('sa');
+  await captureScreen('request-search');
+  await tapButton(page, 'Café e Saudade');
+  await captureScreen('request');
 
-    await tapButton(page, translate('session.nextSong'));
-    await captureScreen('break');
-    await tapButton(page, translate('session.nextSong'));
-    await captureScreen('removed');
-    await tapButton(page, translate('session.nextSong'));
-    await tapButton(page, translate('session.options'));
-    await page.getByRole('switch', { name: translate('session.timed') }).tap();
-    await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).tap();
-    await tapButton(page, translate('common.close'));
-    await captureScreen('lyrics-and-notes');
+  await tapButton('session.nextSong');
+  await captureScreen('break');
+  await tapButton('session.nextSong');
+  await captureScreen('removed');
+  await tapButton('session.nextSong');
+  await tapButton('session.options');
+  await page.getByRole('switch', { name: translate('session.timed') }).tap();
+  await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).tap();
+  await tapButton('common.close');
+  await captureScreen('lyrics-and-notes');
 
-    await device.restartApp();
-    await page.getByRole('button', { name: translate('session.resume.dismiss') }).waitFor();
-    await captureScreen('resume-offer');
+  await device.restartApp();
+  await page.getByRole('button', { name: translate('session.resume.dismiss') }).waitFor();
+  await captureScreen('resume-offer');
 
-    await device.restartApp(`/session?setlistId=${emptySetlistId}`);
-    await page.getByText(translate('session.empty.title')).waitFor();
-    await captureScreen('empty');
-  },
-);
+  await device.restartApp(`/session?setlistId=${emptySetlistId}`);
+  await waitForMessage('session.empty.title');
+  await captureScreen('empty');
+});
 
-defineScreenshots(
-  'landscape',
-  { user: 'new', isMainScreen: true },
-  async ({ page, device, account, translate, captureScreen }) => {
-    const { width, height } = page.viewportSize()!;
-    if (width < height) {
-      await page.setViewportSize({ width: Math.max(height, 667), height: width });
-      const insets = { top: 0, bottom: 21, left: 47, right: 47 };
-      await (await getCdpSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
-    }
-    await device.restartApp(await seedShow(account));
-    await waitForSheet(page);
-    await captureScreen('landscape');
+defineScreenshots('landscape', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, device, account, translate, tapButton, captureScreen } = scenario;
+  const { width, height } = page.viewportSize()!;
+  if (width < height) {
+    await page.setViewportSize({ width: Math.max(height, 667), height: width });
+    const insets = { top: 0, bottom: 21, left: 47, right: 47 };
+    await (await getCdpSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+  await device.restartApp(await seedShow(account));
+  await waitForSheet(page);
+  await captureScreen('landscape');
 
-    await tapButton(page, translate('session.options'));
-    await page.getByRole('switch', { name: translate('session.twoColumns') }).tap();
-    await tapButton(page, translate('common.close'));
-    await captureScreen('two-columns');
+  await tapButton('session.options');
+  await page.getByRole('switch', { name: translate('session.twoColumns') }).tap();
+  await tapButton('common.close');
+  await captureScreen('two-columns');
 
-    // The two-column page calls this method on each render, so removing it causes a render error.
-    await page.evaluate(() => Reflect.deleteProperty(Array.prototype, 'findLastIndex'));
-    await tapButton(page, translate('session.nextSong'));
-    await page.getByText(translate('session.plainText')).first().waitFor();
-    await captureScreen('plain-text');
-  },
-);
+  // The two-column page calls this method on each render, so removing it causes a render error.
+  await page.evaluate(() => Reflect.deleteProperty(Array.prototype, 'findLastIndex'));
+  await tapButton('session.nextSong');
+  await page.getByText(translate('session.plainText')).first().waitFor();
+  await captureScreen('plain-text');
+});
 
 defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, device, account, translate, captureScreen, createAccount, openDevice } = scenario;
+  const {
+    page,
+    device,
+    account,
+    createAccount,
+    openDevice,
+    translate,
+    tapButton,
+    tapTab,
+    waitForMessage,
+    captureScreen,
+  } = scenario;
   const bruno = await createAccount('Bruno');
   const { page: leader } = await openDevice({ account: bruno, path: await seedShow(bruno, [account]) });
   await tapButton(leader, 'Options');
@@ -108,12 +109,12 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   const joinButton = page.getByRole('button', { name: translate('session.live.with', { name: 'Bruno' }) });
   await joinButton.waitFor();
   await captureScreen('live-offer');
-  await page.getByRole('tab', { name: translate('common.tab.bands') }).tap();
+  await tapTab('common.tab.bands');
   await page.getByRole('button', { name: /^North/ }).tap();
   await page.getByRole('heading', { name: 'North' }).waitFor();
   await captureScreen('live-band');
   await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).tap();
+  await tapTab('common.tab.setlists');
   await page
     .getByRole('button', { name: /Harbor Festival/ })
     .first()
@@ -121,34 +122,34 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   await page.getByRole('heading', { name: 'Harbor Festival' }).waitFor();
   await captureScreen('live-setlist');
 
-  await tapButton(page, translate('setlists.start'));
+  await tapButton('setlists.start');
   await waitForSheet(page);
   await captureScreen('follow-offer');
-  await tapButton(page, translate('session.band.follow'));
+  await tapButton('session.band.follow');
   await captureScreen('following');
   await device.setOffline(true);
-  await page.getByText(translate('session.band.alone')).waitFor();
+  await waitForMessage('session.band.alone');
   await captureScreen('follower-offline');
   await device.setOffline(false);
-  await page.getByText(translate('session.band.following', { name: 'Bruno' })).waitFor();
+  await waitForMessage('session.band.following', { name: 'Bruno' });
 
-  await tapButton(page, translate('session.previousSong'));
+  await tapButton('session.previousSong');
   await captureScreen('detached');
 
-  await tapButton(page, translate('session.options'));
+  await tapButton('session.options');
   await captureScreen('follower-options');
   await page.getByRole('switch', { name: translate('session.band.lead') }).tap();
-  await tapButton(page, translate('common.close'));
+  await tapButton('common.close');
   await leader.getByRole('switch', { name: 'Follow the leader' }).tap();
-  await page.getByText(translate('session.band.leading', { count: 1 })).waitFor();
+  await waitForMessage('session.band.leading', { count: 1 });
   await captureScreen('leading');
   await device.setOffline(true);
-  await page.getByText(translate('session.band.connecting')).waitFor();
+  await waitForMessage('session.band.connecting');
   await captureScreen('leader-offline');
 });
 
 defineScreenshots('unusual content', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, device, account, translate, captureScreen } = scenario;
+  const { page, device, account, tapButton, captureScreen } = scenario;
   const title = 'Beira de Estrada';
   const songId = await seedSong(account, { title, originalKey: 'E', body: readDemoSheet(title) });
   const blankSongId = await seedSong(account, { title: 'Kitchen Table Sketch', originalKey: null, body: '' });
@@ -156,22 +157,22 @@ defineScreenshots('unusual content', { user: 'new', isMainScreen: true }, async 
   await device.restartApp(`/session?bandId=${bandId}`);
   await waitForSheet(page);
   await captureScreen('rehearsal');
-  await tapButton(page, translate('session.nextSong'));
+  await tapButton('session.nextSong');
   await captureScreen('blank-sheet');
-  await tapButton(page, translate('session.options'));
+  await tapButton('session.options');
   await captureScreen('options-no-key');
 
   await device.restartApp(`/session?setlistId=${await seedLongestShow(account)}`);
   await waitForSheet(page);
   await captureScreen('longest');
-  await tapButton(page, translate('session.nextSong'));
+  await tapButton('session.nextSong');
   await captureScreen('longest-break');
-  await tapButton(page, translate('session.jump.open', { position: '' }));
+  await tapButton('session.jump.open', { position: '–/498' });
   await captureScreen('longest-jump');
 });
 
 defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
-  const { page, device, account, translate, captureScreen } = scenario;
+  const { page, device, account, translate, tapButton, waitForMessage, captureScreen } = scenario;
   const { bandId } = await seedBand(account);
   const songId = await seedSong(account);
   const removedSongId = await seedSong(account);
@@ -189,36 +190,37 @@ defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
 
   await openSetlist();
   await blockDatabaseStatements(page);
-  await tapButton(page, translate('setlists.start'));
+  await tapButton('setlists.start');
   await page.getByRole('progressbar').waitFor();
   await captureScreen('loading');
 
   await openSetlist();
   await failDatabaseStatements(page, 'disk I/O error');
-  await tapButton(page, translate('setlists.start'));
+  await tapButton('setlists.start');
   await page.getByRole('button', { name: translate('common.retry') }).waitFor();
   await captureScreen('error');
 
   await openSetlist();
-  await tapButton(page, translate('setlists.start'));
-  await tapButton(page, translate('session.nextSong'));
+  await tapButton('setlists.start');
+  await tapButton('session.nextSong');
   await captureScreen('not-downloaded');
-  await tapButton(page, translate('session.nextSong'));
+  await tapButton('session.nextSong');
   await page.getByTestId('sheet-row').waitFor();
   await failDatabaseStatements(page, 'disk I/O error');
-  await tapButton(page, translate('session.removed.cleanUp'));
+  await tapButton('session.removed.cleanUp');
   await captureScreen('clean-up-failed');
-  await tapButton(page, translate('session.nextSong'));
-  await tapButton(page, translate('session.nextSong'));
+  await tapButton('session.nextSong');
+  await tapButton('session.nextSong');
   await captureScreen('song-error');
 
   await device.restartApp(`/session?setlistId=${setlistId}`);
-  await tapButton(page, translate('session.nextSong'));
-  await tapButton(page, translate('session.nextSong'));
-  await tapButton(page, translate('session.removed.cleanUp'));
+  await tapButton('session.nextSong');
+  await tapButton('session.nextSong');
+  await page.getByTestId('sheet-row').waitFor();
+  await tapButton('session.removed.cleanUp');
   await captureScreen('cleaned-up');
 
   await device.restartApp(`/session?setlistId=${randomUUID()}`);
-  await page.getByText(translate('session.missing.title')).waitFor();
+  await waitForMessage('session.missing.title');
   await captureScreen('access-lost');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
-import { blockSongDownload } from '../support/download-fault.ts';
+import { blockSongDownload } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedLongestShow } from '../support/seed-show.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
@@ -9,18 +9,19 @@ function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first();
 }
 
-defineScreenshots('editing a setlist', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
+defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) => {
+  const { page, translate, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
   const pressButton = (name: string | RegExp) => getButton(page, name).click();
-  const closeSheet = () => pressButton(translate('common.close'));
+  const closeSheet = () => tapButton('common.close');
 
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).click();
-  await page.getByText(translate('setlists.readiness.ready')).waitFor();
+  await tapTab('common.tab.setlists');
+  await waitForMessage('setlists.readiness.ready');
   await pressButton(/Sunday morning/);
   await captureScreen('service');
   await pressButton(/Sermon/);
   await captureScreen('break-menu');
   await closeSheet();
-  await pressButton(translate('common.back'));
+  await tapButton('common.back');
 
   await pressButton(/Harbor Festival/);
   await getButton(page, /Rain Road/).waitFor();
@@ -28,52 +29,53 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async ({ page, tr
 
   await page.getByTestId('drag-handle').first().hover();
   const handleBox = (await page.getByTestId('drag-handle').first().boundingBox())!;
+  const rowBox = (await getButton(page, /Beira de Estrada/).boundingBox())!;
   await page.mouse.down();
   await page.waitForTimeout(200);
-  await page.mouse.move(handleBox.x, handleBox.y + 70, { steps: 8 });
+  await page.mouse.move(handleBox.x, rowBox.y + rowBox.height / 3, { steps: 8 });
   await captureScreen('dragging');
   await page.mouse.up();
   await getButton(page, /^1 Beira de Estrada/).waitFor();
 
   await pressButton(/Rain Road/);
   await captureScreen('song-menu');
-  await pressButton(translate('setlists.item.changeKey'));
+  await tapButton('setlists.item.changeKey');
   await captureScreen('key');
   await closeSheet();
   await pressButton(/Rain Road/);
-  await pressButton(translate('setlists.item.editNote'));
+  await tapButton('setlists.item.editNote');
   await captureScreen('note');
   await closeSheet();
 
-  await pressButton(translate('common.add'));
+  await tapButton('common.add');
   await captureScreen('add-menu');
-  await pressButton(new RegExp(translate('setlists.add.songs')));
+  await tapRow('setlists.add.songs');
   await page.getByRole('checkbox').first().click();
   await captureScreen('add-songs');
   await closeSheet();
-  await pressButton(translate('common.add'));
-  await pressButton(new RegExp(translate('setlists.add.break')));
+  await tapButton('common.add');
+  await tapRow('setlists.add.break');
   await captureScreen('break-form');
   await page.getByRole('textbox', { name: translate('setlists.heading.minutes') }).fill('999');
-  await pressButton(translate('common.save'));
+  await tapButton('common.save');
   await captureScreen('break-invalid');
   await closeSheet();
-  await pressButton(translate('common.discard.confirm'));
+  await tapButton('common.discard.confirm');
 
-  await pressButton(translate('common.moreOptions'));
+  await tapButton('common.moreOptions');
   await captureScreen('menu');
-  await pressButton(translate('setlists.delete.action'));
+  await tapButton('setlists.delete.action');
   await captureScreen('delete');
-  await pressButton(translate('common.cancel'));
+  await tapButton('common.cancel');
 
   await pressButton(/Rain Road/);
-  await pressButton(translate('setlists.item.remove'));
-  await getButton(page, translate('common.undo')).waitFor();
+  await tapButton('setlists.item.remove');
+  await waitForMessage('common.undo');
   await captureScreen('undo');
 });
 
 defineScreenshots("a bandmate's setlist", { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, translate, captureScreen, account, createAccount } = scenario;
+  const { page, account, createAccount, tapButton, tapTab, waitForMessage, captureScreen } = scenario;
   const pressButton = (name: string | RegExp) => getButton(page, name).click();
   const owner = await createAccount('Bruno');
   const removedSongId = await seedSong(owner);
@@ -90,29 +92,29 @@ defineScreenshots("a bandmate's setlist", { user: 'new', isMainScreen: true }, a
   const setlistId = await seedSetlist(owner, { date, bandId, songIds });
   await owner.sendMutations([{ name: 'deleteSong', songId: removedSongId }]);
 
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).click();
-  await page.getByText(translate('setlists.readiness.notDownloaded', { count: 1 })).waitFor();
+  await tapTab('common.tab.setlists');
+  await waitForMessage('setlists.readiness.notDownloaded', { count: 1 });
   await captureScreen('not-ready');
   await pressButton(/Friday Show/);
-  await getButton(page, translate('setlists.cleanUp.action')).waitFor();
+  await waitForMessage('setlists.cleanUp.action');
   await captureScreen('missing-songs');
   await pressButton(/The Long Way Home/);
-  await pressButton(translate('setlists.item.remove'));
+  await tapButton('setlists.item.remove');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('remove-last-use');
-  await pressButton(translate('common.cancel'));
-  await pressButton(translate('common.moreOptions'));
+  await tapButton('common.cancel');
+  await tapButton('common.moreOptions');
   await captureScreen('member-menu');
 
   await owner.sendMutations([{ name: 'deleteSetlist', setlistId }]);
-  await getButton(page, translate('setlists.unavailable.action')).waitFor();
+  await waitForMessage('setlists.unavailable.action');
   await captureScreen('access-lost');
 });
 
 defineScreenshots('empty and full setlists', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, device, account, translate, captureScreen } = scenario;
+  const { page, device, account, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
   await device.restartApp(`/setlists/${await seedSetlist(account)}`);
-  await getButton(page, translate('setlists.add.songs')).waitFor();
+  await waitForMessage('setlists.add.songs');
   await captureScreen('empty');
 
   await device.restartApp(`/setlists/${await seedLongestShow(account)}`);
@@ -120,14 +122,14 @@ defineScreenshots('empty and full setlists', { user: 'new', isMainScreen: true }
   await captureScreen('longest');
   await getButton(page, /^3 The Long Way/).scrollIntoViewIfNeeded();
   await captureScreen('longest-rows');
-  await getButton(page, translate('common.add')).click();
-  await getButton(page, new RegExp(translate('setlists.add.heading'))).click();
-  await getButton(page, translate('common.save')).click();
+  await tapButton('common.add');
+  await tapRow('setlists.add.heading');
+  await tapButton('common.save');
   await captureScreen('item-limit');
 });
 
 defineScreenshots('unreadable setlist', { user: 'new' }, async (scenario) => {
-  const { page, device, account, translate, captureScreen } = scenario;
+  const { page, device, account, waitForMessage, captureScreen } = scenario;
   const setlistRow = getButton(page, /Friday Show/);
   await seedSetlist(account);
   await device.restartApp('/setlists');
@@ -140,6 +142,6 @@ defineScreenshots('unreadable setlist', { user: 'new' }, async (scenario) => {
   await setlistRow.waitFor();
   await failDatabaseStatements(page, 'disk I/O error');
   await setlistRow.click();
-  await getButton(page, translate('common.retry')).waitFor();
+  await waitForMessage('common.retry');
   await captureScreen('error');
 });

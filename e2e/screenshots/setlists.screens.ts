@@ -8,80 +8,81 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
-defineScreenshots('setlists', { isMainScreen: true }, async ({ page, device, translate, captureScreen }) => {
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).click();
-  await page.getByText(translate('setlists.readiness.ready')).waitFor();
+defineScreenshots('setlists', { isMainScreen: true }, async (scenario) => {
+  const { page, device, translate, tapButton, tapTab, waitForMessage, captureScreen } = scenario;
+  await tapTab('common.tab.setlists');
+  await waitForMessage('setlists.readiness.ready');
   await captureScreen('list');
   await device.setOffline(true);
   await captureScreen('offline');
   await device.setOffline(false);
 
-  await pressButton(page, translate('setlists.new'));
-  await pressButton(page, translate('common.create'));
+  await tapButton('setlists.new');
+  await tapButton('common.create');
   await captureScreen('new-invalid');
   await pressButton(page, new RegExp(`^${translate('setlists.form.band')}:`));
   await captureScreen('band-picker');
   await page.getByRole('radio', { name: /North/ }).click();
-  await pressButton(page, translate('common.cancel'));
+  await tapButton('common.cancel');
   await captureScreen('discard');
-  await pressButton(page, translate('common.discard.confirm'));
+  await tapButton('common.discard.confirm');
 
   await pressButton(page, /New material/);
-  await pressButton(page, translate('common.moreOptions'));
-  await pressButton(page, translate('setlists.edit'));
+  await tapButton('common.moreOptions');
+  await tapButton('setlists.edit');
   await captureScreen('edit');
-  await pressButton(page, translate('common.cancel'));
-  await pressButton(page, translate('common.moreOptions'));
-  await pressButton(page, translate('setlists.duplicate'));
+  await tapButton('common.cancel');
+  await tapButton('common.moreOptions');
+  await tapButton('setlists.duplicate');
   await captureScreen('duplicate');
-  await pressButton(page, translate('common.cancel'));
+  await tapButton('common.cancel');
 
   await pressButton(page, /Winter Radio/);
-  await pressButton(page, translate('setlists.item.open'));
-  await pressButton(page, translate('setlists.add.title'));
+  await tapButton('setlists.item.open');
+  await tapButton('setlists.add.title');
   await page.getByRole('button', { name: /Sunday morning/ }).waitFor();
   await captureScreen('add-to-setlist');
   await pressButton(page, /Sunday morning/);
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('copy-offer');
-  await pressButton(page, translate('setlists.copy.decline'));
+  await tapButton('setlists.copy.decline');
   await captureScreen('added');
-  await pressButton(page, translate('setlists.add.title'));
+  await tapButton('setlists.add.title');
   await pressButton(page, /Noite de bossa/);
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('copy-required');
 });
 
 defineScreenshots('first setlists', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, account, translate, captureScreen } = scenario;
+  const { page, account, translate, tapButton, tapTab, waitForMessage, captureScreen } = scenario;
   await seedSong(account);
   await pressButton(page, /Rain Road/);
-  await pressButton(page, translate('setlists.add.title'));
+  await tapButton('setlists.add.title');
   await captureScreen('add-to-setlist-empty');
-  await pressButton(page, translate('setlists.new'));
+  await tapButton('setlists.new');
   await captureScreen('add-to-new-setlist');
-  await pressButton(page, translate('common.close'));
-  await pressButton(page, translate('common.back'));
+  await tapButton('common.close');
+  await tapButton('common.back');
 
-  await page.getByRole('tab', { name: translate('common.tab.setlists') }).click();
-  await page.getByText(translate('setlists.empty.action')).waitFor();
+  await tapTab('common.tab.setlists');
+  await waitForMessage('setlists.empty.action');
   await captureScreen('empty');
   await seedBand(account);
   await pressButton(page, 'North');
   await captureScreen('no-results');
-  await pressButton(page, translate('setlists.filter.all'));
+  await tapButton('setlists.filter.all');
 
   await seedLongestShow(account);
-  await page.getByText(translate('setlists.readiness.ready')).waitFor();
+  await waitForMessage('setlists.readiness.ready');
   await captureScreen('longest');
   await seedSetlist(account, { date: new Date().toISOString().slice(0, 10) });
-  await page.getByText(translate('setlists.readiness.empty')).waitFor();
+  await waitForMessage('setlists.readiness.empty');
   await captureScreen('next-event-empty');
 
-  await pressButton(page, translate('setlists.new'));
+  await tapButton('setlists.new');
   await page.getByRole('textbox', { name: translate('setlists.form.name') }).fill('Open mic');
   await failDatabaseStatements(page, 'disk I/O error');
-  await pressButton(page, translate('common.create'));
-  await page.getByText(translate('common.error.saveFailed')).waitFor();
+  await tapButton('common.create');
+  await waitForMessage('common.error.saveFailed');
   await captureScreen('save-failed');
 });
