@@ -4,7 +4,7 @@ import { buildSongCreation, createSyncedDevice } from '../../test/synced-device.
 import { songs } from '../database/view-tables.ts';
 import { BackendError } from '../services/backend.ts';
 import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from './live-channel.ts';
-import { POLLING_INTERVAL_MS, startSyncClient } from './sync-client.ts';
+import { MAX_SOCKET_WAIT_MS, POLLING_INTERVAL_MS, startSyncClient } from './sync-client.ts';
 import { COMPARISON_DEBOUNCE_MS } from './sync-loop.ts';
 
 beforeEach(() => jest.useFakeTimers());
@@ -82,6 +82,16 @@ describe('at start-up the manifest is compared', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(fetchManifest).toHaveBeenCalledTimes(1);
+  });
+
+  test('again when the socket becomes ready after the maximum wait', async () => {
+    const { fetchManifest, socketHandlers } = await startDeviceWithPendingSocket();
+    await jest.advanceTimersByTimeAsync(MAX_SOCKET_WAIT_MS);
+
+    socketHandlers.onMessage({ type: 'ready' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fetchManifest).toHaveBeenCalledTimes(2);
   });
 
   test('once when every socket times out', async () => {

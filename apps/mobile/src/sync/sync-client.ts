@@ -8,6 +8,8 @@ import { SyncLoop } from './sync-loop.ts';
 
 /** Bounds the delay that a lost notification can cause. */
 export const POLLING_INTERVAL_MS = 5 * 60_000;
+/** Bounds the delay of a comparison when the socket neither opens nor fails. */
+export const MAX_SOCKET_WAIT_MS = 2_000;
 
 export interface SyncClient {
   loop: SyncLoop;
@@ -25,10 +27,12 @@ export function startSyncClient(
 ): SyncClient {
   const loop = new SyncLoop(context);
   const liveChannel = new LiveChannel(context.backend, context.authToken);
-  let isAwaitingSocket = false;
+  /** Set while a comparison waits for the socket to become ready. */
+  let socketWaitTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startComparison(): void {
-    isAwaitingSocket = false;
+    clearTimeout(socketWaitTimer);
+    socketWaitTimer = undefined;
     void loop.syncAll();
   }
 
@@ -36,7 +40,7 @@ export function startSyncClient(
     liveChannel.connect();
     // A comparison must begin after a new socket is ready, so one that began earlier would be repeated.
     if (liveChannel.isConnected) startComparison();
-    else isAwaitingSocket = true;
+    else socketWaitTimer ??= setTimeout(startComparison, MAX_SOCKET_WAIT_MS);
   }
 
   function handleMessage(message: ServerMessage): void {
@@ -53,7 +57,7 @@ export function startSyncClient(
     liveChannel.connectionChanges.subscribe(startComparison),
     // Some networks block WebSockets and allow HTTP.
     liveChannel.failedAttempts.subscribe(() => {
-      if (isAwaitingSocket) startComparison();
+      if (socketWaitTimer !== undefined) startComparison();
     }),
     appState.subscribe((isForeground) => {
       if (isForeground) refreshConnection();
@@ -75,6 +79,7 @@ export function startSyncClient(
     },
     stop() {
       clearInterval(pollingTimer);
+      clearTimeout(socketWaitTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();
       loop.stop();
       liveChannel.disconnect();
