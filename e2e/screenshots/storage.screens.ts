@@ -1,4 +1,8 @@
-import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
+import {
+  blockDatabaseStatements,
+  failDatabaseStatements,
+  failTableReadsAfterRestart,
+} from '../support/database-fault.ts';
 import { buildFile, pickFiles } from '../support/import.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedSong } from '../support/seed.ts';
@@ -45,8 +49,6 @@ defineScreenshots('failed reads', { user: 'new' }, async (scenario) => {
 
   await tapTab('common.tab.setlists');
   await captureErrorState('setlists-error');
-  await tapTab('common.tab.bands');
-  await captureErrorState('bands-error');
   await tapTab('common.tab.settings');
   await tapRow('recovery.unsent.title');
   await captureErrorState('unsent-error');
@@ -57,6 +59,10 @@ defineScreenshots('failed reads', { user: 'new' }, async (scenario) => {
   await tapButton('settings.signOut');
   await waitForMessage('settings.signOut.checkFailed');
   await captureScreen('sign-out-error');
+
+  await failTableReadsAfterRestart(page, 'bands');
+  await scenario.device.restartApp('/bands');
+  await captureErrorState('bands-error');
 });
 
 defineScreenshots('slow disk', { user: 'new' }, async (scenario) => {

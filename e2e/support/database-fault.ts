@@ -17,3 +17,15 @@ export async function blockDatabaseStatements(page: Page) {
     Worker.prototype.postMessage = () => undefined;
   });
 }
+
+/** Unlike the faults above, this one begins with the next start of the app. */
+export async function failTableReadsAfterRestart(page: Page, tableName: string) {
+  await page.addInitScript((name) => {
+    const selectPattern = new RegExp(`select .* from \\W*${name}\\W`);
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (selectPattern.test(JSON.stringify(message))) throw new Error('disk I/O error');
+      postMessage.call(this, message);
+    };
+  }, tableName);
+}

@@ -17,6 +17,9 @@ import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
 import { getRole } from './band-members.ts';
 import { MemberAvatars } from './MemberAvatars.tsx';
 
+/** A longer name does not fit two lines of the `title` preset. */
+const MAX_TITLE_LENGTH = 24;
+
 export function BandCard({ band }: { band: Band }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -28,7 +31,7 @@ export function BandCard({ band }: { band: Band }): ReactElement {
         <View style={styles.row}>
           <Avatar name={band.name} shape="square" size={56} />
           <View style={styles.texts}>
-            <Text preset="title" numberOfLines={2}>
+            <Text preset={band.name.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'} numberOfLines={3}>
               {band.name}
             </Text>
             <Text preset="secondaryStrong" color={role === 'owner' ? 'accent' : 'textMuted'}>

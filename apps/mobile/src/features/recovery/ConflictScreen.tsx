@@ -37,7 +37,7 @@ function ResolutionButtons({
   async function confirmResolution(resolution: Resolution): Promise<boolean> {
     if (resolution === 'both') return true;
     return confirmAction({
-      title: translate('recovery.conflict.confirm.title'),
+      title: translate(`recovery.conflict.confirmTitle.${resolution}`),
       message: translate(`recovery.conflict.confirm.${resolution}`),
       confirmLabel: translate(`recovery.conflict.keep.${resolution}`),
     });

@@ -61,11 +61,24 @@ function MutationRow({ mutation }: { mutation: UnsentMutation }): ReactElement {
   return <ListRow title={mutation.targetName} subtitle={joinLabels(action, time)} />;
 }
 
-function UnsentRow({ row }: { row: Row }): ReactElement {
+/** The header of the waiting mutations also says why they are waiting. */
+function HeaderRow({ titleKey, rowCount }: { titleKey: MessageKey; rowCount: number }): ReactElement {
   const translate = useTranslate();
+  const { failure } = useSyncStatus();
+  return (
+    <>
+      <SectionHeader title={translate(titleKey)} detail={String(rowCount)} />
+      {titleKey === 'recovery.unsent.waiting' && failure && (
+        <Banner message={translate(`recovery.unsent.failure.${failure}`)} />
+      )}
+    </>
+  );
+}
+
+function UnsentRow({ row }: { row: Row }): ReactElement {
   switch (row.kind) {
     case 'header':
-      return <SectionHeader title={translate(row.titleKey)} detail={String(row.rowCount)} />;
+      return <HeaderRow titleKey={row.titleKey} rowCount={row.rowCount} />;
     case 'rejectedEdit':
       return <RejectedEditCard edit={row} />;
     case 'mutation':
@@ -83,7 +96,6 @@ export function UnsentEditsScreen(): ReactElement {
     read: readRows,
   });
   const hasMutations = query.data?.some((row) => row.kind === 'mutation');
-  const outboxFailure = hasMutations ? failure : null;
   const title = <ScreenTitle title={translate('recovery.unsent.title')} />;
 
   function renderStateWithoutRows(): ReactElement {
@@ -102,17 +114,12 @@ export function UnsentEditsScreen(): ReactElement {
   return (
     <Screen
       header={<StackHeader fallbackHref="/settings" />}
-      footer={outboxFailure && <SyncRetryButton failure={outboxFailure} />}
+      footer={hasMutations && failure && <SyncRetryButton failure={failure} />}
     >
       {query.data?.length ? (
         <List
           data={query.data}
-          ListHeaderComponent={
-            <>
-              {title}
-              {outboxFailure && <Banner message={translate(`recovery.unsent.failure.${outboxFailure}`)} />}
-            </>
-          }
+          ListHeaderComponent={title}
           keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
           getItemType={(row) => row.kind}
           renderItem={({ item }) => <UnsentRow row={item} />}

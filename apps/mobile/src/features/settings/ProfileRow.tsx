@@ -32,7 +32,7 @@ export function ProfileRow(): ReactElement {
       />
       <PromptSheet
         isOpen={isPromptOpen}
-        title={translate('auth.name.title')}
+        title={translate('settings.profile.edit')}
         label={translate('auth.name')}
         hint={translate('auth.name.hint')}
         initialValue={displayName}

@@ -25,7 +25,7 @@ export const bandsMessages: typeof englishMessages = {
   'bands.accessLost.action': 'Ir para Bandas',
   'bands.join': 'Entrar em uma banda',
   'bands.join.withCode': 'Entrar com um código',
-  'bands.join.message': 'Peça o código de convite a quem já está na banda.',
+  'bands.join.message': 'Peça o código a quem já está na banda.',
   'bands.join.invited': 'Você recebeu um convite para o repertório e os setlists de uma banda.',
   'bands.join.privacy': 'A banda vê seu nome e as músicas que você compartilhar. Seu e-mail não aparece.',
   'bands.join.paste': 'Colar código',

@@ -7,7 +7,7 @@ export const recoveryMessages: typeof englishMessages = {
     'Sem conexão. {count, plural, =0 {0 alterações} one {# alteração} other {# alterações}} a enviar.',
   'recovery.sync.server':
     'O servidor não responde.{count, plural, =0 {} one { # alteração a enviar.} other { # alterações a enviar.}}',
-  'recovery.sync.storage': 'Falha ao sincronizar. O celular pode estar sem espaço.',
+  'recovery.sync.storage': 'Não foi possível sincronizar. O celular pode estar sem espaço.',
   'recovery.sync.unauthorized':
     'Seu acesso expirou.{count, plural, =0 {} one { # alteração a enviar.} other { # alterações a enviar.}}',
   'recovery.sync.downloading': 'Baixando sua biblioteca… {fraction, number, percent}',
@@ -111,7 +111,8 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.conflict.keep.both': 'Manter as duas',
   'recovery.conflict.confirm.current': 'A outra versão será excluída.',
   'recovery.conflict.confirm.other': 'A versão atual será substituída.',
-  'recovery.conflict.confirm.title': 'Ficar só com esta versão?',
+  'recovery.conflict.confirmTitle.current': 'Ficar só com a versão atual?',
+  'recovery.conflict.confirmTitle.other': 'Ficar só com a outra versão?',
   'recovery.conflict.copySuffix': ' (outra versão)',
   'recovery.conflict.kept.current': 'Versão atual mantida',
   'recovery.conflict.kept.other': 'A música agora usa a outra versão',

@@ -3,7 +3,7 @@ import { LIMITS } from '@setlist/protocol';
 import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../../../test/builders.ts';
 import { buildPickedFile } from '../../../../test/fake-import-services.ts';
 import { buildBackupFile, createImportDevice } from '../../../../test/import-device.ts';
-import { listDuplicateEntries } from './import-review.ts';
+import { limitToCapacity, listDuplicateEntries } from './import-review.ts';
 
 const artist = buildArtist({ name: 'Trio Maré' });
 const song = buildSong({ title: 'Maré Cheia', artistId: artist.id, body: '[G]Sobe a maré' });
@@ -70,4 +70,16 @@ test('the capacity is the account limit less the songs in the library', async ()
   const { capacity } = await device.reviewFiles(buildChordProFile());
 
   expect(capacity.songCount).toBe(LIMITS.songsPerUser - 1);
+});
+
+test('a selection over the capacity is limited to its first songs', async () => {
+  const device = await createImportDevice({});
+  const { entries } = await device.reviewFiles(
+    buildChordProFile(),
+    buildChordProFile({ title: 'Vento Sul' }),
+  );
+
+  expect(limitToCapacity(entries, { songCount: 1, setlistCount: 0 })).toMatchObject([
+    { song: { title: 'Maré Cheia' } },
+  ]);
 });

@@ -144,3 +144,11 @@ export function countEntries(entries: readonly ReviewEntry[]): ImportCounts {
   const songCount = entries.filter((entry) => entry.kind === 'song').length;
   return { songCount, setlistCount: entries.length - songCount };
 }
+
+/** Returns the first songs and the first setlists of `entries` that `capacity` can hold. */
+export function limitToCapacity(entries: readonly ReviewEntry[], capacity: ImportCounts): ReviewEntry[] {
+  return [
+    ...entries.filter((entry) => entry.kind === 'setlist').slice(0, capacity.setlistCount),
+    ...entries.filter((entry) => entry.kind === 'song').slice(0, capacity.songCount),
+  ];
+}

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { lyricsQuerySchema } from '@setlist/protocol';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Music from 'lucide-react-native/icons/music';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -52,6 +54,8 @@ export function LyricsLookupScreen(): ReactElement {
         control={control}
         name="artist"
         label={translate('import.lyrics.artist')}
+        icon={MicVocal}
+        autoFocus
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
@@ -63,6 +67,7 @@ export function LyricsLookupScreen(): ReactElement {
         control={control}
         name="title"
         label={translate('import.lyrics.songTitle')}
+        icon={Music}
         autoCapitalize="words"
         enterKeyHint="search"
         onSubmitEditing={() => submitForm()}
