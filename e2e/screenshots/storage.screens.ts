@@ -22,7 +22,8 @@ defineScreenshots('full disk', { user: 'new' }, async (scenario) => {
 });
 
 defineScreenshots('failed reads', { user: 'new' }, async (scenario) => {
-  const { page, account, getButton, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
+  const { page, device, account, captureScreen } = scenario;
+  const { getButton, tapButton, tapRow, tapTab, waitForMessage } = scenario;
 
   async function captureErrorState(stateName: string) {
     await getButton('common.retry').waitFor();
@@ -57,11 +58,11 @@ defineScreenshots('failed reads', { user: 'new' }, async (scenario) => {
   await captureErrorState('deleted-error');
   await tapButton('common.back');
   await tapButton('settings.signOut');
-  await waitForMessage('settings.signOut.checkFailed');
+  await waitForMessage('settings.signOut.unknownCount');
   await captureScreen('sign-out-error');
 
   await failTableReadsAfterRestart(page, 'bands');
-  await scenario.device.restartApp('/bands');
+  await device.restartApp('/bands');
   await captureErrorState('bands-error');
 });
 

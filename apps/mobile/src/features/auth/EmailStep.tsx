@@ -3,7 +3,7 @@ import { signInCodeRequestSchema } from '@setlist/protocol';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button.tsx';
 import { FormTextField } from '../../ui/FormTextField.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { describeAuthError } from './auth-errors.ts';
 import { useCodeRequest } from './use-code-request.ts';
 
@@ -32,7 +32,9 @@ export function EmailStep({ initialEmail, header, introduction, onCodeSent }: Em
     defaultValues: { email: initialEmail },
   });
   const submitForm = handleSubmit(({ email }) => {
-    if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+    if (codeRequest.isPending) return;
+    // Above the keyboard, the error banner would cover the field.
+    codeRequest.mutate(email, { onSuccess: () => onCodeSent(email), onError: Keyboard.dismiss });
   });
 
   const footer = (
@@ -45,7 +47,12 @@ export function EmailStep({ initialEmail, header, introduction, onCodeSent }: Em
         isLoading={codeRequest.isPending}
         onPress={submitForm}
       />
-      <Text preset="secondary" color="textMuted" style={styles.hint}>
+      <Text
+        preset="secondary"
+        color="textMuted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.hint}
+      >
         {translate('auth.email.hint')}
       </Text>
     </>

@@ -9,14 +9,15 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 
-/** Below this window height, the logo and the large type would push the form off the screen. */
+/** Below this window height at normal text size, the logo and the large type would push the form off the screen. */
 const MIN_REGULAR_HEIGHT = 700;
 
 /** The logo and the slogan, set as a chord sheet. */
 export function Headline(): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const lines = buildDisplayLines(parseSheet(translate('auth.headline'))).flatMap((line) =>
     line.kind === 'lyrics' ? [line.segments] : [],
   );

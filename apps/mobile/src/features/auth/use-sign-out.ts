@@ -1,6 +1,5 @@
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import type { ConfirmOptions } from '../../ui/overlay/ConfirmDialog.tsx';
-import { showErrorToast } from '../../ui/toast.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useAccount, useAccountStore } from '../account/account-context.ts';
 import { countUnsentWork, type UnsentCounts } from '../recovery/unsent-queries.ts';
@@ -41,7 +40,6 @@ export function useSignOut(): () => Promise<void> {
     try {
       return describeUnsentWork(await database.read(countUnsentWork), translate);
     } catch {
-      showErrorToast(translate('settings.signOut.checkFailed'));
       return [translate('settings.signOut.unknownCount')];
     }
   }

@@ -28,6 +28,8 @@ import { MemberAvatars } from './MemberAvatars.tsx';
 import { MemberRows } from './MemberRows.tsx';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
+/** A longer name goes under the avatar, where it has the full width. */
+const MAX_INLINE_TITLE_LENGTH = 40;
 
 function BandDetail({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
@@ -45,7 +47,7 @@ function BandDetail({ band }: { band: Band }): ReactElement {
   return (
     <Screen isScrollable header={<StackHeader fallbackHref="/bands" actions={settingsButton} />}>
       <View style={styles.overview}>
-        <View style={styles.identity}>
+        <View style={[styles.identity, band.name.length <= MAX_INLINE_TITLE_LENGTH && styles.inlineIdentity]}>
           <Avatar name={band.name} shape="square" size={68} />
           <View style={styles.titles}>
             <Text role="heading" preset={band.name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}>
@@ -62,6 +64,7 @@ function BandDetail({ band }: { band: Band }): ReactElement {
           <ListRow
             title={translate('repertoire.title')}
             subtitle={counts ? translate('repertoire.summary', { ...counts }) : translate('common.loading')}
+            maxLineCount={0}
             leading={<IconBadge icon={Music} />}
             hasChevron
             onPress={() => router.navigate(`/bands/${band.id}/repertoire`)}
@@ -98,7 +101,8 @@ export function BandDetailScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingBottom: 6 },
-  titles: { flex: 1 },
+  identity: { rowGap: SPACING.md, columnGap: SPACING.lg, paddingBottom: 6 },
+  inlineIdentity: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flexShrink: 1 },
   avatars: { paddingVertical: 5 },
 });

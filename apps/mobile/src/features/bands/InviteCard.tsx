@@ -49,7 +49,7 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
           <Icon icon={Copy} size={16} color="textMuted" />
         </View>
       </Touchable>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.growing]}>
         {band.ownerId === userId && (
           <IconButton
             variant="muted"
@@ -57,6 +57,7 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
             label={translate('bands.invite.regenerate')}
             isDisabled={actions.isRegenerating}
             onPress={actions.regenerateCode}
+            style={styles.growing}
           />
         )}
         <IconButton
@@ -64,12 +65,14 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
           icon={QrCodeIcon}
           label={translate('bands.invite.qr')}
           onPress={() => setIsQrCodeOpen(true)}
+          style={styles.growing}
         />
         <IconButton
           variant="muted"
           icon={Share}
           label={translate('bands.invite.share')}
           onPress={actions.shareInvite}
+          style={styles.growing}
         />
       </View>
       <BottomSheet
@@ -108,9 +111,17 @@ export function InviteCard({ band }: { band: Band }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: SPACING.md,
+    columnGap: SPACING.xs,
+  },
   pendingCard: { gap: SPACING.sm },
-  copyButton: { flexGrow: 1 },
+  // Takes nearly all of the free width, so that the buttons grow only when they wrap onto their own line.
+  copyButton: { flexGrow: 1000 },
+  growing: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   code: { fontSize: 22, lineHeight: 30, letterSpacing: 1 },
   qrContent: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },

@@ -25,6 +25,7 @@ export function MemberRows({ members, onRemove }: MemberRowsProps): ReactElement
         key={member.userId}
         title={member.userId === userId ? translate('bands.members.you', { name }) : name}
         subtitle={translate(`bands.role.${member.role}`)}
+        maxLineCount={0}
         leading={<Avatar name={name} size={40} />}
         hasDivider={index < members.length - 1}
         trailing={

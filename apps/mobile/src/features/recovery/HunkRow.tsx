@@ -29,7 +29,7 @@ function SheetLines({ lines }: { lines: DisplayLine[] }): ReactElement {
     return <SheetRows layout={layout} startIndex={0} endIndex={layout.rows.length} />;
   }
   return (
-    <Text preset="secondary" color="textMuted">
+    <Text preset="secondary" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
       {lines.length === 0 && translate('recovery.conflict.missingLines')}
     </Text>
   );

@@ -1,12 +1,14 @@
 import { LIMITS } from '@setlist/protocol';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorState } from '../../ui/ErrorState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { List } from '../../ui/List.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -15,9 +17,36 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { showToast } from '../../ui/toast.ts';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../ui/tokens.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { listDeletedSongs, type DeletedSong } from './deleted-song-queries.ts';
+
+/** With large text the button is an icon, which leaves the row's width to the title. */
+function RestoreButton({ title, onPress }: { title: string; onPress: () => void }): ReactElement {
+  const translate = useTranslate();
+  const { fontScale } = useWindowDimensions();
+  const accessibilityLabel = translate('recovery.deleted.restoreSong', { title });
+  if (fontScale > COMPACT_FONT_SCALE_LIMIT) {
+    return (
+      <IconButton
+        variant="muted"
+        icon={ArchiveRestore}
+        color="accent"
+        label={accessibilityLabel}
+        onPress={onPress}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="text"
+      label={translate('recovery.deleted.restore')}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+    />
+  );
+}
 
 function DeletedSongRow({ song }: { song: DeletedSong }): ReactElement {
   const translate = useTranslate();
@@ -35,14 +64,7 @@ function DeletedSongRow({ song }: { song: DeletedSong }): ReactElement {
     <ListRow
       title={title}
       subtitle={joinLabels(remainingDays, artistName)}
-      trailing={
-        <Button
-          variant="text"
-          label={translate('recovery.deleted.restore')}
-          accessibilityLabel={translate('recovery.deleted.restoreSong', { title })}
-          onPress={restoreSong}
-        />
-      }
+      trailing={<RestoreButton title={title} onPress={restoreSong} />}
     />
   );
 }

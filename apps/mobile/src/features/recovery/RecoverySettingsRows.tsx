@@ -14,7 +14,7 @@ export function RecoverySettingsRows(): ReactElement {
     <>
       <ListRow
         title={translate('recovery.unsent.title')}
-        value={unsentCount === 0 ? translate('recovery.unsent.none') : String(unsentCount)}
+        subtitle={translate('recovery.unsent.summary', { count: unsentCount })}
         hasChevron
         onPress={() => router.navigate('/settings/unsent-edits')}
       />

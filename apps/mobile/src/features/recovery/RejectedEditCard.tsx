@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.ts';
-import { RADIUS, SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
 import { useAccount } from '../account/account-context.ts';
@@ -72,7 +72,12 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
       {excerptLines.length > 0 && (
         <View style={styles.excerpt}>
           {excerptLines.map((line, index) => (
-            <Text key={index} preset="monospace" numberOfLines={1}>
+            <Text
+              key={index}
+              preset="monospace"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               {line.replaceAll(' ', '\u00a0')}
             </Text>
           ))}

@@ -7,7 +7,7 @@ import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
-import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { describeCapo } from '../sheet/capo-choices.ts';
 import { getSectionNames } from '../sheet/chord-sheet/use-sheet-layout.ts';
 import { compareSheets } from './compare-sheets.ts';
@@ -54,13 +54,21 @@ export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: 
       </View>
       <View style={styles.columnTitles}>
         <ComparisonRow
-          renderCell={(side) => <Text preset="bodyStrong">{translate(`recovery.conflict.${side}`)}</Text>}
+          renderCell={(side) => (
+            <Text preset="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+              {translate(`recovery.conflict.${side}`)}
+            </Text>
+          )}
         />
       </View>
       <View style={styles.keys}>
         <ComparisonRow
           isDifferent={isKeyDifferent}
-          renderCell={(side) => <Text preset="secondary">{keys[side]}</Text>}
+          renderCell={(side) => (
+            <Text preset="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+              {keys[side]}
+            </Text>
+          )}
         />
       </View>
       {hunks.map((hunk, index) => (

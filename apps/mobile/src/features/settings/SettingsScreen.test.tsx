@@ -97,7 +97,7 @@ describe('sign-out', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText('Could not check for unsent changes.')).toBeOnTheScreen();
+    expect(await screen.findByText(/Could not check if there are any/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Delete and sign out' })).toBeEnabled();
     fault.mockRestore();
   });

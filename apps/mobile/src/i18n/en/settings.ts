@@ -27,8 +27,7 @@ export const settingsMessages = {
   'settings.signOut.draftCount': '{count, plural, one {# unsaved draft} other {# unsaved drafts}}',
   'settings.signOut.rejectedEditCount':
     '{count, plural, one {# song edit that was not accepted} other {# song edits that were not accepted}}',
-  'settings.signOut.unknownCount': 'Any unsent changes and drafts',
-  'settings.signOut.checkFailed': 'Could not check for unsent changes.',
+  'settings.signOut.unknownCount': 'Any unsent changes and drafts. Could not check if there are any.',
   'settings.deleteAccount': 'Delete account',
   'settings.deleteAccount.intro': 'This deletes {email} for good. It cannot be undone.',
   'settings.deleteAccount.library.title': 'Your library is deleted',

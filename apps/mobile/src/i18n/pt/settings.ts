@@ -31,8 +31,8 @@ export const settingsMessages: typeof englishMessages = {
     '{count, plural, =0 {0 rascunhos não salvos} one {# rascunho não salvo} other {# rascunhos não salvos}}',
   'settings.signOut.rejectedEditCount':
     '{count, plural, =0 {0 edições de música não aceitas} one {# edição de música não aceita} other {# edições de música não aceitas}}',
-  'settings.signOut.unknownCount': 'Alterações não enviadas e rascunhos, se houver',
-  'settings.signOut.checkFailed': 'Não foi possível conferir o que falta enviar.',
+  'settings.signOut.unknownCount':
+    'Alterações não enviadas e rascunhos. Não foi possível conferir se existem.',
   'settings.deleteAccount': 'Excluir conta',
   'settings.deleteAccount.intro': 'A conta {email} será excluída para sempre. Não dá para desfazer.',
   'settings.deleteAccount.library.title': 'Sua biblioteca será excluída',

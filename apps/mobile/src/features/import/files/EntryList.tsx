@@ -1,15 +1,18 @@
 import type { SongDraft } from '@setlist/song-formats';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { List } from '../../../ui/List.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { SPACING } from '../../../ui/tokens.ts';
+import { FONT_SCALE_LIMIT, SPACING } from '../../../ui/tokens.ts';
 import { DraftPreviewSheet } from './DraftPreviewSheet.tsx';
 import { EntryRow } from './EntryRow.tsx';
 import type { ReviewEntry } from './import-review.ts';
+
+/** With less width for the hint, at normal text size, the button moves under it. */
+const MIN_HINT_WIDTH = 120;
 
 interface EntryListProps {
   entries: readonly ReviewEntry[];
@@ -21,6 +24,7 @@ interface EntryListProps {
 
 export function EntryList({ entries, hint, selectedKeys, onSelectionChange }: EntryListProps): ReactElement {
   const translate = useTranslate();
+  const { fontScale } = useWindowDimensions();
   const [previewedSong, setPreviewedSong] = useState<SongDraft | null>(null);
   const areAllSelected = entries.every(({ key }) => selectedKeys.has(key));
 
@@ -35,7 +39,11 @@ export function EntryList({ entries, hint, selectedKeys, onSelectionChange }: En
 
   const header = (
     <View style={styles.header}>
-      <Text preset="secondary" color="textMuted" style={styles.hint}>
+      <Text
+        preset="secondary"
+        color="textMuted"
+        style={[styles.hint, { minWidth: MIN_HINT_WIDTH * Math.min(fontScale, FONT_SCALE_LIMIT) }]}
+      >
         {hint}
       </Text>
       <Button
@@ -69,6 +77,6 @@ export function EntryList({ entries, hint, selectedKeys, onSelectionChange }: En
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
   hint: { flex: 1 },
 });

@@ -36,6 +36,8 @@ export function ReviewTabs({ counts, value, onChange }: ReviewTabsProps): ReactE
           <Text
             preset="title"
             color={counts[tab] === 0 ? 'textMuted' : COUNT_COLORS[tab]}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           >
             {translate('import.review.count', { count: counts[tab] })}

@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { FramedInput } from '../../../ui/FramedInput.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { MIN_TOUCH_SIZE, READABLE_WIDTH, SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_SIZE,
+  READABLE_WIDTH,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../../ui/tokens.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { formatAddress } from './web-address.ts';
 
@@ -38,6 +44,7 @@ export function AddressBar({ url = '', onSubmit }: AddressBarProps): ReactElemen
           autoCorrect={false}
           inputMode="search"
           enterKeyHint="go"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.input}
         />
       </View>

@@ -14,8 +14,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
 import { AddressBar } from './AddressBar.tsx';
 
 const CHORD_SITES = [
-  { name: 'Cifra Club', host: 'www.cifraclub.com.br' },
-  { name: 'Ultimate Guitar', host: 'www.ultimate-guitar.com' },
+  { name: 'Cifra Club', domain: 'cifraclub.com.br' },
+  { name: 'Ultimate Guitar', domain: 'ultimate-guitar.com' },
 ];
 
 export function BrowserStartPage({
@@ -29,15 +29,14 @@ export function BrowserStartPage({
       <ScreenTitle title={translate('import.web.title')} subtitle={translate('import.web.instructions')} />
       <SectionHeader title={translate('import.web.sites')} />
       <RowGroup>
-        {CHORD_SITES.map(({ name, host }) => (
+        {CHORD_SITES.map(({ name, domain }) => (
           <ListRow
-            key={host}
+            key={domain}
             title={name}
-            subtitle={host}
-            maxLineCount={1}
+            subtitle={domain}
             leading={<Avatar name={name} shape="square" size={MIN_TOUCH_SIZE} />}
             hasChevron
-            onPress={() => onOpenAddress(host)}
+            onPress={() => onOpenAddress(`www.${domain}`)}
           />
         ))}
       </RowGroup>
