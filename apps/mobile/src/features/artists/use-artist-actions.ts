@@ -5,7 +5,7 @@ import { showToast } from '../../ui/toast.ts';
 import { useConfirm } from '../../ui/use-confirm.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { findArtistsByName, type ArtistSummary, type NamedArtist } from './artist-queries.ts';
 import { useResolveArtists } from './use-resolve-artists.ts';
 
@@ -22,7 +22,6 @@ export function useArtistActions(): ArtistActions {
   const { database, userId } = useAccount();
   const commitMutations = useCommitMutations();
   const confirmAction = useConfirm();
-  const reportWriteFailure = useReportWriteFailure();
   const resolveArtists = useResolveArtists();
   const translate = useTranslate();
 
@@ -63,15 +62,9 @@ export function useArtistActions(): ArtistActions {
     );
   }
 
-  /** Each action reads before it writes, and `commitMutations` reports only a failed write. */
-  function reportFailedRead(error: unknown): false {
-    reportWriteFailure(error);
-    return false;
-  }
-
   return {
-    createArtist: (name) => createArtist(name).catch(reportFailedRead),
-    renameArtist: (oldName, newName) => renameArtist(oldName, newName).catch(reportFailedRead),
-    deleteArtist: (artist) => deleteArtist(artist).catch(reportFailedRead),
+    createArtist: useDatabaseAction(createArtist, false),
+    renameArtist: useDatabaseAction(renameArtist, false),
+    deleteArtist: useDatabaseAction(deleteArtist, false),
   };
 }
