@@ -79,6 +79,16 @@ describe('order', () => {
     await expectRows('Blue: 1', 'Autumn: 0');
   });
 
+  test('a second vote restarts the timeout', async () => {
+    const { user } = await renderAfterVote();
+    await act(() => jest.advanceTimersByTimeAsync(FREEZE_TIMEOUT_MS * 0.75));
+
+    await user.press(await findButton('Vote against Autumn'));
+    await act(() => jest.advanceTimersByTimeAsync(FREEZE_TIMEOUT_MS * 0.75));
+
+    await expectRows('Autumn: −1', 'Blue: 1');
+  });
+
   test('Update order sorts at once', async () => {
     const { user } = await renderAfterVote();
 

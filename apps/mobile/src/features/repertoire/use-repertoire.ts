@@ -63,12 +63,19 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
     void refetch();
   }, [refetch]);
 
+  const scheduleUpdate = useCallback(
+    (delayMs: number) => {
+      clearTimeout(updateTimeoutRef.current);
+      updateTimeoutRef.current = setTimeout(updateOrder, delayMs);
+    },
+    [updateOrder],
+  );
+
   const freezeOrder = useLatestCallback(() => {
     if (!sortedEntries) return;
     // Only the first call of a freeze renders. A later one restarts the timeout.
     setFrozenOrder((order) => order ?? { entries: sortedEntries, sortedEntries });
-    clearTimeout(updateTimeoutRef.current);
-    updateTimeoutRef.current = setTimeout(updateOrder, FREEZE_TIMEOUT_MS);
+    scheduleUpdate(FREEZE_TIMEOUT_MS);
   });
 
   useEffect(() => {
@@ -80,9 +87,9 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
 
   useEffect(() => {
     if (!isFocused || !(frozenOrder || hasUnsortedVotes)) return undefined;
-    updateTimeoutRef.current = setTimeout(updateOrder, frozenOrder ? FREEZE_TIMEOUT_MS : SORT_DELAY_MS);
+    scheduleUpdate(frozenOrder ? FREEZE_TIMEOUT_MS : SORT_DELAY_MS);
     return () => clearTimeout(updateTimeoutRef.current);
-  }, [frozenOrder, hasUnsortedVotes, isFocused, updateOrder]);
+  }, [frozenOrder, hasUnsortedVotes, isFocused, scheduleUpdate]);
 
   return {
     entries: frozenOrder?.entries ?? sortedEntries,
