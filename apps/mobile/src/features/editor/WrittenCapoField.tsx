@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
+import { OptionGrid } from '../../ui/OptionGrid.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { OptionGrid } from '../sheet/OptionGrid.tsx';
 import type { SongForm } from './song-form.ts';
 import { getKeyAfterCapoChange } from './written-capo.ts';
 

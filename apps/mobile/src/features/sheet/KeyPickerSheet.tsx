@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { BottomSheet } from '../../ui/BottomSheet.tsx';
+import { OptionGrid } from '../../ui/OptionGrid.tsx';
 import { useProfile } from '../account/use-profile.ts';
-import { OptionGrid } from './OptionGrid.tsx';
 import { isSameShift, listTranspositions } from './transposition.ts';
 
 interface KeyPickerSheetProps {

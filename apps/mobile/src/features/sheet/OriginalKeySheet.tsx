@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import type { Action } from '../../ui/action.ts';
 import { BottomSheet } from '../../ui/BottomSheet.tsx';
+import { OptionGrid } from '../../ui/OptionGrid.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { KeySuggestionBanner } from './KeySuggestionBanner.tsx';
-import { OptionGrid } from './OptionGrid.tsx';
 import { suggestOriginalKey } from './suggest-original-key.ts';
 
 interface OriginalKeyPickerProps {
