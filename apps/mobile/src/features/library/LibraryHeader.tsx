@@ -8,9 +8,6 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
-import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { DraftsBanner } from '../editor/DraftsBanner.tsx';
-import { ConflictBanner, RejectedEditsBanner } from '../recovery/RecoveryBanners.tsx';
 import type { SelectMode } from './use-select-mode.ts';
 
 function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement {
@@ -44,16 +41,9 @@ export const LibraryHeader = memo(function LibraryHeader({
 }): ReactElement {
   const translate = useTranslate();
   return (
-    <>
-      <TabHeader
-        title={translate('common.tab.library')}
-        actions={selectMode && <HeaderActions selectMode={selectMode} />}
-      />
-      <ConflictBanner style={styles.banner} />
-      <RejectedEditsBanner style={styles.banner} />
-      <DraftsBanner style={styles.banner} />
-    </>
+    <TabHeader
+      title={translate('common.tab.library')}
+      actions={selectMode && <HeaderActions selectMode={selectMode} />}
+    />
   );
 });
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm } });

@@ -12,6 +12,7 @@ import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { FirstSyncState } from './FirstSyncState.tsx';
 import { countSongs } from './library-queries.ts';
+import { LibraryBanners } from './LibraryBanners.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { NewSongButton } from './NewSongButton.tsx';
 import { SONG_SORTS, type SongSort } from './song-list-queries.ts';
@@ -49,5 +50,10 @@ export function LibraryScreen(): ReactElement {
       <SongBrowser songCount={songCount} sort={sort} onSortChange={(value) => updateSort(() => value)} />
     );
   }
-  return <Screen header={<LibraryHeader />}>{renderStateWithoutSongs()}</Screen>;
+  return (
+    <Screen header={<LibraryHeader />}>
+      {songCount === 0 && <LibraryBanners />}
+      {renderStateWithoutSongs()}
+    </Screen>
+  );
 }

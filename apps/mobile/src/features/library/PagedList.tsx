@@ -1,5 +1,13 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 
 import { ErrorState } from '../../ui/ErrorState.tsx';
@@ -15,6 +23,8 @@ interface PagedListProps<Row> {
   ref?: Ref<PagedListHandle>;
   pagedRows: PagedRows<Row>;
   renderItem: ListRenderItem<Row>;
+  /** Scrolls with the rows. */
+  HeaderComponent?: ComponentType;
   emptyState: ReactElement;
   /** Space after the last row, for a control that floats over the list. */
   bottomPadding?: number;
@@ -29,6 +39,7 @@ export function PagedList<Row extends { id: string }>({
   ref,
   pagedRows,
   renderItem,
+  HeaderComponent,
   emptyState,
   bottomPadding = 0,
 }: PagedListProps<Row>): ReactElement {
@@ -50,6 +61,7 @@ export function PagedList<Row extends { id: string }>({
       data={rows}
       keyExtractor={getRowId}
       renderItem={renderItem}
+      ListHeaderComponent={HeaderComponent}
       ListFooterComponent={footer}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

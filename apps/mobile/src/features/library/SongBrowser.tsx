@@ -11,6 +11,7 @@ import { SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useDatabaseAction } from '../account/use-database-action.ts';
 import { FilterChips, type SongFilters } from './FilterChips.tsx';
+import { LibraryBanners } from './LibraryBanners.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { NoSongsFound } from './NoSongsFound.tsx';
 import { SelectionToolbar } from './SelectionToolbar.tsx';
@@ -78,7 +79,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
         <SongSearchField value={searchText} onChangeText={setSearchText} />
         <FilterChips songCount={songCount} filters={filters} onChange={setFilters} />
       </View>
-      {songList.rows?.length !== 0 && (
+      {!songList.isError && songList.rows?.length !== 0 && (
         <SongListHeader
           sort={sort}
           isSearching={listOptions.searchText !== ''}
@@ -88,7 +89,12 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
           onSelectAll={selectAllSongs}
         />
       )}
-      <SongList songList={songList} emptyState={emptyState} selectMode={selectMode} />
+      <SongList
+        songList={songList}
+        HeaderComponent={LibraryBanners}
+        emptyState={emptyState}
+        selectMode={selectMode}
+      />
       {toolbar}
       <SongActionSheets {...selectionActions.sheetProps} />
     </Screen>

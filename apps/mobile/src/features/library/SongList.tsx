@@ -1,7 +1,7 @@
 import { router, useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
@@ -17,13 +17,14 @@ import { SONG_ACTIONS, useSongActions } from './use-song-actions.ts';
 
 interface SongListProps {
   songList: PagedRows<SongSummary>;
+  HeaderComponent?: ComponentType;
   emptyState: ReactElement;
   hidesArtist?: boolean;
   selectMode?: SelectMode;
 }
 
 /** A list of the user's own songs, each with its menu. */
-export function SongList({ songList, emptyState, hidesArtist, selectMode }: SongListProps): ReactElement {
+export function SongList({ songList, hidesArtist, selectMode, ...listProps }: SongListProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
   const songActions = useSongActions();
@@ -64,11 +65,11 @@ export function SongList({ songList, emptyState, hidesArtist, selectMode }: Song
   return (
     <>
       <PagedList
+        {...listProps}
         ref={listRef}
         bottomPadding={selectMode?.isActive ? SPACING.lg : 0}
         pagedRows={songList}
         renderItem={renderSong}
-        emptyState={emptyState}
       />
       <ActionMenu
         isOpen={menuSong !== null}
