@@ -5,7 +5,14 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from './tokens.ts';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  FONT_SCALE_LIMIT,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  type ColorName,
+} from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 type ButtonVariant = 'filled' | 'muted' | 'danger' | 'text';
@@ -21,6 +28,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** A compact button shares its line with other text, so it limits the system text scale. */
   size?: 'regular' | 'compact';
   icon?: LucideIcon;
   isLoading?: boolean;
@@ -54,7 +62,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isLoading && icon && <Icon icon={icon} size={20} color={content} />}
-      <Text preset={isSmallLink ? 'secondaryStrong' : 'bodyStrong'} color={content} style={styles.label}>
+      <Text
+        preset={isSmallLink ? 'secondaryStrong' : 'bodyStrong'}
+        color={content}
+        maxFontSizeMultiplier={size === 'compact' ? COMPACT_FONT_SCALE_LIMIT : FONT_SCALE_LIMIT}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

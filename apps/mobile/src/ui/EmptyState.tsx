@@ -7,7 +7,7 @@ import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
 import { RADIUS, SPACING, TONE_COLORS, type Tone } from './tokens.ts';
 
-/** In a shorter window the graphic would push the buttons off the screen. */
+/** In a shorter window, or with larger text, the graphic would push the buttons off the screen. */
 const MIN_HEIGHT_FOR_GRAPHIC = 660;
 
 interface EmptyStateProps {
@@ -32,7 +32,8 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
-  const hasRoomForGraphic = useWindowDimensions().height >= MIN_HEIGHT_FOR_GRAPHIC;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForGraphic = height / fontScale >= MIN_HEIGHT_FOR_GRAPHIC;
   const graphic = illustration ?? (icon && <Icon icon={icon} size={40} color={content} />);
   const diameter = illustration ? 188 : 104;
   return (

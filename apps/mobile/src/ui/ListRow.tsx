@@ -8,7 +8,7 @@ import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
 import { createThemedStyles } from './theme.ts';
-import { SPACING, type ColorName } from './tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING, type ColorName } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface ListRowProps extends Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -78,7 +78,13 @@ export function ListRow({
         {detail}
       </View>
       {value ? (
-        <Text preset="secondary" color="textMuted" numberOfLines={2} style={styles.value}>
+        <Text
+          preset="secondary"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : null}

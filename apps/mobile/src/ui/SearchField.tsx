@@ -7,7 +7,7 @@ import { useTranslate } from '../i18n/use-translate.ts';
 import { FramedInput } from './FramedInput.tsx';
 import { IconButton } from './IconButton.tsx';
 import type { TextInputProps } from './TextInput.tsx';
-import { MIN_TOUCH_SIZE } from './tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE } from './tokens.ts';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
@@ -23,6 +23,7 @@ export function SearchField({ value, onChangeText, label, ...inputProps }: Searc
       role="searchbox"
       aria-label={label ?? translate('common.search')}
       icon={Search}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

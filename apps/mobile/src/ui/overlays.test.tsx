@@ -59,6 +59,15 @@ describe('BottomSheet', () => {
     expect(screen.queryByRole('button', { name: 'Song in G' })).toBeNull();
   });
 
+  test('opening a sheet dismisses an earlier toast', async () => {
+    const { user } = await renderUi({ index: SongScreen });
+    await act(() => showToast('Copied'));
+
+    await user.press(screen.getByRole('button', { name: 'Song in G' }));
+
+    expect(screen.queryByText('Copied')).toBeNull();
+  });
+
   test('an incoming link closes the sheet', async () => {
     await openMenu();
     const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;

@@ -38,7 +38,7 @@ function TapTempoPad({ onChange }: { onChange: (bpm: number) => void }): ReactEl
       <Text preset="bodyStrong" color="accent">
         {translate('editor.tapTempo')}
       </Text>
-      <Text preset="secondary" color="textMuted">
+      <Text preset="secondary" color="textMuted" style={styles.hint}>
         {translate(tapTimes.length === 0 ? 'editor.tapTempo.start' : 'editor.tapTempo.continue')}
       </Text>
     </Touchable>
@@ -94,4 +94,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accentMuted,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  hint: { textAlign: 'center' },
 }));

@@ -53,6 +53,7 @@ export function SyncIndicator({ style }: { style?: StyleProp<ViewStyle> }): Reac
       tone={notice === 'storage' ? 'danger' : 'neutral'}
       message={translate(`recovery.sync.${messageName}`, { count: mutationCount, fraction })}
       action={getAction()}
+      isCompact
       style={style}
     />
   );

@@ -48,7 +48,7 @@ export const editorMessages: typeof englishMessages = {
   'editor.duration.minutes': 'Minutos',
   'editor.duration.seconds': 'Segundos',
   'editor.duration.invalid': 'Digite números inteiros, até {maxMinutes} minutos no total',
-  'editor.tags.title': 'Organizar esta música',
+  'editor.tags.title': 'Tags desta música',
   'editor.link': 'Link',
   'editor.link.title': 'Link de referência',
   'editor.link.hint': 'Uma gravação ou um vídeo para tirar a música.',

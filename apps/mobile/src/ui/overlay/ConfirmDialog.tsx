@@ -53,6 +53,23 @@ export function ConfirmDialog({
   const insets = useSafeAreaInsets();
   const [typedText, setTypedText] = useState('');
   useAnnouncement(title);
+  const hasField = requiredText !== '';
+  // The buttons stay in view under a long message. With a field they scroll, to leave it room above the keyboard.
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        variant={isDestructive ? 'danger' : 'filled'}
+        label={confirmLabel}
+        isDisabled={normalizeTypedText(typedText) !== normalizeTypedText(requiredText)}
+        onPress={() => onAnswer(true)}
+      />
+      <Button
+        variant="muted"
+        label={cancelLabel ?? translate('common.cancel')}
+        onPress={() => onAnswer(false)}
+      />
+    </View>
+  );
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.layer}>
       <KeyboardAvoidingView behavior="padding" style={styles.centeredLayer}>
@@ -62,40 +79,27 @@ export function ConfirmDialog({
           aria-label={title}
           style={[styles.dialog, { marginVertical: insets.top + SPACING.sm }]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Text role="heading" preset="title">
-              {title}
-            </Text>
-            {message ? <Text color="textMuted">{message}</Text> : null}
-            {requiredText !== '' && (
-              <TextField
-                label={translate('common.confirm.typeText', { text: requiredText })}
-                value={typedText}
-                onChangeText={setTypedText}
-                autoFocus
-                autoCapitalize="none"
-                autoCorrect={false}
-                containerStyle={styles.field}
-              />
-            )}
-            <View style={styles.actions}>
-              <Button
-                variant={isDestructive ? 'danger' : 'filled'}
-                label={confirmLabel}
-                isDisabled={normalizeTypedText(typedText) !== normalizeTypedText(requiredText)}
-                onPress={() => onAnswer(true)}
-              />
-              <Button
-                variant="muted"
-                label={cancelLabel ?? translate('common.cancel')}
-                onPress={() => onAnswer(false)}
-              />
+          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+            <View style={styles.content}>
+              <Text role="heading" preset="title" numberOfLines={4}>
+                {title}
+              </Text>
+              {message ? <Text color="textMuted">{message}</Text> : null}
+              {hasField && (
+                <TextField
+                  label={translate('common.confirm.typeText', { text: requiredText })}
+                  value={typedText}
+                  onChangeText={setTypedText}
+                  autoFocus
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                  containerStyle={styles.field}
+                />
+              )}
             </View>
+            {hasField && actions}
           </ScrollView>
+          {!hasField && actions}
         </View>
       </KeyboardAvoidingView>
     </Animated.View>
@@ -121,7 +125,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xxl },
+  content: { gap: SPACING.sm, padding: SPACING.xxl, paddingBottom: SPACING.sm },
   field: { marginTop: SPACING.sm },
-  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+  actions: { gap: SPACING.sm, padding: SPACING.xxl, paddingTop: SPACING.md },
 }));

@@ -12,6 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, Linking, StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
 
 import { ThemeContext, useTheme } from '../theme.ts';
 import { useBackButton } from '../use-back-button.ts';
@@ -76,6 +77,11 @@ export function Overlay({ isActive, onRequestClose, children }: OverlayProps): R
     if (!isActive) return undefined;
     const subscription = Linking.addEventListener('url', () => handleIncomingUrl());
     return () => subscription.remove();
+  }, [isActive]);
+
+  // An earlier toast would cover the buttons of an opening overlay.
+  useEffect(() => {
+    if (isActive) toast.dismiss();
   }, [isActive]);
 
   // The keyboard would cover an opening overlay and outlive a closing one.

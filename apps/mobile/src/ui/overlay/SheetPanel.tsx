@@ -73,7 +73,7 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
         activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         keyboardBehavior={isList ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.xxxl}
+        topInset={insets.top + SPACING.sm}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         style={{
