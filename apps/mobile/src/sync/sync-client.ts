@@ -10,6 +10,11 @@ import { SyncLoop } from './sync-loop.ts';
 export const POLLING_INTERVAL_MS = 5 * 60_000;
 /** Bounds the delay of a comparison when the socket neither opens nor fails. */
 export const MAX_SOCKET_WAIT_MS = 2_000;
+/** Longer than the time between two batches of an import on a usable connection. */
+export const LARGE_BATCH_DEBOUNCE_MS = 5_000;
+/** Longer than the time that a phone takes for one large commit. */
+export const LARGE_COMMIT_DEBOUNCE_MS = 2_000;
+export const LARGE_COMMIT_MUTATION_COUNT = 50;
 
 export interface SyncClient {
   loop: SyncLoop;
@@ -46,7 +51,7 @@ export function startSyncClient(
   function handleMessage(message: ServerMessage): void {
     if (message.type === 'documentsChanged') loop.requestSync(message.documentIds, message.versions);
     if (message.type !== 'manifestChanged') return;
-    if (message.isLargeBatch) loop.debounceSyncAll();
+    if (message.isLargeBatch) loop.debounceSyncAll(LARGE_BATCH_DEBOUNCE_MS);
     else startComparison();
   }
 
@@ -75,7 +80,9 @@ export function startSyncClient(
     ledSessions: new LedSessionStore(liveChannel),
     async commitMutations(inputs) {
       await commitMutations(context, inputs);
-      loop.requestSync();
+      // A large commit is usually one of a series that the user waits for, and a sync would slow the others.
+      if (inputs.length >= LARGE_COMMIT_MUTATION_COUNT) loop.debounceSyncAll(LARGE_COMMIT_DEBOUNCE_MS);
+      else loop.requestSync();
     },
     stop() {
       clearInterval(pollingTimer);

@@ -6,9 +6,6 @@ import { pushMutations, type Outcome } from './push-mutations.ts';
 import type { SyncContext } from './sync-context.ts';
 import { classifyFailure, type SyncStatus } from './sync-status.ts';
 
-/** Longer than the time between two batches of an import on a usable connection. */
-export const COMPARISON_DEBOUNCE_MS = 5_000;
-
 function mayHaveChangedAccess({ mutation, rejection }: Outcome): boolean {
   return rejection === 'noAccess' || mutation.name === 'leaveBand' || mutation.name === 'deleteBand';
 }
@@ -52,10 +49,10 @@ export class SyncLoop {
     return this.startRun();
   }
 
-  /** Calls `syncAll` when `COMPARISON_DEBOUNCE_MS` have passed with no further call. */
-  debounceSyncAll(): void {
+  /** Calls `syncAll` when `delayMs` have passed with no further call. */
+  debounceSyncAll(delayMs: number): void {
     clearTimeout(this.debounceTimer);
-    this.debounceTimer = setTimeout(() => void this.syncAll(), COMPARISON_DEBOUNCE_MS);
+    this.debounceTimer = setTimeout(() => void this.syncAll(), delayMs);
   }
 
   /** Starts no further pass. A request in flight is not awaited, since it can take a whole timeout. */

@@ -161,8 +161,9 @@ describe('files', () => {
     expect(await findButton('Import 3 songs')).toBeEnabled();
   });
 
-  test('songs saved in several transactions are all synced', async () => {
+  test('songs saved in several transactions are synced in full batches', async () => {
     const { user, services, server } = await renderSignedInApp({ initialUrl: '/import' });
+    const sendMutations = jest.spyOn(services.backend, 'sendMutations');
     services.filePicker.files = Array.from({ length: 120 }, (_, index) =>
       buildPickedFile('song.cho', `{title: Song ${index}}\n[G]La`),
     );
@@ -171,6 +172,7 @@ describe('files', () => {
     await user.press(await findButton('Import 120 songs'));
 
     await waitFor(() => expect(server.listContents('song')).toHaveLength(120));
+    expect(sendMutations.mock.calls.map(([, batch]) => batch.mutations.length)).toEqual([100, 20]);
   });
 
   test('a failed save returns to the review with the same selection', async () => {
