@@ -12,6 +12,9 @@ import type { QueueItem } from '../queue/queue-items.ts';
 import { getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
 import { SLIDE_TIMING, usePagerGesture, type PagerGestureProps } from './use-pager-gesture.ts';
 
+/** From the current item. A page at either end is a former neighbour that has not been unmounted yet. */
+const SLOT_OFFSETS = [-2, -1, 0, 1, 2];
+
 interface SlotProps {
   slotIndex: number;
   slotPosition: SharedValue<number>;
@@ -35,7 +38,7 @@ function Slot({ slotIndex, slotPosition, isCurrent, children }: SlotProps): Reac
   );
 }
 
-/** Returns the ids of the pages to render. A new neighbour mounts after the slide, whose frames it would delay. */
+/** Returns the ids of the pages to render. Neighbours mount and unmount after the slide, whose frames they would delay. */
 function useMountedIds(currentId: string, previousId?: string, nextId?: string): (string | undefined)[] {
   const [mountedIds, setMountedIds] = useState<(string | undefined)[]>([currentId]);
   if (!mountedIds.includes(currentId)) setMountedIds([...mountedIds, currentId]);
@@ -71,23 +74,20 @@ export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): React
     slotPosition.set(withTiming(slotIndex, SLIDE_TIMING));
   }, [slotIndex, slotPosition]);
 
+  function renderSlot(offset: number): ReactElement | null {
+    const item = queue.items[queue.items.indexOf(currentItem) + offset];
+    if (!item || !mountedIds.includes(item.id)) return null;
+    return (
+      <Slot key={item.id} slotIndex={slotIndex + offset} slotPosition={slotPosition} isCurrent={offset === 0}>
+        {renderPage(item, offset === 0)}
+      </Slot>
+    );
+  }
+
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.pager}>
-        {[previousItem, currentItem, nextItem].map(
-          (item, index) =>
-            item &&
-            mountedIds.includes(item.id) && (
-              <Slot
-                key={item.id}
-                slotIndex={slotIndex + index - 1}
-                slotPosition={slotPosition}
-                isCurrent={item === currentItem}
-              >
-                {renderPage(item, item === currentItem)}
-              </Slot>
-            ),
-        )}
+        {SLOT_OFFSETS.map(renderSlot)}
       </View>
     </GestureDetector>
   );
