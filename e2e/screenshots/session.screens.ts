@@ -42,7 +42,7 @@ defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario)
   await captureScreen('request-not-found');
   await page.getByRole('searchbox').fill('sa');
   await captureScreen('request-search');
-  await tapButton(page, 'Café e Saudade');
+  await page.getByRole('button', { name: 'Café e Saudade' }).tap();
   await captureScreen('request');
 
   await tapButton('session.nextSong');
@@ -104,7 +104,7 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   } = scenario;
   const bruno = await createAccount('Bruno');
   const { page: leader } = await openDevice({ account: bruno, path: await seedShow(bruno, [account]) });
-  await tapButton(leader, 'Options');
+  await leader.getByRole('button', { name: 'Options' }).tap();
   await leader.getByRole('switch', { name: 'Lead the band' }).tap();
   const joinButton = page.getByRole('button', { name: translate('session.live.with', { name: 'Bruno' }) });
   await joinButton.waitFor();
