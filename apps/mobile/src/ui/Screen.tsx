@@ -45,7 +45,7 @@ export function Screen({
     <View style={[styles.footerBar, { paddingBottom: bottomInset }]}>
       <View
         style={[styles.column, styles.footer]}
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        onLayout={isScrollable ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
       >
         {footer}
       </View>

@@ -2,7 +2,7 @@ import type { Band } from '@setlist/protocol';
 import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -17,6 +17,7 @@ import { StackHeader } from '../../ui/StackHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
+import type { RepertoireCounts } from '../repertoire/repertoire-queries.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
 import { LiveNow } from '../session/follow/LiveNow.tsx';
 import { BandSetlists } from '../setlists/BandSetlists.tsx';
@@ -31,10 +32,15 @@ const MAX_LARGE_TITLE_LENGTH = 20;
 /** A longer name goes under the avatar, where it has the full width. */
 const MAX_INLINE_TITLE_LENGTH = 40;
 
-function BandDetail({ band }: { band: Band }): ReactElement {
+interface BandOverviewProps {
+  band: Band;
+  counts: RepertoireCounts | undefined;
+}
+
+/** Memoized, because `useRepertoireCounts` renders its caller whenever another screen opens over it. */
+const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
   const translate = useTranslate();
   const { userId } = useAccount();
-  const counts = useRepertoireCounts(band.id);
   const [isMemberListOpen, setIsMemberListOpen] = useState(false);
 
   const settingsButton = (
@@ -93,6 +99,10 @@ function BandDetail({ band }: { band: Band }): ReactElement {
       </BottomSheet>
     </Screen>
   );
+});
+
+function BandDetail({ band }: { band: Band }): ReactElement {
+  return <BandOverview band={band} counts={useRepertoireCounts(band.id)} />;
 }
 
 export function BandDetailScreen(): ReactElement {

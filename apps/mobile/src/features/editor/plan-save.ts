@@ -20,8 +20,10 @@ export async function planSave(
   draft: EditorDraft,
   { artistName, ...editedFields }: EditedSong,
 ): Promise<SavePlan> {
-  const song = await readSong(executor, draft.songId);
-  const artists = await resolveArtistNames(executor, userId, [artistName], ids);
+  const [song, artists] = await Promise.all([
+    readSong(executor, draft.songId),
+    resolveArtistNames(executor, userId, [artistName], ids),
+  ]);
   const fields = { ...editedFields, artistId: artists.getArtistId(artistName) };
 
   if (!song || song.deletedAt !== null) {

@@ -24,7 +24,9 @@ function listUnrecognizedChords(body: string): string[] {
 
 /** Returns the unrecognized chords to report for a save that replaced `previousBody` with `body`. */
 export function listChordsToReport(body: string, previousBody = ''): string[] {
+  const tokens = listUnrecognizedChords(body);
+  if (tokens.length === 0) return [];
   const previousTokens = new Set(listUnrecognizedChords(previousBody));
-  const newTokens = listUnrecognizedChords(body).filter((token) => !previousTokens.has(token));
+  const newTokens = tokens.filter((token) => !previousTokens.has(token));
   return [...new Set(newTokens)].slice(0, MAX_REPORT_COUNT);
 }
