@@ -68,6 +68,15 @@ describe('BottomSheet', () => {
     expect(screen.queryByText('Copied')).toBeNull();
   });
 
+  test('opening a sheet keeps an earlier Undo button', async () => {
+    const { user } = await renderUi({ index: SongScreen });
+    await act(() => showUndoToast('Removed', jest.fn()));
+
+    await user.press(screen.getByRole('button', { name: 'Song in G' }));
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   test('an incoming link closes the sheet', async () => {
     await openMenu();
     const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;

@@ -9,6 +9,7 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
 let suppressorCount = 0;
+const plainToastIds = new Set<string>();
 const deferredErrorMessages = new Set<string>();
 
 /** Replaces a visible toast with the same `id`. Returns the toast's id, or undefined while toasts are suppressed. */
@@ -19,7 +20,14 @@ function presentToast(props: ToastProps, duration: number, id?: string): string 
 }
 
 export function showToast(message: string): void {
-  presentToast({ message }, SHORT_DURATION_MS);
+  plainToastIds.add(message);
+  presentToast({ message }, SHORT_DURATION_MS, message);
+}
+
+/** Dismisses the toasts of `showToast`. An error or an Undo button stays. */
+export function dismissPlainToasts(): void {
+  for (const toastId of plainToastIds) toast.dismiss(toastId);
+  plainToastIds.clear();
 }
 
 export function showErrorToast(message: string): void {

@@ -12,9 +12,9 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, Linking, StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { ThemeContext, useTheme } from '../theme.ts';
+import { dismissPlainToasts } from '../toast.ts';
 import { useBackButton } from '../use-back-button.ts';
 
 interface OverlayStack {
@@ -81,7 +81,7 @@ export function Overlay({ isActive, onRequestClose, children }: OverlayProps): R
 
   // An earlier toast would cover the buttons of an opening overlay.
   useEffect(() => {
-    if (isActive) toast.dismiss();
+    if (isActive) dismissPlainToasts();
   }, [isActive]);
 
   // The keyboard would cover an opening overlay and outlive a closing one.
