@@ -7,6 +7,7 @@ import { BottomSheet } from './BottomSheet.tsx';
 import { Button } from './Button.tsx';
 import { TextField, type TextFieldProps } from './TextField.tsx';
 import { SPACING } from './tokens.ts';
+import { useExclusiveAction } from './use-exclusive-action.ts';
 
 interface PromptFormProps extends Pick<
   TextFieldProps,
@@ -49,14 +50,16 @@ function PromptForm({
   }
 
   const { field, fieldState } = useController({ control, name: 'text', rules: { validate: validateText } });
-  const submitText = handleSubmit(async ({ text }) => {
-    try {
-      const result = await onSubmit(text.trim());
-      if (result !== false) onClose();
-    } catch {
-      setError('text', { message: translate('common.error.saveFailed') });
-    }
-  });
+  const submitText = useExclusiveAction(
+    handleSubmit(async ({ text }) => {
+      try {
+        const result = await onSubmit(text.trim());
+        if (result !== false) onClose();
+      } catch {
+        setError('text', { message: translate('common.error.saveFailed') });
+      }
+    }),
+  );
 
   return (
     <View style={styles.form}>

@@ -6,6 +6,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { FormHeader } from '../../ui/FormHeader.tsx';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard.ts';
+import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import type { OpenedDraft } from './open-draft.ts';
 import type { EditedSong, SongForm, SongFormValues } from './song-form.ts';
 import { useIsSongDeleted } from './use-is-song-deleted.ts';
@@ -41,13 +42,14 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
     else router.replace(`/songs/${songId}`);
   }
 
+  const submitForm = useExclusiveAction(form.handleSubmit(saveAndClose, onInvalid));
   return (
     <FormHeader
       title={translate(draft.base ? 'editor.editSong' : 'editor.newSong')}
       saveLabel={isSongDeleted ? translate('editor.saveAsNew') : undefined}
       isSaving={isSubmitting}
       onCancel={goBack}
-      onSave={form.handleSubmit(saveAndClose, onInvalid)}
+      onSave={submitForm}
     />
   );
 }

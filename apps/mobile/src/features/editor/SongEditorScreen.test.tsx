@@ -7,6 +7,7 @@ import { buildSong } from '../../../test/builders.ts';
 import { createFakeServices } from '../../../test/fake-services.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { doublePressButton } from '../../../test/user-actions.ts';
 
 /** Returns services whose database refuses to insert while `disk.isFull` is set. */
 function createServicesWithDisk() {
@@ -239,4 +240,14 @@ test('a song that is deleted elsewhere can be saved as new', async () => {
   await pressButton('Save as new');
 
   await expectSyncedSongs([{ id: song.id }, { body: 'Am F', deletedAt: null }]);
+});
+
+test('a double tap on Save creates the song once', async () => {
+  const { server, fillField, expectSyncedSongs } = await renderEditor();
+  await fillField('Title', 'Rain Road');
+
+  await doublePressButton('Save');
+
+  await expectSyncedSongs([{ title: 'Rain Road' }]);
+  expect(server.receivedMutations).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ import { BottomSheet } from '../../../ui/BottomSheet.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { FormTextField } from '../../../ui/FormTextField.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 import {
   buildHeadingFormValues,
   headingFormSchema,
@@ -38,9 +39,11 @@ function HeadingForm({ request, onSaved, onDirtyChange }: HeadingFormProps): Rea
 
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
-  const saveHeading = handleSubmit(async (fields) => {
-    if (await request.onSave(fields)) onSaved();
-  });
+  const saveHeading = useExclusiveAction(
+    handleSubmit(async (fields) => {
+      if (await request.onSave(fields)) onSaved();
+    }),
+  );
 
   return (
     <View style={styles.form}>

@@ -13,6 +13,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard.ts';
+import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 import type { NewSetlist } from '../use-create-setlist.ts';
 import { BandField } from './BandField.tsx';
 import { DateField } from './DateField.tsx';
@@ -35,6 +36,7 @@ export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFor
     defaultValues: buildSetlistFormValues(initialSetlist),
   });
   const allowNavigation = useUnsavedChangesGuard(formState.isDirty);
+  const submitForm = useExclusiveAction(handleSubmit((setlist) => onSave(setlist, allowNavigation)));
   const kindOptions = setlistFieldsSchema.shape.kind.options.map((kind) => ({
     value: kind,
     label: translate(`setlists.kind.${kind}`),
@@ -50,7 +52,7 @@ export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFor
           saveLabel={translate(isNew ? 'common.create' : 'common.save')}
           isSaving={formState.isSubmitting}
           onCancel={goBack}
-          onSave={handleSubmit((setlist) => onSave(setlist, allowNavigation))}
+          onSave={submitForm}
         />
       }
     >
