@@ -1,4 +1,5 @@
-import { API_PATHS, LIMITS } from '@setlist/protocol';
+import { randomUUID } from 'node:crypto';
+import { API_PATHS, formatCode, LIMITS } from '@setlist/protocol';
 import { blockRequests, failNextRequest } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedBand } from '../support/seed.ts';
@@ -121,4 +122,42 @@ defineScreenshots('first sync', { user: 'none' }, async (scenario) => {
   await device.restartApp('/bands');
   await waitForMessage('bands.notDownloaded.title');
   await captureScreen('not-downloaded');
+
+  await tapTab('common.tab.settings');
+  await scenario.tapRow('export.everything.title');
+  await captureScreen('export-not-downloaded');
+});
+
+defineScreenshots('band limit', { user: 'new' }, async (scenario) => {
+  const { page, device, account, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await account.sendMutations(
+    Array.from({ length: LIMITS.bandsPerUser }, (_, index) => ({
+      name: 'createBand',
+      bandId: randomUUID(),
+      fields: { name: `Class ${index + 1}` },
+    })),
+  );
+  await device.restartApp('/bands');
+  await page.getByText('Class 99').waitFor();
+  await tapButton('bands.new');
+  await getField('bands.name').fill('North');
+  await tapButton('common.create');
+  await waitForMessage('bands.limit', { limit: LIMITS.bandsPerUser });
+  await captureScreen('create-limit');
+});
+
+defineScreenshots('invite toasts', { user: 'new' }, async (scenario) => {
+  const { device, account, tapButton, waitForMessage, captureScreen } = scenario;
+  const { bandId, inviteCode } = await seedBand(account);
+  await device.restartApp(`/bands/${bandId}`);
+  await tapButton('bands.invite.copy', { code: formatCode(inviteCode) });
+  await waitForMessage('bands.invite.copied');
+  await captureScreen('code-copied');
+
+  await device.setOffline(true);
+  await tapButton('bands.invite.regenerate');
+  await waitForMessage('bands.invite.regenerate.title');
+  await tapButton('bands.invite.regenerate');
+  await waitForMessage('bands.invite.regenerate.offline');
+  await captureScreen('regenerate-offline');
 });

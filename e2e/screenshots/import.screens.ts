@@ -145,3 +145,17 @@ defineScreenshots('many songs', { user: 'new' }, async (scenario) => {
   await blockDatabaseStatements(page);
   await captureScreen('saving');
 });
+
+defineScreenshots('paste notices', { user: 'new' }, async (scenario) => {
+  const { page, device, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await device.restartApp('/import/paste');
+  await getField('import.paste.label').fill(PASTED_SHEET);
+  await tapButton('common.back');
+  await captureScreen('paste-discard');
+
+  await device.restartApp('/import/paste');
+  await page.evaluate(() => navigator.clipboard.writeText(' '));
+  await tapButton('import.paste.fromClipboard');
+  await waitForMessage('import.paste.emptyClipboard');
+  await captureScreen('paste-empty-clipboard');
+});

@@ -13,6 +13,7 @@ const EDITED_BODY = BODY.replace(
   'Bm7               Cmaj7\nUnder the summer',
 ).replace('Em7            D/F#\nI know where I go\n', '');
 
+const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 const DELETED_TITLES = [
   'Winter Radio',
   'Samba do Último Ônibus (ao vivo no Festival do Porto)',
@@ -129,4 +130,16 @@ defineScreenshots('errors', { user: 'new' }, async (scenario) => {
   await captureScreen('database-error');
   await tapButton('recovery.database.reset');
   await captureScreen('database-reset');
+});
+
+defineScreenshots('expired token', { user: 'new' }, async (scenario) => {
+  const { device, server, getButton, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await tapButton('library.newSong');
+  server.advanceClock(TEN_YEARS_MS);
+  await getField('editor.title').fill('Compass Rose');
+  await tapButton('common.save');
+  await getButton('common.edit').waitFor();
+  await device.restartApp('/settings/unsent-edits');
+  await waitForMessage('recovery.unsent.failure.unauthorized');
+  await captureScreen('unsent-expired-token');
 });

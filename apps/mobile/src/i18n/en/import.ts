@@ -31,7 +31,7 @@ export const importMessages = {
   'import.lyrics.alternatives': 'Other ways to add it',
   'import.lyrics.write': 'Write it myself',
   'import.web.title': 'Find it on the web',
-  'import.web.description': 'Cifra Club, Ultimate Guitar and more',
+  'import.web.description': 'Cifra Club, Ultimate Guitar…',
   'import.web.instructions': 'Search for a song or paste a link. When its chords are on screen, tap Import.',
   'import.web.address': 'Song, artist or link',
   'import.web.searchKeyword': 'chords',

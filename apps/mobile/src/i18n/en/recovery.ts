@@ -24,7 +24,7 @@ export const recoveryMessages = {
   'recovery.limit.bandsPerUser': 'You can be in up to {limit, number} bands.',
   'recovery.limit.entriesPerRepertoire': 'That repertoire is full: it holds up to {limit, number} songs.',
   'recovery.unsent.title': 'Unsent changes',
-  'recovery.unsent.summary': '{count, plural, =0 {Everything is sent} other {# only on this phone}}',
+  'recovery.unsent.summary': '{count, plural, =0 {None} other {# only on this phone}}',
   'recovery.unsent.waiting': 'Waiting to sync',
   'recovery.unsent.retry': 'Send now',
   'recovery.unsent.signIn': 'Sign in again',

@@ -31,7 +31,7 @@ export const settingsMessages = {
   'settings.deleteAccount': 'Delete account',
   'settings.deleteAccount.intro': 'This deletes {email} for good. It cannot be undone.',
   'settings.deleteAccount.library.title': 'Your library is deleted',
-  'settings.deleteAccount.library.message': 'Every song, private note and personal setlist.',
+  'settings.deleteAccount.library.message': 'Every song, note and personal setlist.',
   'settings.deleteAccount.bands.title': 'Bands you own are deleted',
   'settings.deleteAccount.bands.message':
     '{count, plural, =0 {You do not own a band.} other {{names}: the repertoire, votes and setlists disappear for every member.}}',

@@ -77,9 +77,8 @@ export const importMessages: typeof englishMessages = {
   'import.review.preview': 'Ver {title}',
   'import.review.submit': 'Importar {items}',
   'import.review.noSelection': 'Nada selecionado',
-  'import.review.overCapacity':
-    'Não cabe tudo na sua biblioteca. Deixe de fora o fim da lista, ou escolha o que desmarcar.',
-  'import.review.deselectExcess': 'Desmarcar {items}',
+  'import.review.overCapacity': 'Não cabe tudo na sua biblioteca.',
+  'import.review.deselectExcess': 'Desmarcar o excesso: {items}',
   'import.error.empty': 'O arquivo está vazio.',
   'import.error.notASong': 'Isto não é uma música: não tem letra nem acordes.',
   'import.error.unsupportedFormat': 'Não dá para ler este formato. Salve como texto, Word (.docx) ou ZIP.',

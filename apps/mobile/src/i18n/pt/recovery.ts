@@ -27,7 +27,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.limit.bandsPerUser': 'Você pode participar de até {limit, number} bandas.',
   'recovery.limit.entriesPerRepertoire': 'O repertório está cheio: cabem até {limit, number} músicas.',
   'recovery.unsent.title': 'Alterações não enviadas',
-  'recovery.unsent.summary': '{count, plural, =0 {Tudo enviado} other {# só neste celular}}',
+  'recovery.unsent.summary': '{count, plural, =0 {Nenhuma} other {# só neste celular}}',
   'recovery.unsent.waiting': 'Aguardando envio',
   'recovery.unsent.retry': 'Enviar agora',
   'recovery.unsent.signIn': 'Entrar de novo',
