@@ -20,7 +20,7 @@ import {
 import { addsToQuota, claimQuota } from '../sync/quotas.ts';
 import type { Revision } from '../sync/revision.ts';
 import { createSongConflict, dismissReplacedConflicts } from './conflict-mutations.ts';
-import { findSong, insertSongIfAbsent, saveSong, type SongRow } from './song-queries.ts';
+import { findSong, insertSong, saveSong, type SongRow } from './song-queries.ts';
 
 export async function requireOwnSong(context: MutationContext, songId: string): Promise<SongRow> {
   const song = await findSong(context.transaction, songId);
@@ -47,9 +47,13 @@ export async function createSong(
   context: MutationContext,
   mutation: MutationOf<'createSong'>,
 ): Promise<void> {
+  const stored = await findSong(context.transaction, mutation.songId);
+  if (stored) {
+    await requireOwnership(context, buildDocumentId('song', stored.id), stored);
+    return;
+  }
   await claimQuota(context, 'songsPerUser');
-  const song = reduceRow(context, reduceSong, undefined, mutation);
-  if (!(await insertSongIfAbsent(context.transaction, song))) await requireOwnSong(context, song.id);
+  await insertSong(context.transaction, reduceRow(context, reduceSong, undefined, mutation));
 }
 
 /** When two devices edited the sheet concurrently, the later edit wins and the other becomes a conflict. */

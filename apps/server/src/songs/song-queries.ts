@@ -33,12 +33,6 @@ export async function insertSong(executor: Executor, song: SongValues): Promise<
   await executor.insert(songs).values(song);
 }
 
-/** Returns false, and changes nothing, if a song has that id. */
-export async function insertSongIfAbsent(executor: Executor, song: SongValues): Promise<boolean> {
-  const rows = await executor.insert(songs).values(song).onConflictDoNothing().returning({ id: songs.id });
-  return rows.length > 0;
-}
-
 export async function saveSong(executor: Executor, { id, ...values }: SongValues): Promise<void> {
   await executor.update(songs).set(values).where(eq(songs.id, id));
 }

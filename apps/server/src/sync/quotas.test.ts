@@ -65,6 +65,10 @@ describe('a library at the song limit', () => {
     expect(rejections).toEqual(['limitExceeded', 'limitExceeded', 'limitExceeded']);
   });
 
+  test('accepts a repeated creation of a stored song', async () => {
+    expect(await client.tryMutation({ ...buildCreateSong(), songId })).toBe('accepted');
+  });
+
   test('accepts one song for each that is deleted', async () => {
     const rejections = await collectRejections(
       client,

@@ -4,17 +4,17 @@ import { MutationRejection, type MutationContext } from './mutation-context.ts';
 import { measureStoredBytes } from './storage-queries.ts';
 
 /**
- * The stored bytes of a user at which mutations are rejected. A phone keeps a rejected song edit but undoes any
- * other, so songs stop first and leave room for the rest.
+ * The stored bytes of a user at which mutations are rejected. New songs stop first, and a phone keeps those, which
+ * leaves room to edit the stored songs and to write notes and setlists.
  */
-export const DEFAULT_STORAGE_LIMITS = { songEdits: 200_000_000, otherEdits: 250_000_000 };
+export const DEFAULT_STORAGE_LIMITS = { newSongs: 200_000_000, otherEdits: 250_000_000 };
 
 export type StorageLimits = typeof DEFAULT_STORAGE_LIMITS;
 
 /** Every other mutation frees space, or writes a small row whose count is limited. */
 const LIMITS_BY_MUTATION: Partial<Record<MutationName, keyof StorageLimits>> = {
-  createSong: 'songEdits',
-  updateSong: 'songEdits',
+  createSong: 'newSongs',
+  updateSong: 'otherEdits',
   createArtist: 'otherEdits',
   updateSongNote: 'otherEdits',
   createSetlist: 'otherEdits',
