@@ -43,7 +43,9 @@ export function sendError(
   reply: FastifyReply,
 ): void {
   const { code, message, retryAfterSeconds } = convertToApiError(error);
-  if (code === 'serverError') request.log.error({ err: error }, 'request failed');
+  // A phone that loses its signal closes the stream of its response.
+  const isAborted = reply.raw.destroyed && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (code === 'serverError' && !isAborted) request.log.error({ err: error }, 'request failed');
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   reply.code(STATUS_BY_CODE[code]).send({ code, error: message, retryAfterSeconds });
