@@ -21,6 +21,10 @@ async function startDevice() {
   return { ...device, client, backend: device.services.backend };
 }
 
+function buildLargeCommit() {
+  return Array.from({ length: LARGE_COMMIT_MUTATION_COUNT }, () => buildSongCreation(buildSong()));
+}
+
 test('a document named by the live channel is fetched without the manifest', async () => {
   const { server, backend, readRows } = await startDevice();
   const fetchManifest = jest.spyOn(backend, 'fetchManifest');
@@ -138,14 +142,22 @@ test('a series of large commits is sent in full batches after its end', async ()
   const sendMutations = jest.spyOn(backend, 'sendMutations');
 
   for (let commitIndex = 0; commitIndex < 3; commitIndex++) {
-    await client.commitMutations(
-      Array.from({ length: LARGE_COMMIT_MUTATION_COUNT }, () => buildSongCreation(buildSong())),
-    );
+    await client.commitMutations(buildLargeCommit());
     await jest.advanceTimersByTimeAsync(LARGE_COMMIT_DEBOUNCE_MS / 2);
   }
   await jest.advanceTimersByTimeAsync(LARGE_COMMIT_DEBOUNCE_MS);
 
   expect(sendMutations.mock.calls.map(([, batch]) => batch.mutations.length)).toEqual([100, 50]);
+});
+
+test("another device's large batch does not postpone a large commit", async () => {
+  const { server, client } = await startDevice();
+  await client.commitMutations(buildLargeCommit());
+
+  server.sendMessage({ type: 'manifestChanged', isLargeBatch: true });
+  await jest.advanceTimersByTimeAsync(LARGE_COMMIT_DEBOUNCE_MS);
+
+  expect(server.listContents('song')).toHaveLength(LARGE_COMMIT_MUTATION_COUNT);
 });
 
 test('polling recovers from a lost notification', async () => {
@@ -227,8 +239,9 @@ test('a socket that answers the heartbeat is kept', async () => {
 });
 
 test('a stopped client leaves no timer', async () => {
-  const { backend, client } = await startDevice();
-  client.loop.debounceSyncAll();
+  const { server, backend, client } = await startDevice();
+  server.sendMessage({ type: 'manifestChanged', isLargeBatch: true });
+  await client.commitMutations(buildLargeCommit());
   backend.setFailure('offline');
   await jest.advanceTimersByTimeAsync(0);
 

@@ -1,6 +1,7 @@
 import type { MutationInput, ServerMessage } from '@setlist/protocol';
 import type { Services } from '../services/services.ts';
 import { commitMutations } from './commit-mutations.ts';
+import { createDebouncer } from './debouncer.ts';
 import { LedSessionStore } from './led-session-store.ts';
 import { LiveChannel } from './live-channel.ts';
 import type { SyncContext } from './sync-context.ts';
@@ -32,6 +33,8 @@ export function startSyncClient(
 ): SyncClient {
   const loop = new SyncLoop(context);
   const liveChannel = new LiveChannel(context.backend, context.authToken);
+  const comparisonDebouncer = createDebouncer(startComparison, LARGE_BATCH_DEBOUNCE_MS);
+  const uploadDebouncer = createDebouncer(() => loop.requestSync(), LARGE_COMMIT_DEBOUNCE_MS);
   /** Set while a comparison waits for the socket to become ready. */
   let socketWaitTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -51,7 +54,7 @@ export function startSyncClient(
   function handleMessage(message: ServerMessage): void {
     if (message.type === 'documentsChanged') loop.requestSync(message.documentIds, message.versions);
     if (message.type !== 'manifestChanged') return;
-    if (message.isLargeBatch) loop.debounceSyncAll(LARGE_BATCH_DEBOUNCE_MS);
+    if (message.isLargeBatch) comparisonDebouncer.scheduleTask();
     else startComparison();
   }
 
@@ -81,12 +84,14 @@ export function startSyncClient(
     async commitMutations(inputs) {
       await commitMutations(context, inputs);
       // A large commit is usually one of a series that the user waits for, and a sync would slow the others.
-      if (inputs.length >= LARGE_COMMIT_MUTATION_COUNT) loop.debounceSyncAll(LARGE_COMMIT_DEBOUNCE_MS);
+      if (inputs.length >= LARGE_COMMIT_MUTATION_COUNT) uploadDebouncer.scheduleTask();
       else loop.requestSync();
     },
     stop() {
       clearInterval(pollingTimer);
       clearTimeout(socketWaitTimer);
+      comparisonDebouncer.cancelTask();
+      uploadDebouncer.cancelTask();
       for (const unsubscribe of unsubscribers) unsubscribe();
       loop.stop();
       liveChannel.disconnect();

@@ -25,7 +25,6 @@ export class SyncLoop {
   private isStopped = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private debounceTimer: ReturnType<typeof setTimeout> | undefined;
   private currentRun: Promise<void> | undefined;
 
   constructor(context: SyncContext) {
@@ -49,16 +48,9 @@ export class SyncLoop {
     return this.startRun();
   }
 
-  /** Calls `syncAll` when `delayMs` have passed with no further call. */
-  debounceSyncAll(delayMs: number): void {
-    clearTimeout(this.debounceTimer);
-    this.debounceTimer = setTimeout(() => void this.syncAll(), delayMs);
-  }
-
   /** Starts no further pass. A request in flight is not awaited, since it can take a whole timeout. */
   stop(): void {
     this.isStopped = true;
-    clearTimeout(this.debounceTimer);
     clearTimeout(this.retryTimer);
   }
 
