@@ -12,7 +12,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { buildInviteLink } from './invite-link.ts';
@@ -20,6 +20,7 @@ import { QrCode } from './QrCode.tsx';
 import { useInviteActions } from './use-invite-actions.ts';
 
 const QR_CODE_SIZE = 260;
+const ROW_GAP = 6;
 
 function CodeText({ inviteCode }: { inviteCode: string }): ReactElement {
   return (
@@ -34,6 +35,10 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
   const { userId } = useAccount();
   const actions = useInviteActions(band, inviteCode);
   const [isQrCodeOpen, setIsQrCodeOpen] = useState(false);
+  const isOwner = band.ownerId === userId;
+  const buttonCount = isOwner ? 3 : 2;
+  // Without a width, Yoga measures a row of growing children at the full width, so it would always wrap.
+  const buttonRowWidth = buttonCount * MIN_TOUCH_SIZE + (buttonCount - 1) * ROW_GAP;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -49,8 +54,8 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
           <Icon icon={Copy} size={16} color="textMuted" />
         </View>
       </Touchable>
-      <View style={[styles.row, styles.growing]}>
-        {band.ownerId === userId && (
+      <View style={[styles.row, styles.growing, { width: buttonRowWidth }]}>
+        {isOwner && (
           <IconButton
             variant="muted"
             icon={RefreshCw}
@@ -122,7 +127,7 @@ const styles = StyleSheet.create({
   // Takes nearly all of the free width, so that the buttons grow only when they wrap onto their own line.
   copyButton: { flexGrow: 1000 },
   growing: { flexGrow: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: ROW_GAP },
   code: { fontSize: 22, lineHeight: 30, letterSpacing: 1 },
   qrContent: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
   qrHint: { maxWidth: QR_CODE_SIZE, textAlign: 'center' },
