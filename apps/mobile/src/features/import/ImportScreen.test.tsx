@@ -134,14 +134,23 @@ describe('files', () => {
     expect(getShownChords()).toEqual(['C', 'G']);
   });
 
-  test("Cancel, or Android's back button, returns to the import choices", async () => {
+  test('Cancel returns to the import choices', async () => {
     const { user } = await reviewFiles();
 
-    if (Platform.OS === 'android') await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    else await user.press(await findButton('Cancel'));
+    await user.press(await findButton('Cancel'));
 
     expect(await findButton('Choose files')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test('the back button returns to the import choices', async () => {
+      await reviewFiles();
+
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(await findButton('Choose files')).toBeOnTheScreen();
+    });
+  }
 
   test('a deselected song is not saved', async () => {
     const { user, listSyncedTitles } = await reviewFiles();
