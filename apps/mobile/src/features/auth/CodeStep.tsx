@@ -10,7 +10,7 @@ import { CodeField } from '../../ui/CodeField.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { useBackButton } from '../../ui/use-back-button.ts';
 import { useCodeForm } from './use-code-form.ts';
 
@@ -50,8 +50,11 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
   return (
     <Screen isScrollable header={header} footer={form.isCodeExpired ? resendButton : submitButton}>
       <ScreenTitle title={translate('auth.code.title')} />
-      <Text color="textMuted">
-        {translate('auth.code.sentTo')} <Text preset="bodyStrong">{email}</Text>
+      <Text color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {translate('auth.code.sentTo')}{' '}
+        <Text preset="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {email}
+        </Text>
       </Text>
       <CodeField
         label={translate('auth.code')}

@@ -10,7 +10,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
-import { SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
@@ -34,7 +34,11 @@ export function BandCard({ band }: { band: Band }): ReactElement {
             <Text preset={band.name.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'} numberOfLines={3}>
               {band.name}
             </Text>
-            <Text preset="secondaryStrong" color={role === 'owner' ? 'accent' : 'textMuted'}>
+            <Text
+              preset="secondaryStrong"
+              color={role === 'owner' ? 'accent' : 'textMuted'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               {translate(`bands.role.${role}`)}
             </Text>
           </View>
@@ -42,7 +46,12 @@ export function BandCard({ band }: { band: Band }): ReactElement {
         </View>
         <View style={[styles.row, styles.summary]}>
           <MemberAvatars members={band.members} />
-          <Text preset="secondary" color="textMuted" style={styles.texts}>
+          <Text
+            preset="secondary"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.texts}
+          >
             {translate('bands.memberCount', { count: band.members.length })}
             {counts && ` · ${translate('common.songCount', { count: counts.songCount })}`}
           </Text>

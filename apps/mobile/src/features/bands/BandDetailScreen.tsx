@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
 import Settings from 'lucide-react-native/icons/settings';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StackHeader } from '../../ui/StackHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { useAccount } from '../account/account-context.ts';
 import type { RepertoireCounts } from '../repertoire/repertoire-queries.ts';
 import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
@@ -41,6 +41,7 @@ interface BandOverviewProps {
 const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
   const translate = useTranslate();
   const { userId } = useAccount();
+  const hasRoomForBadge = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
   const [isMemberListOpen, setIsMemberListOpen] = useState(false);
 
   const settingsButton = (
@@ -71,7 +72,7 @@ const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewPr
             title={translate('repertoire.title')}
             subtitle={counts ? translate('repertoire.summary', { ...counts }) : translate('common.loading')}
             maxLineCount={0}
-            leading={<IconBadge icon={Music} />}
+            leading={hasRoomForBadge && <IconBadge icon={Music} />}
             hasChevron
             onPress={() => router.navigate(`/bands/${band.id}/repertoire`)}
           />

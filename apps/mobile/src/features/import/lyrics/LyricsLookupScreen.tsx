@@ -5,7 +5,7 @@ import Music from 'lucide-react-native/icons/music';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Banner } from '../../../ui/Banner.tsx';
@@ -14,7 +14,7 @@ import { FormTextField } from '../../../ui/FormTextField.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
-import { SPACING } from '../../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../../ui/tokens.ts';
 import { SignInRequiredBanner } from '../../auth/SignInRequiredBanner.tsx';
 import { FileImport } from '../files/FileImport.tsx';
 import { usePickedFiles } from '../files/use-picked-files.ts';
@@ -25,6 +25,8 @@ export function LyricsLookupScreen(): ReactElement {
   const translate = useTranslate();
   const { lookUpLyrics, isPending, missedQuery, isSignInRequired, errorKey } = useLyricsLookup();
   const { files, pickFiles, clearFiles } = usePickedFiles();
+  // With large text, the subtitle would push the lookup's result off a small screen.
+  const hasSubtitle = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(lyricsQuerySchema),
     defaultValues: { artist: '', title: '' },
@@ -48,7 +50,7 @@ export function LyricsLookupScreen(): ReactElement {
     <Screen isScrollable header={<StackHeader fallbackHref="/" />} footer={footer}>
       <ScreenTitle
         title={translate('import.lyrics.title')}
-        subtitle={translate('import.lyrics.description')}
+        subtitle={hasSubtitle ? translate('import.lyrics.description') : undefined}
       />
       <FormTextField
         control={control}
