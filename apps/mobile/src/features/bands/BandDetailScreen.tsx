@@ -41,7 +41,7 @@ interface BandOverviewProps {
 const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
   const translate = useTranslate();
   const { userId } = useAccount();
-  const hasRoomForBadge = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
+  const hasRowGraphics = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
   const [isMemberListOpen, setIsMemberListOpen] = useState(false);
 
   const settingsButton = (
@@ -72,16 +72,18 @@ const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewPr
             title={translate('repertoire.title')}
             subtitle={counts ? translate('repertoire.summary', { ...counts }) : translate('common.loading')}
             maxLineCount={0}
-            leading={hasRoomForBadge && <IconBadge icon={Music} />}
+            leading={hasRowGraphics && <IconBadge icon={Music} />}
             hasChevron
             onPress={() => router.navigate(`/bands/${band.id}/repertoire`)}
           />
           <ListRow
             title={translate('bands.memberCount', { count: band.members.length })}
             leading={
-              <View style={styles.avatars}>
-                <MemberAvatars members={band.members} />
-              </View>
+              hasRowGraphics && (
+                <View style={styles.avatars}>
+                  <MemberAvatars members={band.members} />
+                </View>
+              )
             }
             hasChevron
             onPress={() => setIsMemberListOpen(true)}

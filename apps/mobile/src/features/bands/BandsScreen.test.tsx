@@ -111,6 +111,12 @@ describe('Band detail', () => {
     expect(await findButton(/^Copy invite code (?!K7QD 4XNP)/)).toBeOnTheScreen();
   });
 
+  test('the row of invite buttons has a width, without which Yoga wraps it', async () => {
+    await renderBands(`/bands/${ownBand.id}`);
+
+    expect((await findButton('Share invite')).parent).toHaveStyle({ width: 144 });
+  });
+
   test('a member cannot regenerate the invite code', async () => {
     await renderBands(`/bands/${joinedBand.id}`);
     await findButton('Show QR code');
