@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   },
   pendingCard: { gap: SPACING.sm },
   // Takes nearly all of the free width, so that the buttons grow only when they wrap onto their own line.
-  copyButton: { flexGrow: 1000 },
+  copyButton: { flexGrow: 1000, flexShrink: 1 },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: ROW_GAP },
   code: { fontSize: 22, lineHeight: 30, letterSpacing: 1 },
