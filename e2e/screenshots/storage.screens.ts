@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   blockDatabaseStatements,
   failDatabaseStatements,
@@ -64,6 +65,16 @@ defineScreenshots('failed reads', { user: 'new' }, async (scenario) => {
   await failTableReadsAfterRestart(page, 'bands');
   await device.restartApp('/bands');
   await captureErrorState('bands-error');
+  await device.restartApp(`/bands/${randomUUID()}`);
+  await captureErrorState('band-error');
+
+  await failTableReadsAfterRestart(page, 'song_conflicts');
+  await device.restartApp(`/conflicts/${randomUUID()}`);
+  await captureErrorState('conflict-error');
+
+  await failTableReadsAfterRestart(page, 'songs');
+  await device.restartApp();
+  await captureErrorState('library-error');
 });
 
 defineScreenshots('slow disk', { user: 'new' }, async (scenario) => {
