@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native';
 import type { Action } from './action.ts';
 import { IconButton } from './IconButton.tsx';
 import { TextField, type TextFieldProps } from './TextField.tsx';
-import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, SPACING } from './tokens.ts';
+import { FONT_FAMILIES, SPACING } from './tokens.ts';
+
+/** A larger code would not fit a phone that is 320 points wide. */
+const CODE_FONT_SCALE_LIMIT = 1.15;
 
 /** A large field for a sign-in or invite code, with a paste button. */
 export function CodeField({
@@ -18,7 +21,7 @@ export function CodeField({
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="go"
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      maxFontSizeMultiplier={CODE_FONT_SCALE_LIMIT}
       trailing={
         <IconButton {...pasteAction} icon={ClipboardPaste} color="accent" style={styles.pasteButton} />
       }

@@ -90,7 +90,7 @@ export function ConfirmDialog({
                   label={translate('common.confirm.typeText', { text: requiredText })}
                   value={typedText}
                   onChangeText={setTypedText}
-                  autoFocus
+                  placeholder={requiredText}
                   autoCapitalize="none"
                   autoCorrect={false}
                   containerStyle={styles.field}
