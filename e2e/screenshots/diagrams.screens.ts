@@ -7,10 +7,10 @@ defineScreenshots('diagrams', { user: 'new', isMainScreen: true }, async (scenar
   const { page, device, account, translate, tapButton, captureScreen } = scenario;
   const pressChord = (name: string) => page.getByRole('button', { name, exact: true }).first().click();
   const pressRadio = (name: string) => page.getByRole('radio', { name }).click();
-  const songId = await seedSong(account, { originalKey: 'A', body: `A F#m7 ${LONGEST_CHORD}` });
+  const songId = await seedSong(account, { originalKey: 'A', body: `A Bm7 ${LONGEST_CHORD}` });
   await device.restartApp(`/songs/${songId}`);
 
-  await pressChord('F#m7');
+  await pressChord('Bm7');
   await captureScreen('guitar');
   for (let tapCount = 0; tapCount < 3; tapCount++) await tapButton('diagrams.nextShape');
   await page.getByRole('switch', { name: translate('diagrams.leftHanded') }).click();

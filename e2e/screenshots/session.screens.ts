@@ -13,6 +13,11 @@ function waitForSheet(page: Page) {
   return getCurrentPage(page).getByTestId('sheet-row').first().waitFor();
 }
 
+/** The next page renders after the slide. A tap on a page that is still sliding would scroll the pager. */
+function waitForNextSheet(page: Page) {
+  return page.locator('[data-testid=current-page] + * [data-testid=sheet-row]').first().waitFor();
+}
+
 defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario) => {
   const { page, device, account, translate, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
   const emptySetlistId = await seedSetlist(account);
@@ -205,7 +210,7 @@ defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
   await tapButton('session.nextSong');
   await captureScreen('not-downloaded');
   await tapButton('session.nextSong');
-  await page.getByTestId('sheet-row').waitFor();
+  await waitForNextSheet(page);
   await failDatabaseStatements(page, 'disk I/O error');
   await tapButton('session.removed.cleanUp');
   await captureScreen('clean-up-failed');
@@ -216,7 +221,7 @@ defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
   await device.restartApp(`/session?setlistId=${setlistId}`);
   await tapButton('session.nextSong');
   await tapButton('session.nextSong');
-  await page.getByTestId('sheet-row').waitFor();
+  await waitForNextSheet(page);
   await tapButton('session.removed.cleanUp');
   await captureScreen('cleaned-up');
 

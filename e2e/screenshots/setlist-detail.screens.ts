@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { LIMITS } from '@setlist/protocol';
 import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
 import { blockSongDownload } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
@@ -120,11 +121,12 @@ defineScreenshots('empty and full setlists', { user: 'new', isMainScreen: true }
   await device.restartApp(`/setlists/${await seedLongestShow(account)}`);
   await getButton(page, /Words of welcome/).waitFor();
   await captureScreen('longest');
-  await getButton(page, /^3 The Long Way/).scrollIntoViewIfNeeded();
-  await captureScreen('longest-rows');
+  await tapButton('setlists.showMore');
+  await captureScreen('notes-expanded');
   await tapButton('common.add');
   await tapRow('setlists.add.heading');
   await tapButton('common.save');
+  await waitForMessage('setlists.limit.items', { limit: LIMITS.itemsPerSetlist, count: 0 });
   await captureScreen('item-limit');
 });
 

@@ -46,6 +46,7 @@ defineScreenshots('setlists', { isMainScreen: true }, async (scenario) => {
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('copy-offer');
   await tapButton('setlists.copy.decline');
+  await waitForMessage('setlists.add.done', { name: 'Sunday morning', count: 1 });
   await captureScreen('added');
   await tapButton('setlists.add.title');
   await pressButton(page, /Noite de bossa/);
