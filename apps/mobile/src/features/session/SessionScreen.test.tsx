@@ -399,6 +399,20 @@ describe('a database failure', () => {
     expect(getShownChords()).toEqual(['C', 'F']);
   });
 
+  test('in the read of the next song is retried when the song appears', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { pressButton } = await renderSession();
+    await screen.findByText('F', { includeHiddenElements: true });
+    const failure = failDatabaseStatements();
+    await pressButton('Next song');
+    await screen.findByText('Something went wrong', { includeHiddenElements: true });
+    failure.mockRestore();
+
+    await pressButton('Next song');
+
+    await waitFor(() => expect(getShownChords()).toEqual(['D', 'A']));
+  });
+
   test('in the read of a song can be retried on its page', async () => {
     jest.spyOn(console, 'error').mockImplementation();
     const { pressButton } = await renderSession();

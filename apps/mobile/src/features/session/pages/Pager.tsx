@@ -55,7 +55,7 @@ interface PagerProps extends PagerGestureProps {
   renderPage: (item: QueueItem, isCurrent: boolean) => ReactNode;
 }
 
-/** Shows the current item, with its two neighbours rendered off screen so that a step never shows a blank. */
+/** Shows the current item, and renders its two neighbours off screen once the slide has ended. */
 export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): ReactElement {
   const { currentItem, slotIndex } = queue;
   const previousItem = getAdjacentItem(queue, -1);

@@ -96,7 +96,11 @@ function StoredSong({
 export const SongPage = memo(function SongPage(props: SongPageProps): ReactElement {
   const { monitoring } = useServices();
   return (
-    <ErrorBoundary FallbackComponent={ReadErrorPage} onError={monitoring.reportError}>
+    <ErrorBoundary
+      FallbackComponent={ReadErrorPage}
+      onError={monitoring.reportError}
+      resetKeys={[props.songSnapshot]}
+    >
       <StoredSong {...props} />
     </ErrorBoundary>
   );
