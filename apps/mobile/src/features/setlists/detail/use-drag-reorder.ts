@@ -5,6 +5,7 @@ import {
   type ReorderableListProps,
 } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '../../../services/services-context.tsx';
 import type { SetlistEntry } from '../setlist-entries.ts';
@@ -29,11 +30,16 @@ export function useDragReorder(entries: SetlistEntry[], moveEntry: EntryActions[
   const currentDragRef = useRef({ isReordered: false });
   const data = snapshot ?? entries;
 
-  function startDrag(): void {
+  const startDrag = useLatestCallback(() => {
     currentDragRef.current = { isReordered: false };
     setSnapshot(data);
     haptics.playEffect('impactLight');
-  }
+  });
+  // Every row renders again when the identity of `onDragStart` changes.
+  const onDragStart = useCallback(() => {
+    'worklet';
+    scheduleOnRN(startDrag);
+  }, [startDrag]);
 
   // The move is stored here because the list skips `onReorder` for a row that is released exactly on its slot.
   // Its cells then keep their translations until they remount.
@@ -49,10 +55,7 @@ export function useDragReorder(entries: SetlistEntry[], moveEntry: EntryActions[
     data,
     animationDuration: ANIMATION_DURATION_MS,
     keyExtractor: useCallback((entry: SetlistEntry) => `${entry.id}:${remountCount}`, [remountCount]),
-    onDragStart: () => {
-      'worklet';
-      scheduleOnRN(startDrag);
-    },
+    onDragStart,
     onDragEnd: ({ from, to }: ReorderableListDragEndEvent) => {
       'worklet';
       scheduleOnRN(finishDrag, from, to);
