@@ -7,7 +7,8 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { getNewSetlistHref, getSetlistHref } from './setlist-routes.ts';
+import { getNewSetlistHref } from './setlist-routes.ts';
+import { useOpenSetlist } from './use-open-setlist.ts';
 import { sortBySchedule } from './setlist-schedule.ts';
 import { SetlistListRow } from './SetlistListRow.tsx';
 import { useSetlistSummaries } from './use-setlist.ts';
@@ -20,6 +21,7 @@ const PAGE_SIZE = 20;
 export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
+  const openSetlist = useOpenSetlist();
   const today = useToday();
   const query = useSetlistSummaries();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
@@ -53,7 +55,7 @@ export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
           today={today}
           hidesBand
           hasChevron
-          onPress={() => router.navigate(getSetlistHref(setlist.id))}
+          onPress={() => openSetlist(setlist.id)}
         />
       ))}
       {setlists.length > rowLimit && (

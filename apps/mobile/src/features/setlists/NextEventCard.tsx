@@ -21,7 +21,7 @@ import { buildSessionHref } from '../session/session-source.ts';
 import { useTimingFormatters } from './setlist-labels.ts';
 import type { SetlistSummary } from './setlist-queries.ts';
 import { getReadiness } from './setlist-readiness.ts';
-import { getSetlistHref } from './setlist-routes.ts';
+import { useOpenSetlist } from './use-open-setlist.ts';
 
 const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },
@@ -37,11 +37,11 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
   const { formatSummary } = useTimingFormatters();
   const { status, songCount } = getReadiness(setlist);
   const { icon, color } = READINESS_STYLES[status];
-  const openSetlist = (): void => router.navigate(getSetlistHref(setlist.id));
+  const openSetlist = useOpenSetlist();
 
   return (
     <Card variant="accent" style={styles.card}>
-      <Touchable onPress={openSetlist} style={styles.summary}>
+      <Touchable onPress={() => openSetlist(setlist.id)} style={styles.summary}>
         <Text preset="overline" color="accent">
           {translate('setlists.next.overline', { day: formatRelativeDay(setlist.date ?? today, today) })}
         </Text>
@@ -68,7 +68,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
             size="compact"
             icon={Plus}
             label={translate('common.add')}
-            onPress={openSetlist}
+            onPress={() => openSetlist(setlist.id)}
             style={styles.button}
           />
         ) : (

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -6,7 +5,7 @@ import { List } from '../../ui/List.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { NextEventCard } from './NextEventCard.tsx';
 import type { SetlistSummary } from './setlist-queries.ts';
-import { getSetlistHref } from './setlist-routes.ts';
+import { useOpenSetlist } from './use-open-setlist.ts';
 import { groupBySchedule, SCHEDULE_SECTIONS, type ScheduleSection } from './setlist-schedule.ts';
 import { SetlistListRow } from './SetlistListRow.tsx';
 import { useToday } from './use-today.ts';
@@ -16,7 +15,7 @@ type Row = ScheduleSection | SetlistSummary;
 /** The next event as a card, then the other `setlists` by section. */
 export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[] }): ReactElement {
   const translate = useTranslate();
-  const router = useRouter();
+  const openSetlist = useOpenSetlist();
   const today = useToday();
 
   const groups = groupBySchedule(setlists, today);
@@ -28,14 +27,7 @@ export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[]
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (typeof row === 'string') return <SectionHeader title={translate(`setlists.section.${row}`)} />;
-    return (
-      <SetlistListRow
-        setlist={row}
-        today={today}
-        hasChevron
-        onPress={() => router.navigate(getSetlistHref(row.id))}
-      />
-    );
+    return <SetlistListRow setlist={row} today={today} hasChevron onPress={() => openSetlist(row.id)} />;
   }
 
   return (

@@ -89,13 +89,13 @@ async function listEntries(executor: Executor, setlistId: string): Promise<Setli
 
 /** Returns null when the setlist is deleted or the user is no longer in its band. */
 export async function readSetlist(executor: Executor, setlistId: string): Promise<SetlistDetail | null> {
-  const row = await executor
+  const setlistQuery = executor
     .select({ setlist: setlists, band: bands })
     .from(setlists)
     .leftJoin(bands, eq(bands.id, setlists.bandId))
-    .where(and(eq(setlists.id, setlistId), isAccessible))
-    .get();
-  return row ? { ...row.setlist, band: row.band, entries: await listEntries(executor, setlistId) } : null;
+    .where(and(eq(setlists.id, setlistId), isAccessible));
+  const [row, entries] = await Promise.all([setlistQuery.get(), listEntries(executor, setlistId)]);
+  return row ? { ...row.setlist, band: row.band, entries } : null;
 }
 
 export async function countOwnSetlists(executor: Executor, userId: string): Promise<number> {

@@ -1,6 +1,6 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabaseQuery } from '../account/use-database-query.ts';
+import { useDatabaseQuery, type DatabaseQuery } from '../account/use-database-query.ts';
 import type { SetlistDetail } from './setlist-entries.ts';
 import { listSetlistSummaries, readSetlist, SETLIST_TABLES, type SetlistSummary } from './setlist-queries.ts';
 
@@ -8,12 +8,16 @@ export function getSetlistQueryKey(setlistId: string): QueryKey {
   return ['setlist', setlistId];
 }
 
-export function useSetlist(setlistId: string): UseQueryResult<SetlistDetail | null> {
-  return useDatabaseQuery({
+export function buildSetlistQuery(setlistId: string): DatabaseQuery<SetlistDetail | null> {
+  return {
     key: getSetlistQueryKey(setlistId),
     tables: SETLIST_TABLES,
     read: (executor) => readSetlist(executor, setlistId),
-  });
+  };
+}
+
+export function useSetlist(setlistId: string): UseQueryResult<SetlistDetail | null> {
+  return useDatabaseQuery(buildSetlistQuery(setlistId));
 }
 
 export function useSetlistSummaries(): UseQueryResult<SetlistSummary[]> {

@@ -1,32 +1,24 @@
-import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAccount } from '../account/account-context.ts';
-import { fetchDatabaseQuery } from '../account/use-database-query.ts';
+import type { DatabaseQuery } from '../account/use-database-query.ts';
+import { useNavigateWithData } from '../account/use-navigate-with-data.ts';
 import { buildSongQuery } from '../library/use-song.ts';
 import { buildSongNoteQuery } from './use-song-note.ts';
 import { buildSongViewQuery } from './use-song-view.ts';
 
-/** A read can wait behind a long write, as in the first sync. The sheet then opens in its loading state. */
-const READ_TIMEOUT_MS = 100;
+/** Returns the queries that a sheet waits for, on its own screen or in a session. */
+export function buildSheetQueries(songId: string): DatabaseQuery<unknown>[] {
+  return [buildSongQuery(songId), buildSongViewQuery(songId), buildSongNoteQuery(songId)];
+}
 
-/** Returns a function that reads a song and then opens its sheet, which skips the sheet's loading state. */
 export function useOpenSong(): (song: { id: string }) => Promise<void> {
-  const router = useRouter();
-  const account = useAccount();
+  const navigateWithData = useNavigateWithData();
   return useCallback(
-    async ({ id: songId }) => {
+    ({ id }) => {
       Keyboard.dismiss();
-      // After a failed read, the sheet reads again and shows the error.
-      const reads = Promise.allSettled([
-        fetchDatabaseQuery(account, buildSongQuery(songId)),
-        fetchDatabaseQuery(account, buildSongViewQuery(songId)),
-        fetchDatabaseQuery(account, buildSongNoteQuery(songId)),
-      ]);
-      await Promise.race([reads, new Promise((resolve) => setTimeout(resolve, READ_TIMEOUT_MS))]);
-      router.navigate(`/songs/${songId}`);
+      return navigateWithData(`/songs/${id}`, buildSheetQueries(id));
     },
-    [account, router],
+    [navigateWithData],
   );
 }

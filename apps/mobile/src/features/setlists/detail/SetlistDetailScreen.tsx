@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,9 +10,11 @@ import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { useNavigateWithData } from '../../account/use-navigate-with-data.ts';
 import { SetlistExportMenu } from '../../export/SetlistExportMenu.tsx';
 import { buildSessionHref } from '../../session/session-source.ts';
 import { KeyPickerSheet } from '../../sheet/KeyPickerSheet.tsx';
+import { buildSheetQueries } from '../../sheet/use-open-song.ts';
 import { listSongEntries, type SetlistDetail, type SetlistEntry } from '../setlist-entries.ts';
 import { SetlistLoader } from '../SetlistLoader.tsx';
 import { AddItemSheets, type AddStep } from './AddItemSheets.tsx';
@@ -25,7 +26,7 @@ import { useScrollToEnd } from './use-scroll-to-end.ts';
 
 function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const translate = useTranslate();
-  const router = useRouter();
+  const navigateWithData = useNavigateWithData();
   const { changeKey } = useEntryActions(setlist.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isExportMenuOpen, setIsExportMenuOpen] = useState(false);
@@ -36,8 +37,14 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const openSongPicker = useCallback(() => setAddStep('songs'), []);
 
   const songEntries = listSongEntries(setlist.entries);
-  const hasPlayableSong = songEntries.some(({ song }) => song !== null);
+  const firstSongId = songEntries.find(({ song }) => song !== null)?.songId;
+  const hasPlayableSong = firstSongId !== undefined;
   const keyEntry = songEntries.find(({ id }) => id === keyEntryId);
+
+  function startSession(): void {
+    const href = buildSessionHref({ kind: 'setlist', id: setlist.id });
+    if (hasPlayableSong) void navigateWithData(href, buildSheetQueries(firstSongId));
+  }
 
   return (
     <Screen
@@ -74,7 +81,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             icon={Play}
             label={translate('setlists.start')}
             isDisabled={!hasPlayableSong}
-            onPress={() => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }))}
+            onPress={startSession}
             style={styles.startButton}
           />
         </View>
