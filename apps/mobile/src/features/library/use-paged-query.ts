@@ -1,6 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Executor } from '../../database/database.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
@@ -40,12 +40,10 @@ export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): Page
     keepsPreviousData: true,
   });
 
-  // Rendering new rows is interruptible, so that the next keystroke of a search does not wait for it.
-  const rows = useDeferredValue(data) ?? data;
   const hasMoreRows = data?.length === limit;
   const loadMore = useCallback(() => {
     if (hasMoreRows) setPage((currentPage) => ({ ...currentPage, limit: limit * 2 }));
   }, [hasMoreRows, limit]);
 
-  return { keyHash, rows, isError, loadMore, retry: () => void refetch() };
+  return { keyHash, rows: data, isError, loadMore, retry: () => void refetch() };
 }
