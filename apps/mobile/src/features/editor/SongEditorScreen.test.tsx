@@ -251,3 +251,15 @@ test('a double tap on Save creates the song once', async () => {
   await expectSyncedSongs([{ title: 'Rain Road' }]);
   expect(server.receivedMutations).toHaveLength(1);
 });
+
+test('editing a song again starts from the saved text', async () => {
+  const { fillField, pressButton } = await renderEditor(buildSong());
+  await pressButton('Cancel');
+  await pressButton('Edit');
+  await fillField('Chords and lyrics', 'Am F');
+  await pressButton('Save');
+
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Chords and lyrics')).toHaveDisplayValue('Am F');
+});

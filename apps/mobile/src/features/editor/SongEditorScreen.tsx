@@ -2,14 +2,16 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../services/services-context.tsx';
+import { useAccount } from '../account/account-context.ts';
 import { useDatabaseQuery } from '../account/use-database-query.ts';
 import { SongErrorScreen, SongLoadingScreen } from '../sheet/SongStateScreens.tsx';
-import { openDraft, type EditorParams } from './open-draft.ts';
+import { buildSongDraftQuery, openDraft, type EditorParams, type OpenedDraft } from './open-draft.ts';
 import { SongEditor } from './SongEditor.tsx';
 
 export function SongEditorScreen(): ReactElement {
   const { songId, draftId } = useLocalSearchParams<EditorParams>();
   const { ids } = useServices();
+  const { queryClient } = useAccount();
   // Identifies one opening of the form, and is the id of a new song.
   const [formId, setFormId] = useState(() => ids.createId());
   const {
@@ -21,6 +23,9 @@ export function SongEditorScreen(): ReactElement {
     // Read once: a later change to the song must not replace what the user types, nor its base.
     tables: [],
     read: (executor, userId) => openDraft(executor, userId, { songId, draftId }, formId),
+    initialData: songId
+      ? queryClient.getQueryData<OpenedDraft | null>(buildSongDraftQuery(songId).key)
+      : undefined,
   });
 
   if (openedDraft === undefined)

@@ -1,4 +1,4 @@
-import { router, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useCallback, useRef, useState, type ComponentType, type ReactElement } 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useEditSong } from '../editor/use-edit-song.ts';
 import { useOpenSong } from '../sheet/use-open-song.ts';
 import { PagedList, type PagedListHandle } from './PagedList.tsx';
 import type { SongSummary } from './song-list-queries.ts';
@@ -27,6 +28,7 @@ interface SongListProps {
 export function SongList({ songList, hidesArtist, selectMode, ...listProps }: SongListProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
+  const editSong = useEditSong();
   const songActions = useSongActions();
   const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
   const listRef = useRef<PagedListHandle>(null);
@@ -46,7 +48,7 @@ export function SongList({ songList, hidesArtist, selectMode, ...listProps }: So
     const editAction = {
       label: translate('common.edit'),
       icon: Pencil,
-      onPress: () => router.navigate(`/songs/${songId}/edit`),
+      onPress: () => editSong(songId),
     };
     const selectAction = selectMode && {
       label: translate('library.select'),

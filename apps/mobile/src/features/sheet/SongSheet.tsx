@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { useAccount } from '../account/account-context.ts';
 import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { useEditSong } from '../editor/use-edit-song.ts';
 import { SongExportMenu } from '../export/SongExportMenu.tsx';
 import { buildSessionHref } from '../session/session-source.ts';
 import { CapoChips } from './CapoChips.tsx';
@@ -31,11 +32,12 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
+  const editSong = useEditSong();
   const isOwnSong = song.ownerId === useAccount().userId;
   const sheet = usePlayerSheet(song);
   const note = useSongNote(song.id);
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
-  const navigateToEditor = useCallback(() => router.navigate(`/songs/${song.id}/edit`), [router, song.id]);
+  const navigateToEditor = useCallback(() => editSong(song.id), [editSong, song.id]);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
 
   const { options, updateView } = sheet;
