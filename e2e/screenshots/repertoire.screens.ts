@@ -34,7 +34,7 @@ defineScreenshots('repertoire', { isMainScreen: true }, async (scenario) => {
 });
 
 defineScreenshots('sharing', { user: 'new' }, async (scenario) => {
-  const { device, account, getButton, tapButton, waitForMessage, captureScreen } = scenario;
+  const { device, account, tapButton, waitForMessage, captureScreen } = scenario;
   const owner = await scenario.createAccount('Bruno');
   const songId = await seedSong(account, { title: 'The Long and Winding Ballad of the Last Ferry Home' });
   const deletedSongIds = [await seedSong(account), await seedSong(account)];
@@ -43,7 +43,7 @@ defineScreenshots('sharing', { user: 'new' }, async (scenario) => {
   const emptyBand = await seedBand(account, {
     name: 'Ministério de Louvor da Comunidade Nova Esperança do Jardim das Oliveiras',
   });
-  const setlistId = await seedSetlist(account, { bandId, songIds: [...deletedSongIds, songId] });
+  await seedSetlist(account, { bandId, songIds: [...deletedSongIds, songId] });
   await account.sendMutations([
     ...[songId, ...deletedSongIds].map((id) => ({ name: 'addRepertoireEntry' as const, bandId, songId: id })),
     ...deletedSongIds.map((id) => ({ name: 'deleteSong' as const, songId: id })),
@@ -66,11 +66,6 @@ defineScreenshots('sharing', { user: 'new' }, async (scenario) => {
   await device.restartApp(`/bands/${bandId}/repertoire`);
   await waitForMessage('repertoire.removedSong');
   await captureScreen('removed-songs');
-  await device.restartApp(`/session?setlistId=${setlistId}`);
-  await getButton('session.removed.cleanUp').waitFor();
-  await captureScreen('session-removed-song');
-  await tapButton('session.removed.cleanUp');
-  await captureScreen('session-cleaned-up');
 });
 
 defineScreenshots('storage faults', {}, async (scenario) => {
