@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from './scripts/chromium.ts';
+import { CHROMIUM_FLAGS, findChromiumPath } from './scripts/chromium.ts';
 
 if (existsSync('.env')) process.loadEnvFile();
 
@@ -19,8 +19,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
-      // With no GPU, Chromium emulates one, which costs more than compositing in software.
-      args: ['--disable-gpu', '--disable-software-rasterizer'],
+      args: CHROMIUM_FLAGS,
     },
   },
   projects: [

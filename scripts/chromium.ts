@@ -2,6 +2,9 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** With no GPU, Chromium emulates one, which costs more than compositing in software. */
+export const CHROMIUM_FLAGS = ['--disable-gpu', '--disable-software-rasterizer'];
+
 /** Returns `CHROMIUM_PATH`, or else the path of the first of `EXECUTABLE_NAMES` that is on `PATH`. */
 export function findChromiumPath(): string {
   const executablePath =
