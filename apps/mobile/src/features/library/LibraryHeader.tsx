@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';

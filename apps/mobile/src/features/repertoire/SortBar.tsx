@@ -35,15 +35,16 @@ export function SortBar({ songCount, sort, isOrderOutdated, onSortChange }: Sort
   const sortLabel = translate(`repertoire.sort.${sort}`);
   return (
     <View style={styles.bar}>
-      <Text preset="secondary" color="textMuted" numberOfLines={1} style={styles.count}>
-        {translate('common.songCount', { count: songCount })}
-      </Text>
-      {isOrderOutdated && (
+      {isOrderOutdated ? (
         <Touchable onPress={() => onSortChange(sort)} style={styles.updateButton}>
           <Text preset="secondaryStrong" color="accent" numberOfLines={1}>
             {translate('repertoire.sort.update')}
           </Text>
         </Touchable>
+      ) : (
+        <Text preset="secondary" color="textMuted" numberOfLines={1} style={styles.count}>
+          {translate('common.songCount', { count: songCount })}
+        </Text>
       )}
       <Chip
         icon={SORT_ICONS[sort]}
@@ -68,12 +69,11 @@ export function SortBar({ songCount, sort, isOrderOutdated, onSortChange }: Sort
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   count: { flex: 1 },
   updateButton: {
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
   },
 });
