@@ -8,8 +8,8 @@ import {
 } from '@setlist/protocol';
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
+import { isInList, prepareDelete, prepareInsert, prepareSelect } from '../database/prepared-statements.ts';
 import { outbox, outboxDocuments } from '../database/sync-tables.ts';
-import { isInList, prepareDelete, prepareInsert, prepareSelect } from './prepared-statements.ts';
 import type { SyncContext } from './sync-context.ts';
 
 /** Well under `LIMITS.requestBytes`, so that a batch can finish on a weak signal. */

@@ -1,9 +1,9 @@
 import { isOwnDocument, isRolledBack, type DocumentQueryResult, type SyncDocument } from '@setlist/protocol';
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
+import { isInList, prepareDelete, prepareSelect, prepareUpsert } from '../database/prepared-statements.ts';
 import { serverDocuments } from '../database/sync-tables.ts';
 import { appendMutations, readPendingMutations } from './outbox.ts';
-import { isInList, prepareDelete, prepareSelect, prepareUpsert } from './prepared-statements.ts';
 import type { SyncContext } from './sync-context.ts';
 
 const selectDocuments = prepareSelect((executor) =>

@@ -1,4 +1,5 @@
 import { buildEntryDocumentId, getDocumentKey, type DocumentKind } from '@setlist/protocol';
+import { isInList, prepareSelect } from '../database/prepared-statements.ts';
 import {
   bands,
   profiles,
@@ -9,7 +10,6 @@ import {
   songConflicts,
   songNotes,
 } from '../database/view-tables.ts';
-import { isInList, prepareSelect } from './prepared-statements.ts';
 import {
   createRowWriter,
   createUniqueRowWriter,

@@ -2,8 +2,8 @@ import type { RepertoireEntry } from '@setlist/protocol';
 import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
+import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
-import { isInList, prepareSelect } from '../../sync/prepared-statements.ts';
 import { buildMatchQueries, matchesNames, matchesSearchText } from '../library/song-search.ts';
 import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
 

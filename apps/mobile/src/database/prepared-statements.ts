@@ -1,7 +1,7 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { Executor } from '../database/database.ts';
+import type { Executor } from './database.ts';
 
 // Without a JIT compiler, drizzle takes longer to build a statement than SQLite takes to run it. These
 // statements bind their list as one JSON parameter, so their SQL is constant and is built only once.
