@@ -1,6 +1,6 @@
 import { useServices } from '../../services/services-context.tsx';
 import { useAccount } from '../account/account-context.ts';
-import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
+import { useDatabaseAction } from '../account/use-database-action.ts';
 import { listChordsToReport } from '../monitoring/chord-reports.ts';
 import type { EditorDraft } from './editor-draft.ts';
 import { planSave } from './plan-save.ts';
@@ -13,18 +13,15 @@ import type { EditedSong } from './song-form.ts';
 export function useSaveSong(draft: EditorDraft): (editedSong: EditedSong) => Promise<string | undefined> {
   const { ids, monitoring } = useServices();
   const { database, sync, userId } = useAccount();
-  const reportWriteFailure = useReportWriteFailure();
+  const writeSong = useDatabaseAction(async (editedSong: EditedSong): Promise<string | undefined> => {
+    const plan = await database.read((executor) => planSave(executor, { userId, ids }, draft, editedSong));
+    await sync.commitMutations(plan.mutations);
+    return plan.songId;
+  }, undefined);
 
   return async (editedSong) => {
-    let songId: string;
-    try {
-      const plan = await database.read((executor) => planSave(executor, { userId, ids }, draft, editedSong));
-      await sync.commitMutations(plan.mutations);
-      songId = plan.songId;
-    } catch (error) {
-      reportWriteFailure(error);
-      return undefined;
-    }
+    const songId = await writeSong(editedSong);
+    if (songId === undefined) return undefined;
     for (const token of listChordsToReport(editedSong.body, draft.base?.body)) {
       monitoring.reportUnrecognizedChord(token);
     }
