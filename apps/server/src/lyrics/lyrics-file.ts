@@ -3,7 +3,7 @@ import path from 'node:path';
 import { LIMITS, lyricsQuerySchema, type LyricsQuery } from '@setlist/protocol';
 
 const NAME_SEPARATOR_PATTERN = /\s[-–—]\s/;
-const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n\r\f]/u;
+const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r\f])\p{Cc}/u;
 const ENCODING_MESSAGE = 'not UTF-8 text; save it again as plain text with the encoding UTF-8';
 
 /** Reads the artist and title from `Artist/Title.txt` or `Artist - Title.txt`. Throws for any other path. */
