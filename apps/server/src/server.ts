@@ -22,7 +22,7 @@ import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
 import type { Services } from './services.ts';
-import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/storage-quota.ts';
+import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
 
 // `closeTimeout` bounds how long a phone that has lost its signal delays the shutdown.

@@ -4,7 +4,7 @@ import type { Mailer } from './auth/mailer.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rate-limits.ts';
-import type { StorageLimits } from './sync/storage-quota.ts';
+import type { StorageLimits } from './sync/storage-limits.ts';
 
 /** What `createServer` hands to every feature. */
 export interface Services {

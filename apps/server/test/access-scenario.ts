@@ -11,7 +11,7 @@ import type { TestServer } from './test-server.ts';
 
 /** Creates a band whose owner has one document of every kind, and a client for each role. */
 export async function createAccessScenario(testServer: TestServer) {
-  const [owner, member, removedMember, stranger] = await Promise.all([
+  const [owner, member, removedMember, nonMember] = await Promise.all([
     testServer.signIn(),
     testServer.signIn(),
     testServer.signIn(),
@@ -33,7 +33,7 @@ export async function createAccessScenario(testServer: TestServer) {
     { name: 'removeBandMember', bandId, userId: removedMember.userId },
   );
 
-  const clients = { owner, member, removedMember, stranger, signedOut };
+  const clients = { owner, member, removedMember, nonMember, signedOut };
   return {
     clients,
     bandId,

@@ -187,15 +187,15 @@ describe('a lease', () => {
 describe('access', () => {
   test('a user outside the band can neither lead nor follow', async () => {
     const { owner, bandId, target, leadMessage } = await createLedSetlist();
-    const outsiderSocket = await connectClient(await testServer.signIn());
+    const nonMemberSocket = await connectClient(await testServer.signIn());
 
-    await outsiderSocket.sendMessages(buildLeadMessage(target, leadMessage.lease.id), {
+    await nonMemberSocket.sendMessages(buildLeadMessage(target, leadMessage.lease.id), {
       type: 'followSession',
       target,
     });
 
     expect(await queryRows(bandId)).toEqual([{ leader_id: owner.userId, followers: {} }]);
-    expect(outsiderSocket.messages).toEqual([{ type: 'pong' }]);
+    expect(nonMemberSocket.messages).toEqual([{ type: 'pong' }]);
   });
 
   test('a removed follower receives no later position', async () => {

@@ -21,12 +21,12 @@ const OWNER_ONLY = {
   owner: 'accepted',
   member: 'forbidden',
   removedMember: 'noAccess',
-  stranger: 'noAccess',
+  nonMember: 'noAccess',
 };
 const PRIVATE = { ...OWNER_ONLY, member: 'noAccess' };
 const NOBODY = { ...OWNER_ONLY, owner: 'forbidden' };
 const MEMBERS = { ...OWNER_ONLY, member: 'accepted' };
-const EVERYONE = { ...MEMBERS, removedMember: 'accepted', stranger: 'accepted' };
+const EVERYONE = { ...MEMBERS, removedMember: 'accepted', nonMember: 'accepted' };
 const NAME_CHANGES = { name: { value: 'Renamed', base: '' } };
 
 type MutationBuilder = (
@@ -225,7 +225,7 @@ describe.each(CASES)('%s', (_title, expected, buildMutation) => {
     expect(response.statusCode).toBe(401);
   });
 
-  test.each((['stranger', 'removedMember'] as const).map((role) => [expected[role], role] as const))(
+  test.each((['nonMember', 'removedMember'] as const).map((role) => [expected[role], role] as const))(
     "is %s for a %s and changes none of the owner's documents",
     async (outcome, role) => {
       const { owner, [role]: sender } = scenario.clients;

@@ -16,7 +16,8 @@ import { correctEditTime } from './field-merge.ts';
 import { MutationRejection, type MutationContext } from './mutation-context.ts';
 import { handleMutation } from './mutation-handlers.ts';
 import { findResults, insertResults } from './result-queries.ts';
-import { requireStorage, type StorageLimits } from './storage-quota.ts';
+import type { StorageLimits } from './storage-limits.ts';
+import { requireStorage } from './storage-quota.ts';
 import { runUserTransaction } from './user-transaction.ts';
 
 /** SQLSTATE classes that a retry cannot fix: data exception, constraint violation, program limit exceeded. */

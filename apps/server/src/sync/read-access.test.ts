@@ -42,7 +42,7 @@ describe('documents', () => {
     ['owner', () => allIds],
     ['member', () => sharedIds],
     ['removedMember', (): string[] => []],
-    ['stranger', (): string[] => []],
+    ['nonMember', (): string[] => []],
   ] as const)('as %s', (role, getReadableIds) => {
     test('the manifest lists the readable documents and no other', async () => {
       const manifest = await clients[role].fetchManifest();
@@ -88,7 +88,7 @@ describe('documents', () => {
 });
 
 describe('routes', () => {
-  const ROLES = ['signedOut', 'stranger', 'removedMember', 'member', 'owner'] as const;
+  const ROLES = ['signedOut', 'nonMember', 'removedMember', 'member', 'owner'] as const;
   const PUBLIC = [200, 200, 200, 200, 200];
   const SIGNED_IN = [401, 200, 200, 200, 200];
   const email = 'new@example.com';

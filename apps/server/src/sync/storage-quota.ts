@@ -1,15 +1,8 @@
 import type { MutationName } from '@setlist/protocol';
 
 import { MutationRejection, type MutationContext } from './mutation-context.ts';
+import type { StorageLimits } from './storage-limits.ts';
 import { measureStoredBytes } from './storage-queries.ts';
-
-/**
- * The stored bytes of a user at which mutations are rejected. New songs stop first, and a phone keeps those, which
- * leaves room to edit the stored songs and to write notes and setlists.
- */
-export const DEFAULT_STORAGE_LIMITS = { newSongs: 200_000_000, otherEdits: 250_000_000 };
-
-export type StorageLimits = typeof DEFAULT_STORAGE_LIMITS;
 
 /** Every other mutation frees space, or writes a small row whose count is limited. */
 const LIMITS_BY_MUTATION: Partial<Record<MutationName, keyof StorageLimits>> = {
