@@ -6,10 +6,22 @@ import { createEmitter } from '../apps/mobile/src/services/emitter.ts';
 import { storeQueryResult } from '../apps/mobile/src/sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../apps/mobile/src/sync/sync-client.ts';
 import { nodeHashing } from '../apps/mobile/test/node-hashing.ts';
-import type { Device } from './device.ts';
+import type { FaultyStorage } from './faulty-storage.ts';
+import type { Network } from './network.ts';
+import type { Random } from './random.ts';
 import { SimulatedSocket } from './simulated-socket.ts';
 import { SimulatedTimers } from './simulated-timers.ts';
-import type { World } from './world.ts';
+import type { RunContext } from './run-context.ts';
+
+/** The parts of a device that its app uses. */
+export interface Platform {
+  readonly name: string;
+  readonly ids: Random;
+  readonly storage: FaultyStorage;
+  readonly network: Network;
+  readonly isOnline: boolean;
+  readonly clockOffsetMs: number;
+}
 
 /** The app's real sync client from one launch until it is killed. */
 export class AppProcess {
@@ -19,13 +31,13 @@ export class AppProcess {
   socket: SimulatedSocket | undefined;
   isKilled = false;
 
-  private readonly world: World;
-  private readonly device: Device;
+  private readonly context: RunContext;
+  private readonly device: Platform;
   private readonly appState = createEmitter<boolean>();
   private readonly connectivity = createEmitter<boolean>();
 
-  constructor(world: World, device: Device) {
-    this.world = world;
+  constructor(context: RunContext, device: Platform) {
+    this.context = context;
     this.device = device;
   }
 
@@ -39,7 +51,7 @@ export class AppProcess {
       database: this.database,
       hashing: nodeHashing,
       ids: device.ids,
-      getTime: () => this.world.cluster.time + device.clockOffsetMs,
+      getTime: () => this.context.cluster.time + device.clockOffsetMs,
     };
     if (profile) await storeQueryResult(context, { documents: [profile], missingIds: [] });
     this.client = this.timers.runInScope(() => startSyncClient(context, { appState, connectivity }));
@@ -66,15 +78,15 @@ export class AppProcess {
 
   deliverSocketMessage() {
     const type = this.timers.runInScope(() => this.socket!.deliverMessage());
-    this.world.log.recordEvent('network', `socket:${type}`, this.device.name);
+    this.context.log.recordEvent('network', `socket:${type}`, this.device.name);
   }
 
   private createBackend(userId: string): Backend {
-    const { network, responseChecker } = this.world;
+    const { network } = this.device;
     const queueRequest = async <Response>(name: string, request: (backend: Backend) => Promise<Response>) => {
       if (this.isKilled || !this.device.isOnline) throw new BackendError('offline');
       return network.queueRequest(this.device.name, name, (backend) =>
-        request(responseChecker.wrapBackend(backend, userId)),
+        request(network.responseChecker.wrapBackend(backend, userId)),
       );
     };
     return {
@@ -90,10 +102,10 @@ export class AppProcess {
   }
 
   private openSocket(authToken: string, handlers: LiveSocketHandlers): ReturnType<Backend['openLiveSocket']> {
-    const { network, scenario } = this.world;
+    const { network } = this.device;
     const socket = new SimulatedSocket(handlers);
     this.socket = socket;
-    if (scenario.hasLiveChannel && this.device.isOnline) {
+    if (this.context.scenario.hasLiveChannel && this.device.isOnline) {
       network.deliveries.push(() => socket.open(network.pickBackend(), authToken));
     } else {
       socket.close();

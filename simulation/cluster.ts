@@ -7,6 +7,7 @@ import { runCleanup } from '../apps/server/src/operations/cleanup.ts';
 import type { Services } from '../apps/server/src/services.ts';
 import { TestServer } from '../apps/server/test/test-server.ts';
 import { waitUntil } from '../apps/server/test/wait-until.ts';
+import { BASE_TABLE_NAMES, parseServerRows, type ServerRows } from './checks/server-rows.ts';
 
 export const START_TIME = Date.UTC(2030, 0, 1);
 
@@ -19,11 +20,14 @@ export class Cluster {
   readonly mailer = createInMemoryMailer();
   readonly instances = [new TestServer(), new TestServer()];
   errorLogLines: string[] = [];
+  /** Whether a write may have published notifications that the sockets have not received yet. */
+  hasPendingNotifications = false;
 
   private readonly clock = { getTime: () => this.time };
   private readonly databaseUrl: string;
   private readonly client: pg.Client;
   private tableNames: string[] = [];
+  private cachedRows: Promise<ServerRows> | undefined;
 
   constructor(databaseUrl: string) {
     this.databaseUrl = databaseUrl;
@@ -49,6 +53,17 @@ export class Cluster {
     await this.restoreBackup({});
   }
 
+  /** Call after anything that may have changed the database. */
+  recordWrite() {
+    this.cachedRows = undefined;
+    this.hasPendingNotifications = true;
+  }
+
+  readRows() {
+    this.cachedRows ??= this.dumpTables(BASE_TABLE_NAMES).then(parseServerRows);
+    return this.cachedRows;
+  }
+
   /** Returns the app's HTTP backend for each instance. */
   getBackends() {
     return this.instances.map(({ url }) => createHttpBackend(url));
@@ -57,12 +72,14 @@ export class Cluster {
   async restartInstance(instance: TestServer) {
     await instance.close();
     await this.startInstance(instance);
+    this.recordWrite();
   }
 
   /** Runs the hourly task without waiting for its timer. */
-  runCleanup() {
+  async runCleanup() {
     const { database, server } = this.instances[0]!;
-    return runCleanup({ database, clock: this.clock, log: server.log } as Services);
+    await runCleanup({ database, clock: this.clock, log: server.log } as Services);
+    this.recordWrite();
   }
 
   async queryRows(statement: string, values?: unknown[]) {
@@ -86,6 +103,7 @@ export class Cluster {
     );
     await this.queryRows(`with ${deletions.join()} select`);
     await this.queryRows(`with ${insertions.join()} select`, [backup]);
+    this.recordWrite();
   }
 
   private async startInstance(instance: TestServer) {

@@ -3,16 +3,18 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from '../apps/mobile/src/database/database.ts';
 import type { SongRow } from '../apps/mobile/src/database/view-tables.ts';
-import { AppProcess } from './app-process.ts';
+import { AppProcess, type Platform } from './app-process.ts';
 import { FaultyStorage, InjectedStorageError } from './faulty-storage.ts';
+import type { Network } from './network.ts';
 import { Random } from './random.ts';
-import type { World } from './world.ts';
+import type { RunContext } from './run-context.ts';
 
 /** One phone: what outlives its app process. */
-export class Device {
+export class Device implements Platform {
   readonly name: string;
   readonly email: string;
   readonly ids: Random;
+  readonly network: Network;
   readonly storage = new FaultyStorage();
   isOnline = true;
   clockOffsetMs = 0;
@@ -21,13 +23,14 @@ export class Device {
   /** The song as it was when the editor was opened. */
   editorBase: SongRow | undefined;
 
-  private readonly world: World;
+  private readonly context: RunContext;
 
-  constructor(world: World, userName: string, index: number) {
-    this.world = world;
+  constructor(context: RunContext, network: Network, userName: string, index: number) {
+    this.context = context;
+    this.network = network;
     this.name = `${userName}-${index}`;
     this.email = `${userName}@example.com`;
-    this.ids = new Random(world.random.createId());
+    this.ids = new Random(context.random.createId());
   }
 
   get userId() {
@@ -39,24 +42,20 @@ export class Device {
   }
 
   async signIn() {
-    const { cluster, network, texts } = this.world;
-    const { email } = this;
+    const { cluster } = this.context;
+    const { email, network } = this;
     await network.pickBackend().requestSignInCode({ email, language: 'en' });
     const code = cluster.mailer.findSignInCode(email)!;
     const { credential, profile } = await network.pickBackend().createAuthToken({ email, code });
-    this.world.recordServerWrite();
-    // An address has a new user id only if its account was deleted, or a restore undid that deletion.
-    if (this.credential && credential.userId !== this.userId) {
-      texts.releaseTextsOfUser(this.userId);
-      this.editorBase = undefined;
-    }
+    cluster.recordWrite();
+    if (credential.userId !== this.credential?.userId) this.editorBase = undefined;
     this.credential = credential;
     await this.launchApp(profile);
   }
 
   async launchApp(profile?: Parameters<AppProcess['start']>[1]) {
     this.app?.kill();
-    this.app = new AppProcess(this.world, this);
+    this.app = new AppProcess(this.context, this);
     this.storage.hasInjectedFault = false;
     await this.storage.runWithoutFault(() => this.app.start(this.credential, profile));
   }
@@ -95,6 +94,6 @@ export class Device {
   ) {
     const rows = (await this.readRows(table)).filter(predicate);
     // The order of insertion follows PostgreSQL's row order, which a seed does not control.
-    return this.world.random.pickItem(rows.sort((first, second) => (first.id! < second.id! ? -1 : 1)));
+    return this.context.random.pickItem(rows.sort((first, second) => (first.id! < second.id! ? -1 : 1)));
   }
 }

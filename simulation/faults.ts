@@ -10,15 +10,14 @@ const MAX_STATEMENTS_BEFORE_FAULT = 40;
 
 async function runCleanup(world: World) {
   await world.cluster.runCleanup();
-  world.recordServerWrite();
   await world.texts.releaseErasedTexts();
 }
 
 async function restoreBackup(world: World) {
-  const { backups, cluster, devices, random, responseChecker, texts } = world;
+  const { backups, cluster, devices, network, random, texts } = world;
   const backup = random.drawBoolean(0.7) ? backups.at(-1)! : random.pickItem(backups)!;
   await texts.runDestructiveOperation('noCopyAfterRestore', () => cluster.restoreBackup(backup));
-  responseChecker.clearResults();
+  network.responseChecker.clearResults();
   // The instances are stopped for a restore, which closes their sockets, and run the cleanup when they start.
   for (const { app } of devices) app.socket?.close();
   await runCleanup(world);
@@ -75,7 +74,6 @@ const FAULTS: Operations = {
     weight: 1,
     async run(world) {
       await world.cluster.restartInstance(world.random.pickItem(world.cluster.instances)!);
-      world.recordServerWrite();
       return true;
     },
   },

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
 import { BackendError, type Backend } from '../apps/mobile/src/services/backend.ts';
-import type { World } from './world.ts';
+import { ResponseChecker } from './checks/response-checker.ts';
+import type { RunContext } from './run-context.ts';
 
 const REQUEST_FAULT_WEIGHTS = {
   none: 80,
@@ -29,14 +30,17 @@ export class Network {
   /** These are delivered many steps later. */
   readonly delayedDeliveries: Delivery[] = [];
 
-  private readonly world: World;
+  readonly responseChecker: ResponseChecker;
 
-  constructor(world: World) {
-    this.world = world;
+  private readonly context: RunContext;
+
+  constructor(context: RunContext) {
+    this.context = context;
+    this.responseChecker = new ResponseChecker(context);
   }
 
   pickBackend() {
-    return this.world.random.pickItem(this.world.cluster.getBackends())!;
+    return this.context.random.pickItem(this.context.cluster.getBackends())!;
   }
 
   /** Sends `request` at once. A refusal is returned, so that only a failed check is thrown. */
@@ -46,7 +50,7 @@ export class Network {
     } catch (error) {
       if (!(error instanceof BackendError)) throw error;
       assert(EXPECTED_ERROR_CODES.includes(error.code), error);
-      this.world.log.recordEvent('network', `refusal:${error.code}`);
+      this.context.log.recordEvent('network', `refusal:${error.code}`);
       return error;
     }
   }
@@ -55,7 +59,7 @@ export class Network {
   queueRequest<Response>(deviceName: string, requestName: string, request: Request<Response>) {
     return new Promise<Response>((resolve, reject) => {
       this.deliveries.push(() => {
-        this.world.log.recordEvent('network', requestName, deviceName);
+        this.context.log.recordEvent('network', requestName, deviceName);
         return this.deliverRequest(request, (response) =>
           response instanceof BackendError ? reject(response) : resolve(response),
         );
@@ -67,7 +71,7 @@ export class Network {
     request: Request<Response>,
     deliverResponse: (response: Response | BackendError) => void,
   ) {
-    const { cluster, log, random } = this.world;
+    const { cluster, log, random } = this.context;
     const fault = this.hasFaults ? random.pickKey(REQUEST_FAULT_WEIGHTS) : 'none';
     if (fault !== 'none') log.recordEvent('fault', fault);
 

@@ -81,10 +81,10 @@ async function recoverFromFaults(world: World) {
 /** Fires the polling timers until a round in which no device fails or sends a mutation. */
 async function pollUntilStable(world: World) {
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
-    const { resultCount } = world.responseChecker;
+    const { resultCount } = world.network.responseChecker;
     for (const { app } of world.devices) app.timers.fireIntervals();
     await recoverFromFaults(world);
-    if (world.responseChecker.resultCount === resultCount) return;
+    if (world.network.responseChecker.resultCount === resultCount) return;
   }
   assert.fail(`devices still send mutations after ${MAX_ROUND_COUNT} polls`);
 }

@@ -23,3 +23,5 @@ export function drawScenario(random: Random) {
     hasRaces: random.drawBoolean(0.2),
   };
 }
+
+export type Scenario = ReturnType<typeof drawScenario>;

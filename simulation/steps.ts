@@ -41,11 +41,11 @@ export async function runRandomDelivery({ random }: World, deliveries: Delivery[
   await deliver?.();
 }
 
-async function raceDeliveries({ log, network, responseChecker }: World) {
+async function raceDeliveries({ log, network }: World) {
   log.recordEvent('fault', 'racingRequests');
-  responseChecker.isRacing = true;
+  network.responseChecker.isRacing = true;
   const outcomes = await Promise.allSettled(network.deliveries.splice(0).map((deliver) => deliver()));
-  responseChecker.isRacing = false;
+  network.responseChecker.isRacing = false;
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 }
 
@@ -65,7 +65,7 @@ export async function recoverDevice(world: World, device: Device) {
     device.setOnline(true);
   } else if (device.syncFailure === 'unauthorized') {
     world.log.recordEvent('action', 'signInAgain', device.name);
-    await device.signIn();
+    await world.signIn(device);
   } else if (needsRecovery(world, device)) {
     world.log.recordEvent('action', 'waitForRetry', device.name);
     device.app.timers.fireTimeouts();

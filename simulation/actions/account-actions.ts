@@ -8,11 +8,11 @@ function closeSocketsOfUser({ devices }: World, userId: string) {
   for (const device of devices) if (device.userId === userId) device.app.socket?.close();
 }
 
-async function signInWithEmptyDatabase(device: Device) {
+async function signInWithEmptyDatabase(world: World, device: Device) {
   device.app.kill();
   device.editorBase = undefined;
   await device.app.database.deleteFile();
-  await device.signIn();
+  await world.signIn(device);
 }
 
 export const ACCOUNT_ACTIONS: Operations = {
@@ -22,7 +22,9 @@ export const ACCOUNT_ACTIONS: Operations = {
       if (!(await callOnlineRoute(world, device, (backend, token) => backend.revokeAuthToken(token))))
         return false;
       closeSocketsOfUser(world, device.userId);
-      await world.texts.runDestructiveOperation('discardedAtSignOut', () => signInWithEmptyDatabase(device));
+      await world.texts.runDestructiveOperation('discardedAtSignOut', () =>
+        signInWithEmptyDatabase(world, device),
+      );
       return true;
     },
   },
@@ -32,7 +34,7 @@ export const ACCOUNT_ACTIONS: Operations = {
       if (!(await callOnlineRoute(world, device, (backend, token) => backend.deleteAccount(token))))
         return false;
       closeSocketsOfUser(world, device.userId);
-      await signInWithEmptyDatabase(device);
+      await signInWithEmptyDatabase(world, device);
       return true;
     },
   },

@@ -12,6 +12,6 @@ export async function callOnlineRoute(
   const response = await world.network.sendRequest((backend) =>
     request(backend, device.credential.authToken),
   );
-  world.recordServerWrite();
+  world.cluster.recordWrite();
   return !(response instanceof BackendError);
 }

@@ -4,20 +4,20 @@ import { getDocumentKind, type Mutation, type MutationResult } from '@setlist/pr
 
 import type { Backend } from '../../apps/mobile/src/services/backend.ts';
 import { computeManifestEtag } from '../../apps/mobile/test/node-hashing.ts';
-import type { World } from '../world.ts';
+import type { RunContext } from '../run-context.ts';
 import { computeReadableDocuments } from './access-oracle.ts';
-import { findTextIds } from './text-tracker.ts';
+import { findTextIds } from './text-ids.ts';
 
 /** Checks each response when the server sends it, so a leak that a later sync would hide is found too. */
 export class ResponseChecker {
   /** While requests race, the rows that a response was computed from are unknown. */
   isRacing = false;
 
-  private readonly world: World;
+  private readonly context: RunContext;
   private readonly resultsByMutationId = new Map<string, MutationResult>();
 
-  constructor(world: World) {
-    this.world = world;
+  constructor(context: RunContext) {
+    this.context = context;
   }
 
   get resultCount() {
@@ -30,8 +30,8 @@ export class ResponseChecker {
   }
 
   wrapBackend(backend: Backend, userId: string): Backend {
-    const { world } = this;
-    const readExpectedDocuments = async () => computeReadableDocuments(await world.readServerRows(), userId);
+    const { cluster, log } = this.context;
+    const readExpectedDocuments = async () => computeReadableDocuments(await cluster.readRows(), userId);
     return {
       ...backend,
 
@@ -42,7 +42,7 @@ export class ResponseChecker {
         const expected = Object.fromEntries(versions);
         const isCurrent = etag === computeManifestEtag(expected);
         assert.deepEqual(manifest, isCurrent ? undefined : expected, 'a manifest differs from the oracle');
-        world.log.countEvent('check', manifest ? 'manifestResponse' : 'notModifiedResponse');
+        log.countEvent('check', manifest ? 'manifestResponse' : 'notModifiedResponse');
         return manifest;
       },
 
@@ -53,19 +53,19 @@ export class ResponseChecker {
         const documents = result.documents.map(({ documentId }) => expected.get(documentId));
         const missingIds = parameters[1].filter((documentId) => !expected.has(documentId));
         assert.deepEqual(result, { documents, missingIds }, 'a query result differs from the oracle');
-        world.log.countEvent('check', 'queryResponse');
+        log.countEvent('check', 'queryResponse');
         return result;
       },
 
       sendMutations: async (authToken, batch) => {
         const isRepeated = batch.mutations.every(({ id }) => this.resultsByMutationId.has(id));
-        const rowsBefore = isRepeated && !this.isRacing ? await world.readServerRows() : undefined;
+        const rowsBefore = isRepeated && !this.isRacing ? await cluster.readRows() : undefined;
         const results = await backend.sendMutations(authToken, batch);
-        world.recordServerWrite();
+        cluster.recordWrite();
         results.forEach((result, index) => this.checkResult(batch.mutations[index] as Mutation, result));
         if (rowsBefore) {
-          assert.deepEqual(await world.readServerRows(), rowsBefore, 'a repeated batch changed rows');
-          world.log.countEvent('check', 'repeatedBatch');
+          assert.deepEqual(await cluster.readRows(), rowsBefore, 'a repeated batch changed rows');
+          log.countEvent('check', 'repeatedBatch');
         }
         return results;
       },
@@ -84,7 +84,7 @@ export class ResponseChecker {
   }
 
   private recordResult(mutation: Mutation, { rejection, documentIds }: MutationResult) {
-    const { log } = this.world;
+    const { log } = this.context;
     const detail = `${documentIds[0]} ${findTextIds(mutation).join()}`;
     if (rejection) log.recordEvent('rejected', rejection, `${mutation.name} ${detail}`);
     else if (mutation.name === 'uploadDocument') log.recordEvent('upload', mutation.document.kind, detail);

@@ -10,8 +10,6 @@ import type {
 } from '@setlist/protocol';
 import { toCamelCase } from 'drizzle-orm/casing';
 
-import type { Cluster } from '../cluster.ts';
-
 type Rows<Content> = (Content & { version: string })[];
 
 /** The server's base tables. The checks use none of its views, queries or derived tables. */
@@ -29,7 +27,7 @@ export interface ServerRows {
   setlists: Rows<Setlist>;
 }
 
-const TABLE_NAMES = [
+export const BASE_TABLE_NAMES = [
   'users',
   'artists',
   'songs',
@@ -47,8 +45,10 @@ function convertKeysToCamelCase(record: object) {
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [toCamelCase(key), value]));
 }
 
-export async function loadServerRows(cluster: Cluster): Promise<ServerRows> {
-  const tables = Object.entries(await cluster.dumpTables(TABLE_NAMES));
-  const entries = tables.map(([name, rows]) => [toCamelCase(name), rows.map(convertKeysToCamelCase)]);
+export function parseServerRows(rowsByTableName: Record<string, object[]>): ServerRows {
+  const entries = Object.entries(rowsByTableName).map(([name, rows]) => [
+    toCamelCase(name),
+    rows.map(convertKeysToCamelCase),
+  ]);
   return Object.fromEntries(entries);
 }

@@ -14,7 +14,7 @@ async function checkStoredDocuments(
   selectValue: (document?: SyncDocument) => unknown,
 ) {
   for (const device of world.devices) {
-    const expected = computeReadableDocuments(await world.readServerRows(), device.userId);
+    const expected = computeReadableDocuments(await world.cluster.readRows(), device.userId);
     const rows = await device.readRows(serverDocuments);
     const actual = new Map(rows.map(({ documentId, document }) => [documentId, document]));
     for (const id of new Set([...expected.keys(), ...actual.keys()])) {
@@ -26,7 +26,7 @@ async function checkStoredDocuments(
 }
 
 async function checkServerRows(world: World) {
-  const rows = await world.readServerRows();
+  const rows = await world.cluster.readRows();
   for (const band of rows.bands) {
     assert(isMember(rows, band.id, band.ownerId), `the owner of band ${band.id} is not a member`);
     for (const song of listSharedSongs(rows, band.id)) {
@@ -55,7 +55,7 @@ export async function checkStateAfterPolling(world: World) {
     for (const table of [outbox, outboxDocuments]) {
       assert.deepEqual(await device.readRows(table), [], `the outbox of ${device.name} is not empty`);
     }
-    const documents = computeReadableDocuments(await world.readServerRows(), device.userId);
+    const documents = computeReadableDocuments(await world.cluster.readRows(), device.userId);
     await checkViews(device, [...documents.values()]);
   }
 }

@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { outbox, rejectedSongEdits, serverDocuments } from '../../apps/mobile/src/database/sync-tables.ts';
 import { songConflicts, songs } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device.ts';
-import type { World } from '../world.ts';
+import type { RunContext } from '../run-context.ts';
+import { findTextIds } from './text-ids.ts';
 
 /** The only reasons for which a saved text may be gone. */
 type ReleaseReason =
@@ -14,11 +15,6 @@ type ReleaseReason =
   | 'accountDeleted'
   | 'noCopyAfterRestore';
 
-/** Returns the ids of the song texts that occur anywhere in `value`. */
-export function findTextIds(value: unknown): string[] {
-  return JSON.stringify(value).match(/verse\d+/g) ?? [];
-}
-
 /** Returns the texts that the device shows as a song, a recently deleted song or a conflict. */
 async function readVisibleTextIds(device: Device) {
   const songRows = (await device.readRows(songs)).filter(({ isErased }) => !isErased);
@@ -28,12 +24,14 @@ async function readVisibleTextIds(device: Device) {
 
 /** Gives each song text a unique id, and tracks which texts must still exist. */
 export class TextTracker {
-  private readonly world: World;
+  private readonly context: RunContext;
+  private readonly devices: Device[];
   private readonly requiredTexts = new Map<string, { userId: string; songIds: string[]; savedAt: number }>();
   private textCount = 0;
 
-  constructor(world: World) {
-    this.world = world;
+  constructor(context: RunContext, devices: Device[]) {
+    this.devices = devices;
+    this.context = context;
   }
 
   createText() {
@@ -43,8 +41,8 @@ export class TextTracker {
 
   recordSavedText(body: string, userId: string, songId: string) {
     const [textId] = findTextIds(body);
-    this.requiredTexts.set(textId!, { userId, songIds: [songId], savedAt: this.world.cluster.time });
-    this.world.log.recordEvent('outcome', 'text:saved', `${textId} song:${songId}`);
+    this.requiredTexts.set(textId!, { userId, songIds: [songId], savedAt: this.context.cluster.time });
+    this.context.log.recordEvent('outcome', 'text:saved', `${textId} song:${songId}`);
   }
 
   recordCopiedText(body: string, songId: string) {
@@ -53,10 +51,12 @@ export class TextTracker {
 
   releaseText(body: string, reason: ReleaseReason) {
     for (const textId of findTextIds(body)) {
-      if (this.requiredTexts.delete(textId)) this.world.log.recordEvent('outcome', `text:${reason}`, textId);
+      if (this.requiredTexts.delete(textId))
+        this.context.log.recordEvent('outcome', `text:${reason}`, textId);
     }
   }
 
+  /** Releases the texts of `userId`, whose account no longer exists. */
   releaseTextsOfUser(userId: string) {
     for (const [textId, text] of this.requiredTexts) {
       if (text.userId === userId) this.releaseText(textId, 'accountDeleted');
@@ -65,7 +65,7 @@ export class TextTracker {
 
   /** Releases the texts of erased songs, except those that were saved after the song was deleted. */
   async releaseErasedTexts() {
-    for (const song of (await this.world.readServerRows()).songs.filter(({ isErased }) => isErased)) {
+    for (const song of (await this.context.cluster.readRows()).songs.filter(({ isErased }) => isErased)) {
       for (const [textId, { songIds, savedAt }] of this.requiredTexts) {
         if (songIds.includes(song.id) && savedAt <= song.deletedAt!)
           this.releaseText(textId, 'erasedAfterDeletion');
@@ -77,13 +77,12 @@ export class TextTracker {
   async runDestructiveOperation(reason: ReleaseReason, destroyData: () => Promise<void>) {
     assert.deepEqual(await this.findTextsWithNoCopy(), [], 'saved texts are lost');
     await destroyData();
-    this.world.recordServerWrite();
     for (const textId of await this.findTextsWithNoCopy()) this.releaseText(textId, reason);
   }
 
   /** Each required text must be visible on all devices of its author, or be a rejected edit on one. */
   async checkTextsAreVisible() {
-    for (const [userId, devices] of Map.groupBy(this.world.devices, (device) => device.userId)) {
+    for (const [userId, devices] of Map.groupBy(this.devices, (device) => device.userId)) {
       const rejectedIds = findTextIds(
         await Promise.all(devices.map((device) => device.readRows(rejectedSongEdits))),
       );
@@ -95,14 +94,14 @@ export class TextTracker {
         const lostIds = requiredIds.filter((textId) => !offeredIds.includes(textId));
         assert.deepEqual(lostIds, [], `saved texts are lost on ${device.name}`);
       }
-      this.world.log.countEvent('check', 'requiredText', requiredIds.length);
+      this.context.log.countEvent('check', 'requiredText', requiredIds.length);
     }
   }
 
   /** Returns the required texts that are neither on the server nor on a device of their author. */
   private async findTextsWithNoCopy() {
-    const heldIds = new Set(findTextIds(await this.world.readServerRows()));
-    for (const device of this.world.devices) {
+    const heldIds = new Set(findTextIds(await this.context.cluster.readRows()));
+    for (const device of this.devices) {
       for (const table of [serverDocuments, outbox, rejectedSongEdits]) {
         for (const textId of findTextIds(await device.readRows(table))) {
           if (this.requiredTexts.get(textId)?.userId === device.userId) heldIds.add(textId);
