@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
@@ -5,9 +6,27 @@ import typescriptEslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'simulation/**'];
 const PHONE_SOURCE_FILES = ['apps/mobile/src/**', 'packages/*/src/**'];
 const MOBILE_SOURCE = './apps/mobile/src';
-const MOBILE_BASE_LAYERS = ['ui', 'sync', 'database', 'services', 'i18n'].map(
-  (name) => `${MOBILE_SOURCE}/${name}`,
-);
+/** The directories of the app's source. A directory imports only from its own layer and from later ones. */
+const MOBILE_LAYERS = [
+  ['app'],
+  ['shell'],
+  ['features'],
+  ['components'],
+  ['navigation'],
+  ['data'],
+  ['ui', 'sync', 'database', 'services', 'i18n'],
+].map((names) => names.map((name) => `${MOBILE_SOURCE}/${name}`));
+const LAYER_ZONES = MOBILE_LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: MOBILE_LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point one way: app, shell, features, components, navigation, data, then the base layer.',
+}));
+const FEATURE_ZONES = readdirSync(new URL(`${MOBILE_SOURCE}/features`, import.meta.url)).map((name) => ({
+  target: `${MOBILE_SOURCE}/features/${name}`,
+  from: `${MOBILE_SOURCE}/features`,
+  except: [`./${name}`],
+  message: 'A feature imports no other feature. Move shared code to components, navigation or data.',
+}));
 const HERMES_MESSAGE = 'Hermes does not implement it.';
 
 export default defineConfig(
@@ -49,8 +68,8 @@ export default defineConfig(
               from: ['./apps/server/dev', './apps/server/test', './apps/mobile'],
             },
             { target: './packages', from: './apps' },
-            { target: `${MOBILE_SOURCE}/features`, from: `${MOBILE_SOURCE}/app` },
-            { target: MOBILE_BASE_LAYERS, from: [`${MOBILE_SOURCE}/app`, `${MOBILE_SOURCE}/features`] },
+            ...LAYER_ZONES,
+            ...FEATURE_ZONES,
           ],
         },
       ],

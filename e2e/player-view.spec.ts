@@ -7,7 +7,7 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-function closeSheet(page: Page) {
+function closeBottomSheet(page: Page) {
   return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 }
 
@@ -20,7 +20,7 @@ const PLAYERS = [
       await pressButton(page, 'No capo');
       await pressButton(page, 'Capo one fret higher');
       await pressButton(page, 'Capo one fret higher');
-      await closeSheet(page);
+      await closeBottomSheet(page);
     },
   },
   {
@@ -40,7 +40,7 @@ const PLAYERS = [
     async chooseView(page: Page) {
       await pressButton(page, 'Text size and notation');
       await page.getByRole('radio', { name: 'Lyrics' }).click();
-      await closeSheet(page);
+      await closeBottomSheet(page);
     },
   },
 ];

@@ -13,7 +13,7 @@ function getButton(page: Page, name: string | RegExp) {
 defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) => {
   const { page, translate, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
   const pressButton = (name: string | RegExp) => getButton(page, name).click();
-  const closeSheet = () => tapButton('common.close');
+  const closeBottomSheet = () => tapButton('common.close');
 
   await tapTab('common.tab.setlists');
   await waitForMessage('setlists.readiness.ready');
@@ -21,7 +21,7 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
   await captureScreen('service');
   await pressButton(/Sermon/);
   await captureScreen('break-menu');
-  await closeSheet();
+  await closeBottomSheet();
   await tapButton('common.back');
 
   await pressButton(/Harbor Festival/);
@@ -42,25 +42,25 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
   await captureScreen('song-menu');
   await tapButton('setlists.item.changeKey');
   await captureScreen('key');
-  await closeSheet();
+  await closeBottomSheet();
   await pressButton(/Rain Road/);
   await tapButton('setlists.item.editNote');
   await captureScreen('note');
-  await closeSheet();
+  await closeBottomSheet();
 
   await tapButton('common.add');
   await captureScreen('add-menu');
   await tapRow('setlists.add.songs');
   await page.getByRole('checkbox').first().click();
   await captureScreen('add-songs');
-  await closeSheet();
+  await closeBottomSheet();
   await tapButton('common.add');
   await tapRow('setlists.add.break');
   await captureScreen('break-form');
   await page.getByRole('textbox', { name: translate('setlists.heading.minutes') }).fill('999');
   await tapButton('common.save');
   await captureScreen('break-invalid');
-  await closeSheet();
+  await closeBottomSheet();
   await tapButton('common.discard.confirm');
 
   await tapButton('common.moreOptions');

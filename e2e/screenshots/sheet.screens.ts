@@ -11,7 +11,7 @@ defineScreenshots(
   { user: 'new', isMainScreen: true },
   async ({ page, device, account, translate, captureScreen }) => {
     const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).first().click();
-    const closeSheet = () =>
+    const closeBottomSheet = () =>
       page
         .getByRole('dialog')
         .getByRole('button', { name: translate('common.close') })
@@ -33,11 +33,11 @@ defineScreenshots(
     await captureScreen('chords');
     await pressButton('A');
     await captureScreen('diagram');
-    await closeSheet();
+    await closeBottomSheet();
     await pressButton(translate('sheet.capo.none'));
     await captureScreen('key-picker');
     await pressButton(translate('sheet.capo.withShapes', { capo: 2, shapeKey: 'G' }));
-    await closeSheet();
+    await closeBottomSheet();
     await page.getByRole('switch').click();
     await captureScreen('degrees');
     await pressButton(translate('common.moreOptions'));
@@ -49,7 +49,7 @@ defineScreenshots(
     await pressButton(translate('sheet.display'));
     await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).click();
     await captureScreen('display');
-    await closeSheet();
+    await closeBottomSheet();
     await captureScreen('lyrics-and-note');
     await pressButton(translate('sheet.lyricsOnly'));
     await pressButton(translate('sheet.transposeUp'));

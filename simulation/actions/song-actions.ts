@@ -1,12 +1,9 @@
 import { buildSongChanges, EMPTY_SONG_FIELDS, type SongFields } from '@setlist/protocol';
 
 import { artists, songConflicts, songs, type SongRow } from '../../apps/mobile/src/database/view-tables.ts';
-import { buildResolutionMutations } from '../../apps/mobile/src/features/recovery/conflict-resolution.ts';
-import { readConflict } from '../../apps/mobile/src/features/recovery/conflict-queries.ts';
-import {
-  deleteRejectedEdit,
-  listRejectedEdits,
-} from '../../apps/mobile/src/features/recovery/unsent-queries.ts';
+import { buildResolutionMutations } from '../../apps/mobile/src/data/sync/conflict-resolution.ts';
+import { readConflict } from '../../apps/mobile/src/data/sync/conflict-queries.ts';
+import { deleteRejectedEdit, listRejectedEdits } from '../../apps/mobile/src/data/sync/unsent-queries.ts';
 import type { Device } from '../device.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';

@@ -1,9 +1,9 @@
 import { exportLibrary } from '@setlist/song-formats';
-import { resolveArtistNames } from '../src/features/artists/resolve-artist-names.ts';
-import { readLibrary } from '../src/features/export/read-library.ts';
+import { resolveArtistNames } from '../src/data/artists/resolve-artist-names.ts';
+import { readLibrary } from '../src/data/export/read-library.ts';
 import {
   buildImportReview,
-  isNewEntry,
+  isNewCandidate,
   type ImportReview,
 } from '../src/features/import/files/import-review.ts';
 import { readFiles } from '../src/features/import/files/read-files.ts';
@@ -30,8 +30,8 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
     exportBackup: async () => buildPickedFile('backup.zip', exportLibrary(await readLibrary(context))),
     reviewFiles: async (...files: PickedFile[]) =>
       buildImportReview(context, await readFiles(files, TASK_OPTIONS)),
-    saveReview(review: ImportReview, { isSelected = isNewEntry, taskOptions = TASK_OPTIONS } = {}) {
-      const selectedKeys = new Set(review.entries.filter(isSelected).map((entry) => entry.key));
+    saveReview(review: ImportReview, { isSelected = isNewCandidate, taskOptions = TASK_OPTIONS } = {}) {
+      const selectedKeys = new Set(review.candidates.filter(isSelected).map((candidate) => candidate.key));
       return saveImport(target, review, selectedKeys, taskOptions);
     },
   };

@@ -1,6 +1,6 @@
 import type { MutationInput } from '@setlist/protocol';
 import { act } from '@testing-library/react-native';
-import { saveCredential } from '../src/features/account/credential-store.ts';
+import { saveCredential } from '../src/data/account/credential-store.ts';
 import { createFakeServices } from './fake-services.ts';
 import { renderApp } from './render-app.tsx';
 import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';

@@ -17,6 +17,7 @@ export {
   transposeKey,
 } from './key/keys.ts';
 export { KEY_MODES, normalizeKey, parseKey, type KeyMode } from './key/parse-key.ts';
+export { suggestOriginalKey } from './key/suggest-original-key.ts';
 export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';
 export { formatSheet } from './sheet/format-sheet.ts';
@@ -33,6 +34,13 @@ export {
 } from './transform/arrange-sheet.ts';
 export { convertSheetToDegrees } from './transform/degrees.ts';
 export { transposeSheet } from './transform/transpose-sheet.ts';
+export {
+  formatSemitones,
+  formatShiftedKey,
+  isSameShift,
+  listTranspositions,
+  stepSemitones,
+} from './transform/transposition.ts';
 export type * from './types.ts';
 export { getChordNoteNames } from './fingerings/chord-notes.ts';
 export { findFingerings } from './fingerings/find-fingerings.ts';

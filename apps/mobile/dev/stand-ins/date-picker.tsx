@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslate } from '../../src/i18n/use-translate.ts';
 import type { DatePicker, DatePickerProps } from '../../src/services/date-picker.tsx';
-import { BottomSheet } from '../../src/ui/BottomSheet.tsx';
+import { BottomSheet } from '../../src/ui/overlay/BottomSheet.tsx';
 import { Button } from '../../src/ui/Button.tsx';
 import { useTheme } from '../../src/ui/theme.ts';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../src/ui/tokens.ts';

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AppShell } from '../features/shell/AppShell.tsx';
+import { AppShell } from '../shell/AppShell.tsx';
 
 export default function RootLayout(): ReactElement {
   return (

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { getCalendarDate, getLocalNoon } from '../i18n/calendar-date.ts';
 import { useLocale, useTranslate } from '../i18n/use-translate.ts';
-import { BottomSheet } from '../ui/BottomSheet.tsx';
+import { BottomSheet } from '../ui/overlay/BottomSheet.tsx';
 import { Button } from '../ui/Button.tsx';
 import { useTheme } from '../ui/theme.ts';
 
@@ -51,13 +51,13 @@ function IosDialog({ isOpen, title, initialDate, onPick, onClose }: DatePickerPr
   const [tappedDate, setTappedDate] = useState<string | null>(null);
   const selectedDate = tappedDate ?? initialDate;
 
-  function closeSheet(): void {
+  function closeBottomSheet(): void {
     setTappedDate(null);
     onClose();
   }
 
   function confirmDate(): void {
-    closeSheet();
+    closeBottomSheet();
     onPick(selectedDate);
   }
 
@@ -66,7 +66,7 @@ function IosDialog({ isOpen, title, initialDate, onPick, onClose }: DatePickerPr
       isOpen={isOpen}
       title={title}
       footer={<Button label={translate('common.done')} onPress={confirmDate} />}
-      onClose={closeSheet}
+      onClose={closeBottomSheet}
     >
       <NativeDatePicker
         testID="date-picker"

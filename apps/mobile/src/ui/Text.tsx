@@ -1,9 +1,9 @@
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useAnnouncement } from './feedback/use-announcement.ts';
 import { useTheme } from './theme.ts';
 import { FONT_SCALE_LIMIT, TEXT_PRESETS, type ColorName, type TextPreset } from './tokens.ts';
-import { useAnnouncement } from './use-announcement.ts';
 
 /** At 200%, one word of a title would be wider than a small phone. */
 const TITLE_FONT_SCALE_LIMITS: Partial<Record<TextPreset, number>> = { largeTitle: 1.25, title: 1.6 };

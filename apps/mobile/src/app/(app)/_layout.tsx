@@ -1,1 +1,1 @@
-export { SignedInStack as default } from '../../features/shell/SignedInStack.tsx';
+export { SignedInStack as default } from '../../shell/SignedInStack.tsx';

@@ -3,10 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import type { ArtistSummary } from '../../data/artists/artist-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
-import { PromptSheet } from '../../ui/PromptSheet.tsx';
-import type { ArtistSummary } from './artist-queries.ts';
+import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { PromptBottomSheet } from '../../ui/overlay/PromptBottomSheet.tsx';
 import { useArtistActions } from './use-artist-actions.ts';
 
 interface ArtistMenuProps {
@@ -44,7 +44,7 @@ export function ArtistMenu({ artist, onDeleted, onClose }: ArtistMenuProps): Rea
         actions={artist ? listMenuActions(artist) : []}
         onClose={onClose}
       />
-      <PromptSheet
+      <PromptBottomSheet
         isOpen={nameToEdit !== ''}
         title={translate('artists.rename.title')}
         label={translate('artists.name')}

@@ -5,22 +5,22 @@ import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
+import { SongList } from '../../components/song-list/SongList.tsx';
+import { readArtist, type ArtistSummary } from '../../data/artists/artist-queries.ts';
+import { useSongList } from '../../data/song-list/use-song-list.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { artists, songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { useOpenEditor } from '../../navigation/use-open-editor.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { useOpenEditor } from '../editor/use-open-editor.ts';
-import { SongList } from '../library/SongList.tsx';
-import { useSongList } from '../library/use-song-list.ts';
-import { readArtist, type ArtistSummary } from './artist-queries.ts';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { useGoBack } from '../../ui/screen/use-go-back.ts';
 import { ArtistMenu } from './ArtistMenu.tsx';
 
 function ArtistSongs({ artist, onNewSong }: { artist: ArtistSummary; onNewSong: () => void }): ReactElement {

@@ -6,23 +6,23 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { PagedList } from '../../components/song-list/PagedList.tsx';
+import type { ArtistSummary } from '../../data/artists/artist-queries.ts';
+import { useArtistList } from '../../data/artists/use-artist-list.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { SearchField } from '../../ui/forms/SearchField.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { PromptSheet } from '../../ui/PromptSheet.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { SearchField } from '../../ui/SearchField.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { PromptBottomSheet } from '../../ui/overlay/PromptBottomSheet.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { PagedList } from '../library/PagedList.tsx';
-import type { ArtistSummary } from './artist-queries.ts';
 import { ArtistMenu } from './ArtistMenu.tsx';
 import { useArtistActions } from './use-artist-actions.ts';
-import { useArtistList } from './use-artist-list.ts';
 
 function openArtist(artistId: string): void {
   Keyboard.dismiss();
@@ -91,7 +91,7 @@ export function ArtistsScreen(): ReactElement {
       )}
       <PagedList pagedRows={artistList} renderItem={renderArtist} emptyState={emptyState} />
       <ArtistMenu artist={menuArtist} onClose={() => setMenuArtist(null)} />
-      <PromptSheet
+      <PromptBottomSheet
         isOpen={isCreating}
         title={translate('artists.new')}
         label={translate('artists.name')}

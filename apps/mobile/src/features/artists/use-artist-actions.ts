@@ -1,13 +1,17 @@
 import { buildChanges, type MutationInput } from '@setlist/protocol';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import {
+  findArtistsByName,
+  type ArtistSummary,
+  type NamedArtist,
+} from '../../data/artists/artist-queries.ts';
+import { useResolveArtists } from '../../data/artists/use-resolve-artists.ts';
+import { useCommitMutations } from '../../data/use-commit-mutations.ts';
+import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { showToast } from '../../ui/toast.ts';
-import { useConfirm } from '../../ui/use-confirm.ts';
-import { useAccount } from '../account/account-context.ts';
-import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useDatabaseAction } from '../account/use-database-action.ts';
-import { findArtistsByName, type ArtistSummary, type NamedArtist } from './artist-queries.ts';
-import { useResolveArtists } from './use-resolve-artists.ts';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 
 /** Each action covers all artists with the same name, and resolves with whether it was saved. */
 interface ArtistActions {

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { CodeField } from '../../ui/CodeField.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { Banner } from '../../ui/feedback/Banner.tsx';
+import { CodeField } from '../../ui/forms/CodeField.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { useBackButton } from '../../ui/screen/use-back-button.ts';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { useBackButton } from '../../ui/use-back-button.ts';
 import { useCodeForm } from './use-code-form.ts';
 
 interface CodeStepProps {

@@ -5,14 +5,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { describeAuthError } from '../../components/account/auth-errors.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { FormTextField } from '../../ui/FormTextField.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Banner } from '../../ui/feedback/Banner.tsx';
+import { FormTextField } from '../../ui/forms/FormTextField.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
-import { describeAuthError } from './auth-errors.ts';
 import { useCodeRequest } from './use-code-request.ts';
 
 const emailFormSchema = signInCodeRequestSchema.pick({ email: true });

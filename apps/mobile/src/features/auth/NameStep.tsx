@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useSignOut } from '../../components/account/use-sign-out.ts';
+import { useAccount } from '../../data/account/account-context.ts';
+import { useUpdateProfile } from '../../data/account/use-profile.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { FormTextField } from '../../ui/FormTextField.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { FormTextField } from '../../ui/forms/FormTextField.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { useAccount } from '../account/account-context.ts';
-import { useUpdateProfile } from '../account/use-profile.ts';
-import { useSignOut } from './use-sign-out.ts';
 
 const nameFormSchema = profileFieldsSchema.pick({ displayName: true });
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useAccount } from '../account/account-context.ts';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { SignInSteps } from './SignInSteps.tsx';
 
 /** Replaces an expired token. The open account stays usable until a sign-in succeeds. */

@@ -3,7 +3,7 @@ import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocale, useTranslate } from '../../i18n/use-translate.ts';
-import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { Headline } from './Headline.tsx';
 import { SignInLanguageContext } from './sign-in-language.ts';

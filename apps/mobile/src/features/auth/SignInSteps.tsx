@@ -1,7 +1,7 @@
 import type { Language } from '@setlist/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useAccountStore } from '../account/account-context.ts';
+import { useAccountStore } from '../../data/account/account-context.ts';
 import { CodeStep } from './CodeStep.tsx';
 import { EmailStep } from './EmailStep.tsx';
 

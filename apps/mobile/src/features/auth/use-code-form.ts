@@ -2,10 +2,10 @@ import { CODE_LENGTH, formatCode, normalizeCode, type AuthTokenResponse } from '
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { describeAuthError, hasErrorCode } from '../../components/account/auth-errors.ts';
+import { findSignInCode } from '../../components/account/sign-in-code.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
-import { describeAuthError, hasErrorCode } from './auth-errors.ts';
-import { findSignInCode } from './sign-in-code.ts';
 import { useCodeRequest } from './use-code-request.ts';
 
 interface CodeForm {

@@ -4,16 +4,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import { useRepertoireCounts } from '../../data/bands/use-repertoire-counts.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
-import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
+import { Card } from '../../ui/lists/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useAccount } from '../account/account-context.ts';
-import { useRepertoireCounts } from '../repertoire/use-repertoire-counts.ts';
 import { getRole } from './band-members.ts';
 import { MemberAvatars } from './MemberAvatars.tsx';
 

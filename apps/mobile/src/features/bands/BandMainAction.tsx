@@ -5,11 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAddToRepertoire } from '../../components/bands/use-add-to-repertoire.ts';
+import { SongPickerBottomSheet } from '../../components/song-list/SongPickerBottomSheet.tsx';
+import { buildSessionHref } from '../../data/session/session-source.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { SongPickerSheet } from '../library/SongPickerSheet.tsx';
-import { useAddToRepertoire } from '../repertoire/use-add-to-repertoire.ts';
-import { buildSessionHref } from '../session/session-source.ts';
 
 interface BandMainActionProps {
   band: Band;
@@ -39,7 +39,7 @@ export function BandMainAction({ band, isRepertoireEmpty }: BandMainActionProps)
         onPress={() => router.navigate(buildSessionHref({ kind: 'rehearsal', id: band.id }))}
         style={styles.button}
       />
-      <SongPickerSheet
+      <SongPickerBottomSheet
         isOpen={isPickerOpen}
         title={translate('repertoire.addSongs')}
         onAdd={(songIds) => addToRepertoire(band, songIds)}

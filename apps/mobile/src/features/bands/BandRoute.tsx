@@ -2,15 +2,15 @@ import type { Band } from '@setlist/protocol';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
+import { useBands } from '../../data/bands/use-bands.ts';
+import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { AccessLostState } from '../../ui/AccessLostState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { AccessLostState } from '../../ui/feedback/AccessLostState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { BandsDownloadState } from './BandsDownloadState.tsx';
-import { useBands } from './use-bands.ts';
 
 /** Renders `component` with the band of the route's `bandId`, or says why that band is unavailable. */
 export function BandRoute({

@@ -5,21 +5,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { RowGroup } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { PromptSheet } from '../../ui/PromptSheet.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
+import { RowGroup } from '../../ui/lists/Card.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { PromptBottomSheet } from '../../ui/overlay/PromptBottomSheet.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { useAccount } from '../account/account-context.ts';
 import { BandRoute } from './BandRoute.tsx';
 import { MemberRows } from './MemberRows.tsx';
 import { useBandActions } from './use-band-actions.ts';
@@ -63,7 +63,7 @@ function OwnerSettings({ band }: { band: Band }): ReactElement {
       <Text preset="secondary" color="textMuted" style={styles.hint}>
         {translate('bands.delete.hint')}
       </Text>
-      <PromptSheet
+      <PromptBottomSheet
         isOpen={isRenaming}
         title={translate('bands.rename')}
         label={translate('bands.name')}

@@ -1,10 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
+import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { useSyncStatus } from '../account/use-sync-status.ts';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 
 /** Shown until the first sync ends, when a missing band may still arrive. */
 export function BandsDownloadState(): ReactElement {

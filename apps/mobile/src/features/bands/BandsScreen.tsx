@@ -4,21 +4,21 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NewBandBottomSheet } from '../../components/bands/NewBandBottomSheet.tsx';
+import { useBands } from '../../data/bands/use-bands.ts';
+import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { TabHeader } from '../../ui/TabHeader.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { TabHeader } from '../../ui/screen/TabHeader.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
 import { BandCard } from './BandCard.tsx';
 import { BandIllustration } from './BandIllustration.tsx';
 import { BandsDownloadState } from './BandsDownloadState.tsx';
-import { NewBandSheet } from './NewBandSheet.tsx';
-import { useBands } from './use-bands.ts';
 
 export function BandsScreen(): ReactElement {
   const translate = useTranslate();
@@ -78,7 +78,7 @@ export function BandsScreen(): ReactElement {
       >
         {renderContent()}
       </Screen>
-      <NewBandSheet
+      <NewBandBottomSheet
         isOpen={isCreating}
         onCreated={(band) => router.navigate(`/bands/${band.id}`)}
         onClose={() => setIsCreating(false)}

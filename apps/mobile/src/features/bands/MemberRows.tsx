@@ -2,11 +2,11 @@ import type { BandMember } from '@setlist/protocol';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { useAccount } from '../account/account-context.ts';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { sortMembers } from './band-members.ts';
 
 interface MemberRowsProps {

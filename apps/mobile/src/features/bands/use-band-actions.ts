@@ -1,10 +1,10 @@
 import { buildChanges, type Band, type BandMember } from '@setlist/protocol';
 import { router } from 'expo-router';
 
+import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { showToast } from '../../ui/toast.ts';
-import { useConfirm } from '../../ui/use-confirm.ts';
-import { useCommitMutations } from '../account/use-commit-mutations.ts';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 
 interface BandActions {
   renameBand: (name: string) => Promise<boolean>;

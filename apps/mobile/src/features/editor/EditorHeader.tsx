@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useFormState, type FieldErrors } from 'react-hook-form';
 
+import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
+import type { EditedSong, SongForm, SongFormValues } from '../../data/drafts/song-form.ts';
+import { useIsSongDeleted } from '../../data/songs/use-is-song-deleted.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { FormHeader } from '../../ui/FormHeader.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
-import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard.ts';
+import { FormHeader } from '../../ui/forms/FormHeader.tsx';
+import { useUnsavedChangesGuard } from '../../ui/overlay/use-unsaved-changes-guard.ts';
+import { useGoBack } from '../../ui/screen/use-go-back.ts';
 import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
-import type { OpenedDraft } from './open-draft.ts';
-import type { EditedSong, SongForm, SongFormValues } from './song-form.ts';
-import { useIsSongDeleted } from './use-is-song-deleted.ts';
 import { useSaveSong } from './use-save-song.ts';
 
 interface EditorHeaderProps {

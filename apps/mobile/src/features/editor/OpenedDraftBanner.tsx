@@ -2,10 +2,10 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
+import { useIsSongDeleted } from '../../data/songs/use-is-song-deleted.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import type { OpenedDraft } from './open-draft.ts';
-import { useIsSongDeleted } from './use-is-song-deleted.ts';
+import { Banner } from '../../ui/feedback/Banner.tsx';
 
 interface OpenedDraftBannerProps {
   openedDraft: OpenedDraft;

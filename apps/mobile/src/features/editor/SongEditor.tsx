@@ -3,20 +3,24 @@ import { memo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
+import { songFormSchema, type SongForm } from '../../data/drafts/song-form.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Banner } from '../../ui/feedback/Banner.tsx';
+import { useConfirmDiscard } from '../../ui/overlay/use-confirm.ts';
+import { Screen } from '../../ui/screen/Screen.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { useConfirmDiscard } from '../../ui/use-confirm.ts';
-import { BodyEditor } from './BodyEditor.tsx';
+import { BodyEditor } from './body/BodyEditor.tsx';
+import { useEditorLayout } from './body/use-editor-layout.ts';
 import { EditorHeader } from './EditorHeader.tsx';
-import { FieldSheets, findInvalidSheetName, type FieldSheetName } from './FieldSheets.tsx';
-import type { OpenedDraft } from './open-draft.ts';
+import {
+  FieldBottomSheets,
+  findInvalidBottomSheetName,
+  type FieldBottomSheetName,
+} from './fields/FieldBottomSheets.tsx';
+import { SongFields } from './fields/SongFields.tsx';
 import { OpenedDraftBanner } from './OpenedDraftBanner.tsx';
-import { songFormSchema, type SongForm } from './song-form.ts';
-import { SongFields } from './SongFields.tsx';
 import { useDraftAutosave } from './use-draft-autosave.ts';
-import { useEditorSpace } from './use-editor-space.ts';
 
 interface SongEditorProps {
   openedDraft: OpenedDraft;
@@ -33,8 +37,8 @@ const EditorLayout = memo(function EditorLayout({
   const translate = useTranslate();
   const confirmDiscard = useConfirmDiscard();
   const { hasWriteFailed, removeDraft } = useDraftAutosave(form, openedDraft);
-  const { isKeyboardVisible, isShort } = useEditorSpace();
-  const [openSheetName, setOpenSheetName] = useState<FieldSheetName>();
+  const { isKeyboardVisible, isShort } = useEditorLayout();
+  const [openBottomSheetName, setOpenBottomSheetName] = useState<FieldBottomSheetName>();
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const isBodyExpanded = isBodyFocused && isKeyboardVisible && isShort;
 
@@ -49,7 +53,7 @@ const EditorLayout = memo(function EditorLayout({
       form={form}
       openedDraft={openedDraft}
       onClose={removeDraft}
-      onInvalid={(errors) => setOpenSheetName(findInvalidSheetName(errors))}
+      onInvalid={(errors) => setOpenBottomSheetName(findInvalidBottomSheetName(errors))}
     />
   );
   const draftBanner = (
@@ -64,7 +68,7 @@ const EditorLayout = memo(function EditorLayout({
         form={form}
         banner={draftBanner}
         isCollapsed={isBodyExpanded}
-        onOpenSheet={setOpenSheetName}
+        onOpenBottomSheet={setOpenBottomSheetName}
       />
     </>
   );
@@ -75,9 +79,13 @@ const EditorLayout = memo(function EditorLayout({
         header={fields}
         isExpanded={isBodyExpanded}
         onFocusChange={setIsBodyFocused}
-        onPickKey={() => setOpenSheetName('key')}
+        onPickKey={() => setOpenBottomSheetName('key')}
       />
-      <FieldSheets form={form} openSheetName={openSheetName} onClose={() => setOpenSheetName(undefined)} />
+      <FieldBottomSheets
+        form={form}
+        openBottomSheetName={openBottomSheetName}
+        onClose={() => setOpenBottomSheetName(undefined)}
+      />
     </Screen>
   );
 });

@@ -1,11 +1,16 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { SongErrorScreen, SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
+import { useAccount } from '../../data/account/account-context.ts';
+import {
+  buildSongDraftQuery,
+  openDraft,
+  type EditorParams,
+  type OpenedDraft,
+} from '../../data/drafts/open-draft.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useServices } from '../../services/services-context.tsx';
-import { useAccount } from '../account/account-context.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { SongErrorScreen, SongLoadingScreen } from '../sheet/SongStateScreens.tsx';
-import { buildSongDraftQuery, openDraft, type EditorParams, type OpenedDraft } from './open-draft.ts';
 import { SongEditor } from './SongEditor.tsx';
 
 export function SongEditorScreen(): ReactElement {

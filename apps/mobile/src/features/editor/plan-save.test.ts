@@ -2,9 +2,9 @@ import { hashSheet, type Song } from '@setlist/protocol';
 
 import { buildArtist, buildSong, USER_ID } from '../../../test/builders.ts';
 import { createSyncedDevice, type DocumentsByKind } from '../../../test/synced-device.ts';
-import { buildNewSongDraft, type EditorDraft } from './editor-draft.ts';
+import { buildNewSongDraft, type EditorDraft } from '../../data/drafts/editor-draft.ts';
+import { buildFormValues, songFormSchema, type SongFormValues } from '../../data/drafts/song-form.ts';
 import { planSave } from './plan-save.ts';
-import { buildFormValues, songFormSchema, type SongFormValues } from './song-form.ts';
 
 function buildDraft(song: Song, artistName: string | null = null): EditorDraft {
   const base = { ...song, artistName };

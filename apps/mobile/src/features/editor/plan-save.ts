@@ -1,12 +1,12 @@
 import { buildSongChanges, type MutationInput } from '@setlist/protocol';
 
+import { resolveArtistNames } from '../../data/artists/resolve-artist-names.ts';
+import type { EditorDraft } from '../../data/drafts/editor-draft.ts';
+import { normalizeLineEndings, type EditedSong } from '../../data/drafts/song-form.ts';
+import { buildCreationMutations } from '../../data/songs/song-creation.ts';
+import { readSong } from '../../data/songs/song-queries.ts';
 import type { Executor } from '../../database/database.ts';
 import type { Ids } from '../../services/ids.ts';
-import { resolveArtistNames } from '../artists/resolve-artist-names.ts';
-import { readSong } from '../library/library-queries.ts';
-import { buildCreationMutations } from '../library/song-creation.ts';
-import type { EditorDraft } from './editor-draft.ts';
-import { normalizeLineEndings, type EditedSong } from './song-form.ts';
 
 interface SavePlan {
   songId: string;

@@ -1,12 +1,12 @@
 import { areValuesEqual } from '@setlist/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import { deleteDraft, writeDraft } from '../../data/drafts/draft-queries.ts';
+import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
+import type { SongForm } from '../../data/drafts/song-form.ts';
+import { useReportWriteFailure } from '../../data/use-report-write-failure.ts';
 import { useServices } from '../../services/services-context.tsx';
-import { useAccount } from '../account/account-context.ts';
-import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
-import { deleteDraft, writeDraft } from './draft-queries.ts';
-import type { OpenedDraft } from './open-draft.ts';
-import type { SongForm } from './song-form.ts';
 
 /** The most typing that a crash can lose. Later keystrokes do not postpone a write. */
 const WRITE_DELAY_MS = 300;

@@ -1,10 +1,10 @@
+import { useAccount } from '../../data/account/account-context.ts';
+import type { EditorDraft } from '../../data/drafts/editor-draft.ts';
+import type { EditedSong } from '../../data/drafts/song-form.ts';
+import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useServices } from '../../services/services-context.tsx';
-import { useAccount } from '../account/account-context.ts';
-import { useDatabaseAction } from '../account/use-database-action.ts';
-import { listChordsToReport } from '../monitoring/chord-reports.ts';
-import type { EditorDraft } from './editor-draft.ts';
+import { listChordsToReport } from './chord-reports.ts';
 import { planSave } from './plan-save.ts';
-import type { EditedSong } from './song-form.ts';
 
 /**
  * Returns a function that saves the song of `draft` and resolves with its id. After a failed write it tells the user

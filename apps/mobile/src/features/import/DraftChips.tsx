@@ -2,10 +2,10 @@ import type { PastedSongDraft } from '@setlist/song-formats';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeCapo } from '../../components/keys/capo-choices.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { describeCapo } from '../sheet/capo-choices.ts';
 
 /** The key, capo and tempo that were read from a song's source. */
 export function DraftChips({ draft }: { draft: PastedSongDraft }): ReactElement {

@@ -4,10 +4,10 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FretboardDiagram } from '../../components/diagrams/FretboardDiagram.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { FretboardDiagram } from '../diagrams/FretboardDiagram.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { NewSongButton } from './NewSongButton.tsx';
 
 const G_MAJOR_FINGERING: Fingering = {

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import { memo, useState, type ReactElement } from 'react';
 
+import { USED_KEYS_QUERY, USED_TAGS_QUERY } from '../../data/song-list/filter-option-queries.ts';
+import type { SongListOptions } from '../../data/song-list/song-list-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
-import { USED_KEYS_QUERY, USED_TAGS_QUERY } from './filter-option-queries.ts';
-import { FilterSheet } from './FilterSheet.tsx';
+import { FilterBottomSheet } from './FilterBottomSheet.tsx';
 import { KeyFilterOptions } from './KeyFilterOptions.tsx';
-import type { SongListOptions } from './song-list-queries.ts';
 import { TagFilterOptions } from './TagFilterOptions.tsx';
 
 export type SongFilters = Pick<SongListOptions, 'originalKey' | 'tag'>;
@@ -54,7 +54,7 @@ export const FilterChips = memo(function FilterChips({
           onPress={() => setOpenFilter('tag')}
         />
       </ChipRow>
-      <FilterSheet
+      <FilterBottomSheet
         isOpen={openFilter === 'originalKey'}
         title={translate('library.filter.key.title')}
         emptyMessage={translate('library.filter.key.empty')}
@@ -64,7 +64,7 @@ export const FilterChips = memo(function FilterChips({
         onChange={(value) => onChange({ ...filters, originalKey: value })}
         onClose={() => setOpenFilter(null)}
       />
-      <FilterSheet
+      <FilterBottomSheet
         isOpen={openFilter === 'tag'}
         title={translate('library.filter.tag.title')}
         emptyMessage={translate('library.filter.tag.empty')}

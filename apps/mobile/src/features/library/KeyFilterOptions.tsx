@@ -2,12 +2,12 @@ import { KEY_MODES, parseKey, type KeyMode } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FilterOption } from '../../data/song-list/filter-option-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { OptionGrid } from '../../ui/OptionGrid.tsx';
+import { OptionGrid } from '../../ui/forms/OptionGrid.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import type { FilterOptionsProps } from './FilterSheet.tsx';
-import type { FilterOption } from './filter-option-queries.ts';
+import type { FilterOptionsProps } from './FilterBottomSheet.tsx';
 
 function listOptionsByPitch(options: readonly FilterOption[], mode: KeyMode): FilterOption[] {
   return options

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ConflictBanner, RejectedEditsBanner } from '../../components/sync/RecoveryBanners.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { DraftsBanner } from '../editor/DraftsBanner.tsx';
-import { ConflictBanner, RejectedEditsBanner } from '../recovery/RecoveryBanners.tsx';
+import { DraftsBanner } from './DraftsBanner.tsx';
 
 /** Offers each kind of text that the app has kept for the user to review. */
 export function LibraryBanners(): ReactElement {

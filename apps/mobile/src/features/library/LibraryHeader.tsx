@@ -3,11 +3,11 @@ import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 
+import type { SelectMode } from '../../components/song-list/use-select-mode.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { TabHeader } from '../../ui/TabHeader.tsx';
-import type { SelectMode } from './use-select-mode.ts';
+import { TabHeader } from '../../ui/screen/TabHeader.tsx';
 
 function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement {
   const translate = useTranslate();

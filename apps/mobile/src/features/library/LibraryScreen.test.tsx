@@ -13,7 +13,7 @@ import { createFakeServices } from '../../../test/fake-services.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import type { DocumentsByKind } from '../../../test/synced-device.ts';
-import { saveCredential } from '../account/credential-store.ts';
+import { saveCredential } from '../../data/account/credential-store.ts';
 
 const artist = buildArtist();
 const rainRoad = buildSong({ artistId: artist.id, tags: ['Rock'], body: 'Walking down the [G]quiet road' });

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
+import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
+import { SONG_SORTS, type SongSort } from '../../data/song-list/song-list-queries.ts';
+import { countSongs } from '../../data/songs/song-queries.ts';
+import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
+import { useLocalValue } from '../../data/use-local-value.ts';
 import type { LocalValue } from '../../database/local-values.ts';
 import { songs } from '../../database/view-tables.ts';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { useLocalValue } from '../account/use-local-value.ts';
-import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
 import { EmptyLibrary } from './EmptyLibrary.tsx';
-import { FirstSyncState } from './FirstSyncState.tsx';
-import { countSongs } from './library-queries.ts';
 import { LibraryBanners } from './LibraryBanners.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { NewSongButton } from './NewSongButton.tsx';
-import { SONG_SORTS, type SongSort } from './song-list-queries.ts';
 import { SongBrowser } from './SongBrowser.tsx';
 
 const LIBRARY_SORT: LocalValue<SongSort> = {

@@ -2,14 +2,14 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SONG_ACTIONS, type SongActionName } from '../../components/song-list/use-song-actions.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
+import { useBackButton } from '../../ui/screen/use-back-button.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useBackButton } from '../../ui/use-back-button.ts';
-import { SONG_ACTIONS, type SongActionName } from './use-song-actions.ts';
 
 const TOOLBAR_HEIGHT = 60;
 

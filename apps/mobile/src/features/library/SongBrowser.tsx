@@ -4,25 +4,25 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NoSongsFound } from '../../components/song-list/NoSongsFound.tsx';
+import { SongActionBottomSheets } from '../../components/song-list/SongActionBottomSheets.tsx';
+import { SongList } from '../../components/song-list/SongList.tsx';
+import { SongSearchField } from '../../components/song-list/SongSearchField.tsx';
+import { useSelectMode } from '../../components/song-list/use-select-mode.ts';
+import { useSongActions } from '../../components/song-list/use-song-actions.ts';
+import { useAccount } from '../../data/account/account-context.ts';
+import { listSongs, type SongSort } from '../../data/song-list/song-list-queries.ts';
+import { useSongList } from '../../data/song-list/use-song-list.ts';
+import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { useAccount } from '../account/account-context.ts';
-import { useDatabaseAction } from '../account/use-database-action.ts';
 import { FilterChips, type SongFilters } from './FilterChips.tsx';
 import { LibraryBanners } from './LibraryBanners.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
-import { NoSongsFound } from './NoSongsFound.tsx';
 import { SelectionToolbar } from './SelectionToolbar.tsx';
-import { listSongs, type SongSort } from './song-list-queries.ts';
-import { SongActionSheets } from './SongActionSheets.tsx';
-import { SongList } from './SongList.tsx';
 import { SongListHeader } from './SongListHeader.tsx';
-import { SongSearchField } from './SongSearchField.tsx';
-import { useSelectMode } from './use-select-mode.ts';
-import { useSongActions } from './use-song-actions.ts';
-import { useSongList } from './use-song-list.ts';
 
 interface SongBrowserProps {
   songCount: number;
@@ -96,7 +96,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
         selectMode={selectMode}
       />
       {toolbar}
-      <SongActionSheets {...selectionActions.sheetProps} />
+      <SongActionBottomSheets {...selectionActions.sheetProps} />
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { SelectMode } from '../../components/song-list/use-select-mode.ts';
+import type { SongSort } from '../../data/song-list/song-list-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import type { SongSort } from './song-list-queries.ts';
 import { SortButton } from './SortButton.tsx';
-import type { SelectMode } from './use-select-mode.ts';
 
 interface SongListHeaderProps {
   sort: SongSort;

@@ -2,13 +2,13 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SONG_SORTS, type SongSort } from '../../data/song-list/song-list-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
-import { OptionSheet } from '../../ui/OptionSheet.tsx';
+import { OptionBottomSheet } from '../../ui/overlay/OptionBottomSheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MIN_TOUCH_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { SONG_SORTS, type SongSort } from './song-list-queries.ts';
 
 interface SortButtonProps {
   sort: SongSort;
@@ -31,7 +31,7 @@ export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {
           {sortLabel}
         </Text>
       </Touchable>
-      <OptionSheet
+      <OptionBottomSheet
         isOpen={isOpen}
         title={translate('library.sort')}
         options={SONG_SORTS.map((value) => ({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import type { FilterOptionsProps } from './FilterSheet.tsx';
+import type { FilterOptionsProps } from './FilterBottomSheet.tsx';
 
 export function TagFilterOptions({ options, value, onChange }: FilterOptionsProps): ReactElement {
   const translate = useTranslate();

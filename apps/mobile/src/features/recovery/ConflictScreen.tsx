@@ -3,23 +3,23 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { readConflict, type Conflict } from '../../data/sync/conflict-queries.ts';
+import { buildResolutionMutations, type Resolution } from '../../data/sync/conflict-resolution.ts';
+import { useCommitMutations } from '../../data/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { songConflicts, songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { showToast } from '../../ui/toast.ts';
-import { useConfirm } from '../../ui/use-confirm.ts';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { useConfirm } from '../../ui/overlay/use-confirm.ts';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { useGoBack } from '../../ui/screen/use-go-back.ts';
 import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
-import { useGoBack } from '../../ui/use-go-back.ts';
-import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { readConflict, type Conflict } from './conflict-queries.ts';
-import { buildResolutionMutations, type Resolution } from './conflict-resolution.ts';
 import { SheetComparison } from './SheetComparison.tsx';
 
 function ResolutionButtons({

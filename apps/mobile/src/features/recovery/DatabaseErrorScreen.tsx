@@ -2,12 +2,12 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
+import { useAccountStore } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { useConfirm } from '../../ui/use-confirm.ts';
-import { useAccountStore } from '../account/account-context.ts';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { useConfirm } from '../../ui/overlay/use-confirm.ts';
+import { Screen } from '../../ui/screen/Screen.tsx';
 
 export function DatabaseErrorScreen(): ReactElement {
   const translate = useTranslate();

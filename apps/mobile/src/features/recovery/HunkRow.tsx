@@ -3,14 +3,14 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { layOutSheet } from '../../components/chord-sheet/layout/lay-out-sheet.ts';
+import { SheetRows } from '../../components/chord-sheet/SheetRows.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { SheetRows } from '../sheet/chord-sheet/SheetRows.tsx';
-import { layOutSheet } from '../sheet/layout/lay-out-sheet.ts';
 import type { Hunk } from './compare-sheets.ts';
 import { ComparisonRow, useCellWidth } from './ComparisonRow.tsx';
 

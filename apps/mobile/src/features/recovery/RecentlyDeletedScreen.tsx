@@ -3,24 +3,24 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { listDeletedSongs, type DeletedSong } from '../../data/songs/deleted-song-queries.ts';
+import { useCommitMutations } from '../../data/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { joinLabels } from '../../ui/join-labels.ts';
-import { List } from '../../ui/List.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { List } from '../../ui/lists/List.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../ui/tokens.ts';
-import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { listDeletedSongs, type DeletedSong } from './deleted-song-queries.ts';
 
 /** With large text the button is an icon, which leaves the row's width to the title. */
 function RestoreButton({ title, onPress }: { title: string; onPress: () => void }): ReactElement {

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import { deleteRejectedEdit, type RejectedEdit } from '../../data/sync/unsent-queries.ts';
+import { useReportWriteFailure } from '../../data/use-report-write-failure.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { Card } from '../../ui/Card.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Card } from '../../ui/lists/Card.tsx';
+import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
-import { showToast } from '../../ui/toast.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
-import { useConfirm } from '../../ui/use-confirm.ts';
 import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
-import { useAccount } from '../account/account-context.ts';
-import { useReportWriteFailure } from '../account/use-report-write-failure.ts';
-import { deleteRejectedEdit, type RejectedEdit } from './unsent-queries.ts';
 import { useFormatEditTime } from './use-format-edit-time.ts';
 
 const EXCERPT_LINE_COUNT = 4;

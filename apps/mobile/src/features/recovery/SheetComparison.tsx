@@ -3,16 +3,16 @@ import type { Sheet } from '@setlist/protocol';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { getSectionNames } from '../../components/chord-sheet/use-sheet-layout.ts';
+import { describeCapo } from '../../components/keys/capo-choices.ts';
+import type { Conflict } from '../../data/sync/conflict-queries.ts';
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { describeCapo } from '../sheet/capo-choices.ts';
-import { getSectionNames } from '../sheet/chord-sheet/use-sheet-layout.ts';
 import { compareSheets } from './compare-sheets.ts';
 import { COMPARISON_MARGIN, ComparisonRow } from './ComparisonRow.tsx';
-import type { Conflict } from './conflict-queries.ts';
 import { HunkRow } from './HunkRow.tsx';
 
 const COLUMN_TITLES_INDEX = 1;

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import type { SyncFailure } from '../../sync/sync-status.ts';
 import { Button } from '../../ui/Button.tsx';
-import { showErrorToast } from '../../ui/toast.ts';
-import { useAccount } from '../account/account-context.ts';
+import { showErrorToast } from '../../ui/feedback/toast.ts';
 
 /** The action that can send the outbox after `failure`. */
 export function SyncRetryButton({ failure }: { failure: SyncFailure }): ReactElement {

@@ -1,31 +1,31 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 
-import type { Executor } from '../../database/database.ts';
-import { outbox, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
-import type { MessageKey } from '../../i18n/messages.ts';
-import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { joinLabels } from '../../ui/join-labels.ts';
-import { List } from '../../ui/List.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useDatabaseQuery } from '../account/use-database-query.ts';
-import { useSyncStatus } from '../account/use-sync-status.ts';
-import { RejectedEditCard } from './RejectedEditCard.tsx';
-import { SyncRetryButton } from './SyncRetryButton.tsx';
 import {
   listRejectedEdits,
   listUnsentMutations,
   type RejectedEdit,
   type UnsentMutation,
-} from './unsent-queries.ts';
+} from '../../data/sync/unsent-queries.ts';
+import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
+import type { Executor } from '../../database/database.ts';
+import { outbox, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
+import type { MessageKey } from '../../i18n/messages.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/feedback/Banner.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
+import { List } from '../../ui/lists/List.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { RejectedEditCard } from './RejectedEditCard.tsx';
+import { SyncRetryButton } from './SyncRetryButton.tsx';
 import { useFormatEditTime } from './use-format-edit-time.ts';
 
 type Row =

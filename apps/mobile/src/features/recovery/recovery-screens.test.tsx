@@ -5,7 +5,7 @@ import { buildSong, buildSongConflict } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
 import { doublePressButton, fillField, pressButton } from '../../../test/user-actions.ts';
-import * as textField from '../../ui/TextField.tsx';
+import * as textField from '../../ui/forms/TextField.tsx';
 import * as emptyLibrary from '../library/EmptyLibrary.tsx';
 
 const song = buildSong({ body: '[G]Walking down\n[D]the quiet road' });

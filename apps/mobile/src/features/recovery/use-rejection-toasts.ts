@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { showErrorToast } from '../../ui/toast.ts';
-import { useAccount } from '../account/account-context.ts';
+import { showErrorToast } from '../../ui/feedback/toast.ts';
 import { describeRejection } from './describe-rejection.ts';
 
 /** Shows one toast for each distinct reason that the server rejected mutations of a batch. */

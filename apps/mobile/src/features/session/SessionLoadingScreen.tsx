@@ -1,9 +1,9 @@
 import type { Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 
 /** A session normally loads within its fade-in, when a spinner would only flash. */
 const SPINNER_DELAY_MS = 500;

@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveNow } from '../../components/session/LiveNow.tsx';
+import { useLocalValue } from '../../data/use-local-value.ts';
 import { READABLE_WIDTH, SPACING } from '../../ui/tokens.ts';
-import { useLocalValue } from '../account/use-local-value.ts';
-import { LiveNow } from './follow/LiveNow.tsx';
 import { RESUME_POINT } from './resume/resume-point.ts';
 import { ResumeOffer } from './resume/ResumeOffer.tsx';
 

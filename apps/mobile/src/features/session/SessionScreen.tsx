@@ -4,26 +4,30 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
+import {
+  getSessionSource,
+  type SessionParams,
+  type SessionSource,
+} from '../../data/session/session-source.ts';
+import type { SourceContent } from '../../data/session/source-queries.ts';
+import { useSourceContent } from '../../data/session/use-source-content.ts';
+import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
+import { useLocalValue } from '../../data/use-local-value.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { useGoBack } from '../../ui/screen/use-go-back.ts';
 import { StageTheme } from '../../ui/StageTheme.tsx';
 import { STAGE_THEME } from '../../ui/theme.ts';
-import { useGoBack } from '../../ui/use-go-back.ts';
-import { useLocalValue } from '../account/use-local-value.ts';
-import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
-import { FirstSyncState } from '../library/FirstSyncState.tsx';
 import { getItemPosition } from './queue/queue-state.ts';
-import type { SourceContent } from './queue/source-queries.ts';
 import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
 import { SESSION_SETTINGS } from './session-settings.ts';
-import { getSessionSource, type SessionParams, type SessionSource } from './session-source.ts';
 import { SessionLoadingScreen } from './SessionLoadingScreen.tsx';
 import { Stage } from './Stage.tsx';
-import { useSourceContent } from './use-source-content.ts';
 import type { SessionStart } from './use-stage.ts';
 
 const FALLBACK_HREFS: Record<SessionSource['kind'], Href> = {

@@ -1,22 +1,22 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import type { SourceContent } from '../../data/session/source-queries.ts';
+import { getSourceTitle } from '../../data/session/use-source-content.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { JumpSheet } from './controls/JumpSheet.tsx';
-import { KeySheet } from './controls/KeySheet.tsx';
-import { OptionsSheet } from './controls/OptionsSheet.tsx';
+import { JumpBottomSheet } from './controls/JumpBottomSheet.tsx';
+import { KeyBottomSheet } from './controls/KeyBottomSheet.tsx';
+import { OptionsBottomSheet } from './controls/OptionsBottomSheet.tsx';
 import { StageFooter } from './controls/StageFooter.tsx';
 import { StageHeader } from './controls/StageHeader.tsx';
 import { useReturnAction } from './controls/use-return-action.ts';
 import { QueuePages } from './pages/QueuePages.tsx';
 import { PedalListener } from './pedal/PedalListener.tsx';
 import { getCurrentPosition } from './queue/queue-state.ts';
-import type { SourceContent } from './queue/source-queries.ts';
 import { useItemLabels } from './queue/use-item-labels.ts';
 import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
 import type { SessionSettings } from './session-settings.ts';
 import { TempoPulse } from './tempo/TempoPulse.tsx';
-import { getSourceTitle } from './use-source-content.ts';
 import { useStageMode } from './use-stage-mode.ts';
 import { useStage, type SessionStart } from './use-stage.ts';
 
@@ -36,10 +36,10 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   const { queue, currentSong, pageControls } = stage;
   const returnAction = useReturnAction(stage);
   const getItemLabels = useItemLabels(queue);
-  const [openSheet, setOpenSheet] = useState<'jump' | 'options' | 'key'>();
-  const openOptionsSheet = useCallback(() => setOpenSheet('options'), []);
-  const openJumpSheet = useCallback(() => setOpenSheet('jump'), []);
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const [openBottomSheet, setOpenBottomSheet] = useState<'jump' | 'options' | 'key'>();
+  const openOptionsBottomSheet = useCallback(() => setOpenBottomSheet('options'), []);
+  const openJumpBottomSheet = useCallback(() => setOpenBottomSheet('jump'), []);
+  const closeBottomSheet = (): void => setOpenBottomSheet(undefined);
   const sourceTitle = getSourceTitle(content, translate);
   const bpm = currentSong?.song.bpm;
 
@@ -52,7 +52,7 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   });
 
   // A leader can move a follower to a heading while the key sheet is open.
-  if (openSheet === 'key' && !currentSong) closeSheet();
+  if (openBottomSheet === 'key' && !currentSong) closeBottomSheet();
 
   const exitSession = useLatestCallback(() => {
     clearResumePoint();
@@ -62,14 +62,14 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   return (
     <>
       {/* The search field of the jump sheet takes the keyboard focus, and a new listener takes it back. */}
-      {openSheet !== 'jump' && <PedalListener onPress={stage.handlePedalPress} />}
+      {openBottomSheet !== 'jump' && <PedalListener onPress={stage.handlePedalPress} />}
       <StageHeader
         queue={queue}
         bandStatus={stage.bandLink.status}
         subtitle={content.source.kind === 'song' ? currentSong?.song.artistName : sourceTitle}
         onExit={exitSession}
-        onOptionsPress={openOptionsSheet}
-        onPositionPress={openJumpSheet}
+        onOptionsPress={openOptionsBottomSheet}
+        onPositionPress={openJumpBottomSheet}
       />
       {settings.showsTempoPulse && bpm ? (
         <TempoPulse key={queue.currentItem.id} bpm={bpm} timeSignature={currentSong.song.timeSignature} />
@@ -94,23 +94,23 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
         onPageTurn={stage.handleTap}
         onScrollToggle={stage.toggleAutoScroll}
       />
-      <JumpSheet
-        isOpen={openSheet === 'jump'}
-        onClose={closeSheet}
+      <JumpBottomSheet
+        isOpen={openBottomSheet === 'jump'}
+        onClose={closeBottomSheet}
         title={sourceTitle}
         queue={queue}
         onItemPress={stage.showItem}
       />
-      <OptionsSheet
-        isOpen={openSheet === 'options'}
-        onClose={closeSheet}
+      <OptionsBottomSheet
+        isOpen={openBottomSheet === 'options'}
+        onClose={closeBottomSheet}
         stage={stage}
         hasBand={content.target !== null}
         settings={settings}
         onSettingsChange={onSettingsChange}
-        onKeyPickerOpen={() => setOpenSheet('key')}
+        onKeyPickerOpen={() => setOpenBottomSheet('key')}
       />
-      <KeySheet isOpen={openSheet === 'key'} onClose={closeSheet} stage={stage} />
+      <KeyBottomSheet isOpen={openBottomSheet === 'key'} onClose={closeBottomSheet} stage={stage} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { advanceTime, buildShow, renderSession } from '../../../test/render-session.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
-import * as layoutModule from '../sheet/layout/lay-out-sheet.ts';
+import * as layoutModule from '../../components/chord-sheet/layout/lay-out-sheet.ts';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import type { QueueItem } from '../../data/session/queue-items.ts';
+import { DEFAULT_SONG_VIEW, useSongView, type SongView } from '../../data/song-views/use-song-view.ts';
+import { useSong } from '../../data/songs/use-song.ts';
 import type { SongRow } from '../../database/view-tables.ts';
-import { useSong } from '../library/use-song.ts';
-import { DEFAULT_SONG_VIEW, useSongView, type SongView } from '../sheet/use-song-view.ts';
-import type { QueueItem } from './queue/queue-items.ts';
 
 /** Matches no row. A heading has no song, and the queries cannot be called conditionally. */
 const NO_SONG_ID = '';

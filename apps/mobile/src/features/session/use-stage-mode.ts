@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useServices } from '../../services/services-context.tsx';
-import { useSuppressToasts } from '../../ui/toast.ts';
+import { useSuppressToasts } from '../../ui/feedback/toast.ts';
 
 /** Keeps the screen awake, with no system bars and no toasts, while the calling screen has the focus. */
 export function useStageMode(): void {

@@ -2,14 +2,14 @@ import type { SessionPosition } from '@setlist/protocol';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import type { Direction, QueueItem } from '../../data/session/queue-items.ts';
+import type { SourceContent } from '../../data/session/source-queries.ts';
 import { useServices } from '../../services/services-context.tsx';
 import type { BandRole } from './follow/band-role.ts';
 import { useBandLink, type BandLink } from './follow/use-band-link.ts';
 import type { PageControls, PageHandle, PageNumbers } from './pages/page-controls.ts';
 import type { PedalPress } from './pedal/PedalListener.tsx';
-import type { Direction, QueueItem } from './queue/queue-items.ts';
 import { getAdjacentItem, type QueueState } from './queue/queue-state.ts';
-import type { SourceContent } from './queue/source-queries.ts';
 import { useQueue } from './queue/use-queue.ts';
 import { useAutoScrollStatus } from './scroll/use-auto-scroll-status.ts';
 import { useCurrentSong, type CurrentSong } from './use-current-song.ts';

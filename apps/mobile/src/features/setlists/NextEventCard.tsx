@@ -8,20 +8,20 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTimingFormatters } from '../../components/setlists/setlist-labels.ts';
+import { buildSessionHref } from '../../data/session/session-source.ts';
+import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
+import { getReadiness } from '../../data/setlists/setlist-readiness.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { useOpenSetlist } from '../../navigation/use-open-setlist.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { joinLabels } from '../../ui/join-labels.ts';
+import { Card } from '../../ui/lists/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { buildSessionHref } from '../session/session-source.ts';
-import { useTimingFormatters } from './setlist-labels.ts';
-import type { SetlistSummary } from './setlist-queries.ts';
-import { getReadiness } from './setlist-readiness.ts';
-import { useOpenSetlist } from './use-open-setlist.ts';
 
 const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { SetlistListRow } from '../../components/setlists/SetlistListRow.tsx';
+import { useToday } from '../../components/setlists/use-today.ts';
+import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
+import {
+  groupBySchedule,
+  SCHEDULE_SECTIONS,
+  type ScheduleSection,
+} from '../../data/setlists/setlist-schedule.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { List } from '../../ui/List.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { useOpenSetlist } from '../../navigation/use-open-setlist.ts';
+import { List } from '../../ui/lists/List.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { NextEventCard } from './NextEventCard.tsx';
-import type { SetlistSummary } from './setlist-queries.ts';
-import { useOpenSetlist } from './use-open-setlist.ts';
-import { groupBySchedule, SCHEDULE_SECTIONS, type ScheduleSection } from './setlist-schedule.ts';
-import { SetlistListRow } from './SetlistListRow.tsx';
-import { useToday } from './use-today.ts';
 
 type Row = ScheduleSection | SetlistSummary;
 

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
+import type { SetlistDetail } from '../../data/setlists/setlist-items.ts';
+import { useSetlist } from '../../data/setlists/use-setlist.ts';
+import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { AccessLostState } from '../../ui/AccessLostState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
-import { FirstSyncState } from '../library/FirstSyncState.tsx';
-import type { SetlistDetail } from './setlist-entries.ts';
-import { useSetlist } from './use-setlist.ts';
+import { AccessLostState } from '../../ui/feedback/AccessLostState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 
 interface SetlistLoaderProps {
   children: (setlist: SetlistDetail) => ReactElement;

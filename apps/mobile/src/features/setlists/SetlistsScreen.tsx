@@ -3,21 +3,21 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
+import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
+import { useBands } from '../../data/bands/use-bands.ts';
+import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
+import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getNewSetlistHref } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { TabHeader } from '../../ui/TabHeader.tsx';
-import { useHasCompletedFirstSync } from '../account/use-sync-status.ts';
-import { useBands } from '../bands/use-bands.ts';
-import { FirstSyncState } from '../library/FirstSyncState.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { TabHeader } from '../../ui/screen/TabHeader.tsx';
 import { ScheduleList } from './ScheduleList.tsx';
-import { getNewSetlistHref } from './setlist-routes.ts';
-import { useSetlistSummaries } from './use-setlist.ts';
 
 /** A band's id, null for personal setlists, or undefined for all. */
 type BandFilter = string | null | undefined;

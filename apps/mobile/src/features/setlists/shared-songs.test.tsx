@@ -102,7 +102,7 @@ test("Copy to my library replaces a bandmate's song in a personal setlist", asyn
 });
 
 describe('Add to setlist', () => {
-  async function openSheet(songId: string, targetBandId: string | null = null) {
+  async function openBottomSheet(songId: string, targetBandId: string | null = null) {
     const bands = targetBandId ? [band, buildBand({ id: targetBandId })] : [band];
     const app = await renderSetlist(
       { bandId: targetBandId },
@@ -114,7 +114,7 @@ describe('Add to setlist', () => {
   }
 
   test('adds an own song at once', async () => {
-    const { pressButton, expectItems } = await openSheet(ownSong.id);
+    const { pressButton, expectItems } = await openBottomSheet(ownSong.id);
 
     await pressButton(/Harbor Festival/);
 
@@ -122,7 +122,7 @@ describe('Add to setlist', () => {
   });
 
   test('creates a setlist that holds the song', async () => {
-    const { user, server, pressButton } = await openSheet(ownSong.id);
+    const { user, server, pressButton } = await openBottomSheet(ownSong.id);
     await pressButton('New setlist');
 
     await user.paste(await screen.findByLabelText('Name'), 'Open mic');
@@ -133,7 +133,7 @@ describe('Add to setlist', () => {
   });
 
   test("a personal setlist gets the copy of a bandmate's song", async () => {
-    const app = await openSheet(bandmateSong.id);
+    const app = await openBottomSheet(bandmateSong.id);
     await app.pressButton(/Harbor Festival/);
 
     await app.pressButton('Copy to my library');
@@ -142,7 +142,7 @@ describe('Add to setlist', () => {
   });
 
   test('a personal setlist can do without the copy', async () => {
-    const { pressButton, expectItems } = await openSheet(bandmateSong.id);
+    const { pressButton, expectItems } = await openBottomSheet(bandmateSong.id);
     await pressButton(/Harbor Festival/);
 
     await pressButton('Add without copying');
@@ -151,7 +151,7 @@ describe('Add to setlist', () => {
   });
 
   test("another band's setlist requires the copy", async () => {
-    const { pressButton } = await openSheet(bandmateSong.id, buildBand().id);
+    const { pressButton } = await openBottomSheet(bandmateSong.id, buildBand().id);
 
     await pressButton(/Harbor Festival/);
 

@@ -5,23 +5,23 @@ import Music from 'lucide-react-native/icons/music';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
+import { describeAuthError, hasErrorCode } from '../../components/account/auth-errors.ts';
+import { SignInRequiredBanner } from '../../components/account/SignInRequiredBanner.tsx';
+import { ExportEverythingRow } from '../../components/export/ExportEverythingRow.tsx';
+import { useAccount, useAccountStore } from '../../data/account/account-context.ts';
+import { useBands } from '../../data/bands/use-bands.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { RowGroup } from '../../ui/Card.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useConfirm } from '../../ui/use-confirm.ts';
-import { useAccount, useAccountStore } from '../account/account-context.ts';
-import { describeAuthError, hasErrorCode } from '../auth/auth-errors.ts';
-import { SignInRequiredBanner } from '../auth/SignInRequiredBanner.tsx';
-import { useBands } from '../bands/use-bands.ts';
-import { ExportEverythingRow } from '../export/ExportEverythingRow.tsx';
+import { Banner } from '../../ui/feedback/Banner.tsx';
+import { RowGroup } from '../../ui/lists/Card.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { useConfirm } from '../../ui/overlay/use-confirm.ts';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 
 const CONSEQUENCES = [
   { name: 'library', icon: Library, tone: 'danger' },

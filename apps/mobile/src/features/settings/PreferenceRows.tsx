@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useProfile, useUpdateProfile } from '../../data/account/use-profile.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { useProfile, useUpdateProfile } from '../account/use-profile.ts';
+import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
 import { ControlRow } from './ControlRow.tsx';
 import { ThemePicker } from './ThemePicker.tsx';
 

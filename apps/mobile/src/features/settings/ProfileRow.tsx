@@ -3,13 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import { useProfile, useUpdateProfile } from '../../data/account/use-profile.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { PromptSheet } from '../../ui/PromptSheet.tsx';
-import { useAccount } from '../account/account-context.ts';
-import { useProfile, useUpdateProfile } from '../account/use-profile.ts';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { PromptBottomSheet } from '../../ui/overlay/PromptBottomSheet.tsx';
 
 export function ProfileRow(): ReactElement {
   const translate = useTranslate();
@@ -30,7 +30,7 @@ export function ProfileRow(): ReactElement {
         }
         onPress={() => setIsPromptOpen(true)}
       />
-      <PromptSheet
+      <PromptBottomSheet
         isOpen={isPromptOpen}
         title={translate('settings.profile.edit')}
         label={translate('auth.name')}

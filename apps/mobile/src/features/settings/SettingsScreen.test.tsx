@@ -6,10 +6,10 @@ import { createFakeServices, type FakeServices } from '../../../test/fake-servic
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { buildSongCreation } from '../../../test/synced-device.ts';
 import { fillField, pressButton } from '../../../test/user-actions.ts';
+import { writeDraft } from '../../data/drafts/draft-queries.ts';
+import { buildNewSongDraft } from '../../data/drafts/editor-draft.ts';
 import { openDatabase } from '../../database/database.ts';
 import { rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
-import { writeDraft } from '../editor/draft-queries.ts';
-import { buildNewSongDraft } from '../editor/editor-draft.ts';
 
 function renderSettings(options: Parameters<typeof renderSignedInApp>[0] = {}) {
   return renderSignedInApp({ initialUrl: '/settings', ...options });

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useSignOut } from '../../components/account/use-sign-out.ts';
+import { ExportEverythingRow } from '../../components/export/ExportEverythingRow.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { RowGroup } from '../../ui/Card.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { TabHeader } from '../../ui/TabHeader.tsx';
-import { useSignOut } from '../auth/use-sign-out.ts';
-import { ExportEverythingRow } from '../export/ExportEverythingRow.tsx';
-import { RecoverySettingsRows } from '../recovery/RecoverySettingsRows.tsx';
-import { PedalSettingsRow } from '../session/pedal/PedalSettingsRow.tsx';
-import { ReadingSettingsRows } from '../sheet/ReadingSettingsRows.tsx';
+import { RowGroup } from '../../ui/lists/Card.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { TabHeader } from '../../ui/screen/TabHeader.tsx';
+import { PedalSettingsRow } from './PedalSettingsRow.tsx';
 import { AccidentalsRow, LanguageRow, ThemeRow } from './PreferenceRows.tsx';
 import { ProfileRow } from './ProfileRow.tsx';
+import { ReadingSettingsRows } from './ReadingSettingsRows.tsx';
+import { RecoverySettingsRows } from './RecoverySettingsRows.tsx';
 
 export function SettingsScreen(): ReactElement {
   const translate = useTranslate();

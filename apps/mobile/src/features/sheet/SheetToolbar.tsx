@@ -1,21 +1,20 @@
-import type { Notation } from '@setlist/chords';
+import { formatSemitones, stepSemitones, type Notation } from '@setlist/chords';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Stepper } from '../../ui/forms/Stepper.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { Stepper } from '../../ui/Stepper.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
-import { showToast } from '../../ui/toast.ts';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { formatSemitones, stepSemitones } from './transposition.ts';
-import type { PlayerSheet } from './use-player-sheet.ts';
 
 /** The toolbar floats this far over the end of the sheet, which is half of its height. */
 export const TOOLBAR_OVERLAP = 30;

@@ -10,26 +10,26 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { memo, useState, type ReactElement } from 'react';
 
+import { AddToBandBottomSheet } from '../../components/bands/AddToBandBottomSheet.tsx';
+import { AddToSetlistBottomSheet } from '../../components/setlists/AddToSetlistBottomSheet.tsx';
+import { useCopySong } from '../../components/songs/use-copy-song.ts';
+import { useDeleteSongs } from '../../components/songs/use-delete-songs.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { ActionMenu, type MenuAction } from '../../ui/ActionMenu.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { StackHeader } from '../../ui/StackHeader.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
-import { useCopySong } from '../library/use-copy-song.ts';
-import { useDeleteSongs } from '../library/use-delete-songs.ts';
-import { AddToBandSheet } from '../repertoire/AddToBandSheet.tsx';
-import { SongSharingSheet } from '../repertoire/SongSharingSheet.tsx';
-import { AddToSetlistSheet } from '../setlists/AddToSetlistSheet.tsx';
+import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { useGoBack } from '../../ui/screen/use-go-back.ts';
+import { SongSharingBottomSheet } from './SongSharingBottomSheet.tsx';
 
-type SheetName = 'menu' | 'setlist' | 'band' | 'sharing';
+type BottomSheetName = 'menu' | 'setlist' | 'band' | 'sharing';
 
 interface SongHeaderProps {
   song: SongRow;
   hasNote: boolean;
   /** Undefined for a bandmate's song, which can be copied instead. */
   onEdit?: () => void;
-  onOpenSheet: (sheetName: 'export' | 'note') => void;
+  onOpenBottomSheet: (sheetName: 'export' | 'note') => void;
 }
 
 /** The header of the song sheet, and the sheets that its buttons open. */
@@ -37,18 +37,18 @@ export const SongHeader = memo(function SongHeader({
   song,
   hasNote,
   onEdit,
-  onOpenSheet,
+  onOpenBottomSheet,
 }: SongHeaderProps): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const goBack = useGoBack('/');
   const copySong = useCopySong();
   const deleteSongs = useDeleteSongs();
-  const [openSheetName, setOpenSheetName] = useState<SheetName>();
+  const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const [isCopying, setIsCopying] = useState(false);
 
-  function getSheetProps(sheetName: SheetName): { isOpen: boolean; onClose: () => void } {
-    return { isOpen: openSheetName === sheetName, onClose: () => setOpenSheetName(undefined) };
+  function getBottomSheetProps(sheetName: BottomSheetName): { isOpen: boolean; onClose: () => void } {
+    return { isOpen: openBottomSheetName === sheetName, onClose: () => setOpenBottomSheetName(undefined) };
   }
 
   async function openCopy(): Promise<void> {
@@ -69,15 +69,15 @@ export const SongHeader = memo(function SongHeader({
     onPress: openCopy,
   };
   const ownerActions: MenuAction[] = [
-    { icon: Eye, label: translate('sheet.action.sharing'), onPress: () => setOpenSheetName('sharing') },
+    { icon: Eye, label: translate('sheet.action.sharing'), onPress: () => setOpenBottomSheetName('sharing') },
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
   ];
   const menuActions: MenuAction[] = [
-    { icon: Share, label: translate('sheet.action.export'), onPress: () => onOpenSheet('export') },
+    { icon: Share, label: translate('sheet.action.export'), onPress: () => onOpenBottomSheet('export') },
     {
       icon: Lock,
       label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
-      onPress: () => onOpenSheet('note'),
+      onPress: () => onOpenBottomSheet('note'),
     },
     ...(onEdit ? ownerActions : [{ ...copyAction, description: translate('sheet.action.copyHint') }]),
   ];
@@ -86,12 +86,12 @@ export const SongHeader = memo(function SongHeader({
       <IconButton
         icon={ListPlus}
         label={translate('sheet.action.addToSetlist')}
-        onPress={() => setOpenSheetName('setlist')}
+        onPress={() => setOpenBottomSheetName('setlist')}
       />
       <IconButton
         icon={Users}
         label={translate('sheet.action.addToBand')}
-        onPress={() => setOpenSheetName('band')}
+        onPress={() => setOpenBottomSheetName('band')}
       />
       {onEdit ? (
         <IconButton icon={Pencil} label={translate('common.edit')} onPress={onEdit} />
@@ -101,7 +101,7 @@ export const SongHeader = memo(function SongHeader({
       <IconButton
         icon={Ellipsis}
         label={translate('common.moreOptions')}
-        onPress={() => setOpenSheetName('menu')}
+        onPress={() => setOpenBottomSheetName('menu')}
       />
     </>
   );
@@ -109,14 +109,14 @@ export const SongHeader = memo(function SongHeader({
     <>
       <StackHeader fallbackHref="/" actions={buttons} />
       <ActionMenu
-        {...getSheetProps('menu')}
+        {...getBottomSheetProps('menu')}
         title={song.title}
         subtitle={song.artistName ?? undefined}
         actions={menuActions}
       />
-      <AddToSetlistSheet {...getSheetProps('setlist')} songIds={[song.id]} />
-      <AddToBandSheet {...getSheetProps('band')} songIds={[song.id]} />
-      <SongSharingSheet {...getSheetProps('sharing')} songId={song.id} />
+      <AddToSetlistBottomSheet {...getBottomSheetProps('setlist')} songIds={[song.id]} />
+      <AddToBandBottomSheet {...getBottomSheetProps('band')} songIds={[song.id]} />
+      <SongSharingBottomSheet {...getBottomSheetProps('sharing')} songId={song.id} />
     </>
   );
 });

@@ -3,29 +3,29 @@ import { buildSongChanges } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { SongExportMenu } from '../../components/export/SongExportMenu.tsx';
+import { CapoChips } from '../../components/keys/CapoChips.tsx';
+import { KeyPickerBottomSheet } from '../../components/keys/KeyPickerBottomSheet.tsx';
+import { OriginalKeyBottomSheet } from '../../components/keys/OriginalKeyBottomSheet.tsx';
+import { SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
+import { useAccount } from '../../data/account/account-context.ts';
+import { buildSessionHref } from '../../data/session/session-source.ts';
+import { usePlayerSheet } from '../../data/song-views/use-player-sheet.ts';
+import { useSongNote } from '../../data/songs/use-song-note.ts';
+import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { useEditSong } from '../../navigation/use-edit-song.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { useAccount } from '../account/account-context.ts';
-import { useCommitMutations } from '../account/use-commit-mutations.ts';
-import { useEditSong } from '../editor/use-edit-song.ts';
-import { SongExportMenu } from '../export/SongExportMenu.tsx';
-import { buildSessionHref } from '../session/session-source.ts';
-import { CapoChips } from './CapoChips.tsx';
-import { DisplaySheet } from './DisplaySheet.tsx';
-import { KeyPickerSheet } from './KeyPickerSheet.tsx';
-import { OriginalKeySheet } from './OriginalKeySheet.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { DisplayBottomSheet } from './DisplayBottomSheet.tsx';
 import { SheetToolbar } from './SheetToolbar.tsx';
 import { SongHeader } from './SongHeader.tsx';
-import { SongNoteSheet } from './SongNoteSheet.tsx';
+import { SongNoteBottomSheet } from './SongNoteBottomSheet.tsx';
 import { SongSheetBody } from './SongSheetBody.tsx';
-import { SongLoadingScreen } from './SongStateScreens.tsx';
 import { SongSummary } from './SongSummary.tsx';
-import { usePlayerSheet } from './use-player-sheet.ts';
-import { useSongNote } from './use-song-note.ts';
 
-type SheetName = 'key' | 'originalKey' | 'originalKeyForDegrees' | 'display' | 'note' | 'export';
+type BottomSheetName = 'key' | 'originalKey' | 'originalKeyForDegrees' | 'display' | 'note' | 'export';
 
 /** The screen of a song that the user can read. */
 export function SongSheet({ song }: { song: SongRow }): ReactElement {
@@ -36,17 +36,17 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   const isOwnSong = song.ownerId === useAccount().userId;
   const sheet = usePlayerSheet(song);
   const note = useSongNote(song.id);
-  const [openSheetName, setOpenSheetName] = useState<SheetName>();
+  const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const navigateToEditor = useCallback(() => editSong(song.id), [editSong, song.id]);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
 
   const { options, updateView } = sheet;
   const hasBody = song.body.trim() !== '';
-  const closeSheet = (): void => setOpenSheetName(undefined);
+  const closeBottomSheet = (): void => setOpenBottomSheetName(undefined);
   const openEditor = isOwnSong ? navigateToEditor : undefined;
 
   function changeNotation(notation: Notation): void {
-    if (notation === 'degrees' && !options.originalKey) setOpenSheetName('originalKeyForDegrees');
+    if (notation === 'degrees' && !options.originalKey) setOpenBottomSheetName('originalKeyForDegrees');
     else updateView({ notation });
   }
 
@@ -60,19 +60,24 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
     } else {
       updateView({ assumedKey: originalKey });
     }
-    if (openSheetName === 'originalKeyForDegrees') updateView({ notation: 'degrees' });
+    if (openBottomSheetName === 'originalKeyForDegrees') updateView({ notation: 'degrees' });
   }
 
   const header = (
-    <SongHeader song={song} hasNote={note.text !== ''} onEdit={openEditor} onOpenSheet={setOpenSheetName} />
+    <SongHeader
+      song={song}
+      hasNote={note.text !== ''}
+      onEdit={openEditor}
+      onOpenBottomSheet={setOpenBottomSheetName}
+    />
   );
   const summary = (
     <SongSummary
       song={song}
       sheet={sheet}
       noteText={note.text}
-      onCapoPress={() => setOpenSheetName('key')}
-      onNotePress={() => setOpenSheetName('note')}
+      onCapoPress={() => setOpenBottomSheetName('key')}
+      onNotePress={() => setOpenBottomSheetName('note')}
     />
   );
   return (
@@ -81,15 +86,15 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
       {hasBody && (
         <SheetToolbar
           sheet={sheet}
-          onKeyPress={() => setOpenSheetName('key')}
+          onKeyPress={() => setOpenBottomSheetName('key')}
           onNotationChange={changeNotation}
-          onDisplayPress={() => setOpenSheetName('display')}
+          onDisplayPress={() => setOpenBottomSheetName('display')}
           onPlay={() => router.navigate(buildSessionHref({ kind: 'song', id: song.id }))}
         />
       )}
-      <KeyPickerSheet
-        isOpen={openSheetName === 'key'}
-        onClose={closeSheet}
+      <KeyPickerBottomSheet
+        isOpen={openBottomSheetName === 'key'}
+        onClose={closeBottomSheet}
         originalKey={options.originalKey ?? null}
         semitones={options.transpose}
         accidentals={options.accidentals}
@@ -99,27 +104,32 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
           <Button
             variant="text"
             label={translate('sheet.originalKey.set')}
-            onPress={() => setOpenSheetName('originalKey')}
+            onPress={() => setOpenBottomSheetName('originalKey')}
           />
         )}
         <CapoChips sheet={sheet} />
-      </KeyPickerSheet>
-      <OriginalKeySheet
-        isOpen={openSheetName === 'originalKey' || openSheetName === 'originalKeyForDegrees'}
-        onClose={closeSheet}
+      </KeyPickerBottomSheet>
+      <OriginalKeyBottomSheet
+        isOpen={openBottomSheetName === 'originalKey' || openBottomSheetName === 'originalKeyForDegrees'}
+        onClose={closeBottomSheet}
         title={translate('sheet.originalKey.question')}
         subtitle={translate(isOwnSong ? 'sheet.originalKey.ownHint' : 'sheet.originalKey.sharedHint')}
         song={{ ...song, originalKey: options.originalKey ?? null }}
         onChange={saveOriginalKey}
       />
-      <DisplaySheet
-        isOpen={openSheetName === 'display'}
-        onClose={closeSheet}
+      <DisplayBottomSheet
+        isOpen={openBottomSheetName === 'display'}
+        onClose={closeBottomSheet}
         sheet={sheet}
         onNotationChange={changeNotation}
       />
-      <SongNoteSheet isOpen={openSheetName === 'note'} onClose={closeSheet} note={note} />
-      <SongExportMenu isOpen={openSheetName === 'export'} onClose={closeSheet} song={song} view={options} />
+      <SongNoteBottomSheet isOpen={openBottomSheetName === 'note'} onClose={closeBottomSheet} note={note} />
+      <SongExportMenu
+        isOpen={openBottomSheetName === 'export'}
+        onClose={closeBottomSheet}
+        song={song}
+        view={options}
+      />
     </Screen>
   );
 }

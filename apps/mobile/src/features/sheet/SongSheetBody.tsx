@@ -5,16 +5,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChordSheet } from '../../components/chord-sheet/ChordSheet.tsx';
+import { useSheetLayout } from '../../components/chord-sheet/use-sheet-layout.ts';
+import { ChordDiagramBottomSheet } from '../../components/diagrams/ChordDiagramBottomSheet.tsx';
+import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
+import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { ChordDiagramSheet } from '../diagrams/ChordDiagramSheet.tsx';
-import { ChordSheet } from './chord-sheet/ChordSheet.tsx';
-import { useSheetLayout } from './chord-sheet/use-sheet-layout.ts';
 import { TOOLBAR_OVERLAP } from './SheetToolbar.tsx';
 import { useChordDiagram } from './use-chord-diagram.ts';
-import type { PlayerSheet } from './use-player-sheet.ts';
 
 /** In a wider window, the sheet is a centered column that grows with the font size. */
 const MAX_WIDTH_EMS = 38;
@@ -80,7 +80,7 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
         contentContainerStyle={[styles.content, { paddingHorizontal: (safeWidth - width) / 2 }]}
         onChordPress={showChord}
       />
-      <ChordDiagramSheet {...diagramProps} />
+      <ChordDiagramBottomSheet {...diagramProps} />
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useSong } from '../library/use-song.ts';
-import { SongSheet } from './SongSheet.tsx';
 import {
   SongErrorScreen,
   SongLoadingScreen,
   SongMissingScreen,
   SongRemovedScreen,
-} from './SongStateScreens.tsx';
+} from '../../components/songs/SongStateScreens.tsx';
+import { useSong } from '../../data/songs/use-song.ts';
+import { SongSheet } from './SongSheet.tsx';
 
 export function SongSheetScreen(): ReactElement {
   const { songId } = useLocalSearchParams<{ songId: string }>();

@@ -9,21 +9,21 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { describeCapo } from '../../components/keys/capo-choices.ts';
+import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
+import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
+import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { formatSongDuration } from '../../i18n/duration.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
+import { showErrorToast } from '../../ui/feedback/toast.ts';
 import { Icon } from '../../ui/Icon.tsx';
-import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
-import { showErrorToast } from '../../ui/toast.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { ConflictBanner } from '../recovery/RecoveryBanners.tsx';
-import { describeCapo } from './capo-choices.ts';
-import { describeTempo, getHostName } from './song-details.ts';
-import type { PlayerSheet } from './use-player-sheet.ts';
 
 const MAX_NOTE_LINE_COUNT = 5;
 

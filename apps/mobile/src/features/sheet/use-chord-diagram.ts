@@ -1,17 +1,17 @@
 import type { Chord, ParsedLine } from '@setlist/chords';
 import { useState, type ComponentProps } from 'react';
 
-import type { ChordDiagramSheet } from '../diagrams/ChordDiagramSheet.tsx';
-import { useDialect } from '../diagrams/use-dialect.ts';
-import { useReadingSettings } from './reading-settings.ts';
+import type { ChordDiagramBottomSheet } from '../../components/diagrams/ChordDiagramBottomSheet.tsx';
+import { useDialect } from '../../components/diagrams/use-dialect.ts';
+import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 
 interface ChordDiagram {
   /** Keeps its identity, as `ChordSheet` expects of `onChordPress`. */
   showChord: (chord: Chord) => void;
-  diagramProps: ComponentProps<typeof ChordDiagramSheet>;
+  diagramProps: ComponentProps<typeof ChordDiagramBottomSheet>;
 }
 
-/** Connects a `ChordDiagramSheet` to the tapped chord, the player's instrument and the dialect of `sourceLines`. */
+/** Connects a `ChordDiagramBottomSheet` to the tapped chord, the player's instrument and the dialect of `sourceLines`. */
 export function useChordDiagram(sourceLines: readonly ParsedLine[]): ChordDiagram {
   const [chord, setChord] = useState<Chord>();
   const dialect = useDialect(sourceLines);

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../Button.tsx';
+import { useAnnouncement } from '../feedback/use-announcement.ts';
+import { TextField } from '../forms/TextField.tsx';
 import { Text } from '../Text.tsx';
-import { TextField } from '../TextField.tsx';
 import { createThemedStyles } from '../theme.ts';
 import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../tokens.ts';
-import { useAnnouncement } from '../use-announcement.ts';
 import { Backdrop } from './Backdrop.tsx';
 
 export interface ConfirmOptions {

@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
-import { ConfirmContext, type ConfirmAction } from '../use-confirm.ts';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog.tsx';
 import { Overlay, OverlayHost } from './Overlay.tsx';
+import { ConfirmContext, type ConfirmAction } from './use-confirm.ts';
 
 interface ConfirmRequest {
   options: ConfirmOptions;

@@ -13,9 +13,9 @@ import {
 } from 'react';
 import { Keyboard, Linking, StyleSheet, View } from 'react-native';
 
+import { dismissPlainToasts } from '../feedback/toast.ts';
+import { useBackButton } from '../screen/use-back-button.ts';
 import { ThemeContext, useTheme } from '../theme.ts';
-import { dismissPlainToasts } from '../toast.ts';
-import { useBackButton } from '../use-back-button.ts';
 
 interface OverlayStack {
   topOverlayId: string | undefined;

@@ -1,1 +1,1 @@
-export { MainTabs as default } from '../../../features/shell/MainTabs.tsx';
+export { MainTabs as default } from '../../../shell/MainTabs.tsx';

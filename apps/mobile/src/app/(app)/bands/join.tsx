@@ -1,1 +1,1 @@
-export { JoinBandScreen as default } from '../../../features/bands/JoinBandScreen.tsx';
+export { JoinBandScreen as default } from '../../../features/bands/invites/JoinBandScreen.tsx';

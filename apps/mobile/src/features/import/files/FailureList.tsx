@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconBadge } from '../../../ui/Badge.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
-import { List } from '../../../ui/List.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
+import { List } from '../../../ui/lists/List.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { describeImportError } from '../describe-import-error.ts';
 
 export function FailureList({ failures }: { failures: readonly ImportError[] }): ReactElement {

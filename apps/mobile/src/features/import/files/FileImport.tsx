@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
-import { ErrorState } from '../../../ui/ErrorState.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { StackHeader } from '../../../ui/StackHeader.tsx';
-import { useBackButton } from '../../../ui/use-back-button.ts';
+import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
+import { useBackButton } from '../../../ui/screen/use-back-button.ts';
 import { ImportProgress } from './ImportProgress.tsx';
 import { ReviewScreen } from './ReviewScreen.tsx';
 import { useImportReview } from './use-import-review.ts';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Action } from '../../../ui/action.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
-import { ProgressBar } from '../../../ui/ProgressBar.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
+import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
+import { ProgressBar } from '../../../ui/feedback/ProgressBar.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
 import { Text } from '../../../ui/Text.tsx';
 
 interface ImportProgressProps {

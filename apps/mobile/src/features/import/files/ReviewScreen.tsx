@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { TabHeader } from '../../../ui/TabHeader.tsx';
-import { EntryList } from './EntryList.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { TabHeader } from '../../../ui/screen/TabHeader.tsx';
+import { CandidateList } from './CandidateList.tsx';
 import { FailureList } from './FailureList.tsx';
-import { isNewEntry, listDuplicateEntries, type ImportReview } from './import-review.ts';
+import { isNewCandidate, listDuplicateCandidates, type ImportReview } from './import-review.ts';
 import { ReviewFooter } from './ReviewFooter.tsx';
 import { REVIEW_TABS, ReviewTabs } from './ReviewTabs.tsx';
 
@@ -22,24 +22,28 @@ interface ReviewScreenProps {
 
 export function ReviewScreen({ review, previousKeys, onSubmit, onCancel }: ReviewScreenProps): ReactElement {
   const translate = useTranslate();
-  const { entries, failures, capacity, repeatedSongCount } = review;
-  const newEntries = entries.filter(isNewEntry);
-  const duplicateEntries = listDuplicateEntries(entries);
-  const tabCounts = { new: newEntries.length, duplicate: duplicateEntries.length, failed: failures.length };
+  const { candidates, failures, capacity, repeatedSongCount } = review;
+  const newCandidates = candidates.filter(isNewCandidate);
+  const duplicateCandidates = listDuplicateCandidates(candidates);
+  const tabCounts = {
+    new: newCandidates.length,
+    duplicate: duplicateCandidates.length,
+    failed: failures.length,
+  };
 
   const [tab, setTab] = useState(REVIEW_TABS.find((name) => tabCounts[name] > 0) ?? 'new');
   const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(
-    () => new Set(newEntries.map(({ key }) => key).filter((key) => previousKeys?.has(key) ?? true)),
+    () => new Set(newCandidates.map(({ key }) => key).filter((key) => previousKeys?.has(key) ?? true)),
   );
   const closeButton = (
     <IconButton variant="muted" icon={X} label={translate('common.cancel')} onPress={onCancel} />
   );
   const footer =
-    entries.length === 0 ? (
+    candidates.length === 0 ? (
       <Button variant="muted" label={translate('common.back')} onPress={onCancel} />
     ) : (
       <ReviewFooter
-        selectedEntries={entries.filter(({ key }) => selectedKeys.has(key))}
+        selectedCandidates={candidates.filter(({ key }) => selectedKeys.has(key))}
         capacity={capacity}
         onSelectionChange={setSelectedKeys}
         onSubmit={() => onSubmit(selectedKeys)}
@@ -53,15 +57,15 @@ export function ReviewScreen({ review, previousKeys, onSubmit, onCancel }: Revie
     >
       <ReviewTabs counts={tabCounts} value={tab} onChange={setTab} />
       {tab === 'new' && (
-        <EntryList
-          entries={newEntries}
+        <CandidateList
+          candidates={newCandidates}
           hint={translate('import.review.new.hint', { repeatedSongCount })}
           {...selectionProps}
         />
       )}
       {tab === 'duplicate' && (
-        <EntryList
-          entries={duplicateEntries}
+        <CandidateList
+          candidates={duplicateCandidates}
           hint={translate('import.review.duplicate.hint')}
           {...selectionProps}
         />

@@ -3,7 +3,7 @@ import { LIMITS } from '@setlist/protocol';
 import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../../../test/builders.ts';
 import { buildPickedFile } from '../../../../test/fake-import-services.ts';
 import { buildBackupFile, createImportDevice } from '../../../../test/import-device.ts';
-import { limitToCapacity, listDuplicateEntries } from './import-review.ts';
+import { limitToCapacity, listDuplicateCandidates } from './import-review.ts';
 
 const artist = buildArtist({ name: 'Trio Maré' });
 const song = buildSong({ title: 'Maré Cheia', artistId: artist.id, body: '[G]Sobe a maré' });
@@ -22,12 +22,12 @@ test.each([
   ['no artist', { artistName: '' }, { existingId: song.id }],
   ['another artist and body', { artistName: 'North', body: '[A]High tide' }, { existingId: undefined }],
   ['another title', { title: 'Vento Sul' }, { existingId: undefined }],
-])('compares a song that has %s with the library', async (_, fields, expectedEntry) => {
+])('compares a song that has %s with the library', async (_, fields, expectedCandidate) => {
   const device = await createImportDevice({ artist: [artist], song: [song] });
 
-  const { entries } = await device.reviewFiles(buildChordProFile(fields));
+  const { candidates } = await device.reviewFiles(buildChordProFile(fields));
 
-  expect(entries).toMatchObject([expectedEntry]);
+  expect(candidates).toMatchObject([expectedCandidate]);
 });
 
 test.each([
@@ -36,9 +36,9 @@ test.each([
 ])('%s is not a duplicate', async (_, overrides) => {
   const device = await createImportDevice({ song: [{ ...song, ...overrides }] });
 
-  const { entries } = await device.reviewFiles(buildChordProFile());
+  const { candidates } = await device.reviewFiles(buildChordProFile());
 
-  expect(entries).toMatchObject([{ existingId: undefined }]);
+  expect(candidates).toMatchObject([{ existingId: undefined }]);
 });
 
 test('a setlist is a duplicate only with the same name and date', async () => {
@@ -48,17 +48,22 @@ test('a setlist is a duplicate only with the same name and date', async () => {
   });
   const device = await createImportDevice({ setlist: [setlist] });
 
-  const { entries } = await device.reviewFiles(backup);
+  const { candidates } = await device.reviewFiles(backup);
 
-  expect(entries.filter((entry) => entry.existingId)).toMatchObject([{ setlist: { date: '2027-01-10' } }]);
+  expect(candidates.filter((candidate) => candidate.existingId)).toMatchObject([
+    { setlist: { date: '2027-01-10' } },
+  ]);
 });
 
 test('a duplicate with another body is listed before an equal one', async () => {
   const device = await createImportDevice({ artist: [artist], song: [song] });
 
-  const { entries } = await device.reviewFiles(buildChordProFile(), buildChordProFile({ body: '[A]Desce' }));
+  const { candidates } = await device.reviewFiles(
+    buildChordProFile(),
+    buildChordProFile({ body: '[A]Desce' }),
+  );
 
-  expect(listDuplicateEntries(entries)).toMatchObject([
+  expect(listDuplicateCandidates(candidates)).toMatchObject([
     { hasDifferentBody: true },
     { hasDifferentBody: false },
   ]);
@@ -74,12 +79,12 @@ test('the capacity is the account limit less the songs in the library', async ()
 
 test('a selection over the capacity is limited to its first songs', async () => {
   const device = await createImportDevice({});
-  const { entries } = await device.reviewFiles(
+  const { candidates } = await device.reviewFiles(
     buildChordProFile(),
     buildChordProFile({ title: 'Vento Sul' }),
   );
 
-  expect(limitToCapacity(entries, { songCount: 1, setlistCount: 0 })).toMatchObject([
+  expect(limitToCapacity(candidates, { songCount: 1, setlistCount: 0 })).toMatchObject([
     { song: { title: 'Maré Cheia' } },
   ]);
 });

@@ -2,16 +2,16 @@ import { getRelativeMajorKey, getSemitonesBetweenKeys } from '@setlist/chords';
 import { foldText, LIMITS, type SetlistFields } from '@setlist/protocol';
 import type { SetlistDraft, SongDraft } from '@setlist/song-formats';
 
+import type { Account } from '../../../data/account/account.ts';
+import { countOwnSetlists, listSetlistSummaries } from '../../../data/setlists/setlist-queries.ts';
+import { listSongsByTitle, type LibrarySong } from '../../../data/songs/duplicate-queries.ts';
+import { countSongs } from '../../../data/songs/song-queries.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
-import type { Account } from '../../account/account.ts';
-import { countSongs } from '../../library/library-queries.ts';
-import { countOwnSetlists, listSetlistSummaries } from '../../setlists/setlist-queries.ts';
-import { listSongsByTitle, type LibrarySong } from './duplicate-queries.ts';
 import type { FileContents } from './read-files.ts';
 
 const SONGS_PER_QUERY = 200;
 
-interface SongEntry {
+interface SongCandidate {
   kind: 'song';
   /** The same each time that the same files are read. */
   key: string;
@@ -23,14 +23,14 @@ interface SongEntry {
   hasDifferentBody: boolean;
 }
 
-interface SetlistEntry {
+interface SetlistCandidate {
   kind: 'setlist';
   key: string;
   setlist: SetlistDraft;
   existingId: string | undefined;
 }
 
-export type ReviewEntry = SongEntry | SetlistEntry;
+export type ImportCandidate = SongCandidate | SetlistCandidate;
 
 export interface ImportCounts {
   songCount: number;
@@ -38,7 +38,7 @@ export interface ImportCounts {
 }
 
 export interface ImportReview extends Omit<FileContents, 'songs' | 'setlists'> {
-  entries: ReviewEntry[];
+  candidates: ImportCandidate[];
   /** How many more songs and setlists the account can hold. */
   capacity: ImportCounts;
 }
@@ -67,20 +67,20 @@ function getSemitonesAbove(song: SongDraft, duplicate: LibrarySong): number {
   );
 }
 
-async function buildSongEntries(
+async function buildSongCandidates(
   { database, userId }: Library,
   songs: readonly SongDraft[],
-): Promise<SongEntry[]> {
-  const entries: SongEntry[] = [];
+): Promise<SongCandidate[]> {
+  const candidates: SongCandidate[] = [];
   for (const chunk of splitIntoChunks(songs, SONGS_PER_QUERY)) {
     const foldedTitles = chunk.map((song) => foldText(song.title));
     const librarySongs = await database.read((executor) => listSongsByTitle(executor, userId, foldedTitles));
     for (const song of chunk) {
       const duplicate = findDuplicate(song, librarySongs);
       const hasDifferentBody = duplicate !== undefined && duplicate.body !== song.body;
-      entries.push({
+      candidates.push({
         kind: 'song',
-        key: `song:${entries.length}`,
+        key: `song:${candidates.length}`,
         song,
         existingId: duplicate?.id,
         semitonesAboveExisting: duplicate ? getSemitonesAbove(song, duplicate) : 0,
@@ -88,17 +88,17 @@ async function buildSongEntries(
       });
     }
   }
-  return entries;
+  return candidates;
 }
 
 function getSetlistIdentity({ name, date }: SetlistFields): string {
   return `${date}:${foldText(name)}`;
 }
 
-async function buildSetlistEntries(
+async function buildSetlistCandidates(
   { database }: Library,
   setlists: readonly SetlistDraft[],
-): Promise<SetlistEntry[]> {
+): Promise<SetlistCandidate[]> {
   const librarySetlists = await database.read(listSetlistSummaries);
   const idsByIdentity = new Map(librarySetlists.map((setlist) => [getSetlistIdentity(setlist), setlist.id]));
   return setlists.map((setlist, index) => ({
@@ -115,40 +115,46 @@ export async function buildImportReview(
   { songs, setlists, ...contents }: FileContents,
 ): Promise<ImportReview> {
   const { database, userId } = library;
-  const entries = [
-    ...(await buildSetlistEntries(library, setlists)),
-    ...(await buildSongEntries(library, songs)),
+  const candidates = [
+    ...(await buildSetlistCandidates(library, setlists)),
+    ...(await buildSongCandidates(library, songs)),
   ];
   const capacity = await database.read(async (executor) => ({
     songCount: Math.max(0, LIMITS.songsPerUser - (await countSongs(executor, userId))),
     setlistCount: Math.max(0, LIMITS.setlistsPerUser - (await countOwnSetlists(executor, userId))),
   }));
-  return { ...contents, entries, capacity };
+  return { ...contents, candidates, capacity };
 }
 
-export function isNewEntry(entry: ReviewEntry): boolean {
-  return entry.existingId === undefined;
+export function isNewCandidate(candidate: ImportCandidate): boolean {
+  return candidate.existingId === undefined;
 }
 
-function isChangedSong(entry: ReviewEntry): boolean {
-  return entry.kind === 'song' && entry.hasDifferentBody;
+function isChangedSong(candidate: ImportCandidate): boolean {
+  return candidate.kind === 'song' && candidate.hasDifferentBody;
 }
 
-/** Returns the entries that the library already has. Songs with a different body come first: they need a decision. */
-export function listDuplicateEntries(entries: readonly ReviewEntry[]): ReviewEntry[] {
-  const duplicates = entries.filter((entry) => !isNewEntry(entry));
-  return [...duplicates.filter(isChangedSong), ...duplicates.filter((entry) => !isChangedSong(entry))];
-}
-
-export function countEntries(entries: readonly ReviewEntry[]): ImportCounts {
-  const songCount = entries.filter((entry) => entry.kind === 'song').length;
-  return { songCount, setlistCount: entries.length - songCount };
-}
-
-/** Returns the first songs and the first setlists of `entries` that `capacity` can hold. */
-export function limitToCapacity(entries: readonly ReviewEntry[], capacity: ImportCounts): ReviewEntry[] {
+/** Returns the candidates that the library already has. Songs with a different body come first: they need a decision. */
+export function listDuplicateCandidates(candidates: readonly ImportCandidate[]): ImportCandidate[] {
+  const duplicates = candidates.filter((candidate) => !isNewCandidate(candidate));
   return [
-    ...entries.filter((entry) => entry.kind === 'setlist').slice(0, capacity.setlistCount),
-    ...entries.filter((entry) => entry.kind === 'song').slice(0, capacity.songCount),
+    ...duplicates.filter(isChangedSong),
+    ...duplicates.filter((candidate) => !isChangedSong(candidate)),
+  ];
+}
+
+export function countCandidates(candidates: readonly ImportCandidate[]): ImportCounts {
+  const songCount = candidates.filter((candidate) => candidate.kind === 'song').length;
+  return { songCount, setlistCount: candidates.length - songCount };
+}
+
+/** Returns the first songs and the first setlists of `candidates` that `capacity` can hold. */
+export function limitToCapacity(
+  candidates: readonly ImportCandidate[],
+  capacity: ImportCounts,
+): ImportCandidate[] {
+  return [
+    ...candidates.filter((candidate) => candidate.kind === 'setlist').slice(0, capacity.setlistCount),
+    ...candidates.filter((candidate) => candidate.kind === 'song').slice(0, capacity.songCount),
   ];
 }

@@ -8,8 +8,8 @@ import {
   type SongDraft,
 } from '@setlist/song-formats';
 
+import { runSteps, type TaskOptions } from '../../../data/run-steps.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
-import { runSteps, type TaskOptions } from '../run-steps.ts';
 
 export interface FileContents {
   songs: SongDraft[];

@@ -161,7 +161,7 @@ describe('an imported setlist', () => {
     const device = await createImportDevice();
     const review = await device.reviewFiles(await buildBackupFile(documents));
 
-    await device.saveReview(review, { isSelected: (entry) => entry.kind === 'setlist' });
+    await device.saveReview(review, { isSelected: (candidate) => candidate.kind === 'setlist' });
 
     expect(await device.readLibrary()).toMatchObject({ songs: [], setlists: [{ items: [] }] });
   });

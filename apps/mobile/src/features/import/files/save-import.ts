@@ -2,11 +2,11 @@ import { getShortestShift } from '@setlist/chords';
 import type { MutationInput, SetlistItem } from '@setlist/protocol';
 import { convertDraftToSongFields, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
 
+import type { OptionalName, ResolvedArtists } from '../../../data/artists/resolve-artist-names.ts';
+import type { TaskOptions } from '../../../data/run-steps.ts';
+import { buildCreationMutations } from '../../../data/songs/song-creation.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
 import type { Ids } from '../../../services/ids.ts';
-import type { OptionalName, ResolvedArtists } from '../../artists/resolve-artist-names.ts';
-import { buildCreationMutations } from '../../library/song-creation.ts';
-import type { TaskOptions } from '../run-steps.ts';
 import type { ImportCounts, ImportReview } from './import-review.ts';
 
 /** Small enough that the screen handles touches between the statements of a transaction. */
@@ -48,7 +48,7 @@ function buildSetlistMutations(
 }
 
 /**
- * Saves the entries of `review` that have one of `selectedKeys`, songs before setlists, in many transactions.
+ * Saves the candidates of `review` that have one of `selectedKeys`, songs before setlists, in many transactions.
  * After an abort or a failed write the finished transactions stay, and a new review finds them as duplicates.
  */
 export async function saveImport(
@@ -57,18 +57,18 @@ export async function saveImport(
   selectedKeys: ReadonlySet<string>,
   { signal, onProgress }: TaskOptions<ImportCounts>,
 ): Promise<ImportCounts> {
-  const songEntries = review.entries.filter((entry) => entry.kind === 'song');
-  const setlistEntries = review.entries.filter((entry) => entry.kind === 'setlist');
-  const isSelected = (entry: { key: string }): boolean => selectedKeys.has(entry.key);
+  const songCandidates = review.candidates.filter((candidate) => candidate.kind === 'song');
+  const setlistCandidates = review.candidates.filter((candidate) => candidate.kind === 'setlist');
+  const isSelected = (candidate: { key: string }): boolean => selectedKeys.has(candidate.key);
   const savedSongs: SavedSongs = new Map(
-    songEntries.map(({ song, existingId, semitonesAboveExisting }) => [
+    songCandidates.map(({ song, existingId, semitonesAboveExisting }) => [
       song,
       { id: existingId, semitonesToDraft: semitonesAboveExisting },
     ]),
   );
   const savedCounts = { songCount: 0, setlistCount: 0 };
 
-  for (const chunk of splitIntoChunks(songEntries.filter(isSelected), RECORDS_PER_TRANSACTION)) {
+  for (const chunk of splitIntoChunks(songCandidates.filter(isSelected), RECORDS_PER_TRANSACTION)) {
     if (signal.aborted) return savedCounts;
     const { getArtistId, mutations } = await resolveArtists(chunk.map(({ song }) => song.artistName));
     for (const { song } of chunk) {
@@ -82,14 +82,14 @@ export async function saveImport(
     onProgress({ ...savedCounts });
   }
 
-  for (const { setlist } of setlistEntries.filter(isSelected)) {
+  for (const { setlist } of setlistCandidates.filter(isSelected)) {
     if (signal.aborted) return savedCounts;
     await commitMutations(buildSetlistMutations(setlist, savedSongs, ids));
     savedCounts.setlistCount += 1;
     onProgress({ ...savedCounts });
   }
 
-  const songArtistNames = new Set(songEntries.map(({ song }) => song.artistName));
+  const songArtistNames = new Set(songCandidates.map(({ song }) => song.artistName));
   const unusedArtistNames = review.artistNames.filter((name) => !songArtistNames.has(name));
   for (const chunk of splitIntoChunks(unusedArtistNames, RECORDS_PER_TRANSACTION)) {
     await commitMutations((await resolveArtists(chunk)).mutations);

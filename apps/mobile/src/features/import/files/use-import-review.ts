@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
+import { useAccount } from '../../../data/account/account-context.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
-import { useAccount } from '../../account/account-context.ts';
 import { buildImportReview, type ImportReview } from './import-review.ts';
 import { readFiles, type ReadProgress } from './read-files.ts';
 

@@ -1,7 +1,7 @@
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { showErrorToast } from '../../../ui/toast.ts';
+import { showErrorToast } from '../../../ui/feedback/toast.ts';
 import { useExclusiveMutation } from '../../../ui/use-exclusive-mutation.ts';
 
 interface PickedFiles {

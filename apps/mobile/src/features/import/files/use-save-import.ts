@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { useAccount } from '../../../data/account/account-context.ts';
+import { useResolveArtists } from '../../../data/artists/use-resolve-artists.ts';
+import { useReportWriteFailure } from '../../../data/use-report-write-failure.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { showToast } from '../../../ui/toast.ts';
+import { showToast } from '../../../ui/feedback/toast.ts';
 import { useExclusiveMutation } from '../../../ui/use-exclusive-mutation.ts';
-import { useAccount } from '../../account/account-context.ts';
-import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
-import { useResolveArtists } from '../../artists/use-resolve-artists.ts';
 import { formatImportCounts } from './format-import-counts.ts';
 import type { ImportReview } from './import-review.ts';
 import { saveImport } from './save-import.ts';

@@ -7,12 +7,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import type { MenuAction } from '../../../ui/ActionMenu.tsx';
-import { RowGroup } from '../../../ui/Card.tsx';
+import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
 import { Icon } from '../../../ui/Icon.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
-import { SectionHeader } from '../../../ui/SectionHeader.tsx';
-import { useOpenEditor } from '../../editor/use-open-editor.ts';
+import { RowGroup } from '../../../ui/lists/Card.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
+import type { MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
 import { buildWebImportHref } from '../web/web-address.ts';
 
 interface LookupAlternativesProps {

@@ -1,12 +1,12 @@
 import type { LyricsQuery } from '@setlist/protocol';
 import { useMutation } from '@tanstack/react-query';
 
+import { hasErrorCode } from '../../../components/account/auth-errors.ts';
+import { useAccount } from '../../../data/account/account-context.ts';
 import type { MessageKey } from '../../../i18n/messages.ts';
+import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
 import { BackendError, type BackendErrorCode } from '../../../services/backend.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { useAccount } from '../../account/account-context.ts';
-import { hasErrorCode } from '../../auth/auth-errors.ts';
-import { useOpenEditor } from '../../editor/use-open-editor.ts';
 
 const ERROR_MESSAGE_KEYS: Partial<Record<BackendErrorCode, MessageKey>> = {
   offline: 'import.lyrics.offline',

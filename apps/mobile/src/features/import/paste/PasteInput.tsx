@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { TextInput } from '../../../ui/TextInput.tsx';
+import { TextInput } from '../../../ui/forms/TextInput.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING, TEXT_PRESETS } from '../../../ui/tokens.ts';
 

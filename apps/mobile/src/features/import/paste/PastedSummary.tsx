@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Banner } from '../../../ui/Banner.tsx';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { describeImportError } from '../describe-import-error.ts';
 import { DraftChips } from '../DraftChips.tsx';

@@ -3,10 +3,10 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../../services/services-context.tsx';
-import { LoadingState } from '../../../ui/LoadingState.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { StackHeader } from '../../../ui/StackHeader.tsx';
-import { useGoBack } from '../../../ui/use-go-back.ts';
+import { LoadingState } from '../../../ui/feedback/LoadingState.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
+import { useGoBack } from '../../../ui/screen/use-go-back.ts';
 import { FileImport } from '../files/FileImport.tsx';
 import { PasteScreen } from '../paste/PasteScreen.tsx';
 import { readPastedText } from '../paste/read-pasted-text.ts';

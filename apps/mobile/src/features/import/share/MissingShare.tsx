@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { StackHeader } from '../../../ui/StackHeader.tsx';
+import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { FileImport } from '../files/FileImport.tsx';
 import { usePickedFiles } from '../files/use-picked-files.ts';
 

@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { FramedInput } from '../../../ui/FramedInput.tsx';
+import { FramedInput } from '../../../ui/forms/FramedInput.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
+import { useGoBack } from '../../../ui/screen/use-go-back.ts';
 import {
   COMPACT_FONT_SCALE_LIMIT,
   MIN_TOUCH_SIZE,
@@ -13,7 +14,6 @@ import {
   SCREEN_MARGIN,
   SPACING,
 } from '../../../ui/tokens.ts';
-import { useGoBack } from '../../../ui/use-go-back.ts';
 import { formatAddress } from './web-address.ts';
 
 interface AddressBarProps {

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';
-import { Banner } from '../../../ui/Banner.tsx';
-import { RowGroup } from '../../../ui/Card.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
-import { SectionHeader } from '../../../ui/SectionHeader.tsx';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
+import { RowGroup } from '../../../ui/lists/Card.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
 import { AddressBar } from './AddressBar.tsx';
 

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import type { WebViewHandle } from '../../../services/web-view.tsx';
-import { useOpenEditor } from '../../editor/use-open-editor.ts';
 import { describeImportError } from '../describe-import-error.ts';
 import { createPageReader } from './page-reader.ts';
 

@@ -3,12 +3,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Direction } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS } from '../../../ui/tokens.ts';
 import type { PageNumbers } from '../pages/page-controls.ts';
-import type { Direction } from '../queue/queue-items.ts';
 import { BarText } from './BarText.tsx';
 
 interface PageStepperProps extends PageNumbers {

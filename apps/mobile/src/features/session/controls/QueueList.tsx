@@ -5,14 +5,19 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  listCountedIds,
+  type QueueHeadings,
+  type QueueItem,
+  type QueueSong,
+} from '../../../data/session/queue-items.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
-import { List } from '../../../ui/List.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
-import { SectionHeader } from '../../../ui/SectionHeader.tsx';
-import { listCountedIds, type QueueHeadings, type QueueItem, type QueueSong } from '../queue/queue-items.ts';
+import { List } from '../../../ui/lists/List.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import type { QueueState } from '../queue/queue-state.ts';
 import { useItemLabels, type ItemLabels } from '../queue/use-item-labels.ts';
 import { BarText } from './BarText.tsx';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { NoSongsFound } from '../../library/NoSongsFound.tsx';
-import { PagedList } from '../../library/PagedList.tsx';
-import type { SongSummary } from '../../library/song-list-queries.ts';
-import { SongListRow } from '../../library/SongListRow.tsx';
-import { useSongList } from '../../library/use-song-list.ts';
-import { buildRequest, findSongItem, type QueueItem } from '../queue/queue-items.ts';
+import { NoSongsFound } from '../../../components/song-list/NoSongsFound.tsx';
+import { PagedList } from '../../../components/song-list/PagedList.tsx';
+import { SongListRow } from '../../../components/song-list/SongListRow.tsx';
+import { buildRequest, findSongItem, type QueueItem } from '../../../data/session/queue-items.ts';
+import type { SongSummary } from '../../../data/song-list/song-list-queries.ts';
+import { useSongList } from '../../../data/song-list/use-song-list.ts';
 import type { QueueState } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 

@@ -1,14 +1,14 @@
+import { stepSemitones } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotationControl } from '../../../components/keys/NotationControl.tsx';
+import { FONT_SIZE_RANGE } from '../../../data/song-views/use-song-view.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { ListRow } from '../../../ui/ListRow.tsx';
-import { Stepper } from '../../../ui/Stepper.tsx';
+import { Stepper } from '../../../ui/forms/Stepper.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
-import { NotationControl } from '../../sheet/NotationControl.tsx';
-import { stepSemitones } from '../../sheet/transposition.ts';
-import { FONT_SIZE_RANGE } from '../../sheet/use-song-view.ts';
 import { getCurrentPosition } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import type { CurrentSong } from '../use-current-song.ts';

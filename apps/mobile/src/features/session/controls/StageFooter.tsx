@@ -4,11 +4,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Direction } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
-import type { Direction } from '../queue/queue-items.ts';
 import { getAdjacentItem } from '../queue/queue-state.ts';
 import type { StageController } from '../use-stage.ts';
 import { FadingView } from './FadingView.tsx';

@@ -6,16 +6,16 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isRequest, listCountedIds } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { ProgressBar } from '../../../ui/feedback/ProgressBar.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { ProgressBar } from '../../../ui/ProgressBar.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import type { BandStatus } from '../follow/band-role.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
-import { isRequest, listCountedIds } from '../queue/queue-items.ts';
 import type { QueueState } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import { BarText } from './BarText.tsx';

@@ -1,6 +1,6 @@
+import { useAccount } from '../../../data/account/account-context.ts';
+import { useReportWriteFailure } from '../../../data/use-report-write-failure.ts';
 import { songViews } from '../../../database/local-tables.ts';
-import { useAccount } from '../../account/account-context.ts';
-import { useReportWriteFailure } from '../../account/use-report-write-failure.ts';
 
 /** Returns a function that makes every song use the font size of the session settings. */
 export function useClearSongFontSizes(): () => void {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { useBackButton } from '../../../ui/use-back-button.ts';
+import { useBackButton } from '../../../ui/screen/use-back-button.ts';
 
 export const EXIT_CONFIRMATION_TIMEOUT_MS = 2500;
 

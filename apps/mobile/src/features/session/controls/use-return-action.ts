@@ -3,9 +3,9 @@ import Radio from 'lucide-react-native/icons/radio';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo } from 'react';
 
+import { isRequest } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import type { Action } from '../../../ui/action.ts';
-import { isRequest } from '../queue/queue-items.ts';
 import type { StageController } from '../use-stage.ts';
 
 export interface ReturnAction extends Action {

@@ -1,6 +1,7 @@
 import type { SessionTarget } from '@setlist/protocol';
 import { useCallback, useMemo, useState, type Dispatch, type RefObject } from 'react';
 
+import { useLedSession } from '../../../data/session/use-led-sessions.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import type { PageHandle } from '../pages/page-controls.ts';
@@ -8,7 +9,6 @@ import { getCurrentPosition, type QueueAction, type QueueState } from '../queue/
 import { getBandStatus, type BandRole, type BandStatus } from './band-role.ts';
 import { useFollowing, type Following } from './use-following.ts';
 import { useLeading } from './use-leading.ts';
-import { useLedSession } from './use-led-sessions.ts';
 
 interface BandLinkOptions {
   /** Null for a session that no band shares. */

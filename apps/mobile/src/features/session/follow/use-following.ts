@@ -2,8 +2,8 @@ import type { LedSession } from '@setlist/protocol';
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState, type Dispatch } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { useAccount } from '../../account/account-context.ts';
-import { resolvePosition } from '../queue/queue-items.ts';
+import { useAccount } from '../../../data/account/account-context.ts';
+import { resolvePosition } from '../../../data/session/queue-items.ts';
 import type { QueueAction, QueueState } from '../queue/queue-state.ts';
 
 /**

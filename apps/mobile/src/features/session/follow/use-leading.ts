@@ -6,7 +6,7 @@ import {
 } from '@setlist/protocol';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
-import { useAccount } from '../../account/account-context.ts';
+import { useAccount } from '../../../data/account/account-context.ts';
 import { LINE_POSITION_INTERVAL_MS, type PageHandle } from '../pages/page-controls.ts';
 
 /** Two heartbeats in a row may be late before the lease expires. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
+import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
-import { useCommitMutations } from '../../account/use-commit-mutations.ts';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
 
 /** Removes the item of a removed song from its setlist. Its page stays until the player leaves it. */
 export function CleanUpButton({ setlistId, itemId }: { setlistId: string; itemId: string }): ReactElement {

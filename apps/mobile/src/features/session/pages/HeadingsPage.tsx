@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import type { QueueHeadings } from '../../../data/session/queue-items.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { SPACING } from '../../../ui/tokens.ts';
-import type { QueueHeadings } from '../queue/queue-items.ts';
 import { usePageFrame } from './use-page-frame.ts';
 
 export function HeadingsPage({ item }: { item: QueueHeadings }): ReactElement {

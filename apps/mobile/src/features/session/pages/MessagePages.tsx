@@ -4,11 +4,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
+import type { QueueSong } from '../../../data/session/queue-items.ts';
+import type { SessionSource } from '../../../data/session/session-source.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
-import { ErrorState } from '../../../ui/ErrorState.tsx';
-import type { QueueSong } from '../queue/queue-items.ts';
-import type { SessionSource } from '../session-source.ts';
+import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
 import { CleanUpButton } from './CleanUpButton.tsx';
 import { usePageFrame } from './use-page-frame.ts';
 

@@ -8,10 +8,10 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SheetRows } from '../../../components/chord-sheet/SheetRows.tsx';
+import { useSheetLayout } from '../../../components/chord-sheet/use-sheet-layout.ts';
+import type { PlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import { SPACING } from '../../../ui/tokens.ts';
-import { SheetRows } from '../../sheet/chord-sheet/SheetRows.tsx';
-import { useSheetLayout } from '../../sheet/chord-sheet/use-sheet-layout.ts';
-import type { PlayerSheet } from '../../sheet/use-player-sheet.ts';
 import type { PageControls } from './page-controls.ts';
 import { COLUMNS_PER_PAGE, findPageIndex, paginateSheet } from './paginate-sheet.ts';
 import { usePageFrame } from './use-page-frame.ts';

@@ -8,7 +8,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { QueueItem } from '../queue/queue-items.ts';
+import type { QueueItem } from '../../../data/session/queue-items.ts';
 import { getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
 import { SLIDE_TIMING, usePagerGesture, type PagerGestureProps } from './use-pager-gesture.ts';
 

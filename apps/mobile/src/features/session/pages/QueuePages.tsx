@@ -1,9 +1,9 @@
 import { memo, useMemo, type ReactElement } from 'react';
 
-import type { Direction, QueueItem } from '../queue/queue-items.ts';
+import type { Direction, QueueItem } from '../../../data/session/queue-items.ts';
+import type { SessionSource } from '../../../data/session/session-source.ts';
 import { getSemitones } from '../queue/queue-state.ts';
 import type { SessionSettings } from '../session-settings.ts';
-import type { SessionSource } from '../session-source.ts';
 import type { StageController } from '../use-stage.ts';
 import { HeadingsPage } from './HeadingsPage.tsx';
 import { Pager } from './Pager.tsx';

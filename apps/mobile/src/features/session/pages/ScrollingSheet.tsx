@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { ChordSheet } from '../../sheet/chord-sheet/ChordSheet.tsx';
-import { useSheetLayout } from '../../sheet/chord-sheet/use-sheet-layout.ts';
-import type { PlayerSheet } from '../../sheet/use-player-sheet.ts';
+import { ChordSheet } from '../../../components/chord-sheet/ChordSheet.tsx';
+import { useSheetLayout } from '../../../components/chord-sheet/use-sheet-layout.ts';
+import type { PlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import type { ScrollPace } from '../scroll/auto-scroll.ts';
 import { buildLayoutScale } from '../scroll/line-scale.ts';
 import { useSheetScroll } from '../scroll/use-sheet-scroll.ts';

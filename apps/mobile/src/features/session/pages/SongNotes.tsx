@@ -5,13 +5,13 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { describeCapo } from '../../../components/keys/capo-choices.ts';
+import type { PlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
-import { describeCapo } from '../../sheet/capo-choices.ts';
-import type { PlayerSheet } from '../../sheet/use-player-sheet.ts';
 
 interface SongNotesProps {
   sheet: PlayerSheet;

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import type { QueueSong } from '../../../data/session/queue-items.ts';
+import type { SessionSource } from '../../../data/session/session-source.ts';
+import { usePlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
+import { useSongView } from '../../../data/song-views/use-song-view.ts';
+import { useSongNote } from '../../../data/songs/use-song-note.ts';
+import { useSong } from '../../../data/songs/use-song.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { useSong } from '../../library/use-song.ts';
-import { usePlayerSheet } from '../../sheet/use-player-sheet.ts';
-import { useSongNote } from '../../sheet/use-song-note.ts';
-import { useSongView } from '../../sheet/use-song-view.ts';
-import type { QueueSong } from '../queue/queue-items.ts';
 import { getScrollPace, type ScrollPace } from '../scroll/auto-scroll.ts';
 import type { SessionSettings } from '../session-settings.ts';
-import type { SessionSource } from '../session-source.ts';
 import { getPlayableSong } from '../use-current-song.ts';
 import { MissingSongPage, ReadErrorPage } from './MessagePages.tsx';
 import type { PageControls } from './page-controls.ts';

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-import type { Direction } from '../queue/queue-items.ts';
+import type { Direction } from '../../../data/session/queue-items.ts';
 
 /** How often a leader reads `getLinePosition` and sends a change. */
 export const LINE_POSITION_INTERVAL_MS = 300;

@@ -1,8 +1,8 @@
 import { buildDisplayLines, parseSheet } from '@setlist/chords';
 import * as fc from 'fast-check';
 
-import { layOutSheet } from '../../sheet/layout/lay-out-sheet.ts';
-import type { SheetLayout } from '../../sheet/layout/types.ts';
+import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
+import type { SheetLayout } from '../../../components/chord-sheet/layout/types.ts';
 import { findPageIndex, paginateSheet } from './paginate-sheet.ts';
 
 /** Each line is about 70 points high. */

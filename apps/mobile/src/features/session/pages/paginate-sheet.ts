@@ -1,5 +1,5 @@
-import { getLinePositionAtOffset } from '../../sheet/layout/sheet-position.ts';
-import type { RowRange, SheetLayout, SheetRow } from '../../sheet/layout/types.ts';
+import { getLinePositionAtOffset } from '../../../components/chord-sheet/layout/sheet-position.ts';
+import type { RowRange, SheetLayout, SheetRow } from '../../../components/chord-sheet/layout/types.ts';
 
 export const COLUMNS_PER_PAGE = 2;
 

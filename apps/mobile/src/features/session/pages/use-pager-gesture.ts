@@ -9,8 +9,8 @@ import {
 import { clamp, Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { FONT_SIZE_RANGE } from '../../sheet/use-song-view.ts';
-import type { Direction } from '../queue/queue-items.ts';
+import type { Direction } from '../../../data/session/queue-items.ts';
+import { FONT_SIZE_RANGE } from '../../../data/song-views/use-song-view.ts';
 
 export const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 /** A swipe changes the song when it would cover this distance, counting `FLING_SECONDS` at its last velocity. */

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { useLocalValue } from '../../../data/use-local-value.ts';
 import type { KeyPress } from '../../../services/hardware-keys.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { useLocalValue } from '../../account/use-local-value.ts';
 import { PEDAL_KEYS, type PedalAction } from './pedal-keys.ts';
 
 /** Some pedals repeat a held switch as separate presses. Presses of one key closer than this may be such repeats. */

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLocalValue } from '../../../data/use-local-value.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { Button } from '../../../ui/Button.tsx';
-import { RowGroup } from '../../../ui/Card.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
-import { SectionHeader } from '../../../ui/SectionHeader.tsx';
-import { StackHeader } from '../../../ui/StackHeader.tsx';
-import { showUndoToast } from '../../../ui/toast.ts';
+import { showUndoToast } from '../../../ui/feedback/toast.ts';
+import { RowGroup } from '../../../ui/lists/Card.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
-import { useLocalValue } from '../../account/use-local-value.ts';
-import { AssignKeysSheet } from './AssignKeysSheet.tsx';
+import { AssignKeysBottomSheet } from './AssignKeysBottomSheet.tsx';
 import {
   getKeyLabel,
   hasDefaultKeys,
@@ -78,7 +78,7 @@ export function PedalScreen(): ReactElement {
           style={styles.restoreButton}
         />
       )}
-      <AssignKeysSheet
+      <AssignKeysBottomSheet
         action={editedAction}
         pedalKeys={pedalKeys}
         onRemoveKey={(key) => updatePedalKeys((keys) => removeKey(keys, key))}

@@ -5,7 +5,7 @@ import {
   groupHeadings,
   listCountedIds,
   type QueueItem,
-} from './queue-items.ts';
+} from '../../../data/session/queue-items.ts';
 import {
   createQueueState,
   getAdjacentItem,

@@ -1,6 +1,11 @@
 import type { SessionPosition } from '@setlist/protocol';
 
-import { preserveOrder, resolvePosition, type Direction, type QueueItem } from './queue-items.ts';
+import {
+  preserveOrder,
+  resolvePosition,
+  type Direction,
+  type QueueItem,
+} from '../../../data/session/queue-items.ts';
 
 export interface QueueState {
   /** The latest items of the setlist, repertoire or song. */

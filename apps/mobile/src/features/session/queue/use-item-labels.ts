@@ -1,10 +1,10 @@
+import { formatShiftedKey } from '@setlist/chords';
+import { useProfile } from '../../../data/account/use-profile.ts';
+import { KEY_CHOICES_QUERY } from '../../../data/session/key-choice-queries.ts';
+import type { QueueItem, QueueSong } from '../../../data/session/queue-items.ts';
+import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { joinLabels } from '../../../ui/join-labels.ts';
-import { useDatabaseQuery } from '../../account/use-database-query.ts';
-import { useProfile } from '../../account/use-profile.ts';
-import { formatShiftedKey } from '../../sheet/transposition.ts';
-import { KEY_CHOICES_QUERY } from './key-choice-queries.ts';
-import type { QueueItem, QueueSong } from './queue-items.ts';
 import { getSemitones, type QueueState } from './queue-state.ts';
 
 export interface ItemLabels {

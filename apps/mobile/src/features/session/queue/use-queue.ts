@@ -1,8 +1,8 @@
 import type { SessionPosition } from '@setlist/protocol';
 import { useEffect, useReducer, type Dispatch } from 'react';
 
+import type { SourceContent } from '../../../data/session/source-queries.ts';
 import { createQueueState, reduceQueue, type QueueAction, type QueueState } from './queue-state.ts';
-import type { SourceContent } from './source-queries.ts';
 
 /** Returns the session's queue, which takes every change of `content` except to the item on screen. */
 export function useQueue(

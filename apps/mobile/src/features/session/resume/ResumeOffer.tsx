@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { ActionCard } from '../../../components/session/ActionCard.tsx';
+import { buildSessionHref } from '../../../data/session/session-source.ts';
+import { getSourceTitle, useSourceContent } from '../../../data/session/use-source-content.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { OfferCard } from '../OfferCard.tsx';
-import { buildSessionHref } from '../session-source.ts';
-import { getSourceTitle, useSourceContent } from '../use-source-content.ts';
 import { isResumable, type ResumePoint } from './resume-point.ts';
 
 interface ResumeOfferProps {
@@ -22,7 +22,7 @@ export function ResumeOffer({ point, onDismiss, style }: ResumeOfferProps): Reac
 
   if (!content || !isResumable(point, mountTime)) return null;
   return (
-    <OfferCard
+    <ActionCard
       tone="accent"
       title={point.itemTitle}
       subtitle={

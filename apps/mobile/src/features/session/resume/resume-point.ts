@@ -1,9 +1,9 @@
 import { sessionPositionSchema } from '@setlist/protocol';
 import { z } from 'zod';
 
+import { sessionSourceSchema } from '../../../data/session/session-source.ts';
 import type { LocalValue } from '../../../database/local-values.ts';
 import { bandRoleSchema } from '../follow/band-role.ts';
-import { sessionSourceSchema } from '../session-source.ts';
 
 /** Longer than any break, and too short to offer last night's show. */
 const MAX_RESUME_AGE_MS = 6 * 60 * 60_000;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useLocalValue } from '../../account/use-local-value.ts';
+import { useLocalValue } from '../../../data/use-local-value.ts';
 import { RESUME_POINT, type ResumePoint } from './resume-point.ts';
 
 /** Saves `point` whenever its song, key or role changes. Returns the function that clears it for good. */

@@ -1,7 +1,7 @@
 import { buildDisplayLines, parseSheet } from '@setlist/chords';
 
-import { layOutSheet } from '../../sheet/layout/lay-out-sheet.ts';
-import { getLinePositionAtOffset } from '../../sheet/layout/sheet-position.ts';
+import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
+import { getLinePositionAtOffset } from '../../../components/chord-sheet/layout/sheet-position.ts';
 import { advanceScroll, getPointsPerSecond, getScrollPace, START_DELAY_MS } from './auto-scroll.ts';
 import { buildLayoutScale } from './line-scale.ts';
 

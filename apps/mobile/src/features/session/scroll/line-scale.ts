@@ -1,5 +1,8 @@
-import { getLinePositionAtOffset, getOffsetOfLinePosition } from '../../sheet/layout/sheet-position.ts';
-import type { SheetLayout } from '../../sheet/layout/types.ts';
+import {
+  getLinePositionAtOffset,
+  getOffsetOfLinePosition,
+} from '../../../components/chord-sheet/layout/sheet-position.ts';
+import type { SheetLayout } from '../../../components/chord-sheet/layout/types.ts';
 
 /**
  * Converts between scroll progress, from 0 to 1, and the line being read: the first line at 0 and the last at 1.

@@ -8,11 +8,11 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { describeTempo } from '../../../components/songs/song-details.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../../ui/tokens.ts';
-import { describeTempo } from '../../sheet/song-details.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import { countBeatsPerBar, getBeatIntensity, getBeatPosition } from './beats.ts';
 

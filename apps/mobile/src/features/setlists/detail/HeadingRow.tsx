@@ -2,14 +2,14 @@ import type { HeadingItem } from '@setlist/protocol';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
 
+import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
+import type { Timing } from '../../../data/setlists/setlist-timing.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Icon } from '../../../ui/Icon.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
-import { SectionHeader } from '../../../ui/SectionHeader.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { useTimingFormatters } from '../setlist-labels.ts';
-import type { Timing } from '../setlist-timing.ts';
 import { DragHandle } from './DragHandle.tsx';
 import { RowFrame } from './RowFrame.tsx';
 import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts';

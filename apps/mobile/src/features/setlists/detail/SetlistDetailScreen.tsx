@@ -5,41 +5,45 @@ import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SetlistExportMenu } from '../../../components/export/SetlistExportMenu.tsx';
+import { KeyPickerBottomSheet } from '../../../components/keys/KeyPickerBottomSheet.tsx';
+import { buildSessionHref } from '../../../data/session/session-source.ts';
+import {
+  listSongItems,
+  type SetlistDetail,
+  type SetlistItemDetail,
+} from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useNavigateWithData } from '../../../navigation/use-navigate-with-data.ts';
+import { buildSheetQueries } from '../../../navigation/use-open-song.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { StackHeader } from '../../../ui/StackHeader.tsx';
-import { useNavigateWithData } from '../../account/use-navigate-with-data.ts';
-import { SetlistExportMenu } from '../../export/SetlistExportMenu.tsx';
-import { buildSessionHref } from '../../session/session-source.ts';
-import { KeyPickerSheet } from '../../sheet/KeyPickerSheet.tsx';
-import { buildSheetQueries } from '../../sheet/use-open-song.ts';
-import { listSongEntries, type SetlistDetail, type SetlistEntry } from '../setlist-entries.ts';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { SetlistLoader } from '../SetlistLoader.tsx';
-import { AddItemSheets, type AddStep } from './AddItemSheets.tsx';
-import { EntryList } from './EntryList.tsx';
-import { EntryMenu } from './EntryMenu.tsx';
+import { AddItemBottomSheets, type AddStep } from './AddItemBottomSheets.tsx';
+import { SetlistItemList } from './SetlistItemList.tsx';
+import { SetlistItemMenu } from './SetlistItemMenu.tsx';
 import { SetlistMenu } from './SetlistMenu.tsx';
-import { useEntryActions } from './use-entry-actions.ts';
+import { useItemActions } from './use-item-actions.ts';
 import { useScrollToEnd } from './use-scroll-to-end.ts';
 
 function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const translate = useTranslate();
   const navigateWithData = useNavigateWithData();
-  const { changeKey } = useEntryActions(setlist.id);
+  const { changeKey } = useItemActions(setlist.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isExportMenuOpen, setIsExportMenuOpen] = useState(false);
   const [addStep, setAddStep] = useState<AddStep>(null);
-  const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
-  const [keyEntryId, setKeyEntryId] = useState<string | null>(null);
-  const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistEntry>();
+  const [menuItemId, setMenuItemId] = useState<string | null>(null);
+  const [keyItemId, setKeyItemId] = useState<string | null>(null);
+  const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistItemDetail>();
   const openSongPicker = useCallback(() => setAddStep('songs'), []);
 
-  const songEntries = listSongEntries(setlist.entries);
-  const firstSongId = songEntries.find(({ song }) => song !== null)?.songId;
+  const songItems = listSongItems(setlist.items);
+  const firstSongId = songItems.find(({ song }) => song !== null)?.songId;
   const hasPlayableSong = firstSongId !== undefined;
-  const keyEntry = songEntries.find(({ id }) => id === keyEntryId);
+  const keyItem = songItems.find(({ id }) => id === keyItemId);
 
   function startSession(): void {
     const href = buildSessionHref({ kind: 'setlist', id: setlist.id });
@@ -87,12 +91,12 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         </View>
       }
     >
-      <EntryList
+      <SetlistItemList
         ref={listRef}
         setlist={setlist}
         onAddSongsPress={openSongPicker}
-        onEntryPress={setMenuEntryId}
-        onKeyPress={setKeyEntryId}
+        onItemPress={setMenuItemId}
+        onKeyPress={setKeyItemId}
         onContentSizeChange={handleContentSizeChange}
       />
       <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
@@ -101,20 +105,20 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         isOpen={isExportMenuOpen}
         onClose={() => setIsExportMenuOpen(false)}
       />
-      <AddItemSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={scrollToEnd} />
-      <EntryMenu
+      <AddItemBottomSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={scrollToEnd} />
+      <SetlistItemMenu
         setlist={setlist}
-        entry={setlist.entries.find(({ id }) => id === menuEntryId)}
-        onKeyPress={setKeyEntryId}
-        onClose={() => setMenuEntryId(null)}
+        item={setlist.items.find(({ id }) => id === menuItemId)}
+        onKeyPress={setKeyItemId}
+        onClose={() => setMenuItemId(null)}
       />
-      <KeyPickerSheet
-        isOpen={keyEntry !== undefined}
-        subtitle={translate('setlists.item.keySubtitle', { title: keyEntry?.song?.title ?? '' })}
-        originalKey={keyEntry?.song?.originalKey ?? null}
-        semitones={keyEntry?.keyOverride ?? 0}
-        onChange={(keyOverride) => keyEntry && changeKey(keyEntry, keyOverride)}
-        onClose={() => setKeyEntryId(null)}
+      <KeyPickerBottomSheet
+        isOpen={keyItem !== undefined}
+        subtitle={translate('setlists.item.keySubtitle', { title: keyItem?.song?.title ?? '' })}
+        originalKey={keyItem?.song?.originalKey ?? null}
+        semitones={keyItem?.keyOverride ?? 0}
+        onChange={(keyOverride) => keyItem && changeKey(keyItem, keyOverride)}
+        onClose={() => setKeyItemId(null)}
       />
     </Screen>
   );

@@ -4,14 +4,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { useAccount } from '../../../data/account/account-context.ts';
+import { canDeleteSetlist, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
+import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { ActionMenu, type MenuAction } from '../../../ui/ActionMenu.tsx';
-import { showToast } from '../../../ui/toast.ts';
-import { useConfirm } from '../../../ui/use-confirm.ts';
-import { useGoBack } from '../../../ui/use-go-back.ts';
-import { useAccount } from '../../account/account-context.ts';
-import { useCommitMutations } from '../../account/use-commit-mutations.ts';
-import { canDeleteSetlist, type SetlistDetail } from '../setlist-entries.ts';
+import { showToast } from '../../../ui/feedback/toast.ts';
+import { ActionMenu, type MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
+import { useConfirm } from '../../../ui/overlay/use-confirm.ts';
+import { useGoBack } from '../../../ui/screen/use-go-back.ts';
 
 interface SetlistMenuProps {
   setlist: SetlistDetail;

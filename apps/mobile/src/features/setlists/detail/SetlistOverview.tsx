@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveNow } from '../../../components/session/LiveNow.tsx';
+import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
+import { useToday } from '../../../components/setlists/use-today.ts';
+import { listSongItems, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
+import { needsYear } from '../../../data/setlists/setlist-schedule.ts';
+import { getTiming } from '../../../data/setlists/setlist-timing.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { AvatarStack } from '../../../ui/Avatar.tsx';
-import { Banner } from '../../../ui/Banner.tsx';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
-import { ScreenTitle } from '../../../ui/ScreenTitle.tsx';
+import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
-import { LiveNow } from '../../session/follow/LiveNow.tsx';
-import { listSongEntries, type SetlistDetail } from '../setlist-entries.ts';
-import { useTimingFormatters } from '../setlist-labels.ts';
-import { needsYear } from '../setlist-schedule.ts';
-import { getTiming } from '../setlist-timing.ts';
-import { useToday } from '../use-today.ts';
 import { SetlistNotes } from './SetlistNotes.tsx';
-import { useRemoveEntries } from './use-remove-entries.ts';
+import { useRemoveItems } from './use-remove-items.ts';
 
 /** The title, band, totals and notes above a setlist's rows. */
 export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactElement {
@@ -24,10 +24,10 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
   const today = useToday();
   const { formatDate } = useFormatters();
   const { formatSummary } = useTimingFormatters();
-  const { cleanUpRemovedSongs } = useRemoveEntries(setlist);
-  const { band, date, entries } = setlist;
+  const { cleanUpRemovedSongs } = useRemoveItems(setlist);
+  const { band, date, items } = setlist;
   const dateLabel = date && formatDate(date, needsYear(date, today) ? 'medium' : 'short');
-  const removedCount = listSongEntries(entries).filter(({ isRemoved }) => isRemoved).length;
+  const removedCount = listSongItems(items).filter(({ isRemoved }) => isRemoved).length;
 
   return (
     <View>
@@ -39,7 +39,7 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
         <View style={styles.summary}>
           {band && <AvatarStack names={band.members.map((member) => member.displayName)} />}
           <Text preset="secondary" color="textMuted" style={styles.summaryText}>
-            {joinLabels(band?.name ?? translate('setlists.personal'), formatSummary(getTiming(entries)))}
+            {joinLabels(band?.name ?? translate('setlists.personal'), formatSummary(getTiming(items)))}
           </Text>
         </View>
         {setlist.notes ? <SetlistNotes notes={setlist.notes} /> : null}

@@ -20,11 +20,11 @@ describe('getNextSetNumber', () => {
   const breakHeading = buildHeadingItem({ durationSeconds: 900 });
 
   test.each([
-    ['no entries', 1, []],
+    ['no items', 1, []],
     ['songs with no heading', 2, [song, song]],
     ['an empty set', 2, [setHeading]],
     ['a set and a break', 2, [setHeading, song, breakHeading]],
-  ])('after %s it is %i', (_name, expected, entries) => {
-    expect(getNextSetNumber(entries)).toBe(expected);
+  ])('after %s it is %i', (_name, expected, items) => {
+    expect(getNextSetNumber(items)).toBe(expected);
   });
 });

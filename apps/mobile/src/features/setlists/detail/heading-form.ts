@@ -1,8 +1,8 @@
 import { headingItemFieldsSchema, LIMITS } from '@setlist/protocol';
 import { z } from 'zod';
 
+import type { SetlistItemDetail } from '../../../data/setlists/setlist-items.ts';
 import { SECONDS_PER_MINUTE } from '../../../i18n/duration.ts';
-import type { SetlistEntry } from '../setlist-entries.ts';
 
 export type HeadingFields = z.infer<typeof headingItemFieldsSchema>;
 
@@ -28,13 +28,13 @@ export function buildHeadingFormValues({
   return { title, minutes: durationSeconds ? String(Math.ceil(durationSeconds / SECONDS_PER_MINUTE)) : '' };
 }
 
-/** Returns the number to suggest for a set that follows `precedingEntries`. */
-export function getNextSetNumber(precedingEntries: readonly SetlistEntry[]): number {
-  const headingCount = precedingEntries.filter(
-    (entry) => entry.kind === 'heading' && entry.durationSeconds === null,
+/** Returns the number to suggest for a set that follows `precedingItems`. */
+export function getNextSetNumber(precedingItems: readonly SetlistItemDetail[]): number {
+  const headingCount = precedingItems.filter(
+    (item) => item.kind === 'heading' && item.durationSeconds === null,
   ).length;
-  const songRunCount = precedingEntries.filter(
-    (entry, index) => entry.kind === 'song' && precedingEntries[index - 1]?.kind !== 'song',
+  const songRunCount = precedingItems.filter(
+    (item, index) => item.kind === 'song' && precedingItems[index - 1]?.kind !== 'song',
   ).length;
   return Math.max(headingCount, songRunCount) + 1;
 }

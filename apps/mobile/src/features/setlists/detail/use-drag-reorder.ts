@@ -7,28 +7,28 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
+import type { SetlistItemDetail } from '../../../data/setlists/setlist-items.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import type { SetlistEntry } from '../setlist-entries.ts';
-import type { EntryActions } from './use-entry-actions.ts';
+import type { ItemActions } from './use-item-actions.ts';
 
 const ANIMATION_DURATION_MS = 200;
 const DROP_TIMEOUT_MS = ANIMATION_DURATION_MS + 100;
 
 type DragProps = Pick<
-  ReorderableListProps<SetlistEntry>,
+  ReorderableListProps<SetlistItemDetail>,
   'data' | 'keyExtractor' | 'animationDuration' | 'onDragStart' | 'onDragEnd' | 'onReorder'
 >;
 
 /**
- * Returns the list props that reorder `entries` by dragging. From the start of a drag until its move is stored,
+ * Returns the list props that reorder `items` by dragging. From the start of a drag until its move is stored,
  * `data` is a snapshot, so that a bandmate's edit cannot shift the indexes and the old order never flashes back.
  */
-export function useDragReorder(entries: SetlistEntry[], moveEntry: EntryActions['moveEntry']): DragProps {
+export function useDragReorder(items: SetlistItemDetail[], moveItem: ItemActions['moveItem']): DragProps {
   const { haptics } = useServices();
-  const [snapshot, setSnapshot] = useState<SetlistEntry[] | null>(null);
+  const [snapshot, setSnapshot] = useState<SetlistItemDetail[] | null>(null);
   const [remountCount, setRemountCount] = useState(0);
   const currentDragRef = useRef({ isReordered: false });
-  const data = snapshot ?? entries;
+  const data = snapshot ?? items;
 
   const startDrag = useLatestCallback(() => {
     currentDragRef.current = { isReordered: false };
@@ -46,7 +46,7 @@ export function useDragReorder(entries: SetlistEntry[], moveEntry: EntryActions[
   async function finishDrag(fromIndex: number, toIndex: number): Promise<void> {
     const drag = currentDragRef.current;
     const dropAnimation = new Promise((resolve) => setTimeout(resolve, DROP_TIMEOUT_MS));
-    await Promise.all([moveEntry(data, fromIndex, toIndex), dropAnimation]);
+    await Promise.all([moveItem(data, fromIndex, toIndex), dropAnimation]);
     if (fromIndex !== toIndex && !drag.isReordered) setRemountCount((count) => count + 1);
     if (currentDragRef.current === drag) setSnapshot(null);
   }
@@ -54,7 +54,7 @@ export function useDragReorder(entries: SetlistEntry[], moveEntry: EntryActions[
   return {
     data,
     animationDuration: ANIMATION_DURATION_MS,
-    keyExtractor: useCallback((entry: SetlistEntry) => `${entry.id}:${remountCount}`, [remountCount]),
+    keyExtractor: useCallback((item: SetlistItemDetail) => `${item.id}:${remountCount}`, [remountCount]),
     onDragStart,
     onDragEnd: ({ from, to }: ReorderableListDragEndEvent) => {
       'worklet';

@@ -1,12 +1,12 @@
 import type { HeadingItem } from '@setlist/protocol';
 
+import { useAddItems } from '../../../components/setlists/use-add-items.ts';
+import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import type { SetlistDetail } from '../setlist-entries.ts';
-import { useAddItems } from '../use-add-items.ts';
 import { DEFAULT_BREAK_SECONDS, getNextSetNumber, type HeadingFields } from './heading-form.ts';
-import type { HeadingRequest } from './HeadingSheet.tsx';
-import { useEntryActions } from './use-entry-actions.ts';
+import type { HeadingRequest } from './HeadingBottomSheet.tsx';
+import { useItemActions } from './use-item-actions.ts';
 
 interface HeadingRequestBuilders {
   /** `index` is the position that the heading will have. */
@@ -15,15 +15,15 @@ interface HeadingRequestBuilders {
   buildEditRequest: (heading: HeadingItem) => HeadingRequest;
 }
 
-export function useHeadingRequests({ id: setlistId, entries }: SetlistDetail): HeadingRequestBuilders {
+export function useHeadingRequests({ id: setlistId, items }: SetlistDetail): HeadingRequestBuilders {
   const translate = useTranslate();
   const { ids } = useServices();
   const addItems = useAddItems();
-  const { updateHeading } = useEntryActions(setlistId);
+  const { updateHeading } = useItemActions(setlistId);
 
   function insertHeading(fields: HeadingFields, index: number): Promise<boolean> {
     const heading: HeadingItem = { ...fields, id: ids.createId(), kind: 'heading' };
-    return addItems(setlistId, [heading], entries[index - 1]?.id ?? null);
+    return addItems(setlistId, [heading], items[index - 1]?.id ?? null);
   }
 
   return {
@@ -31,7 +31,7 @@ export function useHeadingRequests({ id: setlistId, entries }: SetlistDetail): H
       sheetTitle: translate('setlists.add.heading'),
       initialFields: {
         title: translate('setlists.heading.defaultTitle', {
-          number: getNextSetNumber(entries.slice(0, index)),
+          number: getNextSetNumber(items.slice(0, index)),
         }),
         durationSeconds: null,
       },
@@ -43,7 +43,7 @@ export function useHeadingRequests({ id: setlistId, entries }: SetlistDetail): H
         title: translate('setlists.heading.defaultBreak'),
         durationSeconds: DEFAULT_BREAK_SECONDS,
       },
-      onSave: (fields) => insertHeading(fields, entries.length),
+      onSave: (fields) => insertHeading(fields, items.length),
     }),
     buildEditRequest: (heading) => ({
       sheetTitle: translate(heading.durationSeconds ? 'setlists.heading.editBreak' : 'setlists.heading.edit'),

@@ -4,8 +4,8 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 
 export interface RowCallbacks {
-  onPress: (entryId: string) => void;
-  onMove: (entryId: string, offset: 1 | -1) => void;
+  onPress: (itemId: string) => void;
+  onMove: (itemId: string, offset: 1 | -1) => void;
 }
 
 interface RowInteractions {
@@ -16,18 +16,18 @@ interface RowInteractions {
 }
 
 /** Returns the props that make a row draggable by a long press, and movable by a screen reader. */
-export function useRowInteractions(entryId: string, { onPress, onMove }: RowCallbacks): RowInteractions {
+export function useRowInteractions(itemId: string, { onPress, onMove }: RowCallbacks): RowInteractions {
   const translate = useTranslate();
   return {
-    onPress: () => onPress(entryId),
+    onPress: () => onPress(itemId),
     onLongPress: useReorderableDrag(),
     accessibilityActions: [
       { name: 'moveUp', label: translate('setlists.item.moveUp') },
       { name: 'moveDown', label: translate('setlists.item.moveDown') },
     ],
     onAccessibilityAction({ nativeEvent: { actionName } }) {
-      if (actionName === 'moveUp') onMove(entryId, -1);
-      if (actionName === 'moveDown') onMove(entryId, 1);
+      if (actionName === 'moveUp') onMove(itemId, -1);
+      if (actionName === 'moveDown') onMove(itemId, 1);
     },
   };
 }

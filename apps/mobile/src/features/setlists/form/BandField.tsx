@@ -2,11 +2,11 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
+import { useBands } from '../../../data/bands/use-bands.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';
 import { IconBadge } from '../../../ui/Badge.tsx';
-import { OptionSheet } from '../../../ui/OptionSheet.tsx';
-import { useBands } from '../../bands/use-bands.ts';
+import { OptionBottomSheet } from '../../../ui/overlay/OptionBottomSheet.tsx';
 import { PickerField } from './PickerField.tsx';
 
 interface BandFieldProps {
@@ -46,7 +46,7 @@ export function BandField({ value, isReadOnly, onChange }: BandFieldProps): Reac
         hint={translate(isReadOnly ? 'setlists.form.bandFixed' : 'setlists.form.bandHint')}
         onPress={isReadOnly ? undefined : () => setIsOpen(true)}
       />
-      <OptionSheet<string | null>
+      <OptionBottomSheet<string | null>
         isOpen={isOpen}
         title={label}
         options={[personalOption, ...bandOptions]}

@@ -1,10 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 
+import { useToday } from '../../../components/setlists/use-today.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { useToday } from '../use-today.ts';
 import { PickerField } from './PickerField.tsx';
 
 interface DateFieldProps {

@@ -2,34 +2,38 @@ import { buildChanges } from '@setlist/protocol';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useTranslate } from '../../../i18n/use-translate.ts';
-import { useServices } from '../../../services/services-context.tsx';
-import { LoadingState } from '../../../ui/LoadingState.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { StackHeader } from '../../../ui/StackHeader.tsx';
-import { showErrorToast } from '../../../ui/toast.ts';
-import { useGoBack } from '../../../ui/use-go-back.ts';
-import { useCommitMutations } from '../../account/use-commit-mutations.ts';
-import { useBands } from '../../bands/use-bands.ts';
 import {
-  convertEntryToItem,
-  listSongEntries,
+  EMPTY_SETLIST,
+  useCreateSetlist,
+  type NewSetlist,
+} from '../../../components/setlists/use-create-setlist.ts';
+import { useBands } from '../../../data/bands/use-bands.ts';
+import {
+  omitSongDetail,
+  listSongItems,
   type SetlistDetail,
-  type SetlistEntry,
-} from '../setlist-entries.ts';
-import { getSetlistHref } from '../setlist-routes.ts';
+  type SetlistItemDetail,
+} from '../../../data/setlists/setlist-items.ts';
+import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { getSetlistHref } from '../../../navigation/routes.ts';
+import { useServices } from '../../../services/services-context.tsx';
+import { LoadingState } from '../../../ui/feedback/LoadingState.tsx';
+import { showErrorToast } from '../../../ui/feedback/toast.ts';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
+import { useGoBack } from '../../../ui/screen/use-go-back.ts';
 import { SetlistLoader } from '../SetlistLoader.tsx';
-import { EMPTY_SETLIST, useCreateSetlist, type NewSetlist } from '../use-create-setlist.ts';
 import { SetlistForm } from './SetlistForm.tsx';
 
 interface CreationFormProps {
   title: string;
   initialSetlist: NewSetlist;
   /** Copied into the new setlist, except for removed songs. */
-  entries?: readonly SetlistEntry[];
+  items?: readonly SetlistItemDetail[];
 }
 
-function CreationForm({ entries = [], ...formProps }: CreationFormProps): ReactElement {
+function CreationForm({ items = [], ...formProps }: CreationFormProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
   const { ids } = useServices();
@@ -37,15 +41,15 @@ function CreationForm({ entries = [], ...formProps }: CreationFormProps): ReactE
 
   async function saveSetlist(setlist: NewSetlist, allowNavigation: () => void): Promise<void> {
     // A song that is not on this phone cannot be copied, and only the original band can read it.
-    const isIncomplete = listSongEntries(entries).some(({ song, isRemoved }) => !song && !isRemoved);
+    const isIncomplete = listSongItems(items).some(({ song, isRemoved }) => !song && !isRemoved);
     if (isIncomplete && setlist.bandId !== formProps.initialSetlist.bandId) {
       showErrorToast(translate('setlists.form.notDownloaded'));
       return;
     }
-    const items = entries
-      .filter((entry) => entry.kind === 'heading' || !entry.isRemoved)
-      .map((entry) => ({ ...convertEntryToItem(entry), id: ids.createId() }));
-    const setlistId = await createSetlist(setlist, items);
+    const copiedItems = items
+      .filter((item) => item.kind === 'heading' || !item.isRemoved)
+      .map((item) => ({ ...omitSongDetail(item), id: ids.createId() }));
+    const setlistId = await createSetlist(setlist, copiedItems);
     if (setlistId === null) return;
     allowNavigation();
     router.replace(getSetlistHref(setlistId));
@@ -107,7 +111,7 @@ export function DuplicateSetlistScreen(): ReactElement {
             name: translate('setlists.form.copyName', { name: source.name }),
             date: null,
           }}
-          entries={source.entries}
+          items={source.items}
         />
       )}
     </SetlistLoader>

@@ -1,7 +1,7 @@
 import { idSchema, setlistFieldsSchema } from '@setlist/protocol';
 import { z } from 'zod';
 
-import type { NewSetlist } from '../use-create-setlist.ts';
+import type { NewSetlist } from '../../../components/setlists/use-create-setlist.ts';
 
 export const setlistFormSchema = setlistFieldsSchema.extend({
   bandId: idSchema.nullable(),

@@ -1,1 +1,1 @@
-export { RepertoireScreen as default } from '../../../../features/repertoire/RepertoireScreen.tsx';
+export { RepertoireScreen as default } from '../../../../features/bands/repertoire/RepertoireScreen.tsx';

@@ -1,0 +1,135 @@
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View, useWindowDimensions, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useComposedEventHandler,
+  useSharedValue,
+  type AnimatedRef,
+  type ScrollHandlerProcessed,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { retainOffscreenRows } from './layout/retain-offscreen-rows.ts';
+import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from './layout/sheet-position.ts';
+import type { SheetLayout } from './layout/types.ts';
+import type { ChordPressHandler } from './row-options.ts';
+import { SheetRows } from './SheetRows.tsx';
+
+/** The render window moves, and React renders, once per this many points of scrolling. */
+const WINDOW_STEP = 320;
+/** Rendered above and below the viewport, in viewport heights, so that a scroll by one screen shows no blank. */
+const OVERSCAN_RATIO = 1;
+
+/** Step 0 is the very top, where a sheet usually is when it opens or is transposed. */
+function getStepIndex(scrollOffset: number): number {
+  'worklet';
+  return Math.max(0, Math.ceil(scrollOffset / WINDOW_STEP));
+}
+
+interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'> {
+  layout: SheetLayout;
+  /** The height of the scroll view, or more. Defaults to that of the window. */
+  viewportHeight?: number;
+  header?: ReactNode;
+  footer?: ReactNode;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
+  /** The result of `useAnimatedScrollHandler`. */
+  onScroll?: ScrollHandlerProcessed;
+  onChordPress?: ChordPressHandler;
+  highlightsFlags?: boolean;
+}
+
+/**
+ * A scrolling sheet that renders only the rows near the viewport. When `layout` changes, the line at the top stays
+ * there, so give each song its own `key`.
+ */
+export function ChordSheet({
+  layout,
+  viewportHeight: providedViewportHeight,
+  header,
+  footer,
+  scrollRef: providedScrollRef,
+  onScroll,
+  onChordPress,
+  highlightsFlags,
+  ...scrollViewProps
+}: ChordSheetProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const viewportHeight = providedViewportHeight ?? windowHeight;
+  const ownScrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = providedScrollRef ?? ownScrollRef;
+  const scrollOffset = useSharedValue(0);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [rowsOffset, setRowsOffset] = useState(0);
+  const previousLayoutRef = useRef(layout);
+  const deferredLayout = useDeferredValue<SheetLayout | null>(layout, null);
+
+  const windowScrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
+    const previousStepIndex = getStepIndex(scrollOffset.get());
+    const nextStepIndex = getStepIndex(contentOffset.y);
+    scrollOffset.set(contentOffset.y);
+    if (nextStepIndex !== previousStepIndex) scheduleOnRN(setStepIndex, nextStepIndex);
+  });
+  const scrollHandler = useComposedEventHandler([windowScrollHandler, onScroll ?? null]);
+
+  useLayoutEffect(() => {
+    const previousLayout = previousLayoutRef.current;
+    previousLayoutRef.current = layout;
+    if (previousLayout === layout) return;
+    const previousOffset = scrollOffset.get() - rowsOffset;
+    if (previousOffset <= 0) return;
+    const nextOffset = getOffsetOfLinePosition(
+      layout,
+      getLinePositionAtOffset(previousLayout, previousOffset),
+    );
+    if (Math.abs(nextOffset - previousOffset) < 1) return;
+    scrollRef.current?.scrollTo({ y: rowsOffset + nextOffset, animated: false });
+    // A pinch can change `layout` again before the scroll event arrives.
+    scrollOffset.set(rowsOffset + nextOffset);
+    setStepIndex(getStepIndex(rowsOffset + nextOffset));
+  }, [layout, rowsOffset, scrollOffset, scrollRef]);
+
+  function handleRowsLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setRowsOffset(nativeEvent.layout.y);
+  }
+
+  // The viewport is anywhere within the step.
+  const startOffset = Math.max(0, stepIndex - 1) * WINDOW_STEP - rowsOffset;
+  const endOffset = stepIndex * WINDOW_STEP + viewportHeight - rowsOffset;
+  // A new `layout` renders its visible rows first, and the overscan in a deferred render.
+  const overscan = deferredLayout ? viewportHeight * OVERSCAN_RATIO : 0;
+  const range = findRowRange(layout, startOffset - overscan, endOffset + overscan);
+  const visibleRange = findRowRange(layout, startOffset, endOffset);
+  const renderedLayout = retainOffscreenRows(layout, deferredLayout ?? layout, visibleRange);
+  return (
+    <Animated.ScrollView
+      testID="chord-sheet"
+      tabIndex={0}
+      {...scrollViewProps}
+      ref={scrollRef}
+      onScroll={scrollHandler}
+    >
+      {header}
+      <View
+        onLayout={handleRowsLayout}
+        style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
+      >
+        <SheetRows
+          layout={renderedLayout}
+          {...range}
+          highlightsFlags={highlightsFlags}
+          onChordPress={onChordPress}
+        />
+      </View>
+      {footer}
+    </Animated.ScrollView>
+  );
+}

@@ -1,0 +1,85 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import isDeepEqual from 'react-fast-compare';
+import { Text, View } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useTheme } from '../../ui/theme.ts';
+import type { RowContent, RowRange, SheetLayout, SheetRow } from './layout/types.ts';
+import type { ChordPressHandler, RowOptions } from './row-options.ts';
+import { SegmentsRow } from './SegmentsRow.tsx';
+import { buildSheetStyles } from './sheet-styles.ts';
+import { TablatureBlock } from './TablatureBlock.tsx';
+
+interface SheetRowsProps extends RowRange {
+  layout: SheetLayout;
+  highlightsFlags?: boolean;
+  /** Every row renders again when its identity changes. */
+  onChordPress?: ChordPressHandler;
+}
+
+function renderContent(content: RowContent, options: RowOptions): ReactElement | null {
+  switch (content.kind) {
+    case 'segments':
+      return <SegmentsRow content={content} options={options} />;
+    case 'tablature':
+      return <TablatureBlock content={content} options={options} />;
+    case 'section':
+      return (
+        <Text role="heading" allowFontScaling={false} style={options.styles.section}>
+          {content.text}
+        </Text>
+      );
+    case 'comment':
+      return (
+        <Text allowFontScaling={false} style={options.styles.comment}>
+          {content.text}
+        </Text>
+      );
+    case 'gap':
+      return null;
+  }
+}
+
+interface RowProps extends Pick<SheetRow, 'content' | 'height' | 'isChorus'> {
+  options: RowOptions;
+}
+
+/** Compared deeply: each layout has new row objects, although an edit changes few rows. */
+const Row = memo(function Row({ content, height, isChorus, options }: RowProps): ReactElement {
+  const { styles } = options;
+  return (
+    <View testID="sheet-row" style={[styles.row, isChorus && styles.chorusRow, { height }]}>
+      {renderContent(content, options)}
+    </View>
+  );
+}, isDeepEqual);
+
+/** Draws the rows from `startIndex` to `endIndex`. No text scales by itself: `layout` includes the system scale. */
+export function SheetRows({
+  layout,
+  startIndex,
+  endIndex,
+  highlightsFlags = false,
+  onChordPress,
+}: SheetRowsProps): ReactElement {
+  const { metrics } = layout;
+  const { colors } = useTheme();
+  const translate = useTranslate();
+  const options = useMemo(
+    () => ({ metrics, styles: buildSheetStyles(metrics, colors), translate, highlightsFlags, onChordPress }),
+    [metrics, colors, translate, highlightsFlags, onChordPress],
+  );
+  return (
+    <View style={{ width: layout.width }}>
+      {layout.rows.slice(startIndex, endIndex).map(({ content, height, isChorus }, index) => (
+        <Row
+          key={startIndex + index}
+          content={content}
+          height={height}
+          isChorus={isChorus}
+          options={options}
+        />
+      ))}
+    </View>
+  );
+}

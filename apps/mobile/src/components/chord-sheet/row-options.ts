@@ -1,0 +1,16 @@
+import type { Chord } from '@setlist/chords';
+
+import type { Translate } from '../../i18n/use-translate.ts';
+import type { SheetMetrics } from './layout/sheet-metrics.ts';
+import type { SheetStyles } from './sheet-styles.ts';
+
+export type ChordPressHandler = (chord: Chord) => void;
+
+/** What all the rows of one sheet share. */
+export interface RowOptions {
+  metrics: SheetMetrics;
+  styles: SheetStyles;
+  translate: Translate;
+  highlightsFlags: boolean;
+  onChordPress: ChordPressHandler | undefined;
+}

@@ -1,0 +1,88 @@
+import {
+  buildExportFileName,
+  formatSetlistAsFloorHtml,
+  formatSetlistAsSheetsHtml,
+  formatSetlistAsText,
+  type ExportLabels,
+  type ExportSetlist,
+} from '@setlist/song-formats/writers';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+
+import { useAccount } from '../../data/account/account-context.ts';
+import { useProfile } from '../../data/account/use-profile.ts';
+import { readSetlistItems } from '../../data/export/read-setlist-items.ts';
+import { useSetlist } from '../../data/setlists/use-setlist.ts';
+import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
+import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { useRunExport } from './use-run-export.ts';
+
+interface SetlistExportMenuProps {
+  isOpen: boolean;
+  onClose: () => void;
+  setlistId: string;
+}
+
+type SetlistFormatter = (setlist: ExportSetlist, labels: ExportLabels) => string;
+
+export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenuProps): ReactElement | null {
+  const translate = useTranslate();
+  const { formatDate } = useFormatters();
+  const { shareSheet } = useServices();
+  const { database } = useAccount();
+  const { preferFlats } = useProfile();
+  const { prefersNoCapo } = useReadingSettings();
+  const runExport = useRunExport();
+  const { data: setlist } = useSetlist(setlistId);
+  if (!setlist) return null;
+  const { name, notes, date, band } = setlist;
+
+  async function readExportSetlist(): Promise<ExportSetlist> {
+    const items = await database.read((executor) =>
+      readSetlistItems(executor, setlistId, { preferFlats, prefersNoCapo }),
+    );
+    return { name, notes, items, subtitle: joinLabels(band?.name, date && formatDate(date, 'long')) };
+  }
+
+  function sharePdf(title: string, formatHtml: SetlistFormatter): Promise<void> {
+    showToast(translate('export.preparingPdf'));
+    return runExport(async (labels) =>
+      shareSheet.sharePdf(`${buildExportFileName(title)}.pdf`, formatHtml(await readExportSetlist(), labels)),
+    );
+  }
+
+  const actions: MenuAction[] = [
+    {
+      icon: MessageCircle,
+      label: translate('export.text'),
+      description: translate('export.setlist.textHint'),
+      onPress: () =>
+        runExport(async (labels) =>
+          shareSheet.shareText(formatSetlistAsText(await readExportSetlist(), labels)),
+        ),
+    },
+    {
+      icon: ListOrdered,
+      label: translate('export.setlist.floor'),
+      description: translate('export.setlist.floorHint'),
+      onPress: () => sharePdf(name, formatSetlistAsFloorHtml),
+    },
+    {
+      icon: BookOpen,
+      label: translate('export.setlist.sheets'),
+      description: translate('export.setlist.sheetsHint'),
+      onPress: () =>
+        sharePdf(translate('export.setlist.sheetsFileName', { name }), formatSetlistAsSheetsHtml),
+    },
+  ];
+  return (
+    <ActionMenu {...menuProps} title={translate('export.setlist.title')} subtitle={name} actions={actions} />
+  );
+}

@@ -1,0 +1,74 @@
+import type { ArrangeOptions } from '@setlist/chords';
+import {
+  buildExportFileName,
+  formatSongAsChordPro,
+  formatSongAsHtml,
+  formatSongAsText,
+  type ExportSong,
+} from '@setlist/song-formats/writers';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useServices } from '../../services/services-context.tsx';
+import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { useRunExport } from './use-run-export.ts';
+
+/** With `text/plain`, iOS would append `.txt` to the file name. */
+const CHORDPRO_MIME_TYPE = 'application/octet-stream';
+
+interface SongExportMenuProps {
+  isOpen: boolean;
+  onClose: () => void;
+  song: ExportSong;
+  /** The key, capo and notation on screen. */
+  view: ArrangeOptions;
+}
+
+export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExportMenuProps): ReactElement {
+  const translate = useTranslate();
+  const { shareSheet } = useServices();
+  const runExport = useRunExport();
+  // `view` has the key that the player assumed for a bandmate's song that has none.
+  const song = { ...savedSong, originalKey: view.originalKey ?? null };
+  const baseName = buildExportFileName(song.title);
+
+  const actions: MenuAction[] = [
+    {
+      icon: MessageCircle,
+      label: translate('export.text'),
+      description: translate('export.song.textHint'),
+      onPress: () => runExport((labels) => shareSheet.shareText(formatSongAsText(song, view, labels))),
+    },
+    {
+      icon: FileText,
+      label: translate('export.song.pdf'),
+      description: translate('export.song.pdfHint'),
+      onPress: () =>
+        runExport((labels) => shareSheet.sharePdf(`${baseName}.pdf`, formatSongAsHtml(song, view, labels))),
+    },
+    {
+      icon: FileMusic,
+      label: translate('export.song.chordPro'),
+      description: translate('export.song.chordProHint'),
+      onPress: () =>
+        runExport(() =>
+          shareSheet.shareFile({
+            fileName: `${baseName}.cho`,
+            mimeType: CHORDPRO_MIME_TYPE,
+            content: formatSongAsChordPro(song, view),
+          }),
+        ),
+    },
+  ];
+  return (
+    <ActionMenu
+      {...menuProps}
+      title={translate('export.song.title')}
+      subtitle={translate('export.song.subtitle')}
+      actions={actions}
+    />
+  );
+}

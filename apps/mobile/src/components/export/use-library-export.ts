@@ -1,0 +1,53 @@
+import { exportLibraryInSteps, type Progress } from '@setlist/song-formats';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useAccount } from '../../data/account/account-context.ts';
+import { readLibrary } from '../../data/export/read-library.ts';
+import { runSteps } from '../../data/run-steps.ts';
+import { getCalendarDate } from '../../i18n/calendar-date.ts';
+import { useServices } from '../../services/services-context.tsx';
+
+const INITIAL_PROGRESS: Progress = { completedCount: 0, totalCount: 1 };
+
+interface LibraryExport {
+  /** Undefined while no export runs. */
+  progress: Progress | undefined;
+  hasFailed: boolean;
+  startExport: () => void;
+  cancelExport: () => void;
+}
+
+/** Builds the backup ZIP without blocking the screen, opens the share sheet, then calls `onShared`. */
+export function useLibraryExport(onShared: () => void): LibraryExport {
+  const account = useAccount();
+  const { shareSheet } = useServices();
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+
+  async function shareBackup({ signal }: AbortController): Promise<void> {
+    setProgress(INITIAL_PROGRESS);
+    const steps = exportLibraryInSteps(await readLibrary(account));
+    await shareSheet.shareFile({
+      fileName: `chord-sheet-setlist-${getCalendarDate(new Date())}.zip`,
+      mimeType: 'application/zip',
+      content: await runSteps(steps, { signal, onProgress: setProgress }),
+    });
+  }
+
+  const {
+    mutate,
+    reset,
+    variables: controller,
+    isPending,
+    isError,
+  } = useMutation({ mutationFn: shareBackup });
+  return {
+    progress: isPending ? progress : undefined,
+    hasFailed: isError,
+    startExport: () => mutate(new AbortController(), { onSuccess: onShared }),
+    cancelExport() {
+      controller?.abort();
+      reset();
+    },
+  };
+}

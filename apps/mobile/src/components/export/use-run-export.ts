@@ -1,0 +1,22 @@
+import type { ExportLabels } from '@setlist/song-formats';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { showErrorToast } from '../../ui/feedback/toast.ts';
+import { getSectionNames } from '../chord-sheet/use-sheet-layout.ts';
+
+/** Returns a function that calls `shareExport` with labels in the user's language, and reports its failure. */
+export function useRunExport(): (shareExport: (labels: ExportLabels) => Promise<void>) => Promise<void> {
+  const translate = useTranslate();
+  return async (shareExport) => {
+    try {
+      await shareExport({
+        key: translate('export.label.key'),
+        capo: translate('export.label.capo'),
+        shapes: translate('export.label.shapes'),
+        sectionNames: getSectionNames(translate),
+      });
+    } catch {
+      showErrorToast(translate('export.failed'));
+    }
+  };
+}

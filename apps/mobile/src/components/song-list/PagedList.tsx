@@ -1,0 +1,70 @@
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+
+import type { PagedRows } from '../../data/use-paged-query.ts';
+import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { List } from '../../ui/lists/List.tsx';
+
+export interface PagedListHandle {
+  scrollToTop: () => void;
+}
+
+interface PagedListProps<Row> {
+  ref?: Ref<PagedListHandle>;
+  pagedRows: PagedRows<Row>;
+  renderItem: ListRenderItem<Row>;
+  /** Scrolls with the rows. */
+  HeaderComponent?: ComponentType;
+  emptyState: ReactElement;
+  /** Space after the last row, for a control that floats over the list. */
+  bottomPadding?: number;
+}
+
+function getRowId(row: { id: string }): string {
+  return row.id;
+}
+
+/** Shows the result of `usePagedQuery` in each of its states, and returns to the top for a new query. */
+export function PagedList<Row extends { id: string }>({
+  ref,
+  pagedRows,
+  renderItem,
+  HeaderComponent,
+  emptyState,
+  bottomPadding = 0,
+}: PagedListProps<Row>): ReactElement {
+  const { keyHash, rows, isError, loadMore, retry } = pagedRows;
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const footer = useMemo(() => <View style={{ height: bottomPadding }} />, [bottomPadding]);
+
+  useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: true }) }));
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [keyHash]);
+
+  if (isError) return <ErrorState onRetry={retry} />;
+  if (!rows) return <LoadingState />;
+  if (rows.length === 0) return emptyState;
+  return (
+    <List
+      ref={listRef}
+      data={rows}
+      keyExtractor={getRowId}
+      renderItem={renderItem}
+      ListHeaderComponent={HeaderComponent}
+      ListFooterComponent={footer}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+    />
+  );
+}

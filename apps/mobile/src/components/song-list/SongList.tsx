@@ -1,0 +1,86 @@
+import { useScrollToTop } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
+
+import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
+import type { PagedRows } from '../../data/use-paged-query.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useEditSong } from '../../navigation/use-edit-song.ts';
+import { useOpenSong } from '../../navigation/use-open-song.ts';
+import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { PagedList, type PagedListHandle } from './PagedList.tsx';
+import { SongActionBottomSheets } from './SongActionBottomSheets.tsx';
+import { SongListRow } from './SongListRow.tsx';
+import type { SelectMode } from './use-select-mode.ts';
+import { SONG_ACTIONS, useSongActions } from './use-song-actions.ts';
+
+interface SongListProps {
+  songList: PagedRows<SongSummary>;
+  HeaderComponent?: ComponentType;
+  emptyState: ReactElement;
+  hidesArtist?: boolean;
+  selectMode?: SelectMode;
+}
+
+/** A list of the user's own songs, each with its menu. */
+export function SongList({ songList, hidesArtist, selectMode, ...listProps }: SongListProps): ReactElement {
+  const translate = useTranslate();
+  const openSong = useOpenSong();
+  const editSong = useEditSong();
+  const songActions = useSongActions();
+  const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
+  const listRef = useRef<PagedListHandle>(null);
+  useScrollToTop(listRef);
+
+  const renderSong = useCallback(
+    ({ item: song }: { item: SongSummary }): ReactElement => {
+      const rowProps = selectMode?.isActive
+        ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
+        : { onPress: openSong, onMenuPress: setMenuSong };
+      return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
+    },
+    [hidesArtist, openSong, selectMode],
+  );
+
+  function listMenuActions(songId: string): MenuAction[] {
+    const editAction = {
+      label: translate('common.edit'),
+      icon: Pencil,
+      onPress: () => editSong(songId),
+    };
+    const selectAction = selectMode && {
+      label: translate('library.select'),
+      icon: CircleCheck,
+      onPress: () => selectMode.startSelecting([songId]),
+    };
+    const sharedActions = SONG_ACTIONS.map(({ name, icon, labelKey }) => ({
+      label: translate(labelKey),
+      icon,
+      isDestructive: name === 'delete',
+      onPress: () => songActions.startAction(name, [songId]),
+    }));
+    return [editAction, selectAction, ...sharedActions].filter((action) => action !== undefined);
+  }
+
+  return (
+    <>
+      <PagedList
+        {...listProps}
+        ref={listRef}
+        bottomPadding={selectMode?.isActive ? SPACING.lg : 0}
+        pagedRows={songList}
+        renderItem={renderSong}
+      />
+      <ActionMenu
+        isOpen={menuSong !== null}
+        title={menuSong?.title ?? ''}
+        subtitle={menuSong?.artistName ?? undefined}
+        actions={menuSong ? listMenuActions(menuSong.id) : []}
+        onClose={() => setMenuSong(null)}
+      />
+      <SongActionBottomSheets {...songActions.sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+
+import type { TextSpan } from '../../data/song-list/matching-line.ts';
+import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
+import { KeyBadge } from '../../ui/Badge.tsx';
+import { CheckboxMark } from '../../ui/forms/CheckboxMark.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+
+function MatchingLine({ spans }: { spans: readonly TextSpan[] }): ReactElement {
+  return (
+    <Text preset="secondary" numberOfLines={2}>
+      {spans.map(({ text, isMatch }, index) =>
+        isMatch ? (
+          <Text key={index} preset="secondaryStrong" color="accent">
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+interface SongListRowProps {
+  song: SongSummary;
+  /** When defined, the row is a checkbox. */
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  hidesArtist?: boolean;
+  /** A short status at the end of the row. */
+  status?: string;
+  onPress: (song: SongSummary) => void;
+  /** Called by the menu button and by a long press. */
+  onMenuPress?: (song: SongSummary) => void;
+}
+
+export const SongListRow = memo(function SongListRow({
+  song,
+  isChecked,
+  isDisabled,
+  hidesArtist = false,
+  status,
+  onPress,
+  onMenuPress,
+}: SongListRowProps): ReactElement {
+  const isCheckbox = isChecked !== undefined;
+  const openMenu = onMenuPress && (() => onMenuPress(song));
+  return (
+    <ListRow
+      title={song.title}
+      subtitle={hidesArtist ? undefined : song.artistName}
+      detail={song.matchingLine && <MatchingLine spans={song.matchingLine} />}
+      leading={<KeyBadge keyName={song.originalKey} />}
+      value={status}
+      accessory={isCheckbox && <CheckboxMark isChecked={isChecked} />}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      isChecked={isChecked}
+      isDisabled={isDisabled}
+      onPress={() => onPress(song)}
+      onLongPress={openMenu}
+      onMenuPress={openMenu}
+    />
+  );
+});

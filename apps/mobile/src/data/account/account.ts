@@ -1,0 +1,47 @@
+import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
+import type { QueryClient } from '@tanstack/react-query';
+import { openDatabase, type Database } from '../../database/database.ts';
+import { loadLocalValueStore, type LocalValueStore } from '../../database/local-value-store.ts';
+import type { Services } from '../../services/services.ts';
+import { commitMutations } from '../../sync/commit-mutations.ts';
+import { storeQueryResult } from '../../sync/pull-documents.ts';
+import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
+import { createQueryClient } from '../query-client.ts';
+
+/** Everything that belongs to the signed-in user. Nothing in it is shared with the phone's next user. */
+export interface Account extends Credential {
+  /** Differs each time that an account is opened. */
+  instanceId: string;
+  database: Database;
+  localValues: LocalValueStore;
+  queryClient: QueryClient;
+  sync: SyncClient;
+}
+
+/** Opens the user's database, stores `signInData` in it and starts syncing. It needs no network. */
+export async function openAccount(
+  services: Services,
+  credential: Credential,
+  signInData?: { profile: SyncDocument; mutations: MutationInput[] },
+): Promise<Account> {
+  const { backend, hashing, ids, sqlite } = services;
+  const database = await openDatabase(sqlite, credential.userId);
+  const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
+  try {
+    if (signInData) {
+      await storeQueryResult(context, { documents: [signInData.profile], missingIds: [] });
+      await commitMutations(context, signInData.mutations);
+    }
+    return {
+      ...credential,
+      instanceId: ids.createId(),
+      database,
+      localValues: await loadLocalValueStore(database),
+      queryClient: createQueryClient(database),
+      sync: startSyncClient(context, services),
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,110 @@
+import type { RepertoireEntry } from '@setlist/protocol';
+import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Executor } from '../../database/database.ts';
+import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
+import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
+import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
+
+export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
+
+export interface EntrySummary extends EntryVotes {
+  id: string;
+  bandId: string;
+  songId: string;
+  addedBy: string | null;
+  isSongRemoved: boolean;
+  title: string;
+  artistName: string | null;
+  originalKey: string | null;
+}
+
+export interface RepertoireCounts {
+  songCount: number;
+  unvotedCount: number;
+}
+
+const SONG_JOIN = eq(songs.id, repertoireEntries.songId);
+const PLAYABLE_SONG_JOIN = and(SONG_JOIN, isNull(songs.deletedAt));
+const VOTES_JOIN = eq(repertoireVotes.entryId, repertoireEntries.id);
+const VOTE_COLUMNS = { score: repertoireVotes.score, ownVote: repertoireVotes.ownVote };
+
+/** Omits an entry whose song has not been downloaded yet. A deleted song has a tombstone. */
+export async function listEntries(
+  executor: Executor,
+  bandId: string,
+  sort: RepertoireSort,
+): Promise<EntrySummary[]> {
+  return executor
+    .select({
+      id: repertoireEntries.id,
+      bandId: repertoireEntries.bandId,
+      songId: repertoireEntries.songId,
+      addedBy: repertoireEntries.addedBy,
+      isSongRemoved: isNotNull(songs.deletedAt).mapWith(Boolean),
+      title: songs.title,
+      artistName: songs.artistName,
+      originalKey: songs.originalKey,
+      ...VOTE_COLUMNS,
+    })
+    .from(repertoireEntries)
+    .innerJoin(repertoireVotes, VOTES_JOIN)
+    .innerJoin(songs, SONG_JOIN)
+    .where(eq(repertoireEntries.bandId, bandId))
+    .orderBy(...getRepertoireOrder(sort));
+}
+
+/** Prepared, because each vote runs it for every row on screen. */
+const selectVotes = prepareSelect((executor) =>
+  executor.select(VOTE_COLUMNS).from(repertoireVotes).where(isInList(repertoireVotes.entryId)),
+);
+
+/** Returns null when the entry no longer exists. */
+export async function readEntryVotes(executor: Executor, entryId: string): Promise<EntryVotes | null> {
+  const [votes] = await selectVotes(executor, [entryId]);
+  return votes ?? null;
+}
+
+/** Deleted songs are not counted. */
+export async function countEntries(executor: Executor, bandId: string): Promise<RepertoireCounts> {
+  const counts = await executor
+    .select({
+      songCount: count(),
+      unvotedCount: sql<number>`count(*) filter (where ${repertoireVotes.ownVote} = 0)`,
+    })
+    .from(repertoireEntries)
+    .innerJoin(repertoireVotes, VOTES_JOIN)
+    .innerJoin(songs, PLAYABLE_SONG_JOIN)
+    .where(eq(repertoireEntries.bandId, bandId))
+    .get();
+  return counts ?? { songCount: 0, unvotedCount: 0 };
+}
+
+async function listSongIds(
+  executor: Executor,
+  bandId: string,
+  condition: SQL | undefined,
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ id: songs.id })
+    .from(repertoireEntries)
+    .innerJoin(songs, PLAYABLE_SONG_JOIN)
+    .where(and(eq(repertoireEntries.bandId, bandId), condition));
+  return new Set(rows.map((row) => row.id));
+}
+
+/**
+ * Returns the band's songs whose title or artist matches `searchText`, or null when it has no words. The list
+ * keeps its order instead of ranking them, so lyrics are searched only when no title or artist matches.
+ */
+export async function findSongIds(
+  executor: Executor,
+  bandId: string,
+  searchText: string,
+): Promise<Set<string> | null> {
+  const queries = buildMatchQueries(searchText);
+  if (!queries) return null;
+  const nameMatchIds = await listSongIds(executor, bandId, matchesNames(queries.prefixes));
+  return nameMatchIds.size > 0 ? nameMatchIds : listSongIds(executor, bandId, matchesSearchText(searchText));
+}

@@ -1,0 +1,16 @@
+import { foldText, type Band } from '@setlist/protocol';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { bands } from '../../database/view-tables.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
+
+/** Returns the user's bands, by name. */
+export function useBands(): UseQueryResult<Band[]> {
+  return useDatabaseQuery({
+    key: ['bands'],
+    tables: [bands],
+    read: async (executor) => {
+      const rows = await executor.select().from(bands);
+      return rows.sort((first, second) => foldText(first.name).localeCompare(foldText(second.name)));
+    },
+  });
+}

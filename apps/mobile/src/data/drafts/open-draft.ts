@@ -1,0 +1,50 @@
+import type { Executor } from '../../database/database.ts';
+import { songDrafts } from '../../database/local-tables.ts';
+import { songs } from '../../database/view-tables.ts';
+import { readSong } from '../songs/song-queries.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
+import { listDrafts, readDraft } from './draft-queries.ts';
+import { buildExistingSongDraft, buildNewSongDraft, type EditorDraft } from './editor-draft.ts';
+
+/** The parameters of the editor's routes. With neither, the editor is for a new song. */
+export type EditorParams = { songId?: string; draftId?: string };
+
+export interface OpenedDraft {
+  draft: EditorDraft;
+  /** A `created` draft is not stored yet. A `restored` one is stored, but the route did not ask for it. */
+  origin: 'created' | 'requested' | 'restored';
+}
+
+async function openExistingSong(
+  executor: Executor,
+  userId: string,
+  songId: string,
+): Promise<OpenedDraft | null> {
+  const [draft, song] = await Promise.all([readDraft(executor, songId), readSong(executor, songId)]);
+  if (draft) return { draft, origin: 'restored' };
+  const isEditable = song?.ownerId === userId && song.deletedAt === null;
+  return isEditable ? { draft: buildExistingSongDraft(song), origin: 'created' } : null;
+}
+
+/** Read before the editor opens. No component observes it, so a commit to its tables removes it from the cache. */
+export function buildSongDraftQuery(songId: string): DatabaseQuery<OpenedDraft | null> {
+  return {
+    key: ['songDraft', songId],
+    tables: [songs, songDrafts],
+    read: (executor, userId) => openExistingSong(executor, userId, songId),
+  };
+}
+
+/** Returns what the editor opens with, or null if the user cannot edit `params.songId`. */
+export async function openDraft(
+  executor: Executor,
+  userId: string,
+  params: EditorParams,
+  newSongId: string,
+): Promise<OpenedDraft | null> {
+  if (params.songId) return openExistingSong(executor, userId, params.songId);
+  const draftId = params.draftId ?? (await listDrafts(executor)).find(({ isNewSong }) => isNewSong)?.songId;
+  const draft = draftId ? await readDraft(executor, draftId) : null;
+  if (!draft) return { draft: buildNewSongDraft(newSongId), origin: 'created' };
+  return { draft, origin: params.draftId ? 'requested' : 'restored' };
+}

@@ -1,0 +1,22 @@
+import { isNotNull, or } from 'drizzle-orm';
+
+import { songViews } from '../../database/local-tables.ts';
+import type { SongView } from '../song-views/use-song-view.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
+
+/** The fields of a song view that change the name of the song's key. */
+type KeyChoices = Pick<SongView, 'accidentals' | 'assumedKey'>;
+
+/** The player's choices by song id. A song with neither choice has no entry. */
+export const KEY_CHOICES_QUERY: DatabaseQuery<Record<string, KeyChoices>> = {
+  key: ['keyChoices'],
+  tables: [songViews],
+  async read(executor) {
+    const { songId, accidentals, assumedKey } = songViews;
+    const rows = await executor
+      .select({ songId, accidentals, assumedKey })
+      .from(songViews)
+      .where(or(isNotNull(accidentals), isNotNull(assumedKey)));
+    return Object.fromEntries(rows.map((row) => [row.songId, row]));
+  },
+};

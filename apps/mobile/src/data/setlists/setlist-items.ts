@@ -1,0 +1,58 @@
+import type { Band, HeadingItem, SetlistItem, SongItem } from '@setlist/protocol';
+
+import type { SetlistRow, SongRow } from '../../database/view-tables.ts';
+
+type SetlistSong = Pick<
+  SongRow,
+  'id' | 'ownerId' | 'title' | 'artistName' | 'originalKey' | 'bpm' | 'durationSeconds'
+>;
+
+export interface SongItemDetail extends SongItem {
+  /** Null when the song is removed or has not been downloaded. */
+  song: SetlistSong | null;
+  isRemoved: boolean;
+}
+
+/** A setlist item, joined with its song. */
+export type SetlistItemDetail = SongItemDetail | HeadingItem;
+
+export interface SetlistDetail extends SetlistRow {
+  band: Band | null;
+  items: SetlistItemDetail[];
+}
+
+export function createSongItem(id: string, songId: string): SongItem {
+  return { id, kind: 'song', songId, keyOverride: 0, note: null };
+}
+
+export function omitSongDetail(detail: SetlistItemDetail): SetlistItem {
+  if (detail.kind === 'heading') return detail;
+  const { song, isRemoved, ...item } = detail;
+  return item;
+}
+
+export function listSongItems(items: readonly SetlistItemDetail[]): SongItemDetail[] {
+  return items.filter((item) => item.kind === 'song');
+}
+
+export function listSongIds(items: readonly SetlistItem[]): string[] {
+  return items.flatMap((item) => (item.kind === 'song' ? [item.songId] : []));
+}
+
+/** Returns the id of the item before `itemId`, or null for the first item. */
+export function findPreviousItemId(items: readonly SetlistItem[], itemId: string): string | null {
+  return items[items.findIndex(({ id }) => id === itemId) - 1]?.id ?? null;
+}
+
+/** Returns the `afterItemId` that moves `itemId` to `targetIndex`. */
+export function findAfterItemId(
+  items: readonly SetlistItem[],
+  itemId: string,
+  targetIndex: number,
+): string | null {
+  return items.filter(({ id }) => id !== itemId)[targetIndex - 1]?.id ?? null;
+}
+
+export function canDeleteSetlist(setlist: SetlistDetail, userId: string): boolean {
+  return setlist.ownerId === userId || setlist.band?.ownerId === userId;
+}

@@ -1,0 +1,75 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { Executor } from '../../database/database.ts';
+import { songViews } from '../../database/local-tables.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
+import { useReportWriteFailure } from '../use-report-write-failure.ts';
+
+export type SongView = Omit<typeof songViews.$inferSelect, 'songId'>;
+
+export const FONT_SIZE_RANGE = { min: 12, max: 40, step: 2 };
+
+export const DEFAULT_SONG_VIEW: SongView = {
+  transpose: 0,
+  notation: 'chords',
+  accidentals: null,
+  playerCapoFret: null,
+  assumedKey: null,
+  fontSize: 18,
+  sessionFontSize: null,
+  scrollSpeed: 4,
+};
+
+async function readSongView(executor: Executor, songId: string): Promise<SongView> {
+  const { songId: songIdColumn, ...columns } = getTableColumns(songViews);
+  return (
+    (await executor.select(columns).from(songViews).where(eq(songIdColumn, songId)).get()) ??
+    DEFAULT_SONG_VIEW
+  );
+}
+
+async function writeSongView(executor: Executor, songId: string, view: SongView): Promise<void> {
+  await executor
+    .insert(songViews)
+    .values({ songId, ...view })
+    .onConflictDoUpdate({ target: songViews.songId, set: view });
+}
+
+export function buildSongViewQuery(songId: string): DatabaseQuery<SongView> {
+  return {
+    key: ['songView', songId],
+    tables: [songViews],
+    read: (executor) => readSongView(executor, songId),
+  };
+}
+
+/**
+ * Returns how this player reads `songId` (undefined until it has been read), and a function that replaces it with
+ * `getNextView`'s result. A change shows before it is written.
+ */
+export function useSongView(
+  songId: string,
+): [SongView | undefined, (getNextView: (view: SongView) => SongView) => void] {
+  const { database, queryClient } = useAccount();
+  const reportWriteFailure = useReportWriteFailure();
+  const query = buildSongViewQuery(songId);
+  const { data: view, error } = useDatabaseQuery(query);
+  if (view === undefined && error) throw error;
+
+  function updateView(getNextView: (view: SongView) => SongView): void {
+    const cachedView = queryClient.getQueryData<SongView>(query.key);
+    const nextView = cachedView && getNextView(cachedView);
+    if (nextView) {
+      // A read in flight would replace the change with the older view.
+      void queryClient.cancelQueries({ queryKey: query.key, exact: true });
+      queryClient.setQueryData(query.key, nextView);
+    }
+    database
+      .write(async (executor) =>
+        writeSongView(executor, songId, nextView ?? getNextView(await readSongView(executor, songId))),
+      )
+      .catch(reportWriteFailure);
+  }
+
+  return [view, updateView];
+}

@@ -1,0 +1,14 @@
+import { songDrafts } from '../../database/local-tables.ts';
+import { outbox, rejectedSongEdits } from '../../database/sync-tables.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
+import { countUnsentWork, type UnsentCounts } from './unsent-queries.ts';
+
+/** All counts are 0 until they have been read. */
+export function useUnsentCounts(): UnsentCounts {
+  const { data } = useDatabaseQuery({
+    key: ['unsentCounts'],
+    tables: [outbox, songDrafts, rejectedSongEdits],
+    read: countUnsentWork,
+  });
+  return data ?? { mutationCount: 0, draftCount: 0, rejectedEditCount: 0 };
+}

@@ -1,0 +1,53 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
+import type { Executor } from '../database/database.ts';
+import { useAccount } from './account/account-context.ts';
+import type { Account } from './account/account.ts';
+
+export interface DatabaseQuery<Data> {
+  /** Identifies the query and all of its arguments. */
+  key: QueryKey;
+  /** Every table that `read` uses. A commit to one of them runs it again. */
+  tables: readonly Table[];
+  /** Must not resolve with undefined: use null for a missing row. */
+  read: (executor: Executor, userId: string) => PromiseLike<Data>;
+  /** Replaces the first read. */
+  initialData?: Data;
+  /** Shows the result of the previous `key` while the new one loads, as a search does. */
+  keepsPreviousData?: boolean;
+  /** While true the query does not run. It runs afterwards if a commit changed one of `tables`. */
+  isPaused?: boolean;
+  /** Caches no result for a later mount. Required when `tables` omits a table that `read` uses. */
+  isDiscardedWhenUnused?: boolean;
+}
+
+function buildQueryOptions<Data>(
+  { database, userId }: Account,
+  query: DatabaseQuery<Data>,
+): UseQueryOptions<Data> {
+  return {
+    queryKey: query.key,
+    queryFn: () => database.read((executor) => query.read(executor, userId)),
+    meta: { tableNames: query.tables.map(getTableName) },
+    initialData: query.initialData,
+    placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
+    enabled: !query.isPaused,
+    ...(query.isDiscardedWhenUnused && { gcTime: 0 }),
+  };
+}
+
+/** Returns the result of `query`, and renders again whenever it changes. */
+export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
+  return useQuery(buildQueryOptions(useAccount(), query));
+}
+
+/** Returns the result of `query`, and caches it for `useDatabaseQuery`. */
+export function fetchDatabaseQuery<Data>(account: Account, query: DatabaseQuery<Data>): Promise<Data> {
+  return account.queryClient.query(buildQueryOptions(account, query));
+}

@@ -1,0 +1,49 @@
+import { hashKey, type QueryKey } from '@tanstack/react-query';
+import type { Table } from 'drizzle-orm';
+import { useCallback, useState } from 'react';
+
+import type { Executor } from '../database/database.ts';
+import { useDatabaseQuery } from './use-database-query.ts';
+
+const FIRST_PAGE_SIZE = 30;
+
+interface PagedQuery<Row> {
+  key: QueryKey;
+  tables: readonly Table[];
+  read: (executor: Executor, userId: string, limit: number) => Promise<Row[]>;
+}
+
+export interface PagedRows<Row> {
+  /** Undefined until the first read. After `key` changes, the previous rows stay until the new ones arrive. */
+  rows: Row[] | undefined;
+  /** Changes with `key`. */
+  keyHash: string;
+  isError: boolean;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+/**
+ * Reads the first rows of a long list. `loadMore` doubles the limit and reads from the start again, so the
+ * rows are always one consistent snapshot, and reaching the end reads each row twice on average.
+ */
+export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): PagedRows<Row> {
+  const keyHash = hashKey(key);
+  const [page, setPage] = useState({ keyHash, limit: FIRST_PAGE_SIZE });
+  if (page.keyHash !== keyHash) setPage({ keyHash, limit: FIRST_PAGE_SIZE });
+
+  const { limit } = page;
+  const { data, isError, refetch } = useDatabaseQuery({
+    key: [...key, limit],
+    tables,
+    read: (executor, userId) => read(executor, userId, limit),
+    keepsPreviousData: true,
+  });
+
+  const hasMoreRows = data?.length === limit;
+  const loadMore = useCallback(() => {
+    if (hasMoreRows) setPage((currentPage) => ({ ...currentPage, limit: limit * 2 }));
+  }, [hasMoreRows, limit]);
+
+  return { keyHash, rows: data, isError, loadMore, retry: () => void refetch() };
+}

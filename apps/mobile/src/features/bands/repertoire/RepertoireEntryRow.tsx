@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useOpenSong } from '../../../navigation/use-open-song.ts';
+import { joinLabels } from '../../../ui/join-labels.ts';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+
+interface RepertoireEntryRowProps {
+  entry: EntrySummary;
+  control: ReactNode;
+  onOpenMenu: () => void;
+}
+
+export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEntryRowProps): ReactElement {
+  const translate = useTranslate();
+  const openSong = useOpenSong();
+  if (entry.isSongRemoved) {
+    return (
+      <ListRow
+        title={translate('repertoire.removedSong')}
+        titleColor="textMuted"
+        subtitle={translate('repertoire.removedSong.reason')}
+        trailing={control}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={entry.title}
+      subtitle={joinLabels(entry.artistName, entry.originalKey)}
+      trailing={control}
+      accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
+      onAccessibilityAction={onOpenMenu}
+      onPress={() => openSong({ id: entry.songId })}
+      onLongPress={onOpenMenu}
+    />
+  );
+}

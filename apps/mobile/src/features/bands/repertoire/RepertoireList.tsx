@@ -1,0 +1,151 @@
+import type { Band } from '@setlist/protocol';
+import type { FlashListRef } from '@shopify/flash-list';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { NoSongsFound } from '../../../components/song-list/NoSongsFound.tsx';
+import { useAccount } from '../../../data/account/account-context.ts';
+import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
+import type { RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { List } from '../../../ui/lists/List.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { canRemoveEntry } from './repertoire-rules.ts';
+import { RepertoireEntryMenu } from './RepertoireEntryMenu.tsx';
+import { RepertoireEntryRow } from './RepertoireEntryRow.tsx';
+import { SortBar } from './SortBar.tsx';
+import { useEntrySearch } from './use-entry-search.ts';
+import type { RepertoireActions } from './use-repertoire-actions.ts';
+import { VoteControl } from './VoteControl.tsx';
+
+interface RepertoireListProps {
+  band: Band;
+  entries: EntrySummary[];
+  searchText: string;
+  sort: RepertoireSort;
+  isOrderOutdated: boolean;
+  /** Replaces the vote controls with remove buttons. */
+  isRemoving: boolean;
+  actions: RepertoireActions;
+  onSortChange: (sort: RepertoireSort) => void;
+  /** Called for each touch, and for each vote, which a screen reader casts without a touch. */
+  onInteraction: () => void;
+}
+
+function getEntryId(entry: EntrySummary): string {
+  return entry.id;
+}
+
+interface RemoveButtonProps {
+  band: Band;
+  entry: EntrySummary;
+  onPress: () => void;
+}
+
+function RemoveButton({ band, entry, onPress }: RemoveButtonProps): ReactElement {
+  const translate = useTranslate();
+  const { userId } = useAccount();
+  if (entry.isSongRemoved) {
+    return (
+      <Button
+        variant="text"
+        size="compact"
+        label={translate('repertoire.removedSong.cleanUp')}
+        onPress={onPress}
+      />
+    );
+  }
+  return (
+    <IconButton
+      variant="muted"
+      icon={CircleMinus}
+      color="danger"
+      label={translate('repertoire.remove.song', { title: entry.title })}
+      isDisabled={!canRemoveEntry(entry, band, userId)}
+      onPress={onPress}
+    />
+  );
+}
+
+export function RepertoireList({
+  band,
+  entries,
+  searchText,
+  sort,
+  isOrderOutdated,
+  isRemoving,
+  actions,
+  onSortChange,
+  onInteraction,
+}: RepertoireListProps): ReactElement {
+  const translate = useTranslate();
+  const listRef = useRef<FlashListRef<EntrySummary>>(null);
+  const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
+  const shownEntries = useEntrySearch(band.id, entries, searchText);
+  const removedEntries = useMemo(() => shownEntries.filter((entry) => entry.isSongRemoved), [shownEntries]);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [searchText, sort]);
+
+  const removeEntry = useLatestCallback((entry: EntrySummary) =>
+    entry.isSongRemoved ? actions.deleteEntries([entry]) : actions.removeEntry(entry),
+  );
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: EntrySummary }): ReactElement => {
+      const control =
+        entry.isSongRemoved || isRemoving ? (
+          <RemoveButton band={band} entry={entry} onPress={() => removeEntry(entry)} />
+        ) : (
+          <VoteControl entry={entry} onVote={onInteraction} />
+        );
+      return <RepertoireEntryRow entry={entry} control={control} onOpenMenu={() => setMenuEntry(entry)} />;
+    },
+    [band, isRemoving, onInteraction, removeEntry],
+  );
+
+  if (shownEntries.length === 0) return <NoSongsFound searchText={searchText} />;
+  const cleanUpButton = (
+    <Button
+      variant="muted"
+      size="compact"
+      label={translate('repertoire.removedSong.cleanUpAll', { count: removedEntries.length })}
+      onPress={() => actions.deleteEntries(removedEntries)}
+      style={styles.cleanUpButton}
+    />
+  );
+  return (
+    <>
+      <SortBar
+        songCount={shownEntries.length - removedEntries.length}
+        sort={sort}
+        isOrderOutdated={isOrderOutdated}
+        onSortChange={onSortChange}
+      />
+      <View style={styles.list} onTouchStart={onInteraction}>
+        <List
+          ref={listRef}
+          data={shownEntries}
+          keyExtractor={getEntryId}
+          renderItem={renderEntry}
+          ListFooterComponent={removedEntries.length > 1 ? cleanUpButton : null}
+        />
+      </View>
+      <RepertoireEntryMenu
+        band={band}
+        entry={menuEntry}
+        actions={actions}
+        onClose={() => setMenuEntry(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  cleanUpButton: { marginTop: SPACING.lg },
+});

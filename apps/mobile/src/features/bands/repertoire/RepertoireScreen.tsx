@@ -1,0 +1,149 @@
+import type { Band } from '@setlist/protocol';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
+import { SongSearchField } from '../../../components/song-list/SongSearchField.tsx';
+import { SyncIndicator } from '../../../components/sync/SyncIndicator.tsx';
+import { REPERTOIRE_SORT, type RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
+import { useLocalValue } from '../../../data/use-local-value.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
+import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../../ui/feedback/LoadingState.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { BandRoute } from '../BandRoute.tsx';
+import { RepertoireList } from './RepertoireList.tsx';
+import { useRepertoireActions } from './use-repertoire-actions.ts';
+import { useRepertoire } from './use-repertoire.ts';
+
+function BandRepertoire({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const [sort, updateSort] = useLocalValue(REPERTOIRE_SORT);
+  const { entries, isError, isOrderOutdated, freezeOrder, updateOrder } = useRepertoire(band.id, sort);
+  const actions = useRepertoireActions(band, updateOrder);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const songIds = useMemo(() => entries?.map((entry) => entry.songId), [entries]);
+  const hasEntries = Boolean(entries?.length);
+  const isSearching = hasEntries && searchText !== null;
+
+  function changeSort(nextSort: RepertoireSort): void {
+    updateSort(() => nextSort);
+    updateOrder();
+  }
+
+  function openPicker(): void {
+    setSearchText(null);
+    setIsRemoving(false);
+    setIsPickerOpen(true);
+  }
+
+  function renderContent(): ReactElement {
+    if (isError) return <ErrorState onRetry={updateOrder} />;
+    if (!entries) return <LoadingState />;
+    if (entries.length === 0) {
+      return (
+        <EmptyState
+          icon={Music}
+          title={translate('repertoire.empty.title')}
+          message={translate('repertoire.empty.message')}
+        >
+          <Button icon={Plus} label={translate('repertoire.addSongs')} onPress={openPicker} />
+        </EmptyState>
+      );
+    }
+    return (
+      <RepertoireList
+        band={band}
+        entries={entries}
+        searchText={searchText ?? ''}
+        sort={sort}
+        isOrderOutdated={isOrderOutdated}
+        isRemoving={isRemoving}
+        actions={actions}
+        onSortChange={changeSort}
+        onInteraction={freezeOrder}
+      />
+    );
+  }
+
+  const headerButtons = hasEntries && (
+    <>
+      <IconButton
+        icon={Search}
+        label={translate(isSearching ? 'repertoire.closeSearch' : 'common.search')}
+        isSelected={isSearching}
+        onPress={() => setSearchText(isSearching ? null : '')}
+      />
+      <IconButton
+        icon={CircleMinus}
+        label={translate('repertoire.remove.mode')}
+        isSelected={isRemoving}
+        onPress={() => setIsRemoving(!isRemoving)}
+      />
+      <IconButton icon={Plus} label={translate('repertoire.addSongs')} onPress={openPicker} />
+    </>
+  );
+  const mainButton = isRemoving ? (
+    <Button label={translate('common.done')} onPress={() => setIsRemoving(false)} />
+  ) : (
+    <Button
+      icon={Play}
+      label={translate('repertoire.rehearsal')}
+      isDisabled={entries?.every((entry) => entry.isSongRemoved)}
+      onPress={actions.startRehearsal}
+    />
+  );
+  // The sync banner is under the list: above it, the first offline vote would move every row.
+  const footer = (
+    <>
+      <SyncIndicator />
+      {hasEntries && !isSearching && mainButton}
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <StackHeader
+          fallbackHref={`/bands/${band.id}`}
+          title={isSearching ? translate('repertoire.title') : undefined}
+          actions={headerButtons}
+        />
+      }
+      footer={footer}
+      contentStyle={isSearching && styles.searchContent}
+    >
+      {isSearching ? (
+        <SongSearchField autoFocus value={searchText} onChangeText={setSearchText} />
+      ) : (
+        <ScreenTitle overline={band.name} title={translate('repertoire.title')} />
+      )}
+      {renderContent()}
+      <SongPickerBottomSheet
+        isOpen={isPickerOpen}
+        title={translate('repertoire.addSongs')}
+        addedSongIds={songIds}
+        onAdd={actions.addSongs}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+export function RepertoireScreen(): ReactElement {
+  return <BandRoute component={BandRepertoire} />;
+}
+
+const styles = StyleSheet.create({ searchContent: { paddingTop: SPACING.sm, gap: SPACING.xs } });

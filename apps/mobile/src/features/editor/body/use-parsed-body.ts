@@ -1,0 +1,37 @@
+import { parseSheet, type ParsedLine } from '@setlist/chords';
+import { LIMITS } from '@setlist/protocol';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+
+import type { SongForm } from '../../../data/drafts/song-form.ts';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+interface ParsedBody {
+  lines: readonly ParsedLine[];
+  /** The number of characters past the limit, which `lines` leaves out. */
+  excessLength: number;
+}
+
+/** Returns the body as it was at the last pause in typing. A keystroke does not render the caller. */
+export function useParsedBody({ subscribe, getValues }: SongForm): ParsedBody {
+  const [body, setBody] = useState(() => getValues('body'));
+
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribe({
+      name: 'body',
+      formState: { values: true },
+      callback: ({ values }) => {
+        clearTimeout(timeoutId);
+        timeoutId = setTimeout(() => startTransition(() => setBody(values.body)), DEBOUNCE_DELAY_MS);
+      },
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeoutId);
+    };
+  }, [subscribe]);
+
+  const lines = useMemo(() => parseSheet(body.slice(0, LIMITS.songBodyLength)), [body]);
+  return { lines, excessLength: Math.max(0, body.length - LIMITS.songBodyLength) };
+}

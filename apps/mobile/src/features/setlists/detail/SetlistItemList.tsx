@@ -1,0 +1,133 @@
+import Music from 'lucide-react-native/icons/music';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import useLatestCallback from 'use-latest-callback';
+
+import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
+import {
+  listSongItems,
+  type SetlistDetail,
+  type SetlistItemDetail,
+} from '../../../data/setlists/setlist-items.ts';
+import { getSetTiming, getTiming } from '../../../data/setlists/setlist-timing.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
+import { HeadingRow } from './HeadingRow.tsx';
+import { SetlistOverview } from './SetlistOverview.tsx';
+import { SongItemRow } from './SongItemRow.tsx';
+import { useDragReorder } from './use-drag-reorder.ts';
+import { useItemActions } from './use-item-actions.ts';
+
+/** By default the list makes the dragged row translucent. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
+/** Leaves horizontal swipes and the screen's edge to the back gesture. */
+function createPanGesture(): PanGesture {
+  const gesture = Gesture.Pan().activeOffsetY([-SPACING.xs, SPACING.xs]).hitSlop({ left: -SCREEN_MARGIN });
+  // The list needs a builder gesture, but its types use the name that gesture-handler 3 gave to the hook gesture.
+  return gesture as unknown as PanGesture;
+}
+
+interface SetlistItemListProps {
+  ref: Ref<FlatList<SetlistItemDetail>>;
+  setlist: SetlistDetail;
+  onAddSongsPress: () => void;
+  onItemPress: (itemId: string) => void;
+  onKeyPress: (itemId: string) => void;
+  onContentSizeChange: (width: number, height: number) => void;
+}
+
+/** Memoized, so that opening one of the screen's sheets does not render the list. */
+export const SetlistItemList = memo(function SetlistItemList({
+  setlist,
+  onAddSongsPress,
+  onItemPress,
+  onKeyPress,
+  ...listProps
+}: SetlistItemListProps): ReactElement {
+  const translate = useTranslate();
+  const { formatTotal } = useTimingFormatters();
+  const { moveItem } = useItemActions(setlist.id);
+  const dragProps = useDragReorder(setlist.items, moveItem);
+  const [panGesture] = useState(createPanGesture);
+
+  const items = dragProps.data;
+  const songItems = listSongItems(items);
+  const { untimedCount, durationSeconds } = getTiming(items);
+  const firstSet = getSetTiming(items, 0);
+  const hasUntitledSet = firstSet.songCount > 0 && songItems.length < items.length;
+
+  const moveRow = useLatestCallback((itemId: string, offset: 1 | -1) => {
+    const index = items.findIndex(({ id }) => id === itemId);
+    void moveItem(items, index, index + offset);
+  });
+
+  function renderItem({ item, index }: { item: SetlistItemDetail; index: number }): ReactElement {
+    const callbacks = { onPress: onItemPress, onMove: moveRow };
+    return item.kind === 'heading' ? (
+      <HeadingRow {...callbacks} {...getSetTiming(items, index + 1)} heading={item} />
+    ) : (
+      <SongItemRow
+        {...callbacks}
+        item={item}
+        songNumber={songItems.indexOf(item) + 1}
+        onKeyPress={onKeyPress}
+      />
+    );
+  }
+
+  return (
+    <ReorderableList
+      {...dragProps}
+      {...listProps}
+      testID="reorderable-list"
+      renderItem={renderItem}
+      panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
+      shouldUpdateActiveItem
+      windowSize={5}
+      ListHeaderComponent={
+        <>
+          <SetlistOverview setlist={setlist} />
+          {hasUntitledSet && (
+            <SectionHeader
+              title={translate('common.songCount', { count: firstSet.songCount })}
+              detail={formatTotal(firstSet)}
+            />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={Music}
+          title={translate('setlists.readiness.empty')}
+          message={translate('setlists.detail.empty.message')}
+        >
+          <Button icon={Plus} label={translate('setlists.add.songs')} onPress={onAddSongsPress} />
+        </EmptyState>
+      }
+      ListFooterComponent={
+        untimedCount > 0 && durationSeconds > 0 ? (
+          <Text preset="secondary" color="textMuted" style={styles.footnote}>
+            {translate('setlists.detail.untimed', { count: untimedCount })}
+          </Text>
+        ) : undefined
+      }
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+  footnote: { paddingTop: SPACING.lg },
+});

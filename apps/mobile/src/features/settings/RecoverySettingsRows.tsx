@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useUnsentCounts } from '../../data/sync/use-unsent-counts.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+
+/** The rows of a `RowGroup` in Settings. */
+export function RecoverySettingsRows(): ReactElement {
+  const translate = useTranslate();
+  const { mutationCount, rejectedEditCount } = useUnsentCounts();
+  const unsentCount = mutationCount + rejectedEditCount;
+  return (
+    <>
+      <ListRow
+        title={translate('recovery.unsent.title')}
+        subtitle={translate('recovery.unsent.summary', { count: unsentCount })}
+        hasChevron
+        onPress={() => router.navigate('/settings/unsent-edits')}
+      />
+      <ListRow
+        title={translate('recovery.deleted.title')}
+        hasChevron
+        onPress={() => router.navigate('/settings/recently-deleted')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import { use, type ReactElement } from 'react';
+import { AccountContext } from '../data/account/account-context.ts';
+import { PROFILE_QUERY } from '../data/account/use-profile.ts';
+import { useDatabaseQuery } from '../data/use-database-query.ts';
+import { NameStep } from '../features/auth/NameStep.tsx';
+import { SignInRedirect, useOpenPendingLink } from '../features/auth/PendingLink.tsx';
+import { ScreenErrorBoundary } from '../features/recovery/RenderErrorScreen.tsx';
+import { useRejectionToasts } from '../features/recovery/use-rejection-toasts.ts';
+import { StackHeader } from '../ui/screen/StackHeader.tsx';
+
+function AppStack(): ReactElement {
+  useOpenPendingLink();
+  useRejectionToasts();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ScreenErrorBoundary header={<StackHeader fallbackHref="/" />}>{children}</ScreenErrorBoundary>
+      )}
+    >
+      <Stack.Screen name="(tabs)" />
+      {/* A swipe changes the song, so the system's back swipe is off. */}
+      <Stack.Screen
+        name="session"
+        options={{ animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true }}
+      />
+    </Stack>
+  );
+}
+
+function NameStepOrStack(): ReactElement {
+  const { data: profile } = useDatabaseQuery(PROFILE_QUERY);
+  return profile?.displayName === '' ? <NameStep /> : <AppStack />;
+}
+
+/** The navigator of every screen that needs an account with a display name. */
+export function SignedInStack(): ReactElement {
+  return use(AccountContext) ? <NameStepOrStack /> : <SignInRedirect />;
+}

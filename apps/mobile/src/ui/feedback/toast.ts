@@ -1,0 +1,66 @@
+import { useFocusEffect } from 'expo-router';
+import { createElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { Toast, type ToastProps } from '../overlay/Toast.tsx';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+let suppressorCount = 0;
+const plainToastIds = new Set<string>();
+const deferredErrorMessages = new Set<string>();
+
+/** Replaces a visible toast with the same `id`. Returns the toast's id, or undefined while toasts are suppressed. */
+function presentToast(props: ToastProps, duration: number, id?: string): string | number | undefined {
+  if (suppressorCount > 0) return undefined;
+  AccessibilityInfo.announceForAccessibility(props.message);
+  return toast.custom(createElement(Toast, props), { id, duration });
+}
+
+export function showToast(message: string): void {
+  plainToastIds.add(message);
+  presentToast({ message }, SHORT_DURATION_MS, message);
+}
+
+/** Dismisses the toasts of `showToast`. An error or an Undo button stays. */
+export function dismissPlainToasts(): void {
+  for (const toastId of plainToastIds) toast.dismiss(toastId);
+  plainToastIds.clear();
+}
+
+export function showErrorToast(message: string): void {
+  if (suppressorCount > 0) deferredErrorMessages.add(message);
+  presentToast({ message, isError: true }, LONG_DURATION_MS, message);
+}
+
+/** Shows `message` with an Undo button. `onUndo` runs at most once. */
+export function showUndoToast(message: string, onUndo: () => void): void {
+  let isUndone = false;
+  const toastId = presentToast({ message, onUndo: undoAction }, LONG_DURATION_MS);
+
+  function undoAction(): void {
+    if (isUndone) return;
+    isUndone = true;
+    toast.dismiss(toastId);
+    onUndo();
+  }
+}
+
+/** Returns the function that ends the suppression. */
+function suppressToasts(): () => void {
+  suppressorCount += 1;
+  toast.dismiss();
+  return () => {
+    suppressorCount -= 1;
+    const errorMessages = [...deferredErrorMessages];
+    deferredErrorMessages.clear();
+    errorMessages.forEach(showErrorToast);
+  };
+}
+
+/** Hides toasts while the calling screen has the focus. Errors from that time are shown afterwards. */
+export function useSuppressToasts(): void {
+  useFocusEffect(suppressToasts);
+}

@@ -1,0 +1,47 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from '../tokens.ts';
+
+/** By default FlashList follows the first visible row, which hides rows that a sort or search puts above it. */
+const NO_SCROLL_ANCHOR = { disabled: true };
+/** The points rendered beyond the viewport. Every row in them renders again for each search keystroke. */
+const DRAW_DISTANCE = 250;
+
+/** By default FlashList mounts its first rows two at a time, with a layout pass after each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/**
+ * A virtualized list that fills the rest of a `Screen`, or of a `BottomSheet` with `layout="list"`. It measures its
+ * rows again whenever the identity of a prop changes.
+ */
+export function List<Item>(listProps: ListProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useMemo(
+    () => ({ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg }),
+    [insets.bottom],
+  );
+  return (
+    <View style={styles.container}>
+      <FlashList
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={OVERRIDE_PROPS}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={contentStyle}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
+});
