@@ -10,6 +10,7 @@ export * from './led-sessions.ts';
 export * from './limits.ts';
 export * from './live-messages.ts';
 export * from './mutations.ts';
+export * from './permissions.ts';
 export * from './reducers/artist.ts';
 export * from './reducers/band.ts';
 export * from './reducers/profile.ts';

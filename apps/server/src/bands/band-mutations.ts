@@ -1,4 +1,4 @@
-import { applyChanges, buildDocumentId, reduceBand, type MutationOf } from '@setlist/protocol';
+import { applyChanges, buildDocumentId, getBandRole, reduceBand, type MutationOf } from '@setlist/protocol';
 
 import { generateCode } from '../auth/secrets.ts';
 import { mergeChanges } from '../sync/field-merge.ts';
@@ -9,13 +9,8 @@ import {
   type MutationContext,
 } from '../sync/mutation-context.ts';
 import { claimQuota } from '../sync/quotas.ts';
-import { findBand, findBandOfMember, insertBand, touchBand, type BandRow } from './band-queries.ts';
-import { destroyBand, endMembership, requireMembership, startMembership } from './membership.ts';
-
-async function requireOwnBand(context: MutationContext, bandId: string): Promise<BandRow> {
-  const band = await findBand(context.transaction, bandId);
-  return requireOwnership(context, buildDocumentId('band', bandId), band);
-}
+import { findBand, findBandOfMember, insertBand, touchBand } from './band-queries.ts';
+import { destroyBand, endMembership, requireBandPermission, startMembership } from './membership.ts';
 
 export async function createBand(
   context: MutationContext,
@@ -36,7 +31,7 @@ export async function updateBand(
   context: MutationContext,
   mutation: MutationOf<'updateBand'>,
 ): Promise<void> {
-  const band = await requireOwnBand(context, mutation.bandId);
+  const band = await requireBandPermission(context, mutation.bandId, 'renameBand');
   const { changes, fieldTimes } = mergeChanges(band, mutation);
   const { name } = applyChanges(band, changes);
   await touchBand(context.transaction, band.id, context.now, { name, fieldTimes });
@@ -46,7 +41,7 @@ export async function deleteBand(
   context: MutationContext,
   { bandId }: MutationOf<'deleteBand'>,
 ): Promise<void> {
-  await requireOwnBand(context, bandId);
+  await requireBandPermission(context, bandId, 'deleteBand');
   await destroyBand(context, bandId);
 }
 
@@ -54,8 +49,7 @@ export async function leaveBand(
   context: MutationContext,
   { bandId }: MutationOf<'leaveBand'>,
 ): Promise<void> {
-  const band = await requireMembership(context, bandId);
-  if (band.ownerId === context.userId) throw new MutationRejection('forbidden');
+  const band = await requireBandPermission(context, bandId, 'leaveBand');
   await endMembership(context, band, context.userId);
 }
 
@@ -64,8 +58,8 @@ export async function removeBandMember(
   context: MutationContext,
   { bandId, userId }: MutationOf<'removeBandMember'>,
 ): Promise<void> {
-  const band = await requireOwnBand(context, bandId);
-  if (userId === band.ownerId) throw new MutationRejection('forbidden');
+  const band = await requireBandPermission(context, bandId, 'removeMember');
+  if (getBandRole(band, userId) === 'owner') throw new MutationRejection('forbidden');
   await touchBand(context.transaction, bandId, context.now, { inviteCode: generateCode() });
   if (await findBandOfMember(context.transaction, bandId, userId)) await endMembership(context, band, userId);
 }

@@ -1,4 +1,4 @@
-import { buildDocumentId, type BandMember, type SyncDocument } from '@setlist/protocol';
+import { buildDocumentId, getBandRole, type BandMember, type SyncDocument } from '@setlist/protocol';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
@@ -99,7 +99,7 @@ export async function loadBandDocuments(executor: Executor, bandIds: string[]): 
       .filter(({ bandId }) => bandId === band.id)
       .map(({ bandId, ...member }): BandMember => ({
         ...member,
-        role: member.userId === band.ownerId ? 'owner' : 'member',
+        role: getBandRole(band, member.userId),
       }));
     const documentId = buildDocumentId('band', band.id);
     return { kind: 'band', documentId, version, updatedAt, content: { ...band, members } };

@@ -1,4 +1,10 @@
-import { buildDocumentId, LIMITS, type JoinBandResult } from '@setlist/protocol';
+import {
+  buildDocumentId,
+  getBandRole,
+  hasBandPermission,
+  LIMITS,
+  type JoinBandResult,
+} from '@setlist/protocol';
 
 import { generateCode } from '../auth/secrets.ts';
 import { ApiError } from '../http/errors.ts';
@@ -31,8 +37,8 @@ export function regenerateInviteCode(services: Services, userId: string, bandId:
     await lockBandsOfUser(transaction, userId);
     const band = await findBandOfMember(transaction, bandId, userId);
     if (!band) throw new ApiError('notFound', 'bandId is not a band of this user');
-    if (band.ownerId !== userId)
-      throw new ApiError('forbidden', 'only the owner regenerates the invite code');
+    if (!hasBandPermission(getBandRole(band, userId), 'replaceInviteCode'))
+      throw new ApiError('forbidden', "the user's role lacks the permission replaceInviteCode");
 
     const inviteCode = generateCode();
     await touchBand(transaction, bandId, now, { inviteCode });

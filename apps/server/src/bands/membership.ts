@@ -1,3 +1,5 @@
+import { getBandRole, hasBandPermission, type BandPermission } from '@setlist/protocol';
+
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 import { deleteBandRow, findBandOfMember, touchBand, type BandRow } from './band-queries.ts';
@@ -12,6 +14,18 @@ import { recordBandAccessChange } from './sharing.ts';
 export async function requireMembership(context: WriteContext, bandId: string): Promise<BandRow> {
   const band = await findBandOfMember(context.transaction, bandId, context.userId);
   if (!band) throw new MutationRejection('noAccess');
+  return band;
+}
+
+/** Returns the band, or rejects the mutation unless the user is a member whose role has `permission`. */
+export async function requireBandPermission(
+  context: WriteContext,
+  bandId: string,
+  permission: BandPermission,
+): Promise<BandRow> {
+  const band = await requireMembership(context, bandId);
+  if (!hasBandPermission(getBandRole(band, context.userId), permission))
+    throw new MutationRejection('forbidden');
   return band;
 }
 

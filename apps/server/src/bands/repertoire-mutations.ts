@@ -7,7 +7,7 @@ import { findSong } from '../songs/song-queries.ts';
 import { MutationRejection, reduceRow, type MutationContext } from '../sync/mutation-context.ts';
 import { claimQuota } from '../sync/quotas.ts';
 import { isFormerMember } from './membership-queries.ts';
-import { requireMembership } from './membership.ts';
+import { requireBandPermission, requireMembership } from './membership.ts';
 import { deleteEntry, findEntry, insertEntry, saveVote } from './repertoire-queries.ts';
 import { authorizeSharing, recordBandAccessChange, recordRemovedReferences } from './sharing.ts';
 
@@ -31,18 +31,19 @@ export async function addRepertoireEntry(
   await insertEntry(context.transaction, entry);
 }
 
-/** An entry is removed by whoever added it or by the band's owner, and by any member once its song is deleted. */
+/** Any member may remove an entry that they added, or one whose song is deleted. */
 export async function removeRepertoireEntry(
   context: MutationContext,
   mutation: MutationOf<'removeRepertoireEntry'>,
 ): Promise<void> {
   const { bandId, songId } = mutation;
-  const band = await requireMembership(context, bandId);
+  await requireMembership(context, bandId);
   const entry = await findEntry(context.transaction, mutation);
   if (!entry) return;
 
-  const isAuthorOrOwner = [entry.addedBy, band.ownerId].includes(context.userId);
-  if (!isAuthorOrOwner && !(await isSongDeleted(context, songId))) throw new MutationRejection('forbidden');
+  if (entry.addedBy !== context.userId && !(await isSongDeleted(context, songId))) {
+    await requireBandPermission(context, bandId, 'removeAnyRepertoireEntry');
+  }
   await deleteEntry(context.transaction, entry);
   await recordRemovedReferences(context, bandId, [songId]);
   await recordBandAccessChange(context, bandId);

@@ -1,11 +1,10 @@
 import { buildDocumentId, reduceSetlist, type MutationOf, type Setlist } from '@setlist/protocol';
 
-import { requireMembership } from '../bands/membership.ts';
+import { requireBandPermission, requireMembership } from '../bands/membership.ts';
 import { recordBandAccessChange, recordRemovedReferences } from '../bands/sharing.ts';
 import { mergeChanges } from '../sync/field-merge.ts';
 import {
   buildAccessRejection,
-  MutationRejection,
   reduceRow,
   reduceRowWithMerge,
   rejectIfDeleted,
@@ -58,8 +57,8 @@ export async function updateSetlist(
 }
 
 async function deleteBandSetlist(context: MutationContext, bandId: string, setlist: Setlist): Promise<void> {
-  const band = await requireMembership(context, bandId);
-  if (![setlist.ownerId, band.ownerId].includes(context.userId)) throw new MutationRejection('forbidden');
+  if (setlist.ownerId === context.userId) await requireMembership(context, bandId);
+  else await requireBandPermission(context, bandId, 'deleteAnySetlist');
   await deleteSetlistRow(context.transaction, setlist.id);
   await recordRemovedReferences(context, bandId, [...getSongIds(setlist.items)]);
   await recordBandAccessChange(context, bandId);
