@@ -9,7 +9,7 @@ import { accountRoutes } from './account/account-routes.ts';
 import { authRoutes } from './auth/auth-routes.ts';
 import { requireAuthentication } from './auth/authentication.ts';
 import { bandRoutes } from './bands/band-routes.ts';
-import { HOUR_MS, MINUTE_MS } from './clock.ts';
+import { MINUTE_MS } from './clock.ts';
 import { ApiError, sendError } from './http/errors.ts';
 import { buildLoggerOptions, type LoggingOptions } from './http/logging.ts';
 import { OPENAPI_OPTIONS } from './http/openapi.ts';
@@ -17,7 +17,7 @@ import { createRateLimiter, type RateLimits } from './http/rate-limits.ts';
 import { DEFAULT_LIVE_OPTIONS, type LiveOptions } from './live/live-options.ts';
 import { liveRoutes } from './live/live-routes.ts';
 import { lyricsRoutes } from './lyrics/lyrics-routes.ts';
-import { runCleanup } from './operations/cleanup.ts';
+import { CLEANUP_INTERVAL_MS, runCleanup } from './operations/cleanup.ts';
 import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
@@ -84,7 +84,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     }
     await api.register(liveRoutes, { services, options: { ...DEFAULT_LIVE_OPTIONS, ...liveOptions } });
   });
-  schedulePeriodicTask(server, { name: 'cleanup', intervalMs: HOUR_MS, run: () => runCleanup(services) });
+  schedulePeriodicTask(server, {
+    name: 'cleanup',
+    intervalMs: CLEANUP_INTERVAL_MS,
+    run: () => runCleanup(services),
+  });
   drainConnectionsOnClose(server);
   return server;
 }

@@ -6,11 +6,22 @@ import type { WriteContext } from '../sync/user-transaction.ts';
 import { findMemberIds } from './membership-queries.ts';
 import { findFormerMembersOwningSongs, findUnsharedSongIds } from './sharing-queries.ts';
 
+/** Bounds the notifications of one transaction. Past it, the members compare the manifest. */
+const MAX_NAMED_SONG_COUNT = 100;
+
 /** Sends `manifestChanged`, after the commit, to those who are members of the band at this point. */
 export async function recordBandAccessChange(context: WriteContext, bandId: string): Promise<void> {
   for (const memberId of await findMemberIds(context.transaction, bandId)) {
     context.changeSet.accessChangedUserIds.add(memberId);
   }
+}
+
+/** Names the documents of `songIds` to the band's members after the commit, so that none downloads the manifest. */
+async function recordSharedSongs(context: WriteContext, bandId: string, songIds: string[]): Promise<void> {
+  const { sharedSongIds } = context.changeSet;
+  if (sharedSongIds.size + songIds.length > MAX_NAMED_SONG_COUNT)
+    return recordBandAccessChange(context, bandId);
+  for (const songId of songIds) sharedSongIds.add(songId);
 }
 
 /**
@@ -28,7 +39,7 @@ export async function authorizeSharing(
   const ownIds = await findOwnSongIds(context.transaction, context.userId, unsharedIds);
   const foreignId = unsharedIds.find((songId) => !ownIds.includes(songId));
   if (foreignId) throw await buildAccessRejection(context, buildDocumentId('song', foreignId));
-  await recordBandAccessChange(context, bandId);
+  await recordSharedSongs(context, bandId, unsharedIds);
 }
 
 /** Call after the band lost a reference to `songIds`. Removing a song's last reference ends the access. */

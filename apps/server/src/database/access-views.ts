@@ -22,35 +22,41 @@ export const memberSongs = pgView('member_songs', {
   select user_id, song_id from memberships join band_songs using (band_id)
 `);
 
-/** The documents that each user can read. `lookup_id` is the last UUID of `document_id`, and is indexed. */
+/**
+ * The documents that each user can read. `lookup_id` is the last UUID of `document_id`, and is indexed.
+ * `shared_song_id` is the song whose sharing with a band grants the access, if that is the reason.
+ * Every table that the view reads must be tracked in `table_summaries`.
+ */
 export const readableDocuments = pgView('readable_documents', {
   userId: uuid('user_id').notNull(),
   lookupId: uuid('lookup_id').notNull(),
   documentId: text('document_id').notNull(),
   version: text('version').notNull(),
+  sharedSongId: uuid('shared_song_id'),
 }).as(sql`
-  select id as user_id, id as lookup_id, 'profile:' || id as document_id, version from users
+  select id as user_id, id as lookup_id, 'profile:' || id as document_id, version, null::uuid as shared_song_id
+  from users
   union all
-  select owner_id, id, 'artist:' || id, version from artists
+  select owner_id, id, 'artist:' || id, version, null::uuid from artists
   union all
-  select owner_id, id, 'song:' || id, version from songs
+  select owner_id, id, 'song:' || id, version, null::uuid from songs
   union all
-  select owner_id, song_id, 'songNote:' || song_id, version from song_notes
+  select owner_id, song_id, 'songNote:' || song_id, version, null::uuid from song_notes
   union all
-  select owner_id, id, 'songConflict:' || id, version from song_conflicts
+  select owner_id, id, 'songConflict:' || id, version, null::uuid from song_conflicts
   union all
-  select owner_id, id, 'setlist:' || id, version from setlists where band_id is null
+  select owner_id, id, 'setlist:' || id, version, null::uuid from setlists where band_id is null
   union all
-  select user_id, id, 'band:' || id, version from memberships join bands on bands.id = band_id
+  select user_id, id, 'band:' || id, version, null::uuid from memberships join bands on bands.id = band_id
   union all
-  select user_id, id, 'setlist:' || id, version from memberships join setlists using (band_id)
+  select user_id, id, 'setlist:' || id, version, null::uuid from memberships join setlists using (band_id)
   union all
-  select user_id, song_id, 'repertoireEntry:' || band_id || ':' || song_id, version
+  select user_id, song_id, 'repertoireEntry:' || band_id || ':' || song_id, version, null::uuid
   from memberships join repertoire_entries using (band_id)
   union all
-  select user_id, id, 'song:' || id, version from member_songs join songs on songs.id = song_id
+  select user_id, id, 'song:' || id, version, song_id from member_songs join songs on songs.id = song_id
   union all
-  select user_id, artists.id, 'artist:' || artists.id, artists.version
+  select user_id, artists.id, 'artist:' || artists.id, artists.version, song_id
   from member_songs
   join songs on songs.id = song_id and songs.deleted_at is null
   join artists on artists.id = songs.artist_id and artists.owner_id = songs.owner_id

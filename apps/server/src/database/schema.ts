@@ -59,12 +59,16 @@ export const accountGenerations = pgTable('account_generations', {
   generation: integer().notNull(),
 });
 
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHash: text().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull(),
-  expiresAt: bigint({ mode: 'number' }).notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    emailHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
 
 export const authTokens = pgTable(
   'auth_tokens',
@@ -73,7 +77,7 @@ export const authTokens = pgTable(
     userId,
     expiresAt: bigint({ mode: 'number' }).notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
 export const artists = pgTable(
@@ -114,6 +118,9 @@ export const songs = pgTable(
     index()
       .on(table.deletedAt)
       .where(sql`deleted_at is not null and not is_erased`),
+    index('songs_erased_index')
+      .on(table.ownerId)
+      .where(sql`is_erased`),
   ],
 );
 
@@ -246,6 +253,7 @@ export const ledSessions = pgTable(
       columns: [table.bandId, table.leaderId],
       foreignColumns: [memberships.bandId, memberships.userId],
     }).onDelete('cascade'),
+    index().on(table.expiresAt),
   ],
 );
 
@@ -285,8 +293,12 @@ export const lyrics = pgTable(
 );
 
 /** rate-limiter-flexible requires these columns, in this order. */
-export const rateLimitCounters = pgTable('rate_limit_counters', {
-  key: text().primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({ mode: 'number' }),
-});
+export const rateLimitCounters = pgTable(
+  'rate_limit_counters',
+  {
+    key: text().primaryKey(),
+    points: integer().notNull().default(0),
+    expire: bigint({ mode: 'number' }),
+  },
+  (table) => [index().on(table.expire)],
+);

@@ -54,7 +54,8 @@ async function observeClient(client: ApiClient) {
   };
 }
 
-type Notification = 'ids' | 'manifest' | 'none';
+/** `idsAndSong` also names the newly shared song, whose owner already has that version. */
+type Notification = 'ids' | 'idsAndSong' | 'manifest' | 'none';
 type Action = (scenario: Awaited<ReturnType<typeof createScenario>>) => Promise<unknown>;
 const DELETE_ACCOUNT = { method: 'DELETE', url: API_PATHS.account } as const;
 
@@ -102,13 +103,13 @@ test.each<[string, Notification[], Action]>([
   ],
   [
     'sharing in the repertoire',
-    ['manifest', 'manifest', 'none'],
+    ['ids', 'idsAndSong', 'none'],
     ({ member, bandId, privateSongId }) =>
       member.applyMutations({ name: 'addRepertoireEntry', bandId, songId: privateSongId }),
   ],
   [
     'sharing in a setlist',
-    ['manifest', 'manifest', 'none'],
+    ['ids', 'idsAndSong', 'none'],
     ({ member, setlistId, privateSongId }) =>
       member.applyMutations(buildAddItems(setlistId, [privateSongId])),
   ],
@@ -181,11 +182,16 @@ test.each<[string, Notification[], Action]>([
       const sentIds = messages.flatMap((message) =>
         message.type === 'documentsChanged' ? message.documentIds : [],
       );
-      const expectedTypes = { ids: ['documentsChanged'], manifest: ['manifestChanged'], none: [] }[
-        notification
-      ];
+      const expectedTypes = {
+        ids: ['documentsChanged'],
+        idsAndSong: ['documentsChanged'],
+        manifest: ['manifestChanged'],
+        none: [],
+      }[notification];
       expect(messages.map(({ type }) => type)).toEqual(expectedTypes);
-      expect(sentIds.sort()).toEqual(notification === 'manifest' ? [] : changedIds.sort());
+      const expectedIds =
+        notification === 'idsAndSong' ? [...changedIds, `song:${scenario.privateSongId}`] : changedIds;
+      expect(sentIds.sort()).toEqual(notification === 'manifest' ? [] : expectedIds.sort());
       expect(unversionedIds).toEqual([]);
     }
   },

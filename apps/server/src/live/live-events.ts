@@ -18,13 +18,19 @@ export const liveEventSchema = z.discriminatedUnion('type', [
 
 export type LiveEvent = z.infer<typeof liveEventSchema>;
 
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 /** Returns the events that deliver `message` to every socket of `userIds`. */
 export function buildMessageEvents(userIds: string[], message: ServerMessage): LiveEvent[] {
-  const events: LiveEvent[] = [];
-  for (let index = 0; index < userIds.length; index += USER_IDS_PER_EVENT) {
-    events.push({ type: 'message', userIds: userIds.slice(index, index + USER_IDS_PER_EVENT), message });
-  }
-  return events;
+  return splitIntoChunks(userIds, USER_IDS_PER_EVENT).map((chunk) => ({
+    type: 'message',
+    userIds: chunk,
+    message,
+  }));
 }
 
 /** Call after the commit. A failure is only logged: a lost event delays a client until its next poll. */

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, lt } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, sql } from 'drizzle-orm';
 
 import { DAY_MS } from '../clock.ts';
 import type { Executor } from '../database/database.ts';
@@ -25,12 +25,24 @@ export async function deleteExpiredRows(executor: Executor, now: number): Promis
   await executor.delete(rateLimitCounters).where(lt(rateLimitCounters.expire, Date.now()));
 }
 
-/** Keeps each user's latest `maxCount` results, and those that were received together with the oldest of them. */
-export async function deleteExcessResults(executor: Executor, maxCount: number): Promise<void> {
+/**
+ * Keeps the latest `maxCount` results of each user who got one after `receivedAfter`, and those that were
+ * received together with the oldest of them.
+ */
+export async function deleteExcessResults(
+  executor: Executor,
+  maxCount: number,
+  receivedAfter: number,
+): Promise<void> {
   const { userId, receivedAt } = mutationResults;
+  const recentUserIds = executor
+    .selectDistinct({ userId })
+    .from(mutationResults)
+    .where(gt(receivedAt, receivedAfter));
   const rows = await executor
     .select({ userId })
     .from(mutationResults)
+    .where(sql`${userId} = any(array(${recentUserIds}))`)
     .groupBy(userId)
     .having(gt(count(), maxCount));
   for (const row of rows) {

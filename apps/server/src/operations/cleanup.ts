@@ -1,6 +1,6 @@
 import { LIMITS } from '@setlist/protocol';
 
-import { DAY_MS } from '../clock.ts';
+import { DAY_MS, HOUR_MS } from '../clock.ts';
 import type { Services } from '../services.ts';
 import {
   deleteOrphanedTombstones,
@@ -9,6 +9,8 @@ import {
 } from '../songs/song-erasure-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
 import { deleteExcessResults, deleteExpiredRows, MAX_MUTATION_RESULTS_PER_USER } from './cleanup-queries.ts';
+
+export const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 async function eraseExpiredSongs(services: Services): Promise<void> {
   const deletedBefore = services.clock.getTime() - LIMITS.songRestoreDays * DAY_MS;
@@ -22,8 +24,9 @@ async function eraseExpiredSongs(services: Services): Promise<void> {
 
 /** Removes all that has expired. Several instances may run it at the same time. */
 export async function runCleanup(services: Services): Promise<void> {
-  await deleteExpiredRows(services.database, services.clock.getTime());
+  const now = services.clock.getTime();
+  await deleteExpiredRows(services.database, now);
   await eraseExpiredSongs(services);
   await deleteOrphanedTombstones(services.database);
-  await deleteExcessResults(services.database, MAX_MUTATION_RESULTS_PER_USER);
+  await deleteExcessResults(services.database, MAX_MUTATION_RESULTS_PER_USER, now - 2 * CLEANUP_INTERVAL_MS);
 }

@@ -49,7 +49,7 @@ describe('the cleanup', () => {
       songIds.push(await createSong(sender));
     }
 
-    await deleteExcessResults(testServer.database, 2);
+    await deleteExcessResults(testServer.database, 2, testServer.clock.getTime() - 1);
 
     const rows = await testServer.queryRows(
       'select document_ids from mutation_results where user_id = any($1) order by received_at',

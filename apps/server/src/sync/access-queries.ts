@@ -4,7 +4,13 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { readableDocuments } from '../database/access-views.ts';
 import type { Executor } from '../database/database.ts';
 
-const { userId: readerId, documentId, lookupId, version } = readableDocuments;
+const { userId: readerId, documentId, lookupId, version, sharedSongId } = readableDocuments;
+
+export interface DocumentReader {
+  readerId: string;
+  documentId: string;
+  version: string;
+}
 
 /** Matches a superset of `documentIds`: a song, its note and its repertoire entries share a lookup id. */
 function matchLookupIds(documentIds: string[]): SQL {
@@ -28,15 +34,24 @@ export async function findReadableIds(
   return rows.map((row) => row.documentId).filter((id) => documentIds.includes(id));
 }
 
-export async function findReaders(
-  executor: Executor,
-  documentIds: Set<string>,
-): Promise<{ readerId: string; documentId: string; version: string }[]> {
+export async function findReaders(executor: Executor, documentIds: Set<string>): Promise<DocumentReader[]> {
   const rows = await executor
     .selectDistinct({ readerId, documentId, version })
     .from(readableDocuments)
     .where(matchLookupIds([...documentIds]));
   return rows.filter((row) => documentIds.has(row.documentId));
+}
+
+/** Returns the documents that are readable because one of `songIds` is shared, each with every such reader. */
+export async function findReadersOfSharedSongs(
+  executor: Executor,
+  songIds: Set<string>,
+): Promise<DocumentReader[]> {
+  if (songIds.size === 0) return [];
+  return executor
+    .selectDistinct({ readerId, documentId, version })
+    .from(readableDocuments)
+    .where(inArray(sharedSongId, [...songIds]));
 }
 
 async function aggregateManifest(executor: Executor, userId: string, aggregate: SQL): Promise<string> {

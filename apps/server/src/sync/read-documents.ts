@@ -1,5 +1,4 @@
 import {
-  buildManifestEtag,
   DOCUMENT_KINDS,
   getDocumentKey,
   getDocumentKind,
@@ -20,7 +19,7 @@ import { loadArtistDocuments } from '../songs/artist-queries.ts';
 import { loadConflictDocuments } from '../songs/conflict-queries.ts';
 import { loadNoteDocuments } from '../songs/note-queries.ts';
 import { loadSongDocuments } from '../songs/song-queries.ts';
-import { computeManifestSha256, findReadableIds, loadManifestJson } from './access-queries.ts';
+import { findReadableIds } from './access-queries.ts';
 import { areMutationsAccepted } from './result-queries.ts';
 
 /** Loads documents as `userId` sees them. It checks no access. */
@@ -40,7 +39,7 @@ const LOADERS: Record<DocumentKind, DocumentLoader> = {
 };
 
 /** Runs `read` on one snapshot, so that access, versions and content agree. */
-function readSnapshot<Result>(
+export function readSnapshot<Result>(
   database: Database,
   userId: string,
   read: (snapshot: Executor) => Promise<Result>,
@@ -53,18 +52,6 @@ function readSnapshot<Result>(
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
-}
-
-/** Returns the manifest's ETag, and its JSON unless the ETag is `knownEtag`. */
-export function readManifest(
-  database: Database,
-  userId: string,
-  knownEtag: string | undefined,
-): Promise<{ etag: string; json?: string }> {
-  return readSnapshot(database, userId, async (snapshot) => {
-    const etag = buildManifestEtag(await computeManifestSha256(snapshot, userId));
-    return etag === knownEtag ? { etag } : { etag, json: await loadManifestJson(snapshot, userId) };
-  });
 }
 
 /** A document that `userId` may not read is reported like one that does not exist. */

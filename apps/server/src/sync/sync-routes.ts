@@ -16,8 +16,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { getPrincipal } from '../auth/authentication.ts';
 import { KeyedQueue } from '../http/keyed-queue.ts';
 import type { Services } from '../services.ts';
+import { createManifestReader } from './manifest-reader.ts';
 import { applyMutationBatch } from './mutation-batch.ts';
-import { queryDocuments, readManifest } from './read-documents.ts';
+import { queryDocuments } from './read-documents.ts';
 
 /** Each chunk of a response is one task for the thread that compresses it. */
 const MIN_CHUNK_LENGTH = 128 * 1024;
@@ -44,6 +45,7 @@ async function streamQueryResult(reply: FastifyReply, result: DocumentQueryResul
 export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
   const batchQueue = new KeyedQueue();
   const queryQueue = new KeyedQueue();
+  const readManifest = createManifestReader(services.database);
 
   server.route({
     method: 'POST',
@@ -78,7 +80,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     // The reply is untyped because PostgreSQL has already serialized the manifest.
     handler: async (request, reply: FastifyReply) => {
       const { userId } = getPrincipal(request);
-      const { etag, json } = await readManifest(services.database, userId, request.headers['if-none-match']);
+      const { etag, json } = await readManifest(userId, request.headers['if-none-match']);
       reply.header('etag', etag);
       return json === undefined ? reply.code(304).send() : reply.type('application/json').send(json);
     },
