@@ -5,6 +5,7 @@ import { PROFILE_QUERY } from '../data/account/use-profile.ts';
 import { useDatabaseQuery } from '../data/use-database-query.ts';
 import { NameStep } from '../features/auth/NameStep.tsx';
 import { SignInRedirect, useOpenPendingLink } from '../features/auth/PendingLink.tsx';
+import { DeletedAccountScreen } from '../features/recovery/DeletedAccountScreen.tsx';
 import { ScreenErrorBoundary } from '../features/recovery/RenderErrorScreen.tsx';
 import { useRejectionToasts } from '../features/recovery/use-rejection-toasts.ts';
 import { StackHeader } from '../ui/screen/StackHeader.tsx';
@@ -36,5 +37,7 @@ function NameStepOrStack(): ReactElement {
 
 /** The navigator of every screen that needs an account with a display name. */
 export function SignedInStack(): ReactElement {
-  return use(AccountContext) ? <NameStepOrStack /> : <SignInRedirect />;
+  const account = use(AccountContext);
+  if (!account) return <SignInRedirect />;
+  return account.deletedAccount ? <DeletedAccountScreen {...account.deletedAccount} /> : <NameStepOrStack />;
 }

@@ -1,5 +1,6 @@
 import { useAccount, useAccountStore } from '../../data/account/account-context.ts';
 import { countUnsentWork, type UnsentCounts } from '../../data/sync/unsent-queries.ts';
+import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import type { ConfirmOptions } from '../../ui/overlay/ConfirmDialog.tsx';
 import { useConfirm } from '../../ui/overlay/use-confirm.ts';
@@ -12,17 +13,26 @@ function describeUnsentWork(counts: UnsentCounts, translate: Translate): string[
   );
 }
 
-function buildConfirmation(unsentItems: string[], translate: Translate): ConfirmOptions {
-  if (unsentItems.length === 0) {
+/** While the server refuses the token, the account may have been deleted, and this phone may hold the only copy. */
+function buildConfirmation(
+  unsentItems: string[],
+  isUnauthorized: boolean,
+  translate: Translate,
+): ConfirmOptions {
+  if (unsentItems.length === 0 && !isUnauthorized) {
     return {
       title: translate('settings.signOut.title'),
       message: translate('settings.signOut.message'),
       confirmLabel: translate('settings.signOut'),
     };
   }
+  const paragraphs = isUnauthorized ? [translate('settings.signOut.unauthorized')] : [];
+  if (unsentItems.length > 0) {
+    paragraphs.push([translate('settings.signOut.unsent.message'), ...unsentItems].join('\n• '));
+  }
   return {
-    title: translate('settings.signOut.unsent.title'),
-    message: [translate('settings.signOut.unsent.message'), ...unsentItems].join('\n• '),
+    title: translate(unsentItems.length > 0 ? 'settings.signOut.unsent.title' : 'settings.signOut.title'),
+    message: paragraphs.join('\n\n'),
     confirmLabel: translate('settings.signOut.unsent.confirm'),
     isDestructive: true,
   };
@@ -31,6 +41,7 @@ function buildConfirmation(unsentItems: string[], translate: Translate): Confirm
 /** Returns a function that says what a sign-out would lose, and signs out if the user confirms. */
 export function useSignOut(): () => Promise<void> {
   const { database } = useAccount();
+  const isUnauthorized = useSyncStatus().failure === 'unauthorized';
   const store = useAccountStore();
   const confirmAction = useConfirm();
   const translate = useTranslate();
@@ -45,7 +56,7 @@ export function useSignOut(): () => Promise<void> {
   }
 
   return async () => {
-    const confirmation = buildConfirmation(await listUnsentItems(), translate);
+    const confirmation = buildConfirmation(await listUnsentItems(), isUnauthorized, translate);
     if (await confirmAction(confirmation)) await store.signOut();
   };
 }

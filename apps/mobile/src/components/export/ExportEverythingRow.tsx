@@ -3,15 +3,16 @@ import FileMusic from 'lucide-react-native/icons/file-music';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import { readLibrary } from '../../data/export/read-library.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
-import { ProgressBar } from '../../ui/feedback/ProgressBar.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { ExportProgress } from './ExportProgress.tsx';
 import { useLibraryExport } from './use-library-export.ts';
 
 const ZIP_PARTS = [
@@ -21,9 +22,13 @@ const ZIP_PARTS = [
 
 export function ExportEverythingRow(): ReactElement {
   const translate = useTranslate();
+  const account = useAccount();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const [isOpen, setIsOpen] = useState(false);
-  const { progress, hasFailed, startExport, cancelExport } = useLibraryExport(() => setIsOpen(false));
+  const { progress, hasFailed, startExport, cancelExport } = useLibraryExport(
+    () => readLibrary(account),
+    () => setIsOpen(false),
+  );
   const title = translate('export.everything.title');
 
   function closeBottomSheet(): void {
@@ -32,13 +37,7 @@ export function ExportEverythingRow(): ReactElement {
   }
 
   const footer = progress ? (
-    <>
-      <Text preset="secondaryStrong">
-        {translate('export.everything.progress', { fraction: progress.completedCount / progress.totalCount })}
-      </Text>
-      <ProgressBar label={title} value={progress.completedCount} max={progress.totalCount} />
-      <Button variant="muted" label={translate('common.cancel')} onPress={cancelExport} />
-    </>
+    <ExportProgress progress={progress} onCancel={cancelExport} />
   ) : (
     <>
       {hasFailed && <Banner tone="danger" message={translate('export.failed')} />}

@@ -1,9 +1,7 @@
-import { exportLibraryInSteps, type Progress } from '@setlist/song-formats';
+import { exportLibraryInSteps, type ExportLibrary, type Progress } from '@setlist/song-formats';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useAccount } from '../../data/account/account-context.ts';
-import { readLibrary } from '../../data/export/read-library.ts';
 import { runSteps } from '../../data/run-steps.ts';
 import { getCalendarDate } from '../../i18n/calendar-date.ts';
 import { useServices } from '../../services/services-context.tsx';
@@ -19,14 +17,16 @@ interface LibraryExport {
 }
 
 /** Builds the backup ZIP without blocking the screen, opens the share sheet, then calls `onShared`. */
-export function useLibraryExport(onShared: () => void): LibraryExport {
-  const account = useAccount();
+export function useLibraryExport(
+  readLibrary: () => Promise<ExportLibrary>,
+  onShared: () => void,
+): LibraryExport {
   const { shareSheet } = useServices();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
 
   async function shareBackup({ signal }: AbortController): Promise<void> {
     setProgress(INITIAL_PROGRESS);
-    const steps = exportLibraryInSteps(await readLibrary(account));
+    const steps = exportLibraryInSteps(await readLibrary());
     await shareSheet.shareFile({
       fileName: `chord-sheet-setlist-${getCalendarDate(new Date())}.zip`,
       mimeType: 'application/zip',

@@ -5,6 +5,8 @@ import { createEmitter } from '../../services/emitter.ts';
 import type { Services } from '../../services/services.ts';
 import { openAccount, type Account } from './account.ts';
 import { deleteCredential, readCredential, revokeQueuedTokens, saveCredential } from './credential-store.ts';
+import { deleteUserIdRecord, recordUserId } from './deleted-account.ts';
+import { createSettingsFile, readPlayerSettings } from './player-settings.ts';
 
 type AccountState =
   | { status: 'loading' }
@@ -22,8 +24,12 @@ export interface AccountStore {
    * `language` becomes the locale of a profile that follows the system.
    */
   signIn(response: AuthTokenResponse, language?: Language): Promise<void>;
-  /** Deletes the user's file from the phone and revokes the token. */
+  /** Deletes the user's data from the phone, except their `PlayerSettings`, and revokes the token. */
   signOut(): Promise<void>;
+  /** Like `signOut`, but keeps nothing. For an account that the server has just deleted. */
+  eraseAccount(): Promise<void>;
+  /** Deletes the file of the open account's `deletedAccount`. */
+  discardDeletedAccount(): Promise<void>;
   /** Replaces a file that fails to open with an empty one, which the next sync fills. */
   resetDatabase(): Promise<void>;
   unload(): Promise<void>;
@@ -74,6 +80,12 @@ export function createAccountStore(services: Services): AccountStore {
       : { status: 'signedOut' };
   }
 
+  async function deleteAccountData(account: Account): Promise<void> {
+    await account.database.deleteFile();
+    services.shareSheet.deleteSharedFiles();
+    await deleteCredential(services, account.authToken);
+  }
+
   return {
     getState: () => state,
     subscribe: changes.subscribe,
@@ -92,9 +104,21 @@ export function createAccountStore(services: Services): AccountStore {
       }),
     signOut: () =>
       changeAccount(loadSavedState, async (account) => {
-        await account.database.deleteFile();
-        services.shareSheet.deleteSharedFiles();
-        await deleteCredential(services, account.authToken);
+        // A damaged file or a full disk must not block the sign-out.
+        const { reportError } = services.monitoring;
+        const settings = await account.database.read(readPlayerSettings).catch(reportError);
+        await deleteAccountData(account);
+        if (settings) await createSettingsFile(services.sqlite, account.userId, settings).catch(reportError);
+      }),
+    eraseAccount: () =>
+      changeAccount(loadSavedState, async (account) => {
+        await deleteAccountData(account);
+        await deleteUserIdRecord(services, account.email);
+      }),
+    discardDeletedAccount: () =>
+      changeAccount(loadSavedState, async (account) => {
+        await account.database.close();
+        await recordUserId(services, account);
       }),
     resetDatabase: () =>
       changeAccount(async () => {

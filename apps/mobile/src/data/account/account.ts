@@ -7,6 +7,7 @@ import { commitMutations } from '../../sync/commit-mutations.ts';
 import { storeQueryResult } from '../../sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
 import { createQueryClient } from '../query-client.ts';
+import { findDeletedAccount, recordUserId, type DeletedAccount } from './deleted-account.ts';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared with the phone's next user. */
 export interface Account extends Credential {
@@ -16,6 +17,8 @@ export interface Account extends Credential {
   localValues: LocalValueStore;
   queryClient: QueryClient;
   sync: SyncClient;
+  /** The previous account of the same address, until the user discards this phone's copy of it. */
+  deletedAccount: DeletedAccount | undefined;
 }
 
 /** Opens the user's database, stores `signInData` in it and starts syncing. It needs no network. */
@@ -25,6 +28,8 @@ export async function openAccount(
   signInData?: { profile: SyncDocument; mutations: MutationInput[] },
 ): Promise<Account> {
   const { backend, hashing, ids, sqlite } = services;
+  const deletedAccount = await findDeletedAccount(services, credential);
+  if (!deletedAccount) await recordUserId(services, credential);
   const database = await openDatabase(sqlite, credential.userId);
   const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
   try {
@@ -35,6 +40,7 @@ export async function openAccount(
     return {
       ...credential,
       instanceId: ids.createId(),
+      deletedAccount,
       database,
       localValues: await loadLocalValueStore(database),
       queryClient: createQueryClient(database),

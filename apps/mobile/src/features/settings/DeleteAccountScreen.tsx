@@ -49,7 +49,7 @@ export function DeleteAccountScreen(): ReactElement {
   const deletion = useMutation({
     mutationFn: async () => {
       await backend.deleteAccount(authToken);
-      await store.signOut();
+      await store.eraseAccount();
     },
   });
 

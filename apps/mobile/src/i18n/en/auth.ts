@@ -27,5 +27,5 @@ export const authMessages = {
   'auth.name.hint': 'Your bandmates see this name, never your email.',
   'auth.expired.title': 'Sign in again',
   'auth.expired.message':
-    'Your sign-in has expired. Your songs and changes are safe on this phone, and sync once you are back in.',
+    'Your sign-in has ended, so this phone is not syncing. Signing in deletes nothing from it.',
 };

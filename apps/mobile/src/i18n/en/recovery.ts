@@ -35,7 +35,7 @@ export const recoveryMessages = {
     'The server is not answering. These are saved on this phone, and we keep trying.',
   'recovery.unsent.failure.storage': 'This phone may be out of space. Free some, then send again.',
   'recovery.unsent.failure.unauthorized':
-    'Your sign-in expired. These are saved on this phone and sync once you sign in.',
+    'Your sign-in expired. These are only on this phone. Sign in to try sending them.',
   'recovery.unsent.empty.title': 'Everything is sent',
   'recovery.unsent.empty.message': 'Changes you make offline wait here until you reconnect.',
   'recovery.mutation.updateProfile': 'Settings changed',
@@ -124,6 +124,14 @@ export const recoveryMessages = {
   'recovery.database.reset.message':
     'This deletes the copy on this phone, with any unsent changes and drafts. You need a connection to get your songs back.',
   'recovery.database.reset.confirm': 'Delete and download',
+  'recovery.deletedAccount.title': 'Your account was deleted',
+  'recovery.deletedAccount.message':
+    '{email} was deleted on another device. This phone still has its songs and setlists{count, plural, =0 {} one {, with # change that was never sent} other {, with # changes that were never sent}}. Export them to keep them: your new account starts without them, and can import the ZIP.',
+  'recovery.deletedAccount.continue': 'Go to the new account',
+  'recovery.deletedAccount.discard.title': 'Delete the copy on this phone?',
+  'recovery.deletedAccount.discard.message':
+    'Only a ZIP that you saved can bring these songs and setlists back.',
+  'recovery.deletedAccount.discard.confirm': 'Delete and continue',
   'recovery.notFound.title': 'This link leads nowhere',
   'recovery.notFound.message': 'It may be incomplete, or made for a newer version of the app.',
   'recovery.goToLibrary': 'Go to Library',

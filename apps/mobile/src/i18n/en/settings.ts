@@ -19,7 +19,9 @@ export const settingsMessages = {
   'settings.signOut': 'Sign out',
   'settings.signOut.title': 'Sign out?',
   'settings.signOut.message':
-    'Your songs stay in your account and leave this phone. You will need a connection to sign in again.',
+    'Your songs leave this phone, and your key, capo and pedal choices stay. You will need a connection to sign in again and get your songs back.',
+  'settings.signOut.unauthorized':
+    'Your sign-in has ended, so we cannot check your account. If it was deleted, this phone may have the only copy of your songs: export them first.',
   'settings.signOut.unsent.title': 'Sign out and lose your changes?',
   'settings.signOut.unsent.message': 'Signing out deletes what is only on this phone:',
   'settings.signOut.unsent.confirm': 'Delete and sign out',

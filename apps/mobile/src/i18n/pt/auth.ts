@@ -29,5 +29,5 @@ export const authMessages: typeof englishMessages = {
   'auth.name.hint': 'É assim que a banda vê você. Seu e-mail não aparece para ninguém.',
   'auth.expired.title': 'Entre de novo',
   'auth.expired.message':
-    'Seu acesso expirou. Suas músicas e alterações estão guardadas neste celular e sincronizam assim que você entrar.',
+    'Seu acesso terminou, e este celular não está sincronizando. Entrar de novo não apaga nada dele.',
 };

@@ -38,7 +38,7 @@ export const recoveryMessages: typeof englishMessages = {
     'O servidor não responde. Tudo está salvo neste celular, e vamos continuar tentando.',
   'recovery.unsent.failure.storage': 'O celular pode estar sem espaço. Libere espaço e envie de novo.',
   'recovery.unsent.failure.unauthorized':
-    'Seu acesso expirou. Tudo está salvo neste celular e será enviado quando você entrar.',
+    'Seu acesso expirou. Estas alterações estão só neste celular. Entre para tentar enviá-las.',
   'recovery.unsent.empty.title': 'Tudo enviado',
   'recovery.unsent.empty.message': 'O que você altera sem conexão fica aqui até a internet voltar.',
   'recovery.mutation.updateProfile': 'Ajustes alterados',
@@ -129,6 +129,14 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.database.reset.message':
     'Isso apaga a cópia deste celular, com as alterações não enviadas e os rascunhos. Você precisa de internet para recuperar as músicas.',
   'recovery.database.reset.confirm': 'Apagar e baixar',
+  'recovery.deletedAccount.title': 'Sua conta foi excluída',
+  'recovery.deletedAccount.message':
+    'A conta {email} foi excluída em outro aparelho. Este celular ainda tem as músicas e os setlists dela{count, plural, =0 {} one {, com # alteração que não foi enviada} other {, com # alterações que não foram enviadas}}. Exporte para guardar: sua nova conta começa sem eles e pode importar o ZIP.',
+  'recovery.deletedAccount.continue': 'Ir para a nova conta',
+  'recovery.deletedAccount.discard.title': 'Excluir a cópia deste celular?',
+  'recovery.deletedAccount.discard.message':
+    'Só um ZIP que você tenha salvo traz essas músicas e setlists de volta.',
+  'recovery.deletedAccount.discard.confirm': 'Excluir e continuar',
   'recovery.notFound.title': 'Este link não leva a lugar nenhum',
   'recovery.notFound.message': 'Ele pode estar incompleto ou ser de uma versão mais nova do app.',
   'recovery.goToLibrary': 'Ir para a Biblioteca',

@@ -21,7 +21,9 @@ export const settingsMessages: typeof englishMessages = {
   'settings.signOut': 'Sair da conta',
   'settings.signOut.title': 'Sair da conta?',
   'settings.signOut.message':
-    'Suas músicas ficam na sua conta e saem deste celular. Para entrar de novo, você vai precisar de internet.',
+    'Suas músicas saem deste celular, e suas escolhas de tom, capotraste e pedal ficam. Você vai precisar de internet para entrar de novo e baixar as músicas.',
+  'settings.signOut.unauthorized':
+    'Seu acesso terminou, e não dá para conferir sua conta. Se ela foi excluída, este celular pode ter a única cópia das suas músicas: exporte tudo antes.',
   'settings.signOut.unsent.title': 'Sair e perder as alterações?',
   'settings.signOut.unsent.message': 'Ao sair, você perde o que está só neste celular:',
   'settings.signOut.unsent.confirm': 'Descartar e sair',
