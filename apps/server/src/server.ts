@@ -22,6 +22,7 @@ import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
 import type { Services } from './services.ts';
+import { createLockRetrier } from './sync/lock-retries.ts';
 import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
 
@@ -59,6 +60,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     clock,
     authSecret,
     rateLimiter,
+    runWithLockRetries: createLockRetrier(),
     storageLimits,
     log: server.log,
   };

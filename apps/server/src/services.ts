@@ -4,6 +4,7 @@ import type { Mailer } from './auth/mailer.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rate-limits.ts';
+import type { LockRetrier } from './sync/lock-retries.ts';
 import type { StorageLimits } from './sync/storage-limits.ts';
 
 /** What `createServer` hands to every feature. */
@@ -14,6 +15,7 @@ export interface Services {
   /** The key of the hashes of sign-in codes and email addresses, from which user ids are derived. */
   authSecret: string;
   rateLimiter: RateLimiter;
+  runWithLockRetries: LockRetrier;
   storageLimits: StorageLimits;
   log: FastifyBaseLogger;
 }

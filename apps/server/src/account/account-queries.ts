@@ -8,11 +8,6 @@ import { buildRevisionUpdate, type Revision } from '../sync/revision.ts';
 
 export type UserRow = typeof users.$inferSelect;
 
-/** Takes an advisory lock, which leaves the user's row free for a bandmate's `touchProfile`. */
-export async function lockUser(transaction: Executor, userId: string): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
-}
-
 export async function findUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
   const [user] = await executor.select().from(users).where(eq(users.id, userId));
   return user;

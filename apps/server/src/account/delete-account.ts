@@ -1,12 +1,12 @@
 import { deleteSignInCode } from '../auth/auth-queries.ts';
 import { hashEmail } from '../auth/secrets.ts';
-import { lockBandsOfUser } from '../bands/band-queries.ts';
 import { destroyBand, endMembership } from '../bands/membership.ts';
 import { clearEntryAuthor } from '../bands/repertoire-queries.ts';
 import { publishEvents } from '../live/live-events.ts';
 import type { Services } from '../services.ts';
 import { transferSetlistsToBandOwners } from '../setlists/setlist-queries.ts';
 import { deleteUnsharedSongs, eraseSongsOfOwner } from '../songs/song-erasure-queries.ts';
+import { lockBandsOfUser } from '../sync/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
 import { deleteUser, incrementAccountGeneration } from './account-queries.ts';
 

@@ -2,36 +2,10 @@ import { buildDocumentId, getBandRole, type BandMember, type SyncDocument } from
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
-import { bands, formerMemberships, memberships, users } from '../database/schema.ts';
+import { bands, memberships, users } from '../database/schema.ts';
 import { buildRevisionUpdate } from '../sync/revision.ts';
 
 export type BandRow = typeof bands.$inferSelect;
-
-/** Locks, in id order, every band that `userId` can change: those that they are or were a member of. */
-export function lockBandsOfUser(transaction: Executor, userId: string): Promise<BandRow[]> {
-  const currentIds = transaction
-    .select({ bandId: memberships.bandId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
-  const formerIds = transaction
-    .select({ bandId: formerMemberships.bandId })
-    .from(formerMemberships)
-    .where(eq(formerMemberships.userId, userId));
-  return transaction
-    .select()
-    .from(bands)
-    .where(inArray(bands.id, currentIds.unionAll(formerIds)))
-    .orderBy(bands.id)
-    .for('update');
-}
-
-export async function lockBandByInviteCode(
-  transaction: Executor,
-  inviteCode: string,
-): Promise<BandRow | undefined> {
-  const [band] = await transaction.select().from(bands).where(eq(bands.inviteCode, inviteCode)).for('update');
-  return band;
-}
 
 export async function findBand(executor: Executor, bandId: string): Promise<BandRow | undefined> {
   const [band] = await executor.select().from(bands).where(eq(bands.id, bandId));

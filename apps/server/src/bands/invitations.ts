@@ -9,8 +9,9 @@ import {
 import { generateCode } from '../auth/secrets.ts';
 import { ApiError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
+import { lockBandByInviteCode, lockBandsOfUser } from '../sync/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
-import { findBandOfMember, lockBandByInviteCode, lockBandsOfUser, touchBand } from './band-queries.ts';
+import { findBandOfMember, touchBand } from './band-queries.ts';
 import { countBandsOfMember, findMemberIds } from './membership-queries.ts';
 import { startMembership } from './membership.ts';
 
@@ -34,7 +35,7 @@ export function joinBand(services: Services, userId: string, inviteCode: string)
 
 export function regenerateInviteCode(services: Services, userId: string, bandId: string): Promise<string> {
   return runUserTransaction(services, userId, async ({ transaction, now, changeSet }) => {
-    await lockBandsOfUser(transaction, userId);
+    await lockBandsOfUser(transaction, userId, [bandId]);
     const band = await findBandOfMember(transaction, bandId, userId);
     if (!band) throw new ApiError('notFound', 'bandId is not a band of this user');
     if (!hasBandPermission(getBandRole(band, userId), 'replaceInviteCode'))

@@ -10,8 +10,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { z } from 'zod';
 
-import { lockBandsOfUser } from '../bands/band-queries.ts';
 import type { Services } from '../services.ts';
+import { lockBandsOfMutations } from './band-locks.ts';
 import { correctEditTime } from './field-merge.ts';
 import { MutationRejection, type MutationContext } from './mutation-context.ts';
 import { handleMutation } from './mutation-handlers.ts';
@@ -112,6 +112,7 @@ async function applyInputs(context: BatchContext, inputs: { id: string }[]): Pro
     if (z.validate(mutationSchema, input)) mutations.push(mutationSchema.parse(input));
     else invalidResults.push({ mutationId, rejection: 'invalid', documentIds: [] });
   }
+  await lockBandsOfMutations(context, mutations);
   return [...invalidResults, ...(await applyMutations(context, mutations))];
 }
 
@@ -133,9 +134,6 @@ export function applyMutationBatch(
       log: services.log,
       storageLimits: services.storageLimits,
     };
-    // Locking each band when a mutation reaches it would let two batches lock in opposite orders.
-    await lockBandsOfUser(context.transaction, userId);
-
     const mutationIds = batch.mutations.map(({ id }) => id);
     const storedResults = await findResults(context, mutationIds);
     const storedIds = new Set(storedResults.map(({ mutationId }) => mutationId));

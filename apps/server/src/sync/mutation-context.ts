@@ -6,7 +6,7 @@ import { mergeChanges } from './field-merge.ts';
 import { buildRevision, type Revision } from './revision.ts';
 import type { WriteContext } from './user-transaction.ts';
 
-/** The user and all of their bands are locked while a mutation handler runs. */
+/** The user and the bands of `lockBandsOfMutations` are locked while a mutation handler runs. */
 export interface MutationContext extends WriteContext {
   author: Author;
   /** The usage that `claimQuota` and `requireStorage` have read in this batch, by quota key. */

@@ -10,11 +10,11 @@ import {
   mutationResponseSchema,
   type DocumentQueryResult,
 } from '@setlist/protocol';
+import AsyncLock from 'async-lock';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getPrincipal } from '../auth/authentication.ts';
-import { KeyedQueue } from '../http/keyed-queue.ts';
 import type { Services } from '../services.ts';
 import { createManifestReader } from './manifest-reader.ts';
 import { applyMutationBatch } from './mutation-batch.ts';
@@ -43,8 +43,7 @@ async function streamQueryResult(reply: FastifyReply, result: DocumentQueryResul
 }
 
 export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
-  const batchQueue = new KeyedQueue();
-  const queryQueue = new KeyedQueue();
+  const queryLock = new AsyncLock({ maxPending: Infinity });
   const readManifest = createManifestReader(services.database);
 
   server.route({
@@ -57,14 +56,10 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       body: mutationBatchSchema,
       response: { 200: mutationResponseSchema, default: errorResponseSchema },
     },
-    // Batches that waited for the user's lock in PostgreSQL instead could occupy every pooled connection.
     handler: async (request) => {
       const { userId } = getPrincipal(request);
       await services.rateLimiter.countRequest('mutationsPerUser', userId, request.body.mutations.length);
-      const results = await batchQueue.runTask(userId, () =>
-        applyMutationBatch(services, userId, request.body),
-      );
-      return { results };
+      return { results: await applyMutationBatch(services, userId, request.body) };
     },
   });
 
@@ -97,7 +92,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     // A result can hold tens of megabytes, so it is streamed, and a user has only one in memory at a time.
     handler: async (request, reply) => {
       const { userId } = getPrincipal(request);
-      await queryQueue.runTask(userId, async () => {
+      await queryLock.acquire(userId, async () => {
         await streamQueryResult(reply, await queryDocuments(services.database, userId, request.body));
       });
       return reply;

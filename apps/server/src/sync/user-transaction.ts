@@ -1,11 +1,12 @@
 import { buildDocumentId } from '@setlist/protocol';
 
-import { lockUser, touchProfile, type UserRow } from '../account/account-queries.ts';
+import { touchProfile, type UserRow } from '../account/account-queries.ts';
 import { requireUser } from '../account/current-user.ts';
 import { runTransaction, type Executor } from '../database/database.ts';
 import { publishChangeSet } from '../live/change-notifications.ts';
 import type { Services } from '../services.ts';
 import { createChangeSet, type ChangeSet } from './change-set.ts';
+import { lockUser } from './lock-queries.ts';
 
 export interface WriteContext {
   transaction: Executor;
@@ -18,7 +19,8 @@ export interface WriteContext {
  * Runs `write` in a transaction that is serialized with the user's other writes, then notifies the readers
  * of what changed. Every write of a document goes through here.
  *
- * To prevent deadlocks, locks are taken in one order: the user, then bands by id, then profiles by id.
+ * It locks the user, `write` locks bands, and profiles are locked last, by id. If the user or a band is locked
+ * already, the transaction is rolled back and runs again, so `write` must have no effect outside it.
  */
 export async function runUserTransaction<Result>(
   services: Services,
@@ -26,17 +28,19 @@ export async function runUserTransaction<Result>(
   write: (context: WriteContext, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   const now = services.clock.getTime();
-  const changeSet = createChangeSet();
-  const committedResult = await runTransaction(services.database, async (transaction) => {
-    await lockUser(transaction, userId);
-    const user = await requireUser(transaction, userId);
-    const result = await write({ transaction, userId, now, changeSet }, user);
-    for (const profileId of [...changeSet.staleProfileIds].sort()) {
-      await touchProfile(transaction, profileId, now);
-      changeSet.documentIds.add(buildDocumentId('profile', profileId));
-    }
-    return result;
-  });
-  await publishChangeSet(services, userId, changeSet);
-  return committedResult;
+  const committed = await services.runWithLockRetries(() =>
+    runTransaction(services.database, async (transaction) => {
+      await lockUser(transaction, userId);
+      const user = await requireUser(transaction, userId);
+      const changeSet = createChangeSet();
+      const result = await write({ transaction, userId, now, changeSet }, user);
+      for (const profileId of [...changeSet.staleProfileIds].sort()) {
+        await touchProfile(transaction, profileId, now);
+        changeSet.documentIds.add(buildDocumentId('profile', profileId));
+      }
+      return { result, changeSet };
+    }),
+  );
+  await publishChangeSet(services, userId, committed.changeSet);
+  return committed.result;
 }
