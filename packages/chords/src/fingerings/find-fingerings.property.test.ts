@@ -86,7 +86,7 @@ test('a shape covers at most four frets on guitar and five on a shorter neck', (
 
 test('a shape uses each of four fingers at most once, in fret order', () =>
   assertEveryShape(({ fingerPositions }) => {
-    const fingers = fingerPositions.toSorted((a, b) => a.fret - b.fret).map(({ finger }) => finger);
+    const fingers = [...fingerPositions].sort((a, b) => a.fret - b.fret).map(({ finger }) => finger);
     expect(fingers.join('')).toMatch(/^1?2?3?4?$/);
   }));
 
