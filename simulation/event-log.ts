@@ -11,10 +11,10 @@ const CATEGORIES = [
 
 type Category = (typeof CATEGORIES)[number];
 
-/** Counts the events of all runs, and keeps those of the current run in order. */
+/** Counts events, and keeps them in order. */
 export class EventLog {
-  trace: string[] = [];
-  private readonly counts = new Map(CATEGORIES.map((category) => [category, new Map<string, number>()]));
+  readonly trace: string[] = [];
+  readonly counts = new Map(CATEGORIES.map((category) => [category, new Map<string, number>()]));
 
   countEvent(category: Category, name: string, count = 1) {
     const countsByName = this.counts.get(category)!;
@@ -25,6 +25,12 @@ export class EventLog {
   recordEvent(category: Category, name: string, detail = '') {
     this.countEvent(category, name);
     this.trace.push(`${category} ${name} ${detail}`);
+  }
+
+  addCounts(counts: EventLog['counts']) {
+    for (const [category, countsByName] of counts) {
+      for (const [name, count] of countsByName) this.countEvent(category, name, count);
+    }
   }
 
   formatCounts() {

@@ -1,21 +1,23 @@
-import { inspect } from 'node:util';
+import { fork } from 'node:child_process';
+import { on } from 'node:events';
+import { availableParallelism } from 'node:os';
 
 import { z } from 'zod';
 
-import { createTemporaryDatabase } from '../apps/server/test/temporary-database.ts';
-import { Cluster } from './cluster.ts';
 import { EventLog } from './event-log.ts';
-import { runSimulation } from './run-simulation.ts';
-import { installSimulatedTimers } from './simulated-timers.ts';
-import { World } from './world.ts';
+import type { SeedResult } from './worker.ts';
 
-const QUICK_RUN_COUNT = 12;
-const RUNS_PER_PROGRESS_LINE = 25;
+const CI_RUN_COUNT = 12;
+const RUNS_PER_PROGRESS_LINE = 50;
+/** A worker takes as long to start as these runs take. */
+const MIN_RUNS_PER_WORKER = 6;
+const WORKER_FLAGS = ['--max-semi-space-size=64', '--single-threaded-gc'];
 
 const environmentSchema = z.object({
   /** The first seed. The runs use consecutive seeds. */
   SIMULATION_SEED: z.coerce.number().int().optional(),
   SIMULATION_RUN_COUNT: z.coerce.number().int().positive().optional(),
+  SIMULATION_WORKER_COUNT: z.coerce.number().int().positive().default(Math.min(4, availableParallelism())),
   SIMULATION_TRACE: z.stringbool().default(false),
 });
 
@@ -25,55 +27,58 @@ function readOptions() {
     console.error(z.prettifyError(error));
     process.exit(1);
   }
-  const defaultRunCount = data.SIMULATION_SEED === undefined ? QUICK_RUN_COUNT : 1;
+  const runCount = data.SIMULATION_RUN_COUNT ?? (data.SIMULATION_SEED === undefined ? CI_RUN_COUNT : 1);
   return {
     firstSeed: data.SIMULATION_SEED ?? 1,
-    runCount: data.SIMULATION_RUN_COUNT ?? defaultRunCount,
+    runCount,
+    workerCount: Math.min(data.SIMULATION_WORKER_COUNT, Math.ceil(runCount / MIN_RUNS_PER_WORKER)),
     shouldPrintTrace: data.SIMULATION_TRACE,
   };
 }
 
-/** Returns whether the run passed. */
-async function runSeed(cluster: Cluster, log: EventLog, seed: number) {
-  const world = new World(cluster, log, seed);
-  log.trace = [`seed ${seed} ${JSON.stringify(world.scenario)}`];
-  try {
-    await runSimulation(world);
-    return true;
-  } catch (error) {
-    console.log(`Seed ${seed} failed: ${inspect(error, { depth: 6 })}`);
-    console.log(`Reproduce it with: SIMULATION_SEED=${seed} SIMULATION_TRACE=1 npm run test:simulation`);
-    if (world.scenario.hasRaces) console.log('This seed races requests, so it may need several attempts.');
-    return false;
-  }
-}
-
-const { firstSeed, runCount, shouldPrintTrace } = readOptions();
-const log = new EventLog();
+const { firstSeed, runCount, workerCount, shouldPrintTrace } = readOptions();
+const pendingSeeds = Array.from({ length: runCount }, (_, index) => firstSeed + index);
+const totals = new EventLog();
 const failedSeeds: number[] = [];
 let passedCount = 0;
-let isInterrupted = false;
 
-// The current run finishes first, so that the temporary database is dropped.
-process.on('SIGINT', () => (isInterrupted = true));
-installSimulatedTimers();
-const database = await createTemporaryDatabase();
-try {
-  const cluster = new Cluster(database.databaseUrl);
-  await cluster.start();
-  console.log(`Running seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
-  for (let seed = firstSeed; seed < firstSeed + runCount && !isInterrupted; seed++) {
-    if (await runSeed(cluster, log, seed)) passedCount += 1;
-    else failedSeeds.push(seed);
-    if (shouldPrintTrace) console.log(log.trace.join('\n'));
-    if (seed % RUNS_PER_PROGRESS_LINE === 0) console.log(`Finished seed ${seed}`);
+function reportResult(seed: number, { failure, trace, counts }: SeedResult) {
+  totals.addCounts(counts);
+  if (shouldPrintTrace) console.log(trace.join('\n'));
+  if (seed % RUNS_PER_PROGRESS_LINE === 0) console.log(`Finished seed ${seed}`);
+  if (failure === undefined) {
+    passedCount += 1;
+    return;
   }
-  await cluster.close();
-} finally {
-  await database.drop();
+  failedSeeds.push(seed);
+  console.log(`Seed ${seed} failed: ${failure}`);
+  console.log(`Reproduce it with: SIMULATION_SEED=${seed} SIMULATION_TRACE=1 npm run test:simulation`);
 }
 
-console.log(`\n${log.formatCounts()}\n`);
-if (failedSeeds.length > 0) console.log(`Failed seeds: ${failedSeeds.join(', ')}`);
+/** Passes seeds to a new worker process until none is pending. */
+async function runWorker() {
+  const worker = fork(new URL('worker.ts', import.meta.url), {
+    execArgv: [...process.execArgv, ...WORKER_FLAGS],
+    serialization: 'advanced',
+  });
+  const results = on(worker, 'message', { close: ['exit'] });
+  while (pendingSeeds.length > 0) {
+    const seed = pendingSeeds.shift()!;
+    worker.send(seed);
+    const { done, value } = await results.next();
+    if (done) return reportResult(seed, { ...new EventLog(), failure: 'the worker process exited' });
+    reportResult(seed, value[0]);
+  }
+  worker.disconnect();
+}
+
+// The current runs finish first, so that the workers drop their databases.
+process.on('SIGINT', () => pendingSeeds.splice(0));
+console.log(`Running seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
+await Promise.all(Array.from({ length: workerCount }, runWorker));
+
+console.log(`\n${totals.formatCounts()}\n`);
+if (failedSeeds.length > 0)
+  console.log(`Failed seeds: ${failedSeeds.sort((first, second) => first - second).join(', ')}`);
 console.log(`${passedCount} passed, ${failedSeeds.length} failed`);
 process.exitCode = passedCount === runCount ? 0 : 1;

@@ -1,4 +1,4 @@
-import type { Cluster } from './cluster.ts';
+import type { Cluster } from './server/cluster.ts';
 import type { EventLog } from './event-log.ts';
 import type { Random } from './random.ts';
 import type { Scenario } from './scenario.ts';

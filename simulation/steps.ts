@@ -3,9 +3,9 @@ import { BAND_ACTIONS } from './actions/band-actions.ts';
 import { LIBRARY_ACTIONS } from './actions/library-actions.ts';
 import { SETLIST_ACTIONS } from './actions/setlist-actions.ts';
 import { SONG_ACTIONS } from './actions/song-actions.ts';
-import type { Device } from './device.ts';
+import type { Device } from './device/device.ts';
 import { getFaults } from './faults.ts';
-import type { Delivery } from './network.ts';
+import type { Delivery } from './network/network.ts';
 import { runRandomOperation } from './operation.ts';
 import type { World } from './world.ts';
 

@@ -3,14 +3,14 @@ import { setImmediate } from 'node:timers/promises';
 
 import { buildMessageEvents, LIVE_EVENT_CHANNEL } from '../apps/server/src/live/live-events.ts';
 import { TextTracker } from './checks/text-tracker.ts';
-import type { Backup, Cluster } from './cluster.ts';
-import { Device } from './device.ts';
+import type { Backup, Cluster } from './server/cluster.ts';
+import { Device } from './device/device.ts';
 import type { EventLog } from './event-log.ts';
-import { Network } from './network.ts';
+import { Network } from './network/network.ts';
 import { Random } from './random.ts';
 import type { RunContext } from './run-context.ts';
 import { drawScenario, type Scenario } from './scenario.ts';
-import { BARRIER_MESSAGE } from './simulated-socket.ts';
+import { BARRIER_MESSAGE } from './device/simulated-socket.ts';
 
 /** The state of one run. */
 export class World implements RunContext {

@@ -1,4 +1,4 @@
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { callOnlineRoute } from './online-route.ts';

@@ -8,7 +8,7 @@ import {
   setlists,
   songs,
 } from '../../apps/mobile/src/database/view-tables.ts';
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { callOnlineRoute } from './online-route.ts';

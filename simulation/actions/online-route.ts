@@ -1,5 +1,5 @@
 import { BackendError, type Backend } from '../../apps/mobile/src/services/backend.ts';
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 import type { World } from '../world.ts';
 
 /** Calls a route that bypasses the outbox, and returns whether it succeeded. */

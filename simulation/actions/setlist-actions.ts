@@ -1,7 +1,7 @@
 import { buildChanges, type SetlistItem } from '@setlist/protocol';
 
 import { bands, setlistItems, setlists, songs } from '../../apps/mobile/src/database/view-tables.ts';
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 

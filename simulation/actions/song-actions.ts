@@ -4,7 +4,7 @@ import { artists, songConflicts, songs, type SongRow } from '../../apps/mobile/s
 import { buildResolutionMutations } from '../../apps/mobile/src/data/sync/conflict-resolution.ts';
 import { readConflict } from '../../apps/mobile/src/data/sync/conflict-queries.ts';
 import { deleteRejectedEdit, listRejectedEdits } from '../../apps/mobile/src/data/sync/unsent-queries.ts';
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 

@@ -1,6 +1,6 @@
 import { documentSchema, EMPTY_SONG_FIELDS, type DocumentKind, type Song } from '@setlist/protocol';
 
-import type { ServerRows } from './server-rows.ts';
+import type { ServerRows } from '../server/server-rows.ts';
 
 // A second implementation of read access, in TypeScript. The server's is in SQL.
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import type { SyncDocument } from '@setlist/protocol';
 
 import { outbox, outboxDocuments, serverDocuments } from '../../apps/mobile/src/database/sync-tables.ts';
-import { START_TIME } from '../cluster.ts';
+import { START_TIME } from '../server/cluster.ts';
 import type { World } from '../world.ts';
 import { computeReadableDocuments, isMember, listSharedSongs } from './access-oracle.ts';
 import { checkViews } from './view-checks.ts';

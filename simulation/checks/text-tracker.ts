@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { outbox, rejectedSongEdits, serverDocuments } from '../../apps/mobile/src/database/sync-tables.ts';
 import { songConflicts, songs } from '../../apps/mobile/src/database/view-tables.ts';
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 import type { RunContext } from '../run-context.ts';
 import { findTextIds } from './text-ids.ts';
 

@@ -6,7 +6,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import * as views from '../../apps/mobile/src/database/view-tables.ts';
-import type { Device } from '../device.ts';
+import type { Device } from '../device/device.ts';
 
 function isNotDeleted({ deletedAt }: { deletedAt: number | null }) {
   return deletedAt === null;

@@ -1,10 +1,20 @@
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { Sqlite, SqlValue } from '../src/services/sqlite.ts';
+
+const statementCaches = new WeakMap<DatabaseSync, Map<string, StatementSync>>();
+
+/** Preparing a statement costs several times as much as running it on a test's few rows. */
+function prepareStatement(database: DatabaseSync, sql: string) {
+  const statements = statementCaches.get(database) ?? new Map<string, StatementSync>();
+  statementCaches.set(database, statements);
+  if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+  return statements.get(sql)!;
+}
 
 /** Copies rows and errors, because objects from outside Jest's sandbox fail strict equality and `instanceof`. */
 function executeStatement(database: DatabaseSync, sql: string, parameters: readonly SqlValue[]) {
   try {
-    const statement = database.prepare(sql);
+    const statement = prepareStatement(database, sql);
     statement.setReturnArrays(true);
     const rows = statement.all(...parameters) as unknown as unknown[][];
     return Array.from(rows, (row) => [...row]);

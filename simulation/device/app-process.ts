@@ -1,17 +1,21 @@
 import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 
-import { openDatabase, type Database } from '../apps/mobile/src/database/database.ts';
-import { BackendError, type Backend, type LiveSocketHandlers } from '../apps/mobile/src/services/backend.ts';
-import { createEmitter } from '../apps/mobile/src/services/emitter.ts';
-import { storeQueryResult } from '../apps/mobile/src/sync/pull-documents.ts';
-import { startSyncClient, type SyncClient } from '../apps/mobile/src/sync/sync-client.ts';
-import { nodeHashing } from '../apps/mobile/test/node-hashing.ts';
+import { openDatabase, type Database } from '../../apps/mobile/src/database/database.ts';
+import {
+  BackendError,
+  type Backend,
+  type LiveSocketHandlers,
+} from '../../apps/mobile/src/services/backend.ts';
+import { createEmitter } from '../../apps/mobile/src/services/emitter.ts';
+import { storeQueryResult } from '../../apps/mobile/src/sync/pull-documents.ts';
+import { startSyncClient, type SyncClient } from '../../apps/mobile/src/sync/sync-client.ts';
+import { nodeHashing } from '../../apps/mobile/test/node-hashing.ts';
 import type { FaultyStorage } from './faulty-storage.ts';
-import type { Network } from './network.ts';
-import type { Random } from './random.ts';
+import type { Network } from '../network/network.ts';
+import type { Random } from '../random.ts';
 import { SimulatedSocket } from './simulated-socket.ts';
 import { SimulatedTimers } from './simulated-timers.ts';
-import type { RunContext } from './run-context.ts';
+import type { RunContext } from '../run-context.ts';
 
 /** The parts of a device that its app uses. */
 export interface Platform {

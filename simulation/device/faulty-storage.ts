@@ -1,5 +1,5 @@
-import type { Sqlite, SqliteConnection } from '../apps/mobile/src/services/sqlite.ts';
-import { createNodeSqlite } from '../apps/mobile/test/node-sqlite.ts';
+import type { Sqlite, SqliteConnection } from '../../apps/mobile/src/services/sqlite.ts';
+import { createNodeSqlite } from '../../apps/mobile/test/node-sqlite.ts';
 
 export class InjectedStorageError extends Error {}
 

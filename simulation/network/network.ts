@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { BackendError, type Backend } from '../apps/mobile/src/services/backend.ts';
-import { ResponseChecker } from './checks/response-checker.ts';
-import type { RunContext } from './run-context.ts';
+import { BackendError, type Backend } from '../../apps/mobile/src/services/backend.ts';
+import { ResponseChecker } from '../checks/response-checker.ts';
+import type { RunContext } from '../run-context.ts';
 
 const REQUEST_FAULT_WEIGHTS = {
   none: 80,
