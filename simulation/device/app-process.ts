@@ -1,6 +1,6 @@
 import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 
-import { openDatabase, type Database } from '../../apps/mobile/src/database/database.ts';
+import type { Database } from '../../apps/mobile/src/database/database.ts';
 import {
   BackendError,
   type Backend,
@@ -9,6 +9,7 @@ import {
 import { createEmitter } from '../../apps/mobile/src/services/emitter.ts';
 import { storeQueryResult } from '../../apps/mobile/src/sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../apps/mobile/src/sync/sync-client.ts';
+import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-data.ts';
 import { nodeHashing } from '../../apps/mobile/test/node-hashing.ts';
 import type { FaultyStorage } from './faulty-storage.ts';
 import type { Network } from '../network/network.ts';
@@ -48,7 +49,7 @@ export class AppProcess {
   /** `profile` is the document that a sign-in has just returned. */
   async start(credential: Credential, profile?: SyncDocument) {
     const { device, appState, connectivity } = this;
-    this.database = await openDatabase(device.storage, credential.userId);
+    this.database = await openSyncedDatabase(device.storage, credential.userId);
     const context = {
       ...credential,
       backend: this.createBackend(credential.userId),

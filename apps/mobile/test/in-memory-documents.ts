@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   appendSheetHashes,
   buildDocumentId,
-  buildEntryDocumentId,
+  deriveDocumentId,
   getAddressedDocumentIds,
   getDocumentKind,
   hashSheet,
@@ -15,15 +15,6 @@ import {
   type SyncDocument,
 } from '@setlist/protocol';
 
-function getDocumentId(document: SyncDocument): string {
-  if (document.kind === 'repertoireEntry')
-    return buildEntryDocumentId(document.content.bandId, document.content.songId);
-  return buildDocumentId(
-    document.kind,
-    document.kind === 'songNote' ? document.content.songId : document.content.id,
-  );
-}
-
 /** The documents that one user may read. A test puts and removes them to model other users and devices. */
 export function createInMemoryDocuments(onChange: (documentId: string, version?: string) => void) {
   let documents = new Map<string, SyncDocument>();
@@ -32,7 +23,7 @@ export function createInMemoryDocuments(onChange: (documentId: string, version?:
   function putDocument<Kind extends DocumentKind>(kind: Kind, content: ContentByKind[Kind]) {
     lastUpdatedAt = Math.max(lastUpdatedAt + 1, Date.now());
     const document = { kind, content, version: randomUUID(), updatedAt: lastUpdatedAt } as SyncDocument;
-    document.documentId = getDocumentId(document);
+    document.documentId = deriveDocumentId(kind, content);
     documents.set(document.documentId, document);
     onChange(document.documentId, document.version);
   }

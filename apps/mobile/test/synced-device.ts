@@ -1,8 +1,8 @@
 import type { ContentByKind, DocumentKind, MutationInput, Song } from '@setlist/protocol';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { openDatabase } from '../src/database/database.ts';
 import { commitMutations } from '../src/sync/commit-mutations.ts';
 import { compareManifest } from '../src/sync/pull-documents.ts';
+import { openSyncedDatabase } from '../src/sync/upgrade-stored-data.ts';
 import { createFakeServices } from './fake-services.ts';
 
 export type DocumentsByKind = { [Kind in DocumentKind]?: ContentByKind[Kind][] };
@@ -15,7 +15,7 @@ export async function createSyncedDevice(documents: DocumentsByKind = {}, servic
     for (const content of contents) server.putDocument(kind as DocumentKind, content);
   }
   const credential = backend.createCredential(server);
-  const database = await openDatabase(sqlite, credential.userId);
+  const database = await openSyncedDatabase(sqlite, credential.userId);
   const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
   await compareManifest(context);
   return {

@@ -2,25 +2,6 @@ import type { SyncDocument } from './documents.ts';
 import type { Song } from './entities.ts';
 import { areSheetsEqual, hashSheet } from './sheet-hash.ts';
 
-/** Returns whether `document` belongs to `userId` alone. Deleting such a document leaves a tombstone. */
-export function isOwnDocument(document: SyncDocument, userId: string): boolean {
-  switch (document.kind) {
-    case 'profile':
-      return document.content.id === userId;
-    case 'songNote':
-    case 'songConflict':
-      return true;
-    case 'artist':
-    case 'song':
-      return document.content.ownerId === userId;
-    case 'setlist':
-      return document.content.ownerId === userId && document.content.bandId === null;
-    case 'band':
-    case 'repertoireEntry':
-      return false;
-  }
-}
-
 /**
  * Returns whether `replacement` drops the sheet of `replaced` although no edit of that sheet led to it.
  * Occurrences are counted, because the owner may have replaced the sheet once and then typed it again.

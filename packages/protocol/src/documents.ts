@@ -22,32 +22,48 @@ const envelopeSchema = z.object({
   updatedAt: timestampSchema,
 });
 
+/** A document of any kind and content, as a newer server may send. */
+export const unreadableDocumentSchema = envelopeSchema.loose();
+
 export const documentSchema = z.discriminatedUnion('kind', [
   envelopeSchema.extend({ kind: z.literal('profile'), content: profileSchema }),
+  envelopeSchema.extend({ kind: z.literal('band'), content: bandSchema }),
   envelopeSchema.extend({ kind: z.literal('artist'), content: artistSchema }),
   envelopeSchema.extend({ kind: z.literal('song'), content: songSchema }),
   envelopeSchema.extend({ kind: z.literal('songNote'), content: songNoteSchema }),
   envelopeSchema.extend({ kind: z.literal('songConflict'), content: songConflictSchema }),
-  envelopeSchema.extend({ kind: z.literal('band'), content: bandSchema }),
   envelopeSchema.extend({ kind: z.literal('repertoireEntry'), content: repertoireEntrySchema }),
   envelopeSchema.extend({ kind: z.literal('setlist'), content: setlistSchema }),
 ]);
 
 export type SyncDocument = z.infer<typeof documentSchema>;
+export type UnreadableDocument = z.infer<typeof unreadableDocumentSchema>;
 export type DocumentKind = SyncDocument['kind'];
 export type ContentByKind = { [Document in SyncDocument as Document['kind']]: Document['content'] };
+export type DocumentOf<Kind extends DocumentKind> = z.infer<typeof envelopeSchema> & {
+  kind: Kind;
+  content: ContentByKind[Kind];
+};
 
-/** Every kind, each after the kinds that it refers to. */
-export const DOCUMENT_KINDS: readonly DocumentKind[] = [
-  'profile',
-  'band',
-  'artist',
-  'song',
-  'songNote',
-  'songConflict',
-  'repertoireEntry',
-  'setlist',
-];
+/** Every kind in the order of `documentSchema`, which lists each after the kinds that it refers to. */
+export const DOCUMENT_KINDS: readonly DocumentKind[] = documentSchema.options.map(
+  (option) => option.shape.kind.value,
+);
+
+/** Parses each of `candidates` alone, so that one from a newer server does not fail the others. */
+export function parseDocuments(candidates: readonly UnreadableDocument[]): {
+  documents: SyncDocument[];
+  unreadableDocuments: UnreadableDocument[];
+} {
+  const documents: SyncDocument[] = [];
+  const unreadableDocuments: UnreadableDocument[] = [];
+  for (const candidate of candidates) {
+    const document = documentSchema.safeParse(candidate).data;
+    if (document) documents.push(document);
+    else unreadableDocuments.push(candidate);
+  }
+  return { documents, unreadableDocuments };
+}
 
 /** `id` is the user's id for a profile, the song's id for a note, and otherwise the entity's own id. */
 export function buildDocumentId(kind: Exclude<DocumentKind, 'repertoireEntry'>, id: string): string {

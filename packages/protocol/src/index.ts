@@ -3,6 +3,7 @@ export * from './api.ts';
 export * from './backup-restore.ts';
 export * from './changes.ts';
 export * from './codes.ts';
+export * from './document-kinds.ts';
 export * from './documents.ts';
 export * from './entities.ts';
 export * from './fields.ts';

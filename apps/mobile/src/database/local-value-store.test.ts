@@ -28,3 +28,19 @@ test('a value survives a restart', async () => {
 
   expect((await loadStore(sqlite)).getValue(SETTINGS)).toEqual({ fontSize: 24 });
 });
+
+test.each([
+  ['a missing field', { fontSize: 24 }, { fontSize: 24, columnCount: 1 }],
+  ['an invalid field', { fontSize: 24, columnCount: 'auto' }, { fontSize: 24, columnCount: 1 }],
+  ['another type', 'large', { fontSize: 18, columnCount: 1 }],
+])('a stored value with %s is completed from the default', async (_title, storedValue, expectedValue) => {
+  const sqlite = createNodeSqlite();
+  await (await loadStore(sqlite)).setValue({ ...SETTINGS, schema: z.unknown() }, storedValue);
+  const laterSettings = {
+    key: SETTINGS.key,
+    schema: SETTINGS.schema.extend({ columnCount: z.int() }),
+    defaultValue: { fontSize: 18, columnCount: 1 },
+  };
+
+  expect((await loadStore(sqlite)).getValue(laterSettings)).toEqual(expectedValue);
+});

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Executor } from './database.ts';
 import { localValues } from './local-tables.ts';
 
@@ -10,8 +10,23 @@ export interface LocalValue<Value> {
   defaultValue: Value;
 }
 
-export function parseLocalValue<Value>(definition: LocalValue<Value>, json: string | undefined): Value {
-  return json === undefined ? definition.defaultValue : definition.schema.parse(JSON.parse(json));
+const fieldsSchema = z.record(z.string(), z.unknown());
+
+/** Returns the stored value. A field of it that is missing or invalid has its default, as has any other invalid value. */
+export function parseLocalValue<Value>(
+  { schema, defaultValue }: LocalValue<Value>,
+  json: string | undefined,
+): Value {
+  if (json === undefined) return defaultValue;
+  const storedValue: unknown = JSON.parse(json);
+  const result = schema.safeParse(storedValue);
+  if (result.success) return result.data;
+
+  const invalidNames = result.error.issues.map((issue) => issue.path[0]);
+  const validFields = Object.entries(fieldsSchema.safeParse(storedValue).data ?? {}).filter(
+    ([name]) => !invalidNames.includes(name),
+  );
+  return schema.safeParse({ ...defaultValue, ...Object.fromEntries(validFields) }).data ?? defaultValue;
 }
 
 export async function readLocalValue<Value>(

@@ -117,13 +117,20 @@ const REINDEX_CHANGED_TEXT_ONLY = [
 
 const DROP_SAVED_ETAG = [`alter table sync_state drop column manifest_etag`];
 
+const TRACK_FORMATS = [
+  `create table stored_formats (name text primary key, description text not null)`,
+  `create table unreadable_documents (
+    document_id text primary key, version text not null, document text not null)`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
- * A released entry never changes: append a new one, and migrate the JSON in `outbox` and
- * `server_documents` with it.
+ * A released entry never changes: append a new one. View tables and synced JSON need none; see
+ * view-schema.ts and sync/upgrade-stored-data.ts.
  */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   INITIAL_SCHEMA,
   REINDEX_CHANGED_TEXT_ONLY,
   DROP_SAVED_ETAG,
+  TRACK_FORMATS,
 ];

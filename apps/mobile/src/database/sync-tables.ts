@@ -1,13 +1,32 @@
-import type { Mutation, RejectionCode, SongFields, SyncDocument } from '@setlist/protocol';
+import type {
+  Mutation,
+  RejectionCode,
+  SongFields,
+  SyncDocument,
+  UnreadableDocument,
+} from '@setlist/protocol';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-// The state of the sync loop. Keys, indexes and triggers of all tables are in migrations.ts.
+// The state of the sync loop. Keys and indexes are in migrations.ts.
 
 /** Each document as the server last sent it. */
 export const serverDocuments = sqliteTable('server_documents', {
   documentId: text().notNull(),
   version: text().notNull(),
   document: text({ mode: 'json' }).$type<SyncDocument>().notNull(),
+});
+
+/** Documents from a newer server, kept for a later app. `serverDocuments` keeps the last readable copy of each. */
+export const unreadableDocuments = sqliteTable('unreadable_documents', {
+  documentId: text().notNull(),
+  version: text().notNull(),
+  document: text({ mode: 'json' }).$type<UnreadableDocument>().notNull(),
+});
+
+/** The formats that the view tables and each kind of document are stored in. */
+export const storedFormats = sqliteTable('stored_formats', {
+  name: text().notNull(),
+  description: text().notNull(),
 });
 
 /** The mutations that the server has not answered, sent in order of `priority`, then `sequence`. */

@@ -2,6 +2,7 @@ import type { BandMember, Profile, SetlistItem, SetlistKind, SongSource, VoteVal
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // What screens read: the server's documents with the outbox replayed. Only src/sync writes these tables.
+// Their keys and indexes are in view-schema.ts. A change needs no migration, because the tables are rebuilt.
 
 /** Has one row, the signed-in user's. */
 export const profiles = sqliteTable('profiles', {

@@ -1,11 +1,12 @@
 import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 import type { QueryClient } from '@tanstack/react-query';
-import { openDatabase, type Database } from '../../database/database.ts';
+import type { Database } from '../../database/database.ts';
 import { loadLocalValueStore, type LocalValueStore } from '../../database/local-value-store.ts';
 import type { Services } from '../../services/services.ts';
 import { commitMutations } from '../../sync/commit-mutations.ts';
 import { storeQueryResult } from '../../sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
+import { openSyncedDatabase } from '../../sync/upgrade-stored-data.ts';
 import { createQueryClient } from '../query-client.ts';
 import { findDeletedAccount, recordUserId, type DeletedAccount } from './deleted-account.ts';
 
@@ -30,7 +31,7 @@ export async function openAccount(
   const { backend, hashing, ids, sqlite } = services;
   const deletedAccount = await findDeletedAccount(services, credential);
   if (!deletedAccount) await recordUserId(services, credential);
-  const database = await openDatabase(sqlite, credential.userId);
+  const database = await openSyncedDatabase(sqlite, credential.userId);
   const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
   try {
     if (signInData) {

@@ -1,8 +1,9 @@
 import type { Credential } from '@setlist/protocol';
 
-import { deleteDatabaseFile, openDatabase, type Database } from '../../database/database.ts';
+import { deleteDatabaseFile, type Database } from '../../database/database.ts';
 import { profiles } from '../../database/view-tables.ts';
 import type { Services } from '../../services/services.ts';
+import { openSyncedDatabase } from '../../sync/upgrade-stored-data.ts';
 import { countUnsentWork } from '../sync/unsent-queries.ts';
 
 // An email address keeps its user id until the account is deleted. So the phone records the user id of each address,
@@ -26,7 +27,7 @@ export async function runWithUserFile<Result>(
   userId: string,
   task: (database: Database) => Promise<Result>,
 ): Promise<Result> {
-  const database = await openDatabase(sqlite, userId);
+  const database = await openSyncedDatabase(sqlite, userId);
   return task(database).finally(database.close);
 }
 

@@ -1,0 +1,89 @@
+import { getTableName } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import * as tables from './view-tables.ts';
+
+/** Returns the statements that replace `table` by an empty one with its current columns. */
+function recreateTable(table: SQLiteTable, constraints: string, options = ''): string[] {
+  const name = getTableName(table);
+  const columns = getTableConfig(table).columns.map(
+    (column) => `"${toSnakeCase(column.name)}" ${column.getSQLType()}${column.notNull ? ' not null' : ''}`,
+  );
+  return [
+    `drop table if exists ${name}`,
+    `create table ${name} (${columns.join(', ')}, ${constraints}) ${options}`,
+  ];
+}
+
+const NAMES = `concat_ws(' ', new.title, new.artist_name)`;
+/** The title and artist with and without apostrophes, so that both "don't" and "dont" find "Don't". */
+const INDEXED_NAMES = `${NAMES} || ' ' || replace(replace(${NAMES}, '''', ''), '’', '')`;
+const INDEX_NEW_SONG = `
+  insert into song_search (rowid, title, artist_name, lyrics)
+    values (new.search_id, new.title, new.artist_name, new.lyrics);
+  insert into song_name_search (rowid, names) values (new.search_id, ${INDEXED_NAMES});`;
+const UNINDEX_OLD_SONG = `
+  insert into song_search (song_search, rowid, title, artist_name, lyrics)
+    values ('delete', old.search_id, old.title, old.artist_name, old.lyrics);
+  delete from song_name_search where rowid = old.search_id;`;
+
+const SONG_SEARCH = [
+  `drop table if exists song_search`,
+  // Without the prefix indexes, a half-typed word such as "t" merges the entries of every word that it starts.
+  `create virtual table song_search using fts5(
+    title, artist_name, lyrics, content = 'songs', content_rowid = 'search_id',
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3')`,
+  `drop table if exists song_name_search`,
+  // A column filter on song_search would read the entries of the lyrics too.
+  `create virtual table song_name_search using fts5(
+    names, content = '', contentless_delete = 1,
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2')`,
+  `create trigger songs_after_insert after insert on songs begin ${INDEX_NEW_SONG} end`,
+  `create trigger songs_after_delete after delete on songs begin ${UNINDEX_OLD_SONG} end`,
+  // Indexing is most of the cost of writing a song, and most updates leave the indexed text as it is.
+  `create trigger songs_after_update after update on songs
+  when (old.title, old.artist_name, old.lyrics) is not (new.title, new.artist_name, new.lyrics)
+  begin ${UNINDEX_OLD_SONG} ${INDEX_NEW_SONG} end`,
+];
+
+const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
+  profiles: recreateTable(tables.profiles, 'primary key (id)'),
+  artists: [
+    ...recreateTable(tables.artists, 'primary key (id)'),
+    `create index artists_by_name on artists (owner_id, folded_name)`,
+  ],
+  songs: [
+    ...recreateTable(tables.songs, 'primary key (search_id), unique (id)'),
+    `create index songs_by_title on songs (owner_id, deleted_at, folded_title, id)`,
+    `create index songs_by_artist_name on songs (owner_id, deleted_at, folded_artist_name, folded_title)`,
+    `create index songs_by_update on songs (owner_id, deleted_at, updated_at)`,
+    `create index songs_by_key on songs (owner_id, deleted_at, original_key, folded_title)`,
+    `create index songs_by_artist on songs (artist_id)`,
+    ...SONG_SEARCH,
+  ],
+  songTags: [
+    ...recreateTable(
+      tables.songTags,
+      'primary key (song_id, folded_tag) on conflict ignore',
+      'without rowid',
+    ),
+    `create index song_tags_by_tag on song_tags (folded_tag, tag)`,
+  ],
+  songNotes: recreateTable(tables.songNotes, 'primary key (song_id)'),
+  songConflicts: recreateTable(tables.songConflicts, 'primary key (id)'),
+  bands: recreateTable(tables.bands, 'primary key (id)'),
+  repertoireEntries: [
+    ...recreateTable(tables.repertoireEntries, 'primary key (id)'),
+    `create index repertoire_entries_by_band on repertoire_entries (band_id)`,
+    `create index repertoire_entries_by_song on repertoire_entries (song_id)`,
+  ],
+  repertoireVotes: recreateTable(tables.repertoireVotes, 'primary key (entry_id)', 'without rowid'),
+  setlists: recreateTable(tables.setlists, 'primary key (id)'),
+  setlistItems: [
+    ...recreateTable(tables.setlistItems, 'primary key (setlist_id, position)', 'without rowid'),
+    `create index setlist_items_by_song on setlist_items (song_id)`,
+  ],
+};
+
+/** Replaces every view table by an empty one. A change of these statements rebuilds the views at the next start. */
+export const RECREATE_VIEW_TABLES: readonly string[] = Object.values(STATEMENTS_BY_TABLE).flat();
