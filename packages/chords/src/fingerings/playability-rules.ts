@@ -19,7 +19,10 @@ export interface Shape extends Fingering {
 const OPEN_POSITION_FRET_COUNT = 3;
 const COMFORTABLE_FRET_SPAN = 2;
 const MAJOR_SECOND = 2;
+const MINOR_THIRD = 3;
+const TRITONE = 6;
 const MINOR_NINTH = 13;
+const DIMINISHED_SEVENTH_NOTE_COUNT = 4;
 /** MIDI note number of A2. */
 const LOW_REGISTER_MAX_PITCH = 45;
 /** Semitones from the root to itself, its thirds and its fifth. */
@@ -128,6 +131,19 @@ export function countDoubledTensions({ pitches, root }: Shape): number {
   return tensions.length - countPitchClasses(tensions);
 }
 
+/** Over a bass on the fifth or sixth string, a diminished chord ends on the second: `x3434x`, `3x332x`. */
+export function countDiminishedTopStrings(shape: Shape): number {
+  const hasLowBass = countMutedBassStrings(shape) < 2;
+  return isDiminishedSeventh(shape) && hasLowBass && countMutedTrebleStrings(shape) !== 1 ? 1 : 0;
+}
+
+/** The usual diminished shapes are compact: their notes lie within a fret of the bass. */
+export function countScatteredDiminishedNotes(shape: Shape): number {
+  if (!isDiminishedSeventh(shape)) return 0;
+  const [bassFret = 0, ...otherFrets] = shape.frets.filter((fret) => fret !== null);
+  return otherFrets.filter((fret) => Math.abs(fret - bassFret) > 1).length;
+}
+
 /** A samba strum is damped by releasing the fingers, which has no effect on an open string. */
 export function countOpenStrings({ frets }: Shape): number {
   return frets.filter((fret) => fret === 0).length;
@@ -136,6 +152,12 @@ export function countOpenStrings({ frets }: Shape): number {
 /** A close voicing stays within an octave of its first note. */
 export function countNotesBeyondOctave({ pitches: [firstPitch = 0, ...otherPitches] }: Shape): number {
   return otherPitches.filter((pitch) => pitch - firstPitch > 12).length;
+}
+
+function isDiminishedSeventh({ pitches, root, chordNoteCount }: Shape): boolean {
+  const hasInterval = (semitones: number): boolean =>
+    pitches.some((pitch) => getPitchClass(pitch - root) === semitones);
+  return chordNoteCount === DIMINISHED_SEVENTH_NOTE_COUNT && hasInterval(MINOR_THIRD) && hasInterval(TRITONE);
 }
 
 function isPowerChord({ chordNoteCount }: Shape): boolean {

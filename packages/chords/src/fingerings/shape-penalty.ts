@@ -27,6 +27,8 @@ const WEIGHTED_RULES: Record<FrettedInstrument, readonly WeightedRule[]> = {
     [rules.countNarrowBassIntervals, 3.5],
     [rules.countDoubledTensions, 3.5],
     [rules.countMinorNinths, 2.75],
+    [rules.countDiminishedTopStrings, 4],
+    [rules.countScatteredDiminishedNotes, 3],
   ],
   ukulele: [
     [rules.countFretsFromNut, 2.5],
