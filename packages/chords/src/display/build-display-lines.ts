@@ -1,9 +1,9 @@
+import { isInstrumental } from '../sheet/sections.ts';
 import type { Notation } from '../transform/arrange-sheet.ts';
 import { removeChords } from '../transform/remove-chords.ts';
 import type { ParsedLine, Section, SectionType } from '../types.ts';
 import { normalizeText, removePadding } from './lyrics.ts';
 import { formatDirectiveName, readBlock } from './read-block.ts';
-import { isInstrumental } from './segments.ts';
 import type { DisplayContent, DisplayLine } from './types.ts';
 
 export interface DisplayOptions {

@@ -1,3 +1,4 @@
+import { isCommentDirective } from '../sheet/directives.ts';
 import type { Directive, ParsedLine, Section } from '../types.ts';
 import { normalizeText } from './lyrics.ts';
 import {
@@ -49,7 +50,7 @@ export function formatDirectiveName({ name }: Directive): string {
 function getDirectiveContent(directive: Directive): DisplayContent | undefined {
   const { name, value } = directive;
   if (FORMATTING_DIRECTIVE_PATTERN.test(name) || DATA_DIRECTIVE_PATTERN.test(name)) return undefined;
-  if (name.startsWith('comment') || name === 'highlight') return createComment(value);
+  if (isCommentDirective(directive)) return createComment(value);
   return createComment(formatDirectiveName(directive) + (value === '' ? '' : `: ${value}`));
 }
 

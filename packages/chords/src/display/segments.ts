@@ -1,6 +1,6 @@
 import { getSyllableIndexes } from '../sheet/columns.ts';
 import { getInlineLyrics } from '../sheet/inline-line.ts';
-import { createSection, parseBareLabel } from '../sheet/sections.ts';
+import { createSection, isInstrumental, parseBareLabel } from '../sheet/sections.ts';
 import type { ParsedLine, Section } from '../types.ts';
 import { getAnchoredSymbols, type AnchoredSymbol } from './symbols.ts';
 import type { DisplaySegment } from './types.ts';
@@ -23,10 +23,6 @@ function splitLyrics(lyrics: string, symbols: readonly AnchoredSymbol[]): Displa
   const leadingText = lyrics.slice(0, symbols[0]?.anchor);
   if (leadingText !== '') segments.unshift({ symbol: undefined, text: leadingText });
   return segments;
-}
-
-export function isInstrumental(section: Section | undefined): boolean {
-  return section?.type === 'intro' || section?.type === 'instrumental';
 }
 
 /** Returns whether the chords of `chordLine` belong over `nextLine`. Those of an intro or a solo stand alone. */

@@ -1,10 +1,12 @@
 import type { Token } from '../types.ts';
 import { BLANKS } from './characters.ts';
+import { findRemarkIndex, resolveRemark } from './remarks.ts';
 import { AMBIGUOUS_SYMBOLS } from './vocabulary.ts';
-import type { Word, WordReader } from './words.ts';
+import { createLyricWord, type Word, type WordReader } from './words.ts';
 
 const MIN_CHORD_SHARE = 0.6;
 const WORD_PATTERN = new RegExp(`[^${BLANKS}]+`, 'g');
+const ARTICLE_PATTERN = /^(?:A|E|Em)$/;
 
 interface WordCounts {
   chordCount: number;
@@ -23,7 +25,7 @@ export function isChordWord({ role }: Word): boolean {
 /** An instruction counts as a lyric after an article or conjunction: `A ponte`, `E pausa`. */
 function isLyricWord({ role, text }: Word, previousWord: Word | undefined): boolean {
   if (role !== 'instruction') return role === 'lyric';
-  return AMBIGUOUS_SYMBOLS.has(previousWord?.text ?? '') && /^[a-z]/.test(text);
+  return ARTICLE_PATTERN.test(previousWord?.text ?? '') && /^[a-z]/.test(text);
 }
 
 function reachesChordShare({ chordCount, lyricCount }: WordCounts): boolean {
@@ -66,15 +68,39 @@ function resolveArticle(word: Word, nextWord: Word | undefined): Word {
   const { text } = word;
   const isArticle =
     text.startsWith('(') && AMBIGUOUS_SYMBOLS.has(text.slice(1)) && nextWord?.role === 'lyric';
-  return isArticle ? { text, role: 'lyric', tokens: [{ text, col: 0 }] } : word;
+  return isArticle ? createLyricWord(text) : word;
+}
+
+/** On a line that has `Em-`, the dash of `G-` separates chords too, and does not make G minor. */
+function resolveDashes(words: Word[], readWord: WordReader): Word[] {
+  if (!words.some(({ role, text }) => role === 'chord' && text.endsWith('m-'))) return words;
+  return words.map((word) => {
+    if (word.chord?.suffix !== '-' || word.chord.bassSpelling) return word;
+    const root = readWord(word.chord.rootSpelling);
+    return { text: word.text, role: 'chord', tokens: [...root.tokens, { text: '-', col: root.text.length }] };
+  });
+}
+
+/** Returns the words of `text` if it is chords and then a remark that is set apart: `G  C   drums come in`. */
+function readChordsAndRemark(text: string, words: readonly Word[], readWord: WordReader): Word[] | undefined {
+  const remarkIndex = findRemarkIndex(text, words);
+  if (remarkIndex === undefined) return undefined;
+  const chordWords = readWords(text.slice(0, remarkIndex), readWord);
+  return [...chordWords, ...resolveRemark(words.slice(chordWords.length))];
 }
 
 /** Returns the tokens of `text` from `startIndex` on, or undefined if that part is not a chord line. */
 export function readChordTokens(text: string, startIndex: number, readWord: WordReader): Token[] | undefined {
-  const words = readWords(text.slice(startIndex), readWord);
+  const chordText = text.slice(startIndex);
+  const words = readWords(chordText, readWord);
   if (!words.some(isChordWord)) return undefined;
-  const resolvedWords = words.map((word, index) => resolveArticle(word, words[index + 1]));
-  return hasEnoughChords(resolvedWords) ? locateTokens(resolvedWords, text, startIndex) : undefined;
+  const resolvedWords = resolveDashes(words, readWord).map((word, index) =>
+    resolveArticle(word, words[index + 1]),
+  );
+  const lineWords = hasEnoughChords(resolvedWords)
+    ? resolvedWords
+    : readChordsAndRemark(chordText, resolvedWords, readWord);
+  return lineWords && locateTokens(lineWords, text, startIndex);
 }
 
 /** Returns the tokens of `text` if each of its words is one chord, as on most chord lines. */

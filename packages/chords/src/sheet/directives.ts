@@ -35,6 +35,10 @@ export function parseDirective(text: string): Directive | undefined {
   return { name: LONG_NAMES.get(name) ?? name, value };
 }
 
+export function isCommentDirective({ name }: Directive): boolean {
+  return name.startsWith('comment') || name === 'highlight';
+}
+
 function getDirectiveSection({ name, value }: Directive): Section | undefined {
   if (name.startsWith('comment')) return parseBareLabel(value);
   if (name !== 'chorus' && !name.startsWith(SECTION_START_PREFIX)) return undefined;

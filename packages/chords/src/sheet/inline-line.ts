@@ -1,24 +1,47 @@
 import type { ParsedLine, Token } from '../types.ts';
 import { isChordWord, locateTokens, readChordTokens, readWords } from './chord-line.ts';
 import { isPlainText } from './plain-text.ts';
-import { AMBIGUOUS_SYMBOLS } from './vocabulary.ts';
-import type { WordReader } from './words.ts';
+import { resolveRemark } from './remarks.ts';
+import { hasSectionWord, splitLabel } from './sections.ts';
+import { AMBIGUOUS_SYMBOLS, LETTERED_WORDS } from './vocabulary.ts';
+import type { Word, WordReader } from './words.ts';
 
 const BRACKET_PATTERN = /\[[^[\]]*\]/g;
 const LETTER_PATTERN = /\p{L}/u;
 /** Verse, pre-chorus, chorus or bridge with a number. `C2` and `B2` are chords. */
 const SHORT_LABEL_PATTERN = /^(?:[I-Z]\d|[A-H][13])$/;
+const LEADING_LETTER_PATTERN = /^[A-G][ -]/;
+const TRAILING_LETTER_PATTERN = /[^:] [A-G]\d?(?: |$)/;
+
+/** Returns whether `content` is a label that starts with a letter: `B Section`, `A - Verse`, `A cappella`. */
+function isLetteredLabel(content: string, words: readonly Word[]): boolean {
+  if (!LEADING_LETTER_PATTERN.test(content)) return false;
+  if (hasSectionWord(content) || splitLabel(content).some((word) => LETTERED_WORDS.has(word))) return true;
+  return AMBIGUOUS_SYMBOLS.has(content.charAt(0)) && words.some((word) => word.role === 'lyric');
+}
+
+/** Returns the words of a bracket that has text beside its chords: `C-Hold`, `G let ring`, `Intro: G D`. */
+function readAnnotatedChords(content: string, words: readonly Word[], readWord: WordReader): Word[] {
+  const [firstWord, ...otherWords] = words;
+  if (firstWord?.tokens[0]?.chord) return [firstWord, ...resolveRemark(otherWords)];
+  // One letter after other words names a section: `Chorus A`.
+  const chordText = content.slice(content.indexOf(':') + 1).trim();
+  const isProgression = words.filter(isChordWord).length > 1 || !TRAILING_LETTER_PATTERN.test(content);
+  return isProgression && readChordTokens(chordText, 0, readWord) ? [...words] : [];
+}
 
 /** Returns the tokens of the bracket whose `content` starts at index `col` of `text`. A label has none. */
 function readBracket(content: string, text: string, col: number, readWord: WordReader): Token[] {
   if (content.length > 1 && content.startsWith('*')) return [{ text: content.slice(1), col: col + 1 }];
   if (SHORT_LABEL_PATTERN.test(content) && text.trim() === `[${content}]`) return [];
   const words = readWords(content, readWord);
-  // The letter in `[Chorus A]` is part of the label.
+  const isOnSyllable = LETTER_PATTERN.test(text.charAt(col + content.length + 1));
+  if (!isOnSyllable && isLetteredLabel(content, words)) return [];
   if (words.every((word) => isChordWord(word) || word.role === 'mark')) return locateTokens(words, text, col);
+  const chordWords = readAnnotatedChords(content, words, readWord);
+  if (chordWords.length > 0) return locateTokens(chordWords, text, col);
   const word = words.length === 1 ? words[0] : undefined;
   if (word?.role !== 'lyric') return [];
-  const isOnSyllable = LETTER_PATTERN.test(text.charAt(col + content.length + 1));
   return isOnSyllable || word.tokens[0]?.isFlagged ? [{ text: content, col, isFlagged: true }] : [];
 }
 

@@ -19,7 +19,7 @@ const BLANK_PATTERN = new RegExp(`^[${BLANKS}]*$`);
 /** Words and an optional number in brackets: `[Verse 2]`. */
 const SIMPLE_LABEL_PATTERN = /^\[[A-Za-z][A-Za-zÀ-ÿ -]{4,}(?: \d)?\]$/;
 
-function createPlainLine(kind: LineKind, text: string): ParsedLine {
+export function createPlainLine(kind: LineKind, text: string): ParsedLine {
   return { kind, text, tokens: [] };
 }
 

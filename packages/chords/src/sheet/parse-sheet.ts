@@ -1,49 +1,64 @@
 import type { ParsedLine } from '../types.ts';
-import { parseLine } from './parse-line.ts';
-import { AMBIGUOUS_SYMBOLS } from './vocabulary.ts';
-import { createWordReader } from './words.ts';
+import { isSungChordLine, isSungLabel } from './ambiguous-lines.ts';
+import { isCommentDirective } from './directives.ts';
+import { createPlainLine, parseLine } from './parse-line.ts';
+import { isPossibleString } from './tablature.ts';
+import { createWordReader, type WordReader } from './words.ts';
 
 const BLOCK_DIRECTIVE_PATTERN = /^(?:start|end)_of_/;
-/** A word, then sentence punctuation or a backing vocal: `E...`, `E (a vida toda)`. */
-const INTERRUPTED_SENTENCE_PATTERN = /^\s*\w+(?:[,!?…]|\.\.| \(\S+ \S+ \S)/;
+const REHEARSAL_LETTERS = 'ABCDEFG';
+const REHEARSAL_MARK_PATTERN = /^[A-G]'*(?: ?\(?(?:\dx|x\d)\)?)?$/;
 
-function hasOneChord(line: ParsedLine | undefined): boolean {
-  return line?.kind === 'chords' && line.tokens.filter((token) => token.chord).length === 1;
+/** Turns the lines that continue the staff at `staffIndex`, upward or downward by `step`, into tablature. */
+function extendStaff(lines: ParsedLine[], staffIndex: number, step: 1 | -1): void {
+  for (let index = staffIndex + step; ; index += step) {
+    const line = lines[index];
+    if (!line || line.kind === 'tablature' || line.kind === 'blank' || !isPossibleString(line.text)) return;
+    lines[index] = createPlainLine('tablature', line.text);
+  }
 }
 
-/**
- * Returns whether the chord line at `index` is the word `A`, `E` or `Em` sung under the chord line above it. It is
- * if it reads as the start of a sentence, or if it completes an alternation of chord lines and lyric lines.
- */
-function isOneWordLyric(line: ParsedLine, index: number, lines: readonly ParsedLine[]): boolean {
-  const previousLine = lines[index - 1];
-  if (previousLine?.kind !== 'chords' || previousLine.section) return false;
-  if (!AMBIGUOUS_SYMBOLS.has(line.tokens[0]?.text ?? '') || !hasOneChord(line)) return false;
-  if (lines[index + 1]?.kind === 'lyrics') return false;
-  if (INTERRUPTED_SENTENCE_PATTERN.test(line.text) && lines[index - 2]?.kind !== 'chords') return true;
-  return (
-    hasOneChord(previousLine) &&
-    lines[index - 2]?.kind === 'lyrics' &&
-    lines[index + 1]?.kind === 'chords' &&
-    lines[index + 2]?.kind === 'lyrics'
-  );
+/** Corrects, in place, the lines whose kind depends on their neighbours. */
+function resolveAmbiguousLines(lines: ParsedLine[], readWord: WordReader): void {
+  lines.forEach((line, index) => {
+    const { kind } = line;
+    if (kind === 'tablature') {
+      extendStaff(lines, index, -1);
+      extendStaff(lines, index, 1);
+    } else if (
+      (kind === 'chords' && isSungChordLine(line, index, lines, readWord)) ||
+      (kind === 'section' && isSungLabel(line, index, lines))
+    ) {
+      lines[index] = createPlainLine('lyrics', line.text);
+    }
+  });
+}
+
+/** Applies, in place, what directives say about other lines: tab blocks, and the sequence of rehearsal marks. */
+function applyDirectives(lines: ParsedLine[]): void {
+  let isInTablatureBlock = false;
+  let rehearsalMarkCount = 0;
+  lines.forEach((line, index) => {
+    const { directive } = line;
+    if (!directive) {
+      if (isInTablatureBlock && line.kind !== 'blank') lines[index] = createPlainLine('tablature', line.text);
+    } else if (BLOCK_DIRECTIVE_PATTERN.test(directive.name)) {
+      isInTablatureBlock = directive.name === 'start_of_tab';
+    } else if (isCommentDirective(directive) && REHEARSAL_MARK_PATTERN.test(directive.value)) {
+      // Rehearsal marks count up from A, so `{c: G}` with no `{c: F}` before it is a chord.
+      const letterIndex = REHEARSAL_LETTERS.indexOf(directive.value.charAt(0));
+      if (letterIndex > rehearsalMarkCount) return;
+      rehearsalMarkCount = Math.max(rehearsalMarkCount, letterIndex + 1);
+      lines[index] = { ...line, section: { label: directive.value, type: 'other' } };
+    }
+  });
 }
 
 /** Parses a song body into one line per source line. Any text is accepted, and none is lost. */
 export function parseSheet(body: string): ParsedLine[] {
   const readWord = createWordReader();
-  let isInTablatureBlock = false;
-  const lines = body.split('\n').map((text): ParsedLine => {
-    const line = parseLine(text, readWord);
-    if (line.directive && BLOCK_DIRECTIVE_PATTERN.test(line.directive.name)) {
-      isInTablatureBlock = line.directive.name === 'start_of_tab';
-    }
-    const isTablature = isInTablatureBlock && line.kind !== 'blank' && line.kind !== 'directive';
-    return isTablature ? { kind: 'tablature', text, tokens: [] } : line;
-  });
-  return lines.map((line, index) =>
-    line.kind === 'chords' && isOneWordLyric(line, index, lines)
-      ? { kind: 'lyrics', text: line.text, tokens: [] }
-      : line,
-  );
+  const lines = body.split('\n').map((text) => parseLine(text, readWord));
+  if (body.includes('{')) applyDirectives(lines);
+  resolveAmbiguousLines(lines, readWord);
+  return lines;
 }

@@ -9,7 +9,7 @@ const SUFFIX_LETTERS = new Set(
 );
 const CHORD_ENDING = `(?:bo?)?(?:${[...SUFFIX_LETTERS].join('|')}){0,3}(?![${LETTERS}])`;
 /** The rest of `A`, `E` or `Em` when words follow it. */
-const ARTICLE_ENDING = `(?<=[AE])m? (?:[a-zß-ÿ]|[${LETTERS}]{3,20} [${LETTERS}])`;
+const ARTICLE_ENDING = `(?:(?<=A)|(?<=E)m?) (?:[a-zß-ÿ]|[${LETTERS}]{3,20} [${LETTERS}])`;
 const POSSIBLE_CHORD = `[A-H](?<![${LETTERS}].)(?!${ARTICLE_ENDING})${CHORD_ENDING}`;
 const SYNTAX_PATTERN = new RegExp(String.raw`${POSSIBLE_CHORD}|[\d[{#–—${ZERO_WIDTH_SPACES}]|--`);
 

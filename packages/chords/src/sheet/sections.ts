@@ -1,7 +1,7 @@
 import { foldText } from '../fold-text.ts';
 import type { Section, SectionType } from '../types.ts';
 import { LETTERS } from './characters.ts';
-import { HEADER_WORDS, SECTION_QUALIFIERS, SECTION_WORDS } from './vocabulary.ts';
+import { SECTION_QUALIFIERS, SECTION_WORDS } from './vocabulary.ts';
 
 const ROW_INDEXES_BY_WORD = new Map(
   SECTION_WORDS.flatMap((row, rowIndex) => row.words.map((word) => [word, rowIndex] as const)),
@@ -15,7 +15,8 @@ const PARENTHESIZED_PATTERN = /^\(([^()]*)\)$/;
 /** A lyric may be the one word `final` or `ponte`; a label has a capital, a number or punctuation. */
 const LOWER_CASE_WORDS_PATTERN = /^[\p{Ll}\p{M}\s,.!?]*$/u;
 
-function splitLabel(label: string): string[] {
+/** Returns the words of `label` in the form of the vocabulary tables. */
+export function splitLabel(label: string): string[] {
   return foldText(label).match(/[a-z]+/g) ?? [];
 }
 
@@ -41,8 +42,12 @@ export function isSectionLabel(label: string): boolean {
   return words.some((word) => ROW_INDEXES_BY_WORD.has(word)) && words.every(isLabelWord);
 }
 
-export function isHeaderLabel(label: string): boolean {
-  return splitLabel(label).some((word) => HEADER_WORDS.has(word));
+export function isInstrumental(section: Section | undefined): boolean {
+  return section?.type === 'intro' || section?.type === 'instrumental';
+}
+
+export function hasSectionWord(label: string): boolean {
+  return splitLabel(label).some((word) => ROW_INDEXES_BY_WORD.has(word));
 }
 
 /** Reads a line that is only a label without brackets: `Verse 1:`, `REFRÃO 2x`, `(Solo)`, `**Chorus**`. */

@@ -1,4 +1,5 @@
 import type { ParsedLine } from '../types.ts';
+import { hasSectionWord } from './sections.ts';
 
 /** The number of notes in a guitar tuning. */
 export const STRING_COUNT = 6;
@@ -14,6 +15,16 @@ const EMPTY_STRING = String.raw`${DASH}{4}[-–—|:*]*(?![-–—|:*]|\s*[A-G](
 const PLAYED_STRING = String.raw`(?:${DASH}+|(?<=\|))${FRETTED_NOTE}[^\sA-G]{2}`;
 const SPACED_STRING = String.raw`(?<=\w\s?\|)[-\s\dhpbx/\\~|]{8,}$`;
 const STRING_PATTERN = new RegExp(`${STRING_START}(?:${EMPTY_STRING}|${PLAYED_STRING}|${SPACED_STRING})`);
+/** A string's name and a bar line, then dashes among signs of any kind: `A|---|`, `G|*--<12>--*|`. */
+const NAMED_STRING_PATTERN = new RegExp(
+  String.raw`^[A-Ga-g][#b]? {0,3}\|[^\sA-G]{0,40}?(?:${DASH}[-–—\d]|\d${DASH})`,
+);
+/** A run of signs after a string's name or a bar line. A capital after a fret is a technique: `7B9`. */
+const POSSIBLE_STRING_PATTERN = new RegExp(
+  String.raw`^\s*(?:${STRING_NAME}\s{0,3})?[-–—|:[\]](?:[^\sA-G]|(?<=\d)[A-G]){2,}(?!\S|\s+[A-G](?![a-z]{4})|${HEADING})`,
+);
+const STRING_SIGN_PATTERN = /\d|[-–—|]{2}/;
+const SYLLABLE_PATTERN = /^\s*\S*[a-z]{3}/i;
 /** Tablature after other text: `Riff: e|--3--5--|`. */
 const INNER_NOTE_PATTERN = new RegExp(String.raw`[-|]-${FRETTED_NOTE}[^\sA-G]`);
 
@@ -30,15 +41,23 @@ const DEFINITION_PATTERN = new RegExp(String.raw`^\[?[A-G][^\s=]{0,31}\s*=\s*${F
 
 /** Returns whether the trimmed line `text` is one string of tablature: `E|--0--3h5--|`. */
 export function isTablatureLine(text: string): boolean {
+  if (NAMED_STRING_PATTERN.test(text)) return true;
   const hasDash = text.includes('-') || text.includes('–') || text.includes('—');
   return hasDash && (STRING_PATTERN.test(text) || INNER_NOTE_PATTERN.test(text));
+}
+
+/** Returns whether `text` is one more string if it adjoins a staff: `B|3h5p3|`, `G-<12>-`. */
+export function isPossibleString(text: string): boolean {
+  return POSSIBLE_STRING_PATTERN.test(text) && STRING_SIGN_PATTERN.test(text) && !SYLLABLE_PATTERN.test(text);
 }
 
 /** Returns whether `text` lists the notes of the open strings: `Tuning: D A D G A D`, `E-A-D-G-B-E`. */
 export function isTuningLine(text: string): boolean {
   if (!NOTE_SEQUENCE_PATTERN.test(text)) return false;
   const notes = text.replace(/[()]/g, '').trim().replace(NOTE_SEPARATOR_PATTERN, '');
-  return COMMON_TUNINGS.has(notes.toUpperCase()) || TUNING_LABEL_PATTERN.test(text);
+  if (COMMON_TUNINGS.has(notes.toUpperCase())) return true;
+  // `Intro (drop D): D G A D` is a progression.
+  return TUNING_LABEL_PATTERN.test(text) && !hasSectionWord(text.slice(0, text.search(TUNING_LABEL_PATTERN)));
 }
 
 /** Returns whether `text` starts with a definition such as `D = xx0232`. */

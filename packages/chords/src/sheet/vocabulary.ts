@@ -35,11 +35,26 @@ export const INSTRUCTION_WORDS = new Set([
   ...['fade', 'tacet', 'rit', 'barre', 'slide'],
 ]);
 
-/** Labels whose value is a note or a key, and not a chord to play: `Tom: G`. */
-export const HEADER_WORDS = new Set([
-  ...['tom', 'tonalidade', 'capotraste', 'titulo', 'artista'],
-  ...['key', 'capo', 'title', 'artist'],
+/** Section words that are also sung alone on a line: `Outro` is Portuguese for "another". */
+export const AMBIGUOUS_SECTION_WORDS = new Set([
+  ...['outro', 'final', 'fim', 'ponte', 'solo', 'base', 'parte', 'passagem', 'verso', 'coro', 'abertura'],
+  ...['end', 'ending', 'break', 'part'],
 ]);
+
+/** Words beside which a capital letter is a name and not a chord: `part B`, `drop D`, `G string`. */
+export const LETTERED_WORDS = new Set([
+  ...['parte', 'secao', 'verso', 'refrao', 'letra', 'corda', 'lado', 'plano', 'grupo', 'coro'],
+  ...['part', 'section', 'verse', 'chorus', 'letter', 'string', 'side', 'plan', 'group', 'drop', 'open'],
+]);
+
+/** Labels whose value is a key: `Tom: G`. */
+export const KEY_WORDS = ['tom', 'tonalidade', 'tono', 'key'];
+
+/** Labels whose value is a key or a fret, unless it is a progression: `Tom: G`, but `Sobe o tom: D A Bm G`. */
+export const SETTING_WORDS = new Set([...KEY_WORDS, 'capo', 'capotraste']);
+
+/** Labels whose value is a name. */
+export const NAME_WORDS = new Set(['titulo', 'artista', 'title', 'artist']);
 
 /** Chord symbols that are also words of Portuguese or English lyrics. */
 export const AMBIGUOUS_SYMBOLS = new Set(['A', 'E', 'Em', 'EM', 'Am', 'AM']);

@@ -22,6 +22,7 @@ export interface Word {
 export type WordReader = (text: string) => Word;
 
 const LETTER_PATTERN = new RegExp(`[${LETTERS}]`);
+const ATTACHED_WORD_PATTERN = new RegExp(`^[${LETTERS}]{3}`);
 /** The letters in a number or a fingering: `2nd`, `1a`, `xx0232`, `P2`. */
 const NUMBER_LETTERS_PATTERN = /[xX]|P(?=\d)|\d(?:[ao]|st|nd|rd|th)/g;
 const PLAIN_WORD_PATTERN = /^(?:[A-Za-zÀ-ÿ][a-zß-ÿ]*|[A-ZÀ-Þ]{3,})$/;
@@ -48,12 +49,27 @@ function getNonChordRole(text: string): WordRole {
   return isMistypedChord(text) ? 'mistypedChord' : 'lyric';
 }
 
+/** `C-Hold` and `G(softly)` are chords. `B-side` is a lyric, whose B is a chord only on a line of other chords. */
+function getSplitWordRole(text: string, tokens: readonly Token[]): WordRole {
+  const attachedWords = tokens.filter(
+    (token) => !token.chord && ATTACHED_WORD_PATTERN.test(token.text) && text[token.col - 1] !== '(',
+  );
+  if (attachedWords.some((token) => !INSTRUCTION_WORDS.has(foldText(token.text)))) return 'lyric';
+  if (tokens.some((token) => token.chord)) return 'chord';
+  return attachedWords.length > 0 ? 'instruction' : 'mark';
+}
+
+/** Returns `text` as a word that holds no chord and no flag. */
+export function createLyricWord(text: string): Word {
+  return { text, role: 'lyric', tokens: [{ text, col: 0 }] };
+}
+
 function readWord(text: string): Word {
   const chord = parseChord(text);
   if (chord && !TRAILING_MARK_PATTERN.test(text))
     return { text, role: 'chord', tokens: [{ text, col: 0, chord }], chord };
   const tokens = PLAIN_WORD_PATTERN.test(text) ? undefined : splitWord(text);
-  if (tokens) return { text, role: tokens.some((token) => token.chord) ? 'chord' : 'mark', tokens };
+  if (tokens) return { text, role: getSplitWordRole(text, tokens), tokens };
   const role = getNonChordRole(text);
   const isFlagged = role === 'mistypedChord' || (role === 'lyric' && POSSIBLE_TYPO_PATTERN.test(text));
   return { text, role, tokens: [isFlagged ? { text, col: 0, isFlagged } : { text, col: 0 }] };

@@ -1,6 +1,6 @@
 import { getTextWidth } from '../sheet/columns.ts';
-import { listChords } from '../sheet/list-tokens.ts';
-import { parseSheet } from '../sheet/parse-sheet.ts';
+import { isCommentDirective } from '../sheet/directives.ts';
+import { parseComment } from '../sheet/parse-comment.ts';
 import type { Chord, ParsedLine, Token } from '../types.ts';
 import { replaceDirectiveValue } from './directive-lines.ts';
 
@@ -63,17 +63,16 @@ function renameAlignedChords(line: ParsedLine, renameChord: ChordRenamer): Parse
   return { kind: 'chords', text: text + line.text.slice(sourceIndex), tokens, section: line.section };
 }
 
-/** Renames the progression in a comment such as `{c: Intro: G D}`. The letter in `{c: A}` is a rehearsal mark. */
+/** Renames the chords in a comment directive: `{c: Intro: G D}`, `{c: end on G}`. */
 function renameCommentChords(line: ParsedLine, comment: string, renameChord: ChordRenamer): ParsedLine {
-  const [commentLine] = parseSheet(comment);
-  if (!commentLine || listChords([commentLine]).length < (commentLine.section ? 1 : 2)) return line;
+  const commentLine = parseComment(comment);
   return replaceDirectiveValue(line, renameChords(commentLine, renameChord).text);
 }
 
 /** Returns `line` with each chord replaced by the result of `renameChord`. Separate tokens stay separate. */
 export function renameChords(line: ParsedLine, renameChord: ChordRenamer): ParsedLine {
   if (line.kind === 'inline') return renameInlineChords(line, renameChord);
-  if (line.directive?.name.startsWith('comment'))
+  if (line.directive && !line.section && isCommentDirective(line.directive))
     return renameCommentChords(line, line.directive.value, renameChord);
   if (line.kind !== 'chords') return line;
   return renameAlignedChords(

@@ -5,6 +5,7 @@ import { isFlatKey, transposeKey } from '../key/keys.ts';
 import { memoize } from '../memoize.ts';
 import type { Chord, ParsedLine } from '../types.ts';
 import { getDeclaredKey, replaceDirectiveValue } from './directive-lines.ts';
+import { transposeKeyLine } from './key-lines.ts';
 import { renameChords, type ChordRenamer } from './rename-chords.ts';
 
 export interface TransposeOptions {
@@ -38,14 +39,16 @@ export function respellSheet(
   let renameChord = createTransposer(semitones, targetKey, preferFlats);
   return lines.map((line) => {
     const declaredKey = getDeclaredKey(line);
-    if (!declaredKey) return renameChords(line, renameChord);
+    if (!declaredKey) {
+      return transposeKeyLine(line, semitones, preferFlats) ?? renameChords(line, renameChord);
+    }
     const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
     renameChord = createTransposer(semitones, transposedKey, preferFlats);
     return replaceDirectiveValue(line, transposedKey);
   });
 }
 
-/** Shifts every chord and `{key}` line by `semitones`. With no net shift, the sheet stays as written. */
+/** Shifts every chord, `{key}` line and `Tom:` line by `semitones`. With no net shift, the sheet stays as written. */
 export function transposeSheet(
   lines: readonly ParsedLine[],
   { writtenKey, semitones, preferFlats = false }: TransposeOptions,
