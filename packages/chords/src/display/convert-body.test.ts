@@ -24,6 +24,9 @@ describe('convertToChordsOverLyrics', () => {
     ['puts each chord over its syllable', '[C]The lan[G]tern', 'C      G\nThe lantern'],
     ['pads between words with spaces', '[Cmaj7]Oh [G]no', 'Cmaj7 G\nOh    no'],
     ['pads inside a word with hyphens', '[Cmaj7]lan[G]tern', 'Cmaj7 G\nlan---tern'],
+    ['never pads with one hyphen', '[Am7]Sau[G]dade', 'Am7  G\nSau--dade'],
+    ['pads beside a written hyphen with underscores', '[Cmaj7]bem-[G]te', 'Cmaj7 G\nbem-__te'],
+    ['keeps a line whose lyric would be read as a label', '[G]Chorus', '[G]Chorus'],
     ['counts a decomposed accent as one column', '[C]Cafe\u0301 [G]frio', 'C    G\nCafé frio'],
     ['separates chords that stand alone from the next lyrics', '[C] [G]\nHome', 'C  G\n\nHome'],
     ['keeps a line whose lyric would be read as a chord', '[G]Em7', '[G]Em7'],
@@ -35,7 +38,7 @@ describe('convertToChordsOverLyrics', () => {
 
 test.each([convertToInlineChords, convertToChordsOverLyrics])(
   '%p keeps the chords and their order',
-  (convertBody) => {
+  async (convertBody) => {
     const line = fc.constantFrom(
       'C   G/B',
       '(Am  F7M) 2x',
@@ -51,7 +54,7 @@ test.each([convertToInlineChords, convertToChordsOverLyrics])(
     );
     const listChordNames = (body: string) => listChords(parseSheet(body)).map(formatChord);
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(line), (lines) => {
         const body = lines.join('\n');
 
@@ -61,3 +64,39 @@ test.each([convertToInlineChords, convertToChordsOverLyrics])(
     );
   },
 );
+
+describe('converting to chords over lyrics and back', () => {
+  const convertTwice = (body: string) => convertToInlineChords(convertToChordsOverLyrics(body));
+
+  test.each([
+    '[Am7]Sau[G/B]dade do [C7M]ve[F#m7(b5)]lho',
+    '[Am7]bem-[G]te-vi',
+    '[Cmaj7]bem[G]-te-vi',
+    "[Cmaj7]d'[G]água",
+    '[Cmaj7]Oh [G]no',
+    '[Cmaj7]Oh[G] no',
+    'lan[C][G]tern',
+    '[C][G]home',
+    '[C] [G]home',
+    '[C]Home[G]',
+    '[C]Home [G]',
+    '[C]sau - [G]da - de',
+    '[G]Outro',
+  ])('restores %j', (body) => {
+    expect(convertTwice(body)).toBe(body);
+  });
+
+  test('restores chords on any syllables', async () => {
+    const chord = fc.constantFrom('', '[C]', '[Am7]', '[F#m7(b5)]', '[G][D/F#]');
+    const syllable = fc.constantFrom('o', 've', 'ção', 'lho ', 'mar, ', 'bem-', "d'", 'guarda');
+
+    await fc.assert(
+      fc.property(fc.array(fc.tuple(chord, syllable)), (parts) => {
+        const body = `${parts.flat().join('')}[G]luz`;
+
+        expect(convertTwice(body)).toBe(body);
+      }),
+      { seed: 7, numRuns: 300 },
+    );
+  });
+});

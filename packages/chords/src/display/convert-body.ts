@@ -1,7 +1,9 @@
-import { getTextWidth } from '../sheet/columns.ts';
+import { getTextWidth, getTokenColumns } from '../sheet/columns.ts';
+import { getInlineLyrics } from '../sheet/inline-line.ts';
 import { listChords } from '../sheet/list-tokens.ts';
 import { parseSheet } from '../sheet/parse-sheet.ts';
 import type { ParsedLine, Section } from '../types.ts';
+import { addChordPadding, removeChordPadding } from './chord-padding.ts';
 import { normalizeText } from './lyrics.ts';
 import { getInlineContent, getPairedSegments, hasLyrics, isLyricLineOf } from './segments.ts';
 import { formatSymbol, getAnchoredSymbols, isMark } from './symbols.ts';
@@ -13,11 +15,12 @@ function formatLabel(section: Section | undefined): string[] {
   return section ? [`[${section.label}]`] : [];
 }
 
-/** Returns whether the reader finds all the chords of `line`, and no others, in `convertedTexts`. */
+/** Returns whether the reader finds all the chords of `line`, and no other chord or label, in `convertedTexts`. */
 function keepsChords(line: ParsedLine, convertedTexts: readonly string[]): boolean {
   const convertedLines = parseSheet(convertedTexts.join('\n'));
   return (
     convertedLines.some(({ tokens }) => tokens.length > 0) &&
+    convertedLines.every(({ section }) => !section) &&
     listChords(convertedLines).length === listChords([line]).length
   );
 }
@@ -28,12 +31,16 @@ function formatBracket(symbol: DisplaySymbol): string {
   return `[${isAnnotation ? '*' : ''}${formatSymbol(symbol)}]`;
 }
 
-function formatInlineLyrics(segments: readonly DisplaySegment[]): string {
+/** A chord past the end of the lyrics follows a space, unless it is in the column right after them. */
+function formatInlineLyrics(chordLine: ParsedLine, lyricLine: ParsedLine): string {
+  const segments = removeChordPadding(getPairedSegments(chordLine, lyricLine));
   const lastLyricIndex = segments.findLastIndex((segment) => segment.text !== '');
+  const endsWithChord = getTokenColumns(chordLine).includes(getTextWidth(lyricLine.text.trimEnd(), 0));
+  const firstSpacedIndex = lastLyricIndex + (endsWithChord ? 2 : 1);
   return segments
     .map(
       ({ symbol, text }, index) =>
-        (index > lastLyricIndex ? ' ' : '') + (symbol ? formatBracket(symbol) : '') + text,
+        (index >= firstSpacedIndex ? ' ' : '') + (symbol ? formatBracket(symbol) : '') + text,
     )
     .join('');
 }
@@ -44,20 +51,18 @@ function formatInlineChords(line: ParsedLine): string {
     .join(' ');
 }
 
-/** Where a chord would touch the one before it, pads the lyrics with spaces, or with hyphens inside a word. */
-function formatChordsOverLyrics(segments: readonly DisplaySegment[]): string[] {
+function formatChordsOverLyrics(line: ParsedLine, segments: readonly DisplaySegment[]): string[] {
+  const paddedSegments = addChordPadding(
+    segments.map(({ symbol, text }) => ({ symbol, text: normalizeText(text) })),
+  );
+  // `segments` omit the space in `home [G]`.
+  const trailingGapWidth = getInlineLyrics(line).text.endsWith(' ') ? 1 : 0;
   let chordText = '';
   let lyricText = '';
   let lyricColumn = 0;
-  for (const segment of segments) {
-    const text = normalizeText(segment.text);
-    if (segment.symbol) {
-      const paddingLength = Math.max(0, chordText.length - lyricColumn);
-      const isInsideWord = /^\p{L}{2}$/u.test(lyricText.slice(-1) + text.charAt(0));
-      lyricText += (isInsideWord ? '-' : ' ').repeat(paddingLength);
-      lyricColumn += paddingLength;
-      chordText = `${chordText.padEnd(lyricColumn)}${formatSymbol(segment.symbol)} `;
-    }
+  for (const { symbol, text } of paddedSegments) {
+    const column = lyricColumn + (text === '' ? trailingGapWidth : 0);
+    if (symbol) chordText = `${chordText.padEnd(column)}${formatSymbol(symbol)} `;
     lyricText += text;
     lyricColumn += getTextWidth(text, lyricColumn);
   }
@@ -88,9 +93,7 @@ export function convertToInlineChords(body: string): string {
       if (lineIndex === mergedLineIndex) return [];
       if (line.kind !== 'chords' || nextLine?.kind === 'tablature') return line.text;
       const lyricLine = nextLine && isLyricLineOf(line, nextLine) ? nextLine : undefined;
-      const text = lyricLine
-        ? formatInlineLyrics(getPairedSegments(line, lyricLine))
-        : formatInlineChords(line);
+      const text = lyricLine ? formatInlineLyrics(line, lyricLine) : formatInlineChords(line);
       if (!keepsChords(line, [text])) return line.text;
       if (lyricLine) mergedLineIndex = lineIndex + 1;
       return [...formatLabel(line.section), text];
@@ -107,7 +110,9 @@ export function convertToChordsOverLyrics(body: string): string {
     lines.flatMap((line, lineIndex) => {
       if (line.kind !== 'inline') return line.text;
       const { section, segments } = getInlineContent(line);
-      const texts = hasLyrics(segments) ? formatChordsOverLyrics(segments) : [formatChordsAlone(segments)];
+      const texts = hasLyrics(segments)
+        ? formatChordsOverLyrics(line, segments)
+        : [formatChordsAlone(segments)];
       // The blank line keeps chords that stand alone from being read as the chords of the next line.
       if (texts.length === 1 && lines[lineIndex + 1]?.kind === 'lyrics') texts.push('');
       return keepsChords(line, texts) ? [...formatLabel(section), ...texts] : line.text;

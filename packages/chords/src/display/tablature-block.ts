@@ -16,12 +16,15 @@ function formatMonospaceSymbol(symbol: DisplaySymbol): string {
 }
 
 /** Puts each chord at its source column, or one space after a longer chord that covers that column. */
-function formatChordLine(line: ParsedLine): string {
+function layOutChordLine(line: ParsedLine): MonospaceLine {
   let text = '';
-  for (const { symbol, anchor } of getAnchoredSymbols(line, getTokenColumns(line))) {
-    text += `${' '.repeat(Math.max(0, anchor - text.length))}${formatMonospaceSymbol(symbol)} `;
-  }
-  return text.trimEnd();
+  const symbols = getAnchoredSymbols(line, getTokenColumns(line)).map(({ symbol, anchor }) => {
+    const name = formatMonospaceSymbol(symbol);
+    const column = Math.max(anchor, text === '' ? 0 : text.length + 1);
+    text = text.padEnd(column) + name;
+    return { symbol, name, column };
+  });
+  return { text, isChordLine: true, symbols };
 }
 
 /** Strumming arrows, finger letters and beat counts under a staff are aligned with it. */
@@ -35,8 +38,11 @@ export function readTablatureBlock(lines: readonly ParsedLine[], startIndex: num
   for (let line = lines[startIndex]; line; line = lines[startIndex + block.length]) {
     const isChordLine = block.length === 0 && line.kind === 'chords';
     if (!isChordLine && !continuesTablature(line)) break;
-    const text = isChordLine ? formatChordLine(line) : normalizeText(expandTabs(line.text)).trimEnd();
-    block.push({ text, isChordLine });
+    block.push(
+      isChordLine
+        ? layOutChordLine(line)
+        : { text: normalizeText(expandTabs(line.text)).trimEnd(), isChordLine },
+    );
   }
   return block;
 }

@@ -23,6 +23,8 @@ export interface DisplaySegment {
 export interface MonospaceLine {
   text: string;
   isChordLine: boolean;
+  /** Set on a chord line: each symbol with its name and its column in `text`. */
+  symbols?: readonly { symbol: DisplaySymbol; name: string; column: number }[];
 }
 
 export type DisplayContent =
