@@ -1,14 +1,30 @@
-import { useReportWriteFailure } from './use-report-write-failure.ts';
+import { useTranslate } from '../i18n/use-translate.ts';
+import { useServices } from '../services/services-context.tsx';
+import { showErrorToast } from '../ui/feedback/toast.ts';
 
-/** Wraps a user action that uses the database. When `action` rejects, it tells the user and resolves with `failureResult`. */
+/** The text of SQLITE_FULL. */
+const DISK_FULL_MESSAGE = 'database or disk is full';
+
+function isDiskFullError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return error.cause ? isDiskFullError(error.cause) : error.message.includes(DISK_FULL_MESSAGE);
+}
+
+/**
+ * Wraps a user action that uses the database. When `action` rejects, the wrapper tells the user, reports the error to
+ * monitoring and resolves with `failureResult`. Every failed write is reported here.
+ */
 export function useDatabaseAction<Arguments extends unknown[], Result>(
   action: (...actionArguments: Arguments) => Promise<Result>,
   failureResult: NoInfer<Result>,
 ): (...actionArguments: Arguments) => Promise<Result> {
-  const reportWriteFailure = useReportWriteFailure();
+  const translate = useTranslate();
+  const { monitoring } = useServices();
   return (...actionArguments) =>
     action(...actionArguments).catch((error: unknown) => {
-      reportWriteFailure(error);
+      const isDiskFull = isDiskFullError(error);
+      if (!isDiskFull) monitoring.reportError(error);
+      showErrorToast(translate(isDiskFull ? 'common.error.diskFull' : 'common.error.saveFailed'));
       return failureResult;
     });
 }

@@ -10,14 +10,15 @@ import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import { NoSongsFound } from './NoSongsFound.tsx';
 import { PagedList } from './PagedList.tsx';
 import { SongListRow } from './SongListRow.tsx';
 import { SongSearchField } from './SongSearchField.tsx';
 import { useSongSelection, type SongSelection } from './use-song-selection.ts';
 
-const SONG_SOURCES = ['repertoire', 'library'] as const;
-type SongSource = (typeof SONG_SOURCES)[number];
+const PICKER_SCOPES = ['repertoire', 'library'] as const;
+type PickerScope = (typeof PICKER_SCOPES)[number];
 
 interface SongPickerOptions {
   /** Opens on that band's repertoire, with a switch to the user's own library. */
@@ -36,10 +37,10 @@ function SongPicker({
 }: SongPickerOptions & { selection: SongSelection }): ReactElement {
   const translate = useTranslate();
   const [searchText, setSearchText] = useState('');
-  const [source, setSource] = useState<SongSource>(bandId ? 'repertoire' : 'library');
+  const [scope, setScope] = useState<PickerScope>(bandId ? 'repertoire' : 'library');
   const songList = useSongList({
     searchText,
-    bandId: bandId && source === 'repertoire' ? bandId : undefined,
+    bandId: bandId && scope === 'repertoire' ? bandId : undefined,
   });
 
   function renderSong({ item: song }: { item: SongSummary }): ReactElement {
@@ -61,13 +62,13 @@ function SongPicker({
       <EmptyState
         icon={Music}
         title={translate('library.picker.empty.title')}
-        message={translate(`library.picker.empty.${source}`)}
+        message={translate(`library.picker.empty.${scope}`)}
       >
-        {source === 'repertoire' && (
+        {scope === 'repertoire' && (
           <Button
             variant="muted"
             label={translate('library.picker.empty.showLibrary')}
-            onPress={() => setSource('library')}
+            onPress={() => setScope('library')}
           />
         )}
       </EmptyState>
@@ -80,13 +81,13 @@ function SongPicker({
       <View style={styles.controls}>
         {bandId ? (
           <SegmentedControl
-            label={translate('library.picker.source')}
-            options={SONG_SOURCES.map((value) => ({
+            label={translate('library.picker.scope')}
+            options={PICKER_SCOPES.map((value) => ({
               value,
-              label: translate(`library.picker.source.${value}`),
+              label: translate(`library.picker.scope.${value}`),
             }))}
-            value={source}
-            onChange={setSource}
+            value={scope}
+            onChange={setScope}
           />
         ) : null}
         <SongSearchField value={searchText} onChangeText={setSearchText} />
@@ -114,7 +115,6 @@ export function SongPickerBottomSheet({
 }: SongPickerBottomSheetProps): ReactElement {
   const translate = useTranslate();
   const selection = useSongSelection();
-  const [isAdding, setIsAdding] = useState(false);
   const count = selection.selectedIds.size;
 
   function closeBottomSheet(): void {
@@ -122,14 +122,9 @@ export function SongPickerBottomSheet({
     selection.replaceSelection([]);
   }
 
-  async function addSongs(): Promise<void> {
-    setIsAdding(true);
-    try {
-      if (await onAdd([...selection.selectedIds])) closeBottomSheet();
-    } finally {
-      setIsAdding(false);
-    }
-  }
+  const [addSongs, isAdding] = useExclusiveAction(async () => {
+    if (await onAdd([...selection.selectedIds])) closeBottomSheet();
+  });
 
   return (
     <BottomSheet

@@ -15,6 +15,7 @@ import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { showToast } from '../../ui/feedback/toast.ts';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import { TagInput } from './TagInput.tsx';
 
 interface TagFormCallbacks {
@@ -32,7 +33,6 @@ function TagForm({
   const [initialTags] = useState(() => getCommonTags(taggedSongs));
   const [editedTags, setEditedTags] = useState(initialTags);
   const [overflowCount, setOverflowCount] = useState(0);
-  const [isSaving, setIsSaving] = useState(false);
 
   function changeTags(tags: string[]): void {
     setEditedTags(tags);
@@ -40,17 +40,14 @@ function TagForm({
     onDirtyChange(!areValuesEqual(tags, initialTags));
   }
 
-  async function saveTags(): Promise<void> {
+  const [saveTags, isSaving] = useExclusiveAction(async () => {
     const edit = buildTagEdit(taggedSongs, initialTags, editedTags);
     setOverflowCount(edit.overflowCount);
     if (edit.overflowCount > 0) return;
-    setIsSaving(true);
-    const isSaved = await commitMutations(...edit.mutations);
-    setIsSaving(false);
-    if (!isSaved) return;
+    if (!(await commitMutations(...edit.mutations))) return;
     showToast(translate('library.tags.saved'));
     onSaved();
-  }
+  });
 
   return (
     <View style={styles.form}>

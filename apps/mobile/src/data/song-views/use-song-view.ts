@@ -2,8 +2,8 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songViews } from '../../database/local-tables.ts';
 import { useAccount } from '../account/account-context.ts';
+import { useDatabaseAction } from '../use-database-action.ts';
 import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
-import { useReportWriteFailure } from '../use-report-write-failure.ts';
 
 export type SongView = Omit<typeof songViews.$inferSelect, 'songId'>;
 
@@ -51,12 +51,11 @@ export function useSongView(
   songId: string,
 ): [SongView | undefined, (getNextView: (view: SongView) => SongView) => void] {
   const { database, queryClient } = useAccount();
-  const reportWriteFailure = useReportWriteFailure();
   const query = buildSongViewQuery(songId);
   const { data: view, error } = useDatabaseQuery(query);
   if (view === undefined && error) throw error;
 
-  function updateView(getNextView: (view: SongView) => SongView): void {
+  async function updateView(getNextView: (view: SongView) => SongView): Promise<void> {
     const cachedView = queryClient.getQueryData<SongView>(query.key);
     const nextView = cachedView && getNextView(cachedView);
     if (nextView) {
@@ -64,12 +63,10 @@ export function useSongView(
       void queryClient.cancelQueries({ queryKey: query.key, exact: true });
       queryClient.setQueryData(query.key, nextView);
     }
-    database
-      .write(async (executor) =>
-        writeSongView(executor, songId, nextView ?? getNextView(await readSongView(executor, songId))),
-      )
-      .catch(reportWriteFailure);
+    await database.write(async (executor) =>
+      writeSongView(executor, songId, nextView ?? getNextView(await readSongView(executor, songId))),
+    );
   }
 
-  return [view, updateView];
+  return [view, useDatabaseAction(updateView, undefined)];
 }

@@ -1,7 +1,7 @@
 import { buildChanges } from '@setlist/protocol';
 
 import { songNotes } from '../../database/view-tables.ts';
-import { useAccount } from '../account/account-context.ts';
+import { useCommitMutations } from '../use-commit-mutations.ts';
 import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
 import { readSongNote } from './song-note-queries.ts';
 
@@ -9,8 +9,8 @@ export interface SongNoteState {
   /** Empty when the song has no note. */
   text: string;
   isLoading: boolean;
-  /** `baseText` is the note when its form was opened. Rejects after a failed write, as `PromptBottomSheet` expects. */
-  saveText: (text: string, baseText?: string) => Promise<void>;
+  /** `baseText` is the note when its form was opened. Resolves with whether it was saved. */
+  saveText: (text: string, baseText?: string) => Promise<boolean>;
 }
 
 export function buildSongNoteQuery(songId: string): DatabaseQuery<string> {
@@ -23,13 +23,13 @@ export function buildSongNoteQuery(songId: string): DatabaseQuery<string> {
 
 /** Reads and writes the user's private note on `songId`. */
 export function useSongNote(songId: string): SongNoteState {
-  const { sync } = useAccount();
+  const commitMutations = useCommitMutations();
   const { data: storedText = '', isPending } = useDatabaseQuery(buildSongNoteQuery(songId));
 
-  async function saveText(text: string, baseText = storedText): Promise<void> {
-    if (text === baseText) return;
+  async function saveText(text: string, baseText = storedText): Promise<boolean> {
+    if (text === baseText) return true;
     const changes = buildChanges({ text: baseText }, { text });
-    await sync.commitMutations([{ name: 'updateSongNote', songId, changes }]);
+    return commitMutations({ name: 'updateSongNote', songId, changes });
   }
 
   return { text: storedText, isLoading: isPending, saveText };

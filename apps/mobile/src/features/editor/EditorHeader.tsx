@@ -42,7 +42,7 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
     else router.replace(`/songs/${songId}`);
   }
 
-  const submitForm = useExclusiveAction(form.handleSubmit(saveAndClose, onInvalid));
+  const [submitForm] = useExclusiveAction(form.handleSubmit(saveAndClose, onInvalid));
   return (
     <FormHeader
       title={translate(draft.base ? 'editor.editSong' : 'editor.newSong')}

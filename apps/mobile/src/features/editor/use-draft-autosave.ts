@@ -5,7 +5,7 @@ import { useAccount } from '../../data/account/account-context.ts';
 import { deleteDraft, writeDraft } from '../../data/drafts/draft-queries.ts';
 import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
 import type { SongForm } from '../../data/drafts/song-form.ts';
-import { useReportWriteFailure } from '../../data/use-report-write-failure.ts';
+import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useServices } from '../../services/services-context.tsx';
 
 /** The most typing that a crash can lose. Later keystrokes do not postpone a write. */
@@ -22,7 +22,6 @@ interface DraftAutosave {
 export function useDraftAutosave(form: SongForm, { draft, origin }: OpenedDraft): DraftAutosave {
   const { database } = useAccount();
   const { appState } = useServices();
-  const reportWriteFailure = useReportWriteFailure();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const isRemovedRef = useRef(false);
   const { subscribe: subscribeToForm } = form;
@@ -69,8 +68,8 @@ export function useDraftAutosave(form: SongForm, { draft, origin }: OpenedDraft)
 
   async function removeDraft(): Promise<void> {
     isRemovedRef.current = true;
-    await database.write((executor) => deleteDraft(executor, draft.songId)).catch(reportWriteFailure);
+    await database.write((executor) => deleteDraft(executor, draft.songId));
   }
 
-  return { hasWriteFailed, removeDraft };
+  return { hasWriteFailed, removeDraft: useDatabaseAction(removeDraft, undefined) };
 }

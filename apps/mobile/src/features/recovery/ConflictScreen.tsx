@@ -19,7 +19,7 @@ import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { useGoBack } from '../../ui/screen/use-go-back.ts';
-import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
+import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import { SheetComparison } from './SheetComparison.tsx';
 
 function ResolutionButtons({
@@ -43,14 +43,12 @@ function ResolutionButtons({
     });
   }
 
-  const { mutate: resolveConflict, isPending } = useExclusiveMutation({
-    mutationFn: async (resolution: Resolution) => {
-      if (!(await confirmResolution(resolution))) return;
-      const copy = { songId: ids.createId(), titleSuffix: translate('recovery.conflict.copySuffix') };
-      if (!(await commitMutations(...buildResolutionMutations(conflict, resolution, copy)))) return;
-      showToast(translate(`recovery.conflict.kept.${resolution}`));
-      onResolved();
-    },
+  const [resolveConflict, isPending] = useExclusiveAction(async (resolution: Resolution) => {
+    if (!(await confirmResolution(resolution))) return;
+    const copy = { songId: ids.createId(), titleSuffix: translate('recovery.conflict.copySuffix') };
+    if (!(await commitMutations(...buildResolutionMutations(conflict, resolution, copy)))) return;
+    showToast(translate(`recovery.conflict.kept.${resolution}`));
+    onResolved();
   });
 
   return (

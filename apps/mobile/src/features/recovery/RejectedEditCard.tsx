@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { deleteRejectedEdit, type RejectedEdit } from '../../data/sync/unsent-queries.ts';
-import { useReportWriteFailure } from '../../data/use-report-write-failure.ts';
+import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -13,7 +13,7 @@ import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
-import { useExclusiveMutation } from '../../ui/use-exclusive-mutation.ts';
+import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import { useFormatEditTime } from './use-format-edit-time.ts';
 
 const EXCERPT_LINE_COUNT = 4;
@@ -23,7 +23,6 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
   const translate = useTranslate();
   const formatEditTime = useFormatEditTime();
   const confirmAction = useConfirm();
-  const reportWriteFailure = useReportWriteFailure();
   const { ids } = useServices();
   const { database, sync } = useAccount();
   const title = edit.fields.title || translate('recovery.rejected.untitled');
@@ -36,15 +35,15 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
     return database.write((executor) => deleteRejectedEdit(executor, edit.mutationId));
   }
 
-  const save = useExclusiveMutation({
-    mutationFn: async () => {
-      const fields = { ...edit.fields, title };
-      await sync.commitMutations([{ name: 'createSong', songId: ids.createId(), source: 'manual', fields }]);
-      await deleteEdit();
-    },
-    onSuccess: () => showToast(translate('recovery.rejected.saved', { title })),
-    onError: reportWriteFailure,
-  });
+  async function saveAsNewSong(): Promise<void> {
+    const fields = { ...edit.fields, title };
+    await sync.commitMutations([{ name: 'createSong', songId: ids.createId(), source: 'manual', fields }]);
+    await deleteEdit();
+    showToast(translate('recovery.rejected.saved', { title }));
+  }
+
+  const [saveEdit, isSaving] = useExclusiveAction(useDatabaseAction(saveAsNewSong, undefined));
+  const discardEdit = useDatabaseAction(deleteEdit, undefined);
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -53,7 +52,7 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
       confirmLabel: translate('common.discard.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteEdit().catch(reportWriteFailure);
+    if (isConfirmed) await discardEdit();
   }
 
   return (
@@ -88,8 +87,8 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
           variant="muted"
           size="compact"
           label={translate('recovery.rejected.save')}
-          isLoading={save.isPending}
-          onPress={save.mutate}
+          isLoading={isSaving}
+          onPress={saveEdit}
           style={styles.action}
         />
         <Button

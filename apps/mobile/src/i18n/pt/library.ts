@@ -75,9 +75,9 @@ export const libraryMessages: typeof englishMessages = {
   'library.picker.add':
     '{count, plural, =0 {Escolha as músicas} one {Adicionar # música} other {Adicionar # músicas}}',
   'library.picker.added': 'Já incluída',
-  'library.picker.source': 'Origem das músicas',
-  'library.picker.source.repertoire': 'Repertório',
-  'library.picker.source.library': 'Minha biblioteca',
+  'library.picker.scope': 'Origem das músicas',
+  'library.picker.scope.repertoire': 'Repertório',
+  'library.picker.scope.library': 'Minha biblioteca',
   'library.picker.empty.title': 'Nenhuma música ainda',
   'library.picker.empty.repertoire': 'O repertório da banda está vazio.',
   'library.picker.empty.showLibrary': 'Escolher da minha biblioteca',

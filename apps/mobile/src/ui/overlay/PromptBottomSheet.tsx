@@ -20,10 +20,7 @@ interface PromptFormProps extends Pick<
   isOptional?: boolean;
   /** Returns the message to show for invalid text. */
   getError?: (text: string) => string | undefined;
-  /**
-   * Receives the trimmed text. The sheet stays open if it rejects, which shows an error, or returns false
-   * for a failure that it has reported itself.
-   */
+  /** Receives the trimmed text. The bottom sheet stays open if it resolves with false. */
   onSubmit: (text: string) => unknown;
   onClose: () => void;
   onDirtyChange: (isDirty: boolean) => void;
@@ -40,7 +37,7 @@ function PromptForm({
   ...fieldProps
 }: PromptFormProps): ReactElement {
   const translate = useTranslate();
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: initialValue } });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { text: initialValue } });
 
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
@@ -50,14 +47,9 @@ function PromptForm({
   }
 
   const { field, fieldState } = useController({ control, name: 'text', rules: { validate: validateText } });
-  const submitText = useExclusiveAction(
+  const [submitText] = useExclusiveAction(
     handleSubmit(async ({ text }) => {
-      try {
-        const result = await onSubmit(text.trim());
-        if (result !== false) onClose();
-      } catch {
-        setError('text', { message: translate('common.error.saveFailed') });
-      }
+      if ((await onSubmit(text.trim())) !== false) onClose();
     }),
   );
 

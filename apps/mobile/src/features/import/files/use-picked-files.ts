@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showErrorToast } from '../../../ui/feedback/toast.ts';
-import { useExclusiveMutation } from '../../../ui/use-exclusive-mutation.ts';
+import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 
 interface PickedFiles {
   files: PickedFile[];
@@ -15,9 +16,9 @@ interface PickedFiles {
 export function usePickedFiles(): PickedFiles {
   const translate = useTranslate();
   const { filePicker } = useServices();
-  const { data, isPending, mutate, reset } = useExclusiveMutation({
-    mutationFn: () => filePicker.pickFiles(),
-    onError: () => showErrorToast(translate('import.files.pickFailed')),
-  });
-  return { files: data ?? [], isPicking: isPending, pickFiles: () => mutate(), clearFiles: reset };
+  const [files, setFiles] = useState<PickedFile[]>([]);
+  const [pickFiles, isPicking] = useExclusiveAction(() =>
+    filePicker.pickFiles().then(setFiles, () => showErrorToast(translate('import.files.pickFailed'))),
+  );
+  return { files, isPicking, pickFiles, clearFiles: () => setFiles([]) };
 }

@@ -1,13 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useAccount } from '../../../data/account/account-context.ts';
 import { useResolveArtists } from '../../../data/artists/use-resolve-artists.ts';
-import { useReportWriteFailure } from '../../../data/use-report-write-failure.ts';
+import { useDatabaseAction } from '../../../data/use-database-action.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showToast } from '../../../ui/feedback/toast.ts';
-import { useExclusiveMutation } from '../../../ui/use-exclusive-mutation.ts';
+import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 import { formatImportCounts } from './format-import-counts.ts';
 import type { ImportReview } from './import-review.ts';
 import { saveImport } from './save-import.ts';
@@ -37,36 +38,35 @@ export function useSaveImport(onInterrupted: () => void): SaveImportState {
   const { ids } = useServices();
   const { commitMutations } = useAccount().sync;
   const resolveArtists = useResolveArtists();
-  const reportWriteFailure = useReportWriteFailure();
   const [savedCount, setSavedCount] = useState(0);
 
-  const { mutate, variables, isPending, isSuccess } = useExclusiveMutation({
-    mutationFn: ({ review, selectedKeys, controller }: SaveRequest) =>
-      saveImport({ ids, resolveArtists, commitMutations }, review, selectedKeys, {
-        signal: controller.signal,
-        onProgress: ({ songCount, setlistCount }) => setSavedCount(songCount + setlistCount),
-      }),
-    onSuccess: (counts) =>
-      showToast(translate('import.files.saved', { items: formatImportCounts(counts, translate) })),
-    onError: reportWriteFailure,
-    gcTime: 0,
-  });
-
-  function startSaving(review: ImportReview, selectedKeys: ReadonlySet<string>): void {
-    const controller = new AbortController();
+  /** Resolves with whether the whole selection was saved. */
+  const saveSelection = useDatabaseAction(async ({ review, selectedKeys, controller }: SaveRequest) => {
     setSavedCount(0);
-    mutate(
-      { review, selectedKeys, controller },
-      {
-        onSettled: (_, error) =>
-          error || controller.signal.aborted ? onInterrupted() : router.dismissTo('/'),
-      },
-    );
-  }
+    const counts = await saveImport({ ids, resolveArtists, commitMutations }, review, selectedKeys, {
+      signal: controller.signal,
+      onProgress: ({ songCount, setlistCount }) => setSavedCount(songCount + setlistCount),
+    });
+    showToast(translate('import.files.saved', { items: formatImportCounts(counts, translate) }));
+    return !controller.signal.aborted;
+  }, false);
+  const {
+    mutateAsync,
+    variables,
+    isPending,
+    data: isComplete = false,
+  } = useMutation({ mutationFn: saveSelection, gcTime: 0 });
 
-  // After a complete save the progress stays on screen during the transition to the Library.
-  const isComplete = isSuccess && !variables.controller.signal.aborted;
+  // A callback of `mutateAsync` runs only while the screen is mounted.
+  const [startSaving] = useExclusiveAction((review: ImportReview, selectedKeys: ReadonlySet<string>) =>
+    mutateAsync(
+      { review, selectedKeys, controller: new AbortController() },
+      { onSuccess: (isSaved) => (isSaved ? router.dismissTo('/') : onInterrupted()) },
+    ),
+  );
+
   return {
+    // After a complete save the progress stays on screen during the transition to the Library.
     isSaving: isPending || isComplete,
     savedCount,
     submittedKeys: variables?.selectedKeys,

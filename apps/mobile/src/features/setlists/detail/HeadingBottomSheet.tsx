@@ -39,7 +39,7 @@ function HeadingForm({ request, onSaved, onDirtyChange }: HeadingFormProps): Rea
 
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
-  const saveHeading = useExclusiveAction(
+  const [saveHeading] = useExclusiveAction(
     handleSubmit(async (fields) => {
       if (await request.onSave(fields)) onSaved();
     }),

@@ -36,7 +36,7 @@ export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFor
     defaultValues: buildSetlistFormValues(initialSetlist),
   });
   const allowNavigation = useUnsavedChangesGuard(formState.isDirty);
-  const submitForm = useExclusiveAction(handleSubmit((setlist) => onSave(setlist, allowNavigation)));
+  const [submitForm] = useExclusiveAction(handleSubmit((setlist) => onSave(setlist, allowNavigation)));
   const kindOptions = setlistFieldsSchema.shape.kind.options.map((kind) => ({
     value: kind,
     label: translate(`setlists.kind.${kind}`),
