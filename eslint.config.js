@@ -108,6 +108,24 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['shell', 'features', 'components', 'navigation'].map((name) => `apps/mobile/src/${name}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['drizzle-orm', '**/database/*-tables.ts'],
+              allowTypeImports: true,
+              message: 'SQL lives in data/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

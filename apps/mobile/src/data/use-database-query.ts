@@ -17,8 +17,6 @@ export interface DatabaseQuery<Data> {
   tables: readonly Table[];
   /** Must not resolve with undefined: use null for a missing row. */
   read: (executor: Executor, userId: string) => PromiseLike<Data>;
-  /** Replaces the first read. */
-  initialData?: Data;
   /** Shows the result of the previous `key` while the new one loads, as a search does. */
   keepsPreviousData?: boolean;
   /** While true the query does not run. It runs afterwards if a commit changed one of `tables`. */
@@ -35,7 +33,6 @@ function buildQueryOptions<Data>(
     queryKey: query.key,
     queryFn: () => database.read((executor) => query.read(executor, userId)),
     meta: { tableNames: query.tables.map(getTableName) },
-    initialData: query.initialData,
     placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
     enabled: !query.isPaused,
     ...(query.isDiscardedWhenUnused && { gcTime: 0 }),
@@ -45,9 +42,4 @@ function buildQueryOptions<Data>(
 /** Returns the result of `query`, and renders again whenever it changes. */
 export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
   return useQuery(buildQueryOptions(useAccount(), query));
-}
-
-/** Returns the result of `query`, and caches it for `useDatabaseQuery`. */
-export function fetchDatabaseQuery<Data>(account: Account, query: DatabaseQuery<Data>): Promise<Data> {
-  return account.queryClient.query(buildQueryOptions(account, query));
 }

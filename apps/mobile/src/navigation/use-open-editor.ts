@@ -8,6 +8,7 @@ import { buildNewSongDraft } from '../data/drafts/editor-draft.ts';
 import { useDatabaseAction } from '../data/use-database-action.ts';
 import { useServices } from '../services/services-context.tsx';
 import { useExclusiveAction } from '../ui/use-exclusive-action.ts';
+import { getNewSongHref } from './routes.ts';
 
 interface OpenEditorOptions {
   source: SongSource;
@@ -28,7 +29,7 @@ export function useOpenEditor(): (options: OpenEditorOptions) => Promise<boolean
   const storeAndOpenDraft = useDatabaseAction(async ({ source, song, replacesScreen }: OpenEditorOptions) => {
     const draft = buildNewSongDraft(ids.createId(), source, song);
     await database.write((executor) => writeDraft(executor, draft, Date.now()));
-    const href = `/songs/new?draftId=${draft.songId}`;
+    const href = getNewSongHref(draft.songId);
     if (replacesScreen) router.replace(href);
     else router.push(href);
     return true;

@@ -1,24 +1,13 @@
-import { useCallback } from 'react';
+import { useRouter } from 'expo-router';
 import { Keyboard } from 'react-native';
 
-import { buildSongViewQuery } from '../data/song-views/use-song-view.ts';
-import { buildSongNoteQuery } from '../data/songs/use-song-note.ts';
-import { buildSongQuery } from '../data/songs/use-song.ts';
-import type { DatabaseQuery } from '../data/use-database-query.ts';
-import { useNavigateWithData } from './use-navigate-with-data.ts';
+import { getSongHref } from './routes.ts';
 
-/** Returns the queries that a sheet waits for, on its own screen or in a session. */
-export function buildSheetQueries(songId: string): DatabaseQuery<unknown>[] {
-  return [buildSongQuery(songId), buildSongViewQuery(songId), buildSongNoteQuery(songId)];
-}
-
-export function useOpenSong(): (song: { id: string }) => Promise<void> {
-  const navigateWithData = useNavigateWithData();
-  return useCallback(
-    ({ id }) => {
-      Keyboard.dismiss();
-      return navigateWithData(`/songs/${id}`, buildSheetQueries(id));
-    },
-    [navigateWithData],
-  );
+/** Returns a function that closes the keyboard of a search and opens a song's sheet. */
+export function useOpenSong(): (song: { id: string }) => void {
+  const router = useRouter();
+  return ({ id }) => {
+    Keyboard.dismiss();
+    router.navigate(getSongHref(id));
+  };
 }

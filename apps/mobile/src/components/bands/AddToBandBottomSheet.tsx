@@ -3,10 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { planAddition } from '../../data/bands/sharing-queries.ts';
+import { buildAdditionQuery } from '../../data/bands/sharing-queries.ts';
 import { useBands } from '../../data/bands/use-bands.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { repertoireEntries, setlistItems, setlists, songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -26,11 +25,7 @@ interface BandOptionProps {
 
 function BandOption({ band, songIds, onPress }: BandOptionProps): ReactElement {
   const translate = useTranslate();
-  const { data: plan } = useDatabaseQuery({
-    key: ['repertoireAddition', band.id, songIds],
-    tables: [repertoireEntries, setlistItems, setlists, songs],
-    read: (executor, userId) => planAddition(executor, userId, band.id, songIds),
-  });
+  const { data: plan } = useDatabaseQuery(buildAdditionQuery(band.id, songIds));
   const subtitle = plan?.refusal
     ? translate(`repertoire.add.${plan.refusal}`, { limit: LIMITS.entriesPerRepertoire })
     : translate('bands.memberCount', { count: band.members.length });

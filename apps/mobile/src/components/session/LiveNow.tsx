@@ -4,10 +4,11 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { buildSessionHref, type SessionSource } from '../../data/session/session-source.ts';
+import type { SessionSource } from '../../data/session/session-source.ts';
 import { useLedSessions } from '../../data/session/use-led-sessions.ts';
 import { getSourceTitle, useSourceContent } from '../../data/session/use-source-content.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { buildSessionHref } from '../../navigation/session-route.ts';
 import { ActionCard } from './ActionCard.tsx';
 
 interface LiveNowProps {

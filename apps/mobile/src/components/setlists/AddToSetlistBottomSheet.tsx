@@ -4,11 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { createSongItem } from '../../data/setlists/setlist-items.ts';
-import { listSetlistIdsWithSongs, type SetlistSummary } from '../../data/setlists/setlist-queries.ts';
+import { buildSetlistIdsWithSongsQuery, type SetlistSummary } from '../../data/setlists/setlist-queries.ts';
 import { sortBySchedule } from '../../data/setlists/setlist-schedule.ts';
 import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { setlistItems } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -33,11 +32,7 @@ function SetlistPicker({ songIds, onPick }: SetlistPickerProps): ReactElement {
   const translate = useTranslate();
   const today = useToday();
   const query = useSetlistSummaries();
-  const { data: setlistIdsWithSongs } = useDatabaseQuery({
-    key: ['setlistIdsWithSongs', songIds],
-    tables: [setlistItems],
-    read: (executor) => listSetlistIdsWithSongs(executor, songIds),
-  });
+  const { data: setlistIdsWithSongs } = useDatabaseQuery(buildSetlistIdsWithSongsQuery(songIds));
 
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
   if (!query.data) return <LoadingState />;

@@ -1,4 +1,4 @@
-import { useScrollToTop } from 'expo-router';
+import { useRouter, useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { useCallback, useRef, useState, type ComponentType, type ReactElement } 
 import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
 import type { PagedRows } from '../../data/use-paged-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useEditSong } from '../../navigation/use-edit-song.ts';
+import { getSongEditorHref } from '../../navigation/routes.ts';
 import { useOpenSong } from '../../navigation/use-open-song.ts';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
 import { SPACING } from '../../ui/tokens.ts';
@@ -28,7 +28,7 @@ interface SongListProps {
 export function SongList({ songList, hidesArtist, selectMode, ...listProps }: SongListProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
-  const editSong = useEditSong();
+  const router = useRouter();
   const songActions = useSongActions();
   const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
   const listRef = useRef<PagedListHandle>(null);
@@ -48,7 +48,7 @@ export function SongList({ songList, hidesArtist, selectMode, ...listProps }: So
     const editAction = {
       label: translate('common.edit'),
       icon: Pencil,
-      onPress: () => editSong(songId),
+      onPress: () => router.navigate(getSongEditorHref(songId)),
     };
     const selectAction = selectMode && {
       label: translate('library.select'),

@@ -10,6 +10,7 @@ import {
   OTHER_USER_ID,
 } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { doublePressButton } from '../../../test/user-actions.ts';
 
 describe('SongPickerBottomSheet', () => {
   const band = buildBand();
@@ -40,6 +41,16 @@ describe('SongPickerBottomSheet', () => {
     await user.press(screen.getByRole('button', { name: 'Add 2 songs' }));
 
     await waitFor(() => expect(listItems()).toMatchObject([{ songId: rainRoad.id }, { songId: cafe.id }]));
+  });
+
+  test('adds a song once for a double tap', async () => {
+    const { user, listItems } = await openSongPicker();
+    await user.press(await screen.findByRole('checkbox', { name: /Rain Road/ }));
+
+    await doublePressButton('Add 1 song');
+
+    await waitFor(() => expect(listItems()).not.toHaveLength(0));
+    expect(listItems()).toHaveLength(1);
   });
 
   test('keeps the selection when switching from the repertoire to the library', async () => {

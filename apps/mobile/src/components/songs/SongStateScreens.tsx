@@ -5,11 +5,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
-import { readSongRejection } from '../../data/sync/unsent-queries.ts';
+import { buildSongRejectionQuery } from '../../data/sync/unsent-queries.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { rejectedSongEdits } from '../../database/sync-tables.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -76,11 +75,7 @@ function SongRejectedState({ rejection }: { rejection: RejectionCode }): ReactEl
 export function SongMissingScreen({ songId }: { songId: string }): ReactElement {
   const translate = useTranslate();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
-  const { data: rejection, isPending } = useDatabaseQuery({
-    key: ['songRejection', songId],
-    tables: [rejectedSongEdits],
-    read: (executor) => readSongRejection(executor, songId),
-  });
+  const { data: rejection, isPending } = useDatabaseQuery(buildSongRejectionQuery(songId));
 
   function renderState(): ReactElement {
     if (isPending) return <LoadingState />;

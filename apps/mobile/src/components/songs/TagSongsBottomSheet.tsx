@@ -2,11 +2,10 @@ import { areValuesEqual, LIMITS } from '@setlist/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readSongTags } from '../../data/songs/song-queries.ts';
+import { buildSongTagsQuery } from '../../data/songs/song-queries.ts';
 import { buildTagEdit, getCommonTags, type TaggedSong } from '../../data/songs/tags.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
@@ -67,11 +66,7 @@ function TagFormLoader({
   songIds,
   ...callbacks
 }: TagFormCallbacks & { songIds: readonly string[] }): ReactElement {
-  const { data, isError, refetch } = useDatabaseQuery({
-    key: ['songTags', songIds],
-    tables: [songs],
-    read: (executor) => readSongTags(executor, songIds),
-  });
+  const { data, isError, refetch } = useDatabaseQuery(buildSongTagsQuery(songIds));
   if (data) return <TagForm taggedSongs={data} {...callbacks} />;
   return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
 }

@@ -3,11 +3,11 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { listConflicts } from '../../data/sync/conflict-queries.ts';
+import { CONFLICTS_QUERY } from '../../data/sync/conflict-queries.ts';
 import { useUnsentCounts } from '../../data/sync/use-unsent-counts.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { songConflicts, songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getConflictHref } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 
 interface ConflictBannerProps {
@@ -19,11 +19,7 @@ interface ConflictBannerProps {
 /** Offers the oldest open conflict. Renders nothing without one. */
 export function ConflictBanner({ songId, style }: ConflictBannerProps): ReactElement | null {
   const translate = useTranslate();
-  const { data: conflicts = [] } = useDatabaseQuery({
-    key: ['conflicts'],
-    tables: [songConflicts, songs],
-    read: listConflicts,
-  });
+  const { data: conflicts = [] } = useDatabaseQuery(CONFLICTS_QUERY);
   const conflict = conflicts.find((candidate) => songId === undefined || candidate.songId === songId);
   if (!conflict) return null;
 
@@ -38,7 +34,7 @@ export function ConflictBanner({ songId, style }: ConflictBannerProps): ReactEle
       }
       action={{
         label: translate('recovery.conflict.compare'),
-        onPress: () => router.navigate(`/conflicts/${conflict.id}`),
+        onPress: () => router.navigate(getConflictHref(conflict.id)),
       }}
       style={style}
     />

@@ -4,6 +4,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { artists, songs } from '../../database/view-tables.ts';
 import { isInLibrary } from '../song-list/song-list-queries.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 
 export interface NamedArtist {
   id: string;
@@ -66,4 +67,12 @@ export async function readArtist(
     .where(and(eq(artists.ownerId, userId), eq(artists.id, artistId)))
     .get();
   return artist ?? null;
+}
+
+export function buildArtistQuery(artistId: string): DatabaseQuery<ArtistSummary | null> {
+  return {
+    key: ['artist', artistId],
+    tables: [artists, songs],
+    read: (executor, userId) => readArtist(executor, userId, artistId),
+  };
 }

@@ -1,10 +1,11 @@
 import type { RepertoireEntry } from '@setlist/protocol';
-import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableName, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
-import type { Executor } from '../../database/database.ts';
+import type { Database, Executor } from '../../database/database.ts';
 import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
 
 export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
@@ -107,4 +108,43 @@ export async function findSongIds(
   if (!queries) return null;
   const nameMatchIds = await listSongIds(executor, bandId, matchesNames(queries.prefixes));
   return nameMatchIds.size > 0 ? nameMatchIds : listSongIds(executor, bandId, matchesSearchText(searchText));
+}
+
+export function buildRepertoireSearchQuery(
+  bandId: string,
+  searchText: string,
+): DatabaseQuery<Set<string> | null> {
+  return {
+    key: ['repertoireSearch', bandId, searchText],
+    tables: [repertoireEntries, songs],
+    read: (executor) => findSongIds(executor, bandId, searchText),
+    keepsPreviousData: true,
+    isDiscardedWhenUnused: true,
+  };
+}
+
+export function buildRepertoireQuery(bandId: string, sort: RepertoireSort): DatabaseQuery<EntrySummary[]> {
+  return {
+    key: ['repertoire', bandId, sort],
+    // Without `repertoireVotes`, so that a vote does not reload the list.
+    tables: [repertoireEntries, songs],
+    read: (executor) => listEntries(executor, bandId, sort),
+    keepsPreviousData: true,
+    isDiscardedWhenUnused: true,
+  };
+}
+
+export function buildEntryVotesQuery(entryId: string): DatabaseQuery<EntryVotes | null> {
+  return {
+    key: ['entryVotes', entryId],
+    tables: [repertoireVotes],
+    read: (executor) => readEntryVotes(executor, entryId),
+  };
+}
+
+/** Calls `listener` after each commit that changes a vote, and returns the function that unsubscribes. */
+export function subscribeToVotes(database: Database, listener: () => void): () => void {
+  return database.subscribe((tableNames) => {
+    if (tableNames.has(getTableName(repertoireVotes))) listener();
+  });
 }

@@ -10,6 +10,7 @@ import {
   setlists,
   songs,
 } from '../../database/view-tables.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 
 export interface AdditionPlan {
   /** The songs to add. Empty when there is a `refusal`. */
@@ -104,4 +105,20 @@ async function listFormerShares(executor: Executor, songId: string): Promise<Son
 /** Returns the bands that can read the user's song `songId`: their own bands, then those that they left. */
 export async function listSongShares(executor: Executor, songId: string): Promise<SongShare[]> {
   return [...(await listCurrentShares(executor, songId)), ...(await listFormerShares(executor, songId))];
+}
+
+export function buildAdditionQuery(bandId: string, songIds: readonly string[]): DatabaseQuery<AdditionPlan> {
+  return {
+    key: ['repertoireAddition', bandId, songIds],
+    tables: [repertoireEntries, setlistItems, setlists, songs],
+    read: (executor, userId) => planAddition(executor, userId, bandId, songIds),
+  };
+}
+
+export function buildSongSharesQuery(songId: string): DatabaseQuery<SongShare[]> {
+  return {
+    key: ['songShares', songId],
+    tables: [bands, profiles, repertoireEntries, setlistItems, setlists],
+    read: (executor) => listSongShares(executor, songId),
+  };
 }

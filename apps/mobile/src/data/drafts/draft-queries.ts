@@ -3,6 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 import type { EditorDraft } from './editor-draft.ts';
 
 export interface DraftSummary {
@@ -40,3 +41,9 @@ export async function writeDraft(executor: Executor, draft: EditorDraft, updated
 export async function deleteDraft(executor: Executor, songId: string): Promise<void> {
   await executor.delete(songDrafts).where(eq(songDrafts.songId, songId));
 }
+
+export const DRAFTS_QUERY: DatabaseQuery<DraftSummary[]> = {
+  key: ['drafts'],
+  tables: [songDrafts],
+  read: listDrafts,
+};

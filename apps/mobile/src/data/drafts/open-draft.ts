@@ -1,8 +1,5 @@
 import type { Executor } from '../../database/database.ts';
-import { songDrafts } from '../../database/local-tables.ts';
-import { songs } from '../../database/view-tables.ts';
 import { readSong } from '../songs/song-queries.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
 import { listDrafts, readDraft } from './draft-queries.ts';
 import { buildExistingSongDraft, buildNewSongDraft, type EditorDraft } from './editor-draft.ts';
 
@@ -24,15 +21,6 @@ async function openExistingSong(
   if (draft) return { draft, origin: 'restored' };
   const isEditable = song?.ownerId === userId && song.deletedAt === null;
   return isEditable ? { draft: buildExistingSongDraft(song), origin: 'created' } : null;
-}
-
-/** Read before the editor opens. No component observes it, so a commit to its tables removes it from the cache. */
-export function buildSongDraftQuery(songId: string): DatabaseQuery<OpenedDraft | null> {
-  return {
-    key: ['songDraft', songId],
-    tables: [songs, songDrafts],
-    read: (executor, userId) => openExistingSong(executor, userId, songId),
-  };
 }
 
 /** Returns what the editor opens with, or null if the user cannot edit `params.songId`. */

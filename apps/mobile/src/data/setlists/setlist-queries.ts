@@ -22,6 +22,7 @@ import {
   type SetlistRow,
   type SongRow,
 } from '../../database/view-tables.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 import type { SetlistDetail, SetlistItemDetail } from './setlist-items.ts';
 import type { Timing } from './setlist-timing.ts';
 
@@ -157,4 +158,12 @@ export async function listUnsharedSongs(
     .select()
     .from(songs)
     .where(and(isOwnedByOtherUser, notExists(repertoireUses), notExists(setlistUses)));
+}
+
+export function buildSetlistIdsWithSongsQuery(songIds: readonly string[]): DatabaseQuery<string[]> {
+  return {
+    key: ['setlistIdsWithSongs', songIds],
+    tables: [setlistItems],
+    read: (executor) => listSetlistIdsWithSongs(executor, songIds),
+  };
 }

@@ -8,7 +8,7 @@ export function getSetlistQueryKey(setlistId: string): QueryKey {
   return ['setlist', setlistId];
 }
 
-export function buildSetlistQuery(setlistId: string): DatabaseQuery<SetlistDetail | null> {
+function buildSetlistQuery(setlistId: string): DatabaseQuery<SetlistDetail | null> {
   return {
     key: getSetlistQueryKey(setlistId),
     tables: SETLIST_TABLES,

@@ -35,7 +35,7 @@ async function writeSongView(executor: Executor, songId: string, view: SongView)
     .onConflictDoUpdate({ target: songViews.songId, set: view });
 }
 
-export function buildSongViewQuery(songId: string): DatabaseQuery<SongView> {
+function buildSongViewQuery(songId: string): DatabaseQuery<SongView> {
   return {
     key: ['songView', songId],
     tables: [songViews],

@@ -3,6 +3,7 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songs, type SongRow } from '../../database/view-tables.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -37,3 +38,9 @@ export async function listDeletedSongs(
     remainingDayCount: countRemainingDays(deletedAt, now),
   }));
 }
+
+export const DELETED_SONGS_QUERY: DatabaseQuery<DeletedSong[]> = {
+  key: ['deletedSongs'],
+  tables: [songs],
+  read: listDeletedSongs,
+};

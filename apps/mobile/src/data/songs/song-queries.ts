@@ -10,6 +10,7 @@ import {
   type SongRow,
 } from '../../database/view-tables.ts';
 import { isInLibrary } from '../song-list/song-list-queries.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 import type { TaggedSong } from './tags.ts';
 
 export interface BandUses {
@@ -57,3 +58,17 @@ export async function readFirstTitle(executor: Executor, songIds: readonly strin
 export async function readSong(executor: Executor, songId: string): Promise<SongRow | null> {
   return (await executor.select().from(songs).where(eq(songs.id, songId)).get()) ?? null;
 }
+
+export function buildSongTagsQuery(songIds: readonly string[]): DatabaseQuery<TaggedSong[]> {
+  return {
+    key: ['songTags', songIds],
+    tables: [songs],
+    read: (executor) => readSongTags(executor, songIds),
+  };
+}
+
+export const SONG_COUNT_QUERY: DatabaseQuery<number> = {
+  key: ['librarySongCount'],
+  tables: [songs],
+  read: countSongs,
+};

@@ -13,7 +13,7 @@ export interface SongNoteState {
   saveText: (text: string, baseText?: string) => Promise<boolean>;
 }
 
-export function buildSongNoteQuery(songId: string): DatabaseQuery<string> {
+function buildSongNoteQuery(songId: string): DatabaseQuery<string> {
   return {
     key: ['songNote', songId],
     tables: [songNotes],

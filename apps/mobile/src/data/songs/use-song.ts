@@ -3,7 +3,7 @@ import { songs, type SongRow } from '../../database/view-tables.ts';
 import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
 import { readSong } from './song-queries.ts';
 
-export function buildSongQuery(songId: string): DatabaseQuery<SongRow | null> {
+function buildSongQuery(songId: string): DatabaseQuery<SongRow | null> {
   return { key: ['song', songId], tables: [songs], read: (executor) => readSong(executor, songId) };
 }
 

@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songConflicts, songs, type SongRow } from '../../database/view-tables.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 
 export interface ConflictSummary {
   id: string;
@@ -38,4 +39,18 @@ export async function readConflict(executor: Executor, conflictId: string): Prom
     .where(eq(id, conflictId))
     .get();
   return conflict ?? null;
+}
+
+export const CONFLICTS_QUERY: DatabaseQuery<ConflictSummary[]> = {
+  key: ['conflicts'],
+  tables: [songConflicts, songs],
+  read: listConflicts,
+};
+
+export function buildConflictQuery(conflictId: string): DatabaseQuery<Conflict | null> {
+  return {
+    key: ['conflict', conflictId],
+    tables: [songConflicts, songs],
+    read: (executor) => readConflict(executor, conflictId),
+  };
 }

@@ -5,6 +5,7 @@ import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';
 import { outbox, outboxDocuments, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
 import { artists, bands, setlists, songs } from '../../database/view-tables.ts';
+import type { DatabaseQuery } from '../use-database-query.ts';
 
 /** The work that exists only on this phone. */
 export interface UnsentCounts {
@@ -96,3 +97,25 @@ export async function readSongRejection(executor: Executor, songId: string): Pro
 export async function deleteRejectedEdit(executor: Executor, mutationId: string): Promise<void> {
   await executor.delete(rejectedSongEdits).where(eq(rejectedSongEdits.mutationId, mutationId));
 }
+
+export function buildSongRejectionQuery(songId: string): DatabaseQuery<RejectionCode | null> {
+  return {
+    key: ['songRejection', songId],
+    tables: [rejectedSongEdits],
+    read: (executor) => readSongRejection(executor, songId),
+  };
+}
+
+export interface UnsentEdits {
+  edits: RejectedEdit[];
+  mutations: UnsentMutation[];
+}
+
+export const UNSENT_EDITS_QUERY: DatabaseQuery<UnsentEdits> = {
+  key: ['unsentEdits'],
+  tables: [outbox, serverDocuments, rejectedSongEdits],
+  read: async (executor) => ({
+    edits: await listRejectedEdits(executor),
+    mutations: await listUnsentMutations(executor),
+  }),
+};

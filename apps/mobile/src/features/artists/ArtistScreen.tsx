@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { SongList } from '../../components/song-list/SongList.tsx';
-import { readArtist, type ArtistSummary } from '../../data/artists/artist-queries.ts';
+import { buildArtistQuery, type ArtistSummary } from '../../data/artists/artist-queries.ts';
 import { useSongList } from '../../data/song-list/use-song-list.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { artists, songs } from '../../database/view-tables.ts';
+import { artists } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useOpenEditor } from '../../navigation/use-open-editor.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -56,15 +56,7 @@ export function ArtistScreen(): ReactElement {
   const goBack = useGoBack('/artists');
   const openEditor = useOpenEditor();
   const [menuArtist, setMenuArtist] = useState<ArtistSummary | null>(null);
-  const {
-    data: artist,
-    isError,
-    refetch,
-  } = useDatabaseQuery({
-    key: ['artist', artistId],
-    tables: [artists, songs],
-    read: (executor, userId) => readArtist(executor, userId, artistId),
-  });
+  const { data: artist, isError, refetch } = useDatabaseQuery(buildArtistQuery(artistId));
 
   function openNewSong(): void {
     void openEditor({ source: 'manual', song: { artistName: artist?.name } });

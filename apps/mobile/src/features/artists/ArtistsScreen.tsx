@@ -10,6 +10,7 @@ import { PagedList } from '../../components/song-list/PagedList.tsx';
 import type { ArtistSummary } from '../../data/artists/artist-queries.ts';
 import { useArtistList } from '../../data/artists/use-artist-list.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getArtistHref } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
@@ -26,7 +27,7 @@ import { useArtistActions } from './use-artist-actions.ts';
 
 function openArtist(artistId: string): void {
   Keyboard.dismiss();
-  router.navigate(`/artists/${artistId}`);
+  router.navigate(getArtistHref(artistId));
 }
 
 export function ArtistsScreen(): ReactElement {

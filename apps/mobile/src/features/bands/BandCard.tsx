@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../data/account/account-context.ts';
 import { useRepertoireCounts } from '../../data/bands/use-repertoire-counts.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getBandHref } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Card } from '../../ui/lists/Card.tsx';
@@ -26,7 +27,7 @@ export function BandCard({ band }: { band: Band }): ReactElement {
   const role = getRole(band, useAccount().userId);
   const counts = useRepertoireCounts(band.id);
   return (
-    <Touchable onPress={() => router.navigate(`/bands/${band.id}`)}>
+    <Touchable onPress={() => router.navigate(getBandHref(band.id))}>
       <Card style={styles.card}>
         <View style={styles.row}>
           <Avatar name={band.name} shape="square" size={56} />

@@ -10,6 +10,7 @@ import { useAccount } from '../../data/account/account-context.ts';
 import type { RepertoireCounts } from '../../data/bands/repertoire-queries.ts';
 import { useRepertoireCounts } from '../../data/bands/use-repertoire-counts.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getBandHref } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -48,7 +49,7 @@ const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewPr
     <IconButton
       icon={Settings}
       label={translate('bands.settings')}
-      onPress={() => router.navigate(`/bands/${band.id}/settings`)}
+      onPress={() => router.navigate(getBandHref(band.id, 'settings'))}
     />
   );
   return (
@@ -74,7 +75,7 @@ const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewPr
             maxLineCount={0}
             leading={hasRowGraphics && <IconBadge icon={Music} />}
             hasChevron
-            onPress={() => router.navigate(`/bands/${band.id}/repertoire`)}
+            onPress={() => router.navigate(getBandHref(band.id, 'repertoire'))}
           />
           <ListRow
             title={translate('bands.memberCount', { count: band.members.length })}

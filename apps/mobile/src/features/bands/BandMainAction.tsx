@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAddToRepertoire } from '../../components/bands/use-add-to-repertoire.ts';
 import { SongPickerBottomSheet } from '../../components/song-list/SongPickerBottomSheet.tsx';
-import { buildSessionHref } from '../../data/session/session-source.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { buildSessionHref } from '../../navigation/session-route.ts';
 import { Button } from '../../ui/Button.tsx';
 
 interface BandMainActionProps {

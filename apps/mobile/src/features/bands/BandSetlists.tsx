@@ -7,8 +7,7 @@ import { useToday } from '../../components/setlists/use-today.ts';
 import { sortBySchedule } from '../../data/setlists/setlist-schedule.ts';
 import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { getNewSetlistHref } from '../../navigation/routes.ts';
-import { useOpenSetlist } from '../../navigation/use-open-setlist.ts';
+import { getNewSetlistHref, getSetlistHref } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
@@ -21,7 +20,6 @@ const PAGE_SIZE = 20;
 export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const openSetlist = useOpenSetlist();
   const today = useToday();
   const query = useSetlistSummaries();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
@@ -55,7 +53,7 @@ export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
           today={today}
           hidesBand
           hasChevron
-          onPress={() => openSetlist(setlist.id)}
+          onPress={() => router.navigate(getSetlistHref(setlist.id))}
         />
       ))}
       {setlists.length > rowLimit && (

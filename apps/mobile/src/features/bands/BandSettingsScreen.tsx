@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getBandHref } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -100,7 +101,7 @@ function BandSettings({ band }: { band: Band }): ReactElement {
   return (
     <Screen
       isScrollable
-      header={<StackHeader fallbackHref={`/bands/${band.id}`} />}
+      header={<StackHeader fallbackHref={getBandHref(band.id)} />}
       contentStyle={styles.content}
     >
       <ScreenTitle overline={band.name} title={translate('bands.settings')} />

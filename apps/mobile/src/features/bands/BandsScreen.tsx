@@ -8,6 +8,7 @@ import { NewBandBottomSheet } from '../../components/bands/NewBandBottomSheet.ts
 import { useBands } from '../../data/bands/use-bands.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getBandHref } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
@@ -80,7 +81,7 @@ export function BandsScreen(): ReactElement {
       </Screen>
       <NewBandBottomSheet
         isOpen={isCreating}
-        onCreated={(band) => router.navigate(`/bands/${band.id}`)}
+        onCreated={(band) => router.navigate(getBandHref(band.id))}
         onClose={() => setIsCreating(false)}
       />
     </>

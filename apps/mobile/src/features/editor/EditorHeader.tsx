@@ -6,6 +6,7 @@ import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
 import type { EditedSong, SongForm, SongFormValues } from '../../data/drafts/song-form.ts';
 import { useIsSongDeleted } from '../../data/songs/use-is-song-deleted.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getSongHref } from '../../navigation/routes.ts';
 import { FormHeader } from '../../ui/forms/FormHeader.tsx';
 import { useUnsavedChangesGuard } from '../../ui/overlay/use-unsaved-changes-guard.ts';
 import { useGoBack } from '../../ui/screen/use-go-back.ts';
@@ -25,7 +26,7 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
   const { draft, origin } = openedDraft;
   const router = useRouter();
   const translate = useTranslate();
-  const goBack = useGoBack(draft.base ? `/songs/${draft.songId}` : '/');
+  const goBack = useGoBack(draft.base ? getSongHref(draft.songId) : '/');
   const isSongDeleted = useIsSongDeleted(draft);
   const saveSong = useSaveSong(draft);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
@@ -38,8 +39,8 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
     if (songId === undefined) return;
     onClose();
     allowNavigation();
-    if (draft.base) router.dismissTo(`/songs/${songId}`);
-    else router.replace(`/songs/${songId}`);
+    if (draft.base) router.dismissTo(getSongHref(songId));
+    else router.replace(getSongHref(songId));
   }
 
   const [submitForm] = useExclusiveAction(form.handleSubmit(saveAndClose, onInvalid));

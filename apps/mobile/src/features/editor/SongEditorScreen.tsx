@@ -2,21 +2,15 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { SongErrorScreen, SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
-import { useAccount } from '../../data/account/account-context.ts';
-import {
-  buildSongDraftQuery,
-  openDraft,
-  type EditorParams,
-  type OpenedDraft,
-} from '../../data/drafts/open-draft.ts';
+import { openDraft, type EditorParams } from '../../data/drafts/open-draft.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
+import { getSongHref } from '../../navigation/routes.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { SongEditor } from './SongEditor.tsx';
 
 export function SongEditorScreen(): ReactElement {
   const { songId, draftId } = useLocalSearchParams<EditorParams>();
   const { ids } = useServices();
-  const { queryClient } = useAccount();
   // Identifies one opening of the form, and is the id of a new song.
   const [formId, setFormId] = useState(() => ids.createId());
   const {
@@ -28,15 +22,12 @@ export function SongEditorScreen(): ReactElement {
     // Read once: a later change to the song must not replace what the user types, nor its base.
     tables: [],
     read: (executor, userId) => openDraft(executor, userId, { songId, draftId }, formId),
-    initialData: songId
-      ? queryClient.getQueryData<OpenedDraft | null>(buildSongDraftQuery(songId).key)
-      : undefined,
   });
 
   if (openedDraft === undefined)
     return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
   // The song sheet shows why: the song is removed, not shared any more, or a bandmate's.
-  if (openedDraft === null) return <Redirect href={`/songs/${songId}`} />;
+  if (openedDraft === null) return <Redirect href={songId ? getSongHref(songId) : '/'} />;
   return (
     <SongEditor
       key={`${formId} ${openedDraft.draft.songId}`}

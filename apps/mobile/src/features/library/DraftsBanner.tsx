@@ -3,10 +3,10 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { listDrafts, type DraftSummary } from '../../data/drafts/draft-queries.ts';
+import { DRAFTS_QUERY, type DraftSummary } from '../../data/drafts/draft-queries.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { songDrafts } from '../../database/local-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getNewSongHref, getSongEditorHref } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
@@ -16,7 +16,7 @@ export function DraftsBanner({ style }: { style?: StyleProp<ViewStyle> }): React
   const router = useRouter();
   const translate = useTranslate();
   const [isListOpen, setIsListOpen] = useState(false);
-  const { data: drafts = [] } = useDatabaseQuery({ key: ['drafts'], tables: [songDrafts], read: listDrafts });
+  const { data: drafts = [] } = useDatabaseQuery(DRAFTS_QUERY);
   const [latestDraft] = drafts;
   if (!latestDraft) return null;
 
@@ -26,7 +26,7 @@ export function DraftsBanner({ style }: { style?: StyleProp<ViewStyle> }): React
 
   function openEditor({ songId, isNewSong }: DraftSummary): void {
     setIsListOpen(false);
-    router.navigate(isNewSong ? `/songs/new?draftId=${songId}` : `/songs/${songId}/edit`);
+    router.navigate(isNewSong ? getNewSongHref(songId) : getSongEditorHref(songId));
   }
 
   return (

@@ -3,12 +3,11 @@ import { z } from 'zod';
 
 import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
 import { SONG_SORTS, type SongSort } from '../../data/song-list/song-list-queries.ts';
-import { countSongs } from '../../data/songs/song-queries.ts';
+import { SONG_COUNT_QUERY } from '../../data/songs/song-queries.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useLocalValue } from '../../data/use-local-value.ts';
 import type { LocalValue } from '../../database/local-values.ts';
-import { songs } from '../../database/view-tables.ts';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
 import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
@@ -27,11 +26,7 @@ const LIBRARY_SORT: LocalValue<SongSort> = {
 export function LibraryScreen(): ReactElement {
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const [sort, updateSort] = useLocalValue(LIBRARY_SORT);
-  const {
-    data: songCount,
-    isError,
-    refetch,
-  } = useDatabaseQuery({ key: ['librarySongCount'], tables: [songs], read: countSongs });
+  const { data: songCount, isError, refetch } = useDatabaseQuery(SONG_COUNT_QUERY);
 
   function renderStateWithoutSongs(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;

@@ -3,11 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readConflict, type Conflict } from '../../data/sync/conflict-queries.ts';
+import { buildConflictQuery, type Conflict } from '../../data/sync/conflict-queries.ts';
 import { buildResolutionMutations, type Resolution } from '../../data/sync/conflict-resolution.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { songConflicts, songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -79,11 +78,7 @@ export function ConflictScreen(): ReactElement {
   const translate = useTranslate();
   const goBack = useGoBack('/');
   const { conflictId } = useLocalSearchParams<{ conflictId: string }>();
-  const query = useDatabaseQuery({
-    key: ['conflict', conflictId],
-    tables: [songConflicts, songs],
-    read: (executor) => readConflict(executor, conflictId),
-  });
+  const query = useDatabaseQuery(buildConflictQuery(conflictId));
 
   function renderContent(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;

@@ -3,10 +3,9 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { listDeletedSongs, type DeletedSong } from '../../data/songs/deleted-song-queries.ts';
+import { DELETED_SONGS_QUERY, type DeletedSong } from '../../data/songs/deleted-song-queries.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { songs } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
@@ -71,7 +70,7 @@ function DeletedSongRow({ song }: { song: DeletedSong }): ReactElement {
 
 export function RecentlyDeletedScreen(): ReactElement {
   const translate = useTranslate();
-  const query = useDatabaseQuery({ key: ['deletedSongs'], tables: [songs], read: listDeletedSongs });
+  const query = useDatabaseQuery(DELETED_SONGS_QUERY);
   const hint = translate('recovery.deleted.hint', { dayCount: LIMITS.songRestoreDays });
   const title = translate('recovery.deleted.title');
 

@@ -2,15 +2,13 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 
 import {
-  listRejectedEdits,
-  listUnsentMutations,
+  UNSENT_EDITS_QUERY,
   type RejectedEdit,
+  type UnsentEdits,
   type UnsentMutation,
 } from '../../data/sync/unsent-queries.ts';
 import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import type { Executor } from '../../database/database.ts';
-import { outbox, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
 import type { MessageKey } from '../../i18n/messages.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
@@ -37,9 +35,7 @@ function buildSection(titleKey: MessageKey, rows: Row[]): Row[] {
   return rows.length === 0 ? [] : [{ kind: 'header', titleKey, rowCount: rows.length }, ...rows];
 }
 
-async function readRows(executor: Executor): Promise<Row[]> {
-  const edits = await listRejectedEdits(executor);
-  const mutations = await listUnsentMutations(executor);
+function buildRows({ edits, mutations }: UnsentEdits): Row[] {
   return [
     ...buildSection(
       'recovery.rejected.section',
@@ -90,12 +86,9 @@ export function UnsentEditsScreen(): ReactElement {
   const translate = useTranslate();
   const { failure } = useSyncStatus();
   // The view tables that `readRows` joins change only together with `outbox` or `serverDocuments`.
-  const query = useDatabaseQuery({
-    key: ['unsentEdits'],
-    tables: [outbox, serverDocuments, rejectedSongEdits],
-    read: readRows,
-  });
-  const hasMutations = query.data?.some((row) => row.kind === 'mutation');
+  const query = useDatabaseQuery(UNSENT_EDITS_QUERY);
+  const rows = query.data && buildRows(query.data);
+  const hasMutations = rows?.some((row) => row.kind === 'mutation');
   const title = <ScreenTitle title={translate('recovery.unsent.title')} />;
 
   function renderStateWithoutRows(): ReactElement {
@@ -116,9 +109,9 @@ export function UnsentEditsScreen(): ReactElement {
       header={<StackHeader fallbackHref="/settings" />}
       footer={hasMutations && failure && <SyncRetryButton failure={failure} />}
     >
-      {query.data?.length ? (
+      {rows?.length ? (
         <List
-          data={query.data}
+          data={rows}
           ListHeaderComponent={title}
           keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
           getItemType={(row) => row.kind}

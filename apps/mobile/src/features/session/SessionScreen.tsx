@@ -5,16 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
-import {
-  getSessionSource,
-  type SessionParams,
-  type SessionSource,
-} from '../../data/session/session-source.ts';
+import type { SessionSource } from '../../data/session/session-source.ts';
 import type { SourceContent } from '../../data/session/source-queries.ts';
 import { useSourceContent } from '../../data/session/use-source-content.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useLocalValue } from '../../data/use-local-value.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getSessionSource, type SessionParams } from '../../navigation/session-route.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';

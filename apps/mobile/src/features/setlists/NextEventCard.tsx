@@ -9,12 +9,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTimingFormatters } from '../../components/setlists/setlist-labels.ts';
-import { buildSessionHref } from '../../data/session/session-source.ts';
 import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
 import { getReadiness } from '../../data/setlists/setlist-readiness.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useOpenSetlist } from '../../navigation/use-open-setlist.ts';
+import { getSetlistHref } from '../../navigation/routes.ts';
+import { buildSessionHref } from '../../navigation/session-route.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { joinLabels } from '../../ui/join-labels.ts';
@@ -37,11 +37,10 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
   const { formatSummary } = useTimingFormatters();
   const { status, songCount } = getReadiness(setlist);
   const { icon, color } = READINESS_STYLES[status];
-  const openSetlist = useOpenSetlist();
 
   return (
     <Card variant="accent" style={styles.card}>
-      <Touchable onPress={() => openSetlist(setlist.id)} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(getSetlistHref(setlist.id))} style={styles.summary}>
         <Text preset="overline" color="accent">
           {translate('setlists.next.overline', { day: formatRelativeDay(setlist.date ?? today, today) })}
         </Text>
@@ -68,7 +67,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
             size="compact"
             icon={Plus}
             label={translate('common.add')}
-            onPress={() => openSetlist(setlist.id)}
+            onPress={() => router.navigate(getSetlistHref(setlist.id))}
             style={styles.button}
           />
         ) : (

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SetlistListRow } from '../../components/setlists/SetlistListRow.tsx';
@@ -9,7 +10,7 @@ import {
   type ScheduleSection,
 } from '../../data/setlists/setlist-schedule.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useOpenSetlist } from '../../navigation/use-open-setlist.ts';
+import { getSetlistHref } from '../../navigation/routes.ts';
 import { List } from '../../ui/lists/List.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { NextEventCard } from './NextEventCard.tsx';
@@ -19,7 +20,7 @@ type Row = ScheduleSection | SetlistSummary;
 /** The next event as a card, then the other `setlists` by section. */
 export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[] }): ReactElement {
   const translate = useTranslate();
-  const openSetlist = useOpenSetlist();
+  const router = useRouter();
   const today = useToday();
 
   const groups = groupBySchedule(setlists, today);
@@ -31,7 +32,14 @@ export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[]
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (typeof row === 'string') return <SectionHeader title={translate(`setlists.section.${row}`)} />;
-    return <SetlistListRow setlist={row} today={today} hasChevron onPress={() => openSetlist(row.id)} />;
+    return (
+      <SetlistListRow
+        setlist={row}
+        today={today}
+        hasChevron
+        onPress={() => router.navigate(getSetlistHref(row.id))}
+      />
+    );
   }
 
   return (

@@ -16,6 +16,7 @@ import { useCopySong } from '../../components/songs/use-copy-song.ts';
 import { useDeleteSongs } from '../../components/songs/use-delete-songs.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getSongHref } from '../../navigation/routes.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
@@ -54,7 +55,7 @@ export const SongHeader = memo(function SongHeader({
   async function openCopy(): Promise<void> {
     setIsCopying(true);
     const copyId = await copySong(song.id);
-    if (copyId) router.replace(`/songs/${copyId}`);
+    if (copyId) router.replace(getSongHref(copyId));
     else setIsCopying(false);
   }
 

@@ -1,10 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { listSongShares, type SongShare } from '../../data/bands/sharing-queries.ts';
+import { buildSongSharesQuery, type SongShare } from '../../data/bands/sharing-queries.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { bands, profiles, repertoireEntries, setlistItems, setlists } from '../../database/view-tables.ts';
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconBadge } from '../../ui/Badge.tsx';
@@ -28,11 +27,7 @@ function ShareRows({ songId }: { songId: string }): ReactElement {
   const translate = useTranslate();
   const confirmAction = useConfirm();
   const commitMutations = useCommitMutations();
-  const query = useDatabaseQuery({
-    key: ['songShares', songId],
-    tables: [bands, profiles, repertoireEntries, setlistItems, setlists],
-    read: (executor) => listSongShares(executor, songId),
-  });
+  const query = useDatabaseQuery(buildSongSharesQuery(songId));
 
   async function stopSharing({ bandId, bandName, setlistIds }: SongShare): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -1,7 +1,7 @@
 import type { Notation } from '@setlist/chords';
 import { buildSongChanges } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { SongExportMenu } from '../../components/export/SongExportMenu.tsx';
 import { CapoChips } from '../../components/keys/CapoChips.tsx';
@@ -9,13 +9,13 @@ import { KeyPickerBottomSheet } from '../../components/keys/KeyPickerBottomSheet
 import { OriginalKeyBottomSheet } from '../../components/keys/OriginalKeyBottomSheet.tsx';
 import { SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
-import { buildSessionHref } from '../../data/session/session-source.ts';
 import { usePlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useSongNote } from '../../data/songs/use-song-note.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useEditSong } from '../../navigation/use-edit-song.ts';
+import { getSongEditorHref } from '../../navigation/routes.ts';
+import { buildSessionHref } from '../../navigation/session-route.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { DisplayBottomSheet } from './DisplayBottomSheet.tsx';
@@ -32,12 +32,11 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
-  const editSong = useEditSong();
   const isOwnSong = song.ownerId === useAccount().userId;
   const sheet = usePlayerSheet(song);
   const note = useSongNote(song.id);
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
-  const navigateToEditor = useCallback(() => editSong(song.id), [editSong, song.id]);
+  const navigateToEditor = (): void => router.navigate(getSongEditorHref(song.id));
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
 
   const { options, updateView } = sheet;

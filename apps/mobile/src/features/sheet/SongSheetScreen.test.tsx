@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
 import { buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
@@ -136,6 +137,20 @@ test('a private note on a bandmate’s song is shown and synced', async () => {
 
   expect(await screen.findByRole('button', { name: 'Private note: Slowly' })).toBeOnTheScreen();
   await waitFor(() => expect(server.listContents('songNote')).toMatchObject([{ text: 'Slowly' }]));
+});
+
+test('a failed save of a private note shows an error and keeps the text', async () => {
+  const { pressControl, user } = await renderSongSheet();
+  await pressControl('button', 'More options');
+  await pressControl('button', 'Add a private note');
+  await user.paste(await screen.findByLabelText('Note'), 'Slowly');
+  const fault = failDatabaseStatements();
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Could not save. Try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slowly');
+  fault.mockRestore();
 });
 
 test('copying a bandmate’s song opens a copy that can be edited', async () => {

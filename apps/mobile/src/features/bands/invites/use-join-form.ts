@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { hasErrorCode } from '../../../components/account/auth-errors.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { getBandHref } from '../../../navigation/routes.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showToast } from '../../../ui/feedback/toast.ts';
 import { findInviteCode } from './invite-link.ts';
@@ -47,7 +48,7 @@ export function useJoinForm(initialText: string): JoinForm {
       router.dismissTo('/bands');
     } else {
       showToast(translate(wasMember ? 'bands.join.alreadyMember' : 'bands.join.joined'));
-      router.replace(`/bands/${bandId}`);
+      router.replace(getBandHref(bandId));
     }
   }
 

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildEntry } from '../../../../test/builders.ts';
 import { renderApp } from '../../../../test/render-app.tsx';
 import { autumn, band, blue, renderBand, unsharedSong } from '../../../../test/render-band.ts';
-import { FREEZE_TIMEOUT_MS } from './use-repertoire.ts';
+import { FREEZE_TIMEOUT_MS } from './order-state.ts';
 
 const REPERTOIRE_URL = `/bands/${band.id}/repertoire`;
 

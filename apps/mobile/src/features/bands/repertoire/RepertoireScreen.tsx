@@ -13,6 +13,7 @@ import { SyncIndicator } from '../../../components/sync/SyncIndicator.tsx';
 import { REPERTOIRE_SORT, type RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
 import { useLocalValue } from '../../../data/use-local-value.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { getBandHref } from '../../../navigation/routes.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
@@ -117,7 +118,7 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
     <Screen
       header={
         <StackHeader
-          fallbackHref={`/bands/${band.id}`}
+          fallbackHref={getBandHref(band.id)}
           title={isSearching ? translate('repertoire.title') : undefined}
           actions={headerButtons}
         />

@@ -1,11 +1,10 @@
-import type { Band } from '@setlist/protocol';
+import type { Band, VoteValue } from '@setlist/protocol';
 
-import type { EntrySummary, EntryVotes } from '../../../data/bands/repertoire-queries.ts';
+import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 
-/** Returns the votes after a tap on the button of `value`. A tap on the active vote makes it neutral. */
-export function toggleVote({ score, ownVote }: EntryVotes, value: -1 | 1): EntryVotes {
-  const nextVote = ownVote === value ? 0 : value;
-  return { score: score - ownVote + nextVote, ownVote: nextVote };
+/** Returns the user's vote after a tap on the button of `value`. A tap on the active vote makes it neutral. */
+export function toggleVote(ownVote: VoteValue, value: -1 | 1): VoteValue {
+  return ownVote === value ? 0 : value;
 }
 
 /** Applies to an entry whose song exists. Any member may clean up a removed song. */

@@ -1,12 +1,14 @@
+import { Mutex } from 'async-mutex';
+import { useState } from 'react';
 import { useAccount } from '../../../data/account/account-context.ts';
 import {
+  buildEntryVotesQuery,
   readEntryVotes,
   type EntrySummary,
   type EntryVotes,
 } from '../../../data/bands/repertoire-queries.ts';
-import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
+import { useDatabaseAction } from '../../../data/use-database-action.ts';
 import { useDatabaseQuery } from '../../../data/use-database-query.ts';
-import { repertoireVotes } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { toggleVote } from './repertoire-rules.ts';
 
@@ -20,26 +22,21 @@ interface LiveEntryVotes {
 /** Reads the current votes of one row, so that a vote reloads only the rows on screen. */
 export function useEntryVotes(entry: EntrySummary): LiveEntryVotes {
   const { haptics } = useServices();
-  const { queryClient } = useAccount();
-  const commitMutations = useCommitMutations();
-  const queryKey = ['entryVotes', entry.id];
-  const { data, refetch } = useDatabaseQuery({
-    key: queryKey,
-    tables: [repertoireVotes],
-    read: (executor) => readEntryVotes(executor, entry.id),
-  });
+  const { database, sync } = useAccount();
+  const { data } = useDatabaseQuery(buildEntryVotesQuery(entry.id));
+  // A quick second tap must read the result of the first.
+  const [mutex] = useState(() => new Mutex());
 
-  async function castVote(value: -1 | 1): Promise<void> {
-    haptics.playEffect('impactLight');
-    // The cache changes before the commit, so that a quick second tap toggles the result of the first.
-    const nextVotes = toggleVote(queryClient.getQueryData<EntryVotes>(queryKey) ?? entry, value);
-    void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, nextVotes);
-
-    const { bandId, songId } = entry;
-    const isSaved = await commitMutations({ name: 'setVote', bandId, songId, value: nextVotes.ownVote });
-    if (!isSaved) await refetch();
+  async function storeVote(value: -1 | 1): Promise<void> {
+    const { id, bandId, songId } = entry;
+    const { ownVote } = (await database.read((executor) => readEntryVotes(executor, id))) ?? entry;
+    await sync.commitMutations([{ name: 'setVote', bandId, songId, value: toggleVote(ownVote, value) }]);
   }
+
+  const castVote = useDatabaseAction((value: -1 | 1) => {
+    haptics.playEffect('impactLight');
+    return mutex.runExclusive(() => storeVote(value));
+  }, undefined);
 
   return { votes: data ?? entry, isEntryRemoved: data === null, castVote };
 }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 
 import { useAddToRepertoire } from '../../../components/bands/use-add-to-repertoire.ts';
 import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
-import { buildSessionHref } from '../../../data/session/session-source.ts';
 import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { useConfirm } from '../../../ui/overlay/use-confirm.ts';
 
 export interface RepertoireActions {

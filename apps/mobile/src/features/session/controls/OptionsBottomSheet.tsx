@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeTempo } from '../../../components/songs/song-details.ts';
+import { useClearSongFontSizes } from '../../../data/song-views/use-clear-song-font-sizes.ts';
 import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
@@ -10,7 +11,6 @@ import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import type { StageController } from '../use-stage.ts';
 import { SongOptions } from './SongOptions.tsx';
-import { useClearSongFontSizes } from './use-clear-song-font-sizes.ts';
 
 function BandOptions({ bandLink }: { bandLink: BandLink }): ReactElement {
   const translate = useTranslate();

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { ActionCard } from '../../../components/session/ActionCard.tsx';
-import { buildSessionHref } from '../../../data/session/session-source.ts';
 import { getSourceTitle, useSourceContent } from '../../../data/session/use-source-content.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { isResumable, type ResumePoint } from './resume-point.ts';
 
 interface ResumeOfferProps {

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,15 +8,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SetlistExportMenu } from '../../../components/export/SetlistExportMenu.tsx';
 import { KeyPickerBottomSheet } from '../../../components/keys/KeyPickerBottomSheet.tsx';
-import { buildSessionHref } from '../../../data/session/session-source.ts';
 import {
   listSongItems,
   type SetlistDetail,
   type SetlistItemDetail,
 } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { useNavigateWithData } from '../../../navigation/use-navigate-with-data.ts';
-import { buildSheetQueries } from '../../../navigation/use-open-song.ts';
+import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
@@ -30,8 +29,8 @@ import { useScrollToEnd } from './use-scroll-to-end.ts';
 
 function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const translate = useTranslate();
-  const navigateWithData = useNavigateWithData();
-  const { changeKey } = useItemActions(setlist.id);
+  const router = useRouter();
+  const { updateSong } = useItemActions(setlist.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isExportMenuOpen, setIsExportMenuOpen] = useState(false);
   const [addStep, setAddStep] = useState<AddStep>(null);
@@ -41,14 +40,8 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const openSongPicker = useCallback(() => setAddStep('songs'), []);
 
   const songItems = listSongItems(setlist.items);
-  const firstSongId = songItems.find(({ song }) => song !== null)?.songId;
-  const hasPlayableSong = firstSongId !== undefined;
+  const hasPlayableSong = songItems.some(({ song }) => song !== null);
   const keyItem = songItems.find(({ id }) => id === keyItemId);
-
-  function startSession(): void {
-    const href = buildSessionHref({ kind: 'setlist', id: setlist.id });
-    if (hasPlayableSong) void navigateWithData(href, buildSheetQueries(firstSongId));
-  }
 
   return (
     <Screen
@@ -85,7 +78,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             icon={Play}
             label={translate('setlists.start')}
             isDisabled={!hasPlayableSong}
-            onPress={startSession}
+            onPress={() => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }))}
             style={styles.startButton}
           />
         </View>
@@ -117,7 +110,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         subtitle={translate('setlists.item.keySubtitle', { title: keyItem?.song?.title ?? '' })}
         originalKey={keyItem?.song?.originalKey ?? null}
         semitones={keyItem?.keyOverride ?? 0}
-        onChange={(keyOverride) => keyItem && changeKey(keyItem, keyOverride)}
+        onChange={(keyOverride) => keyItem && updateSong(keyItem, { keyOverride })}
         onClose={() => setKeyItemId(null)}
       />
     </Screen>

@@ -14,13 +14,13 @@ import { useState, type ReactElement } from 'react';
 
 import { getItemTitle } from '../../../components/setlists/setlist-labels.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
-import { buildSessionHref } from '../../../data/session/session-source.ts';
 import type {
   SetlistDetail,
   SetlistItemDetail,
   SongItemDetail,
 } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { useOpenSong } from '../../../navigation/use-open-song.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
 import { HeadingBottomSheet, type HeadingRequest } from './HeadingBottomSheet.tsx';

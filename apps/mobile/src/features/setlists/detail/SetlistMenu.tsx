@@ -8,6 +8,7 @@ import { useAccount } from '../../../data/account/account-context.ts';
 import { canDeleteSetlist, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { getSetlistHref } from '../../../navigation/routes.ts';
 import { showToast } from '../../../ui/feedback/toast.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
 import { useConfirm } from '../../../ui/overlay/use-confirm.ts';
@@ -45,12 +46,12 @@ export function SetlistMenu({ setlist, ...menuProps }: SetlistMenuProps): ReactE
     {
       icon: Pencil,
       label: translate('setlists.edit'),
-      onPress: () => router.navigate(`/setlists/${setlist.id}/edit`),
+      onPress: () => router.navigate(getSetlistHref(setlist.id, 'edit')),
     },
     {
       icon: Copy,
       label: translate('setlists.duplicate'),
-      onPress: () => router.navigate(`/setlists/${setlist.id}/duplicate`),
+      onPress: () => router.navigate(getSetlistHref(setlist.id, 'duplicate')),
     },
     {
       icon: Trash,

@@ -1,14 +1,10 @@
-import { useCallback, useRef, useState } from 'react';
-import {
-  reorderItems,
-  type ReorderableListDragEndEvent,
-  type ReorderableListProps,
-} from 'react-native-reorderable-list';
+import { useReducer } from 'react';
+import type { ReorderableListDragEndEvent, ReorderableListProps } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
-import useLatestCallback from 'use-latest-callback';
 
 import type { SetlistItemDetail } from '../../../data/setlists/setlist-items.ts';
 import { useServices } from '../../../services/services-context.tsx';
+import { IDLE_DRAG, reduceDrag } from './drag-state.ts';
 import type { ItemActions } from './use-item-actions.ts';
 
 const ANIMATION_DURATION_MS = 200;
@@ -25,44 +21,34 @@ type DragProps = Pick<
  */
 export function useDragReorder(items: SetlistItemDetail[], moveItem: ItemActions['moveItem']): DragProps {
   const { haptics } = useServices();
-  const [snapshot, setSnapshot] = useState<SetlistItemDetail[] | null>(null);
-  const [remountCount, setRemountCount] = useState(0);
-  const currentDragRef = useRef({ isReordered: false });
+  const [{ snapshot, remountCount }, dispatch] = useReducer(reduceDrag, IDLE_DRAG);
   const data = snapshot ?? items;
 
-  const startDrag = useLatestCallback(() => {
-    currentDragRef.current = { isReordered: false };
-    setSnapshot(data);
+  function startDrag(): void {
+    dispatch({ type: 'started', items });
     haptics.playEffect('impactLight');
-  });
-  // Every row renders again when the identity of `onDragStart` changes.
-  const onDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(startDrag);
-  }, [startDrag]);
+  }
 
   // The move is stored here because the list skips `onReorder` for a row that is released exactly on its slot.
-  // Its cells then keep their translations until they remount.
   async function finishDrag(fromIndex: number, toIndex: number): Promise<void> {
-    const drag = currentDragRef.current;
+    dispatch({ type: 'dropped', fromIndex, toIndex });
     const dropAnimation = new Promise((resolve) => setTimeout(resolve, DROP_TIMEOUT_MS));
     await Promise.all([moveItem(data, fromIndex, toIndex), dropAnimation]);
-    if (fromIndex !== toIndex && !drag.isReordered) setRemountCount((count) => count + 1);
-    if (currentDragRef.current === drag) setSnapshot(null);
+    dispatch({ type: 'settled' });
   }
 
   return {
     data,
     animationDuration: ANIMATION_DURATION_MS,
-    keyExtractor: useCallback((item: SetlistItemDetail) => `${item.id}:${remountCount}`, [remountCount]),
-    onDragStart,
+    keyExtractor: (item) => `${item.id}:${remountCount}`,
+    onDragStart: () => {
+      'worklet';
+      scheduleOnRN(startDrag);
+    },
     onDragEnd: ({ from, to }: ReorderableListDragEndEvent) => {
       'worklet';
       scheduleOnRN(finishDrag, from, to);
     },
-    onReorder: ({ from, to }) => {
-      currentDragRef.current.isReordered = true;
-      setSnapshot((current) => current && reorderItems(current, from, to));
-    },
+    onReorder: ({ from, to }) => dispatch({ type: 'reordered', fromIndex: from, toIndex: to }),
   };
 }

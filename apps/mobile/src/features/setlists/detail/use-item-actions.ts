@@ -5,7 +5,6 @@ import { useCopySong } from '../../../components/songs/use-copy-song.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
 import {
   findAfterItemId,
-  type SetlistDetail,
   type SetlistItemDetail,
   type SongItemDetail,
 } from '../../../data/setlists/setlist-items.ts';
@@ -20,8 +19,6 @@ export interface ItemActions {
     item: SongItemDetail,
     fields: Partial<Pick<SongItem, 'keyOverride' | 'note'>>,
   ) => Promise<boolean>;
-  /** Shows the new key before it is stored, and the old one again if the write fails. */
-  changeKey: (item: SongItemDetail, keyOverride: number) => Promise<void>;
   updateHeading: (item: HeadingItem, fields: HeadingFields) => Promise<boolean>;
   /** Moves `items[fromIndex]`, and resolves once the setlist query has the stored order. */
   moveItem: (items: readonly SetlistItemDetail[], fromIndex: number, toIndex: number) => Promise<void>;
@@ -44,17 +41,6 @@ export function useItemActions(setlistId: string): ItemActions {
       changes: buildChanges(item, fields),
     });
 
-  function setCachedItem(item: SongItemDetail): void {
-    queryClient.setQueryData<SetlistDetail | null>(
-      getSetlistQueryKey(setlistId),
-      (setlist) =>
-        setlist && {
-          ...setlist,
-          items: setlist.items.map((other) => (other.id === item.id ? item : other)),
-        },
-    );
-  }
-
   async function replaceWithCopy({ id, songId, keyOverride, note }: SongItemDetail): Promise<void> {
     const copyId = await copySong(songId);
     if (copyId === null) return;
@@ -67,11 +53,6 @@ export function useItemActions(setlistId: string): ItemActions {
 
   return {
     updateSong,
-
-    async changeKey(item, keyOverride) {
-      setCachedItem({ ...item, keyOverride });
-      if (!(await updateSong(item, { keyOverride }))) setCachedItem(item);
-    },
 
     updateHeading: (item, fields) =>
       commitMutations({

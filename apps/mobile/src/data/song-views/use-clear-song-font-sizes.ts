@@ -1,6 +1,6 @@
-import { useAccount } from '../../../data/account/account-context.ts';
-import { useDatabaseAction } from '../../../data/use-database-action.ts';
-import { songViews } from '../../../database/local-tables.ts';
+import { songViews } from '../../database/local-tables.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useDatabaseAction } from '../use-database-action.ts';
 
 /** Returns a function that makes every song use the font size of the session settings. */
 export function useClearSongFontSizes(): () => void {
