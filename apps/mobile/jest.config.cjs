@@ -19,6 +19,7 @@ const ES_MODULE_PACKAGES = [
   'htmlparser2',
   'intl-messageformat',
   'lucide-react-native',
+  'node-diff3',
   'nth-check',
   'react-intl',
   'sonner-native',

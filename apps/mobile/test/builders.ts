@@ -48,6 +48,7 @@ export function buildSong(overrides: Partial<Song> = {}): Song {
     body: 'G D/F# Em7 C(add9)',
     source: 'manual',
     isErased: false,
+    rewriteSemitones: 0,
     replacedSheetHashes: [],
     ...overrides,
   };

@@ -38,8 +38,8 @@ export function buildUpdateSong(songId: string, edited: Partial<SongFields>, bas
   } satisfies MutationInput;
 }
 
-export function buildUpdateNote(songId: string, value: string) {
-  return { name: 'updateSongNote', songId, changes: { text: { value, base: '' } } } satisfies MutationInput;
+export function buildUpdateNote(songId: string, value: string, base = '') {
+  return { name: 'updateSongNote', songId, changes: { text: { value, base } } } satisfies MutationInput;
 }
 
 export function buildUpdateDisplayName(value: string) {

@@ -7,6 +7,7 @@ export { extractLyrics } from './display/lyrics.ts';
 export { formatSymbol, splitRaisedSuffix } from './display/symbols.ts';
 export type * from './display/types.ts';
 export { detectKey } from './key/detect-key.ts';
+export { findChordShift } from './key/find-chord-shift.ts';
 export {
   getDiatonicChords,
   getRelativeMajorKey,

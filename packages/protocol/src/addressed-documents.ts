@@ -30,9 +30,11 @@ export function getAddressedDocumentIds(mutation: MutationInput, userId: string)
     case 'createBand':
     case 'updateBand':
     case 'deleteBand':
-    case 'leaveBand':
     case 'removeBandMember':
       return [buildDocumentId('band', mutation.bandId)];
+    case 'leaveBand':
+      // The server adds the band to the profile's `formerBandShares`.
+      return [buildDocumentId('band', mutation.bandId), buildDocumentId('profile', userId)];
     case 'addRepertoireEntry':
     case 'removeRepertoireEntry':
     case 'setVote':

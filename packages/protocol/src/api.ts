@@ -76,12 +76,19 @@ const rejectionCodeSchema = z.enum([
   'deleted',
   'limitExceeded',
   'storageFull',
+  // A clean-up found that the song is available again.
+  'restored',
 ]);
+
+/** A part of a mutation that was not applied. `partId` is the id of a setlist item, or the name of a field. */
+const rejectedPartSchema = z.object({ partId: z.string(), rejection: rejectionCodeSchema });
 
 const mutationResultSchema = z.object({
   mutationId: idSchema,
   /** Null when the mutation was accepted. */
   rejection: rejectionCodeSchema.nullable(),
+  /** If `rejection` is null, the other parts were applied. If not, these parts are its cause. */
+  rejectedParts: z.array(rejectedPartSchema).optional(),
   /** The documents that the mutation addressed, except an unshareSong's setlists, and the conflicts that it changed. */
   documentIds: z.array(documentIdSchema),
 });
@@ -132,6 +139,7 @@ export type Credential = z.infer<typeof credentialSchema>;
 export type AuthTokenResponse = z.infer<typeof authTokenResponseSchema>;
 export type MutationBatch = z.infer<typeof mutationBatchSchema>;
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
+export type RejectedPart = z.infer<typeof rejectedPartSchema>;
 export type MutationResult = z.infer<typeof mutationResultSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 export type DocumentQuery = z.infer<typeof documentQuerySchema>;

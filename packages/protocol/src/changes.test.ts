@@ -14,9 +14,13 @@ test('only changed fields are sent, each with its base', () => {
   });
 });
 
-test('a key change sends the whole sheet with the hash of its base', () => {
+test('a key change sends the whole sheet with its base', () => {
   expect(buildSongChanges(base, { originalKey: 'Em' })).toEqual({
-    sheet: { value: { body: 'G C', originalKey: 'Em', writtenCapoFret: 0 }, base: hashSheet(base) },
+    sheet: {
+      value: { body: 'G C', originalKey: 'Em', writtenCapoFret: 0 },
+      base: hashSheet(base),
+      baseSheet: { body: 'G C', originalKey: 'G', writtenCapoFret: 0 },
+    },
   });
 });
 

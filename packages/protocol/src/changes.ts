@@ -1,13 +1,20 @@
 import { z } from 'zod';
 
-import { sheetSchema, songDetailsSchema, type SongFields } from './fields.ts';
+import {
+  headingItemFieldsSchema,
+  semitonesSchema,
+  sheetSchema,
+  songDetailsSchema,
+  songItemFieldsSchema,
+  type SongFields,
+} from './fields.ts';
 import { areSheetsEqual, hashSheet, pickSheet, sheetHashSchema } from './sheet-hash.ts';
 
 /** The changed fields of an update. `base` is the field's value when the form was opened. */
 export type Changes<Fields> = { [Name in keyof Fields]?: { value: Fields[Name]; base: unknown } };
 
 // A base is only compared, so it need not be valid: a first display name has the base ''.
-const baseSchema = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
+const baseSchema: z.ZodType = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
 
 type ChangesShape<Shape extends z.ZodRawShape> = {
   [Name in keyof Shape]: z.ZodOptional<z.ZodObject<{ value: Shape[Name]; base: z.ZodType }>>;
@@ -23,10 +30,29 @@ export function buildChangesSchema<Shape extends z.ZodRawShape>(
   return z.strictObject(Object.fromEntries(entries) as ChangesShape<Shape>);
 }
 
-export const songChangesSchema = buildChangesSchema(songDetailsSchema.shape).extend({
-  sheet: z.object({ value: sheetSchema, base: sheetHashSchema }).optional(),
+const sheetChangeSchema = z.object({
+  value: sheetSchema,
+  base: sheetHashSchema,
+  /** The sheet that `base` is the hash of. Without it, a concurrent edit cannot be merged and becomes a conflict. */
+  baseSheet: sheetSchema.optional(),
 });
 
+export const songChangesSchema = buildChangesSchema(songDetailsSchema.shape).extend({
+  sheet: sheetChangeSchema.optional(),
+});
+
+export const setlistItemChangesSchema = buildChangesSchema({
+  ...songItemFieldsSchema.shape,
+  ...headingItemFieldsSchema.shape,
+}).extend({
+  // `rewriteSemitones` is part of this change, so that it wins or loses together with the shift.
+  keyOverride: z
+    .object({ value: semitonesSchema, base: baseSchema, rewriteSemitones: semitonesSchema.optional() })
+    .optional(),
+});
+
+export type SheetChange = z.infer<typeof sheetChangeSchema>;
+export type SetlistItemChanges = z.infer<typeof setlistItemChangesSchema>;
 export type SongChanges = z.infer<typeof songChangesSchema>;
 
 /** Compares two field values, each a primitive or an array of strings. */
@@ -52,12 +78,13 @@ export function buildChanges<Base extends object, Name extends keyof Base>(
   return changes;
 }
 
-/** Like `buildChanges`, with the body, key and capo combined into `sheet`, whose base is a hash. */
+/** Like `buildChanges`, with the body, key and capo combined into `sheet`. */
 export function buildSongChanges(base: SongFields, edited: Partial<SongFields>): SongChanges {
   const { body, originalKey, writtenCapoFret, ...editedDetails } = edited;
   const changes: SongChanges = buildChanges(base, editedDetails);
   const sheet = pickSheet({ ...base, ...edited });
-  if (!areSheetsEqual(base, sheet)) changes.sheet = { value: sheet, base: hashSheet(base) };
+  if (!areSheetsEqual(base, sheet))
+    changes.sheet = { value: sheet, base: hashSheet(base), baseSheet: pickSheet(base) };
   return changes;
 }
 

@@ -6,6 +6,7 @@ import {
   headingItemFieldsSchema,
   idSchema,
   profileFieldsSchema,
+  semitonesSchema,
   setlistFieldsSchema,
   sheetSchema,
   songFieldsSchema,
@@ -37,6 +38,8 @@ export const songSchema = songFieldsSchema.extend({
   source: songSourceSchema,
   /** True for a tombstone with no content: another user's deleted song, or one past the restore period. */
   isErased: z.boolean(),
+  /** The sum of the intervals by which the sheet was rewritten in other keys; see `resolveShift`. */
+  rewriteSemitones: semitonesSchema.default(0),
   /** The latest sheets that the owner replaced in an edit, oldest first, once for each time. */
   replacedSheetHashes: z.array(sheetHashSchema).max(SHEET_HISTORY_LENGTH),
 });
@@ -79,6 +82,8 @@ const songItemSchema = songItemFieldsSchema.extend({
   id: idSchema,
   kind: z.literal('song'),
   songId: idSchema,
+  /** The song's `rewriteSemitones` when `keyOverride` was set. Absent means 0. Read with `resolveItemKey`. */
+  rewriteSemitones: semitonesSchema.optional(),
 });
 const headingItemSchema = headingItemFieldsSchema.extend({ id: idSchema, kind: z.literal('heading') });
 

@@ -1,17 +1,15 @@
 import { z } from 'zod';
 
-import { buildChangesSchema, songChangesSchema } from './changes.ts';
+import { buildChangesSchema, setlistItemChangesSchema, songChangesSchema } from './changes.ts';
 import { documentSchema } from './documents.ts';
 import { setlistItemsSchema, voteValueSchema } from './entities.ts';
 import {
   artistFieldsSchema,
   bandFieldsSchema,
-  headingItemFieldsSchema,
   idSchema,
   profileFieldsSchema,
   setlistFieldsSchema,
   songFieldsSchema,
-  songItemFieldsSchema,
   songNoteFieldsSchema,
   songSourceSchema,
   timestampSchema,
@@ -23,6 +21,8 @@ const headerSchema = z.object({ id: idSchema, createdAt: timestampSchema });
 
 /** Null is the start of the setlist. */
 const afterItemId = idSchema.nullable();
+/** Makes a removal apply only while the song is deleted or unreadable, since its owner may restore it. */
+const isCleanUp = z.boolean().optional();
 const entryShape = { bandId: idSchema, songId: idSchema };
 
 export const mutationSchema = z.discriminatedUnion('name', [
@@ -70,14 +70,15 @@ export const mutationSchema = z.discriminatedUnion('name', [
   headerSchema.extend({
     name: z.literal('addSetlistItems'),
     setlistId: idSchema,
-    afterItemId,
+    /** Absent is the end of the setlist, wherever that is when the mutation arrives. */
+    afterItemId: afterItemId.optional(),
     items: setlistItemsSchema,
   }),
   headerSchema.extend({
     name: z.literal('updateSetlistItem'),
     setlistId: idSchema,
     itemId: idSchema,
-    changes: buildChangesSchema({ ...songItemFieldsSchema.shape, ...headingItemFieldsSchema.shape }),
+    changes: setlistItemChangesSchema,
   }),
   headerSchema.extend({
     name: z.literal('moveSetlistItem'),
@@ -89,6 +90,7 @@ export const mutationSchema = z.discriminatedUnion('name', [
     name: z.literal('removeSetlistItems'),
     setlistId: idSchema,
     itemIds: z.array(idSchema).max(LIMITS.itemsPerSetlist),
+    isCleanUp,
   }),
 
   headerSchema.extend({ name: z.literal('createBand'), bandId: idSchema, fields: bandFieldsSchema }),
@@ -102,7 +104,7 @@ export const mutationSchema = z.discriminatedUnion('name', [
   headerSchema.extend({ name: z.literal('removeBandMember'), bandId: idSchema, userId: idSchema }),
 
   headerSchema.extend({ name: z.literal('addRepertoireEntry'), ...entryShape }),
-  headerSchema.extend({ name: z.literal('removeRepertoireEntry'), ...entryShape }),
+  headerSchema.extend({ name: z.literal('removeRepertoireEntry'), ...entryShape, isCleanUp }),
   headerSchema.extend({ name: z.literal('setVote'), ...entryShape, value: voteValueSchema }),
   // `setlistIds` are the band's setlists that hold the song on this phone. The server clears all of them.
   headerSchema.extend({

@@ -10,6 +10,7 @@ import {
 } from '../sync/mutation-context.ts';
 import { claimQuota } from '../sync/quotas.ts';
 import { findBand, findBandOfMember, insertBand, touchBand } from './band-queries.ts';
+import { hasJoinedAfter } from './membership-queries.ts';
 import { destroyBand, endMembership, requireBandPermission, startMembership } from './membership.ts';
 
 export async function createBand(
@@ -45,12 +46,15 @@ export async function deleteBand(
   await destroyBand(context, bandId);
 }
 
+/** Does nothing if the user joined again while this mutation waited in an outbox. */
 export async function leaveBand(
   context: MutationContext,
-  { bandId }: MutationOf<'leaveBand'>,
+  { bandId, createdAt }: MutationOf<'leaveBand'>,
 ): Promise<void> {
   const band = await requireBandPermission(context, bandId, 'leaveBand');
-  await endMembership(context, band, context.userId);
+  const { transaction, userId } = context;
+  if (await hasJoinedAfter(transaction, { bandId, userId }, createdAt)) return;
+  await endMembership(context, band, userId);
 }
 
 /** Also replaces the invite code, so that the removed member cannot join again with it. */

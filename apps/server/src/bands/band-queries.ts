@@ -71,7 +71,7 @@ export async function loadBandDocuments(executor: Executor, bandIds: string[]): 
   return bandRows.map(({ version, updatedAt, fieldTimes, ...band }) => {
     const members = memberRows
       .filter(({ bandId }) => bandId === band.id)
-      .map(({ bandId, ...member }): BandMember => ({
+      .map(({ bandId, rejoinedAt, ...member }): BandMember => ({
         ...member,
         role: getBandRole(band, member.userId),
       }));

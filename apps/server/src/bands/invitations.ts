@@ -12,7 +12,7 @@ import type { Services } from '../services.ts';
 import { lockBandByInviteCode, lockBandsOfUser } from '../sync/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
 import { findBandOfMember, touchBand } from './band-queries.ts';
-import { countBandsOfMember, findMemberIds } from './membership-queries.ts';
+import { countBandsOfMember, findMemberIds, saveRejoinTime } from './membership-queries.ts';
 import { startMembership } from './membership.ts';
 
 export function joinBand(services: Services, userId: string, inviteCode: string): Promise<JoinBandResult> {
@@ -21,7 +21,10 @@ export function joinBand(services: Services, userId: string, inviteCode: string)
     if (!band) throw new ApiError('invalidInviteCode', 'Invalid code');
 
     const memberIds = await findMemberIds(context.transaction, band.id);
-    if (memberIds.includes(userId)) return { bandId: band.id, wasMember: true };
+    if (memberIds.includes(userId)) {
+      await saveRejoinTime(context.transaction, { bandId: band.id, userId }, context.now);
+      return { bandId: band.id, wasMember: true };
+    }
     if (memberIds.length >= LIMITS.membersPerBand) {
       throw new ApiError('bandFull', `a band has at most ${LIMITS.membersPerBand} members`);
     }

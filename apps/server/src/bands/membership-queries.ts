@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
 import { formerMemberships, memberships } from '../database/schema.ts';
@@ -26,6 +26,20 @@ export async function countBandsOfMember(executor: Executor, userId: string): Pr
 
 export async function isFormerMember(executor: Executor, key: MembershipKey): Promise<boolean> {
   return (await executor.$count(formerMemberships, matchMembership(formerMemberships, key))) > 0;
+}
+
+export async function saveRejoinTime(
+  executor: Executor,
+  key: MembershipKey,
+  rejoinedAt: number,
+): Promise<void> {
+  await executor.update(memberships).set({ rejoinedAt }).where(matchMembership(memberships, key));
+}
+
+/** Returns whether the member entered the invite code after `time`. */
+export async function hasJoinedAfter(executor: Executor, key: MembershipKey, time: number): Promise<boolean> {
+  const isLater = or(gt(memberships.joinedAt, time), gt(memberships.rejoinedAt, time));
+  return (await executor.$count(memberships, and(matchMembership(memberships, key), isLater))) > 0;
 }
 
 /** Inserts `membership`, which replaces any former membership. */

@@ -41,8 +41,10 @@ export async function removeRepertoireEntry(
   const entry = await findEntry(context.transaction, mutation);
   if (!entry) return;
 
-  if (entry.addedBy !== context.userId && !(await isSongDeleted(context, songId))) {
-    await requireBandPermission(context, bandId, 'removeAnyRepertoireEntry');
+  if (!(await isSongDeleted(context, songId))) {
+    if (mutation.isCleanUp) throw new MutationRejection('restored');
+    if (entry.addedBy !== context.userId)
+      await requireBandPermission(context, bandId, 'removeAnyRepertoireEntry');
   }
   await deleteEntry(context.transaction, entry);
   await recordRemovedReferences(context, bandId, [songId]);

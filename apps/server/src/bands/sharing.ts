@@ -1,7 +1,8 @@
-import { buildDocumentId } from '@setlist/protocol';
+import { buildDocumentId, type RejectionCode } from '@setlist/protocol';
 
 import { findOwnSongIds } from '../songs/song-queries.ts';
-import { buildAccessRejection } from '../sync/mutation-context.ts';
+import { findReadableIds } from '../sync/access-queries.ts';
+import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 import { findMemberIds } from './membership-queries.ts';
 import { findFormerMembersOwningSongs, findUnsharedSongIds } from './sharing-queries.ts';
@@ -24,6 +25,35 @@ async function recordSharedSongs(context: WriteContext, bandId: string, songIds:
   for (const songId of songIds) sharedSongIds.add(songId);
 }
 
+/** Returns, by song id, why the user may not share those of `songIds` that belong to other users. */
+async function findOwnershipRejections(
+  { transaction, userId }: WriteContext,
+  songIds: string[],
+): Promise<Map<string, RejectionCode>> {
+  const ownIds = await findOwnSongIds(transaction, userId, songIds);
+  const otherIds = songIds.filter((songId) => !ownIds.includes(songId));
+  if (otherIds.length === 0) return new Map();
+
+  const documentIds = otherIds.map((songId) => buildDocumentId('song', songId));
+  const readableIds = await findReadableIds(transaction, userId, documentIds);
+  return new Map(
+    otherIds.map((songId) => [
+      songId,
+      readableIds.includes(buildDocumentId('song', songId)) ? 'forbidden' : 'noAccess',
+    ]),
+  );
+}
+
+/** Returns the rejection that `authorizeSharing` would give each of `songIds` that it refuses, by song id. */
+export async function findSharingRejections(
+  context: WriteContext,
+  bandId: string,
+  songIds: string[],
+): Promise<Map<string, RejectionCode>> {
+  const unsharedIds = await findUnsharedSongIds(context.transaction, bandId, songIds);
+  return unsharedIds.length === 0 ? new Map() : findOwnershipRejections(context, unsharedIds);
+}
+
 /**
  * Call before the band gets a reference to `songIds`. Rejects the mutation unless each song is the user's
  * own or is already shared with this band.
@@ -36,9 +66,8 @@ export async function authorizeSharing(
   const unsharedIds = await findUnsharedSongIds(context.transaction, bandId, songIds);
   if (unsharedIds.length === 0) return;
 
-  const ownIds = await findOwnSongIds(context.transaction, context.userId, unsharedIds);
-  const foreignId = unsharedIds.find((songId) => !ownIds.includes(songId));
-  if (foreignId) throw await buildAccessRejection(context, buildDocumentId('song', foreignId));
+  const [rejection] = (await findOwnershipRejections(context, unsharedIds)).values();
+  if (rejection) throw new MutationRejection(rejection);
   await recordSharedSongs(context, bandId, unsharedIds);
 }
 

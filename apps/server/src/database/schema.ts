@@ -1,5 +1,6 @@
 import type {
   ProfileFields,
+  RejectedPart,
   RejectionCode,
   SessionPosition,
   SetlistItem,
@@ -109,6 +110,7 @@ export const songs = pgTable(
     isErased: boolean().notNull(),
     ...editableColumns,
     ...sheetColumns,
+    rewriteSemitones: smallint().notNull().default(0),
     replacedSheetHashes: jsonb().$type<string[]>().notNull(),
   },
   (table) => [
@@ -170,7 +172,13 @@ const songId = uuid()
 
 export const memberships = pgTable(
   'memberships',
-  { bandId, userId, joinedAt: bigint({ mode: 'number' }).notNull() },
+  {
+    bandId,
+    userId,
+    joinedAt: bigint({ mode: 'number' }).notNull(),
+    /** When the member last entered the invite code while already a member. */
+    rejoinedAt: bigint({ mode: 'number' }),
+  },
   (table) => [primaryKey({ columns: [table.bandId, table.userId] }), index().on(table.userId)],
 );
 
@@ -225,6 +233,8 @@ export const setlists = pgTable(
     notes: text(),
     ...editableColumns,
     items: jsonb().$type<SetlistItem[]>().notNull(),
+    /** The latest removed items, oldest first, so that an undo restores them with other members' edits. */
+    removedItems: jsonb().$type<SetlistItem[]>().notNull().default([]),
     fieldTimesByItemId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
   },
   (table) => [index().on(table.ownerId), index().on(table.bandId)],
@@ -280,6 +290,7 @@ export const mutationResults = pgTable(
     userId,
     mutationId: uuid().notNull(),
     rejection: text().$type<RejectionCode>(),
+    rejectedParts: jsonb().$type<RejectedPart[]>(),
     documentIds: jsonb().$type<string[]>().notNull(),
     receivedAt: bigint({ mode: 'number' }).notNull(),
   },

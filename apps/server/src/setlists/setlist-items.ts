@@ -1,13 +1,16 @@
-import { LIMITS, reduceSetlist, type Mutation, type Setlist, type SetlistItem } from '@setlist/protocol';
+import { reduceSetlist, type Mutation, type Setlist, type SetlistItem } from '@setlist/protocol';
 
 import { authorizeSharing, recordRemovedReferences } from '../bands/sharing.ts';
-import { MutationRejection, reduceRow, type MutationContext } from '../sync/mutation-context.ts';
+import { reduceRow, type MutationContext } from '../sync/mutation-context.ts';
 import {
   deleteBandSetlistSongs,
   insertBandSetlistSongs,
   saveSetlist,
   type SetlistRow,
 } from './setlist-queries.ts';
+
+/** An undo of an older removal restores the item as its author last saw it. */
+const MAX_REMOVED_ITEM_COUNT = 100;
 
 export function getSongIds(items: SetlistItem[]): Set<string> {
   return new Set(items.flatMap((item) => (item.kind === 'song' ? [item.songId] : [])));
@@ -46,13 +49,17 @@ export async function applyItemMutation(
   mutation: Mutation,
 ): Promise<void> {
   const setlist = reduceRow(context, reduceSetlist, stored, mutation);
-  if (setlist.items.length > LIMITS.itemsPerSetlist) throw new MutationRejection('limitExceeded');
   await updateSharedSongs(context, stored, setlist.items);
 
   const itemIds = new Set(setlist.items.map((item) => item.id));
-  const remainingTimes = Object.entries(stored.fieldTimesByItemId).filter(([itemId]) => itemIds.has(itemId));
+  const removedItems = [...stored.removedItems, ...stored.items]
+    .filter((item) => !itemIds.has(item.id))
+    .slice(-MAX_REMOVED_ITEM_COUNT);
+  const keptIds = new Set([...itemIds, ...removedItems.map((item) => item.id)]);
+  const remainingTimes = Object.entries(stored.fieldTimesByItemId).filter(([itemId]) => keptIds.has(itemId));
   await saveSetlist(context.transaction, {
     ...setlist,
+    removedItems,
     fieldTimesByItemId: Object.fromEntries(remainingTimes),
   });
 }

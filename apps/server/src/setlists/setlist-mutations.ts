@@ -2,7 +2,6 @@ import { buildDocumentId, reduceSetlist, type MutationOf, type Setlist } from '@
 
 import { requireBandPermission, requireMembership } from '../bands/membership.ts';
 import { recordBandAccessChange, recordRemovedReferences } from '../bands/sharing.ts';
-import { mergeChanges } from '../sync/field-merge.ts';
 import {
   buildAccessRejection,
   reduceRow,
@@ -13,7 +12,7 @@ import {
 } from '../sync/mutation-context.ts';
 import { addsToQuota, claimQuota } from '../sync/quotas.ts';
 import { buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
-import { applyItemMutation, getSongIds } from './setlist-items.ts';
+import { getSongIds } from './setlist-items.ts';
 import {
   deleteSetlistRow,
   findSetlist,
@@ -23,7 +22,10 @@ import {
 } from './setlist-queries.ts';
 
 /** Returns the user's personal setlist, or a setlist of one of their bands. */
-async function requireEditableSetlist(context: MutationContext, setlistId: string): Promise<SetlistRow> {
+export async function requireEditableSetlist(
+  context: MutationContext,
+  setlistId: string,
+): Promise<SetlistRow> {
   const setlist = await findSetlist(context.transaction, setlistId);
   if (setlist?.bandId) {
     await requireMembership(context, setlist.bandId);
@@ -73,28 +75,10 @@ export async function deleteSetlist(
   if (setlist?.bandId) return deleteBandSetlist(context, setlist.bandId, setlist);
 
   const stored = await requireOwnership(context, buildDocumentId('setlist', mutation.setlistId), setlist);
-  await saveSetlist(context.transaction, reduceRow(context, reduceSetlist, stored, mutation));
-}
-
-export async function editSetlistItems(
-  context: MutationContext,
-  mutation: MutationOf<'addSetlistItems' | 'moveSetlistItem' | 'removeSetlistItems'>,
-): Promise<void> {
-  await applyItemMutation(context, await requireEditableSetlist(context, mutation.setlistId), mutation);
-}
-
-export async function updateSetlistItem(
-  context: MutationContext,
-  mutation: MutationOf<'updateSetlistItem'>,
-): Promise<void> {
-  const stored = await requireEditableSetlist(context, mutation.setlistId);
-  const item = stored.items.find(({ id }) => id === mutation.itemId);
-  if (!item) return;
-
-  const storedItem = { ...item, fieldTimes: stored.fieldTimesByItemId[item.id] ?? {} };
-  const { changes, fieldTimes } = mergeChanges(storedItem, mutation);
-  const fieldTimesByItemId = { ...stored.fieldTimesByItemId, [item.id]: fieldTimes };
-  await applyItemMutation(context, { ...stored, fieldTimesByItemId }, { ...mutation, changes });
+  await saveSetlist(context.transaction, {
+    ...reduceRow(context, reduceSetlist, stored, mutation),
+    removedItems: [],
+  });
 }
 
 export async function uploadSetlist(context: MutationContext, upload: Upload<Setlist>): Promise<void> {

@@ -87,17 +87,20 @@ test("the later edit wins for each of a setlist's fields", async () => {
   await owner.applyMutations({
     name: 'updateSetlist',
     setlistId,
-    changes: { notes: { value: 'Later', base: null } },
+    changes: { name: { value: 'Later', base: 'Harbor Festival' } },
   });
 
   await member.applyMutations({
     name: 'updateSetlist',
     setlistId,
     createdAt: testServer.clock.getTime() - HOUR_MS,
-    changes: { notes: { value: 'Earlier', base: null }, kind: { value: 'service', base: 'show' } },
+    changes: {
+      name: { value: 'Earlier', base: 'Harbor Festival' },
+      kind: { value: 'service', base: 'show' },
+    },
   });
 
-  expect(await owner.fetchContent('setlist', setlistId)).toMatchObject({ notes: 'Later', kind: 'service' });
+  expect(await owner.fetchContent('setlist', setlistId)).toMatchObject({ name: 'Later', kind: 'service' });
 });
 
 test.each(['owner', 'member'] as const)(

@@ -58,17 +58,21 @@ export async function dismissSongConflict(
 
 /**
  * Dismisses the conflicts that hold the sheet which `edit` was made on, since their author has replaced that
- * text. Of several offline saves that lose, only the last is therefore offered.
+ * text. Of several offline saves that lose, only the last is therefore offered. Returns whether there was one.
  */
 export async function dismissReplacedConflicts(
   context: MutationContext,
   edit: MutationOf<'updateSong'>,
-): Promise<void> {
-  for (const conflict of await findOpenConflicts(context.transaction, context.userId, edit.songId)) {
-    if (hashSheet(conflict) !== edit.changes.sheet?.base) continue;
+): Promise<boolean> {
+  const openConflicts = await findOpenConflicts(context.transaction, context.userId, edit.songId);
+  const replacedConflicts = openConflicts.filter(
+    (conflict) => hashSheet(conflict) === edit.changes.sheet?.base,
+  );
+  for (const conflict of replacedConflicts) {
     await dismissSongConflict(context, { ...edit, name: 'dismissSongConflict', conflictId: conflict.id });
     context.resultDocumentIds.push(buildDocumentId('songConflict', conflict.id));
   }
+  return replacedConflicts.length > 0;
 }
 
 export async function uploadSongConflict(

@@ -35,7 +35,7 @@ describe('a private note', () => {
     const client = await testServer.signIn();
     const songId = await createSong(client);
 
-    await client.applyMutations(buildUpdateNote(songId, 'Too slow'), buildUpdateNote(songId, ''));
+    await client.applyMutations(buildUpdateNote(songId, 'Too slow'), buildUpdateNote(songId, '', 'Too slow'));
 
     expect(await client.fetchContent('songNote', songId)).toEqual({ songId, text: '' });
   });

@@ -1,25 +1,17 @@
-import {
-  appendSheetHashes,
-  areSheetsEqual,
-  buildDocumentId,
-  hashSheet,
-  reduceSong,
-  type MutationOf,
-  type Song,
-} from '@setlist/protocol';
+import { buildDocumentId, reduceSong, type MutationOf, type Song } from '@setlist/protocol';
 
 import { findBandReaderIds } from '../bands/sharing-queries.ts';
-import { mergeChanges } from '../sync/field-merge.ts';
 import {
   MutationRejection,
   reduceRow,
+  reduceRowWithMerge,
   rejectIfDeleted,
   requireOwnership,
   type MutationContext,
 } from '../sync/mutation-context.ts';
 import { addsToQuota, claimQuota } from '../sync/quotas.ts';
 import type { Revision } from '../sync/revision.ts';
-import { createSongConflict, dismissReplacedConflicts } from './conflict-mutations.ts';
+import { resolveSheetEdit } from './sheet-edit.ts';
 import { findSong, insertSong, saveSong, type SongRow } from './song-queries.ts';
 
 export async function requireOwnSong(context: MutationContext, songId: string): Promise<SongRow> {
@@ -56,7 +48,6 @@ export async function createSong(
   await insertSong(context.transaction, reduceRow(context, reduceSong, undefined, mutation));
 }
 
-/** When two devices edited the sheet concurrently, the later edit wins and the other becomes a conflict. */
 export async function updateSong(
   context: MutationContext,
   mutation: MutationOf<'updateSong'>,
@@ -64,18 +55,25 @@ export async function updateSong(
   const stored = await requireOwnSong(context, mutation.songId);
   rejectIfDeleted(stored);
 
-  const storedSheetHash = hashSheet(stored);
-  const { changes, fieldTimes } = mergeChanges({ ...stored, sheet: storedSheetHash }, mutation);
-  const song = { ...reduceRow(context, reduceSong, stored, { ...mutation, changes }), fieldTimes };
+  const { sheet: sheetChange, ...changes } = mutation.changes;
+  const song = reduceRowWithMerge(context, reduceSong, stored, { ...mutation, changes });
+  if (!sheetChange) return replaceSong(context, stored, song);
 
-  const { sheet } = mutation.changes;
-  if (sheet && sheet.base !== storedSheetHash) await dismissReplacedConflicts(context, mutation);
-  if (sheet && !areSheetsEqual(sheet.value, stored)) {
-    if (changes.sheet) song.replacedSheetHashes = appendSheetHashes(stored.replacedSheetHashes, [sheet.base]);
-    const losingSong = changes.sheet ? stored : { ...stored, ...sheet.value };
-    if (sheet.base !== storedSheetHash) await createSongConflict(context, losingSong);
-  }
-  await replaceSong(context, stored, song);
+  const { sheet, editedAt, replacedSheetHashes } = await resolveSheetEdit(
+    context,
+    stored,
+    mutation,
+    sheetChange,
+  );
+  const sheetEdit = { ...mutation, changes: { sheet: { ...sheetChange, value: sheet } } };
+  const fieldTimes = { ...song.fieldTimes, sheet: editedAt };
+  const editedSong = {
+    ...song,
+    ...reduceSong(song, sheetEdit, context.author),
+    fieldTimes,
+    replacedSheetHashes,
+  };
+  await replaceSong(context, stored, editedSong);
 }
 
 export async function deleteSong(

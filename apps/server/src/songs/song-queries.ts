@@ -25,6 +25,14 @@ export async function findOwnSongIds(
   return rows.map(({ id }) => id);
 }
 
+export async function findUndeletedSongIds(executor: Executor, songIds: string[]): Promise<string[]> {
+  const rows = await executor
+    .select({ id: songs.id })
+    .from(songs)
+    .where(and(inArray(songs.id, songIds), isNull(songs.deletedAt)));
+  return rows.map(({ id }) => id);
+}
+
 export async function countSongs(executor: Executor, ownerId: string): Promise<number> {
   return executor.$count(songs, and(eq(songs.ownerId, ownerId), isNull(songs.deletedAt)));
 }

@@ -117,7 +117,9 @@ describe('a sheet', () => {
     const { client, songId } = await signInWithSong();
 
     await client.applyMutations(
-      backdateMutation(buildUpdateSong(songId, { originalKey: 'A', writtenCapoFret: 2 })),
+      backdateMutation(
+        buildUpdateSong(songId, { body: 'E B/D# C#m7 A', originalKey: 'A', writtenCapoFret: 5 }),
+      ),
       buildUpdateSong(songId, { body: 'G C' }),
     );
 

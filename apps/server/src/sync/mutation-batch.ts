@@ -4,6 +4,7 @@ import {
   type Mutation,
   type MutationBatch,
   type MutationResult,
+  type RejectedPart,
 } from '@setlist/protocol';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
@@ -23,7 +24,7 @@ import { runUserTransaction } from './user-transaction.ts';
 /** SQLSTATE classes that a retry cannot fix: data exception, constraint violation, program limit exceeded. */
 const CONTENT_ERROR_CLASSES = ['22', '23', '54'];
 
-interface BatchContext extends Omit<MutationContext, 'resultDocumentIds'> {
+interface BatchContext extends Omit<MutationContext, 'resultDocumentIds' | 'rejectedParts'> {
   sentAt: number;
   log: FastifyBaseLogger;
   storageLimits: StorageLimits;
@@ -57,7 +58,8 @@ function recordChangedDocuments(
 /** Returns the result of an accepted `mutation`. After a throw, the caller must roll back its effects. */
 async function runMutation(context: BatchContext, mutation: Mutation): Promise<MutationResult> {
   const resultDocumentIds = getResultDocumentIds(mutation, context.userId);
-  const mutationContext = { ...context, resultDocumentIds };
+  const rejectedParts: RejectedPart[] = [];
+  const mutationContext = { ...context, resultDocumentIds, rejectedParts };
   const createdAt = correctEditTime({
     receivedAt: context.now,
     sentAt: context.sentAt,
@@ -66,12 +68,18 @@ async function runMutation(context: BatchContext, mutation: Mutation): Promise<M
   await requireStorage(mutationContext, context.storageLimits, mutation.name);
   await handleMutation(mutationContext, mutation.name, { ...mutation, createdAt });
   recordChangedDocuments(context, mutation, resultDocumentIds);
-  return { mutationId: mutation.id, rejection: null, documentIds: resultDocumentIds };
+  return {
+    mutationId: mutation.id,
+    rejection: null,
+    rejectedParts: rejectedParts.length > 0 ? rejectedParts : undefined,
+    documentIds: resultDocumentIds,
+  };
 }
 
 function buildRejection(context: BatchContext, mutation: Mutation, error: unknown): MutationResult {
   const result = { mutationId: mutation.id, documentIds: getResultDocumentIds(mutation, context.userId) };
-  if (error instanceof MutationRejection) return { ...result, rejection: error.code };
+  if (error instanceof MutationRejection)
+    return { ...result, rejection: error.code, rejectedParts: error.parts };
   // The same content would fail on every retry and block the phone's outbox.
   context.log.error({ err: error, mutationName: mutation.name }, 'mutation failed');
   return { ...result, rejection: 'invalid' };

@@ -1,4 +1,4 @@
-import type { Author, Mutation, Reducer, RejectionCode } from '@setlist/protocol';
+import type { Author, Mutation, Reducer, RejectedPart, RejectionCode } from '@setlist/protocol';
 
 import type { FieldTimes } from '../database/schema.ts';
 import { findReadableIds } from './access-queries.ts';
@@ -13,15 +13,20 @@ export interface MutationContext extends WriteContext {
   quotaUsage: Map<string, number>;
   /** The `documentIds` of this mutation's result. A handler appends a conflict that it creates. */
   resultDocumentIds: string[];
+  /** A handler appends the parts of this mutation that it does not apply. */
+  rejectedParts: RejectedPart[];
 }
 
 /** Rolls back one mutation and becomes its result. */
 export class MutationRejection extends Error {
   readonly code: RejectionCode;
+  /** The parts at fault, when none of the mutation's parts could be applied. */
+  readonly parts: RejectedPart[] | undefined;
 
-  constructor(code: RejectionCode) {
+  constructor(code: RejectionCode, parts?: RejectedPart[]) {
     super(`mutation rejected: ${code}`);
     this.code = code;
+    this.parts = parts;
   }
 }
 
@@ -60,16 +65,17 @@ export function reduceRow<Content>(
   return { ...content, ...buildRevision(context.now, stored) };
 }
 
-/** Like `reduceRow`, without the changes of `mutation` that lose to a later edit of the same field. */
+/** Like `reduceRow`, with the changes of `mutation` merged with concurrent edits of the same fields. */
 export function reduceRowWithMerge<Content>(
   context: MutationContext,
   reducer: Reducer<Content>,
   stored: NoInfer<Content & Revision & { fieldTimes: FieldTimes }> | undefined,
   mutation: Extract<Mutation, { changes: object }>,
 ): Content & Revision & { fieldTimes: FieldTimes } {
-  const { changes, fieldTimes } = mergeChanges<typeof mutation.changes>(
+  const { changes, fieldTimes, rejectedParts } = mergeChanges<typeof mutation.changes>(
     { fieldTimes: {}, ...stored },
     mutation,
   );
+  context.rejectedParts.push(...rejectedParts);
   return { ...reduceRow(context, reducer, stored, { ...mutation, changes } as Mutation), fieldTimes };
 }

@@ -9,12 +9,12 @@ import {
   unshareSong,
 } from '../bands/repertoire-mutations.ts';
 import {
-  createSetlist,
-  deleteSetlist,
-  editSetlistItems,
-  updateSetlist,
+  addSetlistItems,
+  moveSetlistItem,
+  removeSetlistItems,
   updateSetlistItem,
-} from '../setlists/setlist-mutations.ts';
+} from '../setlists/item-mutations.ts';
+import { createSetlist, deleteSetlist, updateSetlist } from '../setlists/setlist-mutations.ts';
 import { createArtist, deleteArtist, updateArtist } from '../songs/artist-mutations.ts';
 import { dismissSongConflict } from '../songs/conflict-mutations.ts';
 import { updateSongNote } from '../songs/note-mutations.ts';
@@ -41,9 +41,9 @@ const HANDLERS: MutationHandlers = {
   updateSetlist,
   deleteSetlist,
   updateSetlistItem,
-  addSetlistItems: editSetlistItems,
-  moveSetlistItem: editSetlistItems,
-  removeSetlistItems: editSetlistItems,
+  addSetlistItems,
+  moveSetlistItem,
+  removeSetlistItems,
   createBand,
   updateBand,
   deleteBand,

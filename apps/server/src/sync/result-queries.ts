@@ -5,15 +5,16 @@ import type { Executor } from '../database/database.ts';
 import { mutationResults } from '../database/schema.ts';
 import type { WriteContext } from './user-transaction.ts';
 
-export function findResults(
+export async function findResults(
   { transaction, userId }: WriteContext,
   mutationIds: string[],
 ): Promise<MutationResult[]> {
-  const { mutationId, rejection, documentIds } = mutationResults;
-  return transaction
-    .select({ mutationId, rejection, documentIds })
+  const { mutationId, rejection, rejectedParts, documentIds } = mutationResults;
+  const rows = await transaction
+    .select({ mutationId, rejection, rejectedParts, documentIds })
     .from(mutationResults)
     .where(and(eq(mutationResults.userId, userId), inArray(mutationId, mutationIds)));
+  return rows.map((row) => ({ ...row, rejectedParts: row.rejectedParts ?? undefined }));
 }
 
 export async function areMutationsAccepted(

@@ -1,16 +1,16 @@
-import { applyChanges } from '../changes.ts';
+import { applyChanges, type SetlistItemChanges } from '../changes.ts';
 import type { Setlist, SetlistItem } from '../entities.ts';
 import type { Mutation } from '../mutations.ts';
 import type { Reducer } from './reducer.ts';
 
 /** Returns the index that follows `afterItemId`, or undefined when `items` does not hold that item. */
-function findInsertionIndex(items: SetlistItem[], afterItemId: string | null): number | undefined {
+function findInsertionIndex(items: SetlistItem[], afterItemId?: string | null): number | undefined {
   if (afterItemId === null) return 0;
   const index = items.findIndex((item) => item.id === afterItemId);
   return index === -1 ? undefined : index + 1;
 }
 
-function insertItems(items: SetlistItem[], added: SetlistItem[], afterItemId: string | null): SetlistItem[] {
+function insertItems(items: SetlistItem[], added: SetlistItem[], afterItemId?: string | null): SetlistItem[] {
   const existingIds = new Set(items.map((item) => item.id));
   const newItems = added.filter((item) => !existingIds.has(item.id));
   const index = findInsertionIndex(items, afterItemId) ?? items.length;
@@ -24,12 +24,20 @@ function moveItem(items: SetlistItem[], itemId: string, afterItemId: string | nu
   return insertItems(otherItems, [movedItem], afterItemId);
 }
 
+export function applyItemChanges(item: SetlistItem, changes: SetlistItemChanges): SetlistItem {
+  const changedItem = applyChanges(item, changes);
+  if (changedItem.kind !== 'song' || !changes.keyOverride) return changedItem;
+  return { ...changedItem, rewriteSemitones: changes.keyOverride.rewriteSemitones };
+}
+
 function reduceItems(items: SetlistItem[], mutation: Mutation): SetlistItem[] {
   switch (mutation.name) {
     case 'addSetlistItems':
       return insertItems(items, mutation.items, mutation.afterItemId);
     case 'updateSetlistItem':
-      return items.map((item) => (item.id === mutation.itemId ? applyChanges(item, mutation.changes) : item));
+      return items.map((item) =>
+        item.id === mutation.itemId ? applyItemChanges(item, mutation.changes) : item,
+      );
     case 'moveSetlistItem':
       return moveItem(items, mutation.itemId, mutation.afterItemId);
     case 'removeSetlistItems':

@@ -1,18 +1,28 @@
-import { applyChanges, applySongChanges } from '../changes.ts';
+import { getShortestShift } from '@setlist/chords';
+
+import { applyChanges, applySongChanges, type SongChanges } from '../changes.ts';
 import type { Song, SongConflict, SongNote } from '../entities.ts';
 import { EMPTY_SONG_FIELDS } from '../fields.ts';
+import { getRewriteInterval } from '../rewrite.ts';
 import type { Reducer } from './reducer.ts';
 
 export const ERASED_SONG_FIELDS = {
   ...EMPTY_SONG_FIELDS,
   source: 'manual',
   replacedSheetHashes: [],
+  rewriteSemitones: 0,
   isErased: true,
 } satisfies Partial<Song>;
 
 /** Returns the tombstone of the deleted `song`, which holds nothing that its owner wrote. */
 export function eraseSong(song: Song): Song {
   return { ...song, ...ERASED_SONG_FIELDS };
+}
+
+function updateSong(song: Song, changes: SongChanges): Song {
+  const updated = applySongChanges(song, changes);
+  const rewriteSemitones = getShortestShift(song.rewriteSemitones + getRewriteInterval(song, updated));
+  return { ...updated, rewriteSemitones };
 }
 
 export const reduceSong: Reducer<Song> = (song, mutation, author) => {
@@ -27,11 +37,12 @@ export const reduceSong: Reducer<Song> = (song, mutation, author) => {
           createdAt: mutation.createdAt,
           deletedAt: null,
           isErased: false,
+          rewriteSemitones: 0,
           replacedSheetHashes: [],
         }
       );
     case 'updateSong':
-      return song && applySongChanges(song, mutation.changes);
+      return song && updateSong(song, mutation.changes);
     case 'deleteSong':
       return song && { ...song, deletedAt: song.deletedAt ?? mutation.createdAt };
     case 'restoreSong':

@@ -17,6 +17,7 @@ export const recoveryMessages = {
   'recovery.rejection.invalid': 'A change was not accepted, so it was undone.',
   'recovery.rejection.storageFull': 'Your account is out of space, so a change was undone.',
   'recovery.rejection.limitExceeded': 'You reached a limit, so a change was undone.',
+  'recovery.rejection.restored': 'That song is available again, so it was not cleaned up.',
   'recovery.limit.songsPerUser': 'Your library is full: it holds up to {limit, number} songs.',
   'recovery.limit.artistsPerUser': 'You can have up to {limit, number} artists.',
   'recovery.limit.setlistsPerUser': 'You can have up to {limit, number} setlists.',
@@ -76,6 +77,7 @@ export const recoveryMessages = {
   'recovery.rejected.reason.storageFull':
     'Your account is out of space. A deleted song frees its space after 30 days.',
   'recovery.rejected.reason.invalid': 'The server could not read this edit.',
+  'recovery.rejected.reason.restored': 'The song was restored on another device.',
   'recovery.rejected.untitled': 'Recovered song',
   'recovery.rejected.save': 'Save as new song',
   'recovery.rejected.saved': '“{title}” is in your library',

@@ -20,6 +20,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejection.invalid': 'Uma alteração não foi aceita e foi desfeita.',
   'recovery.rejection.storageFull': 'Sua conta está sem espaço, e uma alteração foi desfeita.',
   'recovery.rejection.limitExceeded': 'Você atingiu um limite, e uma alteração foi desfeita.',
+  'recovery.rejection.restored': 'Essa música está disponível de novo, por isso não foi removida.',
   'recovery.limit.songsPerUser': 'Sua biblioteca está cheia: cabem até {limit, number} músicas.',
   'recovery.limit.artistsPerUser': 'Você pode ter até {limit, number} artistas.',
   'recovery.limit.setlistsPerUser': 'Você pode ter até {limit, number} setlists.',
@@ -79,6 +80,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejected.reason.storageFull':
     'Sua conta está sem espaço. Uma música excluída libera espaço após 30 dias.',
   'recovery.rejected.reason.invalid': 'O servidor não conseguiu ler esta edição.',
+  'recovery.rejected.reason.restored': 'A música foi restaurada em outro aparelho.',
   'recovery.rejected.untitled': 'Música recuperada',
   'recovery.rejected.save': 'Salvar como nova música',
   'recovery.rejected.saved': '“{title}” está na sua biblioteca',

@@ -1,0 +1,56 @@
+import {
+  appendSheetHashes,
+  areSheetsEqual,
+  hashSheet,
+  mergeSheets,
+  pickSheet,
+  type MutationOf,
+  type Sheet,
+  type SheetChange,
+} from '@setlist/protocol';
+
+import type { MutationContext } from '../sync/mutation-context.ts';
+import { createSongConflict, dismissReplacedConflicts } from './conflict-mutations.ts';
+import type { SongRow } from './song-queries.ts';
+
+interface SheetVersion {
+  sheet: Sheet;
+  editedAt: number;
+}
+
+type ResolvedSheet = SheetVersion & Pick<SongRow, 'replacedSheetHashes'>;
+
+/**
+ * Returns the sheet that `stored` has after `change`. Concurrent edits are merged. If they cannot be, one of them
+ * becomes a conflict: the one that left the body unchanged, or else the earlier one.
+ */
+export async function resolveSheetEdit(
+  context: MutationContext,
+  stored: SongRow,
+  mutation: MutationOf<'updateSong'>,
+  change: SheetChange,
+): Promise<ResolvedSheet> {
+  const current = { sheet: pickSheet(stored), editedAt: stored.fieldTimes.sheet ?? 0 };
+  const edit = { sheet: change.value, editedAt: mutation.createdAt };
+  const buildResult = (version: SheetVersion, replacedHash: string): ResolvedSheet => ({
+    ...version,
+    replacedSheetHashes: appendSheetHashes(
+      stored.replacedSheetHashes,
+      areSheetsEqual(version.sheet, stored) ? [] : [replacedHash],
+    ),
+  });
+  if (change.base === hashSheet(stored)) return buildResult(edit, change.base);
+
+  const isBaseConflict = await dismissReplacedConflicts(context, mutation);
+  const [earlier, later] = edit.editedAt >= current.editedAt ? [current, edit] : [edit, current];
+  if (areSheetsEqual(earlier.sheet, later.sheet)) return buildResult(later, change.base);
+
+  // The stored sheet never had the text of a base that became a conflict, so a merge would drop that text.
+  const base = isBaseConflict ? undefined : change.baseSheet;
+  const merged = base && mergeSheets({ base, earlier: earlier.sheet, later: later.sheet });
+  if (merged) return buildResult({ ...later, sheet: merged }, hashSheet(stored));
+
+  const [kept, lost] = later.sheet.body === change.baseSheet?.body ? [earlier, later] : [later, earlier];
+  await createSongConflict(context, { ...stored, ...lost.sheet });
+  return buildResult(kept, change.base);
+}
