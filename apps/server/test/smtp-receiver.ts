@@ -7,9 +7,10 @@ import { SMTPServer } from 'smtp-server';
 
 export const REFUSED_EMAIL = 'refused@example.com';
 
-/** Starts an SMTP server on a loopback port. It accepts mail for every address but `REFUSED_EMAIL`. */
+/** Starts an SMTP server on a loopback port. It accepts mail for every address but those in `refusedEmails`. */
 export async function startSmtpReceiver() {
   const emails: Email[] = [];
+  const refusedEmails = new Set([REFUSED_EMAIL]);
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
@@ -17,7 +18,7 @@ export async function startSmtpReceiver() {
       callback(password === 'p@ss' ? null : new Error('Invalid password'), { user: username });
     },
     onRcptTo({ address }, _session, callback) {
-      callback(address === REFUSED_EMAIL ? new Error(`No mailbox ${address}`) : undefined);
+      callback(refusedEmails.has(address) ? new Error(`No mailbox ${address}`) : undefined);
     },
     async onData(stream, _session, callback) {
       emails.push(await PostalMime.parse((await buffer(stream)).toString()));
@@ -29,6 +30,7 @@ export async function startSmtpReceiver() {
   return {
     smtpUrl: `smtp://mailer:p%40ss@127.0.0.1:${(tcpServer.address() as AddressInfo).port}`,
     emails,
+    refusedEmails,
     close: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };
 }

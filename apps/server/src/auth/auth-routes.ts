@@ -27,7 +27,6 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     onRequest: async (request) =>
       services.rateLimiter.countRequest('signInCodesPerIp', getIpSubject(request.ip)),
     handler: async (request) => {
-      await services.rateLimiter.countRequest('signInCodesPerEmail', request.body.email);
       await sendSignInCode(services, request.body);
       return { ok: true } as const;
     },

@@ -19,20 +19,29 @@ import { deriveUserId, generateCode, hashEmail, hashSignInCode } from './secrets
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 
-/** Mails a code that replaces any earlier one. It reads no account, so it cannot reveal whether one exists. */
+/**
+ * Mails a code that replaces any earlier one. A send that fails leaves the earlier code valid, and does not count
+ * towards the limit of `email`. It reads no account, so it cannot reveal whether one exists.
+ */
 export async function sendSignInCode(
   services: Services,
   { email, language }: SignInCodeRequest,
 ): Promise<void> {
-  const { database, mailer, clock, authSecret } = services;
+  const { database, mailer, clock, authSecret, rateLimiter } = services;
   const code = generateCode();
+  await rateLimiter.countRequest('signInCodesPerEmail', email);
+  try {
+    await mailer.sendSignInCode({ email, code, language, lifetimeMinutes: CODE_LIFETIME_MINUTES });
+  } catch (error) {
+    await rateLimiter.refundRequest('signInCodesPerEmail', email);
+    throw error;
+  }
   await saveSignInCode(database, {
     emailHash: hashEmail(authSecret, email),
     codeHash: hashSignInCode(authSecret, email, code),
     attemptCount: 0,
     expiresAt: clock.getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS,
   });
-  await mailer.sendSignInCode({ email, code, language, lifetimeMinutes: CODE_LIFETIME_MINUTES });
 }
 
 /** Returns a refusal instead of throwing it, which would roll back the count of wrong attempts. */

@@ -26,6 +26,8 @@ export type RateLimits = typeof DEFAULT_RATE_LIMITS;
 export interface RateLimiter {
   /** Counts a request by `subject`, `count` times, and throws `rateLimited` when it exceeds the limit `name`. */
   countRequest(name: keyof RateLimits, subject: string, count?: number): Promise<void>;
+  /** Reverts one `countRequest`, for a request that failed through no fault of `subject`. */
+  refundRequest(name: keyof RateLimits, subject: string): Promise<void>;
 }
 
 /** Returns an IPv4 address whole, and the /64 prefix of an IPv6 address, all of which one client controls. */
@@ -57,12 +59,23 @@ export function createRateLimiter(
     });
   }
 
+  function getLimiter(name: keyof RateLimits): RateLimiterPostgres {
+    const limiter = limiters.get(name) ?? createLimiter(name);
+    limiters.set(name, limiter);
+    return limiter;
+  }
+
+  function hashSubject(subject: string): string {
+    return computeKeyedHash(authSecret, ['rateLimit', subject]);
+  }
+
   return {
+    async refundRequest(name, subject) {
+      await getLimiter(name).reward(hashSubject(subject));
+    },
     async countRequest(name, subject, count = 1) {
-      const limiter = limiters.get(name) ?? createLimiter(name);
-      limiters.set(name, limiter);
       try {
-        await limiter.consume(computeKeyedHash(authSecret, ['rateLimit', subject]), count);
+        await getLimiter(name).consume(hashSubject(subject), count);
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         const { maxCount, windowSeconds } = rateLimits[name];
