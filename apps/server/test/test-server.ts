@@ -33,7 +33,7 @@ export class TestServer {
 
   async start(databaseUrl: string, overrides?: Partial<ServerDependencies>) {
     this.databaseUrl = databaseUrl;
-    this.database = openDatabase(databaseUrl);
+    this.database = overrides?.database ?? openDatabase(databaseUrl);
     await migrateDatabase(this.database);
     this.server = await createServer({
       database: this.database,

@@ -3,19 +3,20 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
-import type { Database } from './database.ts';
+import { createDedicatedClient, type Database } from './database.ts';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations. Instances that start together are serialized by an advisory lock. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const client = await database.$client.connect();
+  // It has no timeouts, because a migration and the wait for another instance's take any time.
+  const client = createDedicatedClient(database, { stream: undefined });
   try {
-    await client.query('set statement_timeout = 0');
+    await client.connect();
     await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
-    // Destroying the connection releases the lock and discards the changed timeout.
-    client.release(true);
+    // Closing the connection releases the lock.
+    await client.end();
   }
 }

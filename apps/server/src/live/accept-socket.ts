@@ -21,14 +21,17 @@ function parseClientMessage(text: string): ClientMessage | undefined {
   }
 }
 
-/** Runs a new socket: authentication, heartbeat, message rate limit and dispatch. */
-export function acceptSocket(
+/**
+ * Runs a new socket: authentication, heartbeat, message rate limit and dispatch. Resolves when the socket has
+ * closed and left its led session.
+ */
+export async function acceptSocket(
   socket: WebSocket,
   services: Services,
   registry: ConnectionRegistry,
   broadcaster: LedSessionBroadcaster,
   options: LiveOptions,
-): void {
+): Promise<void> {
   let connection: Connection | undefined;
   let messageQueue = Promise.resolve();
   let messageCount = 0;
@@ -81,12 +84,13 @@ export function acceptSocket(
   socket.on('pong', () => {
     isAwaitingPong = false;
   });
-  socket.once('close', () => {
-    clearTimeout(authenticationTimer);
-    clearInterval(heartbeatTimer);
-    // After a failure, a session that the socket led ends at its expiry.
-    messageQueue
-      .then(() => connection && leaveSession(services, connection))
-      .catch((error: unknown) => services.log.warn({ err: error }, 'leaving a led session failed'));
-  });
+
+  // `events.once` would reject on the `error` that precedes the `close` of a failed socket.
+  await new Promise((resolve) => socket.once('close', resolve));
+  clearTimeout(authenticationTimer);
+  clearInterval(heartbeatTimer);
+  // After a failure, a session that the socket led ends at its expiry.
+  await messageQueue
+    .then(() => connection && leaveSession(services, connection))
+    .catch((error: unknown) => services.log.warn({ err: error }, 'leaving a led session failed'));
 }

@@ -1,10 +1,13 @@
-import pg from 'pg';
+import type pg from 'pg';
 
+import { createDedicatedClient } from '../database/database.ts';
+import { PendingTasks } from '../operations/pending-tasks.ts';
 import type { Services } from '../services.ts';
 import { LIVE_EVENT_CHANNEL, liveEventSchema, type LiveEvent } from './live-events.ts';
 
 interface EventListenerOptions {
   reconnectDelayMs: number;
+  pingIntervalMs: number;
   onEvent(event: LiveEvent): Promise<void>;
   /** Called after a lost connection is replaced. Events that were published in between are lost. */
   onReconnect(): Promise<void>;
@@ -19,6 +22,7 @@ export async function startEventListener(
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnection: Promise<void> | undefined;
   let isStopped = false;
+  const eventHandlers = new PendingTasks();
 
   async function handleNotification({ payload = '' }: pg.Notification): Promise<void> {
     try {
@@ -28,14 +32,25 @@ export async function startEventListener(
     }
   }
 
+  function startPings(client: pg.Client): void {
+    const timer = setTimeout(() => {
+      client.query('select 1').then(
+        () => timer.refresh(),
+        (error: unknown) => log.warn({ err: error }, 'LISTEN ping failed'),
+      );
+    }, options.pingIntervalMs);
+    client.once('end', () => clearTimeout(timer));
+  }
+
   async function openConnection(onListening?: () => Promise<void>): Promise<void> {
-    const client = new pg.Client({ ...database.$client.options, application_name: LIVE_EVENT_CHANNEL });
+    const client = createDedicatedClient(database, { application_name: LIVE_EVENT_CHANNEL });
     client.on('error', (error) => log.warn({ err: error }, 'LISTEN connection lost'));
-    client.on('notification', handleNotification);
+    client.on('notification', (notification) => eventHandlers.addTask(handleNotification(notification)));
     try {
       await client.connect();
       await client.query(`listen ${LIVE_EVENT_CHANNEL}`);
       client.once('end', scheduleReconnect);
+      startPings(client);
       activeClient = client;
       await onListening?.();
     } catch (error) {
@@ -61,5 +76,6 @@ export async function startEventListener(
     clearTimeout(reconnectTimer);
     await reconnection;
     await activeClient?.end();
+    await eventHandlers.waitUntilSettled();
   };
 }

@@ -3,6 +3,7 @@ import type { FastifyPluginAsync } from 'fastify';
 
 import { findValidAuthTokens } from '../auth/auth-queries.ts';
 import { getIpSubject } from '../http/rate-limits.ts';
+import { PendingTasks } from '../operations/pending-tasks.ts';
 import { schedulePeriodicTask } from '../operations/periodic-task.ts';
 import type { Services } from '../services.ts';
 import { acceptSocket } from './accept-socket.ts';
@@ -59,10 +60,16 @@ export const liveRoutes: FastifyPluginAsync<{ services: Services; options: LiveO
   const broadcaster = new LedSessionBroadcaster(services, registry);
   const stopEventListener = await startEventListener(services, {
     reconnectDelayMs: options.reconnectDelayMs,
+    pingIntervalMs: options.listenerPingIntervalMs,
     onEvent: (event) => handleLiveEvent(services, registry, broadcaster, event),
     onReconnect: () => recoverFromLostEvents(services, registry),
   });
-  server.addHook('onClose', stopEventListener);
+  const socketTasks = new PendingTasks();
+  // A closed socket still writes to the database, which the caller closes after the server.
+  server.addHook('onClose', async () => {
+    await socketTasks.waitUntilSettled();
+    await stopEventListener();
+  });
 
   // Covers a token that expired, and a revocation whose event was lost.
   schedulePeriodicTask(server, {
@@ -80,6 +87,6 @@ export const liveRoutes: FastifyPluginAsync<{ services: Services; options: LiveO
       onRequest: async (request) =>
         services.rateLimiter.countRequest('socketConnectionsPerIp', getIpSubject(request.ip)),
     },
-    (socket) => acceptSocket(socket, services, registry, broadcaster, options),
+    (socket) => socketTasks.addTask(acceptSocket(socket, services, registry, broadcaster, options)),
   );
 };

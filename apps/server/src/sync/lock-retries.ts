@@ -2,7 +2,7 @@ import AsyncLock from 'async-lock';
 import pRetry from 'p-retry';
 
 /** Longer than PostgreSQL lets a stalled transaction keep its locks. */
-const LOCK_TIMEOUT_MS = 25_000;
+const LOCK_TIMEOUT_MS = 20_000;
 const BACKOFF_OPTIONS = { retries: Infinity, minTimeout: 4, maxTimeout: 200, randomize: true };
 
 /** Rolls back a transaction that needs the lock of a user or band which another transaction holds. */
