@@ -11,6 +11,7 @@ import {
   type Mutation,
   type MutationResult,
   type Profile,
+  type RejectedPart,
   type RejectionCode,
   type ServerMessage,
 } from '@setlist/protocol';
@@ -57,16 +58,27 @@ function createServerAccount(email: string, profile: Profile) {
     receivedMutations: [] as Mutation[],
     /** Replace it to reject mutations. */
     getRejection: (() => null) as (mutation: Mutation) => RejectionCode | null,
+    /** Replace it to reject parts of mutations. Of those parts, only added items are left out. */
+    getRejectedParts: (() => []) as (mutation: Mutation) => RejectedPart[],
   };
 }
 
 type ServerAccount = ReturnType<typeof createServerAccount>;
 
+function omitItems(mutation: Mutation, parts: RejectedPart[]): Mutation {
+  if (mutation.name !== 'addSetlistItems') return mutation;
+  return {
+    ...mutation,
+    items: mutation.items.filter(({ id }) => !parts.some(({ partId }) => partId === id)),
+  };
+}
+
 function runMutation(account: ServerAccount, mutation: Mutation): MutationResult {
   account.receivedMutations.push(mutation);
   const rejection = account.getRejection(mutation);
+  const rejectedParts = account.getRejectedParts(mutation);
   if (!rejection) {
-    account.applyMutation(mutation, {
+    account.applyMutation(omitItems(mutation, rejectedParts), {
       userId: account.userId,
       displayName: account.listContents('profile')[0]!.displayName,
     });
@@ -77,6 +89,7 @@ function runMutation(account: ServerAccount, mutation: Mutation): MutationResult
   return {
     mutationId: mutation.id,
     rejection,
+    rejectedParts,
     documentIds: getAddressedDocumentIds(mutation, account.userId),
   };
 }

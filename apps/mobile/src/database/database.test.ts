@@ -6,12 +6,9 @@ import { createNodeSqlite } from '../../test/node-sqlite.ts';
 import { openDatabase, type Executor } from './database.ts';
 import * as localTables from './local-tables.ts';
 import * as syncTables from './sync-tables.ts';
-import * as viewTables from './view-tables.ts';
 
 const { localValues } = localTables;
-const tables = Object.values({ ...localTables, ...syncTables, ...viewTables }).filter((value) =>
-  is(value, Table),
-);
+const tables = Object.values({ ...localTables, ...syncTables }).filter((value) => is(value, Table));
 const insertValue = (executor: Executor, key = 'key', json = '1') =>
   executor.insert(localValues).values({ key, json });
 const readKeys = async (executor: Executor) =>

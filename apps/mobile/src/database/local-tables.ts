@@ -15,6 +15,8 @@ export const songViews = sqliteTable('song_views', {
   /** Null uses the size that the player set for all songs. */
   sessionFontSize: integer(),
   scrollSpeed: integer().notNull(),
+  /** The song's `rewriteSemitones` when `transpose` was set. Read both with `resolveShift`. */
+  rewriteSemitones: integer().notNull(),
 });
 
 /** Settings and drafts by key; see local-values.ts. */

@@ -123,6 +123,20 @@ const TRACK_FORMATS = [
     document_id text primary key, version text not null, document text not null)`,
 ];
 
+const KEEP_CHOSEN_KEYS_AND_REJECTED_NOTES = [
+  `alter table song_views add column rewrite_semitones integer not null default 0`,
+  `create table rejected_notes (
+    mutation_id text primary key, document_id text not null, document_name text, rejection text not null,
+    edited_at integer not null, text text not null)`,
+  `create table former_names (document_id text primary key, name text not null)`,
+  `create trigger server_documents_after_delete after delete on server_documents begin
+    insert or replace into former_names (document_id, name)
+    select old.document_id, name from (select coalesce(
+      json_extract(old.document, '$.content.title'), json_extract(old.document, '$.content.name')) as name)
+    where name <> '';
+  end`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one. View tables and synced JSON need none; see
@@ -133,4 +147,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   REINDEX_CHANGED_TEXT_ONLY,
   DROP_SAVED_ETAG,
   TRACK_FORMATS,
+  KEEP_CHOSEN_KEYS_AND_REJECTED_NOTES,
 ];

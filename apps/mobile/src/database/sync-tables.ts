@@ -57,3 +57,20 @@ export const rejectedSongEdits = sqliteTable('rejected_song_edits', {
   editedAt: integer().notNull(),
   fields: text({ mode: 'json' }).$type<SongFields>().notNull(),
 });
+
+/** A note that the server did not save, kept until its author discards it. */
+export const rejectedNotes = sqliteTable('rejected_notes', {
+  mutationId: text().notNull(),
+  /** The song or setlist that the note is on. */
+  documentId: text().notNull(),
+  documentName: text(),
+  rejection: text().$type<RejectionCode>().notNull(),
+  editedAt: integer().notNull(),
+  text: text().notNull(),
+});
+
+/** The last title or name of each document that left `serverDocuments`, for messages. A trigger fills it. */
+export const formerNames = sqliteTable('former_names', {
+  documentId: text().notNull(),
+  name: text().notNull(),
+});

@@ -39,6 +39,7 @@ export const songs = sqliteTable('songs', {
   foldedArtistName: text(),
   originalKey: text(),
   writtenCapoFret: integer().notNull(),
+  rewriteSemitones: integer().notNull(),
   bpm: integer(),
   durationSeconds: integer(),
   timeSignature: text(),

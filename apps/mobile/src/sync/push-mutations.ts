@@ -4,6 +4,7 @@ import {
   type DocumentQueryResult,
   type Mutation,
   type MutationResult,
+  type RejectedPart,
   type RejectionCode,
 } from '@setlist/protocol';
 import { splitIntoChunks } from '../database/chunks.ts';
@@ -11,6 +12,7 @@ import type { Executor } from '../database/database.ts';
 import { BackendError } from '../services/backend.ts';
 import { deleteMutations, readOutboxBatch, replaceMutationId } from './outbox.ts';
 import { rebuildViews } from './rebuild-views.ts';
+import { keepRejectedNote } from './rejected-notes.ts';
 import { keepRejectedSongEdit } from './rejected-song-edits.ts';
 import { storeServerDocuments } from './server-documents.ts';
 import type { SyncContext } from './sync-context.ts';
@@ -19,6 +21,7 @@ import type { SyncContext } from './sync-context.ts';
 export interface Outcome {
   mutation: Mutation;
   rejection: RejectionCode | null;
+  rejectedParts: RejectedPart[];
   documentIds: string[];
 }
 
@@ -28,7 +31,7 @@ function matchResults(mutations: Mutation[], results: MutationResult[], userId: 
     if (!result) throw new BackendError('serverError');
     // The server names no document for a mutation that it could not parse.
     const documentIds = [...getAddressedDocumentIds(mutation, userId), ...result.documentIds];
-    return { mutation, rejection: result.rejection, documentIds };
+    return { mutation, rejection: result.rejection, rejectedParts: result.rejectedParts ?? [], documentIds };
   });
 }
 
@@ -71,6 +74,7 @@ async function settleMutations(
       continue;
     }
     if (rejection) await keepRejectedSongEdit(executor, mutation, rejection);
+    await keepRejectedNote(executor, outcome);
     settledOutcomes.push(outcome);
   }
   await deleteMutations(

@@ -13,7 +13,7 @@ function mayHaveChangedAccess({ mutation, rejection }: Outcome): boolean {
 /** Runs all exchanges of one device with the server, one at a time, and retries with backoff. */
 export class SyncLoop {
   readonly statusChanges = createEmitter<SyncStatus>();
-  /** Emits the rejected mutations of a batch after they have been rolled back. */
+  /** Emits the mutations of a batch that were rejected whole or in part, after they have been rolled back. */
   readonly rejections = createEmitter<Outcome[]>();
   status: SyncStatus = { failure: null, download: null };
 
@@ -96,7 +96,9 @@ export class SyncLoop {
     if (!outcomes) return;
     this.hasWork = true;
     if (outcomes.some(mayHaveChangedAccess)) this.isManifestStale = true;
-    const rejectedOutcomes = outcomes.filter((outcome) => outcome.rejection);
+    const rejectedOutcomes = outcomes.filter(
+      (outcome) => outcome.rejection || outcome.rejectedParts.length > 0,
+    );
     if (rejectedOutcomes.length > 0) this.rejections.emit(rejectedOutcomes);
   }
 

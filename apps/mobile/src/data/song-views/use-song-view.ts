@@ -11,6 +11,7 @@ export const FONT_SIZE_RANGE = { min: 12, max: 40, step: 2 };
 
 export const DEFAULT_SONG_VIEW: SongView = {
   transpose: 0,
+  rewriteSemitones: 0,
   notation: 'chords',
   accidentals: null,
   playerCapoFret: null,
