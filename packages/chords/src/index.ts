@@ -4,6 +4,7 @@ export { transposeChord } from './chord/transpose-chord.ts';
 export { buildDisplayLines, type DisplayOptions } from './display/build-display-lines.ts';
 export { convertToChordsOverLyrics, convertToInlineChords } from './display/convert-body.ts';
 export { extractLyrics } from './display/lyrics.ts';
+export { extractSearchText, listJoinedSpellings } from './display/search-text.ts';
 export { formatSymbol, splitRaisedSuffix } from './display/symbols.ts';
 export type * from './display/types.ts';
 export { detectKey } from './key/detect-key.ts';
@@ -18,6 +19,7 @@ export {
   transposeKey,
 } from './key/keys.ts';
 export { KEY_MODES, normalizeKey, parseKey, type KeyMode } from './key/parse-key.ts';
+export { suggestKeyCorrection } from './key/suggest-key-correction.ts';
 export { suggestOriginalKey } from './key/suggest-original-key.ts';
 export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';
@@ -28,11 +30,13 @@ export { parseSheet } from './sheet/parse-sheet.ts';
 export {
   arrangeSheet,
   getPlayerCapoFret,
+  getShapeShift,
   type Accidentals,
   type ArrangedSheet,
   type ArrangeOptions,
   type Notation,
 } from './transform/arrange-sheet.ts';
+export { getNextAccidentals } from './transform/next-accidentals.ts';
 export { convertSheetToDegrees } from './transform/degrees.ts';
 export { transposeSheet } from './transform/transpose-sheet.ts';
 export {

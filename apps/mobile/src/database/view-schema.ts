@@ -16,8 +16,12 @@ function recreateTable(table: SQLiteTable, constraints: string, options = ''): s
 }
 
 const NAMES = `concat_ws(' ', new.title, new.artist_name)`;
-/** The title and artist with and without apostrophes, so that both "don't" and "dont" find "Don't". */
-const INDEXED_NAMES = `${NAMES} || ' ' || replace(replace(${NAMES}, '''', ''), '’', '')`;
+const JOINED_NAMES = ["''", '’', '´', '-', '.'].reduce(
+  (names, separator) => `replace(${names}, '${separator}', '')`,
+  NAMES,
+);
+/** The title and artist with and without the signs inside words, so that both "don't" and "dont" find "Don't". */
+const INDEXED_NAMES = `${NAMES} || ' ' || ${JOINED_NAMES}`;
 const INDEX_NEW_SONG = `
   insert into song_search (rowid, title, artist_name, lyrics)
     values (new.search_id, new.title, new.artist_name, new.lyrics);

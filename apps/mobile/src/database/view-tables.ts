@@ -51,7 +51,7 @@ export const songs = sqliteTable('songs', {
   deletedAt: integer(),
   isErased: integer({ mode: 'boolean' }).notNull(),
   body: text().notNull(),
-  /** The body without chords, labels and tablature. */
+  /** The body without chords, labels and tablature, followed by its joined spellings. Only search reads it. */
   lyrics: text().notNull(),
 });
 

@@ -1,4 +1,4 @@
-import { extractLyrics } from '@setlist/chords';
+import { extractSearchText } from '@setlist/chords';
 import { foldText } from '@setlist/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
@@ -56,7 +56,7 @@ export async function writeSongs(scope: WriteScope, views: View<'song'>[]): Prom
       foldedTitle: foldText(song.title),
       artistName: artist?.name,
       foldedArtistName: artist?.foldedName,
-      lyrics: storedText?.body === song.body ? storedText.lyrics : extractLyrics(song.body),
+      lyrics: storedText?.body === song.body ? storedText.lyrics : extractSearchText(song.body),
     };
   });
   const tagRows = views

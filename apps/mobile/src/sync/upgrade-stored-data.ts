@@ -15,8 +15,8 @@ import type { Sqlite } from '../services/sqlite.ts';
 import { rebuildViews } from './rebuild-views.ts';
 import { parseStoredDocuments } from './server-documents.ts';
 
-/** Increase it when a reducer or a view writer, such as `extractLyrics`, gives other rows for the same data. */
-const VIEW_WRITER_VERSION = 1;
+/** Increase it when a reducer or a view writer, such as `extractSearchText`, gives other rows for the same data. */
+const VIEW_WRITER_VERSION = 2;
 
 type Format = typeof storedFormats.$inferSelect;
 

@@ -38,7 +38,8 @@ function getMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function scoreKey(chords: readonly Chord[], tonic: number, mode: KeyMode): number {
+/** Returns the points of one key for `chords`, which must not be empty. */
+export function scoreKey(chords: readonly Chord[], tonic: number, mode: KeyMode): number {
   const degrees = chords.map((chord) => getTriadDegree(chord, tonic, mode));
   const tonicDegree = TONIC_DEGREES[mode];
   const chordPoints = degrees.map((degree, index) => {

@@ -48,7 +48,12 @@ export function getPlayerCapoFret(options: {
   return options.playerCapoFret ?? (options.prefersNoCapo ? 0 : options.writtenCapoFret);
 }
 
-function getShapeShift({ transpose = 0, writtenCapoFret = 0, playerCapoFret }: ArrangeOptions): number {
+/** Returns the semitones, from 0 to 11, by which the shown chords differ from the written ones. */
+export function getShapeShift({
+  transpose = 0,
+  writtenCapoFret = 0,
+  playerCapoFret,
+}: ArrangeOptions): number {
   return getPitchClass(transpose + writtenCapoFret - (playerCapoFret ?? writtenCapoFret));
 }
 

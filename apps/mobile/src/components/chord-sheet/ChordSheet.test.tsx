@@ -61,6 +61,17 @@ describe('ChordSheet', () => {
     );
   });
 
+  test('a chord above a staff reports a press', async () => {
+    const onChordPress = jest.fn();
+    await renderInEnglish(
+      <Sheet lines={parseSheet('  G    Am7\ne|--3--0--|')} onChordPress={onChordPress} />,
+    );
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Am7' }));
+
+    expect(onChordPress).toHaveBeenCalledWith(parseChord('Am7'));
+  });
+
   test('labels a row with its whole lyrics and then its chords', async () => {
     await renderInEnglish(<Sheet lines={VERSE} />);
 

@@ -3,6 +3,7 @@ import { ScrollView, Text, View, type TextStyle } from 'react-native';
 
 import type { TablatureContent } from './layout/types.ts';
 import type { RowOptions } from './row-options.ts';
+import { StaffChords } from './StaffChords.tsx';
 
 const STRING_LINE_PATTERN = /--|\|-/;
 
@@ -40,15 +41,15 @@ export function TablatureBlock({
       style={styles.tablatureBlock}
     >
       <View role="group" aria-label={translate('chordSheet.tablature')} style={styles.tablatureContent}>
-        {content.lines.map(({ text, isChordLine }, index) => (
-          <Text
-            key={index}
-            allowFontScaling={false}
-            style={[styles.tablature, isChordLine && styles.tablatureChords]}
-          >
-            {isChordLine ? text : renderLine(text, styles.tablatureString)}
-          </Text>
-        ))}
+        {content.lines.map(({ text, symbols }, index) =>
+          symbols ? (
+            <StaffChords key={index} symbols={symbols} options={options} />
+          ) : (
+            <Text key={index} allowFontScaling={false} style={styles.tablature}>
+              {renderLine(text, styles.tablatureString)}
+            </Text>
+          ),
+        )}
       </View>
     </ScrollView>
   );

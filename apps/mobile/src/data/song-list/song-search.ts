@@ -1,3 +1,4 @@
+import { listJoinedSpellings } from '@setlist/chords';
 import { sanitizeText } from '@setlist/protocol';
 import { sql, type SQL } from 'drizzle-orm';
 
@@ -22,12 +23,18 @@ export interface MatchQueries {
  * @example buildMatchQueries('rain OR "ro')?.words // '"rain" "OR" "ro"*'
  */
 export function buildMatchQueries(searchText: string): MatchQueries | undefined {
-  const words = sanitizeText(searchText).normalize('NFC').match(WORD_PATTERN);
-  if (!words) return undefined;
+  const text = sanitizeText(searchText).normalize('NFC');
+  const spellings = [text, ...listJoinedSpellings(text)]
+    .map((spelling) => spelling.match(WORD_PATTERN))
+    .filter((words) => words !== null);
+  if (spellings.length === 0) return undefined;
+  // In FTS5, the implicit AND between words binds more tightly than OR.
+  const buildQuery = (formatWords: (words: string[]) => string): string =>
+    spellings.map(formatWords).join(' OR ');
   return {
-    prefixes: words.map((word) => `"${word}"*`).join(' '),
-    phrase: `"${words.join(' ')}"*`,
-    words: `${words.map((word) => `"${word}"`).join(' ')}*`,
+    prefixes: buildQuery((words) => words.map((word) => `"${word}"*`).join(' ')),
+    phrase: buildQuery((words) => `"${words.join(' ')}"*`),
+    words: buildQuery((words) => `${words.map((word) => `"${word}"`).join(' ')}*`),
   };
 }
 

@@ -18,6 +18,7 @@ export function isChordShaped(token: string): boolean {
 
 function listUnrecognizedChords(body: string): string[] {
   return listFlaggedTokens(parseSheet(body))
+    .filter(({ isUnread }) => !isUnread)
     .map(({ text }) => text)
     .filter(isChordShaped);
 }

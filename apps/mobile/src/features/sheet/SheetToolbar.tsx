@@ -8,13 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
-import { showToast } from '../../ui/feedback/toast.ts';
 import { Stepper } from '../../ui/forms/Stepper.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useAccidentalsToggle } from './use-accidentals-toggle.ts';
 
 /** The toolbar floats this far over the end of the sheet, which is half of its height. */
 export const TOOLBAR_OVERLAP = 30;
@@ -93,11 +93,7 @@ export function SheetToolbar({
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const showsDegrees = sheet.notation === 'degrees';
   const usesFlats = sheet.accidentals === 'flats';
-
-  function toggleAccidentals(): void {
-    if (sheet.areFlatsForced) showToast(translate('sheet.accidentals.forced', { key: sheet.shapeKey ?? '' }));
-    else sheet.updateView({ accidentals: usesFlats ? 'sharps' : 'flats' });
-  }
+  const toggleAccidentals = useAccidentalsToggle(sheet);
 
   return (
     <View

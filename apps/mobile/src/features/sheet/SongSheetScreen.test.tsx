@@ -70,6 +70,17 @@ test('the sharps/flats toggle respells the chords', async () => {
   await expectChords('G D/Gb Em7 C(add9)');
 });
 
+test('"As written" undoes the sharps/flats toggle', async () => {
+  const { pressControl } = await renderSongSheet({ originalKey: 'Am', body: 'F#m7(b5) Bb7M' });
+  await pressControl('button', 'Sharps or flats, #/b: Sharps');
+  await pressControl('button', 'Sharps or flats, #/b: Flats');
+  await expectChords('F#m7(b5) A#7M');
+
+  await pressControl('button', 'As written');
+
+  await expectChords('F#m7(b5) Bb7M');
+});
+
 test('in a flat key the sharps/flats toggle says why it has no effect', async () => {
   const { pressControl } = await renderSongSheet({ originalKey: 'F', body: 'F Bb C' });
 

@@ -19,9 +19,9 @@ function presentToast(props: ToastProps, duration: number, id?: string): string 
   return toast.custom(createElement(Toast, props), { id, duration });
 }
 
-export function showToast(message: string): void {
-  plainToastIds.add(message);
-  presentToast({ message }, SHORT_DURATION_MS, message);
+export function showToast(message: string, id = message): void {
+  plainToastIds.add(id);
+  presentToast({ message }, SHORT_DURATION_MS, id);
 }
 
 /** Dismisses the toasts of `showToast`. An error or an Undo button stays. */
@@ -35,10 +35,14 @@ export function showErrorToast(message: string): void {
   presentToast({ message, isError: true }, LONG_DURATION_MS, message);
 }
 
-/** Shows `message` with an Undo button. `onUndo` runs at most once. */
-export function showUndoToast(message: string, onUndo: () => void): void {
+/** Shows `message` with an Undo button, and replaces a toast with the same `id`. `onUndo` runs at most once. */
+export function showUndoToast(
+  message: string,
+  onUndo: () => void,
+  { id, undoLabel }: { id?: string; undoLabel?: string } = {},
+): void {
   let isUndone = false;
-  const toastId = presentToast({ message, onUndo: undoAction }, LONG_DURATION_MS);
+  const toastId = presentToast({ message, onUndo: undoAction, undoLabel }, LONG_DURATION_MS, id);
 
   function undoAction(): void {
     if (isUndone) return;

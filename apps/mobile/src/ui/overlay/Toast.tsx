@@ -21,9 +21,11 @@ export interface ToastProps {
   message: string;
   isError?: boolean;
   onUndo?: () => void;
+  /** Replaces the label "Undo". */
+  undoLabel?: string;
 }
 
-export function Toast({ message, isError = false, onUndo }: ToastProps): ReactElement {
+export function Toast({ message, isError = false, onUndo, undoLabel }: ToastProps): ReactElement {
   const translate = useTranslate();
   return (
     <View style={styles.container}>
@@ -32,7 +34,14 @@ export function Toast({ message, isError = false, onUndo }: ToastProps): ReactEl
         <Text role={isError ? 'alert' : 'status'} preset="secondaryStrong" style={styles.message}>
           {message}
         </Text>
-        {onUndo && <Button variant="text" size="compact" label={translate('common.undo')} onPress={onUndo} />}
+        {onUndo && (
+          <Button
+            variant="text"
+            size="compact"
+            label={undoLabel ?? translate('common.undo')}
+            onPress={onUndo}
+          />
+        )}
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import {
 
 import {
   CHORUS_INDENT,
+  MONOSPACE_WIDTH_RATIO,
   RAISED_SUFFIX_SCALE,
   TABLATURE_PADDING,
   getSheetMetrics,
@@ -33,7 +34,6 @@ interface SizedContent {
 
 /** Leaves room for the rounding of each text view to whole pixels. */
 const USABLE_WIDTH_RATIO = 0.985;
-const MONOSPACE_WIDTH_RATIO = 0.6;
 /** Bounds the height of one row when staves follow each other with no blank line. Holds four guitar staves. */
 const MAX_TABLATURE_LINES_PER_ROW = 25;
 const FIGURE_SPACE = '\u2007';

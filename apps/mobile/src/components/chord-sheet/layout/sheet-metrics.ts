@@ -28,6 +28,8 @@ export const CHORUS_RULE_WIDTH = 3;
 /** Includes `CHORUS_RULE_WIDTH`. */
 export const CHORUS_INDENT = 16;
 export const TABLATURE_PADDING = 12;
+/** The width of a column of tablature, as a share of its font size. */
+export const MONOSPACE_WIDTH_RATIO = 0.6;
 export const RAISED_SUFFIX_SCALE = 0.72;
 
 const MIN_LABEL_FONT_SIZE = 11;

@@ -12,6 +12,7 @@ import { BodyProblemBanner } from './BodyProblemBanner.tsx';
 import { listChordRowSymbols } from './chord-row-symbols.ts';
 import { ChordRow } from './ChordRow.tsx';
 import { ConvertButton } from './ConvertButton.tsx';
+import { KeyConflictBanner } from './KeyConflictBanner.tsx';
 import { PreviewPane } from './PreviewPane.tsx';
 import { useEditorLayout } from './use-editor-layout.ts';
 import { useParsedBody } from './use-parsed-body.ts';
@@ -50,6 +51,7 @@ export function BodyEditor({
     [lines, originalKey, writtenCapoFret],
   );
   const insertChord = useCallback((symbol: string) => inputRef.current?.insertChord(symbol), []);
+  const setKey = (key: string): void => form.setValue('originalKey', key, { shouldDirty: true });
 
   return (
     <>
@@ -80,7 +82,15 @@ export function BodyEditor({
               <KeySuggestionBanner
                 suggestedKey={suggestedKey}
                 writtenCapoFret={writtenCapoFret}
-                onAccept={(key) => form.setValue('originalKey', key, { shouldDirty: true })}
+                onAccept={setKey}
+              />
+            ) : null}
+            {originalKey && !isExpanded ? (
+              <KeyConflictBanner
+                lines={lines}
+                originalKey={originalKey}
+                writtenCapoFret={writtenCapoFret}
+                onAccept={setKey}
               />
             ) : null}
           </View>

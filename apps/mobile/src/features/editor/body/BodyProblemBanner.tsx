@@ -38,14 +38,14 @@ export function BodyProblemBanner({
   }
   if (!token || !nextToken) return null;
 
-  const message = translate('editor.flag', {
+  const message = translate(token.isUnread ? 'editor.flag.unread' : 'editor.flag', {
     line: token.lineIndex + 1,
     text: token.text.slice(0, MAX_QUOTED_LENGTH),
   });
   const hasSeveralTokens = tokens.length > 1;
   return (
     <Banner
-      tone="danger"
+      tone={token.isUnread ? 'neutral' : 'danger'}
       message={
         hasSeveralTokens
           ? translate('editor.flag.position', { message, position: index + 1, count: tokens.length })
