@@ -16,7 +16,7 @@ export const songViews = sqliteTable('song_views', {
   sessionFontSize: integer(),
   scrollSpeed: integer().notNull(),
   /** The song's `rewriteSemitones` when `transpose` was set. Read both with `resolveShift`. */
-  rewriteSemitones: integer().notNull(),
+  rewriteSemitones: integer().notNull().default(0),
 });
 
 /** Settings and drafts by key; see local-values.ts. */
