@@ -1,18 +1,15 @@
-import cors from '@fastify/cors';
-import type { FastifyInstance, LogLevel } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { LogLevel } from 'fastify';
 
 import type { SignInCodeMessage } from '../src/auth/mailer.ts';
 import { systemClock, type Clock } from '../src/clock.ts';
 import { closeDatabase, openDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
-import { ApiError } from '../src/http/errors.ts';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from '../src/http/rate-limits.ts';
 import { createServer } from '../src/server.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { seedDemoData } from './demo/seed.ts';
-import { createInMemoryMailer, type InMemoryMailer } from './in-memory-mailer.ts';
+import { addDevRoutes } from './dev-routes.ts';
+import { createInMemoryMailer } from './in-memory-mailer.ts';
 
 export const DEV_AUTH_SECRET = 'development-only';
 
@@ -37,26 +34,6 @@ export interface DevServer {
   port: number;
   findSignInCode(email: string): string | undefined;
   close(): Promise<void>;
-}
-
-/** The preview is served from another origin, and a test in another process needs the mailed code. */
-async function addDevRoutes(server: FastifyInstance, mailer: InMemoryMailer): Promise<void> {
-  await server.register(cors, {
-    methods: ['GET', 'POST', 'DELETE'],
-    exposedHeaders: ['ETag', 'Retry-After'],
-    maxAge: 3600,
-  });
-  server.withTypeProvider<ZodTypeProvider>().route({
-    method: 'GET',
-    url: '/dev/sign-in-code',
-    config: { cors: false },
-    schema: { hide: true, querystring: z.object({ email: z.string() }) },
-    handler: async (request) => {
-      const code = mailer.findSignInCode(request.query.email);
-      if (!code) throw new ApiError('notFound', 'no code was sent to email');
-      return { code };
-    },
-  });
 }
 
 /** Creates and migrates the database, then listens with a mailer that sends nothing. */
