@@ -116,7 +116,7 @@ function createFakeSystemBars() {
       systemBars.themePreference = preference;
       return () => {};
     },
-    hideBars() {
+    hideNavigationBar() {
       systemBars.isHidden = true;
       return () => {
         systemBars.isHidden = false;

@@ -6,4 +6,4 @@ export const haptics: Haptics = { playEffect: () => {} };
 
 export const keepAwake: KeepAwake = { activate: async () => {}, deactivate: async () => {} };
 
-export const systemBars: SystemBars = { followTheme: () => () => {}, hideBars: () => () => {} };
+export const systemBars: SystemBars = { followTheme: () => () => {}, hideNavigationBar: () => () => {} };

@@ -1,11 +1,11 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppShell } from '../shell/AppShell.tsx';
+import { RootStack } from '../shell/RootStack.tsx';
 
 export default function RootLayout(): ReactElement {
   return (
     <AppShell>
-      <Stack screenOptions={{ headerShown: false }} />
+      <RootStack />
     </AppShell>
   );
 }

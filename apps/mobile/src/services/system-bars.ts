@@ -1,10 +1,10 @@
 import { NavigationBar } from 'expo-navigation-bar';
-import { Appearance, Platform, StatusBar } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { ThemePreference } from '../ui/theme.ts';
 
 export interface SystemBars {
-  /** Hides the status bar and Android's navigation bar. Returns the function that shows them again. */
-  hideBars(): () => void;
+  /** Hides Android's navigation bar, and returns the function that shows it again. Screen options hide the status bar. */
+  hideNavigationBar(): () => void;
   /** Makes Android's navigation buttons and all native dialogs follow `preference`. Returns the unsubscribe function. */
   followTheme(preference: ThemePreference): () => void;
 }
@@ -24,13 +24,8 @@ export const systemBars: SystemBars = {
     const subscription = Appearance.addChangeListener(updateNavigationBarStyle);
     return () => subscription.remove();
   },
-  hideBars() {
-    // Unlike `StatusBar.setHidden`, a stack entry overrides the props of mounted <StatusBar> components.
-    const stackEntry = StatusBar.pushStackEntry({ hidden: true, animated: true });
+  hideNavigationBar() {
     setNavigationBarHidden(true);
-    return () => {
-      StatusBar.popStackEntry(stackEntry);
-      setNavigationBarHidden(false);
-    };
+    return () => setNavigationBarHidden(false);
   },
 };

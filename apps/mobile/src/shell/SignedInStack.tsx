@@ -24,7 +24,13 @@ function AppStack(): ReactElement {
       {/* A swipe changes the song, so the system's back swipe is off. */}
       <Stack.Screen
         name="session"
-        options={{ animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true }}
+        options={{
+          animation: 'fade',
+          gestureEnabled: false,
+          autoHideHomeIndicator: true,
+          statusBarHidden: true,
+          statusBarStyle: 'light',
+        }}
       />
     </Stack>
   );
