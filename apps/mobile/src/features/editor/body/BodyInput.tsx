@@ -19,7 +19,7 @@ import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING, TEXT_PRESETS } from '../../../ui/tokens.ts';
 import { getCell, getLinePosition, measureBody, type TextRange } from './body-geometry.ts';
 import { insertChord } from './insert-chord.ts';
-import { undoPeriodShortcut } from './period-shortcut.ts';
+import { useBodyTyping } from './use-body-typing.ts';
 import { useRevealScroll } from './use-reveal-scroll.ts';
 
 /** The advance width of JetBrains Mono, in ems. */
@@ -64,7 +64,7 @@ export function BodyInput({
     field: { value: body, onChange: setBody },
   } = useController({ control: form.control, name: 'body' });
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const lastKeyRef = useRef('');
+  const typing = useBodyTyping(() => form.getValues('body'), setBody);
   const horizontalScroll = useRevealScroll('x');
   const verticalScroll = useRevealScroll('y');
   const [selection, setSelection] = useState<Selection>({ start: 0, end: 0 });
@@ -117,8 +117,7 @@ export function BodyInput({
   }
 
   function changeText(text: string): void {
-    const isSpaceOnIos = Platform.OS === 'ios' && lastKeyRef.current.includes(' ');
-    setBody(isSpaceOnIos ? undoPeriodShortcut(body, text) : text);
+    typing.handleChange(text);
     setSelection(({ start, end }) => ({ start, end }));
   }
 
@@ -143,9 +142,7 @@ export function BodyInput({
             smartInsertDelete={false}
             // React Native has no prop for smart quotes and dashes; iOS derives them from the keyboard type.
             keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
-            onKeyPress={({ nativeEvent }) => {
-              lastKeyRef.current = nativeEvent.key;
-            }}
+            onKeyPress={({ nativeEvent }) => typing.handleKey(nativeEvent.key)}
             onChangeText={changeText}
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
             onFocus={() => changeFocus(true)}

@@ -8,6 +8,10 @@ test('a space after a chord that becomes a period is restored', () => {
   expect(undoPeriodShortcut('G ', 'G.')).toBe('G ');
 });
 
+test('a period and a space that arrive after the first space was deleted become two spaces', () => {
+  expect(undoPeriodShortcut('G\nDown', 'G. \nDown')).toBe('G  \nDown');
+});
+
 test('the shortcut still works in lyrics', () => {
   expect(undoPeriodShortcut('Walking down ', 'Walking down. ')).toBe('Walking down. ');
 });
