@@ -37,19 +37,24 @@ function createExportDirectory(): Directory {
   return directory;
 }
 
+/** `new File(directory, fileName)` leaves `[`, `]` and `|` unescaped, which Android's `URI.create` refuses. */
+function getExportFile(fileName: string): File {
+  return new File(`${createExportDirectory().uri}/${encodeURIComponent(fileName)}`);
+}
+
 export const shareSheet: ShareSheet = {
   async shareText(text) {
     await Share.share({ message: text });
   },
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(createExportDirectory(), fileName);
+    const file = getExportFile(fileName);
     file.create({ overwrite: true });
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS, ...getPaperSize() });
-    const file = new File(createExportDirectory(), fileName);
+    const file = getExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
   },
