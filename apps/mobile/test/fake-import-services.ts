@@ -1,5 +1,5 @@
 import type { LyricsQuery } from '@setlist/protocol';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { BackendError, type BackendErrorCode } from '../src/services/backend.ts';
 import type { PickedFile } from '../src/services/file-picker.ts';
 import type { IncomingShare } from '../src/services/incoming-shares.ts';
@@ -35,20 +35,29 @@ function createFakeIncomingShares() {
 
 /** Renders nothing. Every address has the markup that a test assigns to `html`. */
 function createFakeWebView() {
-  function WebView({ ref, onMessage }: WebViewProps) {
+  function WebView({ ref, initialUrl, onMessage, onError, onRenderProcessGone }: WebViewProps) {
+    const [urls] = useState(() => [initialUrl]);
+    useEffect(() => {
+      Object.assign(WebView, { urls, failLoad: onError, crash: onRenderProcessGone });
+    });
     const onMessageRef = useRef(onMessage);
     useImperativeHandle(
       ref,
       () => ({
         goBack: () => {},
+        loadUrl: (url) => void urls.push(url),
         injectJavaScript: (script) =>
           onMessageRef.current({ nativeEvent: { data: runPageScript(script, WebView.html) } }),
       }),
-      [],
+      [urls],
     );
     return null;
   }
   WebView.html = '';
+  /** The addresses that the latest instance has loaded. */
+  WebView.urls = [] as string[];
+  WebView.failLoad = () => {};
+  WebView.crash = () => {};
   return WebView;
 }
 

@@ -3,15 +3,16 @@ import type { WebViewProps } from '../../src/services/web-view.tsx';
 import { getSamplePageHtml } from './sample-pages.ts';
 
 /** Shows bundled sample pages in a frame and runs injected scripts in them. It makes no request. */
-export function WebView({ ref, source, ...handlers }: WebViewProps): ReactElement {
+export function WebView({ ref, initialUrl, ...handlers }: WebViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [followedUrls, setFollowedUrls] = useState<string[]>([]);
-  const url = followedUrls.at(-1) ?? source.uri;
+  const url = followedUrls.at(-1) ?? initialUrl;
 
   useImperativeHandle(
     ref,
     () => ({
       goBack: () => setFollowedUrls((urls) => urls.slice(0, -1)),
+      loadUrl: (nextUrl) => setFollowedUrls((urls) => [...urls, nextUrl]),
       injectJavaScript(script) {
         const frameDocument = frameRef.current?.contentDocument;
         frameDocument?.head.append(Object.assign(frameDocument.createElement('script'), { text: script }));
@@ -38,7 +39,7 @@ export function WebView({ ref, source, ...handlers }: WebViewProps): ReactElemen
 
   return (
     <iframe
-      key={url}
+      key={followedUrls.length}
       ref={frameRef}
       title="Web page"
       srcDoc={getSamplePageHtml(url)}

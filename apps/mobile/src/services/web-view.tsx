@@ -1,7 +1,19 @@
-import type { ComponentType, ReactElement } from 'react';
+import { requireNativeModule } from 'expo';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { Platform } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
 
-export type WebViewHandle = Pick<NativeWebView, 'goBack' | 'injectJavaScript'>;
+export interface WebViewHandle extends Pick<NativeWebView, 'goBack' | 'injectJavaScript'> {
+  /** Loads `url` in the same view, which keeps its cookies and its history. */
+  loadUrl(url: string): void;
+}
 
 export interface WebNavigation {
   url: string;
@@ -11,7 +23,7 @@ export interface WebNavigation {
 /** The props of react-native-webview that the app sets, with the event fields that it reads. */
 export interface WebViewProps {
   ref: (webView: WebViewHandle | null) => void;
-  source: { uri: string };
+  initialUrl: string;
   originWhitelist: string[];
   onShouldStartLoadWithRequest: (request: { url: string }) => boolean;
   onNavigationStateChange: (navigation: WebNavigation) => void;
@@ -25,10 +37,43 @@ export interface WebViewProps {
 
 export type WebViewComponent = ComponentType<WebViewProps>;
 
-/** `incognito` keeps a site login from outliving the screen, and so from reaching the phone's next user. */
-export function WebView(props: WebViewProps): ReactElement {
+/** On iOS an incognito view stores nothing. On Android it deletes only cookies, and only when it mounts. */
+function deleteSiteData(): void {
+  if (Platform.OS !== 'android') return;
+  // The module is apps/mobile/modules/web-storage.
+  void requireNativeModule<{ deleteAllData(): Promise<void> }>('WebStorage').deleteAllData();
+}
+
+/** No site login outlives this component, so none reaches the phone's next user. */
+export function WebView({ ref, initialUrl, ...props }: WebViewProps): ReactElement {
+  const nativeRef = useRef<NativeWebView<object>>(null);
+  const [sourceUrl, setSourceUrl] = useState(initialUrl);
+
+  useEffect(() => {
+    // The cleanup of the previous view has not run if the app was killed.
+    deleteSiteData();
+    return deleteSiteData;
+  }, []);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      goBack: () => nativeRef.current?.goBack(),
+      injectJavaScript: (script) => nativeRef.current?.injectJavaScript(script),
+      loadUrl(url) {
+        // The native view ignores an unchanged `source`, also after a link or a failed load.
+        if (url === sourceUrl)
+          nativeRef.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
+        else setSourceUrl(url);
+      },
+    }),
+    [sourceUrl],
+  );
+
   return (
     <NativeWebView<object>
+      ref={nativeRef}
+      source={{ uri: sourceUrl }}
       incognito
       mediaCapturePermissionGrantType="deny"
       allowsInlineMediaPlayback

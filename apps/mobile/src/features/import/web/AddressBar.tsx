@@ -26,6 +26,12 @@ export function AddressBar({ url = '', onSubmit }: AddressBarProps): ReactElemen
   const goBack = useGoBack('/');
   const [typedText, setTypedText] = useState<string>();
   const text = typedText ?? formatAddress(url);
+
+  function submitAddress(): void {
+    setTypedText(undefined);
+    onSubmit(text);
+  }
+
   return (
     <View style={styles.bar}>
       <IconButton icon={X} label={translate('common.close')} onPress={goBack} />
@@ -38,7 +44,7 @@ export function AddressBar({ url = '', onSubmit }: AddressBarProps): ReactElemen
           value={text}
           onChangeText={setTypedText}
           onBlur={url === '' ? undefined : () => setTypedText(undefined)}
-          onSubmitEditing={() => onSubmit(text)}
+          onSubmitEditing={submitAddress}
           selectTextOnFocus
           autoCapitalize="none"
           autoCorrect={false}

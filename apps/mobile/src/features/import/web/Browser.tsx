@@ -18,39 +18,40 @@ import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS } from '../../../ui/tokens.ts';
 import { AddressBar } from './AddressBar.tsx';
 import { usePageImport } from './use-page-import.ts';
-import { isWebUrl } from './web-address.ts';
+import { isWebUrl, resolveAddress } from './web-address.ts';
 
 /** WebView opens a URL outside this list in another app, so all pass it and `isWebUrl` then decides. */
 const ALL_ORIGINS = ['*'];
 
 interface BrowserProps {
   initialUrl: string;
-  onOpenAddress: (address: string) => void;
+  /** Replaces this browser with a new one at `address`, or with the start page if it is blank. */
+  onRestart: (address: string) => void;
 }
 
-export function Browser({ initialUrl, onOpenAddress }: BrowserProps): ReactElement {
+export function Browser({ initialUrl, onRestart }: BrowserProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { WebView } = useServices();
   const [webView, setWebView] = useState<WebViewHandle | null>(null);
   const [{ url, canGoBack }, setNavigation] = useState<WebNavigation>({ url: initialUrl, canGoBack: false });
   const [loadProgress, setLoadProgress] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<'load' | 'process'>();
   const { importPage, handleMessage, isPending, failureMessage } = usePageImport(url);
 
-  useBackButton(useIsFocused() && canGoBack && webView !== null, () => webView?.goBack());
+  useBackButton(useIsFocused() && !failure && canGoBack && webView !== null, () => webView?.goBack());
 
-  const header = <AddressBar url={url} onSubmit={onOpenAddress} />;
-  if (hasFailed) {
-    return (
-      <Screen header={header}>
-        <ErrorState
-          title={translate('import.web.failed.title')}
-          message={translate('import.web.failed.message')}
-          onRetry={() => onOpenAddress(url)}
-        />
-      </Screen>
-    );
+  function openUrl(nextUrl: string): void {
+    // A view whose process has ended cannot be used again. Any other is kept, with its cookies.
+    if (failure === 'process') return onRestart(nextUrl);
+    setFailure(undefined);
+    setNavigation({ url: nextUrl, canGoBack });
+    webView?.loadUrl(nextUrl);
+  }
+
+  function openAddress(address: string): void {
+    if (address.trim() === '') onRestart('');
+    else openUrl(resolveAddress(address, translate('import.web.searchKeyword')));
   }
 
   const footer = (
@@ -61,7 +62,7 @@ export function Browser({ initialUrl, onOpenAddress }: BrowserProps): ReactEleme
           variant="muted"
           icon={ArrowLeft}
           label={translate('import.web.previousPage')}
-          onPress={() => (canGoBack ? webView?.goBack() : onOpenAddress(''))}
+          onPress={() => (canGoBack ? webView?.goBack() : onRestart(''))}
           style={styles.backButton}
         />
         <Button
@@ -75,23 +76,39 @@ export function Browser({ initialUrl, onOpenAddress }: BrowserProps): ReactEleme
     </>
   );
   return (
-    <Screen isFullWidth header={header} footer={footer} contentStyle={styles.page}>
-      <WebView
-        ref={setWebView}
-        source={{ uri: initialUrl }}
-        originWhitelist={ALL_ORIGINS}
-        onShouldStartLoadWithRequest={(request) => isWebUrl(request.url)}
-        onNavigationStateChange={setNavigation}
-        onLoadProgress={({ nativeEvent }) => setLoadProgress(nativeEvent.progress)}
-        onMessage={({ nativeEvent }) => handleMessage(nativeEvent.data)}
-        onOpenWindow={({ nativeEvent }) =>
-          isWebUrl(nativeEvent.targetUrl) && onOpenAddress(nativeEvent.targetUrl)
-        }
-        onError={() => setHasFailed(true)}
-        onRenderProcessGone={() => setHasFailed(true)}
-        onContentProcessDidTerminate={() => setHasFailed(true)}
-      />
-      {loadProgress < 1 && (
+    <Screen
+      isFullWidth
+      header={<AddressBar url={url} onSubmit={openAddress} />}
+      footer={failure ? undefined : footer}
+      contentStyle={!failure && styles.page}
+    >
+      <View aria-hidden={failure !== undefined} style={styles.webView}>
+        <WebView
+          ref={setWebView}
+          initialUrl={initialUrl}
+          originWhitelist={ALL_ORIGINS}
+          onShouldStartLoadWithRequest={(request) => isWebUrl(request.url)}
+          onNavigationStateChange={setNavigation}
+          onLoadProgress={({ nativeEvent }) => setLoadProgress(nativeEvent.progress)}
+          onMessage={({ nativeEvent }) => handleMessage(nativeEvent.data)}
+          onOpenWindow={({ nativeEvent }) =>
+            isWebUrl(nativeEvent.targetUrl) && openUrl(nativeEvent.targetUrl)
+          }
+          onError={() => setFailure('load')}
+          onRenderProcessGone={() => setFailure('process')}
+          onContentProcessDidTerminate={() => setFailure('process')}
+        />
+      </View>
+      {failure && (
+        <View style={styles.failure}>
+          <ErrorState
+            title={translate('import.web.failed.title')}
+            message={translate('import.web.failed.message')}
+            onRetry={() => openUrl(url)}
+          />
+        </View>
+      )}
+      {!failure && loadProgress < 1 && (
         <View style={styles.progress}>
           <ProgressBar label={translate('common.loading')} value={loadProgress} max={1} height={3} />
         </View>
@@ -102,6 +119,8 @@ export function Browser({ initialUrl, onOpenAddress }: BrowserProps): ReactEleme
 
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  webView: { flex: 1 },
+  failure: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   progress: { position: 'absolute', top: 0, left: 0, right: 0 },
   toolbar: { flexDirection: 'row', gap: 10 },
   backButton: { width: 52, height: 'auto', borderRadius: RADIUS.button },

@@ -9,7 +9,6 @@ import { resolveAddress } from './web-address.ts';
 export function WebImportScreen(): ReactElement {
   const translate = useTranslate();
   const { address: initialAddress } = useLocalSearchParams<{ address?: string }>();
-  // A WebView ignores a `source` equal to its previous one, so each request mounts a new browser.
   const [request, setRequest] = useState({ address: String(initialAddress ?? ''), index: 0 });
 
   function openAddress(address: string): void {
@@ -21,7 +20,7 @@ export function WebImportScreen(): ReactElement {
     <Browser
       key={request.index}
       initialUrl={resolveAddress(request.address, translate('import.web.searchKeyword'))}
-      onOpenAddress={openAddress}
+      onRestart={openAddress}
     />
   );
 }
