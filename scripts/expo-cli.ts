@@ -15,10 +15,13 @@ export const EXPO_ENVIRONMENT = {
 };
 
 /** Runs the Expo CLI in apps/mobile and returns its standard output. A failure's error holds both outputs. */
-export async function runExpo(commandArguments: readonly string[]): Promise<string> {
+export async function runExpo(
+  commandArguments: readonly string[],
+  environment: Record<string, string> = {},
+): Promise<string> {
   const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: MOBILE_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     maxBuffer: Infinity,
   });
   return stdout;

@@ -6,6 +6,7 @@ import { disabledMonitoring, type Monitoring } from './monitoring.ts';
 /**
  * `beforeSend` does not see what the native SDK collects: crash messages, request URLs, screenshots and an
  * installation id. These options leave it one job, which is to store and deliver the JavaScript events.
+ * Android's ANR reports have no option here; plugins/with-sentry-anr-disabled.cjs turns them off.
  */
 const NATIVE_COLLECTION_DISABLED: ReactNativeOptions = {
   maxBreadcrumbs: 0,
