@@ -33,6 +33,8 @@ function collectSuite(loadFile) {
   test.each = bindEach(test, false);
   Object.assign(globalThis, { Buffer, describe, expect, jest, test });
   for (const name of HOOK_NAMES) globalThis[name] = (hook) => openSuites.at(-1)[name].push(hook);
+  // `toThrow` calls it when it formats a failure.
+  process.cwd = () => '/';
   loadFile();
   return openSuites[0];
 }
