@@ -57,7 +57,7 @@ async function setUpUsers(world: World) {
   await addRepertoireEntry(world, bandOwner);
   await drainNetwork(world);
   for (const device of firstDevices) if (device !== bandOwner) await joinBand(world, device, bandOwner);
-  for (const { app } of devices) app.timers.fireIntervals();
+  for (const { app } of devices) app.scope.fireIntervals();
   await world.waitUntilIdle();
   backups.push(await cluster.dumpTables());
 }
@@ -82,7 +82,7 @@ async function recoverFromFaults(world: World) {
 async function pollUntilStable(world: World) {
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
     const { resultCount } = world.network.responseChecker;
-    for (const { app } of world.devices) app.timers.fireIntervals();
+    for (const { app } of world.devices) app.scope.fireIntervals();
     await recoverFromFaults(world);
     if (world.network.responseChecker.resultCount === resultCount) return;
   }

@@ -68,9 +68,9 @@ export async function recoverDevice(world: World, device: Device) {
     await world.signIn(device);
   } else if (needsRecovery(world, device)) {
     world.log.recordEvent('action', 'waitForRetry', device.name);
-    device.app.timers.fireTimeouts();
+    device.app.scope.fireTimeouts();
     // A refused socket does not tell the app that its token has expired. The next poll does.
-    if (device.syncFailure === null) device.app.timers.fireIntervals();
+    if (device.syncFailure === null) device.app.scope.fireIntervals();
   } else {
     world.log.recordEvent('action', 'enterForeground', device.name);
     device.app.enterForeground();

@@ -2,7 +2,7 @@ import { on } from 'node:events';
 import { inspect } from 'node:util';
 
 import { createTemporaryDatabase } from '../apps/server/test/temporary-database.ts';
-import { installSimulatedTimers } from './device/simulated-timers.ts';
+import { installScopedGlobals } from './device/app-scope.ts';
 import { EventLog } from './event-log.ts';
 import { runSimulation } from './run-simulation.ts';
 import { Cluster } from './server/cluster.ts';
@@ -35,7 +35,7 @@ async function runSeed(cluster: Cluster, seed: number): Promise<SeedResult> {
 // A terminal sends SIGINT to the workers too. They exit when the channel closes, and drop their databases.
 process.on('SIGINT', () => {});
 const messages = on(process, 'message', { close: ['disconnect'] });
-installSimulatedTimers();
+installScopedGlobals();
 const database = await createTemporaryDatabase();
 try {
   const cluster = new Cluster(database.databaseUrl);

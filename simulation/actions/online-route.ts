@@ -9,9 +9,13 @@ export async function callOnlineRoute(
   request: (backend: Backend, authToken: string) => Promise<unknown>,
 ) {
   if (!device.isOnline) return false;
-  const response = await world.network.sendRequest((backend) =>
-    request(backend, device.credential.authToken),
-  );
+  try {
+    await request(world.network.pickBackend(), device.credential.authToken);
+  } catch (error) {
+    if (!(error instanceof BackendError)) throw error;
+    world.network.checkRefusal(error.code);
+    return false;
+  }
   world.cluster.recordWrite();
-  return !(response instanceof BackendError);
+  return true;
 }

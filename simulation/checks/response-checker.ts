@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 
-import { getDocumentKind, type Mutation, type MutationResult } from '@setlist/protocol';
+import {
+  API_PATHS,
+  getDocumentKind,
+  type DocumentQuery,
+  type DocumentQueryResult,
+  type Mutation,
+  type MutationBatch,
+  type MutationResult,
+} from '@setlist/protocol';
 
-import type { Backend } from '../../apps/mobile/src/services/backend.ts';
 import { computeManifestEtag } from '../../apps/mobile/test/node-hashing.ts';
+import type { AppRequest, AppResponse } from '../network/messages.ts';
 import type { RunContext } from '../run-context.ts';
 import { computeReadableDocuments } from './access-oracle.ts';
 import { findTextIds } from './text-ids.ts';
@@ -29,47 +37,56 @@ export class ResponseChecker {
     this.resultsByMutationId.clear();
   }
 
-  wrapBackend(backend: Backend, userId: string): Backend {
+  /** Returns the response of `sendRequest`, which passes `request` to a server. */
+  async checkExchange(request: AppRequest, sendRequest: () => Promise<AppResponse>) {
+    if (request.path === API_PATHS.mutations)
+      return this.checkBatch(request.body as MutationBatch, sendRequest);
+    const response = await sendRequest();
+    if (this.isRacing || response.status >= 400) return response;
+    if (request.path === API_PATHS.manifest) await this.checkManifest(request, response);
+    if (request.path === API_PATHS.documentQuery) await this.checkQueryResult(request, response);
+    return response;
+  }
+
+  private async readExpectedDocuments({ userId }: AppRequest) {
+    return computeReadableDocuments(await this.context.cluster.readRows(), userId);
+  }
+
+  private async checkManifest(request: AppRequest, { body: manifest }: AppResponse) {
+    const versions = [...(await this.readExpectedDocuments(request))].map(([id, { version }]) => [
+      id,
+      version,
+    ]);
+    const expected = Object.fromEntries(versions);
+    const isCurrent = request.headers['If-None-Match'] === computeManifestEtag(expected);
+    assert.deepEqual(manifest, isCurrent ? undefined : expected, 'a manifest differs from the oracle');
+    this.context.log.countEvent('check', manifest ? 'manifestResponse' : 'notModifiedResponse');
+  }
+
+  private async checkQueryResult(request: AppRequest, response: AppResponse) {
+    const result = response.body as DocumentQueryResult;
+    const expected = await this.readExpectedDocuments(request);
+    const documents = result.documents.map(({ documentId }) => expected.get(documentId));
+    const missingIds = (request.body as DocumentQuery).documentIds.filter((id) => !expected.has(id));
+    assert.deepEqual(result, { ...result, documents, missingIds }, 'a query result differs from the oracle');
+    this.context.log.countEvent('check', 'queryResponse');
+  }
+
+  private async checkBatch({ mutations }: MutationBatch, sendRequest: () => Promise<AppResponse>) {
     const { cluster, log } = this.context;
-    const readExpectedDocuments = async () => computeReadableDocuments(await cluster.readRows(), userId);
-    return {
-      ...backend,
+    const isRepeated = mutations.every(({ id }) => this.resultsByMutationId.has(id));
+    const rowsBefore = isRepeated && !this.isRacing ? await cluster.readRows() : undefined;
+    const response = await sendRequest();
+    if (response.status >= 400) return response;
 
-      fetchManifest: async (authToken, etag) => {
-        const manifest = await backend.fetchManifest(authToken, etag);
-        if (this.isRacing) return manifest;
-        const versions = [...(await readExpectedDocuments())].map(([id, { version }]) => [id, version]);
-        const expected = Object.fromEntries(versions);
-        const isCurrent = etag === computeManifestEtag(expected);
-        assert.deepEqual(manifest, isCurrent ? undefined : expected, 'a manifest differs from the oracle');
-        log.countEvent('check', manifest ? 'manifestResponse' : 'notModifiedResponse');
-        return manifest;
-      },
-
-      queryDocuments: async (...parameters) => {
-        const result = await backend.queryDocuments(...parameters);
-        if (this.isRacing) return result;
-        const expected = await readExpectedDocuments();
-        const documents = result.documents.map(({ documentId }) => expected.get(documentId));
-        const missingIds = parameters[1].filter((documentId) => !expected.has(documentId));
-        assert.deepEqual(result, { documents, missingIds }, 'a query result differs from the oracle');
-        log.countEvent('check', 'queryResponse');
-        return result;
-      },
-
-      sendMutations: async (authToken, batch) => {
-        const isRepeated = batch.mutations.every(({ id }) => this.resultsByMutationId.has(id));
-        const rowsBefore = isRepeated && !this.isRacing ? await cluster.readRows() : undefined;
-        const results = await backend.sendMutations(authToken, batch);
-        cluster.recordWrite();
-        results.forEach((result, index) => this.checkResult(batch.mutations[index] as Mutation, result));
-        if (rowsBefore) {
-          assert.deepEqual(await cluster.readRows(), rowsBefore, 'a repeated batch changed rows');
-          log.countEvent('check', 'repeatedBatch');
-        }
-        return results;
-      },
-    };
+    cluster.recordWrite();
+    const { results } = response.body as { results: MutationResult[] };
+    results.forEach((result, index) => this.checkResult(mutations[index] as Mutation, result));
+    if (rowsBefore) {
+      assert.deepEqual(await cluster.readRows(), rowsBefore, 'a repeated batch changed rows');
+      log.countEvent('check', 'repeatedBatch');
+    }
+    return response;
   }
 
   private checkResult(mutation: Mutation, result: MutationResult) {

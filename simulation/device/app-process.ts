@@ -1,26 +1,24 @@
 import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 
 import type { Database } from '../../apps/mobile/src/database/database.ts';
-import {
-  BackendError,
-  type Backend,
-  type LiveSocketHandlers,
-} from '../../apps/mobile/src/services/backend.ts';
+import { type Backend, type LiveSocketHandlers } from '../../apps/mobile/src/services/backend.ts';
 import { createEmitter } from '../../apps/mobile/src/services/emitter.ts';
 import { storeQueryResult } from '../../apps/mobile/src/sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../apps/mobile/src/sync/sync-client.ts';
 import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-data.ts';
 import { nodeHashing } from '../../apps/mobile/test/node-hashing.ts';
-import type { FaultyStorage } from './faulty-storage.ts';
+import type { AppRequest } from '../network/messages.ts';
 import type { Network } from '../network/network.ts';
 import type { Random } from '../random.ts';
+import { AppScope } from './app-scope.ts';
+import type { FaultyStorage } from './faulty-storage.ts';
 import { SimulatedSocket } from './simulated-socket.ts';
-import { SimulatedTimers } from './simulated-timers.ts';
 import type { RunContext } from '../run-context.ts';
 
 /** The parts of a device that its app uses. */
 export interface Platform {
   readonly name: string;
+  readonly userId: string;
   readonly ids: Random;
   readonly storage: FaultyStorage;
   readonly network: Network;
@@ -30,7 +28,7 @@ export interface Platform {
 
 /** The app's real sync client from one launch until it is killed. */
 export class AppProcess {
-  readonly timers = new SimulatedTimers();
+  readonly scope = new AppScope((url, init) => this.queueRequest(url, init));
   database!: Database;
   client!: SyncClient;
   socket: SimulatedSocket | undefined;
@@ -52,14 +50,14 @@ export class AppProcess {
     this.database = await openSyncedDatabase(device.storage, credential.userId);
     const context = {
       ...credential,
-      backend: this.createBackend(credential.userId),
+      backend: { ...device.network.pickBackend(), openLiveSocket: this.openSocket.bind(this) },
       database: this.database,
       hashing: nodeHashing,
       ids: device.ids,
       getTime: () => this.context.cluster.time + device.clockOffsetMs,
     };
     if (profile) await storeQueryResult(context, { documents: [profile], missingIds: [] });
-    this.client = this.timers.runInScope(() => startSyncClient(context, { appState, connectivity }));
+    this.client = this.scope.runInScope(() => startSyncClient(context, { appState, connectivity }));
     this.reportConnectivity();
   }
 
@@ -70,40 +68,43 @@ export class AppProcess {
   }
 
   commitMutations(inputs: MutationInput[]) {
-    return this.timers.runInScope(() => this.client.commitMutations(inputs));
+    return this.scope.runInScope(() => this.client.commitMutations(inputs));
   }
 
   reportConnectivity() {
-    this.timers.runInScope(() => this.connectivity.emit(this.device.isOnline));
+    this.scope.runInScope(() => this.connectivity.emit(this.device.isOnline));
   }
 
   enterForeground() {
-    this.timers.runInScope(() => this.appState.emit(true));
+    this.scope.runInScope(() => this.appState.emit(true));
   }
 
   deliverSocketMessage() {
-    const type = this.timers.runInScope(() => this.socket!.deliverMessage());
+    const type = this.scope.runInScope(() => this.socket!.deliverMessage());
     this.context.log.recordEvent('network', `socket:${type}`, this.device.name);
   }
 
-  private createBackend(userId: string): Backend {
-    const { network } = this.device;
-    const queueRequest = async <Response>(name: string, request: (backend: Backend) => Promise<Response>) => {
-      if (this.isKilled || !this.device.isOnline) throw new BackendError('offline');
-      return network.queueRequest(this.device.name, name, (backend) =>
-        request(network.responseChecker.wrapBackend(backend, userId)),
-      );
-    };
-    return {
-      ...network.pickBackend(),
-      sendMutations: (...parameters) =>
-        queueRequest('sendMutations', (backend) => backend.sendMutations(...parameters)),
-      fetchManifest: (...parameters) =>
-        queueRequest('fetchManifest', (backend) => backend.fetchManifest(...parameters)),
-      queryDocuments: (...parameters) =>
-        queueRequest('queryDocuments', (backend) => backend.queryDocuments(...parameters)),
-      openLiveSocket: (authToken, handlers) => this.openSocket(authToken, handlers),
-    };
+  private async queueRequest(url: string, { method, headers, body, signal }: RequestInit) {
+    const { name, userId, network, isOnline } = this.device;
+    if (this.isKilled || !isOnline) throw new TypeError('the device is offline');
+    const request = {
+      userId,
+      method,
+      path: new URL(url).pathname,
+      headers,
+      body: body && JSON.parse(body as string),
+      sentAt: this.context.cluster.time,
+    } as AppRequest;
+    // The app starts the timer of a request right before it calls fetch.
+    const timeoutTimer = [...this.scope.pendingTimers].at(-1)!;
+    const { promise, resolve, reject } = Promise.withResolvers<Response>();
+    signal!.addEventListener('abort', () => reject(signal!.reason));
+    network.queueRequest(name, request, (outcome) => {
+      if (outcome === 'timeout') this.scope.runInScope(timeoutTimer.callback);
+      else if (outcome === 'offline') reject(new TypeError('the connection was lost'));
+      else resolve(new Response(JSON.stringify(outcome.body), { status: outcome.status }));
+    });
+    return promise;
   }
 
   private openSocket(authToken: string, handlers: LiveSocketHandlers): ReturnType<Backend['openLiveSocket']> {

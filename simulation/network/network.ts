@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { BackendError, type Backend } from '../../apps/mobile/src/services/backend.ts';
 import { ResponseChecker } from '../checks/response-checker.ts';
 import type { RunContext } from '../run-context.ts';
+import type { AppRequest, AppResponse } from './messages.ts';
 
 const REQUEST_FAULT_WEIGHTS = {
   none: 80,
@@ -15,10 +15,16 @@ const REQUEST_FAULT_WEIGHTS = {
   errorResponse: 2,
 };
 
+const ERROR_RESPONSES: AppResponse[] = [
+  { status: 502, body: undefined },
+  { status: 429, body: { code: 'rateLimited', message: 'too many requests', retryAfterSeconds: 1 } },
+];
+
 /** The refusals that a correct server gives to a correct app. Any other fails the run. */
 const EXPECTED_ERROR_CODES = ['unauthorized', 'notFound', 'forbidden', 'invalidInviteCode'];
 
-type Request<Response> = (backend: Backend) => Promise<Response>;
+/** How a request ends for the app that sent it. */
+export type RequestOutcome = AppResponse | 'offline' | 'timeout';
 
 /** Something in transit. Calling it makes it arrive. */
 export type Delivery = () => Promise<unknown>;
@@ -29,7 +35,6 @@ export class Network {
   readonly deliveries: Delivery[] = [];
   /** These are delivered many steps later. */
   readonly delayedDeliveries: Delivery[] = [];
-
   readonly responseChecker: ResponseChecker;
 
   private readonly context: RunContext;
@@ -39,66 +44,66 @@ export class Network {
     this.responseChecker = new ResponseChecker(context);
   }
 
+  /** Returns the app's HTTP backend for a random instance. Outside an app's scope, it sends at once. */
   pickBackend() {
     return this.context.random.pickItem(this.context.cluster.getBackends())!;
   }
 
-  /** Sends `request` at once. A refusal is returned, so that only a failed check is thrown. */
-  async sendRequest<Response>(request: Request<Response>, backend = this.pickBackend()) {
-    try {
-      return await request(backend);
-    } catch (error) {
-      if (!(error instanceof BackendError)) throw error;
-      assert(EXPECTED_ERROR_CODES.includes(error.code), error);
-      this.context.log.recordEvent('network', `refusal:${error.code}`);
-      return error;
-    }
+  /** Fails the run unless a correct server may answer with the error `code`. */
+  checkRefusal(code: string) {
+    assert(EXPECTED_ERROR_CODES.includes(code), `the server answered with the error code ${code}`);
+    this.context.log.recordEvent('network', `refusal:${code}`);
   }
 
-  /** Queues `request`, and returns the promise that the app awaits. */
-  queueRequest<Response>(deviceName: string, requestName: string, request: Request<Response>) {
-    return new Promise<Response>((resolve, reject) => {
-      this.deliveries.push(() => {
-        this.context.log.recordEvent('network', requestName, deviceName);
-        return this.deliverRequest(request, (response) =>
-          response instanceof BackendError ? reject(response) : resolve(response),
-        );
-      });
+  queueRequest(deviceName: string, request: AppRequest, onOutcome: (outcome: RequestOutcome) => void) {
+    this.deliveries.push(() => {
+      this.context.log.recordEvent('network', request.path, deviceName);
+      return this.deliverRequest(request, onOutcome);
     });
   }
 
-  private async deliverRequest<Response>(
-    request: Request<Response>,
-    deliverResponse: (response: Response | BackendError) => void,
+  private async sendRequest(
+    request: AppRequest,
+    { server } = this.context.random.pickItem(this.context.cluster.instances)!,
   ) {
+    const { method, path, headers, body } = request;
+    const response = await this.responseChecker.checkExchange(request, async () => {
+      const reply = await server.inject({ method, path, headers, body: JSON.stringify(body) });
+      return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
+    });
+    if (response.status >= 400) this.checkRefusal((response.body as { code: string }).code);
+    return response;
+  }
+
+  private async deliverRequest(request: AppRequest, onOutcome: (outcome: RequestOutcome) => void) {
     const { cluster, log, random } = this.context;
     const fault = this.hasFaults ? random.pickKey(REQUEST_FAULT_WEIGHTS) : 'none';
     if (fault !== 'none') log.recordEvent('fault', fault);
 
     switch (fault) {
       case 'none':
-        return deliverResponse(await this.sendRequest(request));
+        return onOutcome(await this.sendRequest(request));
       case 'lostRequest':
-        return deliverResponse(new BackendError('offline'));
+        return onOutcome('offline');
       case 'errorResponse':
-        return deliverResponse(new BackendError(random.pickItem(['serverError', 'rateLimited'])!));
+        return onOutcome(random.pickItem(ERROR_RESPONSES)!);
       case 'lostResponse':
         await this.sendRequest(request);
-        return deliverResponse(new BackendError('timeout'));
+        return onOutcome('timeout');
       case 'delayedResponse': {
         const response = await this.sendRequest(request);
-        this.delayedDeliveries.push(async () => deliverResponse(response));
+        this.delayedDeliveries.push(async () => onOutcome(response));
         return;
       }
       case 'delayedRequest':
         this.delayedDeliveries.push(() => this.sendRequest(request));
-        return deliverResponse(new BackendError('timeout'));
+        return onOutcome('timeout');
       case 'delayedDuplicate':
         this.delayedDeliveries.push(() => this.sendRequest(request));
-        return deliverResponse(await this.sendRequest(request));
+        return onOutcome(await this.sendRequest(request));
       case 'simultaneousDuplicate': {
-        const requests = cluster.getBackends().map((backend) => this.sendRequest(request, backend));
-        return deliverResponse((await Promise.all(requests))[0]!);
+        const requests = cluster.instances.map((instance) => this.sendRequest(request, instance));
+        return onOutcome((await Promise.all(requests))[0]!);
       }
     }
   }

@@ -5,6 +5,7 @@ import { createInMemoryMailer } from '../../apps/server/dev/in-memory-mailer.ts'
 import { DAY_MS } from '../../apps/server/src/clock.ts';
 import { runCleanup } from '../../apps/server/src/operations/cleanup.ts';
 import type { Services } from '../../apps/server/src/services.ts';
+import { createLockRetrier } from '../../apps/server/src/sync/lock-retries.ts';
 import { TestServer } from '../../apps/server/test/test-server.ts';
 import { waitUntil } from '../../apps/server/test/wait-until.ts';
 import { enablePlanCache, getStatementName } from './plan-cache.ts';
@@ -81,8 +82,7 @@ export class Cluster {
 
   /** Runs the hourly task without waiting for its timer. */
   async runCleanup() {
-    const { database, server } = this.instances[0]!;
-    await runCleanup({ database, clock: this.clock, log: server.log } as Services);
+    await runCleanup(this.getServices());
     this.recordWrite();
   }
 
@@ -108,6 +108,17 @@ export class Cluster {
     await this.queryRows(`with ${deletions.join()} select`);
     await this.queryRows(`with ${insertions.join()} select`, [backup]);
     this.recordWrite();
+  }
+
+  /** Returns the services that a task outside a request uses. */
+  private getServices() {
+    const { database, server } = this.instances[0]!;
+    return {
+      database,
+      clock: this.clock,
+      log: server.log,
+      runWithLockRetries: createLockRetrier(),
+    } as Services;
   }
 
   private async startInstance(instance: TestServer) {

@@ -1,19 +1,26 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-const currentTimers = new AsyncLocalStorage<SimulatedTimers>();
+const currentScope = new AsyncLocalStorage<AppScope>();
 
 interface Timer {
   callback: () => void;
   isInterval: boolean;
 }
 
-/** The timers of one app process. They ignore their delay and fire only when the simulation fires them. */
-export class SimulatedTimers {
-  readonly pendingTimers = new Set<Timer>();
+type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
-  /** Runs `callback` so that it and its continuations use these timers. */
+/** The timers and `fetch` of one app process. A timer ignores its delay, and fires when the simulation fires it. */
+export class AppScope {
+  readonly pendingTimers = new Set<Timer>();
+  readonly fetch: Fetch;
+
+  constructor(fetch: Fetch) {
+    this.fetch = fetch;
+  }
+
+  /** Runs `callback` so that it and its continuations use this scope. */
   runInScope<Result>(callback: () => Result) {
-    return currentTimers.run(this, callback);
+    return currentScope.run(this, callback);
   }
 
   fireTimeouts() {
@@ -34,26 +41,31 @@ function wrapSetTimer(
   isInterval: boolean,
 ) {
   return (...parameters: Parameters<typeof setRealTimer>) => {
-    const timers = currentTimers.getStore();
-    if (!timers) return setRealTimer(...parameters);
+    const scope = currentScope.getStore();
+    if (!scope) return setRealTimer(...parameters);
     const timer = { callback: parameters[0], isInterval };
-    timers.pendingTimers.add(timer);
+    scope.pendingTimers.add(timer);
     return timer;
   };
 }
 
 function wrapClearTimer(clearRealTimer: (timer: NodeJS.Timeout) => void) {
   return (timer: Timer & NodeJS.Timeout) => {
-    if (!currentTimers.getStore()?.pendingTimers.delete(timer)) clearRealTimer(timer);
+    if (!currentScope.getStore()?.pendingTimers.delete(timer)) clearRealTimer(timer);
   };
 }
 
-/** Replaces the global timer functions. Code outside `runInScope`, such as the servers, keeps real timers. */
-export function installSimulatedTimers() {
+function wrapFetch(realFetch: Fetch): Fetch {
+  return (url, init) => (currentScope.getStore()?.fetch ?? realFetch)(url, init);
+}
+
+/** Replaces the global timer functions and `fetch`. Code outside a scope, such as the servers, keeps the real ones. */
+export function installScopedGlobals() {
   Object.assign(globalThis, {
     setTimeout: wrapSetTimer(setTimeout, false),
     setInterval: wrapSetTimer(setInterval, true),
     clearTimeout: wrapClearTimer(clearTimeout),
     clearInterval: wrapClearTimer(clearInterval),
+    fetch: wrapFetch(fetch),
   });
 }
