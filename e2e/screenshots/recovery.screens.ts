@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { buildSongChanges, EMPTY_SONG_FIELDS, LIMITS } from '@setlist/protocol';
+import { exportLibrary } from '@setlist/song-formats';
+import { buildFile, pickFiles } from '../support/import.ts';
 import { rejectMutations } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedSong } from '../support/seed.ts';
@@ -12,6 +14,17 @@ const EDITED_BODY = BODY.replace(
   'Em7               C(add9)\nUnder the falling',
   'Bm7               Cmaj7\nUnder the summer',
 ).replace('Em7            D/F#\nI know where I go\n', '');
+
+const SONG_VIEW = {
+  transpose: 2,
+  notation: 'chords',
+  accidentals: null,
+  playerCapoFret: null,
+  assumedKey: null,
+  fontSize: 18,
+  sessionFontSize: null,
+  scrollSpeed: 4,
+} as const;
 
 const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 const DELETED_TITLES = [
@@ -58,8 +71,8 @@ defineScreenshots('unsent edits', { user: 'new', isMainScreen: true }, async (sc
   await tapButton('recovery.conflict.compare');
   await captureScreen('conflict');
   await tapButton('recovery.conflict.keep.other');
-  await captureScreen('conflict-confirm');
-  await tapButton('common.cancel');
+  await waitForMessage('recovery.conflict.kept.other');
+  await captureScreen('conflict-undo');
 
   const deletedSongId = await seedSong(account, { title: 'Slow River' });
   await device.restartApp(`/songs/${deletedSongId}`);
@@ -112,6 +125,8 @@ defineScreenshots('full library', { user: 'new' }, async (scenario) => {
   await tapButton('common.back');
   await tapButton('recovery.rejected.review');
   await captureScreen('library-full');
+  await tapButton('recovery.rejected.read', { count: 1 });
+  await captureScreen('rejected-text');
 });
 
 defineScreenshots('errors', { user: 'new' }, async (scenario) => {
@@ -142,4 +157,49 @@ defineScreenshots('expired token', { user: 'new' }, async (scenario) => {
   await device.restartApp('/settings/unsent-edits');
   await waitForMessage('recovery.unsent.failure.unauthorized');
   await captureScreen('unsent-expired-token');
+});
+
+defineScreenshots('deleted account', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { device, server, account, getButton, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  await tapButton('library.newSong');
+  await account.deleteAccount();
+  await getField('editor.title').fill('Compass Rose');
+  await tapButton('common.save');
+  await getButton('common.edit').waitFor();
+  await device.restartApp('/settings');
+  await waitForMessage('recovery.sync.unauthorized', { count: 1 });
+  await tapButton('settings.signOut');
+  await captureScreen('sign-out-unauthorized');
+
+  await device.restartApp('/sign-in-again');
+  await captureScreen('sign-in-again');
+  await tapButton('auth.email.submit');
+  await getField('auth.code').waitFor();
+  await getField('auth.code').fill(server.getSignInCode(account.credential.email));
+  await waitForMessage('recovery.deletedAccount.title');
+  await captureScreen('deleted-account');
+  await tapButton('recovery.deletedAccount.continue');
+  await captureScreen('deleted-account-discard');
+});
+
+defineScreenshots('song views in a backup', { user: 'new' }, async (scenario) => {
+  const { page, device, account, getButton, tapButton, waitForMessage, captureScreen } = scenario;
+  const song = { ...EMPTY_SONG_FIELDS, title: 'Rain Road', body: BODY, source: 'manual' } as const;
+  const id = await seedSong(account, song);
+  const songViews = [{ ...SONG_VIEW, songId: id }];
+  const zip = exportLibrary({
+    artists: [],
+    songs: [{ ...song, id }],
+    songNotes: [],
+    setlists: [],
+    songViews,
+    versions: [],
+  });
+  await page.getByText('Rain Road').waitFor();
+  await device.restartApp('/import');
+  await pickFiles(getButton('import.files.choose'), [buildFile('backup.zip', zip)]);
+  await getButton('import.review.submitViews').waitFor();
+  await captureScreen('restore-song-views');
+  await tapButton('import.review.submitViews');
+  await waitForMessage('import.files.viewsSaved');
 });

@@ -35,6 +35,11 @@ export async function signInAccount(server: TestServer, email: string) {
   return {
     credential,
     postRequest,
+    async deleteAccount() {
+      const headers = { authorization: `Bearer ${credential.authToken}` };
+      const response = await fetch(server.url + API_PATHS.account, { method: 'DELETE', headers });
+      if (!response.ok) throw new Error(`DELETE ${response.url} returned ${response.status}`);
+    },
     /** Sends `inputs` in order, in as many batches as they need. Throws if the server rejects one. */
     async sendMutations(inputs: readonly MutationInput[]) {
       for (let startIndex = 0; startIndex < inputs.length; startIndex += LIMITS.mutationsPerBatch) {

@@ -1,6 +1,7 @@
 import { exportLibrary } from '@setlist/song-formats';
 import { resolveArtistNames } from '../src/data/artists/resolve-artist-names.ts';
 import { readLibrary } from '../src/data/export/read-library.ts';
+import { addMissingSongViews } from '../src/data/song-views/song-view-queries.ts';
 import {
   buildImportReview,
   isNewCandidate,
@@ -13,6 +14,12 @@ import { buildPickedFile } from './fake-import-services.ts';
 import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
 
 const TASK_OPTIONS = { signal: new AbortController().signal, onProgress: () => {} };
+const VERSION_LABELS = {
+  conflict: ' (other)',
+  rejected: ' (rejected)',
+  draft: ' (draft)',
+  untitled: 'Untitled',
+};
 
 /** Returns a device that has synced `documents`, with the stages of a file import and "Export everything". */
 export async function createImportDevice(documents: DocumentsByKind = {}) {
@@ -23,11 +30,13 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
     ids,
     resolveArtists: (names) => database.read((executor) => resolveArtistNames(executor, userId, names, ids)),
     commitMutations: (inputs) => device.commitMutations(...inputs),
+    addSongViews: (views) => database.write((executor) => addMissingSongViews(executor, views)),
   };
   return {
     ...device,
-    readLibrary: () => readLibrary(context),
-    exportBackup: async () => buildPickedFile('backup.zip', exportLibrary(await readLibrary(context))),
+    readLibrary: () => readLibrary(context, VERSION_LABELS),
+    exportBackup: async () =>
+      buildPickedFile('backup.zip', exportLibrary(await readLibrary(context, VERSION_LABELS))),
     reviewFiles: async (...files: PickedFile[]) =>
       buildImportReview(context, await readFiles(files, TASK_OPTIONS)),
     saveReview(review: ImportReview, { isSelected = isNewCandidate, taskOptions = TASK_OPTIONS } = {}) {

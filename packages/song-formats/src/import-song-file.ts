@@ -1,13 +1,15 @@
 import type { ImportError } from './import-error.ts';
 import { catchFailure, type ImportStep } from './import-step.ts';
 import { readPickedFile } from './readers/zip.ts';
-import type { ImportFile, SetlistDraft, SongDraft } from './types.ts';
+import type { ImportFile, SetlistDraft, SongDraft, SongViewDraft } from './types.ts';
 
 export interface ImportResult {
   songs: SongDraft[];
   setlists: SetlistDraft[];
   /** The artists of a backup, including those that have no song. */
   artistNames: string[];
+  /** How the player of a backup reads each song. */
+  songViews: SongViewDraft[];
   /** The entries and songs that could not be read. */
   failures: ImportError[];
 }
@@ -26,10 +28,11 @@ export function importSongFileInSteps(file: ImportFile): Generator<ImportStep, v
  * @throws ImportError, the first failure, if nothing in `file` could be read.
  */
 export function importSongFile(file: ImportFile): ImportResult {
-  const result: ImportResult = { songs: [], setlists: [], artistNames: [], failures: [] };
+  const result: ImportResult = { songs: [], setlists: [], artistNames: [], songViews: [], failures: [] };
   for (const step of importSongFileInSteps(file)) {
     if (step.kind === 'song') result.songs.push(step.song);
     else if (step.kind === 'setlist') result.setlists.push(step.setlist);
+    else if (step.kind === 'songView') result.songViews.push(step.songView);
     else if (step.kind === 'artist') result.artistNames.push(step.artistName);
     else result.failures.push(step.error);
   }

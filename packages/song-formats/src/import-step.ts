@@ -1,9 +1,10 @@
 import { ImportError } from './import-error.ts';
-import type { Progress, SetlistDraft, SongDraft } from './types.ts';
+import type { Progress, SetlistDraft, SongDraft, SongViewDraft } from './types.ts';
 
 export type ImportItem =
   | { kind: 'song'; song: SongDraft }
   | { kind: 'setlist'; setlist: SetlistDraft }
+  | { kind: 'songView'; songView: SongViewDraft }
   | { kind: 'artist'; artistName: string }
   | { kind: 'failure'; error: ImportError };
 

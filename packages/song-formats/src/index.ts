@@ -1,4 +1,10 @@
-export { exportLibrary, exportLibraryInSteps, type ExportLibrary } from './backup/write-backup.ts';
+export type { SongViewFields } from './backup/backup-schema.ts';
+export {
+  exportLibrary,
+  exportLibraryInSteps,
+  type ExportLibrary,
+  type SongVersion,
+} from './backup/write-backup.ts';
 export { convertDraftToSongFields } from './draft/song-draft.ts';
 export { ImportError, type ImportErrorCode } from './import-error.ts';
 export { IMPORT_LIMITS, getFileSizeLimit } from './import-limits.ts';

@@ -1,5 +1,7 @@
 import type { HeadingItem, SetlistFields, SongItem, SongSource } from '@setlist/protocol';
 
+import type { SongViewFields } from './backup/backup-schema.ts';
+
 export interface ImportFile {
   fileName: string;
   bytes: Uint8Array;
@@ -38,6 +40,14 @@ export type SetlistItemDraft =
 
 export interface SetlistDraft extends SetlistFields {
   items: SetlistItemDraft[];
+}
+
+export interface SongViewDraft {
+  /** The id that the song had when the backup was written. */
+  songId: string;
+  /** The same object as one of the songs read earlier from this file, if the backup holds the song. */
+  song: SongDraft | undefined;
+  view: SongViewFields;
 }
 
 export interface Progress {

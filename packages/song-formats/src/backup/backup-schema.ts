@@ -2,7 +2,9 @@ import {
   LIMITS,
   artistFieldsSchema,
   headingItemFieldsSchema,
+  semitonesSchema,
   setlistFieldsSchema,
+  sheetSchema,
   songFieldsSchema,
   songItemFieldsSchema,
   songNoteFieldsSchema,
@@ -11,7 +13,7 @@ import {
 import { z } from 'zod';
 
 export const BACKUP_FORMAT = 'chord-sheet-setlist';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 const MAX_RECORD_COUNT = 100_000;
 
@@ -53,13 +55,32 @@ const setlistRecordSchema = setlistFieldsSchema.extend({
     .max(LIMITS.itemsPerSetlist),
 });
 
+const fontSizeSchema = z.int().min(8).max(100);
+
+/** How the player reads a song. `transpose` counts from the key of the song in the same backup. */
+const songViewRecordSchema = z.object({
+  type: z.literal('songView'),
+  /** The song's id in the app. A bandmate's song can have a view and no record of its own. */
+  songId: z.string(),
+  transpose: semitonesSchema,
+  notation: z.enum(['chords', 'degrees', 'lyrics']),
+  accidentals: z.enum(['sharps', 'flats']).nullable(),
+  playerCapoFret: z.int().min(LIMITS.minCapoFret).max(LIMITS.maxCapoFret).nullable(),
+  assumedKey: sheetSchema.shape.originalKey,
+  fontSize: fontSizeSchema,
+  sessionFontSize: fontSizeSchema.nullable(),
+  scrollSpeed: z.int().min(1).max(10),
+});
+
 export const recordSchema = z.discriminatedUnion('type', [
   artistFieldsSchema.extend({ type: z.literal('artist') }),
   songRecordSchema,
   setlistRecordSchema,
+  songViewRecordSchema,
 ]);
 
 export type BackupPart = z.infer<typeof partSchema>;
 export type BackupRecord = z.infer<typeof recordSchema>;
 export type SongRecord = z.infer<typeof songRecordSchema>;
 export type SetlistRecord = z.infer<typeof setlistRecordSchema>;
+export type SongViewFields = Omit<z.infer<typeof songViewRecordSchema>, 'type' | 'songId'>;

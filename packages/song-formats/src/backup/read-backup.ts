@@ -51,7 +51,7 @@ function convertSetlist(
   return { ...setlist, items };
 }
 
-/** Reads one record, and adds a song to `songs` for the setlists that follow. */
+/** Reads one record, and adds a song to `songs` for the setlists and views that follow. */
 function readRecord(json: unknown, songs: Map<string, SongDraft>, fileName: string): ImportItem {
   const { data: record, error } = recordSchema.safeParse(json);
   if (!record) {
@@ -60,6 +60,10 @@ function readRecord(json: unknown, songs: Map<string, SongDraft>, fileName: stri
   }
   if (record.type === 'artist') return { kind: 'artist', artistName: record.name };
   if (record.type === 'setlist') return { kind: 'setlist', setlist: convertSetlist(record, songs) };
+  if (record.type === 'songView') {
+    const { type, songId, ...view } = record;
+    return { kind: 'songView', songView: { songId, song: songs.get(songId), view } };
+  }
   const song = convertSong(record);
   songs.set(record.id, song);
   return { kind: 'song', song };

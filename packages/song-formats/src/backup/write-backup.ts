@@ -20,7 +20,10 @@ import {
   type BackupRecord,
   type SetlistRecord,
   type SongRecord,
+  type SongViewFields,
 } from './backup-schema.ts';
+
+export type SongVersion = Omit<SongRecord, 'type' | 'id'>;
 
 /** All that is given is exported, so the caller leaves deleted entities out. */
 export interface ExportLibrary {
@@ -28,6 +31,9 @@ export interface ExportLibrary {
   songs: readonly (SongFields & Pick<Song, 'id' | 'source'>)[];
   songNotes: readonly SongNote[];
   setlists: readonly (SetlistFields & Pick<Setlist, 'items'>)[];
+  songViews: readonly (SongViewFields & { songId: string })[];
+  /** Text that is not a song's current text, such as a draft. Each is written as a song of its own. */
+  versions: readonly SongVersion[];
 }
 
 /** The characters in one JSON file, which is compressed and parsed in one step. */
@@ -35,14 +41,12 @@ const PART_LENGTH = 250_000;
 /** About the length of a record's property names and short values. */
 const RECORD_BASE_LENGTH = 250;
 
-function buildSongRecords({ artists, songs, songNotes }: ExportLibrary): SongRecord[] {
-  const artistNames = new Map<string | null, string>(artists.map((artist) => [artist.id, artist.name]));
-  const notes = new Map(songNotes.map((note) => [note.songId, note.text]));
-  return songs.map((song) => ({
+function buildSongRecord(id: string, song: SongVersion): SongRecord {
+  return {
     type: 'song',
-    id: song.id,
+    id,
     title: song.title,
-    artistName: artistNames.get(song.artistId) ?? null,
+    artistName: song.artistName,
     originalKey: song.originalKey,
     writtenCapoFret: song.writtenCapoFret,
     bpm: song.bpm,
@@ -51,9 +55,21 @@ function buildSongRecords({ artists, songs, songNotes }: ExportLibrary): SongRec
     tags: song.tags,
     referenceUrl: song.referenceUrl,
     source: song.source,
-    note: notes.get(song.id) || null,
+    note: song.note || null,
     body: song.body,
-  }));
+  };
+}
+
+function buildSongRecords({ artists, songs, songNotes, versions }: ExportLibrary): SongRecord[] {
+  const artistNames = new Map<string | null, string>(artists.map((artist) => [artist.id, artist.name]));
+  const notes = new Map(songNotes.map((note) => [note.songId, note.text]));
+  return [
+    ...songs.map((song) => {
+      const artistName = artistNames.get(song.artistId) ?? null;
+      return buildSongRecord(song.id, { ...song, artistName, note: notes.get(song.id) ?? null });
+    }),
+    ...versions.map((version, index) => buildSongRecord(`version-${index + 1}`, version)),
+  ];
 }
 
 /** An item whose song is not exported, such as a removed one, is omitted. */
@@ -111,6 +127,7 @@ export function* exportLibraryInSteps(library: ExportLibrary): Generator<Progres
     ...library.artists.map(({ name }) => ({ type: 'artist' as const, name })),
     ...songRecords,
     ...buildSetlistRecords(library),
+    ...library.songViews.map((view) => ({ type: 'songView' as const, ...view })),
   ];
   const parts = splitParts(records);
   const totalCount = parts.length + songRecords.length;

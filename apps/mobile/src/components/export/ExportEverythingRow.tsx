@@ -26,7 +26,7 @@ export function ExportEverythingRow(): ReactElement {
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const [isOpen, setIsOpen] = useState(false);
   const { progress, hasFailed, startExport, cancelExport } = useLibraryExport(
-    () => readLibrary(account),
+    (labels) => readLibrary(account, labels),
     () => setIsOpen(false),
   );
   const title = translate('export.everything.title');

@@ -2,8 +2,10 @@ import { exportLibraryInSteps, type ExportLibrary, type Progress } from '@setlis
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import type { VersionLabels } from '../../data/export/song-versions.ts';
 import { runSteps } from '../../data/run-steps.ts';
 import { getCalendarDate } from '../../i18n/calendar-date.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 
 const INITIAL_PROGRESS: Progress = { completedCount: 0, totalCount: 1 };
@@ -18,15 +20,22 @@ interface LibraryExport {
 
 /** Builds the backup ZIP without blocking the screen, opens the share sheet, then calls `onShared`. */
 export function useLibraryExport(
-  readLibrary: () => Promise<ExportLibrary>,
+  readLibrary: (labels: VersionLabels) => Promise<ExportLibrary>,
   onShared: () => void,
 ): LibraryExport {
+  const translate = useTranslate();
   const { shareSheet } = useServices();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
 
   async function shareBackup({ signal }: AbortController): Promise<void> {
     setProgress(INITIAL_PROGRESS);
-    const steps = exportLibraryInSteps(await readLibrary());
+    const library = await readLibrary({
+      conflict: translate('recovery.conflict.copySuffix'),
+      rejected: translate('export.version.rejected'),
+      draft: translate('export.version.draft'),
+      untitled: translate('editor.draft.untitled'),
+    });
+    const steps = exportLibraryInSteps(library);
     await shareSheet.shareFile({
       fileName: `chord-sheet-setlist-${getCalendarDate(new Date())}.zip`,
       mimeType: 'application/zip',

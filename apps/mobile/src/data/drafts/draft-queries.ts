@@ -5,6 +5,7 @@ import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';
 import type { DatabaseQuery } from '../use-database-query.ts';
 import type { EditorDraft } from './editor-draft.ts';
+import { storedDraftSchema } from './stored-draft.ts';
 
 export interface DraftSummary {
   songId: string;
@@ -14,7 +15,7 @@ export interface DraftSummary {
 
 export async function readDraft(executor: Executor, songId: string): Promise<EditorDraft | null> {
   const row = await executor.select().from(songDrafts).where(eq(songDrafts.songId, songId)).get();
-  return row ? (row.draft as EditorDraft) : null;
+  return row ? storedDraftSchema.parse(row.draft) : null;
 }
 
 /** Returns the drafts, the last edited first. */

@@ -1,15 +1,15 @@
-import { songFieldsSchema, type SongFields, type SongSource } from '@setlist/protocol';
+import { songFieldsSchema, type SongSource } from '@setlist/protocol';
 import type { SongDraft } from '@setlist/song-formats';
 
 import type { SongRow } from '../../database/view-tables.ts';
-import { buildFormValues, type SongFormValues } from './song-form.ts';
+import { buildFormValues, type EditedSong, type SongFormValues } from './song-form.ts';
 
 /** The state of one editor, which is stored until it is saved or discarded. */
 export interface EditorDraft {
   /** The edited song, or the id that a new song will get. */
   songId: string;
-  /** The song when the form was first opened. Null for a new song. */
-  base: (SongFields & { artistName: string | null }) | null;
+  /** The song that `values` were typed over. Null for a new song. */
+  base: EditedSong | null;
   source: SongSource;
   /** An imported private note, which is saved with the new song. */
   note: string;
@@ -32,7 +32,11 @@ export function buildNewSongDraft(
   };
 }
 
+export function buildDraftBase(song: SongRow): EditedSong {
+  return { ...songFieldsSchema.parse(song), artistName: song.artistName };
+}
+
 export function buildExistingSongDraft(song: SongRow): EditorDraft {
-  const base = { ...songFieldsSchema.parse(song), artistName: song.artistName };
+  const base = buildDraftBase(song);
   return { songId: song.id, base, source: song.source, note: '', values: buildFormValues(base) };
 }

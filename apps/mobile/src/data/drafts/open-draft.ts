@@ -1,7 +1,8 @@
 import type { Executor } from '../../database/database.ts';
 import { readSong } from '../songs/song-queries.ts';
-import { listDrafts, readDraft } from './draft-queries.ts';
+import { listDrafts } from './draft-queries.ts';
 import { buildExistingSongDraft, buildNewSongDraft, type EditorDraft } from './editor-draft.ts';
+import { restoreDraft } from './restore-draft.ts';
 
 /** The parameters of the editor's routes. With neither, the editor is for a new song. */
 export type EditorParams = { songId?: string; draftId?: string };
@@ -17,7 +18,10 @@ async function openExistingSong(
   userId: string,
   songId: string,
 ): Promise<OpenedDraft | null> {
-  const [draft, song] = await Promise.all([readDraft(executor, songId), readSong(executor, songId)]);
+  const [draft, song] = await Promise.all([
+    restoreDraft(executor, userId, songId),
+    readSong(executor, songId),
+  ]);
   if (draft) return { draft, origin: 'restored' };
   const isEditable = song?.ownerId === userId && song.deletedAt === null;
   return isEditable ? { draft: buildExistingSongDraft(song), origin: 'created' } : null;
@@ -32,7 +36,7 @@ export async function openDraft(
 ): Promise<OpenedDraft | null> {
   if (params.songId) return openExistingSong(executor, userId, params.songId);
   const draftId = params.draftId ?? (await listDrafts(executor)).find(({ isNewSong }) => isNewSong)?.songId;
-  const draft = draftId ? await readDraft(executor, draftId) : null;
+  const draft = draftId ? await restoreDraft(executor, userId, draftId) : null;
   if (!draft) return { draft: buildNewSongDraft(newSongId), origin: 'created' };
   return { draft, origin: params.draftId ? 'requested' : 'restored' };
 }

@@ -9,6 +9,7 @@ function parseForm(values: Partial<SongFormValues>) {
 test('a song passes through the form unchanged', () => {
   const song = {
     title: 'Rain Road',
+    artistId: null,
     artistName: 'The Lanterns',
     body: '  G\nWalking ',
     originalKey: 'Bb',

@@ -19,7 +19,7 @@ function parseDigits(text: string): number {
 
 /** Converts the text of the form's fields, then validates it with the protocol's schemas. */
 export const songFormSchema = songFieldsSchema
-  .omit({ artistId: true, durationSeconds: true })
+  .omit({ durationSeconds: true })
   .extend({
     artistName: artistFieldsSchema.shape.name.nullable(),
     bpm: z
@@ -43,8 +43,8 @@ export const songFormSchema = songFieldsSchema
 /** What the user typed, valid or not. */
 export type SongFormValues = z.input<typeof songFormSchema>;
 
-/** A song's fields with its artist by name: a new artist is created only when the song is saved. */
-export type EditedSong = Omit<SongFields, 'artistId'> & { artistName: string | null };
+/** A name with no `artistId` may be a new artist, which is created only when the song is saved. */
+export type EditedSong = SongFields & { artistName: string | null };
 
 export type SongForm = UseFormReturn<SongFormValues, unknown, EditedSong>;
 
@@ -56,6 +56,7 @@ export function normalizeLineEndings(body: string): string {
 export function buildFormValues(song: Partial<EditedSong>): SongFormValues {
   return {
     title: song.title ?? '',
+    artistId: song.artistId ?? null,
     artistName: song.artistName ?? null,
     body: normalizeLineEndings(song.body ?? ''),
     originalKey: song.originalKey ?? null,

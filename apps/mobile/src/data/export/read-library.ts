@@ -4,6 +4,7 @@ import { splitIntoChunks } from '../../database/chunks.ts';
 import type { Account } from '../account/account.ts';
 import { listSongIds } from '../setlists/setlist-items.ts';
 import { listSetlistSummaries } from '../setlists/setlist-queries.ts';
+import { listBackupSongViews } from '../song-views/song-view-queries.ts';
 import {
   listLibrarySongIds,
   listReadableArtists,
@@ -12,18 +13,20 @@ import {
   listSongsById,
   type ExportedSong,
 } from './export-queries.ts';
+import { listSongVersions, type VersionLabels } from './song-versions.ts';
 
 /** Converting one query's rows blocks the screen, so the bodies are read in chunks. */
 const SONGS_PER_QUERY = 200;
 
 /**
  * Reads all that "Export everything" writes: the user's songs, artists and notes, their own and their bands'
- * setlists, and the bandmates' songs that a setlist or a note refers to.
+ * setlists, and the bandmates' songs that a setlist or a note refers to, the player's song views, and each
+ * version of a song that is not its current one.
  */
-export function readLibrary({
-  database,
-  userId,
-}: Pick<Account, 'database' | 'userId'>): Promise<ExportLibrary> {
+export function readLibrary(
+  { database, userId }: Pick<Account, 'database' | 'userId'>,
+  labels: VersionLabels,
+): Promise<ExportLibrary> {
   return database.read(async (executor) => {
     const songNotes = await listSongNotes(executor);
     const setlists = [];
@@ -45,6 +48,8 @@ export function readLibrary({
     const artists = (await listReadableArtists(executor)).filter(
       ({ id, ownerId }) => ownerId === userId || songArtistIds.has(id),
     );
-    return { artists, songs, songNotes, setlists };
+    const versions = await listSongVersions(executor, userId, labels);
+    const songViews = await listBackupSongViews(executor);
+    return { artists, songs, songNotes, setlists, songViews, versions };
   });
 }

@@ -5,7 +5,7 @@ import { buildSong, buildSongConflict } from '../../../test/builders.ts';
 import { createSyncedDevice } from '../../../test/synced-device.ts';
 import { songs } from '../../database/view-tables.ts';
 import { listConflicts, readConflict } from './conflict-queries.ts';
-import { buildResolutionMutations, type Resolution } from './conflict-resolution.ts';
+import { buildResolutionMutations, buildUndoMutations, type Resolution } from './conflict-resolution.ts';
 
 const CURRENT_SHEET = { body: 'G D', originalKey: 'G', writtenCapoFret: 0 };
 const OTHER_SHEET = { body: 'Am F', originalKey: 'Bm', writtenCapoFret: 2 };
@@ -23,14 +23,15 @@ async function createDeviceWithConflict(overrides: Partial<Song> = {}) {
       const storedConflict = await database.read((executor) => readConflict(executor, conflict.id));
       const copy = { songId: randomUUID(), titleSuffix: ' (other)' };
       await device.commitMutations(...buildResolutionMutations(storedConflict!, resolution, copy));
+      return () => device.commitMutations(...buildUndoMutations(storedConflict!, resolution, copy));
     },
   };
 }
 
 test.each([
-  ['current', [CURRENT_SHEET]],
-  ['other', [OTHER_SHEET]],
-  ['both', [CURRENT_SHEET, { ...OTHER_SHEET, title: 'Rain Road (other)' }]],
+  ['current', [CURRENT_SHEET, { ...OTHER_SHEET, deletedAt: expect.any(Number) }]],
+  ['other', [OTHER_SHEET, { ...CURRENT_SHEET, deletedAt: expect.any(Number) }]],
+  ['both', [CURRENT_SHEET, { ...OTHER_SHEET, title: 'Rain Road (other)', deletedAt: null }]],
 ] as const)('keeping %s leaves the expected sheets', async (resolution, expectedSongs) => {
   const device = await createDeviceWithConflict();
 
@@ -46,6 +47,18 @@ test.each(['current', 'other', 'both'] as const)('keeping %s closes the conflict
 
   expect(await device.readConflicts()).toEqual([]);
 });
+
+test.each(['current', 'other'] as const)(
+  'undoing keep %s leaves both sheets in the library',
+  async (resolution) => {
+    const device = await createDeviceWithConflict();
+    const undoResolution = await device.resolveConflict(resolution);
+
+    await undoResolution();
+
+    expect(await device.readRows(songs)).toMatchObject([CURRENT_SHEET, { ...OTHER_SHEET, deletedAt: null }]);
+  },
+);
 
 test('both versions of a song with the longest title can be kept', async () => {
   const device = await createDeviceWithConflict({ title: 'a'.repeat(LIMITS.songTitleLength) });

@@ -1,9 +1,11 @@
+import { buildSongChanges } from '@setlist/protocol';
+
 import type { MutationInput } from '@setlist/protocol';
 
 import { buildArtist, buildBand, buildSetlist, buildSong } from '../../../test/builders.ts';
 import { buildSongCreation, createSyncedDevice } from '../../../test/synced-device.ts';
 import { pushMutations } from '../../sync/push-mutations.ts';
-import { listRejectedEdits, listUnsentMutations } from './unsent-queries.ts';
+import { countUnsentWork, listRejectedEdits, listUnsentMutations } from './unsent-queries.ts';
 
 const [song, setlist, band, artist] = [buildSong(), buildSetlist(), buildBand(), buildArtist()];
 
@@ -44,4 +46,34 @@ test.each([
   await pushMutations(context);
 
   expect(await context.database.read(listRejectedEdits)).toMatchObject([{ fields: { artistId } }]);
+});
+
+describe('two rejected saves of one song', () => {
+  function buildBodyUpdate(base, body: string) {
+    return { name: 'updateSong', songId: song.id, changes: buildSongChanges(base, { body }) } as const;
+  }
+
+  test('are one edit with the first reason, when the second continues the first', async () => {
+    const { server, context, commitMutations } = await createSyncedDevice();
+    server.getRejection = ({ name }) => (name === 'createSong' ? 'limitExceeded' : 'noAccess');
+    await commitMutations(buildSongCreation(song), buildBodyUpdate(song, 'Am F'));
+
+    await pushMutations(context);
+
+    expect(await context.database.read(listRejectedEdits)).toMatchObject([
+      { rejection: 'limitExceeded', fields: { title: song.title, body: 'Am F' } },
+    ]);
+  });
+
+  test('keep both texts and count once, when each was made on the server’s text', async () => {
+    const { server, context, commitMutations } = await createSyncedDevice({ song: [song] });
+    server.getRejection = () => 'storageFull';
+    await commitMutations(buildBodyUpdate(song, 'Am F'), buildBodyUpdate(song, 'Dm G'));
+
+    await pushMutations(context);
+
+    const edits = await context.database.read(listRejectedEdits);
+    expect(edits.map(({ fields }) => fields.body)).toEqual(['Dm G', 'Am F']);
+    expect(await context.database.read(countUnsentWork)).toMatchObject({ rejectedEditCount: 1 });
+  });
 });

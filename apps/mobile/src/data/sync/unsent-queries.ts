@@ -11,6 +11,7 @@ import type { DatabaseQuery } from '../use-database-query.ts';
 export interface UnsentCounts {
   mutationCount: number;
   draftCount: number;
+  /** The songs that have a rejected edit. */
   rejectedEditCount: number;
 }
 
@@ -24,16 +25,25 @@ export interface UnsentMutation {
 
 export interface RejectedEdit {
   mutationId: string;
+  songId: string;
   rejection: RejectionCode;
   editedAt: number;
   fields: SongFields;
+}
+
+export interface RejectedSong {
+  songId: string;
+  /** Newest first. */
+  edits: [RejectedEdit, ...RejectedEdit[]];
 }
 
 export async function countUnsentWork(executor: Executor): Promise<UnsentCounts> {
   return {
     mutationCount: await executor.$count(outbox),
     draftCount: await executor.$count(songDrafts),
-    rejectedEditCount: await executor.$count(rejectedSongEdits),
+    rejectedEditCount: (
+      await executor.selectDistinct({ songId: rejectedSongEdits.songId }).from(rejectedSongEdits)
+    ).length,
   };
 }
 
@@ -79,8 +89,18 @@ export async function listRejectedEdits(executor: Executor): Promise<RejectedEdi
     .select({ edit: rejectedSongEdits, artistId: artists.id })
     .from(rejectedSongEdits)
     .leftJoin(artists, eq(artists.id, sql`json_extract(${rejectedSongEdits.fields}, '$.artistId')`))
-    .orderBy(desc(rejectedSongEdits.editedAt));
+    .orderBy(desc(rejectedSongEdits.editedAt), desc(sql`${rejectedSongEdits}.rowid`));
   return rows.map(({ edit, artistId }) => ({ ...edit, fields: { ...edit.fields, artistId } }));
+}
+
+function groupEditsBySong(edits: readonly RejectedEdit[]): RejectedSong[] {
+  const songsById = new Map<string, RejectedSong>();
+  for (const edit of edits) {
+    const song = songsById.get(edit.songId);
+    if (song) song.edits.push(edit);
+    else songsById.set(edit.songId, { songId: edit.songId, edits: [edit] });
+  }
+  return [...songsById.values()];
 }
 
 /** Returns why the server rejected the latest kept edit of `songId`, or null when it has none. */
@@ -107,7 +127,7 @@ export function buildSongRejectionQuery(songId: string): DatabaseQuery<Rejection
 }
 
 export interface UnsentEdits {
-  edits: RejectedEdit[];
+  rejectedSongs: RejectedSong[];
   mutations: UnsentMutation[];
 }
 
@@ -115,7 +135,7 @@ export const UNSENT_EDITS_QUERY: DatabaseQuery<UnsentEdits> = {
   key: ['unsentEdits'],
   tables: [outbox, serverDocuments, rejectedSongEdits],
   read: async (executor) => ({
-    edits: await listRejectedEdits(executor),
+    rejectedSongs: groupEditsBySong(await listRejectedEdits(executor)),
     mutations: await listUnsentMutations(executor),
   }),
 };

@@ -65,6 +65,15 @@ test('an artist that was renamed meanwhile is not created again', async () => {
   expect(mutations).toEqual([]);
 });
 
+test('a new song uses its picked artist after a rename', async () => {
+  const artist = buildArtist({ name: 'Lanterns' });
+  const values = { title: 'Rain Road', artistId: artist.id, artistName: 'The Lanterns' };
+
+  const { mutations } = await planEdit({ artist: [artist] }, buildNewSongDraft(song.id), values);
+
+  expect(mutations).toMatchObject([{ name: 'createSong', fields: { artistId: artist.id } }]);
+});
+
 test('a new artist is created before the song uses it', async () => {
   const { mutations } = await planEdit({ song: [song] }, buildDraft(song), { artistName: 'Trio Maré' });
 

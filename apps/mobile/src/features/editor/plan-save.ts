@@ -1,5 +1,6 @@
 import { buildSongChanges, type MutationInput } from '@setlist/protocol';
 
+import { readArtist } from '../../data/artists/artist-queries.ts';
 import { resolveArtistNames } from '../../data/artists/resolve-artist-names.ts';
 import type { EditorDraft } from '../../data/drafts/editor-draft.ts';
 import { normalizeLineEndings, type EditedSong } from '../../data/drafts/song-form.ts';
@@ -18,13 +19,16 @@ export async function planSave(
   executor: Executor,
   { userId, ids }: { userId: string; ids: Ids },
   draft: EditorDraft,
-  { artistName, ...editedFields }: EditedSong,
+  { artistId, artistName, ...editedFields }: EditedSong,
 ): Promise<SavePlan> {
+  // The picked artist may have been renamed while the editor was open.
+  const pickedArtist = artistId === null ? null : await readArtist(executor, userId, artistId);
+  const currentArtistName = pickedArtist?.name ?? artistName;
   const [song, artists] = await Promise.all([
     readSong(executor, draft.songId),
-    resolveArtistNames(executor, userId, [artistName], ids),
+    resolveArtistNames(executor, userId, [currentArtistName], ids),
   ]);
-  const fields = { ...editedFields, artistId: artists.getArtistId(artistName) };
+  const fields = { ...editedFields, artistId: artists.getArtistId(currentArtistName) };
 
   if (!song || song.deletedAt !== null) {
     const songId = song || draft.base ? ids.createId() : draft.songId;

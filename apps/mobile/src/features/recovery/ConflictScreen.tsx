@@ -1,10 +1,15 @@
+import type { MutationInput } from '@setlist/protocol';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildConflictQuery, type Conflict } from '../../data/sync/conflict-queries.ts';
-import { buildResolutionMutations, type Resolution } from '../../data/sync/conflict-resolution.ts';
+import {
+  buildResolutionMutations,
+  buildUndoMutations,
+  type Resolution,
+} from '../../data/sync/conflict-resolution.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -13,8 +18,7 @@ import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
 import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
-import { showToast } from '../../ui/feedback/toast.ts';
-import { useConfirm } from '../../ui/overlay/use-confirm.ts';
+import { showToast, showUndoToast } from '../../ui/feedback/toast.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { useGoBack } from '../../ui/screen/use-go-back.ts';
@@ -29,24 +33,19 @@ function ResolutionButtons({
   onResolved: () => void;
 }): ReactElement {
   const translate = useTranslate();
-  const confirmAction = useConfirm();
   const commitMutations = useCommitMutations();
   const { ids } = useServices();
 
-  async function confirmResolution(resolution: Resolution): Promise<boolean> {
-    if (resolution === 'both') return true;
-    return confirmAction({
-      title: translate(`recovery.conflict.confirmTitle.${resolution}`),
-      message: translate(`recovery.conflict.confirm.${resolution}`),
-      confirmLabel: translate(`recovery.conflict.keep.${resolution}`),
-    });
+  async function undoResolution(mutations: MutationInput[]): Promise<void> {
+    if (await commitMutations(...mutations)) showToast(translate('recovery.conflict.kept.both'));
   }
 
   const [resolveConflict, isPending] = useExclusiveAction(async (resolution: Resolution) => {
-    if (!(await confirmResolution(resolution))) return;
     const copy = { songId: ids.createId(), titleSuffix: translate('recovery.conflict.copySuffix') };
     if (!(await commitMutations(...buildResolutionMutations(conflict, resolution, copy)))) return;
-    showToast(translate(`recovery.conflict.kept.${resolution}`));
+    const message = translate(`recovery.conflict.kept.${resolution}`);
+    if (resolution === 'both') showToast(message);
+    else showUndoToast(message, () => undoResolution(buildUndoMutations(conflict, resolution, copy)));
     onResolved();
   });
 

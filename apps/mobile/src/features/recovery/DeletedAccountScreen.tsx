@@ -24,7 +24,7 @@ export function DeletedAccountScreen({ userId, unsentCount = 0 }: DeletedAccount
   const { email } = useAccount();
   const [hasExported, setHasExported] = useState(false);
   const { progress, hasFailed, startExport, cancelExport } = useLibraryExport(
-    () => runWithUserFile(services, userId, (database) => readLibrary({ database, userId })),
+    (labels) => runWithUserFile(services, userId, (database) => readLibrary({ database, userId }, labels)),
     () => setHasExported(true),
   );
 

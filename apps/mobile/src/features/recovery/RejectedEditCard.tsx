@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import type { MutationInput } from '@setlist/protocol';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
-import { deleteRejectedEdit, type RejectedEdit } from '../../data/sync/unsent-queries.ts';
+import { appendTitleSuffix } from '../../data/songs/song-titles.ts';
+import { deleteRejectedEdit, type RejectedSong } from '../../data/sync/unsent-queries.ts';
 import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
@@ -14,36 +16,49 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
+import { RejectedTextBottomSheet } from './RejectedTextBottomSheet.tsx';
 import { useFormatEditTime } from './use-format-edit-time.ts';
 
 const EXCERPT_LINE_COUNT = 4;
 
-export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement {
+/** Shows the latest of the rejected `edits` of one song. Its actions apply to all of them. */
+export function RejectedEditCard({ edits }: Pick<RejectedSong, 'edits'>): ReactElement {
+  const [edit] = edits;
   const styles = useStyles();
   const translate = useTranslate();
   const formatEditTime = useFormatEditTime();
   const confirmAction = useConfirm();
   const { ids } = useServices();
   const { database, sync } = useAccount();
+  const [isTextOpen, setIsTextOpen] = useState(false);
   const title = edit.fields.title || translate('recovery.rejected.untitled');
   const excerptLines = edit.fields.body
     .split('\n')
     .filter((line) => line.trim() !== '')
     .slice(0, EXCERPT_LINE_COUNT);
 
-  function deleteEdit(): Promise<void> {
-    return database.write((executor) => deleteRejectedEdit(executor, edit.mutationId));
+  function deleteEdits(): Promise<void> {
+    return database.write(async (executor) => {
+      for (const { mutationId } of edits) await deleteRejectedEdit(executor, mutationId);
+    });
   }
 
-  async function saveAsNewSong(): Promise<void> {
-    const fields = { ...edit.fields, title };
-    await sync.commitMutations([{ name: 'createSong', songId: ids.createId(), source: 'manual', fields }]);
-    await deleteEdit();
+  async function saveAsNewSongs(): Promise<void> {
+    const earlierTitle = appendTitleSuffix(title, translate('recovery.conflict.copySuffix'));
+    await sync.commitMutations(
+      edits.map(({ fields }, index): MutationInput => ({
+        name: 'createSong',
+        songId: ids.createId(),
+        source: 'manual',
+        fields: { ...fields, title: index === 0 ? title : earlierTitle },
+      })),
+    );
+    await deleteEdits();
     showToast(translate('recovery.rejected.saved', { title }));
   }
 
-  const [saveEdit, isSaving] = useExclusiveAction(useDatabaseAction(saveAsNewSong, undefined));
-  const discardEdit = useDatabaseAction(deleteEdit, undefined);
+  const [saveEdit, isSaving] = useExclusiveAction(useDatabaseAction(saveAsNewSongs, undefined));
+  const discardEdit = useDatabaseAction(deleteEdits, undefined);
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -82,11 +97,19 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
           ))}
         </View>
       )}
+      {edits.some(({ fields }) => fields.body.trim() !== '') && (
+        <Button
+          variant="text"
+          size="compact"
+          label={translate('recovery.rejected.read', { count: edits.length })}
+          onPress={() => setIsTextOpen(true)}
+        />
+      )}
       <View style={styles.actions}>
         <Button
           variant="muted"
           size="compact"
-          label={translate('recovery.rejected.save')}
+          label={translate('recovery.rejected.save', { count: edits.length })}
           isLoading={isSaving}
           onPress={saveEdit}
           style={styles.action}
@@ -99,6 +122,12 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactElement
           style={styles.action}
         />
       </View>
+      <RejectedTextBottomSheet
+        isOpen={isTextOpen}
+        title={title}
+        edits={edits}
+        onClose={() => setIsTextOpen(false)}
+      />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import {
   UNSENT_EDITS_QUERY,
-  type RejectedEdit,
+  type RejectedSong,
   type UnsentEdits,
   type UnsentMutation,
 } from '../../data/sync/unsent-queries.ts';
@@ -28,24 +28,29 @@ import { useFormatEditTime } from './use-format-edit-time.ts';
 
 type Row =
   | { kind: 'header'; titleKey: MessageKey; rowCount: number }
-  | ({ kind: 'rejectedEdit' } & RejectedEdit)
+  | ({ kind: 'rejectedEdit' } & RejectedSong)
   | ({ kind: 'mutation' } & UnsentMutation);
 
 function buildSection(titleKey: MessageKey, rows: Row[]): Row[] {
   return rows.length === 0 ? [] : [{ kind: 'header', titleKey, rowCount: rows.length }, ...rows];
 }
 
-function buildRows({ edits, mutations }: UnsentEdits): Row[] {
+function buildRows({ rejectedSongs, mutations }: UnsentEdits): Row[] {
   return [
     ...buildSection(
       'recovery.rejected.section',
-      edits.map((edit) => ({ kind: 'rejectedEdit', ...edit })),
+      rejectedSongs.map((song) => ({ kind: 'rejectedEdit', ...song })),
     ),
     ...buildSection(
       'recovery.unsent.waiting',
       mutations.map((mutation) => ({ kind: 'mutation', ...mutation })),
     ),
   ];
+}
+
+function getRowKey(row: Row): string {
+  if (row.kind === 'header') return row.titleKey;
+  return row.kind === 'rejectedEdit' ? row.songId : row.mutationId;
 }
 
 function MutationRow({ mutation }: { mutation: UnsentMutation }): ReactElement {
@@ -76,7 +81,7 @@ function UnsentRow({ row }: { row: Row }): ReactElement {
     case 'header':
       return <HeaderRow titleKey={row.titleKey} rowCount={row.rowCount} />;
     case 'rejectedEdit':
-      return <RejectedEditCard edit={row} />;
+      return <RejectedEditCard edits={row.edits} />;
     case 'mutation':
       return <MutationRow mutation={row} />;
   }
@@ -113,7 +118,7 @@ export function UnsentEditsScreen(): ReactElement {
         <List
           data={rows}
           ListHeaderComponent={title}
-          keyExtractor={(row) => (row.kind === 'header' ? row.titleKey : row.mutationId)}
+          keyExtractor={getRowKey}
           getItemType={(row) => row.kind}
           renderItem={({ item }) => <UnsentRow row={item} />}
         />

@@ -59,6 +59,7 @@ export const importMessages = {
   'import.files.keepOpen': 'Keep the app open',
   'import.files.stop': 'Stop',
   'import.files.saved': 'Imported {items}',
+  'import.files.viewsSaved': 'Your key and capo choices are back',
   'import.review.title': 'Review',
   'import.review.count': '{count, number}',
   'import.review.new': 'New',
@@ -73,6 +74,9 @@ export const importMessages = {
   'import.review.selectNone': 'Clear selection',
   'import.review.preview': 'Preview {title}',
   'import.review.submit': 'Import {items}',
+  'import.review.views':
+    'This backup has your key, capo and text size for {count, plural, one {# song} other {# songs}}.',
+  'import.review.submitViews': 'Restore my choices',
   'import.review.noSelection': 'Nothing selected',
   'import.review.overCapacity': 'This is more than your library can hold.',
   'import.review.deselectExcess': 'Deselect the last {items}',

@@ -26,11 +26,14 @@ export const exportMessages: typeof englishMessages = {
   'export.everything.hint': 'Um backup das suas músicas e setlists',
   'export.everything.subtitle': 'Um arquivo ZIP para guardar onde quiser',
   'export.everything.backup': 'Um backup para este app',
-  'export.everything.backupHint': 'Importe o ZIP para recuperar músicas, artistas, anotações e setlists.',
+  'export.everything.backupHint':
+    'Importe o ZIP para recuperar músicas, artistas, anotações, setlists e suas escolhas de tom e capotraste. Rascunhos e outras versões vêm como músicas à parte.',
   'export.everything.chordPro': 'Cada música em ChordPro',
   'export.everything.chordProHint': 'Um formato que outros apps de cifra abrem.',
   'export.everything.incomplete':
     'Sua biblioteca ainda não terminou de baixar. O ZIP terá só o que já está no celular.',
   'export.everything.submit': 'Exportar ZIP',
+  'export.version.rejected': ' (não aceita)',
+  'export.version.draft': ' (rascunho)',
   'export.everything.progress': 'Preparando o ZIP… {fraction, number, percent}',
 };

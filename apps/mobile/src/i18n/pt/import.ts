@@ -62,6 +62,7 @@ export const importMessages: typeof englishMessages = {
   'import.files.keepOpen': 'Deixe o app aberto',
   'import.files.stop': 'Parar',
   'import.files.saved': 'Você importou {items}',
+  'import.files.viewsSaved': 'Suas escolhas de tom e capotraste voltaram',
   'import.review.title': 'Revisar',
   'import.review.count': '{count, number}',
   'import.review.new': 'Novas',
@@ -76,6 +77,9 @@ export const importMessages: typeof englishMessages = {
   'import.review.selectNone': 'Limpar seleção',
   'import.review.preview': 'Ver {title}',
   'import.review.submit': 'Importar {items}',
+  'import.review.views':
+    'Este backup tem seu tom, capotraste e tamanho de letra de {count, plural, =0 {0 músicas} one {# música} other {# músicas}}.',
+  'import.review.submitViews': 'Recuperar minhas escolhas',
   'import.review.noSelection': 'Nada selecionado',
   'import.review.overCapacity': 'Não cabe tudo na sua biblioteca.',
   'import.review.deselectExcess': 'Desmarcar o excesso: {items}',

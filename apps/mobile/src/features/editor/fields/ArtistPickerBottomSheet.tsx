@@ -21,7 +21,8 @@ import { SPACING } from '../../../ui/tokens.ts';
 interface ArtistPickerProps {
   /** The name of the current artist. */
   value: string | null;
-  onChange: (name: string | null) => void;
+  /** `artistId` is null for no artist, and for a name that no artist has yet. */
+  onChange: (name: string | null, artistId: string | null) => void;
 }
 
 function ArtistPicker({ value, onChange }: ArtistPickerProps): ReactElement {
@@ -33,7 +34,7 @@ function ArtistPicker({ value, onChange }: ArtistPickerProps): ReactElement {
   const checkMark = <Icon icon={Check} color="accent" />;
 
   function submitTypedName(): void {
-    if (typedName !== '') onChange(typedArtist?.name ?? typedName);
+    if (typedName !== '') onChange(typedArtist?.name ?? typedName, typedArtist?.id ?? null);
   }
 
   function renderArtist({ item: artist }: { item: ArtistSummary }): ReactElement {
@@ -46,7 +47,7 @@ function ArtistPicker({ value, onChange }: ArtistPickerProps): ReactElement {
         subtitle={translate('common.songCount', { count: artist.songCount })}
         leading={<Avatar name={artist.name} />}
         accessory={isChecked && checkMark}
-        onPress={() => onChange(artist.name)}
+        onPress={() => onChange(artist.name, artist.id)}
       />
     );
   }
@@ -72,7 +73,7 @@ function ArtistPicker({ value, onChange }: ArtistPickerProps): ReactElement {
           title={translate('artists.picker.none')}
           leading={<IconBadge icon={MicOff} tone="neutral" />}
           accessory={!value && checkMark}
-          onPress={() => onChange(null)}
+          onPress={() => onChange(null, null)}
         />
       )}
       {typedName !== '' && !typedArtist && (
@@ -110,14 +111,14 @@ export function ArtistPickerBottomSheet({
 }: ArtistPickerBottomSheetProps): ReactElement {
   const translate = useTranslate();
 
-  function pickName(name: string | null): void {
+  function pickArtist(name: string | null, artistId: string | null): void {
     onClose();
-    onChange(name);
+    onChange(name, artistId);
   }
 
   return (
     <BottomSheet isOpen={isOpen} title={translate('artists.artist')} layout="list" onClose={onClose}>
-      <ArtistPicker value={value} onChange={pickName} />
+      <ArtistPicker value={value} onChange={pickArtist} />
     </BottomSheet>
   );
 }

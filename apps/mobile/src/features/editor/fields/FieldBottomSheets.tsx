@@ -60,6 +60,11 @@ export function FieldBottomSheets({
     };
   }
 
+  function changeArtist(name: string | null, artistId: string | null): void {
+    form.setValue('artistId', artistId);
+    artistField.onChange(name);
+  }
+
   function clearKey(): void {
     onClose();
     keyField.onChange(null);
@@ -71,7 +76,7 @@ export function FieldBottomSheets({
         isOpen={openBottomSheetName === 'artist'}
         onClose={onClose}
         value={artistField.value}
-        onChange={artistField.onChange}
+        onChange={changeArtist}
       />
       <OriginalKeyBottomSheet
         isOpen={openBottomSheetName === 'key'}

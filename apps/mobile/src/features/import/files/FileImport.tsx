@@ -46,7 +46,7 @@ export function FileImport({ files, onCancel }: FileImportProps): ReactElement {
         title={translate('import.files.saving')}
         message={translate('import.files.keepOpen')}
         status={translate('import.files.savedCount', { savedCount, totalCount: submittedKeys.size })}
-        fraction={savedCount / submittedKeys.size}
+        fraction={savedCount / Math.max(1, submittedKeys.size)}
         action={{ label: translate('import.files.stop'), onPress: stopSaving }}
       />
     );

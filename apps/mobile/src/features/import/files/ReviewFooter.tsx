@@ -15,6 +15,8 @@ import {
 interface ReviewFooterProps {
   selectedCandidates: readonly ImportCandidate[];
   capacity: ImportCounts;
+  /** The song views that any import of these files adds, also one with no selected candidate. */
+  songViewCount: number;
   onSelectionChange: (selectedKeys: ReadonlySet<string>) => void;
   onSubmit: () => void;
 }
@@ -23,6 +25,7 @@ interface ReviewFooterProps {
 export function ReviewFooter({
   selectedCandidates,
   capacity,
+  songViewCount,
   onSelectionChange,
   onSubmit,
 }: ReviewFooterProps): ReactElement {
@@ -30,6 +33,14 @@ export function ReviewFooter({
   const allowedKeys = new Set(limitToCapacity(selectedCandidates, capacity).map(({ key }) => key));
   const excessCandidates = selectedCandidates.filter(({ key }) => !allowedKeys.has(key));
 
+  if (selectedCandidates.length === 0 && songViewCount > 0) {
+    return (
+      <>
+        <Banner message={translate('import.review.views', { count: songViewCount })} />
+        <Button icon={Download} label={translate('import.review.submitViews')} onPress={onSubmit} />
+      </>
+    );
+  }
   if (selectedCandidates.length === 0) {
     return <Button label={translate('import.review.noSelection')} isDisabled onPress={onSubmit} />;
   }

@@ -22,7 +22,7 @@ interface ReviewScreenProps {
 
 export function ReviewScreen({ review, previousKeys, onSubmit, onCancel }: ReviewScreenProps): ReactElement {
   const translate = useTranslate();
-  const { candidates, failures, capacity, repeatedSongCount } = review;
+  const { candidates, failures, capacity, repeatedSongCount, songViews } = review;
   const newCandidates = candidates.filter(isNewCandidate);
   const duplicateCandidates = listDuplicateCandidates(candidates);
   const tabCounts = {
@@ -39,12 +39,13 @@ export function ReviewScreen({ review, previousKeys, onSubmit, onCancel }: Revie
     <IconButton variant="muted" icon={X} label={translate('common.cancel')} onPress={onCancel} />
   );
   const footer =
-    candidates.length === 0 ? (
+    candidates.length === 0 && songViews.length === 0 ? (
       <Button variant="muted" label={translate('common.back')} onPress={onCancel} />
     ) : (
       <ReviewFooter
         selectedCandidates={candidates.filter(({ key }) => selectedKeys.has(key))}
         capacity={capacity}
+        songViewCount={songViews.length}
         onSelectionChange={setSelectedKeys}
         onSubmit={() => onSubmit(selectedKeys)}
       />

@@ -4,6 +4,7 @@ import type { SetlistDraft, SongDraft } from '@setlist/song-formats';
 
 import type { Account } from '../../../data/account/account.ts';
 import { countOwnSetlists, listSetlistSummaries } from '../../../data/setlists/setlist-queries.ts';
+import { listViewedSongIds } from '../../../data/song-views/song-view-queries.ts';
 import { listSongsByTitle, type LibrarySong } from '../../../data/songs/duplicate-queries.ts';
 import { countSongs } from '../../../data/songs/song-queries.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
@@ -37,6 +38,7 @@ export interface ImportCounts {
   setlistCount: number;
 }
 
+/** `songViews` omits the songs that already have a view on this phone. */
 export interface ImportReview extends Omit<FileContents, 'songs' | 'setlists'> {
   candidates: ImportCandidate[];
   /** How many more songs and setlists the account can hold. */
@@ -112,7 +114,7 @@ async function buildSetlistCandidates(
 /** Compares `contents` with the user's library. */
 export async function buildImportReview(
   library: Library,
-  { songs, setlists, ...contents }: FileContents,
+  { songs, setlists, songViews, ...contents }: FileContents,
 ): Promise<ImportReview> {
   const { database, userId } = library;
   const candidates = [
@@ -123,7 +125,9 @@ export async function buildImportReview(
     songCount: Math.max(0, LIMITS.songsPerUser - (await countSongs(executor, userId))),
     setlistCount: Math.max(0, LIMITS.setlistsPerUser - (await countOwnSetlists(executor, userId))),
   }));
-  return { ...contents, candidates, capacity };
+  const viewedSongIds = await database.read(listViewedSongIds);
+  const newSongViews = songViews.filter(({ songId }) => !viewedSongIds.has(songId));
+  return { ...contents, songViews: newSongViews, candidates, capacity };
 }
 
 export function isNewCandidate(candidate: ImportCandidate): boolean {

@@ -6,6 +6,7 @@ import {
   type Progress,
   type SetlistDraft,
   type SongDraft,
+  type SongViewDraft,
 } from '@setlist/song-formats';
 
 import { runSteps, type TaskOptions } from '../../../data/run-steps.ts';
@@ -16,6 +17,7 @@ export interface FileContents {
   /** Each item's `song` is an element of `songs`. */
   setlists: SetlistDraft[];
   artistNames: string[];
+  songViews: SongViewDraft[];
   failures: ImportError[];
   /** The songs that were omitted because an earlier one is equal in every field. */
   repeatedSongCount: number;
@@ -66,6 +68,7 @@ export async function readFiles(
     songs: [],
     setlists: [],
     artistNames: [],
+    songViews: [],
     failures: [],
     repeatedSongCount: 0,
   };
@@ -87,6 +90,7 @@ export async function readFiles(
     for (const step of steps) {
       if (step.kind === 'song') addSong(step.song);
       else if (step.kind === 'setlist') addSetlist(step.setlist);
+      else if (step.kind === 'songView') contents.songViews.push(step.songView);
       else if (step.kind === 'artist') contents.artistNames.push(step.artistName);
       else contents.failures.push(step.error);
       yield step;

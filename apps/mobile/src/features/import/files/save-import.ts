@@ -1,9 +1,15 @@
 import { getShortestShift } from '@setlist/chords';
 import type { MutationInput, SetlistItem } from '@setlist/protocol';
-import { convertDraftToSongFields, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
+import {
+  convertDraftToSongFields,
+  type SetlistDraft,
+  type SongDraft,
+  type SongViewDraft,
+} from '@setlist/song-formats';
 
 import type { OptionalName, ResolvedArtists } from '../../../data/artists/resolve-artist-names.ts';
 import type { TaskOptions } from '../../../data/run-steps.ts';
+import type { BackupSongView } from '../../../data/song-views/song-view-queries.ts';
 import { buildCreationMutations } from '../../../data/songs/song-creation.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
 import type { Ids } from '../../../services/ids.ts';
@@ -16,6 +22,7 @@ export interface ImportTarget {
   ids: Ids;
   resolveArtists: (names: readonly OptionalName[]) => Promise<ResolvedArtists>;
   commitMutations: (inputs: readonly MutationInput[]) => Promise<void>;
+  addSongViews: (views: readonly BackupSongView[]) => Promise<void>;
 }
 
 /** The library's song that each draft was saved as, or was skipped for. */
@@ -47,12 +54,24 @@ function buildSetlistMutations(
   ];
 }
 
+/** Returns a view for the song that it was saved as or skipped for, and for its own id, which a bandmate's song keeps. */
+function buildSongViews({ songId, song, view }: SongViewDraft, savedSongs: SavedSongs): BackupSongView[] {
+  const savedSong = song && savedSongs.get(song);
+  if (!savedSong?.id) return [{ ...view, songId }];
+  // A transposition of 0 chooses no key, so it follows the library's song.
+  const transpose = view.transpose && shiftKeyOverride(view.transpose, savedSong.semitonesToDraft);
+  return [
+    { ...view, songId: savedSong.id, transpose },
+    { ...view, songId },
+  ];
+}
+
 /**
  * Saves the candidates of `review` that have one of `selectedKeys`, songs before setlists, in many transactions.
  * After an abort or a failed write the finished transactions stay, and a new review finds them as duplicates.
  */
 export async function saveImport(
-  { ids, resolveArtists, commitMutations }: ImportTarget,
+  { ids, resolveArtists, commitMutations, addSongViews }: ImportTarget,
   review: ImportReview,
   selectedKeys: ReadonlySet<string>,
   { signal, onProgress }: TaskOptions<ImportCounts>,
@@ -88,6 +107,8 @@ export async function saveImport(
     savedCounts.setlistCount += 1;
     onProgress({ ...savedCounts });
   }
+
+  await addSongViews(review.songViews.flatMap((songView) => buildSongViews(songView, savedSongs)));
 
   const songArtistNames = new Set(songCandidates.map(({ song }) => song.artistName));
   const unusedArtistNames = review.artistNames.filter((name) => !songArtistNames.has(name));

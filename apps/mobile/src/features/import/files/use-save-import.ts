@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { useAccount } from '../../../data/account/account-context.ts';
 import { useResolveArtists } from '../../../data/artists/use-resolve-artists.ts';
+import { addMissingSongViews } from '../../../data/song-views/song-view-queries.ts';
 import { useDatabaseAction } from '../../../data/use-database-action.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
@@ -11,7 +12,7 @@ import { showToast } from '../../../ui/feedback/toast.ts';
 import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 import { formatImportCounts } from './format-import-counts.ts';
 import type { ImportReview } from './import-review.ts';
-import { saveImport } from './save-import.ts';
+import { saveImport, type ImportTarget } from './save-import.ts';
 
 interface SaveRequest {
   review: ImportReview;
@@ -36,18 +37,29 @@ export function useSaveImport(onInterrupted: () => void): SaveImportState {
   const translate = useTranslate();
   const router = useRouter();
   const { ids } = useServices();
-  const { commitMutations } = useAccount().sync;
+  const { database, sync } = useAccount();
   const resolveArtists = useResolveArtists();
   const [savedCount, setSavedCount] = useState(0);
+  const target: ImportTarget = {
+    ids,
+    resolveArtists,
+    commitMutations: sync.commitMutations,
+    addSongViews: (views) => database.write((executor) => addMissingSongViews(executor, views)),
+  };
 
   /** Resolves with whether the whole selection was saved. */
   const saveSelection = useDatabaseAction(async ({ review, selectedKeys, controller }: SaveRequest) => {
     setSavedCount(0);
-    const counts = await saveImport({ ids, resolveArtists, commitMutations }, review, selectedKeys, {
+    const counts = await saveImport(target, review, selectedKeys, {
       signal: controller.signal,
       onProgress: ({ songCount, setlistCount }) => setSavedCount(songCount + setlistCount),
     });
-    showToast(translate('import.files.saved', { items: formatImportCounts(counts, translate) }));
+    const items = formatImportCounts(counts, translate);
+    showToast(
+      selectedKeys.size > 0
+        ? translate('import.files.saved', { items })
+        : translate('import.files.viewsSaved'),
+    );
     return !controller.signal.aborted;
   }, false);
   const {
