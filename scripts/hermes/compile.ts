@@ -22,6 +22,7 @@ export const NODE_MODULE_STAND_INS: Record<string, string> = {
   'node:buffer': 'buffer',
   'node:crypto': path.join(RUNTIME_DIRECTORY, 'node-crypto.js'),
   'node:util': 'util',
+  'node:vm': path.join(RUNTIME_DIRECTORY, 'node-vm.js'),
 };
 const STAND_INS: Record<string, string> = {
   ...NODE_MODULE_STAND_INS,
