@@ -3,6 +3,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
+import {
+  HERMES_RESTRICTED_GLOBALS,
+  HERMES_RESTRICTED_PROPERTIES,
+  HERMES_RESTRICTED_SYNTAX,
+} from './scripts/hermes/eslint-restrictions.js';
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'simulation/**'];
 const PHONE_SOURCE_FILES = ['apps/mobile/src/**', 'packages/*/src/**'];
 const MOBILE_SOURCE = './apps/mobile/src';
@@ -27,7 +33,6 @@ const FEATURE_ZONES = readdirSync(new URL(`${MOBILE_SOURCE}/features`, import.me
   except: [`./${name}`],
   message: 'A feature imports no other feature. Move shared code to components, navigation or data.',
 }));
-const HERMES_MESSAGE = 'Hermes does not implement it.';
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'screenshots/', 'test-results/', 'playwright-report/']),
@@ -79,20 +84,11 @@ export default defineConfig(
     files: PHONE_SOURCE_FILES,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }, '__DEV__'],
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted', message: HERMES_MESSAGE },
-        { object: 'RegExp', property: 'escape', message: HERMES_MESSAGE },
-        ...['ListFormat', 'RelativeTimeFormat', 'Segmenter', 'DisplayNames'].map((property) => ({
-          object: 'Intl',
-          property,
-          message: HERMES_MESSAGE,
-        })),
-      ],
+      'no-restricted-globals': ['error', ...HERMES_RESTRICTED_GLOBALS, '__DEV__'],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTED_PROPERTIES],
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[regex.flags=/v/]', message: `Regular expression flag v: ${HERMES_MESSAGE}` },
+        ...HERMES_RESTRICTED_SYNTAX,
         {
           selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'Browser stand-ins are handed in by the dev entry point.',
