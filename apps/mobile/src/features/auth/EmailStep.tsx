@@ -21,10 +21,11 @@ interface EmailStepProps {
   initialEmail: string;
   header: ReactNode;
   introduction: ReactNode;
-  onCodeSent: (email: string) => void;
+  /** Called after a code was sent to `email`, or when the user has one from before. */
+  onContinue: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, header, introduction, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({ initialEmail, header, introduction, onContinue }: EmailStepProps): ReactElement {
   const translate = useTranslate();
   const codeRequest = useCodeRequest();
   const { control, handleSubmit } = useForm({
@@ -34,8 +35,9 @@ export function EmailStep({ initialEmail, header, introduction, onCodeSent }: Em
   const submitForm = handleSubmit(({ email }) => {
     if (codeRequest.isPending) return;
     // Above the keyboard, the error banner would cover the field.
-    codeRequest.mutate(email, { onSuccess: () => onCodeSent(email), onError: Keyboard.dismiss });
+    codeRequest.mutate(email, { onSuccess: () => onContinue(email), onError: Keyboard.dismiss });
   });
+  const continueWithEarlierCode = handleSubmit(({ email }) => onContinue(email));
 
   const footer = (
     <>
@@ -74,11 +76,20 @@ export function EmailStep({ initialEmail, header, introduction, onCodeSent }: Em
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
+      <Button
+        variant="text"
+        size="compact"
+        label={translate('auth.email.hasCode')}
+        isDisabled={codeRequest.isPending}
+        onPress={continueWithEarlierCode}
+        style={styles.link}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingBottom: 0 },
+  link: { alignSelf: 'flex-start', marginTop: -SPACING.md },
   hint: { textAlign: 'center' },
 });

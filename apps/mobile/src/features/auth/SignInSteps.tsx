@@ -40,6 +40,6 @@ export function SignInSteps({
     );
   }
   return (
-    <EmailStep initialEmail={email} header={header} introduction={introduction} onCodeSent={openCodeStep} />
+    <EmailStep initialEmail={email} header={header} introduction={introduction} onContinue={openCodeStep} />
   );
 }

@@ -4,6 +4,7 @@ export const authMessages = {
   'auth.email.placeholder': 'you@example.com',
   'auth.email.invalid': 'Enter an address like you@example.com',
   'auth.email.submit': 'Send me a code',
+  'auth.email.hasCode': 'I already have a code',
   'auth.email.hint': 'No password. We email you a one-time code.',
   'auth.code': 'Code',
   'auth.code.title': 'Check your email',

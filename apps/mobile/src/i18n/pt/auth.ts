@@ -6,6 +6,7 @@ export const authMessages: typeof englishMessages = {
   'auth.email.placeholder': 'voce@exemplo.com',
   'auth.email.invalid': 'Digite um endereço como voce@exemplo.com',
   'auth.email.submit': 'Receber um código',
+  'auth.email.hasCode': 'Já tenho um código',
   'auth.email.hint': 'Sem senha. O código chega por e-mail.',
   'auth.code': 'Código',
   'auth.code.title': 'Confira seu e-mail',
