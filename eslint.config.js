@@ -122,6 +122,12 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // React Compiler memoizes. These rules report the functions that it would silently skip.
+    files: ['apps/mobile/src/**'],
+    ignores: TEST_FILES,
+    rules: { 'react-hooks/todo': 'error', 'react-hooks/rule-suppression': 'error' },
+  },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

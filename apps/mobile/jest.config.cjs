@@ -25,23 +25,31 @@ const ES_MODULE_PACKAGES = [
   'sonner-native',
 ];
 const SOURCE_PATTERN = '\\.[jt]sx?$';
+/** React Compiler compiles these files, as it does in the phone's bundle. */
+const APP_SOURCE_PATTERN = '/apps/mobile/src/.*(?<!\\.test)\\.tsx?$';
 const ROOTS = ['<rootDir>/src', '<rootDir>/test'];
 
 function getTransformOptions(preset) {
   const [transformerPath, { caller }] = preset.transform[SOURCE_PATTERN];
-  const transformer = [
+  const buildTransformer = (callerOptions) => [
     transformerPath,
     {
       babelrc: false,
       configFile: false,
       presets: [require.resolve('./test/babel-preset.cjs')],
       // As in Metro. Without `engine`, the preset also compiles classes and async functions to ES5.
-      caller: { ...caller, engine: 'hermes' },
+      caller: { ...caller, engine: 'hermes', ...callerOptions },
       inputSourceMap: false,
     },
   ];
   return {
-    transform: { ...preset.transform, [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
+    // The first matching pattern applies.
+    transform: {
+      [APP_SOURCE_PATTERN]: buildTransformer({ supportsReactCompiler: true }),
+      ...preset.transform,
+      [SOURCE_PATTERN]: buildTransformer(),
+      '\\.mjs$': buildTransformer(),
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ),

@@ -4,6 +4,13 @@ import 'expo-router/testing-library';
 // Expo Router's testing library replaces Reanimated with a mock that lacks hooks which the app uses.
 jest.dontMock('react-native-reanimated');
 
+// The UI thread runs worklets in order. The library's mock starts a timer for each, and fake timers can reorder those.
+const pendingWorkletCalls = [];
+jest.requireMock('react-native-worklets').scheduleOnUI = (worklet, ...parameters) => {
+  pendingWorkletCalls.push(() => worklet(...parameters));
+  setTimeout(() => pendingWorkletCalls.splice(0).forEach((call) => call()), 0);
+};
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

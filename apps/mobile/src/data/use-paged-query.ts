@@ -1,6 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { Executor } from '../database/database.ts';
 import { useDatabaseQuery } from './use-database-query.ts';
@@ -41,9 +41,9 @@ export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): Page
   });
 
   const hasMoreRows = data?.length === limit;
-  const loadMore = useCallback(() => {
+  function loadMore(): void {
     if (hasMoreRows) setPage((currentPage) => ({ ...currentPage, limit: limit * 2 }));
-  }, [hasMoreRows, limit]);
+  }
 
   return { keyHash, rows: data, isError, loadMore, retry: () => void refetch() };
 }

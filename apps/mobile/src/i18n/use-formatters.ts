@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { countDaysBetween, formatCalendarDate, getCalendarDate, type DateStyle } from './calendar-date.ts';
 import { useLocale, useTranslate, type Translate } from './use-translate.ts';
 
@@ -31,13 +29,10 @@ function formatDuration(seconds: number, translate: Translate): string {
 export function useFormatters(): Formatters {
   const locale = useLocale();
   const translate = useTranslate();
-  return useMemo(
-    () => ({
-      formatDate: (calendarDate, style = 'short') => formatCalendarDate(calendarDate, locale, style),
-      formatRelativeDay: (calendarDate, today = getCalendarDate(new Date())) =>
-        formatDayOffset(countDaysBetween(today, calendarDate), translate),
-      formatDuration: (seconds) => formatDuration(seconds, translate),
-    }),
-    [locale, translate],
-  );
+  return {
+    formatDate: (calendarDate, style = 'short') => formatCalendarDate(calendarDate, locale, style),
+    formatRelativeDay: (calendarDate, today) =>
+      formatDayOffset(countDaysBetween(today ?? getCalendarDate(new Date()), calendarDate), translate),
+    formatDuration: (seconds) => formatDuration(seconds, translate),
+  };
 }

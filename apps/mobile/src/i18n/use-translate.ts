@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useIntl } from 'react-intl';
 
 import type { Locale } from './locale.ts';
@@ -9,7 +8,7 @@ export type Translate = (key: MessageKey, values?: Record<string, string | numbe
 /** Returns a function that formats a message. Its identity changes only with the locale. */
 export function useTranslate(): Translate {
   const intl = useIntl();
-  return useCallback((key, values) => intl.formatMessage({ id: key }, values), [intl]);
+  return (key, values) => intl.formatMessage({ id: key }, values);
 }
 
 export function useLocale(): Locale {

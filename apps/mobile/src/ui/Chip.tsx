@@ -31,7 +31,7 @@ export function Chip({
   isSelected,
   isDisabled,
   onPress,
-  accessibilityLabel = value ? `${label} ${value}` : label,
+  accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const contentColor = isSelected ? 'background' : 'text';
@@ -52,7 +52,7 @@ export function Chip({
   if (!onPress) return <View style={styles.target}>{pill}</View>;
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? (value ? `${label} ${value}` : label)}
       isSelected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}

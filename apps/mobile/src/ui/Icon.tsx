@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme.ts';
@@ -12,11 +12,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text next to it carries the meaning for screen readers. */
-export const Icon = memo(function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps): ReactElement {
+export function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-});
+}

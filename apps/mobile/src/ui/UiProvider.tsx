@@ -5,7 +5,7 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -44,7 +44,7 @@ export function UiProvider({ themePreference, children }: UiProviderProps): Reac
   const systemColorScheme = useColorScheme();
   const colorScheme = themePreference === 'system' ? systemColorScheme : themePreference;
   const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
-  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const navigationTheme = buildNavigationTheme(theme);
   const areFontsReady = useAppFonts();
 
   useEffect(() => {

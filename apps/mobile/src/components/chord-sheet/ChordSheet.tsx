@@ -1,11 +1,4 @@
-import {
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, useWindowDimensions, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -17,7 +10,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { retainOffscreenRows } from './layout/retain-offscreen-rows.ts';
 import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from './layout/sheet-position.ts';
 import type { SheetLayout } from './layout/types.ts';
 import type { ChordPressHandler } from './row-options.ts';
@@ -70,7 +62,6 @@ export function ChordSheet({
   const [stepIndex, setStepIndex] = useState(0);
   const [rowsOffset, setRowsOffset] = useState(0);
   const previousLayoutRef = useRef(layout);
-  const deferredLayout = useDeferredValue<SheetLayout | null>(layout, null);
 
   const windowScrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
     const previousStepIndex = getStepIndex(scrollOffset.get());
@@ -104,11 +95,8 @@ export function ChordSheet({
   // The viewport is anywhere within the step.
   const startOffset = Math.max(0, stepIndex - 1) * WINDOW_STEP - rowsOffset;
   const endOffset = stepIndex * WINDOW_STEP + viewportHeight - rowsOffset;
-  // A new `layout` renders its visible rows first, and the overscan in a deferred render.
-  const overscan = deferredLayout ? viewportHeight * OVERSCAN_RATIO : 0;
+  const overscan = viewportHeight * OVERSCAN_RATIO;
   const range = findRowRange(layout, startOffset - overscan, endOffset + overscan);
-  const visibleRange = findRowRange(layout, startOffset, endOffset);
-  const renderedLayout = retainOffscreenRows(layout, deferredLayout ?? layout, visibleRange);
   return (
     <Animated.ScrollView
       testID="chord-sheet"
@@ -122,12 +110,7 @@ export function ChordSheet({
         onLayout={handleRowsLayout}
         style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
       >
-        <SheetRows
-          layout={renderedLayout}
-          {...range}
-          highlightsFlags={highlightsFlags}
-          onChordPress={onChordPress}
-        />
+        <SheetRows layout={layout} {...range} highlightsFlags={highlightsFlags} onChordPress={onChordPress} />
       </View>
       {footer}
     </Animated.ScrollView>

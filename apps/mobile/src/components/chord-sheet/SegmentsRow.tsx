@@ -1,5 +1,5 @@
 import type { Chord, DisplaySymbol } from '@setlist/chords';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 
 import { ChordSymbol } from './ChordSymbol.tsx';
@@ -51,8 +51,7 @@ interface LyricsProps extends Pick<RowSegment, 'text' | 'hasJoiner'> {
   styles: SheetStyles;
 }
 
-/** Memoized, because a transposition changes only the chords. */
-const Lyrics = memo(function Lyrics({ text, hasJoiner, styles }: LyricsProps): ReactElement {
+function Lyrics({ text, hasJoiner, styles }: LyricsProps): ReactElement {
   // An ordinary space at the end of a text view may be left out of its measured width.
   const lyrics = (
     <Text allowFontScaling={false} style={styles.lyrics}>
@@ -66,7 +65,7 @@ const Lyrics = memo(function Lyrics({ text, hasJoiner, styles }: LyricsProps): R
       <View style={styles.joiner} />
     </View>
   );
-});
+}
 
 /** Each segment is a column as wide as the wider of its chord and its lyrics. */
 export function SegmentsRow({

@@ -1,5 +1,5 @@
 import type { ParsedLine } from '@setlist/chords';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -12,11 +12,7 @@ const MAX_ROW_COUNT = 80;
 const FONT_SIZE = 17;
 
 /** The start of a sheet. It does not scroll, fills its parent's width and highlights flagged tokens. */
-export const SheetPreview = memo(function SheetPreview({
-  lines,
-}: {
-  lines: readonly ParsedLine[];
-}): ReactElement {
+export function SheetPreview({ lines }: { lines: readonly ParsedLine[] }): ReactElement {
   const translate = useTranslate();
   const { width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * SCREEN_MARGIN);
@@ -35,6 +31,6 @@ export const SheetPreview = memo(function SheetPreview({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ preview: { gap: SPACING.lg } });

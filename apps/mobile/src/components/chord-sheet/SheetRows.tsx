@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import isDeepEqual from 'react-fast-compare';
 import { Text, View } from 'react-native';
 
@@ -65,10 +65,13 @@ export function SheetRows({
   const { metrics } = layout;
   const { colors } = useTheme();
   const translate = useTranslate();
-  const options = useMemo(
-    () => ({ metrics, styles: buildSheetStyles(metrics, colors), translate, highlightsFlags, onChordPress }),
-    [metrics, colors, translate, highlightsFlags, onChordPress],
-  );
+  const options = {
+    metrics,
+    styles: buildSheetStyles(metrics, colors),
+    translate,
+    highlightsFlags,
+    onChordPress,
+  };
   return (
     <View style={{ width: layout.width }}>
       {layout.rows.slice(startIndex, endIndex).map(({ content, height, isChorus }, index) => (

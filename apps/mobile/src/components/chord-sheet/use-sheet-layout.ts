@@ -1,5 +1,4 @@
 import { buildDisplayLines, type DisplayOptions, type Notation, type ParsedLine } from '@setlist/chords';
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
@@ -28,12 +27,6 @@ export function getSectionNames(translate: Translate): DisplayOptions['sectionNa
 export function useSheetLayout({ lines, notation, fontSize, width }: SheetLayoutOptions): SheetLayout {
   const translate = useTranslate();
   const fontScale = Math.min(useWindowDimensions().fontScale, FONT_SCALE_LIMIT);
-  const displayLines = useMemo(
-    () => buildDisplayLines(lines, { notation, sectionNames: getSectionNames(translate) }),
-    [lines, notation, translate],
-  );
-  return useMemo(
-    () => layOutSheet(displayLines, { width, fontSize, fontScale }),
-    [displayLines, width, fontSize, fontScale],
-  );
+  const displayLines = buildDisplayLines(lines, { notation, sectionNames: getSectionNames(translate) });
+  return layOutSheet(displayLines, { width, fontSize, fontScale });
 }

@@ -6,7 +6,7 @@ import {
   type FrettedInstrument,
 } from '@setlist/chords';
 import Piano from 'lucide-react-native/icons/piano';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -49,10 +49,7 @@ export function FrettedShapes({
   onShowPiano,
 }: FrettedShapesProps): ReactElement {
   const translate = useTranslate();
-  const fingerings = useMemo(
-    () => findFingerings(chord, { instrument, dialect }),
-    [chord, instrument, dialect],
-  );
+  const fingerings = findFingerings(chord, { instrument, dialect });
   if (fingerings.length === 0) return <NoShapeMessage onShowPiano={onShowPiano} />;
 
   const pages = fingerings.map((fingering) => ({

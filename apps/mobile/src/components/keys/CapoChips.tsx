@@ -1,5 +1,5 @@
 import { LIMITS } from '@setlist/protocol';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
@@ -18,10 +18,7 @@ export function CapoChips({ sheet }: { sheet: PlayerSheet }): ReactElement {
   const { sourceLines, options, updateView } = sheet;
   const { playerCapoFret } = options;
   const dialect = useDialect(sourceLines);
-  const choices = useMemo(
-    () => [{ fret: 0 }, ...listSuggestedCapoChoices(sourceLines, options, dialect)],
-    [sourceLines, options, dialect],
-  );
+  const choices = [{ fret: 0 }, ...listSuggestedCapoChoices(sourceLines, options, dialect)];
 
   function getChipLabel({ fret, shapeKey }: CapoChoice): string {
     if (fret === 0) return translate('sheet.capo.noneShort');

@@ -1,6 +1,6 @@
 import { KEY_MODES, listKeys, parseKey, parseSheet, suggestOriginalKey } from '@setlist/chords';
 import type { Sheet } from '@setlist/protocol';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProfile } from '../../data/account/use-profile.ts';
@@ -21,10 +21,7 @@ function OriginalKeyPicker({ song, onChange }: OriginalKeyPickerProps): ReactEle
   const translate = useTranslate();
   const { preferFlats } = useProfile();
   const { body, writtenCapoFret } = song;
-  const suggestedKey = useMemo(
-    () => suggestOriginalKey(parseSheet(body), writtenCapoFret),
-    [body, writtenCapoFret],
-  );
+  const suggestedKey = suggestOriginalKey(parseSheet(body), writtenCapoFret);
   const initialKey = parseKey(song.originalKey ?? suggestedKey ?? '');
   const [mode, setMode] = useState(initialKey?.mode ?? 'major');
   // The index of a key is its tonic. `initialKey` keeps its own spelling, such as C# for Db.

@@ -2,7 +2,6 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   type ComponentType,
   type ReactElement,
@@ -45,7 +44,7 @@ export function PagedList<Row extends { id: string }>({
 }: PagedListProps<Row>): ReactElement {
   const { keyHash, rows, isError, loadMore, retry } = pagedRows;
   const listRef = useRef<FlashListRef<Row>>(null);
-  const footer = useMemo(() => <View style={{ height: bottomPadding }} />, [bottomPadding]);
+  const footer = <View style={{ height: bottomPadding }} />;
 
   useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: true }) }));
   useEffect(() => {

@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AddToBandBottomSheet } from '../bands/AddToBandBottomSheet.tsx';
 import { AddToSetlistBottomSheet } from '../setlists/AddToSetlistBottomSheet.tsx';
 import { TagSongsBottomSheet } from '../songs/TagSongsBottomSheet.tsx';
 import type { SongActions } from './use-song-actions.ts';
 
-export const SongActionBottomSheets = memo(function SongActionBottomSheets({
+export function SongActionBottomSheets({
   openAction,
   closeAction,
   onCompleted,
@@ -22,4 +22,4 @@ export const SongActionBottomSheets = memo(function SongActionBottomSheets({
       <TagSongsBottomSheet {...sheetProps} isOpen={openAction?.name === 'tags'} onSaved={onCompleted} />
     </>
   );
-});
+}

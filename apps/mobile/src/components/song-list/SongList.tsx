@@ -1,7 +1,7 @@
 import { useRouter, useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
 
 import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
 import type { PagedRows } from '../../data/use-paged-query.ts';
@@ -34,15 +34,12 @@ export function SongList({ songList, hidesArtist, selectMode, ...listProps }: So
   const listRef = useRef<PagedListHandle>(null);
   useScrollToTop(listRef);
 
-  const renderSong = useCallback(
-    ({ item: song }: { item: SongSummary }): ReactElement => {
-      const rowProps = selectMode?.isActive
-        ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
-        : { onPress: openSong, onMenuPress: setMenuSong };
-      return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
-    },
-    [hidesArtist, openSong, selectMode],
-  );
+  function renderSong({ item: song }: { item: SongSummary }): ReactElement {
+    const rowProps = selectMode?.isActive
+      ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
+      : { onPress: openSong, onMenuPress: setMenuSong };
+    return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
+  }
 
   function listMenuActions(songId: string): MenuAction[] {
     const editAction = {

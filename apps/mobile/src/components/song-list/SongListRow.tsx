@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { TextSpan } from '../../data/song-list/matching-line.ts';
 import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
@@ -36,7 +36,7 @@ interface SongListRowProps {
   onMenuPress?: (song: SongSummary) => void;
 }
 
-export const SongListRow = memo(function SongListRow({
+export function SongListRow({
   song,
   isChecked,
   isDisabled,
@@ -63,4 +63,4 @@ export const SongListRow = memo(function SongListRow({
       onMenuPress={openMenu}
     />
   );
-});
+}

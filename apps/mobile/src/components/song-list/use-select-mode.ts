@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useSongSelection, type SongSelection } from './use-song-selection.ts';
 
@@ -13,16 +13,13 @@ export function useSelectMode(): SelectMode {
   const selection = useSongSelection();
   const [isActive, setIsActive] = useState(false);
 
-  return useMemo(
-    () => ({
-      ...selection,
-      isActive,
-      startSelecting(songIds) {
-        selection.replaceSelection(songIds);
-        setIsActive(true);
-      },
-      stopSelecting: () => setIsActive(false),
-    }),
-    [selection, isActive],
-  );
+  return {
+    ...selection,
+    isActive,
+    startSelecting(songIds) {
+      selection.replaceSelection(songIds);
+      setIsActive(true);
+    },
+    stopSelecting: () => setIsActive(false),
+  };
 }

@@ -2,7 +2,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useDeleteSongs } from '../songs/use-delete-songs.ts';
 
@@ -36,7 +36,7 @@ export interface SongActions {
 export function useSongActions(onCompleted?: () => void): SongActions {
   const deleteSongs = useDeleteSongs();
   const [openAction, setOpenAction] = useState<OpenAction | null>(null);
-  const closeAction = useCallback(() => setOpenAction(null), []);
+  const closeAction = (): void => setOpenAction(null);
 
   async function startAction(name: SongActionName, songIds: readonly string[]): Promise<void> {
     if (name !== 'delete') setOpenAction({ name, songIds: [...songIds] });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 
 export interface SongSelection {
   /** In the order of selection. */
@@ -9,16 +9,14 @@ export interface SongSelection {
 
 export function useSongSelection(): SongSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const toggleSong = useCallback(({ id }: { id: string }) => {
+  function toggleSong({ id }: { id: string }): void {
     setSelectedIds((ids) => {
       const nextIds = new Set(ids);
       if (ids.has(id)) nextIds.delete(id);
       else nextIds.add(id);
       return nextIds;
     });
-  }, []);
-  return useMemo(
-    () => ({ selectedIds, toggleSong, replaceSelection: (songIds) => setSelectedIds(new Set(songIds)) }),
-    [selectedIds, toggleSong],
-  );
+  }
+
+  return { selectedIds, toggleSong, replaceSelection: (songIds) => setSelectedIds(new Set(songIds)) };
 }

@@ -7,7 +7,6 @@ import {
   type ParsedLine,
 } from '@setlist/chords';
 import type { Sheet } from '@setlist/protocol';
-import { useMemo } from 'react';
 
 import { useProfile } from '../account/use-profile.ts';
 import { useReadingSettings } from './reading-settings.ts';
@@ -42,12 +41,17 @@ export function usePlayerSheet(song: Sheet & { id: string }, semitones?: number)
     prefersNoCapo,
     writtenCapoFret,
   });
-  const options = useMemo(
-    () => ({ originalKey, writtenCapoFret, playerCapoFret, transpose, notation, preferFlats, accidentals }),
-    [originalKey, writtenCapoFret, playerCapoFret, transpose, notation, preferFlats, accidentals],
-  );
-  const sourceLines = useMemo(() => parseSheet(body), [body]);
-  const arrangedSheet = useMemo(() => arrangeSheet(sourceLines, options), [sourceLines, options]);
+  const options = {
+    originalKey,
+    writtenCapoFret,
+    playerCapoFret,
+    transpose,
+    notation,
+    preferFlats,
+    accidentals,
+  };
+  const sourceLines = parseSheet(body);
+  const arrangedSheet = arrangeSheet(sourceLines, options);
 
   if (!storedView) return undefined;
   return {

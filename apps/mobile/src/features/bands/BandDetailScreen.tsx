@@ -2,7 +2,7 @@ import type { Band } from '@setlist/protocol';
 import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LiveNow } from '../../components/session/LiveNow.tsx';
@@ -38,8 +38,7 @@ interface BandOverviewProps {
   counts: RepertoireCounts | undefined;
 }
 
-/** Memoized, because `useRepertoireCounts` renders its caller whenever another screen opens over it. */
-const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
+function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
   const translate = useTranslate();
   const { userId } = useAccount();
   const hasRowGraphics = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
@@ -103,7 +102,7 @@ const BandOverview = memo(function BandOverview({ band, counts }: BandOverviewPr
       </BottomSheet>
     </Screen>
   );
-});
+}
 
 function BandDetail({ band }: { band: Band }): ReactElement {
   return <BandOverview band={band} counts={useRepertoireCounts(band.id)} />;

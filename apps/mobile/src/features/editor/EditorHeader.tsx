@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFormState, type FieldErrors } from 'react-hook-form';
 
 import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
@@ -30,8 +30,7 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
   const isSongDeleted = useIsSongDeleted(draft);
   const saveSong = useSaveSong(draft);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  // Enabling the guard renders the navigators, which would delay the first keystroke.
-  const hasUnsavedChanges = useDeferredValue(isDirty) || origin !== 'created';
+  const hasUnsavedChanges = isDirty || origin !== 'created';
   const allowNavigation = useUnsavedChangesGuard(hasUnsavedChanges, onClose);
 
   async function saveAndClose(editedSong: EditedSong): Promise<void> {

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
-import { songFormSchema, type SongForm } from '../../data/drafts/song-form.ts';
+import { songFormSchema } from '../../data/drafts/song-form.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { useConfirmDiscard } from '../../ui/overlay/use-confirm.ts';
@@ -28,12 +28,8 @@ interface SongEditorProps {
   onReopen: () => void;
 }
 
-/** Memoized, because `useForm` renders its caller again after the mount. Each field subscribes by itself. */
-const EditorLayout = memo(function EditorLayout({
-  form,
-  openedDraft,
-  onReopen,
-}: SongEditorProps & { form: SongForm }): ReactElement {
+export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactElement {
+  const form = useForm({ resolver: zodResolver(songFormSchema), defaultValues: openedDraft.draft.values });
   const translate = useTranslate();
   const confirmDiscard = useConfirmDiscard();
   const { hasWriteFailed, removeDraft } = useDraftAutosave(form, openedDraft);
@@ -88,14 +84,6 @@ const EditorLayout = memo(function EditorLayout({
       />
     </Screen>
   );
-});
-
-export function SongEditor(props: SongEditorProps): ReactElement {
-  const form = useForm({
-    resolver: zodResolver(songFormSchema),
-    defaultValues: props.openedDraft.draft.values,
-  });
-  return <EditorLayout {...props} form={form} />;
 }
 
 const styles = StyleSheet.create({

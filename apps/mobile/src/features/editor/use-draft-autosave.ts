@@ -55,7 +55,7 @@ export function useDraftAutosave(form: SongForm, { draft, origin }: OpenedDraft)
     const unsubscribeFromForm = subscribeToForm({
       formState: { values: true },
       callback: () => {
-        timeoutId ??= setTimeout(flushPendingWrite, WRITE_DELAY_MS);
+        if (timeoutId === undefined) timeoutId = setTimeout(flushPendingWrite, WRITE_DELAY_MS);
       },
     });
     const unsubscribeFromAppState = appState.subscribe(flushPendingWrite);

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { USED_KEYS_QUERY, USED_TAGS_QUERY } from '../../data/song-list/filter-option-queries.ts';
 import type { SongListOptions } from '../../data/song-list/song-list-queries.ts';
@@ -18,11 +18,7 @@ interface FilterChipsProps {
   onChange: (filters: SongFilters) => void;
 }
 
-export const FilterChips = memo(function FilterChips({
-  songCount,
-  filters,
-  onChange,
-}: FilterChipsProps): ReactElement {
+export function FilterChips({ songCount, filters, onChange }: FilterChipsProps): ReactElement {
   const translate = useTranslate();
   const [openFilter, setOpenFilter] = useState<keyof SongFilters | null>(null);
   const { originalKey, tag } = filters;
@@ -76,4 +72,4 @@ export const FilterChips = memo(function FilterChips({
       />
     </>
   );
-});
+}

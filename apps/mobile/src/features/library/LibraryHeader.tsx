@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { SelectMode } from '../../components/song-list/use-select-mode.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -33,11 +33,7 @@ function HeaderActions({ selectMode }: { selectMode: SelectMode }): ReactElement
 }
 
 /** The header of the Library in every state. A Library without songs has no `selectMode` and no buttons. */
-export const LibraryHeader = memo(function LibraryHeader({
-  selectMode,
-}: {
-  selectMode?: SelectMode;
-}): ReactElement {
+export function LibraryHeader({ selectMode }: { selectMode?: SelectMode }): ReactElement {
   const translate = useTranslate();
   return (
     <TabHeader
@@ -45,4 +41,4 @@ export const LibraryHeader = memo(function LibraryHeader({
       actions={selectMode && <HeaderActions selectMode={selectMode} />}
     />
   );
-});
+}

@@ -1,6 +1,6 @@
 import type { DisplayLine } from '@setlist/chords';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { layOutSheet } from '../../components/chord-sheet/layout/lay-out-sheet.ts';
@@ -21,10 +21,7 @@ function SheetLines({ lines }: { lines: DisplayLine[] }): ReactElement {
   const translate = useTranslate();
   const width = useCellWidth();
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
-  const layout = useMemo(
-    () => layOutSheet(lines, { width, fontSize: FONT_SIZE, fontScale }),
-    [lines, width, fontScale],
-  );
+  const layout = layOutSheet(lines, { width, fontSize: FONT_SIZE, fontScale });
   if (lines.some((line) => line.kind !== 'gap')) {
     return <SheetRows layout={layout} startIndex={0} endIndex={layout.rows.length} />;
   }

@@ -1,6 +1,6 @@
 import { buildDisplayLines, parseSheet } from '@setlist/chords';
 import type { Sheet } from '@setlist/protocol';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { getSectionNames } from '../../components/chord-sheet/use-sheet-layout.ts';
@@ -27,13 +27,11 @@ function describeKey({ originalKey, writtenCapoFret }: Sheet, translate: Transla
 export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const hunks = useMemo(() => {
-    const options = { sectionNames: getSectionNames(translate) };
-    return compareSheets(
-      buildDisplayLines(parseSheet(song.body), options),
-      buildDisplayLines(parseSheet(otherSheet.body), options),
-    );
-  }, [song.body, otherSheet.body, translate]);
+  const options = { sectionNames: getSectionNames(translate) };
+  const hunks = compareSheets(
+    buildDisplayLines(parseSheet(song.body), options),
+    buildDisplayLines(parseSheet(otherSheet.body), options),
+  );
   const keys = { current: describeKey(song, translate), other: describeKey(otherSheet, translate) };
   const isKeyDifferent = keys.current !== keys.other;
   const differenceCount = hunks.filter((hunk) => hunk.isDifferent).length + Number(isKeyDifferent);

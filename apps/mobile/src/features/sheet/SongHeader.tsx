@@ -8,7 +8,7 @@ import Share from 'lucide-react-native/icons/share';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AddToBandBottomSheet } from '../../components/bands/AddToBandBottomSheet.tsx';
 import { AddToSetlistBottomSheet } from '../../components/setlists/AddToSetlistBottomSheet.tsx';
@@ -34,12 +34,7 @@ interface SongHeaderProps {
 }
 
 /** The header of the song sheet, and the sheets that its buttons open. */
-export const SongHeader = memo(function SongHeader({
-  song,
-  hasNote,
-  onEdit,
-  onOpenBottomSheet,
-}: SongHeaderProps): ReactElement {
+export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHeaderProps): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const goBack = useGoBack('/');
@@ -120,4 +115,4 @@ export const SongHeader = memo(function SongHeader({
       <SongSharingBottomSheet {...getBottomSheetProps('sharing')} songId={song.id} />
     </>
   );
-});
+}

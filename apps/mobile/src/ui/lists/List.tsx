@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,10 +23,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerSt
  */
 export function List<Item>(listProps: ListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
-  const contentStyle = useMemo(
-    () => ({ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg }),
-    [insets.bottom],
-  );
+  const contentStyle = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg };
   return (
     <View style={styles.container}>
       <FlashList

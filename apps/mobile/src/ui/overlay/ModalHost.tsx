@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog.tsx';
 import { Overlay, OverlayHost } from './Overlay.tsx';
@@ -14,13 +14,13 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const latestRequestRef = useRef<ConfirmRequest | null>(null);
 
-  const confirmAction = useCallback<ConfirmAction>((options) => {
+  const confirmAction: ConfirmAction = (options) => {
     latestRequestRef.current?.resolve(false);
     return new Promise((resolve) => {
       latestRequestRef.current = { options, resolve };
       setRequest(latestRequestRef.current);
     });
-  }, []);
+  };
 
   function answerRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);

@@ -1,12 +1,10 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useEffectEvent,
   useId,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -28,12 +26,13 @@ const OverlayStackContext = createContext<OverlayStack | null>(null);
 /** Renders overlays above `children`, and hides everything but the top overlay from screen readers. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
-  const registerOverlay = useCallback((overlayId: string) => {
+  function registerOverlay(overlayId: string): () => void {
     setOverlayIds((ids) => [...ids, overlayId]);
     return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
-  }, []);
+  }
+
   const topOverlayId = overlayIds.at(-1);
-  const overlayStack = useMemo(() => ({ topOverlayId, registerOverlay }), [topOverlayId, registerOverlay]);
+  const overlayStack = { topOverlayId, registerOverlay };
 
   return (
     <OverlayStackContext value={overlayStack}>

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { Text } from '../Text.tsx';
 import { createThemedStyles, useTheme } from '../theme.ts';
@@ -14,8 +13,7 @@ interface TabProps extends Pick<BottomTabNavigationOptions, 'title' | 'tabBarIco
   onPress: (routeKey: string, isSelected: boolean) => void;
 }
 
-/** Memoized, because every navigation renders the tab bar, even while another screen covers it. */
-const Tab = memo(function Tab({ routeKey, title, tabBarIcon, isSelected, onPress }: TabProps): ReactElement {
+function Tab({ routeKey, title, tabBarIcon, isSelected, onPress }: TabProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isSelected ? 'accent' : 'textMuted';
@@ -39,7 +37,7 @@ const Tab = memo(function Tab({ routeKey, title, tabBarIcon, isSelected, onPress
       </Text>
     </Touchable>
   );
-});
+}
 
 /** The `tabBar` of expo-router's `Tabs`. It reads the `title` and `tabBarIcon` options of each screen. */
 export function TabBar({
@@ -50,10 +48,10 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const pressTab = useLatestCallback((routeKey: string, isSelected: boolean) => {
+  function pressTab(routeKey: string, isSelected: boolean): void {
     const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     if (!isSelected && !event.defaultPrevented) navigateToTab(routeKey);
-  });
+  }
 
   return (
     <View

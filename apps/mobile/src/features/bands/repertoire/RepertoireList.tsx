@@ -1,9 +1,8 @@
 import type { Band } from '@setlist/protocol';
 import type { FlashListRef } from '@shopify/flash-list';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { NoSongsFound } from '../../../components/song-list/NoSongsFound.tsx';
 import { useAccount } from '../../../data/account/account-context.ts';
@@ -86,27 +85,23 @@ export function RepertoireList({
   const listRef = useRef<FlashListRef<EntrySummary>>(null);
   const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
   const shownEntries = useEntrySearch(band.id, entries, searchText);
-  const removedEntries = useMemo(() => shownEntries.filter((entry) => entry.isSongRemoved), [shownEntries]);
+  const removedEntries = shownEntries.filter((entry) => entry.isSongRemoved);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [searchText, sort]);
 
-  const removeEntry = useLatestCallback((entry: EntrySummary) =>
-    entry.isSongRemoved ? actions.deleteEntries([entry]) : actions.removeEntry(entry),
-  );
-  const renderEntry = useCallback(
-    ({ item: entry }: { item: EntrySummary }): ReactElement => {
-      const control =
-        entry.isSongRemoved || isRemoving ? (
-          <RemoveButton band={band} entry={entry} onPress={() => removeEntry(entry)} />
-        ) : (
-          <VoteControl entry={entry} onVote={onInteraction} />
-        );
-      return <RepertoireEntryRow entry={entry} control={control} onOpenMenu={() => setMenuEntry(entry)} />;
-    },
-    [band, isRemoving, onInteraction, removeEntry],
-  );
+  const removeEntry = (entry: EntrySummary): Promise<void> =>
+    entry.isSongRemoved ? actions.deleteEntries([entry]) : actions.removeEntry(entry);
+  function renderEntry({ item: entry }: { item: EntrySummary }): ReactElement {
+    const control =
+      entry.isSongRemoved || isRemoving ? (
+        <RemoveButton band={band} entry={entry} onPress={() => removeEntry(entry)} />
+      ) : (
+        <VoteControl entry={entry} onVote={onInteraction} />
+      );
+    return <RepertoireEntryRow entry={entry} control={control} onOpenMenu={() => setMenuEntry(entry)} />;
+  }
 
   if (shownEntries.length === 0) return <NoSongsFound searchText={searchText} />;
   const cleanUpButton = (

@@ -4,7 +4,7 @@ import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
@@ -36,7 +36,7 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
   const [searchText, setSearchText] = useState<string | null>(null);
   const [isRemoving, setIsRemoving] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const songIds = useMemo(() => entries?.map((entry) => entry.songId), [entries]);
+  const songIds = entries?.map((entry) => entry.songId);
   const hasEntries = Boolean(entries?.length);
   const isSearching = hasEntries && searchText !== null;
 

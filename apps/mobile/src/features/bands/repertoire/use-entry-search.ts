@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { buildRepertoireSearchQuery, type EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 
@@ -7,8 +5,5 @@ import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 export function useEntrySearch(bandId: string, entries: EntrySummary[], searchText: string): EntrySummary[] {
   const { data: songIds, error } = useDatabaseQuery(buildRepertoireSearchQuery(bandId, searchText));
   if (error) throw error;
-  return useMemo(
-    () => (songIds ? entries.filter((entry) => songIds.has(entry.songId)) : entries),
-    [entries, songIds],
-  );
+  return songIds ? entries.filter((entry) => songIds.has(entry.songId)) : entries;
 }

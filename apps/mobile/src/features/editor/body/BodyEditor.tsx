@@ -1,5 +1,5 @@
 import { suggestOriginalKey } from '@setlist/chords';
-import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -42,15 +42,9 @@ export function BodyEditor({
     name: ['originalKey', 'writtenCapoFret'],
   });
   const { lines, excessLength } = useParsedBody(form);
-  const suggestedKey = useMemo(
-    () => (originalKey ? undefined : suggestOriginalKey(lines, writtenCapoFret)),
-    [lines, originalKey, writtenCapoFret],
-  );
-  const symbols = useMemo(
-    () => listChordRowSymbols(lines, originalKey, writtenCapoFret),
-    [lines, originalKey, writtenCapoFret],
-  );
-  const insertChord = useCallback((symbol: string) => inputRef.current?.insertChord(symbol), []);
+  const suggestedKey = originalKey ? undefined : suggestOriginalKey(lines, writtenCapoFret);
+  const symbols = listChordRowSymbols(lines, originalKey, writtenCapoFret);
+  const insertChord = (symbol: string): void => inputRef.current?.insertChord(symbol);
   const setKey = (key: string): void => form.setValue('originalKey', key, { shouldDirty: true });
 
   return (

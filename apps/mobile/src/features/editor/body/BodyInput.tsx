@@ -2,7 +2,6 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ComponentRef,
@@ -73,7 +72,7 @@ export function BodyInput({
   const fontSize = Math.round(TEXT_PRESETS.monospace.fontSize * fontScale);
   const lineHeight = Math.round(TEXT_PRESETS.monospace.lineHeight * fontScale);
   const characterWidth = fontSize * CHARACTER_WIDTH_RATIO;
-  const { columnCount, rowCount } = useMemo(() => measureBody(body), [body]);
+  const { columnCount, rowCount } = measureBody(body);
   const size = {
     width: (columnCount * ROUNDING_WIDTH_RATIO + SPARE_COLUMN_COUNT) * characterWidth + PADDING,
     height: Math.max(verticalScroll.viewportLength, (rowCount + 2) * lineHeight + PADDING),

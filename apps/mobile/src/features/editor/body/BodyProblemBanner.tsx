@@ -1,6 +1,6 @@
 import { listFlaggedTokens, type FlaggedToken, type ParsedLine } from '@setlist/chords';
 import { LIMITS } from '@setlist/protocol';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Banner } from '../../../ui/feedback/Banner.tsx';
@@ -20,13 +20,14 @@ export function BodyProblemBanner({
   onShowToken,
 }: BodyProblemBannerProps): ReactElement | null {
   const translate = useTranslate();
-  const tokens = useMemo(() => listFlaggedTokens(lines), [lines]);
-  // An edit replaces every element of `tokens`, so the banner then starts again at the first one.
-  const [shownToken, setShownToken] = useState<FlaggedToken>();
-  const shownIndex = shownToken ? tokens.indexOf(shownToken) : -1;
+  const tokens = listFlaggedTokens(lines);
+  // After an edit the banner starts again at the first token.
+  const [shown, setShown] = useState({ lines, index: -1 });
+  const shownIndex = shown.lines === lines ? shown.index : -1;
+  const nextIndex = (shownIndex + 1) % tokens.length;
   const index = Math.max(0, shownIndex);
   const token = tokens[index];
-  const nextToken = tokens[(shownIndex + 1) % tokens.length];
+  const nextToken = tokens[nextIndex];
 
   if (excessLength > 0) {
     return (
@@ -54,7 +55,7 @@ export function BodyProblemBanner({
       action={{
         label: translate(hasSeveralTokens && shownIndex >= 0 ? 'editor.flag.next' : 'editor.flag.show'),
         onPress: () => {
-          setShownToken(nextToken);
+          setShown({ lines, index: nextIndex });
           onShowToken(nextToken);
         },
       }}

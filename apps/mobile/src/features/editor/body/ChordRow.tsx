@@ -1,5 +1,5 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,11 +25,7 @@ interface ChordRowProps {
 }
 
 /** The bar of chords at the bottom of the editor, which stays above the keyboard. */
-export const ChordRow = memo(function ChordRow({
-  symbols,
-  onInsert,
-  onPickKey,
-}: ChordRowProps): ReactElement {
+export function ChordRow({ symbols, onInsert, onPickKey }: ChordRowProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
@@ -77,7 +73,7 @@ export const ChordRow = memo(function ChordRow({
       )}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {

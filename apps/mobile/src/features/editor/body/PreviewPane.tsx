@@ -1,7 +1,7 @@
 import type { ParsedLine } from '@setlist/chords';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -24,10 +24,7 @@ interface PreviewProps {
 }
 
 /** Keeps the line that has the cursor near its middle. */
-const ScrollingPreview = memo(function ScrollingPreview({
-  lines,
-  cursorLineIndex,
-}: PreviewProps): ReactElement {
+function ScrollingPreview({ lines, cursorLineIndex }: PreviewProps): ReactElement {
   const translate = useTranslate();
   const { width: windowWidth } = useWindowDimensions();
   const [{ width, height }, setSize] = useState({ width: windowWidth - 2 * SCREEN_MARGIN, height: 0 });
@@ -58,7 +55,7 @@ const ScrollingPreview = memo(function ScrollingPreview({
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     />
   );
-});
+}
 
 /** The rendered sheet. Until the user chooses, it is collapsed when it would leave too little room for the text. */
 export function PreviewPane({
@@ -69,9 +66,6 @@ export function PreviewPane({
   const translate = useTranslate();
   const { isShort, isWide } = useEditorLayout();
   const [isOpenByChoice, setIsOpenByChoice] = useState<boolean>();
-  const deferredLineIndex = useDeferredValue(cursorLineIndex);
-  // The first frame of the editor shows the text, and leaves the layout of the preview to a deferred render.
-  const isPreviewMounted = useDeferredValue(true, false);
   const isOpen = isWide || (isOpenByChoice ?? !isShort);
   const title = (
     <Text preset="overline" color="textMuted">
@@ -93,7 +87,7 @@ export function PreviewPane({
       </View>
       {isOpen && (
         <View style={styles.previewFrame}>
-          {isPreviewMounted && <ScrollingPreview lines={lines} cursorLineIndex={deferredLineIndex} />}
+          <ScrollingPreview lines={lines} cursorLineIndex={cursorLineIndex} />
         </View>
       )}
     </View>

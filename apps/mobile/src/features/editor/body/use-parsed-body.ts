@@ -1,6 +1,6 @@
 import { parseSheet, type ParsedLine } from '@setlist/chords';
 import { LIMITS } from '@setlist/protocol';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { SongForm } from '../../../data/drafts/song-form.ts';
 
@@ -32,6 +32,6 @@ export function useParsedBody({ subscribe, getValues }: SongForm): ParsedBody {
     };
   }, [subscribe]);
 
-  const lines = useMemo(() => parseSheet(body.slice(0, LIMITS.songBodyLength)), [body]);
+  const lines = parseSheet(body.slice(0, LIMITS.songBodyLength));
   return { lines, excessLength: Math.max(0, body.length - LIMITS.songBodyLength) };
 }

@@ -1,6 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ComponentProps, ReactElement } from 'react';
-import { useController, type FieldErrors } from 'react-hook-form';
+import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { OriginalKeyBottomSheet } from '../../../components/keys/OriginalKeyBottomSheet.tsx';
 import { TagInput } from '../../../components/songs/TagInput.tsx';
@@ -44,6 +44,7 @@ export function FieldBottomSheets({
   const { field: artistField } = useController({ control, name: 'artistName' });
   const { field: keyField } = useController({ control, name: 'originalKey' });
   const { field: tagsField } = useController({ control, name: 'tags' });
+  const [body, writtenCapoFret] = useWatch({ control, name: ['body', 'writtenCapoFret'] });
 
   async function closeIfValid(fieldName: keyof SongFormValues): Promise<void> {
     if (await form.trigger(fieldName)) onClose();
@@ -86,7 +87,7 @@ export function FieldBottomSheets({
         headerAction={
           keyField.value ? { label: translate('editor.key.clear'), onPress: clearKey } : undefined
         }
-        song={form.getValues()}
+        song={{ body, writtenCapoFret, originalKey: keyField.value }}
         onChange={keyField.onChange}
       />
       <BottomSheet {...getBottomSheetProps('tempo', 'bpm')} title={translate('editor.tempo')}>

@@ -4,7 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { describeCapo } from '../../../components/keys/capo-choices.ts';
@@ -33,10 +33,7 @@ interface FieldChipsProps {
 }
 
 /** Shows each optional field as a chip that opens its sheet. */
-export const FieldChips = memo(function FieldChips({
-  form,
-  onOpenBottomSheet,
-}: FieldChipsProps): ReactElement {
+export function FieldChips({ form, onOpenBottomSheet }: FieldChipsProps): ReactElement {
   const translate = useTranslate();
   const [artistName, originalKey, fret, bpm, timeSignature, { minutes, seconds }, tags, referenceUrl] =
     useWatch({
@@ -96,4 +93,4 @@ export const FieldChips = memo(function FieldChips({
       />
     </ChipRow>
   );
-});
+}

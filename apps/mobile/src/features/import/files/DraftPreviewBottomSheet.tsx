@@ -1,6 +1,6 @@
 import { parseSheet } from '@setlist/chords';
 import type { SongDraft } from '@setlist/song-formats';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetPreview } from '../../../components/chord-sheet/SheetPreview.tsx';
@@ -15,7 +15,7 @@ interface DraftPreviewBottomSheetProps {
 }
 
 export function DraftPreviewBottomSheet({ song, onClose }: DraftPreviewBottomSheetProps): ReactElement {
-  const lines = useMemo(() => parseSheet(song?.body ?? ''), [song]);
+  const lines = parseSheet(song?.body ?? '');
   return (
     <BottomSheet
       isOpen={song !== null}

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -29,7 +29,7 @@ export function PasteScreen({ initialText = '' }: { initialText?: string }): Rea
   const [text, setText] = useState(initialText);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const deferredText = useDeferredValue(text);
-  const shownContent = useMemo(() => readPastedText(deferredText), [deferredText]);
+  const shownContent = readPastedText(deferredText);
   const hasText = text.trim() !== '';
   useUnsavedChangesGuard(hasText && shownContent.kind !== 'link' && !isSubmitting);
 

@@ -1,6 +1,6 @@
 import type { HeadingItem } from '@setlist/protocol';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
 import type { Timing } from '../../../data/setlists/setlist-timing.ts';
@@ -20,12 +20,7 @@ interface HeadingRowProps extends RowCallbacks, Timing {
 }
 
 /** A set's title and total, or a break when the heading has a duration. */
-export const HeadingRow = memo(function HeadingRow({
-  heading,
-  onPress,
-  onMove,
-  ...timing
-}: HeadingRowProps): ReactElement {
+export function HeadingRow({ heading, onPress, onMove, ...timing }: HeadingRowProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const { formatTotal, formatSummary } = useTimingFormatters();
@@ -55,4 +50,4 @@ export const HeadingRow = memo(function HeadingRow({
       />
     </RowFrame>
   );
-});
+}

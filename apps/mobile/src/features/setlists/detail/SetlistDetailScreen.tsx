@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SetlistExportMenu } from '../../../components/export/SetlistExportMenu.tsx';
@@ -37,7 +37,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const [keyItemId, setKeyItemId] = useState<string | null>(null);
   const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistItemDetail>();
-  const openSongPicker = useCallback(() => setAddStep('songs'), []);
+  const openSongPicker = (): void => setAddStep('songs');
 
   const songItems = listSongItems(setlist.items);
   const hasPlayableSong = songItems.some(({ song }) => song !== null);

@@ -1,10 +1,9 @@
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
-import useLatestCallback from 'use-latest-callback';
 
 import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
 import {
@@ -44,8 +43,7 @@ interface SetlistItemListProps {
   onContentSizeChange: (width: number, height: number) => void;
 }
 
-/** Memoized, so that opening one of the screen's sheets does not render the list. */
-export const SetlistItemList = memo(function SetlistItemList({
+export function SetlistItemList({
   setlist,
   onAddSongsPress,
   onItemPress,
@@ -64,10 +62,10 @@ export const SetlistItemList = memo(function SetlistItemList({
   const firstSet = getSetTiming(items, 0);
   const hasUntitledSet = firstSet.songCount > 0 && songItems.length < items.length;
 
-  const moveRow = useLatestCallback((itemId: string, offset: 1 | -1) => {
+  function moveRow(itemId: string, offset: 1 | -1): void {
     const index = items.findIndex(({ id }) => id === itemId);
     void moveItem(items, index, index + offset);
-  });
+  }
 
   function renderItem({ item, index }: { item: SetlistItemDetail; index: number }): ReactElement {
     const callbacks = { onPress: onItemPress, onMove: moveRow };
@@ -124,7 +122,7 @@ export const SetlistItemList = memo(function SetlistItemList({
       contentContainerStyle={styles.content}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },

@@ -1,7 +1,7 @@
 import { formatSemitones, formatShiftedKey } from '@setlist/chords';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileX from 'lucide-react-native/icons/file-x';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getItemTitle } from '../../../components/setlists/setlist-labels.ts';
@@ -41,12 +41,7 @@ interface SongItemRowProps extends RowCallbacks {
   onKeyPress: (itemId: string) => void;
 }
 
-export const SongItemRow = memo(function SongItemRow({
-  item,
-  songNumber,
-  onKeyPress,
-  ...callbacks
-}: SongItemRowProps): ReactElement {
+export function SongItemRow({ item, songNumber, onKeyPress, ...callbacks }: SongItemRowProps): ReactElement {
   const translate = useTranslate();
   const interactions = useRowInteractions(item.id, callbacks);
 
@@ -104,6 +99,6 @@ export const SongItemRow = memo(function SongItemRow({
       />
     </RowFrame>
   );
-});
+}
 
 const styles = StyleSheet.create({ number: { minWidth: 18, fontVariant: ['tabular-nums'] } });

@@ -1,6 +1,5 @@
 import { useRef, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 /** A virtualized list renders new rows in batches, so its height grows more than once. */
 const SCROLL_TIMEOUT_MS = 1500;
@@ -20,9 +19,9 @@ export function useScrollToEnd<Item>(): ScrollToEnd<Item> {
     scrollToEnd() {
       deadlineRef.current = Date.now() + SCROLL_TIMEOUT_MS;
     },
-    handleContentSizeChange: useLatestCallback((_width: number, height: number) => {
+    handleContentSizeChange: (_width: number, height: number) => {
       if (Date.now() < deadlineRef.current)
         listRef.current?.scrollToOffset({ offset: height, animated: false });
-    }),
+    },
   };
 }
