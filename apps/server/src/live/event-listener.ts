@@ -13,6 +13,9 @@ interface EventListenerOptions {
   onReconnect(): Promise<void>;
 }
 
+// A ping fails when its connection ends, which the client's `error` and `end` listeners handle.
+function ignorePingError(): void {}
+
 /** Receives the events of all instances on a dedicated connection. Returns the function that stops it. */
 export async function startEventListener(
   { database, log }: Services,
@@ -20,6 +23,7 @@ export async function startEventListener(
 ): Promise<() => Promise<void>> {
   let activeClient: pg.Client | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let pingTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnection: Promise<void> | undefined;
   let isStopped = false;
   const eventHandlers = new PendingTasks();
@@ -32,14 +36,10 @@ export async function startEventListener(
     }
   }
 
-  function startPings(client: pg.Client): void {
-    const timer = setTimeout(() => {
-      client.query('select 1').then(
-        () => timer.refresh(),
-        (error: unknown) => log.warn({ err: error }, 'LISTEN ping failed'),
-      );
+  function schedulePing(client: pg.Client): void {
+    pingTimer = setTimeout(() => {
+      client.query('select 1').then(() => schedulePing(client), ignorePingError);
     }, options.pingIntervalMs);
-    client.once('end', () => clearTimeout(timer));
   }
 
   async function openConnection(onListening?: () => Promise<void>): Promise<void> {
@@ -50,7 +50,8 @@ export async function startEventListener(
       await client.connect();
       await client.query(`listen ${LIVE_EVENT_CHANNEL}`);
       client.once('end', scheduleReconnect);
-      startPings(client);
+      client.once('end', () => clearTimeout(pingTimer));
+      schedulePing(client);
       activeClient = client;
       await onListening?.();
     } catch (error) {
