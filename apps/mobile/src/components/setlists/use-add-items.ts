@@ -35,11 +35,10 @@ export function useAddItems(): AddItems {
     const resolved = await resolveUnsharedSongs(setlist.bandId, items);
     if (!resolved) return false;
 
-    const lastItemId = setlist.items.at(-1)?.id ?? null;
     return commitMutations(...resolved.mutations, {
       name: 'addSetlistItems',
       setlistId,
-      afterItemId: afterItemId === undefined ? lastItemId : afterItemId,
+      afterItemId,
       items: resolved.items,
     });
   };

@@ -33,9 +33,12 @@ export function useResolveUnsharedSongs(): (
     const copyIds = new Map(copies.map(({ song, copyId }) => [song.id, copyId]));
     return {
       mutations: await database.read((executor) => planSongCopies(executor, { userId, ids }, copies)),
-      items: items.map((item) =>
-        item.kind === 'song' ? { ...item, songId: copyIds.get(item.songId) ?? item.songId } : item,
-      ),
+      items: items.map((item) => {
+        if (item.kind === 'heading') return item;
+        const copyId = copyIds.get(item.songId);
+        // A copy starts in the current key of its original, with no rewrite.
+        return copyId ? { ...item, songId: copyId, rewriteSemitones: 0 } : item;
+      }),
     };
   }
 

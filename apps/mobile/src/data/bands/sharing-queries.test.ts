@@ -83,6 +83,34 @@ describe('listSongShares', () => {
     ]);
   });
 
+  describe('while leaving a band waits in the outbox', () => {
+    async function leaveBand() {
+      const device = await createSyncedDevice({
+        band: [band],
+        song: [ownSong],
+        repertoireEntry: [buildEntry(band, ownSong)],
+      });
+      await device.commitMutations({ name: 'leaveBand', bandId: band.id });
+      const readShares = () =>
+        device.context.database.read((executor) => listSongShares(executor, ownSong.id));
+      return { ...device, readShares };
+    }
+
+    test('lists that band', async () => {
+      const { readShares } = await leaveBand();
+
+      expect(await readShares()).toMatchObject([{ bandName: 'North', isFormerBand: true }]);
+    });
+
+    test('omits that band once the song is unshared', async () => {
+      const { commitMutations, readShares } = await leaveBand();
+
+      await commitMutations({ name: 'unshareSong', bandId: band.id, songId: ownSong.id, setlistIds: [] });
+
+      expect(await readShares()).toEqual([]);
+    });
+  });
+
   test('lists a band that the user left', async () => {
     const formerBandShares = [
       { bandId: randomUUID(), bandName: 'South', songIds: [ownSong.id] },

@@ -1,7 +1,8 @@
 import { LIMITS } from '@setlist/protocol';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, like, or, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
+import { outbox, outboxDocuments, serverDocuments } from '../../database/sync-tables.ts';
 import {
   bands,
   profiles,
@@ -68,7 +69,21 @@ export async function planAddition(
   return { songIds: shareableIds, refusal: shareableIds.length === 0 ? 'notShareable' : null };
 }
 
-async function listCurrentShares(executor: Executor, songId: string): Promise<SongShare[]> {
+/** Returns the bands that the user has left in a mutation that is not sent yet. The profile does not list them. */
+function listBandsBeingLeft(executor: Executor): Promise<Pick<SongShare, 'bandId' | 'bandName'>[]> {
+  return executor
+    .selectDistinct({
+      bandId: sql<string>`json_extract(${serverDocuments.document}, '$.content.id')`,
+      bandName: sql<string>`json_extract(${serverDocuments.document}, '$.content.name')`,
+    })
+    .from(outbox)
+    .innerJoin(outboxDocuments, eq(outboxDocuments.mutationId, outbox.mutationId))
+    .innerJoin(serverDocuments, eq(serverDocuments.documentId, outboxDocuments.documentId))
+    .where(and(eq(outbox.name, 'leaveBand'), like(serverDocuments.documentId, 'band:%')));
+}
+
+/** Returns the shares with the bands whose repertoire and setlists are on this phone. */
+async function listStoredShares(executor: Executor, songId: string): Promise<SongShare[]> {
   const bandRows = await executor
     .select({ bandId: bands.id, bandName: bands.name })
     .from(bands)
@@ -79,10 +94,11 @@ async function listCurrentShares(executor: Executor, songId: string): Promise<So
     .from(setlistItems)
     .innerJoin(setlists, eq(setlists.id, setlistItems.setlistId))
     .where(eq(setlistItems.songId, songId));
-  return bandRows
+  const leftBands = await listBandsBeingLeft(executor);
+  return [...bandRows, ...leftBands]
     .map((band) => ({
       ...band,
-      isFormerBand: false,
+      isFormerBand: leftBands.includes(band),
       isInRepertoire: entries.some((entry) => entry.bandId === band.bandId),
       setlistIds: setlistRows.filter((setlist) => setlist.bandId === band.bandId).map(({ id }) => id),
     }))
@@ -104,7 +120,12 @@ async function listFormerShares(executor: Executor, songId: string): Promise<Son
 
 /** Returns the bands that can read the user's song `songId`: their own bands, then those that they left. */
 export async function listSongShares(executor: Executor, songId: string): Promise<SongShare[]> {
-  return [...(await listCurrentShares(executor, songId)), ...(await listFormerShares(executor, songId))];
+  const storedShares = await listStoredShares(executor, songId);
+  const formerShares = await listFormerShares(executor, songId);
+  return [
+    ...storedShares,
+    ...formerShares.filter(({ bandId }) => !storedShares.some((share) => share.bandId === bandId)),
+  ];
 }
 
 export function buildAdditionQuery(bandId: string, songIds: readonly string[]): DatabaseQuery<AdditionPlan> {

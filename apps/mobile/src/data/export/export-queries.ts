@@ -1,4 +1,4 @@
-import type { SetlistItem } from '@setlist/protocol';
+import { resolveItemKey, type SetlistItem } from '@setlist/protocol';
 import type { ExportLibrary } from '@setlist/song-formats';
 import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 
@@ -27,13 +27,17 @@ export async function listSongsById(executor: Executor, songIds: string[]): Prom
     .orderBy(songs.foldedTitle);
 }
 
+/** Each `keyOverride` counts from the song's current key, so a file needs no `rewriteSemitones`. */
 export async function listSetlistItems(executor: Executor, setlistId: string): Promise<SetlistItem[]> {
   const rows = await executor
-    .select({ item: setlistItems.item })
+    .select({ item: setlistItems.item, song: { rewriteSemitones: songs.rewriteSemitones } })
     .from(setlistItems)
+    .leftJoin(songs, eq(songs.id, setlistItems.songId))
     .where(eq(setlistItems.setlistId, setlistId))
     .orderBy(setlistItems.position);
-  return rows.map(({ item }) => item);
+  return rows.map(({ item, song }) =>
+    item.kind === 'song' && song ? { ...resolveItemKey(item, song), rewriteSemitones: undefined } : item,
+  );
 }
 
 export async function listSongNotes(executor: Executor): Promise<ExportLibrary['songNotes']> {

@@ -9,6 +9,8 @@ export interface QueueSong {
   title: string | null;
   originalKey: string | null;
   semitones: number;
+  /** That of the sheet whose key `semitones` counts from. */
+  rewriteSemitones?: number;
   note: string | null;
   /** The song is deleted or no longer shared, as opposed to not downloaded yet. */
   isRemoved?: boolean;

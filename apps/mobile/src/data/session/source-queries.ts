@@ -1,4 +1,4 @@
-import type { SessionTarget } from '@setlist/protocol';
+import { resolveShift, type SessionTarget } from '@setlist/protocol';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
@@ -20,16 +20,20 @@ export interface SourceContent {
   items: QueueItem[];
 }
 
-const SONG_COLUMNS = { title: songs.title, originalKey: songs.originalKey };
+const SONG_COLUMNS = {
+  title: songs.title,
+  originalKey: songs.originalKey,
+  rewriteSemitones: songs.rewriteSemitones,
+};
 
 async function readSetlistContent(executor: Executor, source: SessionSource): Promise<SourceContent | null> {
   const setlist = await readSetlist(executor, source.id);
   if (!setlist) return null;
   const entries = setlist.items.map((entry) => {
     if (entry.kind === 'heading') return entry;
-    const { id, songId, song, keyOverride: semitones, note, isRemoved } = entry;
+    const { id, songId, song, keyOverride: semitones, rewriteSemitones, note, isRemoved } = entry;
     const songFields = song && { title: song.title, originalKey: song.originalKey };
-    return buildQueueSong(songId, { ...songFields, id, semitones, note, isRemoved });
+    return buildQueueSong(songId, { ...songFields, id, semitones, rewriteSemitones, note, isRemoved });
   });
   const target = setlist.bandId ? { bandId: setlist.bandId, setlistId: setlist.id } : null;
   return { source, name: setlist.name, target, items: groupHeadings(entries) };
@@ -55,14 +59,18 @@ async function readRehearsalContent(
 /** This is the only source that uses the player's own transposition. */
 async function readSongContent(executor: Executor, source: SessionSource): Promise<SourceContent | null> {
   const row = await executor
-    .select({ transpose: songViews.transpose, ...SONG_COLUMNS })
+    .select({
+      view: { transpose: songViews.transpose, rewriteSemitones: songViews.rewriteSemitones },
+      ...SONG_COLUMNS,
+    })
     .from(songs)
     .leftJoin(songViews, eq(songViews.songId, songs.id))
     .where(and(eq(songs.id, source.id), isNull(songs.deletedAt)))
     .get();
   if (!row) return null;
-  const { transpose, ...songFields } = row;
-  const item = buildQueueSong(source.id, { ...songFields, semitones: transpose ?? 0 });
+  const { view, ...songFields } = row;
+  const semitones = view ? resolveShift(view.transpose, view.rewriteSemitones, row.rewriteSemitones) : 0;
+  const item = buildQueueSong(source.id, { ...songFields, semitones });
   return { source, name: row.title, target: null, items: [item] };
 }
 

@@ -1,4 +1,11 @@
-import type { Band, HeadingItem, SetlistItem, SongItem } from '@setlist/protocol';
+import {
+  getBandRole,
+  hasBandPermission,
+  type Band,
+  type HeadingItem,
+  type SetlistItem,
+  type SongItem,
+} from '@setlist/protocol';
 
 import type { SetlistRow, SongRow } from '../../database/view-tables.ts';
 
@@ -13,7 +20,7 @@ export interface SongItemDetail extends SongItem {
   isRemoved: boolean;
 }
 
-/** A setlist item, joined with its song. */
+/** A setlist item, joined with its song. `keyOverride` counts from the song's current key. */
 export type SetlistItemDetail = SongItemDetail | HeadingItem;
 
 export interface SetlistDetail extends SetlistRow {
@@ -53,6 +60,7 @@ export function findAfterItemId(
   return items.filter(({ id }) => id !== itemId)[targetIndex - 1]?.id ?? null;
 }
 
-export function canDeleteSetlist(setlist: SetlistDetail, userId: string): boolean {
-  return setlist.ownerId === userId || setlist.band?.ownerId === userId;
+export function canDeleteSetlist({ ownerId, band }: SetlistDetail, userId: string): boolean {
+  if (ownerId === userId) return true;
+  return band !== null && hasBandPermission(getBandRole(band, userId), 'deleteAnySetlist');
 }

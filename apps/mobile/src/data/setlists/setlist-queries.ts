@@ -1,3 +1,4 @@
+import { resolveItemKey } from '@setlist/protocol';
 import {
   and,
   count,
@@ -76,6 +77,7 @@ async function listItems(executor: Executor, setlistId: string): Promise<Setlist
     .select({
       item: setlistItems.item,
       song: { id, ownerId, title, artistName, originalKey, bpm, durationSeconds },
+      rewriteSemitones: songs.rewriteSemitones,
       isRemoved: sql`${isRemoved}`.mapWith(Boolean),
     })
     .from(setlistItems)
@@ -83,9 +85,11 @@ async function listItems(executor: Executor, setlistId: string): Promise<Setlist
     .leftJoin(songs, eq(songs.id, setlistItems.songId))
     .where(eq(setlistItems.setlistId, setlistId))
     .orderBy(setlistItems.position);
-  return rows.map(({ item, song, isRemoved }) =>
-    item.kind === 'heading' ? item : { ...item, song: isRemoved ? null : song, isRemoved },
-  );
+  return rows.map(({ item, song, rewriteSemitones, isRemoved }) => {
+    if (item.kind === 'heading') return item;
+    if (isRemoved || rewriteSemitones === null) return { ...item, song: null, isRemoved };
+    return { ...resolveItemKey(item, { rewriteSemitones }), song, isRemoved };
+  });
 }
 
 /** Returns null when the setlist is deleted or the user is no longer in its band. */

@@ -6,7 +6,7 @@ import {
   type ArrangeOptions,
   type ParsedLine,
 } from '@setlist/chords';
-import type { Sheet } from '@setlist/protocol';
+import { resolveShift, type Sheet, type Song } from '@setlist/protocol';
 
 import { useProfile } from '../account/use-profile.ts';
 import { useReadingSettings } from './reading-settings.ts';
@@ -21,15 +21,28 @@ export interface PlayerSheet extends ArrangedSheet {
   updateView: (changes: Partial<SongView> | ((view: SongView) => Partial<SongView>)) => void;
 }
 
+/** Returns `view` in the same key, with `transpose` counted from the song's current key. */
+function resolveView(view: SongView, rewriteSemitones: number): SongView {
+  if (view.rewriteSemitones === rewriteSemitones) return view;
+  return {
+    ...view,
+    rewriteSemitones,
+    transpose: resolveShift(view.transpose, view.rewriteSemitones, rewriteSemitones),
+  };
+}
+
 /**
  * Returns `song` as this player reads it, or undefined until their view has been read. `semitones` replaces the
  * view's own transposition, as in a setlist. `lines` keeps its identity until the shown chords change.
  */
-export function usePlayerSheet(song: Sheet & { id: string }, semitones?: number): PlayerSheet | undefined {
+export function usePlayerSheet(
+  song: Sheet & Pick<Song, 'id' | 'rewriteSemitones'>,
+  semitones?: number,
+): PlayerSheet | undefined {
   const { preferFlats } = useProfile();
   const { prefersNoCapo } = useReadingSettings();
   const [storedView, replaceView] = useSongView(song.id);
-  const view = storedView ?? DEFAULT_SONG_VIEW;
+  const view = resolveView(storedView ?? DEFAULT_SONG_VIEW, song.rewriteSemitones);
 
   const { body, writtenCapoFret } = song;
   const { notation } = view;
@@ -60,9 +73,11 @@ export function usePlayerSheet(song: Sheet & { id: string }, semitones?: number)
     options,
     view,
     updateView: (changes) =>
-      replaceView((currentView) => ({
-        ...currentView,
-        ...(typeof changes === 'function' ? changes(currentView) : changes),
-      })),
+      replaceView((currentView) => {
+        const resolvedView = resolveView(currentView, song.rewriteSemitones);
+        const fields = typeof changes === 'function' ? changes(resolvedView) : changes;
+        // A chosen key that resolves to a shift of 0 would no longer count as chosen, so only a new key replaces it.
+        return { ...('transpose' in fields ? resolvedView : currentView), ...fields };
+      }),
   };
 }

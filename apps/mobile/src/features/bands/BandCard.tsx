@@ -1,4 +1,4 @@
-import type { Band } from '@setlist/protocol';
+import { getBandRole, type Band } from '@setlist/protocol';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -15,7 +15,6 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { getRole } from './band-members.ts';
 import { MemberAvatars } from './MemberAvatars.tsx';
 
 /** A longer name does not fit two lines of the `title` preset. */
@@ -24,7 +23,7 @@ const MAX_TITLE_LENGTH = 24;
 export function BandCard({ band }: { band: Band }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const role = getRole(band, useAccount().userId);
+  const role = getBandRole(band, useAccount().userId);
   const counts = useRepertoireCounts(band.id);
   return (
     <Touchable onPress={() => router.navigate(getBandHref(band.id))}>

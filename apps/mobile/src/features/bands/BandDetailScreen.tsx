@@ -1,4 +1,4 @@
-import type { Band } from '@setlist/protocol';
+import { getBandRole, type Band } from '@setlist/protocol';
 import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
 import Settings from 'lucide-react-native/icons/settings';
@@ -21,7 +21,6 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
-import { getRole } from './band-members.ts';
 import { BandMainAction } from './BandMainAction.tsx';
 import { BandRoute } from './BandRoute.tsx';
 import { BandSetlists } from './BandSetlists.tsx';
@@ -61,7 +60,7 @@ function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
               {band.name}
             </Text>
             <Text preset="secondary" color="textMuted">
-              {translate(`bands.ownRole.${getRole(band, userId)}`)}
+              {translate(`bands.ownRole.${getBandRole(band, userId)}`)}
             </Text>
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { LIMITS, type Band } from '@setlist/protocol';
+import { getBandRole, hasBandPermission, LIMITS, type Band } from '@setlist/protocol';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -25,12 +25,12 @@ import { BandRoute } from './BandRoute.tsx';
 import { MemberRows } from './MemberRows.tsx';
 import { useBandActions } from './use-band-actions.ts';
 
-function OwnerSettings({ band }: { band: Band }): ReactElement {
+function RenameSection({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
-  const { renameBand, removeMember, deleteBand } = useBandActions(band);
+  const { renameBand } = useBandActions(band);
   const [isRenaming, setIsRenaming] = useState(false);
   return (
-    <View>
+    <>
       <RowGroup>
         <ListRow
           title={band.name}
@@ -44,26 +44,6 @@ function OwnerSettings({ band }: { band: Band }): ReactElement {
           onPress={() => setIsRenaming(true)}
         />
       </RowGroup>
-      <SectionHeader
-        title={translate('bands.members')}
-        detail={translate('bands.members.capacity', {
-          count: band.members.length,
-          limit: LIMITS.membersPerBand,
-        })}
-      />
-      <RowGroup>
-        <MemberRows members={band.members} onRemove={removeMember} />
-      </RowGroup>
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={translate('bands.delete')}
-        onPress={deleteBand}
-        style={styles.deleteButton}
-      />
-      <Text preset="secondary" color="textMuted" style={styles.hint}>
-        {translate('bands.delete.hint')}
-      </Text>
       <PromptBottomSheet
         isOpen={isRenaming}
         title={translate('bands.rename')}
@@ -74,11 +54,49 @@ function OwnerSettings({ band }: { band: Band }): ReactElement {
         onSubmit={renameBand}
         onClose={() => setIsRenaming(false)}
       />
-    </View>
+    </>
   );
 }
 
-function MemberSettings({ band }: { band: Band }): ReactElement {
+function MembersSection({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const { removeMember } = useBandActions(band);
+  return (
+    <>
+      <SectionHeader
+        title={translate('bands.members')}
+        detail={translate('bands.members.capacity', {
+          count: band.members.length,
+          limit: LIMITS.membersPerBand,
+        })}
+      />
+      <RowGroup>
+        <MemberRows members={band.members} onRemove={removeMember} />
+      </RowGroup>
+    </>
+  );
+}
+
+function DeleteSection({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const { deleteBand } = useBandActions(band);
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={translate('bands.delete')}
+        onPress={deleteBand}
+        style={styles.deleteButton}
+      />
+      <Text preset="secondary" color="textMuted" style={styles.hint}>
+        {translate('bands.delete.hint')}
+      </Text>
+    </>
+  );
+}
+
+function LeaveSection({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const { leaveBand } = useBandActions(band);
   return (
@@ -97,7 +115,7 @@ function MemberSettings({ band }: { band: Band }): ReactElement {
 
 function BandSettings({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
-  const { userId } = useAccount();
+  const role = getBandRole(band, useAccount().userId);
   return (
     <Screen
       isScrollable
@@ -105,7 +123,12 @@ function BandSettings({ band }: { band: Band }): ReactElement {
       contentStyle={styles.content}
     >
       <ScreenTitle overline={band.name} title={translate('bands.settings')} />
-      {band.ownerId === userId ? <OwnerSettings band={band} /> : <MemberSettings band={band} />}
+      <View>
+        {hasBandPermission(role, 'renameBand') && <RenameSection band={band} />}
+        {hasBandPermission(role, 'removeMember') && <MembersSection band={band} />}
+        {hasBandPermission(role, 'deleteBand') && <DeleteSection band={band} />}
+        {hasBandPermission(role, 'leaveBand') && <LeaveSection band={band} />}
+      </View>
     </Screen>
   );
 }

@@ -1,8 +1,4 @@
-import { foldText, type Band, type BandMember } from '@setlist/protocol';
-
-export function getRole(band: Band, userId: string): BandMember['role'] {
-  return band.ownerId === userId ? 'owner' : 'member';
-}
+import { foldText, type BandMember } from '@setlist/protocol';
 
 /** Returns the owner, then the other members by name. */
 export function sortMembers(members: readonly BandMember[]): BandMember[] {

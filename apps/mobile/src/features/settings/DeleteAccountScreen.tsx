@@ -1,3 +1,4 @@
+import { getBandRole } from '@setlist/protocol';
 import { useMutation } from '@tanstack/react-query';
 import Library from 'lucide-react-native/icons/library';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -44,7 +45,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { backend } = useServices();
   const store = useAccountStore();
   const { authToken, email, userId } = useAccount();
-  const ownedBands = useBands().data?.filter((band) => band.ownerId === userId) ?? [];
+  const ownedBands = useBands().data?.filter((band) => getBandRole(band, userId) === 'owner') ?? [];
   const bandValues = { count: ownedBands.length, names: ownedBands.map((band) => band.name).join(', ') };
   const deletion = useMutation({
     mutationFn: async () => {

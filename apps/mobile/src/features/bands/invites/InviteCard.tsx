@@ -1,4 +1,4 @@
-import { formatCode, type Band } from '@setlist/protocol';
+import { formatCode, getBandRole, hasBandPermission, type Band } from '@setlist/protocol';
 import Copy from 'lucide-react-native/icons/copy';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -35,8 +35,8 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
   const { userId } = useAccount();
   const actions = useInviteActions(band, inviteCode);
   const [isQrCodeOpen, setIsQrCodeOpen] = useState(false);
-  const isOwner = band.ownerId === userId;
-  const buttonCount = isOwner ? 3 : 2;
+  const canReplaceCode = hasBandPermission(getBandRole(band, userId), 'replaceInviteCode');
+  const buttonCount = canReplaceCode ? 3 : 2;
   // Without a width, Yoga measures a row of growing children at the full width, so it would always wrap.
   const buttonRowWidth = buttonCount * MIN_TOUCH_SIZE + (buttonCount - 1) * ROW_GAP;
   return (
@@ -55,7 +55,7 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
         </View>
       </Touchable>
       <View style={[styles.row, styles.growing, { width: buttonRowWidth }]}>
-        {isOwner && (
+        {canReplaceCode && (
           <IconButton
             variant="muted"
             icon={RefreshCw}

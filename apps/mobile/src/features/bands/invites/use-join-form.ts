@@ -5,6 +5,7 @@ import { useState } from 'react';
 
 import { hasErrorCode } from '../../../components/account/auth-errors.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
+import { useBands } from '../../../data/bands/use-bands.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { getBandHref } from '../../../navigation/routes.ts';
 import { useServices } from '../../../services/services-context.tsx';
@@ -32,13 +33,16 @@ export function useJoinForm(initialText: string): JoinForm {
   const translate = useTranslate();
   const { backend, clipboard } = useServices();
   const { authToken, sync } = useAccount();
+  const { data: bands = [] } = useBands();
   const [text, setText] = useState(formatInput(initialText));
   const [errorMessage, setErrorMessage] = useState<string>();
   const joinRequest = useMutation({
     async mutationFn(inviteCode: string) {
       const result = await backend.joinBand(authToken, inviteCode);
+      // The server still counts a user as a member while their leaving waits in the outbox.
+      const wasMember = result.wasMember && bands.some(({ id }) => id === result.bandId);
       await sync.loop.syncAll();
-      return result;
+      return { ...result, wasMember };
     },
   });
 

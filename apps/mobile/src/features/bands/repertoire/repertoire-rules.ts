@@ -1,4 +1,4 @@
-import type { Band, VoteValue } from '@setlist/protocol';
+import { getBandRole, hasBandPermission, type Band, type VoteValue } from '@setlist/protocol';
 
 import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 
@@ -9,7 +9,7 @@ export function toggleVote(ownVote: VoteValue, value: -1 | 1): VoteValue {
 
 /** Applies to an entry whose song exists. Any member may clean up a removed song. */
 export function canRemoveEntry(entry: EntrySummary, band: Band, userId: string): boolean {
-  return entry.addedBy === userId || band.ownerId === userId;
+  return entry.addedBy === userId || hasBandPermission(getBandRole(band, userId), 'removeAnyRepertoireEntry');
 }
 
 /**

@@ -32,7 +32,12 @@ export function useRepertoireActions(band: Band, updateOrder: () => void): Reper
 
   async function deleteEntries(entries: readonly EntrySummary[]): Promise<void> {
     await commitMutations(
-      ...entries.map(({ songId }) => ({ name: 'removeRepertoireEntry' as const, bandId, songId })),
+      ...entries.map(({ songId, isSongRemoved }) => ({
+        name: 'removeRepertoireEntry' as const,
+        bandId,
+        songId,
+        isCleanUp: isSongRemoved,
+      })),
     );
     updateOrder();
   }

@@ -12,7 +12,12 @@ export function CleanUpButton({ setlistId, itemId }: { setlistId: string; itemId
   const [result, setResult] = useState<'removed' | 'failed'>();
 
   async function removeItem(): Promise<void> {
-    const isRemoved = await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds: [itemId] });
+    const isRemoved = await commitMutations({
+      name: 'removeSetlistItems',
+      setlistId,
+      itemIds: [itemId],
+      isCleanUp: true,
+    });
     setResult(isRemoved ? 'removed' : 'failed');
   }
 

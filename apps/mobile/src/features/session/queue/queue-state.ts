@@ -1,10 +1,11 @@
-import type { SessionPosition } from '@setlist/protocol';
+import { resolveShift, type SessionPosition } from '@setlist/protocol';
 
 import {
   preserveOrder,
   resolvePosition,
   type Direction,
   type QueueItem,
+  type QueueSong,
 } from '../../../data/session/queue-items.ts';
 
 export interface QueueState {
@@ -17,7 +18,7 @@ export interface QueueState {
   /** The pager slot of `currentItem`. Only a step changes it, so a reordered source moves nothing on screen. */
   slotIndex: number;
   /** Temporary key changes, which last until the session ends. */
-  semitonesByItemId: Readonly<Record<string, number>>;
+  keysByItemId: Readonly<Record<string, Pick<QueueSong, 'semitones' | 'rewriteSemitones'>>>;
 }
 
 export type QueueAction =
@@ -57,8 +58,10 @@ function showItem(state: QueueState, item: QueueItem | undefined): QueueState {
 }
 
 function changeKey(state: QueueState, semitones: number): QueueState {
-  if (semitones === getSemitones(state, state.currentItem)) return state;
-  return { ...state, semitonesByItemId: { ...state.semitonesByItemId, [state.currentItem.id]: semitones } };
+  const item = state.currentItem;
+  if (item.kind !== 'song' || semitones === getSemitones(state, item)) return state;
+  const key = { semitones, rewriteSemitones: item.rewriteSemitones };
+  return { ...state, keysByItemId: { ...state.keysByItemId, [item.id]: key } };
 }
 
 /** Labels `currentItem` after its loaded song. A leader's request, or a song that arrives late, has no title before. */
@@ -95,7 +98,7 @@ export function reduceQueue(state: QueueState, action: QueueAction): QueueState 
 export function createQueueState(sourceItems: readonly QueueItem[], position?: SessionPosition): QueueState {
   const currentItem = sourceItems.find(({ kind }) => kind === 'song');
   if (!currentItem) throw new RangeError('sourceItems must contain an item of kind "song"');
-  const state = { sourceItems, items: sourceItems, currentItem, slotIndex: 0, semitonesByItemId: {} };
+  const state = { sourceItems, items: sourceItems, currentItem, slotIndex: 0, keysByItemId: {} };
   return position ? reduceQueue(state, { type: 'showPosition', position }) : state;
 }
 
@@ -106,8 +109,12 @@ export function getAdjacentItem(
   return items[findItemIndex(items, currentItem) + direction];
 }
 
-export function getSemitones({ semitonesByItemId }: QueueState, item: QueueItem): number {
-  return item.kind === 'song' ? (semitonesByItemId[item.id] ?? item.semitones) : 0;
+export function getSemitones({ keysByItemId }: QueueState, item: QueueItem): number {
+  if (item.kind !== 'song') return 0;
+  const key = keysByItemId[item.id];
+  return key
+    ? resolveShift(key.semitones, key.rewriteSemitones ?? 0, item.rewriteSemitones ?? 0)
+    : item.semitones;
 }
 
 export function getItemPosition(item: QueueItem): SessionPosition {

@@ -23,6 +23,7 @@ export function useHeadingRequests({ id: setlistId, items }: SetlistDetail): Hea
 
   function insertHeading(fields: HeadingFields, index: number): Promise<boolean> {
     const heading: HeadingItem = { ...fields, id: ids.createId(), kind: 'heading' };
+    if (index === items.length) return addItems(setlistId, [heading]);
     return addItems(setlistId, [heading], items[index - 1]?.id ?? null);
   }
 

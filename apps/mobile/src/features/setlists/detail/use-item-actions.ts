@@ -1,4 +1,4 @@
-import { buildChanges, type HeadingItem, type SongItem } from '@setlist/protocol';
+import { buildChanges, type HeadingItem, type SetlistItemChanges, type SongItem } from '@setlist/protocol';
 import { AccessibilityInfo } from 'react-native';
 
 import { useCopySong } from '../../../components/songs/use-copy-song.ts';
@@ -33,13 +33,11 @@ export function useItemActions(setlistId: string): ItemActions {
   const commitMutations = useCommitMutations();
   const copySong = useCopySong();
 
-  const updateSong: ItemActions['updateSong'] = (item, fields) =>
-    commitMutations({
-      name: 'updateSetlistItem',
-      setlistId,
-      itemId: item.id,
-      changes: buildChanges(item, fields),
-    });
+  const updateSong: ItemActions['updateSong'] = (item, fields) => {
+    const changes: SetlistItemChanges = buildChanges(item, fields);
+    if (changes.keyOverride) changes.keyOverride.rewriteSemitones = item.rewriteSemitones;
+    return commitMutations({ name: 'updateSetlistItem', setlistId, itemId: item.id, changes });
+  };
 
   async function replaceWithCopy({ id, songId, keyOverride, note }: SongItemDetail): Promise<void> {
     const copyId = await copySong(songId);

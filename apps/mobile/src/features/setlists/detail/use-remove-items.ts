@@ -64,7 +64,8 @@ export function useRemoveItems(setlist: SetlistDetail): ItemRemoval {
     canUndo: boolean,
   ): Promise<void> {
     const itemIds = items.map(({ id }) => id);
-    if (!(await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds }))) return;
+    const isCleanUp = items.every((item) => item.kind === 'song' && item.isRemoved);
+    if (!(await commitMutations({ name: 'removeSetlistItems', setlistId, itemIds, isCleanUp }))) return;
     if (canUndo) showUndoToast(message, () => restoreItems(items));
     else showToast(message);
   }
