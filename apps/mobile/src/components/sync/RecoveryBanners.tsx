@@ -41,7 +41,7 @@ export function ConflictBanner({ songId, style }: ConflictBannerProps): ReactEle
   );
 }
 
-/** Offers the song edits that the server rejected. Renders nothing without any. */
+/** Offers the song edits and notes that the server rejected. Renders nothing without any. */
 export function RejectedEditsBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const translate = useTranslate();
   const { rejectedEditCount } = useUnsentCounts();

@@ -6,7 +6,7 @@ import { isInLibrary } from '../song-list/song-list-queries.ts';
 
 export type LibrarySong = Pick<
   SongRow,
-  'id' | 'foldedTitle' | 'foldedArtistName' | 'originalKey' | 'writtenCapoFret' | 'body'
+  'id' | 'foldedTitle' | 'foldedArtistName' | 'originalKey' | 'writtenCapoFret' | 'rewriteSemitones' | 'body'
 >;
 
 export async function listSongsByTitle(
@@ -14,9 +14,10 @@ export async function listSongsByTitle(
   userId: string,
   foldedTitles: string[],
 ): Promise<LibrarySong[]> {
-  const { id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, body } = getTableColumns(songs);
+  const { id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, rewriteSemitones, body } =
+    getTableColumns(songs);
   return executor
-    .select({ id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, body })
+    .select({ id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, rewriteSemitones, body })
     .from(songs)
     .where(and(isInLibrary(userId), inArray(foldedTitle, foldedTitles)));
 }

@@ -3,7 +3,13 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';
-import { outbox, outboxDocuments, rejectedSongEdits, serverDocuments } from '../../database/sync-tables.ts';
+import {
+  outbox,
+  outboxDocuments,
+  rejectedNotes,
+  rejectedSongEdits,
+  serverDocuments,
+} from '../../database/sync-tables.ts';
 import { artists, bands, setlists, songs } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../use-database-query.ts';
 
@@ -11,7 +17,7 @@ import type { DatabaseQuery } from '../use-database-query.ts';
 export interface UnsentCounts {
   mutationCount: number;
   draftCount: number;
-  /** The songs that have a rejected edit. */
+  /** The songs that have a rejected edit, and the rejected notes. */
   rejectedEditCount: number;
 }
 
@@ -37,13 +43,16 @@ export interface RejectedSong {
   edits: [RejectedEdit, ...RejectedEdit[]];
 }
 
+export type RejectedNote = typeof rejectedNotes.$inferSelect;
+
 export async function countUnsentWork(executor: Executor): Promise<UnsentCounts> {
+  const rejectedSongs = await executor
+    .selectDistinct({ songId: rejectedSongEdits.songId })
+    .from(rejectedSongEdits);
   return {
     mutationCount: await executor.$count(outbox),
     draftCount: await executor.$count(songDrafts),
-    rejectedEditCount: (
-      await executor.selectDistinct({ songId: rejectedSongEdits.songId }).from(rejectedSongEdits)
-    ).length,
+    rejectedEditCount: rejectedSongs.length + (await executor.$count(rejectedNotes)),
   };
 }
 
@@ -118,6 +127,10 @@ export async function deleteRejectedEdit(executor: Executor, mutationId: string)
   await executor.delete(rejectedSongEdits).where(eq(rejectedSongEdits.mutationId, mutationId));
 }
 
+export async function deleteRejectedNote(executor: Executor, mutationId: string): Promise<void> {
+  await executor.delete(rejectedNotes).where(eq(rejectedNotes.mutationId, mutationId));
+}
+
 export function buildSongRejectionQuery(songId: string): DatabaseQuery<RejectionCode | null> {
   return {
     key: ['songRejection', songId],
@@ -128,14 +141,16 @@ export function buildSongRejectionQuery(songId: string): DatabaseQuery<Rejection
 
 export interface UnsentEdits {
   rejectedSongs: RejectedSong[];
+  rejectedNotes: RejectedNote[];
   mutations: UnsentMutation[];
 }
 
 export const UNSENT_EDITS_QUERY: DatabaseQuery<UnsentEdits> = {
   key: ['unsentEdits'],
-  tables: [outbox, serverDocuments, rejectedSongEdits],
+  tables: [outbox, serverDocuments, rejectedSongEdits, rejectedNotes],
   read: async (executor) => ({
     rejectedSongs: groupEditsBySong(await listRejectedEdits(executor)),
+    rejectedNotes: await executor.select().from(rejectedNotes).orderBy(desc(rejectedNotes.editedAt)),
     mutations: await listUnsentMutations(executor),
   }),
 };

@@ -1,5 +1,5 @@
 import { songDrafts } from '../../database/local-tables.ts';
-import { outbox, rejectedSongEdits } from '../../database/sync-tables.ts';
+import { outbox, rejectedNotes, rejectedSongEdits } from '../../database/sync-tables.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
 import { countUnsentWork, type UnsentCounts } from './unsent-queries.ts';
 
@@ -7,7 +7,7 @@ import { countUnsentWork, type UnsentCounts } from './unsent-queries.ts';
 export function useUnsentCounts(): UnsentCounts {
   const { data } = useDatabaseQuery({
     key: ['unsentCounts'],
-    tables: [outbox, songDrafts, rejectedSongEdits],
+    tables: [outbox, songDrafts, rejectedSongEdits, rejectedNotes],
     read: countUnsentWork,
   });
   return data ?? { mutationCount: 0, draftCount: 0, rejectedEditCount: 0 };

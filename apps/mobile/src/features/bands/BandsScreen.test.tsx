@@ -55,6 +55,22 @@ describe('joining', () => {
     expect(await screen.findByText('You are already in this band')).toBeOnTheScreen();
   });
 
+  test('joining a band whose leaving is not sent yet is a new join', async () => {
+    const { user, services } = await renderSignedInApp({
+      initialUrl: '/bands/join?code=ABCD2345',
+      documents: { band: [joinedBand] },
+      isOffline: true,
+      unsentMutations: [{ name: 'leaveBand', bandId: joinedBand.id }],
+    });
+    const joinButton = await findButton('Join');
+    services.backend.joinableBands.push(joinedBand);
+    services.backend.setFailure(null);
+
+    await user.press(joinButton);
+
+    expect(await screen.findByText('Welcome to the band')).toBeOnTheScreen();
+  });
+
   test('an expired token leads to the sign-in', async () => {
     const { user, services, getPathname } = await renderBands('/bands/join?code=ABCD2345');
     services.backend.accountsByToken.clear();

@@ -1,6 +1,5 @@
 import type { MutationInput } from '@setlist/protocol';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { appendTitleSuffix } from '../../data/songs/song-titles.ts';
@@ -10,24 +9,18 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { showToast } from '../../ui/feedback/toast.ts';
-import { Card } from '../../ui/lists/Card.tsx';
-import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { Text } from '../../ui/Text.tsx';
-import { createThemedStyles } from '../../ui/theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../ui/tokens.ts';
 import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
+import { RejectedCard } from './RejectedCard.tsx';
 import { RejectedTextBottomSheet } from './RejectedTextBottomSheet.tsx';
-import { useFormatEditTime } from './use-format-edit-time.ts';
 
 const EXCERPT_LINE_COUNT = 4;
 
 /** Shows the latest of the rejected `edits` of one song. Its actions apply to all of them. */
 export function RejectedEditCard({ edits }: Pick<RejectedSong, 'edits'>): ReactElement {
   const [edit] = edits;
-  const styles = useStyles();
   const translate = useTranslate();
-  const formatEditTime = useFormatEditTime();
-  const confirmAction = useConfirm();
   const { ids } = useServices();
   const { database, sync } = useAccount();
   const [isTextOpen, setIsTextOpen] = useState(false);
@@ -58,45 +51,26 @@ export function RejectedEditCard({ edits }: Pick<RejectedSong, 'edits'>): ReactE
   }
 
   const [saveEdit, isSaving] = useExclusiveAction(useDatabaseAction(saveAsNewSongs, undefined));
-  const discardEdit = useDatabaseAction(deleteEdits, undefined);
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: translate('recovery.rejected.discard.title', { title }),
-      message: translate('recovery.rejected.discard.message'),
-      confirmLabel: translate('common.discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardEdit();
-  }
+  const excerpt = excerptLines.map((line, index) => (
+    <Text key={index} preset="monospace" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+      {line.replaceAll(' ', '\u00a0')}
+    </Text>
+  ));
 
   return (
-    <Card style={styles.card}>
-      <View>
-        <Text preset="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text preset="secondary" color="textMuted">
-          {formatEditTime(edit.editedAt)}
-        </Text>
-        <Text preset="secondary" color="danger">
-          {translate(`recovery.rejected.reason.${edit.rejection}`)}
-        </Text>
-      </View>
-      {excerptLines.length > 0 && (
-        <View style={styles.excerpt}>
-          {excerptLines.map((line, index) => (
-            <Text
-              key={index}
-              preset="monospace"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            >
-              {line.replaceAll(' ', '\u00a0')}
-            </Text>
-          ))}
-        </View>
-      )}
+    <RejectedCard
+      title={title}
+      editedAt={edit.editedAt}
+      reason={translate(`recovery.rejected.reason.${edit.rejection}`)}
+      excerpt={excerpt.length > 0 && excerpt}
+      action={{
+        label: translate('recovery.rejected.save', { count: edits.length }),
+        isLoading: isSaving,
+        onPress: saveEdit,
+      }}
+      onDiscard={deleteEdits}
+    >
       {edits.some(({ fields }) => fields.body.trim() !== '') && (
         <Button
           variant="text"
@@ -105,36 +79,12 @@ export function RejectedEditCard({ edits }: Pick<RejectedSong, 'edits'>): ReactE
           onPress={() => setIsTextOpen(true)}
         />
       )}
-      <View style={styles.actions}>
-        <Button
-          variant="muted"
-          size="compact"
-          label={translate('recovery.rejected.save', { count: edits.length })}
-          isLoading={isSaving}
-          onPress={saveEdit}
-          style={styles.action}
-        />
-        <Button
-          variant="danger"
-          size="compact"
-          label={translate('common.discard.confirm')}
-          onPress={confirmDiscard}
-          style={styles.action}
-        />
-      </View>
       <RejectedTextBottomSheet
         isOpen={isTextOpen}
         title={title}
         edits={edits}
         onClose={() => setIsTextOpen(false)}
       />
-    </Card>
+    </RejectedCard>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: SPACING.md, marginBottom: SPACING.md },
-  excerpt: { padding: SPACING.md, borderRadius: RADIUS.badge, backgroundColor: colors.background },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
-}));

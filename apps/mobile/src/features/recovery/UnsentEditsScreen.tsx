@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import {
   UNSENT_EDITS_QUERY,
+  type RejectedNote,
   type RejectedSong,
   type UnsentEdits,
   type UnsentMutation,
@@ -23,24 +24,26 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { RejectedEditCard } from './RejectedEditCard.tsx';
+import { RejectedNoteCard } from './RejectedNoteCard.tsx';
 import { SyncRetryButton } from './SyncRetryButton.tsx';
 import { useFormatEditTime } from './use-format-edit-time.ts';
 
 type Row =
   | { kind: 'header'; titleKey: MessageKey; rowCount: number }
   | ({ kind: 'rejectedEdit' } & RejectedSong)
+  | ({ kind: 'rejectedNote' } & RejectedNote)
   | ({ kind: 'mutation' } & UnsentMutation);
 
 function buildSection(titleKey: MessageKey, rows: Row[]): Row[] {
   return rows.length === 0 ? [] : [{ kind: 'header', titleKey, rowCount: rows.length }, ...rows];
 }
 
-function buildRows({ rejectedSongs, mutations }: UnsentEdits): Row[] {
+function buildRows({ rejectedSongs, rejectedNotes, mutations }: UnsentEdits): Row[] {
   return [
-    ...buildSection(
-      'recovery.rejected.section',
-      rejectedSongs.map((song) => ({ kind: 'rejectedEdit', ...song })),
-    ),
+    ...buildSection('recovery.rejected.section', [
+      ...rejectedSongs.map((song): Row => ({ kind: 'rejectedEdit', ...song })),
+      ...rejectedNotes.map((note): Row => ({ kind: 'rejectedNote', ...note })),
+    ]),
     ...buildSection(
       'recovery.unsent.waiting',
       mutations.map((mutation) => ({ kind: 'mutation', ...mutation })),
@@ -82,6 +85,8 @@ function UnsentRow({ row }: { row: Row }): ReactElement {
       return <HeaderRow titleKey={row.titleKey} rowCount={row.rowCount} />;
     case 'rejectedEdit':
       return <RejectedEditCard edits={row.edits} />;
+    case 'rejectedNote':
+      return <RejectedNoteCard note={row} />;
     case 'mutation':
       return <MutationRow mutation={row} />;
   }

@@ -116,7 +116,7 @@ describe('sign-out', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText(/1 unsaved draft • 1 song edit that was not accepted/)).toBeOnTheScreen();
+    expect(await screen.findByText(/1 unsaved draft • 1 edit that was not accepted/)).toBeOnTheScreen();
   });
 });
 

@@ -28,7 +28,7 @@ export const settingsMessages = {
   'settings.signOut.mutationCount': '{count, plural, one {# unsent change} other {# unsent changes}}',
   'settings.signOut.draftCount': '{count, plural, one {# unsaved draft} other {# unsaved drafts}}',
   'settings.signOut.rejectedEditCount':
-    '{count, plural, one {# song edit that was not accepted} other {# song edits that were not accepted}}',
+    '{count, plural, one {# edit that was not accepted} other {# edits that were not accepted}}',
   'settings.signOut.unknownCount': 'Any unsent changes and drafts. Could not check if there are any.',
   'settings.deleteAccount': 'Delete account',
   'settings.deleteAccount.intro': 'This deletes {email} for good. It cannot be undone.',

@@ -32,7 +32,7 @@ export const settingsMessages: typeof englishMessages = {
   'settings.signOut.draftCount':
     '{count, plural, =0 {0 rascunhos não salvos} one {# rascunho não salvo} other {# rascunhos não salvos}}',
   'settings.signOut.rejectedEditCount':
-    '{count, plural, =0 {0 edições de música não aceitas} one {# edição de música não aceita} other {# edições de música não aceitas}}',
+    '{count, plural, =0 {0 edições não aceitas} one {# edição não aceita} other {# edições não aceitas}}',
   'settings.signOut.unknownCount':
     'Alterações não enviadas e rascunhos. Não foi possível conferir se existem.',
   'settings.deleteAccount': 'Excluir conta',

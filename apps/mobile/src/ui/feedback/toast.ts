@@ -10,12 +10,16 @@ const LONG_DURATION_MS = 6000;
 
 let suppressorCount = 0;
 const plainToastIds = new Set<string>();
-const deferredErrorMessages = new Set<string>();
+const deferredErrorsById = new Map<string, ToastProps>();
+
+function getToastText({ message, subject }: ToastProps): string {
+  return subject ? `${subject}: ${message}` : message;
+}
 
 /** Replaces a visible toast with the same `id`. Returns the toast's id, or undefined while toasts are suppressed. */
 function presentToast(props: ToastProps, duration: number, id?: string): string | number | undefined {
   if (suppressorCount > 0) return undefined;
-  AccessibilityInfo.announceForAccessibility(props.message);
+  AccessibilityInfo.announceForAccessibility(getToastText(props));
   return toast.custom(createElement(Toast, props), { id, duration });
 }
 
@@ -30,9 +34,11 @@ export function dismissPlainToasts(): void {
   plainToastIds.clear();
 }
 
-export function showErrorToast(message: string): void {
-  if (suppressorCount > 0) deferredErrorMessages.add(message);
-  presentToast({ message, isError: true }, LONG_DURATION_MS, message);
+export function showErrorToast(message: string, subject?: string): void {
+  const props = { message, subject, isError: true };
+  const id = getToastText(props);
+  if (suppressorCount > 0) deferredErrorsById.set(id, props);
+  presentToast(props, LONG_DURATION_MS, id);
 }
 
 /** Shows `message` with an Undo button, and replaces a toast with the same `id`. `onUndo` runs at most once. */
@@ -58,9 +64,9 @@ function suppressToasts(): () => void {
   toast.dismiss();
   return () => {
     suppressorCount -= 1;
-    const errorMessages = [...deferredErrorMessages];
-    deferredErrorMessages.clear();
-    errorMessages.forEach(showErrorToast);
+    const errors = [...deferredErrorsById.values()];
+    deferredErrorsById.clear();
+    for (const { message, subject } of errors) showErrorToast(message, subject);
   };
 }
 

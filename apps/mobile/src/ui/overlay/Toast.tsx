@@ -19,21 +19,30 @@ const TOAST_ANIMATION = { enter: FadeIn.duration(150), exit: FadeOut.duration(15
 
 export interface ToastProps {
   message: string;
+  /** What `message` is about, shown above it. */
+  subject?: string;
   isError?: boolean;
   onUndo?: () => void;
   /** Replaces the label "Undo". */
   undoLabel?: string;
 }
 
-export function Toast({ message, isError = false, onUndo, undoLabel }: ToastProps): ReactElement {
+export function Toast({ message, subject, isError = false, onUndo, undoLabel }: ToastProps): ReactElement {
   const translate = useTranslate();
   return (
     <View style={styles.container}>
       <View style={styles.toast}>
         {isError && <Icon icon={TriangleAlert} size={20} color="danger" />}
-        <Text role={isError ? 'alert' : 'status'} preset="secondaryStrong" style={styles.message}>
-          {message}
-        </Text>
+        <View style={styles.text}>
+          {subject && (
+            <Text preset="secondaryStrong" numberOfLines={2}>
+              {subject}
+            </Text>
+          )}
+          <Text role={isError ? 'alert' : 'status'} preset={subject ? 'secondary' : 'secondaryStrong'}>
+            {message}
+          </Text>
+        </View>
         {onUndo && (
           <Button
             variant="text"
@@ -87,5 +96,5 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.surfaceMuted,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  text: { flex: 1, paddingVertical: SPACING.md },
 });

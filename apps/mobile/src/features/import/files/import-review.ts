@@ -21,6 +21,7 @@ interface SongCandidate {
   existingId: string | undefined;
   /** The semitones by which `song` sounds higher than that song. */
   semitonesAboveExisting: number;
+  existingRewriteSemitones?: number;
   hasDifferentBody: boolean;
 }
 
@@ -86,6 +87,7 @@ async function buildSongCandidates(
         song,
         existingId: duplicate?.id,
         semitonesAboveExisting: duplicate ? getSemitonesAbove(song, duplicate) : 0,
+        existingRewriteSemitones: duplicate?.rewriteSemitones,
         hasDifferentBody,
       });
     }

@@ -125,6 +125,14 @@ describe('an imported setlist', () => {
     expect((await device.readLibrary()).setlists).toMatchObject([{ items: [{ keyOverride: -3 }] }]);
   });
 
+  test("keeps its key when the library's song was rewritten before the import", async () => {
+    const device = await createImportDevice({ song: [buildSong({ rewriteSemitones: 5 })] });
+
+    await device.saveReview(await device.reviewFiles(await buildBackupFile(documents)));
+
+    expect((await device.readLibrary()).setlists).toMatchObject([{ items: [{ keyOverride: 2 }] }]);
+  });
+
   test.each([
     { difference: 'the same chords under another key name', fields: { originalKey: 'D' }, expected: 2 },
     {

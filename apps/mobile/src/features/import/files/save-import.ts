@@ -26,7 +26,10 @@ export interface ImportTarget {
 }
 
 /** The library's song that each draft was saved as, or was skipped for. */
-type SavedSongs = Map<SongDraft, { id: string | undefined; semitonesToDraft: number }>;
+type SavedSongs = Map<
+  SongDraft,
+  { id: string | undefined; semitonesToDraft: number; rewriteSemitones?: number }
+>;
 
 /** Returns the shortest shift that equals `keyOverride` plus `semitones`. Adding 0 keeps `keyOverride` as it is. */
 function shiftKeyOverride(keyOverride: number, semitones: number): number {
@@ -46,7 +49,15 @@ function buildSetlistMutations(
     const savedSong = savedSongs.get(song);
     if (!savedSong?.id) return [];
     const keyOverride = shiftKeyOverride(item.keyOverride, savedSong.semitonesToDraft);
-    return [{ ...itemFields, id: ids.createId(), songId: savedSong.id, keyOverride }];
+    return [
+      {
+        ...itemFields,
+        id: ids.createId(),
+        songId: savedSong.id,
+        keyOverride,
+        rewriteSemitones: savedSong.rewriteSemitones,
+      },
+    ];
   });
   return [
     { name: 'createSetlist', setlistId, bandId: null, fields },
@@ -80,9 +91,13 @@ export async function saveImport(
   const setlistCandidates = review.candidates.filter((candidate) => candidate.kind === 'setlist');
   const isSelected = (candidate: { key: string }): boolean => selectedKeys.has(candidate.key);
   const savedSongs: SavedSongs = new Map(
-    songCandidates.map(({ song, existingId, semitonesAboveExisting }) => [
+    songCandidates.map(({ song, existingId, semitonesAboveExisting, existingRewriteSemitones }) => [
       song,
-      { id: existingId, semitonesToDraft: semitonesAboveExisting },
+      {
+        id: existingId,
+        semitonesToDraft: semitonesAboveExisting,
+        rewriteSemitones: existingRewriteSemitones,
+      },
     ]),
   );
   const savedCounts = { songCount: 0, setlistCount: 0 };

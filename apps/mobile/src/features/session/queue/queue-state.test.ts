@@ -114,6 +114,19 @@ describe('a temporary key', () => {
 
     expect(getCurrentPosition(state).semitones).toBe(-2);
   });
+
+  test('is the same key after its song was rewritten', () => {
+    const rewritten = { ...first, rewriteSemitones: 2 };
+    const rewrite: QueueAction = {
+      type: 'updateSource',
+      sourceItems: [rewritten, second],
+      preservesOrder: false,
+    };
+
+    const state = runActions(keyChange, buildShowAction(second), rewrite, buildShowAction(rewritten));
+
+    expect(getCurrentPosition(state).semitones).toBe(-4);
+  });
 });
 
 describe('a position', () => {
