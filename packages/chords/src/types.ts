@@ -1,6 +1,6 @@
-import type { ChordExtension } from './chord/spellings.ts';
+import type { ChordExtension, ChordQuality } from './chord/spellings.ts';
 
-export type ChordQuality = 'maj' | 'm' | 'dim' | 'aug' | 'sus2' | 'sus4' | '5';
+export type { ChordQuality };
 
 export interface Chord {
   /** Pitch class from 0 (C) to 11 (B). */

@@ -9,21 +9,7 @@ import { getTableName, type Table } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
 import { useAccount } from './account/account-context.ts';
 import type { Account } from './account/account.ts';
-
-export interface DatabaseQuery<Data> {
-  /** Identifies the query and all of its arguments. */
-  key: QueryKey;
-  /** Every table that `read` uses. A commit to one of them runs it again. */
-  tables: readonly Table[];
-  /** Must not resolve with undefined: use null for a missing row. */
-  read: (executor: Executor, userId: string) => PromiseLike<Data>;
-  /** Shows the result of the previous `key` while the new one loads, as a search does. */
-  keepsPreviousData?: boolean;
-  /** While true the query does not run. It runs afterwards if a commit changed one of `tables`. */
-  isPaused?: boolean;
-  /** Caches no result for a later mount. Required when `tables` omits a table that `read` uses. */
-  isDiscardedWhenUnused?: boolean;
-}
+import type { DatabaseQuery } from './database-query.ts';
 
 function buildQueryOptions<Data>(
   { database, userId }: Account,

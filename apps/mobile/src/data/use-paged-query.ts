@@ -1,6 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Executor } from '../database/database.ts';
 import { useDatabaseQuery } from './use-database-query.ts';
@@ -29,10 +29,11 @@ export interface PagedRows<Row> {
  */
 export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): PagedRows<Row> {
   const keyHash = hashKey(key);
-  const [page, setPage] = useState({ keyHash, limit: FIRST_PAGE_SIZE });
-  if (page.keyHash !== keyHash) setPage({ keyHash, limit: FIRST_PAGE_SIZE });
+  const [extendedPage, setExtendedPage] = useState<{ keyHash: string; limit: number }>();
+  const limit = extendedPage?.keyHash === keyHash ? extendedPage.limit : FIRST_PAGE_SIZE;
+  // A key that is used again starts at the first page.
+  useEffect(() => () => setExtendedPage(undefined), [keyHash]);
 
-  const { limit } = page;
   const { data, isError, refetch } = useDatabaseQuery({
     key: [...key, limit],
     tables,
@@ -42,7 +43,7 @@ export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): Page
 
   const hasMoreRows = data?.length === limit;
   function loadMore(): void {
-    if (hasMoreRows) setPage((currentPage) => ({ ...currentPage, limit: limit * 2 }));
+    if (hasMoreRows) setExtendedPage({ keyHash, limit: limit * 2 });
   }
 
   return { keyHash, rows: data, isError, loadMore, retry: () => void refetch() };

@@ -1,4 +1,4 @@
-import type { ChordQuality } from '../types.ts';
+export type ChordQuality = 'maj' | 'm' | 'dim' | 'aug' | 'sus2' | 'sus4' | '5';
 
 /** Every value of `Chord.extensions`, in the order in which a chord lists them. */
 export const CHORD_EXTENSIONS = [

@@ -17,7 +17,7 @@ export interface Shape extends Fingering {
 }
 
 const OPEN_POSITION_FRET_COUNT = 3;
-const COMFORTABLE_FRET_SPAN = 2;
+const MAX_UNPENALIZED_FRET_SPAN = 2;
 const MAJOR_SECOND = 2;
 const MINOR_THIRD = 3;
 const TRITONE = 6;
@@ -46,7 +46,7 @@ export function countWeakFingerBarres({ fingerPositions }: Shape): number {
 }
 
 export function countStretchedFrets({ lowestFret, highestFret }: Shape): number {
-  return Math.max(0, highestFret - lowestFret - COMFORTABLE_FRET_SPAN);
+  return Math.max(0, highestFret - lowestFret - MAX_UNPENALIZED_FRET_SPAN);
 }
 
 /** Counts the pairs of fingers that spread wider than one finger per fret. */
@@ -62,7 +62,7 @@ export function countFingerStretches({ fingerPositions }: Shape): number {
  * touch the open strings between them, as in `x10331`.
  */
 export function countAwkwardOpenStrings({ frets, lowestFret, highestFret }: Shape): number {
-  if (highestFret - lowestFret < COMFORTABLE_FRET_SPAN) return 0;
+  if (highestFret - lowestFret < MAX_UNPENALIZED_FRET_SPAN) return 0;
   return frets.slice(frets.indexOf(lowestFret), frets.lastIndexOf(highestFret)).filter((fret) => fret === 0)
     .length;
 }

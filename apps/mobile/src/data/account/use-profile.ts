@@ -1,7 +1,8 @@
 import { buildChanges, type Profile, type ProfileFields } from '@setlist/protocol';
 import { profiles } from '../../database/view-tables.ts';
 import { useCommitMutations } from '../use-commit-mutations.ts';
-import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
 
 // The keychain outlives an uninstall on iOS, so a credential can exist before its profile is downloaded.
 const DEFAULT_PROFILE: Omit<Profile, 'id' | 'createdAt'> = {

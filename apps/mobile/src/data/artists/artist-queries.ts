@@ -4,7 +4,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { artists, songs } from '../../database/view-tables.ts';
 import { isInLibrary } from '../song-list/song-list-queries.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 
 export interface NamedArtist {
   id: string;

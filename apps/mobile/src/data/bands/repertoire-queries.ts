@@ -5,7 +5,7 @@ import type { Database, Executor } from '../../database/database.ts';
 import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
 
 export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;

@@ -11,7 +11,7 @@ import {
   setlists,
   songs,
 } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 
 export interface AdditionPlan {
   /** The songs to add. Empty when there is a `refusal`. */

@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import type { EditorDraft } from './editor-draft.ts';
 import { storedDraftSchema } from './stored-draft.ts';
 

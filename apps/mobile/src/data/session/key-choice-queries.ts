@@ -2,7 +2,7 @@ import { isNotNull, or } from 'drizzle-orm';
 
 import { songViews } from '../../database/local-tables.ts';
 import type { SongView } from '../song-views/use-song-view.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 
 /** The fields of a song view that change the name of the song's key. */
 type KeyChoices = Pick<SongView, 'accidentals' | 'assumedKey'>;

@@ -7,7 +7,7 @@ import { readLocalValue } from '../../database/local-values.ts';
 import { bands, repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 import { getRepertoireOrder, REPERTOIRE_SORT } from '../bands/repertoire-sort.ts';
 import { readSetlist, SETLIST_TABLES } from '../setlists/setlist-queries.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import { buildQueueSong, groupHeadings, type QueueItem } from './queue-items.ts';
 import type { SessionSource } from './session-source.ts';
 

@@ -23,7 +23,7 @@ import {
   type SetlistRow,
   type SongRow,
 } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import type { SetlistDetail, SetlistItemDetail } from './setlist-items.ts';
 import type { Timing } from './setlist-timing.ts';
 

@@ -1,6 +1,7 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
 import type { SetlistDetail } from './setlist-items.ts';
 import { listSetlistSummaries, readSetlist, SETLIST_TABLES, type SetlistSummary } from './setlist-queries.ts';
 

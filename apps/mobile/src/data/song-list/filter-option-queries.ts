@@ -1,7 +1,7 @@
 import { and, count, isNotNull, sql } from 'drizzle-orm';
 
 import { songs, songTags } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import { isInLibrary } from './song-list-queries.ts';
 
 /** A key or a tag, and how many of the user's songs have it. */

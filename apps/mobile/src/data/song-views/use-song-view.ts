@@ -3,7 +3,8 @@ import type { Executor } from '../../database/database.ts';
 import { songViews } from '../../database/local-tables.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useDatabaseAction } from '../use-database-action.ts';
-import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
 
 export type SongView = Omit<typeof songViews.$inferSelect, 'songId'>;
 

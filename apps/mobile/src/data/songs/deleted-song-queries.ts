@@ -3,7 +3,7 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songs, type SongRow } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -10,7 +10,7 @@ import {
   type SongRow,
 } from '../../database/view-tables.ts';
 import { isInLibrary } from '../song-list/song-list-queries.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import type { TaggedSong } from './tags.ts';
 
 export interface BandUses {

@@ -2,7 +2,8 @@ import { buildChanges } from '@setlist/protocol';
 
 import { songNotes } from '../../database/view-tables.ts';
 import { useCommitMutations } from '../use-commit-mutations.ts';
-import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
 import { readSongNote } from './song-note-queries.ts';
 
 export interface SongNoteState {

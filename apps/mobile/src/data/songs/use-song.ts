@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { songs, type SongRow } from '../../database/view-tables.ts';
-import { useDatabaseQuery, type DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
+import { useDatabaseQuery } from '../use-database-query.ts';
 import { readSong } from './song-queries.ts';
 
 function buildSongQuery(songId: string): DatabaseQuery<SongRow | null> {

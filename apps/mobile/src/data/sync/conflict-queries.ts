@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songConflicts, songs, type SongRow } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 
 export interface ConflictSummary {
   id: string;

@@ -11,7 +11,7 @@ import {
   serverDocuments,
 } from '../../database/sync-tables.ts';
 import { artists, bands, setlists, songs } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../use-database-query.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 
 /** The work that exists only on this phone. */
 export interface UnsentCounts {

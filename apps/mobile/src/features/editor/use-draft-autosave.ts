@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit/function';
 import { areValuesEqual } from '@setlist/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
@@ -43,26 +44,14 @@ export function useDraftAutosave(form: SongForm, { draft, origin }: OpenedDraft)
   });
 
   useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-
-    function flushPendingWrite(): void {
-      if (timeoutId === undefined) return;
-      clearTimeout(timeoutId);
-      timeoutId = undefined;
-      storeValues();
-    }
-
-    const unsubscribeFromForm = subscribeToForm({
-      formState: { values: true },
-      callback: () => {
-        if (timeoutId === undefined) timeoutId = setTimeout(flushPendingWrite, WRITE_DELAY_MS);
-      },
-    });
-    const unsubscribeFromAppState = appState.subscribe(flushPendingWrite);
+    const scheduleWrite = throttle(() => storeValues(), WRITE_DELAY_MS, { edges: ['trailing'] });
+    const unsubscribeFromForm = subscribeToForm({ formState: { values: true }, callback: scheduleWrite });
+    const unsubscribeFromAppState = appState.subscribe(scheduleWrite.flush);
     return () => {
       unsubscribeFromForm();
       unsubscribeFromAppState();
-      flushPendingWrite();
+      scheduleWrite.flush();
+      scheduleWrite.cancel();
     };
   }, [appState, subscribeToForm]);
 

@@ -1,7 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { FilterOption } from '../../data/song-list/filter-option-queries.ts';
-import { useDatabaseQuery, type DatabaseQuery } from '../../data/use-database-query.ts';
+import type { DatabaseQuery } from '../../data/database-query.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';

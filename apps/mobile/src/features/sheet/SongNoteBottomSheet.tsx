@@ -1,5 +1,5 @@
 import { LIMITS } from '@setlist/protocol';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import type { SongNoteState } from '../../data/songs/use-song-note.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -13,9 +13,11 @@ interface SongNoteBottomSheetProps {
 
 export function SongNoteBottomSheet({ isOpen, onClose, note }: SongNoteBottomSheetProps): ReactElement {
   const translate = useTranslate();
-  // Follows the note only while the sheet is closed, so it is the note at the time of opening.
-  const [baseText, setBaseText] = useState(note.text);
-  if (!isOpen && baseText !== note.text) setBaseText(note.text);
+  // Follows the note only while the bottom sheet is closed, so it is the note at the time of opening.
+  const baseTextRef = useRef(note.text);
+  useEffect(() => {
+    if (!isOpen) baseTextRef.current = note.text;
+  }, [isOpen, note.text]);
 
   function getLengthError(text: string): string | undefined {
     const limit = LIMITS.songNoteLength;
@@ -30,11 +32,11 @@ export function SongNoteBottomSheet({ isOpen, onClose, note }: SongNoteBottomShe
       subtitle={translate('sheet.note.hint')}
       label={translate('sheet.note.label')}
       placeholder={translate('sheet.note.placeholder')}
-      initialValue={baseText}
+      initialValue={note.text}
       multiline
       isOptional
       getError={getLengthError}
-      onSubmit={(text) => note.saveText(text, baseText)}
+      onSubmit={(text) => note.saveText(text, baseTextRef.current)}
     />
   );
 }

@@ -1,8 +1,25 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useReducer, type ReactElement } from 'react';
 
 import { SHEET_ANIMATION, BottomSheetPanel, type BottomSheetPanelProps } from './BottomSheetPanel.tsx';
 import { Overlay } from './Overlay.tsx';
 import { useConfirmDiscard } from './use-confirm.ts';
+
+interface Presence {
+  phase: 'closed' | 'open' | 'closing';
+  /** The key of the panel, so that one that opens again while it closes starts with new state. */
+  openCount: number;
+}
+
+function reducePresence(presence: Presence, event: 'open' | 'close' | 'finishClosing'): Presence {
+  switch (event) {
+    case 'open':
+      return { phase: 'open', openCount: presence.openCount + 1 };
+    case 'close':
+      return presence.phase === 'open' ? { ...presence, phase: 'closing' } : presence;
+    case 'finishClosing':
+      return { ...presence, phase: 'closed' };
+  }
+}
 
 /**
  * A modal sheet. `onClose` is called only when the user dismisses it, and must set `isOpen` to false.
@@ -13,19 +30,14 @@ import { useConfirmDiscard } from './use-confirm.ts';
 export function BottomSheet(props: BottomSheetPanelProps): ReactElement | null {
   const { isOpen, hasUnsavedChanges, onClose } = props;
   const confirmDiscard = useConfirmDiscard();
-  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
-  const [openCount, setOpenCount] = useState(0);
+  const [{ phase, openCount }, dispatch] = useReducer(reducePresence, { phase: 'closed', openCount: 0 });
 
-  if (isOpen && phase !== 'open') {
-    setPhase('open');
-    setOpenCount(openCount + 1);
-  }
-  if (!isOpen && phase === 'open') setPhase('closing');
+  useLayoutEffect(() => dispatch(isOpen ? 'open' : 'close'), [isOpen]);
 
   // The library reports no close for a sheet that had not finished opening, so a timer ends the phase.
   useEffect(() => {
     if (phase !== 'closing') return undefined;
-    const timeoutId = setTimeout(() => setPhase('closed'), SHEET_ANIMATION.duration);
+    const timeoutId = setTimeout(() => dispatch('finishClosing'), SHEET_ANIMATION.duration);
     return () => clearTimeout(timeoutId);
   }, [phase]);
 

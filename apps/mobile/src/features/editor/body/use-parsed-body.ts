@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function';
 import { parseSheet, type ParsedLine } from '@setlist/chords';
 import { LIMITS } from '@setlist/protocol';
 import { startTransition, useEffect, useState } from 'react';
@@ -17,18 +18,15 @@ export function useParsedBody({ subscribe, getValues }: SongForm): ParsedBody {
   const [body, setBody] = useState(() => getValues('body'));
 
   useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const scheduleParse = debounce((text: string) => startTransition(() => setBody(text)), DEBOUNCE_DELAY_MS);
     const unsubscribe = subscribe({
       name: 'body',
       formState: { values: true },
-      callback: ({ values }) => {
-        clearTimeout(timeoutId);
-        timeoutId = setTimeout(() => startTransition(() => setBody(values.body)), DEBOUNCE_DELAY_MS);
-      },
+      callback: ({ values }) => scheduleParse(values.body),
     });
     return () => {
       unsubscribe();
-      clearTimeout(timeoutId);
+      scheduleParse.cancel();
     };
   }, [subscribe]);
 
