@@ -5,7 +5,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import { createDedicatedClient, type Database } from './database.ts';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations. Instances that start together are serialized by an advisory lock. */
 export async function migrateDatabase(database: Database): Promise<void> {
