@@ -26,7 +26,7 @@ import { createLockRetrier } from './sync/lock-retries.ts';
 import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
 
-// `closeTimeout` bounds how long a phone that has lost its signal delays the shutdown.
+// `closeTimeout` bounds how long an unresponsive client delays the shutdown.
 const WEBSOCKET_OPTIONS = { maxPayload: LIMITS.socketMessageBytes, closeTimeout: 2_000 };
 
 export interface ServerDependencies extends Pick<Services, 'database' | 'mailer' | 'clock' | 'authSecret'> {

@@ -19,7 +19,7 @@ export function requireAuthentication(server: FastifyInstance, services: Service
     const authToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     const principal = authToken && (await verifyAuthToken(services, authToken));
     if (!principal) {
-      // Checked after the lookup, so that one client cannot lock out the valid tokens that share its address.
+      // Checked after the lookup, so that one client cannot get the valid tokens of its address rate-limited.
       await services.rateLimiter.countRequest('invalidTokensPerIp', getIpSubject(request.ip));
       throw new ApiError('unauthorized', 'bearer token is missing, expired or revoked');
     }

@@ -43,7 +43,7 @@ export function sendError(
   reply: FastifyReply,
 ): void {
   const { code, message, retryAfterSeconds } = convertToApiError(error);
-  // A phone that loses its signal closes the stream of its response.
+  // A client that disconnects closes the stream of its response.
   const isAborted = reply.raw.destroyed && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
   if (code === 'serverError' && !isAborted) request.log.error({ err: error }, 'request failed');
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');

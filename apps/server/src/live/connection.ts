@@ -28,7 +28,7 @@ export function closeSocket(socket: WebSocket, reason: keyof typeof CLOSE_CODES)
   socket.close(CLOSE_CODES[reason], reason);
 }
 
-/** Drops a client that has stopped reading. It compares the manifest when it reconnects. */
+/** Terminates a socket with over `MAX_BUFFERED_BYTES` unsent. Its client compares the manifest on reconnection. */
 export function sendMessage(socket: WebSocket, message: ServerMessage): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
   else socket.send(JSON.stringify(message));

@@ -31,7 +31,7 @@ export class LedSessionBroadcaster {
     }
   }
 
-  /** Brings a new socket of `userId` up to date. */
+  /** Sends the current sessions to a new socket of `userId`. */
   async broadcastBandsOfUser(userId: string): Promise<void> {
     const { database, clock } = this.#services;
     for (const bandId of await findLedBandIds(database, userId, clock.getTime()))

@@ -15,7 +15,7 @@ export interface LeaderState {
   linePosition: number | null;
 }
 
-function matchesTarget({ bandId, setlistId }: SessionTarget): SQL | undefined {
+function matchTarget({ bandId, setlistId }: SessionTarget): SQL | undefined {
   return and(eq(ledSessions.bandId, bandId), eq(ledSessions.targetId, setlistId ?? NIL_UUID));
 }
 
@@ -78,7 +78,7 @@ export async function addFollower(
   await executor
     .update(ledSessions)
     .set({ followers: sql`${ledSessions.followers} || ${entry}::jsonb` })
-    .where(matchesTarget(target));
+    .where(matchTarget(target));
 }
 
 /** Removes `participant` from the followers of `target`, and expires the session if `participant` leads it. */
@@ -94,7 +94,7 @@ export async function removeParticipant(
       followers: sql`${ledSessions.followers} - ${participant.id}::text`,
       expiresAt: sql`case when ${isLeader} then 0 else ${ledSessions.expiresAt} end`,
     })
-    .where(matchesTarget(target));
+    .where(matchTarget(target));
 }
 
 export async function listLedSessions(

@@ -1,6 +1,6 @@
 export const DEFAULT_LIVE_OPTIONS = {
   authenticationTimeoutMs: 10_000,
-  /** A socket that has not answered one ping by the next is dropped. Tokens are checked at this interval too. */
+  /** A socket that has not answered one ping by the next is terminated. Tokens are checked at this interval too. */
   heartbeatIntervalMs: 30_000,
   maxMessagesPerHeartbeat: 900,
   /** The delay between attempts to replace a lost LISTEN connection. */

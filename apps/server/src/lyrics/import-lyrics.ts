@@ -41,7 +41,7 @@ async function readLyricsFile(
   }
 }
 
-/** Adds or replaces the lyrics of every file under `directory`. A bad file is reported and stops no other. */
+/** Adds or replaces the lyrics of every file under `directory`. An invalid file is reported and skipped. */
 export async function importLyrics(executor: Executor, directory: string): Promise<ImportReport> {
   const importedPathsByKey = new Map<string, string>();
   const failures: ImportReport['failures'] = [];

@@ -19,7 +19,7 @@ async function createEditedSong() {
   return { client, songId, buildEarlierEdit };
 }
 
-async function fetchOfferedBodies(client: ApiClient) {
+async function fetchOpenConflictBodies(client: ApiClient) {
   return (await fetchConflictBodies(client)).filter((body) => body !== '').sort();
 }
 
@@ -32,7 +32,7 @@ test('of consecutive losing saves only the last is offered', async () => {
     buildEarlierEdit({ body: 'Third' }, { body: 'Second' }),
   );
 
-  expect(await fetchOfferedBodies(client)).toEqual(['Third']);
+  expect(await fetchOpenConflictBodies(client)).toEqual(['Third']);
 });
 
 test('a losing text that was replaced and typed again is offered', async () => {
@@ -44,7 +44,7 @@ test('a losing text that was replaced and typed again is offered', async () => {
     buildEarlierEdit({ body: 'First' }, { body: 'Second' }),
   );
 
-  expect(await fetchOfferedBodies(client)).toEqual(['First']);
+  expect(await fetchOpenConflictBodies(client)).toEqual(['First']);
 });
 
 test("when a losing save is followed by a winning one, only the other device's text is offered", async () => {
@@ -55,7 +55,7 @@ test("when a losing save is followed by a winning one, only the other device's t
     buildUpdateSong(songId, { body: 'Second' }, { body: 'First' }),
   );
 
-  expect(await fetchOfferedBodies(client)).toEqual(['Tablet']);
+  expect(await fetchOpenConflictBodies(client)).toEqual(['Tablet']);
 });
 
 test('the losing saves of two devices are both offered', async () => {
@@ -66,7 +66,7 @@ test('the losing saves of two devices are both offered', async () => {
     buildEarlierEdit({ body: 'Old phone' }),
   );
 
-  expect(await fetchOfferedBodies(client)).toEqual(['New phone', 'Old phone']);
+  expect(await fetchOpenConflictBodies(client)).toEqual(['New phone', 'Old phone']);
 });
 
 test('the result of a save names the conflict that it replaced', async () => {

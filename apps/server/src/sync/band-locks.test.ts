@@ -102,7 +102,7 @@ test.each<[string, BuildMutations]>([
   expect(await outcome).toMatchObject([{ rejection: 'noAccess' }]);
 });
 
-test("a batch that waits for one band does not hold up the user's other band", async () => {
+test("a batch that waits for one band does not block the user's other band", async () => {
   const { owner, member, bandId, otherBandId } = await createScenario();
   await owner.joinBand(otherBandId, member);
 
@@ -114,7 +114,7 @@ test("a batch that waits for one band does not hold up the user's other band", a
   expect([rejection, await outcome]).toEqual(['accepted', 'accepted']);
 });
 
-test("more waiters than pooled connections do not hold up a non-member's request", async () => {
+test("more waiters than pooled connections do not block a non-member's request", async () => {
   const [owner, nonMember] = [await testServer.signIn(), await testServer.signIn()];
   const members = await Promise.all(Array.from({ length: WAITER_COUNT }, () => testServer.signIn()));
   const bandId = await createBand(owner, ...members);

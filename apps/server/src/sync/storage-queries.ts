@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
 import { tableSummaries } from '../database/table-summaries.ts';
 
-/** Stands for a row's header and index entries, and bounds the number of tombstones. */
+/** Approximates a row's header and index entries, and bounds the number of tombstones. */
 const ROW_OVERHEAD_BYTES = 1_000;
 
 /** Returns the size of all rows of `ownerId` in the tracked tables, deleted ones included. */

@@ -19,7 +19,6 @@ import { DAY_MS } from '../clock.ts';
 const storageLimits = { newSongs: 10_000, otherEdits: 30_000 };
 const testServer = setUpTestServer({ storageLimits });
 
-/** Random, so that PostgreSQL cannot compress it. */
 function generateText(length: number) {
   return randomBytes(length).toString('base64').slice(0, length);
 }
@@ -80,7 +79,7 @@ describe('at the limit for new songs', () => {
     expect(await otherClient.tryMutation(buildCreateSong())).toBe('accepted');
   });
 
-  test('the erasure of a deleted song makes room', async () => {
+  test('the erasure of a deleted song frees its bytes', async () => {
     const { client, songId } = await signInWithStoredBytes(storageLimits.newSongs);
     await client.applyMutations({ name: 'deleteSong', songId });
     testServer.clock.advanceTime(LIMITS.songRestoreDays * DAY_MS + 1);
