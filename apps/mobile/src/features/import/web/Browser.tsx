@@ -15,7 +15,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
 import { useBackButton } from '../../../ui/screen/use-back-button.ts';
 import { createThemedStyles } from '../../../ui/theme.ts';
-import { RADIUS } from '../../../ui/tokens.ts';
+import { RADIUS, READABLE_WIDTH, SCREEN_MARGIN } from '../../../ui/tokens.ts';
 import { AddressBar } from './AddressBar.tsx';
 import { usePageImport } from './use-page-import.ts';
 import { isWebUrl, resolveAddress } from './web-address.ts';
@@ -101,11 +101,13 @@ export function Browser({ initialUrl, onRestart }: BrowserProps): ReactElement {
       </View>
       {failure && (
         <View style={styles.failure}>
-          <ErrorState
-            title={translate('import.web.failed.title')}
-            message={translate('import.web.failed.message')}
-            onRetry={() => openUrl(url)}
-          />
+          <View style={styles.failureContent}>
+            <ErrorState
+              title={translate('import.web.failed.title')}
+              message={translate('import.web.failed.message')}
+              onRetry={() => openUrl(url)}
+            />
+          </View>
         </View>
       )}
       {!failure && loadProgress < 1 && (
@@ -121,6 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   webView: { flex: 1 },
   failure: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  failureContent: { ...READABLE_WIDTH, flex: 1, paddingHorizontal: SCREEN_MARGIN },
   progress: { position: 'absolute', top: 0, left: 0, right: 0 },
   toolbar: { flexDirection: 'row', gap: 10 },
   backButton: { width: 52, height: 'auto', borderRadius: RADIUS.button },
