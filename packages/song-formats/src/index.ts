@@ -14,3 +14,6 @@ export type { ImportStep } from './import-step.ts';
 export { importSongText } from './readers/text.ts';
 export type * from './types.ts';
 export * from './writers/index.ts';
+export { importPdfPages, importPdfTextInSteps, type PdfImportResult } from './pdf/import-pdf.ts';
+export { readPageText } from './pdf/page/read-page-text.ts';
+export type { PageRange, PageText, PdfGlyph, PdfPage } from './pdf/types.ts';

@@ -1,0 +1,33 @@
+import { getDominantValue } from '../lists.ts';
+import { groupRows, hasLyricWord, splitPhrases } from '../phrases.ts';
+import type { PageText, PdfPage } from '../types.ts';
+import { buildWords, removeOverprints } from './build-words.ts';
+import { composeAccents } from './compose-accents.ts';
+import { DINGBAT, UNMAPPED_CHARACTER, decodeGlyphs } from './decode-glyphs.ts';
+import { removeDiagrams } from './diagrams.ts';
+import { hasGraphicContent, hasMusicGlyphs, hasUnmappedText } from './image-page.ts';
+import { alignRaisedText } from './raised-text.ts';
+
+/** A dense page of three columns has about 6,000 glyphs. The limit bounds the time of one step. */
+export const MAX_GLYPHS_PER_PAGE = 20_000;
+const SYMBOLS_PATTERN = new RegExp(`^[${DINGBAT}${UNMAPPED_CHARACTER}]+$`);
+
+/** Reduces the glyphs of `page` to phrases. It needs no other page, so it can run as each one is extracted. */
+export function readPageText(page: PdfPage): PageText {
+  const { glyphs: drawnGlyphs, ...properties } = page;
+  const imagePage = { ...properties, phrases: [], bodyFontSize: 0, isImage: true };
+  if (drawnGlyphs.length > MAX_GLYPHS_PER_PAGE || hasMusicGlyphs(drawnGlyphs)) return imagePage;
+  const glyphs = decodeGlyphs(page);
+  if (hasUnmappedText(glyphs)) return imagePage;
+
+  const words = alignRaisedText(buildWords(composeAccents(removeOverprints(glyphs))));
+  const allPhrases = groupRows(words).flatMap(splitPhrases);
+  if (hasGraphicContent(page, allPhrases)) return imagePage;
+
+  const phrases = removeDiagrams(allPhrases, page).flatMap((phrase) => {
+    const textWords = phrase.words.filter((word) => !SYMBOLS_PATTERN.test(word.text));
+    return textWords.length === phrase.words.length ? phrase : splitPhrases(textWords);
+  });
+  const bodyFontSize = getDominantValue(phrases.filter(hasLyricWord), (phrase) => phrase.fontSize);
+  return { ...properties, phrases, bodyFontSize: bodyFontSize ?? phrases[0]?.fontSize ?? 0, isImage: false };
+}
