@@ -1,3 +1,4 @@
+import { SCAN_CONTENT, buildPdf, drawSong } from '../support/build-pdf.ts';
 import { LIMITS } from '@setlist/protocol';
 import { blockDatabaseStatements } from '../support/database-fault.ts';
 import { expect } from '../support/fixtures.ts';
@@ -24,9 +25,16 @@ const MIXED_FILES = [
       '{title: The Evening the Harbor Lights Came Back On (Live at the Old Customs House)}\n[Bb]One [F]more',
     'hymn.txt': 'Morning Hymn\n\nWe gather here at break of day\nAnd sing the night away',
     'rain.cho': '{title: Rain Road}\n{artist: The Lanterns}\n[G]Walking down the [D]quiet road',
-    'scans/Slow River.pdf': '%PDF-1.7',
+    'scans/Slow River.pdf': buildPdf([SCAN_CONTENT]),
   }),
   buildFile('Coração.txt', Buffer.from('Coração\n\nG  D\nCanção de ninar', 'latin1')),
+  buildFile(
+    'Hymns.pdf',
+    buildPdf([
+      drawSong('Evening Hymn', 'G        C\nThe day is done\nD      G\nAnd we go home'),
+      SCAN_CONTENT,
+    ]),
+  ),
   buildFile('poster.jpg', 'JFIF'),
 ];
 
@@ -101,7 +109,11 @@ defineScreenshots('review', { isMainScreen: true }, async (scenario) => {
   await tapTab('common.tab.library');
   await tapButton('import.title');
 
-  await pickFiles(getButton('import.files.choose'), [buildFile('Songbook.pdf', '%PDF-1.7')]);
+  await pickFiles(getButton('import.files.choose'), [
+    buildFile('Songbook.pdf', buildPdf([SCAN_CONTENT])),
+    buildFile('Rehearsal.pdf', buildPdf([''], { isLocked: true })),
+  ]);
+  await scenario.waitForMessage('import.error.pdfLocked');
   await captureScreen('review-nothing');
   await tapButton('common.back');
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { strToU8, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 
 export function buildFile(name: string, content: string | Uint8Array) {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
@@ -8,8 +8,8 @@ export function buildFile(name: string, content: string | Uint8Array) {
 
 type TestFile = ReturnType<typeof buildFile>;
 
-export function buildZipFile(name: string, textsByPath: Record<string, string>) {
-  const entries = Object.entries(textsByPath).map(([path, text]) => [path, strToU8(text)]);
+export function buildZipFile(name: string, contentsByPath: Record<string, string | Uint8Array>) {
+  const entries = Object.entries(contentsByPath).map(([path, content]) => [path, Buffer.from(content)]);
   return buildFile(name, zipSync(Object.fromEntries(entries)));
 }
 
@@ -32,6 +32,19 @@ export async function shareText(page: Page, text: string) {
     transfer.setData('text/plain', sharedText);
     return transfer;
   }, text);
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+}
+
+/** Shares `file` with the running app, as another app would. */
+export async function shareFile(page: Page, { name, buffer }: TestFile) {
+  const dataTransfer = await page.evaluateHandle(
+    ({ fileName, bytes }) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([new Uint8Array(bytes)], fileName));
+      return transfer;
+    },
+    { fileName: name, bytes: [...buffer] },
+  );
   await page.dispatchEvent('body', 'drop', { dataTransfer });
 }
 

@@ -11,6 +11,9 @@ const PRIVACY_MANIFEST_NAME = 'PrivacyInfo.xcprivacy';
 const EXPECTED_CONTENTS: [glob: string, pattern: RegExp][] = [
   ['android/app/build.gradle', new RegExp(`applicationId '${APP_IDENTIFIER}'`)],
   ['android/app/src/main/AndroidManifest.xml', /"io\.sentry\.anr\.enable" android:value="false"/],
+  // Other apps offer this one for a PDF or another file only with these.
+  ['android/app/src/main/AndroidManifest.xml', /android:mimeType="application\/\*"/],
+  ['ios/expo-sharing-extension/Info.plist', /NSExtensionActivationSupportsFileWithMaxCount/],
   [
     'ios/*.xcodeproj/project.pbxproj',
     new RegExp(`IDENTIFIER = "?${APP_IDENTIFIER}\\.expo-sharing-extension`),

@@ -19,6 +19,7 @@ import { datePicker } from './stand-ins/date-picker.tsx';
 import { incomingShares } from './stand-ins/incoming-shares.ts';
 import { lyrics } from './stand-ins/lyrics.ts';
 import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
+import { pdfReader } from './stand-ins/pdf-reader.tsx';
 import { secureStorage } from './stand-ins/secure-storage.ts';
 import { shareSheet } from './stand-ins/share-sheet.ts';
 import { sqlite } from './stand-ins/sqlite.ts';
@@ -43,6 +44,7 @@ registerApp({
   keepAwake,
   lyrics,
   monitoring: disabledMonitoring,
+  pdfReader,
   secureStorage,
   shareSheet,
   sqlite,

@@ -1,5 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { writePageAsset } = require('../pdf-page/build-page.cjs');
+
+writePageAsset();
 
 const config = getDefaultConfig(__dirname);
 

@@ -15,6 +15,7 @@ export function registerApp(services: Services): void {
     return (
       <ServicesProvider services={services}>
         <ExpoRoot context={routeContext} />
+        <services.pdfReader.Host />
       </ServicesProvider>
     );
   }

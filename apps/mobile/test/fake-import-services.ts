@@ -4,6 +4,7 @@ import { BackendError, type BackendErrorCode } from '../src/services/backend.ts'
 import type { PickedFile } from '../src/services/file-picker.ts';
 import type { IncomingShare } from '../src/services/incoming-shares.ts';
 import type { WebViewProps } from '../src/services/web-view.tsx';
+import { createFakePdfReader } from './fake-pdf-reader.ts';
 import { runPageScript } from './run-page-script.ts';
 
 export function buildPickedFile(fileName: string, content: string | Uint8Array): PickedFile {
@@ -66,6 +67,7 @@ export function createFakeImportServices() {
     filePicker: createFakeFilePicker(),
     incomingShares: createFakeIncomingShares(),
     lyrics: createFakeLyrics(),
+    pdfReader: createFakePdfReader(),
     WebView: createFakeWebView(),
   };
 }

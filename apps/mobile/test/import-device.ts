@@ -11,6 +11,7 @@ import { readFiles } from '../src/features/import/files/read-files.ts';
 import { saveImport, type ImportTarget } from '../src/features/import/files/save-import.ts';
 import type { PickedFile } from '../src/services/file-picker.ts';
 import { buildPickedFile } from './fake-import-services.ts';
+import { createFakePdfReader } from './fake-pdf-reader.ts';
 import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
 
 const TASK_OPTIONS = { signal: new AbortController().signal, onProgress: () => {} };
@@ -38,7 +39,7 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
     exportBackup: async () =>
       buildPickedFile('backup.zip', exportLibrary(await readLibrary(context, VERSION_LABELS))),
     reviewFiles: async (...files: PickedFile[]) =>
-      buildImportReview(context, await readFiles(files, TASK_OPTIONS)),
+      buildImportReview(context, await readFiles(files, createFakePdfReader(), TASK_OPTIONS)),
     saveReview(review: ImportReview, { isSelected = isNewCandidate, taskOptions = TASK_OPTIONS } = {}) {
       const selectedKeys = new Set(review.candidates.filter(isSelected).map((candidate) => candidate.key));
       return saveImport(target, review, selectedKeys, taskOptions);

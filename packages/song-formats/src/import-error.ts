@@ -12,6 +12,12 @@ const ERROR_DESCRIPTIONS = {
   tooManySongs: 'exceeds the song count limit',
   bodyTooLong: 'has a song body that exceeds the length limit in characters',
   newerBackupVersion: 'has a backup format version above the supported one',
+  tooManyPages: 'exceeds the page count limit',
+  pdfLocked: 'is a PDF that needs a password',
+  pdfWithoutSheet: 'is a PDF that has no sheet as text',
+  pdfWithImagePages: 'is a PDF in which some pages are scans or staff notation',
+  pdfReaderOutdated: 'cannot be read, because the WebView lacks a feature of pdf.js',
+  pdfReaderNotResponding: 'was not read, because the WebView stopped answering',
 } as const;
 
 export type ImportErrorCode = keyof typeof ERROR_DESCRIPTIONS;

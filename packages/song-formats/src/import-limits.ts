@@ -10,6 +10,9 @@ export const IMPORT_LIMITS = {
   fileBytes: 32 * MEGABYTE,
   /** XML or HTML, which is parsed in one step: a web page, an OpenSong file, the text of a Word document. */
   markupBytes: 10 * MEGABYTE,
+  /** A PDF inside a ZIP is held to `fileBytes`, because it is unpacked in one step. */
+  pdfBytes: 100 * MEGABYTE,
+  pdfPages: 1000,
   zipBytes: 500 * MEGABYTE,
   /** The sum of the entries unpacked from one ZIP. A backup is bounded by the account's limits instead. */
   unpackedBytes: 200 * MEGABYTE,
@@ -27,6 +30,7 @@ export function hasZipExtension(fileName: string): boolean {
 
 /** Returns the size limit in bytes for `fileName`, so that a caller can refuse a file before loading it. */
 export function getFileSizeLimit(fileName: string): number {
+  if (getExtension(fileName) === 'pdf') return IMPORT_LIMITS.pdfBytes;
   return hasZipExtension(fileName) ? IMPORT_LIMITS.zipBytes : IMPORT_LIMITS.fileBytes;
 }
 

@@ -1,4 +1,4 @@
-import type { ImportError } from './import-error.ts';
+import { ImportError } from './import-error.ts';
 import { catchFailure, type ImportStep } from './import-step.ts';
 import { readPickedFile } from './readers/zip.ts';
 import type { ImportFile, SetlistDraft, SongDraft, SongViewDraft } from './types.ts';
@@ -23,7 +23,7 @@ export function importSongFileInSteps(file: ImportFile): Generator<ImportStep, v
 }
 
 /**
- * Reads all of `file` in one call.
+ * Reads all of `file` in one call. A PDF is a failure here: extract its pages and call `importPdfPages`.
  *
  * @throws ImportError, the first failure, if nothing in `file` could be read.
  */
@@ -34,6 +34,7 @@ export function importSongFile(file: ImportFile): ImportResult {
     else if (step.kind === 'setlist') result.setlists.push(step.setlist);
     else if (step.kind === 'songView') result.songViews.push(step.songView);
     else if (step.kind === 'artist') result.artistNames.push(step.artistName);
+    else if (step.kind === 'pdf') result.failures.push(new ImportError('unsupportedFormat', step.fileName));
     else result.failures.push(step.error);
   }
   const [firstFailure] = result.failures;

@@ -1,11 +1,13 @@
 import { ImportError } from './import-error.ts';
-import type { Progress, SetlistDraft, SongDraft, SongViewDraft } from './types.ts';
+import type { ImportFile, Progress, SetlistDraft, SongDraft, SongViewDraft } from './types.ts';
 
 export type ImportItem =
   | { kind: 'song'; song: SongDraft }
   | { kind: 'setlist'; setlist: SetlistDraft }
   | { kind: 'songView'; songView: SongViewDraft }
   | { kind: 'artist'; artistName: string }
+  /** Its glyphs come from an asynchronous service, so the caller reads it. */
+  | { kind: 'pdf'; file: ImportFile }
   | { kind: 'failure'; error: ImportError };
 
 /** Reads one item when called, so that the work is spread over the steps. */

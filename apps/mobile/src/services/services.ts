@@ -13,6 +13,7 @@ import type { IncomingShares } from './incoming-shares.ts';
 import type { KeepAwake } from './keep-awake.ts';
 import type { Lyrics } from './lyrics.ts';
 import type { Monitoring } from './monitoring.ts';
+import type { PdfReader } from './pdf/pdf-reader.ts';
 import type { SecureStorage } from './secure-storage.ts';
 import type { ShareSheet } from './share-sheet.ts';
 import type { Sqlite } from './sqlite.ts';
@@ -39,6 +40,7 @@ export interface Services {
   keepAwake: KeepAwake;
   lyrics: Lyrics;
   monitoring: Monitoring;
+  pdfReader: PdfReader;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   sqlite: Sqlite;

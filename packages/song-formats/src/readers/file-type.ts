@@ -1,19 +1,9 @@
 import { getExtension } from '../draft/file-name.ts';
 import { ImportError } from '../import-error.ts';
+import type { ImportFile } from '../types.ts';
 
 /** Formats that can hold a song and have no reader. The user can save these again as text or `.docx`. */
-const UNSUPPORTED_EXTENSIONS = new Set([
-  'pdf',
-  'doc',
-  'rtf',
-  'odt',
-  'pages',
-  'rar',
-  'gp',
-  'gp4',
-  'gp5',
-  'gpx',
-]);
+const UNSUPPORTED_EXTENSIONS = new Set(['doc', 'rtf', 'odt', 'pages', 'rar', 'gp', 'gp4', 'gp5', 'gpx']);
 const NON_SONG_EXTENSIONS = new Set([
   ...['jpg', 'jpeg', 'png', 'gif', 'webp', 'heic', 'bmp', 'tif', 'tiff', 'svg'],
   ...['mp3', 'm4a', 'wav', 'ogg', 'opus', 'aac', 'flac', 'mid', 'midi', 'mp4', 'mov', 'avi', 'mkv'],
@@ -30,4 +20,9 @@ export function checkFileType(fileName: string): void {
 export function isReadableFileType(fileName: string): boolean {
   const extension = getExtension(fileName);
   return !UNSUPPORTED_EXTENSIONS.has(extension) && !NON_SONG_EXTENSIONS.has(extension);
+}
+
+/** A PDF that another app shares can arrive without its extension. */
+export function isPdf({ fileName, bytes }: ImportFile): boolean {
+  return getExtension(fileName) === 'pdf' || String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
 }

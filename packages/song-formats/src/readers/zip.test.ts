@@ -35,13 +35,13 @@ function expectFailure(zip: Uint8Array, expectedError: Record<string, unknown>) 
 test('each entry is a step, and a bad one does not stop the others', () => {
   const zip = buildZip({
     'a/One.txt': SHEET_IN_G,
-    'a/scan.pdf': '%PDF',
+    'a/old.doc': 'binary',
     'Two.docx': buildDocx(buildDocxParagraphs(SHEET_IN_G)),
   });
 
   expect([...importSongFileInSteps(buildFile('songs.zip', zip))]).toMatchObject([
     { fileName: 'a/One.txt', song: { title: 'One' }, completedCount: 1, totalCount: 3 },
-    { error: { code: 'unsupportedFormat', fileName: 'a/scan.pdf' }, completedCount: 2, totalCount: 3 },
+    { error: { code: 'unsupportedFormat', fileName: 'a/old.doc' }, completedCount: 2, totalCount: 3 },
     { fileName: 'Two.docx', song: { title: 'Two' }, completedCount: 3, totalCount: 3 },
   ]);
 });

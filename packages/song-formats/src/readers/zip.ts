@@ -1,5 +1,6 @@
 import { getPartFileName } from '../backup/backup-schema.ts';
 import { readBackup } from '../backup/read-backup.ts';
+import { getExtension } from '../draft/file-name.ts';
 import { decodeUtf8 } from '../draft/source-text.ts';
 import { ImportError } from '../import-error.ts';
 import { IMPORT_LIMITS, checkSongCount, hasZipExtension } from '../import-limits.ts';
@@ -8,7 +9,7 @@ import type { ImportFile } from '../types.ts';
 import { unpackEntry } from '../zip/unpack-entry.ts';
 import { countZipEntries, isZip, listZipEntries, type ZipEntry } from '../zip/zip-directory.ts';
 import { DOCX_ENTRY_PATTERN, splitDocxSongs } from './docx.ts';
-import { checkFileType, isReadableFileType } from './file-type.ts';
+import { checkFileType, isPdf, isReadableFileType } from './file-type.ts';
 import { readSongs, readUnpackedFile } from './unpacked-file.ts';
 import { SONGBOOKPRO_ENTRY_NAME, listSongbookProReaders } from './songbookpro.ts';
 import { readTextFile } from './text.ts';
@@ -36,7 +37,11 @@ function checkUsage({ pickedFileName, unpackedByteCount, songCount }: ZipUsage):
 
 /** Counts `entries` before any is unpacked. `unpackEntry` holds each to the size that is counted here. */
 function reserveBytes(entries: readonly ZipEntry[], usage: ZipUsage): void {
-  for (const entry of entries) usage.unpackedByteCount += entry.byteCount;
+  for (const { path, byteCount, compressedByteCount } of entries) {
+    // A PDF is compressed already, and an archive of scans is large, so only what a PDF grows by counts.
+    usage.unpackedByteCount +=
+      getExtension(path) === 'pdf' ? Math.max(0, byteCount - compressedByteCount) : byteCount;
+  }
   checkUsage(usage);
 }
 
@@ -115,6 +120,7 @@ function readZip(zip: ImportFile, usage: ZipUsage, depth: number): Iterable<Impo
 
 function readFile(file: ImportFile, usage: ZipUsage, depth: number): Iterable<ImportStep> {
   if (file.bytes.length === 0) throw new ImportError('empty', file.fileName);
+  if (isPdf(file)) return runItemReaders(file.fileName, [() => ({ kind: 'pdf', file })]);
   if (isZip(file.bytes)) return readZip(file, usage, depth);
   if (hasZipExtension(file.fileName)) throw new ImportError('damaged', file.fileName);
   return readUnpackedFile(file);

@@ -48,7 +48,7 @@ export const importMessages = {
     'What you shared could not be opened. Choose the file here, or copy its text and paste it.',
   'import.files.title': 'Bring your whole library',
   'import.files.description':
-    'Many files at once, or a ZIP: text, Word, ChordPro, OnSong, OpenSong, OpenLyrics, and backups from SongbookPro or this app.',
+    'Many files at once, or a ZIP: PDF, text, Word, ChordPro, OnSong, OpenSong, OpenLyrics, and backups from SongbookPro or this app.',
   'import.files.choose': 'Choose files',
   'import.files.pickFailed': 'Could not open these files. Download them to this phone and try again.',
   'import.files.reading': 'Reading your files',
@@ -82,7 +82,7 @@ export const importMessages = {
   'import.review.deselectExcess': 'Deselect the last {items}',
   'import.error.empty': 'This file is empty.',
   'import.error.notASong': 'This is not a song: it has no lyrics or chords.',
-  'import.error.unsupportedFormat': 'This format cannot be read. Save it as text, Word (.docx) or ZIP.',
+  'import.error.unsupportedFormat': 'This format cannot be read. Save it as PDF, text, Word (.docx) or ZIP.',
   'import.error.notUtf8':
     'Its accents would come out wrong. Open it in a text editor, choose Save as, and pick the UTF-8 encoding.',
   'import.error.fileNameNotUtf8': 'Its name is garbled inside the ZIP. Unzip it and choose the file itself.',
@@ -93,5 +93,15 @@ export const importMessages = {
   'import.error.unpackedTooLarge': 'It holds more than {limit, number} MB. Split it into smaller ZIP files.',
   'import.error.tooManySongs': 'It has more than {limit, number} songs. Split it into smaller parts.',
   'import.error.bodyTooLong': 'Too long for one song. The limit is {limit, number} characters.',
+  'import.error.tooManyPages': 'It has more than {limit, number} pages. Split it into smaller PDFs.',
+  'import.error.pdfLocked': 'This PDF has a password. Save a copy without one and choose that.',
+  'import.error.pdfWithoutSheet':
+    'No chord sheet could be read in this PDF. It may be a scan, a photo or sheet music.',
+  'import.error.pdfWithImagePages':
+    'Some pages are scans, pictures or sheet music, and were left out. The songs on the other pages were read.',
+  'import.error.pdfReaderOutdated':
+    'This phone needs an update to read PDFs. On Android, update Android System WebView in the Play Store. On iPhone or iPad, update the system.',
+  'import.error.pdfReaderNotResponding':
+    'Reading this PDF stopped partway. Try it again by itself, or split it into smaller PDFs.',
   'import.error.newerBackupVersion': 'This backup is from a newer version. Update the app to import it.',
 };

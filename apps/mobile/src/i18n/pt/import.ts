@@ -51,7 +51,7 @@ export const importMessages: typeof englishMessages = {
     'Não foi possível abrir o que você compartilhou. Escolha o arquivo aqui, ou copie e cole o texto.',
   'import.files.title': 'Traga todas as suas cifras',
   'import.files.description':
-    'Vários arquivos de uma vez, ou um ZIP: texto, Word, ChordPro, OnSong, OpenSong, OpenLyrics e backups do SongbookPro ou deste app.',
+    'Vários arquivos de uma vez, ou um ZIP: PDF, texto, Word, ChordPro, OnSong, OpenSong, OpenLyrics e backups do SongbookPro ou deste app.',
   'import.files.choose': 'Escolher arquivos',
   'import.files.pickFailed': 'Não foi possível abrir os arquivos. Baixe para o celular e tente de novo.',
   'import.files.reading': 'Lendo seus arquivos',
@@ -85,7 +85,8 @@ export const importMessages: typeof englishMessages = {
   'import.review.deselectExcess': 'Desmarcar o excesso: {items}',
   'import.error.empty': 'O arquivo está vazio.',
   'import.error.notASong': 'Isto não é uma música: não tem letra nem acordes.',
-  'import.error.unsupportedFormat': 'Não dá para ler este formato. Salve como texto, Word (.docx) ou ZIP.',
+  'import.error.unsupportedFormat':
+    'Não dá para ler este formato. Salve como PDF, texto, Word (.docx) ou ZIP.',
   'import.error.notUtf8':
     'Os acentos sairiam errados. Abra no Bloco de Notas, vá em Salvar como e escolha a codificação UTF-8.',
   'import.error.fileNameNotUtf8':
@@ -97,5 +98,15 @@ export const importMessages: typeof englishMessages = {
   'import.error.unpackedTooLarge': 'O conteúdo passa de {limit, number} MB. Divida em ZIPs menores.',
   'import.error.tooManySongs': 'Tem mais de {limit, number} músicas. Divida em partes menores.',
   'import.error.bodyTooLong': 'Texto longo demais para uma música. O limite é {limit, number} caracteres.',
+  'import.error.tooManyPages': 'Tem mais de {limit, number} páginas. Divida em PDFs menores.',
+  'import.error.pdfLocked': 'Este PDF tem senha. Salve uma cópia sem senha e escolha essa cópia.',
+  'import.error.pdfWithoutSheet':
+    'Não deu para ler nenhuma cifra neste PDF. Ele pode ser uma digitalização, uma foto ou uma partitura.',
+  'import.error.pdfWithImagePages':
+    'Algumas páginas são digitalizações, imagens ou partituras e ficaram de fora. As músicas das outras páginas foram lidas.',
+  'import.error.pdfReaderOutdated':
+    'Este celular precisa de uma atualização para ler PDFs. No Android, atualize o WebView do sistema Android na Play Store. No iPhone ou iPad, atualize o sistema.',
+  'import.error.pdfReaderNotResponding':
+    'A leitura deste PDF parou no meio. Tente de novo só com ele, ou divida em PDFs menores.',
   'import.error.newerBackupVersion': 'Este backup é de uma versão mais nova. Atualize o app para importar.',
 };

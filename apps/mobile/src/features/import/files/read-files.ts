@@ -2,7 +2,10 @@ import {
   getFileSizeLimit,
   ImportError,
   importSongFileInSteps,
+  type ImportFile,
   type ImportStep,
+  type PageRange,
+  type PdfImportResult,
   type Progress,
   type SetlistDraft,
   type SongDraft,
@@ -11,6 +14,18 @@ import {
 
 import { runSteps, type TaskOptions } from '../../../data/run-steps.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PdfReader } from '../../../services/pdf/pdf-reader.ts';
+import { readPdf } from './read-pdf.ts';
+
+interface PdfSource {
+  file: PickedFile;
+  pageRange: PageRange;
+}
+
+interface UnreadPdfPages {
+  file: PickedFile;
+  pageIndexes: number[];
+}
 
 export interface FileContents {
   songs: SongDraft[];
@@ -21,7 +36,13 @@ export interface FileContents {
   failures: ImportError[];
   /** The songs that were omitted because an earlier one is equal in every field. */
   repeatedSongCount: number;
+  /** The pages that each of `songs` came from, if it came from a PDF. */
+  pdfSources: Map<SongDraft, PdfSource>;
+  /** Each of these is also one of `failures`. */
+  unreadPdfPages: UnreadPdfPages[];
 }
+
+type PdfStep = Extract<ImportStep, { kind: 'pdf' }>;
 
 export interface ReadProgress {
   fileName: string;
@@ -59,9 +80,18 @@ async function loadSteps(file: PickedFile): Promise<Iterable<ImportStep>> {
   }
 }
 
+/** Returns `pdf` for reading later. A PDF that was picked itself is loaded again then, and is not held in memory. */
+function getSourceFile(pdf: ImportFile, pickedFile: PickedFile): PickedFile {
+  const { fileName, bytes } = pdf;
+  return fileName === pickedFile.fileName
+    ? pickedFile
+    : { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+}
+
 /** Reads `files` one at a time without blocking the screen. A file that fails becomes one of `failures`. */
 export async function readFiles(
   files: readonly PickedFile[],
+  pdfReader: PdfReader,
   { signal, onProgress }: TaskOptions<ReadProgress>,
 ): Promise<FileContents> {
   const contents: FileContents = {
@@ -71,6 +101,8 @@ export async function readFiles(
     songViews: [],
     failures: [],
     repeatedSongCount: 0,
+    pdfSources: new Map(),
+    unreadPdfPages: [],
   };
   const internSong = createSongInterner();
 
@@ -86,8 +118,24 @@ export async function readFiles(
     contents.setlists.push({ ...setlist, items });
   }
 
-  function* collectSteps(steps: Iterable<ImportStep>): Generator<Progress, void> {
-    for (const step of steps) {
+  function addPdf(file: PickedFile, { songs, unreadPageIndexes, failures }: PdfImportResult): void {
+    for (const { pageRange, ...song } of songs) {
+      addSong(song);
+      contents.pdfSources.set(song, { file, pageRange });
+    }
+    contents.failures.push(...failures);
+    if (unreadPageIndexes.length === 0) return;
+    contents.unreadPdfPages.push({ file, pageIndexes: unreadPageIndexes });
+    contents.failures.push(
+      new ImportError(songs.length > 0 ? 'pdfWithImagePages' : 'pdfWithoutSheet', file.fileName),
+    );
+  }
+
+  /** Collects `steps` up to the next PDF, and returns that step. Returns undefined at their end. */
+  function* collectSteps(steps: Iterator<ImportStep>): Generator<Progress, PdfStep | undefined> {
+    for (let result = steps.next(); !result.done; result = steps.next()) {
+      const step = result.value;
+      if (step.kind === 'pdf') return step;
       if (step.kind === 'song') addSong(step.song);
       else if (step.kind === 'setlist') addSetlist(step.setlist);
       else if (step.kind === 'songView') contents.songViews.push(step.songView);
@@ -95,6 +143,7 @@ export async function readFiles(
       else contents.failures.push(step.error);
       yield step;
     }
+    return undefined;
   }
 
   for (const [fileIndex, file] of files.entries()) {
@@ -105,7 +154,18 @@ export async function readFiles(
         fraction: (fileIndex + completedCount / totalCount) / files.length,
       });
     reportProgress({ completedCount: 0, totalCount: 1 });
-    await runSteps(collectSteps(await loadSteps(file)), { signal, onProgress: reportProgress });
+    const steps = (await loadSteps(file))[Symbol.iterator]();
+    for (;;) {
+      const pdfStep = await runSteps(collectSteps(steps), { signal, onProgress: reportProgress });
+      if (!pdfStep) break;
+      const { completedCount, totalCount } = pdfStep;
+      const reportFraction = (fraction: number): void =>
+        reportProgress({ completedCount: completedCount - 1 + fraction, totalCount });
+      addPdf(
+        getSourceFile(pdfStep.file, file),
+        await readPdf(pdfStep.file, pdfReader, { signal, onProgress: reportFraction }),
+      );
+    }
   }
   return contents;
 }
