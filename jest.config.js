@@ -18,6 +18,6 @@ export default {
   testTimeout: 120_000,
   projects: [
     { ...nodeProject, displayName: 'packages', roots: ['<rootDir>/packages'] },
-    { ...nodeProject, displayName: 'server', roots: ['<rootDir>/apps/server'] },
+    { ...nodeProject, displayName: 'server', roots: ['<rootDir>/apps/server', '<rootDir>/simulation'] },
   ],
 };

@@ -3,6 +3,7 @@ import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol'
 import type { Database } from '../../apps/mobile/src/database/database.ts';
 import { type Backend, type LiveSocketHandlers } from '../../apps/mobile/src/services/backend.ts';
 import { createEmitter } from '../../apps/mobile/src/services/emitter.ts';
+import { disabledMonitoring } from '../../apps/mobile/src/services/monitoring.ts';
 import { storeQueryResult } from '../../apps/mobile/src/sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../apps/mobile/src/sync/sync-client.ts';
 import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-data.ts';
@@ -57,7 +58,9 @@ export class AppProcess {
       getTime: () => this.context.cluster.time + device.clockOffsetMs,
     };
     if (profile) await storeQueryResult(context, { documents: [profile], missingIds: [] });
-    this.client = this.scope.runInScope(() => startSyncClient(context, { appState, connectivity }));
+    this.client = this.scope.runInScope(() =>
+      startSyncClient(context, { appState, connectivity, monitoring: disabledMonitoring }),
+    );
     this.reportConnectivity();
   }
 

@@ -15,6 +15,7 @@ import {
   type RejectionCode,
   type ServerMessage,
 } from '@setlist/protocol';
+import { takeWhile } from 'es-toolkit/array';
 import {
   BackendError,
   type Backend,
@@ -56,6 +57,8 @@ function createServerAccount(email: string, profile: Profile) {
     sendMessage,
     receivedMessages: [] as ClientMessage[],
     receivedMutations: [] as Mutation[],
+    /** Replace it to leave a mutation, and those after it in the batch, without a result. */
+    canProcess: (() => true) as (mutation: Mutation) => boolean,
     /** Replace it to reject mutations. */
     getRejection: (() => null) as (mutation: Mutation) => RejectionCode | null,
     /** Replace it to reject parts of mutations. Of those parts, only added items are left out. */
@@ -101,6 +104,8 @@ export function createInMemoryBackend() {
   const results = new Map<string, MutationResult>();
   const joinableBands: Band[] = [];
   let failure: BackendErrorCode | null = null;
+
+  const findLostIds = (acceptedIds: string[]) => acceptedIds.filter((id) => !results.has(id));
 
   function throwFailure() {
     if (failure) throw new BackendError(failure);
@@ -151,20 +156,28 @@ export function createInMemoryBackend() {
       accountsByEmail.delete(authenticateRequest(authToken).email);
       accountsByToken.delete(authToken);
     },
-    async sendMutations(authToken, { mutations }) {
+    async findLostMutations(authToken, acceptedIds) {
+      authenticateRequest(authToken);
+      return { lostIds: findLostIds(acceptedIds), isRecentlyRestored: false };
+    },
+    async sendMutations(authToken, { lastAcceptedId, mutations }) {
       const account = authenticateRequest(authToken);
-      return mutations.map((mutation) => {
-        if (!results.has(mutation.id))
-          results.set(mutation.id, runMutation(account, mutationSchema.parse(mutation)));
-        return results.get(mutation.id)!;
-      });
+      if (lastAcceptedId && findLostIds([lastAcceptedId]).length > 0) throw new BackendError('notFound');
+      return takeWhile(mutations, (mutation) => account.canProcess(mutationSchema.parse(mutation))).map(
+        (mutation) => {
+          if (!results.has(mutation.id))
+            results.set(mutation.id, runMutation(account, mutationSchema.parse(mutation)));
+          return results.get(mutation.id)!;
+        },
+      );
     },
     async fetchManifest(authToken, knownEtag) {
       const manifest = authenticateRequest(authToken).getManifest();
       return computeManifestEtag(manifest) === knownEtag ? undefined : manifest;
     },
-    async queryDocuments(authToken, documentIds) {
+    async queryDocuments(authToken, documentIds, acceptedIds = []) {
       const { getDocument } = authenticateRequest(authToken);
+      if (findLostIds(acceptedIds).length > 0) throw new BackendError('notFound');
       return {
         documents: documentIds.flatMap((id) => getDocument(id) ?? []),
         missingIds: documentIds.filter((id) => !getDocument(id)),
@@ -217,6 +230,8 @@ export function createInMemoryBackend() {
     /** The pending code of each address. Clear it to expire them. */
     signInCodes,
     joinableBands,
+    /** The stored result of each mutation. Clear it to model a restore from backup. */
+    results,
     createAccount,
     createCredential,
     /** Makes every request fail with `code` and closes the sockets. Null ends the failure. */

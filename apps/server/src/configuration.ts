@@ -43,3 +43,10 @@ export function readConfiguration(environment: Environment): z.infer<typeof conf
 export function readDatabaseUrl(environment: Environment): string {
   return parseEnvironment(configurationSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
+
+export function readRestoreConfiguration(environment: Environment): {
+  DATABASE_URL: string;
+  AUTH_SECRET: string;
+} {
+  return parseEnvironment(configurationSchema.pick({ DATABASE_URL: true, AUTH_SECRET: true }), environment);
+}

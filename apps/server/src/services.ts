@@ -19,3 +19,11 @@ export interface Services {
   storageLimits: StorageLimits;
   log: FastifyBaseLogger;
 }
+
+/** What a write of documents needs, which a command can provide without a server. */
+export interface WriteServices extends Pick<
+  Services,
+  'database' | 'clock' | 'authSecret' | 'runWithLockRetries'
+> {
+  log: Pick<FastifyBaseLogger, 'error'>;
+}

@@ -49,3 +49,16 @@ export function getAddressedDocumentIds(mutation: MutationInput, userId: string)
       return [mutation.document.documentId];
   }
 }
+
+/** Returns the ids of the bands, songs and artists that must exist for `mutation` to apply. */
+export function getReferencedDocumentIds(mutation: MutationInput): string[] {
+  const items = 'items' in mutation ? mutation.items : [];
+  const references = [
+    ['band', 'bandId' in mutation && mutation.bandId],
+    ['song', 'songId' in mutation && mutation.songId],
+    ['artist', mutation.name === 'createSong' && mutation.fields.artistId],
+    ['artist', mutation.name === 'updateSong' && mutation.changes.artistId?.value],
+    ...items.map((item) => ['song', item.kind === 'song' && item.songId] as const),
+  ] as const;
+  return references.flatMap(([kind, id]) => (id ? [buildDocumentId(kind, id)] : []));
+}

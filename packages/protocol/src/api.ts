@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { normalizeCode } from './codes.ts';
-import { documentIdSchema, documentSchema } from './documents.ts';
+import { documentIdSchema, documentSchema, type UnreadableDocument } from './documents.ts';
 import {
   artistFieldsSchema,
   emailSchema,
@@ -13,12 +13,19 @@ import {
 import { LIMITS } from './limits.ts';
 import { sanitizeText } from './text.ts';
 
+/** Increase it with each new mutation, field or enum value that the app can send. */
+export const PROTOCOL_VERSION = 2;
+/** The server refuses to sync with an older app. A request without the header has version 1. */
+export const MIN_PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION_HEADER = 'protocol-version';
+
 export const API_PATHS = {
   signInCodes: '/api/auth/codes',
   authTokens: '/api/auth/tokens',
   currentAuthToken: '/api/auth/tokens/current',
   account: '/api/account',
   mutations: '/api/mutations',
+  lostMutations: '/api/mutations/lost',
   manifest: '/api/manifest',
   documentQuery: '/api/documents/query',
   live: '/api/live',
@@ -39,6 +46,7 @@ const errorCodeSchema = z.enum([
   'expiredCode',
   'invalidInviteCode',
   'bandFull',
+  'upgradeRequired',
   'serverError',
 ]);
 
@@ -62,10 +70,22 @@ export const authTokenRequestSchema = z.object({ email: emailSchema, code: codeS
 export const credentialSchema = z.object({ userId: idSchema, email: z.string(), authToken: z.string() });
 export const authTokenResponseSchema = z.object({ credential: credentialSchema, profile: documentSchema });
 
+/** Marks a mutation that the server had accepted, and lost in a restore from backup. */
+const replaySchema = z.object({
+  /** The `editedAt` of its first result. It replaces the corrected `createdAt`. */
+  editedAt: timestampSchema,
+  /** Its document as read afterwards. An uploaded copy that descends from that holds its effect already. */
+  document: z.object({ updatedAt: timestampSchema, restoredAt: timestampSchema.optional() }).optional(),
+});
+
 /** POST `mutations`. Only ids are checked here, so that one invalid mutation does not fail the batch. */
 export const mutationBatchSchema = z.object({
   sentAt: timestampSchema,
-  mutations: z.array(z.looseObject({ id: idSchema })).max(LIMITS.mutationsPerBatch),
+  /** The batch fails with `notFound` if a restore from backup has undone this mutation. */
+  lastAcceptedId: idSchema.optional(),
+  mutations: z
+    .array(z.looseObject({ id: idSchema, replay: replaySchema.optional() }))
+    .max(LIMITS.mutationsPerBatch),
 });
 
 /** `noAccess`: the target is missing or unreadable. `forbidden`: readable, but this user may not do this. */
@@ -91,8 +111,40 @@ const mutationResultSchema = z.object({
   rejectedParts: z.array(rejectedPartSchema).optional(),
   /** The documents that the mutation addressed, except an unshareSong's setlists, and the conflicts that it changed. */
   documentIds: z.array(documentIdSchema),
+  /** True if another phone may still replay the mutation's target. The result is not stored: send it again later. */
+  isWaiting: z.boolean().optional(),
+  /** The time of the edit by the server's clock. */
+  editedAt: timestampSchema.optional(),
+  /** For an updateSong: its author's recent unshareSong mutations of that song, which a replay must start with. */
+  earlierUnshares: z
+    .array(z.object({ id: idSchema, createdAt: timestampSchema, bandId: idSchema, songId: idSchema }))
+    .optional(),
 });
+
+/** The server stops at a mutation that it cannot process now. That one and those after it have no result. */
 export const mutationResponseSchema = z.object({ results: z.array(mutationResultSchema) });
+
+const knownRejectionSchema = rejectionCodeSchema.catch('invalid');
+
+/** As the app reads `mutationResponseSchema`: a rejection code that only a newer server knows is `invalid`. */
+export const receivedMutationResponseSchema = z.object({
+  results: z.array(
+    mutationResultSchema.extend({
+      rejection: knownRejectionSchema.nullable(),
+      rejectedParts: z.array(rejectedPartSchema.extend({ rejection: knownRejectionSchema })).optional(),
+    }),
+  ),
+});
+
+/** POST `lostMutations` */
+export const lostMutationsQuerySchema = z.object({
+  acceptedIds: z.array(idSchema).max(LIMITS.mutationsPerLossQuery),
+});
+export const lostMutationsSchema = z.object({
+  /** Those of `acceptedIds` that the server no longer has, in the same order. */
+  lostIds: z.array(idSchema),
+  isRecentlyRestored: z.boolean(),
+});
 
 /** GET `manifest`: the version of every document that the user may read, by `documentId`. */
 export const manifestSchema = z.record(z.string(), z.string());
@@ -143,6 +195,11 @@ export type RejectedPart = z.infer<typeof rejectedPartSchema>;
 export type MutationResult = z.infer<typeof mutationResultSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 export type DocumentQuery = z.infer<typeof documentQuerySchema>;
-export type DocumentQueryResult = z.infer<typeof documentQueryResultSchema>;
+export type DocumentQueryResult = z.infer<typeof documentQueryResultSchema> & {
+  /** Set by the app: the received documents that it could not parse. */
+  unreadableDocuments?: UnreadableDocument[];
+};
+export type Replay = z.infer<typeof replaySchema>;
+export type LostMutations = z.infer<typeof lostMutationsSchema>;
 export type JoinBandResult = z.infer<typeof joinBandResultSchema>;
 export type LyricsQuery = z.infer<typeof lyricsQuerySchema>;

@@ -25,15 +25,18 @@ export function isErasureObsolete(tombstone: Song, song: Song, songUpdatedAt: nu
 }
 
 /**
- * Returns whether the server may have lost changes that `stored`, an own document that it sent earlier, holds.
- * A change made after a restore advances `updatedAt` again, so a song's content is checked too. That includes
- * a sheet that lost a concurrent edit, since only the server knows whether it still has that conflict.
+ * Returns whether the server has no content for `stored`, an own document that it sent earlier. An older
+ * `received` is not lost: the phones that edited it replay their mutations.
  */
-export function isRolledBack(stored: SyncDocument, received: SyncDocument | undefined): boolean {
-  if (!received || received.updatedAt < stored.updatedAt) return true;
+export function isLostByServer(stored: SyncDocument, received: SyncDocument | undefined): boolean {
+  if (!received) return true;
+  // A sign-in creates a missing account again, with a profile that was never updated.
+  if (received.kind === 'profile') return received.updatedAt === 0 && stored.updatedAt > 0;
   if (stored.kind !== 'song' || received.kind !== 'song') return false;
-  return (
-    isSheetLost(stored.content, received.content) ||
-    isErasureObsolete(received.content, stored.content, stored.updatedAt)
-  );
+  return isErasureObsolete(received.content, stored.content, stored.updatedAt);
+}
+
+/** Returns whether `received` lacks the sheet of `stored`, which may then exist on this phone alone. */
+export function isSheetLostByServer(stored: SyncDocument, received: SyncDocument | undefined): boolean {
+  return stored.kind === 'song' && received?.kind === 'song' && isSheetLost(stored.content, received.content);
 }

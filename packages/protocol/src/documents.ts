@@ -15,11 +15,13 @@ import { timestampSchema } from './fields.ts';
 export const documentIdSchema = z.string().max(100);
 
 const envelopeSchema = z.object({
-  documentId: documentIdSchema,
+  documentId: documentIdSchema.regex(/^[\w:-]+$/),
   /** Random, and replaced whenever `content` changes. */
   version: z.string().max(64),
   /** The server's time of the last change. It never decreases unless the server is restored from a backup. */
   updatedAt: timestampSchema,
+  /** The server's latest restore from backup when this copy was read. Only copies that agree on it share a history. */
+  restoredAt: timestampSchema.optional(),
 });
 
 /** A document of any kind and content, as a newer server may send. */

@@ -64,6 +64,8 @@ export const bandSchema = bandFieldsSchema.extend({
   inviteCode: z.string().nullable(),
   createdAt: timestampSchema,
   members: z.array(bandMemberSchema),
+  /** The server's signed record of who joined and left. A phone returns it after a restore from backup. */
+  membershipReceipt: z.string().optional(),
 });
 
 export const voteValueSchema = z.literal([-1, 0, 1]);

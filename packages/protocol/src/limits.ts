@@ -29,10 +29,13 @@ export const LIMITS = {
   entriesPerRepertoire: 10_000,
   itemsPerSetlist: 500,
   songRestoreDays: 30,
+  /** How long a phone keeps an accepted mutation, and how long a replayed one waits for its target. */
+  replayDays: 30,
 
   requestBytes: 2 * 1024 * 1024,
   mutationsPerBatch: 100,
   documentsPerQuery: 100,
+  mutationsPerLossQuery: 1_000,
   socketMessageBytes: 4 * 1024,
   socketsPerUser: 20,
 } as const;

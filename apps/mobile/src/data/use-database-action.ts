@@ -1,14 +1,7 @@
+import { isDiskFullError } from '../database/storage-errors.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { useServices } from '../services/services-context.tsx';
 import { showErrorToast } from '../ui/feedback/toast.ts';
-
-/** The text of SQLITE_FULL. */
-const DISK_FULL_MESSAGE = 'database or disk is full';
-
-function isDiskFullError(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  return error.cause ? isDiskFullError(error.cause) : error.message.includes(DISK_FULL_MESSAGE);
-}
 
 /**
  * Wraps a user action that uses the database. When `action` rejects, the wrapper tells the user, reports the error to

@@ -137,6 +137,15 @@ const KEEP_CHOSEN_KEYS_AND_REJECTED_NOTES = [
   end`,
 ];
 
+const KEEP_ACCEPTED_MUTATIONS = [
+  `alter table outbox add column replay text`,
+  `create table accepted_mutations (
+    sequence integer primary key, mutation_id text not null unique on conflict ignore,
+    accepted_at integer not null, mutation text not null, replay text not null)`,
+  `create index accepted_mutations_by_time on accepted_mutations (accepted_at)`,
+  `create table verified_tokens (token_hash text not null)`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one. View tables and synced JSON need none; see
@@ -148,4 +157,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   DROP_SAVED_ETAG,
   TRACK_FORMATS,
   KEEP_CHOSEN_KEYS_AND_REJECTED_NOTES,
+  KEEP_ACCEPTED_MUTATIONS,
 ];

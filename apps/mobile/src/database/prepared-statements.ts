@@ -20,7 +20,8 @@ export function isInList(column: SQLiteColumn): SQL {
   return sql`${column} in (select value from ${LIST_TABLE})`;
 }
 
-function prepareStatement<Result>(
+/** Returns a function that runs a statement on a list, also on an empty one. */
+export function prepareStatement<Result>(
   buildStatement: StatementBuilder<Result>,
 ): (executor: Executor, items: readonly unknown[]) => PromiseLike<Result> {
   const statements = new WeakMap<Executor, ReturnType<ReturnType<typeof buildStatement>['prepare']>>();

@@ -1,6 +1,7 @@
 import type {
   Mutation,
   RejectionCode,
+  Replay,
   SongFields,
   SyncDocument,
   UnreadableDocument,
@@ -36,7 +37,22 @@ export const outbox = sqliteTable('outbox', {
   mutationId: text().notNull(),
   name: text().$type<Mutation['name']>().notNull(),
   mutation: text({ mode: 'json' }).$type<Mutation>().notNull(),
+  /** Set for a mutation that the server had accepted, and lost in a restore from backup. */
+  replay: text({ mode: 'json' }).$type<Replay>(),
 });
+
+/** The mutations that the server accepted recently, in that order. A known `mutationId` is not inserted again. */
+export const acceptedMutations = sqliteTable('accepted_mutations', {
+  sequence: integer().primaryKey(),
+  mutationId: text().notNull(),
+  /** By the phone's clock. */
+  acceptedAt: integer().notNull(),
+  mutation: text({ mode: 'json' }).$type<Mutation>().notNull(),
+  replay: text({ mode: 'json' }).$type<Replay>().notNull(),
+});
+
+/** Has at most one row: the token with which the server was last asked for lost mutations. */
+export const verifiedTokens = sqliteTable('verified_tokens', { tokenHash: text().notNull() });
 
 /** The documents that each mutation in the outbox addresses. */
 export const outboxDocuments = sqliteTable('outbox_documents', {

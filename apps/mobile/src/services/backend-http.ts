@@ -2,15 +2,19 @@ import {
   API_PATHS,
   authTokenResponseSchema,
   documentQueryResultSchema,
+  errorResponseSchema,
   inviteCodeResponseSchema,
   joinBandResultSchema,
   manifestSchema,
-  mutationResponseSchema,
+  lostMutationsSchema,
   okResponseSchema,
+  parseDocuments,
+  receivedMutationResponseSchema,
+  unreadableDocumentSchema,
   serverMessageSchema,
   type ClientMessage,
 } from '@setlist/protocol';
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   buildAuthHeaders,
   parseJson,
@@ -18,13 +22,19 @@ import {
   sendJsonRequest,
   type JsonRequest,
 } from './backend-request.ts';
-import type { Backend, LiveSocket, LiveSocketHandlers } from './backend.ts';
+import { BackendError, type Backend, type LiveSocket, type LiveSocketHandlers } from './backend.ts';
 
 /** For a request that the user waits for. */
 const INTERACTIVE_TIMEOUT_MS = 20_000;
 /** For a sync request, which may carry a few hundred kilobytes over a weak signal. */
 const SYNC_TIMEOUT_MS = 60_000;
 const NOT_MODIFIED = 304;
+
+// A newer server may send documents that this app cannot read, so their content is parsed afterwards, one by one.
+const receivedQueryResultSchema = documentQueryResultSchema.extend({
+  documents: z.array(unreadableDocumentSchema),
+});
+const receivedAuthTokenSchema = authTokenResponseSchema.extend({ profile: unreadableDocumentSchema });
 
 function openWebSocket(url: string, authToken: string, handlers: LiveSocketHandlers): LiveSocket {
   const socket = new WebSocket(url);
@@ -65,7 +75,12 @@ export function createHttpBackend(apiUrl: string): Backend {
     async requestSignInCode(body) {
       await callRoute(API_PATHS.signInCodes, okResponseSchema, { body });
     },
-    createAuthToken: (body) => callRoute(API_PATHS.authTokens, authTokenResponseSchema, { body }),
+    async createAuthToken(body) {
+      const response = await callRoute(API_PATHS.authTokens, receivedAuthTokenSchema, { body });
+      const [profile] = parseDocuments([response.profile]).documents;
+      if (!profile) throw new BackendError('upgradeRequired');
+      return { ...response, profile };
+    },
     async revokeAuthToken(authToken) {
       await callRoute(API_PATHS.currentAuthToken, okResponseSchema, {
         method: 'DELETE',
@@ -80,7 +95,20 @@ export function createHttpBackend(apiUrl: string): Backend {
     },
     async sendMutations(authToken, body) {
       const request = { headers: buildAuthHeaders(authToken), body, timeoutMs: SYNC_TIMEOUT_MS };
-      return (await callRoute(API_PATHS.mutations, mutationResponseSchema, request)).results;
+      return (await callRoute(API_PATHS.mutations, receivedMutationResponseSchema, request)).results;
+    },
+    async findLostMutations(authToken, acceptedIds) {
+      const response = await sendJsonRequest(baseUrl + API_PATHS.lostMutations, {
+        method: 'POST',
+        headers: buildAuthHeaders(authToken),
+        body: { acceptedIds },
+        timeoutMs: SYNC_TIMEOUT_MS,
+      });
+      // A server that was rolled back to protocol version 1 lacks the route, and must still sync.
+      const isRouteUnknown = errorResponseSchema.safeParse(response.body).data?.code === 'notFound';
+      return isRouteUnknown
+        ? { lostIds: [], isRecentlyRestored: false }
+        : parseResponse(response, lostMutationsSchema);
     },
     async fetchManifest(authToken, etag) {
       const headers = { ...buildAuthHeaders(authToken), 'If-None-Match': etag };
@@ -91,12 +119,14 @@ export function createHttpBackend(apiUrl: string): Backend {
       });
       return response.status === NOT_MODIFIED ? undefined : parseResponse(response, manifestSchema);
     },
-    queryDocuments: (authToken, documentIds, acceptedMutationIds) =>
-      callRoute(API_PATHS.documentQuery, documentQueryResultSchema, {
+    async queryDocuments(authToken, documentIds, acceptedMutationIds) {
+      const { documents, missingIds } = await callRoute(API_PATHS.documentQuery, receivedQueryResultSchema, {
         headers: buildAuthHeaders(authToken),
         body: { documentIds, acceptedMutationIds },
         timeoutMs: SYNC_TIMEOUT_MS,
-      }),
+      });
+      return { ...parseDocuments(documents), missingIds };
+    },
     joinBand: (authToken, inviteCode) =>
       callRoute(API_PATHS.memberships, joinBandResultSchema, {
         headers: buildAuthHeaders(authToken),

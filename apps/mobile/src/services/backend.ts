@@ -5,6 +5,7 @@ import type {
   DocumentQueryResult,
   ErrorCode,
   JoinBandResult,
+  LostMutations,
   Manifest,
   MutationBatch,
   MutationResult,
@@ -19,11 +20,17 @@ export class BackendError extends Error {
   override readonly name = 'BackendError';
   readonly code: BackendErrorCode;
   readonly retryAfterSeconds: number | undefined;
+  /** True if the request's content may be the cause, as for the status 403 or 413 from a proxy. */
+  readonly isRefusal: boolean;
 
-  constructor(code: BackendErrorCode, options: ErrorOptions & { retryAfterSeconds?: number } = {}) {
+  constructor(
+    code: BackendErrorCode,
+    options: ErrorOptions & { retryAfterSeconds?: number; isRefusal?: boolean } = {},
+  ) {
     super(`Request failed with code ${code}`, options);
     this.code = code;
     this.retryAfterSeconds = options.retryAfterSeconds;
+    this.isRefusal = options.isRefusal ?? false;
   }
 }
 
@@ -46,6 +53,7 @@ export interface Backend {
   revokeAuthToken(authToken: string): Promise<void>;
   deleteAccount(authToken: string): Promise<void>;
   sendMutations(authToken: string, batch: MutationBatch): Promise<MutationResult[]>;
+  findLostMutations(authToken: string, acceptedIds: string[]): Promise<LostMutations>;
   /** Resolves with undefined when the manifest has `etag`. */
   fetchManifest(authToken: string, etag: string): Promise<Manifest | undefined>;
   /** Rejects with `notFound` unless the documents hold the effects of all `acceptedMutationIds`. */

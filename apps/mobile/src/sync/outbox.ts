@@ -5,15 +5,23 @@ import {
   mutationSchema,
   type Mutation,
   type MutationInput,
+  type Replay,
 } from '@setlist/protocol';
-import { eq, sql } from 'drizzle-orm';
+import { eq, min, not, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
-import { isInList, prepareDelete, prepareInsert, prepareSelect } from '../database/prepared-statements.ts';
+import {
+  isInList,
+  prepareDelete,
+  prepareInsert,
+  prepareSelect,
+  prepareStatement,
+} from '../database/prepared-statements.ts';
 import { outbox, outboxDocuments } from '../database/sync-tables.ts';
 import type { SyncContext } from './sync-context.ts';
 
-/** Well under `LIMITS.requestBytes`, so that a batch can finish on a weak signal. */
-const MAX_BATCH_BYTES = 384 * 1024;
+export interface OutboxRow extends Pick<typeof outbox.$inferSelect, 'mutation' | 'replay'> {
+  byteCount: number;
+}
 
 const insertMutations = prepareInsert(outbox);
 const insertAddressedDocuments = prepareInsert(outboxDocuments);
@@ -25,6 +33,20 @@ const selectPendingMutations = prepareSelect((executor) =>
     .where(isInList(outboxDocuments.documentId))
     .orderBy(outbox.sequence),
 );
+
+/** Returns the first rows in the order of sending, except those with the given mutation ids. */
+export const readOutboxRows = prepareStatement<OutboxRow[]>((executor) =>
+  executor
+    .select({
+      mutation: outbox.mutation,
+      replay: outbox.replay,
+      byteCount: sql<number>`length(cast(${outbox.mutation} as blob))`,
+    })
+    .from(outbox)
+    .where(not(isInList(outbox.mutationId)))
+    .orderBy(outbox.priority, outbox.sequence)
+    .limit(LIMITS.mutationsPerBatch),
+);
 export const deleteMutations = prepareDelete(outbox, outbox.mutationId);
 
 /** An upload precedes the edits that depend on it, and follows the uploads that it refers to. */
@@ -34,47 +56,56 @@ function getPriority(mutation: Mutation): number {
     : DOCUMENT_KINDS.length;
 }
 
-/** Validates and appends `inputs`. Returns the ids of the documents that they address. */
-export async function appendMutations(
+/** A row without a `sequence` is appended. Returns the ids of the documents that `rows` address. */
+async function insertRows(
   executor: Executor,
-  context: SyncContext,
-  inputs: readonly MutationInput[],
+  userId: string,
+  rows: readonly { mutation: Mutation; replay?: Replay; sequence?: number }[],
 ): Promise<string[]> {
-  const mutations = inputs.map((input) =>
-    mutationSchema.parse({ ...input, id: context.ids.createId(), createdAt: context.getTime() }),
-  );
-  const outboxRows = mutations.map((mutation) => ({
-    priority: getPriority(mutation),
-    mutationId: mutation.id,
-    name: mutation.name,
-    mutation,
+  const outboxRows = rows.map((row) => ({
+    ...row,
+    priority: getPriority(row.mutation),
+    mutationId: row.mutation.id,
+    name: row.mutation.name,
   }));
-  const documentRows = mutations.flatMap((mutation) =>
-    getAddressedDocumentIds(mutation, context.userId).map((documentId) => ({
-      documentId,
-      mutationId: mutation.id,
-    })),
+  const documentRows = rows.flatMap(({ mutation }) =>
+    getAddressedDocumentIds(mutation, userId).map((documentId) => ({ documentId, mutationId: mutation.id })),
   );
   await insertMutations(executor, outboxRows);
   await insertAddressedDocuments(executor, documentRows);
   return documentRows.map((row) => row.documentId);
 }
 
-/** Returns the next mutations to send, bounded by count and bytes. The first is included at any size. */
-export async function readOutboxBatch(executor: Executor): Promise<Mutation[]> {
-  const rows = await executor
-    .select({ mutation: outbox.mutation, byteCount: sql<number>`length(cast(${outbox.mutation} as blob))` })
+/** Validates and appends `inputs`. Returns the ids of the documents that they address. */
+export function appendMutations(
+  executor: Executor,
+  context: SyncContext,
+  inputs: readonly MutationInput[],
+): Promise<string[]> {
+  const rows = inputs.map((input) => ({
+    mutation: mutationSchema.parse({ ...input, id: context.ids.createId(), createdAt: context.getTime() }),
+  }));
+  return insertRows(executor, context.userId, rows);
+}
+
+/** Inserts `replays` before the pending mutations, which were made after them. Returns as `appendMutations` does. */
+export async function prependReplays(
+  executor: Executor,
+  userId: string,
+  replays: readonly { mutation: Mutation; replay: Replay }[],
+): Promise<string[]> {
+  const firstRow = await executor
+    .select({ sequence: min(outbox.sequence) })
     .from(outbox)
-    .orderBy(outbox.priority, outbox.sequence)
-    .limit(LIMITS.mutationsPerBatch);
-  const batch: Mutation[] = [];
-  let batchByteCount = 0;
-  for (const { mutation, byteCount } of rows) {
-    batchByteCount += byteCount;
-    if (batch.length > 0 && batchByteCount > MAX_BATCH_BYTES) break;
-    batch.push(mutation);
-  }
-  return batch;
+    .get();
+  const firstSequence = (firstRow?.sequence ?? 0) - replays.length;
+  const rows = replays.map(({ mutation, replay }, index) => ({
+    // An earlier version of the app may have stored it.
+    mutation: mutationSchema.safeParse(mutation).data ?? mutation,
+    replay,
+    sequence: firstSequence + index,
+  }));
+  return insertRows(executor, userId, rows);
 }
 
 /** Returns the pending mutations of each of `documentIds` that has any, oldest first. */

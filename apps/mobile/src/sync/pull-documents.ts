@@ -7,10 +7,11 @@ import {
   type DocumentQueryResult,
   type Manifest,
 } from '@setlist/protocol';
-import { splitIntoChunks } from '../database/chunks.ts';
 import { syncState } from '../database/sync-tables.ts';
 import { BackendError } from '../services/backend.ts';
+import { findLastAcceptedId } from './accepted-mutations.ts';
 import { rebuildViews } from './rebuild-views.ts';
+import { RequestSizeLimit } from './request-size-limit.ts';
 import { readServerDocuments, readStoredManifestJson, storeServerDocuments } from './server-documents.ts';
 import type { SyncContext } from './sync-context.ts';
 
@@ -25,10 +26,20 @@ export interface DownloadProgress {
   totalCount: number;
 }
 
-/** Returns `documentIds` in dependency order, without those of a kind that only a newer server knows. */
+export interface PullOptions {
+  /** The number of documents in a request. */
+  countLimit?: RequestSizeLimit;
+  onProgress?: (progress: DownloadProgress) => void;
+  /** Is given a turn between two requests, so that a long download does not hold back the outbox. */
+  upload?: { isDue(): boolean; sendBatch(): Promise<void> };
+}
+
+/** Returns `documentIds` in dependency order, with those of a kind that only a newer server knows last. */
 function sortByKind(documentIds: readonly string[]): string[] {
   const kinds = documentIds.map(getDocumentKind);
-  return DOCUMENT_KINDS.flatMap((kind) => documentIds.filter((_, index) => kinds[index] === kind));
+  return [...DOCUMENT_KINDS, undefined].flatMap((kind) =>
+    documentIds.filter((_, index) => kinds[index] === kind),
+  );
 }
 
 /** Stores `result` and rebuilds its views in one transaction. */
@@ -41,20 +52,31 @@ export function storeQueryResult(context: SyncContext, result: DocumentQueryResu
 
 /**
  * Fetches and stores `documentIds`, one transaction per request, so that screens stay usable meanwhile.
- * Each result is stored while the next one downloads.
+ * Each result is stored while the next one downloads. Rejects if the server has lost an accepted mutation.
  */
 export async function pullDocuments(
   context: SyncContext,
   documentIds: readonly string[],
-  onProgress?: (progress: DownloadProgress) => void,
+  { countLimit = new RequestSizeLimit(LIMITS.documentsPerQuery), onProgress, upload }: PullOptions = {},
 ): Promise<void> {
+  const { authToken, backend, database, getTime } = context;
   const sortedIds = sortByKind(documentIds);
   let downloadedCount = 0;
   let unstoredResult: DocumentQueryResult | undefined;
-  for (const chunk of splitIntoChunks(sortedIds, LIMITS.documentsPerQuery)) {
+  while (downloadedCount < sortedIds.length) {
     onProgress?.({ downloadedCount, totalCount: sortedIds.length });
+    if (unstoredResult && upload?.isDue()) {
+      // The batch stores newer documents, which this result must not overwrite.
+      await storeQueryResult(context, unstoredResult);
+      unstoredResult = undefined;
+      await upload.sendBatch();
+    }
+    const chunk = sortedIds.slice(downloadedCount, downloadedCount + countLimit.size);
+    const lastAcceptedId = await database.read(findLastAcceptedId);
     [unstoredResult] = await Promise.all([
-      context.backend.queryDocuments(context.authToken, chunk),
+      countLimit.runRequest(chunk.length, getTime, () =>
+        backend.queryDocuments(authToken, chunk, lastAcceptedId ? [lastAcceptedId] : undefined),
+      ),
       unstoredResult && storeQueryResult(context, unstoredResult),
     ]);
     downloadedCount += chunk.length;
@@ -63,7 +85,11 @@ export async function pullDocuments(
 }
 
 /** Pulls the documents of `changes`, except those whose version is stored, as after this device's own edit. */
-export async function pullChanges(context: SyncContext, changes: readonly DocumentChange[]): Promise<void> {
+export async function pullChanges(
+  context: SyncContext,
+  changes: readonly DocumentChange[],
+  options?: PullOptions,
+): Promise<void> {
   const documentIds = changes.map((change) => change.documentId);
   const storedDocuments = await context.database.read((executor) =>
     readServerDocuments(executor, documentIds),
@@ -71,7 +97,7 @@ export async function pullChanges(context: SyncContext, changes: readonly Docume
   const staleIds = changes
     .filter(({ documentId, version }) => !version || version !== storedDocuments.get(documentId)?.version)
     .map((change) => change.documentId);
-  await pullDocuments(context, [...new Set(staleIds)]);
+  await pullDocuments(context, [...new Set(staleIds)], options);
 }
 
 async function recordFirstSync({ database }: SyncContext): Promise<void> {
@@ -81,10 +107,7 @@ async function recordFirstSync({ database }: SyncContext): Promise<void> {
 }
 
 /** Makes the stored documents match the server's manifest, which is downloaded only if they differ from it. */
-export async function compareManifest(
-  context: SyncContext,
-  onProgress?: (progress: DownloadProgress) => void,
-): Promise<void> {
+export async function compareManifest(context: SyncContext, options?: PullOptions): Promise<void> {
   const { authToken, backend, database, hashing, userId } = context;
   const storedJson = await database.read(readStoredManifestJson);
   const storedEtag = buildManifestEtag(await hashing.computeSha256(storedJson));
@@ -96,10 +119,9 @@ export async function compareManifest(
     const storedManifest: Manifest = JSON.parse(storedJson);
     const staleIds = Object.keys(manifest).filter((id) => manifest[id] !== storedManifest[id]);
     const unlistedIds = Object.keys(storedManifest).filter((id) => !(id in manifest));
-    for (const missingIds of splitIntoChunks(sortByKind(unlistedIds), LIMITS.documentsPerQuery)) {
-      await storeQueryResult(context, { documents: [], missingIds });
-    }
-    await pullDocuments(context, staleIds, onProgress);
+    // They are queried before they are dropped, because only a query detects a restore from backup.
+    await pullDocuments(context, unlistedIds, { countLimit: options?.countLimit });
+    await pullDocuments(context, staleIds, options);
   }
   await recordFirstSync(context);
 }

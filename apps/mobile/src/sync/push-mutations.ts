@@ -2,104 +2,106 @@ import {
   getAddressedDocumentIds,
   LIMITS,
   type DocumentQueryResult,
-  type Mutation,
   type MutationResult,
-  type RejectedPart,
-  type RejectionCode,
 } from '@setlist/protocol';
 import { splitIntoChunks } from '../database/chunks.ts';
-import type { Executor } from '../database/database.ts';
 import { BackendError } from '../services/backend.ts';
-import { deleteMutations, readOutboxBatch, replaceMutationId } from './outbox.ts';
+import { findLastAcceptedId } from './accepted-mutations.ts';
+import { BatchSelector } from './batch-selector.ts';
+import type { OutboxRow } from './outbox.ts';
 import { rebuildViews } from './rebuild-views.ts';
-import { keepRejectedNote } from './rejected-notes.ts';
-import { keepRejectedSongEdit } from './rejected-song-edits.ts';
 import { storeServerDocuments } from './server-documents.ts';
+import { settleMutations, type Outcome } from './settle-mutations.ts';
 import type { SyncContext } from './sync-context.ts';
 
-/** A mutation with the server's answer to it. */
-export interface Outcome {
-  mutation: Mutation;
-  rejection: RejectionCode | null;
-  rejectedParts: RejectedPart[];
-  documentIds: string[];
+interface Batch {
+  rows: OutboxRow[];
+  lastAcceptedId: string | undefined;
 }
 
-function matchResults(mutations: Mutation[], results: MutationResult[], userId: string): Outcome[] {
-  return mutations.map((mutation) => {
-    const result = results.find(({ mutationId }) => mutationId === mutation.id);
-    if (!result) throw new BackendError('serverError');
-    // The server names no document for a mutation that it could not parse.
-    const documentIds = [...getAddressedDocumentIds(mutation, userId), ...result.documentIds];
-    return { mutation, rejection: result.rejection, rejectedParts: result.rejectedParts ?? [], documentIds };
+function sendBatch(context: SyncContext, { rows, lastAcceptedId }: Batch): Promise<MutationResult[]> {
+  const mutations = rows.map(({ mutation, replay }) => (replay ? { ...mutation, replay } : mutation));
+  return context.backend.sendMutations(context.authToken, {
+    sentAt: context.getTime(),
+    lastAcceptedId,
+    mutations,
   });
 }
 
-/** Rejects if a restore from backup has undone an accepted mutation, which then stays in the outbox. */
+/** Rejects if a restore from backup has undone one of `acceptedIds`. The batch then stays in the outbox. */
 async function fetchDocuments(
   { backend, authToken }: SyncContext,
   documentIds: string[],
-  outcomes: Outcome[],
+  acceptedIds: string[],
 ): Promise<DocumentQueryResult> {
-  const acceptedIds = outcomes.filter(({ rejection }) => !rejection).map(({ mutation }) => mutation.id);
-  const result: DocumentQueryResult = { documents: [], missingIds: [] };
+  const results: DocumentQueryResult[] = [];
   for (const chunk of splitIntoChunks(documentIds, LIMITS.documentsPerQuery)) {
-    const { documents, missingIds } = await backend.queryDocuments(authToken, chunk, acceptedIds);
-    result.documents.push(...documents);
-    result.missingIds.push(...missingIds);
+    results.push(await backend.queryDocuments(authToken, chunk, acceptedIds));
   }
-  return result;
+  return {
+    documents: results.flatMap((result) => result.documents),
+    unreadableDocuments: results.flatMap((result) => result.unreadableDocuments ?? []),
+    missingIds: results.flatMap((result) => result.missingIds),
+  };
 }
 
-/**
- * Removes answered mutations from the outbox and returns their outcomes. A mutation that was rejected while
- * the server lacked one of `retainedIds` stays, to run again after that document's upload.
- */
-async function settleMutations(
-  executor: Executor,
+async function exchangeBatch(
   context: SyncContext,
-  outcomes: Outcome[],
-  retainedIds: string[],
+  selector: BatchSelector,
+  batch: Batch,
 ): Promise<Outcome[]> {
-  const isUpload = ({ mutation }: Outcome): boolean => mutation.name === 'uploadDocument';
-  // An upload that did not help is not repeated before the next manifest comparison, so nothing waits for it.
-  const uploadedIds = outcomes.filter(isUpload).flatMap((outcome) => outcome.documentIds);
-  const awaitedIds = retainedIds.filter((id) => !uploadedIds.includes(id));
-
-  const settledOutcomes: Outcome[] = [];
-  for (const outcome of outcomes) {
-    const { mutation, rejection, documentIds } = outcome;
-    if (rejection && documentIds.some((id) => awaitedIds.includes(id))) {
-      await replaceMutationId(executor, mutation, context.ids.createId());
-      continue;
-    }
-    if (rejection) await keepRejectedSongEdit(executor, mutation, rejection);
-    await keepRejectedNote(executor, outcome);
-    settledOutcomes.push(outcome);
-  }
-  await deleteMutations(
-    executor,
-    settledOutcomes.map(({ mutation }) => mutation.id),
-  );
-  return settledOutcomes.filter((outcome) => !isUpload(outcome));
-}
-
-/** Sends one batch and returns the outcomes of the user's mutations, or undefined when the outbox is empty. */
-export async function pushMutations(context: SyncContext): Promise<Outcome[] | undefined> {
-  const { authToken, backend, database, userId } = context;
-  const mutations = await database.read(readOutboxBatch);
-  if (mutations.length === 0) return undefined;
-
-  const results = await backend.sendMutations(authToken, { sentAt: context.getTime(), mutations });
-  const outcomes = matchResults(mutations, results, userId);
+  const { database, userId } = context;
+  const results = await sendBatch(context, batch);
+  const outcomes = batch.rows.flatMap(({ mutation }): Outcome[] => {
+    const result = results.find(({ mutationId }) => mutationId === mutation.id);
+    if (!result || result.isWaiting) return [];
+    // The server names no document for a mutation that it could not parse.
+    const documentIds = [...getAddressedDocumentIds(mutation, userId), ...result.documentIds];
+    return [{ ...result, mutation, rejectedParts: result.rejectedParts ?? [], documentIds }];
+  });
   const documentIds = [...new Set(outcomes.flatMap((outcome) => outcome.documentIds))];
-  const queryResult = await fetchDocuments(context, documentIds, outcomes);
+  const acceptedIds = outcomes.filter(({ rejection }) => !rejection).map(({ mutation }) => mutation.id);
+  const checkedIds = acceptedIds.length === 0 && batch.lastAcceptedId ? [batch.lastAcceptedId] : acceptedIds;
+  const queryResult = await fetchDocuments(context, documentIds, checkedIds);
 
   // One transaction, so that a screen never shows a document without an edit that left the outbox.
-  return database.write(async (executor) => {
+  const settledOutcomes = await database.write(async (executor) => {
     const { retainedIds } = await storeServerDocuments(executor, context, queryResult);
-    const settledOutcomes = await settleMutations(executor, context, outcomes, retainedIds);
+    const settled = await settleMutations(executor, context, outcomes, { ...queryResult, retainedIds });
     await rebuildViews(executor, userId, documentIds);
-    return settledOutcomes;
+    return settled;
   });
+
+  // An accepted mutation may have created the target of a waiting one.
+  if (acceptedIds.length > 0) selector.waitingIds.clear();
+  else for (const result of results) if (result.isWaiting) selector.waitingIds.add(result.mutationId);
+  // The server stops at a mutation that it cannot process.
+  const unansweredRow = batch.rows.find((row) =>
+    results.every(({ mutationId }) => mutationId !== row.mutation.id),
+  );
+  if (unansweredRow) selector.deferMutation(unansweredRow.mutation);
+  return settledOutcomes;
+}
+
+/** Sends one batch and returns the outcomes of the user's mutations, or undefined when nothing can be sent. */
+export async function pushMutations(
+  context: SyncContext,
+  selector = new BatchSelector(context.userId),
+): Promise<Outcome[] | undefined> {
+  const rows = await context.database.read((executor) => selector.selectBatch(executor));
+  const [firstRow] = rows;
+  if (!firstRow) return undefined;
+  const batch = { rows, lastAcceptedId: await context.database.read(findLastAcceptedId) };
+  const byteCount = rows.reduce((sum, row) => sum + row.byteCount, 0);
+  try {
+    return await selector.byteLimit.runRequest(byteCount, context.getTime, () =>
+      exchangeBatch(context, selector, batch),
+    );
+  } catch (error) {
+    if (!(error instanceof BackendError && error.isRefusal)) throw error;
+    // A Wi-Fi login page refuses an empty batch too. If that passes, the content of this batch was the cause.
+    await sendBatch(context, { ...batch, rows: [] });
+    if (rows.length === 1) selector.deferMutation(firstRow.mutation);
+    return [];
+  }
 }

@@ -1,12 +1,13 @@
 import {
   documentSchema,
   isOwnDocument,
-  isRolledBack,
+  isLostByServer,
+  isSheetLostByServer,
   parseDocuments,
   type DocumentQueryResult,
   type SyncDocument,
 } from '@setlist/protocol';
-import { sql } from 'drizzle-orm';
+import { like, sql } from 'drizzle-orm';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
 import { isInList, prepareDelete, prepareSelect, prepareUpsert } from '../database/prepared-statements.ts';
@@ -21,6 +22,13 @@ const selectDocuments = prepareSelect((executor) =>
 );
 const upsertDocuments = prepareUpsert(serverDocuments, serverDocuments.documentId);
 const deleteDocuments = prepareDelete(serverDocuments, serverDocuments.documentId);
+const upsertUnreadableDocuments = prepareUpsert(unreadableDocuments, unreadableDocuments.documentId);
+const selectUnreadableIds = prepareSelect((executor) =>
+  executor
+    .select({ documentId: unreadableDocuments.documentId })
+    .from(unreadableDocuments)
+    .where(isInList(unreadableDocuments.documentId)),
+);
 const deleteUnreadableDocuments = prepareDelete(unreadableDocuments, unreadableDocuments.documentId);
 
 function buildDocumentRow<Document extends { documentId: string; version: string }>(
@@ -35,6 +43,16 @@ export async function readServerDocuments(
 ): Promise<Map<string, SyncDocument>> {
   const rows = await selectDocuments(executor, documentIds);
   return new Map(rows.map((row) => [row.documentId, { ...row.document, version: row.version }]));
+}
+
+export async function readBandsWithReceipts(executor: Executor): Promise<SyncDocument[]> {
+  const rows = await executor
+    .select()
+    .from(serverDocuments)
+    .where(like(serverDocuments.documentId, 'band:%'));
+  return rows
+    .map((row) => row.document)
+    .filter((band) => band.kind === 'band' && band.content.membershipReceipt);
 }
 
 /** Passes each stored document through the current schema, and adopts the unreadable ones that it now accepts. */
@@ -60,15 +78,17 @@ export async function parseStoredDocuments(executor: Executor): Promise<void> {
 
 /** Returns the manifest of the stored documents, in the JSON form that `buildManifestEtag` describes. */
 export async function readStoredManifestJson(executor: Executor): Promise<string> {
-  const { documentId, version } = serverDocuments;
-  const [json] = await executor.get<[string]>(
-    sql`select json_group_object(${documentId}, ${version} order by ${documentId}) from ${serverDocuments}`,
-  );
+  const [json] = await executor.get<[string]>(sql`
+    select json_group_object(document_id, version order by document_id) from (
+      select document_id, version from ${serverDocuments}
+      where document_id not in (select document_id from ${unreadableDocuments})
+      union all
+      select document_id, version from ${unreadableDocuments})`);
   return json;
 }
 
 /** Appends an upload for each of `documents` unless the outbox has one of the same version. */
-async function queueUploads(
+export async function queueUploads(
   executor: Executor,
   context: SyncContext,
   documents: SyncDocument[],
@@ -88,9 +108,24 @@ async function queueUploads(
   await appendMutations(executor, context, uploads);
 }
 
+/** Keeps the unreadable documents of `result`, and forgets earlier ones that `answeredIds` replace. */
+async function storeUnreadableDocuments(
+  executor: Executor,
+  result: DocumentQueryResult,
+  answeredIds: string[],
+): Promise<void> {
+  const replacedRows = await selectUnreadableIds(executor, answeredIds);
+  await deleteUnreadableDocuments(
+    executor,
+    replacedRows.map((row) => row.documentId),
+  );
+  await upsertUnreadableDocuments(executor, (result.unreadableDocuments ?? []).map(buildDocumentRow));
+}
+
 /**
  * Stores the documents of `result` and deletes its missing ones. An own document that the server lost in a
- * restore from backup is uploaded, and is retained unless the server's copy is newer.
+ * restore from backup is retained and uploaded instead. So that no text depends on its author's phone alone, a song
+ * whose sheet the server lacks is uploaded too.
  */
 export async function storeServerDocuments(
   executor: Executor,
@@ -100,15 +135,20 @@ export async function storeServerDocuments(
   const receivedDocuments = new Map(result.documents.map((document) => [document.documentId, document]));
   const documentIds = [...receivedDocuments.keys(), ...result.missingIds];
   const storedDocuments = await readServerDocuments(executor, documentIds);
+  await storeUnreadableDocuments(executor, result, documentIds);
 
-  const rolledBackDocuments = [...storedDocuments.values()].filter(
-    (stored) =>
-      isOwnDocument(stored, context.userId) && isRolledBack(stored, receivedDocuments.get(stored.documentId)),
+  const ownDocuments = [...storedDocuments.values()].filter((stored) =>
+    isOwnDocument(stored, context.userId),
   );
-  await queueUploads(executor, context, rolledBackDocuments);
-  const retainedIds = rolledBackDocuments
-    .filter((stored) => stored.updatedAt > (receivedDocuments.get(stored.documentId)?.updatedAt ?? -1))
+  const retainedIds = ownDocuments
+    .filter((stored) => isLostByServer(stored, receivedDocuments.get(stored.documentId)))
     .map((stored) => stored.documentId);
+  const uploads = ownDocuments.filter(
+    (stored) =>
+      retainedIds.includes(stored.documentId) ||
+      isSheetLostByServer(stored, receivedDocuments.get(stored.documentId)),
+  );
+  await queueUploads(executor, context, uploads);
 
   const changedIds = documentIds.filter(
     (id) =>

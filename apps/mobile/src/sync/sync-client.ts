@@ -1,7 +1,7 @@
 import type { MutationInput, ServerMessage } from '@setlist/protocol';
+import { debounce } from 'es-toolkit/function';
 import type { Services } from '../services/services.ts';
 import { commitMutations } from './commit-mutations.ts';
-import { createDebouncer } from './debouncer.ts';
 import { LedSessionStore } from './led-session-store.ts';
 import { LiveChannel } from './live-channel.ts';
 import type { SyncContext } from './sync-context.ts';
@@ -29,12 +29,12 @@ export interface SyncClient {
 /** Starts syncing, driven by the live channel, the network state, the foreground state and a timer. */
 export function startSyncClient(
   context: SyncContext,
-  { appState, connectivity }: Pick<Services, 'appState' | 'connectivity'>,
+  { appState, connectivity, monitoring }: Pick<Services, 'appState' | 'connectivity' | 'monitoring'>,
 ): SyncClient {
-  const loop = new SyncLoop(context);
+  const loop = new SyncLoop(context, monitoring);
   const liveChannel = new LiveChannel(context.backend, context.authToken);
-  const comparisonDebouncer = createDebouncer(startComparison, LARGE_BATCH_DEBOUNCE_MS);
-  const uploadDebouncer = createDebouncer(() => loop.requestSync(), LARGE_COMMIT_DEBOUNCE_MS);
+  const scheduleComparison = debounce(startComparison, LARGE_BATCH_DEBOUNCE_MS);
+  const scheduleUpload = debounce(() => loop.requestSync(), LARGE_COMMIT_DEBOUNCE_MS);
   /** Set while a comparison waits for the socket to become ready. */
   let socketWaitTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -54,7 +54,7 @@ export function startSyncClient(
   function handleMessage(message: ServerMessage): void {
     if (message.type === 'documentsChanged') loop.requestSync(message.documentIds, message.versions);
     if (message.type !== 'manifestChanged') return;
-    if (message.isLargeBatch) comparisonDebouncer.scheduleTask();
+    if (message.isLargeBatch) scheduleComparison();
     else startComparison();
   }
 
@@ -84,14 +84,14 @@ export function startSyncClient(
     async commitMutations(inputs) {
       await commitMutations(context, inputs);
       // A large commit is usually one of a series that the user waits for, and a sync would slow the others.
-      if (inputs.length >= LARGE_COMMIT_MUTATION_COUNT) uploadDebouncer.scheduleTask();
+      if (inputs.length >= LARGE_COMMIT_MUTATION_COUNT) scheduleUpload();
       else loop.requestSync();
     },
     stop() {
       clearInterval(pollingTimer);
       clearTimeout(socketWaitTimer);
-      comparisonDebouncer.cancelTask();
-      uploadDebouncer.cancelTask();
+      scheduleComparison.cancel();
+      scheduleUpload.cancel();
       for (const unsubscribe of unsubscribers) unsubscribe();
       loop.stop();
       liveChannel.disconnect();

@@ -14,7 +14,10 @@ export const accountRoutes: FastifyPluginAsyncZod<{ services: Services }> = asyn
       response: { 200: okResponseSchema, default: errorResponseSchema },
     },
     handler: async (request) => {
-      await deleteAccount(services, getPrincipal(request).userId);
+      const { userId } = getPrincipal(request);
+      await deleteAccount(services, userId);
+      // A restore from backup brings the account back, and the operator deletes it again by this id.
+      request.log.warn({ deletedUserId: userId }, 'account deleted');
       return { ok: true } as const;
     },
   });

@@ -3,7 +3,7 @@ import { hashEmail } from '../auth/secrets.ts';
 import { destroyBand, endMembership } from '../bands/membership.ts';
 import { clearEntryAuthor } from '../bands/repertoire-queries.ts';
 import { publishEvents } from '../live/live-events.ts';
-import type { Services } from '../services.ts';
+import type { WriteServices } from '../services.ts';
 import { transferSetlistsToBandOwners } from '../setlists/setlist-queries.ts';
 import { deleteUnsharedSongs, eraseSongsOfOwner } from '../songs/song-erasure-queries.ts';
 import { lockBandsOfUser } from '../sync/lock-queries.ts';
@@ -14,7 +14,7 @@ import { deleteUser, incrementAccountGeneration } from './account-queries.ts';
  * Deletes the user's data and the bands that they own. In other bands, their songs become tombstones with
  * no content and their setlists pass to the band's owner.
  */
-export async function deleteAccount(services: Services, userId: string): Promise<void> {
+export async function deleteAccount(services: WriteServices, userId: string): Promise<void> {
   await runUserTransaction(services, userId, async (context, user) => {
     const { transaction, now } = context;
     for (const band of await lockBandsOfUser(transaction, userId)) {

@@ -1,4 +1,4 @@
-import { buildDocumentId, getBandRole, type BandMember, type SyncDocument } from '@setlist/protocol';
+import { buildDocumentId, getBandRole, type BandMember, type DocumentOf } from '@setlist/protocol';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
@@ -59,7 +59,10 @@ export async function deleteBandRow(executor: Executor, bandId: string): Promise
   await executor.delete(bands).where(eq(bands.id, bandId));
 }
 
-export async function loadBandDocuments(executor: Executor, bandIds: string[]): Promise<SyncDocument[]> {
+export async function loadBandDocuments(
+  executor: Executor,
+  bandIds: string[],
+): Promise<DocumentOf<'band'>[]> {
   const bandRows = await executor.select().from(bands).where(inArray(bands.id, bandIds));
   const memberRows = await executor
     .select({ ...getTableColumns(memberships), displayName: users.displayName })

@@ -1,5 +1,6 @@
 import { getBandRole, hasBandPermission, type BandPermission } from '@setlist/protocol';
 
+import { saveMembershipChange } from '../restore/restore-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 import { deleteBandRow, findBandOfMember, touchBand, type BandRow } from './band-queries.ts';
@@ -39,6 +40,7 @@ export async function startMembership(context: WriteContext, bandId: string): Pr
   const { transaction, userId, now } = context;
   await recordFormerShareChange(context, bandId, userId);
   await insertMembership(transaction, { bandId, userId, joinedAt: now });
+  await saveMembershipChange(transaction, { bandId, userId, isMember: true, changedAt: now });
   await touchBand(transaction, bandId, now);
   await recordBandAccessChange(context, bandId);
 }
@@ -49,6 +51,7 @@ export async function endMembership(context: WriteContext, band: BandRow, userId
   await recordBandAccessChange(context, band.id);
   await deleteVotesOfMember(transaction, band.id, userId, now);
   await archiveMembership(transaction, { bandId: band.id, userId, bandName: band.name });
+  await saveMembershipChange(transaction, { bandId: band.id, userId, isMember: false, changedAt: now });
   await touchBand(transaction, band.id, now);
   await recordFormerShareChange(context, band.id, userId);
 }

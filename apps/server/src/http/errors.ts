@@ -12,6 +12,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   bandFull: 409,
   limitExceeded: 409,
   tooLarge: 413,
+  upgradeRequired: 426,
   rateLimited: 429,
   serverError: 500,
 };

@@ -1,7 +1,7 @@
 import { getDocumentKind, type ServerMessage } from '@setlist/protocol';
 
 import type { Executor } from '../database/database.ts';
-import type { Services } from '../services.ts';
+import type { WriteServices } from '../services.ts';
 import { findReaders, findReadersOfSharedSongs, type DocumentReader } from '../sync/access-queries.ts';
 import type { ChangeSet } from '../sync/change-set.ts';
 import { buildMessageEvents, publishEvents, splitIntoChunks, type LiveEvent } from './live-events.ts';
@@ -50,7 +50,7 @@ async function buildChangeEvents(
 
 /** Notifies the users who can read the changes that `authorId` has just committed. It never throws. */
 export async function publishChangeSet(
-  services: Services,
+  services: WriteServices,
   authorId: string,
   changeSet: ChangeSet,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import { serverMessageSchema, type ServerMessage } from '@setlist/protocol';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Services } from '../services.ts';
+import type { WriteServices } from '../services.ts';
 
 export const LIVE_EVENT_CHANNEL = 'live_events';
 
@@ -34,7 +34,7 @@ export function buildMessageEvents(userIds: string[], message: ServerMessage): L
 }
 
 /** Call after the commit. A failure is only logged: a lost event delays a client until its next poll. */
-export async function publishEvents({ database, log }: Services, events: LiveEvent[]): Promise<void> {
+export async function publishEvents({ database, log }: WriteServices, events: LiveEvent[]): Promise<void> {
   if (events.length === 0) return;
   const payloads = sql.param(events.map((event) => JSON.stringify(event)));
   try {

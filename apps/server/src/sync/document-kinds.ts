@@ -3,9 +3,9 @@ import type { DocumentKind, DocumentOf, SyncDocument } from '@setlist/protocol';
 import { loadProfileDocument } from '../account/account-queries.ts';
 import { requireUser } from '../account/current-user.ts';
 import { uploadProfile } from '../account/profile-mutations.ts';
-import { loadBandDocuments } from '../bands/band-queries.ts';
 import { loadEntryDocuments } from '../bands/repertoire-queries.ts';
 import type { Executor } from '../database/database.ts';
+import { loadBandsWithReceipts, restoreMemberships } from '../restore/membership-receipts.ts';
 import { uploadSetlist } from '../setlists/setlist-mutations.ts';
 import { loadSetlistDocuments } from '../setlists/setlist-queries.ts';
 import { uploadArtist } from '../songs/artist-mutations.ts';
@@ -20,8 +20,8 @@ import type { MutationContext } from './mutation-context.ts';
 
 interface KindHandlers<Kind extends DocumentKind> {
   /** Loads documents as `userId` sees them. It checks no access. */
-  load: (executor: Executor, keys: string[], userId: string) => Promise<SyncDocument[]>;
-  /** Stores a phone's copy of an own document. Null for a kind that never belongs to one user. */
+  load: (executor: Executor, keys: string[], userId: string, authSecret: string) => Promise<SyncDocument[]>;
+  /** Restores a phone's copy after a restore from backup. Null for a kind that only replayed mutations restore. */
   upload: ((context: MutationContext, document: DocumentOf<Kind>) => Promise<void>) | null;
 }
 
@@ -32,7 +32,10 @@ export const KIND_HANDLERS: { [Kind in DocumentKind]: KindHandlers<Kind> } = {
     ],
     upload: uploadProfile,
   },
-  band: { load: loadBandDocuments, upload: null },
+  band: {
+    load: (executor, keys, _userId, authSecret) => loadBandsWithReceipts(executor, keys, authSecret),
+    upload: restoreMemberships,
+  },
   artist: { load: loadArtistDocuments, upload: uploadArtist },
   song: { load: loadSongDocuments, upload: uploadSong },
   songNote: { load: loadNoteDocuments, upload: uploadSongNote },

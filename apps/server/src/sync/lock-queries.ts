@@ -15,7 +15,7 @@ export async function lockUser(transaction: Executor, userId: string): Promise<v
   if (rows.length === 0) throw new LockUnavailableError(userId);
 }
 
-async function lockBands(transaction: Executor, bandIds: string[]): Promise<BandRow[]> {
+export async function lockBands(transaction: Executor, bandIds: string[]): Promise<BandRow[]> {
   if (bandIds.length === 0) return [];
   const lockedBands = await transaction
     .select()

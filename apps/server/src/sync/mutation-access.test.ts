@@ -84,7 +84,11 @@ function uploadAsOwn(getDocumentId: (scenario: AccessScenario) => string): Mutat
     const document = await scenario.clients.owner.fetchDocument(getDocumentId(scenario));
     return buildUpload(
       document,
-      { ownerId: sender.userId, ...(document?.kind === 'setlist' && { bandId: null }) },
+      {
+        ownerId: sender.userId,
+        membershipReceipt: undefined,
+        ...(document?.kind === 'setlist' && { bandId: null }),
+      },
       { updatedAt: document!.updatedAt + 1 },
     );
   };
@@ -196,7 +200,7 @@ const CASES: AccessCase[] = [
     NOBODY,
     uploadAsOwn(({ bandSetlist }) => `setlist:${bandSetlist.setlistId}`),
   ],
-  ['uploadDocument of a band', NOBODY, uploadAsOwn(({ bandId }) => `band:${bandId}`)],
+  ['uploadDocument of a band with no receipt', NOBODY, uploadAsOwn(({ bandId }) => `band:${bandId}`)],
   [
     'uploadDocument of an entry',
     NOBODY,

@@ -69,7 +69,7 @@ describe('a repeated mutation', () => {
     await first.applyMutations({ ...buildCreateSong(), id });
     const creation = { ...buildCreateSong(), id };
 
-    expect(await second.sendBatch([creation])).toEqual([
+    expect(await second.sendBatch([creation])).toMatchObject([
       { mutationId: id, rejection: null, documentIds: [`song:${creation.songId}`] },
     ]);
   });
@@ -95,7 +95,6 @@ test('an effect is not committed without its result', async () => {
 });
 
 test.each([
-  ['an unknown name', { name: 'fromNewerApp' } as never],
   ['an empty title', buildCreateSong({ title: ' ' })],
   ['a body past the limit', buildCreateSong({ body: 'x'.repeat(50_001) })],
   ['a date that only PostgreSQL refuses', buildCreateSetlist(null, { date: '0000-01-01' })],

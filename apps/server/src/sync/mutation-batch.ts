@@ -1,127 +1,94 @@
 import {
-  getAddressedDocumentIds,
+  idSchema,
   mutationSchema,
-  type Mutation,
+  PROTOCOL_VERSION,
+  timestampSchema,
   type MutationBatch,
   type MutationResult,
-  type RejectedPart,
 } from '@setlist/protocol';
-import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyBaseLogger } from 'fastify';
-import pg from 'pg';
 import { z } from 'zod';
 
+import type { TimedMutation } from '../restore/replay-rules.ts';
+import { findRecentUnshares, findRestoreTime } from '../restore/restore-queries.ts';
 import type { Services } from '../services.ts';
+import { applyMutations, type BatchContext } from './apply-mutations.ts';
 import { lockBandsOfMutations } from './band-locks.ts';
 import { correctEditTime } from './field-merge.ts';
-import { MutationRejection, type MutationContext } from './mutation-context.ts';
-import { handleMutation } from './mutation-handlers.ts';
-import { findResults, insertResults } from './result-queries.ts';
-import type { StorageLimits } from './storage-limits.ts';
-import { requireStorage } from './storage-quota.ts';
+import { findResults, insertResults, requireAcceptedMutations } from './result-queries.ts';
 import { runUserTransaction } from './user-transaction.ts';
 
-/** SQLSTATE classes that a retry cannot fix: data exception, constraint violation, program limit exceeded. */
-const CONTENT_ERROR_CLASSES = ['22', '23', '54'];
+type BatchInput = MutationBatch['mutations'][number];
 
-interface BatchContext extends Omit<MutationContext, 'resultDocumentIds' | 'rejectedParts'> {
-  sentAt: number;
-  log: FastifyBaseLogger;
-  storageLimits: StorageLimits;
+/** An input with the time of its edit by the server's clock. */
+interface TimedInput {
+  input: BatchInput;
+  editedAt: number;
 }
 
-/** Returns whether a retry may succeed, as after a deadlock, a timeout or a lost connection. */
-function isTransientError(error: unknown): boolean {
-  if (!(error instanceof DrizzleQueryError)) return false;
-  const sqlState = error.cause instanceof pg.DatabaseError ? error.cause.code : undefined;
-  return !CONTENT_ERROR_CLASSES.some((errorClass) => sqlState?.startsWith(errorClass));
-}
+const MUTATION_NAMES = new Set<unknown>(mutationSchema.options.map((option) => option.shape.name.value));
 
-/** Omits the `setlistIds` of an unshareSong, thousands of which would be stored with its result. */
-function getResultDocumentIds(mutation: Mutation, userId: string): string[] {
-  return getAddressedDocumentIds(
-    mutation.name === 'unshareSong' ? { ...mutation, setlistIds: [] } : mutation,
-    userId,
-  );
-}
-
-function recordChangedDocuments(
-  { changeSet }: BatchContext,
-  mutation: Mutation,
-  documentIds: string[],
-): void {
-  // An unshareSong may change none of the documents that it addresses, so its handler records what it really changed.
-  if (mutation.name === 'unshareSong') return;
-  for (const documentId of documentIds) changeSet.documentIds.add(documentId);
-}
-
-/** Returns the result of an accepted `mutation`. After a throw, the caller must roll back its effects. */
-async function runMutation(context: BatchContext, mutation: Mutation): Promise<MutationResult> {
-  const resultDocumentIds = getResultDocumentIds(mutation, context.userId);
-  const rejectedParts: RejectedPart[] = [];
-  const mutationContext = { ...context, resultDocumentIds, rejectedParts };
-  const createdAt = correctEditTime({
-    receivedAt: context.now,
-    sentAt: context.sentAt,
-    createdAt: mutation.createdAt,
+function getEditTime({ createdAt, replay }: BatchInput, sentAt: number, receivedAt: number): number {
+  if (replay) return Math.min(replay.editedAt, receivedAt);
+  return correctEditTime({
+    receivedAt,
+    sentAt,
+    createdAt: timestampSchema.safeParse(createdAt).data ?? sentAt,
   });
-  await requireStorage(mutationContext, context.storageLimits, mutation.name);
-  await handleMutation(mutationContext, mutation.name, { ...mutation, createdAt });
-  recordChangedDocuments(context, mutation, resultDocumentIds);
-  return {
-    mutationId: mutation.id,
-    rejection: null,
-    rejectedParts: rejectedParts.length > 0 ? rejectedParts : undefined,
-    documentIds: resultDocumentIds,
-  };
-}
-
-function buildRejection(context: BatchContext, mutation: Mutation, error: unknown): MutationResult {
-  const result = { mutationId: mutation.id, documentIds: getResultDocumentIds(mutation, context.userId) };
-  if (error instanceof MutationRejection)
-    return { ...result, rejection: error.code, rejectedParts: error.parts };
-  // The same content would fail on every retry and block the phone's outbox.
-  context.log.error({ err: error, mutationName: mutation.name }, 'mutation failed');
-  return { ...result, rejection: 'invalid' };
 }
 
 /**
- * Applies `mutations` in one savepoint, since each savepoint costs two round trips. If one of them fails, all
- * are rolled back and applied again one by one, so that the failure leaves the others.
+ * Validates each of `inputs` alone and applies the valid ones. The results are in no particular order. It stops at
+ * an input that only a later server can read, as after a rollback of the server.
  */
-async function applyMutations(context: BatchContext, mutations: Mutation[]): Promise<MutationResult[]> {
-  const [firstMutation, ...otherMutations] = mutations;
-  if (!firstMutation) return [];
-  try {
-    return await context.transaction.transaction(async (transaction) => {
-      const results: MutationResult[] = [];
-      for (const mutation of mutations)
-        results.push(await runMutation({ ...context, transaction }, mutation));
-      return results;
-    });
-  } catch (error) {
-    if (isTransientError(error)) throw error;
-    if (otherMutations.length === 0) return [buildRejection(context, firstMutation, error)];
-    // The usage may have been read after a deletion that is now rolled back.
-    context.quotaUsage.clear();
-    const results: MutationResult[] = [];
-    for (const mutation of mutations) results.push(...(await applyMutations(context, [mutation])));
-    return results;
+async function applyInputs(
+  context: BatchContext,
+  inputs: TimedInput[],
+  appProtocolVersion: number,
+): Promise<MutationResult[]> {
+  const mutations: TimedMutation[] = [];
+  const invalidResults: MutationResult[] = [];
+  for (const { input, editedAt } of inputs) {
+    const { replay } = input;
+    // `validate` stops at the first problem. Collecting one issue for each of a million items exhausts the heap.
+    if (z.validate(mutationSchema, input)) {
+      mutations.push({
+        mutation: { ...mutationSchema.parse(input), createdAt: editedAt },
+        replay,
+      });
+    } else if (appProtocolVersion > PROTOCOL_VERSION || !MUTATION_NAMES.has(input.name)) {
+      break;
+    } else {
+      invalidResults.push({ mutationId: input.id, rejection: 'invalid', documentIds: [] });
+    }
   }
+  await lockBandsOfMutations(
+    context,
+    mutations.map(({ mutation }) => mutation),
+  );
+  return [...invalidResults, ...(await applyMutations(context, mutations))];
 }
 
-/** Validates each of `inputs` alone and applies the valid ones. The results are in no particular order. */
-async function applyInputs(context: BatchContext, inputs: { id: string }[]): Promise<MutationResult[]> {
-  const mutations: Mutation[] = [];
-  const invalidResults: MutationResult[] = [];
-  for (const input of inputs) {
-    const mutationId = input.id;
-    // `validate` stops at the first problem. Collecting one issue for each of a million items exhausts the heap.
-    if (z.validate(mutationSchema, input)) mutations.push(mutationSchema.parse(input));
-    else invalidResults.push({ mutationId, rejection: 'invalid', documentIds: [] });
+/** Returns the result of each of `inputs` up to the first that has none, with what a phone needs for a replay. */
+async function buildResponse(
+  context: BatchContext,
+  inputs: TimedInput[],
+  results: MutationResult[],
+): Promise<MutationResult[]> {
+  const getEditedSongId = ({ name, songId }: BatchInput): string | undefined =>
+    name === 'updateSong' ? idSchema.safeParse(songId).data : undefined;
+  const unshares = await findRecentUnshares(
+    context,
+    inputs.flatMap(({ input }) => getEditedSongId(input) ?? []),
+  );
+
+  const response: MutationResult[] = [];
+  for (const { input, editedAt } of inputs) {
+    const result = results.find(({ mutationId }) => mutationId === input.id);
+    if (!result) break;
+    const earlierUnshares = unshares.filter(({ songId }) => songId === getEditedSongId(input));
+    response.push({ ...result, editedAt, ...(earlierUnshares.length > 0 && { earlierUnshares }) });
   }
-  await lockBandsOfMutations(context, mutations);
-  return [...invalidResults, ...(await applyMutations(context, mutations))];
+  return response;
 }
 
 /**
@@ -132,26 +99,35 @@ export function applyMutationBatch(
   services: Services,
   userId: string,
   batch: MutationBatch,
+  appProtocolVersion: number,
 ): Promise<MutationResult[]> {
   return runUserTransaction(services, userId, async (writeContext, { displayName }) => {
+    const { transaction, now } = writeContext;
+    await requireAcceptedMutations(transaction, userId, batch.lastAcceptedId ? [batch.lastAcceptedId] : []);
     const context: BatchContext = {
       ...writeContext,
       author: { userId, displayName },
+      authSecret: services.authSecret,
       quotaUsage: new Map(),
-      sentAt: batch.sentAt,
       log: services.log,
       storageLimits: services.storageLimits,
+      restoredAt: await findRestoreTime(transaction),
     };
+    const inputs = batch.mutations.map((input) => ({
+      input,
+      editedAt: getEditTime(input, batch.sentAt, now),
+    }));
     const mutationIds = batch.mutations.map(({ id }) => id);
     const storedResults = await findResults(context, mutationIds);
     const storedIds = new Set(storedResults.map(({ mutationId }) => mutationId));
-    const newInputs = batch.mutations.filter(
-      ({ id }, index) => !storedIds.has(id) && mutationIds.indexOf(id) === index,
+    const newInputs = inputs.filter(
+      ({ input: { id } }, index) => !storedIds.has(id) && mutationIds.indexOf(id) === index,
     );
-    const newResults = await applyInputs(context, newInputs);
-    await insertResults(context, newResults);
-
-    const results = [...storedResults, ...newResults];
-    return mutationIds.flatMap((id) => results.filter(({ mutationId }) => mutationId === id));
+    const newResults = await applyInputs(context, newInputs, appProtocolVersion);
+    await insertResults(
+      context,
+      newResults.filter((result) => !result.isWaiting),
+    );
+    return buildResponse(context, inputs, [...storedResults, ...newResults]);
   });
 }

@@ -9,6 +9,7 @@ import type { WriteContext } from './user-transaction.ts';
 /** The user and the bands of `lockBandsOfMutations` are locked while a mutation handler runs. */
 export interface MutationContext extends WriteContext {
   author: Author;
+  authSecret: string;
   /** The usage that `claimQuota` and `requireStorage` have read in this batch, by quota key. */
   quotaUsage: Map<string, number>;
   /** The `documentIds` of this mutation's result. A handler appends a conflict that it creates. */

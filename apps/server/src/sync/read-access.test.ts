@@ -106,6 +106,7 @@ describe('routes', () => {
     ['DELETE', API_PATHS.currentAuthToken, SIGNED_IN, () => ({})],
     ['DELETE', API_PATHS.account, SIGNED_IN, () => ({})],
     ['POST', API_PATHS.mutations, SIGNED_IN, () => ({ body: { sentAt: 0, mutations: [] } })],
+    ['POST', API_PATHS.lostMutations, SIGNED_IN, () => ({ body: { acceptedIds: [] } })],
     ['GET', API_PATHS.manifest, SIGNED_IN, () => ({})],
     ['POST', API_PATHS.documentQuery, SIGNED_IN, () => ({ body: { documentIds: [] } })],
     ['POST', API_PATHS.memberships, [401, 404, 404, 404, 404], () => ({ body: { inviteCode: 'wrong' } })],

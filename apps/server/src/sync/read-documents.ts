@@ -9,10 +9,11 @@ import {
 
 import { requireUser } from '../account/current-user.ts';
 import { runTransaction, type Database, type Executor } from '../database/database.ts';
-import { ApiError } from '../http/errors.ts';
+import { findRestoreTime } from '../restore/restore-queries.ts';
+import type { Services } from '../services.ts';
 import { findReadableIds } from './access-queries.ts';
 import { KIND_HANDLERS } from './document-kinds.ts';
-import { areMutationsAccepted } from './result-queries.ts';
+import { requireAcceptedMutations } from './result-queries.ts';
 
 /** Runs `read` on one snapshot, so that access, versions and content agree. */
 export function readSnapshot<Result>(
@@ -32,23 +33,23 @@ export function readSnapshot<Result>(
 
 /** A document that `userId` may not read is reported like one that does not exist. */
 export function queryDocuments(
-  database: Database,
+  { database, authSecret }: Services,
   userId: string,
   { documentIds, acceptedMutationIds = [] }: DocumentQuery,
 ): Promise<DocumentQueryResult> {
   return readSnapshot(database, userId, async (snapshot) => {
-    if (!(await areMutationsAccepted(snapshot, userId, acceptedMutationIds))) {
-      throw new ApiError(
-        'notFound',
-        'acceptedMutationIds holds a mutation that is not accepted; send it again',
-      );
-    }
+    await requireAcceptedMutations(snapshot, userId, acceptedMutationIds);
     const readableIds = await findReadableIds(snapshot, userId, documentIds);
     const documents: SyncDocument[] = [];
     for (const kind of DOCUMENT_KINDS) {
       const keys = readableIds.filter((id) => getDocumentKind(id) === kind).map(getDocumentKey);
-      if (keys.length > 0) documents.push(...(await KIND_HANDLERS[kind].load(snapshot, keys, userId)));
+      if (keys.length > 0)
+        documents.push(...(await KIND_HANDLERS[kind].load(snapshot, keys, userId, authSecret)));
     }
-    return { documents, missingIds: documentIds.filter((id) => !readableIds.includes(id)) };
+    const restoredAt = (await findRestoreTime(snapshot)) || undefined;
+    return {
+      documents: documents.map((document) => ({ ...document, restoredAt })),
+      missingIds: documentIds.filter((id) => !readableIds.includes(id)),
+    };
   });
 }

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
 import { mutationResults } from '../database/schema.ts';
+import { ApiError } from '../http/errors.ts';
 import type { WriteContext } from './user-transaction.ts';
 
 export async function findResults(
@@ -17,21 +18,29 @@ export async function findResults(
   return rows.map((row) => ({ ...row, rejectedParts: row.rejectedParts ?? undefined }));
 }
 
-export async function areMutationsAccepted(
+/** Returns those of `acceptedIds` whose acceptance a restore from backup has undone, in the same order. */
+export async function findLostIds(
   executor: Executor,
   userId: string,
-  mutationIds: string[],
-): Promise<boolean> {
-  if (mutationIds.length === 0) return true;
-  const acceptedCount = await executor.$count(
-    mutationResults,
-    and(
-      eq(mutationResults.userId, userId),
-      inArray(mutationResults.mutationId, mutationIds),
-      isNull(mutationResults.rejection),
-    ),
-  );
-  return acceptedCount === new Set(mutationIds).size;
+  acceptedIds: string[],
+): Promise<string[]> {
+  if (acceptedIds.length === 0) return [];
+  const { mutationId, rejection } = mutationResults;
+  const rows = await executor
+    .select({ mutationId })
+    .from(mutationResults)
+    .where(and(eq(mutationResults.userId, userId), inArray(mutationId, acceptedIds), isNull(rejection)));
+  const storedIds = new Set(rows.map((row) => row.mutationId));
+  return acceptedIds.filter((id) => !storedIds.has(id));
+}
+
+export async function requireAcceptedMutations(
+  executor: Executor,
+  userId: string,
+  acceptedIds: string[],
+): Promise<void> {
+  const [lostId] = await findLostIds(executor, userId, acceptedIds);
+  if (lostId) throw new ApiError('notFound', `mutation ${lostId} is not accepted; send it again`);
 }
 
 export async function insertResults(

@@ -5,6 +5,8 @@ import {
   documentQueryResultSchema,
   documentQuerySchema,
   errorResponseSchema,
+  lostMutationsQuerySchema,
+  lostMutationsSchema,
   manifestSchema,
   mutationBatchSchema,
   mutationResponseSchema,
@@ -15,10 +17,13 @@ import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getPrincipal } from '../auth/authentication.ts';
+import { findRestoreTime, REPLAY_PERIOD_MS } from '../restore/restore-queries.ts';
 import type { Services } from '../services.ts';
 import { createManifestReader } from './manifest-reader.ts';
 import { applyMutationBatch } from './mutation-batch.ts';
+import { getProtocolVersion, requireSupportedProtocol } from './protocol-version.ts';
 import { queryDocuments } from './read-documents.ts';
+import { findLostIds } from './result-queries.ts';
 
 /** Each chunk of a response is one task for the thread that compresses it. */
 const MIN_CHUNK_LENGTH = 128 * 1024;
@@ -45,6 +50,7 @@ async function streamQueryResult(reply: FastifyReply, result: DocumentQueryResul
 export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
   const queryLock = new AsyncLock({ maxPending: Infinity });
   const readManifest = createManifestReader(services.database);
+  server.addHook('onRequest', requireSupportedProtocol);
 
   server.route({
     method: 'POST',
@@ -52,14 +58,33 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     schema: {
       summary: 'Apply a batch of mutations',
       description:
-        'Each item is validated alone against the Mutation schema. A retry returns the stored result.',
+        'Each item is validated alone against the Mutation schema. A retry returns the stored result. The results end before an item that the server cannot process now.',
       body: mutationBatchSchema,
       response: { 200: mutationResponseSchema, default: errorResponseSchema },
     },
     handler: async (request) => {
       const { userId } = getPrincipal(request);
       await services.rateLimiter.countRequest('mutationsPerUser', userId, request.body.mutations.length);
-      return { results: await applyMutationBatch(services, userId, request.body) };
+      return {
+        results: await applyMutationBatch(services, userId, request.body, getProtocolVersion(request)),
+      };
+    },
+  });
+
+  server.route({
+    method: 'POST',
+    url: API_PATHS.lostMutations,
+    schema: {
+      summary: 'Find the accepted mutations that a restore from backup has undone',
+      body: lostMutationsQuerySchema,
+      response: { 200: lostMutationsSchema, default: errorResponseSchema },
+    },
+    handler: async (request) => {
+      const { database, clock } = services;
+      return {
+        lostIds: await findLostIds(database, getPrincipal(request).userId, request.body.acceptedIds),
+        isRecentlyRestored: (await findRestoreTime(database)) > clock.getTime() - REPLAY_PERIOD_MS,
+      };
     },
   });
 
@@ -93,7 +118,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     handler: async (request, reply) => {
       const { userId } = getPrincipal(request);
       await queryLock.acquire(userId, async () => {
-        await streamQueryResult(reply, await queryDocuments(services.database, userId, request.body));
+        await streamQueryResult(reply, await queryDocuments(services, userId, request.body));
       });
       return reply;
     },

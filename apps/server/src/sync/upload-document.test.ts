@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { isRolledBack } from '@setlist/protocol';
+import { isLostByServer, isSheetLostByServer } from '@setlist/protocol';
 
 import type { ApiClient } from '../../dev/api-client.ts';
 import {
@@ -127,7 +127,7 @@ describe('an uploaded song', () => {
 
     await client.applyMutations(buildUpload(copies[0]));
 
-    expect(isRolledBack(copies[1]!, await client.fetchDocument(`song:${songId}`))).toBe(true);
+    expect(isSheetLostByServer(copies[1]!, await client.fetchDocument(`song:${songId}`))).toBe(true);
   });
 
   test('becomes one conflict when the song was edited after the restore', async () => {
@@ -171,7 +171,7 @@ describe('an uploaded sheet that lost a concurrent edit', () => {
   test('is sent by a device that still holds it', async () => {
     const { client, copy } = await loseConcurrentEdit();
 
-    expect(isRolledBack(copy, await client.fetchDocument(copy.documentId))).toBe(true);
+    expect(isSheetLostByServer(copy, await client.fetchDocument(copy.documentId))).toBe(true);
   });
 
   test('is not offered again after its conflict was dismissed', async () => {
@@ -233,7 +233,7 @@ describe('a song that was erased', () => {
 
     const stored = await client.fetchDocument(`song:${songId}`);
     expect(stored?.content).toMatchObject({ deletedAt: null, body: 'Am' });
-    expect(isRolledBack(tombstoneUpload.document, stored)).toBe(false);
+    expect(isLostByServer(tombstoneUpload.document, stored)).toBe(false);
   });
 });
 

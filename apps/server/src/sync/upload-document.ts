@@ -1,17 +1,35 @@
-import { deriveDocumentId, isOwnDocument, type DocumentKind, type DocumentOf } from '@setlist/protocol';
+import {
+  deriveDocumentId,
+  getDocumentKey,
+  isOwnDocument,
+  type DocumentKind,
+  type DocumentOf,
+} from '@setlist/protocol';
 
+import { findUpload, saveUpload } from '../restore/restore-queries.ts';
 import { KIND_HANDLERS } from './document-kinds.ts';
 import { buildAccessRejection, MutationRejection, type MutationContext } from './mutation-context.ts';
 
-/** Stores a phone's copy of an own document that the server lost in a restore from backup. */
+/** Stores a phone's copy of an own document, or of a band's memberships, that the server lost in a restore from backup. */
 export async function uploadDocument<Kind extends DocumentKind>(
   context: MutationContext,
   { document }: { document: DocumentOf<Kind> },
 ): Promise<void> {
   const { documentId, kind, content } = document;
   if (documentId !== deriveDocumentId(kind, content)) throw new MutationRejection('invalid');
-  const { upload } = KIND_HANDLERS[kind];
-  if (!upload || !isOwnDocument(document, context.userId))
-    throw await buildAccessRejection(context, documentId);
+  const { load, upload } = KIND_HANDLERS[kind];
+  // The signature of its receipt authorizes a band.
+  if (upload && kind === 'band') return upload(context, document);
+  const { transaction, userId, authSecret } = context;
+  if (!upload || !isOwnDocument(document, userId)) throw await buildAccessRejection(context, documentId);
+  // `updatedAt` cannot order the copies of two histories. The mutations that made this one are replayed instead.
+  const earlierUpload = await findUpload(context, documentId);
+  const isOfOtherHistory = earlierUpload && earlierUpload.restoredAt !== (document.restoredAt ?? 0);
+  // A song's handler compares the content, and keeps a sheet that loses.
+  if (isOfOtherHistory && kind !== 'song') return;
   await upload(context, document);
+
+  const [stored] = await load(transaction, [getDocumentKey(documentId)], userId, authSecret);
+  const isStoredCopy = stored !== undefined && stored.updatedAt <= document.updatedAt;
+  if (isStoredCopy) await saveUpload(context, document);
 }

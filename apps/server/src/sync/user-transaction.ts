@@ -4,7 +4,7 @@ import { touchProfile, type UserRow } from '../account/account-queries.ts';
 import { requireUser } from '../account/current-user.ts';
 import { runTransaction, type Executor } from '../database/database.ts';
 import { publishChangeSet } from '../live/change-notifications.ts';
-import type { Services } from '../services.ts';
+import type { WriteServices } from '../services.ts';
 import { createChangeSet, type ChangeSet } from './change-set.ts';
 import { lockUser } from './lock-queries.ts';
 
@@ -23,7 +23,7 @@ export interface WriteContext {
  * already, the transaction is rolled back and runs again, so `write` must have no effect outside it.
  */
 export async function runUserTransaction<Result>(
-  services: Services,
+  services: WriteServices,
   userId: string,
   write: (context: WriteContext, user: UserRow) => Promise<Result>,
 ): Promise<Result> {

@@ -13,6 +13,7 @@ export function describeAuthError(error: unknown, translate: Translate): string 
     case 'expiredCode':
     case 'offline':
     case 'timeout':
+    case 'upgradeRequired':
       return translate(`auth.error.${error.code}`);
     case 'rateLimited':
       return translate('auth.error.rateLimited', {

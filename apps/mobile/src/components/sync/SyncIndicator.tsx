@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -8,7 +9,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useHasCompletedFirstSync, useSyncStatus } from '../../data/sync/use-sync-status.ts';
+import {
+  useHasCompletedFirstSync,
+  useHasUnreadableDocuments,
+  useSyncStatus,
+} from '../../data/sync/use-sync-status.ts';
 import { useUnsentCounts } from '../../data/sync/use-unsent-counts.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import type { Action } from '../../ui/action.ts';
@@ -20,6 +25,10 @@ const NOTICE_ICONS = {
   offlineWithChanges: CloudOff,
   server: CloudAlert,
   storage: TriangleAlert,
+  internal: TriangleAlert,
+  deferred: CloudAlert,
+  outdated: CircleArrowUp,
+  unreadable: CircleArrowUp,
   unauthorized: KeyRound,
   downloading: CloudDownload,
   sending: CloudUpload,
@@ -31,7 +40,8 @@ export function SyncIndicator({ style }: { style?: StyleProp<ViewStyle> }): Reac
   const status = useSyncStatus();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const { mutationCount } = useUnsentCounts();
-  const notice = getSyncNotice(status, mutationCount);
+  const hasUnreadableDocuments = useHasUnreadableDocuments();
+  const notice = getSyncNotice(status, mutationCount, hasUnreadableDocuments);
   if (!notice) return null;
 
   function getAction(): Action | undefined {

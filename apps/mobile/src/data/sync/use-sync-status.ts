@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { syncState } from '../../database/sync-tables.ts';
+import { syncState, unreadableDocuments } from '../../database/sync-tables.ts';
 import type { SyncStatus } from '../../sync/sync-status.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
@@ -15,6 +15,16 @@ export function useHasCompletedFirstSync(): boolean {
     key: ['hasCompletedFirstSync'],
     tables: [syncState],
     read: async (executor) => (await executor.select().from(syncState).get())?.hasCompletedFirstSync ?? false,
+  });
+  return data ?? false;
+}
+
+/** True while a newer server has sent documents that only a later version of the app can show. */
+export function useHasUnreadableDocuments(): boolean {
+  const { data } = useDatabaseQuery({
+    key: ['hasUnreadableDocuments'],
+    tables: [unreadableDocuments],
+    read: async (executor) => (await executor.$count(unreadableDocuments)) > 0,
   });
   return data ?? false;
 }

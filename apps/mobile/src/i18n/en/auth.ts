@@ -21,6 +21,7 @@ export const authMessages = {
   'auth.error.rateLimited':
     'Too many tries. Wait {minuteCount, plural, one {# minute} other {# minutes}} and try again.',
   'auth.error.offline': 'No connection. Check your internet and try again.',
+  'auth.error.upgradeRequired': 'Update the app to sign in to this account.',
   'auth.error.timeout': 'The server took too long to answer. Try again.',
   'auth.error.server': 'Something went wrong on our side. Try again.',
   'auth.name': 'Your name',

@@ -38,6 +38,8 @@ export const libraryMessages = {
   'library.firstSync.failed.offline':
     'Connect to the internet once to download your library. After that it works offline.',
   'library.firstSync.failed.server': 'The server could not send your library. We will keep trying.',
+  'library.firstSync.failed.internal': 'The app ran into a problem. We will keep trying.',
+  'library.firstSync.failed.outdated': 'Update the app to download your library.',
   'library.firstSync.failed.storage':
     'Your library could not be saved on this phone. Free some space and try again.',
   'library.firstSync.failed.unauthorized': 'Sign in again to download your library.',

@@ -23,6 +23,7 @@ export const authMessages: typeof englishMessages = {
   'auth.error.rateLimited':
     'Muitas tentativas. Espere {minuteCount, plural, =0 {um instante} one {# minuto} other {# minutos}} e tente de novo.',
   'auth.error.offline': 'Sem conexão. Confira a sua internet e tente de novo.',
+  'auth.error.upgradeRequired': 'Atualize o app para entrar nesta conta.',
   'auth.error.timeout': 'O servidor demorou para responder. Tente de novo.',
   'auth.error.server': 'Algo deu errado do nosso lado. Tente de novo.',
   'auth.name': 'Seu nome',

@@ -42,6 +42,8 @@ export const libraryMessages: typeof englishMessages = {
     'Conecte-se à internet uma vez para baixar sua biblioteca. Depois ela funciona offline.',
   'library.firstSync.failed.server':
     'O servidor não conseguiu enviar sua biblioteca. Vamos continuar tentando.',
+  'library.firstSync.failed.internal': 'O app teve um problema. Vamos continuar tentando.',
+  'library.firstSync.failed.outdated': 'Atualize o app para baixar sua biblioteca.',
   'library.firstSync.failed.storage':
     'Não foi possível salvar sua biblioteca neste celular. Libere espaço e tente de novo.',
   'library.firstSync.failed.unauthorized': 'Entre de novo para baixar sua biblioteca.',

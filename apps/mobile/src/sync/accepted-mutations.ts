@@ -1,0 +1,67 @@
+import { LIMITS, type Mutation, type Replay } from '@setlist/protocol';
+import { desc, lt } from 'drizzle-orm';
+import { splitIntoChunks } from '../database/chunks.ts';
+import type { Executor } from '../database/database.ts';
+import { isInList, prepareDelete, prepareInsert, prepareSelect } from '../database/prepared-statements.ts';
+import { acceptedMutations } from '../database/sync-tables.ts';
+import { prependReplays } from './outbox.ts';
+
+const RETENTION_MS = LIMITS.replayDays * 24 * 60 * 60_000;
+const MUTATIONS_PER_CHUNK = 200;
+
+const insertRows = prepareInsert(acceptedMutations);
+const deleteRows = prepareDelete(acceptedMutations, acceptedMutations.mutationId);
+const selectRows = prepareSelect((executor) =>
+  executor
+    .select()
+    .from(acceptedMutations)
+    .where(isInList(acceptedMutations.mutationId))
+    .orderBy(acceptedMutations.sequence),
+);
+
+/** Keeps `entries` for a replay after a restore from backup, and drops those past the retention period. */
+export async function keepAcceptedMutations(
+  executor: Executor,
+  entries: readonly { mutation: Mutation; replay: Replay }[],
+  now: number,
+): Promise<void> {
+  if (entries.length === 0) return;
+  await executor.delete(acceptedMutations).where(lt(acceptedMutations.acceptedAt, now - RETENTION_MS));
+  await insertRows(
+    executor,
+    entries.map((entry) => ({ ...entry, mutationId: entry.mutation.id, acceptedAt: now })),
+  );
+}
+
+/** Returns the ids of the kept mutations, in the order of their acceptance. */
+export async function listAcceptedIds(executor: Executor): Promise<string[]> {
+  const { mutationId, sequence } = acceptedMutations;
+  const rows = await executor.select({ mutationId }).from(acceptedMutations).orderBy(sequence);
+  return rows.map((row) => row.mutationId);
+}
+
+/** A backup holds every mutation up to some time, so a server that has this one has all that are kept. */
+export async function findLastAcceptedId(executor: Executor): Promise<string | undefined> {
+  const { mutationId, sequence } = acceptedMutations;
+  const row = await executor
+    .select({ mutationId })
+    .from(acceptedMutations)
+    .orderBy(desc(sequence))
+    .limit(1)
+    .get();
+  return row?.mutationId;
+}
+
+/** Moves `mutationIds`, oldest first, back to the start of the outbox. Returns the documents that they address. */
+export async function requeueMutations(
+  executor: Executor,
+  userId: string,
+  mutationIds: readonly string[],
+): Promise<string[]> {
+  const documentIds: string[] = [];
+  for (const chunk of splitIntoChunks(mutationIds, MUTATIONS_PER_CHUNK).reverse()) {
+    documentIds.push(...(await prependReplays(executor, userId, await selectRows(executor, chunk))));
+    await deleteRows(executor, chunk);
+  }
+  return documentIds;
+}
