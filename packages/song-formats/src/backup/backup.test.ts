@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { EMPTY_SONG_FIELDS, LIMITS } from '@setlist/protocol';
 import { strFromU8, unzipSync } from 'fflate';
 
+import releasedBackup from '../../test/backup-1.json' with { type: 'json' };
 import { SHEET_IN_G, buildZip, importFile } from '../../test/fixtures.ts';
 import {
   convertDraftToSongFields,
@@ -96,10 +96,7 @@ test('a song view imports back with its song', () => {
 });
 
 test('a backup of version 1 imports whole', () => {
-  const result = importFile(
-    JSON_PATH,
-    readFileSync(new URL('../../test/backup-1.json', import.meta.url), 'utf8'),
-  );
+  const result = importFile(JSON_PATH, JSON.stringify(releasedBackup));
 
   expect(result).toMatchObject({
     artistNames: ['The Ferrymen'],
