@@ -4,6 +4,8 @@ import { acquireSingleTabLock } from '../single-tab-lock.ts';
 
 const SLOTS_STORAGE_KEY = 'sqliteSlots';
 const RESET_STATEMENTS = [
+  // Without shared memory, a WAL file can be read only under an exclusive lock.
+  'PRAGMA locking_mode = EXCLUSIVE',
   'PRAGMA writable_schema = ON',
   'DELETE FROM sqlite_schema',
   'PRAGMA writable_schema = RESET',
