@@ -89,6 +89,23 @@ test('after a sign-out, the next user sees only their own songs', async ({
   await expect(page.getByText('Rain Road')).toHaveCount(0);
 });
 
+test('a transposition and No capo outlive a sign-out', async ({ server, createAccount, openDevice }) => {
+  const account = await createAccount('Ana');
+  const songId = await seedSong(account, { body: 'G D', originalKey: 'A', writtenCapoFret: 2 });
+  const { page } = await openDevice({ account, path: `/songs/${songId}` });
+  await page.getByRole('button', { name: 'Transpose up' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: /No capo/ }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await signIn(page, server, EMAIL);
+
+  await page.getByText('Rain Road').click();
+  await expect(page.getByTestId('sheet-chord')).toHaveText(['Bb', 'F']);
+});
+
 test('deleting the account signs out and removes its songs', async ({
   server,
   createAccount,

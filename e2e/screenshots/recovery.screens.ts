@@ -98,6 +98,9 @@ defineScreenshots('unsent edits', { user: 'new', isMainScreen: true }, async (sc
 
   await tapButton('recovery.sync.view');
   await captureScreen('unsent');
+  await tapButton('recovery.rejected.read', { count: 1 });
+  await captureScreen('rejected-text');
+  await tapButton('common.close');
   await tapButton('common.discard.confirm');
   await captureScreen('unsent-discard');
   await tapButton('common.discard.confirm');
@@ -125,8 +128,6 @@ defineScreenshots('full library', { user: 'new' }, async (scenario) => {
   await tapButton('common.back');
   await tapButton('recovery.rejected.review');
   await captureScreen('library-full');
-  await tapButton('recovery.rejected.read', { count: 1 });
-  await captureScreen('rejected-text');
 });
 
 defineScreenshots('errors', { user: 'new' }, async (scenario) => {
@@ -172,6 +173,7 @@ defineScreenshots('deleted account', { user: 'new', isMainScreen: true }, async 
   await captureScreen('sign-out-unauthorized');
 
   await device.restartApp('/sign-in-again');
+  await waitForMessage('auth.expired.message');
   await captureScreen('sign-in-again');
   await tapButton('auth.email.submit');
   await getField('auth.code').waitFor();

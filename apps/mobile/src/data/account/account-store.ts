@@ -119,6 +119,7 @@ export function createAccountStore(services: Services): AccountStore {
       changeAccount(loadSavedState, async (account) => {
         await account.database.close();
         await recordUserId(services, account);
+        services.shareSheet.deleteSharedFiles();
       }),
     resetDatabase: () =>
       changeAccount(async () => {

@@ -1,4 +1,5 @@
 import type { Credential } from '@setlist/protocol';
+import { Mutex } from 'async-mutex';
 
 import { deleteDatabaseFile, type Database } from '../../database/database.ts';
 import { profiles } from '../../database/view-tables.ts';
@@ -21,14 +22,19 @@ async function getUserIdKey({ hashing }: Services, email: string): Promise<strin
   return `userId.${await hashing.computeSha256(email)}`;
 }
 
+/** A file has one connection at most, and a cancelled export may still be reading it. */
+const fileMutex = new Mutex();
+
 /** Opens the file of `userId` for the duration of `task`. */
-export async function runWithUserFile<Result>(
+export function runWithUserFile<Result>(
   { sqlite }: Services,
   userId: string,
   task: (database: Database) => Promise<Result>,
 ): Promise<Result> {
-  const database = await openSyncedDatabase(sqlite, userId);
-  return task(database).finally(database.close);
+  return fileMutex.runExclusive(async () => {
+    const database = await openSyncedDatabase(sqlite, userId);
+    return task(database).finally(database.close);
+  });
 }
 
 /** Returns undefined for a file with no profile, which holds only the settings that a sign-out kept. */
@@ -52,7 +58,9 @@ export async function recordUserId(services: Services, { email, userId }: Creden
   const key = await getUserIdKey(services, email);
   const recordedUserId = await services.secureStorage.getItem(key);
   if (recordedUserId === userId) return;
-  if (recordedUserId !== null) await deleteDatabaseFile(services.sqlite, recordedUserId);
+  if (recordedUserId !== null) {
+    await fileMutex.runExclusive(() => deleteDatabaseFile(services.sqlite, recordedUserId));
+  }
   await services.secureStorage.setItem(key, userId);
 }
 
