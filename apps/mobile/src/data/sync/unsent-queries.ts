@@ -113,7 +113,7 @@ function groupEditsBySong(edits: readonly RejectedEdit[]): RejectedSong[] {
 }
 
 /** Returns why the server rejected the latest kept edit of `songId`, or null when it has none. */
-export async function readSongRejection(executor: Executor, songId: string): Promise<RejectionCode | null> {
+async function readSongRejection(executor: Executor, songId: string): Promise<RejectionCode | null> {
   const edit = await executor
     .select({ rejection: rejectedSongEdits.rejection })
     .from(rejectedSongEdits)
