@@ -11,6 +11,12 @@ const STATEMENT_TIMEOUT_MS = 15_000;
 /** Longer than a statement, and than the 10 seconds for which the pool keeps an idle connection. */
 const STALL_TIMEOUT_MS = 20_000;
 
+// The default `random_page_cost` assumes a rotating disk, and makes a lookup of 100 ids scan every user's rows.
+const SESSION_SETTINGS = `
+  set statement_timeout = ${STATEMENT_TIMEOUT_MS};
+  set idle_in_transaction_session_timeout = ${STATEMENT_TIMEOUT_MS};
+  set random_page_cost = 1.1`;
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or a transaction. */
@@ -37,10 +43,7 @@ export function openDatabase(databaseUrl: string, stallTimeoutMs = STALL_TIMEOUT
     connectionTimeoutMillis: 10_000,
     stream: () => createSocket(stallTimeoutMs),
     // PgBouncer refuses these settings as startup parameters.
-    onConnect: (client) =>
-      client.query(`
-        set statement_timeout = ${STATEMENT_TIMEOUT_MS};
-        set idle_in_transaction_session_timeout = ${STATEMENT_TIMEOUT_MS}`),
+    onConnect: (client) => client.query(SESSION_SETTINGS),
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   });

@@ -1,10 +1,10 @@
-import { idSchema } from '@setlist/protocol';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { DOCUMENT_KINDS, getDocumentKind, idSchema } from '@setlist/protocol';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import { readableDocuments } from '../database/access-views.ts';
 import type { Executor } from '../database/database.ts';
 
-const { userId: readerId, documentId, lookupId, version, sharedSongId } = readableDocuments;
+const { userId: readerId, kind, documentId, lookupId, version, sharedSongId } = readableDocuments;
 
 export interface DocumentReader {
   readerId: string;
@@ -12,13 +12,16 @@ export interface DocumentReader {
   version: string;
 }
 
-/** Matches a superset of `documentIds`: a song, its note and its repertoire entries share a lookup id. */
+/** Matches a superset of `documentIds`: the repertoire entries of one song share a lookup id. */
 function matchLookupIds(documentIds: string[]): SQL {
-  const uuids = documentIds.map((id) => id.slice(id.lastIndexOf(':') + 1));
-  return inArray(
-    lookupId,
-    uuids.filter((uuid) => idSchema.safeParse(uuid).success),
-  );
+  const conditions = DOCUMENT_KINDS.map((documentKind) => {
+    const uuids = documentIds
+      .filter((id) => getDocumentKind(id) === documentKind)
+      .map((id) => id.slice(id.lastIndexOf(':') + 1))
+      .filter((uuid) => idSchema.safeParse(uuid).success);
+    return uuids.length > 0 ? and(eq(kind, documentKind), inArray(lookupId, uuids)) : undefined;
+  });
+  return or(...conditions) ?? sql`false`;
 }
 
 /** Returns those of `documentIds` that exist and that `userId` may read. An id may be any text. */
@@ -54,29 +57,17 @@ export async function findReadersOfSharedSongs(
     .where(inArray(sharedSongId, [...songIds]));
 }
 
-async function aggregateManifest(executor: Executor, userId: string, aggregate: SQL): Promise<string> {
+/** The form that `buildManifestEtag` describes. `json_object_agg` would add spaces. No id or version needs escaping. */
+const MANIFEST_JSON = sql<string>`
+  '{' || string_agg('"' || document_id || '":"' || version || '"', ',' order by document_id collate "C") || '}'`;
+
+export async function loadManifestJson(executor: Executor, userId: string): Promise<string> {
   const manifest = executor
     .selectDistinct({ documentId, version })
     .from(readableDocuments)
     .where(eq(readerId, userId))
     .as('manifest');
-  const [row] = await executor.select({ value: sql<string>`(${aggregate})::text` }).from(manifest);
+  const [row] = await executor.select({ json: MANIFEST_JSON }).from(manifest);
   if (!row) throw new TypeError('aggregate query returned no row');
-  return row.value;
-}
-
-/** The form that `buildManifestEtag` describes. `json_object_agg` would add spaces. No id or version needs escaping. */
-const MANIFEST_JSON = sql`
-  '{' || string_agg('"' || document_id || '":"' || version || '"', ',' order by document_id collate "C") || '}'`;
-
-export function computeManifestSha256(executor: Executor, userId: string): Promise<string> {
-  return aggregateManifest(
-    executor,
-    userId,
-    sql`encode(sha256(convert_to(${MANIFEST_JSON}, 'UTF8')), 'hex')`,
-  );
-}
-
-export function loadManifestJson(executor: Executor, userId: string): Promise<string> {
-  return aggregateManifest(executor, userId, MANIFEST_JSON);
+  return row.json;
 }

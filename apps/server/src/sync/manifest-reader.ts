@@ -1,8 +1,10 @@
+import { hash } from 'node:crypto';
+
 import { buildManifestEtag } from '@setlist/protocol';
 import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../database/database.ts';
-import { computeManifestSha256, loadManifestJson } from './access-queries.ts';
+import { loadManifestJson } from './access-queries.ts';
 import { readManifestFingerprint } from './manifest-fingerprint.ts';
 import { readSnapshot } from './read-documents.ts';
 
@@ -15,18 +17,18 @@ type ManifestReader = (
   knownEtag: string | undefined,
 ) => Promise<{ etag: string; json?: string }>;
 
-/** The reader caches each user's ETag, and computes it again only after the manifest's fingerprint has changed. */
+/** The reader caches each user's ETag, so a 304 reads no document while the manifest's fingerprint is the same. */
 export function createManifestReader(database: Database): ManifestReader {
   const cache = new LRUCache<string, { fingerprint: string; etag: string }>({ max: MAX_CACHED_ETAG_COUNT });
   return (userId, knownEtag) =>
     readSnapshot(database, userId, async (snapshot) => {
       const fingerprint = await readManifestFingerprint(snapshot, userId);
       const cached = cache.get(userId);
-      const etag =
-        cached?.fingerprint === fingerprint
-          ? cached.etag
-          : buildManifestEtag(await computeManifestSha256(snapshot, userId));
+      if (cached?.fingerprint === fingerprint && cached.etag === knownEtag) return { etag: cached.etag };
+
+      const json = await loadManifestJson(snapshot, userId);
+      const etag = buildManifestEtag(hash('sha256', json));
       cache.set(userId, { fingerprint, etag });
-      return etag === knownEtag ? { etag } : { etag, json: await loadManifestJson(snapshot, userId) };
+      return etag === knownEtag ? { etag } : { etag, json };
     });
 }
