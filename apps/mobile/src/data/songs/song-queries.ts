@@ -23,7 +23,7 @@ export async function countSongs(executor: Executor, userId: string): Promise<nu
   return row?.songCount ?? 0;
 }
 
-export async function readSongTags(executor: Executor, songIds: readonly string[]): Promise<TaggedSong[]> {
+async function readSongTags(executor: Executor, songIds: readonly string[]): Promise<TaggedSong[]> {
   return executor.select({ id: songs.id, tags: songs.tags }).from(songs).where(inArray(songs.id, songIds));
 }
 
