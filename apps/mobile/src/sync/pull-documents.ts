@@ -7,6 +7,7 @@ import {
   type DocumentQueryResult,
   type Manifest,
 } from '@setlist/protocol';
+import { splitIntoChunks } from '../database/chunks.ts';
 import { syncState } from '../database/sync-tables.ts';
 import { BackendError } from '../services/backend.ts';
 import { findLastAcceptedId } from './accepted-mutations.ts';
@@ -119,8 +120,13 @@ export async function compareManifest(context: SyncContext, options?: PullOption
     const storedManifest: Manifest = JSON.parse(storedJson);
     const staleIds = Object.keys(manifest).filter((id) => manifest[id] !== storedManifest[id]);
     const unlistedIds = Object.keys(storedManifest).filter((id) => !(id in manifest));
-    // They are queried before they are dropped, because only a query detects a restore from backup.
-    await pullDocuments(context, unlistedIds, { countLimit: options?.countLimit });
+    const [queriedIds = [], ...otherChunks] = splitIntoChunks(
+      sortByKind(unlistedIds),
+      LIMITS.documentsPerQuery,
+    );
+    // Only a query detects a restore from backup, so one precedes the first deletion.
+    await pullDocuments(context, queriedIds, { countLimit: options?.countLimit });
+    for (const missingIds of otherChunks) await storeQueryResult(context, { documents: [], missingIds });
     await pullDocuments(context, staleIds, options);
   }
   await recordFirstSync(context);

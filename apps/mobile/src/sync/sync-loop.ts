@@ -97,7 +97,8 @@ export class SyncLoop {
         this.failureCount = 0;
         this.updateStatus({ failure: null });
       }
-      this.updateStatus({ hasDeferredMutations: this.batchSelector.hasDeferredMutations });
+      const { hasDeferredMutations, waitingIds } = this.batchSelector;
+      this.updateStatus({ hasDeferredMutations: hasDeferredMutations || waitingIds.size > 0 });
     } catch (error) {
       // Stopping closes the database under a pass in flight.
       if (this.isStopped) return;

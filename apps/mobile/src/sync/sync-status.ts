@@ -13,7 +13,7 @@ export interface SyncStatus {
   failure: SyncFailure | null;
   /** Set while a manifest comparison downloads documents. */
   download: DownloadProgress | null;
-  /** True while the outbox holds mutations that the server could not process, although it answers. */
+  /** True while the outbox holds mutations that the server cannot process or apply yet, although it answers. */
   hasDeferredMutations: boolean;
 }
 

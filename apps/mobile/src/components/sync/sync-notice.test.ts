@@ -23,3 +23,11 @@ test('a large outbox has a notice', () => {
 test('a failure takes precedence over a large outbox', () => {
   expect(getSyncNotice({ failure: 'unauthorized', download: null }, 500)).toBe('unauthorized');
 });
+
+test('a deferred edit has a notice, although the server answers', () => {
+  expect(getSyncNotice({ failure: null, download: null, hasDeferredMutations: true }, 1)).toBe('deferred');
+});
+
+test('an unreadable document has a notice', () => {
+  expect(getSyncNotice({ failure: null, download: null }, 0, true)).toBe('unreadable');
+});
