@@ -12,6 +12,15 @@ function readBass(symbol: string): Note | undefined {
   return note && index + note.spelling.length === symbol.length ? note : undefined;
 }
 
+/** What follows the root in nearly every chord symbol, and in few words. */
+const USUAL_SECOND_CHARACTERS = new Set(' mb#/(+º°Msd245679');
+
+/** Returns whether `text` starts as most symbols do: `Am`, `G7`, `C D`, but not `Cada` or `A-5-7`. A cheap guess. */
+export function startsLikeChord(text: string): boolean {
+  if (text < 'A' || text >= 'H') return false;
+  return text.length === 1 || USUAL_SECOND_CHARACTERS.has(text[1] ?? '') || text.startsWith('add', 1);
+}
+
 /**
  * Parses one chord symbol. Returns undefined for any other text.
  *

@@ -3,17 +3,23 @@ import { SUFFIX_PARTS, type SuffixPart } from './spellings.ts';
 const PARTS_BY_SPELLING = new Map(
   SUFFIX_PARTS.flatMap((part) => part.spellings.map((spelling) => [spelling, part] as const)),
 );
-const MAX_SPELLING_LENGTH = Math.max(...[...PARTS_BY_SPELLING.keys()].map((spelling) => spelling.length));
+const SPELLINGS_BY_INITIAL = new Map<string, string[]>();
+for (const spelling of [...PARTS_BY_SPELLING.keys()].sort((first, second) => second.length - first.length)) {
+  const initial = spelling.charAt(0);
+  SPELLINGS_BY_INITIAL.set(initial, [...(SPELLINGS_BY_INITIAL.get(initial) ?? []), spelling]);
+}
 const ALTERED_NUMBER_PATTERN = /^\d[-+#b](?:5|9|11|13)/;
 
 /** Returns the longest spelling at `index`. An accidental between numbers alters the second: `9b5` is 9 and b5. */
 function findSpelling(suffix: string, index: number): string {
-  for (let end = Math.min(suffix.length, index + MAX_SPELLING_LENGTH); end > index + 1; end--) {
-    const spelling = suffix.slice(index, end);
-    if (PARTS_BY_SPELLING.has(spelling) && !ALTERED_NUMBER_PATTERN.test(suffix.slice(end - 2)))
-      return spelling;
+  const initial = suffix.charAt(index);
+  const secondCharacter = suffix[index + 1];
+  for (const spelling of SPELLINGS_BY_INITIAL.get(initial) ?? []) {
+    if (spelling.length === 1 || spelling[1] !== secondCharacter || !suffix.startsWith(spelling, index))
+      continue;
+    if (!ALTERED_NUMBER_PATTERN.test(suffix.slice(index + spelling.length - 2))) return spelling;
   }
-  return suffix.charAt(index);
+  return initial;
 }
 
 /** Splits `m7(5-)` into the parts for `m`, `7` and `5-`. Returns undefined for an unknown or malformed `suffix`. */

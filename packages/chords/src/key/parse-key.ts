@@ -43,8 +43,7 @@ export function getKeyName(tonic: number, mode: KeyMode, preferFlats: boolean): 
   return preferFlats ? (FLAT_EQUIVALENTS[name] ?? name) : name;
 }
 
-/** Parses a key as people write it: `G`, `B♭m`, `f# minor`, `sol`, `Si bemol maior`. */
-export function parseKey(text: string): Key | undefined {
+function interpretKey(text: string): Key | undefined {
   const foldedText = foldText(text.trim().replace(MAJOR_MARK_PATTERN, 'maj')).replace(/\s+/g, ' ');
   const { tonic = '', sharp, flat, minor } = KEY_PATTERN.exec(foldedText)?.groups ?? {};
   const letter = SOLFEGE_LETTERS[tonic] ?? tonic.toUpperCase();
@@ -55,6 +54,16 @@ export function parseKey(text: string): Key | undefined {
   const writtenName = note.spelling + (minor ? 'm' : '');
   const name = ENHARMONIC_KEY_NAMES.includes(writtenName) ? writtenName : getKeyName(note.pitch, mode, false);
   return { name, tonic: note.pitch, mode };
+}
+
+/** The names that the app stores and passes around. */
+const KEYS_BY_NAME = new Map(
+  [...KEY_NAMES.major, ...KEY_NAMES.minor, ...ENHARMONIC_KEY_NAMES].map((name) => [name, interpretKey(name)]),
+);
+
+/** Parses a key as people write it: `G`, `B♭m`, `f# minor`, `sol`, `Si bemol maior`. */
+export function parseKey(text: string): Readonly<Key> | undefined {
+  return KEYS_BY_NAME.get(text) ?? interpretKey(text);
 }
 
 /** Returns the name to store for the key in `text`, or undefined if `text` is not a key. */

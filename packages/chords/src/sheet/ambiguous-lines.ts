@@ -1,4 +1,4 @@
-import type { ParsedLine, Token } from '../types.ts';
+import type { ParsedLine } from '../types.ts';
 import { readWords } from './chord-line.ts';
 import { hasSectionWord, isInstrumental, splitLabel } from './sections.ts';
 import { AMBIGUOUS_SECTION_WORDS, AMBIGUOUS_SYMBOLS, SECTION_QUALIFIERS } from './vocabulary.ts';
@@ -22,7 +22,7 @@ function isUnderChords(lines: readonly ParsedLine[], index: number): boolean {
 }
 
 /** `Em` and `Am` are words only at the start of a sentence. */
-function isPossibleWord({ text }: Token, chordIndex: number): boolean {
+function isPossibleWord(text: string, chordIndex: number): boolean {
   return AMBIGUOUS_SYMBOLS.has(text) && (chordIndex === 0 || !LOWER_CASE_PATTERN.test(text));
 }
 
@@ -81,11 +81,14 @@ export function isSungChordLine(
   readWord: WordReader,
 ): boolean {
   if (line.section) return isUnderChords(lines, index) && isSentenceWithColon(line, line.section.label);
-  const { tokens } = line;
-  if (tokens[0]?.chord && !AMBIGUOUS_SYMBOLS.has(tokens[0].text)) return false;
-  return (
-    tokens.filter((token) => token.chord).every(isPossibleWord) && isSentence(line, index, lines, readWord)
-  );
+  let chordCount = 0;
+  for (const { text, chord } of line.tokens) {
+    if (!chord) continue;
+    if (!isPossibleWord(text, chordCount)) return false;
+    chordCount++;
+  }
+  if (chordCount === line.tokens.length) return isOneWordLyric(line, index, lines);
+  return isSentence(line, index, lines, readWord);
 }
 
 /** Returns whether the label at `index` is a lyric: `Outro` under its chords, or inside a stanza. */

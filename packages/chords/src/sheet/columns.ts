@@ -5,6 +5,8 @@ import type { ParsedLine } from '../types.ts';
 const TAB_WIDTH = 8;
 /** Combining accents, the soft hyphen, zero-width characters and the second half of a surrogate pair. */
 const ZERO_WIDTH_PATTERN = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff\r]|[\udc00-\udfff]/;
+/** A character that may not fill exactly one column. */
+const IRREGULAR_WIDTH_PATTERN = /[^ -~À-ÿ]/;
 
 function getCharacterWidth(character: string, column: number): number {
   if (character === '\t') return TAB_WIDTH - (column % TAB_WIDTH);
@@ -13,6 +15,7 @@ function getCharacterWidth(character: string, column: number): number {
 
 /** Returns the number of columns that `text` fills when it starts at `startColumn`. */
 export function getTextWidth(text: string, startColumn: number): number {
+  if (!IRREGULAR_WIDTH_PATTERN.test(text)) return text.length;
   let column = startColumn;
   for (let index = 0; index < text.length; index++) column += getCharacterWidth(text.charAt(index), column);
   return column - startColumn;
@@ -34,9 +37,12 @@ export function getTokenColumns(line: ParsedLine): number[] {
  * The index is `lyricText.length` for a token past the end of the lyrics.
  */
 export function getSyllableIndexes(chordLine: ParsedLine, lyricText: string): number[] {
+  const tokenColumns = getTokenColumns(chordLine);
+  if (!IRREGULAR_WIDTH_PATTERN.test(lyricText))
+    return tokenColumns.map((column) => Math.min(column, lyricText.length));
   let column = 0;
   let index = 0;
-  return getTokenColumns(chordLine).map((tokenColumn) => {
+  return tokenColumns.map((tokenColumn) => {
     for (; index < lyricText.length; index++) {
       const nextColumn = column + getCharacterWidth(lyricText.charAt(index), column);
       if (nextColumn > tokenColumn) break;

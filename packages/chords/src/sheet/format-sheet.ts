@@ -2,6 +2,7 @@ import type { ParsedLine } from '../types.ts';
 import { getSyllableIndexes, getTextWidth } from './columns.ts';
 
 export function expandTabs(text: string): string {
+  if (!text.includes('\t')) return text;
   let column = 0;
   return text.replace(/\t|[^\t]+/g, (run) => {
     const width = getTextWidth(run, column);
@@ -35,16 +36,23 @@ function alignLyrics(lyricText: string, chordLine: ParsedLine): string {
   return alignedText + lyricText.slice(copiedLength);
 }
 
+function hasMovedChords({ tokens }: ParsedLine): boolean {
+  for (const token of tokens) if (token.columnOffset) return true;
+  return false;
+}
+
 /**
  * Returns the text of `lines`; `formatSheet(parseSheet(body))` is `body`. Where longer chord names have pushed a
  * chord to the right, the lyrics below are padded so that it stays over its syllable.
  */
 export function formatSheet(lines: readonly ParsedLine[]): string {
-  return lines
-    .map((line, lineIndex) => {
-      const previousLine = lines[lineIndex - 1];
-      const needsPadding = line.kind === 'lyrics' && previousLine?.tokens.some((token) => token.columnOffset);
-      return needsPadding && previousLine ? alignLyrics(expandTabs(line.text), previousLine) : line.text;
-    })
-    .join('\n');
+  const texts: string[] = [];
+  let previousLine: ParsedLine | undefined;
+  for (const line of lines) {
+    if (line.kind === 'lyrics' && previousLine && hasMovedChords(previousLine)) {
+      texts.push(alignLyrics(expandTabs(line.text), previousLine));
+    } else texts.push(line.text);
+    previousLine = line;
+  }
+  return texts.join('\n');
 }

@@ -1,6 +1,7 @@
+import { startsLikeChord } from '../chord/parse-chord.ts';
 import type { ParsedLine, Token } from '../types.ts';
 import { isChordWord, locateTokens, readChordTokens, readWords } from './chord-line.ts';
-import { isPlainText } from './plain-text.ts';
+import { isPlainLabel, isPlainText } from './plain-text.ts';
 import { resolveRemark } from './remarks.ts';
 import { hasSectionWord, splitLabel } from './sections.ts';
 import { AMBIGUOUS_SYMBOLS, LETTERED_WORDS } from './vocabulary.ts';
@@ -33,9 +34,12 @@ function readAnnotatedChords(content: string, words: readonly Word[], readWord: 
 /** Returns the tokens of the bracket whose `content` starts at index `col` of `text`. A label has none. */
 function readBracket(content: string, text: string, col: number, readWord: WordReader): Token[] {
   if (content.length > 1 && content.startsWith('*')) return [{ text: content.slice(1), col: col + 1 }];
-  if (SHORT_LABEL_PATTERN.test(content) && text.trim() === `[${content}]`) return [];
-  const words = readWords(content, readWord);
+  if (content.length === 2 && SHORT_LABEL_PATTERN.test(content) && text.trim() === `[${content}]`) return [];
+  const chord = startsLikeChord(content) ? readWord(content).chord : undefined;
+  if (chord) return [{ text: content, col, chord }];
   const isOnSyllable = LETTER_PATTERN.test(text.charAt(col + content.length + 1));
+  if (!isOnSyllable && isPlainLabel(content)) return [];
+  const words = readWords(content, readWord);
   if (!isOnSyllable && isLetteredLabel(content, words)) return [];
   if (words.every((word) => isChordWord(word) || word.role === 'mark')) return locateTokens(words, text, col);
   const chordWords = readAnnotatedChords(content, words, readWord);
@@ -55,11 +59,12 @@ function hasChordsOutsideBrackets(line: ParsedLine, readWord: WordReader): boole
 /** Parses a line that has chords, marks (`[N.C.]`) or annotations (`[*softly]`) in brackets. */
 export function parseInlineLine(text: string, readWord: WordReader): ParsedLine | undefined {
   let endIndex = 0;
-  const tokens = (text.match(BRACKET_PATTERN) ?? []).flatMap((bracket) => {
+  const tokens: Token[] = [];
+  for (const bracket of text.match(BRACKET_PATTERN) ?? []) {
     const index = text.indexOf(bracket, endIndex);
     endIndex = index + bracket.length;
-    return readBracket(bracket.slice(1, -1), text, index + 1, readWord);
-  });
+    for (const token of readBracket(bracket.slice(1, -1), text, index + 1, readWord)) tokens.push(token);
+  }
   if (tokens.length === 0) return undefined;
   const line: ParsedLine = { kind: 'inline', text, tokens };
   return hasChordsOutsideBrackets(line, readWord) && readChordTokens(text, 0, readWord) ? undefined : line;

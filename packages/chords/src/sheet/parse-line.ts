@@ -1,10 +1,11 @@
-import type { LineKind, ParsedLine } from '../types.ts';
+import type { LineKind, ParsedLine, Token } from '../types.ts';
+import { startsLikeChord } from '../chord/parse-chord.ts';
 import { BLANKS } from './characters.ts';
 import { readBareChords, readChordTokens } from './chord-line.ts';
 import { parseDirectiveLine } from './directives.ts';
 import { parseInlineLine } from './inline-line.ts';
 import { parseBracketLabelLine, parseTextLabelLine } from './labelled-line.ts';
-import { isPlainText } from './plain-text.ts';
+import { isPlainLabel, isPlainText } from './plain-text.ts';
 import { createSection, parseBareLabel } from './sections.ts';
 import {
   isFingeringDefinition,
@@ -16,11 +17,10 @@ import {
 import type { WordReader } from './words.ts';
 
 const BLANK_PATTERN = new RegExp(`^[${BLANKS}]*$`);
-/** Words and an optional number in brackets: `[Verse 2]`. */
-const SIMPLE_LABEL_PATTERN = /^\[[A-Za-z][A-Za-zÀ-ÿ -]{4,}(?: \d)?\]$/;
+const NO_TOKENS: readonly Token[] = [];
 
 export function createPlainLine(kind: LineKind, text: string): ParsedLine {
-  return { kind, text, tokens: [] };
+  return { kind, text, tokens: NO_TOKENS };
 }
 
 /** Parses a line that has no chords. */
@@ -29,12 +29,11 @@ function parseTextLine(text: string): ParsedLine {
   return section ? { kind: 'section', text, tokens: [], section } : createPlainLine('lyrics', text);
 }
 
-function parseBracketLine(text: string, content: string, readWord: WordReader): ParsedLine | undefined {
+/** Parses a label that cannot hold a chord, as most do not. */
+function parseSimpleLabelLine(text: string, content: string): ParsedLine | undefined {
   const label = content.slice(1, -1);
-  if (SIMPLE_LABEL_PATTERN.test(content) && isPlainText(label.replace(/ \d$/, ''))) {
-    return { kind: 'section', text, tokens: [], section: createSection(label.trim()) };
-  }
-  return parseInlineLine(text, readWord) ?? parseBracketLabelLine(text, readWord);
+  if (!content.endsWith(']') || !isPlainLabel(label)) return undefined;
+  return { kind: 'section', text, tokens: [], section: createSection(label.trim()) };
 }
 
 /** Parses a line that may mix chords with labels, marks or words. */
@@ -47,24 +46,40 @@ function parseMixedLine(text: string, readWord: WordReader): ParsedLine {
   return tokens ? { kind: 'chords', text, tokens } : textLine;
 }
 
-/** Classifies one line by its own text. The cheap tests, which settle most lines, come first. */
-export function parseLine(text: string, readWord: WordReader): ParsedLine {
-  const content = text.trim();
-  if (content === '') return createPlainLine('blank', text);
-  if (isPlainText(content)) return parseTextLine(text);
-  if (content[0] === '#') return createPlainLine('comment', text);
+/** Parses a line of only chords and spaces. Six chords may be a tuning. */
+function parseBareChordLine(text: string, content: string, readWord: WordReader): ParsedLine | undefined {
+  if (!startsLikeChord(content)) return undefined;
+  const tokens = readBareChords(text, readWord);
+  if (!tokens || tokens.length === STRING_COUNT) return undefined;
+  return { kind: 'chords', text, tokens };
+}
+
+/** Parses a line that no shortcut has settled. `content` is `text` trimmed. */
+function parseComplexLine(text: string, content: string, readWord: WordReader): ParsedLine {
   const directiveLine = content.includes('{') ? parseDirectiveLine(text) : undefined;
   if (directiveLine) return directiveLine;
   if (isTablatureLine(content) || isFingeringDefinition(content)) return createPlainLine('tablature', text);
-
-  const hasBracket = content.includes('[');
-  const tokens = hasBracket ? undefined : readBareChords(text, readWord);
-  // Six bare chords may be a tuning.
-  if (tokens && tokens.length !== STRING_COUNT) return { kind: 'chords', text, tokens };
   if (BLANK_PATTERN.test(content)) return createPlainLine('blank', text);
-  const bracketLine = hasBracket ? parseBracketLine(text, content, readWord) : undefined;
+  const bracketLine = content.includes('[')
+    ? (parseInlineLine(text, readWord) ?? parseBracketLabelLine(text, readWord))
+    : undefined;
   if (bracketLine && bracketLine.kind !== 'chords') return bracketLine;
   if (isTuningLine(content)) return createPlainLine('tablature', text);
   const line = bracketLine ?? parseMixedLine(text, readWord);
   return line.kind === 'chords' && isFingeringList(line) ? createPlainLine('tablature', text) : line;
+}
+
+/** Classifies one line by its own text. The cheap tests, which settle most lines, come first. */
+export function parseLine(text: string, readWord: WordReader): ParsedLine {
+  const content = text.trim();
+  if (content === '') return createPlainLine('blank', text);
+  const firstCharacter = content[0];
+  if (firstCharacter === '#') return createPlainLine('comment', text);
+  if (content[1] === '|' && isTablatureLine(content)) return createPlainLine('tablature', text);
+  const simpleLine =
+    firstCharacter === '['
+      ? parseSimpleLabelLine(text, content)
+      : parseBareChordLine(text, content, readWord);
+  if (simpleLine) return simpleLine;
+  return isPlainText(content) ? parseTextLine(text) : parseComplexLine(text, content, readWord);
 }

@@ -20,7 +20,8 @@ function extendStaff(lines: ParsedLine[], staffIndex: number, step: 1 | -1): voi
 
 /** Corrects, in place, the lines whose kind depends on their neighbours. */
 function resolveAmbiguousLines(lines: ParsedLine[], readWord: WordReader): void {
-  lines.forEach((line, index) => {
+  let index = 0;
+  for (const line of lines) {
     const { kind } = line;
     if (kind === 'tablature') {
       extendStaff(lines, index, -1);
@@ -31,7 +32,8 @@ function resolveAmbiguousLines(lines: ParsedLine[], readWord: WordReader): void 
     ) {
       lines[index] = createPlainLine('lyrics', line.text);
     }
-  });
+    index++;
+  }
 }
 
 /** Applies, in place, what directives say about other lines: tab blocks, and the sequence of rehearsal marks. */

@@ -11,12 +11,25 @@ const CHORD_ENDING = `(?:bo?)?(?:${[...SUFFIX_LETTERS].join('|')}){0,3}(?![${LET
 /** The rest of `A`, `E` or `Em` when words follow it. */
 const ARTICLE_ENDING = `(?:(?<=A)|(?<=E)m?) (?:[a-zß-ÿ]|[${LETTERS}]{3,20} [${LETTERS}])`;
 const POSSIBLE_CHORD = `[A-H](?<![${LETTERS}].)(?!${ARTICLE_ENDING})${CHORD_ENDING}`;
-const SYNTAX_PATTERN = new RegExp(String.raw`${POSSIBLE_CHORD}|[\d[{#–—${ZERO_WIDTH_SPACES}]|--`);
+const SYNTAX = String.raw`${POSSIBLE_CHORD}|[\d[{#–—${ZERO_WIDTH_SPACES}]|--`;
+/** The usual characters of lyrics, none of which starts any syntax. */
+const LYRIC_CHARACTERS = "a-z I-ZÀ-ÿ,.'";
+/** Hermes matches a run of one class several times faster than it tries `SYNTAX` at every index. */
+const PLAIN_TEXT_PATTERN = new RegExp(
+  `^[${LYRIC_CHARACTERS}]*(?:(?![${LYRIC_CHARACTERS}]|${SYNTAX})[^][${LYRIC_CHARACTERS}]*)*$`,
+);
+const LABEL_PATTERN = /^([A-Za-z][A-Za-zÀ-ÿ -]{4,})(?: \d)?$/;
 
 /**
  * Returns whether `text` has nothing that could be a chord, a bracket, a directive or tablature. This shortcut
  * settles most lyric lines without reading their words. A line that fails it may still be lyrics.
  */
 export function isPlainText(text: string): boolean {
-  return !SYNTAX_PATTERN.test(text);
+  return PLAIN_TEXT_PATTERN.test(text);
+}
+
+/** Returns whether the `content` of a bracket is words and an optional number, and so holds no chord: `Verse 2`. */
+export function isPlainLabel(content: string): boolean {
+  const words = LABEL_PATTERN.exec(content)?.[1];
+  return words !== undefined && isPlainText(words);
 }

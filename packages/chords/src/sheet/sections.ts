@@ -6,6 +6,9 @@ import { SECTION_QUALIFIERS, SECTION_WORDS } from './vocabulary.ts';
 const ROW_INDEXES_BY_WORD = new Map(
   SECTION_WORDS.flatMap((row, rowIndex) => row.words.map((word) => [word, rowIndex] as const)),
 );
+const LABEL_PREFIXES = new Set(
+  [...ROW_INDEXES_BY_WORD.keys(), ...SECTION_QUALIFIERS].map((word) => `${word} `.slice(0, 3)),
+);
 const FIRST_WORD_PATTERN = new RegExp(`[${LETTERS}]{2,}`);
 const MAX_LABEL_LENGTH = 40;
 const DECORATION_PATTERN = /^[\s\u200b*_=#>-]+|[\s\u200b*_=:.<-]+$/g;
@@ -25,10 +28,9 @@ function isLabelWord(word: string): boolean {
 }
 
 function getSectionType(label: string): SectionType {
-  const rowIndex = splitLabel(label).reduce(
-    (lowestIndex, word) => Math.min(lowestIndex, ROW_INDEXES_BY_WORD.get(word) ?? lowestIndex),
-    SECTION_WORDS.length,
-  );
+  let rowIndex = SECTION_WORDS.length;
+  for (const word of splitLabel(label))
+    rowIndex = Math.min(rowIndex, ROW_INDEXES_BY_WORD.get(word) ?? rowIndex);
   return SECTION_WORDS[rowIndex]?.type ?? 'other';
 }
 
@@ -50,10 +52,19 @@ export function hasSectionWord(label: string): boolean {
   return splitLabel(label).some((word) => ROW_INDEXES_BY_WORD.has(word));
 }
 
+/** Returns false if `text` starts with letters that start no label word, as most lyrics do. */
+function canStartLabel(text: string): boolean {
+  const prefix = text.slice(0, 3).toLowerCase();
+  if (LABEL_PREFIXES.has(prefix) || prefix < 'a') return true;
+  // A numeral, as in `I Parte` and `x2 Solo`, or an accent, as in `Pré-refrão`.
+  if (prefix[0] === 'i' || prefix[0] === 'x') return true;
+  return (prefix[0] ?? '') > 'z' || (prefix[1] ?? '') > 'z' || (prefix[2] ?? '') > 'z';
+}
+
 /** Reads a line that is only a label without brackets: `Verse 1:`, `REFRÃO 2x`, `(Solo)`, `**Chorus**`. */
 export function parseBareLabel(text: string): Section | undefined {
   const trimmedText = text.trim();
-  if (trimmedText.length > MAX_LABEL_LENGTH) return undefined;
+  if (trimmedText.length > MAX_LABEL_LENGTH || !canStartLabel(trimmedText)) return undefined;
   if (!isLabelWord(foldText(FIRST_WORD_PATTERN.exec(trimmedText)?.[0] ?? ''))) return undefined;
   const label = trimmedText.replace(DECORATION_PATTERN, '').replace(PARENTHESIZED_PATTERN, '$1').trim();
   return isSectionLabel(label) && !LOWER_CASE_WORDS_PATTERN.test(text) ? createSection(label) : undefined;

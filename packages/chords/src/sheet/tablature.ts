@@ -37,13 +37,16 @@ const COMMON_TUNINGS = new Set(['EADGBE', 'DADGBE', 'EBABDBGBBBEB', 'D#G#C#F#A#D
 const FRET = String.raw`P?(?:[xX]|\d{1,2})`;
 const FINGERING = String.raw`(?<![\w#/])(?!19\d\d\b)(?:[\dxXoO]{4,7}|${FRET}(?:[ .,-]{1,2}${FRET}){3,6})(?!\w)`;
 const FINGERING_PATTERN = new RegExp(FINGERING, 'g');
+/** Two frets, which every fingering has and few chord lines do. */
+const FRET_RUN_PATTERN = /[\dxXoO][ .,P-]{0,3}[\dxXoO]/;
 const DEFINITION_PATTERN = new RegExp(String.raw`^\[?[A-G][^\s=]{0,31}\s*=\s*${FINGERING}`);
 
 /** Returns whether the trimmed line `text` is one string of tablature: `E|--0--3h5--|`. */
 export function isTablatureLine(text: string): boolean {
-  if (NAMED_STRING_PATTERN.test(text)) return true;
   const hasDash = text.includes('-') || text.includes('–') || text.includes('—');
-  return hasDash && (STRING_PATTERN.test(text) || INNER_NOTE_PATTERN.test(text));
+  return (
+    hasDash && (NAMED_STRING_PATTERN.test(text) || STRING_PATTERN.test(text) || INNER_NOTE_PATTERN.test(text))
+  );
 }
 
 /** Returns whether `text` is one more string if it adjoins a staff: `B|3h5p3|`, `G-<12>-`. */
@@ -67,6 +70,7 @@ export function isFingeringDefinition(text: string): boolean {
 
 /** Returns whether a `chords` line has a fingering for each chord: `G 320003  C x32010`. */
 export function isFingeringList({ text, tokens }: ParsedLine): boolean {
-  const chordCount = tokens.filter((token) => token.chord ?? token.isFlagged).length;
-  return (text.match(FINGERING_PATTERN)?.length ?? 0) >= chordCount;
+  if (!FRET_RUN_PATTERN.test(text)) return false;
+  const fingeringCount = text.match(FINGERING_PATTERN)?.length ?? 0;
+  return fingeringCount >= tokens.filter((token) => token.chord ?? token.isFlagged).length;
 }

@@ -66,7 +66,7 @@ export function createLyricWord(text: string): Word {
 
 function readWord(text: string): Word {
   const chord = parseChord(text);
-  if (chord && !TRAILING_MARK_PATTERN.test(text))
+  if (chord && (chord.suffix === '' || !TRAILING_MARK_PATTERN.test(text)))
     return { text, role: 'chord', tokens: [{ text, col: 0, chord }], chord };
   const tokens = PLAIN_WORD_PATTERN.test(text) ? undefined : splitWord(text);
   if (tokens) return { text, role: getSplitWordRole(text, tokens), tokens };

@@ -7,6 +7,7 @@ import type { ParsedLine } from '../types.ts';
 import { replaceDirectiveValue } from './directive-lines.ts';
 
 const KEY_WORD = `(?:${KEY_WORDS.join('|')})`;
+const KEY_INITIALS = new Set(KEY_WORDS.map((word) => word.charAt(0).toUpperCase()));
 /** A line that starts with a key word, or has one in a label. In `sing in the key of C` it is a lyric. */
 const KEY_LINE_PATTERN = new RegExp(String.raw`^\W*${KEY_WORD}\b`, 'i');
 const KEY_LABEL_PATTERN = new RegExp(String.raw`\b${KEY_WORD}\b[^:]{0,20}:`, 'i');
@@ -19,7 +20,10 @@ const KEY_MENTION_PATTERN = new RegExp(`(${KEY_PREFIX})(${KEY_TEXT})${KEY_END}`,
 const ORIGINAL_KEY_PATTERN = new RegExp(`original ${KEY_WORD}|${KEY_WORD} original`, 'i');
 
 function isKeyText(text: string): boolean {
-  return KEY_LINE_PATTERN.test(text) || (text.includes(':') && KEY_LABEL_PATTERN.test(text));
+  if (text.includes(':') && KEY_LABEL_PATTERN.test(text)) return true;
+  const initial = text[0] ?? '';
+  const isOtherWord = initial >= 'A' && initial <= 'Z' && !KEY_INITIALS.has(initial);
+  return !isOtherWord && KEY_LINE_PATTERN.test(text);
 }
 
 function transposeKeyText(text: string, semitones: number, preferFlats: boolean): string {
@@ -31,22 +35,25 @@ function transposeKeyText(text: string, semitones: number, preferFlats: boolean)
   });
 }
 
-/** Shifts the key in a line such as `Tom: C`, `[Key of G]` or `{c: Key: Em}`. Returns undefined for any other line. */
-export function transposeKeyLine(
-  line: ParsedLine,
-  semitones: number,
-  preferFlats: boolean,
-): ParsedLine | undefined {
-  const { kind, text, section, directive } = line;
-  if (directive) {
-    if (!isCommentDirective(directive) || !isKeyText(directive.value)) return undefined;
-    const value = transposeKeyText(directive.value, semitones, preferFlats);
-    return value === directive.value ? undefined : replaceDirectiveValue(line, value);
-  }
-  if ((kind !== 'lyrics' && kind !== 'section') || !isKeyText(text)) return undefined;
+/** Shifts the key in a line of text such as `Tom: C` or `[Key of G]`. Returns any other `line` as it is. */
+export function transposeKeyLine(line: ParsedLine, semitones: number, preferFlats: boolean): ParsedLine {
+  const { text, section } = line;
+  if (!isKeyText(text)) return line;
   return {
     ...line,
     text: transposeKeyText(text, semitones, preferFlats),
     section: section && { ...section, label: transposeKeyText(section.label, semitones, preferFlats) },
   };
+}
+
+/** Shifts the key in a comment such as `{c: Key: Em}`. Returns undefined if `line` names no key. */
+export function transposeKeyComment(
+  line: ParsedLine,
+  semitones: number,
+  preferFlats: boolean,
+): ParsedLine | undefined {
+  const { directive } = line;
+  if (!directive || !isCommentDirective(directive) || !isKeyText(directive.value)) return undefined;
+  const value = transposeKeyText(directive.value, semitones, preferFlats);
+  return value === directive.value ? undefined : replaceDirectiveValue(line, value);
 }

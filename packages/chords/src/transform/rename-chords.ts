@@ -7,7 +7,10 @@ import { replaceDirectiveValue } from './directive-lines.ts';
 /** Returns the token that replaces `chord`, at index `col` of the new line. */
 export type ChordRenamer = (chord: Chord, col: number) => Token;
 
-const IRREGULAR_SPACE_PATTERN = /[\t\u200b-\u200f\u2060\ufeff]/;
+/** The usual gaps between chords, by width. */
+const GAPS = Array.from({ length: 40 }, (_, width) => ' '.repeat(width));
+/** Text in which each character fills one column. */
+const REGULAR_SPACING_PATTERN = /^[ -~\u00a0-\u00ac\u00ae-ÿ]*\r?$/;
 
 /** Replaces the gaps between the tokens of a `chords` line by spaces of the same width. */
 function normalizeGaps(line: ParsedLine): ParsedLine {
@@ -46,11 +49,13 @@ function renameAlignedChords(line: ParsedLine, renameChord: ChordRenamer): Parse
   let text = '';
   let sourceIndex = 0;
   let lineOffset = 0;
-  const tokens = line.tokens.map((token) => {
+  const tokens: Token[] = [];
+  for (const token of line.tokens) {
     const { col, chord, columnOffset = 0 } = token;
     if (col > sourceIndex) {
       if (col + lineOffset <= text.length) lineOffset = text.length + 1 - col;
-      text = text.padEnd(col + lineOffset);
+      const gapWidth = col + lineOffset - text.length;
+      text += GAPS[gapWidth] ?? ' '.repeat(gapWidth);
     }
     const offset = text.length - col;
     if (chord && offset > lineOffset) lineOffset = offset;
@@ -58,9 +63,10 @@ function renameAlignedChords(line: ParsedLine, renameChord: ChordRenamer): Parse
     if (offset !== 0 || columnOffset !== 0) renamedToken.columnOffset = columnOffset + offset;
     text += renamedToken.text;
     sourceIndex = col + token.text.length;
-    return renamedToken;
-  });
-  return { kind: 'chords', text: text + line.text.slice(sourceIndex), tokens, section: line.section };
+    tokens.push(renamedToken);
+  }
+  if (sourceIndex < line.text.length) text += line.text.slice(sourceIndex);
+  return { kind: 'chords', text, tokens, section: line.section };
 }
 
 /** Renames the chords in a comment directive: `{c: Intro: G D}`, `{c: end on G}`. */
@@ -71,12 +77,14 @@ function renameCommentChords(line: ParsedLine, comment: string, renameChord: Cho
 
 /** Returns `line` with each chord replaced by the result of `renameChord`. Separate tokens stay separate. */
 export function renameChords(line: ParsedLine, renameChord: ChordRenamer): ParsedLine {
+  if (line.kind === 'chords') {
+    return renameAlignedChords(
+      REGULAR_SPACING_PATTERN.test(line.text) ? line : normalizeGaps(line),
+      renameChord,
+    );
+  }
   if (line.kind === 'inline') return renameInlineChords(line, renameChord);
   if (line.directive && !line.section && isCommentDirective(line.directive))
     return renameCommentChords(line, line.directive.value, renameChord);
-  if (line.kind !== 'chords') return line;
-  return renameAlignedChords(
-    IRREGULAR_SPACE_PATTERN.test(line.text) ? normalizeGaps(line) : line,
-    renameChord,
-  );
+  return line;
 }

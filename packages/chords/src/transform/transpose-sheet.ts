@@ -5,7 +5,7 @@ import { isFlatKey, transposeKey } from '../key/keys.ts';
 import { memoize } from '../memoize.ts';
 import type { Chord, ParsedLine } from '../types.ts';
 import { getDeclaredKey, replaceDirectiveValue } from './directive-lines.ts';
-import { transposeKeyLine } from './key-lines.ts';
+import { transposeKeyComment, transposeKeyLine } from './key-lines.ts';
 import { renameChords, type ChordRenamer } from './rename-chords.ts';
 
 export interface TransposeOptions {
@@ -37,15 +37,23 @@ export function respellSheet(
   { semitones, targetKey, preferFlats }: { semitones: number; targetKey?: string; preferFlats: boolean },
 ): ParsedLine[] {
   let renameChord = createTransposer(semitones, targetKey, preferFlats);
-  return lines.map((line) => {
-    const declaredKey = getDeclaredKey(line);
-    if (!declaredKey) {
-      return transposeKeyLine(line, semitones, preferFlats) ?? renameChords(line, renameChord);
+  const respelledLines: ParsedLine[] = [];
+  for (const line of lines) {
+    const declaredKey = line.directive && getDeclaredKey(line);
+    if (declaredKey) {
+      const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
+      renameChord = createTransposer(semitones, transposedKey, preferFlats);
+      respelledLines.push(replaceDirectiveValue(line, transposedKey));
+    } else if (line.kind === 'lyrics' || line.kind === 'section') {
+      respelledLines.push(transposeKeyLine(line, semitones, preferFlats));
+    } else if (line.kind === 'blank' || line.kind === 'tablature') {
+      respelledLines.push(line);
+    } else {
+      const commentLine = line.directive && transposeKeyComment(line, semitones, preferFlats);
+      respelledLines.push(commentLine ?? renameChords(line, renameChord));
     }
-    const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
-    renameChord = createTransposer(semitones, transposedKey, preferFlats);
-    return replaceDirectiveValue(line, transposedKey);
-  });
+  }
+  return respelledLines;
 }
 
 /** Shifts every chord, `{key}` line and `Tom:` line by `semitones`. With no net shift, the sheet stays as written. */
