@@ -32,7 +32,8 @@ defineScreenshots(
 
     const body = 'G        C      D\nWalking down the road\nthen play Em C until the end';
     const songId = await seedSong(account, { body, originalKey: 'G', writtenCapoFret: 3 });
-    await device.restartApp(`/songs/${songId}/edit`);
+    await device.restartApp(`/songs/${songId}`);
+    await page.getByRole('button', { name: translate('common.edit'), exact: true }).click();
     await page.getByRole('button', { name: translate('sheet.originalKey.accept', { key: 'Bb' }) }).waitFor();
     await captureScreen('key-conflict');
   },

@@ -13,8 +13,7 @@ export const editorMessages = {
   'editor.body.tooLong':
     'A sheet can have up to {limit, number} characters. Nothing was cut: remove {excessLength, number} to save.',
   'editor.flag': 'Line {line}: “{text}” is not a known chord',
-  'editor.flag.unread':
-    'Line {line}: “{text}” is read as text, so it won’t change key. Put chords on their own line.',
+  'editor.flag.unread': 'Line {line}: “{text}” is read as text and won’t change key',
   'editor.key.conflict': 'The key is {key}, but these chords are in {suggestedKey}',
   'editor.key.conflictWithCapo': '{capo}: these chords sound in {suggestedKey}, not in {key}',
   'editor.flag.position': '{message} ({position}/{count})',

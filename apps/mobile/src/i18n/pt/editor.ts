@@ -15,8 +15,7 @@ export const editorMessages: typeof englishMessages = {
   'editor.body.tooLong':
     'Uma cifra pode ter até {limit, number} caracteres. Nada foi cortado: remova {excessLength, number} para salvar.',
   'editor.flag': 'Linha {line}: “{text}” não é um acorde',
-  'editor.flag.unread':
-    'Linha {line}: “{text}” é lido como texto e não muda de tom. Ponha os acordes em outra linha.',
+  'editor.flag.unread': 'Linha {line}: “{text}” é lido como texto e não muda de tom',
   'editor.key.conflict': 'O tom é {key}, mas estes acordes estão em {suggestedKey}',
   'editor.key.conflictWithCapo': '{capo}: estes acordes soam em {suggestedKey}, não em {key}',
   'editor.flag.position': '{message} ({position}/{count})',
