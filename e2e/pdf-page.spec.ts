@@ -58,25 +58,46 @@ test('a page reports its images and paths', async ({ page }) => {
   });
 });
 
-test('a page renders as a JPEG of the requested width', async ({ page, context }) => {
-  const pdf = await openPdf(page, buildPdf([`1 0 0 0.5 0 0 cm ${SCAN_CONTENT}`]));
-
-  const { bytes, ...size } = await pdf.renderPage(0, { width: 150 });
-
-  const topAndBottomReds = await (
-    await context.newPage()
-  ).evaluate(
+/** Returns the red values of the JPEG in `bytes` near its top and its bottom. */
+async function readTopAndBottom(page: Page, bytes: Uint8Array) {
+  return (await page.context().newPage()).evaluate(
     async (values) => {
       const bitmap = await createImageBitmap(new Blob([new Uint8Array(values)], { type: 'image/jpeg' }));
       const canvas = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d')!;
       canvas.drawImage(bitmap, 0, 0);
-      return [10, 190].map((y) => canvas.getImageData(75, y, 1, 1).data[0]);
+      return [10, bitmap.height - 10].map((y) => canvas.getImageData(10, y, 1, 1).data[0]);
     },
     [...bytes],
   );
+}
+
+test('a page renders as a JPEG of the requested width, on white', async ({ page }) => {
+  const pdf = await openPdf(page, buildPdf([`1 0 0 0.5 0 0 cm ${SCAN_CONTENT}`]));
+
+  const { bytes, ...size } = await pdf.renderPage(0, { width: 150 });
+
   expect(size).toEqual({ width: 150, height: 200 });
-  expect(topAndBottomReds).toEqual([255, 0]);
+  expect(await readTopAndBottom(page, bytes)).toEqual([255, 0]);
 });
+
+/** A codestream of 8 by 8 pixels with one empty packet, which decodes to middle grey. */
+const JPEG_2000_HEX = [
+  'FF4F FF51 0029 0000 00000008 00000008 00000000 00000000 00000008 00000008 00000000 00000000 0001 070101',
+  'FF52 000C 00 00 0001 00 00 04 04 00 01 FF5C 0004 40 40 FF90 000A 0000 0000000F 00 01 FF93 00 FFD9',
+].join(' ');
+
+for (const [format, image, red] of [
+  ['fax', '/BPC 1 /F [/AHx /CCF] /DP [null << /K -1 /Columns 8 /Rows 8 /BlackIs1 true >>] ID FF001001', 0],
+  ['JPEG 2000', `/BPC 8 /F [/AHx /JPXDecode] ID ${JPEG_2000_HEX}`, 128],
+] as const) {
+  test(`a scan in ${format} format is decoded by the embedded WebAssembly`, async ({ page }) => {
+    const pdf = await openPdf(page, buildPdf([`600 0 0 800 0 0 cm BI /W 8 /H 8 /CS /G ${image}> EI`]));
+
+    const { bytes } = await pdf.renderPage(0, { width: 60 });
+
+    expect(await readTopAndBottom(page, bytes)).toEqual([red, red]);
+  });
+}
 
 test('a rendered page is limited to 4 megapixels', async ({ page }) => {
   const pdf = await openPdf(page, buildPdf(['']));

@@ -55,10 +55,8 @@ export function* importPdfTextInSteps(
   const runningLinesByPage: Line[][] = [];
   for (const [pageIndex, page] of pages.entries()) {
     const { bodyPhrases, headerPhrases } = removeRunningLines(page, repeatedKeys);
-    runningLinesByPage.push(
-      buildLines(headerPhrases, pageIndex, page.bodyFontSize).filter((line) => line.fontScale >= 1),
-    );
-    const pageLines = buildLines(bodyPhrases, pageIndex, page.bodyFontSize);
+    runningLinesByPage.push(buildLines(headerPhrases, pageIndex, page).filter((line) => line.fontScale >= 1));
+    const pageLines = buildLines(bodyPhrases, pageIndex, page);
     if (!isIndexPage(pageLines)) lines.push(...bracketInlineChords(pageLines));
     yield getProgress(1, pageIndex);
   }

@@ -70,6 +70,8 @@ export interface PageText extends Omit<PdfPage, 'glyphs'> {
 export interface Line extends Phrase {
   parsed: ParsedLine;
   pageIndex: number;
+  /** `y` divided by the height of the page. */
+  pageFraction: number;
   /** The distance from the previous baseline. Undefined for the first line of a column. */
   leading: number | undefined;
   /** `fontSize` divided by the page's `bodyFontSize`. */

@@ -3,7 +3,7 @@ import { parseSheet, type ParsedLine } from '@setlist/chords';
 import { MIN_TITLE_SCALE } from '../line-kinds.ts';
 import { countMatches } from '../lists.ts';
 import { groupRows, hasLyricWord, isChordText, joinWords } from '../phrases.ts';
-import type { Line, Phrase } from '../types.ts';
+import type { Line, PageText, Phrase } from '../types.ts';
 import { splitColumns } from './columns.ts';
 
 const MIN_INDEX_ENTRY_COUNT = 5;
@@ -25,7 +25,11 @@ function isTitleWithKey(row: Phrase, parsed: ParsedLine, fontScale: number): boo
 }
 
 /** Returns the lines of a page in reading order. */
-export function buildLines(phrases: readonly Phrase[], pageIndex: number, bodyFontSize: number): Line[] {
+export function buildLines(
+  phrases: readonly Phrase[],
+  pageIndex: number,
+  { bodyFontSize, height }: PageText,
+): Line[] {
   return splitColumns(phrases).flatMap((words) => {
     const rows = groupRows(words).map(joinWords);
     const parsedLines = parseSheet(rows.map((row) => row.text).join('\n'));
@@ -38,6 +42,7 @@ export function buildLines(phrases: readonly Phrase[], pageIndex: number, bodyFo
         ...row,
         parsed: isTitleWithKey(row, parsed, fontScale) ? lyricLine : parsed,
         pageIndex,
+        pageFraction: row.y / height,
         leading: previousRow && row.y - previousRow.y,
         fontScale,
       };

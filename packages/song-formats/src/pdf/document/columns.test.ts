@@ -4,8 +4,8 @@ import type { PdfGlyph } from '../types.ts';
 import { buildLines } from './build-lines.ts';
 
 function listLines(...texts: PdfGlyph[][]) {
-  const { phrases, bodyFontSize } = readPageText(buildPage(...texts));
-  return buildLines(phrases, 0, bodyFontSize).map((line) => line.text);
+  const page = readPageText(buildPage(...texts));
+  return buildLines(page.phrases, 0, page).map((line) => line.text);
 }
 
 function splitLines(...texts: string[]) {

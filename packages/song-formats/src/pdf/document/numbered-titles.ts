@@ -1,6 +1,7 @@
 import { countMatches, getDominantValue, splitBefore } from '../lists.ts';
 import { hasSameFont, joinWords } from '../phrases.ts';
 import type { Line } from '../types.ts';
+import { SAMPLE_LINE_COUNT } from './title-lines.ts';
 
 // A dense songbook marks a title only by its number and a bold font, and can run it into the first line of lyrics.
 
@@ -9,17 +10,16 @@ const MIN_SONG_COUNT = 8;
 const MIN_CONSECUTIVE_SHARE = 0.8;
 const NUMBER_PATTERN = /^(\d{1,4})[.):]? \S/;
 
-function getNumber(line: Line | undefined): number {
-  return Number(NUMBER_PATTERN.exec(line?.text ?? '')?.[1]);
+function getNumber(line: Line): number {
+  return Number(NUMBER_PATTERN.exec(line.text)?.[1]);
 }
 
 /** Returns the lines that start with consecutive numbers in another font than the lyrics, or none. */
 function findNumberedLines(lines: readonly Line[]): Set<Line> {
-  const lyricLines = lines.filter((line) => line.parsed.kind === 'lyrics');
+  const candidates = lines.filter((line) => NUMBER_PATTERN.test(line.text) && line.parsed.kind === 'lyrics');
+  const lyricLines = lines.slice(0, SAMPLE_LINE_COUNT).filter((line) => line.parsed.kind === 'lyrics');
   const bodyFontName = getDominantValue(lyricLines, (line) => (line.words.at(-1) ?? line).fontName);
-  const numberedLines = lyricLines.filter(
-    (line) => line.words[0]?.fontName !== bodyFontName && getNumber(line) > 0,
-  );
+  const numberedLines = candidates.filter((line) => line.words[0]?.fontName !== bodyFontName);
   const numbers = numberedLines.map(getNumber);
   const consecutiveCount = countMatches(
     [...numbers.entries()],
@@ -42,8 +42,9 @@ function getLeadingTitle(line: Line): Line {
 }
 
 /** Marks the numbered titles of a book. A title that is sung is copied above its chords, and stays as lyrics. */
-export function markNumberedTitles(lines: readonly Line[]): Line[] {
+export function markNumberedTitles(lines: readonly Line[]): readonly Line[] {
   const numberedLines = findNumberedLines(lines);
+  if (numberedLines.size === 0) return lines;
   const markedLines: Line[] = [];
   for (const line of lines) {
     const isUnderChords =

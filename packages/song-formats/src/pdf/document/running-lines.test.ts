@@ -26,6 +26,10 @@ test('the title that a browser prints beside the date is removed', () => {
   expect(listRemovedTexts(header)).toEqual(['1/9/27, 10:15', 'Rain Road - Chords']);
 });
 
+test('a time is not taken for the chord AM', () => {
+  expect(listRemovedTexts(drawText('1/9/27, 1:10 AM', { y: 20 }))).toEqual(['1/9/27, 1:10 AM']);
+});
+
 test('a large header that changes only its page number is removed', () => {
   const texts = ['Campfire Book, page 1', 'Campfire Book, page 2'];
 

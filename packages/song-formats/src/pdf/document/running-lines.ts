@@ -32,9 +32,13 @@ interface MarginRow {
   isSetApart: boolean;
 }
 
-function isSheetText(text: string): boolean {
-  const [line] = parseSheet(text);
-  return line?.kind !== 'lyrics';
+function isImprint({ text }: Phrase): boolean {
+  return IMPRINT_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+/** An imprint is tested first, because the `AM` after a time is also a chord. */
+function isSheetText(phrase: Phrase): boolean {
+  return !isImprint(phrase) && parseSheet(phrase.text)[0]?.kind !== 'lyrics';
 }
 
 /** `rows` start at the top or the bottom edge of `page`. The result ends before the first chord or label. */
@@ -47,7 +51,7 @@ function listEdgeRows(
   for (const [index, phrases] of rows.slice(0, MAX_MARGIN_ROW_COUNT).entries()) {
     const { y } = phrases[0];
     if ((isFooter ? page.height - y : y) > MARGIN_FRACTION * page.height) break;
-    if (phrases.every((phrase) => isSheetText(phrase.text))) break;
+    if (phrases.every(isSheetText)) break;
     marginRows.push({ phrases, isFooter, isSetApart: false });
     const distance = Math.abs((rows[index + 1]?.[0].y ?? Infinity) - y);
     if (distance > MIN_SEPARATION_EMS * page.bodyFontSize)
@@ -88,10 +92,6 @@ export interface SplitPage {
   bodyPhrases: Phrase[];
   /** The repeated phrases at the top, which hold the title when a document of one song repeats it. */
   headerPhrases: Phrase[];
-}
-
-function isImprint({ text }: Phrase): boolean {
-  return IMPRINT_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 /** Returns whether `row` is a running line by its own content: it has an imprint, or is small print at the bottom. */

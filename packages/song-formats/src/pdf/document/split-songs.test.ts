@@ -37,6 +37,30 @@ test('a title in capitals starts a song at the top of a page', () => {
   expect(listTitles(...pages)).toEqual(['RAIN ROAD', 'SLOW RIVER']);
 });
 
+test('a title of another style starts a song after a page that ends early', () => {
+  const secondPage = buildPage(drawText('Slow River', { ...BOLD, y: 130 }), drawText(CHORUS));
+
+  expect(listTitles(buildSongPage('Rain Road'), secondPage)).toEqual(['Rain Road', 'Slow River']);
+});
+
+test('a key above the title at the top of a page belongs to that song', () => {
+  const pages = [
+    buildSongPage('Rain Road'),
+    buildPage(drawText('Key of Am', { x: 500, y: 45 }), [...buildSongPage('Slow River', CHORUS).glyphs]),
+  ];
+
+  expect(importPdfPages({ fileName: 'book.pdf', pages }).songs).toMatchObject([
+    { body: VERSE },
+    { originalKey: 'Am' },
+  ]);
+});
+
+test('a bold remark at the top of a page that continues a full one does not start a song', () => {
+  const secondPage = buildPage(drawText('Everyone sings', { ...BOLD, y: 130 }), drawText(CHORUS));
+
+  expect(listTitles(buildSongPage('Rain Road', `${VERSE}\n`.repeat(12)), secondPage)).toEqual(['Rain Road']);
+});
+
 test('a bold remark does not start a song', () => {
   const remark = drawText('Everyone sings', { ...BOLD, y: 230 });
 

@@ -2,7 +2,7 @@ import { foldText } from '@setlist/protocol';
 
 import { declaresKey, hasChords } from '../line-kinds.ts';
 import type { Line } from '../types.ts';
-import { findKeyLine, findTitleStyle, isTitleLine } from './title-lines.ts';
+import { findKeyLine, findTitleStyle, isSongStart } from './title-lines.ts';
 
 /** A heading without chords after it ends here, so that a song of lyrics alone can be followed by another. */
 const MAX_HEADING_LINE_COUNT = 5;
@@ -34,10 +34,10 @@ export function* splitSongs(lines: readonly Line[]): Generator<Line[], void> {
   let skippedEndIndex = 0;
   for (const [index, line] of lines.entries()) {
     const isPageTop = index > 0 && lines[index - 1]?.pageIndex !== line.pageIndex;
-    const isTitle = (hasBody || isPageTop) && isTitleLine(lines, index, titleStyle);
-    if (isTitle && isPageTop) skippedEndIndex = index + countRepeatedLines(lines, index, heading);
+    const startsSong = (hasBody || isPageTop) && isSongStart(lines, index, titleStyle);
+    if (startsSong && isPageTop) skippedEndIndex = index + countRepeatedLines(lines, index, heading);
     if (index < skippedEndIndex) continue;
-    if (isTitle) {
+    if (startsSong) {
       yield song;
       song = [];
       heading = [];

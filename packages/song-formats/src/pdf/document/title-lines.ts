@@ -2,6 +2,7 @@ import { parseHeaderLine } from '../../readers/header-line.ts';
 import { MIN_TITLE_SCALE, declaresKey, hasChords, isLarge, isUpperCase } from '../line-kinds.ts';
 import { countMatches } from '../lists.ts';
 import { hasSameFont } from '../phrases.ts';
+import { parseTitleText } from '../song/title-text.ts';
 import type { Line } from '../types.ts';
 
 const MAX_TITLE_LENGTH = 100;
@@ -10,6 +11,11 @@ const MAX_HEADING_LINE_COUNT = 4;
 const MAX_STANZA_LEADING_EMS = 2;
 /** A single song is shorter, so a document of this length is a book. */
 const MIN_BOOK_PAGE_COUNT = 7;
+const MAX_LOOKAHEAD_LINE_COUNT = 20;
+/** A page that ends above this was ended on purpose. */
+const MAX_SHORT_PAGE_FRACTION = 0.7;
+/** The style is taken from this many lines, which keeps the step short in a long book. */
+export const SAMPLE_LINE_COUNT = 2000;
 const TITLE_START_PATTERN = /^(?:["“'‘¿¡#]?[\p{L}\d].*|\([^()]+\) )\p{L}/u;
 const NUMBERED_TITLE_PATTERN = /^\d{1,4}\W+\p{Lu}/u;
 
@@ -63,7 +69,8 @@ function findFirstTitle(lines: readonly Line[]): Line | undefined {
     .sort((first, second) => second.fontSize - first.fontSize)[0];
 }
 
-export function findTitleStyle(lines: readonly Line[]): TitleStyle {
+export function findTitleStyle(allLines: readonly Line[]): TitleStyle {
+  const lines = allLines.slice(0, allLines.findIndex(hasChords) + SAMPLE_LINE_COUNT);
   const title = findFirstTitle(lines);
   const isSetInCapitals = title !== undefined && !isLarge(title) && isUpperCase(title);
   const hasStyle = (line: Line): boolean =>
@@ -83,21 +90,51 @@ export function findTitleStyle(lines: readonly Line[]): TitleStyle {
   };
 }
 
+/** Returns whether `line`, the first of its page, is a title by itself, as in a book merged from different files. */
+function startsNewDocument(
+  line: Line,
+  previous: Line | undefined,
+  lines: readonly Line[],
+  index: number,
+): boolean {
+  if (line.fontScale >= MIN_TITLE_SCALE || findKeyLine(lines, index)) return true;
+  const nextLines = lines.slice(index + 1, index + MAX_LOOKAHEAD_LINE_COUNT);
+  const sungLine = nextLines.find(
+    (next, nextIndex) =>
+      next.parsed.kind === 'inline' ||
+      (next.parsed.kind === 'lyrics' && isUnderChords(next, nextLines[nextIndex - 1])),
+  );
+  if (!sungLine || hasSameFont(line, sungLine)) return false;
+  const isAfterPageBreak = previous !== undefined && previous.pageFraction < MAX_SHORT_PAGE_FRACTION;
+  return isLarge(line) || isAfterPageBreak || parseTitleText(line.text).fields.key !== undefined;
+}
+
 /** Returns whether the line at `index` is a title. The less `style` stands out, the more other evidence it needs. */
-export function isTitleLine(lines: readonly Line[], index: number, style: TitleStyle): boolean {
+function isTitleLine(lines: readonly Line[], index: number, style: TitleStyle, isPageTop: boolean): boolean {
   const line = lines[index];
   const previous = lines[index - 1];
   if (!line) return false;
   if (line.isTitle || line.parsed.directive?.name === 'title') return true;
-  const isPageTop = previous?.pageIndex !== line.pageIndex;
   const hasStyle = style.hasStyle(line);
   if (!(isPageTop || (hasStyle && (isSetApart(line) || isLarge(line)))) || !canBeTitle(line, previous))
     return false;
 
-  if (!hasStyle) return line.fontScale >= MIN_TITLE_SCALE || findKeyLine(lines, index) !== undefined;
+  if (isPageTop && startsNewDocument(line, previous, lines, index)) return true;
+  if (!hasStyle) return false;
   if (style.isFollowedByKey && findKeyLine(lines, index)) return true;
   if (style.isStyleOfLyrics) return false;
   if (style.isNumbered && NUMBERED_TITLE_PATTERN.test(line.text)) return true;
   if (isPageTop) return isLarge(line) || style.isStyleOfPageTops || style.isInBook;
   return !style.isStyleOfLabels && (isLarge(line) || (style.isInBook && !style.isNumbered));
+}
+
+/** Returns whether a song starts at `index`. At the top of a page, its key or artist can stand above its title. */
+export function isSongStart(lines: readonly Line[], index: number, style: TitleStyle): boolean {
+  const line = lines[index];
+  const isPageTop = lines[index - 1]?.pageIndex !== line?.pageIndex;
+  if (isTitleLine(lines, index, style, isPageTop)) return true;
+  const nextLine = lines[index + 1];
+  if (!isPageTop || !line || !nextLine || !isLarge(nextLine)) return false;
+  const isHeadingText = declaresKey(line) || (line.parsed.kind === 'lyrics' && line.fontScale !== 1);
+  return isHeadingText && isTitleLine(lines, index + 1, style, true);
 }

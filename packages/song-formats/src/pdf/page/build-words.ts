@@ -3,6 +3,9 @@ import type { PdfGlyph, Word } from '../types.ts';
 
 const MAX_KERNING_EMS = 0.2;
 const MAX_OVERPRINT_OFFSET_EMS = 0.1;
+const CELL_POINTS = 2;
+/** A page is at most 14,400 points wide. */
+const CELLS_PER_ROW = 10_000;
 
 function continuesWord(glyph: PdfGlyph, word: Word): boolean {
   const gapEms = (glyph.x - word.right) / glyph.fontSize;
@@ -38,18 +41,19 @@ export function buildWords(glyphs: readonly PdfGlyph[]): Word[] {
 
 /** Removes the copies by which a program imitates bold type or a shadow: the same glyph, slightly offset. */
 export function removeOverprints(glyphs: readonly PdfGlyph[]): PdfGlyph[] {
-  const glyphsByRow = new Map<number, PdfGlyph[]>();
-  const rightmostXs = new Map<number, number>();
+  // A copy is in the cell of its original or in one beside it.
+  const glyphsByCell = new Map<number, PdfGlyph>();
   return glyphs.filter((glyph) => {
-    const rowKey = Math.round(glyph.y / 2);
-    const maxOffset = MAX_OVERPRINT_OFFSET_EMS * glyph.fontSize;
-    const row = glyphsByRow.get(rowKey);
-    if (!row) glyphsByRow.set(rowKey, [glyph]);
-    // Most glyphs extend their row to the right, and need no search.
-    if (glyph.x - maxOffset > (rightmostXs.get(rowKey) ?? -Infinity)) rightmostXs.set(rowKey, glyph.x);
-    else if (row?.some(({ text, x }) => text === glyph.text && Math.abs(x - glyph.x) < maxOffset))
-      return false;
-    row?.push(glyph);
+    const cell = Math.round(glyph.y / CELL_POINTS) * CELLS_PER_ROW + Math.round(glyph.x / CELL_POINTS);
+    for (let neighbor = cell - 1; neighbor <= cell + 1; neighbor++) {
+      const original = glyphsByCell.get(neighbor);
+      if (
+        original?.text === glyph.text &&
+        Math.abs(original.x - glyph.x) < MAX_OVERPRINT_OFFSET_EMS * glyph.fontSize
+      )
+        return false;
+    }
+    if (glyph.text !== ' ') glyphsByCell.set(cell, glyph);
     return true;
   });
 }

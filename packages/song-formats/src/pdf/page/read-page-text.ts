@@ -8,8 +8,10 @@ import { removeDiagrams } from './diagrams.ts';
 import { hasGraphicContent, hasMusicGlyphs, hasUnmappedText } from './image-page.ts';
 import { alignRaisedText } from './raised-text.ts';
 
-/** A dense page of three columns has about 6,000 glyphs. The limit bounds the time of one step. */
+// A dense page of three columns has about a third of each of these. They bound the time of one step.
 export const MAX_GLYPHS_PER_PAGE = 20_000;
+const MAX_WORDS_PER_PAGE = 4000;
+const MAX_PHRASES_PER_PAGE = 1500;
 const SYMBOLS_PATTERN = new RegExp(`^[${DINGBAT}${UNMAPPED_CHARACTER}]+$`);
 
 /** Reduces the glyphs of `page` to phrases. It needs no other page, so it can run as each one is extracted. */
@@ -20,9 +22,10 @@ export function readPageText(page: PdfPage): PageText {
   const glyphs = decodeGlyphs(page);
   if (hasUnmappedText(glyphs)) return imagePage;
 
-  const words = alignRaisedText(buildWords(composeAccents(removeOverprints(glyphs))));
-  const allPhrases = groupRows(words).flatMap(splitPhrases);
-  if (hasGraphicContent(page, allPhrases)) return imagePage;
+  const words = buildWords(composeAccents(removeOverprints(glyphs)));
+  if (words.length > MAX_WORDS_PER_PAGE) return imagePage;
+  const allPhrases = groupRows(alignRaisedText(words)).flatMap(splitPhrases);
+  if (allPhrases.length > MAX_PHRASES_PER_PAGE || hasGraphicContent(page, allPhrases)) return imagePage;
 
   const phrases = removeDiagrams(allPhrases, page).flatMap((phrase) => {
     const textWords = phrase.words.filter((word) => !SYMBOLS_PATTERN.test(word.text));

@@ -15,6 +15,7 @@ export const MIN_BLANK_LEADING_EMS = 1.8;
 const NAME_PATTERN = /^(?:["“'‘¿¡#]?[\p{L}\d]|\([^()]+\) \p{L})(?!.*:$)/u;
 export const ARTIST_LABEL_PATTERN =
   /^\(?(?:by |(?:auteur|autor|author|artiste|int[eé]rprete|ministério) ?: ?)(?=\S)/i;
+const LABEL_PATTERN = /^\p{Lu}\p{L}+: /u;
 const UNFINISHED_TITLE_PATTERN = /(?: \p{Ll}{1,3}|[-–/&(]|\([^)]*)$/u;
 
 export interface Cell extends Phrase {
@@ -65,6 +66,7 @@ function endsHeading(line: Line | undefined): boolean {
   return (
     line.parsed.section !== undefined ||
     declaresKey(line) ||
+    LABEL_PATTERN.test(line.text) ||
     (line.leading ?? 0) > MIN_BLANK_LEADING_EMS * line.fontSize
   );
 }

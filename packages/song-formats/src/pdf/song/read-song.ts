@@ -34,7 +34,10 @@ export function isSong(lines: readonly Line[], pages: readonly PageText[]): bool
     const { imageAreaFraction = 0, pathCount = 0 } = pages[pageIndex] ?? {};
     return imageAreaFraction > MAX_LOGO_AREA_FRACTION || pathCount > MAX_DECORATION_PATH_COUNT;
   });
-  const verseCount = countMatches(lines, (line) => VERSE_LINE_PATTERN.test(line.text)) - proseCount;
+  const verseCount = countMatches(
+    lines,
+    (line) => line.text.length <= MAX_VERSE_LINE_LENGTH && VERSE_LINE_PATTERN.test(line.text),
+  );
   return (
     !hasGraphics &&
     verseCount >= Math.max(MIN_VERSE_LINE_COUNT, 0.6 * lines.length) &&
