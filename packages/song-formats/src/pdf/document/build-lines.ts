@@ -2,26 +2,21 @@ import { parseSheet, type ParsedLine } from '@setlist/chords';
 
 import { MIN_TITLE_SCALE } from '../line-kinds.ts';
 import { countMatches } from '../lists.ts';
-import { groupRows, hasLyricWord, isChordText, joinWords } from '../phrases.ts';
+import { groupRows, hasLyricWord, joinWords } from '../phrases.ts';
 import type { Line, PageText, Phrase } from '../types.ts';
 import { splitColumns } from './columns.ts';
 
 const MIN_INDEX_ENTRY_COUNT = 5;
 /** A title, then leader dots or a space, then page numbers; or a number, then a title. */
 const INDEX_ENTRY_PATTERN = /^(?:\D{2}.*[ .]\d{1,4}|\d{1,4}\W+\D{3,}|\d.*\. ?\. ?\. ?\d{1,4})$/;
+const TITLE_WITH_CHORD_PATTERN = /^(?:A|E|Em) \p{L}|^\p{L}.* [([][A-G]\S*[)\]]$/u;
 const INDEX_LETTER_PATTERN = /^[A-Z]$/;
 
-/** A title with its key, as in `Rain [G]` or `Rain (G)`, would count as a line with chords. */
-function isTitleWithKey(row: Phrase, parsed: ParsedLine, fontScale: number): boolean {
+/** A title such as `Rain [G]`, `Rain (G)` or `A Ponte` would count as a line with chords. */
+function isTitleWithChord(row: Phrase, parsed: ParsedLine, fontScale: number): boolean {
+  if (fontScale < MIN_TITLE_SCALE || /^\[|:/.test(row.text)) return false;
   const hasOneChord = countMatches(parsed.tokens, (token) => token.chord !== undefined) === 1;
-  return (
-    fontScale >= MIN_TITLE_SCALE &&
-    hasOneChord &&
-    !parsed.section &&
-    hasLyricWord(row) &&
-    /[)\]]$/.test(row.text) &&
-    !isChordText(row.words[0]?.text ?? '')
-  );
+  return hasOneChord && hasLyricWord(row) && TITLE_WITH_CHORD_PATTERN.test(row.text);
 }
 
 /** Returns the lines of a page in reading order. */
@@ -40,7 +35,7 @@ export function buildLines(
       const fontScale = row.fontSize / bodyFontSize;
       return {
         ...row,
-        parsed: isTitleWithKey(row, parsed, fontScale) ? lyricLine : parsed,
+        parsed: isTitleWithChord(row, parsed, fontScale) ? lyricLine : parsed,
         pageIndex,
         pageFraction: row.y / height,
         leading: previousRow && row.y - previousRow.y,

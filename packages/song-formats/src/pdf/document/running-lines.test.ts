@@ -26,6 +26,16 @@ test('the title that a browser prints beside the date is removed', () => {
   expect(listRemovedTexts(header)).toEqual(['1/9/27, 10:15', 'Rain Road - Chords']);
 });
 
+test('a licence in several rows of small print is removed', () => {
+  const rows = ['Song 123', 'Rain Music', 'All rights reserved', 'Licence 456'];
+
+  expect(listRemovedTexts(drawText(rows.join('\n'), { y: 770, fontSize: 7 }))).toEqual(rows);
+});
+
+test('a title with a date stays', () => {
+  expect(listRemovedTexts(drawText('Rain Road 12/03/2023', { y: 70 }))).toEqual([]);
+});
+
 test('a time is not taken for the chord AM', () => {
   expect(listRemovedTexts(drawText('1/9/27, 1:10 AM', { y: 20 }))).toEqual(['1/9/27, 1:10 AM']);
 });

@@ -7,8 +7,11 @@ import type { PageText, Phrase } from '../types.ts';
 
 // Running lines are the headers and footers of a document, which belong to no song.
 
+/** Small print, such as a licence, can have more rows. */
 const MAX_MARGIN_ROW_COUNT = 3;
 const MARGIN_FRACTION = 0.15;
+/** A title with a date in it stands below this. */
+const HEADER_FRACTION = 0.065;
 const MIN_SEPARATION_EMS = 1.8;
 const MAX_SMALL_PRINT_SCALE = 0.92;
 /** Odd and even pages of a book can have different running lines. */
@@ -36,6 +39,10 @@ function isImprint({ text }: Phrase): boolean {
   return IMPRINT_PATTERNS.some((pattern) => pattern.test(text));
 }
 
+function isSmallPrint(phrases: readonly Phrase[], page: PageText): boolean {
+  return phrases.every((phrase) => phrase.fontSize < MAX_SMALL_PRINT_SCALE * page.bodyFontSize);
+}
+
 /** An imprint is tested first, because the `AM` after a time is also a chord. */
 function isSheetText(phrase: Phrase): boolean {
   return !isImprint(phrase) && parseSheet(phrase.text)[0]?.kind !== 'lyrics';
@@ -48,9 +55,10 @@ function listEdgeRows(
   isFooter: boolean,
 ): MarginRow[] {
   const marginRows: MarginRow[] = [];
-  for (const [index, phrases] of rows.slice(0, MAX_MARGIN_ROW_COUNT).entries()) {
+  for (const [index, phrases] of rows.entries()) {
     const { y } = phrases[0];
     if ((isFooter ? page.height - y : y) > MARGIN_FRACTION * page.height) break;
+    if (index >= MAX_MARGIN_ROW_COUNT && !isSmallPrint(phrases, page)) break;
     if (phrases.every(isSheetText)) break;
     marginRows.push({ phrases, isFooter, isSetApart: false });
     const distance = Math.abs((rows[index + 1]?.[0].y ?? Infinity) - y);
@@ -95,19 +103,21 @@ export interface SplitPage {
 }
 
 /** Returns whether `row` is a running line by its own content: it has an imprint, or is small print at the bottom. */
-function isImprintRow({ phrases, isFooter, isSetApart }: MarginRow, bodyFontSize: number): boolean {
-  const scale = Math.max(...phrases.map((phrase) => phrase.fontSize)) / bodyFontSize;
-  const isSmallPrint = scale < MAX_SMALL_PRINT_SCALE;
-  if (isFooter)
-    return (
-      isSetApart &&
-      (isSmallPrint || phrases.some((phrase) => isImprint(phrase) || PAGE_NUMBER_PATTERN.test(phrase.text)))
-    );
-  return phrases.some(isImprint) && (isSmallPrint || (isSetApart && scale < MIN_HEADING_SCALE));
+function isImprintRow({ phrases, isFooter, isSetApart }: MarginRow, page: PageText): boolean {
+  const hasImprint = phrases.some(isImprint);
+  if (isFooter) {
+    const hasPageNumber = phrases.some((phrase) => PAGE_NUMBER_PATTERN.test(phrase.text));
+    return isSetApart && (hasImprint || hasPageNumber || isSmallPrint(phrases, page));
+  }
+  const isInHeader = phrases.every(
+    ({ y, fontSize }) =>
+      y < HEADER_FRACTION * page.height && fontSize < MIN_HEADING_SCALE * page.bodyFontSize,
+  );
+  return hasImprint && (isSmallPrint(phrases, page) || (isSetApart && isInHeader));
 }
 
 function listRunningPhrases(row: MarginRow, page: PageText, repeatedKeys: ReadonlySet<string>): Phrase[] {
-  const hasImprint = isImprintRow(row, page.bodyFontSize);
+  const hasImprint = isImprintRow(row, page);
   return row.phrases.filter((phrase) => {
     // The songs of a book each state their key at one position.
     if (!row.isFooter && parseHeaderLine(phrase.text)) return false;

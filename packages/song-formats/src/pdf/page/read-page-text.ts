@@ -1,6 +1,6 @@
 import { getDominantValue } from '../lists.ts';
 import { groupRows, hasLyricWord, splitPhrases } from '../phrases.ts';
-import type { PageText, PdfPage } from '../types.ts';
+import type { PageText, PdfPage, Phrase } from '../types.ts';
 import { buildWords, removeOverprints } from './build-words.ts';
 import { composeAccents } from './compose-accents.ts';
 import { DINGBAT, UNMAPPED_CHARACTER, decodeGlyphs } from './decode-glyphs.ts';
@@ -12,7 +12,16 @@ import { alignRaisedText } from './raised-text.ts';
 export const MAX_GLYPHS_PER_PAGE = 20_000;
 const MAX_WORDS_PER_PAGE = 4000;
 const MAX_PHRASES_PER_PAGE = 1500;
+const FOOTER_START_FRACTION = 0.85;
 const SYMBOLS_PATTERN = new RegExp(`^[${DINGBAT}${UNMAPPED_CHARACTER}]+$`);
+
+/** The footer is left out, because a licence in small print can be longer than a short song. */
+function findBodyFontSize(phrases: readonly Phrase[], page: PdfPage): number {
+  const lyrics = phrases.filter(
+    (phrase) => phrase.y < FOOTER_START_FRACTION * page.height && hasLyricWord(phrase),
+  );
+  return getDominantValue(lyrics.length > 0 ? lyrics : phrases, (phrase) => phrase.fontSize) ?? 0;
+}
 
 /** Reduces the glyphs of `page` to phrases. It needs no other page, so it can run as each one is extracted. */
 export function readPageText(page: PdfPage): PageText {
@@ -31,6 +40,5 @@ export function readPageText(page: PdfPage): PageText {
     const textWords = phrase.words.filter((word) => !SYMBOLS_PATTERN.test(word.text));
     return textWords.length === phrase.words.length ? phrase : splitPhrases(textWords);
   });
-  const bodyFontSize = getDominantValue(phrases.filter(hasLyricWord), (phrase) => phrase.fontSize);
-  return { ...properties, phrases, bodyFontSize: bodyFontSize ?? phrases[0]?.fontSize ?? 0, isImage: false };
+  return { ...properties, phrases, bodyFontSize: findBodyFontSize(phrases, page), isImage: false };
 }

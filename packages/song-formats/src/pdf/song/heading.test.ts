@@ -53,6 +53,29 @@ test('a credit stays in the body', () => {
   expect([song?.artistName, song?.body]).toEqual([undefined, `Words and music by Ana Reis\n\n${VERSE}`]);
 });
 
+test('the file name shows that the parentheses of a title hold the artist', () => {
+  expect(
+    importSong([drawText('Rain Road (The Lanterns)', LARGE)], 'Rain Road - The Lanterns.pdf'),
+  ).toMatchObject(NAMES);
+});
+
+test('a title of an article and a section word is not a line of chords', () => {
+  expect(importSong([drawText('A Ponte', LARGE)])).toMatchObject({ title: 'A Ponte', body: VERSE });
+});
+
+test('a key alone at the right of the title is not a chord', () => {
+  expect(importSong([drawText('Rain Road', LARGE), drawText('Em', { x: 500, y: 60 })])).toMatchObject({
+    originalKey: 'Em',
+    body: VERSE,
+  });
+});
+
+test('a key line after the intro overrules the file name', () => {
+  expect(importSong([drawText('Intro: G D\nTom: Em', { y: 100 })], 'Rain Road (G).pdf')?.originalKey).toBe(
+    'Em',
+  );
+});
+
 test('a title that wraps is joined', () => {
   expect(importSong([drawText('The Long Road to\nRain Town', LARGE)])?.title).toBe(
     'The Long Road to Rain Town',

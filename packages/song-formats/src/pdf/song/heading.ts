@@ -24,6 +24,11 @@ import {
   type TitleText,
 } from './title-text.ts';
 
+/** These separate an artist only from a title that the file name confirms. */
+const ARTIST_SUFFIX_PATTERN = /^(.+?)(?: by |, | \/ | (?=\([^()]*\)$))(.+)$/i;
+
+const KEY_CELL_PATTERN = /^[A-G][#b]?m?$/;
+
 export interface Heading {
   fields: DeclaredFields;
   /** The text above the body that is neither the title nor the artist. */
@@ -72,9 +77,11 @@ export function assignNames(
 
 /** Reads a title that has no artist beside it. The artist can be in its own text, or in the file name. */
 function readTitleAlone(titleText: TitleText, { file, lines }: HeadingContext): DeclaredFields {
-  const [, titleBeforeBy = '', artistAfterBy] =
-    /^(.+?)(?: by |, )(.+)$/i.exec(titleText.names.join(' - ')) ?? [];
-  if (hasName(file, titleBeforeBy)) return parseNames(titleBeforeBy, artistAfterBy);
+  const [, head = '', tail = ''] = ARTIST_SUFFIX_PATTERN.exec(titleText.names.join(' - ')) ?? [];
+  const artistName = tail.replace(/^\((.*)\)$/, '$1');
+  // Parentheses hold a subtitle as often as an artist.
+  if (hasName(file, head) && (tail === artistName || hasName(file, artistName)))
+    return parseNames(head, artistName);
   const fields = assignNames(titleText, file, lines);
   const { title = '' } = fields;
   const fileArtistName = file.names.find((name) => !isSameName(name, title) && isArtistName(name));
@@ -107,7 +114,8 @@ export function readHeading(lines: readonly Line[], file: TitleText): Heading {
   const cells = listHeadingCells(lines);
   const titleCells = findTitleCells(cells, context);
   const titleCell = titleCells.at(-1);
-  const otherCells = cells.filter((cell) => !titleCells.includes(cell));
+  const keyCell = cells.find((cell) => cell.line === titleCell?.line && KEY_CELL_PATTERN.test(cell.text));
+  const otherCells = cells.filter((cell) => !titleCells.includes(cell) && cell !== keyCell);
   const artistCell = titleCell && findArtistCell(otherCells, titleCell, context);
 
   const titleText = parseTitleText(titleCells.map((cell) => cell.text).join(' '));
@@ -120,7 +128,7 @@ export function readHeading(lines: readonly Line[], file: TitleText): Heading {
   );
   const bodyIndex = (lastCell?.lineIndex ?? -1) + 1;
   return {
-    fields: { ...names, ...titleText.fields },
+    fields: { ...names, ...parseField('key', keyCell?.text ?? ''), ...titleText.fields },
     remarks: otherCells
       .filter((cell) => cell.lineIndex < bodyIndex && cell !== artistCell)
       .map((cell) => cell.text),

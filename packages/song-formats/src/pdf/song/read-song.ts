@@ -4,7 +4,7 @@ import { parseField, type DeclaredFields } from '../../draft/declared-fields.ts'
 import { ensureTitle } from '../../draft/song-draft.ts';
 import { parseHeaderLine } from '../../readers/header-line.ts';
 import { readSongText } from '../../readers/text.ts';
-import { hasChords, isLarge } from '../line-kinds.ts';
+import { declaresKey, hasChords, isLarge } from '../line-kinds.ts';
 import { countMatches } from '../lists.ts';
 import { hasSameFont } from '../phrases.ts';
 import type { Line, PageText, PdfSongDraft } from '../types.ts';
@@ -12,6 +12,8 @@ import { formatBody } from './format-body.ts';
 import { assignNames, readHeading } from './heading.ts';
 import { hasName, isArtistName, parseFileName, type TitleText } from './title-text.ts';
 
+/** A key can be stated after the chords of the intro. */
+const MAX_INTRO_LINE_COUNT = 4;
 const MIN_VERSE_LINE_COUNT = 8;
 const MAX_VERSE_LINE_LENGTH = 75;
 const MAX_LOGO_AREA_FRACTION = 0.08;
@@ -94,7 +96,7 @@ export function readSong(
   const hasTitle =
     title ?? labelledFields.title ?? lines.some((line) => line.parsed.directive?.name === 'title');
   // In order of rising evidence. A labelled line, such as `Tom: G`, overrules a key in the title.
-  const fields = {
+  const fields: DeclaredFields = {
     ...(!hasTitle && assignNames(file, file, lines)),
     ...findChapterArtist(lines, runningLines),
     ...getFileFields(file, lines),
@@ -103,6 +105,7 @@ export function readSong(
     ...(title && { title }),
     ...(artistName && { artistName }),
   };
+  if (bodyLines.slice(0, MAX_INTRO_LINE_COUNT).some(declaresKey) && !labelledFields.key) delete fields.key;
   const text = [...remarks, '', ...formatBody(bodyLines)].join('\n');
   const draft = ensureTitle(readSongText(text, { fileName, fields }), fileName);
   return {

@@ -2,6 +2,7 @@ import { parseFileName, parseTitleText } from './title-text.ts';
 
 test.each([
   ['Rain Road - Tom: E', ['Rain Road'], { key: 'E' }],
+  ['Rain Road - Tom de Sol', ['Rain Road'], { key: 'G' }],
   ['Rain Road, Key of Bb', ['Rain Road'], { key: 'Bb' }],
   ['Rain Road [G, 72 bpm]', ['Rain Road'], { key: 'G' }],
   ['Rain Road (C#m Capo 2)', ['Rain Road'], { key: 'C#m', capoFret: 2 }],

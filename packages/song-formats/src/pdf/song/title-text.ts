@@ -2,6 +2,7 @@ import { foldText } from '@setlist/protocol';
 
 import { parseField, type DeclaredFields } from '../../draft/declared-fields.ts';
 import { getTitleFromFileName } from '../../draft/file-name.ts';
+import { parseHeaderLine } from '../../readers/header-line.ts';
 import { countMatches } from '../lists.ts';
 
 /** A title line or a file name, split at its dashes, without the key and capo that it states. */
@@ -75,16 +76,19 @@ export function parseTitleText(text: string): TitleText {
   const capoMatch = CAPO_PATTERN.exec(text);
   const textWithoutCapo = text.replace(CAPO_PATTERN, '').trim();
   const keyMatch = findMatch(KEY_PATTERNS, textWithoutCapo);
-  const fields = {
+  const fields: DeclaredFields = {
     ...parseField('key', keyMatch?.[1] ?? ''),
     ...parseField('capo', capoMatch?.[1] ?? capoMatch?.[2] ?? ''),
   };
   const nameText = textWithoutCapo.replace(keyMatch?.[0] ?? '', '').replace(NUMBER_PREFIX_PATTERN, '');
   const byParts = findMatch(BY_ARTIST_PATTERNS, nameText)?.slice(1);
   const parts = (byParts ?? nameText.split(SEPARATOR_PATTERN)).map(cleanName).filter(Boolean);
-  const names = parts.filter(
-    (part) => !SITE_PATTERN.test(part) && (parts.length === 1 || /\p{L}/u.test(part)),
-  );
+  const names: string[] = [];
+  for (const part of parts) {
+    const key = parseHeaderLine(part)?.fields.key;
+    if (key) fields.key = key;
+    else if (!SITE_PATTERN.test(part) && (parts.length === 1 || /\p{L}/u.test(part))) names.push(part);
+  }
   const isArtistFirst = /^cifra club$/i.test(parts[0] ?? '');
   return {
     names: isArtistFirst ? names.reverse() : names,
