@@ -62,7 +62,7 @@ function formatChordsOverLyrics(line: ParsedLine, segments: readonly DisplaySegm
   let lyricColumn = 0;
   for (const { symbol, text } of paddedSegments) {
     const column = lyricColumn + (text === '' ? trailingGapWidth : 0);
-    if (symbol) chordText = `${chordText.padEnd(column)}${formatSymbol(symbol)} `;
+    if (symbol) chordText += `${' '.repeat(Math.max(0, column - chordText.length))}${formatSymbol(symbol)} `;
     lyricText += text;
     lyricColumn += getTextWidth(text, lyricColumn);
   }

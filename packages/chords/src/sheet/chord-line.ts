@@ -1,12 +1,11 @@
 import type { Token } from '../types.ts';
 import { BLANKS } from './characters.ts';
 import { findRemarkIndex, resolveRemark } from './remarks.ts';
-import { AMBIGUOUS_SYMBOLS } from './vocabulary.ts';
+import { AMBIGUOUS_SYMBOLS, ARTICLES } from './vocabulary.ts';
 import { createLyricWord, type Word, type WordReader } from './words.ts';
 
 const MIN_CHORD_SHARE = 0.6;
 const WORD_PATTERN = new RegExp(`[^${BLANKS}]+`, 'g');
-const ARTICLE_PATTERN = /^(?:A|E|Em)$/;
 
 interface WordCounts {
   chordCount: number;
@@ -25,7 +24,7 @@ export function isChordWord({ role }: Word): boolean {
 /** An instruction counts as a lyric after an article or conjunction: `A ponte`, `E pausa`. */
 function isLyricWord({ role, text }: Word, previousWord: Word | undefined): boolean {
   if (role !== 'instruction') return role === 'lyric';
-  return ARTICLE_PATTERN.test(previousWord?.text ?? '') && /^[a-z]/.test(text);
+  return ARTICLES.has(previousWord?.text ?? '') && /^[a-z]/.test(text);
 }
 
 function reachesChordShare({ chordCount, lyricCount }: WordCounts): boolean {

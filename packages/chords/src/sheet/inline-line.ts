@@ -11,13 +11,14 @@ const BRACKET_PATTERN = /\[[^[\]]*\]/g;
 const LETTER_PATTERN = /\p{L}/u;
 /** Verse, pre-chorus, chorus or bridge with a number. `C2` and `B2` are chords. */
 const SHORT_LABEL_PATTERN = /^(?:[I-Z]\d|[A-H][13])$/;
-const LEADING_LETTER_PATTERN = /^[A-G][ -]/;
+const LEADING_LETTER_PATTERN = /^(?:[A-G]|Em)[ -]/;
 const TRAILING_LETTER_PATTERN = /[^:] [A-G]\d?(?: |$)/;
 
 /** Returns whether `content` is a label that starts with a letter: `B Section`, `A - Verse`, `A cappella`. */
-function isLetteredLabel(content: string, words: readonly Word[]): boolean {
+function isLetteredLabel(content: string, words: readonly Word[], startsLine: boolean): boolean {
   if (!LEADING_LETTER_PATTERN.test(content)) return false;
-  if (hasSectionWord(content) || splitLabel(content).some((word) => LETTERED_WORDS.has(word))) return true;
+  if ((startsLine && hasSectionWord(content)) || splitLabel(content).some((word) => LETTERED_WORDS.has(word)))
+    return true;
   return AMBIGUOUS_SYMBOLS.has(content.charAt(0)) && words.some((word) => word.role === 'lyric');
 }
 
@@ -27,8 +28,9 @@ function readAnnotatedChords(content: string, words: readonly Word[], readWord: 
   if (firstWord?.tokens[0]?.chord) return [firstWord, ...resolveRemark(otherWords)];
   // One letter after other words names a section: `Chorus A`.
   const chordText = content.slice(content.indexOf(':') + 1).trim();
-  const isProgression = words.filter(isChordWord).length > 1 || !TRAILING_LETTER_PATTERN.test(content);
-  return isProgression && readChordTokens(chordText, 0, readWord) ? [...words] : [];
+  const hasSectionLetter = hasSectionWord(content) && TRAILING_LETTER_PATTERN.test(content);
+  const isLabel = hasSectionLetter && words.filter(isChordWord).length === 1;
+  return !isLabel && readChordTokens(chordText, 0, readWord) ? [...words] : [];
 }
 
 /** Returns the tokens of the bracket whose `content` starts at index `col` of `text`. A label has none. */
@@ -40,7 +42,7 @@ function readBracket(content: string, text: string, col: number, readWord: WordR
   const isOnSyllable = LETTER_PATTERN.test(text.charAt(col + content.length + 1));
   if (!isOnSyllable && isPlainLabel(content)) return [];
   const words = readWords(content, readWord);
-  if (!isOnSyllable && isLetteredLabel(content, words)) return [];
+  if (!isOnSyllable && isLetteredLabel(content, words, text.search(/\S/) === col - 1)) return [];
   if (words.every((word) => isChordWord(word) || word.role === 'mark')) return locateTokens(words, text, col);
   const chordWords = readAnnotatedChords(content, words, readWord);
   if (chordWords.length > 0) return locateTokens(chordWords, text, col);

@@ -18,7 +18,8 @@ const LYRIC_CHARACTERS = "a-z I-ZÀ-ÿ,.'";
 const PLAIN_TEXT_PATTERN = new RegExp(
   `^[${LYRIC_CHARACTERS}]*(?:(?![${LYRIC_CHARACTERS}]|${SYNTAX})[^][${LYRIC_CHARACTERS}]*)*$`,
 );
-const LABEL_PATTERN = /^([A-Za-z][A-Za-zÀ-ÿ -]{4,})(?: \d)?$/;
+/** After an article, the words decide: `A cappella` is a label, and `E hold` is not. */
+const LABEL_PATTERN = /^(?!(?:A|Em?) )([A-Za-z][A-Za-zÀ-ÿ -]{4,})(?: \d)?$/;
 
 /**
  * Returns whether `text` has nothing that could be a chord, a bracket, a directive or tablature. This shortcut

@@ -1,6 +1,6 @@
 import { foldText } from '../fold-text.ts';
 import { LETTERS } from './characters.ts';
-import { AMBIGUOUS_SYMBOLS, LETTERED_WORDS } from './vocabulary.ts';
+import { AMBIGUOUS_SYMBOLS, ARTICLES, LETTERED_WORDS } from './vocabulary.ts';
 import { createLyricWord, type Word } from './words.ts';
 
 // A remark is prose for the players, beside chords or in a comment. It is not sung, and may name chords.
@@ -21,7 +21,7 @@ function isRemarkSeparator(separator: string, words: readonly Word[]): boolean {
   const [{ text: firstSymbol } = { text: '' }] = symbols;
   if (symbols.length === 0) return false;
   if (symbols.length > 1 || WIDE_GAP_PATTERN.test(separator)) return true;
-  return !AMBIGUOUS_SYMBOLS.has(firstSymbol) && (firstSymbol.length > 1 || separator.trim() === '');
+  return !ARTICLES.has(firstSymbol) && (firstSymbol.length > 1 || separator.trim() === '');
 }
 
 /** Returns the index in `text` of a remark that is set apart after chords. `words` are the words of `text`. */

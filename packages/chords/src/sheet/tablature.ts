@@ -7,7 +7,7 @@ export const STRING_COUNT = 6;
 const DASH = '[-–—]';
 const STRING_NAME = String.raw`(?:[A-Ga-g][#b]?|\d)`;
 const STRING_START = String.raw`^\u200b*(?:${STRING_NAME}\s{0,3})?[|:[\]]{0,3}`;
-const FRETTED_NOTE = String.raw`[(/\\]?[\dxX]{1,2}[-–—hpbrs/\\~)|]`;
+const FRETTED_NOTE = String.raw`[(/\\<]?[\dxX]{1,2}[-–—hpbrstv/\\~^*>)|]`;
 /** The rest of `----- Chorus -----`. */
 const HEADING = String.raw` ?[A-Z][^-|]{3,30}-{2}`;
 /** A string with nothing played. A chord after the dashes makes it a chord line: `G------C------`. */
@@ -17,7 +17,7 @@ const SPACED_STRING = String.raw`(?<=\w\s?\|)[-\s\dhpbx/\\~|]{8,}$`;
 const STRING_PATTERN = new RegExp(`${STRING_START}(?:${EMPTY_STRING}|${PLAYED_STRING}|${SPACED_STRING})`);
 /** A string's name and a bar line, then dashes among signs of any kind: `A|---|`, `G|*--<12>--*|`. */
 const NAMED_STRING_PATTERN = new RegExp(
-  String.raw`^[A-Ga-g][#b]? {0,3}\|[^\sA-G]{0,40}?(?:${DASH}[-–—\d]|\d${DASH})`,
+  String.raw`^[A-Ga-g][#b]? {0,3}\|[^\sA-G]{0,40}?(?:${DASH}[-–—\d|]|\d${DASH})`,
 );
 /** A run of signs after a string's name or a bar line. A capital after a fret is a technique: `7B9`. */
 const POSSIBLE_STRING_PATTERN = new RegExp(

@@ -11,7 +11,7 @@ const CHORD_GAP_PATTERN = /^[\s|/,>–—-]*$/;
 function isProgression(run: readonly Token[], text: string): boolean {
   const [firstToken] = run;
   if (!firstToken || run.every((token) => AMBIGUOUS_SYMBOLS.has(token.text))) return false;
-  const startsLine = text.slice(0, firstToken.col).trim() === '';
+  const startsLine = firstToken.col === text.search(/[^\s#]/);
   return run.length > 1 || (startsLine && firstToken.text.length > 1);
 }
 

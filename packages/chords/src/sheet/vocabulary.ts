@@ -58,3 +58,6 @@ export const NAME_WORDS = new Set(['titulo', 'artista', 'title', 'artist']);
 
 /** Chord symbols that are also words of Portuguese or English lyrics. */
 export const AMBIGUOUS_SYMBOLS = new Set(['A', 'E', 'Em', 'EM', 'Am', 'AM']);
+
+/** Those of `AMBIGUOUS_SYMBOLS` that any word may follow. `Am` starts only `Am I`. */
+export const ARTICLES = new Set(['A', 'E', 'Em', 'EM']);

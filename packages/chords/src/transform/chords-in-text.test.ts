@@ -18,6 +18,10 @@ describe.each([
   ['G  C   last time end on D7', 'A  D   last time end on E7'],
   ['G  C   then go to part B', 'A  D   then go to part B'],
   ['[Solo] G  C   drums come in here', '[Solo] A  D   drums come in here'],
+  ['Am  só voz', 'Bm  só voz'],
+  ['[E hold] home', '[F# hold] home'],
+  ['home [G riff] again', 'home [A riff] again'],
+  ['[Hold C]', '[Hold D]'],
   ['Am hold', 'Bm hold'],
   ['C-Hold', 'D-Hold'],
   ['G  C-ring  D', 'A  D-ring  E'],
@@ -56,6 +60,9 @@ test.each([
   '[B Section]',
   '[A - Verse]',
   '[A cappella]',
+  '[Em seguida]',
+  'D--5v--\nA--7^9-',
+  'E|-|\nA|-|',
   '[Chorus B x2]',
   '{c: A cappella}',
   '{c: VOZ E PIANO}',
@@ -83,6 +90,7 @@ test.each([
   ['G D e volta', 'G D', 0],
   ['then play Am7 - D7 until the end', 'Am7 - D7', 10],
   ['G7 drums come in here', 'G7', 0],
+  ['# Am7', 'Am7', 2],
   ['# G D Em', 'G D Em', 2],
 ])('%j is flagged as chords that are not read', (body, text, col) => {
   expect(listFlaggedTokens(parseSheet(body))).toEqual([{ text, lineIndex: 0, col, isUnread: true }]);
