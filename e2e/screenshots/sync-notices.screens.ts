@@ -24,6 +24,9 @@ defineScreenshots('sync notices', { user: 'new', isMainScreen: true }, async (sc
   await device.restartApp('/');
   await waitForMessage('recovery.sync.deferred', { count: 1 });
   await captureScreen('sync-deferred');
+  await tapButton('recovery.sync.view');
+  await waitForMessage('recovery.unsent.failure.deferred');
+  await captureScreen('unsent-deferred');
 
   const refusal = { status: 426, json: { code: 'upgradeRequired', error: 'upgradeRequired' } };
   await page.route(`**${API_PATHS.manifest}`, (route) => route.fulfill(refusal));

@@ -146,6 +146,21 @@ describe('later text stays unreadable', () => {
     },
   );
 
+  test('when one batch edited the song, shared it again and unshared it', async () => {
+    const { author, member, bandId, songId, writePrivateText } = await createBand();
+    const restoreBackup = await createBackup(testServer);
+    await author.edit(
+      writePrivateText,
+      { name: 'addRepertoireEntry', bandId, songId },
+      { name: 'unshareSong', bandId, songId, setlistIds: [] },
+    );
+    await restoreBackup();
+
+    for (const device of [author, member]) await device.signIn();
+
+    expect(await member.client.fetchContent('song', songId)).toBeUndefined();
+  });
+
   test('when a device that only read it returns first', async () => {
     const { author, member, bandId, songId, writePrivateText } = await createBand();
     const tablet = await createDevice(testServer, author);

@@ -4,7 +4,7 @@ import { splitIntoChunks } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
 import { isInList, prepareDelete, prepareInsert, prepareSelect } from '../database/prepared-statements.ts';
 import { acceptedMutations } from '../database/sync-tables.ts';
-import { prependReplays } from './outbox.ts';
+import { deleteMutations, prependReplays } from './outbox.ts';
 
 const RETENTION_MS = LIMITS.replayDays * 24 * 60 * 60_000;
 const MUTATIONS_PER_CHUNK = 200;
@@ -60,6 +60,8 @@ export async function requeueMutations(
 ): Promise<string[]> {
   const documentIds: string[] = [];
   for (const chunk of splitIntoChunks(mutationIds, MUTATIONS_PER_CHUNK).reverse()) {
+    // Another device's unshare can be kept here while an earlier replay of it still waits in the outbox.
+    await deleteMutations(executor, chunk);
     documentIds.push(...(await prependReplays(executor, userId, await selectRows(executor, chunk))));
     await deleteRows(executor, chunk);
   }

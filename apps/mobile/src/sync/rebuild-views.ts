@@ -10,7 +10,7 @@ import type { Executor } from '../database/database.ts';
 import { profiles } from '../database/view-tables.ts';
 import { readPendingMutations } from './outbox.ts';
 import { readServerDocuments } from './server-documents.ts';
-import { writeViews } from './view-writers.ts';
+import { writeViews } from './views/view-writers.ts';
 
 const DOCUMENTS_PER_CHUNK = 200;
 

@@ -9,8 +9,8 @@ import {
 import type { Executor } from '../database/database.ts';
 import { keepAcceptedMutations } from './accepted-mutations.ts';
 import { deleteMutations, replaceMutationId } from './outbox.ts';
-import { keepRejectedNote } from './rejected-notes.ts';
-import { keepRejectedSongEdit } from './rejected-song-edits.ts';
+import { keepRejectedNote } from './rejections/rejected-notes.ts';
+import { keepRejectedSongEdit } from './rejections/rejected-song-edits.ts';
 import type { SyncContext } from './sync-context.ts';
 
 /** A mutation with the server's answer to it. */
@@ -36,19 +36,26 @@ function listReplays(
   outcome: Outcome,
   documents: readonly SyncDocument[],
 ): { mutation: Mutation; replay: Replay }[] {
-  const { mutation, editedAt = mutation.createdAt, earlierUnshares = [] } = outcome;
+  const { mutation, editedAt = mutation.createdAt } = outcome;
   const [documentId] = getAddressedDocumentIds(mutation, userId);
   const addressed = documents.find((document) => document.documentId === documentId);
   // The user had joined again, so it had no effect.
   if (mutation.name === 'leaveBand' && addressed) return [];
   const document = addressed && { updatedAt: addressed.updatedAt, restoredAt: addressed.restoredAt };
-  return [
-    ...earlierUnshares.map((unshare) => ({
-      mutation: { ...unshare, name: 'unshareSong' as const, setlistIds: [] },
+  return [{ mutation: omitRejectedItems(outcome), replay: { editedAt, document } }];
+}
+
+/** Omits the unshares of `batchOutcomes`, which are kept in their own order. */
+function listUnshareReplays(
+  { earlierUnshares = [] }: Outcome,
+  batchOutcomes: readonly Outcome[],
+): { mutation: Mutation; replay: Replay }[] {
+  return earlierUnshares
+    .filter(({ id }) => batchOutcomes.every(({ mutation }) => mutation.id !== id))
+    .map((unshare) => ({
+      mutation: { ...unshare, name: 'unshareSong', setlistIds: [] },
       replay: { editedAt: unshare.createdAt },
-    })),
-    { mutation: omitRejectedItems(outcome), replay: { editedAt, document } },
-  ];
+    }));
 }
 
 /**
@@ -84,7 +91,10 @@ export async function settleMutations(
   const userOutcomes = settledOutcomes.filter((outcome) => !isUpload(outcome));
   const replays = userOutcomes
     .filter(({ rejection }) => !rejection)
-    .flatMap((outcome) => listReplays(context, outcome, documents));
+    .flatMap((outcome) => [
+      ...listUnshareReplays(outcome, outcomes),
+      ...listReplays(context, outcome, documents),
+    ]);
   await keepAcceptedMutations(executor, replays, context.getTime());
   return userOutcomes;
 }

@@ -17,3 +17,10 @@ export function getSyncNotice(
   if (hasUnreadableDocuments) return 'unreadable';
   return unsentCount >= MIN_ANNOUNCED_TRANSFER_COUNT ? 'sending' : null;
 }
+
+export type UnsentReason = SyncFailure | 'deferred';
+
+/** Returns why the outbox is not being sent, or null when nothing prevents it. */
+export function getUnsentReason({ failure, hasDeferredMutations }: SyncStatus): UnsentReason | null {
+  return failure ?? (hasDeferredMutations ? 'deferred' : null);
+}

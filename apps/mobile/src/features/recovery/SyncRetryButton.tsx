@@ -3,23 +3,23 @@ import { router } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
+import { getUnsentReason, type UnsentReason } from '../../components/sync/sync-notice.ts';
 import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import type { SyncFailure } from '../../sync/sync-status.ts';
 import { Button } from '../../ui/Button.tsx';
 import { showErrorToast } from '../../ui/feedback/toast.ts';
 
-/** The action that can send the outbox after `failure`. */
-export function SyncRetryButton({ failure }: { failure: SyncFailure }): ReactElement {
+/** The action that can send the outbox despite `reason`. */
+export function SyncRetryButton({ reason }: { reason: UnsentReason }): ReactElement {
   const translate = useTranslate();
   const { loop } = useAccount().sync;
   const retry = useMutation({
     mutationFn: async () => {
       await loop.syncAll();
-      if (loop.status.failure) showErrorToast(translate('recovery.unsent.retryFailed'));
+      if (getUnsentReason(loop.status)) showErrorToast(translate('recovery.unsent.retryFailed'));
     },
   });
-  if (failure === 'unauthorized') {
+  if (reason === 'unauthorized') {
     return (
       <Button label={translate('recovery.unsent.signIn')} onPress={() => router.navigate('/sign-in-again')} />
     );

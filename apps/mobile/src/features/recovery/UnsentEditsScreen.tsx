@@ -8,6 +8,7 @@ import {
   type UnsentEdits,
   type UnsentMutation,
 } from '../../data/sync/unsent-queries.ts';
+import { getUnsentReason } from '../../components/sync/sync-notice.ts';
 import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import type { MessageKey } from '../../i18n/messages.ts';
@@ -68,12 +69,12 @@ function MutationRow({ mutation }: { mutation: UnsentMutation }): ReactElement {
 /** The header of the waiting mutations also says why they are waiting. */
 function HeaderRow({ titleKey, rowCount }: { titleKey: MessageKey; rowCount: number }): ReactElement {
   const translate = useTranslate();
-  const { failure } = useSyncStatus();
+  const reason = getUnsentReason(useSyncStatus());
   return (
     <>
       <SectionHeader title={translate(titleKey)} detail={String(rowCount)} />
-      {titleKey === 'recovery.unsent.waiting' && failure && (
-        <Banner message={translate(`recovery.unsent.failure.${failure}`)} />
+      {titleKey === 'recovery.unsent.waiting' && reason && (
+        <Banner message={translate(`recovery.unsent.failure.${reason}`)} />
       )}
     </>
   );
@@ -94,7 +95,7 @@ function UnsentRow({ row }: { row: Row }): ReactElement {
 
 export function UnsentEditsScreen(): ReactElement {
   const translate = useTranslate();
-  const { failure } = useSyncStatus();
+  const reason = getUnsentReason(useSyncStatus());
   // The view tables that `readRows` joins change only together with `outbox` or `serverDocuments`.
   const query = useDatabaseQuery(UNSENT_EDITS_QUERY);
   const rows = query.data && buildRows(query.data);
@@ -117,7 +118,7 @@ export function UnsentEditsScreen(): ReactElement {
   return (
     <Screen
       header={<StackHeader fallbackHref="/settings" />}
-      footer={hasMutations && failure && <SyncRetryButton failure={failure} />}
+      footer={hasMutations && reason && reason !== 'outdated' && <SyncRetryButton reason={reason} />}
     >
       {rows?.length ? (
         <List

@@ -2,7 +2,7 @@ import { LIMITS, type MutationName } from '@setlist/protocol';
 
 import type { RejectionReport } from '../../data/sync/rejection-reports.ts';
 import type { Translate } from '../../i18n/use-translate.ts';
-import { findNoteText } from '../../sync/rejected-notes.ts';
+import { findNoteText } from '../../sync/rejections/rejected-notes.ts';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

@@ -9,8 +9,7 @@ export const recoveryMessages = {
   'recovery.sync.outdated':
     'Update the app to keep syncing.{count, plural, =0 {} one { # change is waiting.} other { # changes are waiting.}}',
   'recovery.sync.unreadable': 'Update the app to see the latest changes.',
-  'recovery.sync.deferred':
-    '{count, plural, one {# change} other {# changes}} could not be sent yet. We will keep trying.',
+  'recovery.sync.deferred': '{count, plural, one {# change} other {# changes}} could not be sent yet.',
   'recovery.sync.storage': 'Could not sync. This phone may be out of space.',
   'recovery.sync.unauthorized':
     'Your sign-in expired.{count, plural, =0 {} one { # change is waiting.} other { # changes are waiting.}}',
@@ -50,6 +49,8 @@ export const recoveryMessages = {
     'The app ran into a problem. These are saved on this phone, and we keep trying.',
   'recovery.unsent.failure.outdated':
     'This version is too old to sync. These are saved on this phone and sync once you update the app.',
+  'recovery.unsent.failure.deferred':
+    'The server cannot take these yet. They are saved on this phone, and we keep trying.',
   'recovery.unsent.failure.storage': 'This phone may be out of space. Free some, then send again.',
   'recovery.unsent.failure.unauthorized':
     'Your sign-in expired. These are only on this phone. Sign in to try sending them.',

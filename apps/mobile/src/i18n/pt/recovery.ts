@@ -12,7 +12,7 @@ export const recoveryMessages: typeof englishMessages = {
     'Atualize o app para sincronizar.{count, plural, =0 {} one { # alteração a enviar.} other { # alterações a enviar.}}',
   'recovery.sync.unreadable': 'Atualize o app para ver as últimas alterações.',
   'recovery.sync.deferred':
-    '{count, plural, =0 {0 alterações ainda não enviadas} one {# alteração ainda não enviada} other {# alterações ainda não enviadas}}. Vamos continuar tentando.',
+    '{count, plural, =0 {0 alterações ainda não enviadas} one {# alteração ainda não enviada} other {# alterações ainda não enviadas}}.',
   'recovery.sync.storage': 'Não foi possível sincronizar. O celular pode estar sem espaço.',
   'recovery.sync.unauthorized':
     'Seu acesso expirou.{count, plural, =0 {} one { # alteração a enviar.} other { # alterações a enviar.}}',
@@ -53,6 +53,8 @@ export const recoveryMessages: typeof englishMessages = {
     'O app teve um problema. Tudo está salvo neste celular, e vamos continuar tentando.',
   'recovery.unsent.failure.outdated':
     'Esta versão é antiga demais para sincronizar. Tudo está salvo neste celular e será enviado quando você atualizar o app.',
+  'recovery.unsent.failure.deferred':
+    'O servidor ainda não aceita estas alterações. Tudo está salvo neste celular, e vamos continuar tentando.',
   'recovery.unsent.failure.storage': 'O celular pode estar sem espaço. Libere espaço e envie de novo.',
   'recovery.unsent.failure.unauthorized':
     'Seu acesso expirou. Estas alterações estão só neste celular. Entre para tentar enviá-las.',

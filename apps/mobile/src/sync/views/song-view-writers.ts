@@ -2,8 +2,8 @@ import { extractSearchText } from '@setlist/chords';
 import { foldText } from '@setlist/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { isInList, prepareSelect, prepareWrite } from '../database/prepared-statements.ts';
-import { artists, songs, songTags } from '../database/view-tables.ts';
+import { isInList, prepareSelect, prepareWrite } from '../../database/prepared-statements.ts';
+import { artists, songs, songTags } from '../../database/view-tables.ts';
 import { createRowWriter, createUniqueRowWriter, type View, type WriteScope } from './row-writers.ts';
 
 const writeArtistRows = createUniqueRowWriter(artists, artists.id);

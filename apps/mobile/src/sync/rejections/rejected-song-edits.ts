@@ -10,9 +10,9 @@ import {
   type SongFields,
 } from '@setlist/protocol';
 import { desc, eq, sql } from 'drizzle-orm';
-import type { Executor } from '../database/database.ts';
-import { rejectedSongEdits } from '../database/sync-tables.ts';
-import { readServerDocuments } from './server-documents.ts';
+import type { Executor } from '../../database/database.ts';
+import { rejectedSongEdits } from '../../database/sync-tables.ts';
+import { readServerDocuments } from '../server-documents.ts';
 
 type RejectedSongEdit = typeof rejectedSongEdits.$inferSelect;
 

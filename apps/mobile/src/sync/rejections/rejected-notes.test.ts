@@ -1,9 +1,9 @@
 import { buildDocumentId, type MutationInput } from '@setlist/protocol';
-import { buildSetlist, buildSong } from '../../test/builders.ts';
-import { createSyncedDevice } from '../../test/synced-device.ts';
-import { rejectedNotes } from '../database/sync-tables.ts';
-import { pullDocuments } from './pull-documents.ts';
-import { pushMutations } from './push-mutations.ts';
+import { buildSetlist, buildSong } from '../../../test/builders.ts';
+import { createSyncedDevice } from '../../../test/synced-device.ts';
+import { rejectedNotes } from '../../database/sync-tables.ts';
+import { pullDocuments } from '../pull-documents.ts';
+import { pushMutations } from '../push-mutations.ts';
 
 const song = buildSong();
 const setlist = buildSetlist({ name: 'Harbor Festival' });

@@ -1,5 +1,5 @@
 import { buildEntryDocumentId, getDocumentKey, type DocumentKind } from '@setlist/protocol';
-import { isInList, prepareSelect } from '../database/prepared-statements.ts';
+import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import {
   bands,
   profiles,
@@ -9,7 +9,7 @@ import {
   setlists,
   songConflicts,
   songNotes,
-} from '../database/view-tables.ts';
+} from '../../database/view-tables.ts';
 import {
   createRowWriter,
   createUniqueRowWriter,

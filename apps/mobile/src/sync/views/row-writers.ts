@@ -1,7 +1,7 @@
 import type { ContentByKind, DocumentKind } from '@setlist/protocol';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { Executor } from '../database/database.ts';
-import { prepareDelete, prepareInsert, prepareUpsert } from '../database/prepared-statements.ts';
+import type { Executor } from '../../database/database.ts';
+import { prepareDelete, prepareInsert, prepareUpsert } from '../../database/prepared-statements.ts';
 
 export type View<Kind extends DocumentKind> = ContentByKind[Kind] & { updatedAt: number };
 

@@ -1,8 +1,8 @@
 import { buildDocumentId, type Mutation, type RejectedPart, type RejectionCode } from '@setlist/protocol';
 import { and, eq } from 'drizzle-orm';
-import type { Executor } from '../database/database.ts';
-import { rejectedNotes } from '../database/sync-tables.ts';
-import { readDocumentName } from './document-names.ts';
+import type { Executor } from '../../database/database.ts';
+import { rejectedNotes } from '../../database/sync-tables.ts';
+import { readDocumentName } from '../document-names.ts';
 
 interface NoteEdit {
   /** The song or setlist that the note is on. */
