@@ -16,8 +16,13 @@ import {
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
-/** `createdAt` is by the phone's clock, which may be wrong. */
-const headerSchema = z.object({ id: idSchema, createdAt: timestampSchema });
+const headerSchema = z.object({
+  id: idSchema,
+  /** By the phone's clock, which may be wrong. */
+  createdAt: timestampSchema,
+  /** The latest `updatedAt` of the documents that it was made on, so that it follows every edit that its author saw. */
+  notBefore: timestampSchema.optional(),
+});
 
 /** Null is the start of the setlist. */
 const afterItemId = idSchema.nullable();
@@ -70,7 +75,7 @@ export const mutationSchema = z.discriminatedUnion('name', [
   headerSchema.extend({
     name: z.literal('addSetlistItems'),
     setlistId: idSchema,
-    /** Absent is the end of the setlist, wherever that is when the mutation arrives. */
+    /** Absent is the end of the setlist, whatever other devices have done to it. */
     afterItemId: afterItemId.optional(),
     items: setlistItemsSchema,
   }),

@@ -7,7 +7,7 @@ import {
   type MutationInput,
   type Replay,
 } from '@setlist/protocol';
-import { eq, min, not, sql } from 'drizzle-orm';
+import { and, eq, isNull, min, ne, not, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
 import {
   isInList,
@@ -81,9 +81,11 @@ export function appendMutations(
   executor: Executor,
   context: SyncContext,
   inputs: readonly MutationInput[],
+  notBefore?: number,
 ): Promise<string[]> {
+  const header = { createdAt: context.getTime(), notBefore };
   const rows = inputs.map((input) => ({
-    mutation: mutationSchema.parse({ ...input, id: context.ids.createId(), createdAt: context.getTime() }),
+    mutation: mutationSchema.parse({ ...input, ...header, id: context.ids.createId() }),
   }));
   return insertRows(executor, context.userId, rows);
 }
@@ -121,6 +123,14 @@ export async function readPendingMutations(
     mutationsByDocumentId.set(documentId, mutations);
   }
   return mutationsByDocumentId;
+}
+
+/** Fixes the time of a mutation that waits, since the server would otherwise date it after those that overtake it. */
+export async function fixEditTime(executor: Executor, mutationId: string, editedAt: number): Promise<void> {
+  await executor
+    .update(outbox)
+    .set({ replay: { editedAt } })
+    .where(and(eq(outbox.mutationId, mutationId), isNull(outbox.replay), ne(outbox.name, 'uploadDocument')));
 }
 
 /** Gives `mutation` the id `mutationId`, so that the server runs it again instead of repeating its result. */

@@ -8,7 +8,7 @@ import { splitIntoChunks } from '../database/chunks.ts';
 import { BackendError } from '../services/backend.ts';
 import { findLastAcceptedId } from './accepted-mutations.ts';
 import { BatchSelector } from './batch-selector.ts';
-import type { OutboxRow } from './outbox.ts';
+import { fixEditTime, type OutboxRow } from './outbox.ts';
 import { rebuildViews } from './rebuild-views.ts';
 import { storeServerDocuments } from './server-documents.ts';
 import { settleMutations, type Outcome } from './settle-mutations.ts';
@@ -68,6 +68,9 @@ async function exchangeBatch(
   const settledOutcomes = await database.write(async (executor) => {
     const { retainedIds } = await storeServerDocuments(executor, context, queryResult);
     const settled = await settleMutations(executor, context, outcomes, { ...queryResult, retainedIds });
+    for (const { mutationId, isWaiting, editedAt } of results) {
+      if (isWaiting && editedAt !== undefined) await fixEditTime(executor, mutationId, editedAt);
+    }
     await rebuildViews(executor, userId, documentIds);
     return settled;
   });

@@ -4,6 +4,7 @@ import {
   getDocumentKind,
   replayMutations,
   type DocumentKind,
+  type SyncDocument,
 } from '@setlist/protocol';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
@@ -24,11 +25,12 @@ async function rebuildViewsOfKind(
   userId: string,
   kind: DocumentKind,
   documentIds: string[],
+  loadedDocuments?: Map<string, SyncDocument>,
 ): Promise<void> {
   // Only the reducer of a band reads the author's name.
   const author = { userId, displayName: kind === 'band' ? await readDisplayName(executor) : '' };
   const [documents, pendingMutations] = await Promise.all([
-    readServerDocuments(executor, documentIds),
+    loadedDocuments ?? readServerDocuments(executor, documentIds),
     readPendingMutations(executor, documentIds),
   ]);
   const views = documentIds.flatMap((documentId) => {
@@ -41,16 +43,20 @@ async function rebuildViewsOfKind(
   await writeViews(kind, { executor, userId, keys: documentIds.map(getDocumentKey) }, views);
 }
 
-/** Rewrites the view rows of `documentIds` from the server's documents and their pending mutations. */
+/**
+ * Rewrites the view rows of `documentIds` from the server's documents and their pending mutations. A caller that has
+ * read those documents passes them as `loadedDocuments`.
+ */
 export async function rebuildViews(
   executor: Executor,
   userId: string,
   documentIds: readonly string[],
+  loadedDocuments?: Map<string, SyncDocument>,
 ): Promise<void> {
   const uniqueIds = [...new Set(documentIds)];
   for (const kind of DOCUMENT_KINDS) {
     const idsOfKind = uniqueIds.filter((documentId) => getDocumentKind(documentId) === kind);
     for (const chunk of splitIntoChunks(idsOfKind, DOCUMENTS_PER_CHUNK))
-      await rebuildViewsOfKind(executor, userId, kind, chunk);
+      await rebuildViewsOfKind(executor, userId, kind, chunk, loadedDocuments);
   }
 }

@@ -145,16 +145,20 @@ describe('votes', () => {
     expect(await owner.fetchContent('repertoireEntry', bandId, songId)).toMatchObject({ score, ownVote: 1 });
   });
 
-  test('voting on or removing an entry that is gone does nothing', async () => {
+  test('removing an entry that is gone does nothing', async () => {
     const { owner, member, bandId, songId } = await createBandWithSharedSong(testServer);
     await owner.applyMutations({ name: 'removeRepertoireEntry', bandId, songId });
 
-    await member.applyMutations(
-      { name: 'setVote', bandId, songId, value: 1 },
-      { name: 'removeRepertoireEntry', bandId, songId },
-    );
+    await member.applyMutations({ name: 'removeRepertoireEntry', bandId, songId });
 
     expect(await member.fetchContent('repertoireEntry', bandId, songId)).toBeUndefined();
+  });
+
+  test('a vote on an entry that is gone is rejected', async () => {
+    const { owner, member, bandId, songId } = await createBandWithSharedSong(testServer);
+    await owner.applyMutations({ name: 'removeRepertoireEntry', bandId, songId });
+
+    expect(await member.tryMutation({ name: 'setVote', bandId, songId, value: 1 })).toBe('deleted');
   });
 
   test('a member who leaves loses their votes', async () => {

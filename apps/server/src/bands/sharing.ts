@@ -4,6 +4,7 @@ import { findOwnSongIds } from '../songs/song-queries.ts';
 import { findReadableIds } from '../sync/access-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
+import { recordBandEdits } from './edit-times.ts';
 import { findMemberIds } from './membership-queries.ts';
 import { findFormerMembersOwningSongs, findUnsharedSongIds } from './sharing-queries.ts';
 
@@ -69,6 +70,16 @@ export async function authorizeSharing(
   const [rejection] = (await findOwnershipRejections(context, unsharedIds)).values();
   if (rejection) throw new MutationRejection(rejection);
   await recordSharedSongs(context, bandId, unsharedIds);
+}
+
+/** Records that the user shared those of `songIds` that they own. Returns the ones that they unshared later. */
+export async function recordOwnShares(
+  context: WriteContext,
+  { bandId, createdAt }: { bandId: string; createdAt: number },
+  songIds: string[],
+): Promise<string[]> {
+  const ownIds = await findOwnSongIds(context.transaction, context.userId, songIds);
+  return recordBandEdits(context, { kind: 'share', bandId, createdAt }, ownIds);
 }
 
 /** Call after the band lost a reference to `songIds`. Removing a song's last reference ends the access. */

@@ -25,6 +25,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import type { ItemHistory } from '../setlists/item-history.ts';
+
 // Every bigint column is a time in milliseconds since the Unix epoch, as in the protocol.
 
 /** The clock-corrected time of the last edit of each field, by field name. */
@@ -221,6 +223,25 @@ export const votes = pgTable(
   ],
 );
 
+/** When each user last voted on, added, removed, shared or unshared a song in a band; see bands/edit-times.ts. */
+export const bandEditTimes = pgTable(
+  'band_edit_times',
+  {
+    bandId,
+    songId: uuid()
+      .notNull()
+      .references(() => songs.id, CASCADE),
+    kind: text().notNull(),
+    userId,
+    editedAt: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.bandId, table.songId, table.kind, table.userId] }),
+    index().on(table.songId),
+    index().on(table.userId),
+  ],
+);
+
 export const setlists = pgTable(
   'setlists',
   {
@@ -235,6 +256,8 @@ export const setlists = pgTable(
     items: jsonb().$type<SetlistItem[]>().notNull(),
     /** The latest removed items, oldest first, so that an undo restores them with other members' edits. */
     removedItems: jsonb().$type<SetlistItem[]>().notNull().default([]),
+    /** Null until the items are edited. */
+    itemHistory: jsonb().$type<ItemHistory>(),
     fieldTimesByItemId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
   },
   (table) => [index().on(table.ownerId), index().on(table.bandId)],
@@ -293,6 +316,7 @@ export const mutationResults = pgTable(
     rejectedParts: jsonb().$type<RejectedPart[]>(),
     documentIds: jsonb().$type<string[]>().notNull(),
     receivedAt: bigint({ mode: 'number' }).notNull(),
+    editedAt: bigint({ mode: 'number' }),
   },
   (table) => [primaryKey({ columns: [table.userId, table.mutationId] }), index().on(table.receivedAt)],
 );

@@ -3,18 +3,25 @@ import {
   buildDocumentId,
   getDocumentKey,
   LIMITS,
+  type Mutation,
   type MutationOf,
   type RejectionCode,
   type SetlistItem,
 } from '@setlist/protocol';
 
-import { findSharingRejections } from '../bands/sharing.ts';
+import { findSharingRejections, recordOwnShares } from '../bands/sharing.ts';
 import { findUndeletedSongIds } from '../songs/song-queries.ts';
 import { findReadableIds } from '../sync/access-queries.ts';
 import { mergeChanges } from '../sync/field-merge.ts';
 import { MutationRejection, type MutationContext } from '../sync/mutation-context.ts';
-import { applyItemMutation, getSongIds } from './setlist-items.ts';
+import { buildRevision } from '../sync/revision.ts';
+import { applyItemEdit, getSongIds } from './setlist-items.ts';
 import { requireEditableSetlist } from './setlist-mutations.ts';
+import { saveSetlist } from './setlist-queries.ts';
+
+function getEditHeader({ id, createdAt }: Mutation): { mutationId: string; editedAt: number } {
+  return { mutationId: id, editedAt: createdAt };
+}
 
 /** Adds the items that the user may share and that fit. An item that was removed returns as the server kept it. */
 export async function addSetlistItems(
@@ -42,7 +49,22 @@ export async function addSetlistItems(
   const [firstPart] = context.rejectedParts;
   if (firstPart && items.length === 0)
     throw new MutationRejection(firstPart.rejection, context.rejectedParts);
-  await applyItemMutation(context, stored, { ...mutation, items });
+
+  const rejectedIds = new Set(context.rejectedParts.map(({ partId }) => partId));
+  const acceptedItems = mutation.items.filter(({ id }) => !rejectedIds.has(id));
+  const unsharedIds = stored.bandId
+    ? await recordOwnShares(context, { ...mutation, bandId: stored.bandId }, [...getSongIds(acceptedItems)])
+    : [];
+  const itemIds = acceptedItems
+    .filter((item) => storedIds.has(item.id) || item.kind !== 'song' || !unsharedIds.includes(item.songId))
+    .map(({ id }) => id);
+  const { afterItemId } = mutation;
+  await applyItemEdit(
+    context,
+    stored,
+    { ...getEditHeader(mutation), kind: 'add', itemIds, afterItemId },
+    items,
+  );
 }
 
 /** An edit of a removed item is reported to its author, and still applies if the removal is undone. */
@@ -61,17 +83,29 @@ export async function updateSetlistItem(
   const { changes, fieldTimes, rejectedParts } = mergeChanges(storedItem, mutation);
   context.rejectedParts.push(...rejectedParts);
   const fieldTimesByItemId = { ...stored.fieldTimesByItemId, [item.id]: fieldTimes };
-  const removedItems = stored.removedItems.map((other) =>
-    isEdited(other) ? applyItemChanges(other, changes) : other,
-  );
-  await applyItemMutation(context, { ...stored, removedItems, fieldTimesByItemId }, { ...mutation, changes });
+  const updateItem = (other: SetlistItem): SetlistItem =>
+    isEdited(other) ? applyItemChanges(other, changes) : other;
+  await saveSetlist(context.transaction, {
+    ...stored,
+    ...buildRevision(context.now, stored),
+    items: stored.items.map(updateItem),
+    removedItems: stored.removedItems.map(updateItem),
+    fieldTimesByItemId,
+  });
 }
 
 export async function moveSetlistItem(
   context: MutationContext,
   mutation: MutationOf<'moveSetlistItem'>,
 ): Promise<void> {
-  await applyItemMutation(context, await requireEditableSetlist(context, mutation.setlistId), mutation);
+  const stored = await requireEditableSetlist(context, mutation.setlistId);
+  const { itemId, afterItemId } = mutation;
+  await applyItemEdit(context, stored, {
+    ...getEditHeader(mutation),
+    kind: 'move',
+    itemIds: [itemId],
+    afterItemId,
+  });
 }
 
 /** Returns the ids of those of `items` whose song the user can read and is not deleted. */
@@ -94,5 +128,5 @@ export async function removeSetlistItems(
   const keptIds = mutation.isCleanUp ? await findPlayableItemIds(context, items) : [];
   for (const partId of keptIds) context.rejectedParts.push({ partId, rejection: 'restored' });
   const itemIds = mutation.itemIds.filter((id) => !keptIds.includes(id));
-  await applyItemMutation(context, stored, { ...mutation, itemIds });
+  await applyItemEdit(context, stored, { ...getEditHeader(mutation), kind: 'remove', itemIds });
 }

@@ -1,7 +1,9 @@
-import { reduceSetlist, type Mutation, type Setlist, type SetlistItem } from '@setlist/protocol';
+import type { MutationOf, Setlist, SetlistItem } from '@setlist/protocol';
 
 import { authorizeSharing, recordRemovedReferences } from '../bands/sharing.ts';
-import { reduceRow, type MutationContext } from '../sync/mutation-context.ts';
+import type { MutationContext } from '../sync/mutation-context.ts';
+import { buildRevision } from '../sync/revision.ts';
+import { insertItemEdit, listItemIds, type ItemEdit } from './item-history.ts';
 import {
   deleteBandSetlistSongs,
   insertBandSetlistSongs,
@@ -42,24 +44,53 @@ async function updateSharedSongs(
   }
 }
 
-/** Applies a mutation that changes the items of `stored`. The caller has checked access to the setlist. */
-export async function applyItemMutation(
+/**
+ * Applies `edit` among the other edits of `stored` in the order of their times. `newItems` are the items that only
+ * `edit` has. The caller has checked access to the setlist.
+ */
+export async function applyItemEdit(
   context: MutationContext,
   stored: SetlistRow,
-  mutation: Mutation,
+  edit: ItemEdit,
+  newItems: SetlistItem[] = [],
 ): Promise<void> {
-  const setlist = reduceRow(context, reduceSetlist, stored, mutation);
-  await updateSharedSongs(context, stored, setlist.items);
+  const storedHistory = stored.itemHistory ?? { baseIds: stored.items.map(({ id }) => id), edits: [] };
+  const itemHistory = insertItemEdit(storedHistory, edit);
+  const knownItems = [...stored.removedItems, ...stored.items, ...newItems];
+  const itemsById = new Map(knownItems.map((item) => [item.id, item]));
+  const items = listItemIds(itemHistory).flatMap((id) => itemsById.get(id) ?? []);
+  await updateSharedSongs(context, stored, items);
 
-  const itemIds = new Set(setlist.items.map((item) => item.id));
-  const removedItems = [...stored.removedItems, ...stored.items]
+  const itemIds = new Set(items.map((item) => item.id));
+  const removedItems = [...itemsById.values()]
     .filter((item) => !itemIds.has(item.id))
     .slice(-MAX_REMOVED_ITEM_COUNT);
   const keptIds = new Set([...itemIds, ...removedItems.map((item) => item.id)]);
   const remainingTimes = Object.entries(stored.fieldTimesByItemId).filter(([itemId]) => keptIds.has(itemId));
   await saveSetlist(context.transaction, {
-    ...setlist,
+    ...stored,
+    ...buildRevision(context.now, stored),
+    items,
     removedItems,
+    itemHistory,
     fieldTimesByItemId: Object.fromEntries(remainingTimes),
   });
+}
+
+/** Removes the items of the song that were added up to `mutation.createdAt`, or all of them. */
+export async function removeSongItems(
+  context: MutationContext,
+  stored: SetlistRow,
+  mutation: MutationOf<'unshareSong'>,
+  shouldKeepLaterItems: boolean,
+): Promise<void> {
+  const itemIds = stored.items
+    .filter((item) => item.kind === 'song' && item.songId === mutation.songId)
+    .map(({ id }) => id);
+  const edits = shouldKeepLaterItems ? [] : (stored.itemHistory?.edits ?? []);
+  const lastAddition = edits.findLast(
+    (edit) => edit.kind === 'add' && edit.itemIds.some((id) => itemIds.includes(id)),
+  );
+  const editedAt = Math.max(mutation.createdAt, lastAddition?.editedAt ?? 0);
+  await applyItemEdit(context, stored, { kind: 'remove', mutationId: mutation.id, editedAt, itemIds });
 }

@@ -78,6 +78,7 @@ export async function deleteSetlist(
   await saveSetlist(context.transaction, {
     ...reduceRow(context, reduceSetlist, stored, mutation),
     removedItems: [],
+    itemHistory: null,
   });
 }
 
@@ -88,7 +89,11 @@ export async function uploadSetlist(context: MutationContext, upload: Upload<Set
   if (!isUploadNewer(upload, stored)) return;
 
   if (addsToQuota(stored, upload.content)) await claimQuota(context, 'setlistsPerUser');
-  const setlist = { ...upload.content, ...buildUploadRevision(upload, context.now, stored) };
+  const setlist = {
+    ...upload.content,
+    itemHistory: null,
+    ...buildUploadRevision(upload, context.now, stored),
+  };
   if (stored) await saveSetlist(context.transaction, setlist);
   else await insertSetlist(context.transaction, setlist);
 }

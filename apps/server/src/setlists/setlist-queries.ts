@@ -75,8 +75,10 @@ export async function loadSetlistDocuments(
   setlistIds: string[],
 ): Promise<SyncDocument[]> {
   const rows = await executor.select().from(setlists).where(inArray(setlists.id, setlistIds));
-  return rows.map(({ version, updatedAt, fieldTimes, fieldTimesByItemId, removedItems, ...content }) => {
-    const documentId = buildDocumentId('setlist', content.id);
-    return { kind: 'setlist', documentId, version, updatedAt, content };
-  });
+  return rows.map(
+    ({ version, updatedAt, fieldTimes, fieldTimesByItemId, removedItems, itemHistory, ...content }) => {
+      const documentId = buildDocumentId('setlist', content.id);
+      return { kind: 'setlist', documentId, version, updatedAt, content };
+    },
+  );
 }

@@ -39,18 +39,24 @@ export async function resolveSheetEdit(
       areSheetsEqual(version.sheet, stored) ? [] : [replacedHash],
     ),
   });
-  if (change.base === hashSheet(stored)) return buildResult(edit, change.base);
+  const isLatestEdit = edit.editedAt >= current.editedAt;
+  const isBaseStored = change.base === hashSheet(stored);
+  // Without `notBefore`, the time of the edit may be too early.
+  if (isBaseStored && (isLatestEdit || mutation.notBefore === undefined))
+    return buildResult(edit, change.base);
 
   const isBaseConflict = await dismissReplacedConflicts(context, mutation);
-  const [earlier, later] = edit.editedAt >= current.editedAt ? [current, edit] : [edit, current];
+  const [earlier, later] = isLatestEdit ? [current, edit] : [edit, current];
   if (areSheetsEqual(earlier.sheet, later.sheet)) return buildResult(later, change.base);
 
   // The stored sheet never had the text of a base that became a conflict, so a merge would drop that text.
-  const base = isBaseConflict ? undefined : change.baseSheet;
+  // A base that is stored was chosen again by a later edit, which a merge would not see.
+  const base = isBaseConflict || isBaseStored ? undefined : change.baseSheet;
   const merged = base && mergeSheets({ base, earlier: earlier.sheet, later: later.sheet });
   if (merged) return buildResult({ ...later, sheet: merged }, hashSheet(stored));
 
-  const [kept, lost] = later.sheet.body === change.baseSheet?.body ? [earlier, later] : [later, earlier];
+  const isLaterBodyUnchanged = !isBaseStored && later.sheet.body === change.baseSheet?.body;
+  const [kept, lost] = isLaterBodyUnchanged ? [earlier, later] : [later, earlier];
   await createSongConflict(context, { ...stored, ...lost.sheet });
   return buildResult(kept, change.base);
 }

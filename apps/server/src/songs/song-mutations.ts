@@ -76,15 +76,28 @@ export async function updateSong(
   await replaceSong(context, stored, editedSong);
 }
 
+/** Applies a deletion or a restoration, unless the other was made later. */
+async function setDeletionState(
+  context: MutationContext,
+  stored: SongRow,
+  mutation: MutationOf<'deleteSong' | 'restoreSong'>,
+): Promise<void> {
+  if (mutation.createdAt < (stored.fieldTimes.deletedAt ?? 0)) return;
+  const fieldTimes = { ...stored.fieldTimes, deletedAt: mutation.createdAt };
+  // The restore period starts now. A deletion that was queued for a month would otherwise be erased at
+  // once, together with any text that another device wrote in that month.
+  const song = {
+    ...reduceRow(context, reduceSong, stored, { ...mutation, createdAt: context.now }),
+    fieldTimes,
+  };
+  await replaceSong(context, stored, song);
+}
+
 export async function deleteSong(
   context: MutationContext,
   mutation: MutationOf<'deleteSong'>,
 ): Promise<void> {
-  const stored = await requireOwnSong(context, mutation.songId);
-  // The restore period starts now. A deletion that was queued for a month would otherwise be erased at
-  // once, together with any text that another device wrote in that month.
-  const song = reduceRow(context, reduceSong, stored, { ...mutation, createdAt: context.now });
-  await replaceSong(context, stored, song);
+  await setDeletionState(context, await requireOwnSong(context, mutation.songId), mutation);
 }
 
 export async function restoreSong(
@@ -93,5 +106,5 @@ export async function restoreSong(
 ): Promise<void> {
   const stored = await requireOwnSong(context, mutation.songId);
   if (stored.isErased) throw new MutationRejection('deleted');
-  await replaceSong(context, stored, reduceRow(context, reduceSong, stored, mutation));
+  await setDeletionState(context, stored, mutation);
 }

@@ -103,7 +103,7 @@ describe('a sheet', () => {
         buildUpdateSong(songId, { body: 'Later' }),
       ];
 
-      await client.applyMutations(...(order === 'first' ? edits : edits.toReversed()));
+      for (const edit of order === 'first' ? edits : edits.toReversed()) await client.applyMutations(edit);
 
       expect(await fetchConflictBodies(client)).toEqual(['Earlier']);
       expect(await client.fetchContent('song', songId)).toMatchObject({

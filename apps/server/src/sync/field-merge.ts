@@ -13,15 +13,6 @@ import type { z } from 'zod';
 
 import type { FieldTimes } from '../database/schema.ts';
 
-/**
- * Returns the time of an edit by the server's clock. `sentAt` and `createdAt` are both by the phone's
- * clock, so its error cancels.
- */
-export function correctEditTime(times: { receivedAt: number; sentAt: number; createdAt: number }): number {
-  const queuedMs = Math.max(0, times.sentAt - times.createdAt);
-  return Math.max(0, times.receivedAt - queuedMs);
-}
-
 /** Returns the merged value, or undefined when it exceeds the field's limit. */
 type FieldMerger = (versions: Versions<unknown>) => unknown;
 
@@ -51,13 +42,13 @@ const FIELD_MERGERS: Record<string, FieldMerger> = {
 };
 
 /**
- * Returns the changes of `update` that apply to `stored`, and the field times after them. A change applies as it is
- * if its base is still the field's value. Otherwise a field of `FIELD_MERGERS` gets both edits, or is listed in
- * `rejectedParts` if they do not fit, and any other field gets the later edit.
+ * Returns the changes of `update` that apply to `stored`, and the field times after them. A field of `FIELD_MERGERS`
+ * gets both of two concurrent edits, or is listed in `rejectedParts` if they do not fit. Any other field gets the later
+ * edit. Without `notBefore` the time of `update` may be too early, so its change also applies if the base matches.
  */
 export function mergeChanges<Changes extends Record<string, { value: unknown; base: unknown } | undefined>>(
   stored: Record<string, unknown> & { fieldTimes: FieldTimes },
-  update: { changes: Changes; createdAt: number },
+  update: { changes: Changes; createdAt: number; notBefore?: number },
 ): { changes: Partial<Changes>; fieldTimes: FieldTimes; rejectedParts: RejectedPart[] } {
   const changes: Partial<Changes> = {};
   const fieldTimes = { ...stored.fieldTimes };
@@ -74,11 +65,10 @@ export function mergeChanges<Changes extends Record<string, { value: unknown; ba
       const value = mergeField({ base: change.base, earlier, later });
       if (value === undefined) rejectedParts.push({ partId: name, rejection: 'limitExceeded' });
       else changes[name] = { ...change, value };
-      if (isLatestEdit) fieldTimes[name] = update.createdAt;
-    } else if (isLatestEdit || !isConcurrent) {
+    } else if (isLatestEdit || (!isConcurrent && (mergeField || update.notBefore === undefined))) {
       changes[name] = change;
-      fieldTimes[name] = update.createdAt;
     }
+    if (isLatestEdit) fieldTimes[name] = update.createdAt;
   }
   return { changes, fieldTimes, rejectedParts };
 }

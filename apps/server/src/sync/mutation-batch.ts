@@ -2,7 +2,6 @@ import {
   idSchema,
   mutationSchema,
   PROTOCOL_VERSION,
-  timestampSchema,
   type MutationBatch,
   type MutationResult,
 } from '@setlist/protocol';
@@ -13,28 +12,13 @@ import { findRecentUnshares, findRestoreTime } from '../restore/restore-queries.
 import type { Services } from '../services.ts';
 import { applyMutations, type BatchContext } from './apply-mutations.ts';
 import { lockBandsOfMutations } from './band-locks.ts';
-import { correctEditTime } from './field-merge.ts';
+import { assignEditTimes, type TimedInput } from './edit-time.ts';
 import { findResults, insertResults, requireAcceptedMutations } from './result-queries.ts';
 import { runUserTransaction } from './user-transaction.ts';
 
 type BatchInput = MutationBatch['mutations'][number];
 
-/** An input with the time of its edit by the server's clock. */
-interface TimedInput {
-  input: BatchInput;
-  editedAt: number;
-}
-
 const MUTATION_NAMES = new Set<unknown>(mutationSchema.options.map((option) => option.shape.name.value));
-
-function getEditTime({ createdAt, replay }: BatchInput, sentAt: number, receivedAt: number): number {
-  if (replay) return Math.min(replay.editedAt, receivedAt);
-  return correctEditTime({
-    receivedAt,
-    sentAt,
-    createdAt: timestampSchema.safeParse(createdAt).data ?? sentAt,
-  });
-}
 
 /**
  * Validates each of `inputs` alone and applies the valid ones. The results are in no particular order. It stops at
@@ -65,7 +49,9 @@ async function applyInputs(
     context,
     mutations.map(({ mutation }) => mutation),
   );
-  return [...invalidResults, ...(await applyMutations(context, mutations))];
+  const results = [...invalidResults, ...(await applyMutations(context, mutations))];
+  const timesById = new Map(inputs.map(({ input, editedAt }) => [input.id, editedAt]));
+  return results.map((result) => ({ ...result, editedAt: timesById.get(result.mutationId) }));
 }
 
 /** Returns the result of each of `inputs` up to the first that has none, with what a phone needs for a replay. */
@@ -103,7 +89,8 @@ export function applyMutationBatch(
 ): Promise<MutationResult[]> {
   return runUserTransaction(services, userId, async (writeContext, { displayName }) => {
     const { transaction, now } = writeContext;
-    await requireAcceptedMutations(transaction, userId, batch.lastAcceptedId ? [batch.lastAcceptedId] : []);
+    const lastAcceptedIds = batch.lastAcceptedId ? [batch.lastAcceptedId] : [];
+    await requireAcceptedMutations(transaction, userId, lastAcceptedIds);
     const context: BatchContext = {
       ...writeContext,
       author: { userId, displayName },
@@ -113,15 +100,12 @@ export function applyMutationBatch(
       storageLimits: services.storageLimits,
       restoredAt: await findRestoreTime(transaction),
     };
-    const inputs = batch.mutations.map((input) => ({
-      input,
-      editedAt: getEditTime(input, batch.sentAt, now),
-    }));
     const mutationIds = batch.mutations.map(({ id }) => id);
-    const storedResults = await findResults(context, mutationIds);
-    const storedIds = new Set(storedResults.map(({ mutationId }) => mutationId));
+    const storedResults = await findResults(context, [...lastAcceptedIds, ...mutationIds]);
+    const storedTimes = new Map(storedResults.map(({ mutationId, editedAt }) => [mutationId, editedAt]));
+    const inputs = assignEditTimes(batch, now, storedTimes);
     const newInputs = inputs.filter(
-      ({ input: { id } }, index) => !storedIds.has(id) && mutationIds.indexOf(id) === index,
+      ({ input: { id } }, index) => !storedTimes.has(id) && mutationIds.indexOf(id) === index,
     );
     const newResults = await applyInputs(context, newInputs, appProtocolVersion);
     await insertResults(

@@ -10,12 +10,16 @@ export async function findResults(
   { transaction, userId }: WriteContext,
   mutationIds: string[],
 ): Promise<MutationResult[]> {
-  const { mutationId, rejection, rejectedParts, documentIds } = mutationResults;
+  const { mutationId, rejection, rejectedParts, documentIds, editedAt } = mutationResults;
   const rows = await transaction
-    .select({ mutationId, rejection, rejectedParts, documentIds })
+    .select({ mutationId, rejection, rejectedParts, documentIds, editedAt })
     .from(mutationResults)
     .where(and(eq(mutationResults.userId, userId), inArray(mutationId, mutationIds)));
-  return rows.map((row) => ({ ...row, rejectedParts: row.rejectedParts ?? undefined }));
+  return rows.map((row) => ({
+    ...row,
+    rejectedParts: row.rejectedParts ?? undefined,
+    editedAt: row.editedAt ?? undefined,
+  }));
 }
 
 /** Returns those of `acceptedIds` whose acceptance a restore from backup has undone, in the same order. */

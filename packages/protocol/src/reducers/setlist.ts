@@ -4,20 +4,28 @@ import type { Mutation } from '../mutations.ts';
 import type { Reducer } from './reducer.ts';
 
 /** Returns the index that follows `afterItemId`, or undefined when `items` does not hold that item. */
-function findInsertionIndex(items: SetlistItem[], afterItemId?: string | null): number | undefined {
+function findInsertionIndex(items: { id: string }[], afterItemId?: string | null): number | undefined {
   if (afterItemId === null) return 0;
   const index = items.findIndex((item) => item.id === afterItemId);
   return index === -1 ? undefined : index + 1;
 }
 
-function insertItems(items: SetlistItem[], added: SetlistItem[], afterItemId?: string | null): SetlistItem[] {
+export function insertItems<Item extends { id: string }>(
+  items: Item[],
+  added: Item[],
+  afterItemId?: string | null,
+): Item[] {
   const existingIds = new Set(items.map((item) => item.id));
   const newItems = added.filter((item) => !existingIds.has(item.id));
   const index = findInsertionIndex(items, afterItemId) ?? items.length;
   return [...items.slice(0, index), ...newItems, ...items.slice(index)];
 }
 
-function moveItem(items: SetlistItem[], itemId: string, afterItemId: string | null): SetlistItem[] {
+export function moveItem<Item extends { id: string }>(
+  items: Item[],
+  itemId: string,
+  afterItemId: string | null,
+): Item[] {
   const movedItem = items.find((item) => item.id === itemId);
   const otherItems = items.filter((item) => item !== movedItem);
   if (!movedItem || findInsertionIndex(otherItems, afterItemId) === undefined) return items;
