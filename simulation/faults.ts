@@ -14,13 +14,16 @@ async function runCleanup(world: World) {
 }
 
 async function restoreBackup(world: World) {
-  const { backups, cluster, devices, network, random, texts } = world;
+  const { backups, cluster, devices, intents, network, random, texts } = world;
   const backup = random.drawBoolean(0.7) ? backups.at(-1)! : random.pickItem(backups)!;
-  await texts.runDestructiveOperation('noCopyAfterRestore', () => cluster.restoreBackup(backup));
-  network.responseChecker.clearResults();
   // The instances are stopped for a restore, which closes their sockets, and run the cleanup when they start.
   for (const { app } of devices) app.socket?.close();
+  await texts.runDestructiveOperation('noCopyAfterRestore', () => cluster.restoreBackup(backup));
+  intents.recordRestore(new Set((await cluster.readResults()).keys()));
+  network.responseChecker.clearResults();
+  await cluster.finishRestore(world.deletedUserIds);
   await runCleanup(world);
+  world.restoreCount += 1;
   return true;
 }
 
@@ -30,6 +33,14 @@ const FAULTS: Operations = {
     async run(_world, device) {
       if (!device.isOnline) return false;
       device.setOnline(false);
+      return true;
+    },
+  },
+  // It lasts to the end of the run, so the outbox empties only if the app adapts.
+  slowDownLink: {
+    weight: 2,
+    async run(_world, device) {
+      device.hasSlowLink = true;
       return true;
     },
   },

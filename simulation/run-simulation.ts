@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 
+import { LIMITS } from '@setlist/protocol';
+
+import { outbox } from '../apps/mobile/src/database/sync-tables.ts';
 import { DAY_MS } from '../apps/server/src/clock.ts';
-import { addRepertoireEntry, createBand, joinBand } from './actions/band-actions.ts';
+import { createBand, joinBand } from './actions/band-actions.ts';
 import { createArtist } from './actions/library-actions.ts';
+import { addRepertoireEntry } from './actions/repertoire-actions.ts';
 import { createSetlist } from './actions/setlist-actions.ts';
 import { createSong } from './actions/song-actions.ts';
+import { checkIntents } from './checks/intent-checks.ts';
 import { checkStateAfterNotifications, checkStateAfterPolling } from './checks/state-checks.ts';
 import {
   advanceTime,
@@ -44,7 +49,7 @@ async function setUpUsers(world: World) {
   for (const device of devices) {
     device.clockOffsetMs = random.pickItem([0, 0, -YEAR_MS, YEAR_MS])!;
     if (device.clockOffsetMs !== 0) log.recordEvent('fault', 'clockOffByOneYear', device.name);
-    await device.signIn();
+    await world.signIn(device);
   }
   await world.waitUntilIdle();
 
@@ -89,6 +94,15 @@ async function pollUntilStable(world: World) {
   assert.fail(`devices still send mutations after ${MAX_ROUND_COUNT} polls`);
 }
 
+/** After a restore, a mutation whose target no phone brings back waits for the whole replay period. */
+async function expireWaitingMutations(world: World) {
+  const rows = await Promise.all(world.devices.map((device) => device.readRows(outbox)));
+  if (rows.flat().length === 0 || world.restoreCount === 0) return;
+  world.log.recordEvent('check', 'expiredReplayPeriod');
+  world.cluster.time += (LIMITS.replayDays + 1) * DAY_MS;
+  await pollUntilStable(world);
+}
+
 /** Runs one seed, and throws at the first failed check. */
 export async function runSimulation(world: World) {
   await world.cluster.reset();
@@ -98,9 +112,12 @@ export async function runSimulation(world: World) {
     for (let step = 0; step < STEP_COUNT; step++) await runRandomStep(world);
 
     world.log.recordEvent('check', world.scenario.hasLiveChannel ? 'run:live' : 'run:pollingOnly');
+    world.faultsEndedAt = world.cluster.time;
     await recoverFromFaults(world);
     if (world.scenario.hasLiveChannel) await checkStateAfterNotifications(world);
     await pollUntilStable(world);
+    await expireWaitingMutations(world);
+    await checkIntents(world);
     await checkStateAfterPolling(world);
   } finally {
     for (const device of world.devices) device.app?.kill();

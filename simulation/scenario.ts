@@ -2,16 +2,17 @@ import type { Random } from './random.ts';
 
 /** Concentrating a run on one area reaches states that uniformly random actions almost never reach. */
 const FOCUSES = {
-  songs: { actionWeights: { song: 30, library: 2, setlist: 1, band: 2, account: 0.3 }, restoreWeight: 12 },
-  bands: { actionWeights: { song: 3, library: 3, setlist: 12, band: 12, account: 0.3 }, restoreWeight: 0.5 },
-  mixed: { actionWeights: { song: 10, library: 6, setlist: 8, band: 6, account: 0.6 }, restoreWeight: 4 },
+  songs: { song: 30, library: 5, setlist: 1, repertoire: 2, band: 1, account: 0.3 },
+  setlists: { song: 6, library: 1, setlist: 30, repertoire: 2, band: 1, account: 0.2 },
+  bands: { song: 8, library: 1, setlist: 4, repertoire: 16, band: 7, account: 0.3 },
+  mixed: { song: 10, library: 6, setlist: 10, repertoire: 6, band: 3, account: 0.6 },
 };
 
 /** Returns the settings of one run. */
 export function drawScenario(random: Random) {
-  const focus = random.pickKey({ songs: 2, bands: 1, mixed: 1 });
   return {
-    ...FOCUSES[focus],
+    actionWeights: random.pickItem(Object.values(FOCUSES))!,
+    restoreWeight: random.pickItem([0, 3, 10])! * Number(process.env.R ?? 1),
     /** The user of each device. */
     userNames: random.pickItem([
       ['ana', 'ana', 'bruno', 'bruno', 'marta'],
@@ -19,6 +20,8 @@ export function drawScenario(random: Random) {
     ])!,
     /** Without it, sockets never connect and devices rely on polling. */
     hasLiveChannel: random.drawBoolean(0.6),
+    /** Whether responses hold fields and enum values that the app does not know. */
+    hasNewerServer: random.drawBoolean(0.2),
     /** Whether different requests run at the same time, in an order that the seed does not control. */
     hasRaces: random.drawBoolean(0.2),
   };

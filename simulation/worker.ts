@@ -1,3 +1,4 @@
+import { AssertionError } from 'node:assert';
 import { on } from 'node:events';
 import { inspect } from 'node:util';
 
@@ -17,6 +18,12 @@ export interface SeedResult {
   counts: EventLog['counts'];
 }
 
+function formatError(error: unknown) {
+  if (!(error instanceof AssertionError)) return inspect(error, { depth: 6 });
+  const { message, actual, expected } = error;
+  return typeof actual === 'object' ? `${message}\n${inspect({ actual, expected }, { depth: 6 })}` : message;
+}
+
 async function runSeed(cluster: Cluster, seed: number): Promise<SeedResult> {
   const log = new EventLog();
   const world = new World(cluster, log, seed);
@@ -28,7 +35,7 @@ async function runSeed(cluster: Cluster, seed: number): Promise<SeedResult> {
     const hint = world.scenario.hasRaces
       ? '\nThis seed races requests, so it may need several attempts.'
       : '';
-    return { ...log, failure: inspect(error, { depth: 6 }) + hint };
+    return { ...log, failure: formatError(error) + hint };
   }
 }
 

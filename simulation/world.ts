@@ -2,15 +2,23 @@ import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
 
 import { buildMessageEvents, LIVE_EVENT_CHANNEL } from '../apps/server/src/live/live-events.ts';
-import { TextTracker } from './checks/text-tracker.ts';
+import { Labels } from './actions/labels.ts';
+import { IntentLog } from './model/intent-log.ts';
+import { getUserKey } from './model/keys.ts';
+import { LeakTracker } from './model/leak-tracker.ts';
+import { TextTracker } from './model/text-tracker.ts';
 import type { Backup, Cluster } from './server/cluster.ts';
 import { Device } from './device/device.ts';
+import { isInjectedError } from './device/faulty-storage.ts';
 import type { EventLog } from './event-log.ts';
+import { buildCreationWrites } from './model/writes.ts';
 import { Network } from './network/network.ts';
 import { Random } from './random.ts';
 import type { RunContext } from './run-context.ts';
 import { drawScenario, type Scenario } from './scenario.ts';
 import { BARRIER_MESSAGE } from './device/simulated-socket.ts';
+
+const DEFAULT_PROFILE = { displayName: '', theme: 'system', preferFlats: false };
 
 /** The state of one run. */
 export class World implements RunContext {
@@ -22,24 +30,35 @@ export class World implements RunContext {
   readonly network: Network;
   readonly texts: TextTracker;
   readonly backups: Backup[] = [];
-  /** `bandId:songId` for each song that its owner chose to share with that band. */
-  readonly ownerShares = new Set<string>();
+  readonly labels: Labels;
+  readonly intents = new IntentLog(() => this.cluster.time);
+  readonly leaks = new LeakTracker(() => this.cluster.time);
+  /** The operator passes them to the restore procedure. */
+  readonly deletedUserIds: string[] = [];
+  restoreCount = 0;
+  faultsEndedAt = Infinity;
 
   constructor(cluster: Cluster, log: EventLog, seed: number) {
     this.cluster = cluster;
     this.log = log;
     this.random = new Random(String(seed));
     this.scenario = drawScenario(this.random);
+    this.labels = new Labels(this.random);
     this.network = new Network(this);
     this.devices = this.scenario.userNames.map((name, index) => new Device(this, this.network, name, index));
     this.texts = new TextTracker(this, this.devices);
   }
 
   async signIn(device: Device) {
-    const previousUserId = device.userId;
+    const previousUserId = device.credential?.userId;
     await device.signIn();
-    // An address has a new user id only if its account was deleted, or a restore undid that deletion.
-    if (device.userId !== previousUserId) this.texts.releaseTextsOfUser(previousUserId);
+    const { userId } = device;
+    if (userId === previousUserId) return;
+    // An address has a new user id only if its account was deleted.
+    this.texts.releaseTextsOfUser(previousUserId);
+    const key = getUserKey(userId);
+    if (this.intents.writes.some((write) => write.key === key)) return;
+    this.intents.recordOnlineAction('createAccount', userId, buildCreationWrites(key, DEFAULT_PROFILE));
   }
 
   /** Waits until every app is blocked on the network or a timer, and relaunches those that were killed. */
@@ -53,8 +72,7 @@ export class World implements RunContext {
         await device.launchApp();
         await setImmediate();
       }
-      const isFailureExpected = device.syncFailure !== 'storage' || device.storage.hasInjectedFault;
-      assert(isFailureExpected, `the sync loop of ${device.name} threw an error that was not injected`);
+      for (const error of device.app.errors.splice(0)) if (!isInjectedError(error)) throw error;
     }
     assert.deepEqual(this.cluster.errorLogLines, [], 'a server logged an error');
   }

@@ -1,4 +1,6 @@
 import type { Device } from '../device/device.ts';
+import { getUserKey } from '../model/keys.ts';
+import { buildRemovalWrite } from '../model/writes.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { callOnlineRoute } from './online-route.ts';
@@ -9,9 +11,7 @@ function closeSocketsOfUser({ devices }: World, userId: string) {
 }
 
 async function signInWithEmptyDatabase(world: World, device: Device) {
-  device.app.kill();
-  device.editorBase = undefined;
-  await device.app.database.deleteFile();
+  await device.deleteDatabase();
   await world.signIn(device);
 }
 
@@ -33,6 +33,10 @@ export const ACCOUNT_ACTIONS: Operations = {
     async run(world, device) {
       if (!(await callOnlineRoute(world, device, (backend, token) => backend.deleteAccount(token))))
         return false;
+      world.intents.recordOnlineAction('deleteAccount', device.userId, [
+        buildRemovalWrite(getUserKey(device.userId)),
+      ]);
+      world.deletedUserIds.push(device.userId);
       closeSocketsOfUser(world, device.userId);
       await signInWithEmptyDatabase(world, device);
       return true;

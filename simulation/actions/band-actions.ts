@@ -1,21 +1,28 @@
 import { buildChanges } from '@setlist/protocol';
 
-import {
-  bands,
-  profiles,
-  repertoireEntries,
-  setlistItems,
-  setlists,
-  songs,
-} from '../../apps/mobile/src/database/view-tables.ts';
+import { bands } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
+import type { Write } from '../model/intent.ts';
+import { getBandKey, getMemberKey, getUserKey, PRESENT } from '../model/keys.ts';
+import { buildCreationWrites, buildFieldWrites, buildRemovalWrite } from '../model/writes.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { callOnlineRoute } from './online-route.ts';
-import { pickOwnSong } from './song-actions.ts';
 
-export function createBand({ random }: World, device: Device) {
-  return device.commitMutations({ name: 'createBand', bandId: random.createId(), fields: { name: 'North' } });
+function buildMembershipWrite(bandId: string, userId: string): Write {
+  return { key: getMemberKey(bandId, userId), value: PRESENT, removedWith: [getUserKey(userId)] };
+}
+
+export function createBand({ random, labels }: World, device: Device) {
+  const bandId = random.createId();
+  const fields = { name: labels.create('Band ') };
+  return device.commitIntents({
+    mutation: { name: 'createBand', bandId, fields },
+    writes: [
+      ...buildCreationWrites(getBandKey(bandId), fields, [getUserKey(device.userId)]),
+      buildMembershipWrite(bandId, device.userId),
+    ],
+  });
 }
 
 /** Joins with a code that `inviter` shows, which may be out of date. */
@@ -24,101 +31,83 @@ export async function joinBand(
   device: Device,
   inviter = world.random.pickItem(world.devices)!,
 ) {
-  const inviteCode = (await inviter.pickRow(bands))?.inviteCode;
+  const band = await inviter.pickRow(bands);
+  const inviteCode = band?.inviteCode;
   if (!inviteCode) return false;
-  return callOnlineRoute(world, device, (backend, authToken) => backend.joinBand(authToken, inviteCode));
+  const hasJoined = await callOnlineRoute(world, device, (backend, token) =>
+    backend.joinBand(token, inviteCode),
+  );
+  if (hasJoined)
+    world.intents.recordOnlineAction('joinBand', device.userId, [
+      buildMembershipWrite(band.id, device.userId),
+    ]);
+  return hasJoined;
 }
 
-export async function addRepertoireEntry({ ownerShares }: World, device: Device) {
-  const band = await device.pickRow(bands);
-  const song = await device.pickRow(songs);
-  if (!band || !song) return false;
-  if (song.ownerId === device.userId) ownerShares.add(`${band.id}:${song.id}`);
-  return device.commitMutations({ name: 'addRepertoireEntry', bandId: band.id, songId: song.id });
-}
-
-// No action checks the user's role, so the server also gets mutations that it must refuse.
+// The actions run whatever the user's role, so the server also gets mutations that it must refuse.
 export const BAND_ACTIONS: Operations = {
-  createBand: { weight: 1, run: createBand },
+  createBand: { weight: 0.7, run: createBand },
   joinBand: { weight: 4, run: joinBand },
-  addRepertoireEntry: { weight: 6, run: addRepertoireEntry },
   updateBand: {
     weight: 1.5,
-    async run({ random }, device) {
+    async run({ labels }, device) {
       const band = await device.pickRow(bands);
       if (!band) return false;
-      const changes = buildChanges(band, { name: `Band ${random.drawInteger(100)}` });
-      return device.commitMutations({ name: 'updateBand', bandId: band.id, changes });
+      const edited = { name: labels.create('Band ') };
+      return device.commitIntents({
+        mutation: { name: 'updateBand', bandId: band.id, changes: buildChanges(band, edited) },
+        writes: band.ownerId === device.userId ? buildFieldWrites(getBandKey(band.id), band, edited) : [],
+      });
     },
   },
   deleteBand: {
-    weight: 0.6,
+    weight: 0.3,
     async run(_world, device) {
       const band = await device.pickRow(bands);
-      return band && device.commitMutations({ name: 'deleteBand', bandId: band.id });
+      if (!band) return false;
+      const key = getBandKey(band.id);
+      return device.commitIntents({
+        mutation: { name: 'deleteBand', bandId: band.id },
+        writes: band.ownerId === device.userId ? [buildRemovalWrite(key)] : [],
+        requiredKeys: [key],
+      });
     },
   },
   leaveBand: {
     weight: 1.5,
     async run(_world, device) {
       const band = await device.pickRow(bands);
-      return band && device.commitMutations({ name: 'leaveBand', bandId: band.id });
-    },
-  },
-  removeBandMember: {
-    weight: 2,
-    async run({ random }, device) {
-      const band = await device.pickRow(bands);
-      const member = band && random.pickItem(band.members);
-      if (!band || !member) return false;
-      return device.commitMutations({ name: 'removeBandMember', bandId: band.id, userId: member.userId });
-    },
-  },
-  regenerateInviteCode: {
-    weight: 1,
-    async run(world, device) {
-      const band = await device.pickRow(bands);
       if (!band) return false;
-      return callOnlineRoute(world, device, (backend, authToken) =>
-        backend.regenerateInviteCode(authToken, band.id),
-      );
-    },
-  },
-  removeRepertoireEntry: {
-    weight: 2,
-    async run(_world, device) {
-      const entry = await device.pickRow(repertoireEntries);
-      if (!entry) return false;
-      return device.commitMutations({
-        name: 'removeRepertoireEntry',
-        bandId: entry.bandId,
-        songId: entry.songId,
+      const key = getMemberKey(band.id, device.userId);
+      return device.commitIntents({
+        mutation: { name: 'leaveBand', bandId: band.id },
+        writes: band.ownerId === device.userId ? [] : [buildRemovalWrite(key)],
+        requiredKeys: [key],
       });
     },
   },
-  setVote: {
-    weight: 7,
+  removeBandMember: {
+    weight: 3,
     async run({ random }, device) {
-      const entry = await device.pickRow(repertoireEntries);
-      if (!entry) return false;
-      const value = random.pickItem([-1, 0, 1])!;
-      return device.commitMutations({ name: 'setVote', bandId: entry.bandId, songId: entry.songId, value });
+      const band = await device.pickRow(bands);
+      const userId = band && random.pickItem(band.members)?.userId;
+      if (!userId) return false;
+      const key = getMemberKey(band.id, userId);
+      return device.commitIntents({
+        mutation: { name: 'removeBandMember', bandId: band.id, userId },
+        writes: band.ownerId === device.userId && userId !== band.ownerId ? [buildRemovalWrite(key)] : [],
+        requiredKeys: [key],
+      });
     },
   },
-  unshareSong: {
-    weight: 2,
-    async run({ random }, device) {
-      const song = await pickOwnSong(device);
-      const { formerBandShares } = (await device.pickRow(profiles))!;
-      const bandId =
-        random.pickItem(formerBandShares.map((share) => share.bandId).sort()) ??
-        (await device.pickRow(bands))?.id;
-      if (!song || !bandId) return false;
-      const items = (await device.readRows(setlistItems)).filter(({ songId }) => songId === song.id);
-      const setlistIds = (await device.readRows(setlists))
-        .filter((setlist) => setlist.bandId === bandId && items.some((item) => item.setlistId === setlist.id))
-        .map(({ id }) => id);
-      return device.commitMutations({ name: 'unshareSong', bandId, songId: song.id, setlistIds });
+  regenerateInviteCode: {
+    weight: 0.5,
+    async run(world, device) {
+      const band = await device.pickRow(bands);
+      return (
+        band &&
+        callOnlineRoute(world, device, (backend, token) => backend.regenerateInviteCode(token, band.id))
+      );
     },
   },
 };

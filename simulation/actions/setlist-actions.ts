@@ -1,104 +1,82 @@
-import { buildChanges, type SetlistItem } from '@setlist/protocol';
+import { buildChanges, type SetlistFields, type SetlistItem } from '@setlist/protocol';
 
-import { bands, setlistItems, setlists, songs } from '../../apps/mobile/src/database/view-tables.ts';
+import { bands, type SetlistRow } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
+import type { Intent } from '../model/intent.ts';
+import { getBandKey, getSetlistKey, getUserKey } from '../model/keys.ts';
+import { buildCreationWrites, buildFieldWrites, buildRemovalWrite } from '../model/writes.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
+import { buildAdditionIntent, drawItems, listEditKeys, pickSetlist, readItems } from './item-intents.ts';
 
-/** Returns a random setlist, one of its items and a position in it. */
-async function pickSetlistTarget({ random }: World, device: Device) {
-  const setlist = await device.pickRow(setlists);
-  const rows = (await device.readRows(setlistItems)).filter(({ setlistId }) => setlistId === setlist?.id);
-  const items = rows.map(({ item }) => item);
-  const afterItemId = random.pickItem([null, ...items])?.id ?? null;
-  return { setlist, item: random.pickItem(items), afterItemId };
+async function commitSetlist(
+  { random, labels }: World,
+  device: Device,
+  bandId: string | null,
+  items: SetlistItem[],
+) {
+  const setlist = { id: random.createId(), bandId };
+  const fields = { name: labels.create('Show '), kind: 'show', date: '2030-06-01', notes: null } as const;
+  const band = await device.pickRow(bands, ({ id }) => id === bandId);
+  const removedWith = bandId ? [getBandKey(bandId), getUserKey(band!.ownerId)] : [getUserKey(device.userId)];
+  const creation: Intent = {
+    mutation: { name: 'createSetlist', setlistId: setlist.id, bandId, fields },
+    writes: buildCreationWrites(getSetlistKey(setlist.id), fields, removedWith),
+    requiredKeys: listEditKeys(device, setlist),
+  };
+  return device.commitIntents(creation, await buildAdditionIntent(device, setlist, items));
 }
 
-export async function createSetlist({ random }: World, device: Device) {
-  const band = random.drawBoolean(0.6) ? await device.pickRow(bands) : undefined;
-  return device.commitMutations({
-    name: 'createSetlist',
-    setlistId: random.createId(),
-    bandId: band?.id ?? null,
-    fields: { name: 'Harbor Festival', kind: 'show', date: '2030-06-01', notes: null },
+export async function createSetlist(world: World, device: Device) {
+  const band = world.random.drawBoolean(0.7) ? await device.pickRow(bands) : undefined;
+  return commitSetlist(world, device, band?.id ?? null, await drawItems(world, device));
+}
+
+async function duplicateSetlist(world: World, device: Device) {
+  const setlist = await pickSetlist(device);
+  if (!setlist) return false;
+  const items = (await readItems(device, setlist.id)).map((item) => ({
+    ...item,
+    id: world.random.createId(),
+  }));
+  return items.length > 0 && commitSetlist(world, device, setlist.bandId, items);
+}
+
+function drawFields({ random, labels }: World, setlist: SetlistRow) {
+  return random.pickItem<Partial<SetlistFields>>([
+    { name: labels.create('Show ') },
+    { kind: random.pickItem(['show', 'rehearsal', 'service']), date: `2030-06-1${random.drawInteger(10)}` },
+    { notes: labels.editNote(setlist.notes) || null },
+    { name: labels.create('Show '), notes: labels.editNote(setlist.notes) || null },
+  ])!;
+}
+
+async function updateSetlist(world: World, device: Device) {
+  const setlist = await pickSetlist(device);
+  if (!setlist) return false;
+  const edited = drawFields(world, setlist);
+  return device.commitIntents({
+    mutation: { name: 'updateSetlist', setlistId: setlist.id, changes: buildChanges(setlist, edited) },
+    writes: buildFieldWrites(getSetlistKey(setlist.id), setlist, edited),
+    requiredKeys: listEditKeys(device, setlist),
+  });
+}
+
+async function deleteSetlist(_world: World, device: Device) {
+  const setlist = await pickSetlist(device);
+  if (!setlist) return false;
+  const band = await device.pickRow(bands, ({ id }) => id === setlist.bandId);
+  const isPermitted = [setlist.ownerId, band?.ownerId].includes(device.userId);
+  return device.commitIntents({
+    mutation: { name: 'deleteSetlist', setlistId: setlist.id },
+    writes: isPermitted ? [buildRemovalWrite(getSetlistKey(setlist.id))] : [],
+    requiredKeys: listEditKeys(device, setlist),
   });
 }
 
 export const SETLIST_ACTIONS: Operations = {
-  createSetlist: { weight: 1.5, run: createSetlist },
-  updateSetlist: {
-    weight: 1.5,
-    async run({ random }, device) {
-      const setlist = await device.pickRow(setlists);
-      if (!setlist) return false;
-      const changes = buildChanges(setlist, { name: `Show ${random.drawInteger(100)}`, notes: device.name });
-      return device.commitMutations({ name: 'updateSetlist', setlistId: setlist.id, changes });
-    },
-  },
-  deleteSetlist: {
-    weight: 0.7,
-    async run(_world, device) {
-      const setlist = await device.pickRow(setlists);
-      return setlist && device.commitMutations({ name: 'deleteSetlist', setlistId: setlist.id });
-    },
-  },
-  addSetlistItems: {
-    weight: 5,
-    async run(world, device) {
-      const { random, ownerShares } = world;
-      const { setlist, afterItemId } = await pickSetlistTarget(world, device);
-      const song = await device.pickRow(songs);
-      if (!setlist || !song) return false;
-      const items: SetlistItem[] = [
-        { id: random.createId(), kind: 'song', songId: song.id, keyOverride: 0, note: null },
-      ];
-      if (random.drawBoolean(0.3)) {
-        items.push({ id: random.createId(), kind: 'heading', title: 'Break', durationSeconds: 600 });
-      }
-      if (song.ownerId === device.userId) ownerShares.add(`${setlist.bandId}:${song.id}`);
-      return device.commitMutations({ name: 'addSetlistItems', setlistId: setlist.id, afterItemId, items });
-    },
-  },
-  updateSetlistItem: {
-    weight: 3,
-    async run(world, device) {
-      const { setlist, item } = await pickSetlistTarget(world, device);
-      if (!setlist || !item) return false;
-      const changes =
-        item.kind === 'song'
-          ? buildChanges(item, { keyOverride: world.random.drawInteger(12) })
-          : buildChanges(item, { title: `Set ${world.random.drawInteger(12)}` });
-      return device.commitMutations({
-        name: 'updateSetlistItem',
-        setlistId: setlist.id,
-        itemId: item.id,
-        changes,
-      });
-    },
-  },
-  moveSetlistItem: {
-    weight: 3,
-    async run(world, device) {
-      const { setlist, item, afterItemId } = await pickSetlistTarget(world, device);
-      if (!setlist || !item) return false;
-      return device.commitMutations({
-        name: 'moveSetlistItem',
-        setlistId: setlist.id,
-        itemId: item.id,
-        afterItemId,
-      });
-    },
-  },
-  removeSetlistItems: {
-    weight: 3,
-    async run(world, device) {
-      const { setlist, item } = await pickSetlistTarget(world, device);
-      if (!setlist || !item) return false;
-      return device.commitMutations({
-        name: 'removeSetlistItems',
-        setlistId: setlist.id,
-        itemIds: [item.id],
-      });
-    },
-  },
+  createSetlist: { weight: 0.7, run: createSetlist },
+  duplicateSetlist: { weight: 0.5, run: duplicateSetlist },
+  updateSetlist: { weight: 6, run: updateSetlist },
+  deleteSetlist: { weight: 0.5, run: deleteSetlist },
 };

@@ -1,12 +1,17 @@
 import { buildSongChanges, EMPTY_SONG_FIELDS, type SongFields } from '@setlist/protocol';
 
-import { artists, songConflicts, songs, type SongRow } from '../../apps/mobile/src/database/view-tables.ts';
-import { buildResolutionMutations } from '../../apps/mobile/src/data/sync/conflict-resolution.ts';
-import { readConflict } from '../../apps/mobile/src/data/sync/conflict-queries.ts';
-import { deleteRejectedEdit, listRejectedEdits } from '../../apps/mobile/src/data/sync/unsent-queries.ts';
+import { artists, songs, type SongRow } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
+import type { Intent } from '../model/intent.ts';
+import { getSongKey, getUserKey, PRESENT, splitLines } from '../model/keys.ts';
+import { findMajorKey, MAJOR_KEYS, MINOR_CHORD_LINE } from '../model/sheets.ts';
+import { buildSongCreationWrites, buildSongWrites } from '../model/song-writes.ts';
+import { buildRemovalWrite } from '../model/writes.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
+
+/** The lines that an edit replaces. Unchanged lines separate them, so that edits of different ones can merge. */
+const LYRIC_LINE_INDEXES = [2, 4];
 
 export function pickOwnSong(device: Device) {
   return device.pickRow(songs, (song) => song.ownerId === device.userId && song.deletedAt === null);
@@ -16,74 +21,71 @@ async function pickOwnArtistId(device: Device) {
   return (await device.pickRow(artists, ({ ownerId }) => ownerId === device.userId))?.id ?? null;
 }
 
-export async function createSong({ random, texts }: World, device: Device) {
+export async function createSong({ random, texts, labels }: World, device: Device) {
   const songId = random.createId();
+  const key = random.pickItem([MAJOR_KEYS[0], undefined]);
+  const lines = [
+    key?.chordLine ?? MINOR_CHORD_LINE,
+    '[Verse]',
+    labels.create('verse'),
+    '[Chorus]',
+    labels.create('verse'),
+  ];
   const fields = {
     ...EMPTY_SONG_FIELDS,
-    title: `Canção ${random.drawInteger(100)}`,
+    title: labels.create('Canção '),
     artistId: await pickOwnArtistId(device),
-    body: texts.createText(),
+    originalKey: key?.name ?? null,
+    body: lines.join('\n'),
   };
-  if (!(await device.commitMutations({ name: 'createSong', songId, source: 'manual', fields }))) return false;
-  texts.recordSavedText(fields.body, device.userId, songId);
-  return true;
-}
-
-function updateSong(device: Device, base: SongRow, fields: Partial<SongFields>) {
-  return device.commitMutations({
-    name: 'updateSong',
-    songId: base.id,
-    changes: buildSongChanges(base, fields),
+  const isSaved = await device.commitIntents({
+    mutation: { name: 'createSong', songId, source: 'manual', fields },
+    writes: buildSongCreationWrites(songId, device.userId, fields),
   });
+  if (isSaved) texts.recordSavedBody(device, songId, { before: '', after: fields.body });
+  return isSaved;
 }
 
-async function saveNewText({ texts }: World, device: Device, base: SongRow) {
-  const body = texts.createText();
-  if (!(await updateSong(device, base, { body }))) return false;
-  texts.recordSavedText(body, device.userId, base.id);
-  texts.releaseText(base.body, 'replacedByAuthor');
-  return true;
+async function updateSong({ texts }: World, device: Device, base: SongRow, edited: Partial<SongFields>) {
+  const isSaved = await device.commitIntents({
+    mutation: { name: 'updateSong', songId: base.id, changes: buildSongChanges(base, edited) },
+    writes: buildSongWrites(base, edited, texts.replacedBodies),
+  });
+  if (isSaved && edited.body)
+    texts.recordSavedBody(device, base.id, { before: base.body, after: edited.body });
+  return isSaved;
 }
 
-async function resolveConflict({ random, texts }: World, device: Device) {
-  const row = await device.pickRow(songConflicts);
-  const conflict = row && (await device.readDatabase((executor) => readConflict(executor, row.id)));
-  if (!conflict) return false;
-  const resolution = random.pickItem(['current', 'other', 'both'])!;
-  const copy = { songId: random.createId(), titleSuffix: ' (2)' };
-  if (!(await device.commitMutations(...buildResolutionMutations(conflict, resolution, copy)))) return false;
-
-  if (resolution === 'current') texts.releaseText(conflict.otherSheet.body, 'declinedByAuthor');
-  if (resolution === 'other') texts.releaseText(conflict.song.body, 'replacedByAuthor');
-  if (resolution === 'both') texts.recordCopiedText(conflict.otherSheet.body, copy.songId);
-  return true;
+function replaceLyricLine(world: World, device: Device, base: SongRow) {
+  const index = world.random.pickItem(LYRIC_LINE_INDEXES)!;
+  const body = splitLines(base.body).with(index, world.labels.create('verse')).join('\n');
+  return updateSong(world, device, base, { body });
 }
 
-async function resolveRejectedEdit({ random, texts }: World, device: Device) {
-  const edit = random.pickItem(await device.readDatabase(listRejectedEdits));
-  if (!edit) return false;
-  if (random.drawBoolean()) {
-    const songId = random.createId();
-    const fields = { ...edit.fields, title: 'Saved as new song' };
-    if (!(await device.commitMutations({ name: 'createSong', songId, source: 'manual', fields })))
-      return false;
-    texts.recordCopiedText(fields.body, songId);
-  } else {
-    await device.storage.runWithoutFault(() =>
-      device.app.database.write((executor) => deleteRejectedEdit(executor, edit.mutationId)),
-    );
-    texts.releaseText(edit.fields.body, 'declinedByAuthor');
-  }
-  return true;
+async function drawDetails({ random, labels }: World, device: Device) {
+  return random.pickItem<Partial<SongFields>>([
+    { title: labels.create('Title ') },
+    { bpm: 60 + random.drawInteger(100), durationSeconds: 100 + random.drawInteger(100) },
+    {
+      timeSignature: random.pickItem(['3/4', '4/4', null]),
+      referenceUrl: labels.create('https://example.com/'),
+    },
+    { artistId: await pickOwnArtistId(device) },
+  ])!;
+}
+
+export function buildDeletionIntent(songId: string): Intent {
+  const key = getSongKey(songId);
+  return { mutation: { name: 'deleteSong', songId }, writes: [buildRemovalWrite(key)], requiredKeys: [key] };
 }
 
 export const SONG_ACTIONS: Operations = {
-  createSong: { weight: 1.5, run: createSong },
+  createSong: { weight: 1, run: createSong },
   editSongText: {
     weight: 10,
     async run(world, device) {
       const song = await pickOwnSong(device);
-      return song && saveNewText(world, device, song);
+      return song && replaceLyricLine(world, device, song);
     },
   },
   openEditor: {
@@ -98,42 +100,60 @@ export const SONG_ACTIONS: Operations = {
     async run(world, device) {
       const base = device.editorBase;
       device.editorBase = undefined;
-      return base && saveNewText(world, device, base);
+      return base && replaceLyricLine(world, device, base);
     },
   },
-  editSongKey: {
-    weight: 1,
-    async run({ random }, device) {
+  setSongKey: {
+    weight: 4,
+    async run(world, device) {
       const song = await pickOwnSong(device);
-      return song && updateSong(device, song, { originalKey: random.pickItem(['G', 'Bb', null]) });
+      if (!song || findMajorKey(song.body)) return false;
+      const originalKey = world.random.pickItem(
+        ['Em', 'Fm', 'Gm', 'Am'].filter((key) => key !== song.originalKey),
+      );
+      return updateSong(world, device, song, { originalKey, writtenCapoFret: world.random.drawInteger(3) });
     },
   },
+  rewriteInOtherKey: { weight: 2, run: rewriteInOtherKey },
   editSongDetails: {
     weight: 4,
-    async run({ random }, device) {
+    async run(world, device) {
       const song = await pickOwnSong(device);
-      const fields = random.pickItem<Partial<SongFields>>([
-        { title: `Title ${random.drawInteger(100)}` },
-        { bpm: 60 + random.drawInteger(100), tags: [`Tag ${random.drawInteger(3)}`] },
-        { artistId: await pickOwnArtistId(device) },
-      ])!;
-      return song && updateSong(device, song, fields);
+      return song && updateSong(world, device, song, await drawDetails(world, device));
     },
   },
-  deleteSong: {
-    weight: 1.5,
-    async run(_world, device) {
+  editSongTags: {
+    weight: 3,
+    async run(world, device) {
       const song = await pickOwnSong(device);
-      return song && device.commitMutations({ name: 'deleteSong', songId: song.id });
+      return song && updateSong(world, device, song, { tags: world.labels.editList(song.tags, 'tag') });
     },
   },
-  restoreSong: {
-    weight: 4,
-    async run(_world, device) {
-      const song = await device.pickRow(songs, ({ deletedAt, isErased }) => deletedAt !== null && !isErased);
-      return song && device.commitMutations({ name: 'restoreSong', songId: song.id });
-    },
-  },
-  resolveConflict: { weight: 5, run: resolveConflict },
-  resolveRejectedEdit: { weight: 2, run: resolveRejectedEdit },
+  deleteSong: { weight: 1.5, run: deleteSong },
+  restoreSong: { weight: 4, run: restoreSong },
 };
+
+async function rewriteInOtherKey(world: World, device: Device) {
+  const song = await pickOwnSong(device);
+  const currentKey = song && findMajorKey(song.body);
+  if (!currentKey) return false;
+  const key = world.random.pickItem(MAJOR_KEYS.filter((key) => key !== currentKey))!;
+  const body = song.body.replace(currentKey.chordLine, key.chordLine);
+  return updateSong(world, device, song, { body, originalKey: key.name });
+}
+
+async function deleteSong(_world: World, device: Device) {
+  const song = await pickOwnSong(device);
+  return song && device.commitIntents(buildDeletionIntent(song.id));
+}
+
+async function restoreSong(_world: World, device: Device) {
+  const song = await device.pickRow(songs, ({ deletedAt, isErased }) => deletedAt !== null && !isErased);
+  if (!song) return false;
+  const key = getSongKey(song.id);
+  return device.commitIntents({
+    mutation: { name: 'restoreSong', songId: song.id },
+    writes: [{ key, value: PRESENT, removedWith: [getUserKey(device.userId)] }],
+    requiredKeys: [key],
+  });
+}

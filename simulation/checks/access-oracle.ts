@@ -1,4 +1,10 @@
-import { documentSchema, EMPTY_SONG_FIELDS, type DocumentKind, type Song } from '@setlist/protocol';
+import {
+  documentSchema,
+  EMPTY_SONG_FIELDS,
+  type DocumentKind,
+  type Song,
+  type SyncDocument,
+} from '@setlist/protocol';
 
 import type { ServerRows } from '../server/server-rows.ts';
 
@@ -49,12 +55,27 @@ function countVotes(rows: ServerRows, entry: { bandId: string; songId: string },
 /** Another user's deleted song is a tombstone with no content. */
 function redactSong<Row extends Song>(song: Row, userId: string) {
   if (song.ownerId === userId || song.deletedAt === null) return song;
-  return { ...song, ...EMPTY_SONG_FIELDS, source: 'manual', replacedSheetHashes: [], isErased: true };
+  return {
+    ...song,
+    ...EMPTY_SONG_FIELDS,
+    source: 'manual',
+    replacedSheetHashes: [],
+    rewriteSemitones: 0,
+    isErased: true,
+  };
 }
 
 /** The schema strips the columns of `row` that are not part of the document. */
 function buildDocument<Row extends { version: string }>(kind: DocumentKind, key: string, row: Row) {
   return documentSchema.parse({ ...row, kind, documentId: `${kind}:${key}`, content: row });
+}
+
+/** Returns `document` without the fields that only a restore uses, which the intent checks cover by their effects. */
+export function omitRestoreFields(document: SyncDocument) {
+  const { restoredAt, ...envelope } = document;
+  if (envelope.kind !== 'band') return envelope;
+  const { membershipReceipt, ...content } = envelope.content;
+  return { ...envelope, content };
 }
 
 /** Returns every document that `userId` may read, as that user must see it, by document id. */

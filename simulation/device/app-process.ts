@@ -20,9 +20,11 @@ import type { RunContext } from '../run-context.ts';
 export interface Platform {
   readonly name: string;
   readonly userId: string;
+  readonly installationId: string;
   readonly ids: Random;
   readonly storage: FaultyStorage;
   readonly network: Network;
+  readonly hasSlowLink: boolean;
   readonly isOnline: boolean;
   readonly clockOffsetMs: number;
 }
@@ -34,6 +36,8 @@ export class AppProcess {
   client!: SyncClient;
   socket: SimulatedSocket | undefined;
   isKilled = false;
+  /** What the app reported to monitoring. */
+  readonly errors: unknown[] = [];
 
   private readonly context: RunContext;
   private readonly device: Platform;
@@ -58,9 +62,14 @@ export class AppProcess {
       getTime: () => this.context.cluster.time + device.clockOffsetMs,
     };
     if (profile) await storeQueryResult(context, { documents: [profile], missingIds: [] });
+    const monitoring = { ...disabledMonitoring, reportError: (error: unknown) => this.errors.push(error) };
     this.client = this.scope.runInScope(() =>
-      startSyncClient(context, { appState, connectivity, monitoring: disabledMonitoring }),
+      startSyncClient(context, { appState, connectivity, monitoring }),
     );
+    this.client.loop.rejections.subscribe((outcomes) => {
+      for (const outcome of outcomes)
+        this.context.intents.recordReport(credential.userId, outcome.mutation, outcome);
+    });
     this.reportConnectivity();
   }
 
@@ -88,10 +97,11 @@ export class AppProcess {
   }
 
   private async queueRequest(url: string, { method, headers, body, signal }: RequestInit) {
-    const { name, userId, network, isOnline } = this.device;
+    const { userId, installationId, network, isOnline } = this.device;
     if (this.isKilled || !isOnline) throw new TypeError('the device is offline');
     const request = {
       userId,
+      installationId,
       method,
       path: new URL(url).pathname,
       headers,
@@ -102,7 +112,7 @@ export class AppProcess {
     const timeoutTimer = [...this.scope.pendingTimers].at(-1)!;
     const { promise, resolve, reject } = Promise.withResolvers<Response>();
     signal!.addEventListener('abort', () => reject(signal!.reason));
-    network.queueRequest(name, request, (outcome) => {
+    network.queueRequest(this.device, request, (outcome) => {
       if (outcome === 'timeout') this.scope.runInScope(timeoutTimer.callback);
       else if (outcome === 'offline') reject(new TypeError('the connection was lost'));
       else resolve(new Response(JSON.stringify(outcome.body), { status: outcome.status }));

@@ -1,10 +1,13 @@
 import type { Credential, MutationInput } from '@setlist/protocol';
+import { desc } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from '../../apps/mobile/src/database/database.ts';
+import { outbox } from '../../apps/mobile/src/database/sync-tables.ts';
 import type { SongRow } from '../../apps/mobile/src/database/view-tables.ts';
 import { AppProcess, type Platform } from './app-process.ts';
-import { FaultyStorage, InjectedStorageError } from './faulty-storage.ts';
+import { FaultyStorage, isInjectedError } from './faulty-storage.ts';
+import type { Intent } from '../model/intent.ts';
 import type { Network } from '../network/network.ts';
 import { Random } from '../random.ts';
 import type { RunContext } from '../run-context.ts';
@@ -17,6 +20,7 @@ export class Device implements Platform {
   readonly network: Network;
   readonly storage = new FaultyStorage();
   isOnline = true;
+  hasSlowLink = false;
   clockOffsetMs = 0;
   credential!: Credential;
   app!: AppProcess;
@@ -24,6 +28,7 @@ export class Device implements Platform {
   editorBase: SongRow | undefined;
 
   private readonly context: RunContext;
+  private deletedFileCount = 0;
 
   constructor(context: RunContext, network: Network, userName: string, index: number) {
     this.context = context;
@@ -35,6 +40,11 @@ export class Device implements Platform {
 
   get userId() {
     return this.credential.userId;
+  }
+
+  /** Names the database file, which a sign-out deletes and another account does not share. */
+  get installationId() {
+    return `${this.name}:${this.deletedFileCount}:${this.userId}`;
   }
 
   get syncFailure() {
@@ -53,10 +63,17 @@ export class Device implements Platform {
     await this.launchApp(profile);
   }
 
+  /** Deletes the database with its unsent edits, as a confirmed sign-out does. */
+  async deleteDatabase() {
+    this.app.kill();
+    this.editorBase = undefined;
+    this.deletedFileCount += 1;
+    await this.app.database.deleteFile();
+  }
+
   async launchApp(profile?: Parameters<AppProcess['start']>[1]) {
     this.app?.kill();
     this.app = new AppProcess(this.context, this);
-    this.storage.hasInjectedFault = false;
     await this.storage.runWithoutFault(() => this.app.start(this.credential, profile));
   }
 
@@ -65,16 +82,24 @@ export class Device implements Platform {
     this.app.reportConnectivity();
   }
 
-  /** Returns false when an injected fault prevented the save. */
-  async commitMutations(...inputs: MutationInput[]) {
+  /** Saves the mutations of `intents` together. Returns false when an injected fault prevented it. */
+  async commitIntents(...intents: Intent[]) {
+    if (!(await this.commitMutations(intents.map(({ mutation }) => mutation)))) return false;
+    const rows = await this.readDatabase((executor) =>
+      executor.select().from(outbox).orderBy(desc(outbox.sequence)).limit(intents.length),
+    );
+    rows
+      .reverse()
+      .forEach(({ mutation }, index) => this.context.intents.recordIntent(this, intents[index]!, mutation));
+    return true;
+  }
+
+  private async commitMutations(inputs: MutationInput[]) {
     try {
       await this.app.commitMutations(inputs);
       return true;
     } catch (error) {
-      const isInjected = [error, (error as Error).cause].some(
-        (cause) => cause instanceof InjectedStorageError,
-      );
-      if (!isInjected) throw error;
+      if (!isInjectedError(error)) throw error;
       return false;
     }
   }

@@ -1,7 +1,12 @@
 import type { Sqlite, SqliteConnection } from '../../apps/mobile/src/services/sqlite.ts';
 import { createNodeSqlite } from '../../apps/mobile/test/node-sqlite.ts';
 
-export class InjectedStorageError extends Error {}
+class InjectedStorageError extends Error {}
+
+/** drizzle wraps the error of a statement. */
+export function isInjectedError(error: unknown) {
+  return [error, (error as Error).cause].some((cause) => cause instanceof InjectedStorageError);
+}
 
 interface StorageFault {
   /** How many statements succeed first. */
@@ -14,7 +19,6 @@ interface StorageFault {
 /** Real SQLite that can fail at any statement. */
 export class FaultyStorage implements Sqlite {
   scheduledFault: StorageFault | undefined;
-  hasInjectedFault = false;
   private readonly sqlite = createNodeSqlite();
 
   async openConnection(fileName: string): Promise<SqliteConnection> {
@@ -25,10 +29,9 @@ export class FaultyStorage implements Sqlite {
         const fault = this.scheduledFault;
         if (!fault || fault.statementCount-- > 0) return connection.executeRaw(statement, parameters);
         this.scheduledFault = undefined;
-        this.hasInjectedFault = true;
         if (fault.isPermanent) await connection.close();
         fault.onTrigger();
-        throw new InjectedStorageError();
+        throw new InjectedStorageError('disk I/O error');
       },
     };
   }

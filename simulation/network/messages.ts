@@ -1,6 +1,7 @@
 /** A request of an app. `body` is parsed JSON. */
 export interface AppRequest<Body = unknown> {
   userId: string;
+  installationId: string;
   method: 'GET' | 'POST' | 'DELETE';
   path: string;
   headers: Record<string, string>;

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 
+import { API_PATHS, type MutationBatch } from '@setlist/protocol';
+
 import { ResponseChecker } from '../checks/response-checker.ts';
 import type { RunContext } from '../run-context.ts';
 import type { AppRequest, AppResponse } from './messages.ts';
+import { renameRandomMutation, upgradeResponse } from './newer-server.ts';
 
 const REQUEST_FAULT_WEIGHTS = {
   none: 80,
@@ -13,6 +16,7 @@ const REQUEST_FAULT_WEIGHTS = {
   simultaneousDuplicate: 3,
   delayedDuplicate: 3,
   errorResponse: 2,
+  unknownMutation: 3,
 };
 
 const ERROR_RESPONSES: AppResponse[] = [
@@ -28,6 +32,24 @@ export type RequestOutcome = AppResponse | 'offline' | 'timeout';
 
 /** Something in transit. Calling it makes it arrive. */
 export type Delivery = () => Promise<unknown>;
+
+interface Sender {
+  name: string;
+  hasSlowLink: boolean;
+}
+
+/** What a slow link uploads before the app's timeout, scaled to the short songs of a run: three or four mutations. */
+const SLOW_LINK_BYTE_COUNT = 1_200;
+
+function getBatch({ path, body }: AppRequest) {
+  return path === API_PATHS.mutations ? (body as MutationBatch) : undefined;
+}
+
+/** One mutation always fits. */
+function exceedsSlowLink(request: AppRequest) {
+  const mutations = getBatch(request)?.mutations ?? [];
+  return mutations.length > 1 && JSON.stringify(mutations).length > SLOW_LINK_BYTE_COUNT;
+}
 
 /** Holds every request of the apps until the simulation delivers it, and injects the network's faults. */
 export class Network {
@@ -55,10 +77,13 @@ export class Network {
     this.context.log.recordEvent('network', `refusal:${code}`);
   }
 
-  queueRequest(deviceName: string, request: AppRequest, onOutcome: (outcome: RequestOutcome) => void) {
-    this.deliveries.push(() => {
-      this.context.log.recordEvent('network', request.path, deviceName);
-      return this.deliverRequest(request, onOutcome);
+  queueRequest(sender: Sender, request: AppRequest, onOutcome: (outcome: RequestOutcome) => void) {
+    const { log } = this.context;
+    this.deliveries.push(async () => {
+      log.recordEvent('network', request.path, sender.name);
+      if (!sender.hasSlowLink || !exceedsSlowLink(request)) return this.deliverRequest(request, onOutcome);
+      log.recordEvent('fault', 'slowLinkTimeout', sender.name);
+      onOutcome('timeout');
     });
   }
 
@@ -72,7 +97,7 @@ export class Network {
       return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
     });
     if (response.status >= 400) this.checkRefusal((response.body as { code: string }).code);
-    return response;
+    return this.context.scenario.hasNewerServer ? upgradeResponse(response) : response;
   }
 
   private async deliverRequest(request: AppRequest, onOutcome: (outcome: RequestOutcome) => void) {
@@ -87,6 +112,12 @@ export class Network {
         return onOutcome('offline');
       case 'errorResponse':
         return onOutcome(random.pickItem(ERROR_RESPONSES)!);
+      case 'unknownMutation': {
+        const batch = getBatch(request);
+        return onOutcome(
+          await this.sendRequest(batch ? { ...request, body: renameRandomMutation(random, batch) } : request),
+        );
+      }
       case 'lostResponse':
         await this.sendRequest(request);
         return onOutcome('timeout');

@@ -1,9 +1,11 @@
 import pg from 'pg';
 
 import { createHttpBackend } from '../../apps/mobile/src/services/backend-http.ts';
+import { DEV_AUTH_SECRET } from '../../apps/server/dev/dev-server.ts';
 import { createInMemoryMailer } from '../../apps/server/dev/in-memory-mailer.ts';
 import { DAY_MS } from '../../apps/server/src/clock.ts';
 import { runCleanup } from '../../apps/server/src/operations/cleanup.ts';
+import { finishRestore } from '../../apps/server/src/restore/finish-restore.ts';
 import type { Services } from '../../apps/server/src/services.ts';
 import { createLockRetrier } from '../../apps/server/src/sync/lock-retries.ts';
 import { TestServer } from '../../apps/server/test/test-server.ts';
@@ -69,6 +71,14 @@ export class Cluster {
     return this.cachedRows;
   }
 
+  /** Returns the stored result of each mutation, by its id. */
+  async readResults() {
+    const rows = await this.queryRows('select mutation_id, rejection, rejected_parts from mutation_results');
+    return new Map(
+      rows.map((row) => [row.mutation_id, { rejection: row.rejection, rejectedParts: row.rejected_parts }]),
+    );
+  }
+
   /** Returns the app's HTTP backend for each instance. */
   getBackends() {
     return this.instances.map(({ url }) => createHttpBackend(url));
@@ -117,8 +127,15 @@ export class Cluster {
       database,
       clock: this.clock,
       log: server.log,
+      authSecret: DEV_AUTH_SECRET,
       runWithLockRetries: createLockRetrier(),
     } as Services;
+  }
+
+  /** Runs the command that follows a restore. */
+  async finishRestore(deletedUserIds: string[]) {
+    await finishRestore(this.getServices(), deletedUserIds);
+    this.recordWrite();
   }
 
   private async startInstance(instance: TestServer) {

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 
-import { outbox, rejectedSongEdits, serverDocuments } from '../../apps/mobile/src/database/sync-tables.ts';
+import {
+  acceptedMutations,
+  outbox,
+  rejectedSongEdits,
+  serverDocuments,
+} from '../../apps/mobile/src/database/sync-tables.ts';
 import { songConflicts, songs } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
 import type { RunContext } from '../run-context.ts';
-import { findTextIds } from './text-ids.ts';
+import { findTextIds } from './sheets.ts';
 
 /** The only reasons for which a saved text may be gone. */
 type ReleaseReason =
@@ -22,27 +27,34 @@ async function readVisibleTextIds(device: Device) {
   return findTextIds([songRows, conflicts.filter(({ songId }) => songRows.some(({ id }) => id === songId))]);
 }
 
-/** Gives each song text a unique id, and tracks which texts must still exist. */
+/** Tracks which lyric lines must still exist: in their song, in a conflict, in a copy or in a rejected edit. */
 export class TextTracker {
+  /** Each body that an edit was made on. */
+  readonly replacedBodies = new Set<string>();
+
   private readonly context: RunContext;
   private readonly devices: Device[];
   private readonly requiredTexts = new Map<string, { userId: string; songIds: string[]; savedAt: number }>();
-  private textCount = 0;
 
   constructor(context: RunContext, devices: Device[]) {
     this.devices = devices;
     this.context = context;
   }
 
-  createText() {
-    this.textCount += 1;
-    return `G    D/F#\nThis is verse${this.textCount}`;
-  }
-
-  recordSavedText(body: string, userId: string, songId: string) {
-    const [textId] = findTextIds(body);
-    this.requiredTexts.set(textId!, { userId, songIds: [songId], savedAt: this.context.cluster.time });
-    this.context.log.recordEvent('outcome', 'text:saved', `${textId} song:${songId}`);
+  recordSavedBody(
+    { userId, installationId }: Device,
+    songId: string,
+    body: { before: string; after: string },
+  ) {
+    const { cluster, leaks, log } = this.context;
+    const [beforeIds, afterIds] = [new Set(findTextIds(body.before)), new Set(findTextIds(body.after))];
+    this.replacedBodies.add(body.before);
+    for (const textId of beforeIds.difference(afterIds)) this.releaseText(textId, 'replacedByAuthor');
+    for (const textId of afterIds.difference(beforeIds)) {
+      this.requiredTexts.set(textId, { userId, songIds: [songId], savedAt: cluster.time });
+      leaks.recordSavedText(textId, songId, installationId);
+      log.recordEvent('outcome', 'text:saved', `${textId} song:${songId}`);
+    }
   }
 
   recordCopiedText(body: string, songId: string) {
@@ -102,7 +114,7 @@ export class TextTracker {
   private async findTextsWithNoCopy() {
     const heldIds = new Set(findTextIds(await this.context.cluster.readRows()));
     for (const device of this.devices) {
-      for (const table of [serverDocuments, outbox, rejectedSongEdits]) {
+      for (const table of [serverDocuments, outbox, acceptedMutations, rejectedSongEdits]) {
         for (const textId of findTextIds(await device.readRows(table))) {
           if (this.requiredTexts.get(textId)?.userId === device.userId) heldIds.add(textId);
         }

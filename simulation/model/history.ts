@@ -1,0 +1,113 @@
+import { LIMITS, type MutationResult } from '@setlist/protocol';
+
+import { DAY_MS } from '../../apps/server/src/clock.ts';
+import { isBefore, isReported, wasRolledBack, type RecordedWrite } from './intent.ts';
+import { ABSENT, listAncestorKeys } from './keys.ts';
+
+/** The state at the end of a run that decides which writes are owed. */
+export interface Ending {
+  time: number;
+  /** The database files that still exist. */
+  installationIds: Set<string>;
+  /** The results that the server holds, by mutation id. */
+  results: Map<string, Pick<MutationResult, 'rejection' | 'rejectedParts'>>;
+}
+
+/** Answers what became of each write of a finished run. */
+export class History {
+  readonly writesByKey: Map<string, RecordedWrite[]>;
+
+  private readonly ending: Ending;
+
+  constructor(writes: RecordedWrite[], ending: Ending) {
+    this.ending = ending;
+    this.writesByKey = Map.groupBy(writes, ({ key }) => key);
+  }
+
+  listWrites(key: string) {
+    return this.writesByKey.get(key) ?? [];
+  }
+
+  /** Returns whether `write` must have taken effect, unless a later one superseded it. */
+  isRequired(write: RecordedWrite): boolean {
+    return (
+      this.isDelivered(write) &&
+      !write.isOptional &&
+      !this.isRemovedWithOther(write) &&
+      !this.isBlocked(write)
+    );
+  }
+
+  /** Returns the writes of `key` that no required write superseded. The final value must come from one of them. */
+  listCandidates(key: string) {
+    const writes = this.listWrites(key).filter((write) => !this.isBlocked(write));
+    const requiredWrites = writes.filter((write) => this.isRequired(write));
+    return writes.filter((write) => !requiredWrites.some((required) => isBefore(write, required)));
+  }
+
+  /** Returns whether `key` may be absent although no write removed it. */
+  mayBeUnset(key: string) {
+    return !this.listWrites(key).some((write) => this.isRequired(write));
+  }
+
+  /** Returns whether anything that `write` depends on was ever removed, or may never have existed. */
+  hasCauseForRejection({ key, action, requiredKeys = [], mayBeRejected }: RecordedWrite) {
+    const keys = [...listAncestorKeys(key), ...requiredKeys, ...(action.requiredKeys ?? [])];
+    return mayBeRejected || keys.some((requiredKey) => this.wasEverAbsent(requiredKey));
+  }
+
+  /** False if the author was told of a rejection, or if neither the server nor the author's device has the action. */
+  isDelivered(write: RecordedWrite) {
+    const { installationId, receivedAt, madeAt } = write.action;
+    if (isReported(write)) return false;
+    if (installationId === undefined) return receivedAt !== undefined;
+    if (this.isAcceptedByServer(write)) return true;
+    const isPastRetention =
+      wasRolledBack(write.action) && this.ending.time - madeAt > LIMITS.replayDays * DAY_MS;
+    return this.ending.installationIds.has(installationId) && !isPastRetention;
+  }
+
+  private isAcceptedByServer({ action, partId }: RecordedWrite) {
+    const results = action.mutationIds.flatMap((id) => this.ending.results.get(id) ?? []);
+    return results.some(
+      ({ rejection, rejectedParts }) => !rejection && !rejectedParts?.some((part) => part.partId === partId),
+    );
+  }
+
+  private wasEverAbsent(key: string): boolean {
+    const writes = this.listWrites(key);
+    const mayRemove = (write: RecordedWrite) =>
+      write.value === ABSENT ||
+      !this.isDelivered(write) ||
+      write.removedWith?.some((other) => this.wasEverAbsent(other));
+    return writes.some(mayRemove) || listAncestorKeys(key).some((ancestor) => this.wasEverAbsent(ancestor));
+  }
+
+  /** A removal of one of `removedWith` applies to `write`, unless it was undone before `write` was made. */
+  private isRemovedWithOther(write: RecordedWrite) {
+    return write.removedWith?.some((key) => {
+      const writes = this.listWrites(key).filter((other) => !isReported(other));
+      const creations = writes.filter((other) => other.value !== ABSENT && this.isDelivered(other));
+      const isUndone = (removal: RecordedWrite) =>
+        creations.some((creation) => isBefore(removal, creation) && isBefore(creation, write));
+      return writes.some((other) => other.value === ABSENT && !isUndone(other));
+    });
+  }
+
+  /** Returns whether the key `unlessPresent` was certainly present when `write` reached the server. */
+  private isBlocked({ unlessPresent, action }: RecordedWrite) {
+    if (unlessPresent === undefined || action.receivedAt === undefined) return false;
+    const writes = this.listWrites(unlessPresent);
+    if ([action, ...writes.map((write) => write.action)].some(wasRolledBack)) return false;
+    const arrivedWrites = writes.filter(
+      (write) => (write.action.receivedAt ?? Infinity) <= action.receivedAt!,
+    );
+    return arrivedWrites.some(
+      (write) =>
+        write.value !== ABSENT &&
+        write.action.receivedAt! < action.receivedAt! &&
+        this.isAcceptedByServer(write) &&
+        arrivedWrites.every((other) => other.value !== ABSENT || isBefore(other, write)),
+    );
+  }
+}
