@@ -63,7 +63,7 @@ defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario)
 
   await device.restartApp();
   await page.getByRole('button', { name: translate('session.resume.dismiss') }).waitFor();
-  await captureScreen('resume-offer');
+  await captureScreen('resume-card');
 
   await device.restartApp(`/session?setlistId=${emptySetlistId}`);
   await waitForMessage('session.empty.title');
@@ -113,7 +113,7 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   await leader.getByRole('switch', { name: 'Lead the band' }).tap();
   const joinButton = page.getByRole('button', { name: translate('session.live.with', { name: 'Bruno' }) });
   await joinButton.waitFor();
-  await captureScreen('live-offer');
+  await captureScreen('live-card');
   await tapTab('common.tab.bands');
   await page.getByRole('button', { name: /^North/ }).tap();
   await page.getByRole('heading', { name: 'North' }).waitFor();
@@ -129,7 +129,7 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
 
   await tapButton('setlists.start');
   await waitForSheet(page);
-  await captureScreen('follow-offer');
+  await captureScreen('follow-card');
   await tapButton('session.band.follow');
   await captureScreen('following');
   await device.setOffline(true);

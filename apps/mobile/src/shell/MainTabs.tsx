@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SyncIndicator } from '../components/sync/SyncIndicator.tsx';
 import { ScreenErrorBoundary } from '../features/recovery/RenderErrorScreen.tsx';
-import { SessionOffers } from '../features/session/SessionOffers.tsx';
+import { SessionCards } from '../features/session/SessionCards.tsx';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { TabBar } from '../ui/screen/TabBar.tsx';
 import { createThemedStyles } from '../ui/theme.ts';
@@ -29,7 +29,7 @@ export function MainTabs(): ReactElement {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       tabBar={(props) => (
         <>
-          <SessionOffers />
+          <SessionCards />
           <View style={styles.syncStrip}>
             <SyncIndicator style={styles.syncIndicator} />
           </View>

@@ -1,4 +1,4 @@
-import type { LedSession } from '@setlist/protocol';
+import { isSameTarget, type LedSession, type SessionTarget } from '@setlist/protocol';
 import { createEmitter } from '../services/emitter.ts';
 import type { LiveChannel } from './live-channel.ts';
 
@@ -16,6 +16,10 @@ export class LedSessionStore {
       this.replaceSessions(({ target }) => target.bandId === message.bandId, message.sessions);
     });
     connectionChanges.subscribe(() => this.replaceSessions(() => true, []));
+  }
+
+  findSession(target: SessionTarget): LedSession | undefined {
+    return this.sessions.find((session) => isSameTarget(session.target, target));
   }
 
   /** Removes a session without waiting for the server. */

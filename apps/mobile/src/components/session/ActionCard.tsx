@@ -24,7 +24,7 @@ interface ActionCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A way into a session in one tap. */
+/** A card that runs `action` when pressed, with an optional dismiss button. */
 export function ActionCard({
   tone,
   icon,

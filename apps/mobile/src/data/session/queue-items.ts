@@ -49,13 +49,13 @@ export function isRequest(item: QueueItem): boolean {
   return item.kind === 'song' && item.isRequest === true;
 }
 
-export function groupHeadings(entries: readonly (QueueSong | HeadingItem)[]): QueueItem[] {
+export function groupHeadings(elements: readonly (QueueSong | HeadingItem)[]): QueueItem[] {
   const items: QueueItem[] = [];
-  for (const entry of entries) {
+  for (const element of elements) {
     const lastItem = items.at(-1);
-    if (entry.kind === 'song') items.push(entry);
-    else if (lastItem?.kind === 'headings') lastItem.headings.push(entry);
-    else items.push({ kind: 'headings', id: entry.id, headings: [entry] });
+    if (element.kind === 'song') items.push(element);
+    else if (lastItem?.kind === 'headings') lastItem.headings.push(element);
+    else items.push({ kind: 'headings', id: element.id, headings: [element] });
   }
   return items;
 }

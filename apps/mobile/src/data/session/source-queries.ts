@@ -6,8 +6,8 @@ import { songViews } from '../../database/local-tables.ts';
 import { readLocalValue } from '../../database/local-values.ts';
 import { bands, repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 import { getRepertoireOrder, REPERTOIRE_SORT } from '../bands/repertoire-sort.ts';
-import { readSetlist, SETLIST_TABLES } from '../setlists/setlist-queries.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { readSetlist, SETLIST_TABLES } from '../setlists/setlist-queries.ts';
 import { buildQueueSong, groupHeadings, type QueueItem } from './queue-items.ts';
 import type { SessionSource } from './session-source.ts';
 
@@ -29,14 +29,14 @@ const SONG_COLUMNS = {
 async function readSetlistContent(executor: Executor, source: SessionSource): Promise<SourceContent | null> {
   const setlist = await readSetlist(executor, source.id);
   if (!setlist) return null;
-  const entries = setlist.items.map((entry) => {
-    if (entry.kind === 'heading') return entry;
-    const { id, songId, song, keyOverride: semitones, rewriteSemitones, note, isRemoved } = entry;
+  const elements = setlist.items.map((item) => {
+    if (item.kind === 'heading') return item;
+    const { id, songId, song, keyOverride: semitones, rewriteSemitones, note, isRemoved } = item;
     const songFields = song && { title: song.title, originalKey: song.originalKey };
     return buildQueueSong(songId, { ...songFields, id, semitones, rewriteSemitones, note, isRemoved });
   });
   const target = setlist.bandId ? { bandId: setlist.bandId, setlistId: setlist.id } : null;
-  return { source, name: setlist.name, target, items: groupHeadings(entries) };
+  return { source, name: setlist.name, target, items: groupHeadings(elements) };
 }
 
 async function readRehearsalContent(

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LiveNow } from '../../components/session/LiveNow.tsx';
+import { LedSessionCards } from '../../components/session/LedSessionCards.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
 import type { RepertoireCounts } from '../../data/bands/repertoire-queries.ts';
 import { useRepertoireCounts } from '../../data/bands/use-repertoire-counts.ts';
@@ -64,7 +64,7 @@ function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
             </Text>
           </View>
         </View>
-        <LiveNow bandId={band.id} />
+        <LedSessionCards bandId={band.id} />
         <BandMainAction band={band} isRepertoireEmpty={counts?.songCount === 0} />
         <RowGroup>
           <ListRow

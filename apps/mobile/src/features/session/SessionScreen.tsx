@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useReducer, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
@@ -25,7 +25,7 @@ import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
 import { SESSION_SETTINGS } from './session-settings.ts';
 import { SessionLoadingScreen } from './SessionLoadingScreen.tsx';
 import { Stage } from './Stage.tsx';
-import type { SessionStart } from './use-stage.ts';
+import type { SessionStart } from './state/stage-state.ts';
 
 const FALLBACK_HREFS: Record<SessionSource['kind'], Href> = {
   setlist: '/setlists',
@@ -43,8 +43,16 @@ function getSessionStart(
   const isFollower = params.startMode === 'follow' && content.target !== null;
   return {
     position: startItem && getItemPosition(startItem),
-    role: { kind: isFollower ? 'follower' : 'alone' },
+    role: { kind: isFollower ? 'follower' : 'solo' },
   };
+}
+
+/** Returns `content` if it has a song, and otherwise `fallback`. */
+function selectPlayableContent(
+  fallback: SourceContent | undefined,
+  content: SourceContent | null | undefined,
+): SourceContent | undefined {
+  return content?.items.some(({ kind }) => kind === 'song') ? content : fallback;
 }
 
 function Session({ source, params }: { source: SessionSource; params: SessionParams }): ReactElement {
@@ -57,9 +65,9 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   const hasCompletedFirstSync = useHasCompletedFirstSync();
 
   // The last content with a song is kept, so the session outlives a deleted setlist and lost access.
-  const [content, setContent] = useState<SourceContent>();
-  if (latestContent !== content && latestContent?.items.some(({ kind }) => kind === 'song'))
-    setContent(latestContent);
+  const [lastContent, updateLastContent] = useReducer(selectPlayableContent, undefined);
+  useEffect(() => updateLastContent(latestContent), [latestContent]);
+  const content = selectPlayableContent(lastContent, latestContent);
 
   if (isPending) return <SessionLoadingScreen fallbackHref={fallbackHref} />;
   if (content) {

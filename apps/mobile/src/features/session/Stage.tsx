@@ -1,5 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import type { ReactElement } from 'react';
 
 import type { SourceContent } from '../../data/session/source-queries.ts';
 import { getSourceTitle } from '../../data/session/use-source-content.ts';
@@ -10,15 +9,17 @@ import { OptionsBottomSheet } from './controls/OptionsBottomSheet.tsx';
 import { StageFooter } from './controls/StageFooter.tsx';
 import { StageHeader } from './controls/StageHeader.tsx';
 import { useReturnAction } from './controls/use-return-action.ts';
+import { getRoleStatus } from './follow/role-status.ts';
 import { QueuePages } from './pages/QueuePages.tsx';
 import { PedalListener } from './pedal/PedalListener.tsx';
 import { getCurrentPosition } from './queue/queue-state.ts';
 import { useItemLabels } from './queue/use-item-labels.ts';
 import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
 import type { SessionSettings } from './session-settings.ts';
+import type { BottomSheetName, SessionStart } from './state/stage-state.ts';
+import { useStage } from './state/use-stage.ts';
 import { TempoPulse } from './tempo/TempoPulse.tsx';
 import { useStageMode } from './use-stage-mode.ts';
-import { useStage, type SessionStart } from './use-stage.ts';
 
 interface StageProps {
   content: SourceContent;
@@ -29,16 +30,15 @@ interface StageProps {
   onExit: () => void;
 }
 
-/** A running session. It renders several times per song change, so its bars and pages are memoized. */
+/** A running session. */
 export function Stage({ content, start, settings, onSettingsChange, onExit }: StageProps): ReactElement {
   const translate = useTranslate();
   const stage = useStage(content, start);
-  const { queue, currentSong, pageControls } = stage;
+  const { queue, currentSong, pageControls, openBottomSheet, dispatch } = stage;
   const returnAction = useReturnAction(stage);
   const getItemLabels = useItemLabels(queue);
-  const [openBottomSheet, setOpenBottomSheet] = useState<'jump' | 'options' | 'key'>();
-  const openOptionsBottomSheet = useCallback(() => setOpenBottomSheet('options'), []);
-  const openJumpBottomSheet = useCallback(() => setOpenBottomSheet('jump'), []);
+  const setOpenBottomSheet = (name: BottomSheetName | undefined): void =>
+    dispatch({ type: 'setBottomSheet', name });
   const closeBottomSheet = (): void => setOpenBottomSheet(undefined);
   const sourceTitle = getSourceTitle(content, translate);
   const bpm = currentSong?.song.bpm;
@@ -47,29 +47,26 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   const clearResumePoint = useSaveResumePoint({
     source: content.source,
     position: getCurrentPosition(queue),
-    role: stage.bandLink.role,
+    role: stage.role,
     itemTitle: getItemLabels(queue.currentItem).title,
   });
 
-  // A leader can move a follower to a heading while the key sheet is open.
-  if (openBottomSheet === 'key' && !currentSong) closeBottomSheet();
-
-  const exitSession = useLatestCallback(() => {
+  function exitSession(): void {
     clearResumePoint();
     onExit();
-  });
+  }
 
   return (
     <>
-      {/* The search field of the jump sheet takes the keyboard focus, and a new listener takes it back. */}
+      {/* The search field of the jump sheet takes the keyboard focus, and only a remounted listener regains it. */}
       {openBottomSheet !== 'jump' && <PedalListener onPress={stage.handlePedalPress} />}
       <StageHeader
         queue={queue}
-        bandStatus={stage.bandLink.status}
+        roleStatus={getRoleStatus(stage, translate)}
         subtitle={content.source.kind === 'song' ? currentSong?.song.artistName : sourceTitle}
         onExit={exitSession}
-        onOptionsPress={openOptionsBottomSheet}
-        onPositionPress={openJumpBottomSheet}
+        onOptionsPress={() => setOpenBottomSheet('options')}
+        onPositionPress={() => setOpenBottomSheet('jump')}
       />
       {settings.showsTempoPulse && bpm ? (
         <TempoPulse key={queue.currentItem.id} bpm={bpm} timeSignature={currentSong.song.timeSignature} />
@@ -92,7 +89,7 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
         isAutoScrolling={pageControls.isAutoScrolling}
         onStep={stage.stepQueue}
         onPageTurn={stage.handleTap}
-        onScrollToggle={stage.toggleAutoScroll}
+        onScrollToggle={() => dispatch({ type: 'toggleAutoScroll' })}
       />
       <JumpBottomSheet
         isOpen={openBottomSheet === 'jump'}

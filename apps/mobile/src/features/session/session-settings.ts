@@ -14,7 +14,7 @@ function getDefaultFontSize(): number {
 const sessionSettingsSchema = z.object({
   /** The size of every song that has no `sessionFontSize` of its own. */
   fontSize: z.int(),
-  /** Paces auto-scroll by the duration of each song that has one. */
+  /** Derives the auto-scroll rate from the duration of each song that has one. */
   isScrollTimed: z.boolean(),
   showsTempoPulse: z.boolean(),
   usesTwoColumns: z.boolean(),

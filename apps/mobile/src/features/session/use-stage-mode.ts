@@ -1,5 +1,4 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 
 import { useServices } from '../../services/services-context.tsx';
 import { useSuppressToasts } from '../../ui/feedback/toast.ts';
@@ -8,11 +7,9 @@ import { useSuppressToasts } from '../../ui/feedback/toast.ts';
 export function useStageMode(): void {
   const { keepAwake, systemBars } = useServices();
   useSuppressToasts();
-  useFocusEffect(useCallback(() => systemBars.hideNavigationBar(), [systemBars]));
-  useFocusEffect(
-    useCallback(() => {
-      void keepAwake.activate();
-      return () => void keepAwake.deactivate();
-    }, [keepAwake]),
-  );
+  useFocusEffect(() => systemBars.hideNavigationBar());
+  useFocusEffect(() => {
+    void keepAwake.activate();
+    return () => void keepAwake.deactivate();
+  });
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -13,7 +13,7 @@ const FADED_OPACITY = 0.55;
 const FADE_DELAY_MS = 2500;
 const FADE_TIMING = { duration: 600 };
 
-/** Fades its children a moment after `shouldFade` becomes true. A touch restores them for that moment again. */
+/** Fades its children `FADE_DELAY_MS` after `shouldFade` becomes true. A touch restores them and restarts the delay. */
 export function FadingView({
   shouldFade,
   style,
@@ -22,12 +22,14 @@ export function FadingView({
   const opacity = useSharedValue(1);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  const restartFade = useCallback(() => {
+  function restartFade(): void {
     opacity.set(1);
     if (shouldFade)
       opacity.set(withDelay(FADE_DELAY_MS, withTiming(FADED_OPACITY, FADE_TIMING), ReduceMotion.Never));
-  }, [opacity, shouldFade]);
-  useEffect(restartFade, [restartFade]);
+  }
+
+  const handleFadeChange = useEffectEvent(restartFade);
+  useEffect(() => handleFadeChange(), [shouldFade]);
 
   return (
     <Animated.View onTouchStart={restartFade} style={[style, opacityStyle]}>

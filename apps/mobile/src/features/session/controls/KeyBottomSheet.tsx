@@ -7,7 +7,7 @@ import { usePlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { getCurrentPosition } from '../queue/queue-state.ts';
-import type { StageController } from '../use-stage.ts';
+import type { StageController } from '../state/use-stage.ts';
 
 function CapoControls({ song, semitones }: { song: SongRow; semitones: number }): ReactElement | null {
   const sheet = usePlayerSheet(song, semitones);
@@ -29,13 +29,11 @@ export function KeyBottomSheet({ stage, ...sheetProps }: KeyBottomSheetProps): R
   return (
     <KeyPickerBottomSheet
       {...sheetProps}
-      subtitle={translate(
-        stage.bandLink.role.kind === 'leader' ? 'session.key.leaderHint' : 'session.key.hint',
-      )}
+      subtitle={translate(stage.role.kind === 'leader' ? 'session.key.leaderHint' : 'session.key.hint')}
       originalKey={song.originalKey ?? view.assumedKey}
       accidentals={view.accidentals ?? undefined}
       semitones={semitones}
-      onChange={stage.changeKey}
+      onChange={(value) => stage.dispatch({ type: 'changeKey', semitones: value })}
     >
       {/* It parses the body, so it can fail whenever the page has fallen back to plain text. */}
       <ErrorBoundary fallback={null}>

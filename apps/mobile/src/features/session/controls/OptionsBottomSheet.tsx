@@ -6,42 +6,11 @@ import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
-import type { BandLink } from '../follow/use-band-link.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { SessionSettings } from '../session-settings.ts';
-import type { StageController } from '../use-stage.ts';
+import type { StageController } from '../state/use-stage.ts';
+import { RoleOptions } from './RoleOptions.tsx';
 import { SongOptions } from './SongOptions.tsx';
-
-function BandOptions({ bandLink }: { bandLink: BandLink }): ReactElement {
-  const translate = useTranslate();
-  const { role, leaderName: name, startLeading, startFollowing, playAlone } = bandLink;
-  return (
-    <>
-      {(name !== undefined || role.kind === 'follower') && (
-        <SwitchRow
-          title={translate('session.band.followLeader')}
-          subtitle={
-            name === undefined
-              ? translate('session.band.noLeader')
-              : translate('session.band.ledBy', { name })
-          }
-          value={role.kind === 'follower'}
-          onChange={(isOn) => (isOn ? startFollowing() : playAlone())}
-        />
-      )}
-      <SwitchRow
-        title={translate('session.band.lead')}
-        subtitle={
-          name === undefined
-            ? translate('session.band.leadHint')
-            : translate('session.band.takeOver', { name })
-        }
-        value={role.kind === 'leader'}
-        onChange={(isOn) => (isOn ? startLeading() : playAlone())}
-      />
-    </>
-  );
-}
 
 interface OptionsBottomSheetProps {
   isOpen: boolean;
@@ -78,7 +47,7 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
           onKeyPickerOpen={onKeyPickerOpen}
         />
       )}
-      {hasBand && <BandOptions bandLink={stage.bandLink} />}
+      {hasBand && <RoleOptions stage={stage} />}
       {fitsTwoColumns && (
         <SwitchRow
           title={translate('session.twoColumns')}

@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatSongDuration } from '../../../i18n/duration.ts';
@@ -12,12 +12,12 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { MAX_SCROLL_SPEED, MIN_SCROLL_SPEED } from '../scroll/auto-scroll.ts';
-import type { CurrentSong } from '../use-current-song.ts';
+import type { CurrentSong } from '../state/use-current-song.ts';
 import { BarText } from './BarText.tsx';
 
 interface ScrollControlProps {
   speed: number;
-  /** Set when it paces the scroll, and then shown instead of `speed`. */
+  /** Set when it determines the scroll rate, and then shown instead of `speed`. */
   durationSeconds: number | null;
   isAutoScrolling: boolean;
   /** Shows the speed as a bare number. */
@@ -26,7 +26,7 @@ interface ScrollControlProps {
   onViewChange: CurrentSong['updateView'];
 }
 
-export const ScrollControl = memo(function ScrollControl(props: ScrollControlProps): ReactElement {
+export function ScrollControl(props: ScrollControlProps): ReactElement {
   const { speed, durationSeconds, isAutoScrolling, isCompact, onToggle, onViewChange } = props;
   const styles = useStyles();
   const translate = useTranslate();
@@ -60,7 +60,7 @@ export const ScrollControl = memo(function ScrollControl(props: ScrollControlPro
       )}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {

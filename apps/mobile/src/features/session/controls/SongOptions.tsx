@@ -11,8 +11,8 @@ import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { getCurrentPosition } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
-import type { CurrentSong } from '../use-current-song.ts';
-import type { StageController } from '../use-stage.ts';
+import type { CurrentSong } from '../state/use-current-song.ts';
+import type { StageController } from '../state/use-stage.ts';
 import { BarText } from './BarText.tsx';
 
 interface SongOptionsProps {
@@ -61,7 +61,12 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
             value={semitones}
             decrementLabel={translate('sheet.transposeDown')}
             incrementLabel={translate('sheet.transposeUp')}
-            onChange={(value) => stage.changeKey(stepSemitones(semitones, value > semitones ? 1 : -1))}
+            onChange={(value) =>
+              stage.dispatch({
+                type: 'changeKey',
+                semitones: stepSemitones(semitones, value > semitones ? 1 : -1),
+              })
+            }
           >
             <BarText preset="chord" color="accent" aria-live="polite" style={styles.stepperValue}>
               {getItemLabels(stage.queue.currentItem).keyName ?? semitones}

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import { getAdjacentItem } from '../queue/queue-state.ts';
-import type { StageController } from '../use-stage.ts';
+import type { StageController } from '../state/use-stage.ts';
 import { FadingView } from './FadingView.tsx';
 import { PageStepper } from './PageStepper.tsx';
 import { ScrollControl } from './ScrollControl.tsx';
@@ -26,11 +26,7 @@ interface StepButtonProps {
   onStep: (direction: Direction) => void;
 }
 
-const StepButton = memo(function StepButton({
-  direction,
-  isDisabled,
-  onStep,
-}: StepButtonProps): ReactElement {
+function StepButton({ direction, isDisabled, onStep }: StepButtonProps): ReactElement {
   const translate = useTranslate();
   return (
     <IconButton
@@ -41,7 +37,7 @@ const StepButton = memo(function StepButton({
       onPress={() => onStep(direction)}
     />
   );
-});
+}
 
 interface StageFooterProps extends Pick<StageController, 'queue' | 'currentSong' | 'pageNumbers'> {
   returnAction: ReturnAction | undefined;
@@ -52,7 +48,7 @@ interface StageFooterProps extends Pick<StageController, 'queue' | 'currentSong'
   onScrollToggle: () => void;
 }
 
-export const StageFooter = memo(function StageFooter(props: StageFooterProps): ReactElement {
+export function StageFooter(props: StageFooterProps): ReactElement {
   const {
     queue,
     currentSong,
@@ -94,7 +90,7 @@ export const StageFooter = memo(function StageFooter(props: StageFooterProps): R
       {hasTwoRows && <UpNextRow queue={queue} returnAction={returnAction} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   footer: { paddingTop: SPACING.sm },

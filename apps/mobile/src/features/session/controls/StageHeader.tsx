@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import Radio from 'lucide-react-native/icons/radio';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +14,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import type { BandStatus } from '../follow/band-role.ts';
+import type { RoleStatus } from '../follow/role-status.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { QueueState } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
@@ -24,8 +24,8 @@ import { useExitConfirmation } from './use-exit-confirmation.ts';
 
 interface StageHeaderProps {
   queue: QueueState;
-  bandStatus: BandStatus | undefined;
-  /** Shown under the title when there is no band status. */
+  roleStatus: RoleStatus | undefined;
+  /** Shown under the title when `roleStatus` is undefined. */
   subtitle: string | null | undefined;
   onExit: () => void;
   onOptionsPress: () => void;
@@ -34,9 +34,9 @@ interface StageHeaderProps {
 
 function Titles({
   queue,
-  bandStatus: status,
+  roleStatus: status,
   subtitle,
-}: Pick<StageHeaderProps, 'queue' | 'bandStatus' | 'subtitle'>): ReactElement {
+}: Pick<StageHeaderProps, 'queue' | 'roleStatus' | 'subtitle'>): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const getItemLabels = useItemLabels(queue);
@@ -58,9 +58,9 @@ function Titles({
   );
 }
 
-export const StageHeader = memo(function StageHeader({
+export function StageHeader({
   queue,
-  bandStatus,
+  roleStatus,
   subtitle,
   onExit,
   onOptionsPress,
@@ -94,7 +94,7 @@ export const StageHeader = memo(function StageHeader({
               {translate('session.exit.hint')}
             </BarText>
           ) : (
-            <Titles queue={queue} bandStatus={bandStatus} subtitle={subtitle} />
+            <Titles queue={queue} roleStatus={roleStatus} subtitle={subtitle} />
           )}
         </View>
         <IconButton
@@ -122,7 +122,7 @@ export const StageHeader = memo(function StageHeader({
       />
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {

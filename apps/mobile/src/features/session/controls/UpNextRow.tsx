@@ -36,11 +36,11 @@ function NextItem({ queue }: { queue: QueueState }): ReactElement | null {
 /** Names the next item. Its height is the same with and without the chip, so the song above never moves. */
 export function UpNextRow({ queue, returnAction, style }: UpNextRowProps): ReactElement {
   const { isCompact } = usePageFrame();
-  const hasRoomForNextItem = !returnAction || !isCompact;
+  const showsNextItem = !returnAction || !isCompact;
   return (
     <View style={[styles.row, style]}>
       {returnAction && <Chip {...returnAction} />}
-      {hasRoomForNextItem && <NextItem queue={queue} />}
+      {showsNextItem && <NextItem queue={queue} />}
     </View>
   );
 }

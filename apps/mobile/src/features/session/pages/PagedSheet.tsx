@@ -1,7 +1,8 @@
 import {
   useImperativeHandle,
   useLayoutEffect,
-  useMemo,
+  useEffectEvent,
+  useReducer,
   useState,
   type ReactElement,
   type ReactNode,
@@ -34,13 +35,13 @@ export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProp
   const [columnHeight, setColumnHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   // A line and not a page index, so that it stays on screen when the pages are laid out again.
-  const [linePosition, setLinePosition] = useState(0);
-  if (leaderLinePosition !== null && leaderLinePosition !== linePosition) setLinePosition(leaderLinePosition);
+  const [ownLinePosition, setLinePosition] = useReducer((_previous: number, next: number) => next, 0);
+  const linePosition = leaderLinePosition ?? ownLinePosition;
+  useLayoutEffect(() => {
+    if (leaderLinePosition !== null) setLinePosition(leaderLinePosition);
+  }, [leaderLinePosition]);
 
-  const pages = useMemo(
-    () => (columnHeight > 0 ? paginateSheet(layout, columnHeight, headerHeight) : []),
-    [layout, columnHeight, headerHeight],
-  );
+  const pages = columnHeight > 0 ? paginateSheet(layout, columnHeight, headerHeight) : [];
   const pageIndex = findPageIndex(pages, linePosition);
   const pageCount = Math.max(1, pages.length);
   const page = pages[pageIndex];
@@ -54,10 +55,12 @@ export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProp
     getLinePosition: () => (page && pageCount > 1 ? page.linePosition : null),
   }));
 
-  useLayoutEffect(() => {
+  const isCurrent = onPageNumbersChange !== undefined;
+  const reportPageNumbers = useEffectEvent(() => {
     onPageNumbersChange?.({ pageNumber: pageIndex + 1, pageCount });
     return () => onPageNumbersChange?.(undefined);
-  }, [onPageNumbersChange, pageIndex, pageCount]);
+  });
+  useLayoutEffect(() => reportPageNumbers(), [isCurrent, pageIndex, pageCount]);
 
   return (
     <View style={[styles.page, padding]}>

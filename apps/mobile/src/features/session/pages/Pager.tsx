@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,8 +12,8 @@ import type { QueueItem } from '../../../data/session/queue-items.ts';
 import { getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
 import { SLIDE_TIMING, usePagerGesture, type PagerGestureProps } from './use-pager-gesture.ts';
 
-/** From the current item. A page at either end is a former neighbour that has not been unmounted yet. */
-const SLOT_OFFSETS = [-2, -1, 0, 1, 2];
+/** Relative to the current item. */
+const SLOT_OFFSETS = [-1, 0, 1];
 
 interface SlotProps {
   slotIndex: number;
@@ -38,29 +38,16 @@ function Slot({ slotIndex, slotPosition, isCurrent, children }: SlotProps): Reac
   );
 }
 
-/** Returns the ids of the pages to render. Neighbours mount and unmount after the slide, whose frames they would delay. */
-function useMountedIds(currentId: string, previousId?: string, nextId?: string): (string | undefined)[] {
-  const [mountedIds, setMountedIds] = useState<(string | undefined)[]>([currentId]);
-  if (!mountedIds.includes(currentId)) setMountedIds([...mountedIds, currentId]);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setMountedIds([previousId, currentId, nextId]), SLIDE_TIMING.duration);
-    return () => clearTimeout(timeoutId);
-  }, [previousId, currentId, nextId]);
-  return mountedIds;
-}
-
 interface PagerProps extends PagerGestureProps {
   queue: QueueState;
   renderPage: (item: QueueItem, isCurrent: boolean) => ReactNode;
 }
 
-/** Shows the current item, and renders its two neighbours off screen once the slide has ended. */
+/** Shows the current item, and renders its two neighbours off screen. */
 export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): ReactElement {
   const { currentItem, slotIndex } = queue;
   const previousItem = getAdjacentItem(queue, -1);
   const nextItem = getAdjacentItem(queue, 1);
-  const mountedIds = useMountedIds(currentItem.id, previousItem?.id, nextItem?.id);
   const slotPosition = useSharedValue(slotIndex);
   const gesture = usePagerGesture({
     ...gestureProps,
@@ -76,7 +63,7 @@ export function Pager({ queue, renderPage, ...gestureProps }: PagerProps): React
 
   function renderSlot(offset: number): ReactElement | null {
     const item = queue.items[queue.items.indexOf(currentItem) + offset];
-    if (!item || !mountedIds.includes(item.id)) return null;
+    if (!item) return null;
     return (
       <Slot key={item.id} slotIndex={slotIndex + offset} slotPosition={slotPosition} isCurrent={offset === 0}>
         {renderPage(item, offset === 0)}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -6,7 +6,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
-import type { ScrollPace } from '../scroll/auto-scroll.ts';
+import type { ScrollRate } from '../scroll/auto-scroll.ts';
 import { buildPlainTextScale } from '../scroll/line-scale.ts';
 import { useSheetScroll } from '../scroll/use-sheet-scroll.ts';
 import type { PageControls } from './page-controls.ts';
@@ -18,17 +18,17 @@ const LINE_HEIGHT_RATIO = 1.5;
 interface PlainTextSheetProps {
   body: string;
   fontSize: number;
-  pace: ScrollPace;
+  rate: ScrollRate;
   controls: PageControls;
 }
 
 /** The fallback after a render error: `body` as it is stored, with no parsing and no layout. */
-export function PlainTextSheet({ body, fontSize, pace, controls }: PlainTextSheetProps): ReactElement {
+export function PlainTextSheet({ body, fontSize, rate, controls }: PlainTextSheetProps): ReactElement {
   const translate = useTranslate();
   const textSize = Math.round(fontSize * FONT_SIZE_RATIO);
   const lineHeight = textSize * LINE_HEIGHT_RATIO;
-  const lineScale = useMemo(() => buildPlainTextScale(body, lineHeight), [body, lineHeight]);
-  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, pace);
+  const lineScale = buildPlainTextScale(body, lineHeight);
+  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, rate);
   return (
     <Animated.ScrollView tabIndex={0} {...scrollViewProps} ref={scrollRef}>
       <Banner message={translate('session.plainText')} style={styles.banner} />

@@ -1,10 +1,10 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Direction, QueueItem } from '../../../data/session/queue-items.ts';
 import type { SessionSource } from '../../../data/session/session-source.ts';
 import { getSemitones } from '../queue/queue-state.ts';
 import type { SessionSettings } from '../session-settings.ts';
-import type { StageController } from '../use-stage.ts';
+import type { StageController } from '../state/use-stage.ts';
 import { HeadingsPage } from './HeadingsPage.tsx';
 import { Pager } from './Pager.tsx';
 import { SongPage } from './SongPage.tsx';
@@ -16,14 +16,11 @@ interface QueuePagesProps extends Pick<StageController, 'queue' | 'currentSong' 
   onTap: (direction: Direction) => void;
 }
 
-export const QueuePages = memo(function QueuePages(props: QueuePagesProps): ReactElement {
+export function QueuePages(props: QueuePagesProps): ReactElement {
   const { queue, currentSong, pageControls, source, settings, ...gestureProps } = props;
   const { onAutoScrollEnd, onDrag } = pageControls;
   // A neighbouring page has no handle and does not move.
-  const idleControls = useMemo(
-    () => ({ isAutoScrolling: false, leaderLinePosition: null, onAutoScrollEnd, onDrag }),
-    [onAutoScrollEnd, onDrag],
-  );
+  const idleControls = { isAutoScrolling: false, leaderLinePosition: null, onAutoScrollEnd, onDrag };
 
   function renderPage(item: QueueItem, isCurrent: boolean): ReactElement {
     if (item.kind === 'headings') return <HeadingsPage item={item} />;
@@ -48,4 +45,4 @@ export const QueuePages = memo(function QueuePages(props: QueuePagesProps): Reac
       onFontSizeChange={(sessionFontSize) => currentSong?.updateView({ sessionFontSize })}
     />
   );
-});
+}

@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ChordSheet } from '../../../components/chord-sheet/ChordSheet.tsx';
 import { useSheetLayout } from '../../../components/chord-sheet/use-sheet-layout.ts';
 import type { PlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
-import type { ScrollPace } from '../scroll/auto-scroll.ts';
+import type { ScrollRate } from '../scroll/auto-scroll.ts';
 import { buildLayoutScale } from '../scroll/line-scale.ts';
 import { useSheetScroll } from '../scroll/use-sheet-scroll.ts';
 import type { PageControls } from './page-controls.ts';
@@ -13,7 +13,7 @@ interface ScrollingSheetProps {
   sheet: PlayerSheet;
   fontSize: number;
   header: ReactNode;
-  pace: ScrollPace;
+  rate: ScrollRate;
   controls: PageControls;
 }
 
@@ -21,12 +21,12 @@ export function ScrollingSheet({
   sheet,
   fontSize,
   header,
-  pace,
+  rate,
   controls,
 }: ScrollingSheetProps): ReactElement {
   const { contentWidth: width } = usePageFrame();
   const layout = useSheetLayout({ lines: sheet.lines, notation: sheet.notation, fontSize, width });
-  const lineScale = useMemo(() => buildLayoutScale(layout), [layout]);
-  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, pace);
+  const lineScale = buildLayoutScale(layout);
+  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, rate);
   return <ChordSheet {...scrollViewProps} scrollRef={scrollRef} layout={layout} header={header} />;
 }

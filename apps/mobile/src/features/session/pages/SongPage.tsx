@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import type { QueueSong } from '../../../data/session/queue-items.ts';
@@ -9,9 +9,9 @@ import { useSongNote } from '../../../data/songs/use-song-note.ts';
 import { useSong } from '../../../data/songs/use-song.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { getScrollPace, type ScrollPace } from '../scroll/auto-scroll.ts';
+import { getScrollRate, type ScrollRate } from '../scroll/auto-scroll.ts';
 import type { SessionSettings } from '../session-settings.ts';
-import { getPlayableSong } from '../use-current-song.ts';
+import { getPlayableSong } from '../state/use-current-song.ts';
 import { MissingSongPage, ReadErrorPage } from './MessagePages.tsx';
 import type { PageControls } from './page-controls.ts';
 import { PagedSheet } from './PagedSheet.tsx';
@@ -27,18 +27,18 @@ interface FormattedSongProps {
   semitones: number;
   usesTwoColumns: boolean;
   fontSize: number;
-  pace: ScrollPace;
+  rate: ScrollRate;
   controls: PageControls;
 }
 
 function FormattedSong(props: FormattedSongProps): ReactElement | null {
-  const { song, itemNote, privateNote, semitones, usesTwoColumns, fontSize, pace, controls } = props;
+  const { song, itemNote, privateNote, semitones, usesTwoColumns, fontSize, rate, controls } = props;
   const sheet = usePlayerSheet(song, semitones);
   if (!sheet) return null;
 
   const header = <SongNotes sheet={sheet} itemNote={itemNote} privateNote={privateNote} />;
   const sheetProps = { sheet, fontSize, header, controls };
-  return usesTwoColumns ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} pace={pace} />;
+  return usesTwoColumns ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} rate={rate} />;
 }
 
 interface SongPageProps {
@@ -71,7 +71,7 @@ function StoredSong({
 
   const sheetProps = {
     fontSize: view.sessionFontSize ?? settings.fontSize,
-    pace: getScrollPace(view.scrollSpeed, song.durationSeconds, settings.isScrollTimed),
+    rate: getScrollRate(view.scrollSpeed, song.durationSeconds, settings.isScrollTimed),
     controls,
   };
   return (
@@ -93,7 +93,7 @@ function StoredSong({
 }
 
 /** A failed read replaces only its own page, which is usually a neighbour of the song being played. */
-export const SongPage = memo(function SongPage(props: SongPageProps): ReactElement {
+export function SongPage(props: SongPageProps): ReactElement {
   const { monitoring } = useServices();
   return (
     <ErrorBoundary
@@ -104,4 +104,4 @@ export const SongPage = memo(function SongPage(props: SongPageProps): ReactEleme
       <StoredSong {...props} />
     </ErrorBoundary>
   );
-});
+}

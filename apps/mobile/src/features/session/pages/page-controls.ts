@@ -2,9 +2,6 @@ import type { Ref } from 'react';
 
 import type { Direction } from '../../../data/session/queue-items.ts';
 
-/** How often a leader reads `getLinePosition` and sends a change. */
-export const LINE_POSITION_INTERVAL_MS = 300;
-
 export interface PageHandle {
   /** Scrolls most of a screen, or turns a two-column page. Returns false at that end of the song. */
   turnPage(direction: Direction): boolean;

@@ -42,7 +42,7 @@ export function PedalListener({ onPress }: { onPress: (press: PedalPress) => voi
     onPress({ key, action: pedalKeys[key], isPossibleRepeat });
   }
 
-  // A text field of a screen above this one takes the keyboard focus, which only a new listener takes back.
+  // A text field of a screen above this one takes the keyboard focus, which only a remounted listener regains.
   if (!isFocused) return null;
   return <hardwareKeys.KeyListener key={foregroundCount} onKeyPress={handleKeyPress} />;
 }

@@ -25,14 +25,14 @@ export type QueueAction =
   | { type: 'updateSource'; sourceItems: readonly QueueItem[]; preservesOrder: boolean }
   | { type: 'showItem'; item: QueueItem }
   | { type: 'showPosition'; position: SessionPosition }
-  | { type: 'describeSong'; title: string; originalKey: string | null }
+  | { type: 'setSongFields'; title: string; originalKey: string | null }
   | { type: 'changeKey'; semitones: number };
 
 function findItemIndex(items: readonly QueueItem[], item: QueueItem | undefined): number {
   return items.findIndex(({ id }) => id === item?.id);
 }
 
-/** Returns `items` with `item` in place of its version there, or else inserted after `precedingItem`. */
+/** Returns `items` with `item` replacing the element with its id, or else inserted after `precedingItem`. */
 function upsertItem(items: readonly QueueItem[], item: QueueItem, precedingItem?: QueueItem): QueueItem[] {
   if (findItemIndex(items, item) >= 0) return items.map((other) => (other.id === item.id ? item : other));
   const index = findItemIndex(items, precedingItem) + 1;
@@ -64,8 +64,8 @@ function changeKey(state: QueueState, semitones: number): QueueState {
   return { ...state, keysByItemId: { ...state.keysByItemId, [item.id]: key } };
 }
 
-/** Labels `currentItem` after its loaded song. A leader's request, or a song that arrives late, has no title before. */
-function describeSong(state: QueueState, title: string, originalKey: string | null): QueueState {
+/** Copies the loaded song's fields to `currentItem`. A leader's request, or a song that arrives late, lacks them. */
+function setSongFields(state: QueueState, title: string, originalKey: string | null): QueueState {
   const item = state.currentItem;
   if (item.kind !== 'song' || (item.title === title && item.originalKey === originalKey)) return state;
   return rebuildItems({ ...state, currentItem: { ...item, title, originalKey } });
@@ -87,8 +87,8 @@ export function reduceQueue(state: QueueState, action: QueueAction): QueueState 
       const item = resolvePosition(state.items, action.position);
       return item ? changeKey(showItem(state, item), action.position.semitones) : state;
     }
-    case 'describeSong':
-      return describeSong(state, action.title, action.originalKey);
+    case 'setSongFields':
+      return setSongFields(state, action.title, action.originalKey);
     case 'changeKey':
       return changeKey(state, action.semitones);
   }

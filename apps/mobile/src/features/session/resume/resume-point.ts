@@ -3,15 +3,16 @@ import { z } from 'zod';
 
 import { sessionSourceSchema } from '../../../data/session/session-source.ts';
 import type { LocalValue } from '../../../database/local-values.ts';
-import { bandRoleSchema } from '../follow/band-role.ts';
+import { sessionRoleSchema, SOLO_ROLE } from '../follow/session-role.ts';
 
-/** Longer than any break, and too short to offer last night's show. */
+/** Exceeds the duration of a break, and excludes a session of the previous day. */
 const MAX_RESUME_AGE_MS = 6 * 60 * 60_000;
 
 const resumePointSchema = z.object({
   source: sessionSourceSchema,
   position: sessionPositionSchema,
-  role: bandRoleSchema,
+  // Version 1 stored the solo role under another name.
+  role: sessionRoleSchema.catch(SOLO_ROLE),
   itemTitle: z.string(),
   savedAt: z.number(),
 });

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useLocalValue } from '../../../data/use-local-value.ts';
 import { RESUME_POINT, type ResumePoint } from './resume-point.ts';
 
-/** Saves `point` whenever its song, key or role changes. Returns the function that clears it for good. */
+/** Saves `point` whenever its song, key or role changes. Returns the function that clears it and stops saving. */
 export function useSaveResumePoint(point: Omit<ResumePoint, 'savedAt'>): () => void {
   const [, updateResumePoint] = useLocalValue(RESUME_POINT);
   // The screen stays mounted during its exit transition, when a leader can still change the song.

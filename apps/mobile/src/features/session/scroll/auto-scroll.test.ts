@@ -2,7 +2,7 @@ import { buildDisplayLines, parseSheet } from '@setlist/chords';
 
 import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
 import { getLinePositionAtOffset } from '../../../components/chord-sheet/layout/sheet-position.ts';
-import { advanceScroll, getPointsPerSecond, getScrollPace, START_DELAY_MS } from './auto-scroll.ts';
+import { advanceScroll, getPointsPerSecond, getScrollRate, START_DELAY_MS } from './auto-scroll.ts';
 import { buildLayoutScale } from './line-scale.ts';
 
 const BODY = Array(40).fill('[G]Walking down the [D]quiet road tonight').join('\n');
@@ -34,7 +34,7 @@ test('the offset does not advance during the delay', () => {
 });
 
 test('a timed scroll reaches the end at 90% of the duration, start delay included', () => {
-  const pointsPerSecond = getPointsPerSecond(getScrollPace(4, 200, true), {
+  const pointsPerSecond = getPointsPerSecond(getScrollRate(4, 200, true), {
     averageLineHeight: 50,
     maxOffset: 1234,
   });
@@ -45,7 +45,7 @@ test('a timed scroll reaches the end at 90% of the duration, start delay include
 });
 
 test('a song with no duration scrolls by speed', () => {
-  expect(getScrollPace(7, null, true)).toEqual({ kind: 'speed', speed: 7 });
+  expect(getScrollRate(7, null, true)).toEqual({ kind: 'speed', speed: 7 });
 });
 
 test.each([0, 0.5, 1])("a leader's progress of %f is the same in a follower's font size", (progress) => {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import type Animated from 'react-native-reanimated';
 import {
   cancelAnimation,
@@ -10,7 +10,6 @@ import {
   useSharedValue,
   withTiming,
   type AnimatedRef,
-  type FrameInfo,
   type ScrollHandlerProcessed,
   type WithTimingConfig,
 } from 'react-native-reanimated';
@@ -29,7 +28,6 @@ interface ScrollDriverOptions {
   isAutoScrolling: boolean;
   pointsPerSecond: number;
   maxOffset: number;
-  /** Both callbacks should be stable. */
   onAutoScrollEnd: () => void;
   onDrag: () => void;
 }
@@ -40,7 +38,7 @@ interface ScrollDriver {
   /** Returns the offset, or the target of the animation in progress. */
   getOffset: () => number;
   animateToOffset: (offset: number, timing: WithTimingConfig) => void;
-  /** Gives the player's finger priority over an animation and over auto-scroll. */
+  /** Gives a drag priority over an animation and over auto-scroll. */
   handleDrag: () => void;
 }
 
@@ -83,26 +81,17 @@ export function useScrollDriver(options: ScrollDriverOptions): ScrollDriver {
     },
   );
 
-  // Memoized, because `useFrameCallback` drops a frame whenever its callback changes.
-  const advanceFrame = useCallback(
-    ({ timeSincePreviousFrame }: FrameInfo) => {
-      'worklet';
-      if (isDragging.get() || animationTarget.get() !== null) return;
-      const elapsedMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
-      const state = advanceScroll(
-        { offset: offset.get(), delayMs: delayMs.get() },
-        elapsedMs,
-        pointsPerSecond,
-      );
-      delayMs.set(state.delayMs);
-      if (state.delayMs > 0) return;
-      offset.set(Math.min(state.offset, maxOffset));
-      scrollTo(scrollRef, 0, offset.get(), false);
-      if (state.offset >= maxOffset) scheduleOnRN(onAutoScrollEnd);
-    },
-    [animationTarget, delayMs, isDragging, maxOffset, offset, onAutoScrollEnd, pointsPerSecond, scrollRef],
-  );
-  const frameCallback = useFrameCallback(advanceFrame, false);
+  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+    'worklet';
+    if (isDragging.get() || animationTarget.get() !== null) return;
+    const elapsedMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
+    const state = advanceScroll({ offset: offset.get(), delayMs: delayMs.get() }, elapsedMs, pointsPerSecond);
+    delayMs.set(state.delayMs);
+    if (state.delayMs > 0) return;
+    offset.set(Math.min(state.offset, maxOffset));
+    scrollTo(scrollRef, 0, offset.get(), false);
+    if (state.offset >= maxOffset) scheduleOnRN(onAutoScrollEnd);
+  }, false);
 
   useEffect(() => {
     if (isAutoScrolling) {
@@ -113,19 +102,16 @@ export function useScrollDriver(options: ScrollDriverOptions): ScrollDriver {
     frameCallback.setActive(isAutoScrolling);
   }, [delayMs, frameCallback, isAutoScrolling, isDragging, offset]);
 
-  const animateToOffset = useCallback(
-    (target: number, timing: WithTimingConfig) => {
-      animationTarget.set(target);
-      offset.set(
-        withTiming(target, timing, (isFinished) => {
-          if (!isFinished) return;
-          scrollTo(scrollRef, 0, target, false);
-          animationTarget.set(null);
-        }),
-      );
-    },
-    [animationTarget, offset, scrollRef],
-  );
+  function animateToOffset(target: number, timing: WithTimingConfig): void {
+    animationTarget.set(target);
+    offset.set(
+      withTiming(target, timing, (isFinished) => {
+        if (!isFinished) return;
+        scrollTo(scrollRef, 0, target, false);
+        animationTarget.set(null);
+      }),
+    );
+  }
 
   return {
     scrollRef,

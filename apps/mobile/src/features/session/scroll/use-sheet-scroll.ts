@@ -1,12 +1,13 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { clamp, Easing, type AnimatedRef, type ScrollHandlerProcessed } from 'react-native-reanimated';
 
 import { SPACING } from '../../../ui/tokens.ts';
-import { LINE_POSITION_INTERVAL_MS, type PageControls } from '../pages/page-controls.ts';
+import { LINE_INTERVAL_MS } from '../follow/led-session-client.ts';
+import type { PageControls } from '../pages/page-controls.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
-import { getPointsPerSecond, type ScrollPace } from './auto-scroll.ts';
+import { getPointsPerSecond, type ScrollRate } from './auto-scroll.ts';
 import type { LineScale } from './line-scale.ts';
 import { useScrollDriver } from './use-scroll-driver.ts';
 import { useSheetTouches } from './use-sheet-touches.ts';
@@ -15,7 +16,7 @@ import { useSheetTouches } from './use-sheet-touches.ts';
 const PAGE_TURN_RATIO = 0.75;
 const PAGE_TURN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 /** Outlasts the interval between a leader's messages, so that their steps join into one movement. */
-const FOLLOW_TIMING = { duration: LINE_POSITION_INTERVAL_MS * 1.25, easing: Easing.linear };
+const FOLLOW_TIMING = { duration: LINE_INTERVAL_MS * 1.25, easing: Easing.linear };
 const CONTENT_PADDING = { paddingTop: SPACING.md, paddingBottom: SPACING.xxl };
 
 interface SheetScroll {
@@ -24,13 +25,13 @@ interface SheetScroll {
 }
 
 /** Connects the scroll view of a page to auto-scroll, the pedal and the leader. */
-export function useSheetScroll(controls: PageControls, lineScale: LineScale, pace: ScrollPace): SheetScroll {
+export function useSheetScroll(controls: PageControls, lineScale: LineScale, rate: ScrollRate): SheetScroll {
   const { handleRef, isAutoScrolling, leaderLinePosition, onAutoScrollEnd, onDrag } = controls;
   const { padding } = usePageFrame();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const maxOffset = Math.max(0, contentHeight - viewportHeight);
-  const pointsPerSecond = getPointsPerSecond(pace, {
+  const pointsPerSecond = getPointsPerSecond(rate, {
     averageLineHeight: lineScale.averageLineHeight,
     maxOffset,
   });
@@ -64,10 +65,14 @@ export function useSheetScroll(controls: PageControls, lineScale: LineScale, pac
         : null,
   }));
 
+  const leaderOffset =
+    leaderLinePosition === null || maxOffset === 0
+      ? null
+      : lineScale.getProgress(leaderLinePosition) * maxOffset;
+  const followOffset = useEffectEvent((offset: number) => animateToOffset(offset, FOLLOW_TIMING));
   useEffect(() => {
-    if (leaderLinePosition === null || maxOffset === 0) return;
-    animateToOffset(lineScale.getProgress(leaderLinePosition) * maxOffset, FOLLOW_TIMING);
-  }, [animateToOffset, leaderLinePosition, lineScale, maxOffset]);
+    if (leaderOffset !== null) followOffset(leaderOffset);
+  }, [leaderOffset]);
 
   return {
     scrollRef,

@@ -1,10 +1,9 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useFrameCallback,
   useSharedValue,
-  type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -44,16 +43,14 @@ export function TempoPulse({ bpm, timeSignature }: TempoPulseProps): ReactElemen
   const { padding } = usePageFrame();
   const beatsPerBar = countBeatsPerBar(timeSignature);
   const beatPosition = useSharedValue(0);
+  const startTimestamp = useSharedValue<number | null>(null);
 
-  // Memoized, because a new callback restarts `timeSinceFirstFrame`.
-  const updateBeatPosition = useCallback(
-    ({ timeSinceFirstFrame }: FrameInfo) => {
-      'worklet';
-      beatPosition.set(getBeatPosition(timeSinceFirstFrame, bpm, beatsPerBar));
-    },
-    [beatPosition, beatsPerBar, bpm],
-  );
-  useFrameCallback(updateBeatPosition);
+  useFrameCallback(({ timestamp }) => {
+    'worklet';
+    const start = startTimestamp.get() ?? timestamp;
+    startTimestamp.set(start);
+    beatPosition.set(getBeatPosition(timestamp - start, bpm, beatsPerBar));
+  });
 
   return (
     <View style={[styles.row, padding]}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LiveNow } from '../../../components/session/LiveNow.tsx';
+import { LedSessionCards } from '../../../components/session/LedSessionCards.tsx';
 import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
 import { useToday } from '../../../components/setlists/use-today.ts';
 import { listSongItems, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
@@ -43,7 +43,7 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
           </Text>
         </View>
         {setlist.notes ? <SetlistNotes notes={setlist.notes} /> : null}
-        {band && <LiveNow bandId={band.id} setlistId={setlist.id} />}
+        {band && <LedSessionCards bandId={band.id} setlistId={setlist.id} />}
         {removedCount > 0 && (
           <Banner
             message={translate('setlists.cleanUp.message', { count: removedCount })}

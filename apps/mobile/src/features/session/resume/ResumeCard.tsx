@@ -8,13 +8,13 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { isResumable, type ResumePoint } from './resume-point.ts';
 
-interface ResumeOfferProps {
+interface ResumeCardProps {
   point: ResumePoint;
   onDismiss: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ResumeOffer({ point, onDismiss, style }: ResumeOfferProps): ReactElement | null {
+export function ResumeCard({ point, onDismiss, style }: ResumeCardProps): ReactElement | null {
   const translate = useTranslate();
   const router = useRouter();
   const { data: content } = useSourceContent(point.source);

@@ -11,19 +11,19 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { buildSessionHref } from '../../navigation/session-route.ts';
 import { ActionCard } from './ActionCard.tsx';
 
-interface LiveNowProps {
-  /** Limit the offers to one band or one setlist. */
+interface LedSessionCardsProps {
+  /** Filters the sessions by one band or one setlist. */
   bandId?: string;
   setlistId?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-function JoinOffer({
+function JoinCard({
   session,
   style,
 }: {
   session: LedSession;
-  style: LiveNowProps['style'];
+  style: LedSessionCardsProps['style'];
 }): ReactElement | null {
   const translate = useTranslate();
   const router = useRouter();
@@ -49,8 +49,8 @@ function JoinOffer({
   );
 }
 
-/** Offers to join each session that is being led. It renders nothing when there is none. */
-export function LiveNow({ bandId, setlistId, style }: LiveNowProps): ReactElement[] | null {
+/** Renders one card per led session, which opens it as a follower. */
+export function LedSessionCards({ bandId, setlistId, style }: LedSessionCardsProps): ReactElement[] | null {
   const sessions = useLedSessions();
   const isFocused = useIsFocused();
   if (!isFocused) return null;
@@ -58,5 +58,5 @@ export function LiveNow({ bandId, setlistId, style }: LiveNowProps): ReactElemen
     .filter(
       ({ target }) => (!bandId || target.bandId === bandId) && (!setlistId || target.setlistId === setlistId),
     )
-    .map((session) => <JoinOffer key={session.leaseId} session={session} style={style} />);
+    .map((session) => <JoinCard key={session.leaseId} session={session} style={style} />);
 }
