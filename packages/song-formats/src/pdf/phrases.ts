@@ -31,7 +31,18 @@ export function joinWords(words: readonly [Word, ...Word[]]): Phrase {
   }
   const { y, fontSize, fontName } = longestWord;
   const { left, drawIndex } = firstWord;
-  return { text, xs, right, fontSize, left, y, fontName, drawIndex, words };
+  // As in `buildWords`, a copy drops the spare capacity of an array.
+  return {
+    text,
+    xs: words.length === 1 ? firstWord.xs : xs.slice(),
+    right,
+    fontSize,
+    left,
+    y,
+    fontName,
+    drawIndex,
+    words: words.slice(),
+  };
 }
 
 /** Groups `words` by baseline from the top, and sorts each row from the left. */

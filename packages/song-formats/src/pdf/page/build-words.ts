@@ -36,6 +36,8 @@ export function buildWords(glyphs: readonly PdfGlyph[]): Word[] {
     for (let index = 0; index < text.length; index++) word.xs.push(x + (index * width) / text.length);
     word.right = x + width;
   }
+  // An array that grew by `push` has spare capacity, and a long book keeps all its words in memory.
+  for (const builtWord of words) builtWord.xs = builtWord.xs.slice();
   return words;
 }
 
