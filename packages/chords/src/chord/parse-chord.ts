@@ -36,8 +36,12 @@ export function parseChord(symbol: string): Chord | undefined {
   if (!harmony) return undefined;
 
   const { quality, extensions } = harmony;
-  const chord = { root: root.pitch, rootSpelling: root.spelling, quality, extensions, suffix };
-  return bass ? { ...chord, bass: bass.pitch, bassSpelling: bass.spelling } : chord;
+  const chord: Chord = { root: root.pitch, rootSpelling: root.spelling, quality, extensions, suffix };
+  if (bass) {
+    chord.bass = bass.pitch;
+    chord.bassSpelling = bass.spelling;
+  }
+  return chord;
 }
 
 /** Returns the symbol of `chord`; the inverse of `parseChord`. */

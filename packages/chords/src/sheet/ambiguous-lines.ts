@@ -23,6 +23,7 @@ function isUnderChords(lines: readonly ParsedLine[], index: number): boolean {
 
 /** `Em` and `Am` are words only at the start of a sentence. */
 function isPossibleWord(text: string, chordIndex: number): boolean {
+  if (text[0] !== 'A' && text[0] !== 'E') return false;
   return AMBIGUOUS_SYMBOLS.has(text) && (chordIndex === 0 || !LOWER_CASE_PATTERN.test(text));
 }
 

@@ -116,8 +116,8 @@ export function readBareChords(text: string, readWord: WordReader): Token[] | un
     let end = col + 1;
     while (end < length && text[end] !== ' ') end++;
     const symbol = text.slice(col, end);
-    // Every chord sorts before H, so a word in lower case is not read.
-    const chord = symbol < 'H' ? readWord(symbol).chord : undefined;
+    // Other words are not worth reading here.
+    const chord = symbol >= 'A' && symbol < 'H' ? readWord(symbol).chord : undefined;
     if (!chord) return undefined;
     tokens.push({ text: symbol, col, chord });
     col = end;

@@ -1,5 +1,6 @@
 import type { LineKind, ParsedLine, Token } from '../types.ts';
 import { startsLikeChord } from '../chord/parse-chord.ts';
+import { memoize } from '../memoize.ts';
 import { BLANKS } from './characters.ts';
 import { readBareChords, readChordTokens } from './chord-line.ts';
 import { parseDirectiveLine } from './directives.ts';
@@ -7,16 +8,12 @@ import { parseInlineLine } from './inline-line.ts';
 import { parseBracketLabelLine, parseTextLabelLine } from './labelled-line.ts';
 import { isPlainLabel, isPlainText } from './plain-text.ts';
 import { createSection, parseBareLabel } from './sections.ts';
-import {
-  isFingeringDefinition,
-  isFingeringList,
-  isTablatureLine,
-  isTuningLine,
-  STRING_COUNT,
-} from './tablature.ts';
+import { isFingeringDefinition, isFingeringList, isTablatureLine, isTuningLine } from './tablature.ts';
 import type { WordReader } from './words.ts';
 
 const BLANK_PATTERN = new RegExp(`^[${BLANKS}]*$`);
+/** The number of notes in a guitar tuning. */
+const STRING_COUNT = 6;
 const NO_TOKENS: readonly Token[] = [];
 
 export function createPlainLine(kind: LineKind, text: string): ParsedLine {
@@ -54,8 +51,11 @@ function parseBareChordLine(text: string, content: string, readWord: WordReader)
   return { kind: 'chords', text, tokens };
 }
 
-/** Parses a line that no shortcut has settled. `content` is `text` trimmed. */
-function parseComplexLine(text: string, content: string, readWord: WordReader): ParsedLine {
+/** Parses a line that no shortcut has settled. */
+function parseComplexLine(text: string, readWord: WordReader): ParsedLine {
+  const content = text.trim();
+  const labelLine = content[0] === '[' ? parseSimpleLabelLine(text, content) : undefined;
+  if (labelLine) return labelLine;
   const directiveLine = content.includes('{') ? parseDirectiveLine(text) : undefined;
   if (directiveLine) return directiveLine;
   if (isTablatureLine(content) || isFingeringDefinition(content)) return createPlainLine('tablature', text);
@@ -69,17 +69,20 @@ function parseComplexLine(text: string, content: string, readWord: WordReader): 
   return line.kind === 'chords' && isFingeringList(line) ? createPlainLine('tablature', text) : line;
 }
 
-/** Classifies one line by its own text. The cheap tests, which settle most lines, come first. */
-export function parseLine(text: string, readWord: WordReader): ParsedLine {
-  const content = text.trim();
-  if (content === '') return createPlainLine('blank', text);
-  const firstCharacter = content[0];
-  if (firstCharacter === '#') return createPlainLine('comment', text);
-  if (content[1] === '|' && isTablatureLine(content)) return createPlainLine('tablature', text);
-  const simpleLine =
-    firstCharacter === '['
-      ? parseSimpleLabelLine(text, content)
-      : parseBareChordLine(text, content, readWord);
-  if (simpleLine) return simpleLine;
-  return isPlainText(content) ? parseTextLine(text) : parseComplexLine(text, content, readWord);
+/** Returns the function that classifies each line of one sheet by its own text. */
+export function createLineParser(readWord: WordReader): (text: string) => ParsedLine {
+  // A sheet repeats its labels, turnarounds and inline chorus, which are its slowest lines to read.
+  const parseRepeatedLine = memoize((text: string) => parseComplexLine(text, readWord));
+  // The cheap tests, which settle most lines, come first.
+  return (text) => {
+    const content = text.trim();
+    if (content === '') return createPlainLine('blank', text);
+    if (content[0] === '#') return createPlainLine('comment', text);
+    if (content[1] === '|' && isTablatureLine(content)) return createPlainLine('tablature', text);
+    const chordLine = parseBareChordLine(text, content, readWord);
+    if (chordLine) return chordLine;
+    if (content[0] !== '[' && isPlainText(content)) return parseTextLine(text);
+    // The copy gives each line of the sheet its own identity.
+    return { ...parseRepeatedLine(text) };
+  };
 }

@@ -1,7 +1,7 @@
 import type { ParsedLine } from '../types.ts';
 import { isSungChordLine, isSungLabel } from './ambiguous-lines.ts';
 import { isCommentDirective } from './directives.ts';
-import { createPlainLine, parseLine } from './parse-line.ts';
+import { createLineParser, createPlainLine } from './parse-line.ts';
 import { isPossibleString } from './tablature.ts';
 import { createWordReader, type WordReader } from './words.ts';
 
@@ -59,7 +59,7 @@ function applyDirectives(lines: ParsedLine[]): void {
 /** Parses a song body into one line per source line. Any text is accepted, and none is lost. */
 export function parseSheet(body: string): ParsedLine[] {
   const readWord = createWordReader();
-  const lines = body.split('\n').map((text) => parseLine(text, readWord));
+  const lines = body.split('\n').map(createLineParser(readWord));
   if (body.includes('{')) applyDirectives(lines);
   resolveAmbiguousLines(lines, readWord);
   return lines;

@@ -1,9 +1,6 @@
 import type { ParsedLine } from '../types.ts';
 import { hasSectionWord } from './sections.ts';
 
-/** The number of notes in a guitar tuning. */
-export const STRING_COUNT = 6;
-
 const DASH = '[-–—]';
 const STRING_NAME = String.raw`(?:[A-Ga-g][#b]?|\d)`;
 const STRING_START = String.raw`^\u200b*(?:${STRING_NAME}\s{0,3})?[|:[\]]{0,3}`;

@@ -10,7 +10,7 @@ export type ChordRenamer = (chord: Chord, col: number) => Token;
 /** The usual gaps between chords, by width. */
 const GAPS = Array.from({ length: 40 }, (_, width) => ' '.repeat(width));
 /** Text in which each character fills one column. */
-const REGULAR_SPACING_PATTERN = /^[ -~\u00a0-\u00ac\u00ae-ÿ]*\r?$/;
+const REGULAR_SPACING_PATTERN = /^[ -\u00ac\u00ae-ÿ]*\r?$/;
 
 /** Replaces the gaps between the tokens of a `chords` line by spaces of the same width. */
 function normalizeGaps(line: ParsedLine): ParsedLine {

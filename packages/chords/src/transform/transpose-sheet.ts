@@ -37,20 +37,27 @@ export function respellSheet(
   { semitones, targetKey, preferFlats }: { semitones: number; targetKey?: string; preferFlats: boolean },
 ): ParsedLine[] {
   let renameChord = createTransposer(semitones, targetKey, preferFlats);
+
+  function respellDirective(line: ParsedLine): ParsedLine {
+    const declaredKey = getDeclaredKey(line);
+    if (!declaredKey)
+      return transposeKeyComment(line, semitones, preferFlats) ?? renameChords(line, renameChord);
+    const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
+    renameChord = createTransposer(semitones, transposedKey, preferFlats);
+    return replaceDirectiveValue(line, transposedKey);
+  }
+
   const respelledLines: ParsedLine[] = [];
   for (const line of lines) {
-    const declaredKey = line.directive && getDeclaredKey(line);
-    if (declaredKey) {
-      const transposedKey = transposeKey(declaredKey.name, semitones, preferFlats);
-      renameChord = createTransposer(semitones, transposedKey, preferFlats);
-      respelledLines.push(replaceDirectiveValue(line, transposedKey));
-    } else if (line.kind === 'lyrics' || line.kind === 'section') {
+    const { kind } = line;
+    if (kind === 'chords' || kind === 'inline') {
+      respelledLines.push(renameChords(line, renameChord));
+    } else if (kind === 'lyrics' || kind === 'section') {
       respelledLines.push(transposeKeyLine(line, semitones, preferFlats));
-    } else if (line.kind === 'blank' || line.kind === 'tablature') {
-      respelledLines.push(line);
+    } else if (kind === 'directive') {
+      respelledLines.push(respellDirective(line));
     } else {
-      const commentLine = line.directive && transposeKeyComment(line, semitones, preferFlats);
-      respelledLines.push(commentLine ?? renameChords(line, renameChord));
+      respelledLines.push(line);
     }
   }
   return respelledLines;
