@@ -11,11 +11,21 @@ export const SHEET_IN_G = [
   'Carry the ladder back home',
 ].join('\n');
 
-export const ENGLISH_LABELS = { key: 'Key', capo: 'Capo', shapes: 'shapes in' };
+export const ENGLISH_LABELS = {
+  key: 'Key',
+  capo: 'Capo',
+  shapes: 'shapes in',
+  tuning: 'Tuning',
+  halfStepDown: '½ step down',
+  wholeStepDown: '1 step down',
+};
 export const PORTUGUESE_LABELS = {
   key: 'Tom',
   capo: 'Capotraste',
   shapes: 'forma de',
+  tuning: 'Afinação',
+  halfStepDown: '½ tom abaixo',
+  wholeStepDown: '1 tom abaixo',
   sectionNames: { chorus: 'Refrão' },
 };
 

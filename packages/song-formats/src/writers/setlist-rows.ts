@@ -1,4 +1,6 @@
-import { arrangeSong } from './arrange-song.ts';
+import { formatSemitones } from '@setlist/chords';
+
+import { arrangeSong, describeCapo } from './arrange-song.ts';
 import type { ExportHeadingItem, ExportLabels, ExportSetlist, ExportSong, ExportView } from './types.ts';
 
 export interface SongRow {
@@ -7,7 +9,7 @@ export interface SongRow {
   position: number;
   song: ExportSong;
   view: ExportView;
-  /** The sounding key in the setlist. This and the texts below are empty when there is none. */
+  /** The sounding key in the setlist, or the shift of a song without a key. This and the texts below can be empty. */
   key: string;
   capoText: string;
   note: string;
@@ -21,18 +23,14 @@ export function buildSetlistRows({ items }: ExportSetlist, labels: ExportLabels)
     if (item.kind === 'heading') return item;
     songCount++;
     const view = { ...item.view, transpose: item.keyOverride };
-    // Only the keys are needed, so the body is not parsed.
-    const { soundingKey, capoFret } = arrangeSong(
-      { ...item.song, body: '' },
-      { ...view, notation: 'chords' },
-    );
+    const { soundingKey, capoFret } = arrangeSong(item.song, { ...view, notation: 'chords' });
     return {
       kind: 'song',
       position: songCount,
       song: item.song,
       view,
-      key: soundingKey ?? '',
-      capoText: capoFret === 0 ? '' : `${labels.capo} ${capoFret}`,
+      key: soundingKey ?? (item.keyOverride === 0 ? '' : formatSemitones(item.keyOverride)),
+      capoText: capoFret === 0 ? '' : describeCapo(capoFret, labels).join(' '),
       note: item.note?.trim() ?? '',
     };
   });
@@ -41,4 +39,9 @@ export function buildSetlistRows({ items }: ExportSetlist, labels: ExportLabels)
 /** Returns the capo and the note of `row` as one text, or an empty string. */
 export function formatRemarks({ capoText, note }: SongRow): string {
   return [capoText, note].filter(Boolean).join(' · ');
+}
+
+/** Returns the title of `heading`, with the length of a break: `Break · 15 min`. */
+export function formatHeading({ title, durationSeconds }: ExportHeadingItem): string {
+  return durationSeconds ? `${title} · ${Math.ceil(durationSeconds / 60)} min` : title;
 }

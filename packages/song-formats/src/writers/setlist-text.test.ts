@@ -36,3 +36,21 @@ test('a setlist is a numbered list with its keys, headings and notes', () => {
     'Doors at 7',
   ]);
 });
+
+test.each([
+  ["a break's length", { kind: 'heading', title: 'Break', durationSeconds: 900 }, '*Break · 15 min*'],
+  [
+    'the shift of a song without a key',
+    { kind: 'song', song: buildSong({ originalKey: null }), keyOverride: 2, note: null },
+    '1. Rain Road — *+2*',
+  ],
+  [
+    'the tuning of a guitar that is tuned down',
+    { kind: 'song', song: buildSong({ originalKey: 'F', writtenCapoFret: -2 }), keyOverride: 0, note: null },
+    '_Tuning 1 step down_',
+  ],
+] as const)('a setlist states %s', (_, item, expectedText) => {
+  expect(formatSetlistAsText({ name: 'Friday', notes: null, items: [item] }, ENGLISH_LABELS)).toContain(
+    expectedText,
+  );
+});

@@ -1,9 +1,9 @@
-import { buildSetlistRows, formatRemarks, type SetlistRow } from './setlist-rows.ts';
+import { buildSetlistRows, formatHeading, formatRemarks, type SetlistRow } from './setlist-rows.ts';
 import type { ExportLabels, ExportSetlist } from './types.ts';
 import { formatBold, formatItalic } from './whatsapp.ts';
 
 function formatRow(row: SetlistRow): string {
-  if (row.kind === 'heading') return `\n${formatBold(row.title)}`;
+  if (row.kind === 'heading') return `\n${formatBold(formatHeading(row))}`;
   const titleLine = `${row.position}. ${row.song.title}${row.key && ` — ${formatBold(row.key)}`}`;
   const remarks = formatRemarks(row);
   return remarks ? `${titleLine}\n    ${formatItalic(remarks)}` : titleLine;

@@ -1,6 +1,7 @@
 import {
   buildDisplayLines,
   convertToChordsOverLyrics,
+  getTextWidth,
   listChords,
   parseSheet,
   type ParsedLine,
@@ -8,14 +9,20 @@ import {
 
 import { joinLines, normalizeCharacters } from '../draft/source-text.ts';
 import { declaresCapo } from '../readers/text.ts';
-import { arrangeSong, formatKeys } from './arrange-song.ts';
+import { arrangeSong, describeCapo, formatKeys } from './arrange-song.ts';
 import type { ExportLabels, ExportSong, ExportView } from './types.ts';
 import { formatBold, formatItalic, formatMonospace } from './whatsapp.ts';
 import { wrapChordLines } from './wrap-chord-lines.ts';
 
-/** Replaces a directive with the text that the sheet shows for it. A key change stays, so that it imports back. */
-function replaceDirective(line: ParsedLine, { sectionNames }: ExportLabels): ParsedLine[] {
-  if (!line.directive || line.directive.name === 'key') return [line];
+/** A tab has no fixed width in a chat app. */
+function expandTabs(line: string): string {
+  return line.split('\t').reduce((text, part) => text + ' '.repeat(getTextWidth('\t', text.length)) + part);
+}
+
+/** Replaces a directive with the text that the sheet shows for it. Text that would read as chords becomes a `#` line. */
+function replaceDirective(line: ParsedLine, { key, sectionNames }: ExportLabels): ParsedLine[] {
+  if (!line.directive) return [line];
+  if (line.directive.name === 'key') return [{ ...line, text: `${key}: ${line.directive.value}` }];
   const [displayLine] = buildDisplayLines([line], { sectionNames });
   if (displayLine?.kind !== 'section' && displayLine?.kind !== 'comment') {
     return line.directive.name.startsWith('end_of_') ? [{ ...line, text: '' }] : [];
@@ -25,12 +32,14 @@ function replaceDirective(line: ParsedLine, { sectionNames }: ExportLabels): Par
       ? `[${displayLine.text}]`
       : `(${displayLine.text.replace(/^\((.*)\)$/, '$1')})`;
   const readsAsChords = listChords(parseSheet(text)).length > 0;
-  return [readsAsChords ? line : { ...line, text }];
+  return [{ ...line, text: readsAsChords ? `# ${displayLine.text}` : text }];
 }
 
 /** Returns `song` for a chat message: a bold title, its key, and chords over lyrics in a monospace block. */
 export function formatSongAsText(song: ExportSong, view: ExportView, labels: ExportLabels): string {
-  const body = convertToChordsOverLyrics(normalizeCharacters(song.body));
+  const body = convertToChordsOverLyrics(
+    normalizeCharacters(song.body).split('\n').map(expandTabs).join('\n'),
+  );
   const arrangedSong = arrangeSong({ ...song, body }, view);
   const lines = arrangedSong.lines.flatMap((line) => replaceDirective(line, labels));
   const sheet = joinLines(wrapChordLines(lines).map((text) => text.trimEnd())).replace(/\n{3,}/g, '\n\n');
@@ -40,7 +49,8 @@ export function formatSongAsText(song: ExportSong, view: ExportView, labels: Exp
     formatBold(song.title),
     song.artistName && formatItalic(song.artistName),
     keys && `${labels.key}: ${keys}`,
-    (capoFret !== 0 || (notation === 'chords' && declaresCapo(sheet))) && `${labels.capo}: ${capoFret}`,
+    (capoFret !== 0 || (notation === 'chords' && declaresCapo(sheet))) &&
+      describeCapo(capoFret, labels).join(': '),
     song.bpm && `BPM: ${song.bpm}`,
   ];
   const isPlainText = notation === 'lyrics' || sheet === '';

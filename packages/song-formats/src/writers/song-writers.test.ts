@@ -48,6 +48,43 @@ describe('text', () => {
       ['G', 'Walking down the quiet road', '  C              D', 'before the ferry leaves'].join('\n'),
     );
   });
+
+  test.each([
+    ['chords that stand alone', '[Intro] G  D/F#  Em7  C9  G  D/F#  Em7  C9  Am7  D4  D'],
+    ['chords past the end of the lyrics', 'G          D/F#    Em7    C9    Am7    D4    D\nWalking down'],
+    ['chords placed with tabs', 'G\t\t\tC\t\tD\nWalking down the quiet road before the ferry leaves'],
+    ['an indented line', `${' '.repeat(34)}G   D\n${' '.repeat(34)}Walking down`],
+  ])('wraps %s at 32 columns', (_, body) => {
+    const text = formatSongAsText(buildSong({ body }), {}, ENGLISH_LABELS);
+
+    expect(text.split('\n').filter((line) => line.length > 32 || line.includes('\t'))).toEqual([]);
+    expect(listChordSymbols(importSongText(text).body)).toEqual(listChordSymbols(body));
+  });
+
+  test('names the tuning of a guitar that is tuned down', () => {
+    expect(
+      formatSongAsText(buildSong({ originalKey: 'F#', writtenCapoFret: -1 }), {}, ENGLISH_LABELS),
+    ).toContain('Key: F# (shapes in G)\nTuning: ½ step down\n');
+  });
+
+  test.each([
+    ['written with flats', { body: '[Gb]Rain [Db]road' }, {}],
+    [
+      'respelled with flats',
+      { body: '[E]Rain [B]road', writtenCapoFret: 2 },
+      { playerCapoFret: 0, preferFlats: true },
+    ],
+  ])('says Gb above chords that are %s', (_, overrides, view) => {
+    const song = buildSong({ originalKey: 'F#', ...overrides });
+
+    expect(formatSongAsText(song, view, ENGLISH_LABELS)).toContain('Key: Gb\n\n```\nGb');
+  });
+
+  test.each(['{c: melody starts on [B]}', '{c: A B}', '{key: A}'])('shows %j without braces', (directive) => {
+    const song = buildSong({ body: `${SHEET_IN_G}\n${directive}` });
+
+    expect(formatSongAsText(song, {}, ENGLISH_LABELS)).not.toContain('{');
+  });
 });
 
 describe('ChordPro', () => {

@@ -16,6 +16,10 @@ export interface ExportLabels {
   capo: string;
   /** Precedes the key of the shapes: `shapes in` or `forma de`. */
   shapes: string;
+  /** These three replace the capo for a guitar tuned down: `Tuning`, `½ step down` and `1 step down`. */
+  tuning: string;
+  halfStepDown: string;
+  wholeStepDown: string;
   sectionNames?: DisplayOptions['sectionNames'];
 }
 
@@ -31,6 +35,8 @@ interface ExportSongItem {
 export interface ExportHeadingItem {
   kind: 'heading';
   title: string;
+  /** The length of a break. */
+  durationSeconds?: number | null;
 }
 
 export interface ExportSetlist {

@@ -13,6 +13,9 @@ export function useRunExport(): (shareExport: (labels: ExportLabels) => Promise<
         key: translate('export.label.key'),
         capo: translate('export.label.capo'),
         shapes: translate('export.label.shapes'),
+        tuning: translate('editor.capo.tuning'),
+        halfStepDown: translate('sheet.capo.tunedDown', { semitones: 1 }),
+        wholeStepDown: translate('sheet.capo.tunedDown', { semitones: 2 }),
         sectionNames: getSectionNames(translate),
       });
     } catch {

@@ -1,23 +1,30 @@
-import { and, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
-import { songs, type SongRow } from '../../database/view-tables.ts';
+import { songNotes, songs, type SongRow } from '../../database/view-tables.ts';
+import type { DatabaseQuery } from '../database-query.ts';
 import { isInLibrary } from '../song-list/song-list-queries.ts';
 
-export type LibrarySong = Pick<
-  SongRow,
-  'id' | 'foldedTitle' | 'foldedArtistName' | 'originalKey' | 'writtenCapoFret' | 'rewriteSemitones' | 'body'
->;
+export type LibrarySong = Omit<SongRow, 'lyrics'> & { note: string | null };
 
 export async function listSongsByTitle(
   executor: Executor,
   userId: string,
   foldedTitles: string[],
 ): Promise<LibrarySong[]> {
-  const { id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, rewriteSemitones, body } =
-    getTableColumns(songs);
+  const { lyrics, ...columns } = getTableColumns(songs);
   return executor
-    .select({ id, foldedTitle, foldedArtistName, originalKey, writtenCapoFret, rewriteSemitones, body })
+    .select({ ...columns, note: songNotes.text })
     .from(songs)
-    .where(and(isInLibrary(userId), inArray(foldedTitle, foldedTitles)));
+    .leftJoin(songNotes, eq(songNotes.songId, songs.id))
+    .where(and(isInLibrary(userId), inArray(songs.foldedTitle, foldedTitles)));
+}
+
+export function buildSongsByTitleQuery(foldedTitle: string): DatabaseQuery<LibrarySong[]> {
+  return {
+    key: ['songsByTitle', foldedTitle],
+    tables: [songs, songNotes],
+    read: (executor, userId) => listSongsByTitle(executor, userId, [foldedTitle]),
+    isDiscardedWhenUnused: true,
+  };
 }

@@ -45,6 +45,16 @@ describe('paste', () => {
     ]);
   });
 
+  test('says that a song is already in the library, and opens it', async () => {
+    const song = buildSong({ title: 'Rain Road', body: SHEET });
+    const { user } = await renderSignedInApp({ initialUrl: '/import/paste', documents: { song: [song] } });
+    await user.paste(await screen.findByLabelText('Chord sheet'), `Rain Road\n\n${SHEET}`);
+
+    expect(await screen.findByText('This song is already in your library.')).toBeOnTheScreen();
+    await user.press(await findButton('Open'));
+    await waitFor(() => expect(screen).toHavePathname(`/songs/${song.id}`));
+  });
+
   test('refuses text over the limit with its reason', async () => {
     await pasteText('la '.repeat(20_000));
 

@@ -1,4 +1,4 @@
-import { buildSetlistRows, formatRemarks, type SetlistRow } from '../setlist-rows.ts';
+import { buildSetlistRows, formatHeading, formatRemarks, type SetlistRow } from '../setlist-rows.ts';
 import type { ExportLabels, ExportSetlist } from '../types.ts';
 import {
   COLUMN_GAP,
@@ -43,7 +43,7 @@ main { display: flex; gap: ${COLUMN_GAP}em; }
 
 function renderRow(row: SetlistRow, { positionWidth, titleWidth }: FloorLayout): string {
   if (row.kind === 'heading')
-    return `<div class="heading">${renderText('h2', 'heading-text', row.title)}</div>`;
+    return `<div class="heading">${renderText('h2', 'heading-text', formatHeading(row))}</div>`;
   const scale = Math.max(MIN_TITLE_SCALE, Math.min(1, titleWidth / estimateTextWidth(row.song.title)));
   const titleStyle = `font-size: ${scale.toFixed(2)}em; -webkit-line-clamp: ${scale === MIN_TITLE_SCALE ? 2 : 1}`;
   const indent = `${positionWidth.toFixed(2)}em`;

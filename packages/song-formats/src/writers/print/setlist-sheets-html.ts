@@ -1,4 +1,4 @@
-import { buildSetlistRows, formatRemarks, type SetlistRow } from '../setlist-rows.ts';
+import { buildSetlistRows, formatHeading, formatRemarks, type SetlistRow } from '../setlist-rows.ts';
 import type { ExportLabels, ExportSetlist } from '../types.ts';
 import { renderDocument, renderText } from './html.ts';
 import { SONG_STYLES, renderSong } from './song-html.ts';
@@ -15,7 +15,7 @@ article { break-before: page; }
 `;
 
 function renderContentsRow(row: SetlistRow): string {
-  if (row.kind === 'heading') return renderText('h2', 'contents-heading', row.title);
+  if (row.kind === 'heading') return renderText('h2', 'contents-heading', formatHeading(row));
   return [
     `<div class="contents-row"><span class="position">${row.position}</span><div class="names">`,
     renderText('span', 'contents-title', row.song.title),

@@ -1,6 +1,6 @@
 import { buildDisplayLines } from '@setlist/chords';
 
-import { arrangeSong, formatKeys } from '../arrange-song.ts';
+import { arrangeSong, describeCapo, formatKeys } from '../arrange-song.ts';
 import type { ExportLabels, ExportSong, ExportView } from '../types.ts';
 import { renderDocument, renderText } from './html.ts';
 import { SHEET_STYLES, renderSheet } from './sheet-html.ts';
@@ -44,7 +44,7 @@ export function renderSong(
     renderText('p', 'subtitle', song.artistName),
     '</div>',
     renderFact(labels.key, formatKeys(arrangedSong, labels)),
-    renderFact(labels.capo, capoFret),
+    capoFret === 0 ? '' : renderFact(...describeCapo(capoFret, labels)),
     renderFact('BPM', song.bpm),
     renderFact('', song.timeSignature),
     '</header>',

@@ -40,7 +40,13 @@ export function CandidateRow({
       )}
     </>
   );
-  const rowProps = { role: 'checkbox', isChecked: isSelected, onPress: onToggle, leading } as const;
+  const isRepeated = candidate.kind === 'song' && candidate.earlierSong !== undefined;
+  const detail = (isRepeated || candidate.isDifferent) && (
+    <Text preset="caption" color="accent">
+      {translate(isRepeated ? 'import.review.repeated' : 'import.review.different')}
+    </Text>
+  );
+  const rowProps = { role: 'checkbox', isChecked: isSelected, onPress: onToggle, leading, detail } as const;
 
   if (candidate.kind === 'setlist') {
     const { name, date, items } = candidate.setlist;
@@ -53,19 +59,12 @@ export function CandidateRow({
     return <ListRow {...rowProps} title={name} subtitle={subtitle} />;
   }
 
-  const { song, hasDifferentBody } = candidate;
+  const { song } = candidate;
   return (
     <ListRow
       {...rowProps}
       title={song.title}
       subtitle={song.artistName}
-      detail={
-        hasDifferentBody && (
-          <Text preset="caption" color="accent">
-            {translate('import.review.differentBody')}
-          </Text>
-        )
-      }
       trailing={
         <IconButton
           icon={Eye}

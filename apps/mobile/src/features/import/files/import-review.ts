@@ -1,13 +1,19 @@
 import { getRelativeMajorKey, getSemitonesBetweenKeys } from '@setlist/chords';
 import { foldText, LIMITS, type SetlistFields } from '@setlist/protocol';
 import type { SetlistDraft, SongDraft } from '@setlist/song-formats';
+import { compact, groupBy, partition } from 'es-toolkit';
 
 import type { Account } from '../../../data/account/account.ts';
-import { countOwnSetlists, listSetlistSummaries } from '../../../data/setlists/setlist-queries.ts';
+import {
+  countOwnSetlists,
+  listSetlistSummaries,
+  readSetlist,
+} from '../../../data/setlists/setlist-queries.ts';
 import { listViewedSongIds } from '../../../data/song-views/song-view-queries.ts';
 import { listSongsByTitle, type LibrarySong } from '../../../data/songs/duplicate-queries.ts';
 import { countSongs } from '../../../data/songs/song-queries.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
+import { createRepeatFinder, findDuplicate, isSetlistDifferent, isSongDifferent } from '../duplicates.ts';
 import type { FileContents } from './read-files.ts';
 
 const SONGS_PER_QUERY = 200;
@@ -19,10 +25,13 @@ interface SongCandidate {
   song: SongDraft;
   /** The library's song that `song` duplicates. */
   existingId: string | undefined;
-  /** The semitones by which `song` sounds higher than that song. */
+  /** The earlier song of this import that `song` repeats, if the library has neither. */
+  earlierSong?: SongDraft;
+  /** The semitones by which `song` sounds higher than the song that it duplicates or repeats. */
   semitonesAboveExisting: number;
   existingRewriteSemitones?: number;
-  hasDifferentBody: boolean;
+  /** True when skipping `song` leaves out something that the song it duplicates or repeats lacks. */
+  isDifferent: boolean;
 }
 
 interface SetlistCandidate {
@@ -30,6 +39,7 @@ interface SetlistCandidate {
   key: string;
   setlist: SetlistDraft;
   existingId: string | undefined;
+  isDifferent: boolean;
 }
 
 export type ImportCandidate = SongCandidate | SetlistCandidate;
@@ -48,19 +58,7 @@ export interface ImportReview extends Omit<FileContents, 'songs' | 'setlists'> {
 
 type Library = Pick<Account, 'database' | 'userId'>;
 
-/** A duplicate has the same title, and the same artist or the same body. One that has both is preferred. */
-function findDuplicate(song: SongDraft, librarySongs: readonly LibrarySong[]): LibrarySong | undefined {
-  const foldedTitle = foldText(song.title);
-  const foldedArtistName = foldText(song.artistName ?? '');
-  const hasSameBody = (candidate: LibrarySong): boolean => candidate.body === song.body;
-  const titleMatches = librarySongs.filter((candidate) => candidate.foldedTitle === foldedTitle);
-  const artistMatches = titleMatches.filter(
-    (candidate) => (candidate.foldedArtistName ?? '') === foldedArtistName,
-  );
-  return artistMatches.find(hasSameBody) ?? titleMatches.find(hasSameBody) ?? artistMatches[0];
-}
-
-function getSemitonesAbove(song: SongDraft, duplicate: LibrarySong): number {
+function getSemitonesAbove(song: SongDraft, duplicate: LibrarySong | SongDraft): number {
   // Equal chords differ only by their capos, whichever key each source declares.
   if (song.body === duplicate.body) return song.writtenCapoFret - duplicate.writtenCapoFret;
   if (!song.originalKey || !duplicate.originalKey) return 0;
@@ -75,20 +73,25 @@ async function buildSongCandidates(
   songs: readonly SongDraft[],
 ): Promise<SongCandidate[]> {
   const candidates: SongCandidate[] = [];
+  const findEarlierSong = createRepeatFinder();
   for (const chunk of splitIntoChunks(songs, SONGS_PER_QUERY)) {
     const foldedTitles = chunk.map((song) => foldText(song.title));
     const librarySongs = await database.read((executor) => listSongsByTitle(executor, userId, foldedTitles));
     for (const song of chunk) {
       const duplicate = findDuplicate(song, librarySongs);
-      const hasDifferentBody = duplicate !== undefined && duplicate.body !== song.body;
+      const earlierSong = duplicate ? undefined : findEarlierSong(song);
+      const original = duplicate ?? earlierSong;
       candidates.push({
         kind: 'song',
         key: `song:${candidates.length}`,
         song,
         existingId: duplicate?.id,
-        semitonesAboveExisting: duplicate ? getSemitonesAbove(song, duplicate) : 0,
+        earlierSong,
+        semitonesAboveExisting: original ? getSemitonesAbove(song, original) : 0,
         existingRewriteSemitones: duplicate?.rewriteSemitones,
-        hasDifferentBody,
+        isDifferent: duplicate
+          ? isSongDifferent(song, duplicate)
+          : earlierSong !== undefined && earlierSong.body !== song.body,
       });
     }
   }
@@ -104,13 +107,23 @@ async function buildSetlistCandidates(
   setlists: readonly SetlistDraft[],
 ): Promise<SetlistCandidate[]> {
   const librarySetlists = await database.read(listSetlistSummaries);
-  const idsByIdentity = new Map(librarySetlists.map((setlist) => [getSetlistIdentity(setlist), setlist.id]));
-  return setlists.map((setlist, index) => ({
-    kind: 'setlist',
-    key: `setlist:${index}`,
-    setlist,
-    existingId: idsByIdentity.get(getSetlistIdentity(setlist)),
-  }));
+  const summariesByIdentity = groupBy(librarySetlists, getSetlistIdentity);
+  const candidates: SetlistCandidate[] = [];
+  for (const [index, setlist] of setlists.entries()) {
+    const summaries = summariesByIdentity[getSetlistIdentity(setlist)] ?? [];
+    const duplicates = compact(
+      await database.read((executor) => Promise.all(summaries.map(({ id }) => readSetlist(executor, id)))),
+    );
+    candidates.push({
+      kind: 'setlist',
+      key: `setlist:${index}`,
+      setlist,
+      existingId: duplicates[0]?.id,
+      isDifferent:
+        duplicates.length > 0 && duplicates.every((duplicate) => isSetlistDifferent(setlist, duplicate)),
+    });
+  }
+  return candidates;
 }
 
 /** Compares `contents` with the user's library. */
@@ -133,20 +146,13 @@ export async function buildImportReview(
 }
 
 export function isNewCandidate(candidate: ImportCandidate): boolean {
-  return candidate.existingId === undefined;
+  return candidate.existingId === undefined && !(candidate.kind === 'song' && candidate.earlierSong);
 }
 
-function isChangedSong(candidate: ImportCandidate): boolean {
-  return candidate.kind === 'song' && candidate.hasDifferentBody;
-}
-
-/** Returns the candidates that the library already has. Songs with a different body come first: they need a decision. */
+/** Returns the candidates that are skipped by default. Those that differ come first: they need a decision. */
 export function listDuplicateCandidates(candidates: readonly ImportCandidate[]): ImportCandidate[] {
   const duplicates = candidates.filter((candidate) => !isNewCandidate(candidate));
-  return [
-    ...duplicates.filter(isChangedSong),
-    ...duplicates.filter((candidate) => !isChangedSong(candidate)),
-  ];
+  return partition(duplicates, (candidate) => candidate.isDifferent).flat();
 }
 
 export function countCandidates(candidates: readonly ImportCandidate[]): ImportCounts {

@@ -116,6 +116,11 @@ export async function saveImport(
     onProgress({ ...savedCounts });
   }
 
+  for (const { song, earlierSong, semitonesAboveExisting } of songCandidates) {
+    if (!earlierSong || savedSongs.get(song)?.id) continue;
+    savedSongs.set(song, { id: savedSongs.get(earlierSong)?.id, semitonesToDraft: semitonesAboveExisting });
+  }
+
   for (const { setlist } of setlistCandidates.filter(isSelected)) {
     if (signal.aborted) return savedCounts;
     await commitMutations(buildSetlistMutations(setlist, savedSongs, ids));

@@ -7,6 +7,7 @@ import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { describeImportError } from '../describe-import-error.ts';
 import { DraftChips } from '../DraftChips.tsx';
+import { DuplicateNotice } from './DuplicateNotice.tsx';
 import type { PastedContent } from './read-pasted-text.ts';
 
 /** Shows what was recognized in the pasted text. */
@@ -21,6 +22,7 @@ export function PastedSummary({ content }: { content: PastedContent }): ReactEle
   const { title, artistName, originalKey } = content.draft;
   return (
     <View>
+      <DuplicateNotice draft={content.draft} />
       <Text preset="overline" color={originalKey ? 'positive' : 'textMuted'}>
         {translate(originalKey ? 'import.paste.recognized' : 'import.paste.noChords')}
       </Text>
