@@ -14,6 +14,7 @@ import { incomingShares } from './src/services/incoming-shares.ts';
 import { keepAwake } from './src/services/keep-awake.ts';
 import { createHttpLyrics } from './src/services/lyrics.ts';
 import { createSentryMonitoring } from './src/services/monitoring-sentry.ts';
+import { pageStore } from './src/services/page-store.ts';
 import { pdfReader } from './src/services/pdf/web-view-pdf-reader.tsx';
 import { secureStorage } from './src/services/secure-storage.ts';
 import { shareSheet } from './src/services/share-sheet.ts';
@@ -40,6 +41,7 @@ registerApp({
   keepAwake,
   lyrics: createHttpLyrics(apiUrl),
   monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  pageStore,
   pdfReader,
   secureStorage,
   shareSheet,

@@ -19,6 +19,7 @@ import { datePicker } from './stand-ins/date-picker.tsx';
 import { incomingShares } from './stand-ins/incoming-shares.ts';
 import { lyrics } from './stand-ins/lyrics.ts';
 import { haptics, keepAwake, systemBars } from './stand-ins/no-op-services.ts';
+import { pageStore } from './stand-ins/page-store.ts';
 import { pdfReader } from './stand-ins/pdf-reader.tsx';
 import { secureStorage } from './stand-ins/secure-storage.ts';
 import { shareSheet } from './stand-ins/share-sheet.ts';
@@ -44,6 +45,7 @@ registerApp({
   keepAwake,
   lyrics,
   monitoring: disabledMonitoring,
+  pageStore,
   pdfReader,
   secureStorage,
   shareSheet,

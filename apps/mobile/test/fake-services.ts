@@ -6,6 +6,7 @@ import type { HapticEffect } from '../src/services/haptics.ts';
 import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.ts';
 import type { OutgoingFile } from '../src/services/share-sheet.ts';
 import { createFakeImportServices } from './fake-import-services.ts';
+import { createFakePageStore } from './fake-page-store.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
 import { nodeHashing } from './node-hashing.ts';
 import { createNodeSqlite } from './node-sqlite.ts';
@@ -142,6 +143,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     ids: { createId: (): string => randomUUID() },
     keepAwake: createFakeKeepAwake(),
     monitoring: createFakeMonitoring(),
+    pageStore: createFakePageStore(),
     secureStorage: createFakeSecureStorage(),
     shareSheet: createFakeShareSheet(),
     sqlite: createNodeSqlite(),

@@ -24,6 +24,7 @@ import {
 } from '../src/services/backend.ts';
 import { buildMember, buildProfile } from './builders.ts';
 import { createInMemoryDocuments } from './in-memory-documents.ts';
+import { createInMemoryPages } from './in-memory-pages.ts';
 import { computeManifestEtag } from './node-hashing.ts';
 
 function createCode() {
@@ -55,6 +56,7 @@ function createServerAccount(email: string, profile: Profile) {
     sendToSocket,
     /** Sends `message` to the user's open sockets. */
     sendMessage,
+    ...createInMemoryPages(profile.id, () => documents.listContents('song')),
     receivedMessages: [] as ClientMessage[],
     receivedMutations: [] as Mutation[],
     /** Replace it to leave a mutation, and those after it in the batch, without a result. */
@@ -183,6 +185,10 @@ export function createInMemoryBackend() {
         missingIds: documentIds.filter((id) => !getDocument(id)),
       };
     },
+    fetchMissingPages: async (authToken) => authenticateRequest(authToken).listMissingPages(),
+    uploadPageImage: async (authToken, address, bytes) =>
+      authenticateRequest(authToken).putImage(address, bytes),
+    downloadPageImage: async (authToken, address) => authenticateRequest(authToken).getImage(address),
     async joinBand(authToken, inviteCode) {
       const account = authenticateRequest(authToken);
       const band = [...account.listContents('band'), ...joinableBands].find(

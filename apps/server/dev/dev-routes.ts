@@ -18,7 +18,7 @@ function isLoopbackAddress(address: string): boolean {
 /** The preview is served from another origin, and a test in another process needs the mailed code. */
 export async function addDevRoutes(server: FastifyInstance, mailer: InMemoryMailer): Promise<void> {
   await server.register(cors, {
-    methods: ['GET', 'POST', 'DELETE'],
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: ['ETag', 'Retry-After'],
     maxAge: 3600,
   });

@@ -6,6 +6,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { accountRoutes } from './account/account-routes.ts';
+import { pageRoutes } from './attachments/page-routes.ts';
 import { authRoutes } from './auth/auth-routes.ts';
 import { requireAuthentication } from './auth/authentication.ts';
 import { bandRoutes } from './bands/band-routes.ts';
@@ -81,7 +82,15 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   await server.register(async (api) => {
     requireAuthentication(api, services);
-    for (const routes of [healthRoutes, authRoutes, accountRoutes, syncRoutes, bandRoutes, lyricsRoutes]) {
+    for (const routes of [
+      healthRoutes,
+      authRoutes,
+      accountRoutes,
+      syncRoutes,
+      bandRoutes,
+      lyricsRoutes,
+      pageRoutes,
+    ]) {
       await api.register(routes, { services });
     }
     await api.register(liveRoutes, { services, options: { ...DEFAULT_LIVE_OPTIONS, ...liveOptions } });

@@ -1,4 +1,5 @@
 import { ApiClient } from '../dev/api-client.ts';
+import { buildUploadRequest } from '../dev/page-images.ts';
 import {
   buildUpdateNote,
   createArtist,
@@ -7,6 +8,7 @@ import {
   createSetlist,
   createSong,
 } from './builders.ts';
+import { buildTestImage } from './test-images.ts';
 import type { TestServer } from './test-server.ts';
 
 /** Creates a band whose owner has one document of every kind, and a client for each role. */
@@ -21,7 +23,9 @@ export async function createAccessScenario(testServer: TestServer) {
 
   const bandId = await createBand(owner, member, removedMember);
   const artistId = await createArtist(owner);
-  const songId = await createSong(owner, { artistId });
+  const image = buildTestImage();
+  const songId = await createSong(owner, { artistId, pages: [image.page] });
+  await owner.sendRequest(buildUploadRequest(songId, image));
   const privateArtistId = await createArtist(owner);
   const privateSongId = await createSong(owner, { artistId: privateArtistId });
   const conflictId = await createConflict(owner, songId);
@@ -39,6 +43,7 @@ export async function createAccessScenario(testServer: TestServer) {
     bandId,
     artistId,
     songId,
+    image,
     privateArtistId,
     privateSongId,
     conflictId,

@@ -7,6 +7,7 @@ import {
   emailSchema,
   idSchema,
   languageSchema,
+  pageHashSchema,
   songFieldsSchema,
   timestampSchema,
 } from './fields.ts';
@@ -32,6 +33,8 @@ export const API_PATHS = {
   memberships: '/api/memberships',
   inviteCodes: '/api/invite-codes',
   lyrics: '/api/lyrics',
+  pageImage: '/api/songs/:songId/pages/:hash',
+  missingPages: '/api/pages/missing',
 } as const;
 
 const errorCodeSchema = z.enum([
@@ -184,6 +187,23 @@ export const lyricsQuerySchema = z.object({
 export const lyricsResponseSchema = z.object({ lyrics: z.string() });
 export const lyricsMissSchema = z.object({ error: z.literal('No lyrics found') });
 
+/** GET and PUT `pageImage`. The body is the image. */
+export const pageAddressSchema = z.object({ songId: idSchema, hash: pageHashSchema });
+export const PAGE_UPLOAD_MIME_TYPE = 'application/octet-stream';
+
+export function buildPageImagePath({ songId, hash }: PageAddress): string {
+  return API_PATHS.pageImage.replace(':songId', songId).replace(':hash', hash);
+}
+
+/** GET `missingPages` */
+export const missingPagesSchema = z.object({
+  hashes: z.array(pageHashSchema),
+  /** What is left of the user's quota of page images. */
+  freeBytes: z.int(),
+});
+
+export type PageAddress = z.infer<typeof pageAddressSchema>;
+export type MissingPages = z.infer<typeof missingPagesSchema>;
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 export type SignInCodeRequest = z.infer<typeof signInCodeRequestSchema>;
 export type AuthTokenRequest = z.infer<typeof authTokenRequestSchema>;

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import {
@@ -6,6 +7,7 @@ import {
   sheetSchema,
   songDetailsSchema,
   songItemFieldsSchema,
+  songPageSchema,
   type SongFields,
 } from './fields.ts';
 import { areSheetsEqual, hashSheet, pickSheet, sheetHashSchema } from './sheet-hash.ts';
@@ -14,7 +16,14 @@ import { areSheetsEqual, hashSheet, pickSheet, sheetHashSchema } from './sheet-h
 export type Changes<Fields> = { [Name in keyof Fields]?: { value: Fields[Name]; base: unknown } };
 
 // A base is only compared, so it need not be valid: a first display name has the base ''.
-const baseSchema: z.ZodType = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
+const baseSchema: z.ZodType = z.union([
+  z.string(),
+  z.number(),
+  z.boolean(),
+  z.null(),
+  z.array(z.string()),
+  z.array(songPageSchema),
+]);
 
 type ChangesShape<Shape extends z.ZodRawShape> = {
   [Name in keyof Shape]: z.ZodOptional<z.ZodObject<{ value: Shape[Name]; base: z.ZodType }>>;
@@ -55,9 +64,9 @@ export type SheetChange = z.infer<typeof sheetChangeSchema>;
 export type SetlistItemChanges = z.infer<typeof setlistItemChangesSchema>;
 export type SongChanges = z.infer<typeof songChangesSchema>;
 
-/** Compares two field values, each a primitive or an array of strings. */
+/** Compares two field values. The order of an object's keys is ignored, since PostgreSQL does not keep it. */
 export function areValuesEqual(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return isEqual(first, second);
 }
 
 /**

@@ -46,6 +46,22 @@ export const sheetSchema = z.object({
   writtenCapoFret: z.int().min(LIMITS.minCapoFret).max(LIMITS.maxCapoFret),
 });
 
+/** The SHA-256 of a page's image, as lower-case hexadecimal. */
+export const pageHashSchema = z.string().regex(/^[0-9a-f]{64}$/);
+const pageSideSchema = z.int().min(1).max(LIMITS.pageSidePixels);
+
+/** A JPEG or PNG image in a song. `width` and `height` are the image's own, before `rotation`. */
+export const songPageSchema = z.object({
+  /** Unique within its song, which may have one image twice. */
+  id: idSchema,
+  hash: pageHashSchema,
+  byteCount: z.int().min(1).max(LIMITS.pageBytes),
+  width: pageSideSchema,
+  height: pageSideSchema,
+  /** Clockwise, in degrees. */
+  rotation: z.literal([0, 90, 180, 270]),
+});
+
 export const songDetailsSchema = z.object({
   title: buildNameSchema(LIMITS.songTitleLength),
   artistId: idSchema.nullable(),
@@ -59,6 +75,11 @@ export const songDetailsSchema = z.object({
   referenceUrl: buildNameSchema(LIMITS.referenceUrlLength)
     .regex(/^https?:\/\/[^\s/]\S*$/i)
     .nullable(),
+  pages: z
+    .array(songPageSchema)
+    .max(LIMITS.pagesPerSong)
+    .refine((pages) => new Set(pages.map((page) => page.id)).size === pages.length, 'page ids must be unique')
+    .default([]),
 });
 
 export const songFieldsSchema = z.object({ ...songDetailsSchema.shape, ...sheetSchema.shape });
@@ -87,6 +108,7 @@ export const headingItemFieldsSchema = z.object({
 export type Language = z.infer<typeof languageSchema>;
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 export type Sheet = z.infer<typeof sheetSchema>;
+export type SongPage = z.infer<typeof songPageSchema>;
 export type SongFields = z.infer<typeof songFieldsSchema>;
 export type SongSource = z.infer<typeof songSourceSchema>;
 export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
@@ -101,6 +123,7 @@ export const EMPTY_SONG_FIELDS: SongFields = {
   timeSignature: null,
   tags: [],
   referenceUrl: null,
+  pages: [],
   body: '',
   originalKey: null,
   writtenCapoFret: 0,

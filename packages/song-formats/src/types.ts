@@ -1,4 +1,4 @@
-import type { HeadingItem, SetlistFields, SongItem, SongSource } from '@setlist/protocol';
+import type { HeadingItem, SetlistFields, SongItem, SongPage, SongSource } from '@setlist/protocol';
 
 import type { SongViewFields } from './backup/backup-schema.ts';
 
@@ -21,6 +21,8 @@ export interface SongDraft {
   timeSignature?: string;
   tags: string[];
   referenceUrl?: string;
+  /** Their images are stored on the phone before the song is saved. */
+  pages?: SongPage[];
   body: string;
   /** The user's private note. */
   note?: string;

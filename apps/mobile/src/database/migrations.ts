@@ -146,6 +146,12 @@ const KEEP_ACCEPTED_MUTATIONS = [
   `create table verified_tokens (token_hash text not null)`,
 ];
 
+const TRACK_PAGE_FILES = [
+  `create table page_files (
+    hash text primary key, byte_count integer not null, is_uploaded integer not null, used_at integer not null,
+    unused_since integer, refusal text) without rowid`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one. View tables and synced JSON need none; see
@@ -158,4 +164,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   TRACK_FORMATS,
   KEEP_CHOSEN_KEYS_AND_REJECTED_NOTES,
   KEEP_ACCEPTED_MUTATIONS,
+  TRACK_PAGE_FILES,
 ];

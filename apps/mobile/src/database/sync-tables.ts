@@ -90,3 +90,17 @@ export const formerNames = sqliteTable('former_names', {
   documentId: text().notNull(),
   name: text().notNull(),
 });
+
+/** The page images that are on this phone. */
+export const pageFiles = sqliteTable('page_files', {
+  hash: text().notNull(),
+  byteCount: integer().notNull(),
+  /** True if the server has the image for this user's own songs. */
+  isUploaded: integer({ mode: 'boolean' }).notNull(),
+  /** When the image was last stored or shown, to within a day. */
+  usedAt: integer().notNull(),
+  /** Set while no song, draft or rejected edit has the image. */
+  unusedSince: integer(),
+  /** Why the server did not take the image. Null once it is uploaded. */
+  refusal: text({ enum: ['storageFull', 'invalid'] }),
+});

@@ -73,6 +73,10 @@ const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
     ),
     `create index song_tags_by_tag on song_tags (folded_tag, tag)`,
   ],
+  songPages: [
+    ...recreateTable(tables.songPages, 'primary key (song_id, hash) on conflict ignore', 'without rowid'),
+    `create index song_pages_by_hash on song_pages (hash, owner_id)`,
+  ],
   songNotes: recreateTable(tables.songNotes, 'primary key (song_id)'),
   songConflicts: recreateTable(tables.songConflicts, 'primary key (id)'),
   bands: recreateTable(tables.bands, 'primary key (id)'),

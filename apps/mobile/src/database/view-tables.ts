@@ -1,4 +1,12 @@
-import type { BandMember, Profile, SetlistItem, SetlistKind, SongSource, VoteValue } from '@setlist/protocol';
+import type {
+  BandMember,
+  Profile,
+  SetlistItem,
+  SetlistKind,
+  SongPage,
+  SongSource,
+  VoteValue,
+} from '@setlist/protocol';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // What screens read: the server's documents with the outbox replayed. Only src/sync writes these tables.
@@ -45,6 +53,7 @@ export const songs = sqliteTable('songs', {
   timeSignature: text(),
   tags: text({ mode: 'json' }).$type<string[]>().notNull(),
   referenceUrl: text(),
+  pages: text({ mode: 'json' }).$type<SongPage[]>().notNull(),
   source: text().$type<SongSource>().notNull(),
   createdAt: integer().notNull(),
   updatedAt: integer().notNull(),
@@ -60,6 +69,15 @@ export const songTags = sqliteTable('song_tags', {
   songId: text().notNull(),
   foldedTag: text().notNull(),
   tag: text().notNull(),
+});
+
+/** The images that each song has, deleted songs included. `position` is the index of an image's first page. */
+export const songPages = sqliteTable('song_pages', {
+  songId: text().notNull(),
+  ownerId: text().notNull(),
+  hash: text().notNull(),
+  byteCount: integer().notNull(),
+  position: integer().notNull(),
 });
 
 /** An empty note has no row. */

@@ -1,13 +1,16 @@
 import {
   API_PATHS,
   authTokenResponseSchema,
+  buildPageImagePath,
   documentQueryResultSchema,
   errorResponseSchema,
   inviteCodeResponseSchema,
   joinBandResultSchema,
   manifestSchema,
   lostMutationsSchema,
+  missingPagesSchema,
   okResponseSchema,
+  PAGE_UPLOAD_MIME_TYPE,
   parseDocuments,
   receivedMutationResponseSchema,
   unreadableDocumentSchema,
@@ -19,7 +22,9 @@ import {
   buildAuthHeaders,
   parseJson,
   parseResponse,
+  readJsonResponse,
   sendJsonRequest,
+  sendRequest,
   type JsonRequest,
 } from './backend-request.ts';
 import { BackendError, type Backend, type LiveSocket, type LiveSocketHandlers } from './backend.ts';
@@ -28,6 +33,8 @@ import { BackendError, type Backend, type LiveSocket, type LiveSocketHandlers } 
 const INTERACTIVE_TIMEOUT_MS = 20_000;
 /** For a sync request, which may carry a few hundred kilobytes over a weak signal. */
 const SYNC_TIMEOUT_MS = 60_000;
+/** The server's own limit on the duration of a request. */
+const PAGE_TIMEOUT_MS = 120_000;
 const NOT_MODIFIED = 304;
 
 // A newer server may send documents that this app cannot read, so their content is parsed afterwards, one by one.
@@ -126,6 +133,25 @@ export function createHttpBackend(apiUrl: string): Backend {
         timeoutMs: SYNC_TIMEOUT_MS,
       });
       return { ...parseDocuments(documents), missingIds };
+    },
+    fetchMissingPages: (authToken) =>
+      callRoute(API_PATHS.missingPages, missingPagesSchema, {
+        method: 'GET',
+        headers: buildAuthHeaders(authToken),
+        timeoutMs: SYNC_TIMEOUT_MS,
+      }),
+    async uploadPageImage(authToken, address, bytes) {
+      const headers = { ...buildAuthHeaders(authToken), 'Content-Type': PAGE_UPLOAD_MIME_TYPE };
+      const request = { method: 'PUT', headers, body: new Uint8Array(bytes), timeoutMs: PAGE_TIMEOUT_MS };
+      const response = await sendRequest(baseUrl + buildPageImagePath(address), request, readJsonResponse);
+      parseResponse(response, okResponseSchema);
+    },
+    async downloadPageImage(authToken, address) {
+      const request = { headers: buildAuthHeaders(authToken), timeoutMs: PAGE_TIMEOUT_MS };
+      const result = await sendRequest(baseUrl + buildPageImagePath(address), request, async (response) =>
+        response.ok ? new Uint8Array(await response.arrayBuffer()) : readJsonResponse(response),
+      );
+      return result instanceof Uint8Array ? result : parseResponse(result, z.never());
     },
     joinBand: (authToken, inviteCode) =>
       callRoute(API_PATHS.memberships, joinBandResultSchema, {

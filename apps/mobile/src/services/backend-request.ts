@@ -41,28 +41,39 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** Resolves with a response of any status. Rejects with the code `offline` or `timeout`. */
-export async function sendJsonRequest(
+/** Resolves with what `readResponse` returns for a response of any status. Rejects with `offline` or `timeout`. */
+export async function sendRequest<Result>(
   url: string,
-  { method, timeoutMs, headers, body }: JsonRequest,
-): Promise<JsonResponse> {
+  { timeoutMs, ...init }: RequestInit & { timeoutMs: number },
+  readResponse: (response: Response) => Promise<Result>,
+): Promise<Result> {
   const controller = new AbortController();
-  const json = body === undefined ? undefined : JSON.stringify(body);
-  const uploadMs = (json?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS;
-  const timer = setTimeout(() => controller.abort(), timeoutMs + uploadMs);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    const response = await fetch(url, {
-      method,
-      headers: body === undefined ? headers : { ...headers, 'Content-Type': 'application/json' },
-      body: json,
-      signal: controller.signal,
-    });
-    return { status: response.status, headers: response.headers, body: parseJson(await response.text()) };
+    return await readResponse(await fetch(url, { ...init, signal: controller.signal }));
   } catch (cause) {
     throw new BackendError(controller.signal.aborted ? 'timeout' : 'offline', { cause });
   } finally {
     clearTimeout(timer);
   }
+}
+
+export async function readJsonResponse(response: Response): Promise<JsonResponse> {
+  return { status: response.status, headers: response.headers, body: parseJson(await response.text()) };
+}
+
+export function sendJsonRequest(
+  url: string,
+  { method, timeoutMs, headers, body }: JsonRequest,
+): Promise<JsonResponse> {
+  const json = body === undefined ? undefined : JSON.stringify(body);
+  const request = {
+    method,
+    timeoutMs: timeoutMs + (json?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS,
+    headers: body === undefined ? headers : { ...headers, 'Content-Type': 'application/json' },
+    body: json,
+  };
+  return sendRequest(url, request, readJsonResponse);
 }
 
 /** Retry-After holds a number of seconds or a date. */

@@ -7,8 +7,10 @@ import type {
   JoinBandResult,
   LostMutations,
   Manifest,
+  MissingPages,
   MutationBatch,
   MutationResult,
+  PageAddress,
   ServerMessage,
   SignInCodeRequest,
 } from '@setlist/protocol';
@@ -62,6 +64,11 @@ export interface Backend {
     documentIds: string[],
     acceptedMutationIds?: string[],
   ): Promise<DocumentQueryResult>;
+  fetchMissingPages(authToken: string): Promise<MissingPages>;
+  /** Rejects with `notFound` until the server's song lists the page, and with `limitExceeded` at the quota. */
+  uploadPageImage(authToken: string, address: PageAddress, bytes: Uint8Array): Promise<void>;
+  /** The caller must check the hash, because a Wi-Fi login page also answers with status 200. */
+  downloadPageImage(authToken: string, address: PageAddress): Promise<Uint8Array>;
   joinBand(authToken: string, inviteCode: string): Promise<JoinBandResult>;
   regenerateInviteCode(authToken: string, bandId: string): Promise<void>;
   openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;

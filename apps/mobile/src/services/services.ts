@@ -13,6 +13,7 @@ import type { IncomingShares } from './incoming-shares.ts';
 import type { KeepAwake } from './keep-awake.ts';
 import type { Lyrics } from './lyrics.ts';
 import type { Monitoring } from './monitoring.ts';
+import type { PageStore } from './page-store.ts';
 import type { PdfReader } from './pdf/pdf-reader.ts';
 import type { SecureStorage } from './secure-storage.ts';
 import type { ShareSheet } from './share-sheet.ts';
@@ -40,6 +41,7 @@ export interface Services {
   keepAwake: KeepAwake;
   lyrics: Lyrics;
   monitoring: Monitoring;
+  pageStore: PageStore;
   pdfReader: PdfReader;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;

@@ -1,9 +1,16 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../http/errors.ts';
-import { getIpSubject } from '../http/rate-limits.ts';
+import { getIpSubject, type RateLimits } from '../http/rate-limits.ts';
 import type { Services } from '../services.ts';
 import { verifyAuthToken, type Principal } from './auth-tokens.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The limit that counts the route's requests in place of `requestsPerUser`. */
+    userRateLimit?: keyof RateLimits;
+  }
+}
 
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
@@ -23,7 +30,8 @@ export function requireAuthentication(server: FastifyInstance, services: Service
       await services.rateLimiter.countRequest('invalidTokensPerIp', getIpSubject(request.ip));
       throw new ApiError('unauthorized', 'bearer token is missing, expired or revoked');
     }
-    await services.rateLimiter.countRequest('requestsPerUser', principal.userId);
+    const { userRateLimit = 'requestsPerUser' } = request.routeOptions.config;
+    await services.rateLimiter.countRequest(userRateLimit, principal.userId);
     request.setDecorator('principal', principal);
   });
 }

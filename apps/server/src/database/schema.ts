@@ -5,6 +5,7 @@ import type {
   SessionPosition,
   SetlistItem,
   SetlistKind,
+  SongPage,
   SongSource,
 } from '@setlist/protocol';
 import { sql } from 'drizzle-orm';
@@ -108,6 +109,7 @@ export const songs = pgTable(
     timeSignature: text(),
     tags: jsonb().$type<string[]>().notNull(),
     referenceUrl: text(),
+    pages: jsonb().$type<SongPage[]>().notNull().default([]),
     source: text().$type<SongSource>().notNull(),
     isErased: boolean().notNull(),
     ...editableColumns,
@@ -122,6 +124,9 @@ export const songs = pgTable(
     index()
       .on(table.deletedAt)
       .where(sql`deleted_at is not null and not is_erased`),
+    index('songs_with_pages_index')
+      .on(table.ownerId)
+      .where(sql`pages <> '[]'`),
     index('songs_erased_index')
       .on(table.ownerId)
       .where(sql`is_erased`),

@@ -1,5 +1,7 @@
 import { LIMITS } from '@setlist/protocol';
 
+import { eraseReleasedImages, RELEASE_DELAY_MS } from '../attachments/page-erasure.ts';
+import { deleteUnusedImages } from '../attachments/page-queries.ts';
 import { DAY_MS, HOUR_MS } from '../clock.ts';
 import type { Services } from '../services.ts';
 import {
@@ -17,6 +19,7 @@ async function eraseExpiredSongs(services: Services): Promise<void> {
   for (const ownerId of await findOwnersOfExpiredSongs(services.database, deletedBefore)) {
     await runUserTransaction(services, ownerId, async ({ transaction, now, changeSet }) => {
       await eraseSongsOfOwner(transaction, ownerId, now, deletedBefore);
+      await deleteUnusedImages(transaction, ownerId, now - RELEASE_DELAY_MS);
       changeSet.accessChangedUserIds.add(ownerId);
     });
   }
@@ -27,6 +30,7 @@ export async function runCleanup(services: Services): Promise<void> {
   const now = services.clock.getTime();
   await deleteExpiredRows(services.database, now);
   await eraseExpiredSongs(services);
+  await eraseReleasedImages(services);
   await deleteOrphanedTombstones(services.database);
   await deleteExcessResults(services.database, MAX_MUTATION_RESULTS_PER_USER, now - 2 * CLEANUP_INTERVAL_MS);
 }

@@ -1,5 +1,6 @@
 import { buildDocumentId, reduceSong, type MutationOf, type Song } from '@setlist/protocol';
 
+import { releaseRemovedImages } from '../attachments/page-erasure.ts';
 import { findBandReaderIds } from '../bands/sharing-queries.ts';
 import {
   MutationRejection,
@@ -27,6 +28,7 @@ export async function replaceSong(
 ): Promise<void> {
   if (addsToQuota(stored, song)) await claimQuota(context, 'songsPerUser');
   await saveSong(context.transaction, song);
+  await releaseRemovedImages(context, stored, song);
 
   // A shared song grants access to its artist, unless the song is deleted.
   if (song.artistId === stored.artistId && song.deletedAt === stored.deletedAt) return;

@@ -1,6 +1,7 @@
 import {
   areValuesEqual,
   mergeNotes,
+  mergePages,
   mergeTags,
   setlistFieldsSchema,
   songDetailsSchema,
@@ -36,6 +37,7 @@ function mergeNullableNotes({ base, earlier, later }: Versions<string | null>): 
 /** The fields whose concurrent edits are both kept, by name. */
 const FIELD_MERGERS: Record<string, FieldMerger> = {
   tags: createMerger(songDetailsSchema.shape.tags, [], mergeTags),
+  pages: createMerger(songDetailsSchema.shape.pages, [], mergePages),
   text: createMerger(songNoteFieldsSchema.shape.text, '', mergeNotes),
   notes: createMerger(setlistFieldsSchema.shape.notes, null, mergeNullableNotes),
   note: createMerger(songItemFieldsSchema.shape.note, null, mergeNullableNotes),

@@ -1,6 +1,7 @@
 import { API_PATHS, DOCUMENT_KINDS, documentQueryResultSchema, getDocumentKind } from '@setlist/protocol';
 import type { InjectOptions } from 'fastify';
 
+import { buildDownloadRequest, buildUploadRequest } from '../../dev/page-images.ts';
 import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
@@ -94,7 +95,7 @@ describe('routes', () => {
   const email = 'new@example.com';
 
   type RouteCase = [
-    method: 'GET' | 'POST' | 'DELETE',
+    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     url: string,
     expectedByRole: number[],
     buildOptions: (scenario: AccessScenario) => InjectOptions,
@@ -117,12 +118,29 @@ describe('routes', () => {
       [401, 404, 404, 404, 404],
       () => ({ query: { artist: 'North', title: 'Unknown' } }),
     ],
+    ['GET', API_PATHS.missingPages, SIGNED_IN, () => ({})],
+    [
+      'GET',
+      API_PATHS.pageImage,
+      [401, 404, 404, 200, 200],
+      ({ songId, image }) => buildDownloadRequest(songId, image),
+    ],
+    [
+      'PUT',
+      API_PATHS.pageImage,
+      [401, 404, 404, 403, 200],
+      ({ songId, image }) => buildUploadRequest(songId, image),
+    ],
   ];
 
   test('the table covers every HTTP route', () => {
-    expect(CASES.map(([, url]) => url).sort()).toEqual(
-      Object.keys(testServer.server.swagger().paths!).sort(),
+    const routes = Object.entries(testServer.server.swagger().paths!).flatMap(([path, operations]) =>
+      Object.keys(operations!).map(
+        (method) => `${method.toUpperCase()} ${path.replaceAll(/{(\w+)}/g, ':$1')}`,
+      ),
     );
+
+    expect(CASES.map(([method, url]) => `${method} ${url}`).sort()).toEqual(routes.sort());
   });
 
   test.each(CASES)(`%s %s answers %j to ${ROLES.join(', ')}`, async (method, url, expected, buildOptions) => {

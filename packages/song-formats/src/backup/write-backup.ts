@@ -54,6 +54,7 @@ function buildSongRecord(id: string, song: SongVersion): SongRecord {
     timeSignature: song.timeSignature,
     tags: song.tags,
     referenceUrl: song.referenceUrl,
+    pages: song.pages,
     source: song.source,
     note: song.note || null,
     body: song.body,

@@ -41,6 +41,7 @@ export function convertDraftToSongFields(draft: PastedSongDraft, artistId: strin
     timeSignature: draft.timeSignature ?? null,
     tags: draft.tags,
     referenceUrl: draft.referenceUrl ?? null,
+    pages: draft.pages ?? [],
     body: draft.body,
     originalKey: draft.originalKey ?? null,
     writtenCapoFret: draft.writtenCapoFret,

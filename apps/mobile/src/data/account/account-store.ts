@@ -61,6 +61,7 @@ export function createAccountStore(services: Services): AccountStore {
       try {
         if (previousState.status === 'signedIn') {
           previousState.account.sync.stop();
+          await previousState.account.pageQueue.stop();
           previousState.account.queryClient.clear();
           await release(previousState.account);
         }
@@ -82,6 +83,7 @@ export function createAccountStore(services: Services): AccountStore {
 
   async function deleteAccountData(account: Account): Promise<void> {
     await account.database.deleteFile();
+    await services.pageStore.deleteDirectory(account.userId);
     services.shareSheet.deleteSharedFiles();
     await deleteCredential(services, account.authToken);
   }

@@ -3,6 +3,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Database } from '../../database/database.ts';
 import { loadLocalValueStore, type LocalValueStore } from '../../database/local-value-store.ts';
 import type { Services } from '../../services/services.ts';
+import { PageFiles } from '../../sync/attachments/page-files.ts';
+import type { PageQueue } from '../../sync/attachments/page-queue.ts';
+import { startPageQueue } from '../../sync/attachments/start-page-queue.ts';
 import { commitMutations } from '../../sync/commit-mutations.ts';
 import { storeQueryResult } from '../../sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
@@ -16,6 +19,8 @@ export interface Account extends Credential {
   instanceId: string;
   database: Database;
   localValues: LocalValueStore;
+  pageFiles: PageFiles;
+  pageQueue: PageQueue;
   queryClient: QueryClient;
   sync: SyncClient;
   /** The previous account of the same address, until the user discards this phone's copy of it. */
@@ -38,14 +43,19 @@ export async function openAccount(
       await storeQueryResult(context, { documents: [signInData.profile], missingIds: [] });
       await commitMutations(context, signInData.mutations);
     }
+    const localValues = await loadLocalValueStore(database);
+    const pageFiles = new PageFiles(context, services.pageStore.openDirectory(credential.userId));
+    const sync = startSyncClient(context, services);
     return {
       ...credential,
       instanceId: ids.createId(),
       deletedAccount,
       database,
-      localValues: await loadLocalValueStore(database),
+      localValues,
+      pageFiles,
+      pageQueue: startPageQueue(context, pageFiles, sync.liveChannel, services),
       queryClient: createQueryClient(database),
-      sync: startSyncClient(context, services),
+      sync,
     };
   } catch (error) {
     await database.close();

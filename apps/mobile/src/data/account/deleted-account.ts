@@ -60,6 +60,7 @@ export async function recordUserId(services: Services, { email, userId }: Creden
   if (recordedUserId === userId) return;
   if (recordedUserId !== null) {
     await fileMutex.runExclusive(() => deleteDatabaseFile(services.sqlite, recordedUserId));
+    await services.pageStore.deleteDirectory(recordedUserId);
   }
   await services.secureStorage.setItem(key, userId);
 }

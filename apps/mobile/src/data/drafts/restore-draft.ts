@@ -1,4 +1,4 @@
-import { areValuesEqual, mergeSheets, mergeTags, pickSheet } from '@setlist/protocol';
+import { areValuesEqual, mergePages, mergeSheets, mergeTags, pickSheet } from '@setlist/protocol';
 
 import type { Executor } from '../../database/database.ts';
 import { readArtist } from '../artists/artist-queries.ts';
@@ -32,6 +32,7 @@ function rebaseValues(
       artistId,
       artistName,
       tags: mergeTags({ base: base.tags, earlier: song.tags, later: values.tags }),
+      pages: mergePages({ base: base.pages, earlier: song.pages, later: values.pages }),
     },
   };
 }

@@ -19,6 +19,7 @@ test('a song passes through the form unchanged', () => {
     timeSignature: '6/8',
     tags: ['Acoustic'],
     referenceUrl: 'https://example.com/rain',
+    pages: [],
   };
 
   expect(songFormSchema.parse(buildFormValues(song))).toEqual(song);

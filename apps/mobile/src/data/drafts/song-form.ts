@@ -37,6 +37,7 @@ export const songFormSchema = songFieldsSchema
       .trim()
       .transform((text) => addMissingScheme(text) || null)
       .pipe(fieldSchemas.referenceUrl),
+    pages: fieldSchemas.pages.unwrap(),
   })
   .transform(({ duration, ...fields }) => ({ ...fields, durationSeconds: duration }));
 
@@ -66,5 +67,6 @@ export function buildFormValues(song: Partial<EditedSong>): SongFormValues {
     duration: song.durationSeconds ? splitDuration(song.durationSeconds) : { minutes: '', seconds: '' },
     tags: song.tags ?? [],
     referenceUrl: song.referenceUrl ?? '',
+    pages: song.pages ?? [],
   };
 }

@@ -1,4 +1,4 @@
-import { EMPTY_SONG_FIELDS, songFieldsSchema, songSourceSchema } from '@setlist/protocol';
+import { EMPTY_SONG_FIELDS, songFieldsSchema, songPageSchema, songSourceSchema } from '@setlist/protocol';
 import { z } from 'zod';
 
 import type { EditorDraft } from './editor-draft.ts';
@@ -27,6 +27,7 @@ const valuesSchema: z.ZodType<SongFormValues> = z.object({
   duration: z.object({ minutes: z.string(), seconds: z.string() }),
   tags: z.array(z.string()),
   referenceUrl: z.string(),
+  pages: z.array(songPageSchema),
 });
 
 /** Reads a draft of any release. A field that it lacks is empty in both its base and its values, and so is unedited. */

@@ -3,18 +3,19 @@ import { foldText } from '@setlist/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isInList, prepareSelect, prepareWrite } from '../../database/prepared-statements.ts';
-import { artists, songs, songTags } from '../../database/view-tables.ts';
+import { artists, songPages, songs, songTags } from '../../database/view-tables.ts';
 import { createRowWriter, createUniqueRowWriter, type View, type WriteScope } from './row-writers.ts';
 
 const writeArtistRows = createUniqueRowWriter(artists, artists.id);
 const writeSongRows = createUniqueRowWriter(songs, songs.id);
 const writeTagRows = createRowWriter(songTags, songTags.songId);
+const writePageRows = createRowWriter(songPages, songPages.songId);
 const selectArtists = prepareSelect((executor) =>
   executor.select().from(artists).where(isInList(artists.id)),
 );
 const selectSongTexts = prepareSelect((executor) =>
   executor
-    .select({ id: songs.id, body: songs.body, lyrics: songs.lyrics })
+    .select({ id: songs.id, body: songs.body, lyrics: songs.lyrics, pages: songs.pages })
     .from(songs)
     .where(isInList(songs.id)),
 );
@@ -36,6 +37,10 @@ export async function writeArtists(scope: WriteScope, views: View<'artist'>[]): 
     .map((artist) => ({ ...artist, foldedName: foldText(artist.name) }));
   await writeArtistRows(scope, rows);
   await copyArtistNamesToSongs(scope.executor, scope.keys);
+}
+
+function buildPageRows({ id: songId, ownerId, pages }: View<'song'>): (typeof songPages.$inferInsert)[] {
+  return pages.map(({ hash, byteCount }, position) => ({ songId, ownerId, hash, byteCount, position }));
 }
 
 export async function writeSongs(scope: WriteScope, views: View<'song'>[]): Promise<void> {
@@ -64,4 +69,7 @@ export async function writeSongs(scope: WriteScope, views: View<'song'>[]): Prom
     .flatMap((song) => song.tags.map((tag) => ({ songId: song.id, foldedTag: foldText(tag), tag })));
   await writeSongRows(scope, songRows);
   await writeTagRows(scope, tagRows);
+  // A write to the table starts the page queue, which a song without pages does not need.
+  if ([...views, ...storedTexts].some((song) => song.pages.length > 0))
+    await writePageRows(scope, views.flatMap(buildPageRows));
 }
