@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createHttpLyrics } from '../apps/mobile/src/services/lyrics.ts';
+import type { Account } from './support/account.ts';
 import { expect, test } from './support/fixtures.ts';
 import { buildFile, buildZipFile, pickFiles, receiveSharedFile, shareText } from './support/import.ts';
 import { seedSetlist, seedSong } from './support/seed.ts';
@@ -86,34 +87,49 @@ test('a pasted sheet is saved with the key that was offered', async ({ createAcc
   await expect(getButton(page, /^G Rain Road The Lanterns/)).toBeVisible();
 });
 
-test('picked files are reviewed as new, duplicate or failed, and the new ones are saved', async ({
-  createAccount,
-  openDevice,
-}) => {
-  const account = await createAccount();
-  await seedSong(account, { title: 'Rain Road' });
-  const { page } = await openDevice({ account });
-  await page.getByText('Rain Road').waitFor();
-  await getButton(page, 'Import').tap();
-
-  await pickFiles(getButton(page, 'Choose files'), [
-    buildFile('Canção.txt', Buffer.from(`Canção\n\n${SHEET}`, 'latin1')),
-    buildFile('Rain Road.txt', SHEET),
-    buildZipFile('songs.zip', {
-      'Slow River.txt': SHEET,
-      'train.CHO': '{title: Last Train}\r\n[C]Platform two',
-    }),
-  ]);
-
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Slow River/, /Last Train/]);
-  await page.getByRole('tab', { name: '1 In library' }).tap();
-  await expect(page.getByRole('checkbox', { name: 'Rain Road' })).not.toBeChecked();
-  await page.getByRole('tab', { name: '1 Failed' }).tap();
-  await expect(page.getByText(/Canção\.txt.*UTF-8/)).toBeVisible();
-  await getButton(page, 'Import 2 songs').tap();
-  for (const name of ['All 3', 'C Last Train', 'G Slow River']) {
-    await expect(getButton(page, name)).toBeVisible();
+test.describe('picked files', () => {
+  async function openReview(account: Account, openDevice) {
+    await seedSong(account, { title: 'Rain Road' });
+    const { page } = await openDevice({ account });
+    await page.getByText('Rain Road').waitFor();
+    await getButton(page, 'Import').tap();
+    await pickFiles(getButton(page, 'Choose files'), [
+      buildFile('Canção.txt', Buffer.from(`Canção\n\n${SHEET}`, 'latin1')),
+      buildFile('Rain Road.txt', SHEET),
+      buildZipFile('songs.zip', {
+        'Slow River.txt': SHEET,
+        'train.CHO': '{title: Last Train}\r\n[C]Platform two',
+      }),
+    ]);
+    return page;
   }
+
+  test('that are new are selected and saved', async ({ createAccount, openDevice }) => {
+    const page = await openReview(await createAccount(), openDevice);
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Slow River/, /Last Train/]);
+
+    await getButton(page, 'Import 2 songs').tap();
+
+    for (const name of ['All 3', 'C Last Train', 'G Slow River']) {
+      await expect(getButton(page, name)).toBeVisible();
+    }
+  });
+
+  test('that are in the library are not selected', async ({ createAccount, openDevice }) => {
+    const page = await openReview(await createAccount(), openDevice);
+
+    await page.getByRole('tab', { name: '1 In library' }).tap();
+
+    await expect(page.getByRole('checkbox', { name: 'Rain Road' })).not.toBeChecked();
+  });
+
+  test('that fail are listed with their cause', async ({ createAccount, openDevice }) => {
+    const page = await openReview(await createAccount(), openDevice);
+
+    await page.getByRole('tab', { name: '1 Failed' }).tap();
+
+    await expect(page.getByText(/Canção\.txt.*UTF-8/)).toBeVisible();
+  });
 });
 
 test('the in-app browser imports the sheet of the page that is open', async ({

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Account } from './support/account.ts';
 import { expect, test } from './support/fixtures.ts';
 import { seedSetlist, seedSong } from './support/seed.ts';
 import { getCurrentPage } from './support/session.ts';
@@ -15,41 +16,62 @@ function getSongRow(page: Page) {
   return page.getByRole('button', { name: /^G Rain Road/ });
 }
 
-test('a restarted app opens, edits and plays without the server, and syncs once it is back', async ({
-  server,
-  createAccount,
-  openDevice,
-}) => {
-  const account = await createAccount();
-  const songIds = [await seedSong(account), await seedSong(account, { title: 'Slow River', body: 'Em C' })];
-  await seedSetlist(account, { songIds });
-  const { page, restartApp } = await openDevice({ account, path: '/setlists' });
-  const { page: secondPage } = await openDevice({ account, path: `/songs/${songIds[0]}` });
-  await expect(page.getByText('Friday Show')).toBeVisible();
-  await expect(secondPage.getByTestId('sheet-chord')).toHaveText(['G', 'D/F#', 'Em7', 'C(add9)']);
-  await server.stop();
+test.describe('a restarted app without the server', () => {
+  async function seedShow(account: Account) {
+    const songIds = [await seedSong(account), await seedSong(account, { title: 'Slow River', body: 'Em C' })];
+    await seedSetlist(account, { songIds });
+    return songIds;
+  }
 
-  await test.step('opens and edits', async () => {
-    await restartApp();
-    await getSongRow(page).click();
-    await editSongBody(page, 'G Bm Am7');
-  });
-
-  await test.step('keeps the edit through another restart', async () => {
+  test('plays a whole setlist', async ({ server, createAccount, openDevice }) => {
+    const account = await createAccount();
+    await seedShow(account);
+    const { page, restartApp } = await openDevice({ account, path: '/setlists' });
+    await expect(page.getByText('Friday Show')).toBeVisible();
+    await server.stop();
     await restartApp('/setlists');
-    await expect(page.getByText('Offline. 1 change will sync later.')).toBeVisible();
-  });
 
-  await test.step('plays the whole setlist', async () => {
     await page.getByText('Friday Show').click();
     await page.getByRole('button', { name: 'Start session' }).click();
-    await expect(getCurrentPage(page).getByTestId('sheet-chord')).toHaveText(['G', 'Bm', 'Am7']);
+
+    await expect(getCurrentPage(page).getByTestId('sheet-chord')).toHaveText(['G', 'D/F#', 'Em7', 'C(add9)']);
     await page.getByRole('button', { name: 'Next song' }).click();
     await expect(getCurrentPage(page).getByTestId('sheet-chord')).toHaveText(['Em', 'C']);
   });
 
-  await test.step('sends the edit to the second device', async () => {
+  test('keeps an edit through another restart', async ({ server, createAccount, openDevice }) => {
+    const account = await createAccount();
+    await seedSong(account);
+    const { page, restartApp } = await openDevice({ account });
+    await getSongRow(page).waitFor();
+    await server.stop();
+    await restartApp();
+    await getSongRow(page).click();
+    await editSongBody(page, 'G Bm Am7');
+
+    await restartApp();
+
+    await expect(page.getByText('Offline. 1 change will sync later.')).toBeVisible();
+    await getSongRow(page).click();
+    await expect(page.getByTestId('sheet-chord')).toHaveText(['G', 'Bm', 'Am7']);
+  });
+
+  test('sends its edit to a second device once the server is back', async ({
+    server,
+    createAccount,
+    openDevice,
+  }) => {
+    const account = await createAccount();
+    const path = `/songs/${await seedSong(account)}`;
+    const { page, restartApp } = await openDevice({ account, path });
+    const { page: secondPage } = await openDevice({ account, path });
+    for (const openPage of [page, secondPage]) await openPage.getByTestId('sheet-chord').first().waitFor();
+    await server.stop();
+    await editSongBody(page, 'G Bm Am7');
+    await restartApp();
+
     await server.start();
+
     await expect(secondPage.getByTestId('sheet-chord')).toHaveText(['G', 'Bm', 'Am7']);
   });
 });

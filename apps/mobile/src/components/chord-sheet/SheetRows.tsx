@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import isDeepEqual from 'react-fast-compare';
+import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -44,15 +43,14 @@ interface RowProps extends Pick<SheetRow, 'content' | 'height' | 'isChorus'> {
   options: RowOptions;
 }
 
-/** Compared deeply: each layout has new row objects, although an edit changes few rows. */
-const Row = memo(function Row({ content, height, isChorus, options }: RowProps): ReactElement {
+function Row({ content, height, isChorus, options }: RowProps): ReactElement {
   const { styles } = options;
   return (
     <View testID="sheet-row" style={[styles.row, isChorus && styles.chorusRow, { height }]}>
       {renderContent(content, options)}
     </View>
   );
-}, isDeepEqual);
+}
 
 /** Draws the rows from `startIndex` to `endIndex`. No text scales by itself: `layout` includes the system scale. */
 export function SheetRows({
