@@ -4,7 +4,7 @@ import type { DatePicker } from '../src/services/date-picker.tsx';
 import { createEmitter } from '../src/services/emitter.ts';
 import type { HapticEffect } from '../src/services/haptics.ts';
 import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.ts';
-import type { OutgoingFile } from '../src/services/share-sheet.ts';
+import type { OutgoingFile, OutgoingStream } from '../src/services/share-sheet.ts';
 import { createFakeImportServices } from './fake-import-services.ts';
 import { createFakePageStore } from './fake-page-store.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
@@ -101,6 +101,11 @@ function createFakeShareSheet() {
     sharedPdfs,
     shareText: async (text: string) => void sharedTexts.push(text),
     shareFile: async (file: OutgoingFile) => void sharedFiles.push(file),
+    async shareStream({ writeContent, ...file }: OutgoingStream) {
+      const chunks: Uint8Array[] = [];
+      await writeContent(async (bytes) => void chunks.push(bytes));
+      sharedFiles.push({ ...file, content: Uint8Array.from(chunks.flatMap((chunk) => [...chunk])) });
+    },
     sharePdf: async (fileName: string, html: string) => void sharedPdfs.push({ fileName, html }),
     deleteSharedFiles() {
       sharedFiles.length = 0;

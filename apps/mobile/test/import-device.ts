@@ -1,6 +1,6 @@
-import { exportLibrary } from '@setlist/song-formats';
 import { resolveArtistNames } from '../src/data/artists/resolve-artist-names.ts';
 import { readLibrary } from '../src/data/export/read-library.ts';
+import { writeBackup } from '../src/data/export/write-backup.ts';
 import { addMissingSongViews } from '../src/data/song-views/song-view-queries.ts';
 import {
   buildImportReview,
@@ -10,6 +10,7 @@ import {
 import { readFiles } from '../src/features/import/files/read-files.ts';
 import { saveImport, type ImportTarget } from '../src/features/import/files/save-import.ts';
 import type { PickedFile } from '../src/services/file-picker.ts';
+import { PageFiles, type PageImage } from '../src/sync/attachments/page-files.ts';
 import { buildPickedFile } from './fake-import-services.ts';
 import { createFakePdfReader } from './fake-pdf-reader.ts';
 import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
@@ -27,6 +28,8 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
   const device = await createSyncedDevice(documents);
   const { context } = device;
   const { database, userId, ids } = context;
+  const pageFiles = new PageFiles(context, device.services.pageStore.openDirectory(userId));
+  const readOptions = { ...TASK_OPTIONS, storeImage: (image: PageImage) => pageFiles.storeImage(image) };
   const target: ImportTarget = {
     ids,
     resolveArtists: (names) => database.read((executor) => resolveArtistNames(executor, userId, names, ids)),
@@ -36,10 +39,18 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
   return {
     ...device,
     readLibrary: () => readLibrary(context, VERSION_LABELS),
-    exportBackup: async () =>
-      buildPickedFile('backup.zip', exportLibrary(await readLibrary(context, VERSION_LABELS))),
+    pageFiles,
+    async exportBackup() {
+      const chunks: Uint8Array[] = [];
+      const streams = {
+        loadImage: (hash: string) => pageFiles.readFile(hash),
+        appendBytes: async (bytes: Uint8Array) => void chunks.push(bytes),
+      };
+      await writeBackup(await readLibrary(context, VERSION_LABELS), streams, TASK_OPTIONS);
+      return buildPickedFile('backup.zip', new Uint8Array(Buffer.concat(chunks)));
+    },
     reviewFiles: async (...files: PickedFile[]) =>
-      buildImportReview(context, await readFiles(files, createFakePdfReader(), TASK_OPTIONS)),
+      buildImportReview(context, await readFiles(files, createFakePdfReader(), readOptions)),
     saveReview(review: ImportReview, { isSelected = isNewCandidate, taskOptions = TASK_OPTIONS } = {}) {
       const selectedKeys = new Set(review.candidates.filter(isSelected).map((candidate) => candidate.key));
       return saveImport(target, review, selectedKeys, taskOptions);

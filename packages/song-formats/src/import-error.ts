@@ -11,6 +11,7 @@ const ERROR_DESCRIPTIONS = {
   unpackedTooLarge: 'exceeds the unpacked size limit in bytes',
   tooManySongs: 'exceeds the song count limit',
   bodyTooLong: 'has a song body that exceeds the length limit in characters',
+  missingPages: 'is a backup that lacks the image of a page',
   newerBackupVersion: 'has a backup format version above the supported one',
   tooManyPages: 'exceeds the page count limit',
   pdfLocked: 'is a PDF that needs a password',

@@ -13,7 +13,8 @@ export const IMPORT_LIMITS = {
   /** A PDF inside a ZIP is held to `fileBytes`, because it is unpacked in one step. */
   pdfBytes: 100 * MEGABYTE,
   pdfPages: 1000,
-  zipBytes: 500 * MEGABYTE,
+  /** A ZIP above `fileBytes` is read by ranges. A backup can hold the pages of a user and of their bandmates. */
+  zipBytes: 2000 * MEGABYTE,
   /** The sum of the entries unpacked from one ZIP. A backup is bounded by the account's limits instead. */
   unpackedBytes: 200 * MEGABYTE,
   songsPerFile: LIMITS.songsPerUser,

@@ -1,7 +1,7 @@
 import { ImportError } from './import-error.ts';
 import { catchFailure, type ImportStep } from './import-step.ts';
-import { readPickedFile } from './readers/zip.ts';
-import type { ImportFile, SetlistDraft, SongDraft, SongViewDraft } from './types.ts';
+import { readPickedFile, readPickedZip } from './readers/zip.ts';
+import type { ImportFile, SetlistDraft, SongDraft, SongViewDraft, ZipFile } from './types.ts';
 
 export interface ImportResult {
   songs: SongDraft[];
@@ -22,8 +22,14 @@ export function importSongFileInSteps(file: ImportFile): Generator<ImportStep, v
   return catchFailure(file.fileName, () => readPickedFile(file));
 }
 
+/** Like `importSongFileInSteps`, with only one entry of `zip` in memory at a time. */
+export function importZipInSteps(zip: ZipFile): Generator<ImportStep, void> {
+  return catchFailure(zip.fileName, () => readPickedZip(zip));
+}
+
 /**
  * Reads all of `file` in one call. A PDF is a failure here: extract its pages and call `importPdfPages`.
+ * The page images of a backup are left out.
  *
  * @throws ImportError, the first failure, if nothing in `file` could be read.
  */
@@ -35,7 +41,7 @@ export function importSongFile(file: ImportFile): ImportResult {
     else if (step.kind === 'songView') result.songViews.push(step.songView);
     else if (step.kind === 'artist') result.artistNames.push(step.artistName);
     else if (step.kind === 'pdf') result.failures.push(new ImportError('unsupportedFormat', step.fileName));
-    else result.failures.push(step.error);
+    else if (step.kind === 'failure') result.failures.push(step.error);
   }
   const [firstFailure] = result.failures;
   const itemCount = result.songs.length + result.setlists.length + result.artistNames.length;

@@ -8,6 +8,8 @@ export type ImportItem =
   | { kind: 'artist'; artistName: string }
   /** Its glyphs come from an asynchronous service, so the caller reads it. */
   | { kind: 'pdf'; file: ImportFile }
+  /** Precedes the first song that has a page of it. The caller stores it. */
+  | { kind: 'pageImage'; bytes: Uint8Array; width: number; height: number }
   | { kind: 'failure'; error: ImportError };
 
 /** Reads one item when called, so that the work is spread over the steps. */

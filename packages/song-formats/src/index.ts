@@ -1,14 +1,14 @@
 export type { SongViewFields } from './backup/backup-schema.ts';
 export {
+  createBackupWriter,
   exportLibrary,
-  exportLibraryInSteps,
   type ExportLibrary,
   type SongVersion,
 } from './backup/write-backup.ts';
 export { convertDraftToSongFields } from './draft/song-draft.ts';
 export { ImportError, type ImportErrorCode } from './import-error.ts';
-export { IMPORT_LIMITS, getFileSizeLimit } from './import-limits.ts';
-export { importSongFile, importSongFileInSteps } from './import-song-file.ts';
+export { IMPORT_LIMITS, getFileSizeLimit, hasZipExtension } from './import-limits.ts';
+export { importSongFile, importSongFileInSteps, importZipInSteps } from './import-song-file.ts';
 export { importSongPage } from './import-song-page.ts';
 export type { ImportStep } from './import-step.ts';
 export { importSongText } from './readers/text.ts';

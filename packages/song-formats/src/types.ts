@@ -7,6 +7,12 @@ export interface ImportFile {
   bytes: Uint8Array;
 }
 
+/** A ZIP, which is read by ranges and so need not be in memory. An `ImportFile` is one. */
+export interface ZipFile {
+  fileName: string;
+  bytes: { length: number; subarray(start: number, end: number): Uint8Array };
+}
+
 /** A song that was read and is not saved yet. Every value is valid for the protocol's field schemas. */
 export interface SongDraft {
   title: string;

@@ -2,12 +2,16 @@ import type { OutgoingFile, ShareSheet } from '../../src/services/share-sheet.ts
 
 const PRINT_FRAME_ID = 'print-frame';
 
-async function downloadFile({ fileName, mimeType, content }: OutgoingFile): Promise<void> {
+function downloadBlob(fileName: string, blob: Blob): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content.slice()], { type: mimeType }));
+  link.href = URL.createObjectURL(blob);
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
+}
+
+async function downloadFile({ fileName, mimeType, content }: OutgoingFile): Promise<void> {
+  downloadBlob(fileName, new Blob([content.slice()], { type: mimeType }));
 }
 
 function removePrintFrame(): void {
@@ -18,6 +22,11 @@ function removePrintFrame(): void {
 export const shareSheet: ShareSheet = {
   shareText: (text) => downloadFile({ fileName: 'message.txt', mimeType: 'text/plain', content: text }),
   shareFile: downloadFile,
+  async shareStream({ fileName, mimeType, writeContent }) {
+    const parts: Blob[] = [];
+    await writeContent(async (bytes) => void parts.push(new Blob([bytes.slice()])));
+    downloadBlob(fileName, new Blob(parts, { type: mimeType }));
+  },
   async sharePdf(fileName, html) {
     removePrintFrame();
     const frame = document.createElement('iframe');

@@ -18,10 +18,16 @@ export interface OutgoingFile {
   content: string | Uint8Array;
 }
 
+/** A file that is too large for memory. */
+export interface OutgoingStream extends Omit<OutgoingFile, 'content'> {
+  writeContent: (appendBytes: (bytes: Uint8Array) => Promise<void>) => Promise<void>;
+}
+
 /** The system's share sheet. Each call also resolves when the user dismisses it. */
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
   shareFile(file: OutgoingFile): Promise<void>;
+  shareStream(stream: OutgoingStream): Promise<void>;
   sharePdf(fileName: string, html: string): Promise<void>;
   /** Deletes the app's copies, which stay after a share because the receiving app may read them later. */
   deleteSharedFiles(): void;
@@ -50,6 +56,17 @@ export const shareSheet: ShareSheet = {
     const file = getExportFile(fileName);
     file.create({ overwrite: true });
     await file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+  async shareStream({ fileName, mimeType, writeContent }) {
+    const file = getExportFile(fileName);
+    file.create({ overwrite: true });
+    try {
+      await writeContent((bytes) => file.write(bytes, { append: true }));
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf(fileName, html) {

@@ -22,6 +22,10 @@ export function getPartFileName(partIndex: number): string {
   return partIndex === 0 ? `${BACKUP_FORMAT}.json` : `parts/${partIndex + 1}.json`;
 }
 
+export function getPageFileName(hash: string, { extension }: { extension: string }): string {
+  return `pages/${hash}.${extension}`;
+}
+
 export const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 /** The fields that every version of the format keeps. */
 export const versionSchema = formatSchema.extend({ version: z.int().min(1) });

@@ -3,12 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import releasedBackup from '../../test/backup-1.json' with { type: 'json' };
 import { SHEET_IN_G, buildZip, importFile } from '../../test/fixtures.ts';
-import {
-  convertDraftToSongFields,
-  exportLibrary,
-  exportLibraryInSteps,
-  type ExportLibrary,
-} from '../index.ts';
+import { convertDraftToSongFields, exportLibrary, createBackupWriter, type ExportLibrary } from '../index.ts';
 
 const JSON_PATH = 'chord-sheet-setlist.json';
 const EMPTY_LIBRARY: ExportLibrary = {
@@ -158,7 +153,7 @@ test('ChordPro files have safe names that differ in more than letter case', () =
 });
 
 test('each written file is one step, with the total', () => {
-  const steps = [...exportLibraryInSteps({ ...EMPTY_LIBRARY, songs: buildLibrarySongs(2) })];
+  const steps = [...createBackupWriter({ ...EMPTY_LIBRARY, songs: buildLibrarySongs(2) }).finishInSteps()];
 
   expect(steps).toEqual([1, 2, 3].map((completedCount) => ({ completedCount, totalCount: 3 })));
 });

@@ -15,6 +15,7 @@ import {
   type SetlistRecord,
   type SongRecord,
 } from './backup-schema.ts';
+import { createPageImageReader } from './read-page-images.ts';
 
 function parsePart(file: ImportFile): BackupPart {
   const json: unknown = JSON.parse(decodeUtf8(file));
@@ -69,21 +70,22 @@ function readRecord(json: unknown, songs: Map<string, SongDraft>, fileName: stri
   return { kind: 'song', song };
 }
 
-/** Reads a backup from its first JSON file. `loadPart` returns a later file by name, or undefined if it is missing. */
+/** Reads a backup from its first JSON file. `loadFile` returns another file by name, or undefined if it is missing. */
 export function* readBackup(
   firstFile: ImportFile,
-  loadPart: (partFileName: string) => ImportFile | undefined,
+  loadFile: (path: string) => ImportFile | undefined,
 ): Generator<ImportStep, void> {
   const { fileName } = firstFile;
   const firstPart = parsePart(firstFile);
   const totalCount = firstPart.recordCount;
   if (totalCount === 0) throw new ImportError('empty', fileName);
   const songs = new Map<string, SongDraft>();
+  const readPageImages = createPageImageReader(loadFile, fileName);
   let completedCount = 0;
 
   function loadRecords(partIndex: number): unknown[] {
     if (partIndex === 0) return firstPart.records;
-    const file = loadPart(getPartFileName(partIndex));
+    const file = loadFile(getPartFileName(partIndex));
     if (!file) throw new ImportError('damaged', getPartFileName(partIndex));
     return parsePart(file).records;
   }
@@ -97,13 +99,12 @@ export function* readBackup(
     }
     if (completedCount + records.length > totalCount) throw new ImportError('damaged', fileName);
     for (const record of records) {
+      const item = readRecord(record, songs, fileName);
+      for (const imageItem of item.kind === 'song' ? readPageImages(item.song) : []) {
+        yield { ...imageItem, fileName, completedCount, totalCount };
+      }
       completedCount++;
-      yield {
-        ...readRecord(record, songs, fileName),
-        fileName,
-        completedCount,
-        totalCount,
-      };
+      yield { ...item, fileName, completedCount, totalCount };
     }
   }
 }

@@ -1,5 +1,7 @@
 import {
+  detectPageFormat,
   foldText,
+  PAGE_FORMATS,
   type Artist,
   type Setlist,
   type SetlistFields,
@@ -11,10 +13,11 @@ import {
 import type { Progress } from '../types.ts';
 import { buildExportFileName } from '../writers/export-file-name.ts';
 import { formatSongAsChordPro } from '../writers/song-chordpro.ts';
-import { createZipWriter } from '../zip/zip-writer.ts';
+import { createZipWriter, type ZipWriter } from '../zip/zip-writer.ts';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  getPageFileName,
   getPartFileName,
   type BackupPart,
   type BackupRecord,
@@ -89,7 +92,8 @@ function buildSetlistRecords({ songs, setlists }: ExportLibrary): SetlistRecord[
 }
 
 function estimateRecordLength(record: BackupRecord): number {
-  if (record.type === 'song') return RECORD_BASE_LENGTH + record.body.length + (record.note?.length ?? 0);
+  if (record.type === 'song')
+    return RECORD_BASE_LENGTH * (record.pages.length + 1) + record.body.length + (record.note?.length ?? 0);
   return RECORD_BASE_LENGTH * (record.type === 'setlist' ? record.items.length + 1 : 1);
 }
 
@@ -121,8 +125,7 @@ function createPathAllocator(): (song: SongRecord) => string {
   };
 }
 
-/** Writes one file of the backup per step, and returns the ZIP. The caller can pause or stop between steps. */
-export function* exportLibraryInSteps(library: ExportLibrary): Generator<Progress, Uint8Array> {
+function* writeTextFiles(zip: ZipWriter, library: ExportLibrary): Generator<Progress, Uint8Array> {
   const songRecords = buildSongRecords(library);
   const records: BackupRecord[] = [
     ...library.artists.map(({ name }) => ({ type: 'artist' as const, name })),
@@ -132,7 +135,6 @@ export function* exportLibraryInSteps(library: ExportLibrary): Generator<Progres
   ];
   const parts = splitParts(records);
   const totalCount = parts.length + songRecords.length;
-  const zip = createZipWriter();
 
   for (const [index, partRecords] of parts.entries()) {
     const part: BackupPart = {
@@ -154,9 +156,31 @@ export function* exportLibraryInSteps(library: ExportLibrary): Generator<Progres
   return zip.finish();
 }
 
-/** Returns the ZIP of `exportLibraryInSteps` in one call. */
+/** The ZIP is the concatenation of what its methods return, so no more than one image is in memory. */
+interface BackupWriter {
+  /** The images to add, each once. One that is left out is missing in the imported song. */
+  pageHashes: string[];
+  addPageImage(hash: string, bytes: Uint8Array): Uint8Array;
+  /** Writes one text file per step. The caller can pause or stop between steps. */
+  finishInSteps(): Generator<Progress, Uint8Array>;
+}
+
+export function createBackupWriter(library: ExportLibrary): BackupWriter {
+  const zip = createZipWriter();
+  const pages = [...library.songs, ...library.versions].flatMap((song) => song.pages);
+  return {
+    pageHashes: [...new Set(pages.map((page) => page.hash))],
+    addPageImage(hash, bytes) {
+      zip.addUncompressed(getPageFileName(hash, detectPageFormat(bytes) ?? PAGE_FORMATS[0]), bytes);
+      return zip.takeOutput();
+    },
+    finishInSteps: () => writeTextFiles(zip, library),
+  };
+}
+
+/** Returns the ZIP of `library` in one call, without page images. */
 export function exportLibrary(library: ExportLibrary): Uint8Array {
-  const steps = exportLibraryInSteps(library);
+  const steps = createBackupWriter(library).finishInSteps();
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;

@@ -5,14 +5,14 @@ import { decodeUtf8 } from '../draft/source-text.ts';
 import { ImportError } from '../import-error.ts';
 import { IMPORT_LIMITS, checkSongCount, hasZipExtension } from '../import-limits.ts';
 import { catchFailure, runItemReaders, type ImportStep } from '../import-step.ts';
-import type { ImportFile } from '../types.ts';
+import type { ImportFile, ZipFile } from '../types.ts';
 import { unpackEntry } from '../zip/unpack-entry.ts';
 import { countZipEntries, isZip, listZipEntries, type ZipEntry } from '../zip/zip-directory.ts';
 import { DOCX_ENTRY_PATTERN, splitDocxSongs } from './docx.ts';
 import { checkFileType, isPdf, isReadableFileType } from './file-type.ts';
-import { readSongs, readUnpackedFile } from './unpacked-file.ts';
 import { SONGBOOKPRO_ENTRY_NAME, listSongbookProReaders } from './songbookpro.ts';
 import { readTextFile } from './text.ts';
+import { readSongs, readUnpackedFile } from './unpacked-file.ts';
 
 /** What a picked ZIP and the ZIP files inside it have used of the limits that they share. */
 interface ZipUsage {
@@ -27,6 +27,10 @@ const MAX_ZIP_DEPTH = 3;
 const MAX_ENTRIES_PER_SONG = 4;
 /** Directories, hidden files, Word's lock files, and the metadata files of macOS and Windows. */
 const IGNORED_PATH_PATTERN = /\/$|(?:^|\/)(?:__MACOSX\/|\.[^./]|~\$|Thumbs\.db$|desktop\.ini$|Icon\r$)/i;
+
+function createUsage({ fileName }: ZipFile): ZipUsage {
+  return { pickedFileName: fileName, unpackedByteCount: 0, songCount: 0 };
+}
 
 function checkUsage({ pickedFileName, unpackedByteCount, songCount }: ZipUsage): void {
   if (unpackedByteCount > IMPORT_LIMITS.unpackedBytes) {
@@ -45,14 +49,14 @@ function reserveBytes(entries: readonly ZipEntry[], usage: ZipUsage): void {
   checkUsage(usage);
 }
 
-function unpackText(zip: ImportFile, entry: ZipEntry, maxBytes: number, usage: ZipUsage): string {
+function unpackText(zip: ZipFile, entry: ZipEntry, maxBytes: number, usage: ZipUsage): string {
   reserveBytes([entry], usage);
   return decodeUtf8(unpackEntry(zip, entry, maxBytes));
 }
 
-/** Reads only the JSON files of a backup, since its ChordPro files hold the same songs. */
+/** Reads only the JSON files and page images of a backup, since its ChordPro files hold the same songs. */
 function readBackupEntries(
-  zip: ImportFile,
+  zip: ZipFile,
   entries: readonly ZipEntry[],
   firstEntry: ZipEntry,
 ): Iterable<ImportStep> {
@@ -65,7 +69,7 @@ function readBackupEntries(
 }
 
 function* readEntries(
-  zip: ImportFile,
+  zip: ZipFile,
   entries: readonly ZipEntry[],
   usage: ZipUsage,
   depth: number,
@@ -92,7 +96,7 @@ function* readEntries(
   }
 }
 
-function readZip(zip: ImportFile, usage: ZipUsage, depth: number): Iterable<ImportStep> {
+function readZip(zip: ZipFile, usage: ZipUsage, depth: number): Iterable<ImportStep> {
   const { fileName } = zip;
   if (depth > MAX_ZIP_DEPTH) throw new ImportError('unsupportedFormat', fileName);
   if (zip.bytes.length > IMPORT_LIMITS.zipBytes) {
@@ -129,5 +133,10 @@ function readFile(file: ImportFile, usage: ZipUsage, depth: number): Iterable<Im
 /** Reads a picked file, unpacking it if it is a ZIP of songs, a backup, a Word document or a SongbookPro file. */
 export function readPickedFile(file: ImportFile): Iterable<ImportStep> {
   checkFileType(file.fileName);
-  return readFile(file, { pickedFileName: file.fileName, unpackedByteCount: 0, songCount: 0 }, 1);
+  return readFile(file, createUsage(file), 1);
+}
+
+/** Like `readPickedFile`, for a file that can only be a ZIP. */
+export function readPickedZip(zip: ZipFile): Iterable<ImportStep> {
+  return readZip(zip, createUsage(zip), 1);
 }

@@ -2,10 +2,10 @@ import crc32 from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { ImportError } from '../import-error.ts';
-import type { ImportFile } from '../types.ts';
+import type { ImportFile, ZipFile } from '../types.ts';
 import { getCompressedBytes, type ZipEntry } from './zip-directory.ts';
 
-const STORED_METHOD = 0;
+export const STORED_METHOD = 0;
 export const DEFLATE_METHOD = 8;
 /** DEFLATE expands at most 1,032 times, so one chunk overshoots the claimed size by at most 17 MB. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
@@ -29,10 +29,11 @@ function inflateAtMost(compressedBytes: Uint8Array, byteCount: number): Uint8Arr
 }
 
 /** Returns the content of `entry`, verified against its declared size and checksum. Errors name `zip.fileName`. */
-export function unpackEntry(zip: ImportFile, entry: ZipEntry, maxBytes: number): ImportFile {
+export function unpackEntry(zip: ZipFile, entry: ZipEntry, maxBytes: number): ImportFile {
   const { fileName } = zip;
   if (entry.isEncrypted) throw new ImportError('encrypted', fileName);
-  if (entry.byteCount > maxBytes) throw new ImportError('tooLarge', fileName, { limit: maxBytes });
+  if (Math.max(entry.byteCount, entry.compressedByteCount) > maxBytes)
+    throw new ImportError('tooLarge', fileName, { limit: maxBytes });
   if (![STORED_METHOD, DEFLATE_METHOD].includes(entry.compressionMethod)) {
     throw new ImportError('unsupportedFormat', fileName);
   }

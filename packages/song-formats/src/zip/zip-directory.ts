@@ -1,5 +1,5 @@
 import { ImportError } from '../import-error.ts';
-import type { ImportFile } from '../types.ts';
+import type { ZipFile } from '../types.ts';
 
 // fflate's own unzip functions expose neither an entry's checksum nor its encryption flag, and cut an entry
 // at the size that its header claims. So the directory is read here, and fflate only inflates.
@@ -16,6 +16,7 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
+const MAX_DIRECTORY_LENGTH = 32 * 1024 * 1024;
 const END_SIGNATURE = 0x06054b50;
 const END_LENGTH = 22;
 const MAX_COMMENT_LENGTH = 0xffff;
@@ -30,7 +31,7 @@ const UNICODE_PATH_FIELD_ID = 0x7075;
 const UNICODE_PATH_PREFIX_LENGTH = 5;
 
 /** Reads a little-endian unsigned integer. */
-function readInteger(bytes: Uint8Array, offset: number, byteCount: number): number {
+function readInteger(bytes: ZipFile['bytes'], offset: number, byteCount: number): number {
   if (offset < 0 || offset + byteCount > bytes.length) {
     throw new RangeError(`offset ${offset} is outside the ${bytes.length} bytes of the ZIP record`);
   }
@@ -41,12 +42,14 @@ export function isZip(bytes: Uint8Array): boolean {
   return ['PK\x03\x04', 'PK\x05\x06'].includes(String.fromCharCode(...bytes.subarray(0, 4)));
 }
 
-function locateDirectory({ fileName, bytes }: ImportFile): { offset: number; entryCount: number } {
-  const minOffset = Math.max(0, bytes.length - END_LENGTH - MAX_COMMENT_LENGTH);
-  let endOffset = bytes.length - END_LENGTH;
-  while (endOffset >= minOffset && readInteger(bytes, endOffset, 4) !== END_SIGNATURE) endOffset--;
-  if (endOffset < minOffset) throw new ImportError('damaged', fileName);
+function locateDirectory({ fileName, bytes }: ZipFile): { offset: number; entryCount: number } {
+  const tailOffset = Math.max(0, bytes.length - END_LENGTH - MAX_COMMENT_LENGTH);
+  const tail = bytes.subarray(tailOffset, bytes.length);
+  let endIndex = tail.length - END_LENGTH;
+  while (endIndex >= 0 && readInteger(tail, endIndex, 4) !== END_SIGNATURE) endIndex--;
+  if (endIndex < 0) throw new ImportError('damaged', fileName);
 
+  const endOffset = tailOffset + endIndex;
   const locatorOffset = endOffset - ZIP64_LOCATOR_LENGTH;
   if (locatorOffset < 0 || readInteger(bytes, locatorOffset, 4) !== ZIP64_LOCATOR_SIGNATURE) {
     return {
@@ -96,15 +99,15 @@ function parseEntry(record: Uint8Array): ZipEntry {
   return entry;
 }
 
-export function countZipEntries(file: ImportFile): number {
+export function countZipEntries(file: ZipFile): number {
   return locateDirectory(file).entryCount;
 }
 
 /** Lists the entries of `file` without unpacking any. */
-export function listZipEntries(file: ImportFile): ZipEntry[] {
+export function listZipEntries(file: ZipFile): ZipEntry[] {
   const { offset, entryCount } = locateDirectory(file);
   const entries: ZipEntry[] = [];
-  let records = file.bytes.subarray(offset);
+  let records = file.bytes.subarray(offset, offset + MAX_DIRECTORY_LENGTH);
   while (entries.length < entryCount) {
     if (readInteger(records, 0, 4) !== ENTRY_SIGNATURE) throw new ImportError('damaged', file.fileName);
     entries.push(parseEntry(records));
@@ -115,8 +118,9 @@ export function listZipEntries(file: ImportFile): ZipEntry[] {
   return entries;
 }
 
-export function getCompressedBytes(zipBytes: Uint8Array, entry: ZipEntry): Uint8Array {
-  const header = zipBytes.subarray(entry.headerOffset);
-  const dataOffset = LOCAL_HEADER_LENGTH + readInteger(header, 26, 2) + readInteger(header, 28, 2);
-  return header.subarray(dataOffset, dataOffset + entry.compressedByteCount);
+export function getCompressedBytes(zipBytes: ZipFile['bytes'], entry: ZipEntry): Uint8Array {
+  const header = zipBytes.subarray(entry.headerOffset, entry.headerOffset + LOCAL_HEADER_LENGTH);
+  const dataOffset =
+    entry.headerOffset + LOCAL_HEADER_LENGTH + readInteger(header, 26, 2) + readInteger(header, 28, 2);
+  return zipBytes.subarray(dataOffset, dataOffset + entry.compressedByteCount);
 }

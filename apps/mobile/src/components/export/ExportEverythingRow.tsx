@@ -27,6 +27,7 @@ export function ExportEverythingRow(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { progress, hasFailed, startExport, cancelExport } = useLibraryExport(
     (labels) => readLibrary(account, labels),
+    (hash) => account.pageQueue.loadImage(hash),
     () => setIsOpen(false),
   );
   const title = translate('export.everything.title');

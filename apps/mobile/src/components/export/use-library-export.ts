@@ -1,12 +1,13 @@
-import { exportLibraryInSteps, type ExportLibrary, type Progress } from '@setlist/song-formats';
+import type { ExportLibrary, Progress } from '@setlist/song-formats';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { VersionLabels } from '../../data/export/song-versions.ts';
-import { runSteps } from '../../data/run-steps.ts';
+import { writeBackup, type PageImageLoader } from '../../data/export/write-backup.ts';
 import { getCalendarDate } from '../../i18n/calendar-date.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
+import { showErrorToast } from '../../ui/feedback/toast.ts';
 
 const INITIAL_PROGRESS: Progress = { completedCount: 0, totalCount: 1 };
 
@@ -21,6 +22,7 @@ interface LibraryExport {
 /** Builds the backup ZIP without blocking the screen, opens the share sheet, then calls `onShared`. */
 export function useLibraryExport(
   readLibrary: (labels: VersionLabels) => Promise<ExportLibrary>,
+  loadImage: PageImageLoader,
   onShared: () => void,
 ): LibraryExport {
   const translate = useTranslate();
@@ -35,12 +37,20 @@ export function useLibraryExport(
       draft: translate('export.version.draft'),
       untitled: translate('editor.draft.untitled'),
     });
-    const steps = exportLibraryInSteps(library);
-    await shareSheet.shareFile({
+    let missingCount = 0;
+    await shareSheet.shareStream({
       fileName: `chord-sheet-setlist-${getCalendarDate(new Date())}.zip`,
       mimeType: 'application/zip',
-      content: await runSteps(steps, { signal, onProgress: setProgress }),
+      async writeContent(appendBytes) {
+        missingCount = await writeBackup(
+          library,
+          { loadImage, appendBytes },
+          { signal, onProgress: setProgress },
+        );
+      },
     });
+    if (missingCount > 0)
+      showErrorToast(translate('export.everything.missingPages', { count: missingCount }));
   }
 
   const {

@@ -20,6 +20,7 @@ const BACKUP_FIELD_NAMES = [
   'timeSignature',
   'tags',
   'referenceUrl',
+  'pages',
 ] as const;
 
 function isFromBackup(song: PastedSongDraft): boolean {

@@ -25,6 +25,12 @@ export function DeletedAccountScreen({ userId, unsentCount = 0 }: DeletedAccount
   const [hasExported, setHasExported] = useState(false);
   const { progress, hasFailed, startExport, cancelExport } = useLibraryExport(
     (labels) => runWithUserFile(services, userId, (database) => readLibrary({ database, userId }, labels)),
+    // The server has erased the images, so one that is not in the directory is reported as missing.
+    (hash) =>
+      services.pageStore
+        .openDirectory(userId)
+        .readFile(hash)
+        .catch(() => undefined),
     () => setHasExported(true),
   );
 

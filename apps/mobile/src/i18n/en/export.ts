@@ -25,11 +25,13 @@ export const exportMessages = {
   'export.everything.subtitle': 'One ZIP file to keep wherever you like',
   'export.everything.backup': 'A backup for this app',
   'export.everything.backupHint':
-    'Import the ZIP to get back your songs, artists, private notes, setlists, and key and capo choices. Drafts and other versions come as extra songs.',
+    'Import the ZIP to get back your songs, pages, artists, private notes, setlists, and key and capo choices. Drafts and other versions come as extra songs.',
   'export.everything.chordPro': 'Every song as ChordPro',
   'export.everything.chordProHint': 'Plain text that other chord apps open.',
   'export.everything.incomplete':
     'Your library has not finished downloading. The ZIP will have only what is on this phone.',
+  'export.everything.missingPages':
+    '{count, plural, one {# page is} other {# pages are}} not on this phone and not in the ZIP. Export again when you are online.',
   'export.everything.submit': 'Export ZIP',
   'export.version.rejected': ' (not accepted)',
   'export.version.draft': ' (draft)',

@@ -96,6 +96,8 @@ export const importMessages = {
   'import.error.tooLarge': 'Too large to import. The limit is {limit, number} MB.',
   'import.error.unpackedTooLarge': 'It holds more than {limit, number} MB. Split it into smaller ZIP files.',
   'import.error.tooManySongs': 'It has more than {limit, number} songs. Split it into smaller parts.',
+  'import.error.missingPages':
+    'Some of its pages are not in this backup. The song imports with those pages marked as missing.',
   'import.error.bodyTooLong': 'Too long for one song. The limit is {limit, number} characters.',
   'import.error.tooManyPages': 'It has more than {limit, number} pages. Split it into smaller PDFs.',
   'import.error.pdfLocked': 'This PDF has a password. Save a copy without one and choose that.',

@@ -27,11 +27,13 @@ export const exportMessages: typeof englishMessages = {
   'export.everything.subtitle': 'Um arquivo ZIP para guardar onde quiser',
   'export.everything.backup': 'Um backup para este app',
   'export.everything.backupHint':
-    'Importe o ZIP para recuperar músicas, artistas, anotações, setlists e suas escolhas de tom e capotraste. Rascunhos e outras versões vêm como músicas à parte.',
+    'Importe o ZIP para recuperar músicas, páginas, artistas, anotações, setlists e suas escolhas de tom e capotraste. Rascunhos e outras versões vêm como músicas à parte.',
   'export.everything.chordPro': 'Cada música em ChordPro',
   'export.everything.chordProHint': 'Um formato que outros apps de cifra abrem.',
   'export.everything.incomplete':
     'Sua biblioteca ainda não terminou de baixar. O ZIP terá só o que já está no celular.',
+  'export.everything.missingPages':
+    '{count, plural, =0 {# páginas não estão} one {# página não está} other {# páginas não estão}} neste celular nem no ZIP. Exporte de novo com internet.',
   'export.everything.submit': 'Exportar ZIP',
   'export.version.rejected': ' (não aceita)',
   'export.version.draft': ' (rascunho)',

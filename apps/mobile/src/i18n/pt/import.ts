@@ -101,6 +101,8 @@ export const importMessages: typeof englishMessages = {
   'import.error.tooLarge': 'Grande demais para importar. O limite é {limit, number} MB.',
   'import.error.unpackedTooLarge': 'O conteúdo passa de {limit, number} MB. Divida em ZIPs menores.',
   'import.error.tooManySongs': 'Tem mais de {limit, number} músicas. Divida em partes menores.',
+  'import.error.missingPages':
+    'Algumas páginas não estão neste backup. A música é importada com essas páginas marcadas como ausentes.',
   'import.error.bodyTooLong': 'Texto longo demais para uma música. O limite é {limit, number} caracteres.',
   'import.error.tooManyPages': 'Tem mais de {limit, number} páginas. Divida em PDFs menores.',
   'import.error.pdfLocked': 'Este PDF tem senha. Salve uma cópia sem senha e escolha essa cópia.',

@@ -1,7 +1,10 @@
 import {
   getFileSizeLimit,
+  hasZipExtension,
+  IMPORT_LIMITS,
   ImportError,
   importSongFileInSteps,
+  importZipInSteps,
   type ImportFile,
   type ImportStep,
   type PageRange,
@@ -15,6 +18,7 @@ import {
 import { runSteps, type TaskOptions } from '../../../data/run-steps.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
 import type { PdfReader } from '../../../services/pdf/pdf-reader.ts';
+import type { PageImage } from '../../../sync/attachments/page-files.ts';
 import { readPdf } from './read-pdf.ts';
 
 interface PdfSource {
@@ -42,13 +46,18 @@ export interface FileContents {
   unreadPdfPages: UnreadPdfPages[];
 }
 
-type PdfStep = Extract<ImportStep, { kind: 'pdf' }>;
+/** A step that needs an asynchronous service. */
+type AsyncStep = Extract<ImportStep, { kind: 'pdf' | 'pageImage' }>;
 
 export interface ReadProgress {
   fileName: string;
   songCount: number;
   /** From 0 to 1, over all files. */
   fraction: number;
+}
+
+interface ReadOptions extends TaskOptions<ReadProgress> {
+  storeImage: (image: PageImage) => Promise<unknown>;
 }
 
 /** Returns a function that maps equal songs to the first of them. A backup is restored as it was, copies included. */
@@ -70,9 +79,11 @@ function buildFailureSteps(error: ImportError): ImportStep[] {
 
 /** Loads `file`, unless its size is over the limit, and returns the steps that parse it. */
 async function loadSteps(file: PickedFile): Promise<Iterable<ImportStep>> {
-  const { fileName, byteCount } = file;
+  const { fileName, byteCount, readRange } = file;
   const limit = getFileSizeLimit(fileName);
   if (byteCount > limit) return buildFailureSteps(new ImportError('tooLarge', fileName, { limit }));
+  if (readRange && hasZipExtension(fileName) && byteCount > IMPORT_LIMITS.fileBytes)
+    return importZipInSteps({ fileName, bytes: { length: byteCount, subarray: readRange } });
   try {
     return importSongFileInSteps({ fileName, bytes: await file.readBytes() });
   } catch (cause) {
@@ -92,7 +103,7 @@ function getSourceFile(pdf: ImportFile, pickedFile: PickedFile): PickedFile {
 export async function readFiles(
   files: readonly PickedFile[],
   pdfReader: PdfReader,
-  { signal, onProgress }: TaskOptions<ReadProgress>,
+  { signal, onProgress, storeImage }: ReadOptions,
 ): Promise<FileContents> {
   const contents: FileContents = {
     songs: [],
@@ -131,11 +142,11 @@ export async function readFiles(
     );
   }
 
-  /** Collects `steps` up to the next PDF, and returns that step. Returns undefined at their end. */
-  function* collectSteps(steps: Iterator<ImportStep>): Generator<Progress, PdfStep | undefined> {
+  /** Collects `steps` up to the next PDF or image, and returns that step. Returns undefined at their end. */
+  function* collectSteps(steps: Iterator<ImportStep>): Generator<Progress, AsyncStep | undefined> {
     for (let result = steps.next(); !result.done; result = steps.next()) {
       const step = result.value;
-      if (step.kind === 'pdf') return step;
+      if (step.kind === 'pdf' || step.kind === 'pageImage') return step;
       if (step.kind === 'song') addSong(step.song);
       else if (step.kind === 'setlist') addSetlist(step.setlist);
       else if (step.kind === 'songView') contents.songViews.push(step.songView);
@@ -156,14 +167,19 @@ export async function readFiles(
     reportProgress({ completedCount: 0, totalCount: 1 });
     const steps = (await loadSteps(file))[Symbol.iterator]();
     for (;;) {
-      const pdfStep = await runSteps(collectSteps(steps), { signal, onProgress: reportProgress });
-      if (!pdfStep) break;
-      const { completedCount, totalCount } = pdfStep;
+      const step = await runSteps(collectSteps(steps), { signal, onProgress: reportProgress });
+      if (!step) break;
+      if (step.kind === 'pageImage') {
+        reportProgress(step);
+        await storeImage(step);
+        continue;
+      }
+      const { completedCount, totalCount } = step;
       const reportFraction = (fraction: number): void =>
         reportProgress({ completedCount: completedCount - 1 + fraction, totalCount });
       addPdf(
-        getSourceFile(pdfStep.file, file),
-        await readPdf(pdfStep.file, pdfReader, { signal, onProgress: reportFraction }),
+        getSourceFile(step.file, file),
+        await readPdf(step.file, pdfReader, { signal, onProgress: reportFraction }),
       );
     }
   }

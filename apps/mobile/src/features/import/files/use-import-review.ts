@@ -24,7 +24,14 @@ export function useImportReview(files: readonly PickedFile[]): ImportReviewState
   const { data, isFetching, isError, refetch } = useQuery({
     queryKey: ['importReview', instanceId],
     queryFn: async ({ signal }) =>
-      buildImportReview(account, await readFiles(files, pdfReader, { signal, onProgress: setProgress })),
+      buildImportReview(
+        account,
+        await readFiles(files, pdfReader, {
+          signal,
+          onProgress: setProgress,
+          storeImage: (image) => account.pageFiles.storeImage(image),
+        }),
+      ),
     gcTime: 0,
     // Setlist items refer to their songs by object identity, which structural sharing would break.
     structuralSharing: false,
