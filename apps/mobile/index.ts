@@ -10,6 +10,9 @@ import { haptics } from './src/services/haptics.ts';
 import { hardwareKeys } from './src/services/hardware-keys.ts';
 import { hashing } from './src/services/hashing.ts';
 import { ids } from './src/services/ids.ts';
+import { createImageEncoder } from './src/services/images/image-encoder.ts';
+import { photoPicker } from './src/services/images/photo-picker.ts';
+import { temporaryFiles } from './src/services/images/temporary-files.ts';
 import { incomingShares } from './src/services/incoming-shares.ts';
 import { keepAwake } from './src/services/keep-awake.ts';
 import { createHttpLyrics } from './src/services/lyrics.ts';
@@ -37,12 +40,14 @@ registerApp({
   hardwareKeys,
   hashing,
   ids,
+  imageEncoder: createImageEncoder(temporaryFiles),
   incomingShares,
   keepAwake,
   lyrics: createHttpLyrics(apiUrl),
   monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
   pageStore,
   pdfReader,
+  photoPicker,
   secureStorage,
   shareSheet,
   sqlite,

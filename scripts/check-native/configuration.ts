@@ -7,9 +7,12 @@ import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
 const PERMISSION_USES: Record<string, string> = {
   'android.permission.ACCESS_NETWORK_STATE': 'the connectivity service',
   'android.permission.ACCESS_WIFI_STATE': 'the connectivity service',
+  'android.permission.CAMERA': 'photographing a page',
   'android.permission.INTERNET': 'sync',
   'android.permission.VIBRATE': 'the haptics service',
+  NSCameraUsageDescription: 'photographing a page',
   NSLocalNetworkUsageDescription: 'a server on the local network',
+  NSPhotoLibraryUsageDescription: 'never requested; the App Store requires it of an app that links PhotoKit',
 };
 const LIBRARY_MANIFEST_GLOB = '{.,../..}/node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
 

@@ -4,6 +4,7 @@ import { BackendError, type BackendErrorCode } from '../src/services/backend.ts'
 import type { PickedFile } from '../src/services/file-picker.ts';
 import type { IncomingShare } from '../src/services/incoming-shares.ts';
 import type { WebViewProps } from '../src/services/web-view.tsx';
+import { createFakePhotoPicker, fakeImageEncoder } from './fake-image-services.ts';
 import { createFakePdfReader } from './fake-pdf-reader.ts';
 import { runPageScript } from './run-page-script.ts';
 
@@ -65,9 +66,11 @@ function createFakeWebView() {
 export function createFakeImportServices() {
   return {
     filePicker: createFakeFilePicker(),
+    imageEncoder: fakeImageEncoder,
     incomingShares: createFakeIncomingShares(),
     lyrics: createFakeLyrics(),
     pdfReader: createFakePdfReader(),
+    photoPicker: createFakePhotoPicker(),
     WebView: createFakeWebView(),
   };
 }
