@@ -11,6 +11,7 @@ import {
   type Song,
   type SongConflict,
   type SongItem,
+  type SongPage,
 } from '@setlist/protocol';
 
 /** The signed-in user of `renderSignedInApp`, and the default owner of what these functions build. */
@@ -52,6 +53,13 @@ export function buildSong(overrides: Partial<Song> = {}): Song {
     replacedSheetHashes: [],
     ...overrides,
   };
+}
+
+/** Returns a page whose image is neither on the phone nor on the server. */
+export function buildPage(overrides: Partial<SongPage> = {}): SongPage {
+  const id = randomUUID();
+  const hash = id.replaceAll('-', '').repeat(2);
+  return { id, hash, byteCount: 1000, width: 600, height: 800, rotation: 0, ...overrides };
 }
 
 export function buildSongConflict(song: Song, overrides: Partial<SongConflict> = {}): SongConflict {

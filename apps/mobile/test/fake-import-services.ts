@@ -26,7 +26,11 @@ function createFakeLyrics() {
 }
 
 function createFakeFilePicker() {
-  const filePicker = { files: [] as PickedFile[], pickFiles: async () => filePicker.files };
+  const filePicker = {
+    files: [] as PickedFile[],
+    pickFiles: async () => filePicker.files,
+    pickPdf: async () => filePicker.files[0],
+  };
   return filePicker;
 }
 

@@ -6,6 +6,7 @@ const ERROR_DESCRIPTIONS = {
   fileNameNotUtf8: 'has no title, and its ZIP entry name is not valid UTF-8',
   damaged: 'is truncated or corrupt',
   unreadable: 'could not be loaded from storage',
+  imageUndecodable: 'is not an image that the system can decode',
   encrypted: 'is encrypted',
   tooLarge: 'exceeds the size limit in bytes',
   unpackedTooLarge: 'exceeds the unpacked size limit in bytes',

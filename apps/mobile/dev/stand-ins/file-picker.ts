@@ -15,4 +15,8 @@ export const filePicker: FilePicker = {
     const { output } = await getDocumentAsync({ multiple: true, base64: false });
     return Array.from(output ?? [], convertToPickedFile);
   },
+  async pickPdf() {
+    const { output } = await getDocumentAsync({ type: 'application/pdf', base64: false });
+    return Array.from(output ?? [], convertToPickedFile)[0];
+  },
 };

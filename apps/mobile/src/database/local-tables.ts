@@ -17,6 +17,8 @@ export const songViews = sqliteTable('song_views', {
   scrollSpeed: integer().notNull(),
   /** The song's `rewriteSemitones` when `transpose` was set. Read both with `resolveShift`. */
   rewriteSemitones: integer().notNull().default(0),
+  /** Whether a song that has both text and pages shows its pages. */
+  prefersPages: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 /** Settings and drafts by key; see local-values.ts. */

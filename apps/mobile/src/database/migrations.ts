@@ -152,6 +152,8 @@ const TRACK_PAGE_FILES = [
     unused_since integer, refusal text) without rowid`,
 ];
 
+const ADD_PAGES_PREFERENCE = [`alter table song_views add column prefers_pages integer not null default 0`];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one. View tables and synced JSON need none; see
@@ -165,4 +167,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   KEEP_CHOSEN_KEYS_AND_REJECTED_NOTES,
   KEEP_ACCEPTED_MUTATIONS,
   TRACK_PAGE_FILES,
+  ADD_PAGES_PREFERENCE,
 ];

@@ -14,6 +14,11 @@ export function getNewSongHref(draftId: string): Href {
   return `/songs/new?draftId=${draftId}`;
 }
 
+/** Opens the editor on the pages of `songId`, or of a new song. */
+export function getPageEditorHref(songId?: string): Href {
+  return songId ? `/songs/${songId}/edit?field=pages` : '/songs/new?field=pages';
+}
+
 export function getConflictHref(conflictId: string): Href {
   return `/conflicts/${conflictId}`;
 }

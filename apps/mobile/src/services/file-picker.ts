@@ -13,6 +13,8 @@ export interface PickedFile {
 export interface FilePicker {
   /** Resolves with an empty array when the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
+  /** Resolves with undefined when the user cancels. */
+  pickPdf(): Promise<PickedFile | undefined>;
 }
 
 function readRange(file: File, start: number, end: number): Uint8Array {
@@ -41,5 +43,10 @@ export const filePicker: FilePicker = {
     // ChordPro, OnSong and SongbookPro have no registered MIME type, so a type filter would hide them.
     const { assets } = await getDocumentAsync({ multiple: true });
     return (assets ?? []).map(({ uri, name }) => createPickedFile(uri, name));
+  },
+  async pickPdf() {
+    const { assets } = await getDocumentAsync({ type: 'application/pdf' });
+    const asset = assets?.[0];
+    return asset && createPickedFile(asset.uri, asset.name);
   },
 };

@@ -74,6 +74,7 @@ const songViewRecordSchema = z.object({
   fontSize: fontSizeSchema,
   sessionFontSize: fontSizeSchema.nullable(),
   scrollSpeed: z.int().min(1).max(10),
+  prefersPages: z.boolean().default(false),
 });
 
 export const recordSchema = z.discriminatedUnion('type', [

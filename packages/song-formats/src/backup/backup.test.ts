@@ -80,6 +80,7 @@ test('a song view imports back with its song', () => {
     fontSize: 22,
     sessionFontSize: 30,
     scrollSpeed: 7,
+    prefersPages: true,
   } as const;
 
   const { songs, songViews } = exportAndImport({

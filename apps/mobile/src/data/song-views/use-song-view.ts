@@ -20,6 +20,7 @@ export const DEFAULT_SONG_VIEW: SongView = {
   fontSize: 18,
   sessionFontSize: null,
   scrollSpeed: 4,
+  prefersPages: false,
 };
 
 async function readSongView(executor: Executor, songId: string): Promise<SongView> {

@@ -24,17 +24,18 @@ import { useDraftAutosave } from './use-draft-autosave.ts';
 
 interface SongEditorProps {
   openedDraft: OpenedDraft;
+  initialBottomSheetName?: FieldBottomSheetName;
   /** Opens the form again, after its restored draft has been discarded. */
   onReopen: () => void;
 }
 
-export function SongEditor({ openedDraft, onReopen }: SongEditorProps): ReactElement {
+export function SongEditor({ openedDraft, initialBottomSheetName, onReopen }: SongEditorProps): ReactElement {
   const form = useForm({ resolver: zodResolver(songFormSchema), defaultValues: openedDraft.draft.values });
   const translate = useTranslate();
   const confirmDiscard = useConfirmDiscard();
   const { hasWriteFailed, removeDraft } = useDraftAutosave(form, openedDraft);
   const { isKeyboardVisible, isShort } = useEditorLayout();
-  const [openBottomSheetName, setOpenBottomSheetName] = useState<FieldBottomSheetName>();
+  const [openBottomSheetName, setOpenBottomSheetName] = useState(initialBottomSheetName);
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const isBodyExpanded = isBodyFocused && isKeyboardVisible && isShort;
 

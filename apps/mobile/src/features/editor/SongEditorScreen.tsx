@@ -9,7 +9,7 @@ import { useServices } from '../../services/services-context.tsx';
 import { SongEditor } from './SongEditor.tsx';
 
 export function SongEditorScreen(): ReactElement {
-  const { songId, draftId } = useLocalSearchParams<EditorParams>();
+  const { songId, draftId, field } = useLocalSearchParams<EditorParams & { field?: 'pages' }>();
   const { ids } = useServices();
   // Identifies one opening of the form, and is the id of a new song.
   const [formId, setFormId] = useState(() => ids.createId());
@@ -32,6 +32,7 @@ export function SongEditorScreen(): ReactElement {
     <SongEditor
       key={`${formId} ${openedDraft.draft.songId}`}
       openedDraft={openedDraft}
+      initialBottomSheetName={field}
       onReopen={() => setFormId(ids.createId())}
     />
   );

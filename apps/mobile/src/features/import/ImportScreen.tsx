@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Globe from 'lucide-react-native/icons/globe';
@@ -8,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { getPageEditorHref } from '../../navigation/routes.ts';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
@@ -64,6 +66,14 @@ export function ImportScreen(): ReactElement {
             onPress={() => router.navigate(`/import/${name}`)}
           />
         ))}
+        <ListRow
+          title={translate('pages.import.title')}
+          subtitle={translate('pages.import.description')}
+          maxLineCount={0}
+          leading={<IconBadge icon={Camera} />}
+          hasChevron
+          onPress={() => router.navigate(getPageEditorHref())}
+        />
       </RowGroup>
       <Banner icon={Share2} message={translate('import.share.hint')} style={styles.shareHint} />
     </Screen>

@@ -9,6 +9,7 @@ import { KeyPickerBottomSheet } from '../../components/keys/KeyPickerBottomSheet
 import { OriginalKeyBottomSheet } from '../../components/keys/OriginalKeyBottomSheet.tsx';
 import { SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
+import { isShownAsPages } from '../../data/pages/song-content.ts';
 import { usePlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useSongNote } from '../../data/songs/use-song-note.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
@@ -22,6 +23,7 @@ import { DisplayBottomSheet } from './DisplayBottomSheet.tsx';
 import { SheetToolbar } from './SheetToolbar.tsx';
 import { SongHeader } from './SongHeader.tsx';
 import { SongNoteBottomSheet } from './SongNoteBottomSheet.tsx';
+import { SongPages } from './SongPages.tsx';
 import { SongSheetBody } from './SongSheetBody.tsx';
 import { SongSummary } from './SongSummary.tsx';
 
@@ -41,6 +43,8 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
 
   const { options, updateView } = sheet;
   const hasBody = song.body.trim() !== '';
+  const showsPages = isShownAsPages(song, sheet.view);
+  const startSession = (): void => router.navigate(buildSessionHref({ kind: 'song', id: song.id }));
   const closeBottomSheet = (): void => setOpenBottomSheetName(undefined);
   const openEditor = isOwnSong ? navigateToEditor : undefined;
 
@@ -81,14 +85,18 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   );
   return (
     <Screen isFullWidth header={header}>
-      <SongSheetBody sheet={sheet} hasBody={hasBody} header={summary} onEdit={openEditor} />
-      {hasBody && (
+      {showsPages ? (
+        <SongPages pages={song.pages} header={summary} onPlay={startSession} />
+      ) : (
+        <SongSheetBody sheet={sheet} hasBody={hasBody} header={summary} onEdit={openEditor} />
+      )}
+      {hasBody && !showsPages && (
         <SheetToolbar
           sheet={sheet}
           onKeyPress={() => setOpenBottomSheetName('key')}
           onNotationChange={changeNotation}
           onDisplayPress={() => setOpenBottomSheetName('display')}
-          onPlay={() => router.navigate(buildSessionHref({ kind: 'song', id: song.id }))}
+          onPlay={startSession}
         />
       )}
       <KeyPickerBottomSheet

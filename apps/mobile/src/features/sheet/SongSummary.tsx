@@ -10,8 +10,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { describeCapo } from '../../components/keys/capo-choices.ts';
+import { PagesChoice } from '../../components/pages/PagesChoice.tsx';
 import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
 import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
+import { hasTextAndPages, isShownAsPages } from '../../data/pages/song-content.ts';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { formatSongDuration } from '../../i18n/duration.ts';
@@ -40,6 +42,45 @@ function ReferenceLinkChip({ url }: { url: string }): ReactElement {
   );
 }
 
+/** How the player has changed the text. */
+function ViewChips({ sheet, onCapoPress }: { sheet: PlayerSheet; onCapoPress: () => void }): ReactElement {
+  const translate = useTranslate();
+  const { originalKey, transpose, playerCapoFret } = sheet.options;
+  const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
+  return (
+    <>
+      {transpose !== 0 && (
+        <Chip
+          icon={RotateCcw}
+          label={originalKey ? translate('sheet.resetTo', { key: originalKey }) : translate('sheet.reset')}
+          onPress={() => sheet.updateView({ transpose: 0 })}
+        />
+      )}
+      {sheet.notation === 'lyrics' ? (
+        <Chip
+          icon={X}
+          label={translate('sheet.lyricsOnly')}
+          isSelected
+          onPress={() => sheet.updateView({ notation: 'chords' })}
+        />
+      ) : (
+        <Chip label={describeCapo({ fret: playerCapoFret, shapeKey }, translate)} onPress={onCapoPress} />
+      )}
+    </>
+  );
+}
+
+/** The key and capo that pages are written for, which the player cannot change. */
+function PageKeyChips({ song: { originalKey, writtenCapoFret } }: { song: SongRow }): ReactElement {
+  const translate = useTranslate();
+  return (
+    <>
+      {originalKey !== null && <Chip label={translate('sheet.key')} value={originalKey} />}
+      {writtenCapoFret !== 0 && <Chip label={describeCapo({ fret: writtenCapoFret }, translate)} />}
+    </>
+  );
+}
+
 interface SongSummaryProps {
   song: SongRow;
   sheet: PlayerSheet;
@@ -58,30 +99,13 @@ export function SongSummary({
 }: SongSummaryProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const { originalKey, transpose, playerCapoFret } = sheet.options;
-  const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
+  const showsPages = isShownAsPages(song, sheet.view);
   const tempo = describeTempo(song, translate);
   return (
     <View style={styles.summary}>
       <ScreenTitle title={song.title} subtitle={song.artistName ?? undefined} />
       <ChipRow>
-        {transpose !== 0 && (
-          <Chip
-            icon={RotateCcw}
-            label={originalKey ? translate('sheet.resetTo', { key: originalKey }) : translate('sheet.reset')}
-            onPress={() => sheet.updateView({ transpose: 0 })}
-          />
-        )}
-        {sheet.notation === 'lyrics' ? (
-          <Chip
-            icon={X}
-            label={translate('sheet.lyricsOnly')}
-            isSelected
-            onPress={() => sheet.updateView({ notation: 'chords' })}
-          />
-        ) : (
-          <Chip label={describeCapo({ fret: playerCapoFret, shapeKey }, translate)} onPress={onCapoPress} />
-        )}
+        {showsPages ? <PageKeyChips song={song} /> : <ViewChips sheet={sheet} onCapoPress={onCapoPress} />}
         {tempo !== '' && <Chip icon={Metronome} label={tempo} />}
         {song.referenceUrl !== null && <ReferenceLinkChip url={song.referenceUrl} />}
         {song.durationSeconds !== null && (
@@ -91,6 +115,13 @@ export function SongSummary({
           <Chip key={tag} icon={Tag} label={tag} />
         ))}
       </ChipRow>
+      {hasTextAndPages(song) && (
+        <PagesChoice
+          showsPages={showsPages}
+          onChange={(prefersPages) => sheet.updateView({ prefersPages })}
+          style={styles.banner}
+        />
+      )}
       <ConflictBanner songId={song.id} style={styles.banner} />
       {noteText !== '' && (
         <Touchable

@@ -51,7 +51,7 @@ export const importMessages = {
     'What you shared could not be opened. Choose the file here, or copy its text and paste it.',
   'import.files.title': 'Bring your whole library',
   'import.files.description':
-    'Many files at once, or a ZIP: PDF, text, Word, ChordPro, OnSong, OpenSong, OpenLyrics, and backups from SongbookPro or this app.',
+    'Many files at once, or a ZIP: PDF, pictures, text, Word, ChordPro, OnSong, OpenSong, OpenLyrics, and backups from SongbookPro or this app.',
   'import.files.choose': 'Choose files',
   'import.files.pickFailed': 'Could not open these files. Download them to this phone and try again.',
   'import.files.reading': 'Reading your files',
@@ -92,6 +92,7 @@ export const importMessages = {
   'import.error.fileNameNotUtf8': 'Its name is garbled inside the ZIP. Unzip it and choose the file itself.',
   'import.error.damaged': 'It is damaged or incomplete. Export or download it again.',
   'import.error.unreadable': 'It could not be opened. Download it to this phone and choose it again.',
+  'import.error.imageUndecodable': 'This picture could not be opened. Save it as JPEG or PNG and try again.',
   'import.error.encrypted': 'It has a password. Unzip it and choose the files.',
   'import.error.tooLarge': 'Too large to import. The limit is {limit, number} MB.',
   'import.error.unpackedTooLarge': 'It holds more than {limit, number} MB. Split it into smaller ZIP files.',

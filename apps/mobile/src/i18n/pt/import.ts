@@ -54,7 +54,7 @@ export const importMessages: typeof englishMessages = {
     'Não foi possível abrir o que você compartilhou. Escolha o arquivo aqui, ou copie e cole o texto.',
   'import.files.title': 'Traga todas as suas cifras',
   'import.files.description':
-    'Vários arquivos de uma vez, ou um ZIP: PDF, texto, Word, ChordPro, OnSong, OpenSong, OpenLyrics e backups do SongbookPro ou deste app.',
+    'Vários arquivos de uma vez, ou um ZIP: PDF, imagens, texto, Word, ChordPro, OnSong, OpenSong, OpenLyrics e backups do SongbookPro ou deste app.',
   'import.files.choose': 'Escolher arquivos',
   'import.files.pickFailed': 'Não foi possível abrir os arquivos. Baixe para o celular e tente de novo.',
   'import.files.reading': 'Lendo seus arquivos',
@@ -97,6 +97,8 @@ export const importMessages: typeof englishMessages = {
     'O nome está ilegível dentro do ZIP. Descompacte e escolha o próprio arquivo.',
   'import.error.damaged': 'Está corrompido ou incompleto. Exporte ou baixe de novo.',
   'import.error.unreadable': 'Não foi possível abrir. Baixe para o celular e escolha de novo.',
+  'import.error.imageUndecodable':
+    'Não foi possível abrir esta imagem. Salve como JPEG ou PNG e tente de novo.',
   'import.error.encrypted': 'O arquivo tem senha. Descompacte e escolha as cifras.',
   'import.error.tooLarge': 'Grande demais para importar. O limite é {limit, number} MB.',
   'import.error.unpackedTooLarge': 'O conteúdo passa de {limit, number} MB. Divida em ZIPs menores.',

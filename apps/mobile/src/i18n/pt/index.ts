@@ -8,6 +8,7 @@ import { editorMessages } from './editor.ts';
 import { exportMessages } from './export.ts';
 import { importMessages } from './import.ts';
 import { libraryMessages } from './library.ts';
+import { pagesMessages } from './pages.ts';
 import { recoveryMessages } from './recovery.ts';
 import { repertoireMessages } from './repertoire.ts';
 import { sessionMessages } from './session.ts';
@@ -26,6 +27,7 @@ export const portugueseMessages = {
   ...exportMessages,
   ...importMessages,
   ...libraryMessages,
+  ...pagesMessages,
   ...recoveryMessages,
   ...repertoireMessages,
   ...sessionMessages,

@@ -34,6 +34,10 @@ export function dismissPlainToasts(): void {
   plainToastIds.clear();
 }
 
+export function dismissToast(id: string): void {
+  toast.dismiss(id);
+}
+
 export function showErrorToast(message: string, subject?: string): void {
   const props = { message, subject, isError: true };
   const id = getToastText(props);

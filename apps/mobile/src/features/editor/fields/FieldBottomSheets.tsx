@@ -9,12 +9,14 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { FormTextField } from '../../../ui/forms/FormTextField.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
+import { PagesBottomSheet } from '../pages/PagesBottomSheet.tsx';
 import { ArtistPickerBottomSheet } from './ArtistPickerBottomSheet.tsx';
 import { DurationFields } from './DurationFields.tsx';
 import { TempoFields } from './TempoFields.tsx';
 import { WrittenCapoField } from './WrittenCapoField.tsx';
 
-export type FieldBottomSheetName = 'artist' | 'key' | 'tempo' | 'capo' | 'duration' | 'tags' | 'link';
+export type FieldBottomSheetName =
+  'artist' | 'key' | 'tempo' | 'capo' | 'duration' | 'tags' | 'link' | 'pages';
 
 /** Returns the sheet that holds an invalid field, unless the title, which is on the screen, is invalid too. */
 export function findInvalidBottomSheetName(
@@ -90,6 +92,7 @@ export function FieldBottomSheets({
         song={{ body, writtenCapoFret, originalKey: keyField.value }}
         onChange={keyField.onChange}
       />
+      <PagesBottomSheet form={form} isOpen={openBottomSheetName === 'pages'} onClose={onClose} />
       <BottomSheet {...getBottomSheetProps('tempo', 'bpm')} title={translate('editor.tempo')}>
         <TempoFields form={form} />
       </BottomSheet>

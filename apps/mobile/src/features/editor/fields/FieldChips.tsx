@@ -49,6 +49,7 @@ export function FieldChips({ form, onOpenBottomSheet }: FieldChipsProps): ReactE
         'referenceUrl',
       ],
     });
+  const hasPages = useWatch({ control: form.control, name: 'pages' }).length > 0;
   return (
     <ChipRow>
       <FieldChip
@@ -63,6 +64,9 @@ export function FieldChips({ form, onOpenBottomSheet }: FieldChipsProps): ReactE
         icon={originalKey ? undefined : Plus}
         onPress={() => onOpenBottomSheet('key')}
       />
+      {!hasPages && (
+        <Chip icon={Plus} label={translate('pages.title')} onPress={() => onOpenBottomSheet('pages')} />
+      )}
       <FieldChip
         fieldName={translate('editor.tempo')}
         text={describeTempo({ bpm, timeSignature }, translate)}

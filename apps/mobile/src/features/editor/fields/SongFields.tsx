@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SongForm } from '../../../data/drafts/song-form.ts';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
+import { PagesSummary } from '../pages/PagesSummary.tsx';
 import type { FieldBottomSheetName } from './FieldBottomSheets.tsx';
 import { FieldChips } from './FieldChips.tsx';
 import { TitleField } from './TitleField.tsx';
@@ -26,6 +27,7 @@ export function SongFields({ form, banner, isCollapsed, onOpenBottomSheet }: Son
       <View style={styles.fields}>
         <TitleField form={form} />
         <FieldChips form={form} onOpenBottomSheet={onOpenBottomSheet} />
+        <PagesSummary form={form} onPress={() => onOpenBottomSheet('pages')} />
       </View>
     </View>
   );

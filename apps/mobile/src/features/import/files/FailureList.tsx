@@ -7,7 +7,7 @@ import { IconBadge } from '../../../ui/Badge.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
 import { List } from '../../../ui/lists/List.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
-import { describeImportError } from '../describe-import-error.ts';
+import { describeImportError } from '../../../components/import/describe-import-error.ts';
 
 export function FailureList({ failures }: { failures: readonly ImportError[] }): ReactElement {
   const translate = useTranslate();

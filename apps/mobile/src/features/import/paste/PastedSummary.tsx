@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { describeImportError } from '../describe-import-error.ts';
+import { describeImportError } from '../../../components/import/describe-import-error.ts';
 import { DraftChips } from '../DraftChips.tsx';
 import { DuplicateNotice } from './DuplicateNotice.tsx';
 import type { PastedContent } from './read-pasted-text.ts';

@@ -6,7 +6,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import type { WebViewHandle } from '../../../services/web-view.tsx';
-import { describeImportError } from '../describe-import-error.ts';
+import { describeImportError } from '../../../components/import/describe-import-error.ts';
 import { createPageReader } from './page-reader.ts';
 
 interface PageImport {

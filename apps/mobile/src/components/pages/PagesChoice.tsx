@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
+
+interface PagesChoiceProps {
+  showsPages: boolean;
+  onChange: (showsPages: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Picks the text or the pages of a song that has both. */
+export function PagesChoice({ showsPages, onChange, style }: PagesChoiceProps): ReactElement {
+  const translate = useTranslate();
+  const options = [
+    { value: false, label: translate('pages.view.text') },
+    { value: true, label: translate('pages.view.pages') },
+  ];
+  return (
+    <SegmentedControl
+      label={translate('pages.view')}
+      options={options}
+      value={showsPages}
+      onChange={onChange}
+      style={style}
+    />
+  );
+}
