@@ -11,6 +11,7 @@ import { readFiles } from '../src/features/import/files/read-files.ts';
 import { saveImport, type ImportTarget } from '../src/features/import/files/save-import.ts';
 import type { PickedFile } from '../src/services/file-picker.ts';
 import { PageFiles, type PageImage } from '../src/sync/attachments/page-files.ts';
+import { fakeImageEncoder } from './fake-image-services.ts';
 import { buildPickedFile } from './fake-import-services.ts';
 import { createFakePdfReader } from './fake-pdf-reader.ts';
 import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
@@ -29,7 +30,11 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
   const { context } = device;
   const { database, userId, ids } = context;
   const pageFiles = new PageFiles(context, device.services.pageStore.openDirectory(userId));
-  const readOptions = { ...TASK_OPTIONS, storeImage: (image: PageImage) => pageFiles.storeImage(image) };
+  const readOptions = {
+    ...TASK_OPTIONS,
+    imageEncoder: fakeImageEncoder,
+    storeImage: (image: PageImage) => pageFiles.storeImage(image),
+  };
   const target: ImportTarget = {
     ids,
     resolveArtists: (names) => database.read((executor) => resolveArtistNames(executor, userId, names, ids)),

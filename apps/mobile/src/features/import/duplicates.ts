@@ -27,10 +27,14 @@ function isFromBackup(song: PastedSongDraft): boolean {
   return song.source !== undefined;
 }
 
-/** Returns whether skipping `song` for `librarySong` leaves out a body, a note or, from a backup, any field. */
+function hasOtherPages({ pages = [] }: PastedSongDraft, librarySong: LibrarySong): boolean {
+  return pages.some(({ hash }) => !librarySong.pages.some((page) => page.hash === hash));
+}
+
+/** Returns whether skipping `song` for `librarySong` leaves out a body, a note, a page or, from a backup, any field. */
 export function isSongDifferent(song: PastedSongDraft, librarySong: LibrarySong): boolean {
   if (song.body !== librarySong.body || (song.note && song.note !== librarySong.note)) return true;
-  if (!isFromBackup(song)) return false;
+  if (!isFromBackup(song)) return hasOtherPages(song, librarySong);
   const fields = convertDraftToSongFields(song, null);
   return !isEqual(pick(fields, BACKUP_FIELD_NAMES), pick(librarySong, BACKUP_FIELD_NAMES));
 }
@@ -42,7 +46,8 @@ export function findDuplicate(
 ): LibrarySong | undefined {
   const foldedTitle = foldText(song.title ?? '');
   const foldedArtistName = foldText(song.artistName ?? '');
-  const hasSameBody = (candidate: LibrarySong): boolean => candidate.body === song.body;
+  const hasSameBody = (candidate: LibrarySong): boolean =>
+    candidate.body === song.body && !hasOtherPages(song, candidate);
   const titleMatches = librarySongs.filter((candidate) => candidate.foldedTitle === foldedTitle);
   const artistMatches = titleMatches.filter(
     (candidate) => (candidate.foldedArtistName ?? '') === foldedArtistName,

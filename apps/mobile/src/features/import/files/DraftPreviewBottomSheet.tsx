@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetPreview } from '../../../components/chord-sheet/SheetPreview.tsx';
+import { PageThumbnail } from '../../../components/pages/PageThumbnail.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { DraftChips } from '../DraftChips.tsx';
+
+const PAGE_BOUNDS = { width: 280, height: 390 };
 
 interface DraftPreviewBottomSheetProps {
   /** Null closes the sheet. */
@@ -16,6 +19,7 @@ interface DraftPreviewBottomSheetProps {
 
 export function DraftPreviewBottomSheet({ song, onClose }: DraftPreviewBottomSheetProps): ReactElement {
   const lines = parseSheet(song?.body ?? '');
+  const firstPage = song?.body.trim() === '' ? song.pages?.[0] : undefined;
   return (
     <BottomSheet
       isOpen={song !== null}
@@ -25,10 +29,16 @@ export function DraftPreviewBottomSheet({ song, onClose }: DraftPreviewBottomShe
     >
       <View style={styles.content}>
         {song && <DraftChips draft={song} />}
-        <SheetPreview lines={lines} />
+        {firstPage ? (
+          <View style={styles.page}>
+            <PageThumbnail page={firstPage} pageNumber={1} bounds={PAGE_BOUNDS} />
+          </View>
+        ) : (
+          <SheetPreview lines={lines} />
+        )}
       </View>
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ content: { gap: SPACING.sm }, page: { alignItems: 'center' } });

@@ -1,5 +1,8 @@
+import type { SongPage } from '@setlist/protocol';
 import {
+  buildPagesDraft,
   getFileSizeLimit,
+  hasImageExtension,
   hasZipExtension,
   IMPORT_LIMITS,
   ImportError,
@@ -15,8 +18,10 @@ import {
   type SongViewDraft,
 } from '@setlist/song-formats';
 
+import { encodeImageFile } from '../../../data/pages/encode-pages.ts';
 import { runSteps, type TaskOptions } from '../../../data/run-steps.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
+import type { ImageEncoder } from '../../../services/images/image-encoder.ts';
 import type { PdfReader } from '../../../services/pdf/pdf-reader.ts';
 import type { PageImage } from '../../../sync/attachments/page-files.ts';
 import { readPdf } from './read-pdf.ts';
@@ -57,7 +62,8 @@ export interface ReadProgress {
 }
 
 interface ReadOptions extends TaskOptions<ReadProgress> {
-  storeImage: (image: PageImage) => Promise<unknown>;
+  imageEncoder: ImageEncoder;
+  storeImage: (image: PageImage) => Promise<SongPage>;
 }
 
 /** Returns a function that maps equal songs to the first of them. A backup is restored as it was, copies included. */
@@ -91,6 +97,24 @@ async function loadSteps(file: PickedFile): Promise<Iterable<ImportStep>> {
   }
 }
 
+/** Stores the picture `file`, and returns the step of a song that has it as its one page. */
+async function loadImageSteps(
+  file: PickedFile,
+  { imageEncoder, storeImage }: ReadOptions,
+): Promise<ImportStep[]> {
+  const { fileName } = file;
+  try {
+    const page = await storeImage(await encodeImageFile(file, imageEncoder));
+    return [
+      { kind: 'song', song: buildPagesDraft(fileName, [page]), fileName, completedCount: 1, totalCount: 1 },
+    ];
+  } catch (cause) {
+    return buildFailureSteps(
+      cause instanceof ImportError ? cause : new ImportError('unreadable', fileName, { cause }),
+    );
+  }
+}
+
 /** Returns `pdf` for reading later. A PDF that was picked itself is loaded again then, and is not held in memory. */
 function getSourceFile(pdf: ImportFile, pickedFile: PickedFile): PickedFile {
   const { fileName, bytes } = pdf;
@@ -103,8 +127,9 @@ function getSourceFile(pdf: ImportFile, pickedFile: PickedFile): PickedFile {
 export async function readFiles(
   files: readonly PickedFile[],
   pdfReader: PdfReader,
-  { signal, onProgress, storeImage }: ReadOptions,
+  options: ReadOptions,
 ): Promise<FileContents> {
+  const { signal, onProgress, storeImage } = options;
   const contents: FileContents = {
     songs: [],
     setlists: [],
@@ -165,7 +190,8 @@ export async function readFiles(
         fraction: (fileIndex + completedCount / totalCount) / files.length,
       });
     reportProgress({ completedCount: 0, totalCount: 1 });
-    const steps = (await loadSteps(file))[Symbol.iterator]();
+    const loading = hasImageExtension(file.fileName) ? loadImageSteps(file, options) : loadSteps(file);
+    const steps = (await loading)[Symbol.iterator]();
     for (;;) {
       const step = await runSteps(collectSteps(steps), { signal, onProgress: reportProgress });
       if (!step) break;

@@ -18,7 +18,7 @@ interface ImportReviewState {
 /** Reads `files` and compares them with the library. Unmounting aborts the read. */
 export function useImportReview(files: readonly PickedFile[]): ImportReviewState {
   const account = useAccount();
-  const { pdfReader } = useServices();
+  const { imageEncoder, pdfReader } = useServices();
   const instanceId = useId();
   const [progress, setProgress] = useState<ReadProgress>({ fileName: '', songCount: 0, fraction: 0 });
   const { data, isFetching, isError, refetch } = useQuery({
@@ -29,6 +29,7 @@ export function useImportReview(files: readonly PickedFile[]): ImportReviewState
         await readFiles(files, pdfReader, {
           signal,
           onProgress: setProgress,
+          imageEncoder,
           storeImage: (image) => account.pageFiles.storeImage(image),
         }),
       ),
