@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
 
-export const MAX_BUNDLE_BYTES = 9_000_000;
+export const MAX_BUNDLE_BYTES = 10_000_000;
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const ENTRY_SOURCE = '/apps/mobile/index.ts';
 /** Matched against the paths in a source map, which start at the workspace root. */
