@@ -232,3 +232,16 @@ test('a member who left and joined again stays in', async () => {
 
   expect(await isMember(await member.signIn(), bandId)).toBe(true);
 });
+
+test('a member whose leaving was unsent when they joined again stays in', async () => {
+  const { owner, member, bandId } = await createBand();
+  const tablet = await createDevice(testServer, member);
+  const restoreBackup = await createBackup(testServer);
+  await tablet.editOffline({ name: 'leaveBand', bandId });
+  await joinBand(member, bandId, owner);
+  await restoreBackup();
+
+  for (const device of [member, tablet]) await device.signIn();
+
+  expect(await isMember(member, bandId)).toBe(true);
+});

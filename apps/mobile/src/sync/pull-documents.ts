@@ -85,12 +85,15 @@ export async function pullDocuments(
   if (unstoredResult) await storeQueryResult(context, unstoredResult);
 }
 
-/** Pulls the documents of `changes`, except those whose version is stored, as after this device's own edit. */
+/**
+ * Pulls the documents of `changes`, except those whose version is stored, as after this device's own edit. Returns
+ * whether it pulled any.
+ */
 export async function pullChanges(
   context: SyncContext,
   changes: readonly DocumentChange[],
   options?: PullOptions,
-): Promise<void> {
+): Promise<boolean> {
   const documentIds = changes.map((change) => change.documentId);
   const storedDocuments = await context.database.read((executor) =>
     readServerDocuments(executor, documentIds),
@@ -99,6 +102,7 @@ export async function pullChanges(
     .filter(({ documentId, version }) => !version || version !== storedDocuments.get(documentId)?.version)
     .map((change) => change.documentId);
   await pullDocuments(context, [...new Set(staleIds)], options);
+  return staleIds.length > 0;
 }
 
 async function recordFirstSync({ database }: SyncContext): Promise<void> {

@@ -134,10 +134,13 @@ export class SyncLoop {
 
   private async pull(): Promise<void> {
     const changes = this.pendingChanges.splice(0);
-    if (this.isManifestStale || changes.length > 0) this.batchSelector.waitingIds.clear();
-    if (!this.isManifestStale) return pullChanges(this.context, changes, this.pullOptions);
+    if (!this.isManifestStale) {
+      if (await pullChanges(this.context, changes, this.pullOptions)) this.batchSelector.waitingIds.clear();
+      return;
+    }
 
     this.isManifestStale = false;
+    this.batchSelector.waitingIds.clear();
     this.batchSelector.releaseDeferredMutations();
     await compareManifest(this.context, {
       ...this.pullOptions,

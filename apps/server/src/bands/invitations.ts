@@ -12,8 +12,8 @@ import type { Services } from '../services.ts';
 import { lockBandByInviteCode, lockBandsOfUser } from '../sync/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
 import { findBandOfMember, touchBand } from './band-queries.ts';
-import { countBandsOfMember, findMemberIds, saveRejoinTime } from './membership-queries.ts';
-import { startMembership } from './membership.ts';
+import { countBandsOfMember, findMemberIds } from './membership-queries.ts';
+import { renewMembership, startMembership } from './membership.ts';
 
 export function joinBand(services: Services, userId: string, inviteCode: string): Promise<JoinBandResult> {
   return runUserTransaction(services, userId, async (context) => {
@@ -22,7 +22,7 @@ export function joinBand(services: Services, userId: string, inviteCode: string)
 
     const memberIds = await findMemberIds(context.transaction, band.id);
     if (memberIds.includes(userId)) {
-      await saveRejoinTime(context.transaction, { bandId: band.id, userId }, context.now);
+      await renewMembership(context, band.id);
       return { bandId: band.id, wasMember: true };
     }
     if (memberIds.length >= LIMITS.membersPerBand) {

@@ -1,10 +1,10 @@
-import { getBandRole, hasBandPermission, type BandPermission } from '@setlist/protocol';
+import { buildDocumentId, getBandRole, hasBandPermission, type BandPermission } from '@setlist/protocol';
 
 import { saveMembershipChange } from '../restore/restore-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 import { deleteBandRow, findBandOfMember, touchBand, type BandRow } from './band-queries.ts';
-import { archiveMembership, insertMembership } from './membership-queries.ts';
+import { archiveMembership, insertMembership, saveRejoinTime } from './membership-queries.ts';
 import { deleteVotesOfMember } from './repertoire-queries.ts';
 import { findFormerMembersWithShares } from './sharing-queries.ts';
 import { recordBandAccessChange } from './sharing.ts';
@@ -43,6 +43,15 @@ export async function startMembership(context: WriteContext, bandId: string): Pr
   await saveMembershipChange(transaction, { bandId, userId, isMember: true, changedAt: now });
   await touchBand(transaction, bandId, now);
   await recordBandAccessChange(context, bandId);
+}
+
+/** Records that a member entered the invite code again, which cancels a leaveBand that is still in an outbox. */
+export async function renewMembership(context: WriteContext, bandId: string): Promise<void> {
+  const { transaction, userId, now, changeSet } = context;
+  await saveRejoinTime(transaction, { bandId, userId }, now);
+  await saveMembershipChange(transaction, { bandId, userId, isMember: true, changedAt: now });
+  await touchBand(transaction, bandId, now);
+  changeSet.documentIds.add(buildDocumentId('band', bandId));
 }
 
 /** Removes `userId` and their votes from `band`. The songs that they shared stay readable. */

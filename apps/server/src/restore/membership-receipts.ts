@@ -5,7 +5,7 @@ import type { DocumentOf, SyncDocument } from '@setlist/protocol';
 import { findUser } from '../account/account-queries.ts';
 import { computeKeyedHash } from '../auth/secrets.ts';
 import { findBand, loadBandDocuments, touchBand, type BandRow } from '../bands/band-queries.ts';
-import { findMemberIds } from '../bands/membership-queries.ts';
+import { findMemberIds, saveRejoinTime } from '../bands/membership-queries.ts';
 import { endMembership, startMembership } from '../bands/membership.ts';
 import type { Executor } from '../database/database.ts';
 import { lockBands } from '../sync/lock-queries.ts';
@@ -84,6 +84,7 @@ export async function restoreMemberships(
     const stored = storedChanges.find(({ userId }) => userId === received.userId);
     const latest = stored && stored.changedAt >= received.changedAt ? stored : received;
     if ((await applyChange(context, band, latest)) || latest === stored) continue;
+    if (latest.isMember) await saveRejoinTime(transaction, latest, latest.changedAt);
     await saveMembershipChange(transaction, latest);
     await touchBand(transaction, band.id, now);
   }

@@ -47,7 +47,7 @@ export async function addSetlistItems(
   }
 
   const [firstPart] = context.rejectedParts;
-  if (firstPart && items.length === 0)
+  if (firstPart && context.rejectedParts.length === mutation.items.length)
     throw new MutationRejection(firstPart.rejection, context.rejectedParts);
 
   const rejectedIds = new Set(context.rejectedParts.map(({ partId }) => partId));

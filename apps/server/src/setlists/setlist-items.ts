@@ -1,4 +1,4 @@
-import type { MutationOf, Setlist, SetlistItem } from '@setlist/protocol';
+import { areValuesEqual, type MutationOf, type Setlist, type SetlistItem } from '@setlist/protocol';
 
 import { authorizeSharing, recordRemovedReferences } from '../bands/sharing.ts';
 import type { MutationContext } from '../sync/mutation-context.ts';
@@ -69,7 +69,8 @@ export async function applyItemEdit(
   const remainingTimes = Object.entries(stored.fieldTimesByItemId).filter(([itemId]) => keptIds.has(itemId));
   await saveSetlist(context.transaction, {
     ...stored,
-    ...buildRevision(context.now, stored),
+    // A mutation that waits after a restore runs again whenever its setlist gets a new version.
+    ...(!areValuesEqual(items, stored.items) && buildRevision(context.now, stored)),
     items,
     removedItems,
     itemHistory,

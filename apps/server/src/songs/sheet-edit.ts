@@ -2,6 +2,7 @@ import {
   appendSheetHashes,
   areSheetsEqual,
   hashSheet,
+  haveSameKeyAndCapo,
   mergeSheets,
   pickSheet,
   type MutationOf,
@@ -41,16 +42,19 @@ export async function resolveSheetEdit(
   });
   const isLatestEdit = edit.editedAt >= current.editedAt;
   const isBaseStored = change.base === hashSheet(stored);
-  // Without `notBefore`, the time of the edit may be too early.
-  if (isBaseStored && (isLatestEdit || mutation.notBefore === undefined))
-    return buildResult(edit, change.base);
+  // A later edit may have chosen the key of the base again. Without `notBefore`, this edit's time may be too early.
+  const isKeySuperseded =
+    !isLatestEdit && mutation.notBefore !== undefined && !haveSameKeyAndCapo(edit.sheet, stored);
+  if (isBaseStored && !isKeySuperseded) {
+    return buildResult({ ...edit, editedAt: Math.max(edit.editedAt, current.editedAt) }, change.base);
+  }
+  if (isBaseStored && edit.sheet.body === stored.body) return buildResult(current, change.base);
 
   const isBaseConflict = await dismissReplacedConflicts(context, mutation);
   const [earlier, later] = isLatestEdit ? [current, edit] : [edit, current];
   if (areSheetsEqual(earlier.sheet, later.sheet)) return buildResult(later, change.base);
 
   // The stored sheet never had the text of a base that became a conflict, so a merge would drop that text.
-  // A base that is stored was chosen again by a later edit, which a merge would not see.
   const base = isBaseConflict || isBaseStored ? undefined : change.baseSheet;
   const merged = base && mergeSheets({ base, earlier: earlier.sheet, later: later.sheet });
   if (merged) return buildResult({ ...later, sheet: merged }, hashSheet(stored));

@@ -60,7 +60,8 @@ test('a deletion that arrives late leaves a song that was restored afterwards', 
 
 test.each([
   ['title', { title: 'Late' }, { title: 'Other' }],
-  ['sheet', { body: 'Late' }, { body: 'Other' }],
+  ['key', { originalKey: 'A' }, { originalKey: 'C' }],
+  ['sheet', { body: 'A E', originalKey: 'A' }, { body: 'C G', originalKey: 'C' }],
 ])('a late edit of the %s loses to a later edit that went back to its base', async (_name, late, other) => {
   const client = await testServer.signIn();
   const songId = await createSong(client);

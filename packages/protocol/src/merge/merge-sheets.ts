@@ -5,7 +5,7 @@ import { areSheetsEqual, pickSheet } from '../sheet-hash.ts';
 import { mergeText } from './merge-text.ts';
 import type { Versions } from './versions.ts';
 
-function haveSameKeyAndCapo(first: Sheet, second: Sheet): boolean {
+export function haveSameKeyAndCapo(first: Sheet, second: Sheet): boolean {
   return first.originalKey === second.originalKey && first.writtenCapoFret === second.writtenCapoFret;
 }
 
