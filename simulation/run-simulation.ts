@@ -21,25 +21,27 @@ import {
 } from './steps.ts';
 import type { World } from './world.ts';
 
-const STEP_COUNT = 200;
+const STEP_COUNT = 110;
 const YEAR_MS = 365 * DAY_MS;
 /** Far more than a correct sync needs, so exceeding either means that it never ends. */
-const MAX_DELIVERY_COUNT = 500;
+const MAX_DELIVERY_ROUND_COUNT = 200;
 const MAX_ROUND_COUNT = 10;
 
 /** Delivers requests and socket messages until none is left. */
 async function drainNetwork(world: World) {
   const { devices, network } = world;
   network.deliveries.push(...network.delayedDeliveries.splice(0));
-  for (let deliveryCount = 0; deliveryCount < MAX_DELIVERY_COUNT; deliveryCount++) {
+  for (let round = 0; round < MAX_DELIVERY_ROUND_COUNT; round++) {
     await world.waitUntilIdle();
     for (const device of devices) deliverSocketMessages(device);
     await world.waitUntilIdle();
     if (network.deliveries.length === 0) return;
-    advanceTime(world);
-    await runRandomDelivery(world, network.deliveries);
+    for (let count = network.deliveries.length; count > 0; count--) {
+      advanceTime(world);
+      await runRandomDelivery(world, network.deliveries);
+    }
   }
-  assert.fail(`devices still send requests after ${MAX_DELIVERY_COUNT} deliveries`);
+  assert.fail(`devices still send requests after ${MAX_DELIVERY_ROUND_COUNT} rounds of deliveries`);
 }
 
 /** Gives each user an artist, a song and a setlist, and makes all users members of one band. */
@@ -72,7 +74,10 @@ async function recoverFromFaults(world: World) {
   world.network.hasFaults = false;
   for (const { storage } of world.devices) storage.scheduledFault = undefined;
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const { resultCount } = world.network.responseChecker;
     await drainNetwork(world);
+    // A slow link times out whenever the app tries a larger batch, so only retries without progress count.
+    if (world.network.responseChecker.resultCount > resultCount) round = 0;
     const failedDevices = world.devices.filter((device) => needsRecovery(world, device));
     if (failedDevices.length === 0) return;
     for (const device of failedDevices) {
@@ -80,7 +85,8 @@ async function recoverFromFaults(world: World) {
       await world.waitUntilIdle();
     }
   }
-  assert.fail(`a device still fails to sync after ${MAX_ROUND_COUNT} retries`);
+  const failures = world.devices.map(({ name, syncFailure }) => `${name}: ${syncFailure}`);
+  assert.fail(`a device still fails to sync after ${MAX_ROUND_COUNT} retries (${failures.join(', ')})`);
 }
 
 /** Fires the polling timers until a round in which no device fails or sends a mutation. */

@@ -12,7 +12,7 @@ const FOCUSES = {
 export function drawScenario(random: Random) {
   return {
     actionWeights: random.pickItem(Object.values(FOCUSES))!,
-    restoreWeight: random.pickItem([0, 3, 10])! * Number(process.env.R ?? 1),
+    restoreWeight: random.pickItem([0, 0, 5, 12])!,
     /** The user of each device. */
     userNames: random.pickItem([
       ['ana', 'ana', 'bruno', 'bruno', 'marta'],

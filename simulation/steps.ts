@@ -21,17 +21,17 @@ const ACTIONS = {
   account: ACCOUNT_ACTIONS,
 };
 const STEP_WEIGHTS = {
-  action: 24,
-  delivery: 46,
-  socketMessage: 12,
-  delayedDelivery: 5,
-  recovery: 10,
-  fault: 7,
+  action: 44,
+  delivery: 32,
+  socketMessage: 6,
+  delayedDelivery: 3,
+  recovery: 7,
+  fault: 6,
   backup: 2,
 };
 const MAX_ACTION_ATTEMPT_COUNT = 5;
-const MIN_STEP_DURATION_MS = 1_000;
-const STEP_DURATION_RANGE_MS = 60_000;
+const MIN_STEP_DURATION_MS = 10;
+const STEP_DURATION_RANGE_MS = 1_000;
 
 async function runRandomAction(world: World, device: Device) {
   for (let attempt = 0; attempt < MAX_ACTION_ATTEMPT_COUNT; attempt++) {

@@ -2,7 +2,7 @@ import { buildChanges } from '@setlist/protocol';
 
 import { bands } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
-import type { Write } from '../model/intent.ts';
+import { wasRolledBack, type Write } from '../model/intent.ts';
 import { getBandKey, getMemberKey, getUserKey, PRESENT } from '../model/keys.ts';
 import { buildCreationWrites, buildFieldWrites, buildRemovalWrite } from '../model/writes.ts';
 import type { Operations } from '../operation.ts';
@@ -37,11 +37,16 @@ export async function joinBand(
   const hasJoined = await callOnlineRoute(world, device, (backend, token) =>
     backend.joinBand(token, inviteCode),
   );
-  if (hasJoined)
-    world.intents.recordOnlineAction('joinBand', device.userId, [
-      buildMembershipWrite(band.id, device.userId),
-    ]);
-  return hasJoined;
+  if (!hasJoined) return false;
+
+  const { app, userId, installationId } = device;
+  const action = world.intents.recordOnlineAction('joinBand', userId, [
+    buildMembershipWrite(band.id, userId),
+  ]);
+  void app.syncAll().then((hasSynced) => {
+    if (hasSynced && !wasRolledBack(action)) action.receiptHolderId = installationId;
+  });
+  return true;
 }
 
 // The actions run whatever the user's role, so the server also gets mutations that it must refuse.

@@ -118,9 +118,9 @@ export class ResponseChecker {
     this.recordResult(mutation, result);
   }
 
-  private recordResult(mutation: Mutation, { rejection, documentIds }: MutationResult) {
+  private recordResult(mutation: Mutation, { rejection, documentIds, editedAt }: MutationResult) {
     const { log } = this.context;
-    const detail = `${documentIds[0]} ${findTextIds(mutation).join()}`;
+    const detail = `${documentIds[0]} at ${editedAt} ${findTextIds(mutation).join()}`;
     if (rejection) log.recordEvent('rejected', rejection, `${mutation.name} ${detail}`);
     else if (mutation.name === 'uploadDocument') log.recordEvent('upload', mutation.document.kind, detail);
     else log.recordEvent('accepted', mutation.name, detail);

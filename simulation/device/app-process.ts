@@ -10,7 +10,6 @@ import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-da
 import { nodeHashing } from '../../apps/mobile/test/node-hashing.ts';
 import type { AppRequest } from '../network/messages.ts';
 import type { Network } from '../network/network.ts';
-import type { Random } from '../random.ts';
 import { AppScope } from './app-scope.ts';
 import type { FaultyStorage } from './faulty-storage.ts';
 import { SimulatedSocket } from './simulated-socket.ts';
@@ -21,12 +20,12 @@ export interface Platform {
   readonly name: string;
   readonly userId: string;
   readonly installationId: string;
-  readonly ids: Random;
   readonly storage: FaultyStorage;
   readonly network: Network;
   readonly hasSlowLink: boolean;
   readonly isOnline: boolean;
   readonly clockOffsetMs: number;
+  createId(): string;
 }
 
 /** The app's real sync client from one launch until it is killed. */
@@ -58,7 +57,7 @@ export class AppProcess {
       backend: { ...device.network.pickBackend(), openLiveSocket: this.openSocket.bind(this) },
       database: this.database,
       hashing: nodeHashing,
-      ids: device.ids,
+      ids: { createId: () => device.createId() },
       getTime: () => this.context.cluster.time + device.clockOffsetMs,
     };
     if (profile) await storeQueryResult(context, { documents: [profile], missingIds: [] });
@@ -81,6 +80,12 @@ export class AppProcess {
 
   commitMutations(inputs: MutationInput[]) {
     return this.scope.runInScope(() => this.client.commitMutations(inputs));
+  }
+
+  /** Resolves when the sync is idle, with whether it succeeded. */
+  async syncAll() {
+    await this.scope.runInScope(() => this.client.loop.syncAll());
+    return this.client.loop.status.failure === null && !this.isKilled;
   }
 
   reportConnectivity() {

@@ -1,9 +1,7 @@
-import type { Credential, MutationInput } from '@setlist/protocol';
-import { desc } from 'drizzle-orm';
+import type { Credential } from '@setlist/protocol';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from '../../apps/mobile/src/database/database.ts';
-import { outbox } from '../../apps/mobile/src/database/sync-tables.ts';
 import type { SongRow } from '../../apps/mobile/src/database/view-tables.ts';
 import { AppProcess, type Platform } from './app-process.ts';
 import { FaultyStorage, isInjectedError } from './faulty-storage.ts';
@@ -16,7 +14,6 @@ import type { RunContext } from '../run-context.ts';
 export class Device implements Platform {
   readonly name: string;
   readonly email: string;
-  readonly ids: Random;
   readonly network: Network;
   readonly storage = new FaultyStorage();
   isOnline = true;
@@ -28,6 +25,8 @@ export class Device implements Platform {
   editorBase: SongRow | undefined;
 
   private readonly context: RunContext;
+  private readonly ids: Random;
+  private readonly createdIds: string[] = [];
   private deletedFileCount = 0;
 
   constructor(context: RunContext, network: Network, userName: string, index: number) {
@@ -84,24 +83,21 @@ export class Device implements Platform {
 
   /** Saves the mutations of `intents` together. Returns false when an injected fault prevented it. */
   async commitIntents(...intents: Intent[]) {
-    if (!(await this.commitMutations(intents.map(({ mutation }) => mutation)))) return false;
-    const rows = await this.readDatabase((executor) =>
-      executor.select().from(outbox).orderBy(desc(outbox.sequence)).limit(intents.length),
-    );
-    rows
-      .reverse()
-      .forEach(({ mutation }, index) => this.context.intents.recordIntent(this, intents[index]!, mutation));
-    return true;
-  }
-
-  private async commitMutations(inputs: MutationInput[]) {
+    const idCount = this.createdIds.length;
     try {
-      await this.app.commitMutations(inputs);
-      return true;
+      await this.app.commitMutations(intents.map(({ mutation }) => mutation));
     } catch (error) {
       if (!isInjectedError(error)) throw error;
       return false;
     }
+    const mutationIds = this.createdIds.slice(idCount);
+    intents.forEach((intent, index) => this.context.intents.recordIntent(this, intent, mutationIds[index]!));
+    return true;
+  }
+
+  createId() {
+    this.createdIds.push(this.ids.createId());
+    return this.createdIds.at(-1)!;
   }
 
   readDatabase<Result>(query: (executor: Executor) => PromiseLike<Result>) {

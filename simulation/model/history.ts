@@ -1,16 +1,31 @@
 import { LIMITS, type MutationResult } from '@setlist/protocol';
 
 import { DAY_MS } from '../../apps/server/src/clock.ts';
-import { isBefore, isReported, wasRolledBack, type RecordedWrite } from './intent.ts';
-import { ABSENT, listAncestorKeys } from './keys.ts';
+import { isBefore, isReported, wasRolledBack, type Action, type RecordedWrite } from './intent.ts';
+import { ABSENT, isElementKey, listAncestorKeys } from './keys.ts';
 
 /** The state at the end of a run that decides which writes are owed. */
 export interface Ending {
   time: number;
   /** The database files that still exist. */
-  installationIds: Set<string>;
+  installationIds: Set<string | undefined>;
   /** The results that the server holds, by mutation id. */
   results: Map<string, Pick<MutationResult, 'rejection' | 'rejectedParts'>>;
+}
+
+const REPLAY_PERIOD_MS = LIMITS.replayDays * DAY_MS;
+
+/** Phones replay independently, so a tag or a line returns if its removal arrives before the replay that adds it. */
+function isSuperseded(write: RecordedWrite, later: RecordedWrite) {
+  const isLateReplay = wasRolledBack(write.action) && !hasArrivedBefore(write, later);
+  const isOtherDevice = write.action.installationId !== later.action.installationId;
+  return isBefore(write, later) && !(isLateReplay && isOtherDevice && isElementKey(write.key));
+}
+
+function hasArrivedBefore(first: RecordedWrite, second: RecordedWrite) {
+  const [firstTime, secondTime] = [first, second].map(({ action }) => action.receivedAt ?? Infinity);
+  const isSameOutbox = first.action.installationId === second.action.installationId;
+  return firstTime! < secondTime! || (firstTime === secondTime && isSameOutbox && first.index < second.index);
 }
 
 /** Answers what became of each write of a finished run. */
@@ -42,7 +57,7 @@ export class History {
   listCandidates(key: string) {
     const writes = this.listWrites(key).filter((write) => !this.isBlocked(write));
     const requiredWrites = writes.filter((write) => this.isRequired(write));
-    return writes.filter((write) => !requiredWrites.some((required) => isBefore(write, required)));
+    return writes.filter((write) => !requiredWrites.some((required) => isSuperseded(write, required)));
   }
 
   /** Returns whether `key` may be absent although no write removed it. */
@@ -53,18 +68,22 @@ export class History {
   /** Returns whether anything that `write` depends on was ever removed, or may never have existed. */
   hasCauseForRejection({ key, action, requiredKeys = [], mayBeRejected }: RecordedWrite) {
     const keys = [...listAncestorKeys(key), ...requiredKeys, ...(action.requiredKeys ?? [])];
-    return mayBeRejected || keys.some((requiredKey) => this.wasEverAbsent(requiredKey));
+    return (
+      mayBeRejected ||
+      keys.some(
+        (requiredKey) => this.wasEverAbsent(requiredKey) || this.wasAwaitedInVain(requiredKey, action),
+      )
+    );
   }
 
   /** False if the author was told of a rejection, or if neither the server nor the author's device has the action. */
   isDelivered(write: RecordedWrite) {
-    const { installationId, receivedAt, madeAt } = write.action;
+    const { installationId, receiptHolderId, madeAt } = write.action;
     if (isReported(write)) return false;
-    if (installationId === undefined) return receivedAt !== undefined;
-    if (this.isAcceptedByServer(write)) return true;
-    const isPastRetention =
-      wasRolledBack(write.action) && this.ending.time - madeAt > LIMITS.replayDays * DAY_MS;
-    return this.ending.installationIds.has(installationId) && !isPastRetention;
+    if (installationId === undefined ? !wasRolledBack(write.action) : this.isAcceptedByServer(write))
+      return true;
+    const isPastRetention = wasRolledBack(write.action) && this.ending.time - madeAt > REPLAY_PERIOD_MS;
+    return this.ending.installationIds.has(installationId ?? receiptHolderId) && !isPastRetention;
   }
 
   private isAcceptedByServer({ action, partId }: RecordedWrite) {
@@ -72,6 +91,14 @@ export class History {
     return results.some(
       ({ rejection, rejectedParts }) => !rejection && !rejectedParts?.some((part) => part.partId === partId),
     );
+  }
+
+  /** Returns whether a restore had removed `key` for the whole replay period when `action` arrived. */
+  private wasAwaitedInVain(key: string, action: Action) {
+    const periods = [...listAncestorKeys(key), key]
+      .flatMap((other) => this.listWrites(other))
+      .flatMap((write) => write.action.rolledBackPeriods);
+    return periods.some(({ end }) => end + REPLAY_PERIOD_MS < (action.receivedAt ?? Infinity));
   }
 
   private wasEverAbsent(key: string): boolean {
@@ -88,8 +115,14 @@ export class History {
     return write.removedWith?.some((key) => {
       const writes = this.listWrites(key).filter((other) => !isReported(other));
       const creations = writes.filter((other) => other.value !== ABSENT && this.isDelivered(other));
+      // A removal that takes effect also takes what it finds, however late it arrives.
       const isUndone = (removal: RecordedWrite) =>
-        creations.some((creation) => isBefore(removal, creation) && isBefore(creation, write));
+        creations.some(
+          (creation) =>
+            isBefore(removal, creation) &&
+            isBefore(creation, write) &&
+            (hasArrivedBefore(removal, write) || hasArrivedBefore(creation, removal)),
+        );
       return writes.some((other) => other.value === ABSENT && !isUndone(other));
     });
   }

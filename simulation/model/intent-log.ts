@@ -1,4 +1,4 @@
-import type { Mutation, MutationResult } from '@setlist/protocol';
+import { mutationSchema, type Mutation, type MutationResult } from '@setlist/protocol';
 
 import type { Action, Intent, RecordedWrite, Write } from './intent.ts';
 
@@ -7,8 +7,9 @@ interface Author {
   installationId: string;
 }
 
-/** A mutation that is sent again under a new id or with a corrected time keeps its fingerprint. */
-function getFingerprint(userId: string, { id, createdAt, ...content }: Mutation) {
+/** A mutation that is sent again under a new id keeps its fingerprint. */
+function getFingerprint(userId: string, mutation: Mutation) {
+  const { id, createdAt, notBefore, ...content } = mutationSchema.parse(mutation);
   return userId + JSON.stringify(content);
 }
 
@@ -26,8 +27,8 @@ export class IntentLog {
     this.getTime = getTime;
   }
 
-  /** `mutation` is the outbox's copy of `intent.mutation`. */
-  recordIntent({ userId, installationId }: Author, intent: Intent, mutation: Mutation) {
+  recordIntent({ userId, installationId }: Author, intent: Intent, mutationId: string) {
+    const mutation = { ...intent.mutation, id: mutationId, createdAt: 0 };
     const details = { name: mutation.name, userId, installationId, requiredKeys: intent.requiredKeys };
     const action = this.addAction({ ...details, mutationIds: [mutation.id] }, intent.writes);
     this.actionsById.set(mutation.id, action);
@@ -36,7 +37,7 @@ export class IntentLog {
 
   /** Records a successful request that bypassed the outbox. */
   recordOnlineAction(name: string, userId: string, writes: Write[]) {
-    this.addAction({ name, userId, mutationIds: [], receivedAt: this.getTime() }, writes);
+    return this.addAction({ name, userId, mutationIds: [], receivedAt: this.getTime() }, writes);
   }
 
   /** Records that the server answered `mutation`, which the app sent at `sentAt`. */
@@ -73,11 +74,14 @@ export class IntentLog {
   /** `keptIds` are the mutations whose results the restored backup holds. */
   recordRestore(keptIds: Set<string>) {
     for (const action of this.actions) {
-      const isKept = action.mutationIds.some((id) => keptIds.has(id));
-      if (isKept) action.receivedAt ??= this.getTime();
-      if (isKept || action.receivedAt === undefined || action.installationId === undefined) continue;
-      action.rolledBackPeriods.push({ start: action.receivedAt, end: this.getTime() });
-      action.receivedAt = undefined;
+      // The restore procedure deletes accounts again, and a sign-in creates them again.
+      if (action.installationId === undefined && action.name !== 'joinBand') continue;
+      if (action.mutationIds.some((id) => keptIds.has(id))) {
+        action.receivedAt ??= this.getTime();
+      } else if (action.receivedAt !== undefined) {
+        action.rolledBackPeriods.push({ start: action.receivedAt, end: this.getTime() });
+        action.receivedAt = undefined;
+      }
     }
   }
 

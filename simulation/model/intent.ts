@@ -41,6 +41,8 @@ export interface Action extends Pick<Intent, 'requiredKeys'> {
   /** The database file whose outbox holds the action. Undefined for a request that bypassed it. */
   installationId?: string;
   mutationIds: string[];
+  /** For a join: the database file that downloaded the band afterwards, and so can repeat the join after a restore. */
+  receiptHolderId?: string;
   madeAt: number;
   /** The server cannot tell `madeAt` from any time up to this one, since it does not know a request's latency. */
   latestTime: number;
