@@ -2,6 +2,7 @@ import { ACCOUNT_ACTIONS } from './actions/account-actions.ts';
 import { BAND_ACTIONS } from './actions/band-actions.ts';
 import { ITEM_ACTIONS } from './actions/item-actions.ts';
 import { LIBRARY_ACTIONS } from './actions/library-actions.ts';
+import { LINEUP_ACTIONS } from './actions/lineup-actions.ts';
 import { RECOVERY_ACTIONS } from './actions/recovery-actions.ts';
 import { REPERTOIRE_ACTIONS } from './actions/repertoire-actions.ts';
 import { SETLIST_ACTIONS } from './actions/setlist-actions.ts';
@@ -15,7 +16,7 @@ import type { World } from './world.ts';
 const ACTIONS = {
   song: { ...SONG_ACTIONS, ...RECOVERY_ACTIONS },
   library: LIBRARY_ACTIONS,
-  setlist: { ...SETLIST_ACTIONS, ...ITEM_ACTIONS },
+  setlist: { ...SETLIST_ACTIONS, ...ITEM_ACTIONS, ...LINEUP_ACTIONS },
   repertoire: REPERTOIRE_ACTIONS,
   band: BAND_ACTIONS,
   account: ACCOUNT_ACTIONS,

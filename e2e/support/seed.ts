@@ -8,7 +8,14 @@ const DEFAULT_SONG_FIELDS = {
   originalKey: 'G',
   body: 'G D/F# Em7 C(add9)',
 };
-const DEFAULT_SETLIST_FIELDS: SetlistFields = { name: 'Friday Show', kind: 'show', date: null, notes: null };
+const DEFAULT_SETLIST_FIELDS: SetlistFields = {
+  name: 'Friday Show',
+  kind: 'show',
+  date: null,
+  startTime: null,
+  venue: null,
+  notes: null,
+};
 
 /** Creates a song on the server and returns its id. */
 export async function seedSong(account: Account, fields: Partial<SongFields> = {}) {

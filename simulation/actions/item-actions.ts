@@ -83,6 +83,14 @@ const setItemKey: ItemAction = async ({ random }, device, target) => {
   ]);
 };
 
+const setItemSinger: ItemAction = async ({ random }, device, target) => {
+  const { setlist, item, key } = target;
+  const value = random.pickItem(setlist.lineup)?.id;
+  if (!value || item.kind !== 'song') return false;
+  const changes = { singerId: { value, base: item.singerId ?? null } };
+  return updateItem(device, target, changes, [{ key: `${key}/singerId`, value }]);
+};
+
 const moveItem: ItemAction = ({ random }, device, { setlist, item, items }) => {
   const afterItemId = random.pickItem([null, ...items.filter((other) => other !== item)])?.id ?? null;
   return device.commitIntents({
@@ -120,6 +128,7 @@ export const ITEM_ACTIONS: Operations = {
   addItems: { weight: 4, run: addItems },
   editItem: { weight: 4, run: bindRandomItem(editItem) },
   setItemKey: { weight: 4, run: bindRandomItem(setItemKey) },
+  setItemSinger: { weight: 2, run: bindRandomItem(setItemSinger) },
   moveItem: { weight: 4, run: bindRandomItem(moveItem) },
   removeItemOrUndo: { weight: 3, run: bindRandomItem(removeItem) },
 };

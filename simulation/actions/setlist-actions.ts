@@ -16,7 +16,14 @@ async function commitSetlist(
   items: SetlistItem[],
 ) {
   const setlist = { id: random.createId(), bandId };
-  const fields = { name: labels.create('Show '), kind: 'show', date: '2030-06-01', notes: null } as const;
+  const fields = {
+    name: labels.create('Show '),
+    kind: 'show',
+    date: '2030-06-01',
+    startTime: null,
+    venue: null,
+    notes: null,
+  } as const;
   const band = await device.pickRow(bands, ({ id }) => id === bandId);
   const removedWith = bandId ? [getBandKey(bandId), getUserKey(band!.ownerId)] : [getUserKey(device.userId)];
   const creation: Intent = {
@@ -46,6 +53,7 @@ function drawFields({ random, labels }: World, setlist: SetlistRow) {
   return random.pickItem<Partial<SetlistFields>>([
     { name: labels.create('Show ') },
     { kind: random.pickItem(['show', 'rehearsal', 'service']), date: `2030-06-1${random.drawInteger(10)}` },
+    { startTime: `1${random.drawInteger(10)}:30`, venue: labels.create('Hall ') },
     { notes: labels.editNote(setlist.notes) || null },
     { name: labels.create('Show '), notes: labels.editNote(setlist.notes) || null },
   ])!;

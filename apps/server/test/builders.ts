@@ -59,7 +59,15 @@ export function buildCreateSetlist(bandId: string | null = null, fields?: Partia
     name: 'createSetlist',
     setlistId: randomUUID(),
     bandId,
-    fields: { name: 'Harbor Festival', kind: 'show', date: null, notes: null, ...fields },
+    fields: {
+      name: 'Harbor Festival',
+      kind: 'show',
+      date: null,
+      startTime: null,
+      venue: null,
+      notes: null,
+      ...fields,
+    },
   } satisfies MutationInput;
 }
 
@@ -74,6 +82,10 @@ export function buildAddItems(setlistId: string, songIds: string[], afterItemId:
     afterItemId,
     items: songIds.map((songId) => buildSongItem(songId)),
   } satisfies MutationInput;
+}
+
+export function buildAnswer(setlistId: string, performerId: string) {
+  return { name: 'setAttendance', setlistId, performerId, attendance: 'accepted' } satisfies MutationInput;
 }
 
 /** Returns the upload of `document` with `content` and `envelope` values replaced. */

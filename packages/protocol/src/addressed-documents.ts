@@ -26,6 +26,8 @@ export function getAddressedDocumentIds(mutation: MutationInput, userId: string)
     case 'updateSetlistItem':
     case 'moveSetlistItem':
     case 'removeSetlistItems':
+    case 'updateLineup':
+    case 'setAttendance':
       return [buildDocumentId('setlist', mutation.setlistId)];
     case 'createBand':
     case 'updateBand':

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import {
   headingItemFieldsSchema,
+  idSchema,
   semitonesSchema,
   sheetSchema,
   songDetailsSchema,
@@ -57,6 +58,14 @@ export const setlistItemChangesSchema = buildChangesSchema({
   // `rewriteSemitones` is part of this change, so that it wins or loses together with the shift.
   keyOverride: z
     .object({ value: semitonesSchema, base: baseSchema, rewriteSemitones: semitonesSchema.optional() })
+    .optional(),
+  singerId: z
+    .object({
+      value: idSchema.nullable(),
+      base: baseSchema,
+      /** The singer's last key. It applies unless the item's key was chosen by hand. */
+      key: z.object({ keyOverride: semitonesSchema, rewriteSemitones: semitonesSchema }).optional(),
+    })
     .optional(),
 });
 

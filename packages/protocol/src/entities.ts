@@ -2,9 +2,12 @@ import { z } from 'zod';
 
 import {
   artistFieldsSchema,
+  attendanceSchema,
   bandFieldsSchema,
+  guestNameSchema,
   headingItemFieldsSchema,
   idSchema,
+  partSchema,
   profileFieldsSchema,
   semitonesSchema,
   setlistFieldsSchema,
@@ -86,6 +89,10 @@ const songItemSchema = songItemFieldsSchema.extend({
   songId: idSchema,
   /** The song's `rewriteSemitones` when `keyOverride` was set. Absent means 0. Read with `resolveItemKey`. */
   rewriteSemitones: semitonesSchema.optional(),
+  /** Whether `keyOverride` was chosen by hand. Absent means that it was, unless it is 0. */
+  isKeyManual: z.boolean().optional(),
+  /** A band member's user id, or the id of a guest in the lineup. */
+  singerId: idSchema.nullish(),
 });
 const headingItemSchema = headingItemFieldsSchema.extend({ id: idSchema, kind: z.literal('heading') });
 
@@ -94,11 +101,37 @@ export const setlistItemsSchema = z
   .max(LIMITS.itemsPerSetlist)
   .refine((items) => new Set(items.map((item) => item.id)).size === items.length, 'item ids must be unique');
 
+/** A person in a lineup. A member's `id` is their user id, and their name is read from the band. */
+const performerSchema = z.object({
+  id: idSchema,
+  guestName: guestNameSchema.nullable(),
+  part: partSchema.nullable(),
+  attendance: attendanceSchema,
+});
+
+/** Sets the fields that it has. `isListed` adds the performer to the lineup, or removes them. */
+export const performerEditSchema = z.object({
+  id: idSchema,
+  isListed: z.boolean().optional(),
+  guestName: guestNameSchema.optional(),
+  part: partSchema.nullable().optional(),
+});
+
+const recentEditSchema = z.object({
+  mutationId: idSchema,
+  userId: idSchema,
+  kind: z.enum(['add', 'move', 'remove', 'key']),
+  itemIds: z.array(idSchema),
+});
+
 export const setlistSchema = setlistFieldsSchema.extend({
   ...lifecycleShape,
   ownerId: idSchema,
   bandId: idSchema.nullable(),
   items: setlistItemsSchema,
+  lineup: z.array(performerSchema).max(LIMITS.performersPerSetlist).default([]),
+  /** Who made the latest edits of a band setlist's items, oldest first. */
+  recentEdits: z.array(recentEditSchema).max(LIMITS.recentEditsPerSetlist).default([]),
 });
 
 export type Profile = z.infer<typeof profileSchema>;
@@ -113,4 +146,7 @@ export type RepertoireEntry = z.infer<typeof repertoireEntrySchema>;
 export type SongItem = z.infer<typeof songItemSchema>;
 export type HeadingItem = z.infer<typeof headingItemSchema>;
 export type SetlistItem = SongItem | HeadingItem;
+export type Performer = z.infer<typeof performerSchema>;
+export type PerformerEdit = z.infer<typeof performerEditSchema>;
+export type RecentEdit = z.infer<typeof recentEditSchema>;
 export type Setlist = z.infer<typeof setlistSchema>;

@@ -92,8 +92,16 @@ export const setlistFieldsSchema = z.object({
   kind: z.enum(['show', 'rehearsal', 'service']),
   /** A calendar date (YYYY-MM-DD) with no time zone. */
   date: z.iso.date().nullable(),
+  /** HH:MM at the venue, with no time zone. */
+  startTime: z.iso.time({ precision: -1 }).nullable().default(null),
+  venue: buildNameSchema(LIMITS.venueLength).nullable().default(null),
   notes: buildTextSchema(LIMITS.setlistNotesLength).nullable(),
 });
+
+export const guestNameSchema = buildNameSchema(LIMITS.displayNameLength);
+/** What a performer plays, such as "Bass". */
+export const partSchema = buildNameSchema(LIMITS.partLength);
+export const attendanceSchema = z.enum(['pending', 'accepted', 'declined']);
 
 export const songItemFieldsSchema = z.object({
   keyOverride: semitonesSchema,
@@ -112,6 +120,7 @@ export type SongPage = z.infer<typeof songPageSchema>;
 export type SongFields = z.infer<typeof songFieldsSchema>;
 export type SongSource = z.infer<typeof songSourceSchema>;
 export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
+export type Attendance = z.infer<typeof attendanceSchema>;
 export type SetlistKind = SetlistFields['kind'];
 
 /** The values of a new song form. `title` must be filled in before they are valid. */

@@ -23,6 +23,8 @@ export const LIMITS = {
   setlistNotesLength: 2_000,
   setlistItemNoteLength: 500,
   headingTitleLength: 120,
+  venueLength: 120,
+  partLength: 40,
 
   songsPerUser: 20_000,
   artistsPerUser: 20_000,
@@ -32,6 +34,8 @@ export const LIMITS = {
   membersPerBand: 50,
   entriesPerRepertoire: 10_000,
   itemsPerSetlist: 500,
+  performersPerSetlist: 100,
+  recentEditsPerSetlist: 200,
   songRestoreDays: 30,
   /** How long a phone keeps an accepted mutation, and how long a replayed one waits for its target. */
   replayDays: 30,

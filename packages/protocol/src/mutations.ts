@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { buildChangesSchema, setlistItemChangesSchema, songChangesSchema } from './changes.ts';
 import { documentSchema } from './documents.ts';
-import { setlistItemsSchema, voteValueSchema } from './entities.ts';
+import { performerEditSchema, setlistItemsSchema, voteValueSchema } from './entities.ts';
 import {
   artistFieldsSchema,
+  attendanceSchema,
   bandFieldsSchema,
   idSchema,
   profileFieldsSchema,
@@ -96,6 +97,17 @@ export const mutationSchema = z.discriminatedUnion('name', [
     setlistId: idSchema,
     itemIds: z.array(idSchema).max(LIMITS.itemsPerSetlist),
     isCleanUp,
+  }),
+  headerSchema.extend({
+    name: z.literal('updateLineup'),
+    setlistId: idSchema,
+    edits: z.array(performerEditSchema).max(LIMITS.performersPerSetlist),
+  }),
+  headerSchema.extend({
+    name: z.literal('setAttendance'),
+    setlistId: idSchema,
+    performerId: idSchema,
+    attendance: attendanceSchema,
   }),
 
   headerSchema.extend({ name: z.literal('createBand'), bandId: idSchema, fields: bandFieldsSchema }),

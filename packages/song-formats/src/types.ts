@@ -1,6 +1,6 @@
 import type { HeadingItem, SetlistFields, SongItem, SongPage, SongSource } from '@setlist/protocol';
 
-import type { SongViewFields } from './backup/backup-schema.ts';
+import type { PerformerRecord, SongViewFields } from './backup/backup-schema.ts';
 
 export interface ImportFile {
   fileName: string;
@@ -40,13 +40,17 @@ export interface SongDraft {
 export type PastedSongDraft = Omit<SongDraft, 'title'> & { title?: string };
 
 export type SetlistItemDraft =
-  | (Omit<SongItem, 'id' | 'songId'> & {
+  | (Omit<SongItem, 'id' | 'songId' | 'singerId'> & {
       /** The same object as one of the songs read earlier from this file. */
       song: SongDraft;
+      singerName?: string;
     })
   | Omit<HeadingItem, 'id'>;
 
-export interface SetlistDraft extends SetlistFields {
+export interface SetlistDraft extends Omit<SetlistFields, 'startTime' | 'venue'> {
+  startTime?: string | null;
+  venue?: string | null;
+  lineup?: PerformerRecord[];
   items: SetlistItemDraft[];
 }
 

@@ -35,3 +35,10 @@ export const songDrafts = sqliteTable('song_drafts', {
   updatedAt: integer().notNull(),
   draft: text({ mode: 'json' }).notNull(),
 });
+
+/** Each band setlist as this player last saw it; see data/setlists/setlist-changes.ts. */
+export const seenSetlists = sqliteTable('seen_setlists', {
+  setlistId: text().notNull(),
+  seenAt: integer().notNull(),
+  snapshot: text({ mode: 'json' }).notNull(),
+});

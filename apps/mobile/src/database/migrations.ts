@@ -154,6 +154,10 @@ const TRACK_PAGE_FILES = [
 
 const ADD_PAGES_PREFERENCE = [`alter table song_views add column prefers_pages integer not null default 0`];
 
+const TRACK_SEEN_SETLISTS = [
+  `create table seen_setlists (setlist_id text primary key, seen_at integer not null, snapshot text not null)`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one. View tables and synced JSON need none; see
@@ -168,4 +172,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   KEEP_ACCEPTED_MUTATIONS,
   TRACK_PAGE_FILES,
   ADD_PAGES_PREFERENCE,
+  TRACK_SEEN_SETLISTS,
 ];

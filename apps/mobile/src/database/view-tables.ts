@@ -1,6 +1,8 @@
 import type {
   BandMember,
+  Performer,
   Profile,
+  RecentEdit,
   SetlistItem,
   SetlistKind,
   SongPage,
@@ -130,7 +132,11 @@ export const setlists = sqliteTable('setlists', {
   name: text().notNull(),
   kind: text().$type<SetlistKind>().notNull(),
   date: text(),
+  startTime: text(),
+  venue: text(),
   notes: text(),
+  lineup: text({ mode: 'json' }).$type<Performer[]>().notNull(),
+  recentEdits: text({ mode: 'json' }).$type<RecentEdit[]>().notNull(),
   createdAt: integer().notNull(),
   updatedAt: integer().notNull(),
 });
@@ -141,6 +147,12 @@ export const setlistItems = sqliteTable('setlist_items', {
   /** Null for a heading. The song may have no row in `songs`. */
   songId: text(),
   item: text({ mode: 'json' }).$type<SetlistItem>().notNull(),
+  // Copied from the item and its setlist, so that a song's history is a range of an index.
+  singerId: text(),
+  bandId: text(),
+  date: text(),
+  /** The date of a show or service, and null for a rehearsal. */
+  performanceDate: text(),
 });
 
 export type SongRow = typeof songs.$inferSelect;

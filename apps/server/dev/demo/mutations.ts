@@ -45,7 +45,12 @@ export function buildSetlistMutations(setlist: DemoSetlist, now: number): Mutati
   const date = daysFromToday === undefined ? null : formatRelativeDate(now, daysFromToday);
   const items = setlist.items.map((item, index) => buildItem(deriveDemoId('item', `${name}:${index}`), item));
   return [
-    { name: 'createSetlist', setlistId, bandId, fields: { name, kind, date, notes } },
+    {
+      name: 'createSetlist',
+      setlistId,
+      bandId,
+      fields: { name, kind, date, startTime: null, venue: null, notes },
+    },
     { name: 'addSetlistItems', setlistId, afterItemId: null, items },
   ];
 }

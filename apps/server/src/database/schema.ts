@@ -1,5 +1,7 @@
 import type {
+  Performer,
   ProfileFields,
+  RecentEdit,
   RejectedPart,
   RejectionCode,
   SessionPosition,
@@ -256,6 +258,8 @@ export const setlists = pgTable(
     name: text().notNull(),
     kind: text().$type<SetlistKind>().notNull(),
     date: date({ mode: 'string' }),
+    startTime: text(),
+    venue: text(),
     notes: text(),
     ...editableColumns,
     items: jsonb().$type<SetlistItem[]>().notNull(),
@@ -264,6 +268,11 @@ export const setlists = pgTable(
     /** Null until the items are edited. */
     itemHistory: jsonb().$type<ItemHistory>(),
     fieldTimesByItemId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
+    recentEdits: jsonb().$type<RecentEdit[]>().notNull().default([]),
+    lineup: jsonb().$type<Performer[]>().notNull().default([]),
+    /** Performers who were removed, or whose addition has not arrived yet. */
+    unlistedPerformers: jsonb().$type<Performer[]>().notNull().default([]),
+    fieldTimesByPerformerId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
   },
   (table) => [index().on(table.ownerId), index().on(table.bandId)],
 );

@@ -78,6 +78,7 @@ export async function deleteSetlist(
   await saveSetlist(context.transaction, {
     ...reduceRow(context, reduceSetlist, stored, mutation),
     removedItems: [],
+    unlistedPerformers: [],
     itemHistory: null,
   });
 }
@@ -92,6 +93,7 @@ export async function uploadSetlist(context: MutationContext, upload: Upload<Set
   const setlist = {
     ...upload.content,
     itemHistory: null,
+    unlistedPerformers: [],
     ...buildUploadRevision(upload, context.now, stored),
   };
   if (stored) await saveSetlist(context.transaction, setlist);

@@ -76,7 +76,17 @@ export async function loadSetlistDocuments(
 ): Promise<SyncDocument[]> {
   const rows = await executor.select().from(setlists).where(inArray(setlists.id, setlistIds));
   return rows.map(
-    ({ version, updatedAt, fieldTimes, fieldTimesByItemId, removedItems, itemHistory, ...content }) => {
+    ({
+      version,
+      updatedAt,
+      fieldTimes,
+      fieldTimesByItemId,
+      removedItems,
+      itemHistory,
+      unlistedPerformers,
+      fieldTimesByPerformerId,
+      ...content
+    }) => {
       const documentId = buildDocumentId('setlist', content.id);
       return { kind: 'setlist', documentId, version, updatedAt, content };
     },

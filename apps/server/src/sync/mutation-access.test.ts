@@ -4,6 +4,7 @@ import type { ApiClient } from '../../dev/api-client.ts';
 import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
 import {
   buildAddItems,
+  buildAnswer,
   buildCreateArtist,
   buildCreateBand,
   buildCreateSetlist,
@@ -75,6 +76,20 @@ function buildSetlistCases(
       expected,
       ({ [key]: setlist }) => ({ name: 'removeSetlistItems', ...setlist }),
     ],
+    [
+      `updateLineup of a ${key}`,
+      expected,
+      ({ [key]: { setlistId } }, { userId }) => ({
+        name: 'updateLineup',
+        setlistId,
+        edits: [{ id: userId, isListed: true }],
+      }),
+    ],
+    [
+      `setAttendance of the sender in a ${key}`,
+      expected,
+      ({ [key]: { setlistId } }, { userId }) => buildAnswer(setlistId, userId),
+    ],
   ];
 }
 
@@ -134,6 +149,11 @@ const CASES: AccessCase[] = [
   ],
   ...buildSetlistCases('bandSetlist', MEMBERS),
   ...buildSetlistCases('personalSetlist', PRIVATE),
+  [
+    'setAttendance of the member',
+    { ...MEMBERS, owner: 'forbidden' },
+    ({ bandSetlist, clients }) => buildAnswer(bandSetlist.setlistId, clients.member.userId),
+  ],
   [
     'deleteSetlist of a bandSetlist',
     OWNER_ONLY,

@@ -14,6 +14,7 @@ import {
   removeSetlistItems,
   updateSetlistItem,
 } from '../setlists/item-mutations.ts';
+import { setAttendance, updateLineup } from '../setlists/lineup-mutations.ts';
 import { createSetlist, deleteSetlist, updateSetlist } from '../setlists/setlist-mutations.ts';
 import { createArtist, deleteArtist, updateArtist } from '../songs/artist-mutations.ts';
 import { dismissSongConflict } from '../songs/conflict-mutations.ts';
@@ -44,6 +45,8 @@ const HANDLERS: MutationHandlers = {
   addSetlistItems,
   moveSetlistItem,
   removeSetlistItems,
+  updateLineup,
+  setAttendance,
   createBand,
   updateBand,
   deleteBand,

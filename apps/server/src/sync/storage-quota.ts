@@ -14,6 +14,7 @@ const LIMITS_BY_MUTATION: Partial<Record<MutationName, keyof StorageLimits>> = {
   updateSetlist: 'otherEdits',
   addSetlistItems: 'otherEdits',
   updateSetlistItem: 'otherEdits',
+  updateLineup: 'otherEdits',
   uploadDocument: 'otherEdits',
 };
 

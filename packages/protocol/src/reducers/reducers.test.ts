@@ -82,6 +82,7 @@ describe('setlist', () => {
     expect(getItems({ name: 'updateSetlistItem', setlistId, itemId: first, changes })[0]).toEqual({
       ...buildItem(first),
       keyOverride: 2,
+      isKeyManual: true,
     });
   });
 });

@@ -1,6 +1,8 @@
 import { applyChanges, type SetlistItemChanges } from '../changes.ts';
-import type { Setlist, SetlistItem } from '../entities.ts';
+import type { Setlist, SetlistItem, SongItem } from '../entities.ts';
 import type { Mutation } from '../mutations.ts';
+import { reduceLineup } from './lineup.ts';
+import { reduceRecentEdits } from './recent-edits.ts';
 import type { Reducer } from './reducer.ts';
 
 /** Returns the index that follows `afterItemId`, or undefined when `items` does not hold that item. */
@@ -32,10 +34,19 @@ export function moveItem<Item extends { id: string }>(
   return insertItems(otherItems, [movedItem], afterItemId);
 }
 
+export function hasManualKey(item: SongItem): boolean {
+  return item.isKeyManual ?? item.keyOverride !== 0;
+}
+
 export function applyItemChanges(item: SetlistItem, changes: SetlistItemChanges): SetlistItem {
-  const changedItem = applyChanges(item, changes);
-  if (changedItem.kind !== 'song' || !changes.keyOverride) return changedItem;
-  return { ...changedItem, rewriteSemitones: changes.keyOverride.rewriteSemitones };
+  if (item.kind === 'heading') return applyChanges(item, changes);
+
+  const { keyOverride, singerId } = changes;
+  const changedItem = { ...applyChanges(item, changes), ...(singerId && { singerId: singerId.value }) };
+  if (keyOverride)
+    return { ...changedItem, rewriteSemitones: keyOverride.rewriteSemitones, isKeyManual: true };
+  if (singerId?.key && !hasManualKey(item)) return { ...changedItem, ...singerId.key, isKeyManual: false };
+  return changedItem;
 }
 
 function reduceItems(items: SetlistItem[], mutation: Mutation): SetlistItem[] {
@@ -67,6 +78,8 @@ export const reduceSetlist: Reducer<Setlist> = (setlist, mutation, author) => {
           ownerId: author.userId,
           bandId: mutation.bandId,
           items: [],
+          lineup: [],
+          recentEdits: [],
           createdAt: mutation.createdAt,
           deletedAt: null,
         }
@@ -75,9 +88,23 @@ export const reduceSetlist: Reducer<Setlist> = (setlist, mutation, author) => {
       return setlist && applyChanges(setlist, mutation.changes);
     case 'deleteSetlist':
       return (
-        setlist && { ...setlist, items: [], notes: null, deletedAt: setlist.deletedAt ?? mutation.createdAt }
+        setlist && {
+          ...setlist,
+          items: [],
+          lineup: [],
+          venue: null,
+          notes: null,
+          deletedAt: setlist.deletedAt ?? mutation.createdAt,
+        }
       );
     default:
-      return setlist && { ...setlist, items: reduceItems(setlist.items, mutation) };
+      return (
+        setlist && {
+          ...setlist,
+          items: reduceItems(setlist.items, mutation),
+          lineup: reduceLineup(setlist.lineup, mutation),
+          recentEdits: reduceRecentEdits(setlist, mutation, author.userId),
+        }
+      );
   }
 };

@@ -1,7 +1,10 @@
 import {
   LIMITS,
   artistFieldsSchema,
+  attendanceSchema,
+  guestNameSchema,
   headingItemFieldsSchema,
+  partSchema as performerPartSchema,
   semitonesSchema,
   setlistFieldsSchema,
   sheetSchema,
@@ -47,12 +50,24 @@ const songRecordSchema = songFieldsSchema.omit({ artistId: true }).extend({
   note: songNoteFieldsSchema.shape.text.nullable(),
 });
 
+/** A user id means nothing in another account, so people are written as names. */
+const performerRecordSchema = z.object({
+  name: guestNameSchema,
+  part: performerPartSchema.nullable(),
+  attendance: attendanceSchema,
+});
+
 const setlistRecordSchema = setlistFieldsSchema.extend({
   type: z.literal('setlist'),
+  lineup: z.array(performerRecordSchema).max(LIMITS.performersPerSetlist).optional(),
   items: z
     .array(
       z.discriminatedUnion('kind', [
-        songItemFieldsSchema.extend({ kind: z.literal('song'), songId: z.string() }),
+        songItemFieldsSchema.extend({
+          kind: z.literal('song'),
+          songId: z.string(),
+          singerName: guestNameSchema.optional(),
+        }),
         headingItemFieldsSchema.extend({ kind: z.literal('heading') }),
       ]),
     )
@@ -88,4 +103,5 @@ export type BackupPart = z.infer<typeof partSchema>;
 export type BackupRecord = z.infer<typeof recordSchema>;
 export type SongRecord = z.infer<typeof songRecordSchema>;
 export type SetlistRecord = z.infer<typeof setlistRecordSchema>;
+export type PerformerRecord = z.infer<typeof performerRecordSchema>;
 export type SongViewFields = Omit<z.infer<typeof songViewRecordSchema>, 'type' | 'songId'>;

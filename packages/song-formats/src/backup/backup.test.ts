@@ -105,11 +105,19 @@ test('a backup of version 1 imports whole', () => {
 });
 
 describe('a setlist', () => {
-  const fields = { name: 'Friday', kind: 'service', date: '2026-03-06', notes: 'Doors at 7' } as const;
+  const fields = {
+    name: 'Friday',
+    kind: 'service',
+    date: '2026-03-06',
+    startTime: '19:30',
+    venue: 'Pier stage',
+    notes: 'Doors at 7',
+    lineup: [{ name: 'Bia', part: 'Vocals', attendance: 'accepted' }],
+  } as const;
   const heading = { kind: 'heading', title: 'Break', durationSeconds: 600 } as const;
-  const songItem = { kind: 'song', keyOverride: -11, note: 'Slowly' } as const;
+  const songItem = { kind: 'song', keyOverride: -11, note: 'Slowly', singerName: 'Bia' } as const;
 
-  test('imports back with its headings, key overrides and notes', () => {
+  test('imports back with its lineup, headings, singers, key overrides and notes', () => {
     const { songs, setlists } = exportAndImport({
       songs: [buildLibrarySong('1'), buildLibrarySong('2')],
       setlists: [

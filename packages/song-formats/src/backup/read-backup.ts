@@ -46,8 +46,9 @@ function convertSetlist(
 ): SetlistDraft {
   const items = setlist.items.flatMap((item): SetlistItemDraft[] => {
     if (item.kind === 'heading') return [item];
-    const song = songs.get(item.songId);
-    return song ? [{ kind: 'song', song, keyOverride: item.keyOverride, note: item.note }] : [];
+    const { songId, ...fields } = item;
+    const song = songs.get(songId);
+    return song ? [{ ...fields, song }] : [];
   });
   return { ...setlist, items };
 }

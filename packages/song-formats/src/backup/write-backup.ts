@@ -3,10 +3,11 @@ import {
   foldText,
   PAGE_FORMATS,
   type Artist,
-  type Setlist,
+  type HeadingItem,
   type SetlistFields,
   type Song,
   type SongFields,
+  type SongItem,
   type SongNote,
 } from '@setlist/protocol';
 
@@ -21,6 +22,7 @@ import {
   getPartFileName,
   type BackupPart,
   type BackupRecord,
+  type PerformerRecord,
   type SetlistRecord,
   type SongRecord,
   type SongViewFields,
@@ -28,12 +30,17 @@ import {
 
 export type SongVersion = Omit<SongRecord, 'type' | 'id'>;
 
+interface LibrarySetlist extends SetlistFields {
+  lineup?: readonly PerformerRecord[];
+  items: readonly ((SongItem & { singerName?: string }) | HeadingItem)[];
+}
+
 /** All that is given is exported, so the caller leaves deleted entities out. */
 export interface ExportLibrary {
   artists: readonly Pick<Artist, 'id' | 'name'>[];
   songs: readonly (SongFields & Pick<Song, 'id' | 'source'>)[];
   songNotes: readonly SongNote[];
-  setlists: readonly (SetlistFields & Pick<Setlist, 'items'>)[];
+  setlists: readonly LibrarySetlist[];
   songViews: readonly (SongViewFields & { songId: string })[];
   /** Text that is not a song's current text, such as a draft. Each is written as a song of its own. */
   versions: readonly SongVersion[];
@@ -79,15 +86,22 @@ function buildSongRecords({ artists, songs, songNotes, versions }: ExportLibrary
 /** An item whose song is not exported, such as a removed one, is omitted. */
 function buildSetlistRecords({ songs, setlists }: ExportLibrary): SetlistRecord[] {
   const songIds = new Set(songs.map((song) => song.id));
-  return setlists.map(({ name, kind, date, notes, items }) => ({
+  return setlists.map(({ name, kind, date, startTime, venue, notes, lineup, items }) => ({
     type: 'setlist',
     name,
     kind,
     date,
+    startTime,
+    venue,
     notes,
+    lineup: lineup?.map(({ name, part, attendance }) => ({ name, part, attendance })),
     items: items
       .filter((item) => item.kind === 'heading' || songIds.has(item.songId))
-      .map(({ id, ...item }) => item),
+      .map(({ id, ...item }) => {
+        if (item.kind === 'heading') return item;
+        const { kind, songId, keyOverride, note, singerName } = item;
+        return { kind, songId, keyOverride, note, singerName };
+      }),
   }));
 }
 

@@ -12,6 +12,7 @@ export interface SongRow {
   /** The sounding key in the setlist, or the shift of a song without a key. This and the texts below can be empty. */
   key: string;
   capoText: string;
+  /** The singer and the item's note. */
   note: string;
 }
 
@@ -31,7 +32,7 @@ export function buildSetlistRows({ items }: ExportSetlist, labels: ExportLabels)
       view,
       key: soundingKey ?? (item.keyOverride === 0 ? '' : formatSemitones(item.keyOverride)),
       capoText: capoFret === 0 ? '' : describeCapo(capoFret, labels).join(' '),
-      note: item.note?.trim() ?? '',
+      note: [item.singerLabel, item.note?.trim()].filter(Boolean).join(' · '),
     };
   });
 }
@@ -44,4 +45,9 @@ export function formatRemarks({ capoText, note }: SongRow): string {
 /** Returns the title of `heading`, with the length of a break: `Break · 15 min`. */
 export function formatHeading({ title, durationSeconds }: ExportHeadingItem): string {
   return durationSeconds ? `${title} · ${Math.ceil(durationSeconds / 60)} min` : title;
+}
+
+/** Returns the lineup on one line, or an empty string: `Lineup: Ana (Guitar), Bia (Vocals)`. */
+export function formatLineup({ lineup }: ExportSetlist): string {
+  return lineup?.lines.length ? `${lineup.title}: ${lineup.lines.join(', ')}` : '';
 }

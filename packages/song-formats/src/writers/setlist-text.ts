@@ -13,5 +13,7 @@ function formatRow(row: SetlistRow): string {
 export function formatSetlistAsText(setlist: ExportSetlist, labels: ExportLabels): string {
   const header = [formatBold(setlist.name), setlist.subtitle].filter(Boolean).join('\n');
   const list = buildSetlistRows(setlist, labels).map(formatRow).join('\n').trim();
-  return [header, list, setlist.notes?.trim()].filter(Boolean).join('\n\n');
+  const { lineup } = setlist;
+  const lineupText = lineup?.lines.length ? [formatBold(lineup.title), ...lineup.lines].join('\n') : '';
+  return [header, lineupText, list, setlist.notes?.trim()].filter(Boolean).join('\n\n');
 }

@@ -28,6 +28,8 @@ interface ExportSongItem {
   song: ExportSong;
   keyOverride: number;
   note: string | null;
+  /** Formatted by the caller, for example `Bia sings`. */
+  singerLabel?: string;
   /** `keyOverride` replaces its `transpose`. */
   view?: ExportView;
 }
@@ -43,6 +45,8 @@ export interface ExportSetlist {
   name: string;
   /** Formatted by the caller, for example the band and the date. */
   subtitle?: string;
+  /** Formatted by the caller: a title such as `Lineup`, and a text for each person. */
+  lineup?: { title: string; lines: readonly string[] };
   notes: string | null;
   items: readonly (ExportSongItem | ExportHeadingItem)[];
 }

@@ -14,7 +14,15 @@ export interface NewSetlist extends SetlistFields {
   bandId: string | null;
 }
 
-export const EMPTY_SETLIST: NewSetlist = { name: '', kind: 'show', date: null, notes: null, bandId: null };
+export const EMPTY_SETLIST: NewSetlist = {
+  name: '',
+  kind: 'show',
+  date: null,
+  startTime: null,
+  venue: null,
+  notes: null,
+  bandId: null,
+};
 
 /** Returns a function that resolves with the id of the new setlist, or with null when nothing was created. */
 export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) => Promise<string | null> {

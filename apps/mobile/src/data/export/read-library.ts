@@ -2,6 +2,7 @@ import type { ExportLibrary } from '@setlist/song-formats';
 
 import { splitIntoChunks } from '../../database/chunks.ts';
 import type { Account } from '../account/account.ts';
+import { findPerson, listNamedPerformers } from '../setlists/lineup.ts';
 import { listSongIds } from '../setlists/setlist-items.ts';
 import { listSetlistSummaries } from '../setlists/setlist-queries.ts';
 import { listBackupSongViews } from '../song-views/song-view-queries.ts';
@@ -31,7 +32,10 @@ export function readLibrary(
     const songNotes = await listSongNotes(executor);
     const setlists = [];
     for (const setlist of await listSetlistSummaries(executor)) {
-      setlists.push({ ...setlist, items: await listSetlistItems(executor, setlist.id) });
+      const items = (await listSetlistItems(executor, setlist.id)).map((item) =>
+        item.kind === 'song' ? { ...item, singerName: findPerson(setlist, item.singerId)?.name } : item,
+      );
+      setlists.push({ ...setlist, lineup: listNamedPerformers(setlist), items });
     }
 
     const songIds = new Set([

@@ -1,4 +1,4 @@
-import { resolveItemKey } from '@setlist/protocol';
+import { resolveItemKey, type Band } from '@setlist/protocol';
 import {
   and,
   count,
@@ -29,8 +29,9 @@ import type { Timing } from './setlist-timing.ts';
 
 export const SETLIST_TABLES = [setlists, setlistItems, songs, bands];
 
-export interface SetlistSummary extends SetlistRow, Timing {
+export interface SetlistSummary extends Omit<SetlistRow, 'recentEdits'>, Timing {
   bandName: string | null;
+  band: Band | null;
   /** The songs that are on this phone and not deleted. */
   playableCount: number;
   removedCount: number;
@@ -53,9 +54,10 @@ const songDuration = sql`case when ${isPlayable} then ${songs.durationSeconds} e
 const headingDuration = sql`json_extract(${setlistItems.item}, '$.durationSeconds')`;
 
 export async function listSetlistSummaries(executor: Executor): Promise<SetlistSummary[]> {
-  return executor
+  const { recentEdits, ...setlistColumns } = getTableColumns(setlists);
+  const summaryQuery = executor
     .select({
-      ...getTableColumns(setlists),
+      ...setlistColumns,
       bandName: bands.name,
       songCount: count(setlistItems.songId),
       playableCount: sql<number>`count(*) filter (where ${isPlayable})`,
@@ -69,6 +71,8 @@ export async function listSetlistSummaries(executor: Executor): Promise<SetlistS
     .leftJoin(songs, eq(songs.id, setlistItems.songId))
     .where(isAccessible)
     .groupBy(setlists.id);
+  const [rows, bandRows] = await Promise.all([summaryQuery, executor.select().from(bands)]);
+  return rows.map((row) => ({ ...row, band: bandRows.find(({ id }) => id === row.bandId) ?? null }));
 }
 
 async function listItems(executor: Executor, setlistId: string): Promise<SetlistItemDetail[]> {

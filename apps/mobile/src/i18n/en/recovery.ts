@@ -73,6 +73,8 @@ export const recoveryMessages = {
   'recovery.mutation.updateSetlistItem': 'Setlist item edited',
   'recovery.mutation.moveSetlistItem': 'Setlist reordered',
   'recovery.mutation.removeSetlistItems': 'Removed from a setlist',
+  'recovery.mutation.updateLineup': 'Lineup edited',
+  'recovery.mutation.setAttendance': 'Lineup answer',
   'recovery.mutation.createBand': 'Band created',
   'recovery.mutation.updateBand': 'Band renamed',
   'recovery.mutation.deleteBand': 'Band deleted',

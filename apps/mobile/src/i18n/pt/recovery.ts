@@ -77,6 +77,8 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.mutation.updateSetlistItem': 'Item do setlist editado',
   'recovery.mutation.moveSetlistItem': 'Setlist reordenado',
   'recovery.mutation.removeSetlistItems': 'Item removido do setlist',
+  'recovery.mutation.updateLineup': 'Escala editada',
+  'recovery.mutation.setAttendance': 'Resposta à escala',
   'recovery.mutation.createBand': 'Banda criada',
   'recovery.mutation.updateBand': 'Banda renomeada',
   'recovery.mutation.deleteBand': 'Banda excluída',

@@ -71,6 +71,10 @@ const writeSetlists: ViewWriter<'setlist'> = async (scope, views) => {
       position,
       songId: item.kind === 'song' ? item.songId : null,
       item,
+      singerId: item.kind === 'song' ? item.singerId : null,
+      bandId: setlist.bandId,
+      date: setlist.date,
+      performanceDate: setlist.kind === 'rehearsal' ? null : setlist.date,
     })),
   );
   await writeSetlistRows(scope, setlistRows);

@@ -1,4 +1,10 @@
-import { buildSetlistRows, formatHeading, formatRemarks, type SetlistRow } from '../setlist-rows.ts';
+import {
+  buildSetlistRows,
+  formatHeading,
+  formatLineup,
+  formatRemarks,
+  type SetlistRow,
+} from '../setlist-rows.ts';
 import type { ExportLabels, ExportSetlist } from '../types.ts';
 import {
   COLUMN_GAP,
@@ -65,7 +71,10 @@ function estimateNotesHeight(notes: string): number {
 
 /** Returns one page, for A4 or Letter, with the titles and keys of `setlist` in the largest type that fits. */
 export function formatSetlistAsFloorHtml(setlist: ExportSetlist, labels: ExportLabels): string {
-  const notes = setlist.notes?.trim().replace(/[\r\n]+/g, ' · ') ?? '';
+  const notes = [formatLineup(setlist), setlist.notes?.trim()]
+    .filter(Boolean)
+    .join('\n')
+    .replace(/[\r\n]+/g, ' · ');
   const listHeight = PAGE_HEIGHT - HEADER_HEIGHT - estimateNotesHeight(notes);
   const layout = layOutFloorList(buildSetlistRows(setlist, labels), PRINT_WIDTH, listHeight);
   const bodyHtml = [

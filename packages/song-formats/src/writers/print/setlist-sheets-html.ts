@@ -1,4 +1,10 @@
-import { buildSetlistRows, formatHeading, formatRemarks, type SetlistRow } from '../setlist-rows.ts';
+import {
+  buildSetlistRows,
+  formatHeading,
+  formatLineup,
+  formatRemarks,
+  type SetlistRow,
+} from '../setlist-rows.ts';
 import type { ExportLabels, ExportSetlist } from '../types.ts';
 import { renderDocument, renderText } from './html.ts';
 import { SONG_STYLES, renderSong } from './song-html.ts';
@@ -48,6 +54,7 @@ export function formatSetlistAsSheetsHtml(setlist: ExportSetlist, labels: Export
     renderText('h1', 'title', setlist.name),
     renderText('p', 'subtitle', setlist.subtitle),
     '</div></header>',
+    renderText('p', 'note', formatLineup(setlist)),
     renderText('p', 'note', setlist.notes),
     ...rows.map(renderContentsRow),
     ...renderSongs(setlist.name, rows, labels),

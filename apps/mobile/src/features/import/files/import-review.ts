@@ -98,7 +98,7 @@ async function buildSongCandidates(
   return candidates;
 }
 
-function getSetlistIdentity({ name, date }: SetlistFields): string {
+function getSetlistIdentity({ name, date }: Pick<SetlistFields, 'name' | 'date'>): string {
   return `${date}:${foldText(name)}`;
 }
 

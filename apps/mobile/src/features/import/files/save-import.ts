@@ -13,6 +13,7 @@ import type { BackupSongView } from '../../../data/song-views/song-view-queries.
 import { buildCreationMutations } from '../../../data/songs/song-creation.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
 import type { Ids } from '../../../services/ids.ts';
+import { buildLineupMutations, createGuestIdLookup, type GuestIdLookup } from './import-lineup.ts';
 import type { ImportCounts, ImportReview } from './import-review.ts';
 
 /** Small enough that the screen handles touches between the statements of a transaction. */
@@ -38,14 +39,16 @@ function shiftKeyOverride(keyOverride: number, semitones: number): number {
 
 /** An item whose song was neither saved nor already in the library is omitted. */
 function buildSetlistMutations(
-  { items, ...fields }: SetlistDraft,
+  setlist: SetlistDraft,
   savedSongs: SavedSongs,
   ids: Ids,
+  getGuestId: GuestIdLookup,
 ): MutationInput[] {
+  const { name, kind, date, startTime = null, venue = null, notes, items } = setlist;
   const setlistId = ids.createId();
   const savedItems = items.flatMap((item): SetlistItem[] => {
     if (item.kind === 'heading') return [{ ...item, id: ids.createId() }];
-    const { song, ...itemFields } = item;
+    const { song, singerName, ...itemFields } = item;
     const savedSong = savedSongs.get(song);
     if (!savedSong?.id) return [];
     const keyOverride = shiftKeyOverride(item.keyOverride, savedSong.semitonesToDraft);
@@ -54,14 +57,16 @@ function buildSetlistMutations(
         ...itemFields,
         id: ids.createId(),
         songId: savedSong.id,
+        singerId: singerName && getGuestId(singerName),
         keyOverride,
         rewriteSemitones: savedSong.rewriteSemitones,
       },
     ];
   });
   return [
-    { name: 'createSetlist', setlistId, bandId: null, fields },
+    { name: 'createSetlist', setlistId, bandId: null, fields: { name, kind, date, startTime, venue, notes } },
     { name: 'addSetlistItems', setlistId, afterItemId: null, items: savedItems },
+    ...buildLineupMutations(setlistId, setlist, getGuestId),
   ];
 }
 
@@ -121,9 +126,10 @@ export async function saveImport(
     savedSongs.set(song, { id: savedSongs.get(earlierSong)?.id, semitonesToDraft: semitonesAboveExisting });
   }
 
+  const getGuestId = createGuestIdLookup(ids);
   for (const { setlist } of setlistCandidates.filter(isSelected)) {
     if (signal.aborted) return savedCounts;
-    await commitMutations(buildSetlistMutations(setlist, savedSongs, ids));
+    await commitMutations(buildSetlistMutations(setlist, savedSongs, ids, getGuestId));
     savedCounts.setlistCount += 1;
     onProgress({ ...savedCounts });
   }

@@ -16,8 +16,10 @@ export function buildSetlistFormValues({
   name,
   kind,
   date,
+  startTime,
+  venue,
   notes,
   bandId,
 }: NewSetlist): z.input<typeof setlistFormSchema> {
-  return { name, kind, date, notes: notes ?? '', bandId };
+  return { name, kind, date, startTime, venue, notes: notes ?? '', bandId };
 }
