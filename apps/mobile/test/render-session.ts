@@ -32,6 +32,11 @@ export async function renderSession(show = buildShow()) {
     pressButton: async (name: string | RegExp) => app.user.press(await screen.findByRole('button', { name })),
     pressKey: (key: string, options?: { isRepeat: boolean }) =>
       act(async () => app.services.hardwareKeys.pressKey(key, options)),
+    async playSearchResult(title: string) {
+      await app.user.press(screen.getByRole('button', { name: /jump to a song/ }));
+      await app.user.paste(await screen.findByRole('searchbox'), title);
+      await app.user.press(await screen.findByRole('button', { name: new RegExp(title) }));
+    },
     /** Opens the options, presses one control and closes them. */
     async pressOption(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
       await app.user.press(screen.getByRole('button', { name: 'Options' }));

@@ -19,6 +19,7 @@ export function buildLedSession(item: QueueItem, fields: Partial<LedSession> = {
     followerCount: 0,
     position: getItemPosition(item),
     linePosition: 0,
+    endLinePosition: 20,
     expiresInMs: LED_SESSION_TIMEOUT_MS,
     ...fields,
   };

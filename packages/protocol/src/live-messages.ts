@@ -2,13 +2,7 @@ import { z } from 'zod';
 
 import { documentIdSchema } from './documents.ts';
 import { idSchema } from './fields.ts';
-import {
-  leaseSchema,
-  ledSessionSchema,
-  linePositionSchema,
-  sessionPositionSchema,
-  sessionTargetSchema,
-} from './led-sessions.ts';
+import { leaseSchema, ledSessionSchema, leaderViewSchema, sessionTargetSchema } from './led-sessions.ts';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   // The first message of a socket. The token is not part of the URL, which proxies log.
@@ -19,8 +13,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('leadSession'),
     target: sessionTargetSchema,
     lease: leaseSchema,
-    position: sessionPositionSchema,
-    linePosition: linePositionSchema,
+    ...leaderViewSchema.shape,
   }),
   // Counts the sender as a follower. Every member receives the leader's position without it.
   z.object({ type: z.literal('followSession'), target: sessionTargetSchema }),

@@ -1,4 +1,4 @@
-import type { LedSession, Lease, SessionPosition, SessionTarget } from '@setlist/protocol';
+import type { LeaderView, LedSession, Lease, SessionTarget } from '@setlist/protocol';
 import { and, eq, exists, gt, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { NIL as NIL_UUID } from 'uuid';
 
@@ -8,11 +8,9 @@ import type { Connection } from './connection.ts';
 
 type Participant = Pick<Connection, 'id' | 'userId'>;
 
-export interface LeaderState {
+export interface LeaderState extends LeaderView {
   target: SessionTarget;
   lease: Lease;
-  position: SessionPosition;
-  linePosition: number | null;
 }
 
 function matchTarget({ bandId, setlistId }: SessionTarget): SQL | undefined {
@@ -42,7 +40,7 @@ export async function canAccessTarget(
 export async function upsertLedSession(
   executor: Executor,
   leader: Participant,
-  { target, lease, position, linePosition }: LeaderState,
+  { target, lease, position, linePosition, endLinePosition = null, queueWindow = null }: LeaderState,
   { now, expiresAt }: { now: number; expiresAt: number },
 ): Promise<boolean> {
   const values = {
@@ -51,6 +49,8 @@ export async function upsertLedSession(
     connectionId: leader.id,
     position,
     linePosition,
+    endLinePosition,
+    queueWindow,
     expiresAt,
   };
   const rows = await executor
@@ -117,6 +117,8 @@ export async function listLedSessions(
     followerCount: new Set(Object.values(session.followers)).size,
     position: session.position,
     linePosition: session.linePosition,
+    endLinePosition: session.endLinePosition,
+    queueWindow: session.queueWindow,
     expiresInMs: session.expiresAt - now,
   }));
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { LED_SESSION_TIMEOUT_MS, type SessionTarget } from '@setlist/protocol';
+import {
+  END_LINE_POSITION,
+  MAX_QUEUE_WINDOW_LENGTH,
+  LED_SESSION_TIMEOUT_MS,
+  type SessionTarget,
+} from '@setlist/protocol';
 
 import type { ApiClient } from '../../dev/api-client.ts';
 import { createBand, createBandWithSharedSong, createSetlist } from '../../test/builders.ts';
@@ -68,6 +73,27 @@ test("a member who connects late receives the leader's position at once", async 
   await lateSocket.expectSessions([
     { target, position: leadMessage.position, linePosition: 4.5, expiresInMs: LED_SESSION_TIMEOUT_MS },
   ]);
+});
+
+test("a member receives the end of the leader's line range", async () => {
+  const { member, leaderSocket, leadMessage } = await createLedSetlist();
+  const memberSocket = await connectClient(member);
+
+  await leaderSocket.sendMessages({ ...leadMessage, endLinePosition: END_LINE_POSITION });
+
+  await memberSocket.expectSessions([{ linePosition: 4.5, endLinePosition: END_LINE_POSITION }]);
+});
+
+test('a message with the longest queue window is within the size limit', async () => {
+  const { member, leaderSocket, leadMessage } = await createLedSetlist();
+  const memberSocket = await connectClient(member);
+  const itemIds = Array.from({ length: MAX_QUEUE_WINDOW_LENGTH }, () => randomUUID());
+  const queueWindow = { startIndex: 9_000, itemIds };
+  const position = { ...leadMessage.position, rewriteSemitones: -11, afterItemId: randomUUID() };
+
+  await leaderSocket.sendMessages({ ...leadMessage, position, endLinePosition: 100 / 3, queueWindow });
+
+  await memberSocket.expectSessions([{ position, queueWindow }]);
 });
 
 test('a member on another instance receives the positions in order, up to the last', async () => {

@@ -13,12 +13,21 @@ function removeLineChords(line: ParsedLine): ParsedLine | undefined {
   return LETTER_PATTERN.test(text) ? { ...line, kind: 'lyrics', text, tokens: [] } : undefined;
 }
 
+/** Lyrics take the index of the chord line above them, so that the pair starts at one index in every notation. */
+function getSourceLineIndex(lines: readonly ParsedLine[], lineIndex: number): number {
+  const previousLine = lines[lineIndex - 1];
+  const isPair =
+    lines[lineIndex]?.kind === 'lyrics' && previousLine?.kind === 'chords' && !previousLine.section;
+  const index = isPair ? lineIndex - 1 : lineIndex;
+  return lines[index]?.sourceLineIndex ?? index;
+}
+
 /** Returns the lines that a singer needs: no chords, no tablature and no consecutive blank lines. */
 export function removeChords(lines: readonly ParsedLine[]): ParsedLine[] {
   return lines
     .flatMap((line, lineIndex) => {
       const keptLine = removeLineChords(line);
-      return keptLine ? { ...keptLine, sourceLineIndex: line.sourceLineIndex ?? lineIndex } : [];
+      return keptLine ? { ...keptLine, sourceLineIndex: getSourceLineIndex(lines, lineIndex) } : [];
     })
     .filter(
       (line, index, keptLines) =>

@@ -1,4 +1,4 @@
-import type { HeadingItem, SessionPosition } from '@setlist/protocol';
+import type { HeadingItem, QueueWindow, SessionPosition } from '@setlist/protocol';
 
 export interface QueueSong {
   kind: 'song';
@@ -69,6 +69,19 @@ export function findSongItem(items: readonly QueueItem[], songId: string): Queue
   return items.filter((item) => item.kind === 'song').find((item) => item.songId === songId);
 }
 
+/** Returns the first item of `songId` at or after `currentItem`, or else its first item. Requests are ignored. */
+export function findUpcomingSongItem(
+  items: readonly QueueItem[],
+  currentItem: QueueItem,
+  songId: string,
+): QueueSong | undefined {
+  const searchedItems = [...items.slice(items.indexOf(currentItem)), ...items];
+  return findSongItem(
+    searchedItems.filter((item) => !isRequest(item)),
+    songId,
+  );
+}
+
 /** Returns the item of `position`, else another item with its song, else a request for that song. */
 export function resolvePosition(
   items: readonly QueueItem[],
@@ -87,4 +100,16 @@ export function preserveOrder(items: readonly QueueItem[], previousItems: readon
   const indexesById = new Map(previousItems.map(({ id }, index) => [id, index]));
   const getIndex = ({ id }: QueueItem): number => indexesById.get(id) ?? previousItems.length;
   return [...items].sort((first, second) => getIndex(first) - getIndex(second));
+}
+
+/** Returns `items` with those of `itemIds` in that order, from `startIndex`. The others keep their relative order. */
+export function applyQueueWindow(
+  items: readonly QueueItem[],
+  { startIndex, itemIds }: QueueWindow,
+): QueueItem[] {
+  const windowIds = new Set(itemIds);
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const windowItems = [...windowIds].flatMap((id) => itemsById.get(id) ?? []);
+  const otherItems = items.filter(({ id }) => !windowIds.has(id));
+  return [...otherItems.slice(0, startIndex), ...windowItems, ...otherItems.slice(startIndex)];
 }

@@ -73,7 +73,8 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   if (content) {
     return (
       <Stage
-        content={content}
+        content={latestContent === null ? { ...content, target: null } : content}
+        isSourceMissing={latestContent === null}
         start={getSessionStart(content, params, resumePoint)}
         settings={settings}
         onSettingsChange={(changes) => updateSettings((current) => ({ ...current, ...changes }))}

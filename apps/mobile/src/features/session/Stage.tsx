@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { SourceContent } from '../../data/session/source-queries.ts';
 import { getSourceTitle } from '../../data/session/use-source-content.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/feedback/Banner.tsx';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { JumpBottomSheet } from './controls/JumpBottomSheet.tsx';
 import { KeyBottomSheet } from './controls/KeyBottomSheet.tsx';
+import { MoreBelowChip } from './controls/MoreBelowChip.tsx';
 import { OptionsBottomSheet } from './controls/OptionsBottomSheet.tsx';
 import { StageFooter } from './controls/StageFooter.tsx';
 import { StageHeader } from './controls/StageHeader.tsx';
-import { useReturnAction } from './controls/use-return-action.ts';
+import { NoteBottomSheet } from './edits/NoteBottomSheet.tsx';
 import { getRoleStatus } from './follow/role-status.ts';
+import { SOLO_ROLE } from './follow/session-role.ts';
 import { QueuePages } from './pages/QueuePages.tsx';
 import { PedalListener } from './pedal/PedalListener.tsx';
-import { getCurrentPosition } from './queue/queue-state.ts';
-import { useItemLabels } from './queue/use-item-labels.ts';
 import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
 import type { SessionSettings } from './session-settings.ts';
 import type { BottomSheetName, SessionStart } from './state/stage-state.ts';
@@ -23,6 +26,8 @@ import { useStageMode } from './use-stage-mode.ts';
 
 interface StageProps {
   content: SourceContent;
+  /** The source was deleted, or access to it was lost. `content` is then its last version, with no `target`. */
+  isSourceMissing: boolean;
   /** Read once, on mount. */
   start: SessionStart;
   settings: SessionSettings;
@@ -31,12 +36,19 @@ interface StageProps {
 }
 
 /** A running session. */
-export function Stage({ content, start, settings, onSettingsChange, onExit }: StageProps): ReactElement {
+export function Stage({
+  content,
+  isSourceMissing,
+  start,
+  settings,
+  onSettingsChange,
+  onExit,
+}: StageProps): ReactElement {
   const translate = useTranslate();
   const stage = useStage(content, start);
-  const { queue, currentSong, pageControls, openBottomSheet, dispatch } = stage;
-  const returnAction = useReturnAction(stage);
-  const getItemLabels = useItemLabels(queue);
+  const { queue, currentSong, openBottomSheet, noteEdit, dispatch } = stage;
+  const { source } = content;
+  const setlistId = source.kind === 'setlist' && !isSourceMissing ? source.id : undefined;
   const setOpenBottomSheet = (name: BottomSheetName | undefined): void =>
     dispatch({ type: 'setBottomSheet', name });
   const closeBottomSheet = (): void => setOpenBottomSheet(undefined);
@@ -44,12 +56,7 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
   const bpm = currentSong?.song.bpm;
 
   useStageMode();
-  const clearResumePoint = useSaveResumePoint({
-    source: content.source,
-    position: getCurrentPosition(queue),
-    role: stage.role,
-    itemTitle: getItemLabels(queue.currentItem).title,
-  });
+  const clearResumePoint = useSaveResumePoint(source, stage);
 
   function exitSession(): void {
     clearResumePoint();
@@ -58,39 +65,37 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
 
   return (
     <>
-      {/* The search field of the jump sheet takes the keyboard focus, and only a remounted listener regains it. */}
-      {openBottomSheet !== 'jump' && <PedalListener onPress={stage.handlePedalPress} />}
+      {/* A text field takes the keyboard focus, and only a remounted listener regains it. */}
+      {openBottomSheet !== 'jump' && !noteEdit && <PedalListener onPress={stage.handlePedalPress} />}
       <StageHeader
         queue={queue}
-        roleStatus={getRoleStatus(stage, translate)}
-        subtitle={content.source.kind === 'song' ? currentSong?.song.artistName : sourceTitle}
+        roleStatus={isSourceMissing ? undefined : getRoleStatus(stage, translate)}
+        subtitle={source.kind === 'song' ? currentSong?.song.artistName : sourceTitle}
         onExit={exitSession}
+        onKeyPress={() => setOpenBottomSheet('key')}
         onOptionsPress={() => setOpenBottomSheet('options')}
         onPositionPress={() => setOpenBottomSheet('jump')}
       />
       {settings.showsTempoPulse && bpm ? (
         <TempoPulse key={queue.currentItem.id} bpm={bpm} timeSignature={currentSong.song.timeSignature} />
       ) : null}
-      <QueuePages
-        queue={queue}
-        currentSong={currentSong}
-        pageControls={pageControls}
-        source={content.source}
-        settings={settings}
-        onSwipe={stage.stepQueue}
-        onTap={stage.handleTap}
-      />
-      <StageFooter
-        queue={queue}
-        currentSong={currentSong}
-        pageNumbers={stage.pageNumbers}
-        returnAction={returnAction}
-        isScrollTimed={settings.isScrollTimed}
-        isAutoScrolling={pageControls.isAutoScrolling}
-        onStep={stage.stepQueue}
-        onPageTurn={stage.handleTap}
-        onScrollToggle={() => dispatch({ type: 'toggleAutoScroll' })}
-      />
+      {isSourceMissing && stage.role.kind !== 'solo' && (
+        <Banner
+          isCompact
+          message={translate('session.band.sourceMissing', { kind: source.kind })}
+          action={{
+            label: translate('session.band.carryOn'),
+            onPress: () => dispatch({ type: 'setRole', role: SOLO_ROLE }),
+          }}
+          style={styles.banner}
+        />
+      )}
+      <View style={styles.pages}>
+        <QueuePages stage={stage} source={source} settings={settings} />
+        {/* A paginated song has the chip in the footer, because its last line cannot scroll out from under it. */}
+        <View style={styles.overlay}>{!stage.pageNumbers && <MoreBelowChip stage={stage} />}</View>
+      </View>
+      <StageFooter stage={stage} isScrollTimed={settings.isScrollTimed} />
       <JumpBottomSheet
         isOpen={openBottomSheet === 'jump'}
         onClose={closeBottomSheet}
@@ -103,11 +108,31 @@ export function Stage({ content, start, settings, onSettingsChange, onExit }: St
         onClose={closeBottomSheet}
         stage={stage}
         hasBand={content.target !== null}
+        setlistId={setlistId}
         settings={settings}
         onSettingsChange={onSettingsChange}
         onKeyPickerOpen={() => setOpenBottomSheet('key')}
       />
-      <KeyBottomSheet isOpen={openBottomSheet === 'key'} onClose={closeBottomSheet} stage={stage} />
+      <KeyBottomSheet
+        isOpen={openBottomSheet === 'key'}
+        onClose={closeBottomSheet}
+        stage={stage}
+        setlistId={setlistId}
+      />
+      {noteEdit && (
+        <NoteBottomSheet
+          item={noteEdit.item}
+          setlistId={noteEdit.isPrivate ? undefined : source.id}
+          hasBand={content.target !== null}
+          dispatch={dispatch}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.sm },
+  pages: { flex: 1 },
+  overlay: { position: 'absolute', right: SCREEN_MARGIN, bottom: 0 },
+});

@@ -6,6 +6,7 @@ import { KeyPickerBottomSheet } from '../../../components/keys/KeyPickerBottomSh
 import { usePlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { SetlistEditButton } from '../edits/SetlistEditButton.tsx';
 import { getCurrentPosition } from '../queue/queue-state.ts';
 import type { StageController } from '../state/use-stage.ts';
 
@@ -18,10 +19,16 @@ interface KeyBottomSheetProps {
   isOpen: boolean;
   onClose: () => void;
   stage: StageController;
+  /** Undefined unless the source is a setlist that can be edited. */
+  setlistId: string | undefined;
 }
 
 /** Picks a temporary key for the current song, and the player's capo. */
-export function KeyBottomSheet({ stage, ...sheetProps }: KeyBottomSheetProps): ReactElement | null {
+export function KeyBottomSheet({
+  stage,
+  setlistId,
+  ...sheetProps
+}: KeyBottomSheetProps): ReactElement | null {
   const translate = useTranslate();
   if (!stage.currentSong) return null;
   const { song, view } = stage.currentSong;
@@ -35,6 +42,7 @@ export function KeyBottomSheet({ stage, ...sheetProps }: KeyBottomSheetProps): R
       semitones={semitones}
       onChange={(value) => stage.dispatch({ type: 'changeKey', semitones: value })}
     >
+      {setlistId !== undefined && <SetlistEditButton stage={stage} setlistId={setlistId} />}
       {/* It parses the body, so it can fail whenever the page has fallen back to plain text. */}
       <ErrorBoundary fallback={null}>
         <CapoControls song={song} semitones={semitones} />

@@ -6,6 +6,7 @@ import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
+import { NoteRows } from '../edits/NoteRows.tsx';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import type { StageController } from '../state/use-stage.ts';
@@ -17,17 +18,20 @@ interface OptionsBottomSheetProps {
   onClose: () => void;
   stage: StageController;
   hasBand: boolean;
+  /** Undefined unless the source is a setlist that can be edited. */
+  setlistId: string | undefined;
   settings: SessionSettings;
   onSettingsChange: (changes: Partial<SessionSettings>) => void;
   onKeyPickerOpen: () => void;
 }
 
 export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement {
-  const { stage, hasBand, settings, onSettingsChange, onKeyPickerOpen, ...sheetProps } = props;
+  const { stage, hasBand, setlistId, settings, onSettingsChange, onKeyPickerOpen, ...sheetProps } = props;
   const translate = useTranslate();
   const { fitsTwoColumns } = usePageFrame();
   const clearSongFontSizes = useClearSongFontSizes();
   const { currentSong } = stage;
+  const item = stage.queue.currentItem;
   const song = currentSong?.song;
   const duration = song?.durationSeconds ? formatSongDuration(song.durationSeconds) : undefined;
 
@@ -42,9 +46,17 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
         <SongOptions
           stage={stage}
           currentSong={currentSong}
+          setlistId={setlistId}
           defaultFontSize={settings.fontSize}
           onDefaultFontSizeChange={setFontSizeOfAllSongs}
           onKeyPickerOpen={onKeyPickerOpen}
+        />
+      )}
+      {currentSong && item.kind === 'song' && (
+        <NoteRows
+          item={item}
+          isSetlistItem={setlistId !== undefined && !item.isRequest}
+          dispatch={stage.dispatch}
         />
       )}
       {hasBand && <RoleOptions stage={stage} />}

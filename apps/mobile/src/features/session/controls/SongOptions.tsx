@@ -9,6 +9,7 @@ import { Stepper } from '../../../ui/forms/Stepper.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { SetlistEditButton } from '../edits/SetlistEditButton.tsx';
 import { getCurrentPosition } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import type { CurrentSong } from '../state/use-current-song.ts';
@@ -18,6 +19,7 @@ import { BarText } from './BarText.tsx';
 interface SongOptionsProps {
   stage: StageController;
   currentSong: CurrentSong;
+  setlistId: string | undefined;
   defaultFontSize: number;
   onDefaultFontSizeChange: (fontSize: number) => void;
   onKeyPickerOpen: () => void;
@@ -25,7 +27,7 @@ interface SongOptionsProps {
 
 /** The options of the song on screen: notation, temporary key and text size. */
 export function SongOptions(props: SongOptionsProps): ReactElement {
-  const { stage, currentSong, defaultFontSize, onDefaultFontSizeChange, onKeyPickerOpen } = props;
+  const { stage, currentSong, setlistId, defaultFontSize, onDefaultFontSizeChange, onKeyPickerOpen } = props;
   const translate = useTranslate();
   const getItemLabels = useItemLabels(stage.queue);
   const { song, view, updateView } = currentSong;
@@ -74,6 +76,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
           </Stepper>
         }
       />
+      {setlistId !== undefined && <SetlistEditButton stage={stage} setlistId={setlistId} />}
       <ListRow
         title={translate('sheet.fontSize')}
         subtitle={

@@ -1,105 +1,90 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Direction } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Chip } from '../../../ui/Chip.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import { getAdjacentItem } from '../queue/queue-state.ts';
 import type { StageController } from '../state/use-stage.ts';
 import { FadingView } from './FadingView.tsx';
+import { MoreBelowChip } from './MoreBelowChip.tsx';
+import { NextItemButton } from './NextItemButton.tsx';
 import { PageStepper } from './PageStepper.tsx';
-import { ScrollControl } from './ScrollControl.tsx';
-import { UpNextRow } from './UpNextRow.tsx';
-import type { ReturnAction } from './use-return-action.ts';
+import { ScrollRateControl } from './ScrollRateControl.tsx';
+import { useReturnAction } from './use-return-action.ts';
 
-/** A lower window, such as a phone in landscape, has a footer of one row. */
-const MIN_TWO_ROW_HEIGHT = 500;
-
-interface StepButtonProps {
-  direction: Direction;
-  isDisabled: boolean;
-  onStep: (direction: Direction) => void;
-}
-
-function StepButton({ direction, isDisabled, onStep }: StepButtonProps): ReactElement {
-  const translate = useTranslate();
-  return (
-    <IconButton
-      variant="muted"
-      icon={direction > 0 ? ChevronRight : ChevronLeft}
-      label={translate(direction > 0 ? 'session.nextSong' : 'session.previousSong')}
-      isDisabled={isDisabled}
-      onPress={() => onStep(direction)}
-    />
-  );
-}
-
-interface StageFooterProps extends Pick<StageController, 'queue' | 'currentSong' | 'pageNumbers'> {
-  returnAction: ReturnAction | undefined;
+interface StageFooterProps {
+  stage: StageController;
   isScrollTimed: boolean;
-  isAutoScrolling: boolean;
-  onStep: (direction: Direction) => void;
-  onPageTurn: (direction: Direction) => void;
-  onScrollToggle: () => void;
+  /** Shown before the next item. */
+  children?: ReactNode;
 }
 
-export function StageFooter(props: StageFooterProps): ReactElement {
-  const {
-    queue,
-    currentSong,
-    pageNumbers,
-    returnAction,
-    isScrollTimed,
-    isAutoScrolling,
-    onStep,
-    onPageTurn,
-    onScrollToggle,
-  } = props;
+export function StageFooter({ stage, isScrollTimed, children }: StageFooterProps): ReactElement {
+  const { queue, currentSong, pageNumbers, autoScrollStatus, dispatch, stepQueue } = stage;
+  const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const { padding, isCompact } = usePageFrame();
-  const { height } = useWindowDimensions();
-  const hasTwoRows = height >= MIN_TWO_ROW_HEIGHT;
-  // The second row has its own space under its text.
-  const paddingBottom = hasTwoRows
-    ? Math.max(0, insets.bottom - SPACING.md)
-    : Math.max(SPACING.sm, insets.bottom);
+  const { padding, fitsTwoColumns: isWide } = usePageFrame();
+  const returnAction = useReturnAction(stage);
+  const isAutoScrolling = autoScrollStatus === 'running';
+  const showsRate = currentSong !== undefined && autoScrollStatus !== 'stopped';
+  // A narrow screen has a second row for these, only while one of them applies.
+  const optionalControls = (showsRate || returnAction) && (
+    <View style={styles.optionalControls}>
+      {showsRate && <ScrollRateControl currentSong={currentSong} isScrollTimed={isScrollTimed} />}
+      {returnAction && <Chip {...returnAction} />}
+    </View>
+  );
 
   return (
-    <View style={[styles.footer, padding, { paddingBottom }]}>
-      <FadingView shouldFade={isAutoScrolling} style={styles.controls}>
-        <StepButton direction={-1} isDisabled={!getAdjacentItem(queue, -1)} onStep={onStep} />
-        {pageNumbers && <PageStepper {...pageNumbers} onTurn={onPageTurn} />}
+    <FadingView
+      shouldFade={isAutoScrolling}
+      style={[styles.footer, padding, { paddingBottom: Math.max(SPACING.sm, insets.bottom) }]}
+    >
+      {!isWide && optionalControls}
+      <View style={styles.controls}>
+        <IconButton
+          variant="muted"
+          icon={ChevronLeft}
+          label={translate('session.previousSong')}
+          isDisabled={!getAdjacentItem(queue, -1)}
+          onPress={() => stepQueue(-1)}
+          style={styles.button}
+        />
+        {pageNumbers && pageNumbers.pageCount > 1 && <PageStepper {...pageNumbers} onTurn={stage.turnPage} />}
+        {pageNumbers && <MoreBelowChip stage={stage} />}
         {!pageNumbers && currentSong && (
-          <ScrollControl
-            speed={currentSong.view.scrollSpeed}
-            durationSeconds={isScrollTimed ? currentSong.song.durationSeconds : null}
-            isAutoScrolling={isAutoScrolling}
-            isCompact={isCompact}
-            onToggle={onScrollToggle}
-            onViewChange={currentSong.updateView}
+          <IconButton
+            variant="filled"
+            icon={isAutoScrolling ? Pause : ChevronsDown}
+            label={translate(isAutoScrolling ? 'session.scroll.pause' : 'session.scroll.start')}
+            onPress={() => dispatch({ type: 'toggleAutoScroll' })}
+            style={styles.button}
           />
         )}
-        {!hasTwoRows && <UpNextRow queue={queue} returnAction={returnAction} style={styles.inlineUpNext} />}
-        <StepButton direction={1} isDisabled={!getAdjacentItem(queue, 1)} onStep={onStep} />
-      </FadingView>
-      {hasTwoRows && <UpNextRow queue={queue} returnAction={returnAction} />}
-    </View>
+        {isWide && optionalControls}
+        {children}
+        <NextItemButton queue={queue} onPress={() => stepQueue(1)} />
+      </View>
+    </FadingView>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.sm },
-  controls: {
+  footer: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 56 },
+  optionalControls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    height: 56,
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
   },
-  inlineUpNext: { flex: 1 },
+  button: { width: 52, height: 52 },
 });

@@ -1,8 +1,7 @@
-import List from 'lucide-react-native/icons/list';
 import Radio from 'lucide-react-native/icons/radio';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { ProgressBar } from '../../../ui/feedback/ProgressBar.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
+import { joinLabels } from '../../../ui/join-labels.ts';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
@@ -19,7 +19,7 @@ import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { QueueState } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import { BarText } from './BarText.tsx';
-import { ItemTitle } from './ItemTitle.tsx';
+import { CurrentKeyButton } from './CurrentKeyButton.tsx';
 import { useExitConfirmation } from './use-exit-confirmation.ts';
 
 interface StageHeaderProps {
@@ -28,8 +28,11 @@ interface StageHeaderProps {
   /** Shown under the title when `roleStatus` is undefined. */
   subtitle: string | null | undefined;
   onExit: () => void;
+  onKeyPress: () => void;
   onOptionsPress: () => void;
   onPositionPress: () => void;
+  /** Shown in the bar on a wide screen, and otherwise under it. */
+  children?: ReactNode;
 }
 
 function Titles({
@@ -42,10 +45,13 @@ function Titles({
   const getItemLabels = useItemLabels(queue);
   const { currentItem } = queue;
   const detail = status?.text ?? (isRequest(currentItem) ? translate('session.request') : subtitle);
+  const { title, keyName } = getItemLabels(currentItem);
   const color = status?.isSynchronized ? 'positive' : 'textMuted';
   return (
     <>
-      <ItemTitle role="heading" preset="bodyStrong" {...getItemLabels(currentItem)} />
+      <View accessible role="heading" aria-label={joinLabels(title, keyName)}>
+        <BarText preset="bodyStrong">{title}</BarText>
+      </View>
       {detail ? (
         <View style={styles.detailRow}>
           {status && <Icon icon={Radio} size={14} color={color} />}
@@ -63,13 +69,16 @@ export function StageHeader({
   roleStatus,
   subtitle,
   onExit,
+  onKeyPress,
   onOptionsPress,
   onPositionPress,
+  children,
 }: StageHeaderProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const { isCompact } = usePageFrame();
+  const { fitsTwoColumns: isWide } = usePageFrame();
+  const { keyName } = useItemLabels(queue)(queue.currentItem);
   const { isAwaitingConfirmation, requestExit } = useExitConfirmation(onExit);
   const { items, currentItem } = queue;
   const songCount = listCountedIds(items).length;
@@ -88,15 +97,19 @@ export function StageHeader({
           label={translate('session.exit')}
           onPress={requestExit}
         />
+        {keyName && !isAwaitingConfirmation ? (
+          <CurrentKeyButton keyName={keyName} onPress={onKeyPress} />
+        ) : null}
         <View style={styles.titles}>
           {isAwaitingConfirmation ? (
-            <BarText preset="secondaryStrong" color="accent" numberOfLines={2} style={styles.exitHint}>
+            <BarText preset="secondaryStrong" color="accent" numberOfLines={2}>
               {translate('session.exit.hint')}
             </BarText>
           ) : (
             <Titles queue={queue} roleStatus={roleStatus} subtitle={subtitle} />
           )}
         </View>
+        {isWide && children}
         <IconButton
           icon={SlidersHorizontal}
           color="textMuted"
@@ -109,7 +122,6 @@ export function StageHeader({
           style={styles.positionTarget}
         >
           <View style={styles.positionPill}>
-            {!isCompact && <Icon icon={List} size={16} />}
             <BarText preset="secondaryStrong">{position}</BarText>
           </View>
         </Touchable>
@@ -120,6 +132,7 @@ export function StageHeader({
         max={songCount}
         height={2}
       />
+      {!isWide && children}
     </View>
   );
 }
@@ -128,19 +141,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: 56,
-    paddingLeft: SPACING.sm,
+    height: 60,
+    paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
   },
-  titles: { flex: 1, marginLeft: SPACING.xs },
-  exitHint: { marginLeft: SPACING.xs },
+  titles: { flex: 1, marginLeft: SPACING.sm },
   detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   detail: { flex: 1 },
   positionTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   positionPill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
     minHeight: 34,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import { LED_SESSION_TIMEOUT_MS, type LedSession } from '@setlist/protocol';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildEntry, buildSong, OTHER_USER_ID } from '../../../../test/builders.ts';
@@ -12,6 +12,7 @@ import {
 } from '../../../../test/render-session.ts';
 import { getShownChords } from '../../../../test/sheet-queries.ts';
 
+const LONG_BODY = Array(30).fill('Down the road').join('\n');
 const BRUNO_LEASE_ID = '00000000-0000-4000-8000-00000000000b';
 
 async function renderBandSession(show = buildShow()) {
@@ -44,6 +45,7 @@ async function renderBandSession(show = buildShow()) {
           followerCount: 0,
           position: getPosition(songIndex),
           linePosition: 0,
+          endLinePosition: 2,
           expiresInMs: LED_SESSION_TIMEOUT_MS,
           ...overrides,
         },
@@ -134,8 +136,8 @@ describe('a follower', () => {
     expect(screen.getByText('3/3')).toBeOnTheScreen();
   });
 
-  test('who scrolls by themselves still follows the next song change', async () => {
-    const { moveLeader, pressKey } = await renderFollower();
+  test("who scrolls past the leader's lines still follows the next song change", async () => {
+    const { moveLeader, pressKey } = await renderFollower(buildShow({ body: LONG_BODY }));
     await measureSheet(1200);
 
     await pressKey('PageDown');
@@ -146,18 +148,16 @@ describe('a follower', () => {
     expect(screen.getByText('Following Bruno')).toBeOnTheScreen();
   });
 
-  test.each([
-    ['a tap that slips', 3, false],
-    ['a drag', 30, true],
-  ])('after %s by %i points has left the leader: %s', async (_gesture, distance, expected) => {
-    await renderFollower();
-    const sheet = screen.getByTestId('chord-sheet');
+  test("pedals through the leader's lines and keeps following", async () => {
+    const { moveLeader, pressKey } = await renderFollower(buildShow({ body: LONG_BODY }));
+    await moveLeader(0, { endLinePosition: 10 });
+    await measureSheet(1200);
+    expect(screen.getByRole('button', { name: 'More below' })).toBeOnTheScreen();
 
-    await fireEvent(sheet, 'touchStart', { nativeEvent: { touches: [{ pageY: 300 }] } });
-    await fireEvent(sheet, 'touchMove', { nativeEvent: { touches: [{ pageY: 300 - distance }] } });
-    await advanceTime(0);
+    await pressKey('PageDown');
 
-    expect(screen.queryByRole('button', { name: 'Back to leader' }) !== null).toBe(expected);
+    expect(screen.queryByRole('button', { name: 'More below' })).not.toBeOnTheScreen();
+    expect(screen.getByText('Following Bruno')).toBeOnTheScreen();
   });
 
   type Follower = Awaited<ReturnType<typeof renderFollower>>;
@@ -223,6 +223,15 @@ describe('a leader', () => {
 
     expect(screen.getByRole('button', { name: 'Follow' })).toBeOnTheScreen();
     expect(screen.getByText('1/3')).toBeOnTheScreen();
+  });
+
+  test('is told that the setlist was deleted', async () => {
+    const { server, setlist } = await renderLeader();
+
+    server.removeDocument(`setlist:${setlist.id}`);
+
+    expect(await screen.findByText(/This setlist was deleted/)).toBeOnTheScreen();
+    expect(screen.queryByText('Connecting to the band…')).not.toBeOnTheScreen();
   });
 
   test('leaves the led session on exit', async () => {

@@ -8,27 +8,30 @@ import { HEARTBEAT_INTERVAL_MS, LedSessionClient, LINE_INTERVAL_MS } from './led
 import type { SessionRole } from './session-role.ts';
 
 const LEADER_ROLE: SessionRole = { kind: 'leader', lease: { id: 'own-lease', replacedId: null } };
-const POSITION = getItemPosition(FIRST_ITEM);
+const QUEUE_VIEW = {
+  position: getItemPosition(FIRST_ITEM),
+  queueWindow: { startIndex: 0, itemIds: [FIRST_ITEM.id] },
+};
 
 /** Returns a client in `role`. `sentMessages` omits the messages of its start. */
 function startClient(role: SessionRole) {
   const sentMessages: ClientMessage[] = [];
   const messages = createEmitter<ServerMessage>();
-  const getLinePosition = jest.fn(() => 0);
+  const getLineRange = jest.fn(() => ({ start: 0, end: 10 }));
   const onLeaseRefused = jest.fn();
   const client = new LedSessionClient({
     liveChannel: { messages, sendMessage: (message) => void sentMessages.push(message) },
     ledSessions: new LedSessionStore({ messages, connectionChanges: createEmitter() }),
     target: TARGET,
-    getLinePosition,
+    getLineRange,
     onLedSessionChange: jest.fn(),
     onLeaseRefused,
   });
-  client.setState(role, POSITION);
+  client.setState(role, QUEUE_VIEW);
   sentMessages.length = 0;
   const reportSessions = (...sessions: LedSession[]) =>
     messages.emit({ type: 'ledSessionsChanged', bandId: TARGET.bandId, sessions });
-  return { client, messages, sentMessages, getLinePosition, onLeaseRefused, reportSessions };
+  return { client, messages, sentMessages, getLineRange, onLeaseRefused, reportSessions };
 }
 
 beforeEach(() => void jest.useFakeTimers());
@@ -38,8 +41,8 @@ describe('a leader', () => {
   test('sends a position only when it changes', () => {
     const { client, sentMessages } = startClient(LEADER_ROLE);
 
-    client.setState(LEADER_ROLE, { ...POSITION });
-    client.setState(LEADER_ROLE, getItemPosition(SECOND_ITEM));
+    client.setState(LEADER_ROLE, { ...QUEUE_VIEW });
+    client.setState(LEADER_ROLE, { position: getItemPosition(SECOND_ITEM) });
 
     expect(sentMessages).toMatchObject([{ position: { itemId: SECOND_ITEM.id } }]);
   });
@@ -52,13 +55,32 @@ describe('a leader', () => {
     expect(sentMessages).toHaveLength(2);
   });
 
-  test('sends a changed line once', () => {
-    const { sentMessages, getLinePosition } = startClient(LEADER_ROLE);
+  test('sends a changed line range once', () => {
+    const { sentMessages, getLineRange } = startClient(LEADER_ROLE);
 
-    getLinePosition.mockReturnValue(7);
+    getLineRange.mockReturnValue({ start: 7, end: 17 });
     jest.advanceTimersByTime(3 * LINE_INTERVAL_MS);
 
-    expect(sentMessages).toMatchObject([{ linePosition: 7 }]);
+    expect(sentMessages).toMatchObject([{ linePosition: 7, endLinePosition: 17 }]);
+  });
+
+  test('omits the queue window from a scroll message', () => {
+    const { sentMessages, getLineRange } = startClient(LEADER_ROLE);
+
+    getLineRange.mockReturnValue({ start: 7, end: 17 });
+    jest.advanceTimersByTime(LINE_INTERVAL_MS);
+
+    expect(sentMessages[0]).not.toHaveProperty('queueWindow');
+  });
+
+  test('sends the queue window to a new follower', () => {
+    const { sentMessages, reportSessions } = startClient(LEADER_ROLE);
+    reportSessions(buildLedSession(FIRST_ITEM, { leaseId: 'own-lease' }));
+    sentMessages.length = 0;
+
+    reportSessions(buildLedSession(FIRST_ITEM, { leaseId: 'own-lease', followerCount: 1 }));
+
+    expect(sentMessages).toMatchObject([QUEUE_VIEW]);
   });
 
   test('ignores the refusal of an earlier lease', () => {
@@ -93,7 +115,7 @@ describe('a follower', () => {
     const { client, sentMessages, reportSessions } = startClient({ kind: 'follower' });
     reportSessions(buildLedSession(FIRST_ITEM));
 
-    client.setState(LEADER_ROLE, POSITION);
+    client.setState(LEADER_ROLE, QUEUE_VIEW);
 
     expect(sentMessages.map(({ type }) => type)).toEqual(['followSession', 'leaveSession', 'leadSession']);
   });

@@ -1,6 +1,7 @@
 import {
   LED_SESSION_TIMEOUT_MS,
   type LedSession,
+  type QueueWindow,
   type ServerMessage,
   type SessionPosition,
   type SessionTarget,
@@ -9,21 +10,27 @@ import { isEqual } from 'es-toolkit';
 
 import type { LedSessionStore } from '../../../sync/led-session-store.ts';
 import type { LiveChannel } from '../../../sync/live-channel.ts';
+import type { LineRange } from './line-range.ts';
 import { SOLO_ROLE, type SessionRole } from './session-role.ts';
 
 /** The lease outlasts two consecutive late heartbeats. */
 export const HEARTBEAT_INTERVAL_MS = LED_SESSION_TIMEOUT_MS / 3;
-/** The interval at which a leader reads its line and sends a change. */
+/** The interval at which a leader reads its line range and sends a change. */
 export const LINE_INTERVAL_MS = 300;
 
 interface ClientOptions {
   liveChannel: Pick<LiveChannel, 'messages' | 'sendMessage'>;
   ledSessions: LedSessionStore;
   target: SessionTarget;
-  getLinePosition: () => number | null;
-  /** Also called by the constructor, with the current session. */
+  getLineRange: () => LineRange | null;
+  /** Also called by the constructor if there is a session, and by `stop` with undefined. */
   onLedSessionChange: (ledSession: LedSession | undefined) => void;
   onLeaseRefused: () => void;
+}
+
+interface QueueView {
+  position: SessionPosition;
+  queueWindow?: QueueWindow;
 }
 
 /** Exchanges the messages of one `target`: a leader's state and heartbeats, or a follower's registration. */
@@ -31,11 +38,11 @@ export class LedSessionClient {
   private readonly options: ClientOptions;
   private readonly unsubscribers: (() => void)[];
   private role = SOLO_ROLE;
-  private position: SessionPosition | undefined;
+  private queueView: QueueView | undefined;
   private ledSession: LedSession | undefined;
   /** The lease that this device is registered to follow. */
   private followedLeaseId: string | undefined;
-  private sentLinePosition: number | null = null;
+  private sentLineRange: LineRange | null = null;
   private leaderTimers: ReturnType<typeof setInterval>[] = [];
 
   constructor(options: ClientOptions) {
@@ -47,17 +54,18 @@ export class LedSessionClient {
     this.readLedSession();
   }
 
-  /** Sends the messages that a change of `role` or `position` requires, and none if neither changed. */
-  setState(role: SessionRole, position: SessionPosition): void {
-    const hasPositionChanged = !isEqual(position, this.position);
-    this.position = position;
+  /** Sends the messages that a change of `role` or `queueView` requires, and none if neither changed. */
+  setState(role: SessionRole, queueView: QueueView): void {
+    const hasViewChanged = !isEqual(queueView, this.queueView);
+    this.queueView = queueView;
     if (!isEqual(role, this.role)) this.changeRole(role);
-    else if (hasPositionChanged) this.sendLeaderState();
+    else if (hasViewChanged) this.sendLeaderState();
   }
 
   stop(): void {
     for (const unsubscribe of this.unsubscribers) unsubscribe();
     this.changeRole(SOLO_ROLE);
+    this.options.onLedSessionChange(undefined);
   }
 
   private changeRole(role: SessionRole): void {
@@ -68,7 +76,7 @@ export class LedSessionClient {
     if (role.kind !== 'leader') return;
     this.leaderTimers = [
       setInterval(() => this.sendLeaderState(), HEARTBEAT_INTERVAL_MS),
-      setInterval(() => this.sendChangedLine(), LINE_INTERVAL_MS),
+      setInterval(() => this.sendChangedLines(), LINE_INTERVAL_MS),
     ];
     this.sendLeaderState();
   }
@@ -96,7 +104,9 @@ export class LedSessionClient {
     onLedSessionChange(this.ledSession);
     this.updateRegistration();
     // A reported lease can be outdated. The response to a new message tells whether another member holds it.
-    if (this.ledSession?.leaseId !== previousSession?.leaseId) this.sendLeaderState();
+    const hasLeaseChanged = this.ledSession?.leaseId !== previousSession?.leaseId;
+    const hasNewFollower = (this.ledSession?.followerCount ?? 0) > (previousSession?.followerCount ?? 0);
+    if (hasLeaseChanged || (hasNewFollower && this.queueView?.queueWindow)) this.sendLeaderState();
   }
 
   private handleMessage(message: ServerMessage): void {
@@ -109,16 +119,25 @@ export class LedSessionClient {
       this.options.onLeaseRefused();
   }
 
-  private sendChangedLine(): void {
-    if (this.options.getLinePosition() !== this.sentLinePosition) this.sendLeaderState();
+  /** Omits `queueWindow`, which is most of a message's size. */
+  private sendChangedLines(): void {
+    if (this.queueView && !isEqual(this.options.getLineRange(), this.sentLineRange))
+      this.sendLeaderState({ position: this.queueView.position });
   }
 
-  private sendLeaderState(): void {
-    const { role, position } = this;
-    if (role.kind !== 'leader' || !position) return;
-    const { liveChannel, target, getLinePosition } = this.options;
-    const linePosition = getLinePosition();
-    this.sentLinePosition = linePosition;
-    liveChannel.sendMessage({ type: 'leadSession', target, lease: role.lease, position, linePosition });
+  private sendLeaderState(queueView = this.queueView): void {
+    const { role } = this;
+    if (role.kind !== 'leader' || !queueView) return;
+    const { liveChannel, target, getLineRange } = this.options;
+    const range = getLineRange();
+    this.sentLineRange = range;
+    liveChannel.sendMessage({
+      type: 'leadSession',
+      target,
+      lease: role.lease,
+      ...queueView,
+      linePosition: range?.start ?? null,
+      endLinePosition: range?.end ?? null,
+    });
   }
 }

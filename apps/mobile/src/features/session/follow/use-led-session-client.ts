@@ -1,9 +1,9 @@
-import type { SessionTarget } from '@setlist/protocol';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type Dispatch, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type Dispatch } from 'react';
 
 import { useAccount } from '../../../data/account/account-context.ts';
-import type { PageHandle } from '../pages/page-controls.ts';
-import { getCurrentPosition } from '../queue/queue-state.ts';
+import type { SourceContent } from '../../../data/session/source-queries.ts';
+import { getCurrentPosition, getQueueWindow } from '../queue/queue-state.ts';
+import type { LineRangeStore } from '../state/line-range-store.ts';
 import type { StageAction } from '../state/reduce-stage.ts';
 import type { StageState } from '../state/stage-state.ts';
 import { LedSessionClient } from './led-session-client.ts';
@@ -11,10 +11,10 @@ import { SOLO_ROLE } from './session-role.ts';
 
 /** Runs a `LedSessionClient` for `target`, which is null for a source that belongs to no band. */
 export function useLedSessionClient(
-  target: SessionTarget | null,
+  { source, target }: SourceContent,
   { role, queue }: StageState,
   dispatch: Dispatch<StageAction>,
-  pageRef: RefObject<PageHandle | null>,
+  lineRangeStore: LineRangeStore,
 ): void {
   const { liveChannel, ledSessions } = useAccount().sync;
   const clientRef = useRef<LedSessionClient>(undefined);
@@ -25,8 +25,9 @@ export function useLedSessionClient(
           liveChannel,
           ledSessions,
           target,
-          getLinePosition: () => pageRef.current?.getLinePosition() ?? null,
-          onLedSessionChange: (ledSession) => dispatch({ type: 'updateLedSession', ledSession }),
+          getLineRange: lineRangeStore.getRange,
+          onLedSessionChange: (ledSession) =>
+            dispatch({ type: 'updateLedSession', ledSession, visibleRange: lineRangeStore.getRange() }),
           onLeaseRefused: () => dispatch({ type: 'setRole', role: SOLO_ROLE }),
         })
       : undefined,
@@ -38,5 +39,9 @@ export function useLedSessionClient(
     return () => client?.stop();
   }, [liveChannel, target?.bandId, target?.setlistId]);
 
-  useEffect(() => clientRef.current?.setState(role, getCurrentPosition(queue)));
+  useEffect(() => {
+    // Each phone sorts a rehearsal by its own setting and by the votes that it had at the start.
+    const queueWindow = source.kind === 'rehearsal' ? getQueueWindow(queue) : undefined;
+    clientRef.current?.setState(role, { position: getCurrentPosition(queue), queueWindow });
+  });
 }

@@ -1,12 +1,4 @@
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useEffectEvent,
-  useReducer,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SheetRows } from '../../../components/chord-sheet/SheetRows.tsx';
@@ -16,6 +8,7 @@ import { SPACING } from '../../../ui/tokens.ts';
 import type { PageControls } from './page-controls.ts';
 import { COLUMNS_PER_PAGE, findPageIndex, paginateSheet } from './paginate-sheet.ts';
 import { usePageFrame } from './use-page-frame.ts';
+import { usePageTurns } from './use-page-turns.ts';
 
 const COLUMN_GAP = 40;
 
@@ -28,39 +21,15 @@ interface PagedSheetProps {
 
 /** Shows a song as pages of two columns, which turn and do not scroll. */
 export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProps): ReactElement {
-  const { handleRef, leaderLinePosition, onPageNumbersChange } = controls;
   const { padding, contentWidth } = usePageFrame();
   const width = (contentWidth - COLUMN_GAP) / COLUMNS_PER_PAGE;
   const layout = useSheetLayout({ lines: sheet.lines, notation: sheet.notation, fontSize, width });
   const [columnHeight, setColumnHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
-  // A line and not a page index, so that it stays on screen when the pages are laid out again.
-  const [ownLinePosition, setLinePosition] = useReducer((_previous: number, next: number) => next, 0);
-  const linePosition = leaderLinePosition ?? ownLinePosition;
-  useLayoutEffect(() => {
-    if (leaderLinePosition !== null) setLinePosition(leaderLinePosition);
-  }, [leaderLinePosition]);
-
   const pages = columnHeight > 0 ? paginateSheet(layout, columnHeight, headerHeight) : [];
-  const pageIndex = findPageIndex(pages, linePosition);
-  const pageCount = Math.max(1, pages.length);
+  const pageIndex = findPageIndex(pages, controls.lineAnchor.linePosition);
   const page = pages[pageIndex];
-
-  useImperativeHandle(handleRef, () => ({
-    turnPage(direction) {
-      const adjacentPage = pages[pageIndex + direction];
-      if (adjacentPage) setLinePosition(adjacentPage.linePosition);
-      return adjacentPage !== undefined;
-    },
-    getLinePosition: () => (page && pageCount > 1 ? page.linePosition : null),
-  }));
-
-  const isCurrent = onPageNumbersChange !== undefined;
-  const reportPageNumbers = useEffectEvent(() => {
-    onPageNumbersChange?.({ pageNumber: pageIndex + 1, pageCount });
-    return () => onPageNumbersChange?.(undefined);
-  });
-  useLayoutEffect(() => reportPageNumbers(), [isCurrent, pageIndex, pageCount]);
+  usePageTurns(controls, pages, pageIndex);
 
   return (
     <View style={[styles.page, padding]}>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
@@ -27,12 +27,19 @@ export function PlainTextSheet({ body, fontSize, rate, controls }: PlainTextShee
   const translate = useTranslate();
   const textSize = Math.round(fontSize * FONT_SIZE_RATIO);
   const lineHeight = textSize * LINE_HEIGHT_RATIO;
-  const lineScale = buildPlainTextScale(body, lineHeight);
-  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, rate);
+  const [textHeight, setTextHeight] = useState(0);
+  const lineScale = buildPlainTextScale(body, lineHeight, textHeight);
+  const { scrollRef, scrollViewProps, onHeaderLayout } = useSheetScroll(controls, lineScale, rate);
   return (
     <Animated.ScrollView tabIndex={0} {...scrollViewProps} ref={scrollRef}>
-      <Banner message={translate('session.plainText')} style={styles.banner} />
-      <Text preset="monospace" style={{ fontSize: textSize, lineHeight }}>
+      <View onLayout={onHeaderLayout}>
+        <Banner message={translate('session.plainText')} style={styles.banner} />
+      </View>
+      <Text
+        preset="monospace"
+        onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)}
+        style={{ fontSize: textSize, lineHeight }}
+      >
         {body}
       </Text>
     </Animated.ScrollView>

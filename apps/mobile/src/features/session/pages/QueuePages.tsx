@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Direction, QueueItem } from '../../../data/session/queue-items.ts';
+import type { QueueItem } from '../../../data/session/queue-items.ts';
 import type { SessionSource } from '../../../data/session/session-source.ts';
 import { getSemitones } from '../queue/queue-state.ts';
 import type { SessionSettings } from '../session-settings.ts';
@@ -9,18 +9,14 @@ import { HeadingsPage } from './HeadingsPage.tsx';
 import { Pager } from './Pager.tsx';
 import { SongPage } from './SongPage.tsx';
 
-interface QueuePagesProps extends Pick<StageController, 'queue' | 'currentSong' | 'pageControls'> {
+interface QueuePagesProps {
+  stage: StageController;
   source: SessionSource;
   settings: SessionSettings;
-  onSwipe: (direction: Direction) => void;
-  onTap: (direction: Direction) => void;
 }
 
-export function QueuePages(props: QueuePagesProps): ReactElement {
-  const { queue, currentSong, pageControls, source, settings, ...gestureProps } = props;
-  const { onAutoScrollEnd, onDrag } = pageControls;
-  // A neighbouring page has no handle and does not move.
-  const idleControls = { isAutoScrolling: false, leaderLinePosition: null, onAutoScrollEnd, onDrag };
+export function QueuePages({ stage, source, settings }: QueuePagesProps): ReactElement {
+  const { queue, currentSong, getPageControls } = stage;
 
   function renderPage(item: QueueItem, isCurrent: boolean): ReactElement {
     if (item.kind === 'headings') return <HeadingsPage item={item} />;
@@ -31,18 +27,19 @@ export function QueuePages(props: QueuePagesProps): ReactElement {
         songSnapshot={isCurrent ? currentSong?.song : undefined}
         semitones={getSemitones(queue, item)}
         settings={settings}
-        controls={isCurrent ? pageControls : idleControls}
+        controls={getPageControls(item)}
       />
     );
   }
 
   return (
     <Pager
-      {...gestureProps}
       queue={queue}
       renderPage={renderPage}
       fontSize={currentSong?.view.sessionFontSize ?? settings.fontSize}
       onFontSizeChange={(sessionFontSize) => currentSong?.updateView({ sessionFontSize })}
+      onSwipe={stage.stepQueue}
+      onTap={stage.handleTap}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ChordSheet } from '../../../components/chord-sheet/ChordSheet.tsx';
 import { useSheetLayout } from '../../../components/chord-sheet/use-sheet-layout.ts';
@@ -27,6 +28,13 @@ export function ScrollingSheet({
   const { contentWidth: width } = usePageFrame();
   const layout = useSheetLayout({ lines: sheet.lines, notation: sheet.notation, fontSize, width });
   const lineScale = buildLayoutScale(layout);
-  const { scrollRef, scrollViewProps } = useSheetScroll(controls, lineScale, rate);
-  return <ChordSheet {...scrollViewProps} scrollRef={scrollRef} layout={layout} header={header} />;
+  const { scrollRef, scrollViewProps, onHeaderLayout } = useSheetScroll(controls, lineScale, rate);
+  return (
+    <ChordSheet
+      {...scrollViewProps}
+      scrollRef={scrollRef}
+      layout={layout}
+      header={<View onLayout={onHeaderLayout}>{header}</View>}
+    />
+  );
 }

@@ -1,12 +1,11 @@
 import type { Ref } from 'react';
 
 import type { Direction } from '../../../data/session/queue-items.ts';
+import type { LineRange } from '../follow/line-range.ts';
 
 export interface PageHandle {
-  /** Scrolls most of a screen, or turns a two-column page. Returns false at that end of the song. */
-  turnPage(direction: Direction): boolean;
-  /** Returns the line being read, or null when the whole song is on screen. */
-  getLinePosition(): number | null;
+  /** Scrolls most of a screen, or turns a page. Returns the resulting range, or null at that end of the song. */
+  turnPage(direction: Direction): LineRange | null;
 }
 
 export interface PageNumbers {
@@ -14,12 +13,24 @@ export interface PageNumbers {
   pageCount: number;
 }
 
-/** How the stage drives a page. */
+/** The line that a page must show. Each request is a new object, because a scroll can have left the same line. */
+export interface LineAnchor {
+  linePosition: number;
+}
+
+/** The inputs and outputs of a page. Only the current page has the optional ones. */
 export interface PageControls {
-  handleRef?: Ref<PageHandle>;
+  lineAnchor: LineAnchor;
+  /** Replaces `lineAnchor`. A page calls it to keep its line for the next layout. */
+  onLineChange: (linePosition: number) => void;
   isAutoScrolling: boolean;
-  leaderLinePosition: number | null;
-  onAutoScrollEnd: () => void;
-  onDrag: () => void;
+  /** Auto-scroll waits while this line is at the bottom of the viewport. */
+  autoScrollEndLine?: number;
+  handleRef?: Ref<PageHandle>;
+  onAutoScrollEnd?: () => void;
+  /** Called when the page becomes current, and after every change of its visible lines. */
+  onLineRangeChange?: (range: LineRange) => void;
+  /** Also called when the cause of that change is a drag or its momentum. */
+  onManualScroll?: (range: LineRange) => void;
   onPageNumbersChange?: (pageNumbers: PageNumbers | undefined) => void;
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { advanceTime, measureSheet, renderSession } from '../../../../test/render-session.ts';
-import { MAX_REPEAT_INTERVAL_MS } from './PedalListener.tsx';
+import { MAX_DOUBLE_PRESS_INTERVAL_MS } from './repeat-filter.ts';
 
 type Session = Awaited<ReturnType<typeof renderSession>>;
 
@@ -11,7 +11,7 @@ async function listPositionsAfterKeys({ pressKey }: Session, keys: string[]) {
   const positions = [];
   for (const key of keys) {
     await pressKey(key);
-    await advanceTime(2 * MAX_REPEAT_INTERVAL_MS);
+    await advanceTime(2 * MAX_DOUBLE_PRESS_INTERVAL_MS);
     positions.push(screen.getByText(/^\d\/3$/).children.join(''));
   }
   return positions;

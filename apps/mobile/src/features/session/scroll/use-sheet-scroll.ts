@@ -1,85 +1,120 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { END_LINE_POSITION } from '@setlist/protocol';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollViewProps } from 'react-native';
 import type Animated from 'react-native-reanimated';
-import { clamp, Easing, type AnimatedRef, type ScrollHandlerProcessed } from 'react-native-reanimated';
+import {
+  Easing,
+  type AnimatedRef,
+  type ScrollHandlerProcessed,
+  type WithTimingConfig,
+} from 'react-native-reanimated';
 
-import { SPACING } from '../../../ui/tokens.ts';
 import { LINE_INTERVAL_MS } from '../follow/led-session-client.ts';
 import type { PageControls } from '../pages/page-controls.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import { getPointsPerSecond, type ScrollRate } from './auto-scroll.ts';
 import type { LineScale } from './line-scale.ts';
+import {
+  CONTENT_PADDING,
+  getOffsetWithLineAtBottom,
+  getOffsetWithLineAtTop,
+  getPageTurnOffset,
+  getVisibleRange,
+} from './scroll-geometry.ts';
 import { useScrollDriver } from './use-scroll-driver.ts';
 import { useSheetTouches } from './use-sheet-touches.ts';
 
-/** The fraction of the viewport that a pedal press scrolls. The rest keeps the line being sung in view. */
-const PAGE_TURN_RATIO = 0.75;
 const PAGE_TURN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 /** Outlasts the interval between a leader's messages, so that their steps join into one movement. */
-const FOLLOW_TIMING = { duration: LINE_INTERVAL_MS * 1.25, easing: Easing.linear };
-const CONTENT_PADDING = { paddingTop: SPACING.md, paddingBottom: SPACING.xxl };
+const ANCHOR_TIMING = { duration: LINE_INTERVAL_MS * 1.25, easing: Easing.linear };
+const IMMEDIATE_TIMING = { duration: 0 };
 
 interface SheetScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollViewProps: Omit<ScrollViewProps, 'onScroll'> & { onScroll: ScrollHandlerProcessed };
+  /** For the view that holds everything above the first line. */
+  onHeaderLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Connects the scroll view of a page to auto-scroll, the pedal and the leader. */
+/** Connects the scroll view of a page to `controls`. */
 export function useSheetScroll(controls: PageControls, lineScale: LineScale, rate: ScrollRate): SheetScroll {
-  const { handleRef, isAutoScrolling, leaderLinePosition, onAutoScrollEnd, onDrag } = controls;
+  const { handleRef, lineAnchor, isAutoScrolling, autoScrollEndLine = END_LINE_POSITION } = controls;
   const { padding } = usePageFrame();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const maxOffset = Math.max(0, contentHeight - viewportHeight);
-  const pointsPerSecond = getPointsPerSecond(rate, {
-    averageLineHeight: lineScale.averageLineHeight,
+  const [headerHeight, setHeaderHeight] = useState(0);
+  /** True until the player or auto-scroll moves away from `lineAnchor`. */
+  const isAtAnchorRef = useRef(true);
+  const isMeasured = viewportHeight > 0 && contentHeight > 0;
+  const maxOffset = isMeasured ? Math.max(0, contentHeight - viewportHeight) : 0;
+  const geometry = {
+    lineScale,
+    textOffset: CONTENT_PADDING.paddingTop + headerHeight,
+    viewportHeight,
     maxOffset,
-  });
-  const { scrollRef, scrollHandler, getOffset, animateToOffset, handleDrag } = useScrollDriver({
-    isAutoScrolling,
-    pointsPerSecond,
-    maxOffset,
-    onAutoScrollEnd,
-    onDrag,
-  });
+  };
 
-  const touchProps = useSheetTouches(handleDrag);
+  function reportRange(offset: number): void {
+    if (isMeasured) controls.onLineRangeChange?.(getVisibleRange(geometry, offset));
+  }
+
+  const driver = useScrollDriver({
+    isAutoScrolling,
+    pointsPerSecond: getPointsPerSecond(rate, { averageLineHeight: lineScale.averageLineHeight, maxOffset }),
+    maxOffset,
+    maxAutoScrollOffset: getOffsetWithLineAtBottom(geometry, autoScrollEndLine),
+    onAutoScrollEnd: () => controls.onAutoScrollEnd?.(),
+    onScroll(offset, isManual) {
+      isAtAnchorRef.current = false;
+      reportRange(offset);
+      if (isManual && isMeasured) controls.onManualScroll?.(getVisibleRange(geometry, offset));
+    },
+  });
+  const touchProps = useSheetTouches(driver.handleDrag);
+
+  function scrollToOffset(offset: number, timing: WithTimingConfig): void {
+    driver.animateToOffset(offset, timing);
+    reportRange(offset);
+  }
 
   useImperativeHandle(handleRef, () => ({
     turnPage(direction) {
-      const offset = getOffset();
-      const hiddenTextHeight =
-        direction > 0
-          ? maxOffset - offset - CONTENT_PADDING.paddingBottom
-          : offset - CONTENT_PADDING.paddingTop;
-      if (hiddenTextHeight <= 0) return false;
-      animateToOffset(
-        clamp(offset + direction * viewportHeight * PAGE_TURN_RATIO, 0, maxOffset),
-        PAGE_TURN_TIMING,
-      );
-      return true;
+      const offset = getPageTurnOffset(geometry, driver.getOffset(), direction);
+      if (offset === null) return null;
+      isAtAnchorRef.current = false;
+      scrollToOffset(offset, PAGE_TURN_TIMING);
+      return getVisibleRange(geometry, offset);
     },
-    getLinePosition: () =>
-      maxOffset > CONTENT_PADDING.paddingBottom
-        ? lineScale.getLinePosition(clamp(getOffset() / maxOffset, 0, 1))
-        : null,
   }));
 
-  const leaderOffset =
-    leaderLinePosition === null || maxOffset === 0
-      ? null
-      : lineScale.getProgress(leaderLinePosition) * maxOffset;
-  const followOffset = useEffectEvent((offset: number) => animateToOffset(offset, FOLLOW_TIMING));
-  useEffect(() => {
-    if (leaderOffset !== null) followOffset(leaderOffset);
-  }, [leaderOffset]);
+  const showAnchor = useEffectEvent(() => {
+    if (driver.isBeingDragged()) return;
+    isAtAnchorRef.current = true;
+    scrollToOffset(getOffsetWithLineAtTop(geometry, lineAnchor.linePosition), ANCHOR_TIMING);
+  });
+  useLayoutEffect(() => showAnchor(), [lineAnchor]);
+
+  // The sizes arrive in separate events, and each can change the offset of `lineAnchor` and the visible range.
+  const handleResize = useEffectEvent(() => {
+    if (isAtAnchorRef.current)
+      scrollToOffset(getOffsetWithLineAtTop(geometry, lineAnchor.linePosition), IMMEDIATE_TIMING);
+    else reportRange(driver.getOffset());
+  });
+  const isCurrent = handleRef !== undefined;
+  useLayoutEffect(() => handleResize(), [isCurrent, viewportHeight, contentHeight, headerHeight]);
+
+  const keepLine = useEffectEvent(() => {
+    if (!isAtAnchorRef.current) controls.onLineChange(getVisibleRange(geometry, driver.getOffset()).start);
+  });
+  useLayoutEffect(() => () => keepLine(), []);
 
   return {
-    scrollRef,
+    scrollRef: driver.scrollRef,
+    onHeaderLayout: ({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height),
     scrollViewProps: {
       contentContainerStyle: [padding, CONTENT_PADDING],
       showsVerticalScrollIndicator: false,
-      onScroll: scrollHandler,
+      onScroll: driver.scrollHandler,
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => setContentHeight(height),
       ...touchProps,

@@ -30,7 +30,7 @@ function showItem(item: QueueItem): StageAction {
 }
 
 function moveLeader(item: QueueItem): StageAction {
-  return { type: 'updateLedSession', ledSession: buildLedSession(item) };
+  return { type: 'updateLedSession', ledSession: buildLedSession(item), visibleRange: null };
 }
 
 describe('the song snapshot', () => {

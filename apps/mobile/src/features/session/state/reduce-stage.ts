@@ -1,76 +1,67 @@
 import type { LedSession } from '@setlist/protocol';
 
 import type { SongRow } from '../../../database/view-tables.ts';
+import type { LineRange } from '../follow/line-range.ts';
 import type { SessionRole } from '../follow/session-role.ts';
 import type { PageNumbers } from '../pages/page-controls.ts';
-import { reduceQueue, type QueueAction } from '../queue/queue-state.ts';
+import { reduceQueue, type QueueAction, type SongFields } from '../queue/queue-state.ts';
 import {
-  getFollowedSession,
-  getLeaderLinePosition,
-  isAtPosition,
-  type BottomSheetName,
-  type Detachment,
-  type StageState,
-} from './stage-state.ts';
+  attachToLeader,
+  detachFromLeader,
+  detachOutsideLeaderRange,
+  followLeader,
+  updateLedSession,
+} from './follow-leader.ts';
+import type { BottomSheetName, NoteEdit, StageState } from './stage-state.ts';
+import { setLineAnchor, updateQueue } from './update-queue.ts';
 
 export type StageAction =
   | Extract<QueueAction, { type: 'updateSource' | 'showItem' | 'changeKey' }>
   | { type: 'loadSong'; itemId: string; song: SongRow }
+  /** The player has saved `fields` of the item. Unlike a bandmate's edit, they show at once. */
+  | { type: 'saveItem'; itemId: string; fields: SongFields }
+  /** The player has added the request `requestId` to the setlist as `itemId`. */
+  | { type: 'saveRequest'; requestId: string; itemId: string; linePosition: number }
   | { type: 'setRole'; role: SessionRole }
-  | { type: 'updateLedSession'; ledSession: LedSession | undefined }
+  | { type: 'updateLedSession'; ledSession: LedSession | undefined; visibleRange: LineRange | null }
   | { type: 'returnToLeader' }
-  | { type: 'scrollManually' }
+  /** The player jumps to a line. */
+  | { type: 'showLine'; itemId: string; linePosition: number }
+  /** A page records the line that it already shows. */
+  | { type: 'keepLine'; itemId: string; linePosition: number }
+  | { type: 'scrollManually'; range: LineRange }
   | { type: 'toggleAutoScroll' }
   | { type: 'stopAutoScroll' }
   | { type: 'setPageNumbers'; pageNumbers: PageNumbers | undefined }
+  | { type: 'editNote'; noteEdit: NoteEdit | undefined }
   | { type: 'setBottomSheet'; name: BottomSheetName | undefined };
 
-/** Applies `action` to the queue. A change of item resets the state that belongs to one item. */
-function updateQueue(state: StageState, action: QueueAction): StageState {
-  const queue = reduceQueue(state.queue, action);
-  if (queue === state.queue) return state;
-  const { currentItem } = queue;
-  if (currentItem.id === state.queue.currentItem.id) return { ...state, queue };
-  const hasSong = currentItem.kind === 'song' && currentItem.title !== null;
-  return {
-    ...state,
-    queue,
-    songSnapshot: undefined,
-    autoScrollStatus: 'stopped',
-    openBottomSheet: state.openBottomSheet === 'key' && !hasSong ? undefined : state.openBottomSheet,
-  };
-}
-
-function detachFromLeader(state: StageState, detachment: Detachment): StageState {
-  return getFollowedSession(state) && state.detachment !== 'otherItem' ? { ...state, detachment } : state;
-}
-
-/** A leader whose screen fits the whole song sends no line, so a scroll does not detach their followers. */
-function scrollManually(state: StageState): StageState {
-  return getLeaderLinePosition(state) === null ? state : detachFromLeader(state, 'withinItem');
-}
-
+/** Also copies the song's fields to the item. A leader's request, or a song that arrives late, lacks them. */
 function loadSong(state: StageState, itemId: string, song: SongRow): StageState {
-  if (state.songSnapshot || itemId !== state.queue.currentItem.id) return state;
-  const { title, originalKey } = song;
+  const item = state.queue.currentItem;
+  if (state.songSnapshot || item.kind !== 'song' || item.id !== itemId) return state;
+  const rewriteSemitones = item.rewriteSemitones ?? song.rewriteSemitones;
+  const fields = { title: song.title, originalKey: song.originalKey, rewriteSemitones };
   return {
-    ...updateQueue(state, { type: 'setSongFields', title, originalKey }),
+    ...updateQueue(state, { type: 'setSongFields', fields }),
     songSnapshot: song,
     lastSongId: song.id,
   };
 }
 
-/** A key change of the leader also reaches a follower who is detached within the item. */
-function updateLedSession(state: StageState, ledSession: LedSession | undefined): StageState {
-  const nextState = { ...state, ledSession };
-  if (!ledSession || state.detachment !== 'withinItem') return nextState;
-  const { position } = ledSession;
-  return position.semitones !== state.ledSession?.position.semitones && isAtPosition(state.queue, position)
-    ? updateQueue(nextState, { type: 'showPosition', position })
-    : nextState;
+/** The item id changes and the song does not, so the state of the song is kept. */
+function saveRequest(state: StageState, itemId: string, linePosition: number): StageState {
+  const queue = reduceQueue(state.queue, { type: 'convertRequest', itemId });
+  return setLineAnchor({ ...state, queue }, itemId, linePosition);
+}
+
+function showLine(state: StageState, itemId: string, linePosition: number): StageState {
+  const range = { start: linePosition, end: linePosition + 1 };
+  return setLineAnchor(detachOutsideLeaderRange(state, range), itemId, linePosition);
 }
 
 function applyAction(state: StageState, action: StageAction): StageState {
+  const currentItemId = state.queue.currentItem.id;
   switch (action.type) {
     case 'updateSource':
       return updateQueue(state, action);
@@ -80,40 +71,41 @@ function applyAction(state: StageState, action: StageAction): StageState {
       return updateQueue(detachFromLeader(state, 'withinItem'), action);
     case 'loadSong':
       return loadSong(state, action.itemId, action.song);
+    case 'saveItem':
+      return action.itemId === currentItemId
+        ? updateQueue(state, { type: 'setSongFields', fields: action.fields })
+        : state;
+    case 'saveRequest':
+      return action.requestId === currentItemId
+        ? saveRequest(state, action.itemId, action.linePosition)
+        : state;
     case 'setRole':
-      return { ...state, role: action.role };
+      return { ...attachToLeader(state), role: action.role };
     case 'updateLedSession':
       return updateLedSession(state, action.ledSession);
     case 'returnToLeader':
-      return { ...state, detachment: undefined };
+      return attachToLeader(state);
+    case 'showLine':
+      return showLine(state, action.itemId, action.linePosition);
+    case 'keepLine':
+      return setLineAnchor(state, action.itemId, action.linePosition);
     case 'scrollManually':
-      return scrollManually(state);
+      return detachOutsideLeaderRange(state, action.range);
     case 'toggleAutoScroll':
-      return {
-        ...scrollManually(state),
-        autoScrollStatus: state.autoScrollStatus === 'running' ? 'paused' : 'running',
-      };
+      return { ...state, autoScrollStatus: state.autoScrollStatus === 'running' ? 'paused' : 'running' };
     case 'stopAutoScroll':
       return { ...state, autoScrollStatus: 'stopped' };
     case 'setPageNumbers':
       return { ...state, pageNumbers: action.pageNumbers };
+    case 'editNote':
+      return { ...state, noteEdit: action.noteEdit, openBottomSheet: undefined };
     case 'setBottomSheet':
       return { ...state, openBottomSheet: action.name };
   }
 }
 
-/** Moves a follower to the leader's position, unless a detachment is still in force. */
-function followLeader(state: StageState): StageState {
-  const session = getFollowedSession(state);
-  const attachedState = state.detachment ? { ...state, detachment: undefined } : state;
-  if (!session) return attachedState;
-  const { position } = session;
-  if (state.detachment === (isAtPosition(state.queue, position) ? 'withinItem' : 'otherItem')) return state;
-  return updateQueue(attachedState, { type: 'showPosition', position });
-}
-
 function stopUnavailableAutoScroll(state: StageState): StageState {
-  const canAutoScroll = state.songSnapshot && !state.pageNumbers && getLeaderLinePosition(state) === null;
+  const canAutoScroll = state.songSnapshot && !state.pageNumbers;
   return canAutoScroll || state.autoScrollStatus === 'stopped'
     ? state
     : { ...state, autoScrollStatus: 'stopped' };
@@ -121,5 +113,6 @@ function stopUnavailableAutoScroll(state: StageState): StageState {
 
 /** The state machine of a running session. */
 export function reduceStage(state: StageState, action: StageAction): StageState {
-  return stopUnavailableAutoScroll(followLeader(applyAction(state, action)));
+  const visibleRange = action.type === 'updateLedSession' ? action.visibleRange : null;
+  return stopUnavailableAutoScroll(followLeader(applyAction(state, action), visibleRange));
 }

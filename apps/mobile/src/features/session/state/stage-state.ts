@@ -1,10 +1,16 @@
-import type { LedSession, SessionPosition } from '@setlist/protocol';
+import type { LedSession, QueueWindow, SessionPosition } from '@setlist/protocol';
 
-import { resolvePosition, type QueueItem } from '../../../data/session/queue-items.ts';
+import {
+  applyQueueWindow,
+  resolvePosition,
+  type QueueItem,
+  type QueueSong,
+} from '../../../data/session/queue-items.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
+import type { LineRange } from '../follow/line-range.ts';
 import type { SessionRole } from '../follow/session-role.ts';
-import type { PageNumbers } from '../pages/page-controls.ts';
-import { createQueueState, type QueueState } from '../queue/queue-state.ts';
+import type { LineAnchor, PageNumbers } from '../pages/page-controls.ts';
+import { createQueueState, getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
 
 /**
  * How the position of a follower differs from the leader's. `withinItem` ends when the leader changes item.
@@ -13,6 +19,13 @@ import { createQueueState, type QueueState } from '../queue/queue-state.ts';
 export type Detachment = 'withinItem' | 'otherItem';
 
 export type BottomSheetName = 'jump' | 'options' | 'key';
+
+export interface NoteEdit {
+  item: QueueSong;
+  isPrivate: boolean;
+}
+
+const FIRST_LINE_ANCHOR: LineAnchor = { linePosition: 0 };
 
 export interface StageState {
   queue: QueueState;
@@ -24,30 +37,51 @@ export interface StageState {
   /** What the server last reported for this source. Undefined while nobody leads, and while disconnected. */
   ledSession: LedSession | undefined;
   detachment: Detachment | undefined;
+  /** The leader's range when this follower last moved to it. It outlasts a disconnection. */
+  followedRange: LineRange | undefined;
+  lineAnchorsByItemId: Readonly<Record<string, LineAnchor>>;
   /** A tap on the sheet resumes `paused`, and not `stopped`. */
   autoScrollStatus: 'stopped' | 'running' | 'paused';
   /** Defined while the song is paginated. */
   pageNumbers: PageNumbers | undefined;
   openBottomSheet: BottomSheetName | undefined;
+  /** The open note form. It has its own item, because a leader can change the song while the player types. */
+  noteEdit: NoteEdit | undefined;
 }
 
 export interface SessionStart {
   /** Defaults to the first song. */
   position?: SessionPosition;
   role: SessionRole;
+  /** When defined, it replaces the key of `position`. */
+  keysByItemId?: QueueState['keysByItemId'];
+  queueWindow?: QueueWindow;
+}
+
+function createStartQueue(
+  sourceItems: readonly QueueItem[],
+  { position, keysByItemId, queueWindow }: SessionStart,
+): QueueState {
+  const orderedItems = queueWindow ? applyQueueWindow(sourceItems, queueWindow) : sourceItems;
+  const queue = createQueueState(orderedItems, position);
+  return keysByItemId ? { ...queue, keysByItemId } : queue;
 }
 
 export function createStageState(sourceItems: readonly QueueItem[], start: SessionStart): StageState {
+  const queue = createStartQueue(sourceItems, start);
   return {
-    queue: createQueueState(sourceItems, start.position),
+    queue,
     songSnapshot: undefined,
     lastSongId: undefined,
     role: start.role,
     ledSession: undefined,
     detachment: undefined,
+    followedRange: undefined,
+    lineAnchorsByItemId: { [queue.currentItem.id]: { linePosition: 0 } },
     autoScrollStatus: 'stopped',
     pageNumbers: undefined,
     openBottomSheet: undefined,
+    noteEdit: undefined,
   };
 }
 
@@ -65,10 +99,16 @@ export function isAtPosition({ items, currentItem }: QueueState, position: Sessi
   return resolvePosition(items, position)?.id === currentItem.id;
 }
 
-/** Returns the line that the current page must follow, or null. */
-export function getLeaderLinePosition(state: StageState): number | null {
+/** Returns the lines that the leader sees, while this device follows them without a detachment. */
+export function getLeaderLineRange(state: StageState): LineRange | undefined {
   const session = getFollowedSession(state);
-  return session && !state.detachment && isAtPosition(state.queue, session.position)
-    ? session.linePosition
-    : null;
+  if (!session || session.linePosition === null) return undefined;
+  if (state.detachment || !isAtPosition(state.queue, session.position)) return undefined;
+  return { start: session.linePosition, end: session.endLinePosition ?? session.linePosition };
+}
+
+/** The next item is always at its first line. The previous one stays at the line where it was left. */
+export function getLineAnchor({ queue, lineAnchorsByItemId }: StageState, item: QueueItem): LineAnchor {
+  if (item.id === getAdjacentItem(queue, 1)?.id) return FIRST_LINE_ANCHOR;
+  return lineAnchorsByItemId[item.id] ?? FIRST_LINE_ANCHOR;
 }

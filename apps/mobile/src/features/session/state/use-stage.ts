@@ -1,16 +1,19 @@
-import { useEffect, useReducer, useRef, type Dispatch } from 'react';
+import { useEffect, useLayoutEffect, useReducer, useRef, useState, type Dispatch } from 'react';
 
 import type { Direction, QueueItem } from '../../../data/session/queue-items.ts';
 import type { SourceContent } from '../../../data/session/source-queries.ts';
 import { useServices } from '../../../services/services-context.tsx';
+import { hasOverlap, type LineRange } from '../follow/line-range.ts';
 import { useLedSessionClient } from '../follow/use-led-session-client.ts';
 import type { PageControls, PageHandle } from '../pages/page-controls.ts';
 import type { PedalPress } from '../pedal/PedalListener.tsx';
 import { getAdjacentItem } from '../queue/queue-state.ts';
+import { createLineRangeStore, type LineRangeStore } from './line-range-store.ts';
 import { reduceStage, type StageAction } from './reduce-stage.ts';
 import {
   createStageState,
-  getLeaderLinePosition,
+  getLeaderLineRange,
+  getLineAnchor,
   type SessionStart,
   type StageState,
 } from './stage-state.ts';
@@ -21,7 +24,10 @@ export interface StageController extends StageState {
   dispatch: Dispatch<StageAction>;
   /** Undefined on a heading and on a removed song. */
   currentSong: CurrentSong | undefined;
-  pageControls: PageControls;
+  lineRangeStore: LineRangeStore;
+  getPageControls: (item: QueueItem) => PageControls;
+  /** Returns false when the song has no more content in `direction`. */
+  turnPage: (direction: Direction) => boolean;
   stepQueue: (direction: Direction) => void;
   showItem: (item: QueueItem) => void;
   handleTap: (direction: Direction) => void;
@@ -29,7 +35,8 @@ export interface StageController extends StageState {
 }
 
 /** `start` is read once, on mount. */
-export function useStage({ items, source, target }: SourceContent, start: SessionStart): StageController {
+export function useStage(content: SourceContent, start: SessionStart): StageController {
+  const { items, source } = content;
   const { haptics } = useServices();
   const pageRef = useRef<PageHandle>(null);
   const [state, dispatch] = useReducer(reduceStage, items, (sourceItems) =>
@@ -37,7 +44,12 @@ export function useStage({ items, source, target }: SourceContent, start: Sessio
   );
   const { queue, pageNumbers, autoScrollStatus } = state;
   const currentSong = useCurrentSong(state, dispatch);
-  useLedSessionClient(target, state, dispatch, pageRef);
+  const [lineRangeStore] = useState(createLineRangeStore);
+  const leaderRange = getLeaderLineRange(state);
+  useLedSessionClient(content, state, dispatch, lineRangeStore);
+
+  // In the cleanup, which runs before the new page reports its range.
+  useLayoutEffect(() => () => lineRangeStore.setRange(null), [lineRangeStore, queue.currentItem.id]);
 
   useEffect(() => {
     // Votes cast during a rehearsal must not reorder it.
@@ -54,11 +66,16 @@ export function useStage({ items, source, target }: SourceContent, start: Sessio
     showItem(getAdjacentItem(queue, direction));
   }
 
-  /** Returns false when the song has no more content in `direction`. */
+  /** Runs in every frame of a drag, so it dispatches only a `range` that changes the state. */
+  function handleManualScroll(range: LineRange): void {
+    if (leaderRange && !hasOverlap(range, leaderRange)) dispatch({ type: 'scrollManually', range });
+  }
+
   function turnPage(direction: Direction): boolean {
-    if (!pageRef.current?.turnPage(direction)) return false;
+    const range = pageRef.current?.turnPage(direction);
+    if (!range) return false;
     haptics.playEffect('selection');
-    dispatch({ type: 'scrollManually' });
+    handleManualScroll(range);
     return true;
   }
 
@@ -77,14 +94,35 @@ export function useStage({ items, source, target }: SourceContent, start: Sessio
     else stepQueue(direction);
   }
 
-  const pageControls: PageControls = {
-    handleRef: pageRef,
-    isAutoScrolling: autoScrollStatus === 'running',
-    leaderLinePosition: getLeaderLinePosition(state),
-    onAutoScrollEnd: () => dispatch({ type: 'stopAutoScroll' }),
-    onDrag: () => dispatch({ type: 'scrollManually' }),
-    onPageNumbersChange: (numbers) => dispatch({ type: 'setPageNumbers', pageNumbers: numbers }),
-  };
+  function getPageControls(item: QueueItem): PageControls {
+    const idleControls: PageControls = {
+      lineAnchor: getLineAnchor(state, item),
+      onLineChange: (linePosition) => dispatch({ type: 'keepLine', itemId: item.id, linePosition }),
+      isAutoScrolling: false,
+    };
+    if (item.id !== queue.currentItem.id) return idleControls;
+    return {
+      ...idleControls,
+      handleRef: pageRef,
+      isAutoScrolling: autoScrollStatus === 'running',
+      autoScrollEndLine: leaderRange?.end,
+      onAutoScrollEnd: () => dispatch({ type: 'stopAutoScroll' }),
+      onLineRangeChange: lineRangeStore.setRange,
+      onManualScroll: handleManualScroll,
+      onPageNumbersChange: (numbers) => dispatch({ type: 'setPageNumbers', pageNumbers: numbers }),
+    };
+  }
 
-  return { ...state, dispatch, currentSong, pageControls, stepQueue, showItem, handleTap, handlePedalPress };
+  return {
+    ...state,
+    dispatch,
+    currentSong,
+    lineRangeStore,
+    getPageControls,
+    turnPage,
+    stepQueue,
+    showItem,
+    handleTap,
+    handlePedalPress,
+  };
 }

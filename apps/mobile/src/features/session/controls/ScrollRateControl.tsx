@@ -1,5 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,37 +6,26 @@ import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Stepper } from '../../../ui/forms/Stepper.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
-import { IconButton } from '../../../ui/IconButton.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
-import { RADIUS, SPACING } from '../../../ui/tokens.ts';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { MAX_SCROLL_SPEED, MIN_SCROLL_SPEED } from '../scroll/auto-scroll.ts';
 import type { CurrentSong } from '../state/use-current-song.ts';
 import { BarText } from './BarText.tsx';
 
-interface ScrollControlProps {
-  speed: number;
-  /** Set when it determines the scroll rate, and then shown instead of `speed`. */
-  durationSeconds: number | null;
-  isAutoScrolling: boolean;
-  /** Shows the speed as a bare number. */
-  isCompact: boolean;
-  onToggle: () => void;
-  onViewChange: CurrentSong['updateView'];
+interface ScrollRateControlProps {
+  currentSong: CurrentSong;
+  isScrollTimed: boolean;
 }
 
-export function ScrollControl(props: ScrollControlProps): ReactElement {
-  const { speed, durationSeconds, isAutoScrolling, isCompact, onToggle, onViewChange } = props;
+/** Shows the speed stepper, or the song's duration if that determines the rate. */
+export function ScrollRateControl({ currentSong, isScrollTimed }: ScrollRateControlProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
+  const speed = currentSong.view.scrollSpeed;
+  const durationSeconds = isScrollTimed ? currentSong.song.durationSeconds : null;
 
   return (
     <View style={styles.pill}>
-      <IconButton
-        variant="filled"
-        icon={isAutoScrolling ? Pause : Play}
-        label={translate(isAutoScrolling ? 'session.scroll.pause' : 'session.scroll.start')}
-        onPress={onToggle}
-      />
       {durationSeconds !== null ? (
         <View style={styles.duration}>
           <Icon icon={Timer} size={18} color="textMuted" />
@@ -51,10 +38,10 @@ export function ScrollControl(props: ScrollControlProps): ReactElement {
           max={MAX_SCROLL_SPEED}
           decrementLabel={translate('session.scroll.slower')}
           incrementLabel={translate('session.scroll.faster')}
-          onChange={(scrollSpeed) => onViewChange({ scrollSpeed })}
+          onChange={(scrollSpeed) => currentSong.updateView({ scrollSpeed })}
         >
           <BarText preset="secondaryStrong" aria-live="polite" style={styles.speed}>
-            {isCompact ? speed : translate('session.scroll.speed', { speed })}
+            {translate('session.scroll.speed', { speed })}
           </BarText>
         </Stepper>
       )}
@@ -66,7 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: 6,
+    minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
