@@ -150,7 +150,7 @@ describe('a follower', () => {
 
   test("pedals through the leader's lines and keeps following", async () => {
     const { moveLeader, pressKey } = await renderFollower(buildShow({ body: LONG_BODY }));
-    await moveLeader(0, { endLinePosition: 10 });
+    await moveLeader(0, { endLinePosition: 7 });
     await measureSheet(1200);
     expect(screen.getByRole('button', { name: 'More below' })).toBeOnTheScreen();
 
