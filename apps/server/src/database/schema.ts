@@ -4,6 +4,7 @@ import type {
   RecentEdit,
   RejectedPart,
   RejectionCode,
+  QueueWindow,
   SessionPosition,
   SetlistItem,
   SetlistKind,
@@ -289,6 +290,8 @@ export const ledSessions = pgTable(
     connectionId: uuid().notNull(),
     position: jsonb().$type<SessionPosition>().notNull(),
     linePosition: doublePrecision(),
+    endLinePosition: doublePrecision(),
+    queueWindow: jsonb().$type<QueueWindow>(),
     /** The user id of each following socket, by connection id. */
     followers: jsonb().$type<Record<string, string>>().notNull().default({}),
     expiresAt: bigint({ mode: 'number' }).notNull(),
