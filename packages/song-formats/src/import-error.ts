@@ -9,6 +9,7 @@ const ERROR_DESCRIPTIONS = {
   imageUndecodable: 'is not an image that the system can decode',
   encrypted: 'is encrypted',
   tooLarge: 'exceeds the size limit in bytes',
+  tooComplex: 'exceeds the limit of markup nodes or of lines',
   unpackedTooLarge: 'exceeds the unpacked size limit in bytes',
   tooManySongs: 'exceeds the song count limit',
   bodyTooLong: 'has a song body that exceeds the length limit in characters',

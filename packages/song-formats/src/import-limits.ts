@@ -8,8 +8,13 @@ const MEGABYTE = 1024 * 1024;
 export const IMPORT_LIMITS = {
   /** A text file, or one unpacked ZIP entry. */
   fileBytes: 32 * MEGABYTE,
-  /** XML or HTML, which is parsed in one step: a web page, an OpenSong file, the text of a Word document. */
+  /** XML or HTML, which is parsed in one step: a web page, an OpenSong file, the styles of a Word document. */
   markupBytes: 10 * MEGABYTE,
+  /** The elements and texts that a parser holds at one time. */
+  markupNodes: 300_000,
+  /** The unpacked XML of a Word document, which is parsed in steps. A song takes about 30 KB. */
+  wordBytes: 64 * MEGABYTE,
+  wordLines: 200_000,
   /** A PDF inside a ZIP is held to `fileBytes`, because it is unpacked in one step. */
   pdfBytes: 100 * MEGABYTE,
   pdfPages: 1000,

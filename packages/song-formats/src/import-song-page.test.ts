@@ -111,6 +111,24 @@ describe('any other page', () => {
     expect(song).toMatchObject({ title: 'Rain Road', body: SHEET_IN_G });
   });
 
+  test.each([
+    ['siblings', '<pre>Verse\nVERSE</pre><pre>Chorus\nCHORUS</pre>'],
+    ['under headings', '<h3>Verse</h3><pre>VERSE</pre><h3>Chorus</h3><pre>\nCHORUS\n</pre>'],
+    ['in wrappers', '<div><b>Verse</b><pre>VERSE</pre></div><div><b>Chorus</b><pre>CHORUS</pre></div>'],
+  ])('sections that are one <pre> each, %s, are joined', (_, html) => {
+    const chorus = 'C      G\nCount the paper boats';
+
+    const song = importPage(html.replace('VERSE', SHEET_IN_G).replace('CHORUS', chorus));
+
+    expect(song?.body).toBe(`Verse\n${SHEET_IN_G}\n\nChorus\n${chorus}`);
+  });
+
+  test('a page of too many elements is refused', () => {
+    expect(() => importPage('<br>'.repeat(IMPORT_LIMITS.markupNodes + 1))).toThrow(
+      expect.objectContaining({ code: 'tooComplex' }),
+    );
+  });
+
   test('a script inside the sheet is not text', () => {
     expect(importPage(`<pre><script>showBanner()</script>${SHEET_IN_G}</pre>`)?.body).toBe(SHEET_IN_G);
   });

@@ -10,6 +10,8 @@ export type ImportItem =
   | { kind: 'pdf'; file: ImportFile }
   /** Precedes the first song that has a page of it. The caller stores it. */
   | { kind: 'pageImage'; bytes: Uint8Array; width: number; height: number }
+  /** A pause in the search for the songs of a long document. */
+  | { kind: 'progress' }
   | { kind: 'failure'; error: ImportError };
 
 /** Reads one item when called, so that the work is spread over the steps. */

@@ -1,8 +1,8 @@
-import { parseSheet } from '@setlist/chords';
+import { arrangeSheet, buildDisplayLines, parseSheet } from '@setlist/chords';
 import { EMPTY_SONG_FIELDS } from '@setlist/protocol';
 import { strToU8, zipSync, type ZipOptions } from 'fflate';
 
-import { importSongFile, type ExportSong } from '../src/index.ts';
+import { importSongFile, type ExportSong, type PastedSongDraft } from '../src/index.ts';
 
 export const SHEET_IN_G = [
   'G            D/F#',
@@ -59,8 +59,9 @@ export function buildDocxParagraphs(text: string) {
     .join('');
 }
 
-export function buildDocx(bodyXml: string) {
+export function buildDocx(bodyXml: string, otherEntries: Record<string, string> = {}) {
   return buildZip({
+    ...otherEntries,
     'word/document.xml': `<?xml version="1.0"?><w:document><w:body>${bodyXml}</w:body></w:document>`,
   });
 }
@@ -80,4 +81,16 @@ export function listChordSymbols(body: string) {
   return parseSheet(body).flatMap((line) =>
     line.tokens.filter((token) => token.chord).map((token) => token.text),
   );
+}
+
+/** Returns a row `kind: text` per line that the sheet shows, with each chord as `‹G›` before its syllable. */
+export function formatDisplay({ body, originalKey, writtenCapoFret }: PastedSongDraft, transpose = 0) {
+  const { lines } = arrangeSheet(parseSheet(body), { originalKey, writtenCapoFret, transpose });
+  return buildDisplayLines(lines).map((line) => {
+    if (line.kind === 'lyrics') {
+      return `lyrics: ${line.segments.map(({ symbol, text }) => (symbol ? `‹${symbol.text}›` : '') + text).join('')}`;
+    }
+    if (line.kind === 'chords') return `chords: ${line.symbols.map(({ text }) => text).join(' ')}`;
+    return 'text' in line ? `${line.kind}: ${line.text}` : line.kind;
+  });
 }

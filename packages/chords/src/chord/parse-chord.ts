@@ -31,8 +31,8 @@ export function parseChord(symbol: string): Chord | undefined {
   if (!root || symbol.length > MAX_SYMBOL_LENGTH) return undefined;
   const bass = readBass(symbol);
   const suffix = symbol.slice(root.spelling.length, bass && -bass.spelling.length - 1);
-  // The letter o stands for º only after an accidental: F#o is a chord, Do and Go are words.
-  const harmony = parseSuffix(suffix === 'o' && root.spelling.length > 1 ? 'º' : suffix);
+  // The letter o stands for º only after an accidental: F#o and F#O are chords, Do and Go are words.
+  const harmony = parseSuffix(suffix.toLowerCase() === 'o' && root.spelling.length > 1 ? 'º' : suffix);
   if (!harmony) return undefined;
 
   const { quality, extensions } = harmony;

@@ -1,8 +1,14 @@
 import type { Directive, ParsedLine, Section } from '../types.ts';
 import { createSection, parseBareLabel } from './sections.ts';
 
-const DIRECTIVE_PATTERN = /^[\s\u200b]*\{\s*([a-z][\w-]*)(?:[:\s]([^}]*))?\}[\s\u200b]*$/i;
-const LABEL_ATTRIBUTE_PATTERN = /^label\s*=\s*["'](.*)["']$/;
+const DIRECTIVE_PATTERN = /^[\s\u200b]*\{\s*([a-z]\w*(?:-[\w!-]*)?)(?:[:\s]([^}]*))?\}[\s\u200b]*$/i;
+const ATTRIBUTES_PATTERN = /^(?:label|shape|align|anchor|flush|scale|width|height|cc)\s*=/;
+const LABEL_ATTRIBUTE_PATTERN = /\blabel\s*=\s*(["'])(.*?)\1(?=\s|$)/;
+/** The cells of a grid, such as `1+2x4+1`, which can precede its label. */
+const GRID_SHAPE_PATTERN = /^(?:\d+\+)?\d+(?:x\d+)?(?:\+\d+)?(?:\s+|$)/;
+/** `{define-ukulele}` is for one instrument or singer. A key or a capo keeps its selector, since it is not the song's. */
+const SELECTOR_PATTERN =
+  /^(define|chord|c[ib]?|comment\w*|[se]o[a-z]|\w+_of_\w+|\w+(?:font|size|colou?r))-!?\w+!?$/;
 const SECTION_START_PREFIX = 'start_of_';
 
 const LONG_NAMES = new Map(
@@ -26,13 +32,19 @@ const LONG_NAMES = new Map(
   }),
 );
 
+function readValue(name: string, writtenValue: string): string {
+  const value = writtenValue.replace(/^\s*:/, '').trim();
+  if (ATTRIBUTES_PATTERN.test(value)) return LABEL_ATTRIBUTE_PATTERN.exec(value)?.[2] ?? '';
+  return name === 'start_of_grid' ? value.replace(GRID_SHAPE_PATTERN, '') : value;
+}
+
 /** Parses a line that is one ChordPro directive: `{c: Slowly}` has name `comment` and value `Slowly`. */
 export function parseDirective(text: string): Directive | undefined {
   const [, writtenName, writtenValue = ''] = DIRECTIVE_PATTERN.exec(text) ?? [];
   if (writtenName === undefined) return undefined;
-  const name = writtenName.toLowerCase();
-  const value = writtenValue.replace(/^\s*:/, '').trim().replace(LABEL_ATTRIBUTE_PATTERN, '$1');
-  return { name: LONG_NAMES.get(name) ?? name, value };
+  const baseName = writtenName.toLowerCase().replace(SELECTOR_PATTERN, '$1');
+  const name = LONG_NAMES.get(baseName) ?? baseName;
+  return { name, value: readValue(name, writtenValue) };
 }
 
 export function isCommentDirective({ name }: Directive): boolean {

@@ -64,6 +64,24 @@ test('a song keeps its artist, source and private note', () => {
   expect(songs).toMatchObject([{ artistName: 'The Ferrymen', source: 'web', note: 'Breathe here' }]);
 });
 
+test.each(['', 'Old phone/'])(
+  'a backup unpacked to %j in a ZIP is read once, with the files beside it',
+  (directory) => {
+    const entries = Object.entries(exportEntries([buildLibrarySong('Rain Road')]));
+    const zip = buildZip({
+      ...Object.fromEntries(entries.map(([path, bytes]) => [directory + path, bytes])),
+      [`${directory}Paper Boats.txt`]: SHEET_IN_G,
+      'Other/songs/Vento Sul.cho': SHEET_IN_G,
+    });
+
+    expect(importFile('all.zip', zip).songs.map((song) => song.title)).toEqual([
+      'Rain Road',
+      'Paper Boats',
+      'Vento Sul',
+    ]);
+  },
+);
+
 test('an artist with no song imports back', () => {
   expect(exportAndImport({ artists: [{ id: 'a', name: 'The Ferrymen' }] }).artistNames).toEqual([
     'The Ferrymen',

@@ -1,4 +1,4 @@
-import { parseHeaderLine } from '../readers/header-line.ts';
+import { parseHeaderLine } from '../readers/text/header-line.ts';
 import { splitBefore } from './lists.ts';
 import { MIN_SPACE_EMS, hasSameFont, joinWords } from './phrases.ts';
 import type { Line, Phrase, Word } from './types.ts';

@@ -51,7 +51,7 @@ export function formatPositionedText(line: PositionedText): string {
 }
 
 /** Returns the index of the character of `lyrics` that starts nearest to `x`. It can be past the end. */
-function findNearestIndex(lyrics: PositionedText, x: number, columnWidth: number): number {
+export function findNearestIndex(lyrics: PositionedText, x: number, columnWidth: number): number {
   const index = lyrics.xs.findIndex((left, candidate) => x < (left + getX(lyrics, candidate + 1)) / 2);
   return index >= 0 ? index : lyrics.text.length + Math.max(0, Math.round((x - lyrics.right) / columnWidth));
 }

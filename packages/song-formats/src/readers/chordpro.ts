@@ -15,14 +15,17 @@ import {
   type SourceSong,
 } from '../draft/declared-fields.ts';
 import { IMPORT_LIMITS, checkSongCount } from '../import-limits.ts';
-import { parseHeaderLine } from './header-line.ts';
-import { hasChords } from './text-header.ts';
+import { parseHeaderLine } from './text/header-line.ts';
+import { hasChords } from './text/text-header.ts';
+import { parseArtistCredit } from './text/title-line.ts';
 
 /** Written beside `{key}` and `{capo}` by our own export, where the chords must not overrule the two. */
 export const SOUNDING_KEY_DIRECTIVE = 'x_sounding_key';
 
 const NEW_SONG_PATTERN = /\{ *(?:new_song|ns)(?:[: ][^{}\n]*)?\}/i;
 const TITLE_LINE_PATTERN = /^[ \t\ufeff]*\{ *(?:t|title)[: ]/gim;
+/** A song can state its title again, for example in a translation. */
+const MAX_TITLES_PER_SONG = 4;
 const DIRECTIVE_ROW_PATTERN = /^\s*(?:\{[^{}]*\}\s*){2,}$/;
 const UNICODE_ESCAPE_PATTERN = /\\u([\da-f]{4})/gi;
 
@@ -31,8 +34,12 @@ function hasTextLine(text: string): boolean {
 }
 
 /** Files that were concatenated have no `{new_song}`, so a title that follows a titled song's text starts a song. */
-function splitAtTitles(text: string): string[] {
-  const titleIndexes = [...text.matchAll(TITLE_LINE_PATTERN)].map((match) => match.index);
+function splitAtTitles(text: string, fileName: string): string[] {
+  const titleIndexes: number[] = [];
+  for (const { index } of text.matchAll(TITLE_LINE_PATTERN)) {
+    checkSongCount(titleIndexes.length / MAX_TITLES_PER_SONG, fileName);
+    titleIndexes.push(index);
+  }
   const startIndexes = titleIndexes.filter(
     (titleIndex, index) => index > 0 && hasTextLine(text.slice(titleIndexes[index - 1], titleIndex)),
   );
@@ -49,7 +56,7 @@ export function splitChordProSongs(text: string, fileName: string): string[] {
   const parts = text.split(NEW_SONG_PATTERN, IMPORT_LIMITS.songsPerFile + 3);
   checkSongCount(parts.length - 2, fileName);
   return parts
-    .flatMap(splitAtTitles)
+    .flatMap((part) => splitAtTitles(part, fileName))
     .filter((songText) => hasTextLine(songText) || hasTitleDirective(songText));
 }
 
@@ -97,23 +104,30 @@ export function extractDirectives(song: SourceSong): SourceSong {
   const keyIndex = findDirectiveIndex('key');
   const soundingKeyIndex = findDirectiveIndex(SOUNDING_KEY_DIRECTIVE);
 
-  function readDirective({ name, value }: Directive, index: number): DeclaredFields | undefined {
-    if (value === '' && isFieldName(name)) return {};
-    if (name === 'key' && (index > keyIndex || isBetweenChords(lines, index))) return undefined;
-    if (name !== 'subtitle') return parseField(name, value);
-    // Before `{artist}` and `{capo}` existed, both were written as subtitles.
+  /** Before `{artist}` and `{capo}` existed, both were written as subtitles. */
+  function readSubtitle(value: string): SourceSong | undefined {
     const headerLine = parseHeaderLine(value);
-    if (headerLine) return headerLine.hasRemark ? undefined : headerLine.fields;
-    return hasArtist ? undefined : parseField('artist', value);
+    if (headerLine) return headerLine.hasRemark ? undefined : { fields: headerLine.fields, lines: [] };
+    return hasArtist ? undefined : parseArtistCredit(value);
+  }
+
+  /** Returns the fields of a directive, and the lines that replace it. */
+  function readDirective({ name, value }: Directive, index: number): SourceSong | undefined {
+    if (value === '' && isFieldName(name)) return { fields: {}, lines: [] };
+    if (name === 'key' && (index > keyIndex || isBetweenChords(lines, index))) return undefined;
+    if (name === 'subtitle') return readSubtitle(value);
+    const fields = parseField(name, value);
+    return fields && { fields, lines: [] };
   }
 
   let { fields } = song;
   const remainingLines: string[] = [];
   for (const [index, line] of lines.entries()) {
     const directive = directives[index];
-    const addedFields = directive && readDirective(directive, index);
-    const mergedFields = addedFields && mergeFields(fields, addedFields);
-    if (mergedFields) fields = mergedFields;
+    const content = directive && readDirective(directive, index);
+    const mergedFields = content && mergeFields(fields, content.fields);
+    fields = mergedFields ?? fields;
+    if (mergedFields) remainingLines.push(...content.lines);
     else if (index !== soundingKeyIndex) remainingLines.push(line);
   }
   return {

@@ -1,5 +1,13 @@
 import { selectAll, selectOne } from 'css-select';
-import { DomHandler, type AnyNode, type Document, type Element } from 'domhandler';
+import {
+  DomHandler,
+  hasChildren,
+  isTag,
+  type AnyNode,
+  type ChildNode,
+  type Document,
+  type Element,
+} from 'domhandler';
 import { DomUtils, Parser } from 'htmlparser2';
 
 import { ImportError } from '../import-error.ts';
@@ -8,12 +16,22 @@ import { IMPORT_LIMITS } from '../import-limits.ts';
 /** Twice the depth at which browsers stop nesting. The parser's time grows with the square of the depth. */
 const MAX_ELEMENT_DEPTH = 1024;
 
-class DepthLimitedHandler extends DomHandler {
-  override onopentag(name: string, attributes: Record<string, string>): void {
-    if (this.tagStack.length > MAX_ELEMENT_DEPTH) {
-      throw new RangeError(`element depth exceeds ${MAX_ELEMENT_DEPTH}`);
-    }
-    super.onopentag(name, attributes);
+const PARSER_OPTIONS = { lowerCaseTags: true, lowerCaseAttributeNames: true };
+
+/** Refuses a tree that would take too much time or memory. */
+class LimitedHandler extends DomHandler {
+  nodeCount = 0;
+  private readonly fileName: string;
+
+  constructor(fileName: string, xmlMode: boolean, onElement?: (element: Element) => void) {
+    super(null, { xmlMode }, onElement);
+    this.fileName = fileName;
+  }
+
+  protected override addNode(node: ChildNode): void {
+    if (this.tagStack.length > MAX_ELEMENT_DEPTH) throw new ImportError('damaged', this.fileName);
+    if (++this.nodeCount > IMPORT_LIMITS.markupNodes) throw new ImportError('tooComplex', this.fileName);
+    super.addNode(node);
   }
 }
 
@@ -21,13 +39,41 @@ function parseMarkup(text: string, fileName: string, xmlMode: boolean): Document
   if (text.length > IMPORT_LIMITS.markupBytes) {
     throw new ImportError('tooLarge', fileName, { limit: IMPORT_LIMITS.markupBytes });
   }
-  const handler = new DepthLimitedHandler(null, { xmlMode });
-  try {
-    new Parser(handler, { xmlMode, lowerCaseTags: true, lowerCaseAttributeNames: true }).end(text);
-  } catch (error) {
-    throw new ImportError('damaged', fileName, { cause: error });
-  }
+  const handler = new LimitedHandler(fileName, xmlMode);
+  new Parser(handler, { ...PARSER_OPTIONS, xmlMode }).end(text);
   return handler.root;
+}
+
+function countNodes(node: AnyNode): number {
+  return hasChildren(node) ? node.children.reduce((count, child) => count + countNodes(child), 1) : 1;
+}
+
+/**
+ * Returns a parser for XML that arrives in pieces. It passes each outermost element that has one of `names` to
+ * `onElement` and then discards it, so the document is never in memory as a whole.
+ */
+export function createElementParser(
+  names: readonly string[],
+  fileName: string,
+  onElement: (element: Element) => void,
+): { write: (xml: string) => void; end: () => void } {
+  const hasName = (node: AnyNode): boolean => isTag(node) && names.includes(node.name);
+  const isNested = ({ parent }: AnyNode): boolean => parent !== null && (hasName(parent) || isNested(parent));
+  let isRootClosed = false;
+  const handler = new LimitedHandler(fileName, true, (element) => {
+    if (element.parent === handler.root) isRootClosed = true;
+    if (!hasName(element) || isNested(element)) return;
+    onElement(element);
+    handler.nodeCount -= countNodes(element);
+    DomUtils.removeElement(element);
+  });
+  const parser = new Parser(handler, { ...PARSER_OPTIONS, xmlMode: true });
+  return {
+    write: (xml) => parser.write(xml),
+    end: () => {
+      if (!isRootClosed) throw new ImportError('damaged', fileName);
+    },
+  };
 }
 
 export function parseHtml(html: string, fileName: string): Document {

@@ -1,7 +1,7 @@
 import { parseField, type SourceSong } from '../draft/declared-fields.ts';
 import { formatBodyDirective } from '../draft/properties.ts';
-import { parseHeaderLine } from './header-line.ts';
-import { parseLeadingLines } from './text-header.ts';
+import { parseHeaderLine } from './text/header-line.ts';
+import { parseLeadingLines } from './text/text-header.ts';
 
 /** A bracketed key, or a tag that sheets from other sources do not have. */
 const ONSONG_TAG_PATTERN = /^(?:key: *\[|(?:flow|keywords|book|ccli):)/i;

@@ -3,7 +3,6 @@ import { parseDirective } from '@setlist/chords';
 import { formatBodyDirective } from '../draft/properties.ts';
 
 const LAYOUT_CODE_PATTERN = /^\s*(?:COLUMN|PAGE)_BREAK$/i;
-const STYLE_TAG_PATTERN = /<\/?[biut]>/g;
 const NOTE_PATTERN = /^\s*\{\{?([^{}]+)\}\}?$/;
 /** A name with an underscore or with a colon after it is a directive, also one that only another app knows. */
 const DIRECTIVE_SYNTAX_PATTERN = /^\s*(?:[a-z]+_|[\w-]+\s*:)/i;
@@ -39,8 +38,7 @@ function isChordProDirective(line: string, content: string): boolean {
 /** Rewrites Planning Center's additions to ChordPro: `{a note}` becomes a comment, and layout codes are removed. */
 export function convertPlanningCenterLine(line: string): string {
   if (LAYOUT_CODE_PATTERN.test(line)) return '';
-  const plainLine = line.replace(STYLE_TAG_PATTERN, '');
-  const note = NOTE_PATTERN.exec(plainLine)?.[1];
-  if (note === undefined || isChordProDirective(plainLine, note)) return plainLine;
+  const note = NOTE_PATTERN.exec(line)?.[1];
+  if (note === undefined || isChordProDirective(line, note)) return line;
   return formatBodyDirective('comment', note.trim());
 }

@@ -1,4 +1,5 @@
-import { SHEET_IN_G, buildZip, importFile } from '../../test/fixtures.ts';
+import { SHEET_IN_G, buildFile, buildZip, importFile } from '../../test/fixtures.ts';
+import { importSongFileInSteps } from '../index.ts';
 
 function buildRecord(overrides = {}) {
   return { Id: 1, name: 'Rain Road', content: SHEET_IN_G, key: 10, Deleted: false, ...overrides };
@@ -90,5 +91,29 @@ test('a song without text fails and stays in its set as a heading', () => {
   expect(result).toMatchObject({
     failures: [{ code: 'empty', songTitle: 'Rain Road' }],
     setlists: [{ items: [{ kind: 'heading', title: 'Rain Road' }] }],
+  });
+});
+
+describe('PDF songs', () => {
+  function listSteps(songs: object[], pdfPath: string) {
+    const zip = buildZip({ 'dataFile.txt': `1.0\r\n${JSON.stringify({ songs })}`, [pdfPath]: '%PDF-1.4' });
+    return [...importSongFileInSteps(buildFile('library.sbpbackup', zip))];
+  }
+
+  test.each([
+    ['its content', { content: 'scan_7.pdf' }, 'files/scan_7.pdf'],
+    ['its id', { content: '' }, '1.pdf'],
+    ['its sync id', { content: '', SyncId: 'f00d' }, 'f00d.pdf'],
+  ])("a PDF that a song names by %s is read under that song's name", (_, overrides, pdfPath) => {
+    expect(listSteps([buildRecord(overrides)], pdfPath)).toMatchObject([
+      { kind: 'pdf', file: { fileName: 'Rain Road.pdf' } },
+    ]);
+  });
+
+  test('a PDF that no song names is read under its own name', () => {
+    expect(listSteps([buildRecord()], 'Paper Boats.pdf')).toMatchObject([
+      { kind: 'song' },
+      { kind: 'pdf', file: { fileName: 'Paper Boats.pdf' } },
+    ]);
   });
 });

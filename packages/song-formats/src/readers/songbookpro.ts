@@ -2,13 +2,14 @@ import { getShortestShift, transposeKey } from '@setlist/chords';
 import { LIMITS, sanitizeText, setlistFieldsSchema } from '@setlist/protocol';
 import { z } from 'zod';
 
+import { getTitleFromFileName } from '../draft/file-name.ts';
 import { collapseWhitespace, readProperties } from '../draft/properties.ts';
 import { chooseWrittenKey } from '../draft/resolve-key.ts';
 import { ensureTitle } from '../draft/song-draft.ts';
 import { ImportError } from '../import-error.ts';
 import { checkSongCount } from '../import-limits.ts';
 import type { ImportItem, ItemReader } from '../import-step.ts';
-import type { SetlistDraft, SetlistItemDraft, SongDraft } from '../types.ts';
+import type { ImportFile, SetlistDraft, SetlistItemDraft, SongDraft } from '../types.ts';
 import { jsonTextSchema } from './json-text.ts';
 import { readSongText } from './text.ts';
 
@@ -23,6 +24,7 @@ const deletedSchema = z.coerce.boolean().catch(false);
 const songSchema = z.object({
   Id: numberSchema,
   name: textSchema,
+  SyncId: textSchema,
   subTitle: textSchema,
   author: textSchema,
   content: textSchema,
@@ -58,6 +60,12 @@ type SongRecord = z.infer<typeof songSchema>;
 type SetItemRecord = z.infer<typeof setItemSchema>;
 type SetRecord = z.infer<typeof setSchema>;
 
+/** A PDF in the archive. `unpack` gives the result the name `fileName`. */
+interface ArchivedPdf {
+  path: string;
+  unpack: (fileName: string) => ImportFile;
+}
+
 const FIRST_MINOR_KEY_INDEX = 12;
 const DEFAULT_SET_NAME = 'SongbookPro';
 
@@ -74,9 +82,20 @@ function shortenText(text: string, maxLength: number): string {
   return line.length <= maxLength ? line : `${sanitizeText(line.slice(0, maxLength - 1))}…`;
 }
 
+/** A song that is a PDF or an image has no text, or only the name of its file. */
+function hasSheetText({ content }: SongRecord): boolean {
+  return !/^(?:.*\.(?:pdf|jpe?g|png))?$/i.test(content.trim());
+}
+
+/** How a record refers to its file is not known, so each of its values that could name one is tried. */
+function findPdf(record: SongRecord, pdfsByName: ReadonlyMap<string, ArchivedPdf>): ArchivedPdf | undefined {
+  const names = [record.content, record.SyncId, String(record.Id), record.name];
+  if (hasSheetText(record)) return undefined;
+  return names.map((name) => pdfsByName.get(getTitleFromFileName(name.trim()))).find(Boolean);
+}
+
 function readSong(record: SongRecord, folderNames: ReadonlyMap<number, string>, fileName: string): SongDraft {
-  // A song that is a PDF or an image has no text.
-  if (record.content.trim() === '') throw new ImportError('empty', fileName, { songTitle: record.name });
+  if (!hasSheetText(record)) throw new ImportError('empty', fileName, { songTitle: record.name });
   const note = sanitizeText(record.NotesText).trim();
   const isNoteTooLong = note.length > LIMITS.songNoteLength;
   const { fields, lines } = readProperties({
@@ -132,8 +151,12 @@ function readSet(
   return { name, kind: 'show', date, notes: null, items };
 }
 
-/** Returns a reader per song and then per set of `dataText`, which is a version line followed by JSON. */
-export function listSongbookProReaders(dataText: string, fileName: string): ItemReader[] {
+/** Returns a reader per song, per PDF of no song, and per set of `dataText`, which is a version line followed by JSON. */
+export function listSongbookProReaders(
+  dataText: string,
+  pdfs: readonly ArchivedPdf[],
+  fileName: string,
+): ItemReader[] {
   const data = dataSchema.parse(JSON.parse(dataText.slice(dataText.indexOf('{'))));
   const records = data.songs.filter((record) => !record.Deleted);
   checkSongCount(records.length, fileName);
@@ -142,14 +165,29 @@ export function listSongbookProReaders(dataText: string, fileName: string): Item
   );
   const songs = new Map<number, SongDraft | string>();
 
+  const pdfsByName = new Map(pdfs.map((pdf) => [getTitleFromFileName(pdf.path), pdf]));
+  const findRecordPdf = (record: unknown): ArchivedPdf | undefined =>
+    pdfs.length > 0 ? findPdf(songSchema.parse(record), pdfsByName) : undefined;
+
   const songReaders = records.map((record) => (): ImportItem => {
     songs.set(record.Id, shortenText(record.name, LIMITS.headingTitleLength));
+    const pdf = findRecordPdf(record);
+    if (pdf)
+      return {
+        kind: 'pdf',
+        file: pdf.unpack(record.name ? `${record.name.replaceAll('/', '-')}.pdf` : pdf.path),
+      };
     const song = readSong(songSchema.parse(record), folderNames, fileName);
     songs.set(record.Id, song);
     return { kind: 'song', song };
   });
+  // The PDF of a deleted song stays out too.
+  const songPdfs = new Set(data.songs.map(findRecordPdf));
+  const pdfReaders = pdfs
+    .filter((pdf) => !songPdfs.has(pdf))
+    .map((pdf) => (): ImportItem => ({ kind: 'pdf', file: pdf.unpack(pdf.path) }));
   const setReaders = data.sets
     .filter((set) => !set.details.Deleted)
     .map((set) => (): ImportItem => ({ kind: 'setlist', setlist: readSet(set, songs, fileName) }));
-  return [...songReaders, ...setReaders];
+  return [...songReaders, ...pdfReaders, ...setReaders];
 }

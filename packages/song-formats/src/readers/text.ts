@@ -1,7 +1,8 @@
 import { parseSheet } from '@setlist/chords';
 
 import type { DeclaredFields, SourceSong } from '../draft/declared-fields.ts';
-import { getExtension, getTitleFromFileName } from '../draft/file-name.ts';
+import { getExtension } from '../draft/file-name.ts';
+import { collapseWhitespace } from '../draft/properties.ts';
 import type { KeyConvention } from '../draft/resolve-key.ts';
 import { buildDraft, ensureTitle } from '../draft/song-draft.ts';
 import { splitSourceLines } from '../draft/source-text.ts';
@@ -11,8 +12,11 @@ import type { PastedSongDraft, SongDraft } from '../types.ts';
 import { extractDirectives, hasTitleDirective } from './chordpro.ts';
 import { convertFlowTag, extractOnSongTitle, isOnSongText } from './onsong.ts';
 import { convertPlanningCenterLine } from './planning-center.ts';
-import { extractHeaderLines, isMusicLine } from './text-header.ts';
-import { extractTitleLines } from './text-title.ts';
+import { applyTranspositions, removeMarkup, substituteMetadata } from './text/chordpro-markup.ts';
+import { convertCredits, removeChatPrefixes, removeSiteControls } from './text/copied-text.ts';
+import { extractHeaderLines, isMusicLine } from './text/text-header.ts';
+import { extractTitleLines } from './text/text-title.ts';
+import { extractTitleKey } from './text/title-line.ts';
 
 // Plain text, ChordPro, OnSong and Planning Center share the `.txt` extension, and people mix them in one
 // file, so one reader applies the rules of all four.
@@ -27,6 +31,8 @@ interface TextSource {
   fileName: string;
   /** What the text's container states: a web page or a SongbookPro record. The text does not overrule it. */
   fields?: DeclaredFields;
+  /** What stands near the text, as in a page header. The text overrules it. */
+  defaultFields?: DeclaredFields;
   convention?: KeyConvention;
 }
 
@@ -37,23 +43,27 @@ function trimLeadingBlankLines({ fields, lines }: SourceSong): SourceSong {
 
 function extractTitle(song: SourceSong, fileName: string): SourceSong {
   if (song.fields.title) return song;
-  return getExtension(fileName) === 'onsong'
-    ? extractOnSongTitle(song)
-    : extractTitleLines(song, getTitleFromFileName(fileName));
+  return getExtension(fileName) === 'onsong' ? extractOnSongTitle(song) : extractTitleLines(song, fileName);
 }
 
 /** Reads the text of one song. Every line that does not become a field stays in the body. */
 export function readSongText(
   text: string,
-  { fileName, fields = {}, convention }: TextSource,
+  { fileName, fields = {}, defaultFields, convention }: TextSource,
 ): PastedSongDraft {
-  const lines = splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH));
+  const sourceLines = splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH));
+  const lines = substituteMetadata(removeMarkup(removeSiteControls(removeChatPrefixes(sourceLines))));
   const isOnSong = getExtension(fileName) === 'onsong' || isOnSongText(lines);
   const chordProLines = lines.map((line) => convertFlowTag(convertPlanningCenterLine(line)));
   const chordProSong = trimLeadingBlankLines(extractDirectives({ fields, lines: chordProLines }));
   checkSourceLength(text, fileName, chordProSong.fields.title);
 
-  const song = extractHeaderLines(extractTitle(chordProSong, fileName));
+  const headedSong = extractHeaderLines(extractTitle(chordProSong, fileName));
+  const keyedSong = fields.title ? headedSong : extractTitleKey(headedSong);
+  const song = applyTranspositions({
+    fields: { ...defaultFields, ...keyedSong.fields },
+    lines: convertCredits(keyedSong.lines),
+  });
   const hasKeyDirective = chordProSong.fields.key !== fields.key;
   const textConvention = isOnSong ? 'viewCapo' : 'soundingKey';
   return buildDraft(song, convention ?? (hasKeyDirective ? 'shapeKey' : textConvention), fileName);
@@ -71,15 +81,16 @@ export function declaresCapo(body: string): boolean {
 function isSongBody(body: string): boolean {
   const lines = parseSheet(body).filter((line) => line.kind !== 'blank');
   if (lines.some((line) => isMusicLine(line) || (line.section && line.section.type !== 'other'))) return true;
-  if (lines.some((line) => line.text.length > MAX_LYRIC_LINE_LENGTH)) return false;
-  const lyricLineCount = lines.filter((line) => LYRIC_LINE_PATTERN.test(line.text)).length;
+  const lyricLineCount = lines
+    .map((line) => collapseWhitespace(line.text))
+    .filter((text) => text.length <= MAX_LYRIC_LINE_LENGTH && LYRIC_LINE_PATTERN.test(text)).length;
   return lyricLineCount >= Math.max(MIN_LYRIC_LINE_COUNT, MIN_LYRIC_LINE_SHARE * lines.length);
 }
 
 /** Reads the text of one song in a file. Unlike pasted text, a picked file may be anything, so it is checked. */
-export function readTextFile(text: string, fileName: string): SongDraft {
+export function readTextFile(text: string, fileName: string, defaultFields?: DeclaredFields): SongDraft {
   if (text.trim() === '') throw new ImportError('empty', fileName);
-  const draft = readSongText(text, { fileName });
+  const draft = readSongText(text, { fileName, defaultFields });
   if (!draft.originalKey && !hasTitleDirective(text) && !isSongBody(draft.body)) {
     throw new ImportError('notASong', fileName);
   }

@@ -6,11 +6,11 @@ import { IMPORT_LIMITS, checkSongCount } from '../import-limits.ts';
 import { findPageSheets, readPageSheet } from '../import-song-page.ts';
 import { runItemReaders, type ImportItem, type ImportStep } from '../import-step.ts';
 import type { ImportFile, SongDraft } from '../types.ts';
-import { splitChordProSongs } from './chordpro.ts';
 import { findElement, parseXml } from './markup.ts';
 import { readOpenLyrics } from './openlyrics.ts';
 import { readOpenSong } from './opensong.ts';
 import { readTextFile } from './text.ts';
+import { splitTextSongs } from './text/split-songs.ts';
 
 const HTML_START_PATTERN = /^\s*<(?:!doctype html|html)/i;
 const XML_START_PATTERN = /^\s*<(?:\?xml|!--|song[\s>])/i;
@@ -25,7 +25,7 @@ function readXmlFile(xml: string, fileName: string): SongDraft {
 }
 
 /** Reads one of `sources` per step. */
-export function readSongs<Source>(
+function readSongs<Source>(
   sources: readonly Source[],
   fileName: string,
   readSong: (source: Source, fileName: string) => SongDraft,
@@ -35,6 +35,28 @@ export function readSongs<Source>(
     fileName,
     sources.map((source) => (): ImportItem => ({ kind: 'song', song: readSong(source, fileName) })),
   );
+}
+
+/** Runs `search`, which yields fractions, and then reads what it found. A long search fills half of the progress. */
+export function* findAndReadSongs<Source>(
+  search: Generator<number, Source[]>,
+  fileName: string,
+  readSong: (source: Source, fileName: string) => SongDraft,
+): Generator<ImportStep, void> {
+  let searchedFraction = 0;
+  let result = search.next();
+  for (; !result.done; result = search.next()) {
+    searchedFraction = Math.max(searchedFraction, result.value);
+    yield { kind: 'progress', fileName, completedCount: searchedFraction, totalCount: 2 };
+  }
+  const searchedCount = searchedFraction > 0 ? result.value.length : 0;
+  for (const step of readSongs(result.value, fileName, readSong)) {
+    yield {
+      ...step,
+      completedCount: searchedCount + step.completedCount,
+      totalCount: searchedCount + step.totalCount,
+    };
+  }
 }
 
 function readHtmlFile(html: string, fileName: string): Iterable<ImportStep> {
@@ -53,6 +75,7 @@ export function readUnpackedFile(file: ImportFile): Iterable<ImportStep> {
   if (extension === 'json') return readBackup(file, () => undefined);
 
   const text = decodeUtf8(file);
+  if (text.trim() === '') throw new ImportError('empty', fileName);
   // NUL decodes without an error, but no intact text file has it.
   if (text.includes('\0'))
     throw new ImportError(text.includes(UTF16_LINE_BREAK) ? 'notUtf8' : 'damaged', fileName);
@@ -61,5 +84,5 @@ export function readUnpackedFile(file: ImportFile): Iterable<ImportStep> {
     return readHtmlFile(text, fileName);
   }
   if (XML_START_PATTERN.test(text)) return readSongs([text], fileName, readXmlFile);
-  return readSongs(splitChordProSongs(text, fileName), fileName, readTextFile);
+  return findAndReadSongs(splitTextSongs(text, fileName), fileName, readTextFile);
 }

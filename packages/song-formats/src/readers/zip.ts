@@ -6,13 +6,13 @@ import { ImportError } from '../import-error.ts';
 import { IMPORT_LIMITS, checkSongCount, hasZipExtension } from '../import-limits.ts';
 import { catchFailure, runItemReaders, type ImportStep } from '../import-step.ts';
 import type { ImportFile, ZipFile } from '../types.ts';
-import { unpackEntry } from '../zip/unpack-entry.ts';
+import { streamEntry, unpackEntry } from '../zip/unpack-entry.ts';
 import { countZipEntries, isZip, listZipEntries, type ZipEntry } from '../zip/zip-directory.ts';
-import { DOCX_ENTRY_PATTERN, splitDocxSongs } from './docx.ts';
 import { checkFileType, isPdf, isReadableFileType } from './file-type.ts';
 import { SONGBOOKPRO_ENTRY_NAME, listSongbookProReaders } from './songbookpro.ts';
 import { readTextFile } from './text.ts';
-import { readSongs, readUnpackedFile } from './unpacked-file.ts';
+import { findAndReadSongs, readUnpackedFile } from './unpacked-file.ts';
+import { DOCX_ENTRY_PATTERN, splitDocxSongs } from './word/docx.ts';
 
 /** What a picked ZIP and the ZIP files inside it have used of the limits that they share. */
 interface ZipUsage {
@@ -27,6 +27,8 @@ const MAX_ZIP_DEPTH = 3;
 const MAX_ENTRIES_PER_SONG = 4;
 /** Directories, hidden files, Word's lock files, and the metadata files of macOS and Windows. */
 const IGNORED_PATH_PATTERN = /\/$|(?:^|\/)(?:__MACOSX\/|\.[^./]|~\$|Thumbs\.db$|desktop\.ini$|Icon\r$)/i;
+/** The files that a backup has beside its first, and the directory that they would share with it. */
+const BACKUP_FILE_PATTERN = /^(.*\/|)(?:parts\/\d+\.json|songs\/[^/]+\.cho|pages\/[\da-f]{64}\.\w+)$/;
 
 function createUsage({ fileName }: ZipFile): ZipUsage {
   return { pickedFileName: fileName, unpackedByteCount: 0, songCount: 0 };
@@ -54,27 +56,42 @@ function unpackText(zip: ZipFile, entry: ZipEntry, maxBytes: number, usage: ZipU
   return decodeUtf8(unpackEntry(zip, entry, maxBytes));
 }
 
+/** Returns the directory of a backup, with its slash, if `entry` is that backup's first file. */
+function getBackupDirectory({ path }: ZipEntry): string | undefined {
+  const firstFileName = getPartFileName(0);
+  return `/${path}`.endsWith(`/${firstFileName}`) ? path.slice(0, -firstFileName.length) : undefined;
+}
+
 /** Reads only the JSON files and page images of a backup, since its ChordPro files hold the same songs. */
 function readBackupEntries(
   zip: ZipFile,
-  entries: readonly ZipEntry[],
+  entriesByPath: ReadonlyMap<string, ZipEntry>,
   firstEntry: ZipEntry,
 ): Iterable<ImportStep> {
-  const directory = firstEntry.path.slice(0, firstEntry.path.lastIndexOf('/') + 1);
-  const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
+  const directory = getBackupDirectory(firstEntry) ?? '';
   return readBackup(unpackEntry(zip, firstEntry, IMPORT_LIMITS.fileBytes), (partFileName) => {
     const entry = entriesByPath.get(directory + partFileName);
     return entry && unpackEntry(zip, entry, IMPORT_LIMITS.fileBytes);
   });
 }
 
+/** Reads a ZIP of files. An unpacked backup among them counts as one file, its first. */
 function* readEntries(
   zip: ZipFile,
-  entries: readonly ZipEntry[],
+  entriesByPath: ReadonlyMap<string, ZipEntry>,
   usage: ZipUsage,
   depth: number,
 ): Generator<ImportStep, void> {
-  if (entries.length === 0) throw new ImportError('empty', zip.fileName);
+  const backupDirectories = new Set([...entriesByPath.values()].map(getBackupDirectory));
+  const entries = [...entriesByPath.values()].filter(({ path }) => {
+    const directory = BACKUP_FILE_PATTERN.exec(path)?.[1];
+    return directory === undefined || !backupDirectories.has(directory);
+  });
+  const isBackup = (entry: ZipEntry): boolean => getBackupDirectory(entry) !== undefined;
+  const [firstEntry] = entries;
+  if (!firstEntry) throw new ImportError('empty', zip.fileName);
+  if (entries.length === 1 && isBackup(firstEntry))
+    return yield* readBackupEntries(zip, entriesByPath, firstEntry);
   checkSongCount(entries.length, zip.fileName);
   reserveBytes(
     entries.filter((entry) => isReadableFileType(entry.path)),
@@ -83,17 +100,58 @@ function* readEntries(
 
   for (const [index, entry] of entries.entries()) {
     const steps = catchFailure(entry.path, () => {
+      const entryZip = { fileName: entry.path, bytes: zip.bytes };
+      if (isBackup(entry)) return readBackupEntries(entryZip, entriesByPath, entry);
       checkFileType(entry.path);
-      const file = unpackEntry({ fileName: entry.path, bytes: zip.bytes }, entry, IMPORT_LIMITS.fileBytes);
-      return readFile(file, usage, depth + 1);
+      return readFile(unpackEntry(entryZip, entry, IMPORT_LIMITS.fileBytes), usage, depth + 1);
     });
     for (const step of steps) {
       if (depth === 1 && step.kind === 'song') usage.songCount++;
       checkUsage(usage);
-      const completedCount = step.completedCount === step.totalCount ? index + 1 : index;
-      yield { ...step, completedCount, totalCount: entries.length };
+      yield {
+        ...step,
+        completedCount: index + step.completedCount / step.totalCount,
+        totalCount: entries.length,
+      };
     }
   }
+}
+
+function readDocx(
+  zip: ZipFile,
+  entriesByPath: ReadonlyMap<string, ZipEntry>,
+  documentEntry: ZipEntry,
+  usage: ZipUsage,
+): Iterable<ImportStep> {
+  const { fileName } = zip;
+  const { path, byteCount } = documentEntry;
+  const chunks = streamEntry(zip, documentEntry, IMPORT_LIMITS.wordBytes);
+  reserveBytes([documentEntry], usage);
+  const readEntry = (entryPath: string): string | undefined => {
+    const entry = entriesByPath.get(entryPath);
+    return entry && unpackText(zip, entry, IMPORT_LIMITS.markupBytes, usage);
+  };
+  const search = splitDocxSongs({ fileName, path, xml: { chunks, byteCount }, readEntry });
+  return findAndReadSongs(search, fileName, (song) => readTextFile(song.text, fileName, song.headerFields));
+}
+
+function readSongbookPro(
+  zip: ZipFile,
+  entries: readonly ZipEntry[],
+  dataEntry: ZipEntry,
+  usage: ZipUsage,
+): Iterable<ImportStep> {
+  const dataText = unpackText(zip, dataEntry, IMPORT_LIMITS.fileBytes, usage);
+  const pdfs = entries
+    .filter(({ path }) => getExtension(path) === 'pdf')
+    .map((entry) => ({
+      path: entry.path,
+      unpack: (fileName: string): ImportFile => {
+        reserveBytes([entry], usage);
+        return unpackEntry({ fileName, bytes: zip.bytes }, entry, IMPORT_LIMITS.fileBytes);
+      },
+    }));
+  return runItemReaders(zip.fileName, listSongbookProReaders(dataText, pdfs, zip.fileName));
 }
 
 function readZip(zip: ZipFile, usage: ZipUsage, depth: number): Iterable<ImportStep> {
@@ -105,21 +163,13 @@ function readZip(zip: ZipFile, usage: ZipUsage, depth: number): Iterable<ImportS
   checkSongCount(countZipEntries(zip) / MAX_ENTRIES_PER_SONG, fileName);
   const entries = listZipEntries(zip).filter((entry) => !IGNORED_PATH_PATTERN.test(entry.path));
 
-  const backupEntry = entries.find((entry) => `/${entry.path}`.endsWith(`/${getPartFileName(0)}`));
-  if (backupEntry) return readBackupEntries(zip, entries, backupEntry);
+  const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
 
   const docxEntry = entries.find((entry) => DOCX_ENTRY_PATTERN.test(entry.path));
-  if (docxEntry) {
-    const documentXml = unpackText(zip, docxEntry, IMPORT_LIMITS.markupBytes, usage);
-    return readSongs(splitDocxSongs(documentXml, fileName), fileName, readTextFile);
-  }
-
-  const songbookProEntry = entries.find((entry) => entry.path === SONGBOOKPRO_ENTRY_NAME);
-  if (songbookProEntry) {
-    const dataText = unpackText(zip, songbookProEntry, IMPORT_LIMITS.fileBytes, usage);
-    return runItemReaders(fileName, listSongbookProReaders(dataText, fileName));
-  }
-  return readEntries(zip, entries, usage, depth);
+  if (docxEntry) return readDocx(zip, entriesByPath, docxEntry, usage);
+  const songbookProEntry = entriesByPath.get(SONGBOOKPRO_ENTRY_NAME);
+  if (songbookProEntry) return readSongbookPro(zip, entries, songbookProEntry, usage);
+  return readEntries(zip, entriesByPath, usage, depth);
 }
 
 function readFile(file: ImportFile, usage: ZipUsage, depth: number): Iterable<ImportStep> {

@@ -7,29 +7,40 @@ import { getCompressedBytes, type ZipEntry } from './zip-directory.ts';
 
 export const STORED_METHOD = 0;
 export const DEFLATE_METHOD = 8;
-/** DEFLATE expands at most 1,032 times, so one chunk overshoots the claimed size by at most 17 MB. */
-const INFLATE_CHUNK_BYTES = 16 * 1024;
+/** DEFLATE expands at most 1,032 times, so one chunk unpacks to at most 4 MB. */
+const INFLATE_CHUNK_BYTES = 4 * 1024;
 
-/** Inflates in chunks, and stops at the first one that goes past `byteCount`. */
-function inflateAtMost(compressedBytes: Uint8Array, byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount);
-  let writtenCount = 0;
-  const inflater = new Inflate((chunk) => {
-    if (writtenCount + chunk.length > byteCount) {
-      throw new RangeError(`entry inflates to more than its declared ${byteCount} bytes`);
-    }
-    bytes.set(chunk, writtenCount);
-    writtenCount += chunk.length;
-  });
+function* inflateInChunks(compressedBytes: Uint8Array): Generator<Uint8Array, void> {
+  const chunks: Uint8Array[] = [];
+  const inflater = new Inflate((chunk) => chunks.push(chunk));
   for (let offset = 0; offset < compressedBytes.length; offset += INFLATE_CHUNK_BYTES) {
     const endOffset = offset + INFLATE_CHUNK_BYTES;
     inflater.push(compressedBytes.subarray(offset, endOffset), endOffset >= compressedBytes.length);
+    yield* chunks.splice(0);
   }
-  return bytes.subarray(0, writtenCount);
 }
 
-/** Returns the content of `entry`, verified against its declared size and checksum. Errors name `zip.fileName`. */
-export function unpackEntry(zip: ZipFile, entry: ZipEntry, maxBytes: number): ImportFile {
+/** Stops at the first chunk that goes past the declared size, and checks the checksum after the last. */
+function* verifyChunks(
+  chunks: Iterable<Uint8Array>,
+  entry: ZipEntry,
+  fileName: string,
+): Generator<Uint8Array, void> {
+  let byteCount = 0;
+  let checksum = 0;
+  for (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (byteCount > entry.byteCount) throw new ImportError('damaged', fileName);
+    checksum = crc32.buf(chunk, checksum);
+    yield chunk;
+  }
+  // crc-32 returns a signed integer.
+  if (byteCount !== entry.byteCount || checksum >>> 0 !== entry.checksum)
+    throw new ImportError('damaged', fileName);
+}
+
+/** Returns the content of `entry` in chunks. It is verified only once the last has been read. */
+export function streamEntry(zip: ZipFile, entry: ZipEntry, maxBytes: number): Iterable<Uint8Array> {
   const { fileName } = zip;
   if (entry.isEncrypted) throw new ImportError('encrypted', fileName);
   if (Math.max(entry.byteCount, entry.compressedByteCount) > maxBytes)
@@ -38,13 +49,19 @@ export function unpackEntry(zip: ZipFile, entry: ZipEntry, maxBytes: number): Im
     throw new ImportError('unsupportedFormat', fileName);
   }
   const compressedBytes = getCompressedBytes(zip.bytes, entry);
-  const bytes =
-    entry.compressionMethod === STORED_METHOD
-      ? compressedBytes
-      : inflateAtMost(compressedBytes, entry.byteCount);
-  // crc-32 returns a signed integer.
-  if (bytes.length !== entry.byteCount || crc32.buf(bytes) >>> 0 !== entry.checksum) {
-    throw new ImportError('damaged', fileName);
+  const chunks =
+    entry.compressionMethod === STORED_METHOD ? [compressedBytes] : inflateInChunks(compressedBytes);
+  return verifyChunks(chunks, entry, fileName);
+}
+
+/** Returns the content of `entry`, verified against its declared size and checksum. Errors name `zip.fileName`. */
+export function unpackEntry(zip: ZipFile, entry: ZipEntry, maxBytes: number): ImportFile {
+  const chunks = streamEntry(zip, entry, maxBytes);
+  const bytes = new Uint8Array(entry.byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
   }
-  return { fileName, bytes };
+  return { fileName: zip.fileName, bytes };
 }

@@ -95,6 +95,7 @@ export const importMessages = {
   'import.error.imageUndecodable': 'This picture could not be opened. Save it as JPEG or PNG and try again.',
   'import.error.encrypted': 'It has a password. Unzip it and choose the files.',
   'import.error.tooLarge': 'Too large to import. The limit is {limit, number} MB.',
+  'import.error.tooComplex': 'It has too much in it to read at once. Split it, or copy and paste the song.',
   'import.error.unpackedTooLarge': 'It holds more than {limit, number} MB. Split it into smaller ZIP files.',
   'import.error.tooManySongs': 'It has more than {limit, number} songs. Split it into smaller parts.',
   'import.error.missingPages':

@@ -101,6 +101,8 @@ export const importMessages: typeof englishMessages = {
     'Não foi possível abrir esta imagem. Salve como JPEG ou PNG e tente de novo.',
   'import.error.encrypted': 'O arquivo tem senha. Descompacte e escolha as cifras.',
   'import.error.tooLarge': 'Grande demais para importar. O limite é {limit, number} MB.',
+  'import.error.tooComplex':
+    'Tem conteúdo demais para ler de uma vez. Divida em partes, ou copie e cole a música.',
   'import.error.unpackedTooLarge': 'O conteúdo passa de {limit, number} MB. Divida em ZIPs menores.',
   'import.error.tooManySongs': 'Tem mais de {limit, number} músicas. Divida em partes menores.',
   'import.error.missingPages':

@@ -1,6 +1,6 @@
 import { parseSheet } from '@setlist/chords';
 
-import { parseHeaderLine } from '../../readers/header-line.ts';
+import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { MIN_HEADING_SCALE } from '../line-kinds.ts';
 import { groupRows } from '../phrases.ts';
 import type { PageText, Phrase } from '../types.ts';

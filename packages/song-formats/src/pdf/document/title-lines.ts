@@ -1,4 +1,4 @@
-import { parseHeaderLine } from '../../readers/header-line.ts';
+import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { MIN_TITLE_SCALE, declaresKey, hasChords, isLarge, isUpperCase } from '../line-kinds.ts';
 import { countMatches } from '../lists.ts';
 import { hasSameFont } from '../phrases.ts';

@@ -1,4 +1,4 @@
-import { parseHeaderLine } from '../../readers/header-line.ts';
+import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { MIN_TITLE_SCALE, declaresKey, isLarge, isUpperCase, splitCells } from '../line-kinds.ts';
 import { hasSameFont } from '../phrases.ts';
 import type { Line, Phrase } from '../types.ts';

@@ -1,7 +1,7 @@
 import { foldText } from '@setlist/protocol';
 
 import { parseField, type DeclaredFields } from '../../draft/declared-fields.ts';
-import { parseHeaderLine } from '../../readers/header-line.ts';
+import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { hasChords, isLarge } from '../line-kinds.ts';
 import { getDominantValue } from '../lists.ts';
 import { hasSameFont } from '../phrases.ts';

@@ -2,8 +2,8 @@ import { parseChord } from '@setlist/chords';
 
 import { parseField, type DeclaredFields } from '../../draft/declared-fields.ts';
 import { ensureTitle } from '../../draft/song-draft.ts';
-import { parseHeaderLine } from '../../readers/header-line.ts';
 import { readSongText } from '../../readers/text.ts';
+import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { declaresKey, hasChords, isLarge } from '../line-kinds.ts';
 import { countMatches } from '../lists.ts';
 import { hasSameFont } from '../phrases.ts';

@@ -2,7 +2,7 @@ import { foldText } from '@setlist/protocol';
 
 import { parseField, type DeclaredFields } from '../../draft/declared-fields.ts';
 import { getTitleFromFileName } from '../../draft/file-name.ts';
-import { parseHeaderLine } from '../../readers/header-line.ts';
+import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { countMatches } from '../lists.ts';
 
 /** A title line or a file name, split at its dashes, without the key and capo that it states. */

@@ -1,18 +1,15 @@
-import { parseSheet } from '@setlist/chords';
-import { LIMITS } from '@setlist/protocol';
 import { isTag, isText, type Document, type Element } from 'domhandler';
 import { DomUtils } from 'htmlparser2';
 import { z } from 'zod';
 
 import type { DeclaredFields } from '../../draft/declared-fields.ts';
 import { collapseWhitespace, readProperties } from '../../draft/properties.ts';
-import { splitSourceLines } from '../../draft/source-text.ts';
-import { parseHeaderLine } from '../header-line.ts';
 import { jsonTextSchema } from '../json-text.ts';
-import { findElements, findText, findTexts } from '../markup.ts';
-import { isMusicLine } from '../text-header.ts';
-import { parseChordsByArtist } from '../text-title.ts';
-import { getPreformattedText, type PageContent } from './page-text.ts';
+import { findText, findTexts } from '../markup.ts';
+import { parseHeaderLine } from '../text/header-line.ts';
+import { parseChordsByArtist } from '../text/title-line.ts';
+import type { PageContent } from './page-text.ts';
+import { findSheet } from './sheet-elements.ts';
 
 const entitySchema = z.object({
   '@type': z.union([z.string(), z.array(z.string())]).catch(''),
@@ -59,19 +56,9 @@ function readFieldsAbove(sheet: Element, page: Document): DeclaredFields {
   return fields;
 }
 
-function countMusicLines(text: string): number {
-  const lines = splitSourceLines(text.slice(0, LIMITS.songBodyLength));
-  return parseSheet(lines.join('\n')).filter(isMusicLine).length;
-}
-
-/** Reads the `<pre>` that has the most chord lines. */
 export function readGenericPage(page: Document): PageContent {
-  const [sheet] = findElements('pre:not(pre pre)', page)
-    .map((element) => ({ element, text: getPreformattedText(element) }))
-    .map((candidate) => ({ ...candidate, musicLineCount: countMusicLines(candidate.text) }))
-    .filter((candidate) => candidate.musicLineCount > 0)
-    .sort((first, second) => second.musicLineCount - first.musicLineCount);
-  return { fields: sheet ? readFieldsAbove(sheet.element, page) : {}, sheetText: sheet?.text ?? '' };
+  const sheet = findSheet(page);
+  return { fields: sheet ? readFieldsAbove(sheet.firstElement, page) : {}, sheetText: sheet?.text ?? '' };
 }
 
 /** Reads the title and the artist from the metadata that a page of any site can have. */

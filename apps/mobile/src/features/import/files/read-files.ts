@@ -176,7 +176,7 @@ export async function readFiles(
       else if (step.kind === 'setlist') addSetlist(step.setlist);
       else if (step.kind === 'songView') contents.songViews.push(step.songView);
       else if (step.kind === 'artist') contents.artistNames.push(step.artistName);
-      else contents.failures.push(step.error);
+      else if (step.kind === 'failure') contents.failures.push(step.error);
       yield step;
     }
     return undefined;

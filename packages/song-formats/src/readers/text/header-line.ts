@@ -1,4 +1,5 @@
-import { mergeFields, parseField, type DeclaredFields } from '../draft/declared-fields.ts';
+import { mergeFields, parseField, type DeclaredFields } from '../../draft/declared-fields.ts';
+import { EMOJI_PATTERN, removeDecoration } from './decoration.ts';
 
 export interface HeaderLine {
   fields: DeclaredFields;
@@ -12,23 +13,30 @@ const LABELLED_VALUE_PATTERN = /^[*_]*([\p{L} ]{2,20})[*_]*[:=](?:[*_]+(?= ))?(.
 const BARE_LABEL_PATTERN = /^(key|tom|capo|capotraste|tempo|bpm|time)(?: of | de | [-–] | |(?=\d))(.+)$/i;
 const UNLABELLED_VALUE_PATTERNS = { bpm: /^\d+ ?bpm$/i, capo: /^(?:no capo|sem capo(?:traste)?)$/i };
 const ENCLOSED_TEXT_PATTERN = /^[([*_]+([^()[\]*_]+)[)\]*_]+$/;
+/** Front matter quotes its values, and brackets a list. */
+const QUOTED_VALUE_PATTERN = /^"([^"]+)"$|^'([^']+)'$|^\[([^[\]]+)\]$/;
 const FIELD_SEPARATOR_PATTERN =
   /[|·•;]| (?=\(capo)|(?:,| [-–/])? (?=(?:key|tom|capo|capotraste|tempo|bpm|time|compasso) ?:|capo(?:traste)? (?:\d|on|na)|\d+ ?bpm)/i;
+/** A bullet, or WhatsApp's mark of a quotation. */
+const LEADING_SYMBOLS_PATTERN = /^\s*[-•>] /;
 const REMARK_START_PATTERN = /[(,;|]|\. | [-–/] | (?:for|to|para|pra) /i;
 
 function parseHeaderField(text: string): DeclaredFields | undefined {
-  const bareText = text.trim().replace(ENCLOSED_TEXT_PATTERN, '$1');
+  const bareText = removeDecoration(text).text.replace(ENCLOSED_TEXT_PATTERN, '$1');
   for (const [name, pattern] of Object.entries(UNLABELLED_VALUE_PATTERNS)) {
     if (pattern.test(bareText)) return parseField(name, bareText);
   }
   const [, name = '', value = ''] =
     LABELLED_VALUE_PATTERN.exec(bareText) ?? BARE_LABEL_PATTERN.exec(bareText) ?? [];
-  return parseField(name, value);
+  return parseField(name, removeDecoration(value).text.replace(QUOTED_VALUE_PATTERN, '$1$2$3'));
 }
 
 function parseHeaderFields(text: string): DeclaredFields | undefined {
   let fields: DeclaredFields | undefined;
-  for (const part of text.split(FIELD_SEPARATOR_PATTERN).filter((piece) => piece.trim() !== '')) {
+  for (const part of text
+    .replace(EMOJI_PATTERN, '|')
+    .split(FIELD_SEPARATOR_PATTERN)
+    .filter((piece) => piece.trim() !== '')) {
     const addedFields = parseHeaderField(part);
     fields = addedFields && mergeFields(fields ?? {}, addedFields);
     if (!fields) return undefined;
@@ -37,8 +45,9 @@ function parseHeaderFields(text: string): DeclaredFields | undefined {
 }
 
 /** Reads a line that declares one or more fields: `Tom: G`, `Capotraste na 2ª casa`, `Key: A | Capo 2 | 96 BPM`. */
-export function parseHeaderLine(text: string): HeaderLine | undefined {
-  if (text === '' || text.length > MAX_HEADER_LINE_LENGTH) return undefined;
+export function parseHeaderLine(line: string): HeaderLine | undefined {
+  if (line === '' || line.length > MAX_HEADER_LINE_LENGTH) return undefined;
+  const text = line.replace(LEADING_SYMBOLS_PATTERN, '');
   const fields = parseHeaderField(text) ?? parseHeaderFields(text);
   if (fields) return { fields, hasRemark: false };
   const [textBeforeRemark = ''] = text.split(REMARK_START_PATTERN);

@@ -1,0 +1,101 @@
+import { parseSheet } from '@setlist/chords';
+import { foldText } from '@setlist/protocol';
+
+import { isFieldName } from '../../draft/declared-fields.ts';
+import { formatBodyDirective } from '../../draft/properties.ts';
+import { parseHeaderLine } from './header-line.ts';
+import { MAX_HEADER_LINE_COUNT, findHeaderEnd, parseLeadingLines } from './text-header.ts';
+
+// What a chat app, a site or a licence service adds to a sheet when it is copied.
+
+const DATE = '\\d{1,4}[/.-]\\d{1,2}(?:[/.-]\\d{2,4})?';
+const TIME = '\\d{1,2}[:.]\\d\\d(?:[:.]\\d\\d)?(?: ?[ap]\\.? ?m\\.?| da \\p{L}+)?';
+const TIMESTAMP = `(?:${DATE},? ${TIME}|${TIME},? ${DATE})`;
+/** `[12/03 19:42] Ana: ` in copied messages, and `12/03/2026 19:42 - Ana: ` in an exported chat. */
+const CHAT_PREFIX_PATTERN = new RegExp(`^(?:\\[${TIMESTAMP}\\]|${TIMESTAMP} -) [^:]{1,60}:(?: |$)`, 'iu');
+const CHAT_NOTICE_PATTERN =
+  / ?<(?:media omitted|m[ií]dia oculta|this message was edited|mensagem editada)>$|^\[?(?:forwarded|encaminhada)\]?$/i;
+
+/** The controls and counters of Cifra Club and Ultimate Guitar, in folded form. No song has these lines. */
+const SITE_LINE_PATTERNS = [
+  /^(?:favoritar|simplificar|baixar|corrigir|imprimir) (?:a )?cifra$/,
+  /^cifra: (?:principal|simplificada)\b/,
+  /^(?:auto ?rolagem|auto ?scroll|download pdf|adicionar a lista|add to (?:playlist|favorites))$/,
+  /^[\d.,]+ (?:exibicoes|visualizacoes|views)\b/,
+  /^author:? .*last edit/,
+  /^difficulty: ?(?:absolute beginner|beginner|novice|intermediate|advanced)$/,
+];
+/** These could be a title or a lyric, so they count only in a text that has one of the lines above. */
+const SITE_WORD_PATTERN =
+  /^(?:favoritar|imprimir|corrigir|compartilhar|exibir|texto|restaurar|acordes|afinacao|capotraste|metronomo|dicionario|videoaula|cifra club(?: pro)?|edit|print|share|favorite|simplify|transpose|listen|font|chords)$/;
+
+const LABEL_ONLY_PATTERN = /^\s*([\p{L} ]+):$/u;
+const SHAPE_KEY_LINE_PATTERN = /^\(.*\b(?:forma|shapes?)\b.*\)$/i;
+
+const LICENCE_LINE_PATTERN =
+  /^\s*(?:CCLI[ -](?:song|licen[cs]e)\b|(?:n[uú]mero|licen[cç]a)\b.{0,20}\bCCLI\b)/i;
+const CREDIT_LINE_PATTERN =
+  /^\s*(?:©|\(c\) \d{4}|copyright (?:©|\(c\)|\d{4})|for use solely with|composi[cç][aã]o(?::| de) )/i;
+
+/** Removes the time and the sender that WhatsApp puts before each message. A chord line keeps its own indent. */
+export function removeChatPrefixes(lines: readonly string[]): string[] {
+  return lines.map((line) => line.replace(CHAT_PREFIX_PATTERN, '').replace(CHAT_NOTICE_PATTERN, ''));
+}
+
+/** Joins `Tom:` with the value on the next line, as a page's table is copied. A chord above lyrics is no value. */
+function joinLabelsWithValues(lines: readonly string[]): string[] {
+  const joinedLines = [...lines];
+  for (let index = 0; index < Math.min(joinedLines.length, MAX_HEADER_LINE_COUNT); index++) {
+    const [label = '', value = '', nextLine = ''] = joinedLines.slice(index, index + 3);
+    if (!isFieldName(LABEL_ONLY_PATTERN.exec(label)?.[1] ?? '') || LABEL_ONLY_PATTERN.test(value)) continue;
+    const parts = SHAPE_KEY_LINE_PATTERN.test(nextLine) ? [label, value, nextLine] : [label, value];
+    const isAboveLyrics =
+      parts.length === 2 &&
+      parseSheet(value)[0]?.kind === 'chords' &&
+      parseSheet(nextLine)[0]?.kind === 'lyrics' &&
+      !nextLine.includes(':') &&
+      !parseHeaderLine(nextLine);
+    if (!isAboveLyrics && parseHeaderLine(parts.join(' ')))
+      joinedLines.splice(index, parts.length, parts.join(' '));
+  }
+  return joinedLines;
+}
+
+function isSiteLine(line: string): boolean {
+  const text = foldText(line);
+  return SITE_LINE_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+/** Returns `lines` with a copied page's header as a person would type it. */
+export function removeSiteControls(lines: readonly string[]): string[] {
+  if (!lines.slice(0, MAX_HEADER_LINE_COUNT).some(isSiteLine)) return joinLabelsWithValues(lines);
+  const joinedLines = joinLabelsWithValues(lines.filter((line) => !isSiteLine(line)));
+  const headerEnd = findHeaderEnd(parseLeadingLines(joinedLines));
+  return joinedLines.filter(
+    (line, index) => index === 0 || index >= headerEnd || !SITE_WORD_PATTERN.test(foldText(line)),
+  );
+}
+
+/** Turns copyright and licence lines into comments, with the authors that SongSelect names in the same paragraph. */
+export function convertCredits(lines: readonly string[]): string[] {
+  const creditIndexes = new Set<number>();
+  for (const [index, line] of lines.entries()) {
+    if (CREDIT_LINE_PATTERN.test(line)) creditIndexes.add(index);
+    if (!LICENCE_LINE_PATTERN.test(line) || creditIndexes.has(index)) continue;
+    const isAuthorLine = lines[index - 2] === '' && parseSheet(lines[index - 1] ?? '')[0]?.kind === 'lyrics';
+    const isInFooter = index > 2 && (isAuthorLine || lines[index - 1] === '');
+    creditIndexes.add(index);
+    if (!isInFooter) continue;
+    if (isAuthorLine) creditIndexes.add(index - 1);
+    for (
+      let nextIndex = index + 1;
+      lines[nextIndex] && parseSheet(lines[nextIndex] ?? '')[0]?.kind === 'lyrics';
+      nextIndex++
+    ) {
+      creditIndexes.add(nextIndex);
+    }
+  }
+  return lines.map((line, index) =>
+    creditIndexes.has(index) ? formatBodyDirective('comment', line.trim()) : line,
+  );
+}
