@@ -245,3 +245,17 @@ test('a member whose leaving was unsent when they joined again stays in', async 
 
   expect(await isMember(member, bandId)).toBe(true);
 });
+
+test('a removal that was unsent at the restore also ends a join that returns later', async () => {
+  const { owner, bandId } = await createBand();
+  const restoreBackup = await createBackup(testServer);
+  const newMember = await createDevice(testServer);
+  await newMember.client.joinBand(bandId, owner.client);
+  await newMember.sync();
+  await owner.editOffline({ name: 'removeBandMember', bandId, userId: newMember.client.userId });
+  await restoreBackup();
+
+  for (const device of [owner, newMember]) await device.signIn();
+
+  expect(await isMember(newMember, bandId)).toBe(false);
+});

@@ -166,3 +166,11 @@ describe("when the author's phone never returns", () => {
     expect(await tablet.readRows(songs)).toMatchObject([{ body: 'Second' }]);
   });
 });
+
+test('an account that was created and deleted after the backup does not get its id again', async () => {
+  const restoreBackup = await createBackup(testServer);
+  const { userId, email } = await testServer.signIn();
+  await restoreBackup([userId]);
+
+  expect((await testServer.signIn(email)).userId).not.toBe(userId);
+});

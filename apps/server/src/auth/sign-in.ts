@@ -2,6 +2,7 @@ import type { AuthTokenRequest, AuthTokenResponse, SignInCodeRequest } from '@se
 
 import {
   findAccountGeneration,
+  incrementAccountGeneration,
   findUserByEmail,
   insertUser,
   loadProfileDocument,
@@ -10,6 +11,7 @@ import {
 import { MINUTE_MS } from '../clock.ts';
 import { runTransaction, type Executor } from '../database/database.ts';
 import { ApiError } from '../http/errors.ts';
+import { isDeletedBeforeRestore } from '../restore/restore-queries.ts';
 import type { Services } from '../services.ts';
 import { buildRevision } from '../sync/revision.ts';
 import { deleteSignInCode, lockSignInCode, saveSignInCode } from './auth-queries.ts';
@@ -62,14 +64,22 @@ async function consumeSignInCode(
   return undefined;
 }
 
+/** Skips the ids of accounts whose deletion a restore from backup has lost, so that no phone replays their data. */
+async function claimUserId(transaction: Executor, authSecret: string, email: string): Promise<string> {
+  const emailHash = hashEmail(authSecret, email);
+  const userId = deriveUserId(authSecret, email, await findAccountGeneration(transaction, emailHash));
+  if (!(await isDeletedBeforeRestore(transaction, userId))) return userId;
+  await incrementAccountGeneration(transaction, emailHash);
+  return claimUserId(transaction, authSecret, email);
+}
+
 async function createUser(
   transaction: Executor,
   { clock, authSecret }: Services,
   email: string,
 ): Promise<UserRow> {
-  const generation = await findAccountGeneration(transaction, hashEmail(authSecret, email));
   const user: UserRow = {
-    id: deriveUserId(authSecret, email, generation),
+    id: await claimUserId(transaction, authSecret, email),
     email,
     displayName: '',
     locale: 'system',

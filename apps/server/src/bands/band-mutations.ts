@@ -1,6 +1,7 @@
 import { applyChanges, buildDocumentId, getBandRole, reduceBand, type MutationOf } from '@setlist/protocol';
 
 import { generateCode } from '../auth/secrets.ts';
+import { isInReplayPeriod, saveMembershipChange } from '../restore/restore-queries.ts';
 import { mergeChanges } from '../sync/field-merge.ts';
 import {
   MutationRejection,
@@ -60,10 +61,20 @@ export async function leaveBand(
 /** Also replaces the invite code, so that the removed member cannot join again with it. */
 export async function removeBandMember(
   context: MutationContext,
-  { bandId, userId }: MutationOf<'removeBandMember'>,
+  { bandId, userId, createdAt }: MutationOf<'removeBandMember'>,
 ): Promise<void> {
   const band = await requireBandPermission(context, bandId, 'removeMember');
   if (getBandRole(band, userId) === 'owner') throw new MutationRejection('forbidden');
   await touchBand(context.transaction, bandId, context.now, { inviteCode: generateCode() });
-  if (await findBandOfMember(context.transaction, bandId, userId)) await endMembership(context, band, userId);
+  if (await findBandOfMember(context.transaction, bandId, userId))
+    return endMembership(context, band, userId);
+  // After a restore from backup, the receipt of the join may arrive later than the removal.
+  if (await isInReplayPeriod(context)) {
+    await saveMembershipChange(context.transaction, {
+      bandId,
+      userId,
+      isMember: false,
+      changedAt: createdAt,
+    });
+  }
 }

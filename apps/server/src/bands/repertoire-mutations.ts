@@ -91,4 +91,5 @@ export async function unshareSong(
   }
   if (!isSharedAgain || !isAddedAgain) await deleteEntry(transaction, mutation);
   await recordRemovedReferences(context, bandId, [songId]);
+  if (isSharedAgain) await recordBandAccessChange(context, bandId);
 }

@@ -12,7 +12,11 @@ const bandId = uuid()
   .notNull()
   .references(() => bands.id, CASCADE);
 
-export const restores = pgTable('restores', { restoredAt: bigint({ mode: 'number' }).primaryKey() });
+export const restores = pgTable('restores', {
+  restoredAt: bigint({ mode: 'number' }).primaryKey(),
+  /** The accounts that were deleted after the backup, which may not hold them. */
+  deletedUserIds: uuid().array().notNull().default([]),
+});
 
 /** Each user's latest join or departure in each band. */
 export const membershipChanges = pgTable(

@@ -25,7 +25,7 @@ export async function finishRestore(services: WriteServices, deletedUserIds: str
   const now = services.clock.getTime();
   await runTransaction(services.database, async (transaction) => {
     await revokeCredentials(transaction, now);
-    await insertRestore(transaction, now);
+    await insertRestore(transaction, { restoredAt: now, deletedUserIds });
   });
 
   let deletedCount = 0;

@@ -1,5 +1,5 @@
 import { LIMITS, type MutationOf, type MutationResult } from '@setlist/protocol';
-import { and, eq, gt, inArray, max, notExists, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, inArray, max, notExists, sql } from 'drizzle-orm';
 
 import { DAY_MS } from '../clock.ts';
 import { bandSongs } from '../database/access-views.ts';
@@ -17,8 +17,24 @@ export async function findRestoreTime(executor: Executor): Promise<number> {
   return row?.restoredAt ?? 0;
 }
 
-export async function insertRestore(executor: Executor, restoredAt: number): Promise<void> {
-  await executor.insert(restores).values({ restoredAt }).onConflictDoNothing();
+export async function isInReplayPeriod({ transaction, now }: WriteContext): Promise<boolean> {
+  const restoredAt = await findRestoreTime(transaction);
+  return restoredAt > 0 && now < restoredAt + REPLAY_PERIOD_MS;
+}
+
+export async function insertRestore(
+  executor: Executor,
+  restore: typeof restores.$inferSelect,
+): Promise<void> {
+  await executor
+    .insert(restores)
+    .values(restore)
+    .onConflictDoUpdate({ target: restores.restoredAt, set: restore });
+}
+
+/** Returns whether a restore was told that the account `userId` had been deleted. */
+export async function isDeletedBeforeRestore(executor: Executor, userId: string): Promise<boolean> {
+  return (await executor.$count(restores, arrayContains(restores.deletedUserIds, [userId]))) > 0;
 }
 
 export function findMembershipChanges(executor: Executor, bandIds: string[]): Promise<MembershipChange[]> {

@@ -1,0 +1,1 @@
+ALTER TABLE "restores" ADD COLUMN "deleted_user_ids" uuid[] DEFAULT '{}' NOT NULL;
