@@ -79,7 +79,10 @@ export async function settleMutations(
       await replaceMutationId(executor, mutation, context.ids.createId());
       continue;
     }
-    if (rejection) await keepRejectedSongEdit(executor, mutation, rejection);
+    // Pages that do not fit beside those of a concurrent edit are offered as a song of their own.
+    const songRejection =
+      rejection ?? outcome.rejectedParts.find(({ partId }) => partId === 'pages')?.rejection;
+    if (songRejection) await keepRejectedSongEdit(executor, mutation, songRejection);
     await keepRejectedNote(executor, outcome);
     settledOutcomes.push(outcome);
   }

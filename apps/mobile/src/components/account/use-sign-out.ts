@@ -5,7 +5,7 @@ import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import type { ConfirmOptions } from '../../ui/overlay/ConfirmDialog.tsx';
 import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 
-const COUNT_NAMES = ['mutationCount', 'draftCount', 'rejectedEditCount'] as const;
+const COUNT_NAMES = ['mutationCount', 'draftCount', 'rejectedEditCount', 'pageCount'] as const;
 
 function describeUnsentWork(counts: UnsentCounts, translate: Translate): string[] {
   return COUNT_NAMES.filter((name) => counts[name] > 0).map((name) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildDocumentId } from '@setlist/protocol';
 
 import { buildProfile, buildSong } from '../../../test/builders.ts';
+import { buildPageImage } from '../../../test/page-device.ts';
 import { buildSongCreation, createSyncedDevice } from '../../../test/synced-device.ts';
 import { localValues, songDrafts, songViews } from '../../database/local-tables.ts';
 import { songs } from '../../database/view-tables.ts';
@@ -44,6 +45,7 @@ async function createSignedInPhone() {
 
   return {
     store,
+    services,
     getAccount,
     signInAgain: () => signInAs(server),
     signInToNewAccount: (email = credential.email) =>
@@ -143,4 +145,13 @@ test('a sign-in after an expired token reports no deleted account', async () => 
   await phone.signInAgain();
 
   expect(phone.getAccount().deletedAccount).toBeUndefined();
+});
+
+test.each(['signOut', 'eraseAccount'] as const)('%s deletes the page images', async (method) => {
+  const { store, services, getAccount } = await createSignedInPhone();
+  await getAccount().pageFiles.storeImage(buildPageImage(1));
+
+  await store[method]();
+
+  expect(services.pageStore.directories.size).toBe(0);
 });

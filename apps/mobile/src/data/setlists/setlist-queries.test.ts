@@ -70,18 +70,24 @@ describe('listSetlistSummaries', () => {
 
 describe('getReadiness', () => {
   test.each([
-    ['every song on the phone', [timedSong, bandmateSong], band.id, { status: 'ready', songCount: 2 }],
-    ['no song', [], band.id, { status: 'empty', songCount: 0 }],
-    ['a deleted song', [timedSong, deletedSong], band.id, { status: 'removed', songCount: 1 }],
+    ['every song on the phone', [timedSong, bandmateSong], band.id, { status: 'ready', count: 2 }],
+    ['no song', [], band.id, { status: 'empty', count: 0 }],
+    ['a deleted song', [timedSong, deletedSong], band.id, { status: 'removed', count: 1 }],
     [
       'a missing song and a band',
       [timedSong, missingSong],
       band.id,
-      { status: 'notDownloaded', songCount: 1 },
+      { status: 'notDownloaded', count: 1 },
     ],
-    ['a missing song and no band', [timedSong, missingSong], null, { status: 'removed', songCount: 1 }],
+    ['a missing song and no band', [timedSong, missingSong], null, { status: 'removed', count: 1 }],
   ])('a setlist with %s', async (_name, songs, bandId, expected) => {
-    expect(getReadiness(await readSummary(buildSetlistWithSongs(songs, { bandId })))).toEqual(expected);
+    expect(getReadiness(await readSummary(buildSetlistWithSongs(songs, { bandId })), 0)).toEqual(expected);
+  });
+
+  test('a setlist is not ready while pages are not downloaded', async () => {
+    const summary = await readSummary(buildSetlistWithSongs([timedSong]));
+
+    expect(getReadiness(summary, 3)).toEqual({ status: 'pagesNotDownloaded', count: 3 });
   });
 });
 

@@ -1,5 +1,6 @@
 import type { MutationName, RejectionCode, SongFields } from '@setlist/protocol';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 
 import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';
@@ -12,6 +13,7 @@ import {
 } from '../../database/sync-tables.ts';
 import { artists, bands, setlists, songs } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { listUnsentPages, UNSENT_PAGE_TABLES, type UnsentPages } from '../pages/page-queries.ts';
 
 /** The work that exists only on this phone. */
 export interface UnsentCounts {
@@ -19,6 +21,8 @@ export interface UnsentCounts {
   draftCount: number;
   /** The songs that have a rejected edit, and the rejected notes. */
   rejectedEditCount: number;
+  /** The pages of own songs that are not uploaded. */
+  pageCount: number;
 }
 
 export interface UnsentMutation {
@@ -53,6 +57,7 @@ export async function countUnsentWork(executor: Executor): Promise<UnsentCounts>
     mutationCount: await executor.$count(outbox),
     draftCount: await executor.$count(songDrafts),
     rejectedEditCount: rejectedSongs.length + (await executor.$count(rejectedNotes)),
+    pageCount: sumBy(await listUnsentPages(executor), (song) => song.pageCount),
   };
 }
 
@@ -143,14 +148,16 @@ export interface UnsentEdits {
   rejectedSongs: RejectedSong[];
   rejectedNotes: RejectedNote[];
   mutations: UnsentMutation[];
+  unsentPages: UnsentPages[];
 }
 
 export const UNSENT_EDITS_QUERY: DatabaseQuery<UnsentEdits> = {
   key: ['unsentEdits'],
-  tables: [outbox, serverDocuments, rejectedSongEdits, rejectedNotes],
+  tables: [outbox, serverDocuments, rejectedSongEdits, rejectedNotes, ...UNSENT_PAGE_TABLES],
   read: async (executor) => ({
     rejectedSongs: groupEditsBySong(await listRejectedEdits(executor)),
     rejectedNotes: await executor.select().from(rejectedNotes).orderBy(desc(rejectedNotes.editedAt)),
     mutations: await listUnsentMutations(executor),
+    unsentPages: await listUnsentPages(executor),
   }),
 };

@@ -1,16 +1,27 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ConflictBanner, RejectedEditsBanner } from '../../components/sync/RecoveryBanners.tsx';
+import { RefusedPagesBanner } from '../../components/sync/RefusedPagesBanner.tsx';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { DraftsBanner } from './DraftsBanner.tsx';
 
-/** Offers each kind of text that the app has kept for the user to review. */
+/** Offers each kind of work that the app has kept for the user to review. */
 export function LibraryBanners(): ReactElement {
+  const translate = useTranslate();
   return (
     <>
       <ConflictBanner style={styles.banner} />
       <RejectedEditsBanner style={styles.banner} />
+      <RefusedPagesBanner
+        action={{
+          label: translate('recovery.rejected.review'),
+          onPress: () => router.navigate('/settings/unsent-edits'),
+        }}
+        style={styles.banner}
+      />
       <DraftsBanner style={styles.banner} />
     </>
   );

@@ -62,7 +62,9 @@ export function RejectedEditCard({ edits }: Pick<RejectedSong, 'edits'>): ReactE
     <RejectedCard
       title={title}
       editedAt={edit.editedAt}
-      reason={translate(`recovery.rejected.reason.${edit.rejection}`)}
+      reason={translate(`recovery.rejected.reason.${edit.rejection}`, {
+        pageCount: edit.fields.pages.length,
+      })}
       excerpt={excerpt.length > 0 && excerpt}
       action={{
         label: translate('recovery.rejected.save', { count: edits.length }),

@@ -1,6 +1,9 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 
+import { RefusedPagesBanner } from '../../components/sync/RefusedPagesBanner.tsx';
+import { getUnsentReason } from '../../components/sync/sync-notice.ts';
+import type { UnsentPages } from '../../data/pages/page-queries.ts';
 import {
   UNSENT_EDITS_QUERY,
   type RejectedNote,
@@ -8,7 +11,6 @@ import {
   type UnsentEdits,
   type UnsentMutation,
 } from '../../data/sync/unsent-queries.ts';
-import { getUnsentReason } from '../../components/sync/sync-notice.ts';
 import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import type { MessageKey } from '../../i18n/messages.ts';
@@ -33,13 +35,14 @@ type Row =
   | { kind: 'header'; titleKey: MessageKey; rowCount: number }
   | ({ kind: 'rejectedEdit' } & RejectedSong)
   | ({ kind: 'rejectedNote' } & RejectedNote)
+  | ({ kind: 'pages' } & UnsentPages)
   | ({ kind: 'mutation' } & UnsentMutation);
 
 function buildSection(titleKey: MessageKey, rows: Row[]): Row[] {
   return rows.length === 0 ? [] : [{ kind: 'header', titleKey, rowCount: rows.length }, ...rows];
 }
 
-function buildRows({ rejectedSongs, rejectedNotes, mutations }: UnsentEdits): Row[] {
+function buildRows({ rejectedSongs, rejectedNotes, mutations, unsentPages }: UnsentEdits): Row[] {
   return [
     ...buildSection('recovery.rejected.section', [
       ...rejectedSongs.map((song): Row => ({ kind: 'rejectedEdit', ...song })),
@@ -49,11 +52,16 @@ function buildRows({ rejectedSongs, rejectedNotes, mutations }: UnsentEdits): Ro
       'recovery.unsent.waiting',
       mutations.map((mutation) => ({ kind: 'mutation', ...mutation })),
     ),
+    ...buildSection(
+      'recovery.pages.section',
+      unsentPages.map((song) => ({ kind: 'pages', ...song })),
+    ),
   ];
 }
 
 function getRowKey(row: Row): string {
   if (row.kind === 'header') return row.titleKey;
+  if (row.kind === 'pages') return `pages:${row.songId}`;
   return row.kind === 'rejectedEdit' ? row.songId : row.mutationId;
 }
 
@@ -66,7 +74,16 @@ function MutationRow({ mutation }: { mutation: UnsentMutation }): ReactElement {
   return <ListRow title={mutation.targetName} subtitle={joinLabels(action, time)} />;
 }
 
-/** The header of the waiting mutations also says why they are waiting. */
+function PagesRow({ song }: { song: UnsentPages }): ReactElement {
+  const translate = useTranslate();
+  const subtitle = translate('recovery.pages.row', {
+    count: song.pageCount,
+    refusal: song.refusal ?? 'none',
+  });
+  return <ListRow title={song.title} subtitle={subtitle} />;
+}
+
+/** The headers of the waiting mutations and pages also say why they are waiting. */
 function HeaderRow({ titleKey, rowCount }: { titleKey: MessageKey; rowCount: number }): ReactElement {
   const translate = useTranslate();
   const reason = getUnsentReason(useSyncStatus());
@@ -76,6 +93,7 @@ function HeaderRow({ titleKey, rowCount }: { titleKey: MessageKey; rowCount: num
       {titleKey === 'recovery.unsent.waiting' && reason && (
         <Banner message={translate(`recovery.unsent.failure.${reason}`)} />
       )}
+      {titleKey === 'recovery.pages.section' && <RefusedPagesBanner />}
     </>
   );
 }
@@ -88,6 +106,8 @@ function UnsentRow({ row }: { row: Row }): ReactElement {
       return <RejectedEditCard edits={row.edits} />;
     case 'rejectedNote':
       return <RejectedNoteCard note={row} />;
+    case 'pages':
+      return <PagesRow song={row} />;
     case 'mutation':
       return <MutationRow mutation={row} />;
   }

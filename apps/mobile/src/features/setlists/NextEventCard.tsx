@@ -9,8 +9,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTimingFormatters } from '../../components/setlists/setlist-labels.ts';
+import { buildUndownloadedPageCountQuery } from '../../data/pages/page-queries.ts';
 import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
 import { getReadiness } from '../../data/setlists/setlist-readiness.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSetlistHref } from '../../navigation/routes.ts';
@@ -27,6 +29,7 @@ const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },
   empty: { icon: Music, color: 'textMuted' },
   notDownloaded: { icon: CloudDownload, color: 'danger' },
+  pagesNotDownloaded: { icon: CloudDownload, color: 'danger' },
   removed: { icon: TriangleAlert, color: 'danger' },
 } as const;
 
@@ -35,7 +38,8 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
   const router = useRouter();
   const { formatRelativeDay } = useFormatters();
   const { formatSummary } = useTimingFormatters();
-  const { status, songCount } = getReadiness(setlist);
+  const { data: undownloadedPageCount } = useDatabaseQuery(buildUndownloadedPageCountQuery(setlist.id));
+  const { status, count } = getReadiness(setlist, undownloadedPageCount ?? 0);
   const { icon, color } = READINESS_STYLES[status];
 
   return (
@@ -56,10 +60,10 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
         </Text>
       </Touchable>
       <View style={styles.footer}>
-        <View style={styles.readiness}>
+        <View style={[styles.readiness, undownloadedPageCount === undefined && styles.hidden]}>
           <Icon icon={icon} size={18} color={color} />
           <Text preset="secondaryStrong" color={color} style={styles.readinessText}>
-            {translate(`setlists.readiness.${status}`, { count: songCount })}
+            {translate(`setlists.readiness.${status}`, { count })}
           </Text>
         </View>
         {status === 'empty' ? (
@@ -105,6 +109,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.md,
   },
   readiness: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  hidden: { opacity: 0 },
   readinessText: { flexShrink: 1 },
   button: { flexGrow: 1 },
 });

@@ -8,8 +8,8 @@ import { ListRow } from '../../ui/lists/ListRow.tsx';
 /** The rows of a `RowGroup` in Settings. */
 export function RecoverySettingsRows(): ReactElement {
   const translate = useTranslate();
-  const { mutationCount, rejectedEditCount } = useUnsentCounts();
-  const unsentCount = mutationCount + rejectedEditCount;
+  const { mutationCount, rejectedEditCount, pageCount } = useUnsentCounts();
+  const unsentCount = mutationCount + rejectedEditCount + pageCount;
   return (
     <>
       <ListRow

@@ -88,11 +88,19 @@ export const recoveryMessages = {
   'recovery.rejected.section': 'Not accepted',
   'recovery.rejected.banner':
     '{count, plural, one {An edit was not accepted. Your text is kept.} other {# edits were not accepted. Your text is kept.}}',
+  'recovery.pages.section': 'Pages to upload',
+  'recovery.pages.row':
+    '{count, plural, one {# page} other {# pages}} · {refusal, select, storageFull {No space left} invalid {Not accepted} other {Waiting}}',
+  'recovery.pages.storageFull':
+    'Your {limit, number} MB for pages are full, so some are only on this phone. Remove pages you no longer need and the rest will upload.',
+  'recovery.pages.invalid':
+    'The server did not accept some pages. They are saved on this phone, and we keep trying.',
   'recovery.rejected.review': 'Review',
   'recovery.rejected.reason.deleted': 'The song was deleted on another device.',
   'recovery.rejected.reason.noAccess': 'The song is no longer in your account.',
   'recovery.rejected.reason.forbidden': 'Only the song’s owner can edit it.',
-  'recovery.rejected.reason.limitExceeded': 'Your library is full. Delete a song to make room.',
+  'recovery.rejected.reason.limitExceeded':
+    '{pageCount, plural, =0 {Your library is full. Delete a song to make room.} other {Your library is full, or the song would have too many pages.}}',
   'recovery.rejected.reason.storageFull':
     'Your account is out of space. A deleted song frees its space after 30 days.',
   'recovery.rejected.reason.invalid': 'The server could not read this edit.',

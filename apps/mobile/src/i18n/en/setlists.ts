@@ -27,6 +27,8 @@ export const setlistsMessages = {
   'setlists.readiness.empty': 'No songs yet',
   'setlists.readiness.notDownloaded':
     '{count, plural, one {# song not downloaded} other {# songs not downloaded}}',
+  'setlists.readiness.pagesNotDownloaded':
+    '{count, plural, one {# page not downloaded} other {# pages not downloaded}}',
   'setlists.readiness.removed': '{count, plural, one {# song removed} other {# songs removed}}',
   'setlists.edit': 'Edit details',
   'setlists.duplicate': 'Duplicate',

@@ -29,6 +29,7 @@ export const settingsMessages = {
   'settings.signOut.draftCount': '{count, plural, one {# unsaved draft} other {# unsaved drafts}}',
   'settings.signOut.rejectedEditCount':
     '{count, plural, one {# edit that was not accepted} other {# edits that were not accepted}}',
+  'settings.signOut.pageCount': '{count, plural, one {# page not uploaded} other {# pages not uploaded}}',
   'settings.signOut.unknownCount': 'Any unsent changes and drafts. Could not check if there are any.',
   'settings.deleteAccount': 'Delete account',
   'settings.deleteAccount.intro': 'This deletes {email} for good. It cannot be undone.',

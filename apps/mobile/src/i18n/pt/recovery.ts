@@ -92,11 +92,19 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejected.section': 'Não aceitas',
   'recovery.rejected.banner':
     '{count, plural, =0 {0 edições não foram aceitas. Seu texto está guardado.} one {Uma edição não foi aceita. Seu texto está guardado.} other {# edições não foram aceitas. Seu texto está guardado.}}',
+  'recovery.pages.section': 'Páginas a enviar',
+  'recovery.pages.row':
+    '{count, plural, =0 {# páginas} one {# página} other {# páginas}} · {refusal, select, storageFull {Sem espaço} invalid {Envio recusado} other {Aguardando}}',
+  'recovery.pages.storageFull':
+    'Seus {limit, number} MB para páginas acabaram, e algumas estão só neste celular. Remova páginas que não usa mais para enviar o resto.',
+  'recovery.pages.invalid':
+    'O servidor não aceitou algumas páginas. Elas estão salvas neste celular, e continuamos tentando.',
   'recovery.rejected.review': 'Revisar',
   'recovery.rejected.reason.deleted': 'A música foi excluída em outro aparelho.',
   'recovery.rejected.reason.noAccess': 'A música não está mais na sua conta.',
   'recovery.rejected.reason.forbidden': 'Só quem criou a cifra pode editá-la.',
-  'recovery.rejected.reason.limitExceeded': 'Sua biblioteca está cheia. Exclua uma música para abrir espaço.',
+  'recovery.rejected.reason.limitExceeded':
+    '{pageCount, plural, =0 {Sua biblioteca está cheia. Exclua uma música para abrir espaço.} other {Sua biblioteca está cheia, ou a música ficaria com páginas demais.}}',
   'recovery.rejected.reason.storageFull':
     'Sua conta está sem espaço. Uma música excluída libera espaço após 30 dias.',
   'recovery.rejected.reason.invalid': 'O servidor não conseguiu ler esta edição.',

@@ -29,6 +29,8 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.readiness.empty': 'Nenhuma música ainda',
   'setlists.readiness.notDownloaded':
     '{count, plural, =0 {# músicas não baixadas} one {# música não baixada} other {# músicas não baixadas}}',
+  'setlists.readiness.pagesNotDownloaded':
+    '{count, plural, =0 {# páginas não baixadas} one {# página não baixada} other {# páginas não baixadas}}',
   'setlists.readiness.removed':
     '{count, plural, =0 {# músicas removidas} one {# música removida} other {# músicas removidas}}',
   'setlists.edit': 'Editar detalhes',

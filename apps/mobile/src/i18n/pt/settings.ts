@@ -33,6 +33,8 @@ export const settingsMessages: typeof englishMessages = {
     '{count, plural, =0 {0 rascunhos não salvos} one {# rascunho não salvo} other {# rascunhos não salvos}}',
   'settings.signOut.rejectedEditCount':
     '{count, plural, =0 {0 edições não aceitas} one {# edição não aceita} other {# edições não aceitas}}',
+  'settings.signOut.pageCount':
+    '{count, plural, =0 {0 páginas não enviadas} one {# página não enviada} other {# páginas não enviadas}}',
   'settings.signOut.unknownCount':
     'Alterações não enviadas e rascunhos. Não foi possível conferir se existem.',
   'settings.deleteAccount': 'Excluir conta',

@@ -100,7 +100,11 @@ export class PageQueue {
   /** Returns the image `hash` from the phone, or else from the server without keeping it. Undefined if neither works. */
   async loadImage(hash: string): Promise<Uint8Array | undefined> {
     try {
-      return (await this.files.readFile(hash)) ?? (await downloadImage(this.context, hash)).bytes;
+      const bytes = await this.files.readFile(hash);
+      // On a network that stalls, each image of an export would take a whole timeout.
+      return bytes !== undefined || this.failureCount > 0
+        ? bytes
+        : (await downloadImage(this.context, hash)).bytes;
     } catch (error) {
       if (error instanceof BackendError) return undefined;
       throw error;

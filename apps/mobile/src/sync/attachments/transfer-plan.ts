@@ -75,6 +75,6 @@ export function planTransfers(
         hash,
       });
   }
-  const uploads = rankedImages.flatMap(planUpload);
+  const uploads = orderBy(images, [(image) => image.setlistDate === null], ['asc']).flatMap(planUpload);
   return { transfers: [...urgentDownloads, ...uploads, ...otherDownloads], evictedHashes };
 }
