@@ -17,6 +17,8 @@ export const ENGLISH_LABELS = {
   shapes: 'shapes in',
   tuning: 'Tuning',
   halfStepDown: '½ step down',
+  missingPage: 'This page was not available.',
+  fixedKeyPages: 'Pages do not change key.',
   wholeStepDown: '1 step down',
 };
 export const PORTUGUESE_LABELS = {

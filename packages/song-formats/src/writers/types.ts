@@ -3,6 +3,8 @@ import type { SongFields } from '@setlist/protocol';
 
 export interface ExportSong extends Omit<SongFields, 'artistId'> {
   artistName?: string | null;
+  /** A data URI for each image of `pages`, by hash. Only a printed sheet uses it. */
+  pageUris?: ReadonlyMap<string, string>;
 }
 
 /** How the user sees a song: transposition, capo, spelling and notation. Empty means as written. */
@@ -20,6 +22,10 @@ export interface ExportLabels {
   tuning: string;
   halfStepDown: string;
   wholeStepDown: string;
+  /** Printed in place of a page whose image is not available. */
+  missingPage: string;
+  /** Printed above a transposed song that has pages. */
+  fixedKeyPages: string;
   sectionNames?: DisplayOptions['sectionNames'];
 }
 

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { useProfile } from '../../data/account/use-profile.ts';
+import { loadPageUris } from '../../data/export/page-uris.ts';
 import { readSetlistItems } from '../../data/export/read-setlist-items.ts';
 import { useSetlist } from '../../data/setlists/use-setlist.ts';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
@@ -30,13 +31,13 @@ interface SetlistExportMenuProps {
   setlistId: string;
 }
 
-type SetlistFormatter = (setlist: ExportSetlist, labels: ExportLabels) => string;
+type SetlistFormatter = (setlist: ExportSetlist, labels: ExportLabels) => string | Promise<string>;
 
 export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenuProps): ReactElement | null {
   const translate = useTranslate();
   const { formatDate } = useFormatters();
   const { shareSheet } = useServices();
-  const { database } = useAccount();
+  const { database, pageQueue } = useAccount();
   const { preferFlats } = useProfile();
   const { prefersNoCapo } = useReadingSettings();
   const runExport = useRunExport();
@@ -51,10 +52,22 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
     return { name, notes, items, subtitle: joinLabels(band?.name, date && formatDate(date, 'long')) };
   }
 
+  async function formatSheetsWithPages(exportSetlist: ExportSetlist, labels: ExportLabels): Promise<string> {
+    const pages = exportSetlist.items.flatMap((item) => (item.kind === 'song' ? item.song.pages : []));
+    const pageUris = await loadPageUris(pages, (hash) => pageQueue.loadImage(hash));
+    const items = exportSetlist.items.map((item) =>
+      item.kind === 'song' ? { ...item, song: { ...item.song, pageUris } } : item,
+    );
+    return formatSetlistAsSheetsHtml({ ...exportSetlist, items }, labels);
+  }
+
   function sharePdf(title: string, formatHtml: SetlistFormatter): Promise<void> {
     showToast(translate('export.preparingPdf'));
     return runExport(async (labels) =>
-      shareSheet.sharePdf(`${buildExportFileName(title)}.pdf`, formatHtml(await readExportSetlist(), labels)),
+      shareSheet.sharePdf(
+        `${buildExportFileName(title)}.pdf`,
+        await formatHtml(await readExportSetlist(), labels),
+      ),
     );
   }
 
@@ -78,8 +91,7 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
       icon: BookOpen,
       label: translate('export.setlist.sheets'),
       description: translate('export.setlist.sheetsHint'),
-      onPress: () =>
-        sharePdf(translate('export.setlist.sheetsFileName', { name }), formatSetlistAsSheetsHtml),
+      onPress: () => sharePdf(translate('export.setlist.sheetsFileName', { name }), formatSheetsWithPages),
     },
   ];
   return (

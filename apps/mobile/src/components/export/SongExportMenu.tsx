@@ -11,6 +11,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
+import { loadPageUris } from '../../data/export/page-uris.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
@@ -30,11 +32,23 @@ interface SongExportMenuProps {
 export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExportMenuProps): ReactElement {
   const translate = useTranslate();
   const { shareSheet } = useServices();
+  const { pageQueue } = useAccount();
   const runExport = useRunExport();
   // `view` has the key that the player assumed for a bandmate's song that has none.
   const song = { ...savedSong, originalKey: view.originalKey ?? null };
   const baseName = buildExportFileName(song.title);
+  const hasOnlyPages = song.pages.length > 0 && song.body.trim() === '';
 
+  const pdfAction: MenuAction = {
+    icon: FileText,
+    label: translate('export.song.pdf'),
+    description: translate('export.song.pdfHint'),
+    onPress: () =>
+      runExport(async (labels) => {
+        const pageUris = await loadPageUris(song.pages, (hash) => pageQueue.loadImage(hash));
+        await shareSheet.sharePdf(`${baseName}.pdf`, formatSongAsHtml({ ...song, pageUris }, view, labels));
+      }),
+  };
   const actions: MenuAction[] = [
     {
       icon: MessageCircle,
@@ -42,13 +56,7 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
       description: translate('export.song.textHint'),
       onPress: () => runExport((labels) => shareSheet.shareText(formatSongAsText(song, view, labels))),
     },
-    {
-      icon: FileText,
-      label: translate('export.song.pdf'),
-      description: translate('export.song.pdfHint'),
-      onPress: () =>
-        runExport((labels) => shareSheet.sharePdf(`${baseName}.pdf`, formatSongAsHtml(song, view, labels))),
-    },
+    pdfAction,
     {
       icon: FileMusic,
       label: translate('export.song.chordPro'),
@@ -67,8 +75,8 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
     <ActionMenu
       {...menuProps}
       title={translate('export.song.title')}
-      subtitle={translate('export.song.subtitle')}
-      actions={actions}
+      subtitle={hasOnlyPages ? undefined : translate('export.song.subtitle')}
+      actions={hasOnlyPages ? [pdfAction] : actions}
     />
   );
 }

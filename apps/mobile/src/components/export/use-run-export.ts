@@ -1,5 +1,6 @@
 import type { ExportLabels } from '@setlist/song-formats';
 
+import { MAX_PRINTED_PAGE_MEGABYTES, TooManyPagesError } from '../../data/export/page-uris.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { showErrorToast } from '../../ui/feedback/toast.ts';
 import { getSectionNames } from '../chord-sheet/use-sheet-layout.ts';
@@ -16,10 +17,13 @@ export function useRunExport(): (shareExport: (labels: ExportLabels) => Promise<
         tuning: translate('editor.capo.tuning'),
         halfStepDown: translate('sheet.capo.tunedDown', { semitones: 1 }),
         wholeStepDown: translate('sheet.capo.tunedDown', { semitones: 2 }),
+        missingPage: translate('export.label.missingPage'),
+        fixedKeyPages: translate('pages.fixedKey'),
         sectionNames: getSectionNames(translate),
       });
-    } catch {
-      showErrorToast(translate('export.failed'));
+    } catch (error) {
+      const messageKey = error instanceof TooManyPagesError ? 'export.tooManyPages' : 'export.failed';
+      showErrorToast(translate(messageKey, { limit: MAX_PRINTED_PAGE_MEGABYTES }));
     }
   };
 }

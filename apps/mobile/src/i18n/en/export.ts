@@ -4,6 +4,9 @@ export const exportMessages = {
   'export.label.capo': 'Capo',
   'export.label.shapes': 'shapes in',
   'export.failed': 'Could not export. Check that this phone has free space and try again.',
+  'export.label.missingPage': 'This page was not on the phone when the PDF was made.',
+  'export.tooManyPages':
+    'The pages add up to more than {limit, number} MB, too much for one PDF. Export fewer at a time.',
   'export.preparingPdf': 'Preparing the PDF',
   'export.text': 'Send as text',
   'export.song.title': 'Share this song',

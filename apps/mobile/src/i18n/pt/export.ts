@@ -6,6 +6,9 @@ export const exportMessages: typeof englishMessages = {
   'export.label.capo': 'Capotraste',
   'export.label.shapes': 'forma de',
   'export.failed': 'Não foi possível exportar. Veja se há espaço no celular e tente de novo.',
+  'export.label.missingPage': 'Esta página não estava no celular quando o PDF foi criado.',
+  'export.tooManyPages':
+    'As páginas somam mais de {limit, number} MB, demais para um só PDF. Exporte menos de cada vez.',
   'export.preparingPdf': 'Preparando o PDF',
   'export.text': 'Enviar como texto',
   'export.song.title': 'Compartilhar cifra',

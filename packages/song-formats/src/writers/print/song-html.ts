@@ -3,9 +3,10 @@ import { buildDisplayLines } from '@setlist/chords';
 import { arrangeSong, describeCapo, formatKeys } from '../arrange-song.ts';
 import type { ExportLabels, ExportSong, ExportView } from '../types.ts';
 import { renderDocument, renderText } from './html.ts';
+import { PAGE_STYLES, renderPages } from './pages-html.ts';
 import { SHEET_STYLES, renderSheet } from './sheet-html.ts';
 
-export const SONG_STYLES = `${SHEET_STYLES}
+export const SONG_STYLES = `${SHEET_STYLES}${PAGE_STYLES}
 @page { @bottom-right { content: counter(page); color: #6a6257; font: 8.5pt sans-serif; } }
 header { display: flex; align-items: flex-end; padding-bottom: 9pt; border-bottom: 1pt solid var(--text); break-inside: avoid; }
 .names { flex: 1; min-width: 0; }
@@ -37,6 +38,7 @@ export function renderSong(
 ): string {
   const arrangedSong = arrangeSong(song, view);
   const { lines, notation, capoFret } = arrangedSong;
+  const hasPages = song.pages.length > 0;
   return [
     '<article><header><div class="names">',
     renderText('p', 'overline', context.overline),
@@ -49,7 +51,11 @@ export function renderSong(
     renderFact('', song.timeSignature),
     '</header>',
     renderText('p', 'note', context.note),
-    renderSheet(buildDisplayLines(lines, { notation, sectionNames: labels.sectionNames })),
+    renderText('p', 'note', hasPages && view.transpose ? labels.fixedKeyPages : undefined),
+    hasPages && song.body.trim() === ''
+      ? ''
+      : renderSheet(buildDisplayLines(lines, { notation, sectionNames: labels.sectionNames })),
+    renderPages(song, labels),
     '</article>',
   ].join('');
 }
