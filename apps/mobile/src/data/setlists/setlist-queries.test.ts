@@ -73,12 +73,7 @@ describe('getReadiness', () => {
     ['every song on the phone', [timedSong, bandmateSong], band.id, { status: 'ready', count: 2 }],
     ['no song', [], band.id, { status: 'empty', count: 0 }],
     ['a deleted song', [timedSong, deletedSong], band.id, { status: 'removed', count: 1 }],
-    [
-      'a missing song and a band',
-      [timedSong, missingSong],
-      band.id,
-      { status: 'notDownloaded', count: 1 },
-    ],
+    ['a missing song and a band', [timedSong, missingSong], band.id, { status: 'notDownloaded', count: 1 }],
     ['a missing song and no band', [timedSong, missingSong], null, { status: 'removed', count: 1 }],
   ])('a setlist with %s', async (_name, songs, bandId, expected) => {
     expect(getReadiness(await readSummary(buildSetlistWithSongs(songs, { bandId })), 0)).toEqual(expected);

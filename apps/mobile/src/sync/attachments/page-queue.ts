@@ -143,10 +143,10 @@ export class PageQueue {
     await this.files.deleteUnusedFiles();
     if (this.isServerCheckDue) await this.refreshMissingPages();
 
-    const today = new Date(getTime() - PAST_EVENT_MS).toISOString().slice(0, 10);
-    const images = await database.read((executor) => listSongImages(executor, userId, today));
-    const watchedHashes = new Set([...this.watchers].map(({ hash }) => hash));
     const { cacheBytes, missingHashes } = this;
+    const today = new Date(getTime() - PAST_EVENT_MS).toISOString().slice(0, 10);
+    const images = await database.read((executor) => listSongImages(executor, { userId, today, cacheBytes }));
+    const watchedHashes = new Set([...this.watchers].map(({ hash }) => hash));
     const { transfers, evictedHashes } = planTransfers(images, { cacheBytes, watchedHashes, missingHashes });
     // A song that changed since the check may have an image that the server has erased.
     if (evictedHashes.length > 0 && !this.isServerCheckDue) await this.files.evictFiles(evictedHashes);

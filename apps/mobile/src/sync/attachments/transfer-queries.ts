@@ -9,21 +9,41 @@ import type { SongImage } from './transfer-plan.ts';
 /** Sorts after every date, so that a setlist without one follows the upcoming ones. */
 const NO_DATE = '9999';
 
-/** Returns each image of the songs on this phone once, in the order of its song's pages. */
+const BYTE_COUNT = sql<number>`coalesce(${pageFiles.byteCount}, ${songPages.byteCount})`;
+
+async function measureImageBytes(executor: Executor): Promise<number> {
+  const images = executor
+    .select({ byteCount: BYTE_COUNT.as('image_bytes') })
+    .from(songPages)
+    .leftJoin(pageFiles, eq(pageFiles.hash, songPages.hash))
+    .groupBy(songPages.hash)
+    .as('images');
+  const row = await executor
+    .select({ totalBytes: sql<number>`total(${images.byteCount})` })
+    .from(images)
+    .get();
+  return row?.totalBytes ?? 0;
+}
+
+/**
+ * Returns each image of the songs on this phone once, in the order of its song's pages. While all of them fit in
+ * `cacheBytes`, none is evicted, so only those that need a transfer are returned.
+ */
 export async function listSongImages(
   executor: Executor,
-  userId: string,
-  today: string,
+  { userId, today, cacheBytes }: { userId: string; today: string; cacheBytes: number },
 ): Promise<SongImage[]> {
   const isOwn = eq(songPages.ownerId, userId);
   const setlistDate = sql`(
     select min(coalesce(setlists.date, ${NO_DATE})) from setlist_items
     join setlists on setlists.id = setlist_items.setlist_id
     where setlist_items.song_id = song_pages.song_id and coalesce(setlists.date, ${NO_DATE}) >= ${today})`;
+  const needsTransfer = sql`${pageFiles.hash} is null or (not ${pageFiles.isUploaded} and ${isOwn})`;
+  const isOverLimit = (await measureImageBytes(executor)) > cacheBytes;
   return executor
     .select({
       hash: songPages.hash,
-      byteCount: sql<number>`coalesce(${pageFiles.byteCount}, ${songPages.byteCount})`,
+      byteCount: BYTE_COUNT,
       usedAt: pageFiles.usedAt,
       isUploaded: pageFiles.isUploaded,
       refusal: pageFiles.refusal,
@@ -38,6 +58,7 @@ export async function listSongImages(
     .from(songPages)
     .innerJoin(songs, eq(songs.id, songPages.songId))
     .leftJoin(pageFiles, eq(pageFiles.hash, songPages.hash))
+    .where(isOverLimit ? undefined : needsTransfer)
     .groupBy(songPages.hash)
     .orderBy(min(songPages.songId), min(songPages.position));
 }
