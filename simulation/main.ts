@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { EventLog } from './event-log.ts';
 import type { SeedResult } from './worker.ts';
 
-const CI_RUN_COUNT = 12;
+const CI_RUN_COUNT = 36;
 const RUNS_PER_PROGRESS_LINE = 50;
-/** A worker takes as long to start as these runs take. */
-const MIN_RUNS_PER_WORKER = 6;
+/** Starting a worker costs as much as about five runs. */
+const MIN_RUNS_PER_WORKER = 12;
 const WORKER_FLAGS = ['--max-semi-space-size=64', '--single-threaded-gc'];
 
 const environmentSchema = z.object({

@@ -13,6 +13,8 @@ import type { World } from '../world.ts';
 /** The lines that an edit replaces. Unchanged lines separate them, so that edits of different ones can merge. */
 const LYRIC_LINE_INDEXES = [2, 4];
 
+const PAGE = { hash: 'a'.repeat(64), byteCount: 1, width: 1, height: 1, rotation: 0 } as const;
+
 export function pickOwnSong(device: Device) {
   return device.pickRow(songs, (song) => song.ownerId === device.userId && song.deletedAt === null);
 }
@@ -127,6 +129,17 @@ export const SONG_ACTIONS: Operations = {
     async run(world, device) {
       const song = await pickOwnSong(device);
       return song && updateSong(world, device, song, { tags: world.labels.editList(song.tags, 'tag') });
+    },
+  },
+  editSongPages: {
+    weight: 1.5,
+    async run(world, device) {
+      const song = await pickOwnSong(device);
+      if (!song) return false;
+      const keptPages = song.pages.filter(() => world.random.drawBoolean(0.7));
+      return updateSong(world, device, song, {
+        pages: [...keptPages, { ...PAGE, id: world.random.createId() }],
+      });
     },
   },
   deleteSong: { weight: 1.5, run: deleteSong },

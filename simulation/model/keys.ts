@@ -10,6 +10,8 @@ export const getSongKey = (songId: string) => `song:${songId}`;
 export const getNoteKey = (userId: string, songId: string) => `${getUserKey(userId)}/${songId}`;
 export const getSetlistKey = (setlistId: string) => `setlist:${setlistId}`;
 export const getItemKey = (setlistId: string, itemId: string) => `${getSetlistKey(setlistId)}/item:${itemId}`;
+export const getPerformerKey = (setlistId: string, performerId: string) =>
+  `${getSetlistKey(setlistId)}/performer:${performerId}`;
 export const getBandKey = (bandId: string) => `band:${bandId}`;
 export const getMemberKey = (bandId: string, userId: string) => `${getBandKey(bandId)}/member:${userId}`;
 /** Present while the band's repertoire or one of its setlists holds the song. */
@@ -31,9 +33,9 @@ export function isEntityKey(key: string) {
 
 /** The free-text fields, whose lines are separate values. */
 const NOTE_FIELD_NAMES = ['text', 'notes', 'note'];
-const LIST_FIELD_NAMES = ['tags'];
+const LIST_FIELD_NAMES = ['tags', 'pages'];
 
-/** Returns whether `key` names a tag or a line of a note. */
+/** Returns whether `key` names a tag, a page or a line of a note. */
 export function isElementKey(key: string) {
   return [...NOTE_FIELD_NAMES, ...LIST_FIELD_NAMES].some((name) => key.includes(`/${name}:`));
 }
@@ -43,7 +45,7 @@ export function splitLines(text: string | null | undefined) {
 }
 
 /**
- * Returns the values of the entity `key`. Each tag and each line of a note is a value of its own.
+ * Returns the values of the entity `key`. Each tag, page and line of a note is a value of its own.
  *
  * @example flattenFields('song:1', { bpm: 90, tags: ['a'] }) // Map { 'song:1/bpm' => 90, 'song:1/tags:a' => PRESENT }
  */
@@ -51,8 +53,11 @@ export function flattenFields(key: string, fields: object) {
   const entries = Object.entries(fields).flatMap(([name, value]): [string, unknown][] => {
     const isNote = NOTE_FIELD_NAMES.includes(name);
     if (!isNote && !LIST_FIELD_NAMES.includes(name)) return [[`${key}/${name}`, value]];
-    const elements: string[] = isNote ? splitLines(value) : value;
-    return elements.map((element) => [`${key}/${name}:${element}`, PRESENT]);
+    const elements: (string | { id: string })[] = isNote ? splitLines(value) : value;
+    return elements.map((element) => [
+      `${key}/${name}:${typeof element === 'string' ? element : element.id}`,
+      PRESENT,
+    ]);
   });
   return new Map(entries);
 }

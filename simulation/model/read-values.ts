@@ -31,6 +31,8 @@ function readSetlists(values: Values, rows: ServerRows) {
       `${key}/order`,
       items.map(({ id }) => id),
     );
+    for (const performer of setlist.lineup)
+      setEntity(values, keys.getPerformerKey(setlist.id, performer.id), performer);
     for (const item of items) {
       const itemKey = keys.getItemKey(setlist.id, item.id);
       setEntity(values, itemKey, item);

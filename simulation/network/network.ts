@@ -38,17 +38,19 @@ interface Sender {
   hasSlowLink: boolean;
 }
 
-/** What a slow link uploads before the app's timeout, scaled to the short songs of a run: three or four mutations. */
-const SLOW_LINK_BYTE_COUNT = 1_200;
+/** A slow link is scaled to the short songs of a run: three or four mutations take as long as the app's timeout. */
+const SLOW_LINK_MS_PER_BYTE = 50;
+const SYNC_TIMEOUT_MS = 60_000;
 
 function getBatch({ path, body }: AppRequest) {
   return path === API_PATHS.mutations ? (body as MutationBatch) : undefined;
 }
 
-/** One mutation always fits. */
-function exceedsSlowLink(request: AppRequest) {
+/** One mutation always fits into the timeout. */
+function getSlowUploadMs(request: AppRequest) {
   const mutations = getBatch(request)?.mutations ?? [];
-  return mutations.length > 1 && JSON.stringify(mutations).length > SLOW_LINK_BYTE_COUNT;
+  const durationMs = JSON.stringify(mutations).length * SLOW_LINK_MS_PER_BYTE;
+  return Math.min(durationMs, mutations.length > 1 ? SYNC_TIMEOUT_MS : SYNC_TIMEOUT_MS - 1);
 }
 
 /** Holds every request of the apps until the simulation delivers it, and injects the network's faults. */
@@ -78,10 +80,12 @@ export class Network {
   }
 
   queueRequest(sender: Sender, request: AppRequest, onOutcome: (outcome: RequestOutcome) => void) {
-    const { log } = this.context;
+    const { cluster, log } = this.context;
     this.deliveries.push(async () => {
       log.recordEvent('network', request.path, sender.name);
-      if (!sender.hasSlowLink || !exceedsSlowLink(request)) return this.deliverRequest(request, onOutcome);
+      const uploadMs = sender.hasSlowLink ? getSlowUploadMs(request) : 0;
+      cluster.time += uploadMs;
+      if (uploadMs < SYNC_TIMEOUT_MS) return this.deliverRequest(request, onOutcome);
       log.recordEvent('fault', 'slowLinkTimeout', sender.name);
       onOutcome('timeout');
     });
