@@ -105,6 +105,16 @@ describe('a download', () => {
     expect(device.queue.getDownloadStatus(hash!)).toBe('offline');
   });
 
+  test('that failed offline keeps that status until it is tried again', async () => {
+    const [hash] = listHashes(await device.receiveSharedSong(1));
+    device.services.backend.setFailure('offline');
+    await device.queue.checkServer();
+
+    await device.queue.requestRun();
+
+    expect(device.queue.getDownloadStatus(hash!)).toBe('offline');
+  });
+
   test('of an image that its owner has not uploaded is repeated until it succeeds', async () => {
     const [hash] = listHashes(await device.receiveSharedSong(1));
     const images = [...device.server.pageImages];

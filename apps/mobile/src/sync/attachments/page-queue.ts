@@ -45,6 +45,7 @@ export class PageQueue {
   private isServerCheckDue = true;
   private hasWork = false;
   private isStopped = false;
+  /** The passes that have failed since a transfer last got an answer. */
   private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private currentRun: Promise<void> | undefined;
@@ -125,7 +126,6 @@ export class PageQueue {
         this.hasWork = false;
         clearTimeout(this.timer);
         await this.runPass();
-        this.setFailureCount(0);
       }
     } catch (error) {
       this.reportError(error);
@@ -150,6 +150,7 @@ export class PageQueue {
     const { transfers, evictedHashes } = planTransfers(images, { cacheBytes, watchedHashes, missingHashes });
     // A song that changed since the check may have an image that the server has erased.
     if (evictedHashes.length > 0 && !this.isServerCheckDue) await this.files.evictFiles(evictedHashes);
+    if (transfers.length === 0) this.setFailureCount(0);
 
     const getDelayMs = ({ hash }: Transfer): number =>
       this.delays.getRemainingMs(hash, getTime(), { isWatched: watchedHashes.has(hash) });
@@ -179,6 +180,7 @@ export class PageQueue {
     try {
       await (transfer.direction === 'upload' ? this.upload(transfer) : this.download(hash));
       this.delays.recordSuccess(hash);
+      this.setFailureCount(0);
       return true;
     } catch (error) {
       this.delays.recordFailure(hash, this.context.getTime());
@@ -210,7 +212,6 @@ export class PageQueue {
     const { bytes, isUploaded } = await downloadImage(this.context, hash);
     await this.files.saveFile(hash, bytes, { isUploaded });
     this.notFoundHashes.delete(hash);
-    this.setFailureCount(0);
     // It came from the original of a copy, and is now due for upload.
     if (!isUploaded && this.missingHashes.has(hash)) this.hasWork = true;
   }
