@@ -8,6 +8,7 @@ import { importLyrics } from '../../src/lyrics/import-lyrics.ts';
 import { signInClient, type ApiClient, type ApiTarget } from '../api-client.ts';
 import { DEMO_BANDS, type DemoBand } from './bands.ts';
 import { buildSetlistMutations, buildSongMutations, deriveDemoId } from './mutations.ts';
+import { seedDemoPages } from './pages.ts';
 import { DEMO_SETLISTS } from './setlists.ts';
 import { DEMO_SONG_NOTES, DEMO_SONGS } from './songs.ts';
 import { DEMO_EMAIL, DEMO_USERS, type DemoUserName } from './users.ts';
@@ -73,6 +74,7 @@ export async function seedDemoData(target: ApiTarget, database: Database): Promi
   const clients = await signInDemoUsers(target);
   await importLyrics(database, LYRICS_DIRECTORY);
   await seedLibraries(clients);
+  await seedDemoPages(clients.demo);
   for (const band of DEMO_BANDS) await seedBand(clients, band);
   for (const setlist of DEMO_SETLISTS) {
     await clients[setlist.owner].applyMutations(...buildSetlistMutations(setlist, target.clock.getTime()));
