@@ -14,9 +14,9 @@ export function getNewSongHref(draftId: string): Href {
   return `/songs/new?draftId=${draftId}`;
 }
 
-/** Opens the editor on the pages of `songId`, or of a new song. */
-export function getPageEditorHref(songId?: string): Href {
-  return songId ? `/songs/${songId}/edit?field=pages` : '/songs/new?field=pages';
+/** Opens the editor for a new song, on its pages. */
+export function getNewPagesSongHref(): Href {
+  return '/songs/new?field=pages';
 }
 
 export function getConflictHref(conflictId: string): Href {

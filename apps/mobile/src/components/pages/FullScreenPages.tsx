@@ -1,5 +1,4 @@
 import type { SongPage } from '@setlist/protocol';
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -11,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Overlay } from '../../ui/overlay/Overlay.tsx';
-import { StageTheme } from '../../ui/StageTheme.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
@@ -49,7 +47,6 @@ function FullScreenContent({ pages, initialPageIndex, onClose }: FullScreenPages
         { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
-      <StatusBar style="light" />
       <View style={styles.bar}>
         <IconButton icon={X} label={translate('common.close')} onPress={onClose} />
         <Text
@@ -85,16 +82,14 @@ function FullScreenContent({ pages, initialPageIndex, onClose }: FullScreenPages
 /** Covers the screen with one page at a time, for a closer look. It is open while it is mounted. */
 export function FullScreenPages(props: FullScreenPagesProps): ReactElement {
   return (
-    <StageTheme>
-      <Overlay isActive onRequestClose={props.onClose}>
-        <FullScreenContent {...props} />
-      </Overlay>
-    </StageTheme>
+    <Overlay isActive onRequestClose={props.onClose}>
+      <FullScreenContent {...props} />
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.surfaceMuted },
   bar: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
   title: { flex: 1, paddingLeft: SPACING.xs },
 }));

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 
 interface PagesChoiceProps {
   showsPages: boolean;
   onChange: (showsPages: boolean) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Picks the text or the pages of a song that has both. */
-export function PagesChoice({ showsPages, onChange, style }: PagesChoiceProps): ReactElement {
+export function PagesChoice({ showsPages, onChange }: PagesChoiceProps): ReactElement {
   const translate = useTranslate();
   const options = [
     { value: false, label: translate('pages.view.text') },
@@ -23,7 +23,9 @@ export function PagesChoice({ showsPages, onChange, style }: PagesChoiceProps): 
       options={options}
       value={showsPages}
       onChange={onChange}
-      style={style}
+      style={styles.control}
     />
   );
 }
+
+const styles = StyleSheet.create({ control: { marginVertical: SPACING.xs } });

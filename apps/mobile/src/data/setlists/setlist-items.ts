@@ -12,7 +12,7 @@ import type { SetlistRow, SongRow } from '../../database/view-tables.ts';
 type SetlistSong = Pick<
   SongRow,
   'id' | 'ownerId' | 'title' | 'artistName' | 'originalKey' | 'bpm' | 'durationSeconds'
->;
+> & { hasOnlyPages: boolean };
 
 export interface SongItemDetail extends SongItem {
   /** Null when the song is removed or has not been downloaded. */

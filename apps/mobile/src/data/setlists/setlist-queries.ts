@@ -51,6 +51,9 @@ const isRemoved = or(
 );
 
 const songDuration = sql`case when ${isPlayable} then ${songs.durationSeconds} end`;
+const hasOnlyPages = sql`${songs.pages} <> '[]' and trim(${songs.body}, char(9, 10, 13, 32)) = ''`.mapWith(
+  Boolean,
+);
 const headingDuration = sql`json_extract(${setlistItems.item}, '$.durationSeconds')`;
 
 export async function listSetlistSummaries(executor: Executor): Promise<SetlistSummary[]> {
@@ -80,7 +83,7 @@ async function listItems(executor: Executor, setlistId: string): Promise<Setlist
   const rows = await executor
     .select({
       item: setlistItems.item,
-      song: { id, ownerId, title, artistName, originalKey, bpm, durationSeconds },
+      song: { id, ownerId, title, artistName, originalKey, bpm, durationSeconds, hasOnlyPages },
       rewriteSemitones: songs.rewriteSemitones,
       isRemoved: sql`${isRemoved}`.mapWith(Boolean),
     })

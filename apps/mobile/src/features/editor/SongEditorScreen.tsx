@@ -32,7 +32,8 @@ export function SongEditorScreen(): ReactElement {
     <SongEditor
       key={`${formId} ${openedDraft.draft.songId}`}
       openedDraft={openedDraft}
-      initialBottomSheetName={field}
+      // The sheet would cover the banner that explains a restored draft.
+      initialBottomSheetName={openedDraft.origin === 'restored' ? undefined : field}
       onReopen={() => setFormId(ids.createId())}
     />
   );

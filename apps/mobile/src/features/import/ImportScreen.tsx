@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { getPageEditorHref } from '../../navigation/routes.ts';
+import { getNewPagesSongHref } from '../../navigation/routes.ts';
 import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
@@ -72,7 +72,7 @@ export function ImportScreen(): ReactElement {
           maxLineCount={0}
           leading={<IconBadge icon={Camera} />}
           hasChevron
-          onPress={() => router.navigate(getPageEditorHref())}
+          onPress={() => router.navigate(getNewPagesSongHref())}
         />
       </RowGroup>
       <Banner icon={Share2} message={translate('import.share.hint')} style={styles.shareHint} />

@@ -17,6 +17,9 @@ const sessionSettingsSchema = z.object({
   /** Derives the auto-scroll rate from the duration of each song that has one. */
   isScrollTimed: z.boolean(),
   showsTempoPulse: z.boolean(),
+  pageFit: z.enum(['page', 'width']),
+  /** Shows page images as white on black. */
+  invertsPages: z.boolean(),
   usesTwoColumns: z.boolean(),
 });
 
@@ -29,6 +32,8 @@ export const SESSION_SETTINGS: LocalValue<SessionSettings> = {
     fontSize: getDefaultFontSize(),
     isScrollTimed: false,
     showsTempoPulse: false,
+    pageFit: 'page',
+    invertsPages: true,
     usesTwoColumns: false,
   },
 };

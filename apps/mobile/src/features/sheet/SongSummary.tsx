@@ -119,7 +119,6 @@ export function SongSummary({
         <PagesChoice
           showsPages={showsPages}
           onChange={(prefersPages) => sheet.updateView({ prefersPages })}
-          style={styles.banner}
         />
       )}
       <ConflictBanner songId={song.id} style={styles.banner} />

@@ -1,6 +1,7 @@
 import type { SongPage } from '@setlist/protocol';
+import type { FlashListRef } from '@shopify/flash-list';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PageThumbnail } from '../../../components/pages/PageThumbnail.tsx';
@@ -28,6 +29,12 @@ export function PageGrid({ pages, selectedIndex, onPagePress }: PageGridProps): 
   const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_CELL_WIDTH));
   const width = gridWidth / columnCount - 2 * CELL_PADDING;
+  const listRef = useRef<FlashListRef<SongPage>>(null);
+
+  // The toolbar acts on the selected page, so it must be in view.
+  useEffect(() => {
+    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true });
+  }, [selectedIndex]);
 
   function renderPage({ item: page, index }: { item: SongPage; index: number }): ReactElement {
     const isSelected = index === selectedIndex;
@@ -55,7 +62,13 @@ export function PageGrid({ pages, selectedIndex, onPagePress }: PageGridProps): 
   }
 
   return (
-    <List data={pages} numColumns={columnCount} keyExtractor={(page) => page.id} renderItem={renderPage} />
+    <List
+      ref={listRef}
+      data={pages}
+      numColumns={columnCount}
+      keyExtractor={(page) => page.id}
+      renderItem={renderPage}
+    />
   );
 }
 

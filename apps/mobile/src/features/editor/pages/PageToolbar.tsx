@@ -8,8 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { COMPACT_FONT_SCALE_LIMIT } from '../../../ui/tokens.ts';
+import { SPACING } from '../../../ui/tokens.ts';
 import type { PageEdits } from './use-page-edits.ts';
 
 interface PageToolbarProps {
@@ -23,15 +22,7 @@ export function PageToolbar({ edits, page, pageIndex }: PageToolbarProps): React
   const translate = useTranslate();
   const pageNumber = pageIndex + 1;
   return (
-    <View role="toolbar" style={styles.toolbar}>
-      <Text
-        preset="secondaryStrong"
-        aria-live="polite"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.label}
-      >
-        {translate('pages.page', { pageNumber })}
-      </Text>
+    <View role="toolbar" aria-label={translate('pages.page', { pageNumber })} style={styles.toolbar}>
       <IconButton
         variant="muted"
         icon={ArrowLeft}
@@ -64,6 +55,5 @@ export function PageToolbar({ edits, page, pageIndex }: PageToolbarProps): React
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flex: 1 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -32,14 +32,16 @@ export function PagesBottomSheet({ form, isOpen, onClose }: PagesBottomSheetProp
   const translate = useTranslate();
   const { imageEncoder } = useServices();
   const edits = usePageEdits(form);
-  const adder = useAddPages(edits.appendPage);
   const [selectedPageId, setSelectedPageId] = useState<string>();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const [pdfFile, setPdfFile] = useState<PickedFile>();
+  const adder = useAddPages((page) => {
+    setSelectedPageId(page.id);
+    edits.appendPage(page);
+  });
   const { pages } = edits;
   const maxCount = LIMITS.pagesPerSong - pages.length;
-  // Until the user selects one, the last page is selected: it is the photo that was just taken.
-  const selectedPage = pages.find(({ id }) => id === selectedPageId) ?? pages.at(-1);
+  const selectedPage = pages.find(({ id }) => id === selectedPageId) ?? pages[0];
   const selectedIndex = selectedPage ? pages.indexOf(selectedPage) : -1;
 
   function handlePagePress(page: SongPage): void {
@@ -53,12 +55,11 @@ export function PagesBottomSheet({ form, isOpen, onClose }: PagesBottomSheetProp
   }
 
   function removePage(page: SongPage): void {
-    setSelectedPageId(pages[selectedIndex + 1]?.id);
+    setSelectedPageId((pages[selectedIndex + 1] ?? pages[selectedIndex - 1])?.id);
     edits.removePage(page);
   }
 
   function addImages(files: PickedFile[]): void {
-    setSelectedPageId(undefined);
     void adder.addPages(files.map((file) => () => encodeImageFile(file, imageEncoder)));
   }
 
@@ -73,14 +74,16 @@ export function PagesBottomSheet({ form, isOpen, onClose }: PagesBottomSheetProp
   }
 
   const footer = selectedPage && (
-    <>
+    <View style={styles.footer}>
       <PageToolbar edits={{ ...edits, movePage, removePage }} page={selectedPage} pageIndex={selectedIndex} />
       <Button
+        size="compact"
+        style={styles.doneButton}
         label={translate('common.done')}
         isDisabled={adder.progress !== undefined}
         onPress={closeBottomSheet}
       />
-    </>
+    </View>
   );
   return (
     <>
@@ -129,4 +132,8 @@ export function PagesBottomSheet({ form, isOpen, onClose }: PagesBottomSheetProp
   );
 }
 
-const styles = StyleSheet.create({ sources: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  sources: { paddingBottom: SPACING.md },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm },
+  doneButton: { paddingHorizontal: 10, minWidth: 88 },
+});

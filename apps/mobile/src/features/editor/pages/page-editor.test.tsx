@@ -86,6 +86,7 @@ test('a locked PDF names its cause', async () => {
 
 test('the selected page stays selected while it is moved and rotated', async () => {
   const { expectSavedPages } = await renderPageEditor([100, 200, 300]);
+  await pressButton('Page 3');
 
   await pressButton('Move page earlier');
   await pressButton('Move page earlier');
@@ -122,5 +123,5 @@ test('added pages are in the draft after a restart', async () => {
   await unmount();
   await renderApp({ initialUrl, services });
 
-  expect(await screen.findByRole('button', { name: 'Page 1' })).toBeOnTheScreen();
+  expect(await screen.findByText('1 page')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { KeyPickerBottomSheet } from '../../../components/keys/KeyPickerBottomSh
 import { usePlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { SetlistEditButton } from '../edits/SetlistEditButton.tsx';
 import { getCurrentPosition } from '../queue/queue-state.ts';
 import type { StageController } from '../state/use-stage.ts';
@@ -45,7 +46,11 @@ export function KeyBottomSheet({
       {setlistId !== undefined && <SetlistEditButton stage={stage} setlistId={setlistId} />}
       {/* It parses the body, so it can fail whenever the page has fallen back to plain text. */}
       <ErrorBoundary fallback={null}>
-        <CapoControls song={song} semitones={semitones} />
+        {stage.showsPages ? (
+          <Banner message={translate('pages.fixedKey')} />
+        ) : (
+          <CapoControls song={song} semitones={semitones} />
+        )}
       </ErrorBoundary>
     </KeyPickerBottomSheet>
   );

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { PagesChoice } from '../../../components/pages/PagesChoice.tsx';
 import { describeTempo } from '../../../components/songs/song-details.ts';
+import { hasTextAndPages } from '../../../data/pages/song-content.ts';
 import { useClearSongFontSizes } from '../../../data/song-views/use-clear-song-font-sizes.ts';
 import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
 import { NoteRows } from '../edits/NoteRows.tsx';
+import { ImageOptions } from '../images/ImageOptions.tsx';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import type { StageController } from '../state/use-stage.ts';
@@ -42,6 +45,13 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
 
   return (
     <BottomSheet {...sheetProps} title={translate('session.options')}>
+      {currentSong && hasTextAndPages(currentSong.song) && (
+        <PagesChoice
+          showsPages={stage.showsPages}
+          onChange={(prefersPages) => currentSong.updateView({ prefersPages })}
+        />
+      )}
+      {stage.showsPages && <ImageOptions settings={settings} onSettingsChange={onSettingsChange} />}
       {currentSong && (
         <SongOptions
           stage={stage}
@@ -68,14 +78,16 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
           onChange={(usesTwoColumns) => onSettingsChange({ usesTwoColumns })}
         />
       )}
-      <SwitchRow
-        title={translate('session.timed')}
-        subtitle={
-          duration ? translate('session.timed.duration', { duration }) : translate('session.timed.hint')
-        }
-        value={settings.isScrollTimed}
-        onChange={(isScrollTimed) => onSettingsChange({ isScrollTimed })}
-      />
+      {!stage.showsPages && (
+        <SwitchRow
+          title={translate('session.timed')}
+          subtitle={
+            duration ? translate('session.timed.duration', { duration }) : translate('session.timed.hint')
+          }
+          value={settings.isScrollTimed}
+          onChange={(isScrollTimed) => onSettingsChange({ isScrollTimed })}
+        />
+      )}
       <SwitchRow
         title={translate('session.pulse')}
         subtitle={song?.bpm ? describeTempo(song, translate) : translate('session.pulse.hint')}

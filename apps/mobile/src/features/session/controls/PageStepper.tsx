@@ -16,7 +16,12 @@ interface PageStepperProps extends PageNumbers {
 }
 
 /** Shows the page number, between the buttons that do what a tap on the sheet does. */
-export function PageStepper({ pageNumber, pageCount, onTurn }: PageStepperProps): ReactElement {
+export function PageStepper({
+  pageNumber,
+  lastPageNumber = pageNumber,
+  pageCount,
+  onTurn,
+}: PageStepperProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   return (
@@ -28,12 +33,16 @@ export function PageStepper({ pageNumber, pageCount, onTurn }: PageStepperProps)
         onPress={() => onTurn(-1)}
       />
       <BarText preset="secondaryStrong" aria-live="polite">
-        {translate('session.page.position', { pageNumber, pageCount })}
+        {translate(lastPageNumber > pageNumber ? 'pages.spread' : 'session.page.position', {
+          pageNumber,
+          lastPageNumber,
+          pageCount,
+        })}
       </BarText>
       <IconButton
         icon={ChevronDown}
         label={translate('session.page.next')}
-        isDisabled={pageNumber === pageCount}
+        isDisabled={lastPageNumber === pageCount}
         onPress={() => onTurn(1)}
       />
     </View>

@@ -38,18 +38,20 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
 
   return (
     <>
-      <View style={styles.notation}>
-        <NotationControl
-          value={view.notation === 'degrees' && !canShowDegrees ? 'chords' : view.notation}
-          canShowDegrees={canShowDegrees}
-          onChange={(notation) => updateView({ notation })}
-        />
-        {!canShowDegrees && (
-          <Text preset="secondary" color="textMuted">
-            {translate('session.degreesNeedKey')}
-          </Text>
-        )}
-      </View>
+      {!stage.showsPages && (
+        <View style={styles.notation}>
+          <NotationControl
+            value={view.notation === 'degrees' && !canShowDegrees ? 'chords' : view.notation}
+            canShowDegrees={canShowDegrees}
+            onChange={(notation) => updateView({ notation })}
+          />
+          {!canShowDegrees && (
+            <Text preset="secondary" color="textMuted">
+              {translate('session.degreesNeedKey')}
+            </Text>
+          )}
+        </View>
+      )}
       <ListRow
         title={translate('sheet.key')}
         subtitle={
@@ -77,28 +79,30 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
         }
       />
       {setlistId !== undefined && <SetlistEditButton stage={stage} setlistId={setlistId} />}
-      <ListRow
-        title={translate('sheet.fontSize')}
-        subtitle={
-          <Text preset="secondary" color={hasOwnFontSize ? 'accent' : 'textMuted'}>
-            {translate(hasOwnFontSize ? 'session.fontSize.useForAll' : 'session.fontSize.hint')}
-          </Text>
-        }
-        onPress={hasOwnFontSize ? () => onDefaultFontSizeChange(fontSize) : undefined}
-        trailing={
-          <Stepper
-            {...FONT_SIZE_RANGE}
-            value={fontSize}
-            decrementLabel={translate('sheet.fontSize.smaller')}
-            incrementLabel={translate('sheet.fontSize.larger')}
-            onChange={(sessionFontSize) => updateView({ sessionFontSize })}
-          >
-            <BarText preset="bodyStrong" aria-live="polite" style={styles.stepperValue}>
-              {fontSize}
-            </BarText>
-          </Stepper>
-        }
-      />
+      {!stage.showsPages && (
+        <ListRow
+          title={translate('sheet.fontSize')}
+          subtitle={
+            <Text preset="secondary" color={hasOwnFontSize ? 'accent' : 'textMuted'}>
+              {translate(hasOwnFontSize ? 'session.fontSize.useForAll' : 'session.fontSize.hint')}
+            </Text>
+          }
+          onPress={hasOwnFontSize ? () => onDefaultFontSizeChange(fontSize) : undefined}
+          trailing={
+            <Stepper
+              {...FONT_SIZE_RANGE}
+              value={fontSize}
+              decrementLabel={translate('sheet.fontSize.smaller')}
+              incrementLabel={translate('sheet.fontSize.larger')}
+              onChange={(sessionFontSize) => updateView({ sessionFontSize })}
+            >
+              <BarText preset="bodyStrong" aria-live="polite" style={styles.stepperValue}>
+                {fontSize}
+              </BarText>
+            </Stepper>
+          }
+        />
+      )}
     </>
   );
 }

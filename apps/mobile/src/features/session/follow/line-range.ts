@@ -5,6 +5,9 @@ export interface LineRange {
   end: number;
 }
 
+/** The position of page image `n` is this plus `n`. No body has this many lines, so the two never overlap. */
+export const FIRST_IMAGE_POSITION = 1_000_000;
+
 /** Absorbs the rounding of a scroll offset, in lines. */
 const ROUNDING_TOLERANCE = 0.05;
 /** A follower whose range starts this many lines after the leader's has scrolled there. */

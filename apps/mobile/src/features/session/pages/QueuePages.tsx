@@ -37,6 +37,7 @@ export function QueuePages({ stage, source, settings }: QueuePagesProps): ReactE
       queue={queue}
       renderPage={renderPage}
       fontSize={currentSong?.view.sessionFontSize ?? settings.fontSize}
+      canPinch={!stage.showsPages}
       onFontSizeChange={(sessionFontSize) => currentSong?.updateView({ sessionFontSize })}
       onSwipe={stage.stepQueue}
       onTap={stage.handleTap}

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Guitar from 'lucide-react-native/icons/guitar';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
@@ -20,8 +21,7 @@ interface SongNotesProps {
 }
 
 /** What a player needs before the first chord: their capo, the setlist's note and their own. */
-export function SongNotes({ sheet, itemNote, privateNote }: SongNotesProps): ReactElement | null {
-  const styles = useStyles();
+export function SongNotes({ sheet, itemNote, privateNote }: SongNotesProps): ReactElement {
   const translate = useTranslate();
   const { lines, notation, shapeKey, options } = sheet;
   const hasCapo = options.playerCapoFret !== 0 && notation === 'chords';
@@ -34,12 +34,22 @@ export function SongNotes({ sheet, itemNote, privateNote }: SongNotesProps): Rea
       icon: Info,
       text: isBlank && translate(notation === 'lyrics' ? 'sheet.noLyrics.title' : 'sheet.empty.title'),
     },
-  ].filter(({ text }) => text);
+  ];
+  return <NoteList notes={notes} />;
+}
 
-  if (notes.length === 0) return null;
+/** Shows each of `notes` that has a text. */
+export function NoteList({
+  notes,
+}: {
+  notes: { icon: LucideIcon; text: string | null | false }[];
+}): ReactElement | null {
+  const styles = useStyles();
+  const shownNotes = notes.filter(({ text }) => text);
+  if (shownNotes.length === 0) return null;
   return (
     <View style={styles.notes}>
-      {notes.map(({ icon, text }, index) => (
+      {shownNotes.map(({ icon, text }, index) => (
         <View key={index} style={styles.note}>
           <Icon icon={icon} size={20} color="accent" />
           <Text preset="secondary" style={styles.text}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { isShownAsPages } from '../../../data/pages/song-content.ts';
 import type { QueueSong } from '../../../data/session/queue-items.ts';
 import type { SessionSource } from '../../../data/session/session-source.ts';
 import { usePlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
@@ -9,6 +10,8 @@ import { useSongNote } from '../../../data/songs/use-song-note.ts';
 import { useSong } from '../../../data/songs/use-song.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
+import { ImageNotes } from '../images/ImageNotes.tsx';
+import { ImagePages } from '../images/ImagePages.tsx';
 import { getScrollRate, type ScrollRate } from '../scroll/auto-scroll.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import { getPlayableSong } from '../state/use-current-song.ts';
@@ -68,6 +71,12 @@ function StoredSong({
   if (song === undefined && error) throw error;
   if (song === null) return <MissingSongPage item={item} source={source} />;
   if (!song || !view || privateNote.isLoading) return null;
+  if (isShownAsPages(song, view)) {
+    const header = (
+      <ImageNotes song={song} semitones={semitones} itemNote={item.note} privateNote={privateNote.text} />
+    );
+    return <ImagePages pages={song.pages} header={header} settings={settings} controls={controls} />;
+  }
 
   const sheetProps = {
     fontSize: view.sessionFontSize ?? settings.fontSize,

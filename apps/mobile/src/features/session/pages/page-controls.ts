@@ -10,6 +10,8 @@ export interface PageHandle {
 
 export interface PageNumbers {
   pageNumber: number;
+  /** The last of the pages that are side by side. Defaults to `pageNumber`. */
+  lastPageNumber?: number;
   pageCount: number;
 }
 

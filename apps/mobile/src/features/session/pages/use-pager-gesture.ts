@@ -23,6 +23,8 @@ const BACKWARD_TAP_RATIO = 1 / 3;
 
 export interface PagerGestureProps {
   fontSize: number;
+  /** Page images have a pinch of their own. */
+  canPinch: boolean;
   onSwipe: (direction: Direction) => void;
   onTap: (direction: Direction) => void;
   onFontSizeChange: (fontSize: number) => void;
@@ -63,6 +65,7 @@ export function usePagerGesture(options: PagerGestureOptions): ComposedGesture {
 
   const pinch = usePinchGesture({
     testID: 'session-pinch',
+    enabled: options.canPinch,
     onActivate: () => pinchStartFontSize.set(fontSize),
     onUpdate: ({ scale }) => {
       const pinchedFontSize = clamp(

@@ -22,6 +22,7 @@ export type StageAction =
   | { type: 'saveItem'; itemId: string; fields: SongFields }
   /** The player has added the request `requestId` to the setlist as `itemId`. */
   | { type: 'saveRequest'; requestId: string; itemId: string; linePosition: number }
+  | { type: 'setShowsPages'; showsPages: boolean }
   | { type: 'setRole'; role: SessionRole }
   | { type: 'updateLedSession'; ledSession: LedSession | undefined; visibleRange: LineRange | null }
   | { type: 'returnToLeader' }
@@ -55,6 +56,13 @@ function saveRequest(state: StageState, itemId: string, linePosition: number): S
   return setLineAnchor({ ...state, queue }, itemId, linePosition);
 }
 
+/** The position of a page image is past the last line, so a change to the text starts at its first line. */
+function setShowsPages(state: StageState, showsPages: boolean): StageState {
+  if (showsPages === state.showsPages) return state;
+  const nextState = { ...state, showsPages, followedRange: undefined };
+  return showsPages ? nextState : setLineAnchor(nextState, state.queue.currentItem.id, 0);
+}
+
 function showLine(state: StageState, itemId: string, linePosition: number): StageState {
   const range = { start: linePosition, end: linePosition + 1 };
   return setLineAnchor(detachOutsideLeaderRange(state, range), itemId, linePosition);
@@ -79,6 +87,8 @@ function applyAction(state: StageState, action: StageAction): StageState {
       return action.requestId === currentItemId
         ? saveRequest(state, action.itemId, action.linePosition)
         : state;
+    case 'setShowsPages':
+      return setShowsPages(state, action.showsPages);
     case 'setRole':
       return { ...attachToLeader(state), role: action.role };
     case 'updateLedSession':

@@ -7,7 +7,7 @@ import {
   type QueueSong,
 } from '../../../data/session/queue-items.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
-import type { LineRange } from '../follow/line-range.ts';
+import { FIRST_IMAGE_POSITION, type LineRange } from '../follow/line-range.ts';
 import type { SessionRole } from '../follow/session-role.ts';
 import type { LineAnchor, PageNumbers } from '../pages/page-controls.ts';
 import { createQueueState, getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
@@ -33,6 +33,8 @@ export interface StageState {
   songSnapshot: SongRow | undefined;
   /** The id of the last `songSnapshot`, kept after its item has left the screen. */
   lastSongId: string | undefined;
+  /** Whether the current song shows its page images, and not its text. */
+  showsPages: boolean;
   role: SessionRole;
   /** What the server last reported for this source. Undefined while nobody leads, and while disconnected. */
   ledSession: LedSession | undefined;
@@ -73,6 +75,7 @@ export function createStageState(sourceItems: readonly QueueItem[], start: Sessi
     queue,
     songSnapshot: undefined,
     lastSongId: undefined,
+    showsPages: false,
     role: start.role,
     ledSession: undefined,
     detachment: undefined,
@@ -99,11 +102,16 @@ export function isAtPosition({ items, currentItem }: QueueState, position: Sessi
   return resolvePosition(items, position)?.id === currentItem.id;
 }
 
-/** Returns the lines that the leader sees, while this device follows them without a detachment. */
+/**
+ * Returns the lines that the leader sees, while this device follows them without a detachment. No line corresponds
+ * to a page image, so both must read the text or both the pages.
+ */
 export function getLeaderLineRange(state: StageState): LineRange | undefined {
   const session = getFollowedSession(state);
   if (!session || session.linePosition === null) return undefined;
   if (state.detachment || !isAtPosition(state.queue, session.position)) return undefined;
+  const leaderShowsPages = session.linePosition >= FIRST_IMAGE_POSITION;
+  if (leaderShowsPages !== state.showsPages) return undefined;
   return { start: session.linePosition, end: session.endLinePosition ?? session.linePosition };
 }
 

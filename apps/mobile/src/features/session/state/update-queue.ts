@@ -16,6 +16,7 @@ export function updateQueue(state: StageState, action: QueueAction): StageState 
     ...state,
     queue,
     songSnapshot: undefined,
+    showsPages: false,
     followedRange: undefined,
     autoScrollStatus: 'stopped',
     openBottomSheet: state.openBottomSheet === 'key' && !hasSong ? undefined : state.openBottomSheet,

@@ -1,5 +1,6 @@
 import { useLayoutEffect, type Dispatch } from 'react';
 
+import { isShownAsPages } from '../../../data/pages/song-content.ts';
 import { DEFAULT_SONG_VIEW, useSongView, type SongView } from '../../../data/song-views/use-song-view.ts';
 import { useSong } from '../../../data/songs/use-song.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
@@ -34,6 +35,12 @@ export function useCurrentSong(
   useLayoutEffect(() => {
     if (storedSong && !songSnapshot) dispatch({ type: 'loadSong', itemId: currentItem.id, song: storedSong });
   }, [currentItem.id, dispatch, songSnapshot, storedSong]);
+
+  const showsPages = song ? isShownAsPages(song, view) : false;
+  useLayoutEffect(
+    () => dispatch({ type: 'setShowsPages', showsPages }),
+    [currentItem.id, dispatch, showsPages],
+  );
 
   if (!song) return undefined;
   return { song, view, updateView: (changes) => replaceView((current) => ({ ...current, ...changes })) };

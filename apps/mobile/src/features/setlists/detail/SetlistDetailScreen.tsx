@@ -107,7 +107,10 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
       />
       <KeyPickerBottomSheet
         isOpen={keyItem !== undefined}
-        subtitle={translate('setlists.item.keySubtitle', { title: keyItem?.song?.title ?? '' })}
+        subtitle={translate(
+          keyItem?.song?.hasOnlyPages ? 'pages.item.keySubtitle' : 'setlists.item.keySubtitle',
+          { title: keyItem?.song?.title ?? '' },
+        )}
         originalKey={keyItem?.song?.originalKey ?? null}
         semitones={keyItem?.keyOverride ?? 0}
         onChange={(keyOverride) => keyItem && updateSong(keyItem, { keyOverride })}

@@ -8,7 +8,7 @@ import { getItemTitle } from '../../../components/setlists/setlist-labels.ts';
 import { useProfile } from '../../../data/account/use-profile.ts';
 import type { SongItemDetail } from '../../../data/setlists/setlist-items.ts';
 import { formatSongDuration } from '../../../i18n/duration.ts';
-import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useTranslate, type Translate } from '../../../i18n/use-translate.ts';
 import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
 import { joinLabels, LABEL_SEPARATOR } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
@@ -34,6 +34,16 @@ function KeyButton({ item, onPress }: { item: SongItemDetail; onPress: () => voi
   );
 }
 
+function describeKeyChange(
+  { originalKey: key, hasOnlyPages }: NonNullable<SongItemDetail['song']>,
+  semitones: number,
+  translate: Translate,
+): string | null {
+  if (hasOnlyPages)
+    return key ? translate('pages.item.otherKey', { key }) : translate('pages.item.otherKey.unknown');
+  return key && translate('setlists.item.fromKey', { key, shift: formatSemitones(semitones) });
+}
+
 interface SongItemRowProps extends RowCallbacks {
   item: SongItemDetail;
   /** From 1, counting songs only. */
@@ -55,11 +65,12 @@ export function SongItemRow({ item, songNumber, onKeyPress, ...callbacks }: Song
         song.bpm !== null && translate('sheet.bpm', { bpm: song.bpm }),
         song.durationSeconds !== null && formatSongDuration(song.durationSeconds),
       );
-    if (keyOverride === 0 || !song.originalKey) return details;
+    const keyChange = keyOverride !== 0 && describeKeyChange(song, keyOverride, translate);
+    if (!keyChange) return details;
     return (
       <>
         <Text preset="secondary" color="accent">
-          {translate('setlists.item.fromKey', { key: song.originalKey, shift: formatSemitones(keyOverride) })}
+          {keyChange}
         </Text>
         {details && LABEL_SEPARATOR + details}
       </>
