@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildSetlist, buildSong, buildSongItem } from '../../../test/builders.ts';
+import { buildPage, buildPageImage } from '../../../test/page-device.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 
 const song = buildSong();
@@ -58,9 +59,29 @@ test('the PDF with every sheet is in the setlist keys', async () => {
   );
 });
 
+test("the PDF with every sheet holds a song's page images", async () => {
+  const page = await buildPage(1);
+  const scannedSong = buildSong({ body: '', pages: [page] });
+  const scannedSetlist = buildSetlist({ items: [buildSongItem(scannedSong)] });
+  const { user, server, services, setOffline } = await renderSignedInApp({
+    initialUrl: `/setlists/${scannedSetlist.id}`,
+    documents: { song: [scannedSong], setlist: [scannedSetlist] },
+    isOffline: true,
+  });
+  server.pageImages.set(`${server.userId}:${page.hash}`, buildPageImage(1).bytes);
+  await setOffline(false);
+
+  await user.press(await screen.findByRole('button', { name: 'Share' }));
+  await user.press(await screen.findByRole('button', { name: /^PDF with every sheet/ }));
+
+  await waitFor(() =>
+    expect(services.shareSheet.sharedPdfs[0]?.html).toContain('src="data:image/jpeg;base64,'),
+  );
+});
+
 test('a failed "Export everything" is reported and can be tried again', async () => {
   const { pressButtons, shareSheet } = await renderScreen('/settings');
-  jest.spyOn(shareSheet, 'shareFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(shareSheet, 'shareStream').mockRejectedValueOnce(new Error('ENOSPC'));
 
   await pressButtons(/^Export everything/, 'Export ZIP');
   expect(await screen.findByRole('alert', { name: /^Could not export/ })).toBeOnTheScreen();

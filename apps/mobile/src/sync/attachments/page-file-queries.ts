@@ -7,7 +7,7 @@ import { pageFiles } from '../../database/sync-tables.ts';
 type PageFile = typeof pageFiles.$inferSelect;
 
 /** The images of drafts and rejected edits. No other place than this phone may have them. */
-export const UNSAVED_HASHES = sql`
+const UNSAVED_HASHES = sql`
   select value ->> 'hash' from song_drafts, json_each(song_drafts.draft, '$.values.pages')
   union select value ->> 'hash' from rejected_song_edits, json_each(rejected_song_edits.fields, '$.pages')`;
 

@@ -3,7 +3,7 @@ import { ImportError, type Progress } from '@setlist/song-formats';
 import { useEffect, useRef, useState } from 'react';
 
 import { describeImportError } from '../../../components/import/describe-import-error.ts';
-import { useStorePageImage } from '../../../data/pages/use-song-pages.ts';
+import { useStorePageImage } from '../../../data/pages/use-store-page-image.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import type { EncodedImage } from '../../../services/images/image-encoder.ts';
 import { showErrorToast } from '../../../ui/feedback/toast.ts';
