@@ -4,12 +4,13 @@ import { seedBand, seedSetlist } from '../support/seed.ts';
 import { getCurrentPage, seedSongs, toggleOption } from '../support/session.ts';
 
 defineScreenshots('edits on stage', { user: 'new', isMainScreen: true }, async (scenario) => {
-  const { page, device, account, translate, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
+  const { page, device, account, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
   await device.restartApp(await seedShow(account));
   await getCurrentPage(page).getByTestId('sheet-row').first().waitFor();
 
   await tapButton('session.options');
   await tapRow('sheet.key');
+  await captureScreen('unchanged-key');
   await page.getByRole('radio', { name: 'B', exact: true }).tap();
   await captureScreen('keep-key');
   await tapButton('session.key.keep', { keyName: 'B' });

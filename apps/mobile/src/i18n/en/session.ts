@@ -39,6 +39,7 @@ export const sessionMessages = {
   'session.savedInSetlist': 'Saved in the setlist',
   'session.note.item': 'Setlist note',
   'session.key.change': 'Key {keyName}, change it',
+  'session.key.openToKeep': 'Keep in the setlist…',
   'session.key.keep': 'Keep {keyName} in the setlist',
   'session.degreesNeedKey': 'For degrees, set the original key on the song’s sheet.',
   'session.key.open': 'All keys and capo',

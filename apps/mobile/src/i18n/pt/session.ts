@@ -43,6 +43,7 @@ export const sessionMessages: typeof englishMessages = {
   'session.savedInSetlist': 'Salvo no setlist',
   'session.note.item': 'Observação no setlist',
   'session.key.change': 'Tom {keyName}, mudar',
+  'session.key.openToKeep': 'Manter no setlist…',
   'session.key.keep': 'Manter {keyName} no setlist',
   'session.degreesNeedKey': 'Para ver os graus, defina o tom original na cifra.',
   'session.key.open': 'Tons e capotraste',

@@ -1,8 +1,9 @@
 import { stepSemitones } from '@setlist/chords';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NotationControl } from '../../../components/keys/NotationControl.tsx';
+import { isRequest } from '../../../data/session/queue-items.ts';
 import { FONT_SIZE_RANGE } from '../../../data/song-views/use-song-view.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Stepper } from '../../../ui/forms/Stepper.tsx';
@@ -10,7 +11,7 @@ import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { SetlistEditButton } from '../edits/SetlistEditButton.tsx';
-import { getCurrentPosition } from '../queue/queue-state.ts';
+import { getCurrentPosition, hasTemporaryKey } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import type { CurrentSong } from '../state/use-current-song.ts';
 import type { StageController } from '../state/use-stage.ts';
@@ -34,6 +35,9 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
   const { semitones } = getCurrentPosition(stage.queue);
   const fontSize = view.sessionFontSize ?? defaultFontSize;
   const canShowDegrees = (song.originalKey ?? view.assumedKey) !== null;
+  const canKeepKey = setlistId !== undefined && hasTemporaryKey(stage.queue);
+  // Read on mount, so that the confirmation stays after the request has become an item.
+  const [wasRequest] = useState(isRequest(stage.queue.currentItem));
   const hasOwnFontSize = fontSize !== defaultFontSize;
 
   return (
@@ -56,7 +60,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
         title={translate('sheet.key')}
         subtitle={
           <Text preset="secondary" color="accent">
-            {translate('session.key.open')}
+            {translate(canKeepKey ? 'session.key.openToKeep' : 'session.key.open')}
           </Text>
         }
         onPress={onKeyPickerOpen}
@@ -78,7 +82,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
           </Stepper>
         }
       />
-      {setlistId !== undefined && <SetlistEditButton stage={stage} setlistId={setlistId} />}
+      {setlistId !== undefined && wasRequest && <SetlistEditButton stage={stage} setlistId={setlistId} />}
       {!stage.showsPages && (
         <ListRow
           title={translate('sheet.fontSize')}

@@ -37,42 +37,47 @@ export function StageFooter({ stage, isScrollTimed, children }: StageFooterProps
   // A narrow screen has a second row for these, only while one of them applies.
   const optionalControls = (showsRate || returnAction) && (
     <View style={styles.optionalControls}>
-      {showsRate && <ScrollRateControl currentSong={currentSong} isScrollTimed={isScrollTimed} />}
+      {showsRate && (
+        <FadingView shouldFade={isAutoScrolling}>
+          <ScrollRateControl currentSong={currentSong} isScrollTimed={isScrollTimed} />
+        </FadingView>
+      )}
       {returnAction && <Chip {...returnAction} />}
     </View>
   );
 
   return (
-    <FadingView
-      shouldFade={isAutoScrolling}
-      style={[styles.footer, padding, { paddingBottom: Math.max(SPACING.sm, insets.bottom) }]}
-    >
+    <View style={[styles.footer, padding, { paddingBottom: Math.max(SPACING.sm, insets.bottom) }]}>
       {!isWide && optionalControls}
       <View style={styles.controls}>
-        <IconButton
-          variant="muted"
-          icon={ChevronLeft}
-          label={translate('session.previousSong')}
-          isDisabled={!getAdjacentItem(queue, -1)}
-          onPress={() => stepQueue(-1)}
-          style={styles.button}
-        />
-        {pageNumbers && pageNumbers.pageCount > 1 && <PageStepper {...pageNumbers} onTurn={stage.turnPage} />}
-        {pageNumbers && <MoreBelowChip stage={stage} />}
-        {!pageNumbers && currentSong && (
+        <FadingView shouldFade={isAutoScrolling} style={styles.controls}>
           <IconButton
-            variant="filled"
-            icon={isAutoScrolling ? Pause : ChevronsDown}
-            label={translate(isAutoScrolling ? 'session.scroll.pause' : 'session.scroll.start')}
-            onPress={() => dispatch({ type: 'toggleAutoScroll' })}
+            variant="muted"
+            icon={ChevronLeft}
+            label={translate('session.previousSong')}
+            isDisabled={!getAdjacentItem(queue, -1)}
+            onPress={() => stepQueue(-1)}
             style={styles.button}
           />
-        )}
+          {pageNumbers && pageNumbers.pageCount > 1 && (
+            <PageStepper {...pageNumbers} onTurn={stage.turnPage} />
+          )}
+          {pageNumbers && <MoreBelowChip stage={stage} />}
+          {!pageNumbers && currentSong && (
+            <IconButton
+              variant="filled"
+              icon={isAutoScrolling ? Pause : ChevronsDown}
+              label={translate(isAutoScrolling ? 'session.scroll.pause' : 'session.scroll.start')}
+              onPress={() => dispatch({ type: 'toggleAutoScroll' })}
+              style={styles.button}
+            />
+          )}
+        </FadingView>
         {isWide && optionalControls}
         {children}
         <NextItemButton queue={queue} onPress={() => stepQueue(1)} />
       </View>
-    </FadingView>
+    </View>
   );
 }
 

@@ -7,21 +7,23 @@ import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 
 interface InlineSaveButtonProps {
-  /** Undefined while there is nothing to save. */
-  label: string | undefined;
+  label: string;
+  /** False while there is nothing to save. The button keeps its height, so the controls around it do not move. */
+  hasChange: boolean;
   savedMessage: string;
+  failedMessage?: string;
   /** Resolves with whether it saved. */
   onSave: () => Promise<boolean>;
-  failedMessage?: string;
 }
 
 /** A button that shows the result of `onSave` inline, because a session defers every toast until it ends. */
 export function InlineSaveButton({
   label,
+  hasChange,
   savedMessage,
   failedMessage,
   onSave,
-}: InlineSaveButtonProps): ReactElement | null {
+}: InlineSaveButtonProps): ReactElement {
   const translate = useTranslate();
   const [result, setResult] = useState<'saved' | 'failed'>();
 
@@ -29,13 +31,13 @@ export function InlineSaveButton({
     setResult((await onSave()) ? 'saved' : 'failed');
   }
 
-  if (label === undefined)
-    return result === 'saved' ? (
-      <Banner tone="positive" message={savedMessage} style={styles.container} />
-    ) : null;
   return (
     <View style={styles.container}>
-      <Button variant="muted" label={label} onPress={saveChange} />
+      {result === 'saved' && !hasChange ? (
+        <Banner tone="positive" message={savedMessage} style={styles.savedBanner} />
+      ) : (
+        <Button variant="muted" label={label} isDisabled={!hasChange} onPress={saveChange} />
+      )}
       {result === 'failed' && (
         <Banner tone="danger" message={failedMessage ?? translate('common.error.saveFailed')} />
       )}
@@ -43,4 +45,7 @@ export function InlineSaveButton({
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: SPACING.sm, marginVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, marginVertical: SPACING.sm },
+  savedBanner: { minHeight: 52 },
+});

@@ -1,5 +1,4 @@
 import { buildChanges, type SetlistItemChanges } from '@setlist/protocol';
-import { isSameShift } from '@setlist/chords';
 import type { ReactElement } from 'react';
 
 import { useAddItems } from '../../../components/setlists/use-add-items.ts';
@@ -8,7 +7,7 @@ import { createSongItem } from '../../../data/setlists/setlist-items.ts';
 import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
-import { getPrecedingItemId, getSemitones } from '../queue/queue-state.ts';
+import { getPrecedingItemId, getSemitones, hasTemporaryKey } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
 import type { StageController } from '../state/use-stage.ts';
 import { InlineSaveButton } from './InlineSaveButton.tsx';
@@ -50,12 +49,13 @@ export function SetlistEditButton({ stage, setlistId }: SetlistEditButtonProps):
     return isSaved;
   }
 
-  const keyLabel = isSameShift(semitones, item.semitones)
-    ? undefined
-    : translate('session.key.keep', { keyName: getItemLabels(item).keyName ?? String(semitones) });
+  const keyLabel = translate('session.key.keep', {
+    keyName: getItemLabels(item).keyName ?? String(semitones),
+  });
   return (
     <InlineSaveButton
       label={item.isRequest ? translate('session.request.add') : keyLabel}
+      hasChange={item.isRequest === true || hasTemporaryKey(queue)}
       savedMessage={translate('session.savedInSetlist')}
       failedMessage={item.isRequest ? translate('session.request.notAdded') : undefined}
       onSave={() => (item.isRequest ? addRequest(item) : keepKey(item))}

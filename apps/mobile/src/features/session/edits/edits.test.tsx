@@ -35,6 +35,14 @@ describe('a changed key', () => {
     await expectServerItems(session, [{ keyOverride: 2 }, { keyOverride: 0 }, { keyOverride: 0 }]);
   });
 
+  test('is offered for keeping in the options', async () => {
+    const { pressButton } = await renderSession();
+
+    for (const name of ['Options', 'Transpose up', /Keep in the setlist…/]) await pressButton(name);
+
+    expect(await screen.findByRole('button', { name: 'Keep Ab in the setlist' })).toBeEnabled();
+  });
+
   test('that cannot be saved shows the failure', async () => {
     const { pressButton } = await renderChangedKey();
     failDatabaseStatements();

@@ -23,7 +23,8 @@ export function CleanUpButton({ setlistId, itemId }: { setlistId: string; itemId
 
   return (
     <InlineSaveButton
-      label={isRemoved ? undefined : translate('session.removed.cleanUp')}
+      label={translate('session.removed.cleanUp')}
+      hasChange={!isRemoved}
       savedMessage={translate('setlists.remove.doneUntitled')}
       onSave={removeItem}
     />

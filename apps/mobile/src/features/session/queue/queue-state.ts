@@ -1,4 +1,4 @@
-import { getShortestShift } from '@setlist/chords';
+import { getShortestShift, isSameShift } from '@setlist/chords';
 import { MAX_QUEUE_WINDOW_LENGTH, type QueueWindow, type SessionPosition } from '@setlist/protocol';
 import { omit } from 'es-toolkit';
 
@@ -152,6 +152,11 @@ export function getAdjacentItem(
 
 export function getSemitones({ keysByItemId }: QueueState, item: QueueItem): number {
   return item.kind === 'song' ? resolveTemporaryKey(item, keysByItemId[item.id]) : 0;
+}
+
+export function hasTemporaryKey(state: QueueState): boolean {
+  const item = state.currentItem;
+  return item.kind === 'song' && !isSameShift(getSemitones(state, item), item.semitones);
 }
 
 export function getItemPosition(item: QueueItem): SessionPosition {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import type { SessionSource } from '../../../data/session/session-source.ts';
 import { useLocalValue } from '../../../data/use-local-value.ts';
@@ -30,7 +30,8 @@ export function useSaveResumePoint(source: SessionSource, { queue, role }: Stage
   const savePoint = useEffectEvent(() => {
     if (!isClearedRef.current) replacePoint({ ...point, savedAt: Date.now() });
   });
-  useEffect(() => savePoint(), [pointJson]);
+  // A layout effect, so that the write precedes the reads of the new neighbouring page.
+  useLayoutEffect(() => savePoint(), [pointJson]);
 
   return () => {
     isClearedRef.current = true;
