@@ -10,8 +10,8 @@ export const IMPORT_LIMITS = {
   fileBytes: 32 * MEGABYTE,
   /** XML or HTML, which is parsed in one step: a web page, an OpenSong file, the styles of a Word document. */
   markupBytes: 10 * MEGABYTE,
-  /** The elements and texts that a parser holds at one time. */
-  markupNodes: 300_000,
+  /** The elements, attributes and texts that a parser holds at one time. */
+  markupNodes: 400_000,
   /** The unpacked XML of a Word document, which is parsed in steps. A song takes about 30 KB. */
   wordBytes: 64 * MEGABYTE,
   wordLines: 200_000,

@@ -34,12 +34,8 @@ function hasTextLine(text: string): boolean {
 }
 
 /** Files that were concatenated have no `{new_song}`, so a title that follows a titled song's text starts a song. */
-function splitAtTitles(text: string, fileName: string): string[] {
-  const titleIndexes: number[] = [];
-  for (const { index } of text.matchAll(TITLE_LINE_PATTERN)) {
-    checkSongCount(titleIndexes.length / MAX_TITLES_PER_SONG, fileName);
-    titleIndexes.push(index);
-  }
+function splitAtTitles(text: string): string[] {
+  const titleIndexes = [...text.matchAll(TITLE_LINE_PATTERN)].map((match) => match.index);
   const startIndexes = titleIndexes.filter(
     (titleIndex, index) => index > 0 && hasTextLine(text.slice(titleIndexes[index - 1], titleIndex)),
   );
@@ -55,8 +51,11 @@ export function splitChordProSongs(text: string, fileName: string): string[] {
   // The split stops one part past the limit. The first and the last part may be empty, so two are not counted.
   const parts = text.split(NEW_SONG_PATTERN, IMPORT_LIMITS.songsPerFile + 3);
   checkSongCount(parts.length - 2, fileName);
+  const titleCount =
+    text.split(TITLE_LINE_PATTERN, MAX_TITLES_PER_SONG * IMPORT_LIMITS.songsPerFile + 2).length - 1;
+  checkSongCount(titleCount / MAX_TITLES_PER_SONG, fileName);
   return parts
-    .flatMap((part) => splitAtTitles(part, fileName))
+    .flatMap(splitAtTitles)
     .filter((songText) => hasTextLine(songText) || hasTitleDirective(songText));
 }
 

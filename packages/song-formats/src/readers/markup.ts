@@ -18,6 +18,14 @@ const MAX_ELEMENT_DEPTH = 1024;
 
 const PARSER_OPTIONS = { lowerCaseTags: true, lowerCaseAttributeNames: true };
 
+/** Counts `node`, its attributes and its descendants. */
+function countNodes(node: AnyNode): number {
+  const ownCount = isTag(node) ? 1 + Object.keys(node.attribs).length : 1;
+  return hasChildren(node)
+    ? node.children.reduce((count, child) => count + countNodes(child), ownCount)
+    : ownCount;
+}
+
 /** Refuses a tree that would take too much time or memory. */
 class LimitedHandler extends DomHandler {
   nodeCount = 0;
@@ -30,7 +38,8 @@ class LimitedHandler extends DomHandler {
 
   protected override addNode(node: ChildNode): void {
     if (this.tagStack.length > MAX_ELEMENT_DEPTH) throw new ImportError('damaged', this.fileName);
-    if (++this.nodeCount > IMPORT_LIMITS.markupNodes) throw new ImportError('tooComplex', this.fileName);
+    this.nodeCount += countNodes(node);
+    if (this.nodeCount > IMPORT_LIMITS.markupNodes) throw new ImportError('tooComplex', this.fileName);
     super.addNode(node);
   }
 }
@@ -42,10 +51,6 @@ function parseMarkup(text: string, fileName: string, xmlMode: boolean): Document
   const handler = new LimitedHandler(fileName, xmlMode);
   new Parser(handler, { ...PARSER_OPTIONS, xmlMode }).end(text);
   return handler.root;
-}
-
-function countNodes(node: AnyNode): number {
-  return hasChildren(node) ? node.children.reduce((count, child) => count + countNodes(child), 1) : 1;
 }
 
 /**

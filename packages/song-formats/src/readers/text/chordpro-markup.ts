@@ -19,7 +19,7 @@ const INLINE_CHORD_PATTERN = /\[[A-G][^[\]\s]*\]/;
 /** Tablature and strumming patterns use the backslash too, and have no words. */
 const WORD_PATTERN = /\p{L}\p{Ll}{2}/u;
 const SOFT_BREAK_PATTERN = / ?\\ +(?=\p{L}|\[[^\]]*\] ?\p{L})/gu;
-const CONTINUATION_PATTERN = /^[^\\|]*\\$/;
+const CONTINUATION_PATTERN = /^[^\\|]{1,1000}\\$/;
 /** `%{name}`, `%{name|text if set}` and `%{name|text if set|text if not}`, where `%{}` is the value. */
 const SUBSTITUTION_PATTERN = /%\{([\w.]+)(?:\|((?:%\{\w*\}|[^{}|])*)(?:\|([^{}]*))?)?\}/g;
 const TRANSPOSE_VALUE_PATTERN = /^([+-]?\d{1,2})([sf])?$/;

@@ -16,15 +16,16 @@ const CHAT_PREFIX_PATTERN = new RegExp(`^(?:\\[${TIMESTAMP}\\]|${TIMESTAMP} -) [
 const CHAT_NOTICE_PATTERN =
   / ?<(?:media omitted|m[ií]dia oculta|this message was edited|mensagem editada)>$|^\[?(?:forwarded|encaminhada)\]?$/i;
 
-/** The controls and counters of Cifra Club and Ultimate Guitar, in folded form. No song has these lines. */
-const SITE_LINE_PATTERNS = [
-  /^(?:favoritar|simplificar|baixar|corrigir|imprimir) (?:a )?cifra$/,
-  /^cifra: (?:principal|simplificada)\b/,
-  /^(?:auto ?rolagem|auto ?scroll|download pdf|adicionar a lista|add to (?:playlist|favorites))$/,
-  /^[\d.,]+ (?:exibicoes|visualizacoes|views)\b/,
-  /^author:? .*last edit/,
-  /^difficulty: ?(?:absolute beginner|beginner|novice|intermediate|advanced)$/,
+/** The controls and counters of Cifra Club and Ultimate Guitar. No song has these lines. */
+const SITE_LINES = [
+  '(?:favoritar|simplificar|baixar|corrigir|imprimir) (?:a )?cifra$',
+  'cifra: (?:principal|simplificada)\\b',
+  '(?:auto ?rolagem|auto ?scroll|download pdf|adicionar [aà] lista|add to (?:playlist|favorites))$',
+  '[\\d.,]+ (?:exibições|visualizações|views)',
+  'author:? .*last edit',
+  'difficulty: ?(?:absolute beginner|beginner|novice|intermediate|advanced)$',
 ];
+const SITE_LINE_PATTERN = new RegExp(`^\\s*(?:${SITE_LINES.join('|')})`, 'i');
 /** These could be a title or a lyric, so they count only in a text that has one of the lines above. */
 const SITE_WORD_PATTERN =
   /^(?:favoritar|imprimir|corrigir|compartilhar|exibir|texto|restaurar|acordes|afinacao|capotraste|metronomo|dicionario|videoaula|cifra club(?: pro)?|edit|print|share|favorite|simplify|transpose|listen|font|chords)$/;
@@ -47,7 +48,8 @@ function joinLabelsWithValues(lines: readonly string[]): string[] {
   const joinedLines = [...lines];
   for (let index = 0; index < Math.min(joinedLines.length, MAX_HEADER_LINE_COUNT); index++) {
     const [label = '', value = '', nextLine = ''] = joinedLines.slice(index, index + 3);
-    if (!isFieldName(LABEL_ONLY_PATTERN.exec(label)?.[1] ?? '') || LABEL_ONLY_PATTERN.test(value)) continue;
+    const name = LABEL_ONLY_PATTERN.exec(label)?.[1];
+    if (!name || !isFieldName(name) || LABEL_ONLY_PATTERN.test(value)) continue;
     const parts = SHAPE_KEY_LINE_PATTERN.test(nextLine) ? [label, value, nextLine] : [label, value];
     const isAboveLyrics =
       parts.length === 2 &&
@@ -62,8 +64,7 @@ function joinLabelsWithValues(lines: readonly string[]): string[] {
 }
 
 function isSiteLine(line: string): boolean {
-  const text = foldText(line);
-  return SITE_LINE_PATTERNS.some((pattern) => pattern.test(text));
+  return SITE_LINE_PATTERN.test(line);
 }
 
 /** Returns `lines` with a copied page's header as a person would type it. */

@@ -8,6 +8,8 @@ export interface HeaderLine {
 }
 
 const MAX_HEADER_LINE_LENGTH = 500;
+/** Most lines have neither a separator nor a bare label, and need no other test. */
+const LABEL_HINT_PATTERN = /[:=]|key|tom|capo|tempo|bpm|time/i;
 const LABELLED_VALUE_PATTERN = /^[*_]*([\p{L} ]{2,20})[*_]*[:=](?:[*_]+(?= ))?(.+)$/u;
 /** The labels that people also write with no colon: `Capo 2`, `Key of G`, `Tempo - 72`. */
 const BARE_LABEL_PATTERN = /^(key|tom|capo|capotraste|tempo|bpm|time)(?: of | de | [-–] | |(?=\d))(.+)$/i;
@@ -46,7 +48,7 @@ function parseHeaderFields(text: string): DeclaredFields | undefined {
 
 /** Reads a line that declares one or more fields: `Tom: G`, `Capotraste na 2ª casa`, `Key: A | Capo 2 | 96 BPM`. */
 export function parseHeaderLine(line: string): HeaderLine | undefined {
-  if (line === '' || line.length > MAX_HEADER_LINE_LENGTH) return undefined;
+  if (line.length > MAX_HEADER_LINE_LENGTH || !LABEL_HINT_PATTERN.test(line)) return undefined;
   const text = line.replace(LEADING_SYMBOLS_PATTERN, '');
   const fields = parseHeaderField(text) ?? parseHeaderFields(text);
   if (fields) return { fields, hasRemark: false };

@@ -16,7 +16,7 @@ test('an OnSong export of a set gives each song with its own key and chords', ()
   ]);
 });
 
-describe.each(['\n', '\r\n'])('with the line ending %j', (lineEnding) => {
+describe.each(['\n', '\r\n', '\r'])('with the line ending %j', (lineEnding) => {
   test.each([
     ['a key under each title', 'TITLE\nTom: G', '\n\n'],
     ['a key after a blank line', 'TITLE\nTrio Aroeira\n\nTom: G', '\n\n'],
@@ -45,6 +45,7 @@ test.each([
   ['a label above a key', 'Final\nTom: A'],
   ['a lyric above a key', 'we count the paper boats\nTom: A'],
   ['the title again on a second page', '\fBarco Lento\n'],
+  ["a composer's credit", 'Letra: Ada Sample\nMúsica: Ben Sample\n'],
   ['a lyric in title case', 'Santo Santo\n'],
   ['a framed part name', '-----\nSecond Guitar\n-----'],
 ])('%s does not start a song', (_, lines) => {

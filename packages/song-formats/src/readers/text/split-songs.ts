@@ -13,15 +13,24 @@ export const PAGE_BREAK = '\f';
 
 /** Enough for a header and a stanza, which show whether the first lines are a heading. */
 const HEADING_SAMPLE_LENGTH = 600;
-const CHARACTERS_PER_STEP = 20_000;
-/** The last line of a gap between paragraphs: a blank line, a rule or a page break. */
-const GAP_LINE_PATTERN = /\f|(?<=^|\n)[ \t]*(?:[-=_*~]{3,}[ \t]*)?\r?\n/g;
+const PARAGRAPHS_PER_STEP = 100;
+const MAX_PARAGRAPHS_PER_SONG = 2000;
+const LINE_END = '\\r{0,2}\\n|\\r(?!\\r?\\n)';
+const SPACES = '[ \\t\\u00a0]*';
+/** One line of a gap between paragraphs: a page break, a blank line or a rule. */
+const GAP_LINE_PATTERN = new RegExp(
+  `\\f|(?<=^|${LINE_END})${SPACES}(?:[-=_*~]{3,}${SPACES})?(?:${LINE_END})`,
+  'g',
+);
+const CARRIAGE_RETURN_PATTERN = /\r{1,2}\n|\r/g;
+/** A label in brackets, aligned chords or tablature, which start most paragraphs. */
+const SHEET_LINE_PATTERN = /^ *\[\D|^.*(?:\S {3}|\|-)/;
 const RULE_CHARACTER_PATTERN = /[-=_*~]/;
 const TWO_LINES_PATTERN = /\n[^\n]*\n/;
-const BEFORE_BLANK_LINE_PATTERN = /^.*\r?\n[ \t]*\r?\n/;
+const BEFORE_BLANK_LINE_PATTERN = /^.*\n[ \t\u00a0]*\n/;
 const TITLE_LABEL_PATTERN = /^[\W_]*(?:title|song|t[ií]tulo|m[uú]sica)[*_ ]*:/im;
 /** A cheap test for a key, tempo or title label in the first four lines. */
-const FIELD_HINT_PATTERN = /^(?:.*\r?\n){0,3}\W*(?:key|tom|capo|tempo|bpm|title|t[ií]tulo|song|m[uú]sica)/i;
+const FIELD_HINT_PATTERN = /^(?:.*\n){0,3}\W*(?:key|tom|capo|tempo|bpm|title|t[ií]tulo|song|m[uú]sica)/i;
 const NUMBERED_TITLE_PATTERN = /^\d+\W+\p{L}/u;
 /** A heading such as `Key Change` or `Second Guitar` names a part of a song. */
 const PART_NAME_PATTERN =
@@ -29,44 +38,61 @@ const PART_NAME_PATTERN =
 
 interface Heading {
   fields: DeclaredFields;
+  firstParagraph: string;
   hasMusic: boolean;
+}
+
+/** Returns the start of a part of `text`, with line feeds. Converting all of a large file would take too much memory. */
+function sliceText(text: string, start: number, end: number): string {
+  return text
+    .slice(start, Math.min(end, start + HEADING_SAMPLE_LENGTH))
+    .replace(CARRIAGE_RETURN_PATTERN, '\n');
 }
 
 /** Reads the header that `text` starts with. */
 export function readHeading(text: string): Heading {
-  const lines = removeChatPrefixes(splitSourceLines(text.slice(0, HEADING_SAMPLE_LENGTH).trimStart()));
-  const song = extractHeaderLines(extractTitleLines({ fields: {}, lines }, ''));
+  const sample = text.slice(0, HEADING_SAMPLE_LENGTH).trimStart();
+  const song = extractHeaderLines(
+    extractTitleLines({ fields: {}, lines: removeChatPrefixes(splitSourceLines(sample)) }, ''),
+  );
   return {
     fields: song.fields,
+    firstParagraph: sample.split(GAP_LINE_PATTERN, 1)[0] ?? '',
     hasMusic: parseLeadingLines(song.lines).some((line) => isMusicLine(line) || line.section),
   };
 }
 
-/** Returns whether the paragraph that starts `text`, after `gap`, starts another song than the one with `current`. */
-function startsSong(text: string, gap: string, current: DeclaredFields): boolean {
+/** Returns whether `text`, which follows `gap`, starts another song than the one that `readCurrent` describes. */
+function startsSong(text: string, gap: string, readCurrent: () => Heading): boolean {
   const isNewPage = gap.includes(PAGE_BREAK);
-  const isNumbered = NUMBERED_TITLE_PATTERN.test(current.title ?? '') && NUMBERED_TITLE_PATTERN.test(text);
+  const hasNumber = NUMBERED_TITLE_PATTERN.test(text);
   const isAfterRule = RULE_CHARACTER_PATTERN.test(gap) && BEFORE_BLANK_LINE_PATTERN.test(text);
   const isAfterWideGap = RULE_CHARACTER_PATTERN.test(gap) || TWO_LINES_PATTERN.test(gap);
-  const isCandidate =
-    isNumbered || isAfterRule || (isAfterWideGap && current.artistName) || FIELD_HINT_PATTERN.test(text);
-  if (!isNewPage && !(current.title && isCandidate)) return false;
+  const hasFieldHint = FIELD_HINT_PATTERN.test(text);
+  const isCandidate = hasFieldHint || ((hasNumber || isAfterWideGap) && !SHEET_LINE_PATTERN.test(text));
+  if (!isNewPage && !isCandidate) return false;
 
-  const { fields, hasMusic } = readHeading(text);
+  const { fields, firstParagraph, hasMusic } = readHeading(text);
   const { title, artistName, key, bpm } = fields;
   if (!title) return false;
+  const { fields: current, firstParagraph: currentParagraph } = readCurrent();
+  if (!isNewPage && !current.title) return false;
   // The second page of a song can repeat the title without the rest of the header.
   const isShorterHeader = Object.keys(fields).length < Object.keys(current).length;
   if (isShorterHeader && foldText(title) === foldText(current.title ?? '')) return false;
-  const [firstParagraph = ''] = text.split(GAP_LINE_PATTERN, 1);
-  if (isNewPage || TITLE_LABEL_PATTERN.test(firstParagraph)) return true;
+  // `Música: …` also credits a composer, so the label counts only in a file that labels its titles.
+  if (
+    isNewPage ||
+    [currentParagraph, firstParagraph].every((paragraph) => TITLE_LABEL_PATTERN.test(paragraph))
+  )
+    return true;
 
   if (!foldText(firstParagraph).includes(foldText(title)) || /^\p{Ll}/u.test(title)) return false;
   if (!artistName && PART_NAME_PATTERN.test(foldText(title))) return false;
-  const hasField = key !== undefined || bpm !== undefined;
-  return (
-    hasField || (isTitleCase(title) && hasMusic && (isNumbered || isAfterRule || artistName !== undefined))
-  );
+  if (key !== undefined || bpm !== undefined) return true;
+  const isNumbered = hasNumber && NUMBERED_TITLE_PATTERN.test(current.title ?? '');
+  const hasBothArtists = isAfterWideGap && artistName !== undefined && current.artistName !== undefined;
+  return isTitleCase(title) && hasMusic && (isNumbered || isAfterRule || hasBothArtists);
 }
 
 /** Splits text that has no directives. It stops at a song that is too long, and leaves the rest with that song. */
@@ -74,28 +100,32 @@ function* splitAtHeadings(text: string, fileName: string): Generator<number, str
   const songTexts: string[] = [];
   let songStart = 0;
   let heading: Heading | undefined;
+  const readCurrent = (): Heading => (heading ??= readHeading(text.slice(songStart)));
   let gapStart = 0;
   let gapEnd = 0;
-  let stepStart = 0;
+  let paragraphCount = 0;
+  let songStartParagraphCount = 0;
   for (const { 0: gapLine, index } of text.matchAll(GAP_LINE_PATTERN)) {
-    if (index - songStart > MAX_SOURCE_LENGTH) break;
+    const isTooLong =
+      index - songStart > MAX_SOURCE_LENGTH ||
+      paragraphCount - songStartParagraphCount > MAX_PARAGRAPHS_PER_SONG;
+    if (isTooLong) break;
     if (index > gapEnd) gapStart = index;
     gapEnd = index + gapLine.length;
-    const sample = text.slice(gapEnd, gapEnd + HEADING_SAMPLE_LENGTH);
+    const sample = sliceText(text, gapEnd, text.length);
     if (sample.search(GAP_LINE_PATTERN) === 0 || gapStart <= songStart) continue;
 
-    heading ??= readHeading(text.slice(songStart));
-    const gap = text.slice(gapStart, gapEnd);
+    const gap = sliceText(text, gapStart, gapEnd);
     const isBelowHeading =
-      !gap.includes(PAGE_BREAK) && text.slice(songStart, gapStart).trim().split('\n', 4).length < 4;
-    if (!isBelowHeading && startsSong(sample, gap, heading.fields)) {
+      !gap.includes(PAGE_BREAK) && sliceText(text, songStart, gapStart).trim().split('\n', 4).length < 4;
+    if (!isBelowHeading && startsSong(sample, gap, readCurrent)) {
       songTexts.push(text.slice(songStart, gapStart));
       checkSongCount(songTexts.length, fileName);
-      [songStart, heading] = [gapEnd, undefined];
+      songStart = gapEnd;
+      songStartParagraphCount = paragraphCount;
+      heading = undefined;
     }
-    if (index - stepStart < CHARACTERS_PER_STEP) continue;
-    stepStart = index;
-    yield index / text.length;
+    if (++paragraphCount % PARAGRAPHS_PER_STEP === 0) yield index / text.length;
   }
   return [...songTexts, text.slice(songStart)];
 }

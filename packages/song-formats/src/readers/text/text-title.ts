@@ -143,8 +143,11 @@ function readTitle(title: NameLine, lines: readonly ParsedLine[], context: NameC
 
 /** Returns whether `line` can stand between the names and the song: `(second tune)`, `Hymn 120`. */
 function isRemark(line: ParsedLine): boolean {
-  const isText = line.kind === 'lyrics' && !parseHeaderLine(line.text);
-  return isText && (REMARK_PATTERN.test(line.text) || isHymnNumber(line.text));
+  return (
+    line.kind === 'lyrics' &&
+    (REMARK_PATTERN.test(line.text) || isHymnNumber(line.text)) &&
+    !parseHeaderLine(line.text)
+  );
 }
 
 /** Moves an unlabelled title and artist from the first lines into the fields. `song` starts with text. */
