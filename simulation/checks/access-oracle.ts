@@ -33,6 +33,11 @@ function listFormerBandShares(rows: ServerRows, userId: string) {
     .sort((first, second) => first.bandId.localeCompare(second.bandId));
 }
 
+export function getRole(band: ServerRows['bands'][number], userId: string) {
+  if (userId === band.ownerId) return 'owner';
+  return band.roleChanges[userId]?.role === 'admin' ? 'admin' : 'member';
+}
+
 function listMembers(rows: ServerRows, band: ServerRows['bands'][number]) {
   return rows.memberships
     .filter(({ bandId }) => bandId === band.id)
@@ -40,7 +45,7 @@ function listMembers(rows: ServerRows, band: ServerRows['bands'][number]) {
     .map((membership) => ({
       ...membership,
       displayName: rows.users.find(({ id }) => id === membership.userId)!.displayName,
-      role: membership.userId === band.ownerId ? 'owner' : 'member',
+      role: getRole(band, membership.userId),
     }));
 }
 
@@ -112,6 +117,12 @@ export function computeReadableDocuments(rows: ServerRows, userId: string) {
         setlist.bandId === null ? isOwn(setlist) : isMember(rows, setlist.bandId, userId),
       )
       .map((setlist) => buildDocument('setlist', setlist.id, setlist)),
+    ...rows.songSuggestions
+      .filter(({ bandId }) => isMember(rows, bandId, userId))
+      .filter(({ bandId, songId }) =>
+        listSharedSongs(rows, bandId).some(({ id, deletedAt }) => id === songId && deletedAt === null),
+      )
+      .map((row) => buildDocument('songSuggestion', row.id, { ...row, authorId: row.ownerId })),
   ];
   return new Map(documents.map((document) => [document.documentId, document]));
 }

@@ -7,6 +7,7 @@ import type {
   Song,
   SongConflict,
   SongNote,
+  SongSuggestion,
 } from '@setlist/protocol';
 import { toCamelCase } from 'drizzle-orm/casing';
 
@@ -19,7 +20,8 @@ export interface ServerRows {
   songs: Rows<Song>;
   songNotes: Rows<SongNote & { ownerId: string }>;
   songConflicts: Rows<SongConflict & { ownerId: string }>;
-  bands: Rows<Omit<Band, 'members'>>;
+  songSuggestions: Rows<Omit<SongSuggestion, 'authorId'> & { ownerId: string }>;
+  bands: Rows<Omit<Band, 'members'> & { roleChanges: Record<string, { role: string }> }>;
   memberships: { bandId: string; userId: string; joinedAt: number }[];
   formerMemberships: { bandId: string; userId: string; bandName: string }[];
   repertoireEntries: Rows<Omit<RepertoireEntry, 'score' | 'ownVote'>>;
@@ -33,6 +35,7 @@ export const BASE_TABLE_NAMES = [
   'songs',
   'song_notes',
   'song_conflicts',
+  'song_suggestions',
   'bands',
   'memberships',
   'former_memberships',

@@ -113,6 +113,7 @@ export function buildBand({ ownerId = USER_ID, ...overrides }: Partial<Band> = {
     name: 'North',
     ownerId,
     inviteCode: 'K7QD4XNP',
+    songReplacements: [],
     createdAt: Date.now(),
     members,
     ...overrides,

@@ -209,6 +209,17 @@ export function createInMemoryBackend() {
       if (!band) throw new BackendError('notFound');
       account.putDocument('band', { ...band, inviteCode: createCode() });
     },
+    async transferBand(authToken, { bandId, ownerId }) {
+      const account = authenticateRequest(authToken);
+      const band = account.listContents('band').find(({ id }) => id === bandId);
+      if (!band) throw new BackendError('notFound');
+      const roles = { [band.ownerId]: 'admin', [ownerId]: 'owner' } as const;
+      const members = band.members.map((member) => ({
+        ...member,
+        role: roles[member.userId] ?? member.role,
+      }));
+      account.putDocument('band', { ...band, ownerId, members });
+    },
     openLiveSocket(authToken, handlers) {
       const account = failure ? undefined : accountsByToken.get(authToken);
       let isClosed = false;

@@ -58,7 +58,13 @@ export function createInMemoryDocuments(onChange: (documentId: string, version?:
         return putDocument(mutation.document.kind, mutation.document.content);
       for (const documentId of getAddressedDocumentIds(mutation, author.userId)) {
         const kind = getDocumentKind(documentId)!;
-        const content = replayMutations(kind, documents.get(documentId)?.content, [mutation], author);
+        const content = replayMutations(
+          kind,
+          documents.get(documentId)?.content,
+          [mutation],
+          author,
+          documentId,
+        );
         if (!content) removeDocument(documentId);
         else if (kind === 'song') putEditedSong(content as Song);
         else putDocument<DocumentKind>(kind, content);

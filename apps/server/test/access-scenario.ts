@@ -1,6 +1,7 @@
 import { ApiClient } from '../dev/api-client.ts';
 import { buildUploadRequest } from '../dev/page-images.ts';
 import {
+  buildCreateSuggestion,
   buildUpdateNote,
   createArtist,
   createBand,
@@ -37,6 +38,9 @@ export async function createAccessScenario(testServer: TestServer) {
     { name: 'removeBandMember', bandId, userId: removedMember.userId },
   );
 
+  const suggestion = buildCreateSuggestion(bandId, songId);
+  await member.applyMutations(suggestion);
+
   const clients = { owner, member, removedMember, nonMember, signedOut };
   return {
     clients,
@@ -47,6 +51,7 @@ export async function createAccessScenario(testServer: TestServer) {
     privateArtistId,
     privateSongId,
     conflictId,
+    suggestionKey: { bandId, songId, suggestionId: suggestion.suggestionId },
     bandSetlist,
     personalSetlist,
   };

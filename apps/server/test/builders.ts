@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   buildSongChanges,
   EMPTY_SONG_FIELDS,
+  pickSheet,
   type MutationInput,
   type SetlistFields,
   type SongFields,
@@ -138,6 +139,29 @@ export async function createBandWithSharedSong(testServer: TestServer) {
   const songId = await createSong(member, { artistId });
   await member.applyMutations({ name: 'addRepertoireEntry', bandId, songId });
   return { owner, member, bandId, artistId, songId, entryDocumentId: `repertoireEntry:${bandId}:${songId}` };
+}
+
+export function buildCreateSuggestion(bandId: string, songId: string, body = 'G D/F# Em7 Am7') {
+  const baseSheet = pickSheet(SONG_FIELDS);
+  return {
+    name: 'createSongSuggestion',
+    suggestionId: randomUUID(),
+    bandId,
+    songId,
+    fields: { baseSheet, proposedSheet: { ...baseSheet, body }, message: 'As on the recording' },
+  } satisfies MutationInput;
+}
+
+export function buildReplaceSong(bandId: string, songId: string, replacementId: string) {
+  return { name: 'replaceBandSong', bandId, songId, replacementId, setlistIds: [] } satisfies MutationInput;
+}
+
+export function buildSetRole(
+  bandId: string,
+  { userId }: { userId: string },
+  role: 'admin' | 'member' = 'admin',
+) {
+  return { name: 'setMemberRole', bandId, userId, role } satisfies MutationInput;
 }
 
 export async function fetchItemIds(client: ApiClient, setlistId: string) {

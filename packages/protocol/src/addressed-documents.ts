@@ -33,6 +33,7 @@ export function getAddressedDocumentIds(mutation: MutationInput, userId: string)
     case 'updateBand':
     case 'deleteBand':
     case 'removeBandMember':
+    case 'setMemberRole':
       return [buildDocumentId('band', mutation.bandId)];
     case 'leaveBand':
       // The server adds the band to the profile's `formerBandShares`.
@@ -47,6 +48,17 @@ export function getAddressedDocumentIds(mutation: MutationInput, userId: string)
         buildEntryDocumentId(mutation.bandId, mutation.songId),
         ...[...new Set(mutation.setlistIds)].map((setlistId) => buildDocumentId('setlist', setlistId)),
       ];
+    case 'replaceBandSong':
+      return [
+        buildDocumentId('band', mutation.bandId),
+        buildEntryDocumentId(mutation.bandId, mutation.songId),
+        buildEntryDocumentId(mutation.bandId, mutation.replacementId),
+        ...[...new Set(mutation.setlistIds)].map((setlistId) => buildDocumentId('setlist', setlistId)),
+      ];
+    case 'createSongSuggestion':
+    case 'setSuggestionStatus':
+    case 'deleteSongSuggestion':
+      return [buildDocumentId('songSuggestion', mutation.suggestionId)];
     case 'uploadDocument':
       return [mutation.document.documentId];
   }
@@ -58,6 +70,7 @@ export function getReferencedDocumentIds(mutation: MutationInput): string[] {
   const references = [
     ['band', 'bandId' in mutation && mutation.bandId],
     ['song', 'songId' in mutation && mutation.songId],
+    ['song', mutation.name === 'replaceBandSong' && mutation.replacementId],
     ['artist', mutation.name === 'createSong' && mutation.fields.artistId],
     ['artist', mutation.name === 'updateSong' && mutation.changes.artistId?.value],
     ...items.map((item) => ['song', item.kind === 'song' && item.songId] as const),

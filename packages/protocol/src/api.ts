@@ -32,6 +32,7 @@ export const API_PATHS = {
   live: '/api/live',
   memberships: '/api/memberships',
   inviteCodes: '/api/invite-codes',
+  bandTransfers: '/api/band-transfers',
   lyrics: '/api/lyrics',
   pageImage: '/api/songs/:songId/pages/:hash',
   missingPages: '/api/pages/missing',
@@ -179,6 +180,9 @@ export const joinBandResultSchema = z.object({ bandId: idSchema, wasMember: z.bo
 export const inviteCodeRequestSchema = z.object({ bandId: idSchema });
 export const inviteCodeResponseSchema = z.object({ inviteCode: z.string() });
 
+/** POST `bandTransfers`. `ownerId` is the member who becomes the owner. */
+export const bandTransferRequestSchema = z.object({ bandId: idSchema, ownerId: idSchema });
+
 /** GET `lyrics` */
 export const lyricsQuerySchema = z.object({
   artist: artistFieldsSchema.shape.name,
@@ -222,4 +226,5 @@ export type DocumentQueryResult = z.infer<typeof documentQueryResultSchema> & {
 export type Replay = z.infer<typeof replaySchema>;
 export type LostMutations = z.infer<typeof lostMutationsSchema>;
 export type JoinBandResult = z.infer<typeof joinBandResultSchema>;
+export type BandTransferRequest = z.infer<typeof bandTransferRequestSchema>;
 export type LyricsQuery = z.infer<typeof lyricsQuerySchema>;

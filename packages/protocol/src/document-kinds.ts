@@ -4,6 +4,7 @@ import { reduceBand, reduceRepertoireEntry } from './reducers/band.ts';
 import { reduceProfile } from './reducers/profile.ts';
 import type { Reducer } from './reducers/reducer.ts';
 import { reduceSetlist } from './reducers/setlist.ts';
+import { reduceSongSuggestion } from './reducers/song-suggestion.ts';
 import { reduceSong, reduceSongConflict, reduceSongNote } from './reducers/song.ts';
 
 interface KindRules<Content> {
@@ -34,6 +35,7 @@ export const KIND_RULES: { [Kind in DocumentKind]: KindRules<ContentByKind[Kind]
     getKey: getId,
     isOwnedBy: (setlist, userId) => hasOwner(setlist, userId) && setlist.bandId === null,
   },
+  songSuggestion: { reduce: reduceSongSuggestion, getKey: getId, isOwnedBy: () => false },
 };
 
 export function deriveDocumentId<Kind extends DocumentKind>(

@@ -9,6 +9,7 @@ import {
   songConflictSchema,
   songNoteSchema,
   songSchema,
+  songSuggestionSchema,
 } from './entities.ts';
 import { timestampSchema } from './fields.ts';
 
@@ -36,6 +37,7 @@ export const documentSchema = z.discriminatedUnion('kind', [
   envelopeSchema.extend({ kind: z.literal('songConflict'), content: songConflictSchema }),
   envelopeSchema.extend({ kind: z.literal('repertoireEntry'), content: repertoireEntrySchema }),
   envelopeSchema.extend({ kind: z.literal('setlist'), content: setlistSchema }),
+  envelopeSchema.extend({ kind: z.literal('songSuggestion'), content: songSuggestionSchema }),
 ]);
 
 export type SyncDocument = z.infer<typeof documentSchema>;

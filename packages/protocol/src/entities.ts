@@ -16,6 +16,7 @@ import {
   songItemFieldsSchema,
   songNoteFieldsSchema,
   songSourceSchema,
+  suggestionFieldsSchema,
   timestampSchema,
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
@@ -53,10 +54,27 @@ export const songNoteSchema = songNoteFieldsSchema.extend({ songId: idSchema });
 /** The sheet that lost a concurrent edit, kept until the song's owner dismisses it. */
 export const songConflictSchema = sheetSchema.extend({ ...lifecycleShape, songId: idSchema });
 
+export const suggestionStatusSchema = z.enum(['pending', 'accepted', 'declined']);
+
+/** A member's fix of a bandmate's sheet. A suggestion that its author withdrew is a tombstone with no text. */
+export const songSuggestionSchema = suggestionFieldsSchema.extend({
+  ...lifecycleShape,
+  bandId: idSchema,
+  songId: idSchema,
+  authorId: idSchema,
+  status: suggestionStatusSchema,
+});
+
+const songReplacementSchema = z.object({
+  songId: idSchema,
+  replacementId: idSchema,
+  replacedAt: timestampSchema,
+});
+
 const bandMemberSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
-  role: z.enum(['owner', 'member']),
+  role: z.enum(['owner', 'admin', 'member']),
   joinedAt: timestampSchema,
 });
 
@@ -67,6 +85,8 @@ export const bandSchema = bandFieldsSchema.extend({
   inviteCode: z.string().nullable(),
   createdAt: timestampSchema,
   members: z.array(bandMemberSchema),
+  /** The latest songs that a corrected copy replaced in this band, in the order of the replacements. */
+  songReplacements: z.array(songReplacementSchema).default([]),
   /** The server's signed record of who joined and left. A phone returns it after a restore from backup. */
   membershipReceipt: z.string().optional(),
 });
@@ -139,6 +159,9 @@ export type Artist = z.infer<typeof artistSchema>;
 export type Song = z.infer<typeof songSchema>;
 export type SongNote = z.infer<typeof songNoteSchema>;
 export type SongConflict = z.infer<typeof songConflictSchema>;
+export type SuggestionStatus = z.infer<typeof suggestionStatusSchema>;
+export type SongSuggestion = z.infer<typeof songSuggestionSchema>;
+export type SongReplacement = z.infer<typeof songReplacementSchema>;
 export type BandMember = z.infer<typeof bandMemberSchema>;
 export type Band = z.infer<typeof bandSchema>;
 export type VoteValue = z.infer<typeof voteValueSchema>;

@@ -85,6 +85,14 @@ export const songDetailsSchema = z.object({
 export const songFieldsSchema = z.object({ ...songDetailsSchema.shape, ...sheetSchema.shape });
 export const songSourceSchema = z.enum(['manual', 'lyrics_lookup', 'paste', 'file', 'web']);
 export const songNoteFieldsSchema = z.object({ text: buildTextSchema(LIMITS.songNoteLength) });
+
+export const suggestionFieldsSchema = z.object({
+  /** The song's sheet when the author opened the editor. */
+  baseSheet: sheetSchema,
+  proposedSheet: sheetSchema,
+  message: buildNameSchema(LIMITS.suggestionMessageLength).nullable(),
+});
+
 export const bandFieldsSchema = z.object({ name: buildNameSchema(LIMITS.bandNameLength) });
 
 export const setlistFieldsSchema = z.object({
@@ -118,6 +126,7 @@ export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 export type Sheet = z.infer<typeof sheetSchema>;
 export type SongPage = z.infer<typeof songPageSchema>;
 export type SongFields = z.infer<typeof songFieldsSchema>;
+export type SuggestionFields = z.infer<typeof suggestionFieldsSchema>;
 export type SongSource = z.infer<typeof songSourceSchema>;
 export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
 export type Attendance = z.infer<typeof attendanceSchema>;

@@ -23,6 +23,7 @@ export const LIMITS = {
   setlistNotesLength: 2_000,
   setlistItemNoteLength: 500,
   headingTitleLength: 120,
+  suggestionMessageLength: 500,
   venueLength: 120,
   partLength: 40,
 

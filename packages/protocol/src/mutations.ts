@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { buildChangesSchema, setlistItemChangesSchema, songChangesSchema } from './changes.ts';
 import { documentSchema } from './documents.ts';
-import { performerEditSchema, setlistItemsSchema, voteValueSchema } from './entities.ts';
+import {
+  performerEditSchema,
+  repertoireEntrySchema,
+  setlistItemsSchema,
+  suggestionStatusSchema,
+  voteValueSchema,
+} from './entities.ts';
 import {
   artistFieldsSchema,
   attendanceSchema,
@@ -13,6 +19,8 @@ import {
   songFieldsSchema,
   songNoteFieldsSchema,
   songSourceSchema,
+  semitonesSchema,
+  suggestionFieldsSchema,
   timestampSchema,
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
@@ -30,6 +38,7 @@ const afterItemId = idSchema.nullable();
 /** Makes a removal apply only while the song is deleted or unreadable, since its owner may restore it. */
 const isCleanUp = z.boolean().optional();
 const entryShape = { bandId: idSchema, songId: idSchema };
+const suggestionShape = { ...entryShape, suggestionId: idSchema };
 
 export const mutationSchema = z.discriminatedUnion('name', [
   headerSchema.extend({
@@ -50,6 +59,8 @@ export const mutationSchema = z.discriminatedUnion('name', [
     songId: idSchema,
     source: songSourceSchema,
     fields: songFieldsSchema,
+    /** A corrected copy continues the sum of the song that it replaces, so that chosen keys hold for it. */
+    rewriteSemitones: semitonesSchema.optional(),
   }),
   headerSchema.extend({ name: z.literal('updateSong'), songId: idSchema, changes: songChangesSchema }),
   headerSchema.extend({ name: z.literal('deleteSong'), songId: idSchema }),
@@ -119,6 +130,12 @@ export const mutationSchema = z.discriminatedUnion('name', [
   headerSchema.extend({ name: z.literal('deleteBand'), bandId: idSchema }),
   headerSchema.extend({ name: z.literal('leaveBand'), bandId: idSchema }),
   headerSchema.extend({ name: z.literal('removeBandMember'), bandId: idSchema, userId: idSchema }),
+  headerSchema.extend({
+    name: z.literal('setMemberRole'),
+    bandId: idSchema,
+    userId: idSchema,
+    role: z.enum(['admin', 'member']),
+  }),
 
   headerSchema.extend({ name: z.literal('addRepertoireEntry'), ...entryShape }),
   headerSchema.extend({ name: z.literal('removeRepertoireEntry'), ...entryShape, isCleanUp }),
@@ -129,6 +146,26 @@ export const mutationSchema = z.discriminatedUnion('name', [
     ...entryShape,
     setlistIds: z.array(idSchema).max(LIMITS.setlistsPerUser),
   }),
+  // `entry` and `setlistIds` are what holds the song on this phone. The server reads its own.
+  headerSchema.extend({
+    name: z.literal('replaceBandSong'),
+    ...entryShape,
+    replacementId: idSchema,
+    entry: repertoireEntrySchema.optional(),
+    setlistIds: z.array(idSchema).max(LIMITS.setlistsPerUser),
+  }),
+
+  headerSchema.extend({
+    name: z.literal('createSongSuggestion'),
+    ...suggestionShape,
+    fields: suggestionFieldsSchema,
+  }),
+  headerSchema.extend({
+    name: z.literal('setSuggestionStatus'),
+    ...suggestionShape,
+    status: suggestionStatusSchema,
+  }),
+  headerSchema.extend({ name: z.literal('deleteSongSuggestion'), ...suggestionShape }),
 
   // Uploads the phone's copy of an own document that the server lost in a restore from backup.
   headerSchema.extend({ name: z.literal('uploadDocument'), document: documentSchema }),

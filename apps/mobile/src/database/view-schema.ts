@@ -80,6 +80,12 @@ const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
   songNotes: recreateTable(tables.songNotes, 'primary key (song_id)'),
   songConflicts: recreateTable(tables.songConflicts, 'primary key (id)'),
   bands: recreateTable(tables.bands, 'primary key (id)'),
+  replacedSongs: recreateTable(
+    tables.replacedSongs,
+    'primary key (replacement_id, song_id, band_id) on conflict replace',
+    'without rowid',
+  ),
+  songSuggestions: recreateTable(tables.songSuggestions, 'primary key (id)'),
   repertoireEntries: [
     ...recreateTable(tables.repertoireEntries, 'primary key (id)'),
     `create index repertoire_entries_by_band on repertoire_entries (band_id)`,

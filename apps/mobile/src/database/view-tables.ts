@@ -5,7 +5,10 @@ import type {
   RecentEdit,
   SetlistItem,
   SetlistKind,
+  Sheet,
   SongPage,
+  SongReplacement,
+  SuggestionStatus,
   SongSource,
   VoteValue,
 } from '@setlist/protocol';
@@ -82,7 +85,7 @@ export const songPages = sqliteTable('song_pages', {
   position: integer().notNull(),
 });
 
-/** An empty note has no row. */
+/** A cleared note has a row with empty `text`, which hides the note of a song that this one replaced. */
 export const songNotes = sqliteTable('song_notes', {
   songId: text().notNull(),
   text: text().notNull(),
@@ -105,6 +108,29 @@ export const bands = sqliteTable('bands', {
   inviteCode: text(),
   createdAt: integer().notNull(),
   members: text({ mode: 'json' }).$type<BandMember[]>().notNull(),
+  songReplacements: text({ mode: 'json' }).$type<SongReplacement[]>().notNull(),
+});
+
+/** Each song that a corrected copy replaced in a band, directly or through earlier copies. */
+export const replacedSongs = sqliteTable('replaced_songs', {
+  bandId: text().notNull(),
+  replacementId: text().notNull(),
+  songId: text().notNull(),
+  replacedAt: integer().notNull(),
+});
+
+/** A withdrawn suggestion has no row. Like `repertoireEntries`, a suggestion is shown only with its band. */
+export const songSuggestions = sqliteTable('song_suggestions', {
+  id: text().notNull(),
+  bandId: text().notNull(),
+  songId: text().notNull(),
+  authorId: text().notNull(),
+  status: text().$type<SuggestionStatus>().notNull(),
+  createdAt: integer().notNull(),
+  updatedAt: integer().notNull(),
+  message: text(),
+  baseSheet: text({ mode: 'json' }).$type<Sheet>().notNull(),
+  proposedSheet: text({ mode: 'json' }).$type<Sheet>().notNull(),
 });
 
 /** Rows of a band that the user has just left remain until the next sync, so a query joins `bands`. */

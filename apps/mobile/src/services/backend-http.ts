@@ -164,6 +164,12 @@ export function createHttpBackend(apiUrl: string): Backend {
         body: { bandId },
       });
     },
+    async transferBand(authToken, body) {
+      await callRoute(API_PATHS.bandTransfers, okResponseSchema, {
+        headers: buildAuthHeaders(authToken),
+        body,
+      });
+    },
     openLiveSocket: (authToken, handlers) =>
       openWebSocket(baseUrl.replace(/^http/, 'ws') + API_PATHS.live, authToken, handlers),
   };

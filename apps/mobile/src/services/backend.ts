@@ -1,6 +1,7 @@
 import type {
   AuthTokenRequest,
   AuthTokenResponse,
+  BandTransferRequest,
   ClientMessage,
   DocumentQueryResult,
   ErrorCode,
@@ -71,5 +72,6 @@ export interface Backend {
   downloadPageImage(authToken: string, address: PageAddress): Promise<Uint8Array>;
   joinBand(authToken: string, inviteCode: string): Promise<JoinBandResult>;
   regenerateInviteCode(authToken: string, bandId: string): Promise<void>;
+  transferBand(authToken: string, request: BandTransferRequest): Promise<void>;
   openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;
 }

@@ -36,7 +36,7 @@ async function rebuildViewsOfKind(
   const views = documentIds.flatMap((documentId) => {
     const document = documents.get(documentId);
     const mutations = pendingMutations.get(documentId) ?? [];
-    const content = replayMutations(kind, document?.content, mutations, author);
+    const content = replayMutations(kind, document?.content, mutations, author, documentId);
     const updatedAt = Math.max(document?.updatedAt ?? 0, mutations.at(-1)?.createdAt ?? 0);
     return content ? [{ ...content, updatedAt }] : [];
   });

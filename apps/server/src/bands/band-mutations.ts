@@ -1,4 +1,10 @@
-import { applyChanges, buildDocumentId, getBandRole, reduceBand, type MutationOf } from '@setlist/protocol';
+import {
+  applyChanges,
+  buildDocumentId,
+  canRemoveMember,
+  reduceBand,
+  type MutationOf,
+} from '@setlist/protocol';
 
 import { generateCode } from '../auth/secrets.ts';
 import { isInReplayPeriod, saveMembershipChange } from '../restore/restore-queries.ts';
@@ -10,9 +16,10 @@ import {
   type MutationContext,
 } from '../sync/mutation-context.ts';
 import { claimQuota } from '../sync/quotas.ts';
-import { findBand, findBandOfMember, insertBand, touchBand } from './band-queries.ts';
+import { findBand, findBandOfMember, insertBand, saveRoleChanges, touchBand } from './band-queries.ts';
 import { hasJoinedAfter } from './membership-queries.ts';
 import { destroyBand, endMembership, requireBandPermission, startMembership } from './membership.ts';
+import { getStoredRole } from './role-changes.ts';
 
 export async function createBand(
   context: MutationContext,
@@ -64,7 +71,8 @@ export async function removeBandMember(
   { bandId, userId, createdAt }: MutationOf<'removeBandMember'>,
 ): Promise<void> {
   const band = await requireBandPermission(context, bandId, 'removeMember');
-  if (getBandRole(band, userId) === 'owner') throw new MutationRejection('forbidden');
+  if (!canRemoveMember(getStoredRole(band, context.userId), getStoredRole(band, userId)))
+    throw new MutationRejection('forbidden');
   await touchBand(context.transaction, bandId, context.now, { inviteCode: generateCode() });
   if (await findBandOfMember(context.transaction, bandId, userId))
     return endMembership(context, band, userId);
@@ -77,4 +85,20 @@ export async function removeBandMember(
       changedAt: createdAt,
     });
   }
+}
+
+/** The latest change of a member's role wins, so one that was made before they left does not outlast a new join. */
+export async function setMemberRole(
+  context: MutationContext,
+  { bandId, userId, role, createdAt }: MutationOf<'setMemberRole'>,
+): Promise<void> {
+  const band = await requireBandPermission(context, bandId, 'nameAdmins');
+  if (getStoredRole(band, userId) === 'owner') throw new MutationRejection('forbidden');
+  if (!(await findBandOfMember(context.transaction, bandId, userId))) throw new MutationRejection('noAccess');
+  await saveRoleChanges(
+    context.transaction,
+    bandId,
+    { [userId]: { role, changedAt: createdAt } },
+    context.now,
+  );
 }

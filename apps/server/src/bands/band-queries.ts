@@ -1,9 +1,10 @@
-import { buildDocumentId, getBandRole, type BandMember, type DocumentOf } from '@setlist/protocol';
+import { buildDocumentId, type BandMember, type DocumentOf } from '@setlist/protocol';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
 import { bands, memberships, users } from '../database/schema.ts';
 import { buildRevisionUpdate } from '../sync/revision.ts';
+import { getStoredRole, mergeRoleChanges, type RoleChanges } from './role-changes.ts';
 
 export type BandRow = typeof bands.$inferSelect;
 
@@ -35,12 +36,23 @@ export async function touchBand(
   executor: Executor,
   bandId: string,
   now: number,
-  values?: Partial<Pick<BandRow, 'name' | 'inviteCode' | 'fieldTimes'>>,
+  values?: Partial<Omit<BandRow, 'id'>>,
 ): Promise<void> {
   await executor
     .update(bands)
     .set({ ...values, ...buildRevisionUpdate(bands, now) })
     .where(eq(bands.id, bandId));
+}
+
+/** Stores those of `changes` that are their user's latest, and gives the band a new version. */
+export async function saveRoleChanges(
+  executor: Executor,
+  bandId: string,
+  changes: RoleChanges,
+  now: number,
+): Promise<void> {
+  const band = await findBand(executor, bandId);
+  await touchBand(executor, bandId, now, { roleChanges: mergeRoleChanges(band?.roleChanges ?? {}, changes) });
 }
 
 /** Gives every band of `userId` a new version, and returns their ids. */
@@ -54,15 +66,15 @@ export async function touchBandsOfMember(executor: Executor, userId: string, now
   return rows.map(({ id }) => id);
 }
 
-/** Cascades to the band's memberships, entries, votes and setlists. */
+/** Cascades to the band's memberships, entries, votes, setlists and suggestions. */
 export async function deleteBandRow(executor: Executor, bandId: string): Promise<void> {
   await executor.delete(bands).where(eq(bands.id, bandId));
 }
 
-export async function loadBandDocuments(
+export async function loadBandsWithRoleChanges(
   executor: Executor,
   bandIds: string[],
-): Promise<DocumentOf<'band'>[]> {
+): Promise<{ document: DocumentOf<'band'>; roleChanges: RoleChanges }[]> {
   const bandRows = await executor.select().from(bands).where(inArray(bands.id, bandIds));
   const memberRows = await executor
     .select({ ...getTableColumns(memberships), displayName: users.displayName })
@@ -71,14 +83,17 @@ export async function loadBandDocuments(
     .where(inArray(memberships.bandId, bandIds))
     .orderBy(memberships.joinedAt, memberships.userId);
 
-  return bandRows.map(({ version, updatedAt, fieldTimes, ...band }) => {
+  return bandRows.map(({ version, updatedAt, fieldTimes, roleChanges, ...band }) => {
     const members = memberRows
       .filter(({ bandId }) => bandId === band.id)
       .map(({ bandId, rejoinedAt, ...member }): BandMember => ({
         ...member,
-        role: getBandRole(band, member.userId),
+        role: getStoredRole({ ...band, roleChanges }, member.userId),
       }));
     const documentId = buildDocumentId('band', band.id);
-    return { kind: 'band', documentId, version, updatedAt, content: { ...band, members } };
+    return {
+      document: { kind: 'band', documentId, version, updatedAt, content: { ...band, members } },
+      roleChanges,
+    };
   });
 }

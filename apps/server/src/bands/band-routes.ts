@@ -1,5 +1,7 @@
 import {
   API_PATHS,
+  bandTransferRequestSchema,
+  okResponseSchema,
   errorResponseSchema,
   inviteCodeRequestSchema,
   inviteCodeResponseSchema,
@@ -12,6 +14,7 @@ import { getPrincipal } from '../auth/authentication.ts';
 import { getIpSubject } from '../http/rate-limits.ts';
 import type { Services } from '../services.ts';
 import { joinBand, regenerateInviteCode } from './invitations.ts';
+import { transferBand } from './transfer-band.ts';
 
 export const bandRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
   server.route({
@@ -41,5 +44,21 @@ export const bandRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     handler: async (request) => ({
       inviteCode: await regenerateInviteCode(services, getPrincipal(request).userId, request.body.bandId),
     }),
+  });
+
+  server.route({
+    method: 'POST',
+    url: API_PATHS.bandTransfers,
+    schema: {
+      summary: 'Hand a band over to another member',
+      body: bandTransferRequestSchema,
+      response: { 200: okResponseSchema, default: errorResponseSchema },
+    },
+    handler: async (request) => {
+      await transferBand(services, getPrincipal(request).userId, request.body);
+      // After a restore from backup, this id keeps the band from being deleted with its former owner's account.
+      request.log.warn({ transferredBandId: request.body.bandId }, 'band transferred');
+      return { ok: true } as const;
+    },
   });
 };

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import type { Executor } from '../database/database.ts';
 import { bandEditTimes, songs } from '../database/schema.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 
@@ -48,4 +49,17 @@ export async function isBandEditSuperseded(
   edit: BandEdit & { songId: string },
 ): Promise<boolean> {
   return (await recordBandEdits(context, edit, [edit.songId])).length > 0;
+}
+
+/** Gives the song `replacementId` the times of the votes and entry edits of `songId`, whose late edits now reach it. */
+export async function copyBandEdits(
+  executor: Executor,
+  { bandId, songId, replacementId }: { bandId: string; songId: string; replacementId: string },
+): Promise<void> {
+  await executor.execute(sql`
+    insert into ${bandEditTimes} as stored (band_id, song_id, kind, user_id, edited_at)
+    select band_id, ${replacementId}::uuid, kind, user_id, edited_at from ${bandEditTimes}
+    where band_id = ${bandId} and song_id = ${songId} and kind in ('vote', 'addEntry', 'removeEntry')
+    on conflict (band_id, song_id, kind, user_id) do update
+    set edited_at = greatest(stored.edited_at, excluded.edited_at)`);
 }

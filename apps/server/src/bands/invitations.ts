@@ -1,19 +1,13 @@
-import {
-  buildDocumentId,
-  getBandRole,
-  hasBandPermission,
-  LIMITS,
-  type JoinBandResult,
-} from '@setlist/protocol';
+import { buildDocumentId, LIMITS, type JoinBandResult } from '@setlist/protocol';
 
 import { generateCode } from '../auth/secrets.ts';
 import { ApiError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
-import { lockBandByInviteCode, lockBandsOfUser } from '../sync/lock-queries.ts';
+import { lockBandByInviteCode } from '../sync/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
-import { findBandOfMember, touchBand } from './band-queries.ts';
+import { touchBand } from './band-queries.ts';
 import { countBandsOfMember, findMemberIds } from './membership-queries.ts';
-import { renewMembership, startMembership } from './membership.ts';
+import { lockBandWithPermission, renewMembership, startMembership } from './membership.ts';
 
 export function joinBand(services: Services, userId: string, inviteCode: string): Promise<JoinBandResult> {
   return runUserTransaction(services, userId, async (context) => {
@@ -37,13 +31,9 @@ export function joinBand(services: Services, userId: string, inviteCode: string)
 }
 
 export function regenerateInviteCode(services: Services, userId: string, bandId: string): Promise<string> {
-  return runUserTransaction(services, userId, async ({ transaction, now, changeSet }) => {
-    await lockBandsOfUser(transaction, userId, [bandId]);
-    const band = await findBandOfMember(transaction, bandId, userId);
-    if (!band) throw new ApiError('notFound', 'bandId is not a band of this user');
-    if (!hasBandPermission(getBandRole(band, userId), 'replaceInviteCode'))
-      throw new ApiError('forbidden', "the user's role lacks the permission replaceInviteCode");
-
+  return runUserTransaction(services, userId, async (context) => {
+    const { transaction, now, changeSet } = context;
+    await lockBandWithPermission(context, bandId, 'replaceInviteCode');
     const inviteCode = generateCode();
     await touchBand(transaction, bandId, now, { inviteCode });
     changeSet.documentIds.add(buildDocumentId('band', bandId));

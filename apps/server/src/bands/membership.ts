@@ -1,15 +1,32 @@
-import { buildDocumentId, getBandRole, hasBandPermission, type BandPermission } from '@setlist/protocol';
+import { buildDocumentId, hasBandPermission, type BandPermission } from '@setlist/protocol';
 
+import { ApiError } from '../http/errors.ts';
 import { saveMembershipChange } from '../restore/restore-queries.ts';
+import { lockBandsOfUser } from '../sync/lock-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
-import { deleteBandRow, findBandOfMember, touchBand, type BandRow } from './band-queries.ts';
+import { deleteBandRow, findBandOfMember, saveRoleChanges, touchBand, type BandRow } from './band-queries.ts';
 import { archiveMembership, insertMembership, saveRejoinTime } from './membership-queries.ts';
 import { deleteVotesOfMember } from './repertoire-queries.ts';
+import { getStoredRole } from './role-changes.ts';
 import { findFormerMembersWithShares } from './sharing-queries.ts';
 import { recordBandAccessChange } from './sharing.ts';
 
-// Every function here requires that the transaction has locked the band's row.
+/** Like `requireBandPermission`, for a route: it locks the band, and throws an `ApiError`. */
+export async function lockBandWithPermission(
+  { transaction, userId }: WriteContext,
+  bandId: string,
+  permission: BandPermission,
+): Promise<BandRow> {
+  await lockBandsOfUser(transaction, userId, [bandId]);
+  const band = await findBandOfMember(transaction, bandId, userId);
+  if (!band) throw new ApiError('notFound', 'bandId is not a band of this user');
+  if (!hasBandPermission(getStoredRole(band, userId), permission))
+    throw new ApiError('forbidden', `the user's role lacks the permission ${permission}`);
+  return band;
+}
+
+// Every function below requires that the transaction has locked the band's row.
 
 /** Returns the band, or rejects the mutation unless the user is a member of it. */
 export async function requireMembership(context: WriteContext, bandId: string): Promise<BandRow> {
@@ -25,7 +42,7 @@ export async function requireBandPermission(
   permission: BandPermission,
 ): Promise<BandRow> {
   const band = await requireMembership(context, bandId);
-  if (!hasBandPermission(getBandRole(band, context.userId), permission))
+  if (!hasBandPermission(getStoredRole(band, context.userId), permission))
     throw new MutationRejection('forbidden');
   return band;
 }
@@ -54,14 +71,14 @@ export async function renewMembership(context: WriteContext, bandId: string): Pr
   changeSet.documentIds.add(buildDocumentId('band', bandId));
 }
 
-/** Removes `userId` and their votes from `band`. The songs that they shared stay readable. */
+/** Removes `userId`, their role and their votes from `band`. The songs that they shared stay readable. */
 export async function endMembership(context: WriteContext, band: BandRow, userId: string): Promise<void> {
   const { transaction, now } = context;
   await recordBandAccessChange(context, band.id);
   await deleteVotesOfMember(transaction, band.id, userId, now);
   await archiveMembership(transaction, { bandId: band.id, userId, bandName: band.name });
   await saveMembershipChange(transaction, { bandId: band.id, userId, isMember: false, changedAt: now });
-  await touchBand(transaction, band.id, now);
+  await saveRoleChanges(transaction, band.id, { [userId]: { role: 'member', changedAt: now } }, now);
   await recordFormerShareChange(context, band.id, userId);
 }
 

@@ -39,6 +39,23 @@ export async function deleteEntry(executor: Executor, key: EntryKey): Promise<vo
   await executor.delete(repertoireEntries).where(matchEntry(key));
 }
 
+/** Gives `entry` and its votes to the song `replacementId`. If that has an entry, its own votes take precedence. */
+export async function moveEntry(executor: Executor, entry: EntryRow, replacementId: string): Promise<void> {
+  const { bandId, songId, version, updatedAt } = entry;
+  await executor
+    .insert(repertoireEntries)
+    .values({ ...entry, songId: replacementId })
+    .onConflictDoUpdate({
+      target: [repertoireEntries.bandId, repertoireEntries.songId],
+      set: { version, updatedAt: sql`greatest(${updatedAt}, ${repertoireEntries.updatedAt} + 1)` },
+    });
+  await executor.execute(sql`
+    insert into ${votes} (band_id, song_id, user_id, value)
+    select band_id, ${replacementId}::uuid, user_id, value from ${votes} where band_id = ${bandId} and song_id = ${songId}
+    on conflict do nothing`);
+  await deleteEntry(executor, entry);
+}
+
 export async function clearEntryAuthor(executor: Executor, userId: string, now: number): Promise<void> {
   await executor
     .update(repertoireEntries)

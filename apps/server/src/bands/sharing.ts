@@ -1,6 +1,6 @@
 import { buildDocumentId, type RejectionCode } from '@setlist/protocol';
 
-import { findOwnSongIds } from '../songs/song-queries.ts';
+import { findOwnSongIds, findSong, type SongRow } from '../songs/song-queries.ts';
 import { findReadableIds } from '../sync/access-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
@@ -24,6 +24,17 @@ async function recordSharedSongs(context: WriteContext, bandId: string, songIds:
   if (sharedSongIds.size + songIds.length > MAX_NAMED_SONG_COUNT)
     return recordBandAccessChange(context, bandId);
   for (const songId of songIds) sharedSongIds.add(songId);
+}
+
+/** Returns the song, or rejects the mutation unless the band can read it. */
+export async function requireSharedSong(
+  { transaction }: WriteContext,
+  { bandId, songId }: { bandId: string; songId: string },
+): Promise<SongRow> {
+  const isShared = (await findUnsharedSongIds(transaction, bandId, [songId])).length === 0;
+  const song = isShared && (await findSong(transaction, songId));
+  if (!song) throw new MutationRejection('noAccess');
+  return song;
 }
 
 /** Returns, by song id, why the user may not share those of `songIds` that belong to other users. */

@@ -63,4 +63,10 @@ export const readableDocuments = pgView('readable_documents', {
   from member_songs
   join songs on songs.id = song_id and songs.deleted_at is null
   join artists on artists.id = songs.artist_id and artists.owner_id = songs.owner_id
+  union all
+  select user_id, 'songSuggestion', suggestions.id, 'songSuggestion:' || suggestions.id, suggestions.version, song_id
+  from memberships
+  join song_suggestions as suggestions using (band_id)
+  join band_songs using (band_id, song_id)
+  join songs on songs.id = song_id and songs.deleted_at is null
 `);

@@ -8,7 +8,10 @@ import type {
   SessionPosition,
   SetlistItem,
   SetlistKind,
+  Sheet,
   SongPage,
+  SongReplacement,
+  SuggestionStatus,
   SongSource,
 } from '@setlist/protocol';
 import { sql } from 'drizzle-orm';
@@ -29,6 +32,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import type { RoleChanges } from '../bands/role-changes.ts';
 import type { ItemHistory } from '../setlists/item-history.ts';
 
 // Every bigint column is a time in milliseconds since the Unix epoch, as in the protocol.
@@ -168,6 +172,8 @@ export const bands = pgTable(
       .references(() => users.id),
     name: text().notNull(),
     inviteCode: text().notNull().unique('bands_invite_code_unique'),
+    roleChanges: jsonb().$type<RoleChanges>().notNull().default({}),
+    songReplacements: jsonb().$type<SongReplacement[]>().notNull().default([]),
     ...editableColumns,
   },
   (table) => [index().on(table.ownerId)],
@@ -248,6 +254,27 @@ export const bandEditTimes = pgTable(
     index().on(table.songId),
     index().on(table.userId),
   ],
+);
+
+export const songSuggestions = pgTable(
+  'song_suggestions',
+  {
+    ...lifecycleColumns,
+    bandId,
+    songId: uuid()
+      .notNull()
+      .references(() => songs.id, CASCADE),
+    // The storage quota counts a row for the user in its `owner_id`.
+    authorId: uuid('owner_id')
+      .notNull()
+      .references(() => users.id, CASCADE),
+    baseSheet: jsonb().$type<Sheet>().notNull(),
+    proposedSheet: jsonb().$type<Sheet>().notNull(),
+    message: text(),
+    status: text().$type<SuggestionStatus>().notNull(),
+    ...editableColumns,
+  },
+  (table) => [index().on(table.bandId), index().on(table.songId), index().on(table.authorId)],
 );
 
 export const setlists = pgTable(

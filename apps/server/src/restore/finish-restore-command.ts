@@ -1,3 +1,5 @@
+import { parseArgs } from 'node:util';
+
 import { idSchema } from '@setlist/protocol';
 
 import { systemClock } from '../clock.ts';
@@ -8,9 +10,15 @@ import { exitWithError } from '../operations/exit.ts';
 import { createLockRetrier } from '../sync/lock-retries.ts';
 import { finishRestore } from './finish-restore.ts';
 
-async function runFinishRestoreCommand(deletedUserIds: string[]): Promise<void> {
-  if (!idSchema.array().safeParse(deletedUserIds).success) {
-    throw new Error('Usage: npm run restore:finish -- [id of a deleted user]...');
+async function runFinishRestoreCommand(args: string[]): Promise<void> {
+  const { positionals: deletedUserIds, values } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { 'transferred-band': { type: 'string', multiple: true, default: [] } },
+  });
+  const transferredBandIds = values['transferred-band'];
+  if (!idSchema.array().safeParse([...deletedUserIds, ...transferredBandIds]).success) {
+    throw new Error('Usage: npm run restore:finish -- [id of a deleted user]... [--transferred-band id]...');
   }
 
   const { DATABASE_URL, AUTH_SECRET } = readRestoreConfiguration(process.env);
@@ -24,7 +32,7 @@ async function runFinishRestoreCommand(deletedUserIds: string[]): Promise<void> 
       runWithLockRetries: createLockRetrier(),
       log: console,
     };
-    const deletedCount = await finishRestore(services, deletedUserIds);
+    const deletedCount = await finishRestore(services, deletedUserIds, transferredBandIds);
     console.log(`Revoked every token and invite code. Accounts deleted again: ${deletedCount}.`);
   } finally {
     await closeDatabase(database);

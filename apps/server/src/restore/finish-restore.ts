@@ -6,6 +6,7 @@ import { runTransaction, type Executor } from '../database/database.ts';
 import { authTokens, bands, ledSessions, signInCodes } from '../database/schema.ts';
 import type { WriteServices } from '../services.ts';
 import { insertRestore } from './restore-queries.ts';
+import { assignInterimOwner } from './restore-roles.ts';
 
 /** Revokes everything that grants access to whoever holds it, since it may have been revoked after the backup. */
 async function revokeCredentials(transaction: Executor, now: number): Promise<void> {
@@ -19,13 +20,20 @@ async function revokeCredentials(transaction: Executor, now: number): Promise<vo
 
 /**
  * Prepares a database that was restored from a backup, before any server uses it. `deletedUserIds` are the accounts
- * that were deleted after the backup. Returns how many of them it held.
+ * that were deleted after the backup, and `transferredBandIds` the bands that changed owner. Returns how many of those
+ * accounts it held.
  */
-export async function finishRestore(services: WriteServices, deletedUserIds: string[] = []): Promise<number> {
+export async function finishRestore(
+  services: WriteServices,
+  deletedUserIds: string[] = [],
+  transferredBandIds: string[] = [],
+): Promise<number> {
   const now = services.clock.getTime();
   await runTransaction(services.database, async (transaction) => {
     await revokeCredentials(transaction, now);
     await insertRestore(transaction, { restoredAt: now, deletedUserIds });
+    for (const bandId of transferredBandIds)
+      await assignInterimOwner(transaction, bandId, deletedUserIds, now);
   });
 
   let deletedCount = 0;

@@ -1,21 +1,30 @@
 import { timingSafeEqual } from 'node:crypto';
 
 import type { DocumentOf, SyncDocument } from '@setlist/protocol';
+import { partition } from 'es-toolkit/array';
 
 import { findUser } from '../account/account-queries.ts';
 import { computeKeyedHash } from '../auth/secrets.ts';
-import { findBand, loadBandDocuments, touchBand, type BandRow } from '../bands/band-queries.ts';
+import { findBand, loadBandsWithRoleChanges, touchBand, type BandRow } from '../bands/band-queries.ts';
 import { findMemberIds, saveRejoinTime } from '../bands/membership-queries.ts';
 import { endMembership, startMembership } from '../bands/membership.ts';
+import type { RoleChanges } from '../bands/role-changes.ts';
 import type { Executor } from '../database/database.ts';
 import { lockBands } from '../sync/lock-queries.ts';
 import { buildAccessRejection, MutationRejection, type MutationContext } from '../sync/mutation-context.ts';
 import { findMembershipChanges, saveMembershipChange, type MembershipChange } from './restore-queries.ts';
+import { restoreRoles } from './restore-roles.ts';
 
-// Joining is not a mutation, and the phone that removed a member may be the last to return after a restore from
-// backup. So every member's phone holds the band's membership changes, signed, and any of them can restore those.
+// Joining and transferring are not mutations, and the phone that removed a member may be the last to return after a
+// restore from backup. So every member's phone holds the band's changes of membership and role, signed, and any of
+// them can restore those.
 
 type ReceiptEntry = [userId: string, isMember: boolean, changedAt: number];
+
+interface Receipt {
+  changes: MembershipChange[];
+  roleChanges: RoleChanges;
+}
 
 const SEPARATOR = '.';
 
@@ -24,15 +33,16 @@ function signEntries(authSecret: string, bandId: string, entriesJson: string): s
 }
 
 /** Returns undefined unless this server signed `receipt` for `bandId`. */
-function readReceipt(authSecret: string, bandId: string, receipt: string): MembershipChange[] | undefined {
+function readReceipt(authSecret: string, bandId: string, receipt: string): Receipt | undefined {
   const [entriesJson = ''] = receipt.split(SEPARATOR, 1);
   const [received, expected] = [
     Buffer.from(receipt),
     Buffer.from(signEntries(authSecret, bandId, entriesJson)),
   ];
   if (received.length !== expected.length || !timingSafeEqual(received, expected)) return undefined;
-  const entries: ReceiptEntry[] = JSON.parse(entriesJson);
-  return entries.map(([userId, isMember, changedAt]) => ({ bandId, userId, isMember, changedAt }));
+  const [entries, roleChanges]: [ReceiptEntry[], RoleChanges] = JSON.parse(entriesJson);
+  const changes = entries.map(([userId, isMember, changedAt]) => ({ bandId, userId, isMember, changedAt }));
+  return { changes, roleChanges };
 }
 
 export async function loadBandsWithReceipts(
@@ -41,12 +51,12 @@ export async function loadBandsWithReceipts(
   authSecret: string,
 ): Promise<SyncDocument[]> {
   const changes = await findMembershipChanges(executor, bandIds);
-  return (await loadBandDocuments(executor, bandIds)).map((document) => {
+  return (await loadBandsWithRoleChanges(executor, bandIds)).map(({ document, roleChanges }) => {
     const { id } = document.content;
     const entries = changes
       .filter(({ bandId }) => bandId === id)
       .map(({ userId, isMember, changedAt }): ReceiptEntry => [userId, isMember, changedAt]);
-    const membershipReceipt = signEntries(authSecret, id, JSON.stringify(entries));
+    const membershipReceipt = signEntries(authSecret, id, JSON.stringify([entries, roleChanges]));
     return { ...document, content: { ...document.content, membershipReceipt } };
   });
 }
@@ -67,18 +77,12 @@ async function applyChange(
   return true;
 }
 
-/** Merges the receipt of a phone's copy of a band: for each user, the later change wins. */
-export async function restoreMemberships(
+async function mergeChanges(
   context: MutationContext,
-  { documentId, content }: DocumentOf<'band'>,
+  band: BandRow,
+  receivedChanges: MembershipChange[],
 ): Promise<void> {
-  const { transaction, authSecret, now } = context;
-  const receivedChanges = readReceipt(authSecret, content.id, content.membershipReceipt ?? '');
-  if (!receivedChanges) throw await buildAccessRejection(context, documentId);
-  if (!(await findBand(transaction, content.id))) throw new MutationRejection('noAccess');
-  const [band] = await lockBands(transaction, [content.id]);
-  if (!band) throw new MutationRejection('noAccess');
-
+  const { transaction, now } = context;
   const storedChanges = await findMembershipChanges(transaction, [band.id]);
   for (const received of receivedChanges) {
     const stored = storedChanges.find(({ userId }) => userId === received.userId);
@@ -88,4 +92,22 @@ export async function restoreMemberships(
     await saveMembershipChange(transaction, latest);
     await touchBand(transaction, band.id, now);
   }
+}
+
+/** Merges the receipt of a phone's copy of a band: for each user, the later change wins. */
+export async function restoreMemberships(
+  context: MutationContext,
+  { documentId, content }: DocumentOf<'band'>,
+): Promise<void> {
+  const { transaction, authSecret } = context;
+  const receipt = readReceipt(authSecret, content.id, content.membershipReceipt ?? '');
+  if (!receipt) throw await buildAccessRejection(context, documentId);
+  if (!(await findBand(transaction, content.id))) throw new MutationRejection('noAccess');
+  const [band] = await lockBands(transaction, [content.id]);
+  if (!band) throw new MutationRejection('noAccess');
+
+  // A new owner must have joined before the transfer, and the former one can leave only after it.
+  const [joins, departures] = partition(receipt.changes, ({ isMember }) => isMember);
+  await mergeChanges(context, band, joins);
+  await mergeChanges(context, await restoreRoles(context, band, receipt.roleChanges), departures);
 }

@@ -7,13 +7,14 @@ import {
   type SyncDocument,
 } from '@setlist/protocol';
 
+import { findBand } from '../bands/band-queries.ts';
 import { findEntry } from '../bands/repertoire-queries.ts';
 import { DAY_MS } from '../clock.ts';
 import type { Executor } from '../database/database.ts';
 import { findSetlist } from '../setlists/setlist-queries.ts';
 import { hasSongConflict } from '../songs/conflict-mutations.ts';
 import { findSong } from '../songs/song-queries.ts';
-import type { MutationContext } from '../sync/mutation-context.ts';
+import { MutationRejection, type MutationContext } from '../sync/mutation-context.ts';
 import { handleMutation } from '../sync/mutation-handlers.ts';
 import { findMembershipChanges, findUpload, REPLAY_PERIOD_MS, saveUnshare } from './restore-queries.ts';
 
@@ -99,7 +100,19 @@ async function replayDeparture(
   const changes = await findMembershipChanges(context.transaction, [mutation.bandId]);
   const change = changes.find(({ userId }) => userId === memberId);
   if (change && (!change.isMember || change.changedAt > mutation.createdAt)) return;
+  // The owner left after a transfer, which only a bandmate's receipt restores.
+  const band = await findBand(context.transaction, mutation.bandId);
+  if (band?.ownerId === memberId) throw new MutationRejection('noAccess');
   await handleMutation({ ...context, now: mutation.createdAt }, mutation.name, mutation);
+}
+
+/** A receipt may also have restored a transfer, after which the mutation's author could no longer name admins. */
+async function isRoleRestored(
+  context: MutationContext,
+  { bandId, userId, createdAt }: MutationOf<'setMemberRole'>,
+): Promise<boolean> {
+  const band = await findBand(context.transaction, bandId);
+  return (band?.roleChanges[userId]?.changedAt ?? 0) >= createdAt;
 }
 
 /** Runs the mutation's handler, unless it is a replay whose effect has reached the server in another way. */
@@ -110,6 +123,7 @@ export async function runHandlerOnce(
   if (replay && (mutation.name === 'leaveBand' || mutation.name === 'removeBandMember')) {
     return replayDeparture(context, mutation);
   }
+  if (replay && mutation.name === 'setMemberRole' && (await isRoleRestored(context, mutation))) return;
   if (replay && (await isHeldByUpload(context, mutation, replay))) return;
   await handleMutation(context, mutation.name, mutation);
   if (mutation.name === 'unshareSong') await saveUnshare(context, mutation);

@@ -19,7 +19,7 @@ export function getSongIds(items: SetlistItem[]): Set<string> {
 }
 
 /** Shares the songs that `items` adds to a band setlist, and releases those that it removes. */
-async function updateSharedSongs(
+export async function updateSharedSongs(
   context: MutationContext,
   stored: Setlist,
   items: SetlistItem[],

@@ -13,6 +13,18 @@ export async function findSetlist(executor: Executor, setlistId: string): Promis
   return setlist;
 }
 
+/** Returns null for a personal setlist, and undefined for a missing one. */
+export async function findSetlistBandId(
+  executor: Executor,
+  setlistId: string,
+): Promise<string | null | undefined> {
+  const [setlist] = await executor
+    .select({ bandId: setlists.bandId })
+    .from(setlists)
+    .where(eq(setlists.id, setlistId));
+  return setlist?.bandId;
+}
+
 export async function findSetlistIdsWithSong(
   executor: Executor,
   bandId: string,

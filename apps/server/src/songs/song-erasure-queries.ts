@@ -3,7 +3,7 @@ import { and, eq, inArray, isNull, lt, not, notExists, sql, type SQL } from 'dri
 
 import { bandSongs } from '../database/access-views.ts';
 import type { Executor } from '../database/database.ts';
-import { songConflicts, songs, users } from '../database/schema.ts';
+import { songConflicts, songs, songSuggestions, users } from '../database/schema.ts';
 import { buildRevisionUpdate } from '../sync/revision.ts';
 
 function matchExpiredSongs(deletedBefore: number): SQL | undefined {
@@ -24,7 +24,7 @@ export async function findOwnersOfExpiredSongs(executor: Executor, deletedBefore
 
 /**
  * Turns songs of `ownerId` and their conflicts into tombstones with no content: all of them, or those
- * deleted before `deletedBefore`.
+ * deleted before `deletedBefore`. Their suggestions are deleted, since each holds the sheet.
  */
 export async function eraseSongsOfOwner(
   executor: Executor,
@@ -43,6 +43,7 @@ export async function eraseSongsOfOwner(
     .where(deletedBefore === undefined ? isOwnSong : and(isOwnSong, matchExpiredSongs(deletedBefore)));
 
   const erasedSongIds = executor.select({ id: songs.id }).from(songs).where(and(isOwnSong, songs.isErased));
+  await executor.delete(songSuggestions).where(inArray(songSuggestions.songId, erasedSongIds));
   await executor
     .update(songConflicts)
     .set({ body: '', deletedAt: now, ...buildRevisionUpdate(songConflicts, now) })

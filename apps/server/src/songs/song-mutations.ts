@@ -30,7 +30,7 @@ export async function replaceSong(
   await saveSong(context.transaction, song);
   await releaseRemovedImages(context, stored, song);
 
-  // A shared song grants access to its artist, unless the song is deleted.
+  // A shared song grants access to its artist and its suggestions, unless the song is deleted.
   if (song.artistId === stored.artistId && song.deletedAt === stored.deletedAt) return;
   for (const readerId of await findBandReaderIds(context.transaction, song.id)) {
     context.changeSet.accessChangedUserIds.add(readerId);

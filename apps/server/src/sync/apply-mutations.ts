@@ -8,6 +8,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
+import { redirectMutation } from '../bands/redirect-mutation.ts';
 import {
   canWaitForTarget,
   isTargetMissing,
@@ -42,10 +43,10 @@ function isTransientError(error: unknown): boolean {
   );
 }
 
-/** Omits the `setlistIds` of an unshareSong, thousands of which would be stored with its result. */
+/** Omits the `setlistIds` of a mutation, thousands of which would be stored with its result. */
 function getResultDocumentIds(mutation: Mutation, userId: string): string[] {
   return getAddressedDocumentIds(
-    mutation.name === 'unshareSong' ? { ...mutation, setlistIds: [] } : mutation,
+    'setlistIds' in mutation ? { ...mutation, setlistIds: [] } : mutation,
     userId,
   );
 }
@@ -62,7 +63,7 @@ function recordChangedDocuments(
 
 /** Returns the result of an accepted mutation. After a throw, the caller must roll back its effects. */
 async function runMutation(context: BatchContext, timed: TimedMutation): Promise<MutationResult> {
-  const { mutation } = timed;
+  const mutation = await redirectMutation(context, timed.mutation);
   const resultDocumentIds = getResultDocumentIds(mutation, context.userId);
   const rejectedParts: RejectedPart[] = [];
   const mutationContext = { ...context, resultDocumentIds, rejectedParts };
@@ -70,7 +71,7 @@ async function runMutation(context: BatchContext, timed: TimedMutation): Promise
     throw new MutationRejection('noAccess');
   }
   await requireStorage(mutationContext, context.storageLimits, mutation.name);
-  await runHandlerOnce(mutationContext, timed);
+  await runHandlerOnce(mutationContext, { ...timed, mutation });
   recordChangedDocuments(context, mutation, resultDocumentIds);
   return {
     mutationId: mutation.id,

@@ -16,6 +16,7 @@ import { uploadSongNote } from '../songs/note-mutations.ts';
 import { loadNoteDocuments } from '../songs/note-queries.ts';
 import { loadSongDocuments } from '../songs/song-queries.ts';
 import { uploadSong } from '../songs/song-upload.ts';
+import { loadSuggestionDocuments } from '../suggestions/suggestion-queries.ts';
 import type { MutationContext } from './mutation-context.ts';
 
 interface KindHandlers<Kind extends DocumentKind> {
@@ -42,4 +43,5 @@ export const KIND_HANDLERS: { [Kind in DocumentKind]: KindHandlers<Kind> } = {
   songConflict: { load: loadConflictDocuments, upload: uploadSongConflict },
   repertoireEntry: { load: loadEntryDocuments, upload: null },
   setlist: { load: loadSetlistDocuments, upload: uploadSetlist },
+  songSuggestion: { load: loadSuggestionDocuments, upload: null },
 };

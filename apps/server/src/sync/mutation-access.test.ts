@@ -9,6 +9,10 @@ import {
   buildCreateBand,
   buildCreateSetlist,
   buildCreateSong,
+  buildCreateSuggestion,
+  buildReplaceSong,
+  buildSetRole,
+  createSong,
   buildUpdateDisplayName,
   buildUpdateNote,
   buildUpdateSong,
@@ -27,6 +31,7 @@ const OWNER_ONLY = {
 const PRIVATE = { ...OWNER_ONLY, member: 'noAccess' };
 const NOBODY = { ...OWNER_ONLY, owner: 'forbidden' };
 const MEMBERS = { ...OWNER_ONLY, member: 'accepted' };
+const AUTHOR_ONLY = { ...MEMBERS, owner: 'forbidden' };
 const EVERYONE = { ...MEMBERS, removedMember: 'accepted', nonMember: 'accepted' };
 const NAME_CHANGES = { name: { value: 'Renamed', base: '' } };
 
@@ -204,6 +209,44 @@ const CASES: AccessCase[] = [
     'unshareSong',
     OWNER_ONLY,
     ({ bandId, songId }) => ({ name: 'unshareSong', bandId, songId, setlistIds: [] }),
+  ],
+  ['setMemberRole of a member', OWNER_ONLY, ({ bandId, clients }) => buildSetRole(bandId, clients.member)],
+  ['setMemberRole of the owner', NOBODY, ({ bandId, clients }) => buildSetRole(bandId, clients.owner)],
+  [
+    'replaceBandSong by an own song',
+    OWNER_ONLY,
+    async ({ bandId, songId }, sender) =>
+      buildReplaceSong(bandId, songId, sender.authToken ? await createSong(sender) : songId),
+  ],
+  [
+    'createSongSuggestion for a shared song',
+    MEMBERS,
+    ({ bandId, songId }) => buildCreateSuggestion(bandId, songId),
+  ],
+  [
+    'createSongSuggestion for a private song',
+    { ...PRIVATE, owner: 'noAccess' },
+    ({ bandId, privateSongId }) => buildCreateSuggestion(bandId, privateSongId),
+  ],
+  [
+    "createSongSuggestion with a member's id",
+    AUTHOR_ONLY,
+    ({ bandId, songId, suggestionKey }) => ({ ...buildCreateSuggestion(bandId, songId), ...suggestionKey }),
+  ],
+  [
+    'setSuggestionStatus',
+    OWNER_ONLY,
+    ({ suggestionKey }) => ({ name: 'setSuggestionStatus', ...suggestionKey, status: 'accepted' }),
+  ],
+  [
+    'deleteSongSuggestion of a member',
+    AUTHOR_ONLY,
+    ({ suggestionKey }) => ({ name: 'deleteSongSuggestion', ...suggestionKey }),
+  ],
+  [
+    'uploadDocument of a suggestion',
+    NOBODY,
+    uploadAsOwn(({ suggestionKey }) => `songSuggestion:${suggestionKey.suggestionId}`),
   ],
   ['uploadDocument of a profile', PRIVATE, uploadAsOwn(({ clients }) => `profile:${clients.owner.userId}`)],
   ['uploadDocument of an artist', OWNER_ONLY, uploadAsOwn(({ artistId }) => `artist:${artistId}`)],

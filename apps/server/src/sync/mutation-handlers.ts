@@ -1,13 +1,21 @@
 import type { MutationName, MutationOf } from '@setlist/protocol';
 
 import { updateProfile } from '../account/profile-mutations.ts';
-import { createBand, deleteBand, leaveBand, removeBandMember, updateBand } from '../bands/band-mutations.ts';
+import {
+  createBand,
+  deleteBand,
+  leaveBand,
+  removeBandMember,
+  setMemberRole,
+  updateBand,
+} from '../bands/band-mutations.ts';
 import {
   addRepertoireEntry,
   removeRepertoireEntry,
   setVote,
   unshareSong,
 } from '../bands/repertoire-mutations.ts';
+import { replaceBandSong } from '../bands/song-replacement.ts';
 import {
   addSetlistItems,
   moveSetlistItem,
@@ -20,6 +28,11 @@ import { createArtist, deleteArtist, updateArtist } from '../songs/artist-mutati
 import { dismissSongConflict } from '../songs/conflict-mutations.ts';
 import { updateSongNote } from '../songs/note-mutations.ts';
 import { createSong, deleteSong, restoreSong, updateSong } from '../songs/song-mutations.ts';
+import {
+  createSongSuggestion,
+  deleteSongSuggestion,
+  setSuggestionStatus,
+} from '../suggestions/suggestion-mutations.ts';
 import type { MutationContext } from './mutation-context.ts';
 import { uploadDocument } from './upload-document.ts';
 
@@ -52,10 +65,15 @@ const HANDLERS: MutationHandlers = {
   deleteBand,
   leaveBand,
   removeBandMember,
+  setMemberRole,
   addRepertoireEntry,
   removeRepertoireEntry,
   setVote,
   unshareSong,
+  replaceBandSong,
+  createSongSuggestion,
+  setSuggestionStatus,
+  deleteSongSuggestion,
   uploadDocument,
 };
 

@@ -23,6 +23,7 @@ describe('documents', () => {
       `song:${songId}`,
       `repertoireEntry:${bandId}:${songId}`,
       `setlist:${scenario.bandSetlist.setlistId}`,
+      `songSuggestion:${scenario.suggestionKey.suggestionId}`,
     ];
     allIds = [
       ...sharedIds,
@@ -112,6 +113,12 @@ describe('routes', () => {
     ['POST', API_PATHS.documentQuery, SIGNED_IN, () => ({ body: { documentIds: [] } })],
     ['POST', API_PATHS.memberships, [401, 404, 404, 404, 404], () => ({ body: { inviteCode: 'wrong' } })],
     ['POST', API_PATHS.inviteCodes, [401, 404, 404, 403, 200], ({ bandId }) => ({ body: { bandId } })],
+    [
+      'POST',
+      API_PATHS.bandTransfers,
+      [401, 404, 404, 403, 200],
+      ({ bandId, clients }) => ({ body: { bandId, ownerId: clients.member.userId } }),
+    ],
     [
       'GET',
       API_PATHS.lyrics,

@@ -15,6 +15,7 @@ const LIMITS_BY_MUTATION: Partial<Record<MutationName, keyof StorageLimits>> = {
   addSetlistItems: 'otherEdits',
   updateSetlistItem: 'otherEdits',
   updateLineup: 'otherEdits',
+  createSongSuggestion: 'otherEdits',
   uploadDocument: 'otherEdits',
 };
 

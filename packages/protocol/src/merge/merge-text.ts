@@ -33,6 +33,13 @@ export function mergeText(versions: Versions<string>): string | undefined {
   return regions.every((region) => Array.isArray(region)) ? regions.flat().join('\n') : undefined;
 }
 
+/** Like `mergeText`, but where the edits overlap it keeps the lines of the later one. */
+export function mergeTextPreferringLater(versions: Versions<string>): string {
+  return findRegions(versions)
+    .flatMap((region) => (Array.isArray(region) ? region : region.later))
+    .join('\n');
+}
+
 function combineLines({ base, earlier, later }: Versions<string[]>): string[] {
   if (earlier.length !== base.length || later.length !== base.length)
     return mergeLists({ base, earlier, later });

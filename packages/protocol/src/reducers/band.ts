@@ -1,6 +1,25 @@
 import { applyChanges } from '../changes.ts';
-import type { Band, RepertoireEntry } from '../entities.ts';
+import { buildEntryDocumentId } from '../documents.ts';
+import type { Band, BandMember, RepertoireEntry, SongReplacement } from '../entities.ts';
+import type { MutationOf } from '../mutations.ts';
 import type { Reducer } from './reducer.ts';
+
+/** Bounds a band document. */
+const MAX_SONG_REPLACEMENT_COUNT = 500;
+
+export function addSongReplacement(
+  replacements: SongReplacement[],
+  { songId, replacementId, createdAt }: MutationOf<'replaceBandSong'>,
+): SongReplacement[] {
+  const others = replacements.filter(
+    (other) => other.songId !== songId || other.replacementId !== replacementId,
+  );
+  return [...others, { songId, replacementId, replacedAt: createdAt }].slice(-MAX_SONG_REPLACEMENT_COUNT);
+}
+
+function setRole(member: BandMember, { userId, role }: MutationOf<'setMemberRole'>): BandMember {
+  return member.userId === userId && member.role !== 'owner' ? { ...member, role } : member;
+}
 
 function removeMember(band: Band, userId: string): Band {
   const members = band.members.filter((member) => member.userId !== userId);
@@ -19,12 +38,17 @@ export const reduceBand: Reducer<Band> = (band, mutation, { userId, displayName 
           inviteCode: null,
           createdAt: mutation.createdAt,
           members: [{ userId, displayName, role: 'owner', joinedAt: mutation.createdAt }],
+          songReplacements: [],
         }
       );
     case 'updateBand':
       return band && applyChanges(band, mutation.changes);
     case 'removeBandMember':
       return band && removeMember(band, mutation.userId);
+    case 'setMemberRole':
+      return band && { ...band, members: band.members.map((member) => setRole(member, mutation)) };
+    case 'replaceBandSong':
+      return band && { ...band, songReplacements: addSongReplacement(band.songReplacements, mutation) };
     case 'deleteBand':
     case 'leaveBand':
       return undefined;
@@ -33,7 +57,7 @@ export const reduceBand: Reducer<Band> = (band, mutation, { userId, displayName 
   }
 };
 
-export const reduceRepertoireEntry: Reducer<RepertoireEntry> = (entry, mutation, author) => {
+export const reduceRepertoireEntry: Reducer<RepertoireEntry> = (entry, mutation, author, documentId) => {
   switch (mutation.name) {
     case 'addRepertoireEntry': {
       const { bandId, songId, createdAt } = mutation;
@@ -43,6 +67,9 @@ export const reduceRepertoireEntry: Reducer<RepertoireEntry> = (entry, mutation,
       return (
         entry && { ...entry, score: entry.score - entry.ownVote + mutation.value, ownVote: mutation.value }
       );
+    case 'replaceBandSong':
+      if (documentId === buildEntryDocumentId(mutation.bandId, mutation.songId)) return undefined;
+      return entry ?? (mutation.entry && { ...mutation.entry, songId: mutation.replacementId });
     case 'removeRepertoireEntry':
     case 'unshareSong':
       return undefined;

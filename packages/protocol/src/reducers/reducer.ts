@@ -14,4 +14,6 @@ export type Reducer<Content> = (
   content: Content | undefined,
   mutation: Mutation,
   author: Author,
+  /** Needed only by a mutation that changes two documents of one kind in different ways. */
+  documentId?: string,
 ) => Content | undefined;

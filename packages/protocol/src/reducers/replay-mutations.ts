@@ -9,6 +9,10 @@ export function replayMutations<Kind extends DocumentKind>(
   content: ContentByKind[Kind] | undefined,
   mutations: readonly Mutation[],
   author: Author,
+  documentId?: string,
 ): ContentByKind[Kind] | undefined {
-  return mutations.reduce((current, mutation) => KIND_RULES[kind].reduce(current, mutation, author), content);
+  return mutations.reduce(
+    (current, mutation) => KIND_RULES[kind].reduce(current, mutation, author, documentId),
+    content,
+  );
 }

@@ -49,6 +49,13 @@ export function applyItemChanges(item: SetlistItem, changes: SetlistItemChanges)
   return changedItem;
 }
 
+export function replaceItemSong(
+  item: SetlistItem,
+  { songId, replacementId }: { songId: string; replacementId: string },
+): SetlistItem {
+  return item.kind === 'song' && item.songId === songId ? { ...item, songId: replacementId } : item;
+}
+
 function reduceItems(items: SetlistItem[], mutation: Mutation): SetlistItem[] {
   switch (mutation.name) {
     case 'addSetlistItems':
@@ -61,6 +68,8 @@ function reduceItems(items: SetlistItem[], mutation: Mutation): SetlistItem[] {
       return moveItem(items, mutation.itemId, mutation.afterItemId);
     case 'removeSetlistItems':
       return items.filter((item) => !mutation.itemIds.includes(item.id));
+    case 'replaceBandSong':
+      return items.map((item) => replaceItemSong(item, mutation));
     case 'unshareSong':
       return items.filter((item) => item.kind !== 'song' || item.songId !== mutation.songId);
     default:

@@ -37,7 +37,7 @@ export const reduceSong: Reducer<Song> = (song, mutation, author) => {
           createdAt: mutation.createdAt,
           deletedAt: null,
           isErased: false,
-          rewriteSemitones: 0,
+          rewriteSemitones: mutation.rewriteSemitones ?? 0,
           replacedSheetHashes: [],
         }
       );

@@ -3,7 +3,14 @@ import type { ExportLibrary } from '@setlist/song-formats';
 import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
-import { artists, setlistItems, songNotes, songs, type SongRow } from '../../database/view-tables.ts';
+import {
+  artists,
+  replacedSongs,
+  setlistItems,
+  songNotes,
+  songs,
+  type SongRow,
+} from '../../database/view-tables.ts';
 import { isInLibrary } from '../song-list/song-list-queries.ts';
 
 export type ExportedSong = Omit<SongRow, 'lyrics'>;
@@ -41,7 +48,13 @@ export async function listSetlistItems(executor: Executor, setlistId: string): P
 }
 
 export async function listSongNotes(executor: Executor): Promise<ExportLibrary['songNotes']> {
-  return executor.select().from(songNotes);
+  const inheritedNotes = await executor
+    .select({ songId: replacedSongs.replacementId, text: songNotes.text })
+    .from(replacedSongs)
+    .innerJoin(songNotes, eq(songNotes.songId, replacedSongs.songId))
+    .orderBy(replacedSongs.replacedAt);
+  const notes = [...inheritedNotes, ...(await executor.select().from(songNotes))];
+  return [...new Map(notes.map((note) => [note.songId, note])).values()].filter(({ text }) => text !== '');
 }
 
 export async function listReadableArtists(executor: Executor): Promise<(typeof artists.$inferSelect)[]> {

@@ -1,8 +1,8 @@
 import { buildChanges } from '@setlist/protocol';
 
-import { songNotes } from '../../database/view-tables.ts';
-import { useCommitMutations } from '../use-commit-mutations.ts';
+import { replacedSongs, songNotes } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { useCommitMutations } from '../use-commit-mutations.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
 import { readSongNote } from './song-note-queries.ts';
 
@@ -17,7 +17,7 @@ export interface SongNoteState {
 function buildSongNoteQuery(songId: string): DatabaseQuery<string> {
   return {
     key: ['songNote', songId],
-    tables: [songNotes],
+    tables: [songNotes, replacedSongs],
     read: (executor) => readSongNote(executor, songId),
   };
 }

@@ -22,7 +22,8 @@ export interface RejectedMutation {
 
 async function readTargetName(executor: Executor, mutation: Mutation): Promise<string | null> {
   // The rejection of a creation has removed its document from the phone.
-  if ('fields' in mutation) return 'title' in mutation.fields ? mutation.fields.title : mutation.fields.name;
+  if ('fields' in mutation && mutation.name !== 'createSongSuggestion')
+    return 'title' in mutation.fields ? mutation.fields.title : mutation.fields.name;
   if ('songId' in mutation) return readDocumentName(executor, buildDocumentId('song', mutation.songId));
   if ('setlistId' in mutation)
     return readDocumentName(executor, buildDocumentId('setlist', mutation.setlistId));

@@ -3,6 +3,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { Hunk } from '../../components/chord-sheet/compare-sheets.ts';
 import { layOutSheet } from '../../components/chord-sheet/layout/lay-out-sheet.ts';
 import { SheetRows } from '../../components/chord-sheet/SheetRows.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -11,7 +12,6 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import type { Hunk } from './compare-sheets.ts';
 import { ComparisonRow, useCellWidth } from './ComparisonRow.tsx';
 
 const FONT_SIZE = 14;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDatabaseAction } from '../../data/use-database-action.ts';
+import { useFormatEditTime } from '../../i18n/use-format-edit-time.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/lists/Card.tsx';
@@ -9,7 +10,6 @@ import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
-import { useFormatEditTime } from './use-format-edit-time.ts';
 
 interface RejectedCardProps {
   title: string;

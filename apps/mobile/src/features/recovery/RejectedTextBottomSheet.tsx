@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { RejectedEdit } from '../../data/sync/unsent-queries.ts';
+import { useFormatEditTime } from '../../i18n/use-format-edit-time.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
-import { useFormatEditTime } from './use-format-edit-time.ts';
 
 interface RejectedTextBottomSheetProps {
   isOpen: boolean;

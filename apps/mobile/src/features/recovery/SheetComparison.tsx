@@ -3,6 +3,7 @@ import type { Sheet } from '@setlist/protocol';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { compareSheets } from '../../components/chord-sheet/compare-sheets.ts';
 import { getSectionNames } from '../../components/chord-sheet/use-sheet-layout.ts';
 import { describeCapo } from '../../components/keys/capo-choices.ts';
 import type { Conflict } from '../../data/sync/conflict-queries.ts';
@@ -11,7 +12,6 @@ import { joinLabels } from '../../ui/join-labels.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
-import { compareSheets } from './compare-sheets.ts';
 import { COMPARISON_MARGIN, ComparisonRow } from './ComparisonRow.tsx';
 import { HunkRow } from './HunkRow.tsx';
 

@@ -14,6 +14,7 @@ import {
 import { useSyncStatus } from '../../data/sync/use-sync-status.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import type { MessageKey } from '../../i18n/messages.ts';
+import { useFormatEditTime } from '../../i18n/use-format-edit-time.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
@@ -29,7 +30,6 @@ import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { RejectedEditCard } from './RejectedEditCard.tsx';
 import { RejectedNoteCard } from './RejectedNoteCard.tsx';
 import { SyncRetryButton } from './SyncRetryButton.tsx';
-import { useFormatEditTime } from './use-format-edit-time.ts';
 
 type Row =
   | { kind: 'header'; titleKey: MessageKey; rowCount: number }

@@ -30,6 +30,7 @@ function describeReason({ mutation, rejection, partId }: RejectionReport, transl
   if (rejection === 'limitExceeded' && limitName) {
     return translate(`recovery.limit.${limitName}`, { limit: LIMITS[limitName] });
   }
+  if (name === 'createSongSuggestion') return translate('suggestions.rejected');
   if (findNoteText(mutation)) return translate('recovery.rejection.note');
   if (partId === 'tags') return translate('recovery.rejection.tags', { limit: LIMITS.tagsPerSong });
   if (partId && name === 'addSetlistItems') return translate('recovery.rejection.songNotShared');

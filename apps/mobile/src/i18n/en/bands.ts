@@ -11,8 +11,10 @@ export const bandsMessages = {
   'bands.notDownloaded.title': 'Your bands are not here yet',
   'bands.notDownloaded.message': 'They will appear as soon as this phone can sync.',
   'bands.role.owner': 'Owner',
+  'bands.role.admin': 'Admin',
   'bands.role.member': 'Member',
   'bands.ownRole.owner': 'You are the owner',
+  'bands.ownRole.admin': 'You are an admin',
   'bands.ownRole.member': 'You are a member',
   'bands.members': 'Members',
   'bands.members.you': '{name} (you)',
@@ -63,6 +65,30 @@ export const bandsMessages = {
   'bands.removeMember.message':
     'They lose access to the band, and their votes are removed. The songs they shared stay. The invite code changes.',
   'bands.removeMember.done': '{name} was removed',
+  'bands.ownerOnly': 'Only the band’s owner can do this.',
+  'bands.setRole.admin': 'Make admin',
+  'bands.setRole.admin.hint':
+    'Admins rename the band, remove members, and manage everyone’s songs and setlists.',
+  'bands.setRole.admin.done': '{name} is an admin now',
+  'bands.setRole.member': 'Remove as admin',
+  'bands.setRole.member.done': '{name} is no longer an admin',
+  'recovery.mutation.setMemberRole': 'Member’s role changed',
+  'bands.transfer': 'Hand over the band',
+  'bands.transfer.hint': 'Choose a new owner. After that you can leave.',
+  'bands.transfer.choose': 'Who takes over?',
+  'bands.transfer.title': 'Hand “{bandName}” over to {name}?',
+  'bands.transfer.message':
+    '{name} becomes the owner, and you become an admin. Only the new owner can hand it back.',
+  'bands.transfer.confirm': 'Hand over',
+  'bands.transfer.done': '{name} owns {bandName} now',
+  'bands.transfer.offline': 'You are offline. Handing over a band needs a connection.',
+  'bands.transfer.unauthorized': 'Sign in again to hand over the band.',
+  'bands.transfer.notFound': '{name} is no longer in the band.',
+  'bands.transfer.failed': 'Could not hand over the band. Try again.',
+  'bands.transfer.beforeDeletion':
+    '{count, plural, one {Hand over your band first} other {Hand over your bands first}}',
+  'bands.transfer.beforeDeletion.hint':
+    '{count, plural, one {Choose a new owner, or it is deleted for # other member too.} other {Choose a new owner, or it is deleted for # other members too.}}',
   'bands.leave': 'Leave band',
   'bands.leave.title': 'Leave “{name}”?',
   'bands.leave.message':
@@ -73,6 +99,6 @@ export const bandsMessages = {
   'bands.delete.title': 'Delete “{name}”?',
   'bands.delete.message':
     'Its repertoire, votes and setlists are deleted for everyone. Each song stays in its owner’s library. This cannot be undone.',
-  'bands.delete.hint': 'An owner cannot leave, only delete the band.',
+  'bands.delete.hint': 'To leave and keep the band going, hand it over first.',
   'bands.delete.done': '{name} was deleted',
 };

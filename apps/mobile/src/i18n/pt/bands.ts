@@ -13,8 +13,10 @@ export const bandsMessages: typeof englishMessages = {
   'bands.notDownloaded.title': 'Suas bandas ainda não chegaram',
   'bands.notDownloaded.message': 'Elas aparecem assim que este celular conseguir sincronizar.',
   'bands.role.owner': 'Responsável',
+  'bands.role.admin': 'Admin',
   'bands.role.member': 'Integrante',
   'bands.ownRole.owner': 'Você é responsável pela banda',
+  'bands.ownRole.admin': 'Você é admin',
   'bands.ownRole.member': 'Você é integrante',
   'bands.members': 'Integrantes',
   'bands.members.you': '{name} (você)',
@@ -66,6 +68,30 @@ export const bandsMessages: typeof englishMessages = {
   'bands.removeMember.message':
     'A pessoa perde o acesso à banda, e os votos dela são apagados. As músicas que ela compartilhou ficam. O código de convite muda.',
   'bands.removeMember.done': '{name} não está mais na banda',
+  'bands.ownerOnly': 'Só quem é responsável pela banda pode fazer isso.',
+  'bands.setRole.admin': 'Tornar admin',
+  'bands.setRole.admin.hint':
+    'Admins renomeiam a banda, removem integrantes e cuidam das músicas e dos setlists de todos.',
+  'bands.setRole.admin.done': '{name} agora é admin',
+  'bands.setRole.member': 'Remover como admin',
+  'bands.setRole.member.done': '{name} não é mais admin',
+  'recovery.mutation.setMemberRole': 'Função de integrante alterada',
+  'bands.transfer': 'Transferir a banda',
+  'bands.transfer.hint': 'Escolha quem fica responsável. Depois você pode sair.',
+  'bands.transfer.choose': 'Quem assume?',
+  'bands.transfer.title': 'Transferir “{bandName}” para {name}?',
+  'bands.transfer.message':
+    '{name} passa a ser responsável, e você fica como admin. Só quem assume pode devolver a banda.',
+  'bands.transfer.confirm': 'Transferir',
+  'bands.transfer.done': '{name} agora é responsável por {bandName}',
+  'bands.transfer.offline': 'Sem conexão. Para transferir a banda, é preciso estar online.',
+  'bands.transfer.unauthorized': 'Entre de novo para transferir a banda.',
+  'bands.transfer.notFound': '{name} não está mais na banda.',
+  'bands.transfer.failed': 'Não foi possível transferir a banda. Tente de novo.',
+  'bands.transfer.beforeDeletion':
+    '{count, plural, =0 {Antes, transfira suas bandas} one {Antes, transfira sua banda} other {Antes, transfira suas bandas}}',
+  'bands.transfer.beforeDeletion.hint':
+    '{count, plural, =0 {Escolha quem assume.} one {Escolha quem assume, ou ela é excluída também para # integrante.} other {Escolha quem assume, ou ela é excluída também para # integrantes.}}',
   'bands.leave': 'Sair da banda',
   'bands.leave.title': 'Sair da banda “{name}”?',
   'bands.leave.message':
@@ -76,6 +102,6 @@ export const bandsMessages: typeof englishMessages = {
   'bands.delete.title': 'Excluir “{name}”?',
   'bands.delete.message':
     'O repertório, os votos e os setlists são excluídos para todos. As músicas continuam na biblioteca de cada um. Não dá para desfazer.',
-  'bands.delete.hint': 'Quem é responsável não sai da banda. Para encerrar, é preciso excluí-la.',
+  'bands.delete.hint': 'Para sair sem encerrar a banda, transfira-a antes.',
   'bands.delete.done': 'Banda “{name}” excluída',
 };

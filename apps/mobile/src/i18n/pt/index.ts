@@ -15,6 +15,7 @@ import { sessionMessages } from './session.ts';
 import { setlistsMessages } from './setlists.ts';
 import { settingsMessages } from './settings.ts';
 import { sheetMessages } from './sheet.ts';
+import { suggestionsMessages } from './suggestions.ts';
 
 export const portugueseMessages = {
   ...artistsMessages,
@@ -34,4 +35,5 @@ export const portugueseMessages = {
   ...setlistsMessages,
   ...settingsMessages,
   ...sheetMessages,
+  ...suggestionsMessages,
 };

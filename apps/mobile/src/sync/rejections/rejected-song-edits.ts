@@ -5,6 +5,7 @@ import {
   areSheetsEqual,
   hashSheet,
   type Mutation,
+  type MutationOf,
   type RejectionCode,
   type SongChanges,
   type SongFields,
@@ -12,6 +13,7 @@ import {
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { rejectedSongEdits } from '../../database/sync-tables.ts';
+import { readDocumentName } from '../document-names.ts';
 import { readServerDocuments } from '../server-documents.ts';
 
 type RejectedSongEdit = typeof rejectedSongEdits.$inferSelect;
@@ -35,12 +37,26 @@ function continuesEdit({ sheet }: SongChanges, edit: RejectedSongEdit): boolean 
   return !sheet || sheet.base === hashSheet(edit.fields) || areSheetsEqual(sheet.value, edit.fields);
 }
 
+/** Keeps only the title of the bandmate's song, which the phone has usually lost by now. */
+async function keepRejectedSuggestion(
+  executor: Executor,
+  { id: mutationId, songId, createdAt: editedAt, fields }: MutationOf<'createSongSuggestion'>,
+  rejection: RejectionCode,
+): Promise<void> {
+  const title = (await readDocumentName(executor, buildDocumentId('song', songId))) ?? '';
+  const songFields = { ...EMPTY_SONG_FIELDS, ...fields.proposedSheet, title };
+  await executor
+    .insert(rejectedSongEdits)
+    .values({ mutationId, songId, rejection, editedAt, fields: songFields });
+}
+
 /** Keeps the song that the rejected `mutation` saved, if it saved one, to be offered as a new song. */
 export async function keepRejectedSongEdit(
   executor: Executor,
   mutation: Mutation,
   rejection: RejectionCode,
 ): Promise<void> {
+  if (mutation.name === 'createSongSuggestion') return keepRejectedSuggestion(executor, mutation, rejection);
   if (mutation.name !== 'createSong' && mutation.name !== 'updateSong') return;
   const { id: mutationId, songId, createdAt: editedAt } = mutation;
   const newEdit = { mutationId, songId, rejection, editedAt };

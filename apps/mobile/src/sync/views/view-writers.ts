@@ -1,7 +1,6 @@
 import { buildEntryDocumentId, getDocumentKey, type DocumentKind } from '@setlist/protocol';
 import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import {
-  bands,
   profiles,
   repertoireEntries,
   repertoireVotes,
@@ -9,7 +8,9 @@ import {
   setlists,
   songConflicts,
   songNotes,
+  songSuggestions,
 } from '../../database/view-tables.ts';
+import { writeBands } from './band-view-writers.ts';
 import {
   createRowWriter,
   createUniqueRowWriter,
@@ -22,7 +23,7 @@ import { writeArtists, writeSongs } from './song-view-writers.ts';
 type ViewWriter<Kind extends DocumentKind> = RowWriter<View<Kind>>;
 type EntryRow = typeof repertoireEntries.$inferSelect;
 
-const writeNoteRows = createUniqueRowWriter(songNotes, songNotes.songId);
+const writeSuggestionRows = createUniqueRowWriter(songSuggestions, songSuggestions.id);
 const writeConflictRows = createUniqueRowWriter(songConflicts, songConflicts.id);
 const writeEntryRows = createUniqueRowWriter(repertoireEntries, repertoireEntries.id);
 const writeVoteRows = createUniqueRowWriter(repertoireVotes, repertoireVotes.entryId);
@@ -35,11 +36,6 @@ const selectEntries = prepareSelect((executor) =>
 function isNotDeleted(view: { deletedAt: number | null }): boolean {
   return view.deletedAt === null;
 }
-
-const writeSongNotes: ViewWriter<'songNote'> = (scope, views) => {
-  const rows = views.filter((note) => note.text !== '');
-  return writeNoteRows(scope, rows);
-};
 
 async function haveEntriesChanged({ executor, keys }: WriteScope, rows: EntryRow[]): Promise<boolean> {
   const storedRows = await selectEntries(executor, keys);
@@ -85,11 +81,12 @@ const VIEW_WRITERS: { [Kind in DocumentKind]: ViewWriter<Kind> } = {
   profile: createUniqueRowWriter(profiles, profiles.id),
   artist: writeArtists,
   song: writeSongs,
-  songNote: writeSongNotes,
+  songNote: createUniqueRowWriter(songNotes, songNotes.songId),
   songConflict: (scope, views) => writeConflictRows(scope, views.filter(isNotDeleted)),
-  band: createUniqueRowWriter(bands, bands.id),
+  band: writeBands,
   repertoireEntry: writeRepertoireEntries,
   setlist: writeSetlists,
+  songSuggestion: (scope, views) => writeSuggestionRows(scope, views.filter(isNotDeleted)),
 };
 
 /** Replaces the rows of the documents in `scope` by those of `views`. */

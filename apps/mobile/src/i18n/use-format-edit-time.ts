@@ -1,6 +1,6 @@
-import { getCalendarDate } from '../../i18n/calendar-date.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
-import { useLocale } from '../../i18n/use-translate.ts';
+import { getCalendarDate } from './calendar-date.ts';
+import { useFormatters } from './use-formatters.ts';
+import { useLocale } from './use-translate.ts';
 
 /** Returns a function that formats a timestamp as "Yesterday, 9:41 PM" in the phone's time zone. */
 export function useFormatEditTime(): (timestamp: number) => string {

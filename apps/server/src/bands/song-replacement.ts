@@ -1,0 +1,62 @@
+import { addSongReplacement, replaceItemSong, type MutationOf, type SetlistItem } from '@setlist/protocol';
+
+import { updateSharedSongs } from '../setlists/setlist-items.ts';
+import { findSetlist, findSetlistIdsWithSong, saveSetlist } from '../setlists/setlist-queries.ts';
+import { requireOwnSong } from '../songs/song-mutations.ts';
+import { MutationRejection, rejectIfDeleted, type MutationContext } from '../sync/mutation-context.ts';
+import { buildRevision } from '../sync/revision.ts';
+import { touchBand } from './band-queries.ts';
+import { copyBandEdits } from './edit-times.ts';
+import { requireBandPermission, requireMembership } from './membership.ts';
+import { findEntry, moveEntry } from './repertoire-queries.ts';
+import {
+  recordBandAccessChange,
+  recordOwnShares,
+  recordRemovedReferences,
+  requireSharedSong,
+} from './sharing.ts';
+
+type Replacement = MutationOf<'replaceBandSong'>;
+
+async function replaceSetlistSongs(context: MutationContext, mutation: Replacement): Promise<void> {
+  const { transaction } = context;
+  const replaceSong = (item: SetlistItem): SetlistItem => replaceItemSong(item, mutation);
+  for (const setlistId of await findSetlistIdsWithSong(transaction, mutation.bandId, mutation.songId)) {
+    const stored = await findSetlist(transaction, setlistId);
+    if (!stored) continue;
+    const items = stored.items.map(replaceSong);
+    await updateSharedSongs(context, stored, items);
+    await saveSetlist(transaction, {
+      ...stored,
+      ...buildRevision(context.now, stored),
+      items,
+      removedItems: stored.removedItems.map(replaceSong),
+    });
+  }
+}
+
+/**
+ * Puts the user's own song in the place of another in the band's repertoire and in all its setlists. Past setlists
+ * are included, so that the history follows and the band stops reading the replaced song.
+ */
+export async function replaceBandSong(context: MutationContext, mutation: Replacement): Promise<void> {
+  const { bandId, songId, replacementId } = mutation;
+  const { transaction, userId, now } = context;
+  const band = await requireMembership(context, bandId);
+  if (songId === replacementId) throw new MutationRejection('invalid');
+  await requireSharedSong(context, mutation);
+  const entry = await findEntry(transaction, mutation);
+  if (entry?.addedBy !== userId) await requireBandPermission(context, bandId, 'replaceAnySong');
+  rejectIfDeleted(await requireOwnSong(context, replacementId));
+  const laterUnsharedIds = await recordOwnShares(context, mutation, [replacementId]);
+  if (laterUnsharedIds.length > 0) return;
+
+  if (entry) await moveEntry(transaction, { ...entry, ...buildRevision(now, entry) }, replacementId);
+  await copyBandEdits(transaction, mutation);
+  await replaceSetlistSongs(context, mutation);
+  await touchBand(transaction, bandId, now, {
+    songReplacements: addSongReplacement(band.songReplacements, mutation),
+  });
+  await recordRemovedReferences(context, bandId, [songId]);
+  await recordBandAccessChange(context, bandId);
+}
