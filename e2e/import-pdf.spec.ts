@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { SCAN_CONTENT, buildPdf, drawSong } from './support/build-pdf.ts';
 import { expect, test } from './support/fixtures.ts';
-import { buildFile, buildZipFile, pickFiles, shareFile } from './support/import.ts';
+import { buildFile, buildZipFile, expectSelectedSongs, pickFiles, shareFile } from './support/import.ts';
 
 const SHEET = 'G            D/F#\nWalking down the road\nC         G\nUnder the rain';
 const RAIN_ROAD = buildPdf([drawSong('Rain Road - Tom: G', SHEET)]);
@@ -36,14 +36,14 @@ test('each PDF that fails names its cause, and the others are read', async ({
     buildFile('locked.pdf', buildPdf([''], { isLocked: true })),
     buildFile('cut.pdf', RAIN_ROAD.subarray(0, 200)),
     buildZipFile('songs.zip', {
-      'scan.pdf': buildPdf([SCAN_CONTENT]),
+      'hymnal.pdf': buildPdf(Array(201).fill(SCAN_CONTENT)),
       'book.pdf': buildPdf([drawSong('Slow River', SHEET), drawSong('Coração', SHEET)]),
     }),
   ]);
 
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Slow River/, /Coração/]);
+  await expectSelectedSongs(page, ['Slow River', 'Coração']);
   await page.getByRole('tab', { name: '3 Failed' }).tap();
-  for (const text of [/locked\.pdf.*password/, /cut\.pdf.*damaged/, /scan\.pdf.*a scan/]) {
+  for (const text of [/locked\.pdf.*password/, /cut\.pdf.*damaged/, /hymnal\.pdf.*scanned book/]) {
     await expect(page.getByText(text)).toBeVisible();
   }
 });
@@ -59,5 +59,5 @@ test('Cancel stops a long PDF, and the next one is read', async ({ createAccount
   await getButton(page, 'Cancel').tap();
   await pickFiles(getButton(page, 'Choose files'), [buildFile('sheet.pdf', RAIN_ROAD)]);
 
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Rain Road/]);
+  await expectSelectedSongs(page, ['Rain Road']);
 });

@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 import { createHttpLyrics } from '../apps/mobile/src/services/lyrics.ts';
 import type { Account } from './support/account.ts';
 import { expect, test } from './support/fixtures.ts';
-import { buildFile, buildZipFile, pickFiles, receiveSharedFile, shareText } from './support/import.ts';
+import {
+  buildFile,
+  buildZipFile,
+  expectSelectedSongs,
+  pickFiles,
+  receiveSharedFile,
+  shareText,
+} from './support/import.ts';
 import { seedSetlist, seedSong } from './support/seed.ts';
 
 const SHEET = 'G          D/F#\nWalking down the road\nC          G\nUnder the rain';
@@ -106,7 +113,7 @@ test.describe('picked files', () => {
 
   test('that are new are selected and saved', async ({ createAccount, openDevice }) => {
     const page = await openReview(await createAccount(), openDevice);
-    await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Slow River/, /Last Train/]);
+    await expectSelectedSongs(page, ['Slow River', 'Last Train']);
 
     await getButton(page, 'Import 2 songs').tap();
 

@@ -110,7 +110,7 @@ defineScreenshots('review', { isMainScreen: true }, async (scenario) => {
   await tapButton('import.title');
 
   await pickFiles(getButton('import.files.choose'), [
-    buildFile('Songbook.pdf', buildPdf([SCAN_CONTENT])),
+    buildFile('Songbook.pdf', buildPdf(Array(LIMITS.pagesPerSong + 1).fill(SCAN_CONTENT))),
     buildFile('Rehearsal.pdf', buildPdf([''], { isLocked: true })),
   ]);
   await scenario.waitForMessage('import.error.pdfLocked');
@@ -120,7 +120,7 @@ defineScreenshots('review', { isMainScreen: true }, async (scenario) => {
   await pickFiles(getButton('import.files.choose'), [...MIXED_FILES, backup]);
   await tapTab('import.review.new');
   await captureScreen('review-new');
-  await tapButton('import.review.preview', { title: 'Last Train' });
+  await page.getByRole('button', { name: /Last Train/ }).tap();
   await captureScreen('review-preview');
   await tapButton('common.close');
   await tapTab('import.review.duplicate');

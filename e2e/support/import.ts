@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { zipSync } from 'fflate';
 
 export function buildFile(name: string, content: string | Uint8Array) {
@@ -17,6 +17,19 @@ export function buildZipFile(name: string, contentsByPath: Record<string, string
 export async function pickFiles(button: Locator, files: TestFile[] | string) {
   const [fileChooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.tap()]);
   await fileChooser.setFiles(files);
+}
+
+/** Waits until the selected rows of the review are `expectedTitles`, from top to bottom. */
+export async function expectSelectedSongs(page: Page, expectedTitles: string[]) {
+  const listTitles = () =>
+    page
+      .getByRole('checkbox', { checked: true })
+      .evaluateAll((checkboxes) =>
+        checkboxes
+          .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+          .map((checkbox) => checkbox.ariaLabel),
+      );
+  await expect.poll(listTitles).toEqual(expectedTitles);
 }
 
 /** Taps `button`, and returns the file that it hands to the share sheet. */

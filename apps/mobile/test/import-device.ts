@@ -9,6 +9,7 @@ import {
 } from '../src/features/import/files/import-review.ts';
 import { readFiles } from '../src/features/import/files/read-files.ts';
 import { saveImport, type ImportTarget } from '../src/features/import/files/save-import.ts';
+import type { SongEdits } from '../src/features/import/files/song-edits.ts';
 import type { PickedFile } from '../src/services/file-picker.ts';
 import { PageFiles, type PageImage } from '../src/sync/attachments/page-files.ts';
 import { fakeImageEncoder } from './fake-image-services.ts';
@@ -35,12 +36,17 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
     imageEncoder: fakeImageEncoder,
     storeImage: (image: PageImage) => pageFiles.storeImage(image),
   };
+  const pdfReader = createFakePdfReader();
   const target: ImportTarget = {
+    pdfReader,
+    storeImage: readOptions.storeImage,
     ids,
     resolveArtists: (names) => database.read((executor) => resolveArtistNames(executor, userId, names, ids)),
     commitMutations: (inputs) => device.commitMutations(...inputs),
     addSongViews: (views) => database.write((executor) => addMissingSongViews(executor, views)),
   };
+  const reviewEditedFiles = async (files: PickedFile[], edits: SongEdits) =>
+    buildImportReview(context, await readFiles(files, pdfReader, readOptions), edits);
   return {
     ...device,
     readLibrary: () => readLibrary(context, VERSION_LABELS),
@@ -54,8 +60,9 @@ export async function createImportDevice(documents: DocumentsByKind = {}) {
       await writeBackup(await readLibrary(context, VERSION_LABELS), streams, TASK_OPTIONS);
       return buildPickedFile('backup.zip', new Uint8Array(Buffer.concat(chunks)));
     },
-    reviewFiles: async (...files: PickedFile[]) =>
-      buildImportReview(context, await readFiles(files, createFakePdfReader(), readOptions)),
+    pdfReader,
+    reviewFiles: (...files: PickedFile[]) => reviewEditedFiles(files, {}),
+    reviewEditedFiles,
     saveReview(review: ImportReview, { isSelected = isNewCandidate, taskOptions = TASK_OPTIONS } = {}) {
       const selectedKeys = new Set(review.candidates.filter(isSelected).map((candidate) => candidate.key));
       return saveImport(target, review, selectedKeys, taskOptions);

@@ -17,8 +17,7 @@ const ERROR_DESCRIPTIONS = {
   newerBackupVersion: 'has a backup format version above the supported one',
   tooManyPages: 'exceeds the page count limit',
   pdfLocked: 'is a PDF that needs a password',
-  pdfWithoutSheet: 'is a PDF that has no sheet as text',
-  pdfWithImagePages: 'is a PDF in which some pages are scans or staff notation',
+  tooManyScannedPages: 'has more consecutive scanned pages than the page limit of a song',
   pdfReaderOutdated: 'cannot be read, because the WebView lacks a feature of pdf.js',
   pdfReaderNotResponding: 'was not read, because the WebView stopped answering',
 } as const;

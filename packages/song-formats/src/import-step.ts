@@ -6,8 +6,8 @@ export type ImportItem =
   | { kind: 'setlist'; setlist: SetlistDraft }
   | { kind: 'songView'; songView: SongViewDraft }
   | { kind: 'artist'; artistName: string }
-  /** Its glyphs come from an asynchronous service, so the caller reads it. */
-  | { kind: 'pdf'; file: ImportFile }
+  /** Its glyphs come from an asynchronous service, so the caller reads it. In a ZIP, `unpack` returns `file` again. */
+  | { kind: 'pdf'; file: ImportFile; unpack?: () => ImportFile }
   /** Precedes the first song that has a page of it. The caller stores it. */
   | { kind: 'pageImage'; bytes: Uint8Array; width: number; height: number }
   /** A pause in the search for the songs of a long document. */

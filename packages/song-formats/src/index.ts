@@ -17,4 +17,5 @@ export type * from './types.ts';
 export * from './writers/index.ts';
 export { importPdfPages, importPdfTextInSteps, type PdfImportResult } from './pdf/import-pdf.ts';
 export { readPageText } from './pdf/page/read-page-text.ts';
+export { buildScanDraft, countPages, listPageRanges } from './pdf/scan-draft.ts';
 export type { PageRange, PageText, PdfGlyph, PdfPage } from './pdf/types.ts';

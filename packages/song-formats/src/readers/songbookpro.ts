@@ -151,6 +151,10 @@ function readSet(
   return { name, kind: 'show', date, notes: null, items };
 }
 
+function unpackPdf(pdf: ArchivedPdf, fileName: string): ImportItem {
+  return { kind: 'pdf', file: pdf.unpack(fileName), unpack: () => pdf.unpack(fileName) };
+}
+
 /** Returns a reader per song, per PDF of no song, and per set of `dataText`, which is a version line followed by JSON. */
 export function listSongbookProReaders(
   dataText: string,
@@ -172,11 +176,7 @@ export function listSongbookProReaders(
   const songReaders = records.map((record) => (): ImportItem => {
     songs.set(record.Id, shortenText(record.name, LIMITS.headingTitleLength));
     const pdf = findRecordPdf(record);
-    if (pdf)
-      return {
-        kind: 'pdf',
-        file: pdf.unpack(record.name ? `${record.name.replaceAll('/', '-')}.pdf` : pdf.path),
-      };
+    if (pdf) return unpackPdf(pdf, record.name ? `${record.name.replaceAll('/', '-')}.pdf` : pdf.path);
     const song = readSong(songSchema.parse(record), folderNames, fileName);
     songs.set(record.Id, song);
     return { kind: 'song', song };
@@ -185,7 +185,7 @@ export function listSongbookProReaders(
   const songPdfs = new Set(data.songs.map(findRecordPdf));
   const pdfReaders = pdfs
     .filter((pdf) => !songPdfs.has(pdf))
-    .map((pdf) => (): ImportItem => ({ kind: 'pdf', file: pdf.unpack(pdf.path) }));
+    .map((pdf) => (): ImportItem => unpackPdf(pdf, pdf.path));
   const setReaders = data.sets
     .filter((set) => !set.details.Deleted)
     .map((set) => (): ImportItem => ({ kind: 'setlist', setlist: readSet(set, songs, fileName) }));

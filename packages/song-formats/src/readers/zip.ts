@@ -99,11 +99,12 @@ function* readEntries(
   );
 
   for (const [index, entry] of entries.entries()) {
+    const entryZip = { fileName: entry.path, bytes: zip.bytes };
+    const unpack = (): ImportFile => unpackEntry(entryZip, entry, IMPORT_LIMITS.fileBytes);
     const steps = catchFailure(entry.path, () => {
-      const entryZip = { fileName: entry.path, bytes: zip.bytes };
       if (isBackup(entry)) return readBackupEntries(entryZip, entriesByPath, entry);
       checkFileType(entry.path);
-      return readFile(unpackEntry(entryZip, entry, IMPORT_LIMITS.fileBytes), usage, depth + 1);
+      return readFile(unpack(), usage, depth + 1, unpack);
     });
     for (const step of steps) {
       if (depth === 1 && step.kind === 'song') usage.songCount++;
@@ -142,15 +143,13 @@ function readSongbookPro(
   usage: ZipUsage,
 ): Iterable<ImportStep> {
   const dataText = unpackText(zip, dataEntry, IMPORT_LIMITS.fileBytes, usage);
-  const pdfs = entries
-    .filter(({ path }) => getExtension(path) === 'pdf')
-    .map((entry) => ({
-      path: entry.path,
-      unpack: (fileName: string): ImportFile => {
-        reserveBytes([entry], usage);
-        return unpackEntry({ fileName, bytes: zip.bytes }, entry, IMPORT_LIMITS.fileBytes);
-      },
-    }));
+  const pdfEntries = entries.filter(({ path }) => getExtension(path) === 'pdf');
+  reserveBytes(pdfEntries, usage);
+  const pdfs = pdfEntries.map((entry) => ({
+    path: entry.path,
+    unpack: (fileName: string): ImportFile =>
+      unpackEntry({ fileName, bytes: zip.bytes }, entry, IMPORT_LIMITS.fileBytes),
+  }));
   return runItemReaders(zip.fileName, listSongbookProReaders(dataText, pdfs, zip.fileName));
 }
 
@@ -172,9 +171,15 @@ function readZip(zip: ZipFile, usage: ZipUsage, depth: number): Iterable<ImportS
   return readEntries(zip, entriesByPath, usage, depth);
 }
 
-function readFile(file: ImportFile, usage: ZipUsage, depth: number): Iterable<ImportStep> {
+/** `unpack` returns `file` again, if it is the entry of a ZIP. */
+function readFile(
+  file: ImportFile,
+  usage: ZipUsage,
+  depth: number,
+  unpack?: () => ImportFile,
+): Iterable<ImportStep> {
   if (file.bytes.length === 0) throw new ImportError('empty', file.fileName);
-  if (isPdf(file)) return runItemReaders(file.fileName, [() => ({ kind: 'pdf', file })]);
+  if (isPdf(file)) return runItemReaders(file.fileName, [() => ({ kind: 'pdf', file, unpack })]);
   if (isZip(file.bytes)) return readZip(file, usage, depth);
   if (hasZipExtension(file.fileName)) throw new ImportError('damaged', file.fileName);
   return readUnpackedFile(file);

@@ -5,7 +5,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import type { EncodedImage } from '../../services/images/image-encoder.ts';
 import type { Size } from '../../services/images/image-size.ts';
 import { encodeBase64 } from '../../services/pdf/base64.ts';
-import type { PdfDocument } from '../../services/pdf/pdf-reader.ts';
+import type { PageRenderer } from '../../services/pdf/pdf-reader.ts';
 import { fitSize } from './page-layout.ts';
 import { PageFrame } from './PageFrame.tsx';
 import { PagePlaceholder } from './PagePlaceholder.tsx';
@@ -16,7 +16,7 @@ const A4_SIZE = { width: 210, height: 297 };
 const RENDER_DELAY_MS = 100;
 
 interface RenderedPage {
-  document: PdfDocument;
+  document: PageRenderer;
   pageIndex: number;
   /** Null after a failure. */
   image: (Size & { uri: string }) | null;
@@ -28,7 +28,7 @@ function convertToDataUri({ bytes, width, height }: EncodedImage): RenderedPage[
 
 interface PdfPageThumbnailProps {
   /** Undefined while the file opens. */
-  document: PdfDocument | undefined;
+  document: PageRenderer | undefined;
   pageIndex: number;
   bounds: Size;
 }

@@ -139,9 +139,21 @@ describe('files', () => {
   test('a song can be previewed before it is saved', async () => {
     const { user } = await reviewFiles();
 
-    await user.press(await findButton('Preview Last Train'));
+    await user.press(await findButton(/Last Train/));
 
     expect(getShownChords()).toEqual(['C', 'G']);
+  });
+
+  test('a song that is renamed to one of the library is deselected', async () => {
+    const { user } = await reviewFiles();
+    await user.press(await findButton(/Slow River/));
+    await user.press(await findButton('Edit title and artist'));
+
+    await user.paste(await screen.findByLabelText('Title'), 'Rain Road');
+    await user.press(await findButton('Save'));
+    await user.press(await findButton('Done'));
+
+    expect(await findButton('Import 1 song')).toBeEnabled();
   });
 
   test('Cancel returns to the import choices', async () => {

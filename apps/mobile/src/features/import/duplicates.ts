@@ -60,9 +60,9 @@ export function findDuplicate(
   );
 }
 
-/** Returns the letters of the lyrics, which are the same in any file format and key. */
-function getLyricsKey({ body }: SongDraft): string {
-  return foldText(extractLyrics(body)).replace(/\P{L}/gu, '') || body;
+/** Returns the letters of the lyrics, which are the same in any file format and key, or else the first page. */
+function getLyricsKey({ body, pages }: SongDraft): string | undefined {
+  return foldText(extractLyrics(body)).replace(/\P{L}/gu, '') || body || pages?.[0]?.hash;
 }
 
 /**

@@ -60,6 +60,8 @@ export const importMessages = {
   'import.files.saving': 'Adding to your library',
   'import.files.savedCount': '{savedCount, number} of {totalCount, number}',
   'import.files.keepOpen': 'Keep the app open',
+  'import.files.storedPages':
+    '{storedPageCount, number} of {totalPageCount, plural, one {# page} other {# pages}}',
   'import.files.stop': 'Stop',
   'import.files.saved': 'Imported {items}',
   'import.files.viewsSaved': 'Your key and capo choices are back',
@@ -68,15 +70,41 @@ export const importMessages = {
   'import.review.new': 'New',
   'import.review.duplicate': 'In library',
   'import.review.failed': 'Failed',
-  'import.review.new.hint':
-    '{repeatedSongCount, plural, =0 {Nothing is saved yet} one {# exact copy was left out} other {# exact copies were left out}}',
+  'import.review.summary.unsaved': 'Nothing is saved yet.',
+  'import.review.summary.text': '{count, plural, one {# song} other {# songs}} can change key.',
+  'import.review.summary.pages':
+    '{count, plural, one {# stays as pages, in its written key.} other {# stay as pages, in their written key.}}',
+  'import.review.summary.repeated':
+    '{count, plural, one {# exact copy was} other {# exact copies were}} left out.',
+  'import.review.doubtful': '{count, plural, one {Check this one} other {Check these #}}',
+  'import.review.ready': 'Ready',
+  'import.review.doubt.unrecognizedChords':
+    '{count, plural, one {# chord was} other {# chords were}} not recognized',
+  'import.review.doubt.unrecognizedChords.remedy':
+    'What is marked will not change key. You can fix it after importing.',
+  'import.review.doubt.namedAfterFile': 'Named after its file',
+  'import.review.doubt.namedAfterFile.remedy': 'Tap the pencil to give it a title.',
+  'import.review.doubt.manyPages': 'May be several songs',
+  'import.review.doubt.manyPages.remedy':
+    'To take one song from it, use Import, Photo or scan, and pick its pages.',
+  'import.review.doubt.noChords': 'No chords were found',
+  'import.review.doubt.noChords.remedy': 'If the original has them, keep its pages.',
+  'import.review.bookPage': '{bookName}, page {pageNumber}',
+  'import.review.originalPages': 'Original pages',
+  'import.review.keepPages': 'Keep the original pages',
+  'import.review.keepText': 'Keep the chord sheet too',
+  'import.review.editNames': 'Edit title and artist',
+  'import.review.swapNames': 'Swap title and artist',
+  'import.review.duplicate.notice':
+    'This song is already in your library. It is skipped unless you select it.',
+  'import.review.repeated.notice':
+    'This song is in this import twice. This copy is skipped unless you select it.',
   'import.review.duplicate.hint': 'Skipped unless selected',
   'import.review.different': 'Differs from yours',
   'import.review.repeated': 'Also earlier in this import',
   'import.review.setlist': 'Setlist',
   'import.review.selectAll': 'Select all',
   'import.review.selectNone': 'Clear selection',
-  'import.review.preview': 'Preview {title}',
   'import.review.submit': 'Import {items}',
   'import.review.views':
     'This backup has your key, capo and text size for {count, plural, one {# song} other {# songs}}.',
@@ -103,10 +131,8 @@ export const importMessages = {
   'import.error.bodyTooLong': 'Too long for one song. The limit is {limit, number} characters.',
   'import.error.tooManyPages': 'It has more than {limit, number} pages. Split it into smaller PDFs.',
   'import.error.pdfLocked': 'This PDF has a password. Save a copy without one and choose that.',
-  'import.error.pdfWithoutSheet':
-    'No chord sheet could be read in this PDF. It may be a scan, a photo or sheet music.',
-  'import.error.pdfWithImagePages':
-    'Some pages are scans, pictures or sheet music, and were left out. The songs on the other pages were read.',
+  'import.error.tooManyScannedPages':
+    'This is a scanned book, and a song holds up to {limit, number} pages. Go back to Import, tap Photo or scan, choose this PDF and pick the pages of each song.',
   'import.error.pdfReaderOutdated':
     'This phone needs an update to read PDFs. On Android, update Android System WebView in the Play Store. On iPhone or iPad, update the system.',
   'import.error.pdfReaderNotResponding':

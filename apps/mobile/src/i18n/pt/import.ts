@@ -63,6 +63,8 @@ export const importMessages: typeof englishMessages = {
   'import.files.saving': 'Salvando na sua biblioteca',
   'import.files.savedCount': '{savedCount, number} de {totalCount, number}',
   'import.files.keepOpen': 'Deixe o app aberto',
+  'import.files.storedPages':
+    '{storedPageCount, number} de {totalPageCount, plural, =0 {0 páginas} one {# página} other {# páginas}}',
   'import.files.stop': 'Parar',
   'import.files.saved': 'Você importou {items}',
   'import.files.viewsSaved': 'Suas escolhas de tom e capotraste voltaram',
@@ -71,15 +73,42 @@ export const importMessages: typeof englishMessages = {
   'import.review.new': 'Novas',
   'import.review.duplicate': 'Já tenho',
   'import.review.failed': 'Com erro',
-  'import.review.new.hint':
-    '{repeatedSongCount, plural, =0 {Nada foi salvo ainda} one {# cópia idêntica ficou de fora} other {# cópias idênticas ficaram de fora}}',
+  'import.review.summary.unsaved': 'Nada foi salvo ainda.',
+  'import.review.summary.text':
+    '{count, plural, =0 {0 músicas podem} one {# música pode} other {# músicas podem}} mudar de tom.',
+  'import.review.summary.pages':
+    '{count, plural, =0 {0 ficam} one {# fica} other {# ficam}} como páginas, no tom original.',
+  'import.review.summary.repeated':
+    '{count, plural, =0 {0 cópias idênticas ficaram} one {# cópia idêntica ficou} other {# cópias idênticas ficaram}} de fora.',
+  'import.review.doubtful':
+    '{count, plural, =0 {Nada a conferir} one {Confira esta} other {Confira estas #}}',
+  'import.review.ready': 'Prontas',
+  'import.review.doubt.unrecognizedChords':
+    '{count, plural, =0 {0 acordes não reconhecidos} one {# acorde não reconhecido} other {# acordes não reconhecidos}}',
+  'import.review.doubt.unrecognizedChords.remedy':
+    'O que está marcado não muda de tom. Dá para corrigir depois de importar.',
+  'import.review.doubt.namedAfterFile': 'Com o nome do arquivo',
+  'import.review.doubt.namedAfterFile.remedy': 'Toque no lápis para dar um título.',
+  'import.review.doubt.manyPages': 'Pode ter várias músicas',
+  'import.review.doubt.manyPages.remedy':
+    'Para tirar uma música daqui, use Importar, Foto ou digitalização, e escolha as páginas dela.',
+  'import.review.doubt.noChords': 'Nenhum acorde encontrado',
+  'import.review.doubt.noChords.remedy': 'Se o original tem acordes, guarde as páginas.',
+  'import.review.bookPage': '{bookName}, página {pageNumber}',
+  'import.review.originalPages': 'Páginas originais',
+  'import.review.keepPages': 'Guardar as páginas originais',
+  'import.review.keepText': 'Guardar a cifra também',
+  'import.review.editNames': 'Editar título e artista',
+  'import.review.swapNames': 'Inverter título e artista',
+  'import.review.duplicate.notice': 'Você já tem esta música. Ela só entra se for selecionada.',
+  'import.review.repeated.notice':
+    'Esta música aparece duas vezes na importação. Esta cópia só entra se for selecionada.',
   'import.review.duplicate.hint': 'Só entram as selecionadas',
   'import.review.different': 'Diferente da sua',
   'import.review.repeated': 'Repetida nesta importação',
   'import.review.setlist': 'Setlist',
   'import.review.selectAll': 'Selecionar tudo',
   'import.review.selectNone': 'Limpar seleção',
-  'import.review.preview': 'Ver {title}',
   'import.review.submit': 'Importar {items}',
   'import.review.views':
     'Este backup tem seu tom, capotraste e tamanho de letra de {count, plural, =0 {0 músicas} one {# música} other {# músicas}}.',
@@ -110,10 +139,8 @@ export const importMessages: typeof englishMessages = {
   'import.error.bodyTooLong': 'Texto longo demais para uma música. O limite é {limit, number} caracteres.',
   'import.error.tooManyPages': 'Tem mais de {limit, number} páginas. Divida em PDFs menores.',
   'import.error.pdfLocked': 'Este PDF tem senha. Salve uma cópia sem senha e escolha essa cópia.',
-  'import.error.pdfWithoutSheet':
-    'Não deu para ler nenhuma cifra neste PDF. Ele pode ser uma digitalização, uma foto ou uma partitura.',
-  'import.error.pdfWithImagePages':
-    'Algumas páginas são digitalizações, imagens ou partituras e ficaram de fora. As músicas das outras páginas foram lidas.',
+  'import.error.tooManyScannedPages':
+    'É um livro digitalizado, e uma música tem até {limit, number} páginas. Volte a Importar, toque em Foto ou digitalização, escolha este PDF e marque as páginas de cada música.',
   'import.error.pdfReaderOutdated':
     'Este celular precisa de uma atualização para ler PDFs. No Android, atualize o WebView do sistema Android na Play Store. No iPhone ou iPad, atualize o sistema.',
   'import.error.pdfReaderNotResponding':

@@ -19,6 +19,8 @@ export interface PdfDocument {
   close(): void;
 }
 
+export type PageRenderer = Pick<PdfDocument, 'renderPage'>;
+
 export interface PdfReader {
   /** The hidden view in which pdf.js runs. It is mounted once, and is empty while no document is in use. */
   Host: ComponentType;

@@ -17,6 +17,8 @@ export interface BottomSheetContentProps {
   titleColor?: ColorName;
   subtitle?: string;
   headerAction?: Action;
+  /** `IconButton`s before the close button. */
+  headerButtons?: ReactNode;
   /** "content" is as tall as its children and scrolls. "list" is nearly full height, for a `List` child. */
   layout?: 'content' | 'list';
   /** Buttons under the children. They stay in view in the "list" layout. */
@@ -30,6 +32,7 @@ export function BottomSheetContent({
   titleColor,
   subtitle,
   headerAction,
+  headerButtons,
   layout,
   footer,
   onClose,
@@ -54,6 +57,7 @@ export function BottomSheetContent({
           ) : null}
         </View>
         {headerAction && <Button variant="text" size="compact" {...headerAction} style={styles.action} />}
+        {headerButtons}
         <IconButton
           icon={X}
           color="textMuted"

@@ -1,5 +1,5 @@
 import GorhomBottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Backdrop } from './Backdrop.tsx';
 import { BottomSheetContent, type BottomSheetContentProps } from './BottomSheetContent.tsx';
 
 export const SHEET_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const MAX_WIDE_WIDTH = 1100;
 const LIST_SNAP_POINTS = ['100%'];
 /** A drag starts after this vertical distance, so that a chip row in the sheet can scroll horizontally. */
 const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
@@ -18,6 +19,8 @@ export interface BottomSheetPanelProps extends BottomSheetContentProps {
   isOpen: boolean;
   /** Makes the sheet ask before the user dismisses it. */
   hasUnsavedChanges?: boolean;
+  /** Makes room for two columns on a tablet. It is read when the sheet opens. */
+  isWide?: boolean;
 }
 
 // The library's own background and handle announce themselves to screen readers in English.
@@ -45,6 +48,7 @@ export function BottomSheetPanel(props: BottomSheetPanelProps): ReactElement {
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  const [maxWidth] = useState(props.isWide ? MAX_WIDE_WIDTH : MAX_CONTENT_WIDTH);
   const isList = layout === 'list';
 
   useEffect(() => {
@@ -77,7 +81,7 @@ export function BottomSheetPanel(props: BottomSheetPanelProps): ReactElement {
         backgroundComponent={BottomSheetBackground}
         handleComponent={BottomSheetHandle}
         style={{
-          marginHorizontal: Math.max(insets.left, insets.right, (windowWidth - MAX_CONTENT_WIDTH) / 2),
+          marginHorizontal: Math.max(insets.left, insets.right, (windowWidth - maxWidth) / 2),
         }}
         onClose={() => isOpen && onClose()}
       >

@@ -1,6 +1,6 @@
 import { getRelativeMajorKey, getSemitonesBetweenKeys } from '@setlist/chords';
 import { foldText, LIMITS, type SetlistFields } from '@setlist/protocol';
-import type { SetlistDraft, SongDraft } from '@setlist/song-formats';
+import { countPages, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
 import { compact, groupBy, partition } from 'es-toolkit';
 
 import type { Account } from '../../../data/account/account.ts';
@@ -10,19 +10,28 @@ import {
   readSetlist,
 } from '../../../data/setlists/setlist-queries.ts';
 import { listViewedSongIds } from '../../../data/song-views/song-view-queries.ts';
-import { listSongsByTitle, type LibrarySong } from '../../../data/songs/duplicate-queries.ts';
+import {
+  listSongsByFirstPage,
+  listSongsByTitle,
+  type LibrarySong,
+} from '../../../data/songs/duplicate-queries.ts';
 import { countSongs } from '../../../data/songs/song-queries.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
 import { createRepeatFinder, findDuplicate, isSetlistDifferent, isSongDifferent } from '../duplicates.ts';
 import type { FileContents } from './read-files.ts';
+import { applyEditedNames, getSongKey, type SavedContent, type SongEdits } from './song-edits.ts';
+import { buildSongOrigin, findDoubt, isSongOfPages, type SongDoubt, type SongOrigin } from './song-origin.ts';
 
 const SONGS_PER_QUERY = 200;
 
-interface SongCandidate {
+export interface SongCandidate {
   kind: 'song';
   /** The same each time that the same files are read. */
   key: string;
   song: SongDraft;
+  origin: SongOrigin;
+  content: SavedContent;
+  doubt: SongDoubt | undefined;
   /** The library's song that `song` duplicates. */
   existingId: string | undefined;
   /** The earlier song of this import that `song` repeats, if the library has neither. */
@@ -34,7 +43,7 @@ interface SongCandidate {
   isDifferent: boolean;
 }
 
-interface SetlistCandidate {
+export interface SetlistCandidate {
   kind: 'setlist';
   key: string;
   setlist: SetlistDraft;
@@ -50,7 +59,7 @@ export interface ImportCounts {
 }
 
 /** `songViews` omits the songs that already have a view on this phone. */
-export interface ImportReview extends Omit<FileContents, 'songs' | 'setlists'> {
+export interface ImportReview extends Omit<FileContents, 'songs' | 'setlists' | 'origins'> {
   candidates: ImportCandidate[];
   /** How many more songs and setlists the account can hold. */
   capacity: ImportCounts;
@@ -68,23 +77,53 @@ function getSemitonesAbove(song: SongDraft, duplicate: LibrarySong | SongDraft):
   );
 }
 
+function getDefaultContent(song: SongDraft): SavedContent {
+  if (isSongOfPages(song)) return 'pages';
+  return song.pages?.length ? 'textAndPages' : 'text';
+}
+
+/** Returns the hash that identifies a scan or picture under any title. A backup is restored as it was. */
+function getScanHash(song: SongDraft): string | undefined {
+  return isSongOfPages(song) && song.source === undefined ? song.pages?.[0]?.hash : undefined;
+}
+
+function findSameScan(
+  song: SongDraft,
+  { pdf }: SongOrigin,
+  librarySongs: readonly LibrarySong[],
+): LibrarySong | undefined {
+  const hash = getScanHash(song);
+  const pageCount = pdf ? countPages(pdf.pageRange) : 1;
+  return librarySongs.find(({ pages }) => pages.length === pageCount && pages[0]?.hash === hash);
+}
+
 async function buildSongCandidates(
   { database, userId }: Library,
-  songs: readonly SongDraft[],
+  { songs, origins }: Pick<FileContents, 'songs' | 'origins'>,
+  edits: SongEdits,
 ): Promise<SongCandidate[]> {
   const candidates: SongCandidate[] = [];
   const findEarlierSong = createRepeatFinder();
   for (const chunk of splitIntoChunks(songs, SONGS_PER_QUERY)) {
     const foldedTitles = chunk.map((song) => foldText(song.title));
     const librarySongs = await database.read((executor) => listSongsByTitle(executor, userId, foldedTitles));
+    const scanHashes = compact(chunk.map(getScanHash));
+    const libraryScans = await database.read((executor) =>
+      listSongsByFirstPage(executor, userId, scanHashes),
+    );
     for (const song of chunk) {
-      const duplicate = findDuplicate(song, librarySongs);
+      const key = getSongKey(candidates.length);
+      const origin = origins.get(song) ?? buildSongOrigin(song, '');
+      const duplicate = findSameScan(song, origin, libraryScans) ?? findDuplicate(song, librarySongs);
       const earlierSong = duplicate ? undefined : findEarlierSong(song);
       const original = duplicate ?? earlierSong;
       candidates.push({
         kind: 'song',
-        key: `song:${candidates.length}`,
+        key,
         song,
+        origin,
+        content: edits[key]?.content ?? getDefaultContent(song),
+        doubt: findDoubt(song, origin),
         existingId: duplicate?.id,
         earlierSong,
         semitonesAboveExisting: original ? getSemitonesAbove(song, original) : 0,
@@ -126,15 +165,17 @@ async function buildSetlistCandidates(
   return candidates;
 }
 
-/** Compares `contents` with the user's library. */
+/** Compares `fileContents`, changed by `edits`, with the user's library. */
 export async function buildImportReview(
   library: Library,
-  { songs, setlists, songViews, ...contents }: FileContents,
+  fileContents: FileContents,
+  edits: SongEdits = {},
 ): Promise<ImportReview> {
+  const { songs, origins, setlists, songViews, ...contents } = applyEditedNames(fileContents, edits);
   const { database, userId } = library;
   const candidates = [
     ...(await buildSetlistCandidates(library, setlists)),
-    ...(await buildSongCandidates(library, songs)),
+    ...(await buildSongCandidates(library, { songs, origins }, edits)),
   ];
   const capacity = await database.read(async (executor) => ({
     songCount: Math.max(0, LIMITS.songsPerUser - (await countSongs(executor, userId))),

@@ -1,6 +1,7 @@
 import type { SongPage } from '@setlist/protocol';
 import {
   buildPagesDraft,
+  countPages,
   getFileSizeLimit,
   hasImageExtension,
   hasZipExtension,
@@ -8,10 +9,7 @@ import {
   ImportError,
   importSongFileInSteps,
   importZipInSteps,
-  type ImportFile,
   type ImportStep,
-  type PageRange,
-  type PdfImportResult,
   type Progress,
   type SetlistDraft,
   type SongDraft,
@@ -24,17 +22,8 @@ import type { PickedFile } from '../../../services/file-picker.ts';
 import type { ImageEncoder } from '../../../services/images/image-encoder.ts';
 import type { PdfReader } from '../../../services/pdf/pdf-reader.ts';
 import type { PageImage } from '../../../sync/attachments/page-files.ts';
-import { readPdf } from './read-pdf.ts';
-
-interface PdfSource {
-  file: PickedFile;
-  pageRange: PageRange;
-}
-
-interface UnreadPdfPages {
-  file: PickedFile;
-  pageIndexes: number[];
-}
+import { readPdf, type PdfContents } from './read-pdf.ts';
+import { buildSongOrigin, type PdfSource, type SongOrigin } from './song-origin.ts';
 
 export interface FileContents {
   songs: SongDraft[];
@@ -45,11 +34,11 @@ export interface FileContents {
   failures: ImportError[];
   /** The songs that were omitted because an earlier one is equal in every field. */
   repeatedSongCount: number;
-  /** The pages that each of `songs` came from, if it came from a PDF. */
-  pdfSources: Map<SongDraft, PdfSource>;
-  /** Each of these is also one of `failures`. */
-  unreadPdfPages: UnreadPdfPages[];
+  /** Has each of `songs`. */
+  origins: Map<SongDraft, SongOrigin>;
 }
+
+type PdfStep = Extract<ImportStep, { kind: 'pdf' }>;
 
 /** A step that needs an asynchronous service. */
 type AsyncStep = Extract<ImportStep, { kind: 'pdf' | 'pageImage' }>;
@@ -115,12 +104,10 @@ async function loadImageSteps(
   }
 }
 
-/** Returns `pdf` for reading later. A PDF that was picked itself is loaded again then, and is not held in memory. */
-function getSourceFile(pdf: ImportFile, pickedFile: PickedFile): PickedFile {
-  const { fileName, bytes } = pdf;
-  return fileName === pickedFile.fileName
-    ? pickedFile
-    : { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+/** Returns the PDF of `step` for reading later. It is loaded or unpacked again then, and is not held in memory. */
+function getSourceFile({ file: { fileName, bytes }, unpack }: PdfStep, pickedFile: PickedFile): PickedFile {
+  const byteCount = bytes.length;
+  return unpack ? { fileName, byteCount, readBytes: async () => unpack().bytes } : pickedFile;
 }
 
 /** Reads `files` one at a time without blocking the screen. A file that fails becomes one of `failures`. */
@@ -137,14 +124,17 @@ export async function readFiles(
     songViews: [],
     failures: [],
     repeatedSongCount: 0,
-    pdfSources: new Map(),
-    unreadPdfPages: [],
+    origins: new Map(),
   };
   const internSong = createSongInterner();
 
-  function addSong(song: SongDraft): void {
-    if (internSong(song) === song) contents.songs.push(song);
-    else contents.repeatedSongCount += 1;
+  function addSong(song: SongDraft, fileName: string, pdf?: PdfSource): void {
+    if (internSong(song) === song) {
+      contents.songs.push(song);
+      contents.origins.set(song, buildSongOrigin(song, fileName, pdf));
+    } else {
+      contents.repeatedSongCount += 1;
+    }
   }
 
   function addSetlist(setlist: SetlistDraft): void {
@@ -154,17 +144,15 @@ export async function readFiles(
     contents.setlists.push({ ...setlist, items });
   }
 
-  function addPdf(file: PickedFile, { songs, unreadPageIndexes, failures }: PdfImportResult): void {
-    for (const { pageRange, ...song } of songs) {
-      addSong(song);
-      contents.pdfSources.set(song, { file, pageRange });
-    }
+  function* collectPdf(
+    file: PickedFile,
+    { songs, failures, pageCount }: PdfContents,
+  ): Generator<Progress, void> {
     contents.failures.push(...failures);
-    if (unreadPageIndexes.length === 0) return;
-    contents.unreadPdfPages.push({ file, pageIndexes: unreadPageIndexes });
-    contents.failures.push(
-      new ImportError(songs.length > 0 ? 'pdfWithImagePages' : 'pdfWithoutSheet', file.fileName),
-    );
+    for (const [index, { pageRange, ...song }] of songs.entries()) {
+      addSong(song, file.fileName, { file, pageRange, isWholeFile: countPages(pageRange) === pageCount });
+      yield { completedCount: index + 1, totalCount: songs.length };
+    }
   }
 
   /** Collects `steps` up to the next PDF or image, and returns that step. Returns undefined at their end. */
@@ -172,7 +160,7 @@ export async function readFiles(
     for (let result = steps.next(); !result.done; result = steps.next()) {
       const step = result.value;
       if (step.kind === 'pdf' || step.kind === 'pageImage') return step;
-      if (step.kind === 'song') addSong(step.song);
+      if (step.kind === 'song') addSong(step.song, step.fileName);
       else if (step.kind === 'setlist') addSetlist(step.setlist);
       else if (step.kind === 'songView') contents.songViews.push(step.songView);
       else if (step.kind === 'artist') contents.artistNames.push(step.artistName);
@@ -203,10 +191,11 @@ export async function readFiles(
       const { completedCount, totalCount } = step;
       const reportFraction = (fraction: number): void =>
         reportProgress({ completedCount: completedCount - 1 + fraction, totalCount });
-      addPdf(
-        getSourceFile(step.file, file),
-        await readPdf(step.file, pdfReader, { signal, onProgress: reportFraction }),
-      );
+      const pdf = await readPdf(step.file, pdfReader, { signal, onProgress: reportFraction, storeImage });
+      await runSteps(collectPdf(getSourceFile(step, file), pdf), {
+        signal,
+        onProgress: () => reportFraction(1),
+      });
     }
   }
   return contents;

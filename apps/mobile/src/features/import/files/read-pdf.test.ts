@@ -1,7 +1,9 @@
+import { LIMITS } from '@setlist/protocol';
 import { IMPORT_LIMITS } from '@setlist/song-formats';
 import { strToU8, zipSync } from 'fflate';
 
 import { SCAN_PAGE, buildSongPage } from '../../../../../../packages/song-formats/test/pdf-pages.ts';
+import { buildPage } from '../../../../test/builders.ts';
 import { buildPickedFile } from '../../../../test/fake-import-services.ts';
 import { buildFakePdf, createFakePdfReader } from '../../../../test/fake-pdf-reader.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';
@@ -10,8 +12,14 @@ import { readFiles, type ReadProgress } from './read-files.ts';
 const SHEET = buildFakePdf([buildSongPage('Rain Road')]);
 const SHEET_FILE = buildPickedFile('rain.pdf', SHEET);
 
+const storeImage = async () => buildPage();
+
 function readPickedFiles(files: PickedFile[], onProgress: (progress: ReadProgress) => void = () => {}) {
-  return readFiles(files, createFakePdfReader(), { signal: new AbortController().signal, onProgress });
+  return readFiles(files, createFakePdfReader(), {
+    signal: new AbortController().signal,
+    onProgress,
+    storeImage,
+  });
 }
 
 function buildZip(textsByPath: Record<string, string>) {
@@ -20,9 +28,12 @@ function buildZip(textsByPath: Record<string, string>) {
 }
 
 test('a song keeps its PDF and its page range', async () => {
-  const { songs, pdfSources } = await readPickedFiles([SHEET_FILE]);
+  const { songs, origins } = await readPickedFiles([SHEET_FILE]);
 
-  expect(pdfSources.get(songs[0]!)).toEqual({ file: SHEET_FILE, pageRange: { firstIndex: 0, lastIndex: 0 } });
+  expect(origins.get(songs[0]!)?.pdf).toMatchObject({
+    file: SHEET_FILE,
+    pageRange: { firstIndex: 0, lastIndex: 0 },
+  });
 });
 
 test('a shared PDF without an extension is read', async () => {
@@ -45,20 +56,30 @@ test('the entries of a ZIP are read on after a PDF that fails', async () => {
 });
 
 test('a PDF from a ZIP can be read again', async () => {
-  const { songs, pdfSources } = await readPickedFiles([buildZip({ 'rain.pdf': SHEET })]);
+  const { songs, origins } = await readPickedFiles([buildZip({ 'rain.pdf': SHEET })]);
 
-  expect(await pdfSources.get(songs[0]!)?.file.readBytes()).toEqual(await SHEET_FILE.readBytes());
+  expect(await origins.get(songs[0]!)?.pdf?.file.readBytes()).toEqual(await SHEET_FILE.readBytes());
 });
 
 test.each([
-  ['pdfWithoutSheet', [SCAN_PAGE], [0]],
-  ['pdfWithImagePages', [buildSongPage('Rain Road'), SCAN_PAGE], [1]],
-])('scanned pages are listed and reported as %s', async (code, pages, pageIndexes) => {
-  const file = buildPickedFile('book.pdf', buildFakePdf(pages));
+  ['a scan', [SCAN_PAGE, SCAN_PAGE], ['Hymns']],
+  [
+    'a mixed PDF',
+    [SCAN_PAGE, buildSongPage('Rain Road'), SCAN_PAGE, SCAN_PAGE],
+    ['Rain Road', 'Hymns (1)', 'Hymns (3–4)'],
+  ],
+])('each run of scanned pages in %s is a song', async (_, pages, expectedTitles) => {
+  const { songs } = await readPickedFiles([buildPickedFile('Hymns.pdf', buildFakePdf(pages))]);
 
-  expect(await readPickedFiles([file])).toMatchObject({
-    unreadPdfPages: [{ file, pageIndexes }],
-    failures: [{ code }],
+  expect(songs.map(({ title }) => title)).toEqual(expectedTitles);
+});
+
+test('a scanned book with more pages than a song can have is refused', async () => {
+  const book = buildFakePdf(Array(LIMITS.pagesPerSong + 1).fill(SCAN_PAGE));
+
+  expect(await readPickedFiles([buildPickedFile('book.pdf', book)])).toMatchObject({
+    songs: [],
+    failures: [{ code: 'tooManyScannedPages', limit: LIMITS.pagesPerSong }],
   });
 });
 

@@ -1,11 +1,13 @@
 import { getShortestShift } from '@setlist/chords';
-import type { MutationInput, SetlistItem } from '@setlist/protocol';
+import type { MutationInput, SetlistItem, SongPage } from '@setlist/protocol';
 import {
   convertDraftToSongFields,
+  type ImportError,
   type SetlistDraft,
   type SongDraft,
   type SongViewDraft,
 } from '@setlist/song-formats';
+import { partition } from 'es-toolkit';
 
 import type { OptionalName, ResolvedArtists } from '../../../data/artists/resolve-artist-names.ts';
 import type { TaskOptions } from '../../../data/run-steps.ts';
@@ -14,12 +16,24 @@ import { buildCreationMutations } from '../../../data/songs/song-creation.ts';
 import { splitIntoChunks } from '../../../database/chunks.ts';
 import type { Ids } from '../../../services/ids.ts';
 import { buildLineupMutations, createGuestIdLookup, type GuestIdLookup } from './import-lineup.ts';
-import type { ImportCounts, ImportReview } from './import-review.ts';
+import type { ImportCounts, ImportReview, SongCandidate } from './import-review.ts';
+import { buildFinalSong, listPendingPageIndexes, storePdfPages, type PageTarget } from './store-pdf-pages.ts';
 
 /** Small enough that the screen handles touches between the statements of a transaction. */
 const RECORDS_PER_TRANSACTION = 50;
 
-export interface ImportTarget {
+export interface SaveProgress extends ImportCounts {
+  storedPageCount: number;
+  /** The number of PDF pages that the whole save renders. */
+  totalPageCount: number;
+}
+
+interface SaveResult extends ImportCounts {
+  /** The PDFs whose pages could not be rendered. */
+  failures: ImportError[];
+}
+
+export interface ImportTarget extends PageTarget {
   ids: Ids;
   resolveArtists: (names: readonly OptionalName[]) => Promise<ResolvedArtists>;
   commitMutations: (inputs: readonly MutationInput[]) => Promise<void>;
@@ -84,14 +98,16 @@ function buildSongViews({ songId, song, view }: SongViewDraft, savedSongs: Saved
 
 /**
  * Saves the candidates of `review` that have one of `selectedKeys`, songs before setlists, in many transactions.
- * After an abort or a failed write the finished transactions stay, and a new review finds them as duplicates.
+ * A song is saved only after all its pages are stored. After an abort or a failed write the finished transactions stay,
+ * and a new review finds them as duplicates.
  */
 export async function saveImport(
-  { ids, resolveArtists, commitMutations, addSongViews }: ImportTarget,
+  target: ImportTarget,
   review: ImportReview,
   selectedKeys: ReadonlySet<string>,
-  { signal, onProgress }: TaskOptions<ImportCounts>,
-): Promise<ImportCounts> {
+  { signal, onProgress }: TaskOptions<SaveProgress>,
+): Promise<SaveResult> {
+  const { ids, resolveArtists, commitMutations, addSongViews } = target;
   const songCandidates = review.candidates.filter((candidate) => candidate.kind === 'song');
   const setlistCandidates = review.candidates.filter((candidate) => candidate.kind === 'setlist');
   const isSelected = (candidate: { key: string }): boolean => selectedKeys.has(candidate.key);
@@ -105,21 +121,40 @@ export async function saveImport(
       },
     ]),
   );
-  const savedCounts = { songCount: 0, setlistCount: 0 };
+  const [pdfCandidates, readyCandidates] = partition(
+    songCandidates.filter(isSelected),
+    (candidate) => listPendingPageIndexes(candidate).length > 0,
+  );
+  const totalPageCount = pdfCandidates.flatMap(listPendingPageIndexes).length;
+  const progress: SaveProgress = { songCount: 0, setlistCount: 0, storedPageCount: 0, totalPageCount };
 
-  for (const chunk of splitIntoChunks(songCandidates.filter(isSelected), RECORDS_PER_TRANSACTION)) {
-    if (signal.aborted) return savedCounts;
-    const { getArtistId, mutations } = await resolveArtists(chunk.map(({ song }) => song.artistName));
-    for (const { song } of chunk) {
+  function advanceProgress(name: keyof SaveProgress, count: number): void {
+    progress[name] += count;
+    onProgress({ ...progress });
+  }
+
+  async function saveSongs(candidates: readonly SongCandidate[], storedPages?: SongPage[]): Promise<void> {
+    const { getArtistId, mutations } = await resolveArtists(candidates.map(({ song }) => song.artistName));
+    for (const candidate of candidates) {
       const songId = ids.createId();
-      savedSongs.set(song, { id: songId, semitonesToDraft: 0 });
+      savedSongs.set(candidate.song, { id: songId, semitonesToDraft: 0 });
+      const song = buildFinalSong(candidate, storedPages);
       const fields = convertDraftToSongFields(song, getArtistId(song.artistName));
       mutations.push(...buildCreationMutations({ songId, source: song.source ?? 'file', fields }, song.note));
     }
     await commitMutations(mutations);
-    savedCounts.songCount += chunk.length;
-    onProgress({ ...savedCounts });
+    advanceProgress('songCount', candidates.length);
   }
+
+  for (const chunk of splitIntoChunks(readyCandidates, RECORDS_PER_TRANSACTION)) {
+    if (signal.aborted) return { ...progress, failures: [] };
+    await saveSongs(chunk);
+  }
+  const failures = await storePdfPages(target, pdfCandidates, {
+    signal,
+    onPageStored: () => advanceProgress('storedPageCount', 1),
+    saveSong: (candidate, pages) => saveSongs([candidate], pages),
+  });
 
   for (const { song, earlierSong, semitonesAboveExisting } of songCandidates) {
     if (!earlierSong || savedSongs.get(song)?.id) continue;
@@ -128,10 +163,9 @@ export async function saveImport(
 
   const getGuestId = createGuestIdLookup(ids);
   for (const { setlist } of setlistCandidates.filter(isSelected)) {
-    if (signal.aborted) return savedCounts;
+    if (signal.aborted) return { ...progress, failures };
     await commitMutations(buildSetlistMutations(setlist, savedSongs, ids, getGuestId));
-    savedCounts.setlistCount += 1;
-    onProgress({ ...savedCounts });
+    advanceProgress('setlistCount', 1);
   }
 
   await addSongViews(review.songViews.flatMap((songView) => buildSongViews(songView, savedSongs)));
@@ -141,5 +175,5 @@ export async function saveImport(
   for (const chunk of splitIntoChunks(unusedArtistNames, RECORDS_PER_TRANSACTION)) {
     await commitMutations((await resolveArtists(chunk)).mutations);
   }
-  return savedCounts;
+  return { ...progress, failures };
 }

@@ -1,3 +1,4 @@
+import type { ImportError } from '@setlist/song-formats';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
@@ -12,7 +13,9 @@ import { showToast } from '../../../ui/feedback/toast.ts';
 import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 import { formatImportCounts } from './format-import-counts.ts';
 import type { ImportReview } from './import-review.ts';
-import { saveImport, type ImportTarget } from './save-import.ts';
+import { saveImport, type ImportTarget, type SaveProgress } from './save-import.ts';
+
+const NO_PROGRESS: SaveProgress = { songCount: 0, setlistCount: 0, storedPageCount: 0, totalPageCount: 0 };
 
 interface SaveRequest {
   review: ImportReview;
@@ -22,7 +25,9 @@ interface SaveRequest {
 
 interface SaveImportState {
   isSaving: boolean;
-  savedCount: number;
+  progress: SaveProgress;
+  /** The files that failed in the latest save. */
+  failures: ImportError[];
   /** The selection of the latest save. */
   submittedKeys: ReadonlySet<string> | undefined;
   startSaving: (review: ImportReview, selectedKeys: ReadonlySet<string>) => void;
@@ -30,18 +35,21 @@ interface SaveImportState {
 }
 
 /**
- * Saves an import and then opens the Library, or calls `onInterrupted` after a stop or a failed write.
+ * Saves an import and then opens the Library, or calls `onInterrupted` after a stop, a failed file or a failed write.
  * If the user leaves the screen, the save continues and ends with a toast only.
  */
 export function useSaveImport(onInterrupted: () => void): SaveImportState {
   const translate = useTranslate();
   const router = useRouter();
-  const { ids } = useServices();
-  const { database, sync } = useAccount();
+  const { ids, pdfReader } = useServices();
+  const { database, sync, pageFiles } = useAccount();
   const resolveArtists = useResolveArtists();
-  const [savedCount, setSavedCount] = useState(0);
+  const [progress, setProgress] = useState(NO_PROGRESS);
+  const [failures, setFailures] = useState<ImportError[]>([]);
   const target: ImportTarget = {
     ids,
+    pdfReader,
+    storeImage: (image) => pageFiles.storeImage(image),
     resolveArtists,
     commitMutations: sync.commitMutations,
     addSongViews: (views) => database.write((executor) => addMissingSongViews(executor, views)),
@@ -49,18 +57,17 @@ export function useSaveImport(onInterrupted: () => void): SaveImportState {
 
   /** Resolves with whether the whole selection was saved. */
   const saveSelection = useDatabaseAction(async ({ review, selectedKeys, controller }: SaveRequest) => {
-    setSavedCount(0);
-    const counts = await saveImport(target, review, selectedKeys, {
+    setProgress(NO_PROGRESS);
+    setFailures([]);
+    const result = await saveImport(target, review, selectedKeys, {
       signal: controller.signal,
-      onProgress: ({ songCount, setlistCount }) => setSavedCount(songCount + setlistCount),
+      onProgress: setProgress,
     });
-    const items = formatImportCounts(counts, translate);
-    showToast(
-      selectedKeys.size > 0
-        ? translate('import.files.saved', { items })
-        : translate('import.files.viewsSaved'),
-    );
-    return !controller.signal.aborted;
+    setFailures(result.failures);
+    if (result.songCount + result.setlistCount > 0)
+      showToast(translate('import.files.saved', { items: formatImportCounts(result, translate) }));
+    else if (selectedKeys.size === 0) showToast(translate('import.files.viewsSaved'));
+    return !controller.signal.aborted && result.failures.length === 0;
   }, false);
   const {
     mutateAsync,
@@ -80,7 +87,8 @@ export function useSaveImport(onInterrupted: () => void): SaveImportState {
   return {
     // After a complete save the progress stays on screen during the transition to the Library.
     isSaving: isPending || isComplete,
-    savedCount,
+    progress,
+    failures,
     submittedKeys: variables?.selectedKeys,
     startSaving,
     stopSaving: () => variables?.controller.abort(),

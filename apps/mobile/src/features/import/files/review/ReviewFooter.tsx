@@ -1,22 +1,24 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 
-import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { Banner } from '../../../ui/feedback/Banner.tsx';
-import { formatImportCounts } from './format-import-counts.ts';
+import { useTranslate } from '../../../../i18n/use-translate.ts';
+import { Button } from '../../../../ui/Button.tsx';
+import { Banner } from '../../../../ui/feedback/Banner.tsx';
+import { formatImportCounts } from '../format-import-counts.ts';
 import {
   countCandidates,
   limitToCapacity,
   type ImportCounts,
   type ImportCandidate,
-} from './import-review.ts';
+} from '../import-review.ts';
 
 interface ReviewFooterProps {
   selectedCandidates: readonly ImportCandidate[];
   capacity: ImportCounts;
   /** The song views that any import of these files adds, also one with no selected candidate. */
   songViewCount: number;
+  /** True while the candidates lack the latest edit, and so must not be saved. */
+  isOutdated: boolean;
   onSelectionChange: (selectedKeys: ReadonlySet<string>) => void;
   onSubmit: () => void;
 }
@@ -26,6 +28,7 @@ export function ReviewFooter({
   selectedCandidates,
   capacity,
   songViewCount,
+  isOutdated,
   onSelectionChange,
   onSubmit,
 }: ReviewFooterProps): ReactElement {
@@ -58,5 +61,12 @@ export function ReviewFooter({
     );
   }
   const items = formatImportCounts(countCandidates(selectedCandidates), translate);
-  return <Button icon={Download} label={translate('import.review.submit', { items })} onPress={onSubmit} />;
+  return (
+    <Button
+      icon={Download}
+      label={translate('import.review.submit', { items })}
+      isDisabled={isOutdated}
+      onPress={onSubmit}
+    />
+  );
 }

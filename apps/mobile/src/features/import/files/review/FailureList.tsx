@@ -2,12 +2,12 @@ import type { ImportError } from '@setlist/song-formats';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
-import { useTranslate } from '../../../i18n/use-translate.ts';
-import { IconBadge } from '../../../ui/Badge.tsx';
-import { joinLabels } from '../../../ui/join-labels.ts';
-import { List } from '../../../ui/lists/List.tsx';
-import { ListRow } from '../../../ui/lists/ListRow.tsx';
-import { describeImportError } from '../../../components/import/describe-import-error.ts';
+import { describeImportError } from '../../../../components/import/describe-import-error.ts';
+import { useTranslate } from '../../../../i18n/use-translate.ts';
+import { IconBadge } from '../../../../ui/Badge.tsx';
+import { joinLabels } from '../../../../ui/join-labels.ts';
+import { List } from '../../../../ui/lists/List.tsx';
+import { ListRow } from '../../../../ui/lists/ListRow.tsx';
 
 export function FailureList({ failures }: { failures: readonly ImportError[] }): ReactElement {
   const translate = useTranslate();

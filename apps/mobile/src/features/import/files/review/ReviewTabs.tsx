@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Text } from '../../../ui/Text.tsx';
-import { createThemedStyles } from '../../../ui/theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING, type ColorName } from '../../../ui/tokens.ts';
-import { Touchable } from '../../../ui/Touchable.tsx';
+import { useTranslate } from '../../../../i18n/use-translate.ts';
+import { Text } from '../../../../ui/Text.tsx';
+import { createThemedStyles } from '../../../../ui/theme.ts';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING, type ColorName } from '../../../../ui/tokens.ts';
+import { Touchable } from '../../../../ui/Touchable.tsx';
 
 export const REVIEW_TABS = ['new', 'duplicate', 'failed'] as const;
 
-type ReviewTab = (typeof REVIEW_TABS)[number];
+export type ReviewTab = (typeof REVIEW_TABS)[number];
 
 const COUNT_COLORS: Record<ReviewTab, ColorName> = { new: 'positive', duplicate: 'text', failed: 'danger' };
 
