@@ -14,6 +14,7 @@ import { applyMutations, type BatchContext } from './apply-mutations.ts';
 import { lockBandsOfMutations } from './band-locks.ts';
 import { assignEditTimes, type TimedInput } from './edit-time.ts';
 import { findResults, insertResults, requireAcceptedMutations } from './result-queries.ts';
+import { keepUnknownFields } from './upload-document.ts';
 import { runUserTransaction } from './user-transaction.ts';
 
 type BatchInput = MutationBatch['mutations'][number];
@@ -35,10 +36,10 @@ async function applyInputs(
     const { replay } = input;
     // `validate` stops at the first problem. Collecting one issue for each of a million items exhausts the heap.
     if (z.validate(mutationSchema, input)) {
-      mutations.push({
-        mutation: { ...mutationSchema.parse(input), createdAt: editedAt },
-        replay,
-      });
+      const parsed = mutationSchema.parse(input);
+      const mutation =
+        parsed.name === 'uploadDocument' ? await keepUnknownFields(context, parsed, input) : parsed;
+      mutations.push({ mutation: { ...mutation, createdAt: editedAt }, replay });
     } else if (appProtocolVersion > PROTOCOL_VERSION || !MUTATION_NAMES.has(input.name)) {
       break;
     } else {

@@ -4,6 +4,7 @@ import {
   isOwnDocument,
   type DocumentKind,
   type DocumentOf,
+  type MutationOf,
 } from '@setlist/protocol';
 
 import { findUpload, saveUpload } from '../restore/restore-queries.ts';
@@ -32,4 +33,30 @@ export async function uploadDocument<Kind extends DocumentKind>(
   const [stored] = await load(transaction, [getDocumentKey(documentId)], userId, authSecret);
   const isStoredCopy = stored !== undefined && stored.updatedAt <= document.updatedAt;
   if (isStoredCopy) await saveUpload(context, document);
+}
+
+/**
+ * Returns `upload` with the stored value of each field that `input`, its unparsed form, lacks. An older app drops the
+ * fields that it does not know, and their defaults would erase what the server has.
+ */
+export async function keepUnknownFields(
+  { transaction, userId, authSecret }: Pick<MutationContext, 'transaction' | 'userId' | 'authSecret'>,
+  upload: MutationOf<'uploadDocument'>,
+  input: Record<string, unknown>,
+): Promise<MutationOf<'uploadDocument'>> {
+  const { documentId, kind, content } = upload.document;
+  const sentContent = (input.document as { content: object }).content;
+  const missingNames = Object.keys(content).filter((name) => !(name in sentContent));
+  if (missingNames.length === 0 || documentId !== deriveDocumentId(kind, content)) return upload;
+
+  const [stored] = await KIND_HANDLERS[kind].load(
+    transaction,
+    [getDocumentKey(documentId)],
+    userId,
+    authSecret,
+  );
+  if (!stored || !isOwnDocument(stored, userId)) return upload;
+  const keptFields = Object.entries(stored.content).filter(([name]) => missingNames.includes(name));
+  const document = { ...upload.document, content: { ...content, ...Object.fromEntries(keptFields) } };
+  return { ...upload, document: document as typeof upload.document };
 }
