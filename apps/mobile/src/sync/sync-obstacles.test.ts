@@ -206,3 +206,25 @@ test('an accepted mutation is dropped after the replay period', async () => {
 
   expect(await readRows(acceptedMutations)).toMatchObject([{ mutation: { name: 'updateSong' } }]);
 });
+
+test('a notification of a stored version does not send a waiting mutation again', async () => {
+  const { backend, client, context, edit } = await startDevice({ song: [song] });
+  const sendMutations = jest
+    .spyOn(backend, 'sendMutations')
+    .mockImplementation(async (_authToken, { mutations }) =>
+      mutations.map(({ id }) => ({
+        mutationId: id,
+        rejection: 'noAccess',
+        documentIds: [],
+        isWaiting: true,
+      })),
+    );
+  const documentId = buildDocumentId('song', song.id);
+  const { documents } = await backend.queryDocuments(context.authToken, [documentId]);
+  await edit(setTempo);
+
+  client.loop.requestSync([documentId], [documents[0]!.version]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendMutations).toHaveBeenCalledTimes(1);
+});

@@ -11,6 +11,7 @@ import {
   fetchItemIds,
 } from '../../test/builders.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { openAuthenticatedSocket } from '../../test/test-socket.ts';
 import { MINUTE_MS } from '../clock.ts';
 
 const testServer = setUpTestServer();
@@ -119,6 +120,18 @@ test('a late unshare also removes an item that a bandmate added afterwards', asy
   expect(await owner.fetchContent('song', songId)).toBeUndefined();
 });
 
+test('the band is told of a late unshare that removes only the entry', async () => {
+  const { owner, member, bandId, songId } = await createBandWithSharedSong(testServer);
+  const deliver = editOffline(member, { name: 'unshareSong', bandId, songId, setlistIds: [] });
+  await createSetlist(member, bandId, [songId]);
+  const socket = await openAuthenticatedSocket(testServer, owner);
+  await socket.drainMessages();
+
+  await deliver();
+
+  expect(await socket.drainMessages()).toContainEqual({ type: 'manifestChanged' });
+});
+
 describe('an edit of items that arrives late', () => {
   async function createThreeItems() {
     const client = await testServer.signIn();
@@ -138,6 +151,18 @@ describe('an edit of items that arrives late', () => {
     await deliver();
 
     expect(await fetchItemIds(client, setlistId)).toEqual([second, third, first]);
+  });
+
+  test('keeps the version if it changes nothing', async () => {
+    const { client, setlistId, first, second, buildMove } = await createThreeItems();
+    const deliver = editOffline(client, buildMove(second, first));
+    const manifest = await client.fetchManifest();
+
+    await deliver();
+
+    expect(await client.fetchDocument(`setlist:${setlistId}`)).toMatchObject({
+      version: manifest[`setlist:${setlistId}`],
+    });
   });
 
   test('does not follow an item that was moved later', async () => {
