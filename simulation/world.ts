@@ -3,20 +3,20 @@ import { setImmediate } from 'node:timers/promises';
 
 import { buildMessageEvents, LIVE_EVENT_CHANNEL } from '../apps/server/src/live/live-events.ts';
 import { Labels } from './actions/labels.ts';
+import { Device } from './device/device.ts';
+import { isInjectedError } from './device/faulty-storage.ts';
+import { BARRIER_MESSAGE } from './device/simulated-socket.ts';
+import type { EventLog } from './event-log.ts';
 import { IntentLog } from './model/intent-log.ts';
 import { getUserKey } from './model/keys.ts';
 import { LeakTracker } from './model/leak-tracker.ts';
 import { TextTracker } from './model/text-tracker.ts';
-import type { Backup, Cluster } from './server/cluster.ts';
-import { Device } from './device/device.ts';
-import { isInjectedError } from './device/faulty-storage.ts';
-import type { EventLog } from './event-log.ts';
 import { buildCreationWrites } from './model/writes.ts';
 import { Network } from './network/network.ts';
 import { Random } from './random.ts';
 import type { RunContext } from './run-context.ts';
 import { drawScenario, type Scenario } from './scenario.ts';
-import { BARRIER_MESSAGE } from './device/simulated-socket.ts';
+import type { Backup, Cluster } from './server/cluster.ts';
 
 const DEFAULT_PROFILE = { displayName: '', theme: 'system', preferFlats: false };
 

@@ -15,7 +15,7 @@ function buildMembershipWrite(bandId: string, userId: string): Write {
 
 export function createBand({ random, labels }: World, device: Device) {
   const bandId = random.createId();
-  const fields = { name: labels.create('Band ') };
+  const fields = { name: labels.createLabel('Band ') };
   return device.commitIntents({
     mutation: { name: 'createBand', bandId, fields },
     writes: [
@@ -58,7 +58,7 @@ export const BAND_ACTIONS: Operations = {
     async run({ labels }, device) {
       const band = await device.pickRow(bands);
       if (!band) return false;
-      const edited = { name: labels.create('Band ') };
+      const edited = { name: labels.createLabel('Band ') };
       return device.commitIntents({
         mutation: { name: 'updateBand', bandId: band.id, changes: buildChanges(band, edited) },
         writes: band.ownerId === device.userId ? buildFieldWrites(getBandKey(band.id), band, edited) : [],

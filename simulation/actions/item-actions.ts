@@ -67,7 +67,7 @@ const editItem: ItemAction = ({ labels }, device, target) => {
     const edited = { note: labels.editNote(item.note) || null };
     return updateItem(device, target, buildChanges(item, edited), buildFieldWrites(key, item, edited));
   }
-  const edited = { title: labels.create('Set ') };
+  const edited = { title: labels.createLabel('Set ') };
   return updateItem(device, target, buildChanges(item, edited), buildFieldWrites(key, item, edited));
 };
 

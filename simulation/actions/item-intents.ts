@@ -46,7 +46,7 @@ export async function drawItems({ random, labels }: World, device: Device) {
     const id = random.createId();
     const song = random.drawBoolean(0.8) ? await device.pickRow(songs) : undefined;
     if (song) items.push({ id, kind: 'song', songId: song.id, keyOverride: 0, note: null });
-    else items.push({ id, kind: 'heading', title: labels.create('Set '), durationSeconds: 600 });
+    else items.push({ id, kind: 'heading', title: labels.createLabel('Set '), durationSeconds: 600 });
   }
   return items;
 }

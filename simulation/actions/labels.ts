@@ -10,7 +10,7 @@ export class Labels {
     this.random = random;
   }
 
-  create(prefix: string) {
+  createLabel(prefix: string) {
     this.labelCount += 1;
     return `${prefix}${this.labelCount}`;
   }
@@ -20,7 +20,7 @@ export class Labels {
     const edit = elements.length === 0 ? 'insert' : this.random.pickKey({ insert: 2, replace: 1, remove: 1 });
     const index = this.random.drawInteger(elements.length + (edit === 'insert' ? 1 : 0));
     if (edit === 'remove') return elements.toSpliced(index, 1);
-    return elements.toSpliced(index, edit === 'replace' ? 1 : 0, this.create(prefix));
+    return elements.toSpliced(index, edit === 'replace' ? 1 : 0, this.createLabel(prefix));
   }
 
   editNote(note: string | null | undefined) {

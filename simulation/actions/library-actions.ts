@@ -9,7 +9,7 @@ import type { World } from '../world.ts';
 
 export function createArtist({ random, labels }: World, device: Device) {
   const artistId = random.createId();
-  const fields = { name: labels.create('Artist ') };
+  const fields = { name: labels.createLabel('Artist ') };
   return device.commitIntents({
     mutation: { name: 'createArtist', artistId, fields },
     writes: buildCreationWrites(getArtistKey(artistId), fields, [getUserKey(device.userId)]),
@@ -24,7 +24,7 @@ export const LIBRARY_ACTIONS: Operations = {
     async run({ labels }, device) {
       const artist = await device.pickRow(artists);
       if (!artist) return false;
-      const edited = { name: labels.create('Trio Maré ') };
+      const edited = { name: labels.createLabel('Trio Maré ') };
       return device.commitIntents({
         mutation: { name: 'updateArtist', artistId: artist.id, changes: buildChanges(artist, edited) },
         writes:
@@ -65,7 +65,7 @@ export const LIBRARY_ACTIONS: Operations = {
     async run({ random, labels }, device) {
       const profile = (await device.pickRow(profiles))!;
       const edited = random.pickItem<Partial<ProfileFields>>([
-        { displayName: labels.create('Name ') },
+        { displayName: labels.createLabel('Name ') },
         { preferFlats: !profile.preferFlats },
         { theme: random.pickItem(['system', 'light', 'dark']) },
       ])!;

@@ -21,7 +21,7 @@ async function addGuest({ random, labels }: World, device: Device) {
   const setlist = await pickSetlist(device);
   if (!setlist) return false;
   const id = random.createId();
-  const fields = { guestName: labels.create('Guest '), part: null };
+  const fields = { guestName: labels.createLabel('Guest '), part: null };
   const writes = buildCreationWrites(getPerformerKey(setlist.id, id), { ...fields, attendance: 'pending' });
   return updateLineup(device, setlist, { id, isListed: true, ...fields }, writes);
 }
@@ -36,7 +36,7 @@ async function editPerformer({ random, labels }: World, device: Device) {
     case 'removal':
       return updateLineup(device, setlist, { id, isListed: false }, [buildRemovalWrite(key)]);
     case 'part': {
-      const edited = { part: labels.create('Part ') };
+      const edited = { part: labels.createLabel('Part ') };
       return updateLineup(device, setlist, { id, ...edited }, buildFieldWrites(key, performer, edited));
     }
     case 'attendance': {

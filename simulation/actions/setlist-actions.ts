@@ -17,7 +17,7 @@ async function commitSetlist(
 ) {
   const setlist = { id: random.createId(), bandId };
   const fields = {
-    name: labels.create('Show '),
+    name: labels.createLabel('Show '),
     kind: 'show',
     date: '2030-06-01',
     startTime: null,
@@ -51,11 +51,11 @@ async function duplicateSetlist(world: World, device: Device) {
 
 function drawFields({ random, labels }: World, setlist: SetlistRow) {
   return random.pickItem<Partial<SetlistFields>>([
-    { name: labels.create('Show ') },
+    { name: labels.createLabel('Show ') },
     { kind: random.pickItem(['show', 'rehearsal', 'service']), date: `2030-06-1${random.drawInteger(10)}` },
-    { startTime: `1${random.drawInteger(10)}:30`, venue: labels.create('Hall ') },
+    { startTime: `1${random.drawInteger(10)}:30`, venue: labels.createLabel('Hall ') },
     { notes: labels.editNote(setlist.notes) || null },
-    { name: labels.create('Show '), notes: labels.editNote(setlist.notes) || null },
+    { name: labels.createLabel('Show '), notes: labels.editNote(setlist.notes) || null },
   ])!;
 }
 

@@ -29,13 +29,13 @@ export async function createSong({ random, texts, labels }: World, device: Devic
   const lines = [
     key?.chordLine ?? MINOR_CHORD_LINE,
     '[Verse]',
-    labels.create('verse'),
+    labels.createLabel('verse'),
     '[Chorus]',
-    labels.create('verse'),
+    labels.createLabel('verse'),
   ];
   const fields = {
     ...EMPTY_SONG_FIELDS,
-    title: labels.create('Canção '),
+    title: labels.createLabel('Canção '),
     artistId: await pickOwnArtistId(device),
     originalKey: key?.name ?? null,
     body: lines.join('\n'),
@@ -60,17 +60,17 @@ async function updateSong({ texts }: World, device: Device, base: SongRow, edite
 
 function replaceLyricLine(world: World, device: Device, base: SongRow) {
   const index = world.random.pickItem(LYRIC_LINE_INDEXES)!;
-  const body = splitLines(base.body).with(index, world.labels.create('verse')).join('\n');
+  const body = splitLines(base.body).with(index, world.labels.createLabel('verse')).join('\n');
   return updateSong(world, device, base, { body });
 }
 
 async function drawDetails({ random, labels }: World, device: Device) {
   return random.pickItem<Partial<SongFields>>([
-    { title: labels.create('Title ') },
+    { title: labels.createLabel('Title ') },
     { bpm: 60 + random.drawInteger(100), durationSeconds: 100 + random.drawInteger(100) },
     {
       timeSignature: random.pickItem(['3/4', '4/4', null]),
-      referenceUrl: labels.create('https://example.com/'),
+      referenceUrl: labels.createLabel('https://example.com/'),
     },
     { artistId: await pickOwnArtistId(device) },
   ])!;

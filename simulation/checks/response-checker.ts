@@ -11,10 +11,10 @@ import {
 } from '@setlist/protocol';
 
 import { computeManifestEtag } from '../../apps/mobile/test/node-hashing.ts';
+import { findTextIds } from '../model/sheets.ts';
 import type { AppRequest, AppResponse } from '../network/messages.ts';
 import type { RunContext } from '../run-context.ts';
 import { computeReadableDocuments, omitRestoreFields } from './access-oracle.ts';
-import { findTextIds } from '../model/sheets.ts';
 
 /** Checks each response when the server sends it, so a leak that a later sync would hide is found too. */
 export class ResponseChecker {

@@ -4,8 +4,8 @@ import type { SyncDocument } from '@setlist/protocol';
 
 import { outbox, outboxDocuments, serverDocuments } from '../../apps/mobile/src/database/sync-tables.ts';
 import type { Device } from '../device/device.ts';
-import { START_TIME } from '../server/cluster.ts';
 import { isUnreadable } from '../network/newer-server.ts';
+import { START_TIME } from '../server/cluster.ts';
 import type { World } from '../world.ts';
 import { computeReadableDocuments, isMember, omitRestoreFields } from './access-oracle.ts';
 import { checkViews } from './view-checks.ts';

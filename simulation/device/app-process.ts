@@ -10,10 +10,10 @@ import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-da
 import { nodeHashing } from '../../apps/mobile/test/node-hashing.ts';
 import type { AppRequest } from '../network/messages.ts';
 import type { Network } from '../network/network.ts';
+import type { RunContext } from '../run-context.ts';
 import { AppScope } from './app-scope.ts';
 import type { FaultyStorage } from './faulty-storage.ts';
 import { SimulatedSocket } from './simulated-socket.ts';
-import type { RunContext } from '../run-context.ts';
 
 /** The parts of a device that its app uses. */
 export interface Platform {

@@ -3,12 +3,12 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from '../../apps/mobile/src/database/database.ts';
 import type { SongRow } from '../../apps/mobile/src/database/view-tables.ts';
-import { AppProcess, type Platform } from './app-process.ts';
-import { FaultyStorage, isInjectedError } from './faulty-storage.ts';
 import type { Intent } from '../model/intent.ts';
 import type { Network } from '../network/network.ts';
 import { Random } from '../random.ts';
 import type { RunContext } from '../run-context.ts';
+import { AppProcess, type Platform } from './app-process.ts';
+import { FaultyStorage, isInjectedError } from './faulty-storage.ts';
 
 /** One phone: what outlives its app process. */
 export class Device implements Platform {

@@ -7,7 +7,7 @@ import { isBefore, isReported, type RecordedWrite, type Values } from './intent.
 import { ABSENT, isEntityKey, listAncestorKeys } from './keys.ts';
 import { HIDDEN } from './read-values.ts';
 
-export function formatWrite(history: History, write: RecordedWrite) {
+function formatWrite(history: History, write: RecordedWrite) {
   const { name, installationId, madeAt, latestTime, receivedAt, report, rolledBackPeriods } = write.action;
   const details = { installationId, madeAt, latestTime, receivedAt, report, rolledBackPeriods };
   const status = history.isRequired(write) ? 'required' : 'optional';

@@ -4,8 +4,8 @@ import { DAY_MS } from '../../apps/server/src/clock.ts';
 import { isBefore, isReported, wasRolledBack, type Action, type RecordedWrite } from './intent.ts';
 import { ABSENT, isElementKey, listAncestorKeys } from './keys.ts';
 
-/** The state at the end of a run that decides which writes are owed. */
-export interface Ending {
+/** The state at the end of a run that decides which writes are required. */
+interface FinalState {
   time: number;
   /** The database files that still exist. */
   installationIds: Set<string | undefined>;
@@ -28,14 +28,14 @@ function hasArrivedBefore(first: RecordedWrite, second: RecordedWrite) {
   return firstTime! < secondTime! || (firstTime === secondTime && isSameOutbox && first.index < second.index);
 }
 
-/** Answers what became of each write of a finished run. */
+/** Classifies the writes of a finished run. */
 export class History {
   readonly writesByKey: Map<string, RecordedWrite[]>;
 
-  private readonly ending: Ending;
+  private readonly finalState: FinalState;
 
-  constructor(writes: RecordedWrite[], ending: Ending) {
-    this.ending = ending;
+  constructor(writes: RecordedWrite[], finalState: FinalState) {
+    this.finalState = finalState;
     this.writesByKey = Map.groupBy(writes, ({ key }) => key);
   }
 
@@ -71,7 +71,7 @@ export class History {
     return (
       mayBeRejected ||
       keys.some(
-        (requiredKey) => this.wasEverAbsent(requiredKey) || this.wasAwaitedInVain(requiredKey, action),
+        (requiredKey) => this.wasEverAbsent(requiredKey) || this.hasReplayPeriodExpired(requiredKey, action),
       )
     );
   }
@@ -82,19 +82,19 @@ export class History {
     if (isReported(write)) return false;
     if (installationId === undefined ? !wasRolledBack(write.action) : this.isAcceptedByServer(write))
       return true;
-    const isPastRetention = wasRolledBack(write.action) && this.ending.time - madeAt > REPLAY_PERIOD_MS;
-    return this.ending.installationIds.has(installationId ?? receiptHolderId) && !isPastRetention;
+    const isPastRetention = wasRolledBack(write.action) && this.finalState.time - madeAt > REPLAY_PERIOD_MS;
+    return this.finalState.installationIds.has(installationId ?? receiptHolderId) && !isPastRetention;
   }
 
   private isAcceptedByServer({ action, partId }: RecordedWrite) {
-    const results = action.mutationIds.flatMap((id) => this.ending.results.get(id) ?? []);
+    const results = action.mutationIds.flatMap((id) => this.finalState.results.get(id) ?? []);
     return results.some(
       ({ rejection, rejectedParts }) => !rejection && !rejectedParts?.some((part) => part.partId === partId),
     );
   }
 
   /** Returns whether a restore had removed `key` for the whole replay period when `action` arrived. */
-  private wasAwaitedInVain(key: string, action: Action) {
+  private hasReplayPeriodExpired(key: string, action: Action) {
     const periods = [...listAncestorKeys(key), key]
       .flatMap((other) => this.listWrites(other))
       .flatMap((write) => write.action.rolledBackPeriods);
@@ -115,7 +115,7 @@ export class History {
     return write.removedWith?.some((key) => {
       const writes = this.listWrites(key).filter((other) => !isReported(other));
       const creations = writes.filter((other) => other.value !== ABSENT && this.isDelivered(other));
-      // A removal that takes effect also takes what it finds, however late it arrives.
+      // A removal that takes effect also removes what the entity holds, however late it arrives.
       const isUndone = (removal: RecordedWrite) =>
         creations.some(
           (creation) =>
