@@ -37,7 +37,7 @@ const SUFFIX_PATTERN = / \(?(?:chords|tabs?|cifra|chord chart)\)?$|, (?:19|20)\d
 const EDGE_PUNCTUATION_PATTERN = /^[\s"“,*-]+|[\s"”,*-]+$/g;
 const TITLE_HINT_PATTERN = /\((?:part|feat|ft|ao vivo|live|ac[uú]stic)/i;
 const ARTIST_HINT_PATTERN =
-  /^(?:the \w+s|minist[eé]rio .*|banda .*|grupo .*|comunidade .*|coral .*)$|\b(?:music|worship|band|united)$| & /i;
+  /^(?:the \w+s|minist[eé]rio .*|banda .*|grupo .*|trio .*|quarteto .*|comunidade .*|coral .*)$|\b(?:music|worship|band|united)$| & /i;
 
 /** Credits, playing notes and labels, which stay in the body. */
 const NOT_AN_ARTIST_PATTERN =

@@ -8,6 +8,7 @@ test.each([
   '[12/03/2026, 19:42:10] Ana Sample: ',
   '[7:42 PM, 3/12/2026] +55 11 90000-0000: ',
   '\u200e[3/12/26, 7:42:10\u202fPM] Ana: ',
+  '[19:42] Ana: ',
   '12/03/2026 19:42 - Baixista: ',
   '3/12/26, 7:42 p.m. - Ana: ',
 ])("WhatsApp's prefix %j is removed from each message", (prefix) => {

@@ -10,9 +10,12 @@ import { MAX_HEADER_LINE_COUNT, findHeaderEnd, parseLeadingLines } from './text-
 
 const DATE = '\\d{1,4}[/.-]\\d{1,2}(?:[/.-]\\d{2,4})?';
 const TIME = '\\d{1,2}[:.]\\d\\d(?:[:.]\\d\\d)?(?: ?[ap]\\.? ?m\\.?| da \\p{L}+)?';
-const TIMESTAMP = `(?:${DATE},? ${TIME}|${TIME},? ${DATE})`;
+const TIMESTAMP = `(?:${DATE},? ${TIME}|${TIME}(?:,? ${DATE})?)`;
 /** `[12/03 19:42] Ana: ` in copied messages, and `12/03/2026 19:42 - Ana: ` in an exported chat. */
-const CHAT_PREFIX_PATTERN = new RegExp(`^(?:\\[${TIMESTAMP}\\]|${TIMESTAMP} -) [^:]{1,60}:(?: |$)`, 'iu');
+const CHAT_PREFIX_PATTERN = new RegExp(
+  `^(?:\\[${TIMESTAMP}\\]|${DATE},? ${TIME} -) [^:]{1,60}:(?: |$)`,
+  'iu',
+);
 const CHAT_NOTICE_PATTERN =
   / ?<(?:media omitted|m[ií]dia oculta|this message was edited|mensagem editada)>$|^\[?(?:forwarded|encaminhada)\]?$/i;
 
@@ -31,6 +34,7 @@ const SITE_WORD_PATTERN =
   /^(?:favoritar|imprimir|corrigir|compartilhar|exibir|texto|restaurar|acordes|afinacao|capotraste|metronomo|dicionario|videoaula|cifra club(?: pro)?|edit|print|share|favorite|simplify|transpose|listen|font|chords)$/;
 
 const LABEL_ONLY_PATTERN = /^\s*([\p{L} ]+):$/u;
+const TUNING_LABEL_PATTERN = /^(?:tuning|afinação):$/i;
 const SHAPE_KEY_LINE_PATTERN = /^\(.*\b(?:forma|shapes?)\b.*\)$/i;
 
 const LICENCE_LINE_PATTERN =
@@ -49,7 +53,8 @@ function joinLabelsWithValues(lines: readonly string[]): string[] {
   for (let index = 0; index < Math.min(joinedLines.length, MAX_HEADER_LINE_COUNT); index++) {
     const [label = '', value = '', nextLine = ''] = joinedLines.slice(index, index + 3);
     const name = LABEL_ONLY_PATTERN.exec(label)?.[1];
-    if (!name || !isFieldName(name) || LABEL_ONLY_PATTERN.test(value)) continue;
+    const isTuning = TUNING_LABEL_PATTERN.test(label) && value !== '';
+    if (!name || !(isTuning || isFieldName(name)) || LABEL_ONLY_PATTERN.test(value)) continue;
     const parts = SHAPE_KEY_LINE_PATTERN.test(nextLine) ? [label, value, nextLine] : [label, value];
     const isAboveLyrics =
       parts.length === 2 &&
@@ -57,7 +62,7 @@ function joinLabelsWithValues(lines: readonly string[]): string[] {
       parseSheet(nextLine)[0]?.kind === 'lyrics' &&
       !nextLine.includes(':') &&
       !parseHeaderLine(nextLine);
-    if (!isAboveLyrics && parseHeaderLine(parts.join(' ')))
+    if (!isAboveLyrics && (isTuning || parseHeaderLine(parts.join(' '))))
       joinedLines.splice(index, parts.length, parts.join(' '));
   }
   return joinedLines;

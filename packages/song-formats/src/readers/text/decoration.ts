@@ -1,6 +1,6 @@
 /** Pictographs and dingbats, without the note and the accidentals that a key or a tempo can have. */
 const EMOJI =
-  '(?:[\\u{1f000}-\\u{1faff}\\u25a0-\\u2668\\u266a-\\u266c\\u2670-\\u27bf\\u2b50]|\\ufe0f|\\u200d)';
+  '(?:\\d\\ufe0f?\\u20e3|[\\u{1f000}-\\u{1faff}\\u25a0-\\u2668\\u266a-\\u266c\\u2670-\\u27bf\\u2b50]|\\ufe0f|\\u200d)';
 export const EMOJI_PATTERN = new RegExp(`${EMOJI}+`, 'gu');
 const EDGE_EMOJI_PATTERN = new RegExp(`^(?:${EMOJI} *)+|(?: ?${EMOJI})+$`, 'gu');
 const MAX_DECORATED_LENGTH = 500;
@@ -12,14 +12,19 @@ export interface UndecoratedText {
   decoration: 'bold' | 'italic' | 'emoji' | undefined;
 }
 
+function removeEmoji(text: string): string {
+  return text.replace(EDGE_EMOJI_PATTERN, '').trim();
+}
+
 /** Returns `line` without the emoji at its ends and the WhatsApp or Markdown emphasis around it. */
 export function removeDecoration(line: string): UndecoratedText {
   const trimmedLine = line.trim();
   if (trimmedLine.length > MAX_DECORATED_LENGTH) return { text: trimmedLine, decoration: undefined };
-  const text = trimmedLine.replace(EDGE_EMOJI_PATTERN, '').trim();
+  const text = removeEmoji(trimmedLine);
   const boldText = BOLD_PATTERN.exec(text)?.[2];
   const italicText = ITALIC_PATTERN.exec(boldText ?? text)?.[1];
-  if (boldText !== undefined) return { text: italicText ?? boldText, decoration: 'bold' };
+  if (boldText !== undefined)
+    return { text: italicText ?? (removeEmoji(boldText) || boldText), decoration: 'bold' };
   if (italicText !== undefined) return { text: italicText, decoration: 'italic' };
   return { text, decoration: text === trimmedLine ? undefined : 'emoji' };
 }

@@ -3,7 +3,7 @@ import { parseSheet, type ParsedLine } from '@setlist/chords';
 import { removeDecoration, type UndecoratedText } from './decoration.ts';
 import { parseHeaderLine } from './header-line.ts';
 import { isPhraseOfNoteNames } from './text-header.ts';
-import { splitKeySuffix } from './title-line.ts';
+import { isMarkedHymnNumber, splitKeySuffix } from './title-line.ts';
 
 /** A line that can be a title or an artist's name. */
 export interface NameLine extends UndecoratedText {
@@ -16,12 +16,14 @@ const MAX_NAME_WORD_COUNT = 16;
 const SHEET_TYPE_SUFFIX_PATTERN = / (?:chords|tabs?|\(?cifra\)?)[ *]*$/i;
 const MARKDOWN_HEADING_PATTERN = /^#{1,3} (?=\p{L})/u;
 const BOLD_TITLE_PATTERN = /^\*([^*]+)\*(?= [-–—] )/;
+const BOLD_BEFORE_REMARK_PATTERN = /^\*([^*]+)\*(?= [([])/;
 /** A remark, a label with its value, a link, an unfinished sentence or a credit. */
 const NOT_A_NAME_PATTERN =
-  /^[[{*-]|^\((?!.*\) *\p{L})|: |:\/\/|[,;:]$|^(?:chords|tabbed|transcribed|written) by /iu;
+  /^[[{*-]|^\((?!.*\) *\p{L})|(?<!\d): |:\/\/|[,;:]$|^(?:chords|tabbed|transcribed|written) by /iu;
 /** A numbered verse, or a remark before lyrics. */
 const VERSE_START_PATTERN = /^\(|^\d[.)] /;
-const SENTENCE_END_PATTERN = /\p{Ll}{4}\.+$/iu;
+/** A sentence that ends, or text after a numbered label. */
+const SENTENCE_PATTERN = /\p{L}{4}\.+$|\d: /u;
 /** The words that title case leaves in lower case. */
 const CONNECTING_WORDS = new Set(
   [
@@ -45,7 +47,7 @@ export function isTitleCase(text: string): boolean {
 /** Returns 2 for a line that the sheet reader takes as a label or a chord, and undefined for aligned chords. */
 function getKindDoubt(line: ParsedLine | undefined): number | undefined {
   if (!line) return undefined;
-  if (line.kind === 'lyrics' || isPhraseOfNoteNames(line)) return 0;
+  if (line.kind === 'lyrics' || isPhraseOfNoteNames(line) || isMarkedHymnNumber(line.text)) return 0;
   const chordCount = line.tokens.filter((token) => token.chord).length;
   const isOneChord = line.kind === 'chords' && (chordCount <= 1 || !line.text.includes(' '));
   return line.kind === 'section' || isOneChord ? 2 : undefined;
@@ -57,7 +59,9 @@ export function readNameLine(line: ParsedLine | undefined): NameLine | undefined
   const { text: fullText, decoration } = removeDecoration(line.text.replace(MARKDOWN_HEADING_PATTERN, ''));
   // An exported song has its names in bold and italics, whatever they look like.
   const isEmphasized = decoration === 'bold' || decoration === 'italic';
-  const text = isEmphasized ? fullText : fullText.replace(SHEET_TYPE_SUFFIX_PATTERN, '');
+  const text = isEmphasized
+    ? fullText
+    : fullText.replace(SHEET_TYPE_SUFFIX_PATTERN, '').replace(BOLD_BEFORE_REMARK_PATTERN, '$1');
   const name = (splitKeySuffix(text)?.name ?? text).replace(BOLD_TITLE_PATTERN, '$1');
   const kindDoubt = getKindDoubt(name === line.text.trim() ? line : parseSheet(name)[0]);
   if (isEmphasized) return { text, decoration, doubt: kindDoubt ?? 2 };
@@ -66,6 +70,6 @@ export function readNameLine(line: ParsedLine | undefined): NameLine | undefined
     return undefined;
   }
   const isUnusual = VERSE_START_PATTERN.test(name) || line.kind === 'comment' || line.kind === 'inline';
-  const doubt = Math.max(kindDoubt, isUnusual ? 1 : 0, SENTENCE_END_PATTERN.test(name) ? 2 : 0);
+  const doubt = Math.max(kindDoubt, isUnusual ? 1 : 0, SENTENCE_PATTERN.test(name) ? 2 : 0);
   return { text, decoration, doubt };
 }

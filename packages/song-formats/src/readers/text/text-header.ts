@@ -36,9 +36,9 @@ export function parseLeadingLines(lines: readonly string[]): ParsedLine[] {
   return parseSheet(lines.slice(0, MAX_HEADER_LINE_COUNT).join('\n'));
 }
 
-/** ChordPro files often state their fields in comments: `{comment: Key: Am}`. */
+/** ChordPro files often state their fields in comments: `{comment: Key: Am}`, `# Key: Am`. */
 function parseFieldLine({ text, directive }: ParsedLine): HeaderLine | undefined {
-  return parseHeaderLine(directive?.name.startsWith('comment') ? directive.value : text);
+  return parseHeaderLine(directive?.name.startsWith('comment') ? directive.value : text.replace(/^#+ /, ''));
 }
 
 /** Returns the index of the first line of music. Brazilian sheets often put `Intro: G D` above `Tom: G`. */

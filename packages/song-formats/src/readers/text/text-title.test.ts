@@ -15,6 +15,7 @@ describe('a title that looks like chords, a label or a remark', () => {
     'Solo',
     'Em',
     'C Major Blues',
+    'Psalm 23: The Road',
   ])('%j keeps the whole header', (title) => {
     const header = `${title}\nTrio Aroeira\nTom: Bb (forma dos acordes no tom de G)\nCapotraste na 3ª casa`;
 
@@ -63,6 +64,9 @@ test.each([
   'titulo: Barco Lento\nartista: Trio Aroeira\ntom: Em\n---',
   '---\ntitle: "Barco Lento"\nartist: \'Trio Aroeira\'\nkey: Em\n---',
   'Barco Lento\nTrio Aroeira\nTom: Em\n==========',
+  '*Barco Lento* (Tom: Em)\nTrio Aroeira',
+  '1️⃣ *🎵 Barco Lento*\nTrio Aroeira\nTom - Em',
+  '{t: Barco Lento}\n{st: Trio Aroeira}\n# Key: Em',
   'Barco Lento (Em)\nTrio Aroeira',
   'Barco Lento [Em]\nTrio Aroeira',
   'Barco Lento (Tom: Em)\nTrio Aroeira',
@@ -133,6 +137,8 @@ test.each([
   ['The Millhands - 1974', 'The Millhands', '{year: 1974}\n'],
   ['The Millhands (1974)', 'The Millhands', '{year: 1974}\n'],
   ['Millhands, 1974', 'Millhands', '{year: 1974}\n'],
+  ['(The Millhands, 1974)', 'The Millhands', '{year: 1974}\n'],
+  ['The Millhands © 1974', 'The Millhands', '{year: 1974}\n'],
   ['The 1974', 'The 1974', ''],
   ['1974', undefined, '{st: 1974}\n'],
 ])('the subtitle %j gives the artist %j', (subtitle, artistName, bodyStart) => {
@@ -153,4 +159,17 @@ test.each([
 
 test('the half of a title line that is sung is the title', () => {
   expect(importSongText(`Quiet Road - Trio Aroeira\n\n${SHEET_IN_G}`).title).toBe('Quiet Road');
+});
+
+test('a greeting above a bold title stays in the body', () => {
+  expect(
+    importSongText(`Bom dia pessoal\n\n*Barco Lento*\nTrio Aroeira\nTom: G\n${SHEET_IN_G}`),
+  ).toMatchObject({
+    ...NAMES,
+    body: `Bom dia pessoal\n\n${SHEET_IN_G}`,
+  });
+});
+
+test('a hymn number above a name is part of the title', () => {
+  expect(importSongText(`120 B\nSino da Manhã\n\n${SHEET_IN_G}`).title).toBe('120 B - Sino da Manhã');
 });

@@ -6,12 +6,20 @@ import { isSameName } from '../../pdf/song/title-text.ts';
 import { parseHeaderLine } from './header-line.ts';
 import { countWords, isTitleCase, readNameLine, type NameLine } from './name-line.ts';
 import { RULE_PATTERN, isMusicLine, parseLeadingLines } from './text-header.ts';
-import { isHymnNumber, parseNames, readNamePair, splitTitleLine, type NameContext } from './title-line.ts';
+import {
+  isHymnNumber,
+  parseChordsByArtist,
+  parseNames,
+  readNamePair,
+  splitTitleLine,
+  type NameContext,
+} from './title-line.ts';
 
 // Plain text does not mark its title. A missed title is typed in seconds, while a lyric taken as the title is
 // missing on stage, so lines become names only on evidence that is stronger than the doubt about them.
 
 const MAX_SENTENCE_CASE_WORD_COUNT = 8;
+const MAX_GREETING_LINE_COUNT = 3;
 const TITLE_LABEL_PATTERN = /^\s*(?:title|song|t[ií]tulo) *:/i;
 const REMARK_PATTERN = /^\s*\([^()]*\)$/;
 
@@ -42,6 +50,7 @@ const EVIDENCE: readonly (readonly [strength: number, applies: (observations: Ob
       isBeforeField && areAllCapitalized && artist?.doubt === 0,
   ],
   [2, ({ isBeforeField }) => isBeforeField],
+  [2, ({ title, artist }) => !artist && parseChordsByArtist(title.text) !== undefined],
   // A first lyric line often gives the song its name, so the file name counts only for a line that stands alone.
   [2, ({ artist, isFileName, isBeforeBlankLine }) => !artist && isFileName && isBeforeBlankLine],
   [
@@ -150,11 +159,25 @@ function isRemark(line: ParsedLine): boolean {
   );
 }
 
+/** Returns `lines` from a bold title on, if a greeting is above it and a field is below it, as in a chat message. */
+function skipGreeting(lines: readonly ParsedLine[]): readonly ParsedLine[] {
+  const titleIndex = lines.slice(0, MAX_GREETING_LINE_COUNT + 1).findIndex((line) => line.text.includes('*'));
+  if (titleIndex <= 0) return lines;
+  const title = readNameLine(lines[titleIndex]);
+  const isGreeting = lines
+    .slice(0, titleIndex)
+    .every((line) => line.kind === 'blank' || (line.kind === 'lyrics' && !isTitleCase(line.text)));
+  const hasField = lines.slice(titleIndex + 1, titleIndex + 3).some((line) => parseHeaderLine(line.text));
+  return title?.decoration === 'bold' && title.doubt === 0 && isGreeting && hasField
+    ? lines.slice(titleIndex)
+    : lines;
+}
+
 /** Moves an unlabelled title and artist from the first lines into the fields. `song` starts with text. */
 export function extractTitleLines(song: SourceSong, fileName: string): SourceSong {
   const leadingLines = parseLeadingLines(song.lines);
   if (leadingLines.some((line) => TITLE_LABEL_PATTERN.test(line.text))) return song;
-  const textLines = leadingLines
+  const textLines = skipGreeting(leadingLines)
     .filter((line) => !RULE_PATTERN.test(line.text))
     .filter((line, index) => index === 0 || !isRemark(line));
   const title = readNameLine(textLines[0]);

@@ -22,18 +22,26 @@ const BARE_NUMBER_PATTERN = /^[1-9]\d*$/;
 /** The last part of `Rain Road (Am)`, `Rain Road [G]` and `Rain Road - Key of G`. */
 const TITLE_SUFFIX_PATTERN = /^(.+?) ?(?:[([](?:in |em )?([^()[\]]+)[)\]]| [-–—|] ([^-–—|]+))$/;
 const KEY_NAME_PATTERN = /^[A-G][#b♯♭]?m?$/;
+const VERSION_SUFFIX_PATTERN = /(?:[([]|[-–—] )[A-G][)\]]?$/;
 const CREDIT_PREFIX_PATTERN = /^(?:(?:as )?(?:performed|recorded|sung|words (?:and|&) music) )?by:? /i;
 const YEAR = '(?:19|20)\\d\\d';
 /** `The 1975` is a name, so a year that only a space sets apart must follow two words. */
-const ARTIST_WITH_YEAR_PATTERN = new RegExp(`^(.+?)(?: [-–—] |, | ?[([]|(?<=\\S \\S+) )(${YEAR})[)\\]]?$`);
+const ARTIST_WITH_YEAR_PATTERN = new RegExp(
+  `^(.+?)(?: [-–—] |,? (?:©|\\(c\\)) ?|, | ?[([]|(?<=\\S \\S+) )(${YEAR})[)\\]]?$`,
+);
 
 export function isHymnNumber(text: string): boolean {
   return HYMN_NUMBER_PATTERN.test(text.trim());
 }
 
+/** Returns whether `text` is a hymn number with a label, a letter or a leading zero. */
+export function isMarkedHymnNumber(text: string): boolean {
+  return isHymnNumber(text) && !BARE_NUMBER_PATTERN.test(text);
+}
+
 /** Reads `by The Ferrymen (1974)`. The year is returned as a line for the body. */
 export function parseArtistCredit(text: string): SourceSong | undefined {
-  const credit = text.replace(CREDIT_PREFIX_PATTERN, '');
+  const credit = text.replace(/^\(([^()]+, \d{4})\)$/, '$1').replace(CREDIT_PREFIX_PATTERN, '');
   const [, name = credit, year] = ARTIST_WITH_YEAR_PATTERN.exec(credit) ?? [];
   const fields = isHymnNumber(name) ? undefined : parseField('artist', name);
   return fields && { fields, lines: year ? [formatBodyDirective('year', year)] : [] };
@@ -84,7 +92,7 @@ export function splitTitleLine(text: string, context?: NameContext): DeclaredFie
   const name = splitKeySuffix(text)?.name ?? text;
   const keySuffix = text.slice(name.length);
   const [, first, second = ''] = DASH_PATTERN.exec(name) ?? [];
-  if (!first || isHymnNumber(first) || (isHymnNumber(second) && !BARE_NUMBER_PATTERN.test(second))) {
+  if (!first || isHymnNumber(first) || isMarkedHymnNumber(second)) {
     return parseNames(text);
   }
   const isTitleFirst = context !== undefined && compareAsTitles(first, second, context) > 0;
@@ -93,7 +101,7 @@ export function splitTitleLine(text: string, context?: NameContext): DeclaredFie
 
 /** Reads a title and the line under it. Only the file name is evidence enough for the opposite order. */
 export function readNamePair(first: string, second: string, context: NameContext): SourceSong | undefined {
-  if (isHymnNumber(first) && !BARE_NUMBER_PATTERN.test(first)) {
+  if (isMarkedHymnNumber(first)) {
     const fields = parseNames(`${first} - ${second}`);
     return fields && { fields, lines: [] };
   }
@@ -110,5 +118,6 @@ export function extractTitleKey(song: SourceSong): SourceSong {
   const fields = { ...suffix.fields, ...song.fields, title: suffix.name };
   const tonic = parseKey(fields.key ?? '')?.tonic;
   const isPlayed = listChords(parseSheet(song.lines.join('\n'))).some((chord) => chord.root === tonic);
-  return isPlayed || fields.capoFret ? { fields, lines: song.lines } : song;
+  const isVersion = VERSION_SUFFIX_PATTERN.test(song.fields.title ?? '') && !isPlayed && !fields.capoFret;
+  return isVersion ? song : { fields, lines: song.lines };
 }
