@@ -27,7 +27,7 @@ export const sessionPositionSchema = z.object({
 export const END_LINE_POSITION = 1_000_000_000;
 
 /** A fractional line index in the song's body. Null when no sheet is on screen. */
-export const linePositionSchema = z.number().min(0).max(END_LINE_POSITION).nullable();
+const linePositionSchema = z.number().min(0).max(END_LINE_POSITION).nullable();
 
 /** With this many ids, a `leadSession` message is within `LIMITS.socketMessageBytes`. */
 export const MAX_QUEUE_WINDOW_LENGTH = 75;

@@ -65,7 +65,7 @@ export function listCountedIds(items: readonly QueueItem[]): string[] {
   return items.filter((item) => item.kind === 'song' && !item.isRequest).map(({ id }) => id);
 }
 
-export function findSongItem(items: readonly QueueItem[], songId: string): QueueSong | undefined {
+function findSongItem(items: readonly QueueItem[], songId: string): QueueSong | undefined {
   return items.filter((item) => item.kind === 'song').find((item) => item.songId === songId);
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Icon } from '../../../ui/Icon.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
@@ -26,33 +26,41 @@ export function NextItemButton({
   if (queue.items.length === 1) return null;
   const nextItem = getAdjacentItem(queue, 1);
   const labels = nextItem && getItemLabels(nextItem);
-  const description = labels && `${translate('session.upNext')} ${joinLabels(labels.title, labels.keyName)}`;
 
   return (
-    <Touchable
-      aria-label={translate('session.nextSong')}
-      accessibilityHint={description}
-      disabled={!labels}
-      onPress={onPress}
-      style={styles.pill}
-    >
+    <View style={styles.pill}>
       {labels ? (
-        <View role="group" aria-label={description} style={styles.texts}>
-          <BarText preset="caption" color="textMuted">
-            {translate('session.upNext')}
-            {labels.keyName ? <BarText preset="chord" color="accent">{` ${labels.keyName}`}</BarText> : null}
-          </BarText>
-          <BarText preset="bodyStrong" style={styles.title}>
-            {labels.title}
+        <Touchable onPress={onPress} style={styles.texts}>
+          <View
+            role="group"
+            aria-label={`${translate('session.upNext')} ${joinLabels(labels.title, labels.keyName)}`}
+          >
+            <BarText preset="caption" color="textMuted">
+              {translate('session.upNext')}
+              {labels.keyName ? (
+                <BarText preset="chord" color="accent">{` ${labels.keyName}`}</BarText>
+              ) : null}
+            </BarText>
+            <BarText preset="bodyStrong" style={styles.title}>
+              {labels.title}
+            </BarText>
+          </View>
+        </Touchable>
+      ) : (
+        <View style={styles.texts}>
+          <BarText preset="secondaryStrong" color="textMuted">
+            {translate('session.endOfQueue')}
           </BarText>
         </View>
-      ) : (
-        <BarText preset="secondaryStrong" style={styles.texts}>
-          {translate('session.endOfQueue')}
-        </BarText>
       )}
-      <Icon icon={ChevronRight} />
-    </Touchable>
+      <IconButton
+        icon={ChevronRight}
+        label={translate('session.nextSong')}
+        isDisabled={!labels}
+        onPress={onPress}
+        style={styles.arrow}
+      />
+    </View>
   );
 }
 
@@ -60,16 +68,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
     maxWidth: 320,
     minHeight: 56,
     marginLeft: 'auto',
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xl },
+  arrow: { height: 'auto' },
   title: { fontSize: 18 },
 }));
