@@ -33,7 +33,7 @@ test("another member's vote does not move the rows of a list that is being touch
   const { bandId } = await seedBand(ana, { members: [bruno], songIds: [autumnId, blueId] });
   const { page } = await openDevice({ account: ana, path: `/bands/${bandId}` });
   await page.getByRole('button', { name: /^Repertoire 2 songs/ }).click();
-  const blueRow = page.getByRole('button', { name: /^Blue/ });
+  const blueRow = page.getByRole('button', { name: /^G Blue/ });
   const expectedBox = await blueRow.boundingBox();
   await dragElement(blueRow, { deltaY: -100 });
 

@@ -26,6 +26,27 @@ test('scrolling reaches the last song of a library of several pages', async ({
   }).toPass();
 });
 
+test('the A–Z index jumps to a letter whose songs are not loaded yet', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  await account.sendMutations(
+    Array.from({ length: 99 }, (_, index) => ({
+      name: 'createSong',
+      songId: randomUUID(),
+      source: 'manual',
+      fields: { ...EMPTY_SONG_FIELDS, title: `${['Autumn', 'Blue', 'Compass'][index % 3]} ${index}` },
+    })),
+  );
+  const { page } = await openDevice({ account });
+  await page.getByRole('button', { name: 'All 99' }).waitFor();
+
+  await page.getByRole('slider', { name: 'Jump to a letter' }).tap({ position: { x: 10, y: 50 } });
+
+  await expect(page.getByText('Compass 2', { exact: true })).toBeInViewport();
+});
+
 test('a long press leads to deleting the song', async ({ createAccount, openDevice }) => {
   const account = await createAccount();
   const songId = await seedSong(account);

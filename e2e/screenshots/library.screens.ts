@@ -17,19 +17,11 @@ defineScreenshots('finding a song', { isMainScreen: true }, async ({ page, trans
   await captureScreen('no-results');
   await tapButton(translate('common.clearSearch'));
 
-  await tapButton(translate('library.sort.current', { sort: translate('library.sort.title') }));
-  await captureScreen('sort');
-  await tapButton(translate('common.close'));
-
-  await tapButton(translate('library.filter.key'));
+  await tapButton(translate('library.filter'));
+  await page.getByRole('radio', { name: /^G,/ }).waitFor();
+  await captureScreen('filters');
   await page.getByRole('radio', { name: /^G,/ }).tap();
   await captureScreen('filtered');
-  await tapButton(`${translate('library.filter.key')} G`);
-  await captureScreen('key-filter');
-  await tapButton(translate('library.filter.clear'));
-
-  await tapButton(translate('library.tags'));
-  await captureScreen('tag-filter');
 });
 
 defineScreenshots('song actions', { isMainScreen: true }, async ({ page, translate, captureScreen }) => {
@@ -40,6 +32,11 @@ defineScreenshots('song actions', { isMainScreen: true }, async ({ page, transla
   await tapButton(translate('library.select'));
   await page.getByRole('checkbox', { name: 'Amanhecer no Cais' }).tap();
   await captureScreen('select');
+
+  await tapButton(translate('library.addToBand'));
+  await page.getByRole('checkbox', { name: /^North/ }).waitFor();
+  await captureScreen('bands');
+  await tapButton(translate('common.close'));
 
   await tapButton(translate('library.tags.edit'));
   await page.getByRole('textbox', { name: translate('library.tags') }).fill('Encore,');
@@ -72,8 +69,21 @@ defineScreenshots(
     await page.getByText(name).waitFor();
     await captureScreen('long-names');
 
-    await page.getByRole('button', { name: translate('library.tags') }).tap();
-    await captureScreen('no-tags');
+    await account.sendMutations(
+      Array.from({ length: 52 }, (_, index) => ({
+        name: 'createSong',
+        songId: randomUUID(),
+        source: 'manual',
+        fields: {
+          ...EMPTY_SONG_FIELDS,
+          title: `${String.fromCharCode(65 + (index % 26))}la ${index}`,
+          originalKey: 'G',
+        },
+      })),
+    );
+    await page.getByRole('slider').tap();
+    await page.getByText('Ola 40').waitFor();
+    await captureScreen('index');
   },
 );
 
@@ -140,6 +150,6 @@ defineScreenshots('storage faults', {}, async ({ page, tapButton, waitForMessage
   await page.getByRole('searchbox').fill('night');
   await waitForMessage('common.retry');
   await captureScreen('read-error');
-  await tapButton('library.filter.key');
+  await tapButton('library.filter');
   await captureScreen('filter-error');
 });

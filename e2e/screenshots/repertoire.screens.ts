@@ -13,7 +13,7 @@ defineScreenshots('repertoire', { isMainScreen: true }, async (scenario) => {
   await tapRow('repertoire.sort');
   await captureScreen('sort');
   await tapButton('common.close');
-  await longPressElement(page.getByRole('button', { name: /^Rain Road/ }));
+  await longPressElement(page.getByRole('button', { name: /^G Rain Road/ }));
   await captureScreen('menu');
   await tapButton('common.close');
   await tapButton('repertoire.remove.mode');

@@ -15,5 +15,5 @@ export function useLocalValue<Value>(
       localValues.setValue(definition, getNextValue(localValues.getValue(definition))),
     undefined,
   );
-  return [value, updateValue];
+  return [value, (getNextValue) => void updateValue(getNextValue)];
 }

@@ -20,6 +20,10 @@ export interface PagedRows<Row> {
   keyHash: string;
   isError: boolean;
   loadMore: () => void;
+  /** Makes `rows` reach a page past the row at `rowIndex`, and returns whether they already do. */
+  loadRow: (rowIndex: number) => boolean;
+  /** True while `rows` are those of the previous key or limit. */
+  isOutdated: boolean;
   retry: () => void;
 }
 
@@ -34,7 +38,7 @@ export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): Page
   // A key that is used again starts at the first page.
   useEffect(() => () => setExtendedPage(undefined), [keyHash]);
 
-  const { data, isError, refetch } = useDatabaseQuery({
+  const { data, isError, isPlaceholderData, refetch } = useDatabaseQuery({
     key: [...key, limit],
     tables,
     read: (executor, userId) => read(executor, userId, limit),
@@ -46,5 +50,19 @@ export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): Page
     if (hasMoreRows) setExtendedPage({ keyHash, limit: limit * 2 });
   }
 
-  return { keyHash, rows: data, isError, loadMore, retry: () => void refetch() };
+  function loadRow(rowIndex: number): boolean {
+    const requiredLimit = rowIndex + FIRST_PAGE_SIZE;
+    if (requiredLimit > limit) setExtendedPage({ keyHash, limit: requiredLimit });
+    return requiredLimit <= limit && !isPlaceholderData;
+  }
+
+  return {
+    keyHash,
+    rows: data,
+    isError,
+    loadMore,
+    loadRow,
+    isOutdated: isPlaceholderData,
+    retry: () => void refetch(),
+  };
 }

@@ -55,13 +55,17 @@ const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
   artists: [
     ...recreateTable(tables.artists, 'primary key (id)'),
     `create index artists_by_name on artists (owner_id, folded_name)`,
+    `create index artists_by_sort_name on artists (owner_id, sort_name, folded_name)`,
   ],
   songs: [
     ...recreateTable(tables.songs, 'primary key (search_id), unique (id)'),
-    `create index songs_by_title on songs (owner_id, deleted_at, folded_title, id)`,
-    `create index songs_by_artist_name on songs (owner_id, deleted_at, folded_artist_name, folded_title)`,
-    `create index songs_by_update on songs (owner_id, deleted_at, updated_at)`,
-    `create index songs_by_key on songs (owner_id, deleted_at, original_key, folded_title)`,
+    // A list holds the songs of several owners, so `owner_id` comes last, where it filters without reading a row.
+    `create index songs_by_sort_title on songs (deleted_at, sort_title, owner_id, id)`,
+    `create index songs_by_sort_artist on songs (deleted_at, sort_artist_name, sort_title, owner_id)`,
+    `create index songs_by_update on songs (deleted_at, updated_at, owner_id)`,
+    `create index songs_by_key on songs (deleted_at, original_key, sort_title, owner_id)`,
+    `create index songs_by_title on songs (folded_title, deleted_at)`,
+    `create index songs_by_artist_name on songs (folded_artist_name, deleted_at, sort_title, owner_id)`,
     `create index songs_by_artist on songs (artist_id)`,
     ...SONG_SEARCH,
   ],

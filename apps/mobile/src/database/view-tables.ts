@@ -35,6 +35,8 @@ export const artists = sqliteTable('artists', {
   name: text().notNull(),
   /** `foldText(name)`. Artists with the same value are shown as one. */
   foldedName: text().notNull(),
+  /** `buildSortKey(name)` */
+  sortName: text().notNull(),
   createdAt: integer().notNull(),
 });
 
@@ -46,10 +48,13 @@ export const songs = sqliteTable('songs', {
   ownerId: text().notNull(),
   title: text().notNull(),
   foldedTitle: text().notNull(),
+  /** `buildSortKey(title)` */
+  sortTitle: text().notNull(),
   artistId: text(),
   /** Copied from `artists`; null when the song has no artist or its artist is deleted. */
   artistName: text(),
   foldedArtistName: text(),
+  sortArtistName: text(),
   originalKey: text(),
   writtenCapoFret: integer().notNull(),
   rewriteSemitones: integer().notNull(),
@@ -69,7 +74,7 @@ export const songs = sqliteTable('songs', {
   lyrics: text().notNull(),
 });
 
-/** The tags of own songs that are not deleted. */
+/** The tags of songs that are not deleted. */
 export const songTags = sqliteTable('song_tags', {
   songId: text().notNull(),
   foldedTag: text().notNull(),

@@ -9,12 +9,11 @@ const MAX_STACK_LENGTH = 4;
 const HASH_BASE = 33;
 const HASH_MODULUS = 1009;
 
-function getAvatarFill(name: string): string | undefined {
-  const hash = [...name].reduce(
+function hashName(name: string): number {
+  return [...name].reduce(
     (value, character) => (value * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS,
     0,
   );
-  return AVATAR_COLORS.fills[hash % AVATAR_COLORS.fills.length];
 }
 
 function getInitial(name: string): string {
@@ -24,21 +23,21 @@ function getInitial(name: string): string {
 
 interface AvatarProps {
   name: string;
+  /** Gives the people of one group different colors. Defaults to a hash of `name`. */
+  colorIndex?: number;
   size?: number;
   /** A person is a circle and a band is a square. */
   shape?: 'circle' | 'square';
 }
 
-/** The initial of `name` on a color derived from it. Hidden from screen readers. */
-export function Avatar({ name, size = 44, shape = 'circle' }: AvatarProps): ReactElement {
+/** The initial of `name` on a color. Hidden from screen readers. */
+export function Avatar({ name, colorIndex, size = 44, shape = 'circle' }: AvatarProps): ReactElement {
+  const fill = AVATAR_COLORS.fills[(colorIndex ?? hashName(name)) % AVATAR_COLORS.fills.length];
   const borderRadius = shape === 'circle' ? RADIUS.pill : size * 0.29;
   return (
     <View
       aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, borderRadius, backgroundColor: getAvatarFill(name) },
-      ]}
+      style={[styles.avatar, { width: size, height: size, borderRadius, backgroundColor: fill }]}
     >
       <Text
         allowFontScaling={false}
@@ -51,22 +50,22 @@ export function Avatar({ name, size = 44, shape = 'circle' }: AvatarProps): Reac
 }
 
 interface AvatarStackProps {
-  names: readonly string[];
+  people: readonly Pick<AvatarProps, 'name' | 'colorIndex'>[];
   /** The color behind the stack, which separates the avatars. */
   ringColor?: ColorName;
 }
 
-/** Overlapping avatars for the first four of `names`. */
-export function AvatarStack({ names, ringColor = 'background' }: AvatarStackProps): ReactElement {
+/** Overlapping avatars for the first four of `people`. */
+export function AvatarStack({ people, ringColor = 'background' }: AvatarStackProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.stack}>
-      {names.slice(0, MAX_STACK_LENGTH).map((name, index) => (
+      {people.slice(0, MAX_STACK_LENGTH).map((person, index) => (
         <View
           key={index}
           style={[styles.ring, index > 0 && styles.overlap, { backgroundColor: colors[ringColor] }]}
         >
-          <Avatar name={name} size={30} />
+          <Avatar {...person} size={30} />
         </View>
       ))}
     </View>

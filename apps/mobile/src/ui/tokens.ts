@@ -54,7 +54,20 @@ export type Tone = keyof typeof TONE_COLORS;
 /** Each fill keeps a contrast above 4.5 with `text`, in both themes. */
 export const AVATAR_COLORS = {
   text: '#FFFFFF',
-  fills: ['#55702A', '#A63A5B', '#24706F', '#8A4A9E', '#A8531A', '#3A5BA9'],
+  fills: [
+    '#55702A',
+    '#A63A5B',
+    '#24706F',
+    '#8A4A9E',
+    '#A8531A',
+    '#3A5BA9',
+    '#7A6200',
+    '#5B4FC4',
+    '#B3261E',
+    '#1F7A3D',
+    '#5F6368',
+    '#0B6A94',
+  ],
 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;

@@ -1,7 +1,8 @@
+import { xor } from 'es-toolkit';
 import { LIMITS, type Band } from '@setlist/protocol';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { buildAdditionQuery } from '../../data/bands/sharing-queries.ts';
 import { useBands } from '../../data/bands/use-bands.ts';
@@ -10,6 +11,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { CheckboxMark } from '../../ui/forms/CheckboxMark.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
@@ -20,10 +22,12 @@ import { useAddToRepertoire } from './use-add-to-repertoire.ts';
 interface BandOptionProps {
   band: Band;
   songIds: readonly string[];
+  /** When defined, the row is a checkbox. */
+  isChecked: boolean | undefined;
   onPress: () => void;
 }
 
-function BandOption({ band, songIds, onPress }: BandOptionProps): ReactElement {
+function BandOption({ band, songIds, isChecked, onPress }: BandOptionProps): ReactElement {
   const translate = useTranslate();
   const { data: plan } = useDatabaseQuery(buildAdditionQuery(band.id, songIds));
   const subtitle = plan?.refusal
@@ -34,26 +38,19 @@ function BandOption({ band, songIds, onPress }: BandOptionProps): ReactElement {
       title={band.name}
       subtitle={subtitle}
       leading={<Avatar name={band.name} shape="square" />}
-      accessory={plan?.refusal === 'alreadyAdded' && <Icon icon={Check} color="positive" />}
+      accessory={
+        plan?.refusal === 'alreadyAdded' ? (
+          <Icon icon={Check} color="positive" />
+        ) : (
+          isChecked !== undefined && <CheckboxMark isChecked={isChecked} />
+        )
+      }
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      isChecked={isChecked}
       hasDivider={false}
       onPress={onPress}
     />
   );
-}
-
-interface BandOptionsProps {
-  songIds: readonly string[];
-  onPick: (band: Band) => void;
-}
-
-function BandOptions({ songIds, onPick }: BandOptionsProps): ReactNode {
-  const translate = useTranslate();
-  const { data: bands, isError, refetch } = useBands();
-  if (isError) return <ErrorState onRetry={refetch} />;
-  if (bands?.length === 0) return <Text color="textMuted">{translate('repertoire.add.noBands')}</Text>;
-  return bands?.map((band) => (
-    <BandOption key={band.id} band={band} songIds={songIds} onPress={() => onPick(band)} />
-  ));
 }
 
 interface AddToBandBottomSheetProps {
@@ -63,7 +60,7 @@ interface AddToBandBottomSheetProps {
   onAdded?: () => void;
 }
 
-/** Adds `songIds` to the repertoire of a band that the user picks, or of a new one. */
+/** Adds `songIds` to the repertoires of the bands that the user picks, or of a new one. One band takes one tap. */
 export function AddToBandBottomSheet({
   isOpen,
   songIds,
@@ -72,36 +69,75 @@ export function AddToBandBottomSheet({
 }: AddToBandBottomSheetProps): ReactElement {
   const translate = useTranslate();
   const addToRepertoire = useAddToRepertoire();
+  const { data: bands = [], isError, isSuccess, refetch } = useBands();
   const [isCreating, setIsCreating] = useState(false);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const hasSeveralBands = bands.length > 1;
+  const selectedBands = bands.filter(({ id }) => selectedIds.includes(id));
 
   function closeBottomSheets(): void {
     setIsCreating(false);
+    setSelectedIds([]);
     onClose();
   }
 
-  async function addSongs(band: Pick<Band, 'id' | 'name'>): Promise<void> {
+  async function addSongs(targetBands: readonly Pick<Band, 'id' | 'name'>[]): Promise<void> {
     closeBottomSheets();
-    if (await addToRepertoire(band, songIds)) onAdded?.();
+    if (await addToRepertoire(targetBands, songIds)) onAdded?.();
   }
 
+  const selectAllAction = {
+    label: translate('library.select.all'),
+    onPress: () => setSelectedIds(bands.map(({ id }) => id)),
+  };
+  const footer = (
+    <>
+      {hasSeveralBands && (
+        <Button
+          label={translate('repertoire.add.toBands', { count: selectedBands.length })}
+          isDisabled={selectedBands.length === 0}
+          onPress={() => addSongs(selectedBands)}
+        />
+      )}
+      <Button
+        variant="muted"
+        icon={Plus}
+        label={translate('bands.new')}
+        onPress={() => setIsCreating(true)}
+      />
+    </>
+  );
   return (
     <>
       <BottomSheet
         isOpen={isOpen && !isCreating}
         title={translate('repertoire.add.title')}
-        footer={
-          <Button
-            variant="muted"
-            icon={Plus}
-            label={translate('bands.new')}
-            onPress={() => setIsCreating(true)}
-          />
-        }
+        headerAction={hasSeveralBands ? selectAllAction : undefined}
+        hasUnsavedChanges={selectedBands.length > 0}
+        footer={footer}
         onClose={closeBottomSheets}
       >
-        <BandOptions songIds={songIds} onPick={addSongs} />
+        {isError && <ErrorState onRetry={refetch} />}
+        {isSuccess && bands.length === 0 && (
+          <Text color="textMuted">{translate('repertoire.add.noBands')}</Text>
+        )}
+        {bands.map((band) => (
+          <BandOption
+            key={band.id}
+            band={band}
+            songIds={songIds}
+            isChecked={hasSeveralBands ? selectedIds.includes(band.id) : undefined}
+            onPress={() =>
+              hasSeveralBands ? setSelectedIds((ids) => xor(ids, [band.id])) : addSongs([band])
+            }
+          />
+        ))}
       </BottomSheet>
-      <NewBandBottomSheet isOpen={isOpen && isCreating} onCreated={addSongs} onClose={closeBottomSheets} />
+      <NewBandBottomSheet
+        isOpen={isOpen && isCreating}
+        onCreated={(band) => addSongs([band])}
+        onClose={closeBottomSheets}
+      />
     </>
   );
 }

@@ -7,25 +7,43 @@ import { useDatabaseAction } from '../../data/use-database-action.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { showToast } from '../../ui/feedback/toast.ts';
 
-type AddToRepertoire = (band: Pick<Band, 'id' | 'name'>, songIds: readonly string[]) => Promise<boolean>;
+type AddToRepertoire = (
+  bands: readonly Pick<Band, 'id' | 'name'>[],
+  songIds: readonly string[],
+) => Promise<boolean>;
 
-/** Returns a function that adds songs to a repertoire, shows the outcome, and tells whether any was added. */
+/** Returns a function that adds songs to the repertoires of `bands`, shows the outcome, and tells whether any was added. */
 export function useAddToRepertoire(): AddToRepertoire {
   const translate = useTranslate();
   const { database, userId } = useAccount();
   const commitMutations = useCommitMutations();
 
-  const addToRepertoire: AddToRepertoire = async ({ id: bandId, name }, songIds) => {
-    const plan = await database.read((executor) => planAddition(executor, userId, bandId, songIds));
-    if (plan.refusal) {
-      showToast(translate(`repertoire.add.${plan.refusal}`, { limit: LIMITS.entriesPerRepertoire }));
+  const addToRepertoire: AddToRepertoire = async (bands, songIds) => {
+    const plans = await database.read((executor) =>
+      Promise.all(
+        bands.map(async (band) => ({ band, ...(await planAddition(executor, userId, band.id, songIds)) })),
+      ),
+    );
+    const acceptedPlans = plans.filter(({ refusal }) => refusal === null);
+    const [firstPlan] = acceptedPlans;
+    if (!firstPlan) {
+      showToast(
+        translate(`repertoire.add.${plans[0]?.refusal ?? 'alreadyAdded'}`, {
+          limit: LIMITS.entriesPerRepertoire,
+        }),
+      );
       return false;
     }
-    const isSaved = await commitMutations(
-      ...plan.songIds.map((songId) => ({ name: 'addRepertoireEntry' as const, bandId, songId })),
+    const mutations = acceptedPlans.flatMap((plan) =>
+      plan.songIds.map((songId) => ({ name: 'addRepertoireEntry' as const, bandId: plan.band.id, songId })),
     );
-    if (isSaved) showToast(translate('repertoire.add.done', { name, count: plan.songIds.length }));
-    return isSaved;
+    if (!(await commitMutations(...mutations))) return false;
+    showToast(
+      acceptedPlans.length === 1
+        ? translate('repertoire.add.done', { name: firstPlan.band.name, count: firstPlan.songIds.length })
+        : translate('repertoire.add.doneForBands', { count: acceptedPlans.length }),
+    );
+    return true;
   };
 
   return useDatabaseAction(addToRepertoire, false);

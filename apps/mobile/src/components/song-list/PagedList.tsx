@@ -16,6 +16,8 @@ import { List } from '../../ui/lists/List.tsx';
 
 export interface PagedListHandle {
   scrollToTop: () => void;
+  /** Loads the rows up to `rowIndex` first. */
+  scrollToRow: (rowIndex: number) => void;
 }
 
 interface PagedListProps<Row> {
@@ -42,11 +44,27 @@ export function PagedList<Row extends { id: string }>({
   emptyState,
   bottomPadding = 0,
 }: PagedListProps<Row>): ReactElement {
-  const { keyHash, rows, isError, loadMore, retry } = pagedRows;
+  const { keyHash, rows, isError, isOutdated, loadMore, loadRow, retry } = pagedRows;
   const listRef = useRef<FlashListRef<Row>>(null);
   const footer = <View style={{ height: bottomPadding }} />;
 
-  useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: true }) }));
+  const pendingRowIndexRef = useRef<number>(undefined);
+
+  function scrollToPendingRow(): void {
+    const index = pendingRowIndexRef.current;
+    if (index === undefined || isOutdated) return;
+    pendingRowIndexRef.current = undefined;
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
+    scrollToRow(rowIndex) {
+      pendingRowIndexRef.current = rowIndex;
+      if (loadRow(rowIndex)) scrollToPendingRow();
+    },
+  }));
+  useEffect(scrollToPendingRow);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [keyHash]);

@@ -1,22 +1,27 @@
 import { useRouter, useScrollToTop } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement, type RefObject } from 'react';
 
 import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
 import type { PagedRows } from '../../data/use-paged-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongEditorHref } from '../../navigation/routes.ts';
 import { useOpenSong } from '../../navigation/use-open-song.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useGetSongOwner } from '../songs/SongOwnerMark.tsx';
+import { useCopySong } from '../songs/use-copy-song.ts';
 import { PagedList, type PagedListHandle } from './PagedList.tsx';
 import { SongActionBottomSheets } from './SongActionBottomSheets.tsx';
 import { SongListRow } from './SongListRow.tsx';
 import type { SelectMode } from './use-select-mode.ts';
-import { SONG_ACTIONS, useSongActions } from './use-song-actions.ts';
+import { requiresOwnSong, SONG_ACTIONS, useSongActions } from './use-song-actions.ts';
 
 interface SongListProps {
+  listRef?: RefObject<PagedListHandle | null>;
   songList: PagedRows<SongSummary>;
   HeaderComponent?: ComponentType;
   emptyState: ReactElement;
@@ -24,14 +29,24 @@ interface SongListProps {
   selectMode?: SelectMode;
 }
 
-/** A list of the user's own songs, each with its menu. */
-export function SongList({ songList, hidesArtist, selectMode, ...listProps }: SongListProps): ReactElement {
+/** A list of songs, each with its menu. */
+export function SongList({
+  listRef: providedListRef,
+  songList,
+  hidesArtist,
+  selectMode,
+  ...listProps
+}: SongListProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
   const router = useRouter();
   const songActions = useSongActions();
   const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
-  const listRef = useRef<PagedListHandle>(null);
+  const copySong = useCopySong();
+  const getSongOwner = useGetSongOwner();
+  const menuSongOwner = menuSong ? getSongOwner(menuSong.ownerId) : undefined;
+  const ownListRef = useRef<PagedListHandle>(null);
+  const listRef = providedListRef ?? ownListRef;
   useScrollToTop(listRef);
 
   function renderSong({ item: song }: { item: SongSummary }): ReactElement {
@@ -47,18 +62,27 @@ export function SongList({ songList, hidesArtist, selectMode, ...listProps }: So
       icon: Pencil,
       onPress: () => router.navigate(getSongEditorHref(songId)),
     };
+    const copyAction = {
+      label: translate('library.copy.action'),
+      icon: Copy,
+      onPress: () => copySong(songId),
+    };
     const selectAction = selectMode && {
       label: translate('library.select'),
       icon: CircleCheck,
       onPress: () => selectMode.startSelecting([songId]),
     };
-    const sharedActions = SONG_ACTIONS.map(({ name, icon, labelKey }) => ({
-      label: translate(labelKey),
-      icon,
-      isDestructive: name === 'delete',
-      onPress: () => songActions.startAction(name, [songId]),
-    }));
-    return [editAction, selectAction, ...sharedActions].filter((action) => action !== undefined);
+    const sharedActions = SONG_ACTIONS.filter(({ name }) => !menuSongOwner || !requiresOwnSong(name)).map(
+      ({ name, icon, labelKey }) => ({
+        label: translate(labelKey),
+        icon,
+        isDestructive: name === 'delete',
+        onPress: () => songActions.startAction(name, [songId]),
+      }),
+    );
+    return [menuSongOwner ? copyAction : editAction, selectAction, ...sharedActions].filter(
+      (action) => action !== undefined,
+    );
   }
 
   return (
@@ -73,7 +97,7 @@ export function SongList({ songList, hidesArtist, selectMode, ...listProps }: So
       <ActionMenu
         isOpen={menuSong !== null}
         title={menuSong?.title ?? ''}
-        subtitle={menuSong?.artistName ?? undefined}
+        subtitle={joinLabels(menuSong?.artistName, menuSongOwner?.label)}
         actions={menuSong ? listMenuActions(menuSong.id) : []}
         onClose={() => setMenuSong(null)}
       />

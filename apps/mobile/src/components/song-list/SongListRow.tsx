@@ -6,6 +6,7 @@ import { KeyBadge } from '../../ui/Badge.tsx';
 import { CheckboxMark } from '../../ui/forms/CheckboxMark.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { SongOwnerMark } from '../songs/SongOwnerMark.tsx';
 
 function MatchingLine({ spans }: { spans: readonly TextSpan[] }): ReactElement {
   return (
@@ -54,7 +55,12 @@ export function SongListRow({
       detail={song.matchingLine && <MatchingLine spans={song.matchingLine} />}
       leading={<KeyBadge keyName={song.originalKey} />}
       value={status}
-      accessory={isCheckbox && <CheckboxMark isChecked={isChecked} />}
+      accessory={
+        <>
+          <SongOwnerMark ownerId={song.ownerId} />
+          {isCheckbox && <CheckboxMark isChecked={isChecked} />}
+        </>
+      }
       role={isCheckbox ? 'checkbox' : 'button'}
       isChecked={isChecked}
       isDisabled={isDisabled}

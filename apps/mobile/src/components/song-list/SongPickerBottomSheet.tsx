@@ -13,35 +13,43 @@ import { SPACING } from '../../ui/tokens.ts';
 import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import { NoSongsFound } from './NoSongsFound.tsx';
 import { PagedList } from './PagedList.tsx';
+import { SelectionBar } from './SelectionBar.tsx';
+import { SongFinder, type SongCriteria } from './SongFinder.tsx';
 import { SongListRow } from './SongListRow.tsx';
-import { SongSearchField } from './SongSearchField.tsx';
 import { useSongSelection, type SongSelection } from './use-song-selection.ts';
 
 const PICKER_SCOPES = ['repertoire', 'library'] as const;
 type PickerScope = (typeof PICKER_SCOPES)[number];
 
 interface SongPickerOptions {
-  /** Opens on that band's repertoire, with a switch to the user's own library. */
+  /**
+   * The band of the destination setlist: the picker opens on its songs, with a switch to the user's own. Null, for a
+   * personal setlist, lists every song. Without it the picker lists the user's own.
+   */
   bandId?: string | null;
   /** Songs that the destination already has. */
   addedSongIds?: readonly string[];
   /** Lets the user pick one of `addedSongIds`, as a setlist does for a reprise. */
   canAddAgain?: boolean;
+  /** A tap adds that one song. */
+  isSingleChoice?: boolean;
 }
 
 function SongPicker({
   bandId,
   addedSongIds = [],
   canAddAgain = false,
+  isSingleChoice = false,
   selection,
-}: SongPickerOptions & { selection: SongSelection }): ReactElement {
+  onPick,
+}: SongPickerOptions & { selection: SongSelection; onPick: (songId: string) => void }): ReactElement {
   const translate = useTranslate();
-  const [searchText, setSearchText] = useState('');
+  const [criteria, setCriteria] = useState<SongCriteria>({ searchText: '' });
   const [scope, setScope] = useState<PickerScope>(bandId ? 'repertoire' : 'library');
-  const songList = useSongList({
-    searchText,
-    bandId: bandId && scope === 'repertoire' ? bandId : undefined,
-  });
+  const songScope = bandId && scope === 'repertoire' ? { bandId } : { includesSharedSongs: bandId === null };
+  const listOptions = { ...songScope, ...criteria };
+  const songList = useSongList(listOptions);
+  const hasFilters = Boolean(criteria.originalKey ?? criteria.tag);
 
   function renderSong({ item: song }: { item: SongSummary }): ReactElement {
     const isAdded = addedSongIds.includes(song.id);
@@ -49,16 +57,16 @@ function SongPicker({
     return (
       <SongListRow
         song={song}
-        isChecked={isDisabled || selection.selectedIds.has(song.id)}
+        isChecked={isSingleChoice ? undefined : isDisabled || selection.selectedIds.has(song.id)}
         isDisabled={isDisabled}
         status={isAdded ? translate('library.picker.added') : undefined}
-        onPress={selection.toggleSong}
+        onPress={isSingleChoice ? () => onPick(song.id) : selection.toggleSong}
       />
     );
   }
 
   const emptyState =
-    searchText.trim() === '' ? (
+    criteria.searchText.trim() === '' && !hasFilters ? (
       <EmptyState
         icon={Music}
         title={translate('library.picker.empty.title')}
@@ -73,7 +81,7 @@ function SongPicker({
         )}
       </EmptyState>
     ) : (
-      <NoSongsFound searchText={searchText} />
+      <NoSongsFound searchText={criteria.searchText} hasFilters={hasFilters} />
     );
 
   return (
@@ -90,8 +98,16 @@ function SongPicker({
             onChange={setScope}
           />
         ) : null}
-        <SongSearchField value={searchText} onChangeText={setSearchText} />
+        <SongFinder scope={songScope} criteria={criteria} onChange={setCriteria} />
       </View>
+      {!isSingleChoice && songList.rows && songList.rows.length > 0 && (
+        <SelectionBar
+          selection={selection}
+          listOptions={listOptions}
+          rows={songList.rows}
+          excludedIds={addedSongIds}
+        />
+      )}
       <PagedList pagedRows={songList} renderItem={renderSong} emptyState={emptyState} />
     </>
   );
@@ -122,8 +138,8 @@ export function SongPickerBottomSheet({
     selection.replaceSelection([]);
   }
 
-  const [addSongs, isAdding] = useExclusiveAction(async () => {
-    if (await onAdd([...selection.selectedIds])) closeBottomSheet();
+  const [addSongs, isAdding] = useExclusiveAction(async (songIds: string[]) => {
+    if (await onAdd(songIds)) closeBottomSheet();
   });
 
   return (
@@ -132,18 +148,21 @@ export function SongPickerBottomSheet({
       title={title}
       layout="list"
       onClose={closeBottomSheet}
+      hasUnsavedChanges={count > 0}
       footer={
-        <Button
-          label={translate('library.picker.add', { count })}
-          isDisabled={count === 0}
-          isLoading={isAdding}
-          onPress={addSongs}
-        />
+        !options.isSingleChoice && (
+          <Button
+            label={translate('library.picker.add', { count })}
+            isDisabled={count === 0}
+            isLoading={isAdding}
+            onPress={() => addSongs([...selection.selectedIds])}
+          />
+        )
       }
     >
-      <SongPicker {...options} selection={selection} />
+      <SongPicker {...options} selection={selection} onPick={(songId) => addSongs([songId])} />
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: SPACING.md, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({ controls: { gap: SPACING.md } });

@@ -8,6 +8,7 @@ const MAX_SEARCH_LENGTH = 200;
 interface SongSearchFieldProps {
   value: string;
   autoFocus?: boolean;
+  action?: ReactElement;
   onChangeText: (text: string) => void;
 }
 

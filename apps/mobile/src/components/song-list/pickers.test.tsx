@@ -10,12 +10,12 @@ import {
   OTHER_USER_ID,
 } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
-import { doublePressButton } from '../../../test/user-actions.ts';
+import { doublePressButton, pressButton } from '../../../test/user-actions.ts';
 
 describe('SongPickerBottomSheet', () => {
   const band = buildBand();
   const rainRoad = buildSong();
-  const cafe = buildSong({ title: 'Café e Saudade' });
+  const cafe = buildSong({ title: 'Café e Saudade', originalKey: 'Bb' });
   const sharedSong = buildSong({ title: 'Slow River', ownerId: OTHER_USER_ID });
 
   async function openSongPicker(overrides: Partial<Setlist> = {}) {
@@ -41,6 +41,27 @@ describe('SongPickerBottomSheet', () => {
     await user.press(screen.getByRole('button', { name: 'Add 2 songs' }));
 
     await waitFor(() => expect(listItems()).toMatchObject([{ songId: rainRoad.id }, { songId: cafe.id }]));
+  });
+
+  test('Select all picks every song that matches the filter', async () => {
+    const { user, listItems } = await openSongPicker();
+    await pressButton('Filters');
+    await user.press(await screen.findByRole('radio', { name: 'Bb, 1 song' }));
+
+    await pressButton('Select all');
+    await pressButton('Add 1 song');
+
+    await waitFor(() => expect(listItems()).toMatchObject([{ songId: cafe.id }]));
+  });
+
+  test('asks before discarding a selection', async () => {
+    const { user } = await openSongPicker();
+    await user.press(await screen.findByRole('checkbox', { name: /Rain Road/ }));
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('button', { name: 'Add 1 song' })).toBeOnTheScreen();
   });
 
   test('adds a song once for a double tap', async () => {

@@ -59,7 +59,7 @@ function SongRejectedState({ rejection }: { rejection: RejectionCode }): ReactEl
       tone="danger"
       title={translate('sheet.rejected.title')}
       message={translate('sheet.rejected.message', {
-        reason: translate(`recovery.rejected.reason.${rejection}`),
+        reason: translate(`recovery.rejected.reason.${rejection}`, { pageCount: 0 }),
       })}
     >
       <Button

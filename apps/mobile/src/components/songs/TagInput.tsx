@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { USED_TAGS_QUERY } from '../../data/song-list/filter-option-queries.ts';
+import { buildUsedTagsQuery } from '../../data/song-list/filter-option-queries.ts';
 import { addTags, includesTag, removeTags } from '../../data/songs/tags.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -25,7 +25,7 @@ interface TagInputProps {
 /** Edits a list of tags. A comma or the return key ends a tag, and the most used tags are suggested. */
 export function TagInput({ initialTags, onChange }: TagInputProps): ReactElement {
   const translate = useTranslate();
-  const usedTags = useDatabaseQuery(USED_TAGS_QUERY).data ?? [];
+  const usedTags = useDatabaseQuery(buildUsedTagsQuery({})).data ?? [];
   const [tags, setTags] = useState(initialTags);
   const [text, setText] = useState('');
   const isFull = tags.length >= LIMITS.tagsPerSong;

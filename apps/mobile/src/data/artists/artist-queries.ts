@@ -3,8 +3,8 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { artists, songs } from '../../database/view-tables.ts';
-import { isInLibrary } from '../song-list/song-list-queries.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { isInLibrary } from '../song-list/song-filter.ts';
 
 export interface NamedArtist {
   id: string;
@@ -49,8 +49,8 @@ export async function listArtists(
       .select({ id: sql<string>`min(${artists.id})`, name: artists.name, songCount: selectSongCount(userId) })
       .from(artists)
       .where(and(eq(artists.ownerId, userId), isSearch ? sql`${matchPosition} > 0` : undefined))
-      .groupBy(artists.foldedName)
-      .orderBy(isSearch ? sql`${matchPosition} > 1, ${artists.foldedName}` : artists.foldedName)
+      .groupBy(artists.sortName, artists.foldedName)
+      .orderBy(...(isSearch ? [sql`${matchPosition} > 1`] : []), artists.sortName, artists.foldedName)
       .limit(limit)
   );
 }

@@ -1,4 +1,4 @@
-import { buildBand, buildEntry, buildSong } from '../../../test/builders.ts';
+import { buildBand, buildEntry, buildSong, OTHER_USER_ID } from '../../../test/builders.ts';
 import { createSyncedDevice } from '../../../test/synced-device.ts';
 import { pushMutations } from '../../sync/push-mutations.ts';
 import { countEntries, findSongIds, listEntries } from './repertoire-queries.ts';
@@ -51,9 +51,19 @@ test('an entry whose song has not been downloaded is not offered for clean-up', 
 test('the counts exclude removed songs and other bands', async () => {
   const { context } = await createDevice();
 
-  const counts = await context.database.read((executor) => countEntries(executor, band.id));
+  const counts = await context.database.read((executor) => countEntries(executor, OTHER_USER_ID, band.id, 0));
 
   expect(counts).toEqual({ songCount: 3, unvotedCount: 2 });
+});
+
+test('songs added before the last visit do not count as without a vote', async () => {
+  const { context } = await createDevice();
+
+  const counts = await context.database.read((executor) =>
+    countEntries(executor, OTHER_USER_ID, band.id, Date.now()),
+  );
+
+  expect(counts.unvotedCount).toBe(0);
 });
 
 test.each([

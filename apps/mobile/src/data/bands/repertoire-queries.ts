@@ -1,11 +1,11 @@
 import type { RepertoireEntry } from '@setlist/protocol';
-import { and, count, eq, getTableName, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableName, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Database, Executor } from '../../database/database.ts';
 import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
-import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
 import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
 
 export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
@@ -15,6 +15,7 @@ export interface EntrySummary extends EntryVotes {
   bandId: string;
   songId: string;
   addedBy: string | null;
+  addedAt: number;
   isSongRemoved: boolean;
   title: string;
   artistName: string | null;
@@ -23,6 +24,7 @@ export interface EntrySummary extends EntryVotes {
 
 export interface RepertoireCounts {
   songCount: number;
+  /** The songs that another member added since the last visit, and that have no vote of the user's. */
   unvotedCount: number;
 }
 
@@ -43,6 +45,7 @@ export async function listEntries(
       bandId: repertoireEntries.bandId,
       songId: repertoireEntries.songId,
       addedBy: repertoireEntries.addedBy,
+      addedAt: repertoireEntries.addedAt,
       isSongRemoved: isNotNull(songs.deletedAt).mapWith(Boolean),
       title: songs.title,
       artistName: songs.artistName,
@@ -68,11 +71,17 @@ export async function readEntryVotes(executor: Executor, entryId: string): Promi
 }
 
 /** Deleted songs are not counted. */
-export async function countEntries(executor: Executor, bandId: string): Promise<RepertoireCounts> {
+export async function countEntries(
+  executor: Executor,
+  userId: string,
+  bandId: string,
+  visitedAt: number,
+): Promise<RepertoireCounts> {
+  const isNew = sql`${gt(repertoireEntries.addedAt, visitedAt)} and ${repertoireEntries.addedBy} is not ${userId}`;
   const counts = await executor
     .select({
       songCount: count(),
-      unvotedCount: sql<number>`count(*) filter (where ${repertoireVotes.ownVote} = 0)`,
+      unvotedCount: sql<number>`count(*) filter (where ${repertoireVotes.ownVote} = 0 and ${isNew})`,
     })
     .from(repertoireEntries)
     .innerJoin(repertoireVotes, VOTES_JOIN)

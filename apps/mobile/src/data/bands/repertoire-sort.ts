@@ -21,10 +21,10 @@ export const REPERTOIRE_SORT: LocalValue<RepertoireSort> = {
 };
 
 const SORT_TERMS: Record<RepertoireSort, SQL[]> = {
-  votesDescending: [desc(repertoireVotes.score), asc(songs.foldedTitle)],
-  votesAscending: [asc(repertoireVotes.score), asc(songs.foldedTitle)],
-  titleAscending: [asc(songs.foldedTitle)],
-  titleDescending: [desc(songs.foldedTitle)],
+  votesDescending: [desc(repertoireVotes.score), asc(songs.sortTitle)],
+  votesAscending: [asc(repertoireVotes.score), asc(songs.sortTitle)],
+  titleAscending: [asc(songs.sortTitle)],
+  titleDescending: [desc(songs.sortTitle)],
 };
 
 export function isSortedByVotes(sort: RepertoireSort): boolean {

@@ -1,4 +1,4 @@
-import { LIMITS } from '@setlist/protocol';
+import { LIMITS, sortByText } from '@setlist/protocol';
 import { and, eq, inArray, isNull, like, or, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
@@ -84,10 +84,7 @@ function listBandsBeingLeft(executor: Executor): Promise<Pick<SongShare, 'bandId
 
 /** Returns the shares with the bands whose repertoire and setlists are on this phone. */
 async function listStoredShares(executor: Executor, songId: string): Promise<SongShare[]> {
-  const bandRows = await executor
-    .select({ bandId: bands.id, bandName: bands.name })
-    .from(bands)
-    .orderBy(bands.name);
+  const bandRows = await executor.select({ bandId: bands.id, bandName: bands.name }).from(bands);
   const entries = await executor.select().from(repertoireEntries).where(eq(repertoireEntries.songId, songId));
   const setlistRows = await executor
     .selectDistinct({ id: setlists.id, bandId: setlists.bandId })
@@ -95,7 +92,7 @@ async function listStoredShares(executor: Executor, songId: string): Promise<Son
     .innerJoin(setlists, eq(setlists.id, setlistItems.setlistId))
     .where(eq(setlistItems.songId, songId));
   const leftBands = await listBandsBeingLeft(executor);
-  return [...bandRows, ...leftBands]
+  return [...sortByText(bandRows, ({ bandName }) => bandName), ...leftBands]
     .map((band) => ({
       ...band,
       isFormerBand: leftBands.includes(band),

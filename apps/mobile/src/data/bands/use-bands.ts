@@ -1,4 +1,4 @@
-import { foldText, type Band } from '@setlist/protocol';
+import { sortByText, type Band } from '@setlist/protocol';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { bands } from '../../database/view-tables.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
@@ -8,9 +8,6 @@ export function useBands(): UseQueryResult<Band[]> {
   return useDatabaseQuery({
     key: ['bands'],
     tables: [bands],
-    read: async (executor) => {
-      const rows = await executor.select().from(bands);
-      return rows.sort((first, second) => foldText(first.name).localeCompare(foldText(second.name)));
-    },
+    read: async (executor) => sortByText(await executor.select().from(bands), ({ name }) => name),
   });
 }

@@ -1,15 +1,19 @@
+import type { Band } from '@setlist/protocol';
 import { useIsFocused } from 'expo-router';
 
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
 import { countEntries, type RepertoireCounts } from './repertoire-queries.ts';
+import { useRepertoireVisit } from './use-repertoire-visit.ts';
 
 /** Undefined until the counts have been read. */
-export function useRepertoireCounts(bandId: string): RepertoireCounts | undefined {
+export function useRepertoireCounts(band: Band): RepertoireCounts | undefined {
+  const [visitedAt] = useRepertoireVisit(band);
   return useDatabaseQuery({
-    key: ['repertoireCounts', bandId],
+    key: ['repertoireCounts', band.id, visitedAt],
     tables: [repertoireEntries, repertoireVotes, songs],
-    read: (executor) => countEntries(executor, bandId),
+    read: (executor, userId) => countEntries(executor, userId, band.id, visitedAt),
+    keepsPreviousData: true,
     // The screens under the Repertoire stay mounted, and would count every entry again on each vote.
     isPaused: !useIsFocused(),
   }).data;

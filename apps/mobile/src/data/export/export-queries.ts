@@ -11,7 +11,7 @@ import {
   songs,
   type SongRow,
 } from '../../database/view-tables.ts';
-import { isInLibrary } from '../song-list/song-list-queries.ts';
+import { isInLibrary } from '../song-list/song-filter.ts';
 
 export type ExportedSong = Omit<SongRow, 'lyrics'>;
 
@@ -20,7 +20,7 @@ export async function listLibrarySongIds(executor: Executor, userId: string): Pr
     .select({ id: songs.id })
     .from(songs)
     .where(isInLibrary(userId))
-    .orderBy(songs.foldedTitle);
+    .orderBy(songs.sortTitle);
   return rows.map(({ id }) => id);
 }
 
@@ -31,7 +31,7 @@ export async function listSongsById(executor: Executor, songIds: string[]): Prom
     .select(columns)
     .from(songs)
     .where(and(inArray(songs.id, songIds), isNull(songs.deletedAt)))
-    .orderBy(songs.foldedTitle);
+    .orderBy(songs.sortTitle);
 }
 
 /** Each `keyOverride` counts from the song's current key, so a file needs no `rewriteSemitones`. */
@@ -58,5 +58,5 @@ export async function listSongNotes(executor: Executor): Promise<ExportLibrary['
 }
 
 export async function listReadableArtists(executor: Executor): Promise<(typeof artists.$inferSelect)[]> {
-  return executor.select().from(artists).orderBy(artists.foldedName);
+  return executor.select().from(artists).orderBy(artists.sortName);
 }

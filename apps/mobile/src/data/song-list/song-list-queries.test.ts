@@ -4,7 +4,9 @@ import {
   buildArtist,
   buildBand,
   buildEntry,
+  buildSetlist,
   buildSong,
+  buildSongItem,
   OTHER_USER_ID,
   USER_ID,
 } from '../../../test/builders.ts';
@@ -29,6 +31,51 @@ describe('listing', () => {
     const { readTitles } = await createLibrary({ song: buildSongs('Zabumba', 'Água', 'beira', 'Azul') });
 
     expect(await readTitles({})).toEqual(['Água', 'Azul', 'beira', 'Zabumba']);
+  });
+
+  test('sorts numbers by value and ignores leading punctuation', async () => {
+    const expectedTitles = ['¿Adónde?', '“Alive”', 'Salmo 23', 'Salmo 100', 'Zulu'];
+    const { readTitles } = await createLibrary({ song: buildSongs(...[...expectedTitles].reverse()) });
+
+    expect(await readTitles({})).toEqual(expectedTitles);
+  });
+
+  test('lists songIds in their order', async () => {
+    const songs = buildSongs('A', 'B', 'C');
+    const { readTitles } = await createLibrary({ song: songs });
+
+    expect(await readTitles({ songIds: [songs[2].id, songs[0].id] })).toEqual(['C', 'A']);
+  });
+
+  test('a key filter matches each of its spellings', async () => {
+    const song = ['F#', 'Gb', 'G'].map((key) => buildSong({ title: key, originalKey: key }));
+    const { readTitles } = await createLibrary({ song });
+
+    expect(await readTitles({ originalKey: 'F#/Gb' })).toEqual(['F#', 'Gb']);
+  });
+
+  describe('with shared songs', () => {
+    const band = buildBand();
+    const [inRepertoire, inSetlist] = ['In repertoire', 'In setlist'].map((title) =>
+      buildSong({ title, ownerId: OTHER_USER_ID }),
+    );
+    const documents = {
+      song: [inRepertoire, inSetlist, ...buildSongs('Own')],
+      repertoireEntry: [buildEntry(band, inRepertoire)],
+      setlist: [buildSetlist({ bandId: band.id, items: [buildSongItem(inSetlist)] })],
+    };
+
+    test("lists the songs of the band's repertoire and setlists", async () => {
+      const { readTitles } = await createLibrary({ ...documents, band: [band] });
+
+      expect(await readTitles({ includesSharedSongs: true })).toEqual(['In repertoire', 'In setlist', 'Own']);
+    });
+
+    test('omits the songs of a band that the user has left', async () => {
+      const { readTitles } = await createLibrary(documents);
+
+      expect(await readTitles({ includesSharedSongs: true })).toEqual(['Own']);
+    });
   });
 
   test('sorts by artist, with songs that have no artist last', async () => {

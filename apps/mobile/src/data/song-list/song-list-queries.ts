@@ -1,29 +1,25 @@
-import { foldText, sanitizeText } from '@setlist/protocol';
-import { and, between, desc, eq, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import { buildSortKey, foldText, sanitizeText } from '@setlist/protocol';
+import { and, between, desc, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
-import { repertoireEntries, songs, songTags } from '../../database/view-tables.ts';
+import { songs } from '../../database/view-tables.ts';
 import { getMatchingLine, MATCH_END, MATCH_START, type TextSpan } from './matching-line.ts';
+import { buildSongFilter, type SongFilter } from './song-filter.ts';
 import { buildMatchQueries, matchesNames } from './song-search.ts';
 
 export const SONG_SORTS = ['title', 'artist', 'recent'] as const;
 export type SongSort = (typeof SONG_SORTS)[number];
 
-export interface SongListOptions {
-  /** Lists that band's repertoire instead of the user's own songs. */
-  bandId?: string;
-  /** Lists every song that the user can read instead of only their own. */
-  includesSharedSongs?: boolean;
+export interface SongListOptions extends SongFilter {
   searchText?: string;
-  originalKey?: string;
-  tag?: string;
-  artistName?: string;
   /** Defaults to title. Search results are ordered by relevance instead. */
   sort?: SongSort;
 }
 
 export interface SongSummary {
   id: string;
+  ownerId: string;
   title: string;
   artistName: string | null;
   originalKey: string | null;
@@ -33,6 +29,7 @@ export interface SongSummary {
 
 const SUMMARY_COLUMNS = {
   id: songs.id,
+  ownerId: songs.ownerId,
   title: songs.title,
   artistName: songs.artistName,
   originalKey: songs.originalKey,
@@ -40,40 +37,14 @@ const SUMMARY_COLUMNS = {
 
 /** Each order is that of an index, so a page costs the same in a library of any size. */
 const SORT_ORDERS: Record<SongSort, SQL> = {
-  title: sql`${songs.foldedTitle}`,
-  artist: sql`${songs.foldedArtistName} nulls last, ${songs.foldedTitle}`,
+  title: sql`${songs.sortTitle}`,
+  artist: sql`${songs.sortArtistName} nulls last, ${songs.sortTitle}`,
   recent: desc(songs.updatedAt),
 };
 
 const LAST_CODE_POINT = '\u{10ffff}';
 /** Enough for the whole line around a match. */
 const SNIPPET_WORD_COUNT = 32;
-
-/** Returns a condition on `songs`: it belongs to `userId` and is not deleted. */
-export function isInLibrary(userId: string): SQL | undefined {
-  return and(eq(songs.ownerId, userId), isNull(songs.deletedAt));
-}
-
-function isInRepertoire(bandId: string): SQL | undefined {
-  const songIds = sql`select ${repertoireEntries.songId} from ${repertoireEntries} where ${eq(repertoireEntries.bandId, bandId)}`;
-  return and(sql`${songs.id} in (${songIds})`, isNull(songs.deletedAt));
-}
-
-function hasTag(tag: string): SQL {
-  const songIds = sql`select ${songTags.songId} from ${songTags} where ${eq(songTags.foldedTag, foldText(tag))}`;
-  return sql`${songs.id} in (${songIds})`;
-}
-
-function buildFilter(userId: string, options: SongListOptions): SQL | undefined {
-  const { bandId, includesSharedSongs, originalKey, tag, artistName } = options;
-  const isListed = includesSharedSongs ? isNull(songs.deletedAt) : isInLibrary(userId);
-  return and(
-    bandId ? isInRepertoire(bandId) : isListed,
-    originalKey ? eq(songs.originalKey, originalKey) : undefined,
-    tag ? hasTag(tag) : undefined,
-    artistName ? eq(songs.foldedArtistName, foldText(artistName)) : undefined,
-  );
-}
 
 type SongReader = (filter: SQL | undefined, limit: number) => PromiseLike<SongSummary[]>;
 
@@ -112,12 +83,9 @@ function createSearchReaders(executor: Executor, searchText: string): SongReader
   // The full-text index holds no punctuation or symbols.
   if (!queries)
     return [createSortedReader(executor, 'title', sql`instr(${songs.foldedTitle}, ${foldedText})`)];
+  const sortKey = buildSortKey(foldedText);
   return [
-    createSortedReader(
-      executor,
-      'title',
-      between(songs.foldedTitle, foldedText, foldedText + LAST_CODE_POINT),
-    ),
+    createSortedReader(executor, 'title', between(songs.sortTitle, sortKey, sortKey + LAST_CODE_POINT)),
     createSortedReader(executor, 'title', matchesNames(queries.prefixes)),
     ...[...new Set([queries.phrase, queries.words])].map((query) => createLyricsReader(executor, query)),
   ];
@@ -130,9 +98,12 @@ export async function listSongs(
   options: SongListOptions,
   limit: number,
 ): Promise<SongSummary[]> {
-  const { searchText = '', sort = 'title' } = options;
-  const filter = buildFilter(userId, options);
-  if (searchText.trim() === '') return createSortedReader(executor, sort)(filter, limit);
+  const { searchText = '', sort = 'title', songIds } = options;
+  const filter = buildSongFilter(userId, options);
+  if (searchText.trim() === '') {
+    const sortedSongs = await createSortedReader(executor, sort)(filter, limit);
+    return songIds ? sortBy(sortedSongs, [({ id }) => songIds.indexOf(id)]) : sortedSongs;
+  }
 
   const foundSongs: SongSummary[] = [];
   for (const readSongs of createSearchReaders(executor, searchText)) {

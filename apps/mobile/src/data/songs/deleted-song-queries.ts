@@ -32,7 +32,7 @@ export async function listDeletedSongs(
     })
     .from(songs)
     .where(and(eq(songs.ownerId, userId), isNotNull(songs.deletedAt), eq(songs.isErased, false)))
-    .orderBy(desc(songs.deletedAt), songs.foldedTitle);
+    .orderBy(desc(songs.deletedAt), songs.sortTitle);
   return rows.map(({ deletedAt, ...song }) => ({
     ...song,
     remainingDayCount: countRemainingDays(deletedAt, now),

@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songNotes, songs, type SongRow } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
-import { isInLibrary } from '../song-list/song-list-queries.ts';
+import { isInLibrary } from '../song-list/song-filter.ts';
 
 export type LibrarySong = Omit<SongRow, 'lyrics'> & { note: string | null };
 

@@ -1,4 +1,4 @@
-import { count, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import {
@@ -9,8 +9,8 @@ import {
   songs,
   type SongRow,
 } from '../../database/view-tables.ts';
-import { isInLibrary } from '../song-list/song-list-queries.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { buildSongFilter, SONG_FILTER_TABLES, type SongFilter } from '../song-list/song-filter.ts';
 import type { TaggedSong } from './tags.ts';
 
 export interface BandUses {
@@ -18,13 +18,34 @@ export interface BandUses {
   setlistCount: number;
 }
 
-export async function countSongs(executor: Executor, userId: string): Promise<number> {
-  const row = await executor.select({ songCount: count() }).from(songs).where(isInLibrary(userId)).get();
+export async function countSongs(
+  executor: Executor,
+  userId: string,
+  filter: SongFilter = {},
+): Promise<number> {
+  const row = await executor
+    .select({ songCount: count() })
+    .from(songs)
+    .where(buildSongFilter(userId, filter))
+    .get();
   return row?.songCount ?? 0;
 }
 
 async function readSongTags(executor: Executor, songIds: readonly string[]): Promise<TaggedSong[]> {
   return executor.select({ id: songs.id, tags: songs.tags }).from(songs).where(inArray(songs.id, songIds));
+}
+
+/** Returns those of `songIds` that `userId` owns. */
+export async function filterOwnSongIds(
+  executor: Executor,
+  userId: string,
+  songIds: readonly string[],
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: songs.id })
+    .from(songs)
+    .where(and(inArray(songs.id, songIds), eq(songs.ownerId, userId)));
+  return rows.map(({ id }) => id);
 }
 
 /** Counts the repertoires and the band setlists that hold at least one of `songIds`. */
@@ -67,8 +88,9 @@ export function buildSongTagsQuery(songIds: readonly string[]): DatabaseQuery<Ta
   };
 }
 
+/** The songs that the Library lists, those of bandmates included. */
 export const SONG_COUNT_QUERY: DatabaseQuery<number> = {
   key: ['librarySongCount'],
-  tables: [songs],
-  read: countSongs,
+  tables: SONG_FILTER_TABLES,
+  read: (executor, userId) => countSongs(executor, userId, { includesSharedSongs: true }),
 };

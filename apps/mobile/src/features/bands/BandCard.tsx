@@ -24,7 +24,7 @@ export function BandCard({ band }: { band: Band }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const role = getBandRole(band, useAccount().userId);
-  const counts = useRepertoireCounts(band.id);
+  const counts = useRepertoireCounts(band);
   return (
     <Touchable onPress={() => router.navigate(getBandHref(band.id))}>
       <Card style={styles.card}>

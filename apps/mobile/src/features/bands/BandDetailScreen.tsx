@@ -104,7 +104,7 @@ function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
 }
 
 function BandDetail({ band }: { band: Band }): ReactElement {
-  return <BandOverview band={band} counts={useRepertoireCounts(band.id)} />;
+  return <BandOverview band={band} counts={useRepertoireCounts(band)} />;
 }
 
 export function BandDetailScreen(): ReactElement {

@@ -42,7 +42,7 @@ export function BandMainAction({ band, isRepertoireEmpty }: BandMainActionProps)
       <SongPickerBottomSheet
         isOpen={isPickerOpen}
         title={translate('repertoire.addSongs')}
-        onAdd={(songIds) => addToRepertoire(band, songIds)}
+        onAdd={(songIds) => addToRepertoire([band], songIds)}
         onClose={() => setIsPickerOpen(false)}
       />
     </View>

@@ -2,6 +2,7 @@ import type { BandMember } from '@setlist/protocol';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { getMemberMark } from '../../data/bands/member-marks.ts';
 import { AvatarStack } from '../../ui/Avatar.tsx';
 import { sortMembers } from './band-members.ts';
 
@@ -12,7 +13,9 @@ const COMPACT_STACK_LENGTH = 2;
 /** The avatars of the first members, for use on a `Card`. */
 export function MemberAvatars({ members }: { members: readonly BandMember[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const names = sortMembers(members).map((member) => member.displayName);
+  const people = sortMembers(members).map((member) => getMemberMark(members, member));
   const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_STACK;
-  return <AvatarStack names={isCompact ? names.slice(0, COMPACT_STACK_LENGTH) : names} ringColor="surface" />;
+  return (
+    <AvatarStack people={isCompact ? people.slice(0, COMPACT_STACK_LENGTH) : people} ringColor="surface" />
+  );
 }

@@ -3,6 +3,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '../../data/account/account-context.ts';
+import { getMemberMark } from '../../data/bands/member-marks.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -26,7 +27,7 @@ export function MemberRows({ members, onRemove }: MemberRowsProps): ReactElement
         title={member.userId === userId ? translate('bands.members.you', { name }) : name}
         subtitle={translate(`bands.role.${member.role}`)}
         maxLineCount={0}
-        leading={<Avatar name={name} size={40} />}
+        leading={<Avatar {...getMemberMark(members, member)} size={40} />}
         hasDivider={index < members.length - 1}
         trailing={
           onRemove &&

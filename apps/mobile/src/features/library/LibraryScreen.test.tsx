@@ -7,6 +7,7 @@ import {
   buildSetlist,
   buildSong,
   buildSongItem,
+  OTHER_USER_ID,
 } from '../../../test/builders.ts';
 import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { createFakeServices } from '../../../test/fake-services.ts';
@@ -122,32 +123,91 @@ describe('finding a song', () => {
   test('the key filter lists only songs in that key', async () => {
     const { user, pressButton } = await renderLibrary();
 
-    await pressButton('Key');
+    await pressButton('Filters');
     await user.press(await screen.findByRole('radio', { name: 'Bb, 1 song' }));
 
     await expectTitles(['Café e Saudade']);
   });
 
-  test('the All chip clears a tag filter', async () => {
+  test('the chip of a tag filter removes it', async () => {
     const { pressButton } = await renderLibrary();
-    await pressButton('Tags');
+    await pressButton('Filters');
     await pressButton('Rock, 1 song');
     await expectTitles(['Rain Road']);
 
-    await pressButton('All 2');
+    await pressButton('Remove filter Rock');
 
     await expectTitles(['Café e Saudade', 'Rain Road']);
   });
 
   test('the sort order survives a restart', async () => {
     const { user, pressButton, services, unmount } = await renderLibrary();
-    await pressButton('Sort by: Title');
+    await pressButton('Filters');
     await user.press(await screen.findByRole('radio', { name: /Artist/ }));
 
     await unmount();
     await renderApp({ services });
 
     await waitFor(() => expect(listTitles()).toEqual(['Rain Road', 'Café e Saudade']));
+  });
+});
+
+test('Recent lists the songs that were opened', async () => {
+  const { pressButton } = await renderLibrary();
+  await pressButton(/^G\s*Rain Road/);
+  await screen.findByRole('button', { name: 'Transpose up' });
+  await pressButton('Back');
+
+  await pressButton('Recent');
+
+  await expectTitles(['Rain Road']);
+});
+
+describe("a bandmate's song", () => {
+  const band = buildBand();
+  const slowRiver = buildSong({ title: 'Slow River', ownerId: OTHER_USER_ID });
+  const documents = { song: [cafe, slowRiver], band: [band], repertoireEntry: [buildEntry(band, slowRiver)] };
+
+  test('is listed with its owner for a member who has no song', async () => {
+    await renderLibrary({ ...documents, song: [slowRiver] });
+
+    expect(await screen.findByLabelText('Bruno’s song')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { chip: 'Mine', expectedTitle: 'Café e Saudade' },
+    { chip: 'North', expectedTitle: 'Slow River' },
+  ])('the $chip chip lists only $expectedTitle', async ({ chip, expectedTitle }) => {
+    const { pressButton } = await renderLibrary(documents);
+
+    await pressButton(chip);
+
+    await expectTitles([expectedTitle]);
+  });
+
+  test('is left out of a deletion', async () => {
+    const { pressButton } = await renderLibrary(documents);
+    await pressButton('Select');
+    await pressButton('Select all');
+    await screen.findByText('2 selected');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Delete “Café e Saudade”?')).toBeOnTheScreen();
+  });
+
+  test('is copied a second time only after a notice', async () => {
+    const { pressButton } = await renderLibrary({
+      ...documents,
+      song: [slowRiver, buildSong({ title: 'Slow River' })],
+    });
+    await pressButton('North');
+    await expectTitles(['Slow River']);
+    await pressButton('More options for Slow River');
+
+    await pressButton('Copy to my library');
+
+    expect(await screen.findByText('Already in your library')).toBeOnTheScreen();
   });
 });
 
@@ -217,7 +277,7 @@ describe('Select mode', () => {
     expect(screen.getByText('100 selected')).toBeOnTheScreen();
   });
 
-  test('the selection survives a search', async () => {
+  test('a search clears the selection', async () => {
     const { user, pressButton } = await renderLibrary();
     await pressButton('Select');
     await user.press(screen.getByRole('checkbox', { name: /Rain Road/ }));
@@ -225,7 +285,7 @@ describe('Select mode', () => {
     await user.paste(screen.getByRole('searchbox'), 'cafe');
     await user.press(screen.getByRole('checkbox', { name: /Café/ }));
 
-    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
   test('saving adds typed tags to every song, the unfinished one included', async () => {
@@ -260,6 +320,19 @@ describe('Select mode', () => {
     await pressButton(/North/);
 
     await waitFor(() => expect(server.listContents('repertoireEntry')).toHaveLength(2));
+  });
+
+  test('the selected songs can be added to several bands at once', async () => {
+    const { server, pressButton } = await selectAllSongs({
+      band: [buildBand(), buildBand({ name: 'South' })],
+    });
+    await pressButton('Add to band repertoire');
+    await screen.findByRole('checkbox', { name: /South/ });
+
+    await pressButton('Select all');
+    await pressButton('Add to 2 bands');
+
+    await waitFor(() => expect(server.listContents('repertoireEntry')).toHaveLength(4));
   });
 
   test('deleting every song shows the empty state', async () => {

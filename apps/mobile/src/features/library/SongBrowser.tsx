@@ -1,28 +1,34 @@
-import { LIMITS } from '@setlist/protocol';
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FilterSection } from '../../components/song-list/FilterSection.tsx';
 import { NoSongsFound } from '../../components/song-list/NoSongsFound.tsx';
+import type { PagedListHandle } from '../../components/song-list/PagedList.tsx';
+import { SelectionBar } from '../../components/song-list/SelectionBar.tsx';
 import { SongActionBottomSheets } from '../../components/song-list/SongActionBottomSheets.tsx';
+import { SongFinder, type SongCriteria } from '../../components/song-list/SongFinder.tsx';
 import { SongList } from '../../components/song-list/SongList.tsx';
-import { SongSearchField } from '../../components/song-list/SongSearchField.tsx';
 import { useSelectMode } from '../../components/song-list/use-select-mode.ts';
 import { useSongActions } from '../../components/song-list/use-song-actions.ts';
-import { useAccount } from '../../data/account/account-context.ts';
-import { listSongs, type SongSort } from '../../data/song-list/song-list-queries.ts';
+import { buildInitialsQuery } from '../../data/song-list/filter-option-queries.ts';
+import { SONG_SORTS, type SongSort } from '../../data/song-list/song-list-queries.ts';
 import { useSongList } from '../../data/song-list/use-song-list.ts';
-import { useDatabaseAction } from '../../data/use-database-action.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
+import { Chip } from '../../ui/Chip.tsx';
+import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
-import { SPACING } from '../../ui/tokens.ts';
-import { FilterChips, type SongFilters } from './FilterChips.tsx';
+import { AlphabetIndex, INDEX_INSET } from './AlphabetIndex.tsx';
+import { listIndexLetters } from './index-letters.ts';
 import { LibraryBanners } from './LibraryBanners.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { SelectionToolbar } from './SelectionToolbar.tsx';
-import { SongListHeader } from './SongListHeader.tsx';
+import { useLibraryScopes } from './use-library-scopes.ts';
 
 interface SongBrowserProps {
   songCount: number;
@@ -33,35 +39,71 @@ interface SongBrowserProps {
 /** The Library once it has songs: search, filters, the list and Select mode. */
 export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps): ReactElement {
   const translate = useTranslate();
-  const { database, userId } = useAccount();
-  const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState<SongFilters>({});
-  const listOptions = { ...filters, searchText: searchText.trim(), sort };
-  const songList = useSongList(listOptions);
+  const listRef = useRef<PagedListHandle>(null);
+  const scopes = useLibraryScopes(songCount);
+  const [scopeId, setScopeId] = useState<string>();
+  const [criteria, setCriteria] = useState<SongCriteria>({ searchText: '' });
   const selectMode = useSelectMode();
   const selectionActions = useSongActions(selectMode.stopSelecting);
-  const { selectedIds } = selectMode;
-  const hasFilters = Boolean(filters.originalKey ?? filters.tag);
 
-  // Also selects the matching songs that the list has not loaded.
-  const selectAllSongs = useDatabaseAction(async () => {
-    const songs = await database.read((executor) =>
-      listSongs(executor, userId, listOptions, LIMITS.songsPerUser),
-    );
-    selectMode.replaceSelection([...selectedIds, ...songs.map((song) => song.id)]);
-  }, undefined);
+  const { id: shownScopeId, scope } = scopes.find(({ id }) => id === scopeId) ?? scopes[0];
+  const { searchText, ...keyAndTag } = criteria;
+  const filter = { ...scope, ...keyAndTag };
+  const listOptions = { ...filter, searchText: searchText.trim(), sort };
+  const songList = useSongList(listOptions);
+  const isAlphabetical = sort === 'title' && listOptions.searchText === '' && !scope.songIds;
+  const { data: initials = [] } = useDatabaseQuery({
+    ...buildInitialsQuery(filter),
+    isPaused: !isAlphabetical,
+  });
+  const letters = isAlphabetical ? listIndexLetters(initials) : [];
+  const isFiltered = Boolean(keyAndTag.originalKey ?? keyAndTag.tag) || shownScopeId !== scopes[0].id;
 
-  const toolbar = selectMode.isActive && (
-    <SelectionToolbar
-      isDisabled={selectedIds.size === 0}
-      onAction={(name) => selectionActions.startAction(name, [...selectedIds])}
-      onClose={selectMode.stopSelecting}
-    />
+  /** An action applies to the selection, so a song that leaves the list must not stay selected. */
+  function changeList(nextCriteria: SongCriteria, nextScopeId: string | undefined): void {
+    setCriteria(nextCriteria);
+    setScopeId(nextScopeId);
+    selectMode.replaceSelection([]);
+  }
+
+  const chips = (
+    <>
+      {scopes.map(({ id, label }) => (
+        <Chip
+          key={id}
+          label={label}
+          isSelected={id === shownScopeId}
+          onPress={() => changeList(criteria, id)}
+        />
+      ))}
+      <Chip label={translate('artists.title')} icon={MicVocal} onPress={() => router.navigate('/artists')} />
+      {!selectMode.isActive && (
+        <Chip
+          label={translate('library.select')}
+          icon={CircleCheck}
+          onPress={() => selectMode.startSelecting([])}
+        />
+      )}
+    </>
+  );
+  const sortControl = (
+    <FilterSection title={translate('library.sort')}>
+      <SegmentedControl
+        label={translate('library.sort')}
+        options={SONG_SORTS.map((value) => ({ value, label: translate(`library.sort.${value}`) }))}
+        value={sort}
+        onChange={onSortChange}
+      />
+    </FilterSection>
   );
   const emptyState = (
-    <NoSongsFound searchText={searchText} hasFilters={hasFilters}>
-      {hasFilters ? (
-        <Button variant="muted" label={translate('library.filter.clearAll')} onPress={() => setFilters({})} />
+    <NoSongsFound searchText={searchText} hasFilters={isFiltered}>
+      {isFiltered ? (
+        <Button
+          variant="muted"
+          label={translate('library.filter.clearAll')}
+          onPress={() => changeList({ searchText }, undefined)}
+        />
       ) : (
         <Button
           variant="muted"
@@ -75,30 +117,38 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
 
   return (
     <Screen header={<LibraryHeader selectMode={selectMode} />}>
-      <View style={styles.controls}>
-        <SongSearchField value={searchText} onChangeText={setSearchText} />
-        <FilterChips songCount={songCount} filters={filters} onChange={setFilters} />
-      </View>
-      {!songList.isError && songList.rows?.length !== 0 && (
-        <SongListHeader
-          sort={sort}
-          isSearching={listOptions.searchText !== ''}
+      <SongFinder
+        scope={scope}
+        criteria={criteria}
+        chips={chips}
+        sortControl={sortControl}
+        onChange={(nextCriteria) => changeList(nextCriteria, scopeId)}
+      />
+      {selectMode.isActive && (
+        <SelectionBar selection={selectMode} listOptions={listOptions} rows={songList.rows ?? []} />
+      )}
+      <View style={[styles.list, letters.length > 0 && styles.indexedList]}>
+        <SongList
+          listRef={listRef}
+          songList={songList}
+          HeaderComponent={LibraryBanners}
+          emptyState={emptyState}
           selectMode={selectMode}
-          isEveryRowSelected={songList.rows?.every((song) => selectedIds.has(song.id)) ?? false}
-          onSortChange={onSortChange}
-          onSelectAll={selectAllSongs}
+        />
+        {letters.length > 0 && (
+          <AlphabetIndex letters={letters} onJump={(rowIndex) => listRef.current?.scrollToRow(rowIndex)} />
+        )}
+      </View>
+      {selectMode.isActive && (
+        <SelectionToolbar
+          isDisabled={selectMode.selectedIds.size === 0}
+          onAction={(name) => selectionActions.startAction(name, [...selectMode.selectedIds])}
+          onClose={selectMode.stopSelecting}
         />
       )}
-      <SongList
-        songList={songList}
-        HeaderComponent={LibraryBanners}
-        emptyState={emptyState}
-        selectMode={selectMode}
-      />
-      {toolbar}
       <SongActionBottomSheets {...selectionActions.sheetProps} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ list: { flex: 1 }, indexedList: { paddingRight: INDEX_INSET } });

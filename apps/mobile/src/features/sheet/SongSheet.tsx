@@ -10,6 +10,7 @@ import { OriginalKeyBottomSheet } from '../../components/keys/OriginalKeyBottomS
 import { SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
 import { isShownAsPages } from '../../data/pages/song-content.ts';
+import { useRecordRecentSong } from '../../data/song-list/recent-songs.ts';
 import { usePlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useSongNote } from '../../data/songs/use-song-note.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
@@ -39,6 +40,7 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   const note = useSongNote(song.id);
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const navigateToEditor = (): void => router.navigate(getSongEditorHref(song.id));
+  useRecordRecentSong(song.id);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
 
   const { options, updateView } = sheet;

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { describeCapo } from '../../components/keys/capo-choices.ts';
 import { PagesChoice } from '../../components/pages/PagesChoice.tsx';
 import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
+import { useGetSongOwner } from '../../components/songs/SongOwnerMark.tsx';
 import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
 import { hasTextAndPages, isShownAsPages } from '../../data/pages/song-content.ts';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
@@ -21,6 +22,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
 import { showErrorToast } from '../../ui/feedback/toast.ts';
 import { Icon } from '../../ui/Icon.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
@@ -100,10 +102,11 @@ export function SongSummary({
   const styles = useStyles();
   const translate = useTranslate();
   const showsPages = isShownAsPages(song, sheet.view);
+  const owner = useGetSongOwner()(song.ownerId);
   const tempo = describeTempo(song, translate);
   return (
     <View style={styles.summary}>
-      <ScreenTitle title={song.title} subtitle={song.artistName ?? undefined} />
+      <ScreenTitle title={song.title} subtitle={joinLabels(song.artistName, owner?.label)} />
       <ChipRow>
         {showsPages ? <PageKeyChips song={song} /> : <ViewChips sheet={sheet} onCapoPress={onCapoPress} />}
         {tempo !== '' && <Chip icon={Metronome} label={tempo} />}

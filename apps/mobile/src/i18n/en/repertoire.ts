@@ -36,6 +36,8 @@ export const repertoireMessages = {
   'repertoire.add.alreadyAdded': 'Already in repertoire',
   'repertoire.add.notShareable': 'This song is a bandmate’s. Copy it to your library first.',
   'repertoire.add.full': 'A repertoire holds up to {limit, number} songs.',
+  'repertoire.add.toBands': '{count, plural, =0 {Pick the bands} one {Add to # band} other {Add to # bands}}',
+  'repertoire.add.doneForBands': 'Added to {count, number} bands',
   'repertoire.add.done': '{count, plural, one {Added} other {# songs added}} to {name}',
   'repertoire.sharing.title': 'Who can read it',
   'repertoire.sharing.private': 'Only you',

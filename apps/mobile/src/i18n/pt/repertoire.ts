@@ -39,6 +39,9 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.add.alreadyAdded': 'Já está no repertório',
   'repertoire.add.notShareable': 'Esta música é de outra pessoa. Copie para a sua biblioteca primeiro.',
   'repertoire.add.full': 'Um repertório tem no máximo {limit, number} músicas.',
+  'repertoire.add.toBands':
+    '{count, plural, =0 {Escolha as bandas} one {Adicionar a # banda} other {Adicionar a # bandas}}',
+  'repertoire.add.doneForBands': 'Adicionada a {count, number} bandas',
   'repertoire.add.done':
     '{count, plural, =0 {Nada adicionado} one {Adicionada} other {# músicas adicionadas}} ao repertório de {name}',
   'repertoire.sharing.title': 'Quem pode ver',

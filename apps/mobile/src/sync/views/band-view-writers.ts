@@ -2,6 +2,7 @@ import { desc, eq, inArray, notExists, and } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { songViews } from '../../database/local-tables.ts';
 import { bands, replacedSongs } from '../../database/view-tables.ts';
+import { labelMembers } from './member-labels.ts';
 import { createRowWriter, createUniqueRowWriter, type View, type WriteScope } from './row-writers.ts';
 
 type ReplacedSongRow = typeof replacedSongs.$inferSelect;
@@ -41,7 +42,10 @@ async function inheritSongViews({ executor, keys }: WriteScope): Promise<void> {
 }
 
 export async function writeBands(scope: WriteScope, views: View<'band'>[]): Promise<void> {
-  await writeBandRows(scope, views);
+  await writeBandRows(
+    scope,
+    views.map((band) => ({ ...band, members: labelMembers(band.members) })),
+  );
   const rows = views.flatMap(buildReplacedSongRows);
   await writeReplacedSongRows(scope, rows);
   if (rows.length > 0) await inheritSongViews(scope);

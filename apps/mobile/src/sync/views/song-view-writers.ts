@@ -1,5 +1,5 @@
 import { extractSearchText } from '@setlist/chords';
-import { foldText } from '@setlist/protocol';
+import { buildSortKey, foldText } from '@setlist/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isInList, prepareSelect, prepareWrite } from '../../database/prepared-statements.ts';
@@ -27,14 +27,18 @@ const copyArtistNamesToSongs = prepareWrite((executor) => {
   const artistName = selectFromArtist(artists.name);
   return executor
     .update(songs)
-    .set({ artistName, foldedArtistName: selectFromArtist(artists.foldedName) })
+    .set({
+      artistName,
+      foldedArtistName: selectFromArtist(artists.foldedName),
+      sortArtistName: selectFromArtist(artists.sortName),
+    })
     .where(and(isInList(songs.artistId), sql`${songs.artistName} is not ${artistName}`));
 });
 
 export async function writeArtists(scope: WriteScope, views: View<'artist'>[]): Promise<void> {
   const rows = views
     .filter((artist) => artist.deletedAt === null)
-    .map((artist) => ({ ...artist, foldedName: foldText(artist.name) }));
+    .map((artist) => ({ ...artist, foldedName: foldText(artist.name), sortName: buildSortKey(artist.name) }));
   await writeArtistRows(scope, rows);
   await copyArtistNamesToSongs(scope.executor, scope.keys);
 }
@@ -59,13 +63,15 @@ export async function writeSongs(scope: WriteScope, views: View<'song'>[]): Prom
     return {
       ...song,
       foldedTitle: foldText(song.title),
+      sortTitle: buildSortKey(song.title),
       artistName: artist?.name,
       foldedArtistName: artist?.foldedName,
+      sortArtistName: artist?.sortName,
       lyrics: storedText?.body === song.body ? storedText.lyrics : extractSearchText(song.body),
     };
   });
   const tagRows = views
-    .filter((song) => song.ownerId === scope.userId && song.deletedAt === null)
+    .filter((song) => song.deletedAt === null)
     .flatMap((song) => song.tags.map((tag) => ({ songId: song.id, foldedTag: foldText(tag), tag })));
   await writeSongRows(scope, songRows);
   await writeTagRows(scope, tagRows);

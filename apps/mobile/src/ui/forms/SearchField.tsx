@@ -14,9 +14,17 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText: (text: string) => void;
   /** Read by screen readers. Defaults to "Search". */
   label?: string;
+  /** A button at the end of the field. */
+  action?: ReactElement;
 }
 
-export function SearchField({ value, onChangeText, label, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  value,
+  onChangeText,
+  label,
+  action,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const translate = useTranslate();
   return (
     <FramedInput
@@ -31,14 +39,17 @@ export function SearchField({ value, onChangeText, label, ...inputProps }: Searc
       enterKeyHint="search"
       style={styles.input}
       trailing={
-        value !== '' && (
-          <IconButton
-            icon={X}
-            color="textMuted"
-            label={translate('common.clearSearch')}
-            onPress={() => onChangeText('')}
-          />
-        )
+        <>
+          {value !== '' && (
+            <IconButton
+              icon={X}
+              color="textMuted"
+              label={translate('common.clearSearch')}
+              onPress={() => onChangeText('')}
+            />
+          )}
+          {action}
+        </>
       }
       {...inputProps}
     />

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAccount } from '../../../data/account/account-context.ts';
+import { useFindMemberMark } from '../../../data/bands/member-marks.ts';
 import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useOpenSong } from '../../../navigation/use-open-song.ts';
+import { KeyBadge } from '../../../ui/Badge.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 
@@ -15,6 +18,9 @@ interface RepertoireEntryRowProps {
 export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEntryRowProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
+  const { userId } = useAccount();
+  const findMemberMark = useFindMemberMark();
+  const author = entry.addedBy && entry.addedBy !== userId ? findMemberMark(entry.addedBy) : undefined;
   if (entry.isSongRemoved) {
     return (
       <ListRow
@@ -28,7 +34,11 @@ export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEnt
   return (
     <ListRow
       title={entry.title}
-      subtitle={joinLabels(entry.artistName, entry.originalKey)}
+      subtitle={joinLabels(
+        entry.artistName,
+        author && translate('repertoire.addedBy', { name: author.name }),
+      )}
+      leading={<KeyBadge keyName={entry.originalKey} />}
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}

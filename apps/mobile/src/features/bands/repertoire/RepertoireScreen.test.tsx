@@ -142,13 +142,25 @@ describe('order', () => {
     expect(await screen.findByRole('heading', { name: 'Blue · G' })).toBeOnTheScreen();
   });
 
-  test('Band detail and a reopened Repertoire reflect a vote', async () => {
+  test("Band detail counts a bandmate's new song until the Repertoire is visited", async () => {
+    const { user } = await renderBand(`/bands/${band.id}`, {
+      repertoireEntry: [buildEntry(band, blue, { addedAt: Date.now() + 1000 })],
+    });
+    await user.press(await findButton(/1 without your vote/));
+    await expectRows('Blue: 0');
+
+    await user.press(await findButton('Back'));
+
+    expect(await findButton(/^Repertoire\s*1 song$/)).toBeOnTheScreen();
+  });
+
+  test('a reopened Repertoire reflects a vote', async () => {
     const { user } = await renderBand(`/bands/${band.id}`);
-    await user.press(await findButton(/2 without your vote/));
+    await user.press(await findButton(/^Repertoire/));
     await user.press(await findButton('Vote for Blue'));
 
     await user.press(await findButton('Back'));
-    await user.press(await findButton(/1 without your vote/));
+    await user.press(await findButton(/^Repertoire/));
 
     await expectRows('Blue: 1', 'Autumn: 0');
   });
@@ -177,7 +189,7 @@ describe('entries', () => {
   test("the user's own removal shows although the order is frozen", async () => {
     const { user } = await renderAfterVote();
 
-    await user.longPress(await findButton(/^Autumn/));
+    await user.longPress(await findButton(/^G\s*Autumn/));
     await user.press(await findButton('Remove from repertoire'));
     await user.press(await findButton('Remove'));
 

@@ -4,13 +4,14 @@ import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
 import { SongSearchField } from '../../../components/song-list/SongSearchField.tsx';
 import { SyncIndicator } from '../../../components/sync/SyncIndicator.tsx';
 import { REPERTOIRE_SORT, type RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
+import { useRepertoireVisit } from '../../../data/bands/use-repertoire-visit.ts';
 import { useLocalValue } from '../../../data/use-local-value.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { getBandHref } from '../../../navigation/routes.ts';
@@ -39,6 +40,11 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
   const songIds = entries?.map((entry) => entry.songId);
   const hasEntries = Boolean(entries?.length);
   const isSearching = hasEntries && searchText !== null;
+
+  const [, recordVisit] = useRepertoireVisit(band);
+  const latestAddedAt = entries?.reduce((time, { addedAt }) => Math.max(time, addedAt), 0) ?? 0;
+  const handleEntriesShown = useEffectEvent(recordVisit);
+  useEffect(() => handleEntriesShown(latestAddedAt), [latestAddedAt]);
 
   function changeSort(nextSort: RepertoireSort): void {
     updateSort(() => nextSort);

@@ -8,13 +8,19 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS } from '../../../ui/tokens.ts';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  FONT_FAMILIES,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useEntryVotes } from './use-entry-votes.ts';
 
 const VOTE_BUTTONS = {
-  against: { value: -1, icon: ThumbsDown },
-  for: { value: 1, icon: ThumbsUp },
+  against: { value: -1, icon: ThumbsDown, color: 'danger' },
+  for: { value: 1, icon: ThumbsUp, color: 'positive' },
 } as const;
 
 interface VoteControlProps {
@@ -30,7 +36,7 @@ export function VoteControl({ entry, onVote }: VoteControlProps): ReactElement {
   const score = String(votes.score).replace('-', '−');
 
   function renderButton(direction: keyof typeof VOTE_BUTTONS): ReactElement {
-    const { value, icon } = VOTE_BUTTONS[direction];
+    const { value, icon, color } = VOTE_BUTTONS[direction];
     const isSelected = votes.ownVote === value;
     return (
       <Touchable
@@ -43,7 +49,7 @@ export function VoteControl({ entry, onVote }: VoteControlProps): ReactElement {
         }}
         style={[styles.button, isSelected && styles[direction]]}
       >
-        <Icon icon={icon} size={19} color={isSelected ? 'onAccent' : 'textMuted'} />
+        <Icon icon={icon} size={19} color={isSelected ? color : 'textMuted'} />
       </Touchable>
     );
   }
@@ -64,12 +70,7 @@ export function VoteControl({ entry, onVote }: VoteControlProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  control: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceMuted,
-  },
+  control: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -77,7 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  against: { backgroundColor: colors.danger },
-  for: { backgroundColor: colors.positive },
-  score: { minWidth: 32, fontFamily: FONT_FAMILIES.bold, textAlign: 'center' },
+  against: { backgroundColor: colors.dangerMuted },
+  for: { backgroundColor: colors.positiveMuted },
+  score: { minWidth: 20, fontFamily: FONT_FAMILIES.bold, textAlign: 'center' },
 }));

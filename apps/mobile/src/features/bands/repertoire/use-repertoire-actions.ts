@@ -27,7 +27,7 @@ export function useRepertoireActions(band: Band, updateOrder: () => void): Reper
 
   function addSongs(songIds: readonly string[]): Promise<boolean> {
     updateOrder();
-    return addToRepertoire(band, songIds);
+    return addToRepertoire([band], songIds);
   }
 
   async function deleteEntries(entries: readonly EntrySummary[]): Promise<void> {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LedSessionCards } from '../../../components/session/LedSessionCards.tsx';
 import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
 import { useToday } from '../../../components/setlists/use-today.ts';
+import { getMemberMark } from '../../../data/bands/member-marks.ts';
 import { listSongItems, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { needsYear } from '../../../data/setlists/setlist-schedule.ts';
 import { getTiming } from '../../../data/setlists/setlist-timing.ts';
@@ -37,7 +38,7 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
       />
       <View style={styles.details}>
         <View style={styles.summary}>
-          {band && <AvatarStack names={band.members.map((member) => member.displayName)} />}
+          {band && <AvatarStack people={band.members.map((member) => getMemberMark(band.members, member))} />}
           <Text preset="secondary" color="textMuted" style={styles.summaryText}>
             {joinLabels(band?.name ?? translate('setlists.personal'), formatSummary(getTiming(items)))}
           </Text>

@@ -1,0 +1,72 @@
+import { foldText } from '@setlist/protocol';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+
+import {
+  bands,
+  repertoireEntries,
+  setlistItems,
+  setlists,
+  songs,
+  songTags,
+} from '../../database/view-tables.ts';
+
+/** Separates the spellings of one key in `SongFilter.originalKey`. */
+export const KEY_SPELLING_SEPARATOR = '/';
+
+/** Which songs a list starts from. With no field, the user's own. */
+export interface SongScope {
+  /** The songs of that band's repertoire and setlists. */
+  bandId?: string;
+  /** The user's own songs and those of all their bands. */
+  includesSharedSongs?: boolean;
+  /** Only these songs. A list shows them in this order. */
+  songIds?: readonly string[];
+}
+
+export interface SongFilter extends SongScope {
+  /** One key, or its enharmonic spellings, such as `F#/Gb`. */
+  originalKey?: string;
+  tag?: string;
+  artistName?: string;
+}
+
+/** Every table that `buildSongFilter` can read. */
+export const SONG_FILTER_TABLES = [songs, songTags, bands, repertoireEntries, setlistItems];
+
+/** Returns a condition on `songs`: it belongs to `userId` and is not deleted. */
+export function isInLibrary(userId: string): SQL | undefined {
+  return and(eq(songs.ownerId, userId), isNull(songs.deletedAt));
+}
+
+/** The rows of a band that the user has left remain until the next sync, so this joins `bands`. */
+const BAND_SONGS = sql`(
+  select ${repertoireEntries.bandId} as band_id, ${repertoireEntries.songId} as song_id
+  from ${repertoireEntries} join ${bands} on ${eq(bands.id, repertoireEntries.bandId)}
+  union all
+  select ${setlists.bandId}, ${setlistItems.songId}
+  from ${setlistItems} join ${setlists} on ${eq(setlists.id, setlistItems.setlistId)} join ${bands} on ${eq(bands.id, setlists.bandId)}
+)`;
+
+function isInScope(userId: string, { bandId, includesSharedSongs }: SongScope): SQL | undefined {
+  if (bandId) return sql`${songs.id} in (select song_id from ${BAND_SONGS} where band_id = ${bandId})`;
+  const isShared = sql`exists (select 1 from ${BAND_SONGS} where song_id = ${songs.id})`;
+  return or(eq(songs.ownerId, userId), includesSharedSongs ? isShared : undefined);
+}
+
+function hasTag(tag: string): SQL {
+  const songIds = sql`select ${songTags.songId} from ${songTags} where ${eq(songTags.foldedTag, foldText(tag))}`;
+  return sql`${songs.id} in (${songIds})`;
+}
+
+/** Returns a condition on `songs`: it is not deleted and matches `filter`. */
+export function buildSongFilter(userId: string, filter: SongFilter): SQL | undefined {
+  const { songIds, originalKey, tag, artistName } = filter;
+  return and(
+    isNull(songs.deletedAt),
+    isInScope(userId, filter),
+    songIds && inArray(songs.id, songIds),
+    originalKey ? inArray(songs.originalKey, originalKey.split(KEY_SPELLING_SEPARATOR)) : undefined,
+    tag ? hasTag(tag) : undefined,
+    artistName ? eq(songs.foldedArtistName, foldText(artistName)) : undefined,
+  );
+}
