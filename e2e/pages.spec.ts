@@ -3,8 +3,9 @@ import { buildPageImagePath } from '@setlist/protocol';
 import { DEMO_PAGES } from '../apps/server/dev/demo/pages.ts';
 import { buildPdf, drawSong } from './support/build-pdf.ts';
 import { expect, test } from './support/fixtures.ts';
+import { swipeElement } from './support/gestures.ts';
 import { buildFile, pickFiles, shareFile } from './support/import.ts';
-import { getPageImage, PAGE_FILES, uploadPages } from './support/pages.ts';
+import { getPageImage, PAGE_FILES, seedPagesSong, uploadPages } from './support/pages.ts';
 import { seedSong } from './support/seed.ts';
 import { getButton } from './support/session.ts';
 
@@ -92,6 +93,20 @@ test('a shared picture becomes a song that search finds', async ({ createAccount
   await getButton(page, 'Evening Lantern').tap();
 
   await expect(getPageImage(page, 1)).toBeVisible();
+});
+
+test('a tapped page opens in full screen, where a swipe turns it', async ({
+  server,
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const { page } = await openDevice({ account, path: `/songs/${await seedPagesSong(server, account)}` });
+  await getPageImage(page, 1).tap();
+
+  await swipeElement(page.getByTestId('page-viewer'), 'left');
+
+  await expect(getPageImage(page.getByRole('dialog'), 2)).toBeVisible();
 });
 
 test('a page that is not uploaded yet appears once it is', async ({ server, createAccount, openDevice }) => {

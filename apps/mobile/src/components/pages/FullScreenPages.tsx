@@ -15,7 +15,7 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { PageViewer } from './PageViewer.tsx';
 
-const SWIPE_OFFSETS: [number, number] = [-40, 40];
+const SWIPE_OFFSETS: [number, number] = [-24, 24];
 
 interface FullScreenPagesProps {
   pages: SongPage[];
@@ -35,7 +35,9 @@ function FullScreenContent({ pages, initialPageIndex, onClose }: FullScreenPages
     runOnJS: true,
     maxPointers: 1,
     activeOffsetX: SWIPE_OFFSETS,
-    onDeactivate: ({ velocityX, translationX }) => turnPage(translationX + velocityX < 0 ? 1 : -1),
+    onDeactivate: ({ translationX, canceled }) => {
+      if (!canceled) turnPage(translationX < 0 ? 1 : -1);
+    },
   });
 
   return (

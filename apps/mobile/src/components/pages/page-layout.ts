@@ -11,10 +11,10 @@ const SCROLL_STEP_RATIO = 0.85;
 /** A smaller remainder is the page's margin, and is not worth a turn. */
 const MIN_SCROLL_RATIO = 0.04;
 
-/** Returns the largest size with the proportions of `size` that fits `bounds`. */
+/** Returns the largest size with the proportions of `size` that fits `bounds`. A fractional edge would show as a line. */
 export function fitSize(size: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
+  return { width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
 }
 
 export interface SpreadLayout extends Size {
@@ -46,7 +46,7 @@ export function layOutSpread(
 export function clampScrollOffset(offset: number, contentLength: number, viewportLength: number): number {
   'worklet';
   const overflow = contentLength - viewportLength;
-  return overflow <= 0 ? overflow / 2 : Math.min(Math.max(offset, 0), overflow);
+  return overflow <= 0 ? Math.round(overflow / 2) : Math.min(Math.max(offset, 0), overflow);
 }
 
 /** Returns the offset after scrolling most of a screen, or null if nothing is left to read in `direction`. */

@@ -21,10 +21,14 @@ import type { Size } from '../../services/images/image-size.ts';
 import { clampScrollOffset, stepScrollOffset } from './page-layout.ts';
 
 const MAX_SCALE = 4;
+/** A pinch that ends under this scale returns to the fitted page, on which a swipe does not pan. */
+const MIN_ZOOMED_SCALE = 1.05;
 /** Shorter than the distance that starts a swipe around the viewer, so that a pan takes precedence. */
 const PAN_OFFSETS: [number, number] = [-8, 8];
 /** No finger moves this far, so a horizontal drag is left to that swipe. */
 const UNREACHABLE_OFFSETS: [number, number] = [-10_000, 10_000];
+/** In points. The sizes of fitted pages are rounded. */
+const ROUNDING_TOLERANCE = 1;
 const SCROLL_TIMING = { duration: 220 };
 
 /** Shared by the pages of a song, so that a zoom which crops the margins lasts through a turn. */
@@ -61,8 +65,8 @@ export function usePageTransform(
   const { scale, offsetX, settledScale, setSettledScale } = zoom;
   const { width, height } = content;
   const offsetY = useSharedValue(startsAtEnd ? height * MAX_SCALE : 0);
-  const overflowsX = Math.floor(width * settledScale) > viewport.width;
-  const overflowsY = Math.floor(height * settledScale) > viewport.height;
+  const overflowsX = width * settledScale > viewport.width + ROUNDING_TOLERANCE;
+  const overflowsY = height * settledScale > viewport.height + ROUNDING_TOLERANCE;
 
   const getOffsets = (): { x: number; y: number } => {
     'worklet';
@@ -83,7 +87,10 @@ export function usePageTransform(
       offsetY.set((y + focalY) * ratio - focalY);
       scale.set(nextScale);
     },
-    onDeactivate: () => scheduleOnRN(setSettledScale, scale.get()),
+    onDeactivate: () => {
+      if (scale.get() < MIN_ZOOMED_SCALE) scale.set(1);
+      scheduleOnRN(setSettledScale, scale.get());
+    },
   });
 
   const pan = usePanGesture({

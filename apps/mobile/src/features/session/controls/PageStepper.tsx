@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS } from '../../../ui/tokens.ts';
 import type { PageNumbers } from '../pages/page-controls.ts';
+import { usePageFrame } from '../pages/use-page-frame.ts';
 import { BarText } from './BarText.tsx';
 
 interface PageStepperProps extends PageNumbers {
@@ -24,6 +25,13 @@ export function PageStepper({
 }: PageStepperProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
+  // On a narrow screen, the whole label would leave no room for the next song.
+  const { fitsTwoColumns: isWide } = usePageFrame();
+  const label = translate(lastPageNumber > pageNumber ? 'pages.spread' : 'session.page.position', {
+    pageNumber,
+    lastPageNumber,
+    pageCount,
+  });
   return (
     <View style={styles.pill}>
       <IconButton
@@ -33,11 +41,7 @@ export function PageStepper({
         onPress={() => onTurn(-1)}
       />
       <BarText preset="secondaryStrong" aria-live="polite">
-        {translate(lastPageNumber > pageNumber ? 'pages.spread' : 'session.page.position', {
-          pageNumber,
-          lastPageNumber,
-          pageCount,
-        })}
+        {isWide ? label : `${pageNumber}/${pageCount}`}
       </BarText>
       <IconButton
         icon={ChevronDown}

@@ -39,6 +39,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
   // Read on mount, so that the confirmation stays after the request has become an item.
   const [wasRequest] = useState(isRequest(stage.queue.currentItem));
   const hasOwnFontSize = fontSize !== defaultFontSize;
+  const keyHint = canKeepKey ? 'session.key.openToKeep' : 'session.key.open';
 
   return (
     <>
@@ -60,7 +61,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
         title={translate('sheet.key')}
         subtitle={
           <Text preset="secondary" color="accent">
-            {translate(canKeepKey ? 'session.key.openToKeep' : 'session.key.open')}
+            {translate(stage.showsPages ? 'pages.fixedKey' : keyHint)}
           </Text>
         }
         onPress={onKeyPickerOpen}

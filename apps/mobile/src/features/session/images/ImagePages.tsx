@@ -32,7 +32,9 @@ export function ImagePages({ pages, header, settings, controls }: ImagePagesProp
   const viewerRef = useRef<PageViewerHandle>(null);
   const isCurrent = handleRef !== undefined;
   const pageCount = pages.length;
-  const columnCount = settings.usesTwoColumns && fitsTwoColumns && pageCount > 1 ? 2 : 1;
+  // Pages side by side must be whole, because scrolling both at once would skip the top of the second.
+  const canShowTwoPages = fitsTwoColumns && settings.pageFit === 'page' && pageCount > 1;
+  const columnCount = settings.usesTwoColumns && canShowTwoPages ? 2 : 1;
   const spread = findSpread(lineAnchor.linePosition, { pageCount, columnCount });
   const { firstIndex, lastIndex } = spread;
 
