@@ -34,7 +34,7 @@ export const exportMessages = {
   'export.everything.incomplete':
     'Your library has not finished downloading. The ZIP will have only what is on this phone.',
   'export.everything.missingPages':
-    '{count, plural, one {# page is} other {# pages are}} not on this phone and not in the ZIP. Export again when you are online.',
+    '{count, plural, one {# page is} other {# pages are}} not on this phone and not in the ZIP. Export again after the download.',
   'export.everything.submit': 'Export ZIP',
   'export.version.rejected': ' (not accepted)',
   'export.version.draft': ' (draft)',

@@ -36,7 +36,7 @@ export const exportMessages: typeof englishMessages = {
   'export.everything.incomplete':
     'Sua biblioteca ainda não terminou de baixar. O ZIP terá só o que já está no celular.',
   'export.everything.missingPages':
-    '{count, plural, =0 {# páginas não estão} one {# página não está} other {# páginas não estão}} neste celular nem no ZIP. Exporte de novo com internet.',
+    '{count, plural, =0 {# páginas não estão} one {# página não está} other {# páginas não estão}} neste celular nem no ZIP. Exporte de novo após o download.',
   'export.everything.submit': 'Exportar ZIP',
   'export.version.rejected': ' (não aceita)',
   'export.version.draft': ' (rascunho)',
