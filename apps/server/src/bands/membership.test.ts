@@ -38,15 +38,20 @@ describe('joining', () => {
     ]);
   });
 
-  test('twice has no effect', async () => {
+  test("twice changes only the band's membership receipt", async () => {
     const { owner, member, bandId } = await createBandWithSharedSong(testServer);
     const manifest = await owner.fetchManifest();
+    const original = await owner.fetchContent('band', bandId);
 
     expect(await postInviteCode(member, await fetchInviteCode(owner, bandId))).toEqual({
       bandId,
       wasMember: true,
     });
-    expect(await owner.fetchManifest()).toEqual(manifest);
+    expect(await owner.fetchManifest()).toEqual({ ...manifest, [`band:${bandId}`]: expect.any(String) });
+    expect(await owner.fetchContent('band', bandId)).toEqual({
+      ...original,
+      membershipReceipt: expect.any(String),
+    });
   });
 
   test('needs the new code after the owner regenerates it', async () => {
