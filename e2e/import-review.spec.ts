@@ -87,6 +87,17 @@ test('a tablet shows the original beside the sheet', async ({ createAccount, ope
   await expect(page.getByRole('dialog').getByRole('img', { name: 'Page 1', exact: true })).toBeVisible();
 });
 
+test('Stop returns to the review, which offers only the rest', async ({ createAccount, openDevice }) => {
+  const files = [buildFile('Hymn.pdf', buildScan(2)), buildFile('Hymnal.pdf', buildScan(200))];
+  const { page } = await openReview({ createAccount, openDevice }, files);
+  await getButton(page, 'Import 2 songs').tap();
+  await page.getByText('1 of 2', { exact: true }).waitFor();
+
+  await getButton(page, 'Stop').tap();
+
+  await expectSelectedSongs(page, ['Hymnal']);
+});
+
 test('after a kill during the save, a second import offers only the rest', async ({
   createAccount,
   openDevice,

@@ -1,5 +1,5 @@
 import { buildPdf, drawSong } from '../support/build-pdf.ts';
-import { blockFileRead, buildFile, pickFiles } from '../support/import.ts';
+import { blockFileRead, buildFile, failFileRead, pickFiles } from '../support/import.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 
 const VERSE = `G                D
@@ -73,4 +73,19 @@ defineScreenshots('PDFs', { user: 'new', isMainScreen: true }, async (scenario) 
   await tapRow('import.review.submit', { items: '' });
   await page.getByText(translate('import.files.savedCount', { savedCount: 6, totalCount: 7 })).waitFor();
   await captureScreen('saving-pages');
+});
+
+defineScreenshots('a PDF that fails while it is saved', { user: 'new' }, async (scenario) => {
+  const { page, getButton, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
+  await tapButton('import.title');
+  await pickFiles(getButton('import.files.choose'), FILES);
+  await waitForMessage('import.review.ready');
+  await failFileRead(page, 'Café e Saudade.pdf');
+  await tapRow('import.review.submit', { items: '' });
+  await waitForMessage('import.error.unreadable');
+  await captureScreen('save-failed');
+
+  await tapTab('import.review.duplicate');
+  await page.getByRole('button', { name: /Rain Road/ }).tap();
+  await captureScreen('duplicate-sheet');
 });

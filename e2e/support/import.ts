@@ -61,6 +61,17 @@ export async function shareFile(page: Page, { name, buffer }: TestFile) {
   await page.dispatchEvent('body', 'drop', { dataTransfer });
 }
 
+/** Makes every further read of a picked file named `fileName` reject. */
+export async function failFileRead(page: Page, fileName: string) {
+  await page.evaluate((failingName) => {
+    File.prototype.arrayBuffer = function () {
+      return this.name === failingName
+        ? Promise.reject(new Error('NotFoundError'))
+        : Blob.prototype.arrayBuffer.call(this);
+    };
+  }, fileName);
+}
+
 /** Makes every further read of a picked file named `fileName` stay pending. */
 export async function blockFileRead(page: Page, fileName: string) {
   await page.evaluate((blockedName) => {

@@ -7,7 +7,12 @@ export type ImportItem =
   | { kind: 'songView'; songView: SongViewDraft }
   | { kind: 'artist'; artistName: string }
   /** Its glyphs come from an asynchronous service, so the caller reads it. In a ZIP, `unpack` returns `file` again. */
-  | { kind: 'pdf'; file: ImportFile; unpack?: () => ImportFile }
+  | {
+      kind: 'pdf';
+      file: ImportFile;
+      unpack?: () => ImportFile; /** What the `pdfSong` of a setlist item calls it. */
+      path?: string;
+    }
   /** Precedes the first song that has a page of it. The caller stores it. */
   | { kind: 'pageImage'; bytes: Uint8Array; width: number; height: number }
   /** A pause in the search for the songs of a long document. */

@@ -45,7 +45,10 @@ export type SetlistItemDraft =
       song: SongDraft;
       singerName?: string;
     })
-  | Omit<HeadingItem, 'id'>;
+  | (Omit<HeadingItem, 'id'> & {
+      /** Set if the item is a song in the PDF at `path` of the same archive. The caller replaces it with that song. */
+      pdfSong?: { path: string; note: string | null };
+    });
 
 export interface SetlistDraft extends Omit<SetlistFields, 'startTime' | 'venue'> {
   startTime?: string | null;

@@ -120,20 +120,22 @@ function readSong(record: SongRecord, folderNames: ReadonlyMap<number, string>, 
   return ensureTitle(note === '' || isNoteTooLong ? draft : { ...draft, note }, fileName);
 }
 
-/** `song` is the title of a song that could not be read. It stays in the running order, as a heading. */
-function readSetItem(item: SetItemRecord, song: SongDraft | string): SetlistItemDraft {
-  if (typeof song === 'string') return { kind: 'heading', title: song, durationSeconds: null };
-  return {
-    kind: 'song',
-    song,
-    keyOverride: getShortestShift(item.keyOfset),
-    note: shortenText(item.NotesText, LIMITS.setlistItemNoteLength) || null,
-  };
+/** A song that could not be read, or that the caller reads from a PDF. It stays in the running order, as a heading. */
+interface UnreadSong {
+  heading: string;
+  pdfPath?: string;
+}
+
+function readSetItem(item: SetItemRecord, song: SongDraft | UnreadSong): SetlistItemDraft {
+  const note = shortenText(item.NotesText, LIMITS.setlistItemNoteLength) || null;
+  if (!('heading' in song)) return { kind: 'song', song, keyOverride: getShortestShift(item.keyOfset), note };
+  const pdfSong = song.pdfPath ? { path: song.pdfPath, note } : undefined;
+  return { kind: 'heading', title: song.heading, durationSeconds: null, pdfSong };
 }
 
 function readSet(
   set: SetRecord,
-  songs: ReadonlyMap<number, SongDraft | string>,
+  songs: ReadonlyMap<number, SongDraft | UnreadSong>,
   fileName: string,
 ): SetlistDraft {
   const items = set.contents
@@ -152,7 +154,7 @@ function readSet(
 }
 
 function unpackPdf(pdf: ArchivedPdf, fileName: string): ImportItem {
-  return { kind: 'pdf', file: pdf.unpack(fileName), unpack: () => pdf.unpack(fileName) };
+  return { kind: 'pdf', file: pdf.unpack(fileName), unpack: () => pdf.unpack(fileName), path: pdf.path };
 }
 
 /** Returns a reader per song, per PDF of no song, and per set of `dataText`, which is a version line followed by JSON. */
@@ -167,15 +169,18 @@ export function listSongbookProReaders(
   const folderNames = new Map(
     data.folders.filter((folder) => !folder.Deleted).map(({ Id, Name }) => [Id, Name]),
   );
-  const songs = new Map<number, SongDraft | string>();
+  const songs = new Map<number, SongDraft | UnreadSong>();
 
   const pdfsByName = new Map(pdfs.map((pdf) => [getTitleFromFileName(pdf.path), pdf]));
   const findRecordPdf = (record: unknown): ArchivedPdf | undefined =>
     pdfs.length > 0 ? findPdf(songSchema.parse(record), pdfsByName) : undefined;
 
   const songReaders = records.map((record) => (): ImportItem => {
-    songs.set(record.Id, shortenText(record.name, LIMITS.headingTitleLength));
+    const heading = shortenText(record.name, LIMITS.headingTitleLength);
+    const unreadSong: UnreadSong = { heading };
+    songs.set(record.Id, unreadSong);
     const pdf = findRecordPdf(record);
+    unreadSong.pdfPath = pdf?.path;
     if (pdf) return unpackPdf(pdf, record.name ? `${record.name.replaceAll('/', '-')}.pdf` : pdf.path);
     const song = readSong(songSchema.parse(record), folderNames, fileName);
     songs.set(record.Id, song);

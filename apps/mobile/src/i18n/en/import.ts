@@ -92,7 +92,7 @@ export const importMessages = {
   'import.review.bookPage': '{bookName}, page {pageNumber}',
   'import.review.originalPages': 'Original pages',
   'import.review.keepPages': 'Keep the original pages',
-  'import.review.keepText': 'Keep the chord sheet too',
+  'import.review.keepText': 'Keep the chord sheet',
   'import.review.editNames': 'Edit title and artist',
   'import.review.swapNames': 'Swap title and artist',
   'import.review.duplicate.notice':

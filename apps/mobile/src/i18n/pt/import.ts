@@ -97,7 +97,7 @@ export const importMessages: typeof englishMessages = {
   'import.review.bookPage': '{bookName}, página {pageNumber}',
   'import.review.originalPages': 'Páginas originais',
   'import.review.keepPages': 'Guardar as páginas originais',
-  'import.review.keepText': 'Guardar a cifra também',
+  'import.review.keepText': 'Guardar a cifra',
   'import.review.editNames': 'Editar título e artista',
   'import.review.swapNames': 'Inverter título e artista',
   'import.review.duplicate.notice': 'Você já tem esta música. Ela só entra se for selecionada.',

@@ -12,6 +12,7 @@ import {
   type ImportStep,
   type Progress,
   type SetlistDraft,
+  type SetlistItemDraft,
   type SongDraft,
   type SongViewDraft,
 } from '@setlist/song-formats';
@@ -127,6 +128,8 @@ export async function readFiles(
     origins: new Map(),
   };
   const internSong = createSongInterner();
+  /** The first song of each PDF that a setlist can refer to. */
+  const songsByPdfPath = new Map<string, SongDraft>();
 
   function addSong(song: SongDraft, fileName: string, pdf?: PdfSource): void {
     if (internSong(song) === song) {
@@ -137,20 +140,27 @@ export async function readFiles(
     }
   }
 
+  function resolveItem(item: SetlistItemDraft): SetlistItemDraft {
+    if (item.kind === 'song') return { ...item, song: internSong(item.song) };
+    const { pdfSong, ...heading } = item;
+    const song = pdfSong && songsByPdfPath.get(pdfSong.path);
+    return song ? { kind: 'song', song: internSong(song), keyOverride: 0, note: pdfSong.note } : heading;
+  }
+
   function addSetlist(setlist: SetlistDraft): void {
-    const items = setlist.items.map((item) =>
-      item.kind === 'song' ? { ...item, song: internSong(item.song) } : item,
-    );
-    contents.setlists.push({ ...setlist, items });
+    contents.setlists.push({ ...setlist, items: setlist.items.map(resolveItem) });
   }
 
   function* collectPdf(
     file: PickedFile,
     { songs, failures, pageCount }: PdfContents,
+    path: string | undefined,
   ): Generator<Progress, void> {
     contents.failures.push(...failures);
+    if (path) songsByPdfPath.delete(path);
     for (const [index, { pageRange, ...song }] of songs.entries()) {
       addSong(song, file.fileName, { file, pageRange, isWholeFile: countPages(pageRange) === pageCount });
+      if (path && index === 0) songsByPdfPath.set(path, song);
       yield { completedCount: index + 1, totalCount: songs.length };
     }
   }
@@ -192,7 +202,7 @@ export async function readFiles(
       const reportFraction = (fraction: number): void =>
         reportProgress({ completedCount: completedCount - 1 + fraction, totalCount });
       const pdf = await readPdf(step.file, pdfReader, { signal, onProgress: reportFraction, storeImage });
-      await runSteps(collectPdf(getSourceFile(step, file), pdf), {
+      await runSteps(collectPdf(getSourceFile(step, file), pdf, step.path), {
         signal,
         onProgress: () => reportFraction(1),
       });

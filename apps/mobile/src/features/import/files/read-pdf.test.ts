@@ -83,6 +83,26 @@ test('a scanned book with more pages than a song can have is refused', async () 
   });
 });
 
+test("a SongbookPro set refers to the song that was read from its song's PDF", async () => {
+  const data = {
+    songs: [{ Id: 1, name: 'Hymn', content: '' }],
+    sets: [
+      {
+        details: { name: 'Sunday', date: '2027-01-10' },
+        contents: [{ SongId: 1, Order: 0, NotesText: 'Slowly' }],
+      },
+    ],
+  };
+  const archive = buildZip({
+    'dataFile.txt': `1.0\r\n${JSON.stringify(data)}`,
+    '1.pdf': buildFakePdf([SCAN_PAGE]),
+  });
+
+  const { setlists } = await readPickedFiles([archive]);
+
+  expect(setlists).toMatchObject([{ items: [{ kind: 'song', song: { title: 'Hymn' }, note: 'Slowly' }] }]);
+});
+
 test('a PDF over the size limit is refused', async () => {
   const { failures } = await readPickedFiles([{ ...SHEET_FILE, byteCount: IMPORT_LIMITS.pdfBytes + 1 }]);
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '../../../../i18n/use-translate.ts';
 import { List } from '../../../../ui/lists/List.tsx';
 import { SectionHeader } from '../../../../ui/lists/SectionHeader.tsx';
 import { Text } from '../../../../ui/Text.tsx';
+import { SPACING } from '../../../../ui/tokens.ts';
 import type { ImportCandidate } from '../import-review.ts';
 import { countOriginalPages } from './OriginalPage.tsx';
 import type { PdfPreviewer } from './pdf-previewer.ts';
@@ -15,7 +17,7 @@ interface CandidateSection {
   candidates: readonly ImportCandidate[];
 }
 
-type Row = ImportCandidate | { kind: 'header'; key: string; title: string };
+type Row = ImportCandidate | (CandidateSection & { kind: 'header'; key: string });
 
 interface CandidateListProps {
   /** An empty section is not shown. */
@@ -32,15 +34,14 @@ export function CandidateList(props: CandidateListProps): ReactElement {
   const { sections, summary, selectedKeys, previewer, onSelectionChange, onOpenSong } = props;
   const translate = useTranslate();
   const candidates = sections.flatMap((section) => section.candidates);
-  const rows = sections.flatMap(({ title, candidates: sectionCandidates }, index): Row[] =>
-    sectionCandidates.length > 0
-      ? [{ kind: 'header', key: `header:${index}`, title }, ...sectionCandidates]
+  const rows = sections.flatMap((section, index): Row[] =>
+    section.candidates.length > 0
+      ? [{ ...section, kind: 'header', key: `header:${index}` }, ...section.candidates]
       : [],
   );
   const hasThumbnails = candidates.some(
     (candidate) => candidate.kind === 'song' && countOriginalPages(candidate) > 0,
   );
-  const areAllSelected = candidates.every(({ key }) => selectedKeys.has(key));
 
   function setSelected(changedCandidates: readonly ImportCandidate[], isSelected: boolean): void {
     const nextKeys = new Set(selectedKeys);
@@ -51,13 +52,14 @@ export function CandidateList(props: CandidateListProps): ReactElement {
     onSelectionChange(nextKeys);
   }
 
-  function renderRow({ item: row, index }: { item: Row; index: number }): ReactElement {
+  function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.kind === 'header') {
+      const areAllSelected = row.candidates.every(({ key }) => selectedKeys.has(key));
       const action = {
         label: translate(areAllSelected ? 'import.review.selectNone' : 'import.review.selectAll'),
-        onPress: () => setSelected(candidates, !areAllSelected),
+        onPress: () => setSelected(row.candidates, !areAllSelected),
       };
-      return <SectionHeader title={row.title} action={index === 0 ? action : undefined} />;
+      return <SectionHeader title={row.title} action={action} />;
     }
     const isSelected = selectedKeys.has(row.key);
     const rowProps = { isSelected, onToggle: () => setSelected([row], !isSelected) };
@@ -79,8 +81,16 @@ export function CandidateList(props: CandidateListProps): ReactElement {
       extraData={selectedKeys}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      ListHeaderComponent={summary ? <Text color="textMuted">{summary}</Text> : undefined}
+      ListHeaderComponent={
+        summary ? (
+          <Text color="textMuted" style={styles.summary}>
+            {summary}
+          </Text>
+        ) : undefined
+      }
       renderItem={renderRow}
     />
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingTop: SPACING.xs } });

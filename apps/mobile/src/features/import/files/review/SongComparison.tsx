@@ -94,6 +94,7 @@ export function SongComparison(props: SongComparisonProps): ReactElement {
         ]}
         value={showsPages}
         onChange={setShowsPages}
+        style={styles.choice}
       />
       {showsPages ? <PagesPane {...props} notices={null} /> : <SheetPane {...props} />}
     </View>
@@ -103,6 +104,7 @@ export function SongComparison(props: SongComparisonProps): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: SCREEN_MARGIN },
   pane: { flex: 1 },
+  choice: { marginTop: SPACING.xs },
   sheet: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   pagesHeader: { gap: SPACING.sm, paddingVertical: SPACING.xs },
   page: { paddingTop: SPACING.sm },

@@ -11,7 +11,7 @@ import { BottomSheet } from '../../../../ui/overlay/BottomSheet.tsx';
 import { isNewCandidate, type SongCandidate } from '../import-review.ts';
 import type { SongEdit, SongNames } from '../song-edits.ts';
 import { ContentSwitches } from './ContentSwitches.tsx';
-import { describeDoubt, describeSong } from './describe-candidate.ts';
+import { describeDoubt } from './describe-candidate.ts';
 import { countOriginalPages } from './OriginalPage.tsx';
 import type { PdfPreviewer } from './pdf-previewer.ts';
 import { SongComparison } from './SongComparison.tsx';
@@ -112,7 +112,7 @@ export function SongReviewBottomSheet({
       layout="list"
       isWide={candidate !== undefined && canKeepPdfPages(candidate)}
       title={candidate?.song.title ?? ''}
-      subtitle={candidate && describeSong(candidate, translate)}
+      subtitle={candidate?.song.artistName}
       headerButtons={!isEditingNames && headerButtons}
       footer={!isEditingNames && footer}
       hasUnsavedChanges={isEditingNames && isDirty}
