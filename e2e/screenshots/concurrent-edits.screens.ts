@@ -22,7 +22,7 @@ defineScreenshots('rejected parts', { user: 'new', isMainScreen: true }, async (
   await captureScreen('song-not-added');
 
   await device.restartApp(`/setlists/${setlistId}`);
-  await page.getByRole('button', { name: /^1 Rain Road/ }).tap();
+  await tapButton('common.moreOptionsFor', { name: 'Rain Road' });
   await device.setOffline(true);
   await tapButton('setlists.item.addNote');
   await getField('setlists.item.note').fill('Guitar alone until the chorus, then everyone. End on the 4.');

@@ -30,7 +30,7 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
 
   await page.getByTestId('drag-handle').first().hover();
   const handleBox = (await page.getByTestId('drag-handle').first().boundingBox())!;
-  const rowBox = (await getButton(page, /Beira de Estrada/).boundingBox())!;
+  const rowBox = (await getButton(page, /^2 Beira de Estrada/).boundingBox())!;
   await page.mouse.down();
   await page.waitForTimeout(200);
   await page.mouse.move(handleBox.x, rowBox.y + rowBox.height / 3, { steps: 8 });
@@ -38,12 +38,12 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
   await page.mouse.up();
   await getButton(page, /^1 Beira de Estrada/).waitFor();
 
-  await pressButton(/Rain Road/);
+  await tapButton('common.moreOptionsFor', { name: 'Rain Road' });
   await captureScreen('song-menu');
-  await tapButton('setlists.item.changeKey');
+  await tapButton('setlists.item.changeSingerAndKey');
   await captureScreen('key');
   await closeBottomSheet();
-  await pressButton(/Rain Road/);
+  await tapButton('common.moreOptionsFor', { name: 'Rain Road' });
   await tapButton('setlists.item.editNote');
   await captureScreen('note');
   await closeBottomSheet();
@@ -69,7 +69,7 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
   await captureScreen('delete');
   await tapButton('common.cancel');
 
-  await pressButton(/Rain Road/);
+  await tapButton('common.moreOptionsFor', { name: 'Rain Road' });
   await tapButton('setlists.item.remove');
   await waitForMessage('common.undo');
   await captureScreen('undo');
@@ -99,7 +99,7 @@ defineScreenshots("a bandmate's setlist", { user: 'new', isMainScreen: true }, a
   await pressButton(/Friday Show/);
   await waitForMessage('setlists.cleanUp.action');
   await captureScreen('missing-songs');
-  await pressButton(/The Long Way Home/);
+  await tapButton('common.moreOptionsFor', { name: 'The Long Way Home' });
   await tapButton('setlists.item.remove');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('remove-last-use');

@@ -38,7 +38,6 @@ defineScreenshots('setlists', { isMainScreen: true }, async (scenario) => {
   await tapButton('common.cancel');
 
   await pressButton(page, /Winter Radio/);
-  await tapButton('setlists.item.open');
   await tapButton('setlists.add.title');
   await page.getByRole('button', { name: /Sunday morning/ }).waitFor();
   await captureScreen('add-to-setlist');

@@ -4,7 +4,7 @@ import { buildSetlist } from './builders.ts';
 import { renderSignedInApp } from './render-signed-in-app.ts';
 import type { DocumentsByKind } from './synced-device.ts';
 
-/** Renders Setlist detail, or `initialUrl`, on a phone whose only setlist has `overrides`. */
+/** Renders Setlist detail, or `initialUrl`, on a phone whose first setlist has `overrides`. */
 export async function renderSetlist(
   overrides: Partial<Setlist>,
   documents: DocumentsByKind = {},
@@ -13,7 +13,7 @@ export async function renderSetlist(
   const setlist = buildSetlist(overrides);
   const app = await renderSignedInApp({
     initialUrl: initialUrl ?? `/setlists/${setlist.id}`,
-    documents: { ...documents, setlist: [setlist] },
+    documents: { ...documents, setlist: [setlist, ...(documents.setlist ?? [])] },
   });
   await screen.findByRole('button', { name: 'More options' });
 

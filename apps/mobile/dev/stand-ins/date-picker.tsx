@@ -1,17 +1,17 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslate } from '../../src/i18n/use-translate.ts';
 import type { DatePicker, DatePickerProps } from '../../src/services/date-picker.tsx';
-import { BottomSheet } from '../../src/ui/overlay/BottomSheet.tsx';
 import { Button } from '../../src/ui/Button.tsx';
+import { BottomSheet } from '../../src/ui/overlay/BottomSheet.tsx';
 import { useTheme } from '../../src/ui/theme.ts';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../src/ui/tokens.ts';
 
-function Dialog({ isOpen, title, initialDate, onPick, onClose }: DatePickerProps): ReactElement {
+function Dialog({ mode, isOpen, title, initialValue, onPick, onClose }: DatePickerProps): ReactElement {
   const translate = useTranslate();
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
 
-  function confirmDate(): void {
+  function confirmValue(): void {
     const input = inputRef.current;
     if (!input?.reportValidity()) return;
     onClose();
@@ -22,16 +22,16 @@ function Dialog({ isOpen, title, initialDate, onPick, onClose }: DatePickerProps
     <BottomSheet
       isOpen={isOpen}
       title={title}
-      footer={<Button label={translate('common.done')} onPress={confirmDate} />}
+      footer={<Button label={translate('common.done')} onPress={confirmValue} />}
       onClose={onClose}
     >
       <input
         ref={inputRef}
-        type="date"
+        type={mode}
         required
-        max="9999-12-31"
+        max={mode === 'date' ? '9999-12-31' : undefined}
         aria-label={title}
-        defaultValue={initialDate}
+        defaultValue={initialValue}
         style={{
           padding: SPACING.lg,
           border: 0,
@@ -47,5 +47,5 @@ function Dialog({ isOpen, title, initialDate, onPick, onClose }: DatePickerProps
   );
 }
 
-/** The browser's own date input. */
+/** The browser's own date or time input. */
 export const datePicker: DatePicker = { Dialog };

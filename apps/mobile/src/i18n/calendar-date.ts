@@ -5,18 +5,21 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const DATE_STYLE_OPTIONS = {
   day: { day: 'numeric' },
   month: { month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   mediumWithWeekday: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
   long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLE_OPTIONS;
+type FormatStyle = keyof typeof DATE_STYLE_OPTIONS;
+export type DateStyle = Exclude<FormatStyle, 'time'>;
 
 /** Constructing a DateTimeFormat is slow on Hermes, and lists format a date in every row. */
 const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
 
-function getDateFormat(locale: Locale, style: DateStyle): Intl.DateTimeFormat {
+function getDateFormat(locale: Locale, style: FormatStyle): Intl.DateTimeFormat {
   const cacheKey = `${locale}:${style}`;
   const dateFormat =
     dateFormatCache.get(cacheKey) ??
@@ -53,4 +56,24 @@ export function getLocalNoon(calendarDate: string): Date {
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (getUtcTimestamp(endDate) - getUtcTimestamp(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  return new Date(getUtcTimestamp(calendarDate) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** @example formatClockTime('19:30', 'en') // '7:30 PM' */
+export function formatClockTime(clockTime: string, locale: Locale): string {
+  return getDateFormat(locale, 'time').format(Date.parse(`2000-01-01T${clockTime}:00Z`));
+}
+
+/** Returns the time of day (HH:MM) of `instant` in the device's time zone. */
+export function getClockTime(instant: Date): string {
+  return [instant.getHours(), instant.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** Returns `clockTime` in the device's time zone, on a fixed day that has no change of daylight saving time. */
+export function getLocalInstant(clockTime: string): Date {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return new Date(2021, 6, 14, hours, minutes);
 }

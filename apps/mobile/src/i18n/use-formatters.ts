@@ -1,9 +1,17 @@
-import { countDaysBetween, formatCalendarDate, getCalendarDate, type DateStyle } from './calendar-date.ts';
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  formatClockTime,
+  getCalendarDate,
+  type DateStyle,
+} from './calendar-date.ts';
 import { useLocale, useTranslate, type Translate } from './use-translate.ts';
 
 export interface Formatters {
   /** "Sun, Jan 10" in the default style. `calendarDate` is YYYY-MM-DD. */
   formatDate: (calendarDate: string, style?: DateStyle) => string;
+  /** "7:30 PM" or "19:30". `clockTime` is HH:MM. */
+  formatTime: (clockTime: string) => string;
   /** "Today", "Tomorrow", "In 3 days" or "2 days ago". `today` defaults to the device's date. */
   formatRelativeDay: (calendarDate: string, today?: string) => string;
   /** "52 min" or "1 h 5 min", rounded to the minute. */
@@ -31,6 +39,7 @@ export function useFormatters(): Formatters {
   const translate = useTranslate();
   return {
     formatDate: (calendarDate, style = 'short') => formatCalendarDate(calendarDate, locale, style),
+    formatTime: (clockTime) => formatClockTime(clockTime, locale),
     formatRelativeDay: (calendarDate, today) =>
       formatDayOffset(countDaysBetween(today ?? getCalendarDate(new Date()), calendarDate), translate),
     formatDuration: (seconds) => formatDuration(seconds, translate),

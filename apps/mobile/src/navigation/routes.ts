@@ -6,6 +6,11 @@ export function getSongHref(songId: string): Href {
   return `/songs/${songId}`;
 }
 
+/** Opens the song in the key of a setlist's item. */
+export function getSetlistSongHref(setlistId: string, item: { id: string; songId: string }): Href {
+  return `/songs/${item.songId}?setlistId=${setlistId}&itemId=${item.id}`;
+}
+
 export function getSongEditorHref(songId: string): Href {
   return `/songs/${songId}/edit`;
 }
@@ -31,8 +36,9 @@ export function getSetlistHref(setlistId: string, screen?: 'edit' | 'duplicate')
   return screen ? `/setlists/${setlistId}/${screen}` : `/setlists/${setlistId}`;
 }
 
+/** Null starts with a personal setlist, and undefined with the band of the user's last one. */
 export function getNewSetlistHref(bandId?: string | null): Href {
-  return bandId ? `/setlists/new?bandId=${bandId}` : '/setlists/new';
+  return bandId === undefined ? '/setlists/new' : `/setlists/new?bandId=${bandId ?? 'none'}`;
 }
 
 export function getBandHref(bandId: string, screen?: 'repertoire' | 'settings'): Href {

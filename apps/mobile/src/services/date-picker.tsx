@@ -2,19 +2,25 @@ import NativeDatePicker, { DateTimePickerAndroid } from '@react-native-community
 import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { getCalendarDate, getLocalNoon } from '../i18n/calendar-date.ts';
+import { getCalendarDate, getClockTime, getLocalInstant, getLocalNoon } from '../i18n/calendar-date.ts';
 import { useLocale, useTranslate } from '../i18n/use-translate.ts';
-import { BottomSheet } from '../ui/overlay/BottomSheet.tsx';
 import { Button } from '../ui/Button.tsx';
+import { BottomSheet } from '../ui/overlay/BottomSheet.tsx';
 import { useTheme } from '../ui/theme.ts';
 
-/** Dates are calendar dates (YYYY-MM-DD). */
+const CONVERTERS = {
+  date: { toInstant: getLocalNoon, fromInstant: getCalendarDate },
+  time: { toInstant: getLocalInstant, fromInstant: getClockTime },
+};
+
 export interface DatePickerProps {
+  /** A value is a calendar date (YYYY-MM-DD), or a time of day (HH:MM). */
+  mode: 'date' | 'time';
   isOpen: boolean;
   title: string;
-  initialDate: string;
-  /** Called after `onClose`, when the user confirms a date. */
-  onPick: (date: string) => void;
+  initialValue: string;
+  /** Called after `onClose`, when the user confirms a value. */
+  onPick: (value: string) => void;
   onClose: () => void;
 }
 
@@ -22,16 +28,19 @@ export interface DatePicker {
   Dialog: ComponentType<DatePickerProps>;
 }
 
-function AndroidDialog({ isOpen, initialDate, onPick, onClose }: DatePickerProps): null {
+function AndroidDialog({ mode, isOpen, initialValue, onPick, onClose }: DatePickerProps): null {
+  const locale = useLocale();
+  const { toInstant, fromInstant } = CONVERTERS[mode];
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      mode: 'date',
-      value: getLocalNoon(initialDate),
+      mode,
+      is24Hour: locale === 'pt',
+      value: toInstant(initialValue),
       onDismiss: onClose,
       onError: onClose,
       onValueChange(_event, instant) {
         onClose();
-        onPick(getCalendarDate(instant));
+        onPick(fromInstant(instant));
       },
     }),
   );
@@ -44,39 +53,40 @@ function AndroidDialog({ isOpen, initialDate, onPick, onClose }: DatePickerProps
 }
 
 /** Has a Done button because the calendar reports no tap on the day that is already selected. */
-function IosDialog({ isOpen, title, initialDate, onPick, onClose }: DatePickerProps): ReactElement {
+function IosDialog({ mode, isOpen, title, initialValue, onPick, onClose }: DatePickerProps): ReactElement {
   const translate = useTranslate();
   const locale = useLocale();
   const { colors, colorScheme } = useTheme();
-  const [tappedDate, setTappedDate] = useState<string | null>(null);
-  const selectedDate = tappedDate ?? initialDate;
+  const { toInstant, fromInstant } = CONVERTERS[mode];
+  const [tappedValue, setTappedValue] = useState<string | null>(null);
+  const selectedValue = tappedValue ?? initialValue;
 
   function closeBottomSheet(): void {
-    setTappedDate(null);
+    setTappedValue(null);
     onClose();
   }
 
-  function confirmDate(): void {
+  function confirmValue(): void {
     closeBottomSheet();
-    onPick(selectedDate);
+    onPick(selectedValue);
   }
 
   return (
     <BottomSheet
       isOpen={isOpen}
       title={title}
-      footer={<Button label={translate('common.done')} onPress={confirmDate} />}
+      footer={<Button label={translate('common.done')} onPress={confirmValue} />}
       onClose={closeBottomSheet}
     >
       <NativeDatePicker
         testID="date-picker"
-        mode="date"
-        display="inline"
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
         locale={locale}
         themeVariant={colorScheme}
         accentColor={colors.accent}
-        value={getLocalNoon(selectedDate)}
-        onValueChange={(_event, instant) => setTappedDate(getCalendarDate(instant))}
+        value={toInstant(selectedValue)}
+        onValueChange={(_event, instant) => setTappedValue(fromInstant(instant))}
         style={styles.calendar}
       />
     </BottomSheet>

@@ -1,11 +1,17 @@
 import { EMPTY_SONG_FIELDS, type MutationInput, type SetlistItem } from '@setlist/protocol';
 import { NIL as NIL_UUID, v5 as createNameBasedUuid } from 'uuid';
 
-import type { DemoItem, DemoSetlist } from './setlists.ts';
+import type { DemoItem, DemoPerformer, DemoSetlist } from './setlists.ts';
 import { readDemoSheet, type DemoSong } from './songs.ts';
+import type { DemoUserName } from './users.ts';
+
+export type DemoUserIds = Record<DemoUserName, string>;
 
 /** Ids are derived from names, so that repeating an interrupted seed creates nothing twice. */
-export function deriveDemoId(kind: 'artist' | 'song' | 'band' | 'setlist' | 'item', name: string): string {
+export function deriveDemoId(
+  kind: 'artist' | 'song' | 'band' | 'setlist' | 'item' | 'guest',
+  name: string,
+): string {
   return createNameBasedUuid(`${kind}:${name}`, NIL_UUID);
 }
 
@@ -22,12 +28,19 @@ export function buildSongMutations({ owner, artistName, fields }: DemoSong): Mut
   ];
 }
 
-function buildItem(id: string, item: DemoItem): SetlistItem {
-  if (typeof item === 'string') return buildItem(id, { title: item });
+function buildItem(id: string, item: DemoItem, userIds: DemoUserIds): SetlistItem {
+  if (typeof item === 'string') return buildItem(id, { title: item }, userIds);
   if ('heading' in item)
     return { id, kind: 'heading', title: item.heading, durationSeconds: item.durationSeconds ?? null };
-  const { title, keyOverride = 0, note = null } = item;
-  return { id, kind: 'song', songId: deriveDemoId('song', title), keyOverride, note };
+  const { title, keyOverride = 0, note = null, singer } = item;
+  return {
+    id,
+    kind: 'song',
+    songId: deriveDemoId('song', title),
+    keyOverride,
+    note,
+    singerId: singer && userIds[singer],
+  };
 }
 
 /** Returns the local calendar date that is `dayCount` days after `now`, as YYYY-MM-DD. */
@@ -38,19 +51,45 @@ function formatRelativeDate(now: number, dayCount: number): string {
     .slice(0, 10);
 }
 
-export function buildSetlistMutations(setlist: DemoSetlist, now: number): MutationInput[] {
-  const { name, kind, bandName, daysFromToday, notes = null } = setlist;
+export function getPerformerId(performer: DemoPerformer, userIds: DemoUserIds): string {
+  return 'member' in performer ? userIds[performer.member] : deriveDemoId('guest', performer.guestName);
+}
+
+export function buildSetlistMutations(
+  setlist: DemoSetlist,
+  userIds: DemoUserIds,
+  now: number,
+): MutationInput[] {
+  const {
+    name,
+    kind,
+    bandName,
+    daysFromToday,
+    startTime = null,
+    venue = null,
+    lineup = [],
+    notes = null,
+  } = setlist;
   const setlistId = deriveDemoId('setlist', name);
   const bandId = bandName ? deriveDemoId('band', bandName) : null;
   const date = daysFromToday === undefined ? null : formatRelativeDate(now, daysFromToday);
-  const items = setlist.items.map((item, index) => buildItem(deriveDemoId('item', `${name}:${index}`), item));
+  const items = setlist.items.map((item, index) =>
+    buildItem(deriveDemoId('item', `${name}:${index}`), item, userIds),
+  );
+  const edits = lineup.map((performer) => ({
+    id: getPerformerId(performer, userIds),
+    isListed: true,
+    guestName: 'guestName' in performer ? performer.guestName : undefined,
+    part: performer.part,
+  }));
   return [
     {
       name: 'createSetlist',
       setlistId,
       bandId,
-      fields: { name, kind, date, startTime: null, venue: null, notes },
+      fields: { name, kind, date, startTime, venue, notes },
     },
     { name: 'addSetlistItems', setlistId, afterItemId: null, items },
+    { name: 'updateLineup', setlistId, edits },
   ];
 }

@@ -7,9 +7,15 @@ import type { Database } from '../../src/database/database.ts';
 import { importLyrics } from '../../src/lyrics/import-lyrics.ts';
 import { signInClient, type ApiClient, type ApiTarget } from '../api-client.ts';
 import { DEMO_BANDS, type DemoBand } from './bands.ts';
-import { buildSetlistMutations, buildSongMutations, deriveDemoId } from './mutations.ts';
+import {
+  buildSetlistMutations,
+  buildSongMutations,
+  deriveDemoId,
+  getPerformerId,
+  type DemoUserIds,
+} from './mutations.ts';
 import { seedDemoPages } from './pages.ts';
-import { DEMO_SETLISTS } from './setlists.ts';
+import { DEMO_SETLISTS, type DemoSetlist } from './setlists.ts';
 import { DEMO_SONG_NOTES, DEMO_SONGS } from './songs.ts';
 import { DEMO_EMAIL, DEMO_USERS, type DemoUserName } from './users.ts';
 
@@ -66,6 +72,20 @@ async function seedBand(
   }
 }
 
+async function seedSetlist(clients: DemoClients, setlist: DemoSetlist, now: number): Promise<void> {
+  const userIds = Object.fromEntries(USER_NAMES.map((name) => [name, clients[name].userId])) as DemoUserIds;
+  await clients[setlist.owner].applyMutations(...buildSetlistMutations(setlist, userIds, now));
+  for (const performer of setlist.lineup ?? []) {
+    if (!performer.attendance) continue;
+    await clients['member' in performer ? performer.member : setlist.owner].applyMutations({
+      name: 'setAttendance',
+      setlistId: deriveDemoId('setlist', setlist.name),
+      performerId: getPerformerId(performer, userIds),
+      attendance: performer.attendance,
+    });
+  }
+}
+
 /** Creates the demo accounts through the real routes. Once that has completed, later calls change nothing. */
 export async function seedDemoData(target: ApiTarget, database: Database): Promise<void> {
   const demoUser = await findUserByEmail(database, DEMO_EMAIL);
@@ -76,9 +96,7 @@ export async function seedDemoData(target: ApiTarget, database: Database): Promi
   await seedLibraries(clients);
   await seedDemoPages(clients.demo);
   for (const band of DEMO_BANDS) await seedBand(clients, band);
-  for (const setlist of DEMO_SETLISTS) {
-    await clients[setlist.owner].applyMutations(...buildSetlistMutations(setlist, target.clock.getTime()));
-  }
+  for (const setlist of DEMO_SETLISTS) await seedSetlist(clients, setlist, target.clock.getTime());
   // The demo user's display name is set last, since it marks the seed as complete.
   for (const name of USER_NAMES.toReversed()) {
     const displayName = { value: DEMO_USERS[name].displayName, base: '' };

@@ -1,12 +1,17 @@
-import type { SetlistKind } from '@setlist/protocol';
+import type { Attendance, SetlistKind } from '@setlist/protocol';
 
 import type { DemoUserName } from './users.ts';
 
 /** A string is the title of a song in its original key. */
 export type DemoItem =
   | string
-  | { title: string; keyOverride?: number; note?: string }
+  | { title: string; keyOverride?: number; note?: string; singer?: DemoUserName }
   | { heading: string; durationSeconds?: number };
+
+export type DemoPerformer = ({ member: DemoUserName } | { guestName: string }) & {
+  part: string;
+  attendance?: Attendance;
+};
 
 export interface DemoSetlist {
   name: string;
@@ -14,6 +19,9 @@ export interface DemoSetlist {
   owner: DemoUserName;
   bandName?: string;
   daysFromToday?: number;
+  startTime?: string;
+  venue?: string;
+  lineup?: DemoPerformer[];
   notes?: string;
   items: DemoItem[];
 }
@@ -25,18 +33,28 @@ export const DEMO_SETLISTS: DemoSetlist[] = [
     owner: 'demo',
     bandName: 'North',
     daysFromToday: 1,
-    notes: 'Pier stage. Load in at 5, sound check at 6.',
+    startTime: '19:00',
+    venue: 'Pier stage',
+    lineup: [
+      { member: 'demo', part: 'Guitar' },
+      { member: 'marta', part: 'Vocals', attendance: 'accepted' },
+      { member: 'bruno', part: 'Bass', attendance: 'accepted' },
+      { member: 'sam', part: 'Keys', attendance: 'accepted' },
+      { member: 'joao', part: 'Drums', attendance: 'declined' },
+      { guestName: 'Davi', part: 'Drums', attendance: 'accepted' },
+    ],
+    notes: 'Load in at 5, sound check at 6.',
     items: [
       { heading: 'Set 1' },
-      'Luz da Manhã',
-      'Beira de Estrada',
-      { title: 'Rain Road', keyOverride: 2, note: 'Guitar alone until the chorus' },
+      { title: 'Luz da Manhã', singer: 'marta' },
+      { title: 'Beira de Estrada', singer: 'sam' },
+      { title: 'Rain Road', keyOverride: 2, note: 'Guitar alone until the chorus', singer: 'marta' },
       'Slow River',
       { heading: 'Set 2' },
       'Café e Saudade',
       'Amanhecer no Cais',
       'Mercy at the Door',
-      { title: 'Winter Radio', keyOverride: -2, note: 'Sam sings lead' },
+      { title: 'Winter Radio', keyOverride: -2, singer: 'sam' },
       'Harbor Lights Out',
       'Night Shift Blues',
       'Rooftop Summer',
@@ -48,6 +66,7 @@ export const DEMO_SETLISTS: DemoSetlist[] = [
     kind: 'service',
     owner: 'demo',
     daysFromToday: 8,
+    startTime: '09:30',
     items: [
       'Gather the Morning',
       { title: 'Luz da Manhã', keyOverride: 2 },
@@ -104,8 +123,22 @@ export const DEMO_SETLISTS: DemoSetlist[] = [
       { heading: 'Reception' },
       { title: 'Borrowed Suit', note: 'First dance' },
       'Paper Kites in June',
-      'Rain Road',
+      { title: 'Rain Road', keyOverride: 2, singer: 'marta' },
       'Rooftop Summer',
+    ],
+  },
+  {
+    name: 'Autumn session',
+    kind: 'show',
+    owner: 'sam',
+    bandName: 'North',
+    daysFromToday: -50,
+    venue: 'The Red Lion',
+    items: [
+      { title: 'Rain Road', keyOverride: -3, singer: 'sam' },
+      { title: 'Winter Radio', keyOverride: -2, singer: 'sam' },
+      { title: 'Sinal Amarelo', keyOverride: -2 },
+      'Night Shift Blues',
     ],
   },
   {

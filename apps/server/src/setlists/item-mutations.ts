@@ -3,6 +3,7 @@ import {
   buildDocumentId,
   getDocumentKey,
   LIMITS,
+  reduceRecentEdits,
   type Mutation,
   type MutationOf,
   type RejectionCode,
@@ -91,6 +92,7 @@ export async function updateSetlistItem(
     items: stored.items.map(updateItem),
     removedItems: stored.removedItems.map(updateItem),
     fieldTimesByItemId,
+    recentEdits: reduceRecentEdits(stored, { ...mutation, changes }, context.userId),
   });
 }
 

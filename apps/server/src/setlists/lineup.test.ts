@@ -136,3 +136,14 @@ describe("a singer's key", () => {
     expect((await fetchSetlist()).items).toMatchObject([{ singerId: bia.userId, keyOverride: 0 }]);
   });
 });
+
+test('a band setlist records who edited its items', async () => {
+  const { ana, bia, updateItem, fetchSetlist } = await createScenario();
+
+  await bia.applyMutations(updateItem({ keyOverride: { value: 2, base: 0 } }));
+
+  expect((await fetchSetlist()).recentEdits).toMatchObject([
+    { kind: 'add', userId: ana.userId },
+    { kind: 'key', userId: bia.userId },
+  ]);
+});

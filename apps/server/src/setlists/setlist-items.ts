@@ -1,4 +1,10 @@
-import { areValuesEqual, type MutationOf, type Setlist, type SetlistItem } from '@setlist/protocol';
+import {
+  appendRecentEdit,
+  areValuesEqual,
+  type MutationOf,
+  type Setlist,
+  type SetlistItem,
+} from '@setlist/protocol';
 
 import { authorizeSharing, recordRemovedReferences } from '../bands/sharing.ts';
 import type { MutationContext } from '../sync/mutation-context.ts';
@@ -67,6 +73,12 @@ export async function applyItemEdit(
     .slice(-MAX_REMOVED_ITEM_COUNT);
   const keptIds = new Set([...itemIds, ...removedItems.map((item) => item.id)]);
   const remainingTimes = Object.entries(stored.fieldTimesByItemId).filter(([itemId]) => keptIds.has(itemId));
+  const recentEdit = {
+    mutationId: edit.mutationId,
+    userId: context.userId,
+    kind: edit.kind,
+    itemIds: edit.itemIds,
+  };
   await saveSetlist(context.transaction, {
     ...stored,
     // A mutation that waits after a restore runs again whenever its setlist gets a new version.
@@ -74,6 +86,7 @@ export async function applyItemEdit(
     items,
     removedItems,
     itemHistory,
+    recentEdits: appendRecentEdit(stored, recentEdit),
     fieldTimesByItemId: Object.fromEntries(remainingTimes),
   });
 }

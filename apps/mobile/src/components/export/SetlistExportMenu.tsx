@@ -15,6 +15,7 @@ import { useAccount } from '../../data/account/account-context.ts';
 import { useProfile } from '../../data/account/use-profile.ts';
 import { loadPageUris } from '../../data/export/page-uris.ts';
 import { readSetlistItems } from '../../data/export/read-setlist-items.ts';
+import { listNamedPerformers, listPeople } from '../../data/setlists/lineup.ts';
 import { useSetlist } from '../../data/setlists/use-setlist.ts';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -35,7 +36,7 @@ type SetlistFormatter = (setlist: ExportSetlist, labels: ExportLabels) => string
 
 export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenuProps): ReactElement | null {
   const translate = useTranslate();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { shareSheet } = useServices();
   const { database, pageQueue } = useAccount();
   const { preferFlats } = useProfile();
@@ -43,13 +44,31 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
   const runExport = useRunExport();
   const { data: setlist } = useSetlist(setlistId);
   if (!setlist) return null;
-  const { name, notes, date, band } = setlist;
+  const { name, notes, date, startTime, venue, band } = setlist;
+  const singerLabels = new Map(
+    listPeople(setlist).map((person) => [person.id, translate('history.sungBy', { name: person.name })]),
+  );
+  const lineupLines = listNamedPerformers(setlist)
+    .filter(({ attendance }) => attendance !== 'declined')
+    .map((performer) => (performer.part ? `${performer.name} (${performer.part})` : performer.name));
 
   async function readExportSetlist(): Promise<ExportSetlist> {
     const items = await database.read((executor) =>
-      readSetlistItems(executor, setlistId, { preferFlats, prefersNoCapo }),
+      readSetlistItems(executor, setlistId, { preferFlats, prefersNoCapo }, singerLabels),
     );
-    return { name, notes, items, subtitle: joinLabels(band?.name, date && formatDate(date, 'long')) };
+    const subtitle = joinLabels(
+      band?.name,
+      date && formatDate(date, 'long'),
+      startTime && formatTime(startTime),
+      venue,
+    );
+    return {
+      name,
+      subtitle,
+      lineup: { title: translate('lineup.exportTitle'), lines: lineupLines },
+      notes,
+      items,
+    };
   }
 
   async function formatSheetsWithPages(exportSetlist: ExportSetlist, labels: ExportLabels): Promise<string> {

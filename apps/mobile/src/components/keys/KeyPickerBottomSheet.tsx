@@ -16,6 +16,10 @@ interface KeyPickerBottomSheetProps {
   subtitle?: string;
   /** The sharps/flats toggle of the song, which overrides the user's default. */
   accidentals?: Accidentals;
+  /** Returns what to say under a key, such as who sings in it. It follows "Original". */
+  getCaption?: (semitones: number) => string | undefined;
+  /** Controls above the keys. */
+  header?: ReactNode;
   /** Controls under the keys. Without them, a choice closes the sheet. */
   children?: ReactNode;
 }
@@ -24,15 +28,19 @@ function KeyGrid({
   originalKey,
   semitones,
   accidentals,
+  getCaption,
   onChange,
-}: Pick<KeyPickerBottomSheetProps, 'originalKey' | 'semitones' | 'accidentals' | 'onChange'>): ReactElement {
+}: Pick<
+  KeyPickerBottomSheetProps,
+  'originalKey' | 'semitones' | 'accidentals' | 'getCaption' | 'onChange'
+>): ReactElement {
   const translate = useTranslate();
   const { preferFlats } = useProfile();
   const transpositions = listTranspositions(originalKey, preferFlats, accidentals);
   const options = transpositions.map(({ semitones: value, label }) => ({
     value,
     label,
-    caption: value === 0 ? translate('sheet.key.original') : undefined,
+    caption: [value === 0 && translate('sheet.key.original'), getCaption?.(value)].filter(Boolean).join('\n'),
   }));
   return (
     <OptionGrid
@@ -50,6 +58,8 @@ export function KeyPickerBottomSheet({
   semitones,
   onChange,
   accidentals,
+  getCaption,
+  header,
   children,
   subtitle,
   ...sheetProps
@@ -70,7 +80,9 @@ export function KeyPickerBottomSheet({
         semitones === 0 ? undefined : { label: translate('sheet.reset'), onPress: () => pickSemitones(0) }
       }
     >
+      {header}
       <KeyGrid
+        getCaption={getCaption}
         originalKey={originalKey}
         semitones={semitones}
         accidentals={accidentals}

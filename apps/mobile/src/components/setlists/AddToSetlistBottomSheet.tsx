@@ -19,9 +19,9 @@ import { List } from '../../ui/lists/List.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { PromptBottomSheet } from '../../ui/overlay/PromptBottomSheet.tsx';
 import { SetlistListRow } from './SetlistListRow.tsx';
-import { useAddItems } from './use-add-items.ts';
+import { useAddSongs } from './use-add-songs.ts';
 import { EMPTY_SETLIST, useCreateSetlist } from './use-create-setlist.ts';
-import { useToday } from './use-today.ts';
+import { useScheduleDate } from './use-today.ts';
 
 interface SetlistPickerProps {
   songIds: readonly string[];
@@ -30,7 +30,7 @@ interface SetlistPickerProps {
 
 function SetlistPicker({ songIds, onPick }: SetlistPickerProps): ReactElement {
   const translate = useTranslate();
-  const today = useToday();
+  const scheduleDate = useScheduleDate();
   const query = useSetlistSummaries();
   const { data: setlistIdsWithSongs } = useDatabaseQuery(buildSetlistIdsWithSongsQuery(songIds));
 
@@ -47,12 +47,12 @@ function SetlistPicker({ songIds, onPick }: SetlistPickerProps): ReactElement {
   }
   return (
     <List
-      data={sortBySchedule(query.data, today)}
+      data={sortBySchedule(query.data, scheduleDate)}
       keyExtractor={(setlist) => setlist.id}
       renderItem={({ item: setlist }) => (
         <SetlistListRow
           setlist={setlist}
-          today={today}
+          today={scheduleDate}
           status={
             setlistIdsWithSongs?.includes(setlist.id) ? translate('setlists.add.alreadyAdded') : undefined
           }
@@ -79,7 +79,7 @@ export function AddToSetlistBottomSheet({
 }: AddToSetlistBottomSheetProps): ReactElement {
   const translate = useTranslate();
   const { ids } = useServices();
-  const addItems = useAddItems();
+  const addSongs = useAddSongs();
   const createSetlist = useCreateSetlist();
   const [isNaming, setIsNaming] = useState(false);
 
@@ -94,7 +94,7 @@ export function AddToSetlistBottomSheet({
 
   async function addToExistingSetlist(setlist: SetlistSummary): Promise<void> {
     onClose();
-    if (await addItems(setlist.id, createItems())) reportAdded(setlist.name);
+    if (await addSongs(setlist, songIds)) reportAdded(setlist.name);
   }
 
   async function addToNewSetlist(name: string): Promise<boolean> {

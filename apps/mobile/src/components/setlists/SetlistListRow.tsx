@@ -16,7 +16,7 @@ import { preventLineBreaks } from './setlist-labels.ts';
 
 const BADGE_SIZE = 48;
 
-function DateBadge({ date }: { date: string | null }): ReactElement {
+export function DateBadge({ date }: { date: string | null }): ReactElement {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   return (
@@ -44,6 +44,8 @@ interface SetlistListRowProps {
   hasChevron?: boolean;
   /** A short status at the end of the row. */
   status?: string;
+  /** The title of the song that a search found in the setlist. */
+  matchingSongTitle?: string | null;
   onPress: () => void;
 }
 
@@ -52,6 +54,7 @@ export function SetlistListRow({
   today,
   hidesBand = false,
   status,
+  matchingSongTitle,
   ...rowProps
 }: SetlistListRowProps): ReactElement {
   const translate = useTranslate();
@@ -60,6 +63,7 @@ export function SetlistListRow({
     date && needsYear(date, today) && date.slice(0, 4),
     translate(`setlists.kind.${setlist.kind}`),
     !hidesBand && (setlist.bandName ?? translate('setlists.personal')),
+    setlist.venue,
     preventLineBreaks(translate('common.songCount', { count: setlist.songCount })),
   );
   return (
@@ -67,6 +71,13 @@ export function SetlistListRow({
       {...rowProps}
       title={setlist.name}
       subtitle={subtitle}
+      detail={
+        matchingSongTitle ? (
+          <Text preset="secondaryStrong" color="accent" numberOfLines={1}>
+            {matchingSongTitle}
+          </Text>
+        ) : null
+      }
       leading={<DateBadge date={date} />}
       value={status}
     />

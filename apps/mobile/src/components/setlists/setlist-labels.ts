@@ -1,8 +1,11 @@
+import type { PerformerDetail } from '../../data/setlists/lineup.ts';
 import type { SetlistItemDetail } from '../../data/setlists/setlist-items.ts';
 import type { Timing } from '../../data/setlists/setlist-timing.ts';
+import type { SetlistRow } from '../../database/view-tables.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
+import { useToday } from './use-today.ts';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -15,6 +18,36 @@ export function getItemTitle(item: SetlistItemDetail, translate: Translate): str
   return (
     item.song?.title ?? translate(item.isRemoved ? 'setlists.item.removed' : 'setlists.item.notDownloaded')
   );
+}
+
+export function getPerformerName(
+  { id, name }: Pick<PerformerDetail, 'id' | 'name'>,
+  userId: string,
+  translate: Translate,
+): string {
+  return id === userId ? translate('lineup.you') : (name ?? translate('lineup.formerMember'));
+}
+
+/** A former member's answer no longer holds. */
+export function describeAttendance(
+  { name, attendance }: PerformerDetail,
+  translate: Translate,
+): string | undefined {
+  return name === null ? undefined : translate(`lineup.status.${attendance}`);
+}
+
+/** Returns a function that gives the day and time of an event that has not passed, such as "Tomorrow, 7:00 PM". */
+export function useEventDayFormatter(): (setlist: Pick<SetlistRow, 'date' | 'startTime'>) => string {
+  const translate = useTranslate();
+  const { formatRelativeDay, formatTime } = useFormatters();
+  const today = useToday();
+  return ({ date, startTime }) => {
+    const isAfterMidnight = date !== null && date < today;
+    const day = isAfterMidnight
+      ? translate('setlists.next.tonight')
+      : formatRelativeDay(date ?? today, today);
+    return startTime ? `${day}, ${formatTime(startTime)}` : day;
+  };
 }
 
 interface TimingFormatters {

@@ -1,4 +1,10 @@
-import { LIMITS, type MutationInput, type SetlistFields, type SetlistItem } from '@setlist/protocol';
+import {
+  LIMITS,
+  type MutationInput,
+  type PerformerEdit,
+  type SetlistFields,
+  type SetlistItem,
+} from '@setlist/protocol';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { countOwnSetlists } from '../../data/setlists/setlist-queries.ts';
@@ -24,8 +30,14 @@ export const EMPTY_SETLIST: NewSetlist = {
   bandId: null,
 };
 
-/** Returns a function that resolves with the id of the new setlist, or with null when nothing was created. */
-export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) => Promise<string | null> {
+/** Resolves with the id of the new setlist, or with null when nothing was created. */
+type CreateSetlist = (
+  setlist: NewSetlist,
+  items: SetlistItem[],
+  lineup?: PerformerEdit[],
+) => Promise<string | null>;
+
+export function useCreateSetlist(): CreateSetlist {
   const { database, userId } = useAccount();
   const { ids } = useServices();
   const translate = useTranslate();
@@ -35,6 +47,7 @@ export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) 
   async function createSetlist(
     { bandId, ...fields }: NewSetlist,
     items: SetlistItem[],
+    lineup: PerformerEdit[] = [],
   ): Promise<string | null> {
     const setlistCount = await database.read((executor) => countOwnSetlists(executor, userId));
     if (setlistCount >= LIMITS.setlistsPerUser) {
@@ -53,6 +66,7 @@ export function useCreateSetlist(): (setlist: NewSetlist, items: SetlistItem[]) 
     if (items.length > 0) {
       mutations.push({ name: 'addSetlistItems', setlistId, afterItemId: null, items: resolved.items });
     }
+    if (lineup.length > 0) mutations.push({ name: 'updateLineup', setlistId, edits: lineup });
     return (await commitMutations(...mutations)) ? setlistId : null;
   }
 

@@ -1,24 +1,34 @@
 import { useEffect, useState } from 'react';
 
+import { getScheduleDate } from '../../data/setlists/setlist-schedule.ts';
 import { getCalendarDate } from '../../i18n/calendar-date.ts';
 import { useServices } from '../../services/services-context.tsx';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-/** Returns the device's date (YYYY-MM-DD), and renders again when it changes. */
-export function useToday(): string {
+function useCurrentDate(getDate: (instant: Date) => string): string {
   const { appState } = useServices();
-  const [today, setToday] = useState(() => getCalendarDate(new Date()));
+  const [date, setDate] = useState(() => getDate(new Date()));
 
   useEffect(() => {
-    const refreshToday = (): void => setToday(getCalendarDate(new Date()));
-    const intervalId = setInterval(refreshToday, REFRESH_INTERVAL_MS);
-    const unsubscribe = appState.subscribe(refreshToday);
+    const refreshDate = (): void => setDate(getDate(new Date()));
+    const intervalId = setInterval(refreshDate, REFRESH_INTERVAL_MS);
+    const unsubscribe = appState.subscribe(refreshDate);
     return () => {
       clearInterval(intervalId);
       unsubscribe();
     };
-  }, [appState]);
+  }, [appState, getDate]);
 
-  return today;
+  return date;
+}
+
+/** Returns the device's date (YYYY-MM-DD), and renders again when it changes. */
+export function useToday(): string {
+  return useCurrentDate(getCalendarDate);
+}
+
+/** Returns the earliest date whose events have not passed, and renders again when it changes. */
+export function useScheduleDate(): string {
+  return useCurrentDate(getScheduleDate);
 }

@@ -32,6 +32,8 @@ interface SongListRowProps {
   hidesArtist?: boolean;
   /** A short status at the end of the row. */
   status?: string;
+  /** A line under the artist, unless a search shows its matching line there. */
+  detail?: string;
   onPress: (song: SongSummary) => void;
   /** Called by the menu button and by a long press. */
   onMenuPress?: (song: SongSummary) => void;
@@ -43,16 +45,22 @@ export function SongListRow({
   isDisabled,
   hidesArtist = false,
   status,
+  detail,
   onPress,
   onMenuPress,
 }: SongListRowProps): ReactElement {
   const isCheckbox = isChecked !== undefined;
   const openMenu = onMenuPress && (() => onMenuPress(song));
+  const detailLine = detail ? (
+    <Text preset="secondary" color="textMuted" numberOfLines={1}>
+      {detail}
+    </Text>
+  ) : null;
   return (
     <ListRow
       title={song.title}
       subtitle={hidesArtist ? undefined : song.artistName}
-      detail={song.matchingLine && <MatchingLine spans={song.matchingLine} />}
+      detail={song.matchingLine ? <MatchingLine spans={song.matchingLine} /> : detailLine}
       leading={<KeyBadge keyName={song.originalKey} />}
       value={status}
       accessory={

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
+import { useLastPlayedLabels } from '../setlists/use-last-played-labels.ts';
 import { NoSongsFound } from './NoSongsFound.tsx';
 import { PagedList } from './PagedList.tsx';
 import { SelectionBar } from './SelectionBar.tsx';
@@ -49,6 +50,7 @@ function SongPicker({
   const songScope = bandId && scope === 'repertoire' ? { bandId } : { includesSharedSongs: bandId === null };
   const listOptions = { ...songScope, ...criteria };
   const songList = useSongList(listOptions);
+  const playedLabels = useLastPlayedLabels(songList.rows?.map(({ id }) => id) ?? [], bandId);
   const hasFilters = Boolean(criteria.originalKey ?? criteria.tag);
 
   function renderSong({ item: song }: { item: SongSummary }): ReactElement {
@@ -59,6 +61,7 @@ function SongPicker({
         song={song}
         isChecked={isSingleChoice ? undefined : isDisabled || selection.selectedIds.has(song.id)}
         isDisabled={isDisabled}
+        detail={playedLabels.get(song.id)}
         status={isAdded ? translate('library.picker.added') : undefined}
         onPress={isSingleChoice ? () => onPick(song.id) : selection.toggleSong}
       />

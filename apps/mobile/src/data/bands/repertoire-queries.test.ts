@@ -1,4 +1,11 @@
-import { buildBand, buildEntry, buildSong, OTHER_USER_ID } from '../../../test/builders.ts';
+import {
+  buildBand,
+  buildEntry,
+  buildSetlist,
+  buildSongItem,
+  buildSong,
+  OTHER_USER_ID,
+} from '../../../test/builders.ts';
 import { createSyncedDevice } from '../../../test/synced-device.ts';
 import { pushMutations } from '../../sync/push-mutations.ts';
 import { countEntries, findSongIds, listEntries } from './repertoire-queries.ts';
@@ -88,4 +95,26 @@ test('committing and sending a vote does not write the table of entries', async 
 
   expect(writtenTableNames).toContain('repertoire_votes');
   expect(writtenTableNames).not.toContain('repertoire_entries');
+});
+
+test.each([
+  ['playedDescending', ['2020-01-12', '2020-01-05', null]],
+  ['playedAscending', [null, '2020-01-05', '2020-01-12']],
+] as const)('%s lists the dates %j', async (sort, expectedDates) => {
+  const songs = [buildSong(), buildSong(), buildSong()];
+  const buildShow = (date, song) => buildSetlist({ bandId: band.id, date, items: [buildSongItem(song)] });
+  const { context } = await createSyncedDevice({
+    band: [band],
+    song: songs,
+    repertoireEntry: songs.map((song) => buildEntry(band, song)),
+    setlist: [
+      buildShow('2020-01-05', songs[0]),
+      buildShow('2020-01-12', songs[1]),
+      buildShow('2999-01-06', songs[2]),
+    ],
+  });
+
+  const entries = await context.database.read((executor) => listEntries(executor, band.id, sort));
+
+  expect(entries.map(({ lastPlayedDate }) => lastPlayedDate)).toEqual(expectedDates);
 });

@@ -3,10 +3,15 @@ import { and, count, eq, getTableName, gt, isNotNull, isNull, sql, type SQL } fr
 
 import type { Database, Executor } from '../../database/database.ts';
 import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
-import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { repertoireEntries, repertoireVotes, setlistItems, songs } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
 import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
-import { getRepertoireOrder, type RepertoireSort } from './repertoire-sort.ts';
+import {
+  getRepertoireOrder,
+  isSortedByPlays,
+  selectEntryPlayedDate,
+  type RepertoireSort,
+} from './repertoire-sort.ts';
 
 export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
 
@@ -20,6 +25,8 @@ export interface EntrySummary extends EntryVotes {
   title: string;
   artistName: string | null;
   originalKey: string | null;
+  /** Present when the entries are sorted by it. Null for a song that the band has not played. */
+  lastPlayedDate?: string | null;
 }
 
 export interface RepertoireCounts {
@@ -51,6 +58,7 @@ export async function listEntries(
       artistName: songs.artistName,
       originalKey: songs.originalKey,
       ...VOTE_COLUMNS,
+      ...(isSortedByPlays(sort) && { lastPlayedDate: selectEntryPlayedDate() }),
     })
     .from(repertoireEntries)
     .innerJoin(repertoireVotes, VOTES_JOIN)
@@ -136,7 +144,7 @@ export function buildRepertoireQuery(bandId: string, sort: RepertoireSort): Data
   return {
     key: ['repertoire', bandId, sort],
     // Without `repertoireVotes`, so that a vote does not reload the list.
-    tables: [repertoireEntries, songs],
+    tables: [repertoireEntries, songs, setlistItems],
     read: (executor) => listEntries(executor, bandId, sort),
     keepsPreviousData: true,
     isDiscardedWhenUnused: true,

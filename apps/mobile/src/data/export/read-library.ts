@@ -33,7 +33,9 @@ export function readLibrary(
     const setlists = [];
     for (const setlist of await listSetlistSummaries(executor)) {
       const items = (await listSetlistItems(executor, setlist.id)).map((item) =>
-        item.kind === 'song' ? { ...item, singerName: findPerson(setlist, item.singerId)?.name } : item,
+        item.kind === 'song'
+          ? { ...item, singerName: findPerson(setlist, item.singerId)?.name || undefined }
+          : item,
       );
       setlists.push({ ...setlist, lineup: listNamedPerformers(setlist), items });
     }

@@ -18,6 +18,7 @@ export async function readSetlistItems(
   executor: Executor,
   setlistId: string,
   { preferFlats, prefersNoCapo }: ReadingPreferences,
+  labelsBySingerId?: ReadonlyMap<string, string>,
 ): Promise<ExportSetlist['items']> {
   const items = await listSetlistItems(executor, setlistId);
   const songIds = listSongIds(items);
@@ -27,6 +28,13 @@ export async function readSetlistItems(
     const song = songsById.get(item.songId);
     if (!song) return [];
     const playerCapoFret = getPlayerCapoFret({ prefersNoCapo, writtenCapoFret: song.writtenCapoFret });
-    return [{ ...item, song, view: { preferFlats, playerCapoFret } }];
+    return [
+      {
+        ...item,
+        song,
+        singerLabel: labelsBySingerId?.get(item.singerId ?? ''),
+        view: { preferFlats, playerCapoFret },
+      },
+    ];
   });
 }

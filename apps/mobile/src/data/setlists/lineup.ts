@@ -10,11 +10,14 @@ export interface Person {
   /** A member's user id, or a guest's id in the lineup. */
   id: string;
   name: string;
+  /** The index of the avatar's color. A member's is the one that `getMemberMark` gives. */
+  colorIndex: number;
 }
 
 export interface PerformerDetail extends Performer {
   /** Null for a member who has left the band or deleted their account. */
   name: string | null;
+  colorIndex?: number;
   isGuest: boolean;
 }
 
@@ -24,7 +27,7 @@ export function listPeople({ band, lineup }: LineupSource): Person[] {
   const guests = lineup.flatMap(({ id, guestName }) =>
     guestName === null || members.some((member) => member.id === id) ? [] : [{ id, name: guestName }],
   );
-  return [...members, ...guests];
+  return [...members, ...guests].map((person, colorIndex) => ({ ...person, colorIndex }));
 }
 
 export function findPerson(source: LineupSource, personId: string | null | undefined): Person | undefined {
@@ -32,20 +35,19 @@ export function findPerson(source: LineupSource, personId: string | null | undef
 }
 
 export function listPerformers(source: LineupSource): PerformerDetail[] {
-  const namesById = new Map(listPeople(source).map(({ id, name }) => [id, name]));
+  const peopleById = new Map(listPeople(source).map((person) => [person.id, person]));
   const memberIds = new Set(source.band?.members.map(({ userId }) => userId));
   return source.lineup.map((performer) => ({
     ...performer,
-    name: namesById.get(performer.id) ?? null,
+    name: null,
+    ...peopleById.get(performer.id),
     isGuest: performer.guestName !== null && !memberIds.has(performer.id),
   }));
 }
 
 /** Returns the performers without former members, whose names are not kept. */
-export function listNamedPerformers(source: LineupSource): (PerformerDetail & Person)[] {
-  return listPerformers(source).flatMap(({ name, ...performer }) =>
-    name === null ? [] : [{ ...performer, name }],
-  );
+export function listNamedPerformers(source: LineupSource): (PerformerDetail & { name: string })[] {
+  return listPerformers(source).flatMap(({ name, ...performer }) => (name ? [{ ...performer, name }] : []));
 }
 
 /** Returns the edit that adds `performer` to another lineup, where they have not answered. */

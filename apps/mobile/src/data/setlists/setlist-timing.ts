@@ -1,3 +1,4 @@
+import { SECONDS_PER_MINUTE } from '../../i18n/duration.ts';
 import { listSongItems, type SetlistItemDetail } from './setlist-items.ts';
 
 export interface Timing {
@@ -21,8 +22,18 @@ export function getTiming(items: readonly SetlistItemDetail[]): Timing {
   };
 }
 
-/** Returns the timing of the songs from `startIndex` to the next heading. */
+function getRoundedDuration(items: readonly SetlistItemDetail[]): number {
+  return Math.round(getTiming(items).durationSeconds / SECONDS_PER_MINUTE) * SECONDS_PER_MINUTE;
+}
+
+/**
+ * Returns the timing of the songs from `startIndex` to the next heading. Its start and end are rounded to the minute,
+ * not its length, so that the sets add up to the rounded total.
+ */
 export function getSetTiming(items: readonly SetlistItemDetail[], startIndex: number): Timing {
-  const endIndex = items.findIndex((item, index) => index >= startIndex && item.kind === 'heading');
-  return getTiming(items.slice(startIndex, endIndex === -1 ? undefined : endIndex));
+  const headingIndex = items.findIndex((item, index) => index >= startIndex && item.kind === 'heading');
+  const endIndex = headingIndex === -1 ? items.length : headingIndex;
+  const durationSeconds =
+    getRoundedDuration(items.slice(0, endIndex)) - getRoundedDuration(items.slice(0, startIndex));
+  return { ...getTiming(items.slice(startIndex, endIndex)), durationSeconds };
 }

@@ -9,7 +9,7 @@ export function getSetlistQueryKey(setlistId: string): QueryKey {
   return ['setlist', setlistId];
 }
 
-function buildSetlistQuery(setlistId: string): DatabaseQuery<SetlistDetail | null> {
+export function buildSetlistQuery(setlistId: string): DatabaseQuery<SetlistDetail | null> {
   return {
     key: getSetlistQueryKey(setlistId),
     tables: SETLIST_TABLES,

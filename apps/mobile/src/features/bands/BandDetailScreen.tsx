@@ -22,6 +22,7 @@ import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
 import { BandMainAction } from './BandMainAction.tsx';
+import { BandNextEvent } from './BandNextEvent.tsx';
 import { BandRoute } from './BandRoute.tsx';
 import { BandSetlists } from './BandSetlists.tsx';
 import { InviteCard } from './invites/InviteCard.tsx';
@@ -65,6 +66,7 @@ function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
           </View>
         </View>
         <LedSessionCards bandId={band.id} />
+        <BandNextEvent bandId={band.id} />
         <BandMainAction band={band} isRepertoireEmpty={counts?.songCount === 0} />
         <RowGroup>
           <ListRow

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SetlistListRow } from '../../components/setlists/SetlistListRow.tsx';
-import { useToday } from '../../components/setlists/use-today.ts';
+import { useScheduleDate } from '../../components/setlists/use-today.ts';
 import { sortBySchedule } from '../../data/setlists/setlist-schedule.ts';
 import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -20,10 +20,13 @@ const PAGE_SIZE = 20;
 export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const today = useToday();
+  const scheduleDate = useScheduleDate();
   const query = useSetlistSummaries();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const setlists = sortBySchedule(query.data?.filter((setlist) => setlist.bandId === bandId) ?? [], today);
+  const setlists = sortBySchedule(
+    query.data?.filter((setlist) => setlist.bandId === bandId) ?? [],
+    scheduleDate,
+  );
 
   return (
     <View>
@@ -50,7 +53,7 @@ export function BandSetlists({ bandId }: { bandId: string }): ReactElement {
         <SetlistListRow
           key={setlist.id}
           setlist={setlist}
-          today={today}
+          today={scheduleDate}
           hidesBand
           hasChevron
           onPress={() => router.navigate(getSetlistHref(setlist.id))}

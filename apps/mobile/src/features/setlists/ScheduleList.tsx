@@ -1,31 +1,38 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NextEventCard } from '../../components/setlists/NextEventCard.tsx';
 import { SetlistListRow } from '../../components/setlists/SetlistListRow.tsx';
-import { useToday } from '../../components/setlists/use-today.ts';
+import { useScheduleDate } from '../../components/setlists/use-today.ts';
 import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
 import {
   groupBySchedule,
   SCHEDULE_SECTIONS,
   type ScheduleSection,
 } from '../../data/setlists/setlist-schedule.ts';
+import type { SetlistMatches } from '../../data/setlists/setlist-search.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSetlistHref } from '../../navigation/routes.ts';
 import { List } from '../../ui/lists/List.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
-import { NextEventCard } from './NextEventCard.tsx';
 
 type Row = ScheduleSection | SetlistSummary;
 
+interface ScheduleListProps {
+  setlists: readonly SetlistSummary[];
+  /** Present during a search, whose results have no card. */
+  matches?: SetlistMatches;
+}
+
 /** The next event as a card, then the other `setlists` by section. */
-export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[] }): ReactElement {
+export function ScheduleList({ setlists, matches }: ScheduleListProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const today = useToday();
+  const scheduleDate = useScheduleDate();
 
-  const groups = groupBySchedule(setlists, today);
-  const [nextEvent, ...upcoming] = groups.upcoming;
-  const sections = { ...groups, upcoming };
+  const groups = groupBySchedule(setlists, scheduleDate);
+  const nextEvent = matches ? undefined : groups.upcoming[0];
+  const sections = { ...groups, upcoming: groups.upcoming.filter((setlist) => setlist !== nextEvent) };
   const rows = SCHEDULE_SECTIONS.filter((section) => sections[section].length > 0).flatMap(
     (section): Row[] => [section, ...sections[section]],
   );
@@ -35,7 +42,8 @@ export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[]
     return (
       <SetlistListRow
         setlist={row}
-        today={today}
+        today={scheduleDate}
+        matchingSongTitle={matches?.get(row.id)}
         hasChevron
         onPress={() => router.navigate(getSetlistHref(row.id))}
       />
@@ -48,7 +56,7 @@ export function ScheduleList({ setlists }: { setlists: readonly SetlistSummary[]
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => typeof row}
       renderItem={renderRow}
-      ListHeaderComponent={nextEvent && <NextEventCard setlist={nextEvent} today={today} />}
+      ListHeaderComponent={nextEvent && <NextEventCard setlist={nextEvent} />}
     />
   );
 }

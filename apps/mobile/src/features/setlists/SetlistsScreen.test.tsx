@@ -22,6 +22,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// Before 06:00 the previous day's events are still current.
+beforeEach(() => jest.useFakeTimers({ now: new Date(2030, 5, 12, 12) }));
+
 const band = buildBand();
 const song = buildSong({ durationSeconds: 240 });
 

@@ -1,12 +1,16 @@
+import { LIMITS } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
 import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
 import { useBands } from '../../data/bands/use-bands.ts';
+import { buildSetlistSearchQuery } from '../../data/setlists/setlist-search.ts';
 import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getNewSetlistHref } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -14,6 +18,7 @@ import { Chip, ChipRow } from '../../ui/Chip.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
 import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { SearchField } from '../../ui/forms/SearchField.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { TabHeader } from '../../ui/screen/TabHeader.tsx';
@@ -29,6 +34,8 @@ export function SetlistsScreen(): ReactElement {
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const { data: bands = [] } = useBands();
   const [selectedFilter, setSelectedFilter] = useState<BandFilter>();
+  const [searchText, setSearchText] = useState('');
+  const matches = useDatabaseQuery(buildSetlistSearchQuery(searchText)).data ?? undefined;
 
   const bandChips = bands.map((band) => ({ bandId: band.id, label: band.name }));
   const fixedChips = [
@@ -38,14 +45,24 @@ export function SetlistsScreen(): ReactElement {
   const chips = bands.length > 0 ? [...fixedChips, ...bandChips] : [];
   // The selected band can disappear in a sync.
   const filter = chips.find(({ bandId }) => bandId === selectedFilter)?.bandId;
-  const setlists = query.data?.filter(({ bandId }) => filter === undefined || bandId === filter);
+  const setlists = query.data
+    ?.filter(({ bandId }) => filter === undefined || bandId === filter)
+    .filter(({ id }) => !matches || matches.has(id));
   const openNewSetlist = (): void => router.navigate(getNewSetlistHref(filter));
 
   function renderContent(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    if (setlists?.length) return <ScheduleList key={String(filter)} setlists={setlists} />;
+    if (setlists?.length) return <ScheduleList key={String(filter)} setlists={setlists} matches={matches} />;
     if (!setlists) return <LoadingState />;
     if (!hasCompletedFirstSync) return <FirstSyncState />;
+    if (matches)
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={translate('setlists.search.empty.title')}
+          message={translate('setlists.search.empty.message')}
+        />
+      );
 
     const filteredMessage = filter === null ? 'setlists.noResults.personal' : 'setlists.noResults.band';
     return (
@@ -75,6 +92,15 @@ export function SetlistsScreen(): ReactElement {
         />
       }
     >
+      {(Boolean(query.data?.length) || searchText !== '') && (
+        <SearchField
+          value={searchText}
+          label={translate('setlists.search.label')}
+          placeholder={translate('setlists.search.placeholder')}
+          maxLength={LIMITS.songTitleLength}
+          onChangeText={setSearchText}
+        />
+      )}
       <ChipRow>
         {chips.map(({ bandId, label }) => (
           <Chip

@@ -81,7 +81,7 @@ describe('a band setlist', () => {
       { bandId: band.id, items: [buildSongItem(bandmateSong)] },
       { ...documents, repertoireEntry: [] },
     );
-    await pressButton(/^\d Winter Radio/);
+    await pressButton('More options for Winter Radio');
     await pressButton('Remove from setlist');
 
     await pressButton('Remove');
@@ -94,7 +94,7 @@ describe('a band setlist', () => {
 test("Copy to my library replaces a bandmate's song in a personal setlist", async () => {
   const items = [buildSongItem(bandmateSong, { keyOverride: -2 }), buildSongItem(ownSong)];
   const app = await renderSetlist({ items }, documents);
-  await app.pressButton(/^\d Winter Radio/);
+  await app.pressButton('More options for Winter Radio');
 
   await app.pressButton(/Copy to my library/);
 

@@ -11,7 +11,6 @@ import { SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
 import { isShownAsPages } from '../../data/pages/song-content.ts';
 import { useRecordRecentSong } from '../../data/song-list/recent-songs.ts';
-import { usePlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useSongNote } from '../../data/songs/use-song-note.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import type { SongRow } from '../../database/view-tables.ts';
@@ -27,16 +26,17 @@ import { SongNoteBottomSheet } from './SongNoteBottomSheet.tsx';
 import { SongPages } from './SongPages.tsx';
 import { SongSheetBody } from './SongSheetBody.tsx';
 import { SongSummary } from './SongSummary.tsx';
+import { useSongSheet, type SheetOrigin } from './use-song-sheet.ts';
 
 type BottomSheetName = 'key' | 'originalKey' | 'originalKeyForDegrees' | 'display' | 'note' | 'export';
 
 /** The screen of a song that the user can read. */
-export function SongSheet({ song }: { song: SongRow }): ReactElement {
+export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigin }): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
   const isOwnSong = song.ownerId === useAccount().userId;
-  const sheet = usePlayerSheet(song);
+  const sheet = useSongSheet(song, origin);
   const note = useSongNote(song.id);
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const navigateToEditor = (): void => router.navigate(getSongEditorHref(song.id));
@@ -46,7 +46,10 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
   const { options, updateView } = sheet;
   const hasBody = song.body.trim() !== '';
   const showsPages = isShownAsPages(song, sheet.view);
-  const startSession = (): void => router.navigate(buildSessionHref({ kind: 'song', id: song.id }));
+  const sessionHref = origin
+    ? buildSessionHref({ kind: 'setlist', id: origin.setlistId }, { itemId: origin.itemId })
+    : buildSessionHref({ kind: 'song', id: song.id });
+  const startSession = (): void => router.navigate(sessionHref);
   const closeBottomSheet = (): void => setOpenBottomSheetName(undefined);
   const openEditor = isOwnSong ? navigateToEditor : undefined;
 
@@ -80,6 +83,7 @@ export function SongSheet({ song }: { song: SongRow }): ReactElement {
     <SongSummary
       song={song}
       sheet={sheet}
+      origin={origin}
       noteText={note.text}
       onCapoPress={() => setOpenBottomSheetName('key')}
       onNotePress={() => setOpenBottomSheetName('note')}

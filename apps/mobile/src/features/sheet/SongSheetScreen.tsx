@@ -7,15 +7,32 @@ import {
   SongMissingScreen,
   SongRemovedScreen,
 } from '../../components/songs/SongStateScreens.tsx';
+import { listSongItems } from '../../data/setlists/setlist-items.ts';
+import { buildSetlistQuery } from '../../data/setlists/use-setlist.ts';
 import { useSong } from '../../data/songs/use-song.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { SongSheet } from './SongSheet.tsx';
 
 export function SongSheetScreen(): ReactElement {
-  const { songId } = useLocalSearchParams<{ songId: string }>();
+  const { songId, setlistId, itemId } = useLocalSearchParams<{
+    songId: string;
+    setlistId?: string;
+    itemId?: string;
+  }>();
   const { data: song, isError, refetch } = useSong(songId);
+  const { data: setlist, isLoading } = useDatabaseQuery({
+    ...buildSetlistQuery(setlistId ?? ''),
+    isPaused: !setlistId,
+  });
+  const item = listSongItems(setlist?.items ?? []).find(({ id }) => id === itemId);
+  const origin =
+    setlist && item
+      ? { setlistId: setlist.id, setlistName: setlist.name, itemId: item.id, keyOverride: item.keyOverride }
+      : undefined;
 
   if (song === undefined) return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
   if (song === null) return <SongMissingScreen songId={songId} />;
   if (song.deletedAt !== null) return <SongRemovedScreen song={song} />;
-  return <SongSheet key={song.id} song={song} />;
+  if (isLoading) return <SongLoadingScreen />;
+  return <SongSheet key={song.id} song={song} origin={origin} />;
 }

@@ -1,9 +1,9 @@
 import { openURL } from 'expo-linking';
 import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Lock from 'lucide-react-native/icons/lock';
 import Metronome from 'lucide-react-native/icons/metronome';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Lock from 'lucide-react-native/icons/lock';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -11,6 +11,8 @@ import { View } from 'react-native';
 
 import { describeCapo } from '../../components/keys/capo-choices.ts';
 import { PagesChoice } from '../../components/pages/PagesChoice.tsx';
+import { useKeyNotice } from '../../components/pages/use-key-notice.ts';
+import { LastPlayedChip } from '../../components/setlists/LastPlayedChip.tsx';
 import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
 import { useGetSongOwner } from '../../components/songs/SongOwnerMark.tsx';
 import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
@@ -20,6 +22,7 @@ import type { SongRow } from '../../database/view-tables.ts';
 import { formatSongDuration } from '../../i18n/duration.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
+import { Banner } from '../../ui/feedback/Banner.tsx';
 import { showErrorToast } from '../../ui/feedback/toast.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { joinLabels } from '../../ui/join-labels.ts';
@@ -28,6 +31,7 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import type { SheetOrigin } from './use-song-sheet.ts';
 
 const MAX_NOTE_LINE_COUNT = 5;
 
@@ -45,12 +49,23 @@ function ReferenceLinkChip({ url }: { url: string }): ReactElement {
 }
 
 /** How the player has changed the text. */
-function ViewChips({ sheet, onCapoPress }: { sheet: PlayerSheet; onCapoPress: () => void }): ReactElement {
+function ViewChips({
+  sheet,
+  origin,
+  onCapoPress,
+}: Pick<SongSummaryProps, 'sheet' | 'origin' | 'onCapoPress'>): ReactElement {
   const translate = useTranslate();
   const { originalKey, transpose, playerCapoFret } = sheet.options;
   const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
   return (
     <>
+      {origin && transpose !== origin.keyOverride && (
+        <Chip
+          icon={RotateCcw}
+          label={translate('setlists.item.resetKey')}
+          onPress={() => sheet.updateView({ transpose: origin.keyOverride })}
+        />
+      )}
       {transpose !== 0 && (
         <Chip
           icon={RotateCcw}
@@ -86,6 +101,7 @@ function PageKeyChips({ song: { originalKey, writtenCapoFret } }: { song: SongRo
 interface SongSummaryProps {
   song: SongRow;
   sheet: PlayerSheet;
+  origin: SheetOrigin | undefined;
   noteText: string;
   onCapoPress: () => void;
   onNotePress: () => void;
@@ -95,6 +111,7 @@ interface SongSummaryProps {
 export function SongSummary({
   song,
   sheet,
+  origin,
   noteText,
   onCapoPress,
   onNotePress,
@@ -103,12 +120,22 @@ export function SongSummary({
   const translate = useTranslate();
   const showsPages = isShownAsPages(song, sheet.view);
   const owner = useGetSongOwner()(song.ownerId);
+  const pagesKeyNotice = useKeyNotice(song.originalKey, origin?.keyOverride ?? 0);
   const tempo = describeTempo(song, translate);
   return (
     <View style={styles.summary}>
-      <ScreenTitle title={song.title} subtitle={joinLabels(song.artistName, owner?.label)} />
+      <ScreenTitle
+        overline={origin?.setlistName}
+        title={song.title}
+        subtitle={joinLabels(song.artistName, owner?.label)}
+      />
       <ChipRow>
-        {showsPages ? <PageKeyChips song={song} /> : <ViewChips sheet={sheet} onCapoPress={onCapoPress} />}
+        {showsPages ? (
+          <PageKeyChips song={song} />
+        ) : (
+          <ViewChips sheet={sheet} origin={origin} onCapoPress={onCapoPress} />
+        )}
+        <LastPlayedChip song={song} />
         {tempo !== '' && <Chip icon={Metronome} label={tempo} />}
         {song.referenceUrl !== null && <ReferenceLinkChip url={song.referenceUrl} />}
         {song.durationSeconds !== null && (
@@ -124,6 +151,7 @@ export function SongSummary({
           onChange={(prefersPages) => sheet.updateView({ prefersPages })}
         />
       )}
+      {showsPages && pagesKeyNotice !== null && <Banner message={pagesKeyNotice} style={styles.banner} />}
       <ConflictBanner songId={song.id} style={styles.banner} />
       {noteText !== '' && (
         <Touchable

@@ -13,6 +13,8 @@ export const repertoireMessages = {
   'repertoire.sort.votesAscending': 'Fewest votes',
   'repertoire.sort.titleAscending': 'Title A–Z',
   'repertoire.sort.titleDescending': 'Title Z–A',
+  'repertoire.sort.playedDescending': 'Recently played',
+  'repertoire.sort.playedAscending': 'Longest unplayed',
   'repertoire.sort.update': 'Update order',
   'repertoire.vote.for': 'Vote for {title}',
   'repertoire.vote.against': 'Vote against {title}',
@@ -26,7 +28,7 @@ export const repertoireMessages = {
   'repertoire.remove.notAllowed': 'Only whoever added it or the band’s owner can remove it.',
   'repertoire.remove.title': 'Remove “{title}”?',
   'repertoire.remove.message':
-    'It leaves the repertoire for everyone, and its votes are lost. It stays in setlists and in its owner’s library.',
+    'It leaves the repertoire for everyone, and its votes and its history there are lost. It stays in setlists and in its owner’s library.',
   'repertoire.removedSong': 'Song removed',
   'repertoire.removedSong.reason': 'Its owner deleted it',
   'repertoire.removedSong.cleanUp': 'Clean up',

@@ -9,6 +9,7 @@ import { exportMessages } from './export.ts';
 import { importMessages } from './import.ts';
 import { libraryMessages } from './library.ts';
 import { pagesMessages } from './pages.ts';
+import { planningMessages } from './planning.ts';
 import { recoveryMessages } from './recovery.ts';
 import { repertoireMessages } from './repertoire.ts';
 import { sessionMessages } from './session.ts';
@@ -29,6 +30,7 @@ export const portugueseMessages = {
   ...importMessages,
   ...libraryMessages,
   ...pagesMessages,
+  ...planningMessages,
   ...recoveryMessages,
   ...repertoireMessages,
   ...sessionMessages,

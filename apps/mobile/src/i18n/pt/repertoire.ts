@@ -15,6 +15,8 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.sort.votesAscending': 'Menos votos',
   'repertoire.sort.titleAscending': 'Título A–Z',
   'repertoire.sort.titleDescending': 'Título Z–A',
+  'repertoire.sort.playedDescending': 'Tocadas há pouco',
+  'repertoire.sort.playedAscending': 'Paradas há mais tempo',
   'repertoire.sort.update': 'Reordenar',
   'repertoire.vote.for': 'Votar a favor de {title}',
   'repertoire.vote.against': 'Votar contra {title}',
@@ -28,7 +30,7 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.remove.notAllowed': 'Só quem adicionou ou é responsável pela banda pode remover.',
   'repertoire.remove.title': 'Remover “{title}”?',
   'repertoire.remove.message':
-    'Ela sai do repertório para todos e perde os votos. Continua nos setlists e na biblioteca de quem a compartilhou.',
+    'Ela sai do repertório para todos e perde os votos e o histórico de quando foi tocada. Continua nos setlists e na biblioteca de quem a compartilhou.',
   'repertoire.removedSong': 'Música removida',
   'repertoire.removedSong.reason': 'Excluída por quem compartilhou',
   'repertoire.removedSong.cleanUp': 'Limpar',

@@ -9,6 +9,7 @@ import { RadioGroup, type SingleChoiceProps } from './RadioGroup.tsx';
 interface GridOption<Value> {
   value: Value;
   label: string;
+  /** One or two lines. */
   caption?: string;
 }
 
@@ -34,7 +35,7 @@ export function OptionGrid<Value>({
           <Text
             preset="caption"
             color={isChecked ? 'onAccent' : 'textMuted'}
-            numberOfLines={1}
+            numberOfLines={caption.split('\n').length}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             style={styles.caption}
@@ -51,7 +52,9 @@ export function OptionGrid<Value>({
       {...choiceProps}
       options={options.map((option) => ({
         ...option,
-        accessibilityLabel: option.caption && `${option.label}, ${option.caption.toLowerCase()}`,
+        accessibilityLabel: option.caption
+          ? `${option.label}, ${option.caption.toLowerCase().replace('\n', ', ')}`
+          : undefined,
       }))}
       style={styles.grid}
       optionStyle={styles.target}
@@ -73,5 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   checkedCell: { backgroundColor: colors.accent },
   label: { fontSize: 18 },
-  caption: { fontSize: 11 },
+  caption: { paddingHorizontal: 2, fontSize: 11, lineHeight: 13, textAlign: 'center' },
 }));

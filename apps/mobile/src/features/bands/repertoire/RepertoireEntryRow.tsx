@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { PlayedDate } from '../../../components/setlists/PlayedDate.tsx';
 import { useAccount } from '../../../data/account/account-context.ts';
 import { useFindMemberMark } from '../../../data/bands/member-marks.ts';
 import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
@@ -39,6 +40,7 @@ export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEnt
         author && translate('repertoire.addedBy', { name: author.name }),
       )}
       leading={<KeyBadge keyName={entry.originalKey} />}
+      detail={entry.lastPlayedDate !== undefined && <PlayedDate date={entry.lastPlayedDate} />}
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}

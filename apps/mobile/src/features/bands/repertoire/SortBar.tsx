@@ -2,6 +2,8 @@ import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import ArrowDownNarrowWide from 'lucide-react-native/icons/arrow-down-narrow-wide';
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import ArrowDownZA from 'lucide-react-native/icons/arrow-down-z-a';
+import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +21,8 @@ const SORT_ICONS = {
   votesAscending: ArrowDownNarrowWide,
   titleAscending: ArrowDownAZ,
   titleDescending: ArrowDownZA,
+  playedDescending: History,
+  playedAscending: Hourglass,
 };
 
 interface SortBarProps {

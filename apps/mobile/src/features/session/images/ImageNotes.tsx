@@ -1,4 +1,3 @@
-import { formatSemitones, formatShiftedKey, isSameShift } from '@setlist/chords';
 import Guitar from 'lucide-react-native/icons/guitar';
 import Lock from 'lucide-react-native/icons/lock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -6,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { describeCapo } from '../../../components/keys/capo-choices.ts';
-import { useProfile } from '../../../data/account/use-profile.ts';
+import { useKeyNotice } from '../../../components/pages/use-key-notice.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { NoteList } from '../pages/SongNotes.tsx';
@@ -21,15 +20,10 @@ interface ImageNotesProps {
 /** What a player needs above page images: that the band plays in another key, the written capo, and the notes. */
 export function ImageNotes({ song, semitones, itemNote, privateNote }: ImageNotesProps): ReactElement {
   const translate = useTranslate();
-  const { preferFlats } = useProfile();
   const { originalKey, writtenCapoFret } = song;
-  const key = formatShiftedKey(originalKey, semitones, preferFlats);
-  const keyNotice =
-    originalKey && key
-      ? translate('pages.otherKey', { key, originalKey })
-      : translate('pages.otherKey.unknown', { shift: formatSemitones(semitones) });
+  const keyNotice = useKeyNotice(originalKey, semitones);
   const notes = [
-    { icon: TriangleAlert, text: !isSameShift(semitones, 0) && keyNotice },
+    { icon: TriangleAlert, text: keyNotice },
     { icon: Guitar, text: writtenCapoFret !== 0 && describeCapo({ fret: writtenCapoFret }, translate) },
     { icon: StickyNote, text: itemNote },
     { icon: Lock, text: privateNote },

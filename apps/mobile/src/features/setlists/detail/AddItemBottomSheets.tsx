@@ -1,13 +1,13 @@
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Music from 'lucide-react-native/icons/music';
 import Timer from 'lucide-react-native/icons/timer';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
-import { useAddItems } from '../../../components/setlists/use-add-items.ts';
+import { useAddSongs } from '../../../components/setlists/use-add-songs.ts';
 import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
-import { createSongItem, listSongIds, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
+import { listSongIds, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { useServices } from '../../../services/services-context.tsx';
 import { ActionMenu } from '../../../ui/overlay/ActionMenu.tsx';
 import { HeadingBottomSheet, type HeadingRequest } from './HeadingBottomSheet.tsx';
 import { useHeadingRequests } from './use-heading-requests.ts';
@@ -20,6 +20,7 @@ interface AddItemBottomSheetsProps {
   onStepChange: (step: AddStep) => void;
   /** Called after items were appended. */
   onAdded: () => void;
+  onLineupPress: () => void;
 }
 
 /** The Add menu and the sheets that it opens. */
@@ -28,16 +29,15 @@ export function AddItemBottomSheets({
   step,
   onStepChange,
   onAdded,
+  onLineupPress,
 }: AddItemBottomSheetsProps): ReactElement {
   const translate = useTranslate();
-  const { ids } = useServices();
-  const addItems = useAddItems();
+  const addSongs = useAddSongs();
   const { buildNewSetRequest, buildNewBreakRequest } = useHeadingRequests(setlist);
   const [headingRequest, setHeadingRequest] = useState<HeadingRequest | null>(null);
 
-  async function addSongs(songIds: string[]): Promise<boolean> {
-    const items = songIds.map((songId) => createSongItem(ids.createId(), songId));
-    const isAdded = await addItems(setlist.id, items);
+  async function appendSongs(songIds: string[]): Promise<boolean> {
+    const isAdded = await addSongs(setlist, songIds);
     if (isAdded) onAdded();
     return isAdded;
   }
@@ -66,6 +66,12 @@ export function AddItemBottomSheets({
             description: translate('setlists.add.breakDescription'),
             onPress: () => setHeadingRequest(buildNewBreakRequest()),
           },
+          {
+            icon: Users,
+            label: translate('lineup.title'),
+            description: translate('lineup.description'),
+            onPress: onLineupPress,
+          },
         ]}
         onClose={() => onStepChange(null)}
       />
@@ -75,7 +81,7 @@ export function AddItemBottomSheets({
         bandId={setlist.bandId}
         addedSongIds={listSongIds(setlist.items)}
         canAddAgain
-        onAdd={addSongs}
+        onAdd={appendSongs}
         onClose={() => onStepChange(null)}
       />
       <HeadingBottomSheet

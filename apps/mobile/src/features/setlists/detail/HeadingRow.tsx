@@ -7,6 +7,7 @@ import type { Timing } from '../../../data/setlists/setlist-timing.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Icon } from '../../../ui/Icon.tsx';
+import { joinLabels } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { Touchable } from '../../../ui/Touchable.tsx';
@@ -17,10 +18,18 @@ import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts
 /** The `Timing` is that of the songs from `heading` to the next heading. */
 interface HeadingRowProps extends RowCallbacks, Timing {
   heading: HeadingItem;
+  /** What a bandmate has changed since the user's last visit. */
+  changeLabel: string | undefined;
 }
 
 /** A set's title and total, or a break when the heading has a duration. */
-export function HeadingRow({ heading, onPress, onMove, ...timing }: HeadingRowProps): ReactElement {
+export function HeadingRow({
+  heading,
+  changeLabel,
+  onPress,
+  onMove,
+  ...timing
+}: HeadingRowProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const { formatTotal, formatSummary } = useTimingFormatters();
@@ -30,7 +39,10 @@ export function HeadingRow({ heading, onPress, onMove, ...timing }: HeadingRowPr
     return (
       <RowFrame>
         <Touchable {...interactions}>
-          <SectionHeader title={heading.title} detail={formatTotal(timing) ?? formatSummary(timing)} />
+          <SectionHeader
+            title={heading.title}
+            detail={joinLabels(changeLabel, formatTotal(timing) ?? formatSummary(timing))}
+          />
         </Touchable>
       </RowFrame>
     );
@@ -41,9 +53,10 @@ export function HeadingRow({ heading, onPress, onMove, ...timing }: HeadingRowPr
         {...interactions}
         title={heading.title}
         value={formatDuration(heading.durationSeconds)}
-        subtitle={
-          timing.songCount > 0 && translate('setlists.detail.afterBreak', { summary: formatSummary(timing) })
-        }
+        subtitle={joinLabels(
+          changeLabel,
+          timing.songCount > 0 && translate('setlists.detail.afterBreak', { summary: formatSummary(timing) }),
+        )}
         leading={<Icon icon={Timer} size={18} color="textMuted" />}
         trailing={<DragHandle />}
         hasDivider={false}

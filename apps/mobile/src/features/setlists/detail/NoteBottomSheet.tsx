@@ -15,7 +15,7 @@ interface NoteBottomSheetProps {
 
 export function NoteBottomSheet({ setlist, item, onClose }: NoteBottomSheetProps): ReactElement {
   const translate = useTranslate();
-  const { updateSong } = useItemActions(setlist.id);
+  const { setNote } = useItemActions(setlist);
   return (
     <PromptBottomSheet
       isOpen={item !== null}
@@ -27,7 +27,7 @@ export function NoteBottomSheet({ setlist, item, onClose }: NoteBottomSheetProps
       maxLength={LIMITS.setlistItemNoteLength}
       multiline
       isOptional
-      onSubmit={(text) => item && updateSong(item, { note: text || null })}
+      onSubmit={(text) => item && setNote(item, text || null)}
       onClose={onClose}
     />
   );

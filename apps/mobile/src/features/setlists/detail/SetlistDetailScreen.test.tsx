@@ -57,7 +57,7 @@ test('refuses songs past the item limit', async () => {
 test('Move down in the menu swaps a song with the next one', async () => {
   const { pressButton, expectItems } = await renderSetlist({ items }, documents);
 
-  await pressButton(/^\d Rain Road/);
+  await pressButton('More options for Rain Road');
   await pressButton('Move down');
 
   await expectItems([secondItem, firstItem, thirdItem]);
@@ -75,7 +75,7 @@ test('a screen reader action moves a song up', async () => {
 
 test('Undo restores a removed song with its position, key and note', async () => {
   const { pressButton, expectItems } = await renderSetlist({ items }, documents);
-  await pressButton(/^\d Slow River/);
+  await pressButton('More options for Slow River');
   await pressButton('Remove from setlist');
   await expectItems([firstItem, thirdItem]);
 
@@ -107,7 +107,7 @@ test('a key that could not be stored is not shown', async () => {
 
 test("saves an item's note", async () => {
   const { pressButton, expectItems } = await renderSetlist({ items: [firstItem] }, documents);
-  await pressButton(/^\d Rain Road/);
+  await pressButton('More options for Rain Road');
   await pressButton('Add note');
 
   await fireEvent.changeText(await screen.findByLabelText('Note'), 'Guitar alone');
@@ -144,7 +144,7 @@ test('a new break counts in the total time', async () => {
 
 test('inserts a heading above a song', async () => {
   const { pressButton, expectItems } = await renderSetlist({ items }, documents);
-  await pressButton(/^\d Slow River/);
+  await pressButton('More options for Slow River');
 
   await pressButton('Add heading above');
   await pressButton('Save');
@@ -177,8 +177,12 @@ test('long notes are shown whole after Show more', async () => {
 describe('a failed read', () => {
   test.each([
     { action: 'adding', setupButtons: ['Add', /Add break/], button: 'Save' },
-    { action: 'removing', setupButtons: [/^\d Rain Road/], button: 'Remove from setlist' },
-    { action: 'undoing', setupButtons: [/^\d Rain Road/, 'Remove from setlist'], button: 'Undo' },
+    { action: 'removing', setupButtons: ['More options for Rain Road'], button: 'Remove from setlist' },
+    {
+      action: 'undoing',
+      setupButtons: ['More options for Rain Road', 'Remove from setlist'],
+      button: 'Undo',
+    },
     { action: 'duplicating', setupButtons: ['More options', 'Duplicate'], button: 'Create' },
   ])('shows an error when $action', async ({ setupButtons, button }) => {
     const band = buildBand();

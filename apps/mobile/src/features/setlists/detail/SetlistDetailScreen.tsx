@@ -7,41 +7,50 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SetlistExportMenu } from '../../../components/export/SetlistExportMenu.tsx';
-import { KeyPickerBottomSheet } from '../../../components/keys/KeyPickerBottomSheet.tsx';
 import {
   listSongItems,
   type SetlistDetail,
   type SetlistItemDetail,
 } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { getSetlistSongHref } from '../../../navigation/routes.ts';
 import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
+import { LineupBottomSheet } from '../lineup/LineupBottomSheet.tsx';
 import { SetlistLoader } from '../SetlistLoader.tsx';
+import { ItemKeyBottomSheet } from '../singers/ItemKeyBottomSheet.tsx';
 import { AddItemBottomSheets, type AddStep } from './AddItemBottomSheets.tsx';
 import { SetlistItemList } from './SetlistItemList.tsx';
 import { SetlistItemMenu } from './SetlistItemMenu.tsx';
 import { SetlistMenu } from './SetlistMenu.tsx';
-import { useItemActions } from './use-item-actions.ts';
 import { useScrollToEnd } from './use-scroll-to-end.ts';
 
 function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const { updateSong } = useItemActions(setlist.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isExportMenuOpen, setIsExportMenuOpen] = useState(false);
+  const [isLineupOpen, setIsLineupOpen] = useState(false);
   const [addStep, setAddStep] = useState<AddStep>(null);
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const [keyItemId, setKeyItemId] = useState<string | null>(null);
   const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistItemDetail>();
   const openSongPicker = (): void => setAddStep('songs');
+  const openLineup = (): void => setIsLineupOpen(true);
 
   const songItems = listSongItems(setlist.items);
   const hasPlayableSong = songItems.some(({ song }) => song !== null);
   const keyItem = songItems.find(({ id }) => id === keyItemId);
+
+  /** A heading, and a song that is not on this phone, have only their menu. */
+  function openItem(itemId: string): void {
+    const item = songItems.find(({ id }) => id === itemId);
+    if (item?.song) router.navigate(getSetlistSongHref(setlist.id, item));
+    else setMenuItemId(itemId);
+  }
 
   return (
     <Screen
@@ -88,7 +97,9 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         ref={listRef}
         setlist={setlist}
         onAddSongsPress={openSongPicker}
-        onItemPress={setMenuItemId}
+        onLineupPress={openLineup}
+        onItemPress={openItem}
+        onMenuPress={setMenuItemId}
         onKeyPress={setKeyItemId}
         onContentSizeChange={handleContentSizeChange}
       />
@@ -98,30 +109,27 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         isOpen={isExportMenuOpen}
         onClose={() => setIsExportMenuOpen(false)}
       />
-      <AddItemBottomSheets setlist={setlist} step={addStep} onStepChange={setAddStep} onAdded={scrollToEnd} />
+      <AddItemBottomSheets
+        setlist={setlist}
+        step={addStep}
+        onStepChange={setAddStep}
+        onAdded={scrollToEnd}
+        onLineupPress={openLineup}
+      />
       <SetlistItemMenu
         setlist={setlist}
         item={setlist.items.find(({ id }) => id === menuItemId)}
         onKeyPress={setKeyItemId}
         onClose={() => setMenuItemId(null)}
       />
-      <KeyPickerBottomSheet
-        isOpen={keyItem !== undefined}
-        subtitle={translate(
-          keyItem?.song?.hasOnlyPages ? 'pages.item.keySubtitle' : 'setlists.item.keySubtitle',
-          { title: keyItem?.song?.title ?? '' },
-        )}
-        originalKey={keyItem?.song?.originalKey ?? null}
-        semitones={keyItem?.keyOverride ?? 0}
-        onChange={(keyOverride) => keyItem && updateSong(keyItem, { keyOverride })}
-        onClose={() => setKeyItemId(null)}
-      />
+      <ItemKeyBottomSheet setlist={setlist} item={keyItem} onClose={() => setKeyItemId(null)} />
+      <LineupBottomSheet setlist={setlist} isOpen={isLineupOpen} onClose={() => setIsLineupOpen(false)} />
     </Screen>
   );
 }
 
 export function SetlistDetailScreen(): ReactElement {
-  return <SetlistLoader>{(setlist) => <SetlistContent setlist={setlist} />}</SetlistLoader>;
+  return <SetlistLoader>{(setlist) => <SetlistContent key={setlist.id} setlist={setlist} />}</SetlistLoader>;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
+import { listPeople } from '../../../data/setlists/lineup.ts';
 import {
   listSongItems,
   type SetlistDetail,
@@ -18,6 +19,8 @@ import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
+import { useChangeFormatter } from '../changes/use-change-formatter.ts';
+import { useSetlistChanges } from '../changes/use-setlist-changes.ts';
 import { HeadingRow } from './HeadingRow.tsx';
 import { SetlistOverview } from './SetlistOverview.tsx';
 import { SongItemRow } from './SongItemRow.tsx';
@@ -38,7 +41,9 @@ interface SetlistItemListProps {
   ref: Ref<FlatList<SetlistItemDetail>>;
   setlist: SetlistDetail;
   onAddSongsPress: () => void;
+  onLineupPress: () => void;
   onItemPress: (itemId: string) => void;
+  onMenuPress: (itemId: string) => void;
   onKeyPress: (itemId: string) => void;
   onContentSizeChange: (width: number, height: number) => void;
 }
@@ -46,15 +51,21 @@ interface SetlistItemListProps {
 export function SetlistItemList({
   setlist,
   onAddSongsPress,
+  onLineupPress,
   onItemPress,
+  onMenuPress,
   onKeyPress,
   ...listProps
 }: SetlistItemListProps): ReactElement {
   const translate = useTranslate();
   const { formatTotal } = useTimingFormatters();
-  const { moveItem } = useItemActions(setlist.id);
+  const { moveItem } = useItemActions(setlist);
   const dragProps = useDragReorder(setlist.items, moveItem);
   const [panGesture] = useState(createPanGesture);
+  const unseen = useSetlistChanges(setlist);
+  const formatChange = useChangeFormatter();
+  const changeLabels = new Map(unseen?.changes.map((change) => [change.itemId, formatChange(change)]));
+  const people = listPeople(setlist);
 
   const items = dragProps.data;
   const songItems = listSongItems(items);
@@ -68,15 +79,17 @@ export function SetlistItemList({
   }
 
   function renderItem({ item, index }: { item: SetlistItemDetail; index: number }): ReactElement {
-    const callbacks = { onPress: onItemPress, onMove: moveRow };
+    const rowProps = { changeLabel: changeLabels.get(item.id), onPress: onItemPress, onMove: moveRow };
     return item.kind === 'heading' ? (
-      <HeadingRow {...callbacks} {...getSetTiming(items, index + 1)} heading={item} />
+      <HeadingRow {...rowProps} {...getSetTiming(items, index + 1)} heading={item} />
     ) : (
       <SongItemRow
-        {...callbacks}
+        {...rowProps}
         item={item}
         songNumber={songItems.indexOf(item) + 1}
+        singer={people.find(({ id }) => id === item.singerId)}
         onKeyPress={onKeyPress}
+        onMenuPress={onMenuPress}
       />
     );
   }
@@ -93,7 +106,7 @@ export function SetlistItemList({
       windowSize={5}
       ListHeaderComponent={
         <>
-          <SetlistOverview setlist={setlist} />
+          <SetlistOverview setlist={setlist} unseen={unseen} onLineupPress={onLineupPress} />
           {hasUntitledSet && (
             <SectionHeader
               title={translate('common.songCount', { count: firstSet.songCount })}

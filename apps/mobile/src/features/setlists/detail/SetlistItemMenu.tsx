@@ -4,24 +4,27 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Copy from 'lucide-react-native/icons/copy';
-import FileText from 'lucide-react-native/icons/file-text';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Music from 'lucide-react-native/icons/music';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import Replace from 'lucide-react-native/icons/replace';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactElement } from 'react';
 
 import { getItemTitle } from '../../../components/setlists/setlist-labels.ts';
+import { useAddSongs } from '../../../components/setlists/use-add-songs.ts';
+import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
 import { useAccount } from '../../../data/account/account-context.ts';
-import type {
-  SetlistDetail,
-  SetlistItemDetail,
-  SongItemDetail,
+import { listPeople } from '../../../data/setlists/lineup.ts';
+import {
+  listSongIds,
+  type SetlistDetail,
+  type SetlistItemDetail,
+  type SongItemDetail,
 } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { buildSessionHref } from '../../../navigation/session-route.ts';
-import { useOpenSong } from '../../../navigation/use-open-song.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
 import { HeadingBottomSheet, type HeadingRequest } from './HeadingBottomSheet.tsx';
 import { NoteBottomSheet } from './NoteBottomSheet.tsx';
@@ -41,15 +44,22 @@ interface SetlistItemMenuProps {
 export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistItemMenuProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const openSong = useOpenSong();
+  const addSongs = useAddSongs();
   const { userId } = useAccount();
-  const { moveItem, replaceWithCopy } = useItemActions(setlist.id);
+  const { moveItem, replaceWithCopy } = useItemActions(setlist);
   const { removeItem } = useRemoveItems(setlist);
   const { buildNewSetRequest, buildEditRequest } = useHeadingRequests(setlist);
   const [headingRequest, setHeadingRequest] = useState<HeadingRequest | null>(null);
   const [noteItem, setNoteItem] = useState<SongItemDetail | null>(null);
+  const [replacedItem, setReplacedItem] = useState<SongItemDetail | null>(null);
   const { items } = setlist;
   const index = items.findIndex(({ id }) => id === item?.id);
+
+  async function replaceSong(songIds: string[]): Promise<boolean> {
+    if (!replacedItem || !(await addSongs(setlist, songIds, replacedItem.id))) return false;
+    await removeItem(replacedItem);
+    return true;
+  }
 
   function listHeadingActions(heading: HeadingItem): MenuAction[] {
     const request = buildEditRequest(heading);
@@ -58,7 +68,12 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
 
   function listSongActions(songItem: SongItemDetail): MenuAction[] {
     const { id, song, note } = songItem;
-    if (!song) return [];
+    const replaceAction = {
+      icon: Replace,
+      label: translate('setlists.item.replace'),
+      onPress: () => setReplacedItem(songItem),
+    };
+    if (!song) return [replaceAction];
     const actions: MenuAction[] = [
       {
         icon: Play,
@@ -66,16 +81,18 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
         onPress: () => router.navigate(buildSessionHref({ kind: 'setlist', id: setlist.id }, { itemId: id })),
       },
       {
-        icon: FileText,
-        label: translate('setlists.item.open'),
-        onPress: () => openSong(song),
+        icon: Music,
+        label: translate(
+          listPeople(setlist).length > 0 ? 'setlists.item.changeSingerAndKey' : 'setlists.item.changeKey',
+        ),
+        onPress: () => onKeyPress(id),
       },
-      { icon: Music, label: translate('setlists.item.changeKey'), onPress: () => onKeyPress(id) },
       {
         icon: StickyNote,
         label: translate(note ? 'setlists.item.editNote' : 'setlists.item.addNote'),
         onPress: () => setNoteItem(songItem),
       },
+      replaceAction,
       {
         icon: ListTree,
         label: translate('setlists.item.addHeadingAbove'),
@@ -125,6 +142,16 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
         subtitle={item?.kind === 'song' ? (item.note ?? item.song?.artistName ?? undefined) : undefined}
         actions={item ? listActions(item) : []}
         onClose={onClose}
+      />
+      <SongPickerBottomSheet
+        isOpen={replacedItem !== null}
+        title={translate('setlists.item.replace')}
+        bandId={setlist.bandId}
+        addedSongIds={listSongIds(items)}
+        canAddAgain
+        isSingleChoice
+        onAdd={replaceSong}
+        onClose={() => setReplacedItem(null)}
       />
       <NoteBottomSheet setlist={setlist} item={noteItem} onClose={() => setNoteItem(null)} />
       <HeadingBottomSheet request={headingRequest} onClose={() => setHeadingRequest(null)} />

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LedSessionCards } from '../../../components/session/LedSessionCards.tsx';
+import { AttendanceButtons } from '../../../components/setlists/AttendanceButtons.tsx';
+import { LineupStrip } from '../../../components/setlists/LineupStrip.tsx';
 import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
 import { useToday } from '../../../components/setlists/use-today.ts';
 import { getMemberMark } from '../../../data/bands/member-marks.ts';
@@ -16,17 +18,25 @@ import { joinLabels } from '../../../ui/join-labels.ts';
 import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { ChangesBanner } from '../changes/ChangesBanner.tsx';
+import type { SetlistChanges } from '../changes/use-setlist-changes.ts';
 import { SetlistNotes } from './SetlistNotes.tsx';
 import { useRemoveItems } from './use-remove-items.ts';
 
-/** The title, band, totals and notes above a setlist's rows. */
-export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactElement {
+interface SetlistOverviewProps {
+  setlist: SetlistDetail;
+  unseen: SetlistChanges | undefined;
+  onLineupPress: () => void;
+}
+
+/** The title, totals, lineup, notes and notices above a setlist's rows. */
+export function SetlistOverview({ setlist, unseen, onLineupPress }: SetlistOverviewProps): ReactElement {
   const translate = useTranslate();
   const today = useToday();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { formatSummary } = useTimingFormatters();
   const { cleanUpRemovedSongs } = useRemoveItems(setlist);
-  const { band, date, items } = setlist;
+  const { band, date, startTime, venue, lineup, items } = setlist;
   const dateLabel = date && formatDate(date, needsYear(date, today) ? 'medium' : 'short');
   const removedCount = listSongItems(items).filter(({ isRemoved }) => isRemoved).length;
 
@@ -34,15 +44,24 @@ export function SetlistOverview({ setlist }: { setlist: SetlistDetail }): ReactE
     <View>
       <ScreenTitle
         title={setlist.name}
-        overline={joinLabels(translate(`setlists.kind.${setlist.kind}`), dateLabel)}
+        overline={joinLabels(
+          translate(`setlists.kind.${setlist.kind}`),
+          dateLabel,
+          startTime && formatTime(startTime),
+        )}
       />
       <View style={styles.details}>
         <View style={styles.summary}>
-          {band && <AvatarStack people={band.members.map((member) => getMemberMark(band.members, member))} />}
+          {band && lineup.length === 0 && (
+            <AvatarStack people={band.members.map((member) => getMemberMark(band.members, member))} />
+          )}
           <Text preset="secondary" color="textMuted" style={styles.summaryText}>
-            {joinLabels(band?.name ?? translate('setlists.personal'), formatSummary(getTiming(items)))}
+            {joinLabels(band?.name ?? translate('setlists.personal'), venue, formatSummary(getTiming(items)))}
           </Text>
         </View>
+        <LineupStrip setlist={setlist} backgroundColor="background" onPress={onLineupPress} />
+        <AttendanceButtons setlist={setlist} />
+        {unseen && <ChangesBanner {...unseen} />}
         {setlist.notes ? <SetlistNotes notes={setlist.notes} /> : null}
         {band && <LedSessionCards bandId={band.id} setlistId={setlist.id} />}
         {removedCount > 0 && (

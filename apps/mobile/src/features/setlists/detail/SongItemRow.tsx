@@ -1,23 +1,31 @@
 import { formatSemitones, formatShiftedKey } from '@setlist/chords';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getItemTitle } from '../../../components/setlists/setlist-labels.ts';
+import { useGetSongOwner } from '../../../components/songs/SongOwnerMark.tsx';
 import { useProfile } from '../../../data/account/use-profile.ts';
+import type { Person } from '../../../data/setlists/lineup.ts';
 import type { SongItemDetail } from '../../../data/setlists/setlist-items.ts';
 import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate, type Translate } from '../../../i18n/use-translate.ts';
+import { Avatar } from '../../../ui/Avatar.tsx';
 import { IconBadge, KeyBadge } from '../../../ui/Badge.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
 import { joinLabels, LABEL_SEPARATOR } from '../../../ui/join-labels.ts';
-import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { COMPACT_FONT_SCALE_LIMIT } from '../../../ui/tokens.ts';
+import { createThemedStyles } from '../../../ui/theme.ts';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { DragHandle } from './DragHandle.tsx';
 import { RowFrame } from './RowFrame.tsx';
 import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts';
+
+/** In a narrower window the title needs the avatar's width, so the singer is named under it. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 function KeyButton({ item, onPress }: { item: SongItemDetail; onPress: () => void }): ReactElement {
   const translate = useTranslate();
@@ -34,82 +42,132 @@ function KeyButton({ item, onPress }: { item: SongItemDetail; onPress: () => voi
   );
 }
 
-function describeKeyChange(
-  { originalKey: key, hasOnlyPages }: NonNullable<SongItemDetail['song']>,
-  semitones: number,
+function describeShift({ song, keyOverride }: SongItemDetail, translate: Translate): string | undefined {
+  if (keyOverride === 0 || !song) return undefined;
+  const key = song.originalKey ?? '';
+  if (song.hasOnlyPages)
+    return translate(key ? 'pages.item.otherKey' : 'pages.item.otherKey.unknown', { key });
+  return key ? translate('setlists.item.fromKey', { key, shift: formatSemitones(keyOverride) }) : undefined;
+}
+
+function describeSong(
+  { song, note, isRemoved }: SongItemDetail,
+  ownerLabel: string | undefined,
   translate: Translate,
-): string | null {
-  if (hasOnlyPages)
-    return key ? translate('pages.item.otherKey', { key }) : translate('pages.item.otherKey.unknown');
-  return key && translate('setlists.item.fromKey', { key, shift: formatSemitones(semitones) });
+): string {
+  if (!song)
+    return translate(isRemoved ? 'setlists.item.removedDetail' : 'setlists.item.notDownloadedDetail');
+  return (
+    note ||
+    joinLabels(
+      song.artistName,
+      ownerLabel,
+      song.bpm !== null && translate('sheet.bpm', { bpm: song.bpm }),
+      song.durationSeconds !== null && formatSongDuration(song.durationSeconds),
+    )
+  );
 }
 
 interface SongItemRowProps extends RowCallbacks {
   item: SongItemDetail;
   /** From 1, counting songs only. */
   songNumber: number;
+  singer: Person | undefined;
+  /** What a bandmate has changed since the user's last visit. */
+  changeLabel: string | undefined;
   onKeyPress: (itemId: string) => void;
+  onMenuPress: (itemId: string) => void;
 }
 
-export function SongItemRow({ item, songNumber, onKeyPress, ...callbacks }: SongItemRowProps): ReactElement {
+export function SongItemRow({
+  item,
+  songNumber,
+  singer,
+  changeLabel,
+  onKeyPress,
+  onMenuPress,
+  ...callbacks
+}: SongItemRowProps): ReactElement {
+  const styles = useStyles();
   const translate = useTranslate();
   const interactions = useRowInteractions(item.id, callbacks);
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width >= MIN_AVATAR_WINDOW_WIDTH && fontScale <= COMPACT_FONT_SCALE_LIMIT;
+  const getSongOwner = useGetSongOwner();
+  const ownerLabel = item.song ? getSongOwner(item.song.ownerId)?.label : undefined;
+  const title = getItemTitle(item, translate);
+  const highlight = changeLabel ?? describeShift(item, translate);
+  const details = joinLabels(!hasAvatar && singer?.name, describeSong(item, ownerLabel, translate));
 
-  function renderSubtitle({ song, keyOverride, note, isRemoved }: SongItemDetail): ReactNode {
-    if (!song)
-      return translate(isRemoved ? 'setlists.item.removedDetail' : 'setlists.item.notDownloadedDetail');
-    const details =
-      note ||
-      joinLabels(
-        song.artistName,
-        song.bpm !== null && translate('sheet.bpm', { bpm: song.bpm }),
-        song.durationSeconds !== null && formatSongDuration(song.durationSeconds),
-      );
-    const keyChange = keyOverride !== 0 && describeKeyChange(song, keyOverride, translate);
-    if (!keyChange) return details;
-    return (
-      <>
-        <Text preset="secondary" color="accent">
-          {keyChange}
-        </Text>
-        {details && LABEL_SEPARATOR + details}
-      </>
-    );
-  }
-
-  const subtitle = renderSubtitle(item);
   return (
     <RowFrame>
-      <ListRow
-        {...interactions}
-        title={getItemTitle(item, translate)}
-        titleColor={item.song ? 'text' : 'textMuted'}
-        detail={
-          subtitle ? (
-            <Text preset="secondary" color="textMuted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null
-        }
-        leading={
-          <Text
-            preset="secondaryStrong"
-            color="textMuted"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.number}
-          >
-            {songNumber}
-          </Text>
-        }
-        trailing={
-          <>
-            <KeyButton item={item} onPress={() => onKeyPress(item.id)} />
-            <DragHandle />
-          </>
-        }
-      />
+      <View style={styles.row}>
+        <KeyButton item={item} onPress={() => onKeyPress(item.id)} />
+        <Touchable {...interactions} style={styles.content}>
+          <View style={styles.texts}>
+            <View style={styles.titleLine}>
+              <Text preset="bodyStrong" color="textMuted" style={styles.number}>
+                {songNumber}
+              </Text>
+              <Text
+                preset="bodyStrong"
+                color={item.song ? 'text' : 'textMuted'}
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              {changeLabel !== undefined && <View style={styles.changeMark} />}
+            </View>
+            {highlight || details ? (
+              <Text preset="secondary" color="textMuted" numberOfLines={1}>
+                {highlight ? (
+                  <Text preset="secondary" color="accent">
+                    {highlight}
+                  </Text>
+                ) : null}
+                {highlight && details ? LABEL_SEPARATOR + details : details}
+              </Text>
+            ) : null}
+          </View>
+          {hasAvatar && singer && (
+            <View role="img" aria-label={translate('history.sungBy', { name: singer.name })}>
+              <Avatar name={singer.name} colorIndex={singer.colorIndex} size={24} />
+            </View>
+          )}
+        </Touchable>
+        <IconButton
+          icon={Ellipsis}
+          color="textMuted"
+          label={translate('common.moreOptionsFor', { name: title })}
+          onPress={() => onMenuPress(item.id)}
+        />
+        <DragHandle />
+      </View>
     </RowFrame>
   );
 }
 
-const styles = StyleSheet.create({ number: { minWidth: 18, fontVariant: ['tabular-nums'] } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.border },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 62,
+    paddingLeft: SPACING.md,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', gap: 6 },
+  number: { fontVariant: ['tabular-nums'] },
+  title: { flexShrink: 1 },
+  changeMark: {
+    width: 8,
+    height: 8,
+    marginTop: 7,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -15,11 +15,12 @@ interface HeadingRequestBuilders {
   buildEditRequest: (heading: HeadingItem) => HeadingRequest;
 }
 
-export function useHeadingRequests({ id: setlistId, items }: SetlistDetail): HeadingRequestBuilders {
+export function useHeadingRequests(setlist: SetlistDetail): HeadingRequestBuilders {
+  const { id: setlistId, items } = setlist;
   const translate = useTranslate();
   const { ids } = useServices();
   const addItems = useAddItems();
-  const { updateHeading } = useItemActions(setlistId);
+  const { updateHeading } = useItemActions(setlist);
 
   function insertHeading(fields: HeadingFields, index: number): Promise<boolean> {
     const heading: HeadingItem = { ...fields, id: ids.createId(), kind: 'heading' };

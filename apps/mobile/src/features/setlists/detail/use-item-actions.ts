@@ -3,22 +3,25 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useCopySong } from '../../../components/songs/use-copy-song.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
+import { listSingerKeys } from '../../../data/setlists/history-queries.ts';
 import {
   findAfterItemId,
+  type SetlistDetail,
   type SetlistItemDetail,
   type SongItemDetail,
 } from '../../../data/setlists/setlist-items.ts';
 import { getSetlistQueryKey } from '../../../data/setlists/use-setlist.ts';
 import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
+import { useDatabaseAction } from '../../../data/use-database-action.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import type { HeadingFields } from './heading-form.ts';
 
 export interface ItemActions {
-  updateSong: (
-    item: SongItemDetail,
-    fields: Partial<Pick<SongItem, 'keyOverride' | 'note'>>,
-  ) => Promise<boolean>;
+  setKey: (item: SongItemDetail, keyOverride: number) => Promise<boolean>;
+  /** The item takes the singer's last key, unless its key was chosen by hand. */
+  setSinger: (item: SongItemDetail, singerId: string | null) => Promise<boolean>;
+  setNote: (item: SongItemDetail, note: string | null) => Promise<boolean>;
   updateHeading: (item: HeadingItem, fields: HeadingFields) => Promise<boolean>;
   /** Moves `items[fromIndex]`, and resolves once the setlist query has the stored order. */
   moveItem: (items: readonly SetlistItemDetail[], fromIndex: number, toIndex: number) => Promise<void>;
@@ -26,23 +29,33 @@ export interface ItemActions {
   replaceWithCopy: (item: SongItemDetail) => Promise<void>;
 }
 
-export function useItemActions(setlistId: string): ItemActions {
-  const { queryClient } = useAccount();
+export function useItemActions({ id: setlistId, bandId }: SetlistDetail): ItemActions {
+  const { database, queryClient } = useAccount();
   const { ids } = useServices();
   const translate = useTranslate();
   const commitMutations = useCommitMutations();
   const copySong = useCopySong();
 
-  const updateSong: ItemActions['updateSong'] = (item, fields) => {
-    const changes: SetlistItemChanges = buildChanges(item, fields);
-    if (changes.keyOverride) changes.keyOverride.rewriteSemitones = item.rewriteSemitones;
-    return commitMutations({ name: 'updateSetlistItem', setlistId, itemId: item.id, changes });
+  function updateItem(itemId: string, changes: SetlistItemChanges): Promise<boolean> {
+    return commitMutations({ name: 'updateSetlistItem', setlistId, itemId, changes });
+  }
+
+  const setSinger: ItemActions['setSinger'] = async (item, singerId) => {
+    const filter = {
+      songId: item.songId,
+      bandId,
+      singerIds: singerId ? [singerId] : [],
+      ignoredItemId: item.id,
+    };
+    const [lastUse] = await database.read((executor) => listSingerKeys(executor, filter));
+    const key = lastUse && { keyOverride: lastUse.keyOverride, rewriteSemitones: lastUse.rewriteSemitones };
+    return updateItem(item.id, { singerId: { value: singerId, base: item.singerId ?? null, key } });
   };
 
-  async function replaceWithCopy({ id, songId, keyOverride, note }: SongItemDetail): Promise<void> {
+  async function replaceWithCopy({ id, songId, keyOverride, note, singerId }: SongItemDetail): Promise<void> {
     const copyId = await copySong(songId);
     if (copyId === null) return;
-    const item: SongItem = { id: ids.createId(), kind: 'song', songId: copyId, keyOverride, note };
+    const item: SongItem = { id: ids.createId(), kind: 'song', songId: copyId, keyOverride, note, singerId };
     await commitMutations(
       { name: 'addSetlistItems', setlistId, afterItemId: id, items: [item] },
       { name: 'removeSetlistItems', setlistId, itemIds: [id] },
@@ -50,15 +63,11 @@ export function useItemActions(setlistId: string): ItemActions {
   }
 
   return {
-    updateSong,
-
-    updateHeading: (item, fields) =>
-      commitMutations({
-        name: 'updateSetlistItem',
-        setlistId,
-        itemId: item.id,
-        changes: buildChanges(item, fields),
-      }),
+    setKey: ({ id, keyOverride: base, rewriteSemitones }, value) =>
+      updateItem(id, { keyOverride: { value, base, rewriteSemitones } }),
+    setSinger: useDatabaseAction(setSinger, false),
+    setNote: (item, note) => updateItem(item.id, buildChanges(item, { note })),
+    updateHeading: (item, fields) => updateItem(item.id, buildChanges(item, fields)),
 
     async moveItem(items, fromIndex, toIndex) {
       const itemId = items[fromIndex]?.id;

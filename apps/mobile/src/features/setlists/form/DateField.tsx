@@ -31,9 +31,10 @@ export function DateField({ value, onChange }: DateFieldProps): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       <datePicker.Dialog
+        mode="date"
         isOpen={isOpen}
         title={label}
-        initialDate={value ?? today}
+        initialValue={value ?? today}
         onPick={onChange}
         onClose={() => setIsOpen(false)}
       />

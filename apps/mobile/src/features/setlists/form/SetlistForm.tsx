@@ -18,6 +18,7 @@ import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';
 import { BandField } from './BandField.tsx';
 import { DateField } from './DateField.tsx';
 import { buildSetlistFormValues, setlistFormSchema } from './setlist-form.ts';
+import { TimeField } from './TimeField.tsx';
 
 interface SetlistFormProps {
   title: string;
@@ -84,6 +85,18 @@ export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFor
         control={control}
         name="date"
         render={({ field: { value, onChange } }) => <DateField value={value} onChange={onChange} />}
+      />
+      <Controller
+        control={control}
+        name="startTime"
+        render={({ field: { value, onChange } }) => <TimeField value={value} onChange={onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="venue"
+        label={translate('setlists.form.venue')}
+        maxLength={LIMITS.venueLength}
+        returnKeyType="done"
       />
       <Controller
         control={control}

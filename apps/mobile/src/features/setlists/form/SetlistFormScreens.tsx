@@ -1,4 +1,4 @@
-import { buildChanges } from '@setlist/protocol';
+import { buildChanges, LIMITS } from '@setlist/protocol';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -8,13 +8,11 @@ import {
   type NewSetlist,
 } from '../../../components/setlists/use-create-setlist.ts';
 import { useBands } from '../../../data/bands/use-bands.ts';
-import {
-  omitSongDetail,
-  listSongItems,
-  type SetlistDetail,
-  type SetlistItemDetail,
-} from '../../../data/setlists/setlist-items.ts';
+import { buildLastCreatedQuery } from '../../../data/setlists/default-queries.ts';
+import { copySetlistContent, fitName } from '../../../data/setlists/setlist-copy.ts';
+import { listSongItems, type SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useCommitMutations } from '../../../data/use-commit-mutations.ts';
+import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { getSetlistHref } from '../../../navigation/routes.ts';
 import { useServices } from '../../../services/services-context.tsx';
@@ -29,11 +27,11 @@ import { SetlistForm } from './SetlistForm.tsx';
 interface CreationFormProps {
   title: string;
   initialSetlist: NewSetlist;
-  /** Copied into the new setlist, except for removed songs. */
-  items?: readonly SetlistItemDetail[];
+  /** The setlist whose items and lineup are copied. */
+  source?: SetlistDetail;
 }
 
-function CreationForm({ items = [], ...formProps }: CreationFormProps): ReactElement {
+function CreationForm({ source, ...formProps }: CreationFormProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
   const { ids } = useServices();
@@ -41,15 +39,17 @@ function CreationForm({ items = [], ...formProps }: CreationFormProps): ReactEle
 
   async function saveSetlist(setlist: NewSetlist, allowNavigation: () => void): Promise<void> {
     // A song that is not on this phone cannot be copied, and only the original band can read it.
-    const isIncomplete = listSongItems(items).some(({ song, isRemoved }) => !song && !isRemoved);
+    const isIncomplete = listSongItems(source?.items ?? []).some(
+      ({ song, isRemoved }) => !song && !isRemoved,
+    );
     if (isIncomplete && setlist.bandId !== formProps.initialSetlist.bandId) {
       showErrorToast(translate('setlists.form.notDownloaded'));
       return;
     }
-    const copiedItems = items
-      .filter((item) => item.kind === 'heading' || !item.isRemoved)
-      .map((item) => ({ ...omitSongDetail(item), id: ids.createId() }));
-    const setlistId = await createSetlist(setlist, copiedItems);
+    const content =
+      source &&
+      copySetlistContent(source, { bandId: setlist.bandId, includesSongs: true, createId: ids.createId });
+    const setlistId = await createSetlist(setlist, content?.items ?? [], content?.lineup);
     if (setlistId === null) return;
     allowNavigation();
     router.replace(getSetlistHref(setlistId));
@@ -88,15 +88,18 @@ export function NewSetlistScreen(): ReactElement {
   const params = useLocalSearchParams<{ bandId?: string }>();
   const translate = useTranslate();
   const { data: bands, isPending } = useBands();
-  if (isPending) {
+  const requestedBandId =
+    params.bandId === undefined ? undefined : (bands?.find(({ id }) => id === params.bandId)?.id ?? null);
+  const lastCreated = useDatabaseQuery(buildLastCreatedQuery(requestedBandId));
+  if (isPending || lastCreated.isPending) {
     return (
       <Screen header={<StackHeader fallbackHref="/setlists" />}>
         <LoadingState />
       </Screen>
     );
   }
-  const bandId = bands?.find((band) => band.id === params.bandId)?.id ?? null;
-  return <CreationForm title={translate('setlists.new')} initialSetlist={{ ...EMPTY_SETLIST, bandId }} />;
+  const initialSetlist = { ...EMPTY_SETLIST, bandId: requestedBandId ?? null, ...lastCreated.data };
+  return <CreationForm title={translate('setlists.new')} initialSetlist={initialSetlist} />;
 }
 
 export function DuplicateSetlistScreen(): ReactElement {
@@ -108,10 +111,14 @@ export function DuplicateSetlistScreen(): ReactElement {
           title={translate('setlists.form.duplicateTitle')}
           initialSetlist={{
             ...source,
-            name: translate('setlists.form.copyName', { name: source.name }),
+            name: fitName(
+              source.name,
+              (name) => translate('setlists.form.copyName', { name }),
+              LIMITS.setlistNameLength,
+            ),
             date: null,
           }}
-          items={source.items}
+          source={source}
         />
       )}
     </SetlistLoader>

@@ -3,13 +3,17 @@ import { z } from 'zod';
 
 import type { NewSetlist } from '../../../components/setlists/use-create-setlist.ts';
 
+/** An empty text field is null. */
+export const optionalTextSchema = z
+  .string()
+  .trim()
+  .transform((text) => text || null);
+
 export const setlistFormSchema = setlistFieldsSchema.extend({
+  startTime: setlistFieldsSchema.shape.startTime.unwrap(),
   bandId: idSchema.nullable(),
-  notes: z
-    .string()
-    .trim()
-    .transform((text) => text || null)
-    .pipe(setlistFieldsSchema.shape.notes),
+  venue: optionalTextSchema.pipe(setlistFieldsSchema.shape.venue.unwrap()),
+  notes: optionalTextSchema.pipe(setlistFieldsSchema.shape.notes),
 });
 
 export function buildSetlistFormValues({
@@ -21,5 +25,5 @@ export function buildSetlistFormValues({
   notes,
   bandId,
 }: NewSetlist): z.input<typeof setlistFormSchema> {
-  return { name, kind, date, startTime, venue, notes: notes ?? '', bandId };
+  return { name, kind, date, startTime, venue: venue ?? '', notes: notes ?? '', bandId };
 }

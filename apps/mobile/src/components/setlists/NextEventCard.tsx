@@ -8,12 +8,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTimingFormatters } from '../../components/setlists/setlist-labels.ts';
 import { buildUndownloadedPageCountQuery } from '../../data/pages/page-queries.ts';
 import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
 import { getReadiness } from '../../data/setlists/setlist-readiness.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSetlistHref } from '../../navigation/routes.ts';
 import { buildSessionHref } from '../../navigation/session-route.ts';
@@ -24,6 +22,9 @@ import { Card } from '../../ui/lists/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { AttendanceButtons } from './AttendanceButtons.tsx';
+import { ChangeCount } from './ChangeCount.tsx';
+import { useEventDayFormatter, useTimingFormatters } from './setlist-labels.ts';
 
 const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },
@@ -33,10 +34,10 @@ const READINESS_STYLES = {
   removed: { icon: TriangleAlert, color: 'danger' },
 } as const;
 
-export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; today: string }): ReactElement {
+export function NextEventCard({ setlist }: { setlist: SetlistSummary }): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
-  const { formatRelativeDay } = useFormatters();
+  const formatEventDay = useEventDayFormatter();
   const { formatSummary } = useTimingFormatters();
   const { data: undownloadedPageCount } = useDatabaseQuery(buildUndownloadedPageCountQuery(setlist.id));
   const { status, count } = getReadiness(setlist, undownloadedPageCount ?? 0);
@@ -46,7 +47,7 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
     <Card variant="accent" style={styles.card}>
       <Touchable onPress={() => router.navigate(getSetlistHref(setlist.id))} style={styles.summary}>
         <Text preset="overline" color="accent">
-          {translate('setlists.next.overline', { day: formatRelativeDay(setlist.date ?? today, today) })}
+          {translate('setlists.next.overline', { day: formatEventDay(setlist) })}
         </Text>
         <Text preset="title" numberOfLines={2}>
           {setlist.name}
@@ -55,10 +56,13 @@ export function NextEventCard({ setlist, today }: { setlist: SetlistSummary; tod
           {joinLabels(
             translate(`setlists.kind.${setlist.kind}`),
             setlist.bandName ?? translate('setlists.personal'),
+            setlist.venue,
             formatSummary(setlist),
           )}
         </Text>
+        <ChangeCount setlistId={setlist.id} />
       </Touchable>
+      <AttendanceButtons setlist={setlist} fillColor="surface" style={styles.answers} />
       <View style={styles.footer}>
         <View style={[styles.readiness, undownloadedPageCount === undefined && styles.hidden]}>
           <Icon icon={icon} size={18} color={color} />
@@ -111,5 +115,6 @@ const styles = StyleSheet.create({
   readiness: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   hidden: { opacity: 0 },
   readinessText: { flexShrink: 1 },
+  answers: { marginBottom: SPACING.md },
   button: { flexGrow: 1 },
 });
