@@ -1,10 +1,9 @@
 import { ExpoKeepAwakeTag } from 'expo-keep-awake';
-import { NativeModules } from 'react-native';
 
 import { keepAwake } from './keep-awake.ts';
 
-/** jest-expo's mock of the native module. */
-const nativeModule = NativeModules.ExpoKeepAwake;
+/** jest-expo's mock of the native module. Its own `requireNativeModule` returns a new wrapper to each caller. */
+const nativeModule = jest.requireActual('expo-modules-core').requireNativeModule('ExpoKeepAwake');
 
 test('activate acquires the wake lock of the default tag', async () => {
   await keepAwake.activate();
