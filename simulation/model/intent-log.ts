@@ -9,7 +9,7 @@ interface Author {
 
 /** A mutation that is sent again under a new id keeps its fingerprint. */
 function getFingerprint(userId: string, mutation: Mutation) {
-  const { id, createdAt, notBefore, ...content } = mutationSchema.parse(mutation);
+  const { id, createdAt, notBefore, ...content } = mutationSchema.safeParse(mutation).data ?? mutation;
   return userId + JSON.stringify(content);
 }
 
