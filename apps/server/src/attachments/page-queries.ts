@@ -49,6 +49,22 @@ export async function insertImage(executor: Executor, image: typeof pageImages.$
   await executor.insert(pageImages).values(image);
 }
 
+/** Gives `toOwnerId` those images of `fromOwnerId` among `hashes` that they lack. Returns how many it copied. */
+export async function copyImages(
+  executor: Executor,
+  fromOwnerId: string,
+  toOwnerId: string,
+  hashes: string[],
+): Promise<number> {
+  if (hashes.length === 0) return 0;
+  const { rowCount } = await executor.execute(sql`
+    insert into ${pageImages} (owner_id, hash, byte_count, bytes)
+    select ${toOwnerId}::uuid, hash, byte_count, bytes from ${pageImages}
+    where owner_id = ${fromOwnerId} and hash in ${hashes}
+    on conflict do nothing`);
+  return rowCount ?? 0;
+}
+
 export async function measureImages(
   executor: Executor,
   ownerId: string,

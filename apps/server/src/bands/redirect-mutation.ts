@@ -3,6 +3,7 @@ import type { Mutation, SetlistItem, SongReplacement } from '@setlist/protocol';
 import { findSetlistBandId } from '../setlists/setlist-queries.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 import { findBandOfMember } from './band-queries.ts';
+import { findUnsharedSongIds } from './sharing-queries.ts';
 import { findSharingRejections } from './sharing.ts';
 
 // A phone that was offline, or a replay after a restore from backup, may name a song that a corrected copy has replaced.
@@ -23,7 +24,10 @@ async function resolveSongId(
       (await findSharingRejections(context, band.id, [resolvedId])).size === 0;
     if (!isMeant) resolvedId = replacement.replacementId;
   }
-  return resolvedId;
+  if (resolvedId === songId) return songId;
+  // An edit of the replaced song must not share a copy that its owner has unshared.
+  const isUnshared = (await findUnsharedSongIds(context.transaction, band.id, [resolvedId])).length > 0;
+  return isUnshared ? songId : resolvedId;
 }
 
 /** Returns `mutation` with each replaced song that it adds to a band, removes or votes on changed to its replacement. */

@@ -1,5 +1,13 @@
-import { addSongReplacement, replaceItemSong, type MutationOf, type SetlistItem } from '@setlist/protocol';
+import {
+  addSongReplacement,
+  LIMITS,
+  replaceItemSong,
+  type Song,
+  type MutationOf,
+  type SetlistItem,
+} from '@setlist/protocol';
 
+import { copyImages, measureImages } from '../attachments/page-queries.ts';
 import { updateSharedSongs } from '../setlists/setlist-items.ts';
 import { findSetlist, findSetlistIdsWithSong, saveSetlist } from '../setlists/setlist-queries.ts';
 import { requireOwnSong } from '../songs/song-mutations.ts';
@@ -17,6 +25,19 @@ import {
 } from './sharing.ts';
 
 type Replacement = MutationOf<'replaceBandSong'>;
+
+/** The user's phone may lack these images, and cannot download them once the band stops reading `song`. */
+async function copyPageImages(
+  { transaction, userId }: MutationContext,
+  song: Song,
+  replacement: Song,
+): Promise<void> {
+  const readableHashes = song.deletedAt === null ? song.pages.map(({ hash }) => hash) : [];
+  const hashes = replacement.pages.map(({ hash }) => hash).filter((hash) => readableHashes.includes(hash));
+  if ((await copyImages(transaction, song.ownerId, userId, hashes)) === 0) return;
+  const { totalBytes, releasedBytes } = await measureImages(transaction, userId);
+  if (totalBytes - releasedBytes > LIMITS.pageBytesPerUser) throw new MutationRejection('storageFull');
+}
 
 async function replaceSetlistSongs(context: MutationContext, mutation: Replacement): Promise<void> {
   const { transaction } = context;
@@ -44,13 +65,15 @@ export async function replaceBandSong(context: MutationContext, mutation: Replac
   const { transaction, userId, now } = context;
   const band = await requireMembership(context, bandId);
   if (songId === replacementId) throw new MutationRejection('invalid');
-  await requireSharedSong(context, mutation);
+  const song = await requireSharedSong(context, mutation);
   const entry = await findEntry(transaction, mutation);
   if (entry?.addedBy !== userId) await requireBandPermission(context, bandId, 'replaceAnySong');
-  rejectIfDeleted(await requireOwnSong(context, replacementId));
+  const replacement = await requireOwnSong(context, replacementId);
+  rejectIfDeleted(replacement);
   const laterUnsharedIds = await recordOwnShares(context, mutation, [replacementId]);
   if (laterUnsharedIds.length > 0) return;
 
+  await copyPageImages(context, song, replacement);
   if (entry) await moveEntry(transaction, { ...entry, ...buildRevision(now, entry) }, replacementId);
   await copyBandEdits(transaction, mutation);
   await replaceSetlistSongs(context, mutation);

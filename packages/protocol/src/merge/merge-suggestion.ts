@@ -13,6 +13,8 @@ export interface MergedSuggestion {
   sheet: Sheet;
   /** True if `sheet` replaces something that the song's owner changed after the suggestion's base. */
   hasConflict: boolean;
+  /** The suggestion's base, in the song's current written key. */
+  base: Sheet;
 }
 
 /** Returns `sheet` with the key and capo of `target`, and its chords in the written key of `target`. */
@@ -52,5 +54,5 @@ export function mergeSuggestion(
     later: isRewritten ? moveToWrittenKey(proposedSheet, current) : proposedSheet,
   };
   const sheet = mergeSheets(versions);
-  return sheet ? { sheet, hasConflict: false } : { sheet: resolveConflict(versions), hasConflict: true };
+  return { sheet: sheet ?? resolveConflict(versions), hasConflict: !sheet, base: versions.base };
 }
