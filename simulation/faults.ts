@@ -21,7 +21,10 @@ async function restoreBackup(world: World) {
   await texts.runDestructiveOperation('noCopyAfterRestore', () => cluster.restoreBackup(backup));
   intents.recordRestore(new Set((await cluster.readResults()).keys()));
   network.responseChecker.clearResults();
-  await cluster.finishRestore(world.deletedUserIds);
+  await cluster.finishRestore(
+    world.deletedUserIds,
+    world.transfers.map(({ bandId }) => bandId),
+  );
   await runCleanup(world);
   world.restoreCount += 1;
   return true;

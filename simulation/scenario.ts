@@ -24,6 +24,9 @@ export function drawScenario(random: Random) {
     hasNewerServer: random.drawBoolean(0.2),
     /** Whether different requests run at the same time, in an order that the seed does not control. */
     hasRaces: random.drawBoolean(0.2),
+    /** Whether admins are named and bands transferred. Without it, each permission is known exactly. */
+    hasRoleChanges: random.drawBoolean(0.3),
+    hasCorrectedCopies: random.drawBoolean(0.3),
   };
 }
 

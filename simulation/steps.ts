@@ -5,8 +5,10 @@ import { LIBRARY_ACTIONS } from './actions/library-actions.ts';
 import { LINEUP_ACTIONS } from './actions/lineup-actions.ts';
 import { RECOVERY_ACTIONS } from './actions/recovery-actions.ts';
 import { REPERTOIRE_ACTIONS } from './actions/repertoire-actions.ts';
+import { ROLE_ACTIONS } from './actions/role-actions.ts';
 import { SETLIST_ACTIONS } from './actions/setlist-actions.ts';
 import { SONG_ACTIONS } from './actions/song-actions.ts';
+import { SUGGESTION_ACTIONS } from './actions/suggestion-actions.ts';
 import type { Device } from './device/device.ts';
 import { getFaults } from './faults.ts';
 import type { Delivery } from './network/network.ts';
@@ -17,8 +19,8 @@ const ACTIONS = {
   song: { ...SONG_ACTIONS, ...RECOVERY_ACTIONS },
   library: LIBRARY_ACTIONS,
   setlist: { ...SETLIST_ACTIONS, ...ITEM_ACTIONS, ...LINEUP_ACTIONS },
-  repertoire: REPERTOIRE_ACTIONS,
-  band: BAND_ACTIONS,
+  repertoire: { ...REPERTOIRE_ACTIONS, ...SUGGESTION_ACTIONS },
+  band: { ...BAND_ACTIONS, ...ROLE_ACTIONS },
   account: ACCOUNT_ACTIONS,
 };
 const STEP_WEIGHTS = {

@@ -35,6 +35,10 @@ export class World implements RunContext {
   readonly leaks = new LeakTracker(() => this.cluster.time);
   /** The operator passes them to the restore procedure. */
   readonly deletedUserIds: string[] = [];
+  /** Each transfer, with the former and the new owner. */
+  readonly transfers: { bandId: string; userIds: string[] }[] = [];
+  /** Each attempt to replace a song, with the song and its replacement. */
+  readonly replacements: { bandId: string; songIds: string[] }[] = [];
   restoreCount = 0;
   faultsEndedAt = Infinity;
 

@@ -1,5 +1,5 @@
 import type { Device } from '../device/device.ts';
-import { getUserKey } from '../model/keys.ts';
+import { getBandKey, getUserKey } from '../model/keys.ts';
 import { buildRemovalWrite } from '../model/writes.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
@@ -33,8 +33,13 @@ export const ACCOUNT_ACTIONS: Operations = {
     async run(world, device) {
       if (!(await callOnlineRoute(world, device, (backend, token) => backend.deleteAccount(token))))
         return false;
+      // After a restore, either side of a transfer may be the owner with whom the band is deleted.
+      const bandRemovals = world.transfers
+        .filter(({ userIds }) => userIds.includes(device.userId))
+        .map(({ bandId }) => ({ ...buildRemovalWrite(getBandKey(bandId)), isOptional: true }));
       world.intents.recordOnlineAction('deleteAccount', device.userId, [
         buildRemovalWrite(getUserKey(device.userId)),
+        ...bandRemovals,
       ]);
       world.deletedUserIds.push(device.userId);
       closeSocketsOfUser(world, device.userId);

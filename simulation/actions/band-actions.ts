@@ -8,6 +8,7 @@ import { buildCreationWrites, buildFieldWrites, buildRemovalWrite } from '../mod
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { callOnlineRoute } from './online-route.ts';
+import { restrictWrites } from './role-actions.ts';
 
 function buildMembershipWrite(bandId: string, userId: string): Write {
   return { key: getMemberKey(bandId, userId), value: PRESENT, removedWith: [getUserKey(userId)] };
@@ -55,52 +56,58 @@ export const BAND_ACTIONS: Operations = {
   joinBand: { weight: 4, run: joinBand },
   updateBand: {
     weight: 1.5,
-    async run({ labels }, device) {
+    async run(world, device) {
       const band = await device.pickRow(bands);
       if (!band) return false;
-      const edited = { name: labels.createLabel('Band ') };
+      const edited = { name: world.labels.createLabel('Band ') };
       return device.commitIntents({
         mutation: { name: 'updateBand', bandId: band.id, changes: buildChanges(band, edited) },
-        writes: band.ownerId === device.userId ? buildFieldWrites(getBandKey(band.id), band, edited) : [],
+        writes: restrictWrites(
+          world,
+          band.ownerId === device.userId,
+          buildFieldWrites(getBandKey(band.id), band, edited),
+        ),
       });
     },
   },
   deleteBand: {
     weight: 0.3,
-    async run(_world, device) {
+    async run(world, device) {
       const band = await device.pickRow(bands);
       if (!band) return false;
       const key = getBandKey(band.id);
       return device.commitIntents({
         mutation: { name: 'deleteBand', bandId: band.id },
-        writes: band.ownerId === device.userId ? [buildRemovalWrite(key)] : [],
+        writes: restrictWrites(world, band.ownerId === device.userId, [buildRemovalWrite(key)]),
         requiredKeys: [key],
       });
     },
   },
   leaveBand: {
     weight: 1.5,
-    async run(_world, device) {
+    async run(world, device) {
       const band = await device.pickRow(bands);
       if (!band) return false;
       const key = getMemberKey(band.id, device.userId);
       return device.commitIntents({
         mutation: { name: 'leaveBand', bandId: band.id },
-        writes: band.ownerId === device.userId ? [] : [buildRemovalWrite(key)],
+        writes: restrictWrites(world, band.ownerId !== device.userId, [buildRemovalWrite(key)]),
         requiredKeys: [key],
       });
     },
   },
   removeBandMember: {
     weight: 3,
-    async run({ random }, device) {
+    async run(world, device) {
       const band = await device.pickRow(bands);
-      const userId = band && random.pickItem(band.members)?.userId;
+      const userId = band && world.random.pickItem(band.members)?.userId;
       if (!userId) return false;
       const key = getMemberKey(band.id, userId);
       return device.commitIntents({
         mutation: { name: 'removeBandMember', bandId: band.id, userId },
-        writes: band.ownerId === device.userId && userId !== band.ownerId ? [buildRemovalWrite(key)] : [],
+        writes: restrictWrites(world, band.ownerId === device.userId && userId !== band.ownerId, [
+          buildRemovalWrite(key),
+        ]),
         requiredKeys: [key],
       });
     },

@@ -28,7 +28,7 @@ export async function addRepertoireEntry(_world: World, device: Device) {
   });
 }
 
-async function removeRepertoireEntry(_world: World, device: Device) {
+async function removeRepertoireEntry({ scenario }: World, device: Device) {
   const entry = await device.pickRow(repertoireEntries);
   if (!entry) return false;
   const { bandId, songId } = entry;
@@ -39,7 +39,7 @@ async function removeRepertoireEntry(_world: World, device: Device) {
   ));
   const key = getEntryKey(bandId, songId);
   // Who added an entry depends on which of two concurrent additions arrived first.
-  const mayBeRejected = isCleanUp || band?.ownerId !== device.userId;
+  const mayBeRejected = isCleanUp || scenario.hasRoleChanges || band?.ownerId !== device.userId;
   return device.commitIntents({
     mutation: { name: 'removeRepertoireEntry', bandId, songId, isCleanUp },
     writes: [

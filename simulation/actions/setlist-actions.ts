@@ -8,6 +8,7 @@ import { buildCreationWrites, buildFieldWrites, buildRemovalWrite } from '../mod
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { buildAdditionIntent, drawItems, listEditKeys, pickSetlist, readItems } from './item-intents.ts';
+import { restrictWrites } from './role-actions.ts';
 
 async function commitSetlist(
   { random, labels }: World,
@@ -70,14 +71,14 @@ async function updateSetlist(world: World, device: Device) {
   });
 }
 
-async function deleteSetlist(_world: World, device: Device) {
+async function deleteSetlist(world: World, device: Device) {
   const setlist = await pickSetlist(device);
   if (!setlist) return false;
   const band = await device.pickRow(bands, ({ id }) => id === setlist.bandId);
   const isPermitted = [setlist.ownerId, band?.ownerId].includes(device.userId);
   return device.commitIntents({
     mutation: { name: 'deleteSetlist', setlistId: setlist.id },
-    writes: isPermitted ? [buildRemovalWrite(getSetlistKey(setlist.id))] : [],
+    writes: restrictWrites(world, isPermitted, [buildRemovalWrite(getSetlistKey(setlist.id))]),
     requiredKeys: listEditKeys(device, setlist),
   });
 }

@@ -4,7 +4,7 @@ import { rejectedNotes } from '../../apps/mobile/src/database/sync-tables.ts';
 import { checkRejections, checkValues, listRejectedLines } from '../model/check-intents.ts';
 import { History } from '../model/history.ts';
 import { splitLines } from '../model/keys.ts';
-import { readValues } from '../model/read-values.ts';
+import { hideReplacedValues, readValues } from '../model/read-values.ts';
 import type { World } from '../world.ts';
 
 async function checkRejectedNotes({ devices, intents }: World, history: History) {
@@ -27,7 +27,8 @@ export async function checkIntents(world: World) {
   const bandIds = [...history.writesByKey.keys()].flatMap((key) => /^band:([^/]+)$/.exec(key)?.[1] ?? []);
 
   log.countEvent('check', 'download', leaks.checkDownloads(history, bandIds));
-  checkValues(history, readValues(await cluster.readRows()), log);
+  const rows = await cluster.readRows();
+  checkValues(history, hideReplacedValues(readValues(rows), rows, world.replacements), log);
   checkRejections(history, intents.writes, log);
   await checkRejectedNotes(world, history);
   await world.texts.checkTextsAreVisible();

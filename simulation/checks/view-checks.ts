@@ -6,6 +6,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import * as views from '../../apps/mobile/src/database/view-tables.ts';
+import { labelMembers } from '../../apps/mobile/src/sync/views/member-labels.ts';
 import type { Device } from '../device/device.ts';
 
 function isNotDeleted({ deletedAt }: { deletedAt: number | null }) {
@@ -13,7 +14,7 @@ function isNotDeleted({ deletedAt }: { deletedAt: number | null }) {
 }
 
 /** Returns the rows that each view table must hold, computed without the app's view writers. */
-function computeExpectedViews(documents: SyncDocument[], userId: string): [SQLiteTable, object[]][] {
+function computeExpectedViews(documents: SyncDocument[]): [SQLiteTable, object[]][] {
   const listContents = <Kind extends DocumentKind>(kind: Kind) =>
     documents
       .filter((document) => document.kind === kind)
@@ -26,7 +27,7 @@ function computeExpectedViews(documents: SyncDocument[], userId: string): [SQLit
     return { ...song, artistName: artist?.name ?? null };
   });
   const tags = songs
-    .filter((song) => song.ownerId === userId && isNotDeleted(song))
+    .filter(isNotDeleted)
     .flatMap((song) => song.tags.map((tag) => ({ songId: song.id, tag })));
   const items = setlists.flatMap((setlist) =>
     setlist.items.map((item, position) => {
@@ -41,7 +42,7 @@ function computeExpectedViews(documents: SyncDocument[], userId: string): [SQLit
     [views.songNotes, listContents('songNote')],
     [views.songConflicts, listContents('songConflict').filter(isNotDeleted)],
     [views.songSuggestions, listContents('songSuggestion').filter(isNotDeleted)],
-    [views.bands, listContents('band')],
+    [views.bands, listContents('band').map((band) => ({ ...band, members: labelMembers(band.members) }))],
     [views.repertoireEntries, listContents('repertoireEntry')],
     [views.setlists, setlists],
     [views.setlistItems, items],
@@ -57,7 +58,7 @@ function isMatchingRow(row: Record<string, unknown>, expectedRow: object) {
 
 /** Checks that the tables that screens read hold exactly `documents`. */
 export async function checkViews(device: Device, documents: SyncDocument[]) {
-  for (const [table, expected] of computeExpectedViews(documents, device.userId)) {
+  for (const [table, expected] of computeExpectedViews(documents)) {
     const actual = await device.readRows(table);
     const hasAllRows = expected.every((expectedRow) => actual.some((row) => isMatchingRow(row, expectedRow)));
     if (!hasAllRows || actual.length !== expected.length) {

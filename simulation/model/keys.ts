@@ -14,6 +14,9 @@ export const getPerformerKey = (setlistId: string, performerId: string) =>
   `${getSetlistKey(setlistId)}/performer:${performerId}`;
 export const getBandKey = (bandId: string) => `band:${bandId}`;
 export const getMemberKey = (bandId: string, userId: string) => `${getBandKey(bandId)}/member:${userId}`;
+export const getAdminKey = (bandId: string, userId: string) => `${getMemberKey(bandId, userId)}/isAdmin`;
+export const getSuggestionKey = (bandId: string, suggestionId: string) =>
+  `${getBandKey(bandId)}/suggestion:${suggestionId}`;
 /** Present while the band's repertoire or one of its setlists holds the song. */
 export const getShareKey = (bandId: string, songId: string) => `${getBandKey(bandId)}/share:${songId}`;
 export const getEntryKey = (bandId: string, songId: string) => `${getBandKey(bandId)}/entry:${songId}`;

@@ -46,10 +46,14 @@ function readSetlists(values: Values, rows: ServerRows) {
 function readBands(values: Values, rows: ServerRows) {
   for (const band of rows.bands) {
     setEntity(values, keys.getBandKey(band.id), band);
+    for (const [userId, { role }] of Object.entries(band.roleChanges))
+      if (role === 'admin') values.set(keys.getAdminKey(band.id, userId), keys.PRESENT);
     for (const song of listSharedSongs(rows, band.id)) setEntity(values, keys.getShareKey(band.id, song.id));
   }
   for (const row of rows.memberships) setEntity(values, keys.getMemberKey(row.bandId, row.userId), row);
   for (const row of rows.repertoireEntries) setEntity(values, keys.getEntryKey(row.bandId, row.songId), row);
+  for (const row of rows.songSuggestions.filter(({ deletedAt }) => deletedAt === null))
+    setEntity(values, keys.getSuggestionKey(row.bandId, row.id), row);
   for (const vote of rows.votes)
     values.set(keys.getVoteKey(vote.bandId, vote.songId, vote.userId), vote.value);
 }
@@ -68,5 +72,36 @@ export function readValues(rows: ServerRows) {
   readSongs(values, rows);
   readSetlists(values, rows);
   readBands(values, rows);
+  return values;
+}
+
+/**
+ * A corrected copy moves values from the keys of one song to those of another, in an order that depends on arrival.
+ * This leaves both songs' entries, votes and item songs in that band to the oracle and to the fixed scenarios.
+ */
+export function hideReplacedValues(
+  values: Values,
+  rows: ServerRows,
+  replacements: { bandId: string; songIds: string[] }[],
+) {
+  for (const { bandId, songIds } of replacements) {
+    const songKeys = songIds.flatMap((songId) => [
+      keys.getShareKey(bandId, songId),
+      keys.getEntryKey(bandId, songId),
+    ]);
+    const voteKeys = songIds.flatMap((songId) =>
+      rows.users.map(({ id }) => keys.getVoteKey(bandId, songId, id)),
+    );
+    const itemKeys = rows.setlists
+      .filter((setlist) => setlist.bandId === bandId)
+      .flatMap(({ id, items }) =>
+        items
+          .filter((item) => item.kind === 'song' && songIds.includes(item.songId))
+          .flatMap((item) =>
+            ['songId', 'pitchClass'].map((name) => `${keys.getItemKey(id, item.id)}/${name}`),
+          ),
+      );
+    for (const key of [...songKeys, ...voteKeys, ...itemKeys]) values.set(key, HIDDEN);
+  }
   return values;
 }

@@ -13,10 +13,10 @@ import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-da
 import { nodeHashing } from '../../apps/mobile/test/node-hashing.ts';
 import { createNodeSqlite } from '../../apps/mobile/test/node-sqlite.ts';
 import type { ApiClient } from '../../apps/server/dev/api-client.ts';
+import { DEV_AUTH_SECRET } from '../../apps/server/dev/dev-server.ts';
 import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock.ts';
 import { finishRestore } from '../../apps/server/src/restore/finish-restore.ts';
 import { createLockRetrier } from '../../apps/server/src/sync/lock-retries.ts';
-import { DEV_AUTH_SECRET } from '../../apps/server/dev/dev-server.ts';
 import { createEmail, type TestServer } from '../../apps/server/test/test-server.ts';
 
 export const PAST_REPLAY_PERIOD_MS = (LIMITS.replayDays + 1) * DAY_MS;
@@ -99,12 +99,16 @@ export async function createBackup(testServer: TestServer) {
   await testServer.queryRows(`create schema ${schemaName};
     ${buildStatements((name) => `create table ${schemaName}.${name} as table ${name}`)}`);
 
-  return async (deletedUserIds?: string[]) => {
+  return async (deletedUserIds?: string[], transferredBandIds?: string[]) => {
     // As pg_restore does, this loads the rows with no trigger and no foreign key check.
     await testServer.queryRows(`set local session_replication_role = replica;
       ${buildStatements((name) => `delete from ${name}; insert into ${name} table ${schemaName}.${name}`)}`);
     const services = { database, clock, authSecret: DEV_AUTH_SECRET, log: server.log };
-    await finishRestore({ ...services, runWithLockRetries: createLockRetrier() }, deletedUserIds);
+    await finishRestore(
+      { ...services, runWithLockRetries: createLockRetrier() },
+      deletedUserIds,
+      transferredBandIds,
+    );
     clock.advanceTime(MINUTE_MS);
   };
 }

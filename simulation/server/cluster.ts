@@ -133,8 +133,8 @@ export class Cluster {
   }
 
   /** Runs the command that follows a restore. */
-  async finishRestore(deletedUserIds: string[]) {
-    await finishRestore(this.getServices(), deletedUserIds);
+  async finishRestore(deletedUserIds: string[], transferredBandIds: string[]) {
+    await finishRestore(this.getServices(), deletedUserIds, transferredBandIds);
     this.recordWrite();
   }
 
