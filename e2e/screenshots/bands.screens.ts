@@ -32,6 +32,7 @@ defineScreenshots('demo band', { isMainScreen: true }, async (scenario) => {
   await tapButton('bands.delete');
   await captureScreen('delete');
   await tapButton('common.cancel');
+  await page.getByRole('button', { name: /Bruno$/ }).tap();
   await tapButton('bands.removeMember', { name: 'Bruno' });
   await captureScreen('remove-member');
   await tapButton('common.remove');

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { API_PATHS, EMPTY_SONG_FIELDS, type SetlistFields, type SongFields } from '@setlist/protocol';
+import {
+  API_PATHS,
+  EMPTY_SONG_FIELDS,
+  pickSheet,
+  type Sheet,
+  type SetlistFields,
+  type SongFields,
+} from '@setlist/protocol';
 import type { Account } from './account.ts';
 
 const DEFAULT_SONG_FIELDS = {
@@ -24,6 +31,23 @@ export async function seedSong(account: Account, fields: Partial<SongFields> = {
     { name: 'createSong', songId, source: 'manual', fields: { ...DEFAULT_SONG_FIELDS, ...fields } },
   ]);
   return songId;
+}
+
+/** Suggests the song's sheet with `changes`, and returns the suggestion's id. */
+export async function seedSuggestion(
+  author: Account,
+  {
+    bandId,
+    songId,
+    message = null,
+    ...changes
+  }: { bandId: string; songId: string; message?: string | null } & Partial<Sheet>,
+) {
+  const suggestionId = randomUUID();
+  const baseSheet = pickSheet((await author.fetchContent('song', songId))!);
+  const fields = { baseSheet, proposedSheet: { ...baseSheet, ...changes }, message };
+  await author.sendMutations([{ name: 'createSongSuggestion', suggestionId, bandId, songId, fields }]);
+  return suggestionId;
 }
 
 type SetlistSeed = Partial<SetlistFields> & { bandId?: string | null; songIds?: string[] };

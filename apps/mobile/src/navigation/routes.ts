@@ -28,6 +28,10 @@ export function getConflictHref(conflictId: string): Href {
   return `/conflicts/${conflictId}`;
 }
 
+export function getSuggestionHref(suggestionId: string): Href {
+  return `/suggestions/${suggestionId}`;
+}
+
 export function getArtistHref(artistId: string): Href {
   return `/artists/${artistId}`;
 }

@@ -9,7 +9,7 @@ export type DemoUserIds = Record<DemoUserName, string>;
 
 /** Ids are derived from names, so that repeating an interrupted seed creates nothing twice. */
 export function deriveDemoId(
-  kind: 'artist' | 'song' | 'band' | 'setlist' | 'item' | 'guest',
+  kind: 'artist' | 'song' | 'band' | 'setlist' | 'item' | 'guest' | 'suggestion',
   name: string,
 ): string {
   return createNameBasedUuid(`${kind}:${name}`, NIL_UUID);

@@ -17,6 +17,7 @@ import {
 import { seedDemoPages } from './pages.ts';
 import { DEMO_SETLISTS, type DemoSetlist } from './setlists.ts';
 import { DEMO_SONG_NOTES, DEMO_SONGS } from './songs.ts';
+import { buildDemoSuggestion } from './suggestions.ts';
 import { DEMO_EMAIL, DEMO_USERS, type DemoUserName } from './users.ts';
 
 const LYRICS_DIRECTORY = fileURLToPath(new URL('lyrics', import.meta.url));
@@ -97,6 +98,13 @@ export async function seedDemoData(target: ApiTarget, database: Database): Promi
   await seedDemoPages(clients.demo);
   for (const band of DEMO_BANDS) await seedBand(clients, band);
   for (const setlist of DEMO_SETLISTS) await seedSetlist(clients, setlist, target.clock.getTime());
+  await clients.demo.applyMutations({
+    name: 'setMemberRole',
+    bandId: deriveDemoId('band', 'North'),
+    userId: clients.marta.userId,
+    role: 'admin',
+  });
+  await clients.sam.applyMutations(buildDemoSuggestion());
   // The demo user's display name is set last, since it marks the seed as complete.
   for (const name of USER_NAMES.toReversed()) {
     const displayName = { value: DEMO_USERS[name].displayName, base: '' };

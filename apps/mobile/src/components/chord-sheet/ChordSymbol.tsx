@@ -66,7 +66,7 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
           {renderText(raisedParts.bass, styles.chord)}
         </View>
       ) : (
-        renderText(symbol.text, styles.chord, 'sheet-chord')
+        renderText(symbol.text, { ...styles.chord, ...options.getChordStyle?.(symbol) }, 'sheet-chord')
       )}
       {renderText(symbol.textAfter, styles.mark)}
     </>

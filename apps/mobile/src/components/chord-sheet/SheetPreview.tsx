@@ -8,23 +8,31 @@ import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { SheetRows } from './SheetRows.tsx';
 import { useSheetLayout } from './use-sheet-layout.ts';
 
-const MAX_ROW_COUNT = 80;
+const DEFAULT_MAX_ROW_COUNT = 80;
 const FONT_SIZE = 17;
 
+interface SheetPreviewProps {
+  lines: readonly ParsedLine[];
+  maxRowCount?: number;
+}
+
 /** The start of a sheet. It does not scroll, fills its parent's width and highlights flagged tokens. */
-export function SheetPreview({ lines }: { lines: readonly ParsedLine[] }): ReactElement {
+export function SheetPreview({
+  lines,
+  maxRowCount = DEFAULT_MAX_ROW_COUNT,
+}: SheetPreviewProps): ReactElement {
   const translate = useTranslate();
   const { width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * SCREEN_MARGIN);
   const layout = useSheetLayout({ lines, fontSize: FONT_SIZE, width });
   return (
     <View style={styles.preview} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-      <SheetRows layout={layout} startIndex={0} endIndex={MAX_ROW_COUNT} highlightsFlags />
-      {layout.rows.length > MAX_ROW_COUNT && (
+      <SheetRows layout={layout} startIndex={0} endIndex={maxRowCount} highlightsFlags />
+      {layout.rows.length > maxRowCount && (
         <Text preset="secondary" color="textMuted">
           {translate('chordSheet.previewRange', {
             firstLine: (layout.rows[0]?.sourceLineIndex ?? 0) + 1,
-            lastLine: layout.rows[MAX_ROW_COUNT]?.sourceLineIndex ?? lines.length,
+            lastLine: layout.rows[maxRowCount]?.sourceLineIndex ?? lines.length,
             lineCount: lines.length,
           })}
         </Text>

@@ -9,7 +9,7 @@ import { SegmentsRow } from './SegmentsRow.tsx';
 import { buildSheetStyles } from './sheet-styles.ts';
 import { TablatureBlock } from './TablatureBlock.tsx';
 
-interface SheetRowsProps extends RowRange {
+interface SheetRowsProps extends RowRange, Pick<RowOptions, 'getChordStyle'> {
   layout: SheetLayout;
   highlightsFlags?: boolean;
   /** Every row renders again when its identity changes. */
@@ -59,6 +59,7 @@ export function SheetRows({
   endIndex,
   highlightsFlags = false,
   onChordPress,
+  getChordStyle,
 }: SheetRowsProps): ReactElement {
   const { metrics } = layout;
   const { colors } = useTheme();
@@ -69,6 +70,7 @@ export function SheetRows({
     translate,
     highlightsFlags,
     onChordPress,
+    getChordStyle,
   };
   return (
     <View style={{ width: layout.width }}>

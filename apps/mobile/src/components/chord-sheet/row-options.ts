@@ -1,4 +1,5 @@
-import type { Chord } from '@setlist/chords';
+import type { Chord, DisplaySymbol } from '@setlist/chords';
+import type { TextStyle } from 'react-native';
 
 import type { Translate } from '../../i18n/use-translate.ts';
 import type { SheetMetrics } from './layout/sheet-metrics.ts';
@@ -13,4 +14,6 @@ export interface RowOptions {
   translate: Translate;
   highlightsFlags: boolean;
   onChordPress: ChordPressHandler | undefined;
+  /** Returns a style that marks one chord. It must not change the chord's size. */
+  getChordStyle?: (symbol: DisplaySymbol) => TextStyle | undefined;
 }

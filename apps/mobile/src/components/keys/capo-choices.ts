@@ -6,8 +6,10 @@ import {
   type Dialect,
   type ParsedLine,
 } from '@setlist/chords';
+import type { Sheet } from '@setlist/protocol';
 
 import type { Translate } from '../../i18n/use-translate.ts';
+import { joinLabels } from '../../ui/join-labels.ts';
 
 export interface CapoChoice {
   fret: number;
@@ -43,4 +45,12 @@ export function describeCapo({ fret, shapeKey }: CapoChoice, translate: Translat
       ? translate('sheet.capo.fret', { fret })
       : translate('sheet.capo.tunedDown', { semitones: -fret });
   return shapeKey ? translate('sheet.capo.withShapes', { capo, shapeKey }) : capo;
+}
+
+/** @example 'Key Bb · Capo 3' */
+export function describeSheetKey({ originalKey, writtenCapoFret }: Sheet, translate: Translate): string {
+  const key = originalKey
+    ? translate('recovery.conflict.key', { key: originalKey })
+    : translate('recovery.conflict.noKey');
+  return joinLabels(key, writtenCapoFret !== 0 && describeCapo({ fret: writtenCapoFret }, translate));
 }

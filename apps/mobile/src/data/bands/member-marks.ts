@@ -16,6 +16,12 @@ export function getMemberMark(members: readonly BandMember[], member: BandMember
   };
 }
 
+/** Returns undefined for a former member. */
+export function findMarkInBand(members: readonly BandMember[], userId: string): MemberMark | undefined {
+  const member = members.find((candidate) => candidate.userId === userId);
+  return member && getMemberMark(members, member);
+}
+
 /** Returns the user `userId` as the first of `bands` that has them shows them, or undefined for a former member. */
 function findMemberMark(bands: readonly Band[], userId: string | null): MemberMark | undefined {
   for (const { members } of bands) {

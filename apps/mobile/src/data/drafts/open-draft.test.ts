@@ -38,7 +38,7 @@ test('an existing song ignores the draft of a new song', async () => {
 });
 
 test.each([
-  ['a bandmate’s song', buildSong({ ownerId: OTHER_USER_ID })],
+  ['another user’s song that no band holds', buildSong({ ownerId: OTHER_USER_ID })],
   ['a deleted song', buildSong({ deletedAt: Date.now() })],
 ])('%s cannot be opened', async (_description, song) => {
   expect(await openEditor({ songId: song.id }, [], { song: [song] })).toBeNull();

@@ -1,5 +1,6 @@
 import type { Executor } from '../../database/database.ts';
 import { readSong } from '../songs/song-queries.ts';
+import { listSongBands } from '../suggestions/song-band-queries.ts';
 import { listDrafts } from './draft-queries.ts';
 import { buildExistingSongDraft, buildNewSongDraft, type EditorDraft } from './editor-draft.ts';
 import { restoreDraft } from './restore-draft.ts';
@@ -11,6 +12,8 @@ export interface OpenedDraft {
   draft: EditorDraft;
   /** A `created` draft is not stored yet. A `restored` one is stored, but the route did not ask for it. */
   origin: 'created' | 'requested' | 'restored';
+  /** True for a bandmate's song, whose edit becomes a suggestion or a corrected copy. */
+  isFix?: boolean;
 }
 
 async function openExistingSong(
@@ -22,9 +25,11 @@ async function openExistingSong(
     restoreDraft(executor, userId, songId),
     readSong(executor, songId),
   ]);
-  if (draft) return { draft, origin: 'restored' };
-  const isEditable = song?.ownerId === userId && song.deletedAt === null;
-  return isEditable ? { draft: buildExistingSongDraft(song), origin: 'created' } : null;
+  const isOwnSong = song?.ownerId === userId;
+  const isFix = !isOwnSong && (await listSongBands(executor, userId, songId)).length > 0;
+  if (draft) return { draft, origin: 'restored', isFix };
+  const isEditable = song?.deletedAt === null && (isOwnSong || isFix);
+  return isEditable ? { draft: buildExistingSongDraft(song), origin: 'created', isFix } : null;
 }
 
 /** Returns what the editor opens with, or null if the user cannot edit `params.songId`. */

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LedSessionCards } from '../../components/session/LedSessionCards.tsx';
+import { SuggestionBanner } from '../../components/suggestions/SuggestionBanner.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
 import type { RepertoireCounts } from '../../data/bands/repertoire-queries.ts';
 import { useRepertoireCounts } from '../../data/bands/use-repertoire-counts.ts';
@@ -67,6 +68,7 @@ function BandOverview({ band, counts }: BandOverviewProps): ReactElement {
         </View>
         <LedSessionCards bandId={band.id} />
         <BandNextEvent bandId={band.id} />
+        <SuggestionBanner bandId={band.id} />
         <BandMainAction band={band} isRepertoireEmpty={counts?.songCount === 0} />
         <RowGroup>
           <ListRow

@@ -1,10 +1,12 @@
 import { getBandRole, hasBandPermission, LIMITS, type Band } from '@setlist/protocol';
+import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TransferBandBottomSheet } from '../../components/bands/TransferBandBottomSheet.tsx';
 import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getBandHref } from '../../navigation/routes.ts';
@@ -19,9 +21,9 @@ import { PromptBottomSheet } from '../../ui/overlay/PromptBottomSheet.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { BandRoute } from './BandRoute.tsx';
+import { MemberMenu } from './MemberMenu.tsx';
 import { MemberRows } from './MemberRows.tsx';
 import { useBandActions } from './use-band-actions.ts';
 
@@ -60,9 +62,9 @@ function RenameSection({ band }: { band: Band }): ReactElement {
 
 function MembersSection({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
-  const { removeMember } = useBandActions(band);
+  const [menuUserId, setMenuUserId] = useState<string>();
   return (
-    <>
+    <View style={styles.members}>
       <SectionHeader
         title={translate('bands.members')}
         detail={translate('bands.members.capacity', {
@@ -71,8 +73,33 @@ function MembersSection({ band }: { band: Band }): ReactElement {
         })}
       />
       <RowGroup>
-        <MemberRows members={band.members} onRemove={removeMember} />
+        <MemberRows members={band.members} onMenuPress={setMenuUserId} />
       </RowGroup>
+      <MemberMenu
+        band={band}
+        member={band.members.find(({ userId }) => userId === menuUserId)}
+        onClose={() => setMenuUserId(undefined)}
+      />
+    </View>
+  );
+}
+
+function TransferSection({ band }: { band: Band }): ReactElement {
+  const translate = useTranslate();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={translate('bands.transfer')}
+          subtitle={translate('bands.transfer.hint')}
+          maxLineCount={0}
+          leading={<IconBadge icon={Crown} />}
+          hasChevron
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      <TransferBandBottomSheet band={band} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }
@@ -80,20 +107,7 @@ function MembersSection({ band }: { band: Band }): ReactElement {
 function DeleteSection({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const { deleteBand } = useBandActions(band);
-  return (
-    <>
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={translate('bands.delete')}
-        onPress={deleteBand}
-        style={styles.deleteButton}
-      />
-      <Text preset="secondary" color="textMuted" style={styles.hint}>
-        {translate('bands.delete.hint')}
-      </Text>
-    </>
-  );
+  return <Button variant="danger" icon={Trash} label={translate('bands.delete')} onPress={deleteBand} />;
 }
 
 function LeaveSection({ band }: { band: Band }): ReactElement {
@@ -123,9 +137,12 @@ function BandSettings({ band }: { band: Band }): ReactElement {
       contentStyle={styles.content}
     >
       <ScreenTitle overline={band.name} title={translate('bands.settings')} />
-      <View>
+      <View style={styles.sections}>
         {hasBandPermission(role, 'renameBand') && <RenameSection band={band} />}
         {hasBandPermission(role, 'removeMember') && <MembersSection band={band} />}
+        {hasBandPermission(role, 'transferBand') && band.members.length > 1 && (
+          <TransferSection band={band} />
+        )}
         {hasBandPermission(role, 'deleteBand') && <DeleteSection band={band} />}
         {hasBandPermission(role, 'leaveBand') && <LeaveSection band={band} />}
       </View>
@@ -140,6 +157,7 @@ export function BandSettingsScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
   renameIcon: { paddingHorizontal: SPACING.md },
-  deleteButton: { marginTop: SPACING.xxl },
-  hint: { paddingTop: SPACING.sm, textAlign: 'center' },
+  // The section header brings its own space.
+  members: { marginTop: -SPACING.xl },
+  sections: { gap: SPACING.xl },
 });

@@ -184,6 +184,7 @@ describe('Band settings', () => {
   test('the owner removes a member', async () => {
     const { user, server } = await renderBands(`/bands/${ownBand.id}/settings`);
 
+    await user.press(await findButton('More options for Bruno'));
     await user.press(await findButton('Remove Bruno'));
     await user.press(await findButton('Remove'));
 

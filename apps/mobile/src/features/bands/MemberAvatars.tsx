@@ -2,9 +2,9 @@ import type { BandMember } from '@setlist/protocol';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { sortMembers } from '../../data/bands/band-members.ts';
 import { getMemberMark } from '../../data/bands/member-marks.ts';
 import { AvatarStack } from '../../ui/Avatar.tsx';
-import { sortMembers } from './band-members.ts';
 
 /** In a narrower window, or with larger text, a full stack leaves too little width for the text beside it. */
 const MIN_WIDTH_FOR_FULL_STACK = 360;

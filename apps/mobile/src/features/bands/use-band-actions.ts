@@ -9,6 +9,7 @@ import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 interface BandActions {
   renameBand: (name: string) => Promise<boolean>;
   removeMember: (member: BandMember) => Promise<void>;
+  setMemberRole: (member: BandMember, role: 'admin' | 'member') => Promise<void>;
   leaveBand: () => Promise<void>;
   deleteBand: () => Promise<void>;
 }
@@ -33,6 +34,12 @@ export function useBandActions(band: Band): BandActions {
     });
     if (isConfirmed && (await commitMutations({ name: 'removeBandMember', bandId, userId }))) {
       showToast(translate('bands.removeMember.done', { name: displayName }));
+    }
+  }
+
+  async function setMemberRole({ userId, displayName }: BandMember, role: 'admin' | 'member'): Promise<void> {
+    if (await commitMutations({ name: 'setMemberRole', bandId, userId, role })) {
+      showToast(translate(`bands.setRole.${role}.done`, { name: displayName }));
     }
   }
 
@@ -63,5 +70,5 @@ export function useBandActions(band: Band): BandActions {
     }
   }
 
-  return { renameBand, removeMember, leaveBand, deleteBand };
+  return { renameBand, removeMember, setMemberRole, leaveBand, deleteBand };
 }

@@ -64,6 +64,7 @@ export function SongEditor({ openedDraft, initialBottomSheetName, onReopen }: So
       <SongFields
         form={form}
         banner={draftBanner}
+        isFix={openedDraft.isFix}
         isCollapsed={isBodyExpanded}
         onOpenBottomSheet={setOpenBottomSheetName}
       />

@@ -26,7 +26,7 @@ export function SongEditorScreen(): ReactElement {
 
   if (openedDraft === undefined)
     return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
-  // The song sheet shows why: the song is removed, not shared any more, or a bandmate's.
+  // The song sheet shows why: the song is removed, or not shared any more.
   if (openedDraft === null) return <Redirect href={songId ? getSongHref(songId) : '/'} />;
   return (
     <SongEditor

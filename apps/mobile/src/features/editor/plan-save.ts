@@ -1,4 +1,4 @@
-import { buildSongChanges, type MutationInput } from '@setlist/protocol';
+import { buildSongChanges, pickSheet, type MutationInput } from '@setlist/protocol';
 
 import { readArtist } from '../../data/artists/artist-queries.ts';
 import { resolveArtistNames } from '../../data/artists/resolve-artist-names.ts';
@@ -8,18 +8,23 @@ import { buildCreationMutations } from '../../data/songs/song-creation.ts';
 import { readSong } from '../../data/songs/song-queries.ts';
 import type { Executor } from '../../database/database.ts';
 import type { Ids } from '../../services/ids.ts';
+import { planFix, type FixDelivery } from './suggestion/plan-fix.ts';
 
 interface SavePlan {
   songId: string;
   mutations: MutationInput[];
 }
 
-/** Returns the mutations that save `editedSong`. If the song of `draft` has been deleted, they create a new one. */
+/**
+ * Returns the mutations that save `editedSong`. The edit of a bandmate's song goes the way of `delivery`. Without one,
+ * or if the song of `draft` has been deleted, they create a new song.
+ */
 export async function planSave(
   executor: Executor,
   { userId, ids }: { userId: string; ids: Ids },
   draft: EditorDraft,
   { artistId, artistName, ...editedFields }: EditedSong,
+  delivery?: FixDelivery,
 ): Promise<SavePlan> {
   // The picked artist may have been renamed while the editor was open.
   const pickedArtist = artistId === null ? null : await readArtist(executor, userId, artistId);
@@ -30,7 +35,11 @@ export async function planSave(
   ]);
   const fields = { ...editedFields, artistId: artists.getArtistId(currentArtistName) };
 
-  if (!song || song.deletedAt !== null) {
+  if (delivery && draft.base && song?.deletedAt === null) {
+    const sheets = { baseSheet: pickSheet(draft.base), proposedSheet: pickSheet(fields) };
+    return planFix(executor, { userId, ids }, song, { ...delivery, ...sheets });
+  }
+  if (song?.ownerId !== userId || song.deletedAt !== null) {
     const songId = song || draft.base ? ids.createId() : draft.songId;
     const creation = buildCreationMutations({ songId, source: draft.source, fields }, draft.note);
     return { songId, mutations: [...artists.mutations, ...creation] };

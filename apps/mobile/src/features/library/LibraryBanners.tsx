@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SuggestionBanner } from '../../components/suggestions/SuggestionBanner.tsx';
 import { ConflictBanner, RejectedEditsBanner } from '../../components/sync/RecoveryBanners.tsx';
 import { RefusedPagesBanner } from '../../components/sync/RefusedPagesBanner.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -22,6 +23,7 @@ export function LibraryBanners(): ReactElement {
         }}
         style={styles.banner}
       />
+      <SuggestionBanner style={styles.banner} />
       <DraftsBanner style={styles.banner} />
     </>
   );

@@ -1,14 +1,12 @@
 import { buildDisplayLines, parseSheet } from '@setlist/chords';
-import type { Sheet } from '@setlist/protocol';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { compareSheets } from '../../components/chord-sheet/compare-sheets.ts';
 import { getSectionNames } from '../../components/chord-sheet/use-sheet-layout.ts';
-import { describeCapo } from '../../components/keys/capo-choices.ts';
+import { describeSheetKey } from '../../components/keys/capo-choices.ts';
 import type { Conflict } from '../../data/sync/conflict-queries.ts';
-import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
-import { joinLabels } from '../../ui/join-labels.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
@@ -16,13 +14,6 @@ import { COMPARISON_MARGIN, ComparisonRow } from './ComparisonRow.tsx';
 import { HunkRow } from './HunkRow.tsx';
 
 const COLUMN_TITLES_INDEX = 1;
-
-function describeKey({ originalKey, writtenCapoFret }: Sheet, translate: Translate): string {
-  const key = originalKey
-    ? translate('recovery.conflict.key', { key: originalKey })
-    : translate('recovery.conflict.noKey');
-  return joinLabels(key, writtenCapoFret !== 0 && describeCapo({ fret: writtenCapoFret }, translate));
-}
 
 export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {
   const styles = useStyles();
@@ -32,7 +23,7 @@ export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: 
     buildDisplayLines(parseSheet(song.body), options),
     buildDisplayLines(parseSheet(otherSheet.body), options),
   );
-  const keys = { current: describeKey(song, translate), other: describeKey(otherSheet, translate) };
+  const keys = { current: describeSheetKey(song, translate), other: describeSheetKey(otherSheet, translate) };
   const isKeyDifferent = keys.current !== keys.other;
   const differenceCount = hunks.filter((hunk) => hunk.isDifferent).length + Number(isKeyDifferent);
 

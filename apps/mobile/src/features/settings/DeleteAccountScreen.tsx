@@ -23,6 +23,7 @@ import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { OwnedBandRows } from './OwnedBandRows.tsx';
 
 const CONSEQUENCES = [
   { name: 'library', icon: Library, tone: 'danger' },
@@ -82,6 +83,7 @@ export function DeleteAccountScreen(): ReactElement {
         title={translate('settings.deleteAccount')}
         subtitle={translate('settings.deleteAccount.intro', { email })}
       />
+      <OwnedBandRows ownedBands={ownedBands} />
       {CONSEQUENCES.map(({ name, icon, tone }) => (
         <ListRow
           key={name}

@@ -4,6 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Share from 'lucide-react-native/icons/share';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
@@ -16,7 +17,7 @@ import { useCopySong } from '../../components/songs/use-copy-song.ts';
 import { useDeleteSongs } from '../../components/songs/use-delete-songs.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { getSongHref } from '../../navigation/routes.ts';
+import { getSongEditorHref, getSongHref } from '../../navigation/routes.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
@@ -28,7 +29,7 @@ type BottomSheetName = 'menu' | 'setlist' | 'band' | 'sharing';
 interface SongHeaderProps {
   song: SongRow;
   hasNote: boolean;
-  /** Undefined for a bandmate's song, which can be copied instead. */
+  /** Undefined for a bandmate's song, which can get a suggestion or be copied instead. */
   onEdit?: () => void;
   onOpenBottomSheet: (sheetName: 'export' | 'note') => void;
 }
@@ -64,6 +65,11 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
     isDisabled: isCopying,
     onPress: openCopy,
   };
+  const suggestAction = {
+    icon: PencilLine,
+    label: translate('suggestions.suggest'),
+    onPress: () => router.navigate(getSongEditorHref(song.id)),
+  };
   const ownerActions: MenuAction[] = [
     { icon: Eye, label: translate('sheet.action.sharing'), onPress: () => setOpenBottomSheetName('sharing') },
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
@@ -92,7 +98,7 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
       {onEdit ? (
         <IconButton icon={Pencil} label={translate('common.edit')} onPress={onEdit} />
       ) : (
-        <IconButton {...copyAction} />
+        <IconButton {...(song.body.trim() === '' ? copyAction : suggestAction)} />
       )}
       <IconButton
         icon={Ellipsis}

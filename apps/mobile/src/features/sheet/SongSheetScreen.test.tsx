@@ -167,7 +167,8 @@ test('a failed save of a private note shows an error and keeps the text', async 
 test('copying a bandmate’s song opens a copy that can be edited', async () => {
   const { pressControl, server } = await renderSongSheet({ ownerId: OTHER_USER_ID });
 
-  await pressControl('button', 'Copy to my library');
+  await pressControl('button', 'More options');
+  await pressControl('button', /^Copy to my library/);
 
   expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   await waitFor(() => expect(server.listContents('song').map(({ ownerId }) => ownerId)).toContain(USER_ID));

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
@@ -10,8 +10,17 @@ import {
 import { listSongItems } from '../../data/setlists/setlist-items.ts';
 import { buildSetlistQuery } from '../../data/setlists/use-setlist.ts';
 import { useSong } from '../../data/songs/use-song.ts';
+import { buildSongCopyQuery } from '../../data/suggestions/corrected-copy.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
+import { getSetlistSongHref, getSongHref } from '../../navigation/routes.ts';
 import { SongSheet } from './SongSheet.tsx';
+
+/** Opens the corrected copy that replaced the song, if there is one. */
+function MissingSong({ songId }: { songId: string }): ReactElement {
+  const { data: copy, isPending } = useDatabaseQuery(buildSongCopyQuery(songId));
+  if (isPending) return <SongLoadingScreen />;
+  return copy ? <Redirect href={getSongHref(copy.replacementId)} /> : <SongMissingScreen songId={songId} />;
+}
 
 export function SongSheetScreen(): ReactElement {
   const { songId, setlistId, itemId } = useLocalSearchParams<{
@@ -30,8 +39,11 @@ export function SongSheetScreen(): ReactElement {
       ? { setlistId: setlist.id, setlistName: setlist.name, itemId: item.id, keyOverride: item.keyOverride }
       : undefined;
 
+  // A corrected copy has replaced the song in this setlist.
+  if (setlist && item && item.songId !== songId)
+    return <Redirect href={getSetlistSongHref(setlist.id, item)} />;
   if (song === undefined) return isError ? <SongErrorScreen onRetry={refetch} /> : <SongLoadingScreen />;
-  if (song === null) return <SongMissingScreen songId={songId} />;
+  if (song === null) return <MissingSong songId={songId} />;
   if (song.deletedAt !== null) return <SongRemovedScreen song={song} />;
   if (isLoading) return <SongLoadingScreen />;
   return <SongSheet key={song.id} song={song} origin={origin} />;

@@ -15,6 +15,7 @@ import { useKeyNotice } from '../../components/pages/use-key-notice.ts';
 import { LastPlayedChip } from '../../components/setlists/LastPlayedChip.tsx';
 import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
 import { useGetSongOwner } from '../../components/songs/SongOwnerMark.tsx';
+import { SuggestionBanner } from '../../components/suggestions/SuggestionBanner.tsx';
 import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
 import { hasTextAndPages, isShownAsPages } from '../../data/pages/song-content.ts';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
@@ -31,6 +32,7 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { CorrectedCopyBanner } from './CorrectedCopyBanner.tsx';
 import type { SheetOrigin } from './use-song-sheet.ts';
 
 const MAX_NOTE_LINE_COUNT = 5;
@@ -153,6 +155,8 @@ export function SongSummary({
       )}
       {showsPages && pagesKeyNotice !== null && <Banner message={pagesKeyNotice} style={styles.banner} />}
       <ConflictBanner songId={song.id} style={styles.banner} />
+      <SuggestionBanner songId={song.id} style={styles.banner} />
+      <CorrectedCopyBanner songId={song.id} style={styles.banner} />
       {noteText !== '' && (
         <Touchable
           aria-label={`${translate('sheet.note')}: ${noteText}`}

@@ -99,6 +99,5 @@ export const bandsMessages = {
   'bands.delete.title': 'Delete “{name}”?',
   'bands.delete.message':
     'Its repertoire, votes and setlists are deleted for everyone. Each song stays in its owner’s library. This cannot be undone.',
-  'bands.delete.hint': 'To leave and keep the band going, hand it over first.',
   'bands.delete.done': '{name} was deleted',
 };

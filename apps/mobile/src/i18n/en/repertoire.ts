@@ -25,7 +25,7 @@ export const repertoireMessages = {
   'repertoire.remove': 'Remove from repertoire',
   'repertoire.remove.mode': 'Remove songs',
   'repertoire.remove.song': 'Remove {title}',
-  'repertoire.remove.notAllowed': 'Only whoever added it or the band’s owner can remove it.',
+  'repertoire.remove.notAllowed': 'Only whoever added it, the band’s owner or an admin can remove it.',
   'repertoire.remove.title': 'Remove “{title}”?',
   'repertoire.remove.message':
     'It leaves the repertoire for everyone, and its votes and its history there are lost. It stays in setlists and in its owner’s library.',

@@ -43,7 +43,7 @@ export const setlistsMessages = {
   'setlists.search.empty.title': 'No setlists found',
   'setlists.search.empty.message': 'Try another name, venue or song.',
   'setlists.delete.action': 'Delete setlist',
-  'setlists.delete.notAllowed': 'Only its creator or the band’s owner can delete it.',
+  'setlists.delete.notAllowed': 'Only its creator, the band’s owner or an admin can delete it.',
   'setlists.delete.title': 'Delete “{name}”?',
   'setlists.delete.personal': 'The songs stay in your library. This cannot be undone.',
   'setlists.delete.band':

@@ -17,7 +17,6 @@ export const suggestionsMessages = {
   'suggestions.send.message': 'Message (optional)',
   'suggestions.send.placeholder': 'The recording goes to Am7 here',
   'suggestions.send.submit': 'Send suggestion',
-  'suggestions.send.done': 'Fix suggested',
   'suggestions.send.unchanged': 'Change a chord, a word or the key first',
   'suggestions.side.removed': 'Before',
   'suggestions.side.added': 'After',
@@ -32,6 +31,7 @@ export const suggestionsMessages = {
     'This changes nothing that the sheet shows. The song may have the fix already.',
   'suggestions.status.ownerLeft':
     'The song’s owner left the band and will not see this. The band’s owner or an admin can use it in a corrected copy.',
+  'suggestions.conflict.lines': 'Edited after this fix was written',
   'suggestions.conflict.own':
     'You changed the same part after this fix was written. Accepting replaces your lines as shown below.',
   'suggestions.conflict.other':
@@ -44,7 +44,7 @@ export const suggestionsMessages = {
   'suggestions.withdraw.title': 'Withdraw your fix?',
   'suggestions.withdraw.message': 'Your changes and your message are deleted.',
   'suggestions.dismiss': 'Dismiss',
-  'suggestions.keepOwnCopy': 'Keep my version in my library',
+  'suggestions.keepOwnCopy': 'Keep my version',
   'suggestions.correctCopy': 'Use a corrected copy',
   'suggestions.copy.title': 'Use a corrected copy in {bandName}?',
   'suggestions.copy.message':

@@ -102,6 +102,5 @@ export const bandsMessages: typeof englishMessages = {
   'bands.delete.title': 'Excluir “{name}”?',
   'bands.delete.message':
     'O repertório, os votos e os setlists são excluídos para todos. As músicas continuam na biblioteca de cada um. Não dá para desfazer.',
-  'bands.delete.hint': 'Para sair sem encerrar a banda, transfira-a antes.',
   'bands.delete.done': 'Banda “{name}” excluída',
 };

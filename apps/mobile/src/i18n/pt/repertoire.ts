@@ -27,7 +27,7 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.remove': 'Remover do repertório',
   'repertoire.remove.mode': 'Remover músicas',
   'repertoire.remove.song': 'Remover {title}',
-  'repertoire.remove.notAllowed': 'Só quem adicionou ou é responsável pela banda pode remover.',
+  'repertoire.remove.notAllowed': 'Só quem adicionou, é responsável pela banda ou é admin pode remover.',
   'repertoire.remove.title': 'Remover “{title}”?',
   'repertoire.remove.message':
     'Ela sai do repertório para todos e perde os votos e o histórico de quando foi tocada. Continua nos setlists e na biblioteca de quem a compartilhou.',

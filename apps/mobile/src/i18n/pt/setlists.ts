@@ -46,7 +46,7 @@ export const setlistsMessages: typeof englishMessages = {
   'setlists.search.empty.title': 'Nenhum setlist encontrado',
   'setlists.search.empty.message': 'Tente outro nome, local ou música.',
   'setlists.delete.action': 'Excluir setlist',
-  'setlists.delete.notAllowed': 'Só quem criou o setlist ou é responsável pela banda pode excluir.',
+  'setlists.delete.notAllowed': 'Só quem criou o setlist, é responsável pela banda ou é admin pode excluir.',
   'setlists.delete.title': 'Excluir “{name}”?',
   'setlists.delete.personal': 'As músicas continuam na sua biblioteca. Não dá para desfazer.',
   'setlists.delete.band':

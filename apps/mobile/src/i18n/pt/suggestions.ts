@@ -19,7 +19,6 @@ export const suggestionsMessages: typeof englishMessages = {
   'suggestions.send.message': 'Mensagem (opcional)',
   'suggestions.send.placeholder': 'Na gravação aqui é Am7',
   'suggestions.send.submit': 'Enviar sugestão',
-  'suggestions.send.done': 'Correção sugerida',
   'suggestions.send.unchanged': 'Antes, mude um acorde, uma palavra ou o tom',
   'suggestions.side.removed': 'Antes',
   'suggestions.side.added': 'Depois',
@@ -33,6 +32,7 @@ export const suggestionsMessages: typeof englishMessages = {
   'suggestions.status.noChanges': 'Isto não muda nada do que a cifra mostra. Talvez ela já esteja corrigida.',
   'suggestions.status.ownerLeft':
     'Quem criou a cifra saiu da banda e não vai ver isto. Quem é responsável ou admin pode usar a correção em uma cópia corrigida.',
+  'suggestions.conflict.lines': 'Editado depois desta sugestão',
   'suggestions.conflict.own':
     'Você mudou o mesmo trecho depois que esta correção foi escrita. Ao aceitar, suas linhas são trocadas como abaixo.',
   'suggestions.conflict.other':
@@ -45,7 +45,7 @@ export const suggestionsMessages: typeof englishMessages = {
   'suggestions.withdraw.title': 'Retirar sua correção?',
   'suggestions.withdraw.message': 'Suas mudanças e sua mensagem são excluídas.',
   'suggestions.dismiss': 'Dispensar',
-  'suggestions.keepOwnCopy': 'Guardar minha versão na biblioteca',
+  'suggestions.keepOwnCopy': 'Guardar a minha',
   'suggestions.correctCopy': 'Usar uma cópia corrigida',
   'suggestions.copy.title': 'Usar uma cópia corrigida em {bandName}?',
   'suggestions.copy.message':

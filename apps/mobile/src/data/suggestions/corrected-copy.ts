@@ -1,0 +1,92 @@
+import { getShortestShift } from '@setlist/chords';
+import {
+  getRewriteInterval,
+  pickSheet,
+  type MutationInput,
+  type RepertoireEntry,
+  type Sheet,
+} from '@setlist/protocol';
+import { and, desc, eq } from 'drizzle-orm';
+
+import type { Executor } from '../../database/database.ts';
+import {
+  bands,
+  repertoireEntries,
+  repertoireVotes,
+  replacedSongs,
+  type SongRow,
+} from '../../database/view-tables.ts';
+import type { Ids } from '../../services/ids.ts';
+import { listSongShares } from '../bands/sharing-queries.ts';
+import type { DatabaseQuery } from '../database-query.ts';
+import { planSongCopies } from '../songs/song-creation.ts';
+import { isSongInBand, SONG_BAND_TABLES } from './song-band-queries.ts';
+
+interface CorrectedCopy {
+  song: SongRow;
+  sheet: Sheet;
+  bandId: string;
+  copyId: string;
+}
+
+/** The corrected copy that a band plays in place of a song. */
+export interface SongCopyInBand {
+  replacementId: string;
+  bandName: string;
+}
+
+async function readEntry(
+  executor: Executor,
+  bandId: string,
+  songId: string,
+): Promise<RepertoireEntry | undefined> {
+  const row = await executor
+    .select({ entry: repertoireEntries, score: repertoireVotes.score, ownVote: repertoireVotes.ownVote })
+    .from(repertoireEntries)
+    .innerJoin(repertoireVotes, eq(repertoireVotes.entryId, repertoireEntries.id))
+    .where(and(eq(repertoireEntries.bandId, bandId), eq(repertoireEntries.songId, songId)))
+    .get();
+  return row && { ...row.entry, score: row.score, ownVote: row.ownVote };
+}
+
+/** Returns the mutations that copy `song` to the user's library with `sheet`, and put the copy in its place in the band. */
+export async function planCorrectedCopy(
+  executor: Executor,
+  author: { userId: string; ids: Ids },
+  { song, sheet, bandId, copyId }: CorrectedCopy,
+): Promise<MutationInput[]> {
+  const rewriteSemitones = getShortestShift(song.rewriteSemitones + getRewriteInterval(song, sheet));
+  const creation = await planSongCopies(executor, author, [
+    { song: { ...song, ...pickSheet(sheet) }, copyId },
+  ]);
+  const shares = await listSongShares(executor, song.id);
+  return [
+    ...creation.map((mutation) =>
+      mutation.name === 'createSong' ? { ...mutation, rewriteSemitones } : mutation,
+    ),
+    {
+      name: 'replaceBandSong',
+      bandId,
+      songId: song.id,
+      replacementId: copyId,
+      entry: await readEntry(executor, bandId, song.id),
+      setlistIds: shares.find((share) => share.bandId === bandId)?.setlistIds ?? [],
+    },
+  ];
+}
+
+export function buildSongCopyQuery(songId: string): DatabaseQuery<SongCopyInBand | null> {
+  const { bandId, replacementId, replacedAt } = replacedSongs;
+  return {
+    key: ['songCopyInBand', songId],
+    tables: [replacedSongs, ...SONG_BAND_TABLES],
+    read: async (executor) =>
+      (await executor
+        .select({ replacementId, bandName: bands.name })
+        .from(replacedSongs)
+        .innerJoin(bands, eq(bands.id, bandId))
+        .where(and(eq(replacedSongs.songId, songId), isSongInBand(executor, bandId, replacementId)))
+        .orderBy(desc(replacedAt))
+        .get()) ?? null,
+  };
+}
