@@ -1,6 +1,7 @@
 import { resolveItemKey, type Band } from '@setlist/protocol';
 import {
   and,
+  between,
   count,
   eq,
   getTableColumns,
@@ -176,5 +177,22 @@ export function buildSetlistIdsWithSongsQuery(songIds: readonly string[]): Datab
     key: ['setlistIdsWithSongs', songIds],
     tables: [setlistItems],
     read: (executor) => listSetlistIdsWithSongs(executor, songIds),
+  };
+}
+
+/** The earliest setlist from `firstDate` to `lastDate`, or null. */
+export function buildFirstEventQuery(firstDate: string, lastDate: string): DatabaseQuery<SetlistRow | null> {
+  return {
+    key: ['firstEvent', firstDate, lastDate],
+    tables: [setlists, bands],
+    read: async (executor) =>
+      (await executor
+        .select(getTableColumns(setlists))
+        .from(setlists)
+        .leftJoin(bands, eq(bands.id, setlists.bandId))
+        .where(and(isAccessible, between(setlists.date, firstDate, lastDate)))
+        .orderBy(setlists.date, setlists.startTime, setlists.createdAt)
+        .limit(1)
+        .get()) ?? null,
   };
 }

@@ -15,6 +15,7 @@ import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import type { DocumentsByKind } from '../../../test/synced-device.ts';
 import { saveCredential } from '../../data/account/credential-store.ts';
+import { addDays, getCalendarDate } from '../../i18n/calendar-date.ts';
 
 const artist = buildArtist();
 const rainRoad = buildSong({ artistId: artist.id, tags: ['Rock'], body: 'Walking down the [G]quiet road' });
@@ -150,6 +151,16 @@ describe('finding a song', () => {
 
     await waitFor(() => expect(listTitles()).toEqual(['Rain Road', 'Café e Saudade']));
   });
+});
+
+test('the next event shows only within a week of its date', async () => {
+  const setlist = buildSetlist({ date: addDays(getCalendarDate(new Date()), 3) });
+  const { server } = await renderLibrary({ setlist: [setlist] });
+  await screen.findByRole('button', { name: /Harbor Festival/ });
+
+  await act(async () => server.putDocument('setlist', { ...setlist, date: addDays(setlist.date, 30) }));
+
+  await waitFor(() => expect(screen.queryByText('Harbor Festival')).not.toBeOnTheScreen());
 });
 
 test('Recent lists the songs that were opened', async () => {

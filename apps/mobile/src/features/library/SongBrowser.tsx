@@ -28,12 +28,22 @@ import { listIndexLetters } from './index-letters.ts';
 import { LibraryBanners } from './LibraryBanners.tsx';
 import { LibraryHeader } from './LibraryHeader.tsx';
 import { SelectionToolbar } from './SelectionToolbar.tsx';
+import { UpcomingEventRow } from './UpcomingEventRow.tsx';
 import { useLibraryScopes } from './use-library-scopes.ts';
 
 interface SongBrowserProps {
   songCount: number;
   sort: SongSort;
   onSortChange: (sort: SongSort) => void;
+}
+
+function ListHeader(): ReactElement {
+  return (
+    <>
+      <LibraryBanners />
+      <UpcomingEventRow />
+    </>
+  );
 }
 
 /** The Library once it has songs: search, filters, the list and Select mode. */
@@ -131,7 +141,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
         <SongList
           listRef={listRef}
           songList={songList}
-          HeaderComponent={LibraryBanners}
+          HeaderComponent={ListHeader}
           emptyState={emptyState}
           selectMode={selectMode}
         />
