@@ -15,7 +15,7 @@ const ICONS = { downloading: null, notUploaded: CloudUpload, offline: CloudOff, 
 /** A smaller placeholder has room only for its icon. */
 const MIN_SIDE_FOR_TEXT = 170;
 
-export type PagePlaceholderReason = keyof typeof ICONS;
+type PagePlaceholderReason = keyof typeof ICONS;
 
 interface PagePlaceholderProps {
   size: Size;
