@@ -100,8 +100,8 @@ defineScreenshots('missing pages', { user: 'new' }, async (scenario) => {
   await device.restartApp(path);
   await waitForMessage('pages.downloading.title');
   await captureScreen('downloading');
-  await page.unrouteAll();
   await device.setOffline(true);
+  await page.unrouteAll();
   await device.restartApp(path);
   await waitForMessage('pages.offline.title');
   await captureScreen('offline');
