@@ -246,16 +246,20 @@ test('a member whose leaving was unsent when they joined again stays in', async 
   expect(await isMember(member, bandId)).toBe(true);
 });
 
-test('a removal that was unsent at the restore also ends a join that returns later', async () => {
-  const { owner, bandId } = await createBand();
-  const restoreBackup = await createBackup(testServer);
-  const newMember = await createDevice(testServer);
-  await newMember.client.joinBand(bandId, owner.client);
-  await newMember.sync();
-  await owner.editOffline({ name: 'removeBandMember', bandId, userId: newMember.client.userId });
-  await restoreBackup();
+test.each([0, PAST_REPLAY_PERIOD_MS])(
+  'an unsent removal also ends a join that returns %i ms after the restore',
+  async (delayMs) => {
+    const { owner, bandId } = await createBand();
+    const restoreBackup = await createBackup(testServer);
+    const newMember = await createDevice(testServer);
+    await newMember.client.joinBand(bandId, owner.client);
+    await newMember.sync();
+    await owner.editOffline({ name: 'removeBandMember', bandId, userId: newMember.client.userId });
+    await restoreBackup();
+    testServer.clock.advanceTime(delayMs);
 
-  for (const device of [owner, newMember]) await device.signIn();
+    for (const device of [owner, newMember]) await device.signIn();
 
-  expect(await isMember(newMember, bandId)).toBe(false);
-});
+    expect(await isMember(newMember, bandId)).toBe(false);
+  },
+);

@@ -7,7 +7,7 @@ import {
 } from '@setlist/protocol';
 
 import { generateCode } from '../auth/secrets.ts';
-import { isInReplayPeriod, saveMembershipChange } from '../restore/restore-queries.ts';
+import { findRestoreTime, saveMembershipChange } from '../restore/restore-queries.ts';
 import { mergeChanges } from '../sync/field-merge.ts';
 import {
   MutationRejection,
@@ -77,7 +77,7 @@ export async function removeBandMember(
   if (await findBandOfMember(context.transaction, bandId, userId))
     return endMembership(context, band, userId);
   // After a restore from backup, the receipt of the join may arrive later than the removal.
-  if (await isInReplayPeriod(context)) {
+  if ((await findRestoreTime(context.transaction)) > 0) {
     await saveMembershipChange(context.transaction, {
       bandId,
       userId,

@@ -17,11 +17,6 @@ export async function findRestoreTime(executor: Executor): Promise<number> {
   return row?.restoredAt ?? 0;
 }
 
-export async function isInReplayPeriod({ transaction, now }: WriteContext): Promise<boolean> {
-  const restoredAt = await findRestoreTime(transaction);
-  return restoredAt > 0 && now < restoredAt + REPLAY_PERIOD_MS;
-}
-
 export async function insertRestore(
   executor: Executor,
   restore: typeof restores.$inferSelect,
