@@ -39,7 +39,6 @@ defineScreenshots('lineup and singers', { isMainScreen: true }, async (scenario)
   await captureScreen('guest');
 
   await device.restartApp(`/setlists/${setlistId}`);
-  await tapButton('lineup.answer.accepted');
   await tapButton('setlists.item.keyLabel', { title: 'Rain Road', key: 'A' });
   await waitForMessage('history.playCount', { count: 2 });
   await captureScreen('singer-and-key');
@@ -82,8 +81,9 @@ defineScreenshots('what changed', { isMainScreen: true }, async (scenario) => {
   const sam = await signInAccount(server, DEMO_USERS.sam.email);
   await waitForMessage('common.tab.setlists');
   await device.restartApp(`/setlists/${setlistId}`);
-  await tapButton('lineup.answer.accepted');
-  await getButton(page, /^3 Rain Road/).waitFor();
+  await getButton(page, /^3 Rain Road/).click();
+  await waitForMessage('sheet.resetTo', { key: 'G' });
+  await tapButton('common.back');
   await tapButton('common.back');
 
   const songId = deriveDemoId('song', 'Maré Cheia');

@@ -1,6 +1,6 @@
 import type { PerformerEdit } from '@setlist/protocol';
 
-import type { SetlistRow } from '../../apps/mobile/src/database/view-tables.ts';
+import { bands, type SetlistRow } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
 import type { Write } from '../model/intent.ts';
 import { getPerformerKey } from '../model/keys.ts';
@@ -26,6 +26,18 @@ async function addGuest({ random, labels }: World, device: Device) {
   return updateLineup(device, setlist, { id, isListed: true, ...fields }, writes);
 }
 
+/** Several users add the same member, so the defaults are optional: a member may return with their earlier values. */
+async function addMember({ random }: World, device: Device) {
+  const setlist = await pickSetlist(device);
+  const band = await device.pickRow(bands, ({ id }) => id === setlist?.bandId);
+  const id = random.pickItem(band?.members ?? [])?.userId;
+  if (!setlist || !id) return false;
+  const key = getPerformerKey(setlist.id, id);
+  const defaults = buildCreationWrites(key, { part: null, attendance: 'pending' });
+  const writes = defaults.map((write) => ({ ...write, isOptional: write.key !== key }));
+  return updateLineup(device, setlist, { id, isListed: true }, writes);
+}
+
 async function editPerformer({ random, labels }: World, device: Device) {
   const setlist = await pickSetlist(device);
   const performer = setlist && random.pickItem(setlist.lineup);
@@ -40,6 +52,7 @@ async function editPerformer({ random, labels }: World, device: Device) {
       return updateLineup(device, setlist, { id, ...edited }, buildFieldWrites(key, performer, edited));
     }
     case 'attendance': {
+      if (performer.guestName === null && id !== device.userId) return false;
       const attendance = random.pickItem(['accepted', 'declined'])!;
       return device.commitIntents({
         mutation: { name: 'setAttendance', setlistId: setlist.id, performerId: id, attendance },
@@ -52,5 +65,6 @@ async function editPerformer({ random, labels }: World, device: Device) {
 
 export const LINEUP_ACTIONS: Operations = {
   addGuest: { weight: 1.5, run: addGuest },
+  addMember: { weight: 2.5, run: addMember },
   editPerformer: { weight: 4, run: editPerformer },
 };

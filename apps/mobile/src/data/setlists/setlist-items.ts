@@ -51,6 +51,13 @@ export function findPreviousItemId(items: readonly SetlistItem[], itemId: string
   return items[items.findIndex(({ id }) => id === itemId) - 1]?.id ?? null;
 }
 
+/** Returns the id of the last item in the set of `headingId`, or undefined when that set ends the setlist. */
+export function findSetEndId(items: readonly SetlistItem[], headingId: string): string | undefined {
+  const startIndex = items.findIndex(({ id }) => id === headingId);
+  const nextIndex = items.findIndex((item, index) => index > startIndex && item.kind === 'heading');
+  return nextIndex === -1 ? undefined : items[nextIndex - 1]?.id;
+}
+
 /** Returns the `afterItemId` that moves `itemId` to `targetIndex`. */
 export function findAfterItemId(
   items: readonly SetlistItem[],

@@ -91,6 +91,36 @@ test('asks before adding a song that the setlist has', async () => {
   expect(await screen.findByText('Add “Rain Road” again?')).toBeOnTheScreen();
 });
 
+test("a heading's menu adds songs at the end of its set", async () => {
+  const items = [buildHeadingItem(), buildSongItem(rainRoad), buildHeadingItem({ title: 'Set 2' })];
+  const { user, pressButton, expectItems } = await renderSetlist({ items }, { song: [rainRoad, slowRiver] });
+  await pressButton(/Set 1/);
+  await pressButton('Add songs here');
+
+  await user.press(await screen.findByRole('checkbox', { name: /Slow River/ }));
+  await pressButton('Add 1 song');
+
+  await expectItems([items[0], items[1], { songId: slowRiver.id }, items[2]]);
+});
+
+test('the shared text names the singers and everyone who has not declined', async () => {
+  const { pressButton, services } = await renderBandSetlist({
+    venue: 'Chapel',
+    lineup: [ownPerformer, { ...ownPerformer, id: OTHER_USER_ID, attendance: 'declined' }],
+    items: [buildSongItem(rainRoad, { singerId: USER_ID })],
+  });
+  const shareText = jest.spyOn(services.shareSheet, 'shareText');
+  await pressButton('Share');
+
+  await pressButton(/^Send as text/);
+
+  await waitFor(() =>
+    expect(shareText).toHaveBeenCalledWith(
+      '*Harbor Festival*\nNorth · Chapel\n\n*Lineup*\nAna (Guitar)\n\n1. Rain Road — *G*\n    _Ana sings_',
+    ),
+  );
+});
+
 describe('a song that is opened from its row', () => {
   const items = [buildSongItem(rainRoad, { keyOverride: 3 })];
 

@@ -59,4 +59,6 @@ export const planningMessages = {
   'changes.kind.key': 'New key',
   'changes.kind.sheet': 'Sheet edited',
   'changes.kind.moved': 'Moved',
+  'setlists.detail.onlyHeadings': 'Tap a heading to add its songs.',
+  'setlists.heading.addSongs': 'Add songs here',
 };

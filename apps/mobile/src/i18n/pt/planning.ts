@@ -62,4 +62,6 @@ export const planningMessages: typeof englishMessages = {
   'changes.kind.key': 'Tom novo',
   'changes.kind.sheet': 'Cifra editada',
   'changes.kind.moved': 'Mudou de lugar',
+  'setlists.detail.onlyHeadings': 'Toque em um bloco para adicionar as músicas dele.',
+  'setlists.heading.addSongs': 'Adicionar músicas aqui',
 };

@@ -133,3 +133,14 @@ test.each([formatSetlistAsFloorHtml, formatSetlistAsSheetsHtml])(
     expect(selectTexts('h1', html)[0]).toBe(text);
   },
 );
+
+test.each([
+  ['floor', formatSetlistAsFloorHtml, '.notes'],
+  ['sheets', formatSetlistAsSheetsHtml, '.note'],
+])('the %s document shows the lineup as text', (_title, formatHtml, selector) => {
+  const lineup = { title: 'Lineup', lines: ['Ana (Guitar)', '<b>Bia'] };
+
+  const html = formatHtml({ ...buildSetlist(buildSongItems(1)), notes: null, lineup }, LABELS);
+
+  expect(selectTexts(selector, html)).toEqual(['Lineup: Ana (Guitar), <b>Bia']);
+});

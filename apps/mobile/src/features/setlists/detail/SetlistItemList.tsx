@@ -72,6 +72,10 @@ export function SetlistItemList({
   const { untimedCount, durationSeconds } = getTiming(items);
   const firstSet = getSetTiming(items, 0);
   const hasUntitledSet = firstSet.songCount > 0 && songItems.length < items.length;
+  const hasOnlyHeadings = items.length > 0 && songItems.length === 0;
+  const untimedNote =
+    untimedCount > 0 && durationSeconds > 0 && translate('setlists.detail.untimed', { count: untimedCount });
+  const footnote = hasOnlyHeadings ? translate('setlists.detail.onlyHeadings') : untimedNote;
 
   function moveRow(itemId: string, offset: 1 | -1): void {
     const index = items.findIndex(({ id }) => id === itemId);
@@ -125,9 +129,9 @@ export function SetlistItemList({
         </EmptyState>
       }
       ListFooterComponent={
-        untimedCount > 0 && durationSeconds > 0 ? (
+        footnote ? (
           <Text preset="secondary" color="textMuted" style={styles.footnote}>
-            {translate('setlists.detail.untimed', { count: untimedCount })}
+            {footnote}
           </Text>
         ) : undefined
       }

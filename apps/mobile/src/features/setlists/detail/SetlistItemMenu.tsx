@@ -8,6 +8,7 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import Music from 'lucide-react-native/icons/music';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
 import Replace from 'lucide-react-native/icons/replace';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactElement } from 'react';
@@ -18,6 +19,7 @@ import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerB
 import { useAccount } from '../../../data/account/account-context.ts';
 import { listPeople } from '../../../data/setlists/lineup.ts';
 import {
+  findSetEndId,
   listSongIds,
   type SetlistDetail,
   type SetlistItemDetail,
@@ -51,19 +53,26 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
   const { buildNewSetRequest, buildEditRequest } = useHeadingRequests(setlist);
   const [headingRequest, setHeadingRequest] = useState<HeadingRequest | null>(null);
   const [noteItem, setNoteItem] = useState<SongItemDetail | null>(null);
-  const [replacedItem, setReplacedItem] = useState<SongItemDetail | null>(null);
+  /** The song that the picker replaces, or the heading whose set it adds to. */
+  const [pickerItem, setPickerItem] = useState<SetlistItemDetail | null>(null);
+  const isReplacing = pickerItem?.kind === 'song';
   const { items } = setlist;
   const index = items.findIndex(({ id }) => id === item?.id);
 
-  async function replaceSong(songIds: string[]): Promise<boolean> {
-    if (!replacedItem || !(await addSongs(setlist, songIds, replacedItem.id))) return false;
-    await removeItem(replacedItem);
+  async function addPickedSongs(songIds: string[]): Promise<boolean> {
+    if (!pickerItem) return false;
+    if (pickerItem.kind === 'heading') return addSongs(setlist, songIds, findSetEndId(items, pickerItem.id));
+    if (!(await addSongs(setlist, songIds, pickerItem.id))) return false;
+    await removeItem(pickerItem);
     return true;
   }
 
   function listHeadingActions(heading: HeadingItem): MenuAction[] {
     const request = buildEditRequest(heading);
-    return [{ icon: Pencil, label: request.sheetTitle, onPress: () => setHeadingRequest(request) }];
+    return [
+      { icon: Plus, label: translate('setlists.heading.addSongs'), onPress: () => setPickerItem(heading) },
+      { icon: Pencil, label: request.sheetTitle, onPress: () => setHeadingRequest(request) },
+    ];
   }
 
   function listSongActions(songItem: SongItemDetail): MenuAction[] {
@@ -71,7 +80,7 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
     const replaceAction = {
       icon: Replace,
       label: translate('setlists.item.replace'),
-      onPress: () => setReplacedItem(songItem),
+      onPress: () => setPickerItem(songItem),
     };
     if (!song) return [replaceAction];
     const actions: MenuAction[] = [
@@ -144,14 +153,14 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
         onClose={onClose}
       />
       <SongPickerBottomSheet
-        isOpen={replacedItem !== null}
-        title={translate('setlists.item.replace')}
+        isOpen={pickerItem !== null}
+        title={translate(isReplacing ? 'setlists.item.replace' : 'setlists.add.songs')}
         bandId={setlist.bandId}
         addedSongIds={listSongIds(items)}
         canAddAgain
-        isSingleChoice
-        onAdd={replaceSong}
-        onClose={() => setReplacedItem(null)}
+        isSingleChoice={isReplacing}
+        onAdd={addPickedSongs}
+        onClose={() => setPickerItem(null)}
       />
       <NoteBottomSheet setlist={setlist} item={noteItem} onClose={() => setNoteItem(null)} />
       <HeadingBottomSheet request={headingRequest} onClose={() => setHeadingRequest(null)} />
