@@ -10,7 +10,7 @@ export function PlayedDate({ date }: { date: string | null }): ReactElement {
   const translate = useTranslate();
   const { formatPlayDate } = usePlayFormatters(useScheduleDate());
   return (
-    <Text preset="secondary" color="textMuted" numberOfLines={1}>
+    <Text preset="secondary" color="textMuted">
       {date ? translate('history.played', { play: formatPlayDate(date) }) : translate('history.neverPlayed')}
     </Text>
   );

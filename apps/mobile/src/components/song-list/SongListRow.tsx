@@ -52,7 +52,7 @@ export function SongListRow({
   const isCheckbox = isChecked !== undefined;
   const openMenu = onMenuPress && (() => onMenuPress(song));
   const detailLine = detail ? (
-    <Text preset="secondary" color="textMuted" numberOfLines={1}>
+    <Text preset="secondary" color="textMuted" numberOfLines={2}>
       {detail}
     </Text>
   ) : null;

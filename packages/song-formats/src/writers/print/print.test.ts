@@ -140,7 +140,7 @@ test.each([
 ])('the %s document shows the lineup as text', (_title, formatHtml, selector) => {
   const lineup = { title: 'Lineup', lines: ['Ana (Guitar)', '<b>Bia'] };
 
-  const html = formatHtml({ ...buildSetlist(buildSongItems(1)), notes: null, lineup }, LABELS);
+  const html = formatHtml({ ...buildSetlist(buildSongItems(1)), notes: null, lineup }, ENGLISH_LABELS);
 
   expect(selectTexts(selector, html)).toEqual(['Lineup: Ana (Guitar), <b>Bia']);
 });
