@@ -54,6 +54,7 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
   await page.getByRole('checkbox').first().click();
   await captureScreen('add-songs');
   await closeBottomSheet();
+  await tapButton('common.discard.confirm');
   await tapButton('common.add');
   await tapRow('setlists.add.break');
   await captureScreen('break-form');

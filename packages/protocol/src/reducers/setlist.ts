@@ -34,7 +34,7 @@ export function moveItem<Item extends { id: string }>(
   return insertItems(otherItems, [movedItem], afterItemId);
 }
 
-export function hasManualKey(item: SongItem): boolean {
+function hasManualKey(item: SongItem): boolean {
   return item.isKeyManual ?? item.keyOverride !== 0;
 }
 

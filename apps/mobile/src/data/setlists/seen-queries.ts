@@ -20,7 +20,7 @@ export interface SeenSetlist {
 
 const CURRENT_TABLES = [setlists, setlistItems, songs];
 
-export async function readCurrentSetlist(
+async function readCurrentSetlist(
   executor: Executor,
   userId: string,
   setlistId: string,

@@ -31,7 +31,7 @@ export interface CurrentSetlist {
   recentEdits: RecentEdit[];
 }
 
-export type ChangeKind = 'added' | 'removed' | 'key' | 'sheet' | 'moved';
+type ChangeKind = 'added' | 'removed' | 'key' | 'sheet' | 'moved';
 
 export interface ItemChange {
   itemId: string;
