@@ -31,9 +31,12 @@ export {
   arrangeSheet,
   getPlayerCapoFret,
   getShapeShift,
+  INSTRUMENT_SEMITONES,
+  NOTATIONS,
   type Accidentals,
   type ArrangedSheet,
   type ArrangeOptions,
+  type InstrumentSemitones,
   type Notation,
 } from './transform/arrange-sheet.ts';
 export { getNextAccidentals } from './transform/next-accidentals.ts';

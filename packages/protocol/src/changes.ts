@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   headingItemFieldsSchema,
   idSchema,
+  itemOrderFieldsSchema,
   semitonesSchema,
   sheetSchema,
   songDetailsSchema,
@@ -53,6 +54,7 @@ export const songChangesSchema = buildChangesSchema(songDetailsSchema.shape).ext
 
 export const setlistItemChangesSchema = buildChangesSchema({
   ...songItemFieldsSchema.shape,
+  ...itemOrderFieldsSchema.shape,
   ...headingItemFieldsSchema.shape,
 }).extend({
   // `rewriteSemitones` is part of this change, so that it wins or loses together with the shift.

@@ -7,6 +7,7 @@ import {
   guestNameSchema,
   headingItemFieldsSchema,
   idSchema,
+  itemOrderFieldsSchema,
   partSchema,
   profileFieldsSchema,
   semitonesSchema,
@@ -104,6 +105,7 @@ export const repertoireEntrySchema = z.object({
 });
 
 const songItemSchema = songItemFieldsSchema.extend({
+  ...itemOrderFieldsSchema.partial().shape,
   id: idSchema,
   kind: z.literal('song'),
   songId: idSchema,

@@ -62,6 +62,13 @@ export const songPageSchema = z.object({
   rotation: z.literal([0, 90, 180, 270]),
 });
 
+/** The names of a sheet's sections in the order that they are played, with repeats. Null means no order of its own. */
+export const sectionOrderSchema = z
+  .array(buildNameSchema(LIMITS.sectionNameLength))
+  .min(1)
+  .max(LIMITS.sectionsPerOrder)
+  .nullable();
+
 export const songDetailsSchema = z.object({
   title: buildNameSchema(LIMITS.songTitleLength),
   artistId: idSchema.nullable(),
@@ -80,6 +87,7 @@ export const songDetailsSchema = z.object({
     .max(LIMITS.pagesPerSong)
     .refine((pages) => new Set(pages.map((page) => page.id)).size === pages.length, 'page ids must be unique')
     .default([]),
+  sectionOrder: sectionOrderSchema.default(null),
 });
 
 export const songFieldsSchema = z.object({ ...songDetailsSchema.shape, ...sheetSchema.shape });
@@ -116,6 +124,14 @@ export const songItemFieldsSchema = z.object({
   note: buildTextSchema(LIMITS.setlistItemNoteLength).nullable(),
 });
 
+/** How a song item is played. An item stored before these fields existed lacks them. */
+export const itemOrderFieldsSchema = z.object({
+  /** Replaces the song's `sectionOrder`. */
+  sectionOrder: sectionOrderSchema,
+  /** Whether the next song follows without a pause. */
+  hasSegue: z.boolean(),
+});
+
 export const headingItemFieldsSchema = z.object({
   title: buildNameSchema(LIMITS.headingTitleLength),
   durationSeconds: durationSecondsSchema.nullable(),
@@ -129,6 +145,7 @@ export type SongFields = z.infer<typeof songFieldsSchema>;
 export type SuggestionFields = z.infer<typeof suggestionFieldsSchema>;
 export type SongSource = z.infer<typeof songSourceSchema>;
 export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
+export type ItemOrderFields = z.infer<typeof itemOrderFieldsSchema>;
 export type Attendance = z.infer<typeof attendanceSchema>;
 export type SetlistKind = SetlistFields['kind'];
 
@@ -142,6 +159,7 @@ export const EMPTY_SONG_FIELDS: SongFields = {
   tags: [],
   referenceUrl: null,
   pages: [],
+  sectionOrder: null,
   body: '',
   originalKey: null,
   writtenCapoFret: 0,

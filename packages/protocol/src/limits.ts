@@ -9,6 +9,8 @@ export const LIMITS = {
   tagLength: 40,
   tagsPerSong: 20,
   referenceUrlLength: 2_000,
+  sectionNameLength: 60,
+  sectionsPerOrder: 100,
   pagesPerSong: 200,
   pageBytes: 2 * 1024 * 1024,
   pageSidePixels: 8_192,

@@ -29,6 +29,7 @@ export interface SongDraft {
   referenceUrl?: string;
   /** Their images are stored on the phone before the song is saved. */
   pages?: SongPage[];
+  sectionOrder?: string[];
   body: string;
   /** The user's private note. */
   note?: string;

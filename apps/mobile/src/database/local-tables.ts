@@ -1,3 +1,4 @@
+import type { InstrumentSemitones } from '@setlist/chords';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // Data that stays on this phone.
@@ -6,7 +7,9 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 export const songViews = sqliteTable('song_views', {
   songId: text().notNull(),
   transpose: integer().notNull(),
-  notation: text({ enum: ['chords', 'degrees', 'lyrics'] }).notNull(),
+  /** Null uses the player's default, as in `instrumentSemitones`. */
+  notation: text({ enum: ['chords', 'degrees', 'lyrics'] }),
+  instrumentSemitones: integer().$type<InstrumentSemitones>(),
   accidentals: text({ enum: ['sharps', 'flats'] }),
   playerCapoFret: integer(),
   /** Used as the original key of a bandmate's song that has none. */

@@ -158,6 +158,15 @@ const TRACK_SEEN_SETLISTS = [
   `create table seen_setlists (setlist_id text primary key, seen_at integer not null, snapshot text not null)`,
 ];
 
+/** A released view always stored a notation, so its `chords` is not a choice and becomes null. */
+const MAKE_PART_OPTIONAL = [
+  `alter table song_views rename column notation to released_notation`,
+  `alter table song_views add column notation text`,
+  `update song_views set notation = nullif(released_notation, 'chords')`,
+  `alter table song_views drop column released_notation`,
+  `alter table song_views add column instrument_semitones integer`,
+];
+
 /**
  * The statements of each schema version. `pragma user_version` counts those that a file has applied.
  * A released entry never changes: append a new one. View tables and synced JSON need none; see
@@ -173,4 +182,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   TRACK_PAGE_FILES,
   ADD_PAGES_PREFERENCE,
   TRACK_SEEN_SETLISTS,
+  MAKE_PART_OPTIONAL,
 ];

@@ -64,6 +64,7 @@ export const songs = sqliteTable('songs', {
   tags: text({ mode: 'json' }).$type<string[]>().notNull(),
   referenceUrl: text(),
   pages: text({ mode: 'json' }).$type<SongPage[]>().notNull(),
+  sectionOrder: text({ mode: 'json' }).$type<string[]>(),
   source: text().$type<SongSource>().notNull(),
   createdAt: integer().notNull(),
   updatedAt: integer().notNull(),

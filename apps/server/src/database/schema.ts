@@ -117,6 +117,7 @@ export const songs = pgTable(
     tags: jsonb().$type<string[]>().notNull(),
     referenceUrl: text(),
     pages: jsonb().$type<SongPage[]>().notNull().default([]),
+    sectionOrder: jsonb().$type<string[]>(),
     source: text().$type<SongSource>().notNull(),
     isErased: boolean().notNull(),
     ...editableColumns,

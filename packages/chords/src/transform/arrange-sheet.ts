@@ -6,7 +6,12 @@ import { convertSheetToDegrees } from './degrees.ts';
 import { removeChords } from './remove-chords.ts';
 import { respellSheet } from './transpose-sheet.ts';
 
-export type Notation = 'chords' | 'degrees' | 'lyrics';
+export const NOTATIONS = ['chords', 'degrees', 'lyrics'] as const;
+/** How far above the sounding pitch an instrument in C, Bb, Eb or F reads. */
+export const INSTRUMENT_SEMITONES = [0, 2, 9, 7] as const;
+
+export type Notation = (typeof NOTATIONS)[number];
+export type InstrumentSemitones = (typeof INSTRUMENT_SEMITONES)[number];
 export type Accidentals = 'sharps' | 'flats';
 
 export interface ArrangeOptions {
@@ -18,6 +23,8 @@ export interface ArrangeOptions {
   playerCapoFret?: number;
   /** Semitones by which the song sounds higher. Default 0. */
   transpose?: number;
+  /** Default 0. With any other value the player has no capo, whatever `playerCapoFret` is. */
+  instrumentSemitones?: InstrumentSemitones;
   notation?: Notation;
   /** The user's default, which respells only a shifted sheet. */
   preferFlats?: boolean;
@@ -33,18 +40,25 @@ export interface ArrangedSheet {
   soundingKey?: string;
   /** The key of the shown chord shapes. */
   shapeKey?: string;
+  /** `shapeKey`, when chords are shown for a transposing instrument. */
+  partKey?: string;
   /** The state of the sharps/flats toggle. For a sheet shown as written, it is the author's spelling. */
   accidentals: Accidentals;
   /** Whether the shapes are in a flat key, where the toggle has no effect. */
   areFlatsForced: boolean;
 }
 
-/** Returns the player's capo: their choice for the song, else 0 if they play with no capo, else the written one. */
+/**
+ * Returns the player's capo: their choice for the song, else 0 if they play with no capo, else the written one.
+ * A transposing instrument has none.
+ */
 export function getPlayerCapoFret(options: {
   playerCapoFret?: number;
   prefersNoCapo: boolean;
   writtenCapoFret: number;
+  instrumentSemitones?: InstrumentSemitones;
 }): number {
+  if (options.instrumentSemitones) return 0;
   return options.playerCapoFret ?? (options.prefersNoCapo ? 0 : options.writtenCapoFret);
 }
 
@@ -52,9 +66,11 @@ export function getPlayerCapoFret(options: {
 export function getShapeShift({
   transpose = 0,
   writtenCapoFret = 0,
-  playerCapoFret,
+  playerCapoFret = writtenCapoFret,
+  instrumentSemitones = 0,
 }: ArrangeOptions): number {
-  return getPitchClass(transpose + writtenCapoFret - (playerCapoFret ?? writtenCapoFret));
+  const capoFret = instrumentSemitones === 0 ? playerCapoFret : 0;
+  return getPitchClass(transpose + writtenCapoFret - capoFret + instrumentSemitones);
 }
 
 function shouldPreferFlats({ accidentals, preferFlats = false }: ArrangeOptions): boolean {
@@ -73,6 +89,8 @@ function getKeys(options: ArrangeOptions): Pick<ArrangedSheet, 'soundingKey' | '
   const originalKey = normalizeKey(options.originalKey ?? '');
   if (!originalKey) return {};
   const soundingKey = shiftKey(originalKey, transpose, options);
+  if (options.instrumentSemitones)
+    return { soundingKey, shapeKey: shiftKey(originalKey, transpose + options.instrumentSemitones, options) };
   if (playerCapoFret === 0) return { soundingKey, shapeKey: soundingKey };
   const writtenKey = getWrittenKey(originalKey, writtenCapoFret);
   return { soundingKey, shapeKey: shiftKey(writtenKey, getShapeShift(options), options) };
@@ -123,6 +141,7 @@ export function arrangeSheet(lines: readonly ParsedLine[], options: ArrangeOptio
     notation,
     soundingKey,
     shapeKey,
+    partKey: options.instrumentSemitones && notation === 'chords' ? shapeKey : undefined,
     accidentals: areFlatsForced ? 'flats' : (writtenAccidentals ?? preferredAccidentals),
     areFlatsForced,
   };

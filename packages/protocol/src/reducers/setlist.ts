@@ -41,8 +41,14 @@ function hasManualKey(item: SongItem): boolean {
 export function applyItemChanges(item: SetlistItem, changes: SetlistItemChanges): SetlistItem {
   if (item.kind === 'heading') return applyChanges(item, changes);
 
-  const { keyOverride, singerId } = changes;
-  const changedItem = { ...applyChanges(item, changes), ...(singerId && { singerId: singerId.value }) };
+  const { keyOverride, singerId, sectionOrder, hasSegue } = changes;
+  // `applyChanges` ignores the optional fields that `item` lacks.
+  const changedItem = {
+    ...applyChanges(item, changes),
+    ...(singerId && { singerId: singerId.value }),
+    ...(sectionOrder && { sectionOrder: sectionOrder.value }),
+    ...(hasSegue && { hasSegue: hasSegue.value }),
+  };
   if (keyOverride)
     return { ...changedItem, rewriteSemitones: keyOverride.rewriteSemitones, isKeyManual: true };
   if (singerId?.key && !hasManualKey(item)) return { ...changedItem, ...singerId.key, isKeyManual: false };

@@ -1,9 +1,11 @@
+import { INSTRUMENT_SEMITONES } from '@setlist/chords';
 import {
   LIMITS,
   artistFieldsSchema,
   attendanceSchema,
   guestNameSchema,
   headingItemFieldsSchema,
+  itemOrderFieldsSchema,
   partSchema as performerPartSchema,
   semitonesSchema,
   setlistFieldsSchema,
@@ -64,6 +66,7 @@ const setlistRecordSchema = setlistFieldsSchema.extend({
     .array(
       z.discriminatedUnion('kind', [
         songItemFieldsSchema.extend({
+          ...itemOrderFieldsSchema.partial().shape,
           kind: z.literal('song'),
           songId: z.string(),
           singerName: guestNameSchema.optional(),
@@ -82,7 +85,8 @@ const songViewRecordSchema = z.object({
   /** The song's id in the app. A bandmate's song can have a view and no record of its own. */
   songId: z.string(),
   transpose: semitonesSchema,
-  notation: z.enum(['chords', 'degrees', 'lyrics']),
+  notation: z.enum(['chords', 'degrees', 'lyrics']).nullable(),
+  instrumentSemitones: z.literal(INSTRUMENT_SEMITONES).nullable().default(null),
   accidentals: z.enum(['sharps', 'flats']).nullable(),
   playerCapoFret: z.int().min(LIMITS.minCapoFret).max(LIMITS.maxCapoFret).nullable(),
   assumedKey: sheetSchema.shape.originalKey,

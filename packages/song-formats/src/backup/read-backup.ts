@@ -35,6 +35,7 @@ function convertSong({ type, id, ...song }: SongRecord): SongDraft {
     durationSeconds: song.durationSeconds ?? undefined,
     timeSignature: song.timeSignature ?? undefined,
     referenceUrl: song.referenceUrl ?? undefined,
+    sectionOrder: song.sectionOrder ?? undefined,
     note: song.note ?? undefined,
   };
 }

@@ -65,6 +65,7 @@ function buildSongRecord(id: string, song: SongVersion): SongRecord {
     tags: song.tags,
     referenceUrl: song.referenceUrl,
     pages: song.pages,
+    sectionOrder: song.sectionOrder,
     source: song.source,
     note: song.note || null,
     body: song.body,
@@ -99,8 +100,8 @@ function buildSetlistRecords({ songs, setlists }: ExportLibrary): SetlistRecord[
       .filter((item) => item.kind === 'heading' || songIds.has(item.songId))
       .map(({ id, ...item }) => {
         if (item.kind === 'heading') return item;
-        const { kind, songId, keyOverride, note, singerName } = item;
-        return { kind, songId, keyOverride, note, singerName };
+        const { kind, songId, keyOverride, note, singerName, sectionOrder, hasSegue } = item;
+        return { kind, songId, keyOverride, note, singerName, sectionOrder, hasSegue };
       }),
   }));
 }

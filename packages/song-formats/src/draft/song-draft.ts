@@ -42,6 +42,7 @@ export function convertDraftToSongFields(draft: PastedSongDraft, artistId: strin
     tags: draft.tags,
     referenceUrl: draft.referenceUrl ?? null,
     pages: draft.pages ?? [],
+    sectionOrder: draft.sectionOrder ?? null,
     body: draft.body,
     originalKey: draft.originalKey ?? null,
     writtenCapoFret: draft.writtenCapoFret,

@@ -1,10 +1,8 @@
-import type { Notation } from '@setlist/chords';
+import { NOTATIONS, type Notation } from '@setlist/chords';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
-
-const NOTATIONS: readonly Notation[] = ['chords', 'degrees', 'lyrics'];
 
 interface NotationControlProps {
   value: Notation;

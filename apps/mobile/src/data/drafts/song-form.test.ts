@@ -20,6 +20,7 @@ test('a song passes through the form unchanged', () => {
     tags: ['Acoustic'],
     referenceUrl: 'https://example.com/rain',
     pages: [],
+    sectionOrder: ['Verse', 'Chorus', 'Chorus'],
   };
 
   expect(songFormSchema.parse(buildFormValues(song))).toEqual(song);

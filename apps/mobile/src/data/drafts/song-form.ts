@@ -38,6 +38,7 @@ export const songFormSchema = songFieldsSchema
       .transform((text) => addMissingScheme(text) || null)
       .pipe(fieldSchemas.referenceUrl),
     pages: fieldSchemas.pages.unwrap(),
+    sectionOrder: fieldSchemas.sectionOrder.unwrap(),
   })
   .transform(({ duration, ...fields }) => ({ ...fields, durationSeconds: duration }));
 
@@ -68,5 +69,6 @@ export function buildFormValues(song: Partial<EditedSong>): SongFormValues {
     tags: song.tags ?? [],
     referenceUrl: song.referenceUrl ?? '',
     pages: song.pages ?? [],
+    sectionOrder: song.sectionOrder ?? null,
   };
 }

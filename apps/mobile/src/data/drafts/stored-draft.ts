@@ -28,6 +28,7 @@ const valuesSchema: z.ZodType<SongFormValues> = z.object({
   tags: z.array(z.string()),
   referenceUrl: z.string(),
   pages: z.array(songPageSchema),
+  sectionOrder: z.array(z.string()).nullable(),
 });
 
 /** Reads a draft of any release. A field that it lacks is empty in both its base and its values, and so is unedited. */

@@ -1,10 +1,12 @@
-import { INSTRUMENTS } from '@setlist/chords';
+import { INSTRUMENT_SEMITONES, INSTRUMENTS, NOTATIONS } from '@setlist/chords';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
 import { useLocalValue } from '../use-local-value.ts';
 
 const readingSettingsSchema = z.object({
+  notation: z.enum(NOTATIONS),
+  instrumentSemitones: z.literal(INSTRUMENT_SEMITONES),
   prefersNoCapo: z.boolean(),
   instrument: z.enum(INSTRUMENTS),
   isLeftHanded: z.boolean(),
@@ -15,7 +17,13 @@ type ReadingSettings = z.infer<typeof readingSettingsSchema>;
 const READING_SETTINGS: LocalValue<ReadingSettings> = {
   key: 'readingSettings',
   schema: readingSettingsSchema,
-  defaultValue: { prefersNoCapo: false, instrument: 'guitar', isLeftHanded: false },
+  defaultValue: {
+    notation: 'chords',
+    instrumentSemitones: 0,
+    prefersNoCapo: false,
+    instrument: 'guitar',
+    isLeftHanded: false,
+  },
 };
 
 interface ReadingSettingsState extends ReadingSettings {

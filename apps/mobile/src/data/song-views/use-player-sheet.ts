@@ -9,6 +9,7 @@ import {
 import { resolveShift, type Sheet, type Song } from '@setlist/protocol';
 
 import { useProfile } from '../account/use-profile.ts';
+import { resolvePart, type Part } from './part.ts';
 import { useReadingSettings } from './reading-settings.ts';
 import { DEFAULT_SONG_VIEW, useSongView, type SongView } from './use-song-view.ts';
 
@@ -16,7 +17,7 @@ export interface PlayerSheet extends ArrangedSheet {
   /** The body as its author wrote it. */
   sourceLines: readonly ParsedLine[];
   /** The options that `arrangeSheet` turned `sourceLines` into `lines` with. */
-  options: ArrangeOptions & { transpose: number; writtenCapoFret: number; playerCapoFret: number };
+  options: ArrangeOptions & Part & { transpose: number; writtenCapoFret: number; playerCapoFret: number };
   view: SongView;
   updateView: (changes: Partial<SongView> | ((view: SongView) => Partial<SongView>)) => void;
 }
@@ -40,18 +41,19 @@ export function usePlayerSheet(
   semitones?: number,
 ): PlayerSheet | undefined {
   const { preferFlats } = useProfile();
-  const { prefersNoCapo } = useReadingSettings();
+  const settings = useReadingSettings();
   const [storedView, replaceView] = useSongView(song.id);
   const view = resolveView(storedView ?? DEFAULT_SONG_VIEW, song.rewriteSemitones);
 
   const { body, writtenCapoFret } = song;
-  const { notation } = view;
+  const { notation, instrumentSemitones } = resolvePart(view, settings);
   const originalKey = song.originalKey ?? view.assumedKey ?? undefined;
   const transpose = semitones ?? view.transpose;
   const accidentals = view.accidentals ?? undefined;
   const playerCapoFret = getPlayerCapoFret({
     playerCapoFret: view.playerCapoFret ?? undefined,
-    prefersNoCapo,
+    prefersNoCapo: settings.prefersNoCapo,
+    instrumentSemitones,
     writtenCapoFret,
   });
   const options = {
@@ -60,6 +62,7 @@ export function usePlayerSheet(
     playerCapoFret,
     transpose,
     notation,
+    instrumentSemitones,
     preferFlats,
     accidentals,
   };

@@ -2,8 +2,8 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songViews } from '../../database/local-tables.ts';
 import { useAccount } from '../account/account-context.ts';
-import { useDatabaseAction } from '../use-database-action.ts';
 import type { DatabaseQuery } from '../database-query.ts';
+import { useDatabaseAction } from '../use-database-action.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
 
 export type SongView = Omit<typeof songViews.$inferSelect, 'songId'>;
@@ -13,7 +13,8 @@ export const FONT_SIZE_RANGE = { min: 12, max: 40, step: 2 };
 export const DEFAULT_SONG_VIEW: SongView = {
   transpose: 0,
   rewriteSemitones: 0,
-  notation: 'chords',
+  notation: null,
+  instrumentSemitones: null,
   accidentals: null,
   playerCapoFret: null,
   assumedKey: null,

@@ -21,6 +21,7 @@ const BACKUP_FIELD_NAMES = [
   'tags',
   'referenceUrl',
   'pages',
+  'sectionOrder',
 ] as const;
 
 function isFromBackup(song: PastedSongDraft): boolean {

@@ -46,7 +46,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
       {!stage.showsPages && (
         <View style={styles.notation}>
           <NotationControl
-            value={view.notation === 'degrees' && !canShowDegrees ? 'chords' : view.notation}
+            value={view.notation === 'degrees' && !canShowDegrees ? 'chords' : (view.notation ?? 'chords')}
             canShowDegrees={canShowDegrees}
             onChange={(notation) => updateView({ notation })}
           />

@@ -52,10 +52,20 @@ export function useItemActions({ id: setlistId, bandId }: SetlistDetail): ItemAc
     return updateItem(item.id, { singerId: { value: singerId, base: item.singerId ?? null, key } });
   };
 
-  async function replaceWithCopy({ id, songId, keyOverride, note, singerId }: SongItemDetail): Promise<void> {
+  async function replaceWithCopy(original: SongItemDetail): Promise<void> {
+    const { id, songId, keyOverride, note, singerId, sectionOrder, hasSegue } = original;
     const copyId = await copySong(songId);
     if (copyId === null) return;
-    const item: SongItem = { id: ids.createId(), kind: 'song', songId: copyId, keyOverride, note, singerId };
+    const item: SongItem = {
+      id: ids.createId(),
+      kind: 'song',
+      songId: copyId,
+      keyOverride,
+      note,
+      singerId,
+      sectionOrder,
+      hasSegue,
+    };
     await commitMutations(
       { name: 'addSetlistItems', setlistId, afterItemId: id, items: [item] },
       { name: 'removeSetlistItems', setlistId, itemIds: [id] },

@@ -1,0 +1,1 @@
+ALTER TABLE "songs" ADD COLUMN "section_order" jsonb;
