@@ -37,7 +37,6 @@ const test = baseTest.extend<{ band: Band; soloPage: Page }>({
       openDevice({ account: ana, size: 'tablet', path: `/session?setlistId=${setlistId}` }),
       openDevice({ account: bruno, size: 'small' }),
     ]);
-    await toggleOption(leader, /Two columns/);
     await toggleOption(leader, /Lead the band/);
     await getButton(follower, 'Friday Show, Live with Ana, Join').tap();
     await expect(getButton(follower, 'More below')).toBeVisible();
@@ -159,15 +158,55 @@ test.describe('the top line stays visible', () => {
     await expect.poll(() => listVisibleLines(page)).toContain(topLine);
   });
 
-  test('through a change to columns and back', async ({ soloPage: page }) => {
+  test('through a change to one column and back', async ({ soloPage: page }) => {
     const topLine = await scrollToMiddle(page);
     await page.setViewportSize(LANDSCAPE);
 
-    await toggleOption(page, /Two columns/);
+    await toggleOption(page, /Fit to screen/);
     await expect.poll(() => listVisibleLines(page)).toContain(topLine);
-    await toggleOption(page, /Two columns/);
+    await toggleOption(page, /Fit to screen/);
 
     await expect.poll(() => listVisibleLines(page)).toContain(topLine);
+  });
+});
+
+test.describe('a tablet', () => {
+  const tabletTest = baseTest.extend<{ openSong: (verseCount: number) => Promise<Page> }>({
+    async openSong({ createAccount, openDevice }, provideFixture) {
+      await provideFixture(async (verseCount) => {
+        const account = await createAccount();
+        const [songId] = await seedSongs(account, [verseCount]);
+        const { page } = await openDevice({ account, size: 'tablet', path: `/session?songId=${songId}` });
+        await expect(getLine(page, '1.1')).toBeInViewport();
+        return page;
+      });
+    },
+  });
+
+  tabletTest('shows a song of six verses whole', async ({ openSong }) => {
+    const page = await openSong(6);
+
+    expect(await listVisibleLines(page)).toEqual(ALL_LINES.slice(0, 24));
+  });
+
+  tabletTest('turns pages once the smallest size no longer fits', async ({ openSong }) => {
+    const page = await openSong(6);
+
+    await getButton(page, 'Options').tap();
+    for (let tapCount = 0; tapCount < 5; tapCount++) await getButton(page, 'Raise the smallest size').tap();
+    await getButton(page, 'Close').tap();
+
+    await expect(page.getByText('Page 1 of 2')).toBeVisible();
+  });
+
+  tabletTest('auto-scrolls a long song in one column, and returns to its pages', async ({ openSong }) => {
+    const page = await openSong(VERSE_COUNT);
+
+    await getButton(page, 'Start scrolling').tap();
+    await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(10);
+    await getButton(page, 'Back to columns').tap();
+
+    await expect(page.getByText('Page 1 of 2')).toBeVisible();
   });
 });
 

@@ -41,7 +41,6 @@ defineScreenshots('following a tablet', { user: 'new', isMainScreen: true }, asy
     size: 'tablet',
     path: `/session?setlistId=${setlistId}`,
   });
-  await toggleOption(leader, /Two columns/);
   await toggleOption(leader, /Lead the band/);
 
   await page.getByRole('button', { name: translate('session.live.with', { name: 'Bruno' }) }).tap();

@@ -7,7 +7,7 @@ import { blockSongDownload } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedLongestShow, seedShow } from '../support/seed-show.ts';
 import { seedBand, seedSetlist, seedSong } from '../support/seed.ts';
-import { getCurrentPage } from '../support/session.ts';
+import { getButton, getCurrentPage } from '../support/session.ts';
 
 function waitForSheet(page: Page) {
   return getCurrentPage(page).getByTestId('sheet-row').first().waitFor();
@@ -28,9 +28,12 @@ defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario)
   await tapButton('session.exit');
   await captureScreen('exit-hint');
 
-  await tapButton('session.scroll.start');
-  await page.waitForTimeout(3500);
-  await captureScreen('scrolling');
+  // A tablet shows the whole song, so it has nothing to scroll.
+  if (await getButton(page, translate('session.scroll.start')).isVisible()) {
+    await tapButton('session.scroll.start');
+    await page.waitForTimeout(3500);
+    await captureScreen('scrolling');
+  }
 
   await tapButton('session.nextSong');
   await tapButton('session.options');
@@ -82,12 +85,7 @@ defineScreenshots('landscape', { user: 'new', isMainScreen: true }, async (scena
   await waitForSheet(page);
   await captureScreen('landscape');
 
-  await tapButton('session.options');
-  await page.getByRole('switch', { name: translate('session.twoColumns') }).tap();
-  await tapButton('common.close');
-  await captureScreen('two-columns');
-
-  // The two-column page calls this method on each render, so removing it causes a render error.
+  // A paginated sheet calls this method on each render, so removing it causes a render error.
   await page.evaluate(() => Reflect.deleteProperty(Array.prototype, 'findLastIndex'));
   await tapButton('session.nextSong');
   await page.getByText(translate('session.plainText')).first().waitFor();

@@ -25,7 +25,7 @@ export async function renderSession(show = buildShow()) {
     initialUrl: `/session?setlistId=${show.setlist.id}`,
     documents: { song: show.songs, band: [show.band], setlist: [show.setlist] },
   });
-  await screen.findByTestId('chord-sheet');
+  await screen.findByTestId(/^(chord-sheet|sheet-columns)$/);
   return {
     ...app,
     ...show,

@@ -4,8 +4,8 @@ import { Text, View, type Insets, type TextStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { measureSymbol } from './layout/lay-out-sheet.ts';
 import type { SheetMetrics } from './layout/sheet-metrics.ts';
+import { measureSymbol } from './layout/text-width.ts';
 import type { RowOptions } from './row-options.ts';
 
 interface ChordSymbolProps {

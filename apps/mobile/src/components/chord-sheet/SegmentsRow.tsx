@@ -75,14 +75,14 @@ export function SegmentsRow({
   content: SegmentsContent;
   options: RowOptions;
 }): ReactElement {
-  const { segments, hasLyrics, symbolSpacing } = content;
+  const { segments, hasLyrics, symbolSpacing, indent } = content;
   const { styles } = options;
   return (
     <View
       accessible
       role="group"
       aria-label={getRowLabel(segments, options)}
-      style={styles.horizontal}
+      style={[styles.horizontal, { paddingLeft: indent }]}
       {...getChordActionProps(segments, options)}
     >
       {segments.map((segment, index) => (

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useTheme } from '../../ui/theme.ts';
+import { BarsRow } from './BarsRow.tsx';
 import type { RowContent, RowRange, SheetLayout, SheetRow } from './layout/types.ts';
 import type { ChordPressHandler, RowOptions } from './row-options.ts';
 import { SegmentsRow } from './SegmentsRow.tsx';
@@ -20,6 +21,8 @@ function renderContent(content: RowContent, options: RowOptions): ReactElement |
   switch (content.kind) {
     case 'segments':
       return <SegmentsRow content={content} options={options} />;
+    case 'bars':
+      return <BarsRow content={content} options={options} />;
     case 'tablature':
       return <TablatureBlock content={content} options={options} />;
     case 'section':

@@ -8,6 +8,7 @@ import {
   TABLATURE_PADDING,
   type SheetMetrics,
 } from './layout/sheet-metrics.ts';
+import { BAR_RULE_WIDTH } from './layout/wrap-bars.ts';
 
 type ViewStyleName =
   | 'row'
@@ -18,6 +19,8 @@ type ViewStyleName =
   | 'chordButton'
   | 'flag'
   | 'joiner'
+  | 'bar'
+  | 'repeatRule'
   | 'tablatureBlock'
   | 'tablatureContent';
 type TextStyleName =
@@ -25,6 +28,8 @@ type TextStyleName =
   | 'chord'
   | 'raisedSuffix'
   | 'mark'
+  | 'repeatStart'
+  | 'repeatEnd'
   | 'flagText'
   | 'section'
   | 'comment'
@@ -64,7 +69,20 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
       marginTop: Math.round(metrics.lyrics.lineHeight * 0.55),
       backgroundColor: colors.textMuted,
     },
-    tablatureBlock: { flexGrow: 0, borderRadius: RADIUS.badge, backgroundColor: colors.surfaceMuted },
+    bar: {
+      flexDirection: 'row',
+      paddingLeft: metrics.chordSpacing,
+      borderLeftWidth: BAR_RULE_WIDTH,
+      borderLeftColor: colors.textMuted + HALF_OPACITY_HEX,
+    },
+    repeatRule: { borderLeftColor: colors.text },
+    repeatStart: {
+      marginLeft: -metrics.chordSpacing / 2,
+      marginRight: metrics.chordSpacing,
+      color: colors.text,
+    },
+    repeatEnd: { marginLeft: 'auto', marginRight: metrics.chordSpacing / 2, color: colors.text },
+    tablatureBlock: { overflow: 'hidden', borderRadius: RADIUS.badge, backgroundColor: colors.surfaceMuted },
     tablatureContent: { padding: TABLATURE_PADDING },
     // The height keeps the chord of a segment that has no lyrics level with the others.
     lyrics: {

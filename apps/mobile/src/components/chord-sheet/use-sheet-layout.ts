@@ -1,8 +1,15 @@
-import { buildDisplayLines, type DisplayOptions, type Notation, type ParsedLine } from '@setlist/chords';
+import {
+  buildDisplayLines,
+  type DisplayLine,
+  type DisplayOptions,
+  type Notation,
+  type ParsedLine,
+} from '@setlist/chords';
 import { useWindowDimensions } from 'react-native';
 
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
 import { FONT_SCALE_LIMIT } from '../../ui/tokens.ts';
+import { shrinkFontSize } from './layout/fit-font-size.ts';
 import { layOutSheet } from './layout/lay-out-sheet.ts';
 import type { SheetLayout } from './layout/types.ts';
 
@@ -11,6 +18,8 @@ interface SheetLayoutOptions {
   lines: readonly ParsedLine[];
   notation?: Notation;
   fontSize: number;
+  /** Lets the text shrink a little, to at least this size, where that saves most lines from wrapping. */
+  minFontSize?: number;
   /** Width available to the rows, without the screen's margins. */
   width: number;
 }
@@ -24,9 +33,29 @@ export function getSectionNames(translate: Translate): DisplayOptions['sectionNa
   };
 }
 
-export function useSheetLayout({ lines, notation, fontSize, width }: SheetLayoutOptions): SheetLayout {
+export function useDisplayLines({
+  lines,
+  notation,
+}: Pick<SheetLayoutOptions, 'lines' | 'notation'>): DisplayLine[] {
   const translate = useTranslate();
-  const fontScale = Math.min(useWindowDimensions().fontScale, FONT_SCALE_LIMIT);
-  const displayLines = buildDisplayLines(lines, { notation, sectionNames: getSectionNames(translate) });
-  return layOutSheet(displayLines, { width, fontSize, fontScale });
+  return buildDisplayLines(lines, { notation, sectionNames: getSectionNames(translate) });
+}
+
+export function useSheetFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, FONT_SCALE_LIMIT);
+}
+
+export function useSheetLayout({
+  lines,
+  notation,
+  fontSize,
+  minFontSize = fontSize,
+  width,
+}: SheetLayoutOptions): SheetLayout {
+  const displayLines = useDisplayLines({ lines, notation });
+  const options = { width, fontSize, fontScale: useSheetFontScale() };
+  return layOutSheet(displayLines, {
+    ...options,
+    fontSize: shrinkFontSize(displayLines, options, minFontSize),
+  });
 }

@@ -95,7 +95,7 @@ export function Stage({
         {/* A paginated song has the chip in the footer, because its last line cannot scroll out from under it. */}
         <View style={styles.overlay}>{!stage.pageNumbers && <MoreBelowChip stage={stage} />}</View>
       </View>
-      <StageFooter stage={stage} isScrollTimed={settings.isScrollTimed} />
+      <StageFooter stage={stage} settings={settings} />
       <JumpBottomSheet
         isOpen={openBottomSheet === 'jump'}
         onClose={closeBottomSheet}

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { LocalValue } from '../../database/local-values.ts';
 
 const MIN_TABLET_SIDE = 600;
+const DEFAULT_MIN_FONT_SIZE = 18;
 
 /** A tablet is read from a stand, further away than a phone. */
 function getDefaultFontSize(): number {
@@ -12,14 +13,19 @@ function getDefaultFontSize(): number {
 }
 
 const sessionSettingsSchema = z.object({
-  /** The size of every song that has no `sessionFontSize` of its own. */
+  /** The size of every scrolling song that has no `sessionFontSize` of its own. */
   fontSize: z.int(),
+  /** Chooses each song's columns and size on a wide screen, and shrinks it a little on a narrow one. */
+  fitsSongs: z.boolean(),
+  /** Null until the player sets it. Read it with `getMinFontSize`. */
+  minFontSize: z.int().nullable(),
   /** Derives the auto-scroll rate from the duration of each song that has one. */
   isScrollTimed: z.boolean(),
   showsTempoPulse: z.boolean(),
   pageFit: z.enum(['page', 'width']),
   /** Shows page images as white on black. */
   invertsPages: z.boolean(),
+  /** Shows two page images side by side. */
   usesTwoColumns: z.boolean(),
 });
 
@@ -30,6 +36,8 @@ export const SESSION_SETTINGS: LocalValue<SessionSettings> = {
   schema: sessionSettingsSchema,
   defaultValue: {
     fontSize: getDefaultFontSize(),
+    fitsSongs: true,
+    minFontSize: null,
     isScrollTimed: false,
     showsTempoPulse: false,
     pageFit: 'page',
@@ -37,3 +45,10 @@ export const SESSION_SETTINGS: LocalValue<SessionSettings> = {
     usesTwoColumns: false,
   },
 };
+
+/** Returns the smallest size of a fitted song. A player who has enlarged all songs keeps that size. */
+export function getMinFontSize({ fontSize, minFontSize }: SessionSettings): number {
+  if (minFontSize !== null) return minFontSize;
+  const isEnlarged = fontSize > SESSION_SETTINGS.defaultValue.fontSize;
+  return isEnlarged ? fontSize : Math.min(fontSize, DEFAULT_MIN_FONT_SIZE);
+}

@@ -6,5 +6,7 @@ export const chordSheetMessages = {
   'chordSheet.verse': 'Verse',
   'chordSheet.chorus': 'Chorus',
   'chordSheet.bridge': 'Bridge',
+  'chordSheet.repeatStart': 'Start of repeat',
+  'chordSheet.repeatEnd': 'End of repeat',
   'chordSheet.tablature': 'Tablature',
 };

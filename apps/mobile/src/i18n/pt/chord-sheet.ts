@@ -8,5 +8,7 @@ export const chordSheetMessages: typeof englishMessages = {
   'chordSheet.verse': 'Estrofe',
   'chordSheet.chorus': 'Refrão',
   'chordSheet.bridge': 'Ponte',
+  'chordSheet.repeatStart': 'Início da repetição',
+  'chordSheet.repeatEnd': 'Fim da repetição',
   'chordSheet.tablature': 'Tablatura',
 };

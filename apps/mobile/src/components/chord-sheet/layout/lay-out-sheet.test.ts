@@ -1,8 +1,8 @@
 import { buildDisplayLines, parseSheet, type DisplaySegment } from '@setlist/chords';
 import * as fc from 'fast-check';
 
-import { layOutSheet, measureSymbol, type LayoutOptions } from './lay-out-sheet.ts';
-import { measureText } from './text-width.ts';
+import { layOutSheet, type LayoutOptions } from './lay-out-sheet.ts';
+import { measureSymbol, measureText } from './text-width.ts';
 import type { SegmentsContent, SheetLayout } from './types.ts';
 
 function buildLayout(body: string, options: Partial<LayoutOptions> = {}) {
@@ -27,13 +27,13 @@ function formatRows(body: string, options?: Partial<LayoutOptions>) {
 }
 
 /** Adds up the columns of a row as flexbox does. */
-function measureRow({ segments, symbolSpacing }: SegmentsContent, { metrics }: SheetLayout) {
+function measureRow({ segments, symbolSpacing, indent }: SegmentsContent, { metrics }: SheetLayout) {
   return segments.reduce((width, { symbol, symbolScale, text, hasJoiner }, index) => {
     const spacing = index === segments.length - 1 ? 0 : symbolSpacing;
     const symbolWidth = symbol ? measureSymbol(symbol, metrics) * symbolScale + spacing : 0;
     const textWidth = measureText(text, 'regular', metrics.lyrics.fontSize);
     return width + Math.max(symbolWidth, textWidth + (hasJoiner ? metrics.minJoinerWidth : 0));
-  }, 0);
+  }, indent);
 }
 
 test('a chord wraps with its word', () => {
@@ -44,7 +44,35 @@ test('a chord wraps with its word', () => {
 });
 
 test('a word with a chord inside wraps as a whole', () => {
-  expect(formatRows('We carry the lan[G]tern', { width: 150 })).toEqual(['We carry the', 'lan[G]tern']);
+  expect(formatRows('We carry the lan[G]tern', { width: 150 })).toEqual(['We carry', 'the lan[G]tern']);
+});
+
+test('the rows of a wrapped line are even', () => {
+  expect(formatRows('We count the paper boats along the quay', { width: 320 })).toEqual([
+    'We count the paper',
+    'boats along the quay',
+  ]);
+});
+
+test('a line wraps at a comma near its middle', () => {
+  expect(formatRows('We count the paper boats, along the quay', { width: 320 })).toEqual([
+    'We count the paper boats,',
+    'along the quay',
+  ]);
+});
+
+test('a long last word is not left alone', () => {
+  expect(formatRows('We go on so unquestionably', { width: 190 })).toEqual(['We go on', 'so unquestionably']);
+});
+
+test('the rows after the first are indented', () => {
+  const layout = buildLayout('We count the paper boats', { width: 150 });
+
+  expect(getSegmentRows(layout).map(({ indent }) => indent)).toEqual([0, layout.metrics.wrappedRowIndent]);
+});
+
+test('a word that fits only without the indent is not split', () => {
+  expect(formatRows('Oh unquestionably', { width: 140 })).toEqual(['Oh', 'unquestionably']);
 });
 
 test('a word wider than the row is split', () => {
@@ -52,13 +80,13 @@ test('a word wider than the row is split', () => {
 });
 
 test('chords after the lyrics wrap with the last word', () => {
-  expect(formatRows('We count the boats[Am][G]', { width: 180 })).toEqual(['We count the', 'boats[Am][G]']);
+  expect(formatRows('We count the boats[Am][G]', { width: 180 })).toEqual(['We count', 'the boats[Am][G]']);
 });
 
 test('a long chord overhangs the next words of a wrapped row', () => {
-  const [row] = getSegmentRows(buildLayout('[C#m7(b5)]I go on counting paper boats', { width: 150 }));
+  const [row] = getSegmentRows(buildLayout('[C#m7(b5)]I go on counting paper boats at sea', { width: 170 }));
 
-  expect(row?.segments.map((segment) => segment.text)).toEqual(['I go on counting']);
+  expect(row?.segments.map((segment) => segment.text)).toEqual(['I go on']);
 });
 
 test.each([

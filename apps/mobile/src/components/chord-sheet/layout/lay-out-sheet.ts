@@ -1,23 +1,18 @@
-import {
-  formatSymbol,
-  splitRaisedSuffix,
-  type DisplayLine,
-  type DisplaySegment,
-  type DisplaySymbol,
-  type MonospaceLine,
-} from '@setlist/chords';
+import type { DisplayLine, DisplaySegment, MonospaceLine } from '@setlist/chords';
+import { chunk } from 'es-toolkit';
 
 import {
   CHORUS_INDENT,
   MONOSPACE_WIDTH_RATIO,
-  RAISED_SUFFIX_SCALE,
   TABLATURE_PADDING,
   getSheetMetrics,
   type SheetMetrics,
 } from './sheet-metrics.ts';
-import { measureText } from './text-width.ts';
+import { measureSymbol, measureText } from './text-width.ts';
 import type { RowContent, SheetLayout, SheetRow } from './types.ts';
+import { wrapBars } from './wrap-bars.ts';
 import { wrapSegments } from './wrap-segments.ts';
+import { getColumnCount, wrapTablature } from './wrap-tablature.ts';
 
 export interface LayoutOptions {
   /** Width available to the rows, without the screen's margins. */
@@ -25,6 +20,8 @@ export interface LayoutOptions {
   fontSize: number;
   /** The system text scale. */
   fontScale: number;
+  /** Breaks a bar of tablature that is wider than `width`, where the player cannot scroll it. */
+  splitsWideBars?: boolean;
 }
 
 interface SizedContent {
@@ -50,13 +47,6 @@ function widenLeadingRest(segment: DisplaySegment): DisplaySegment {
   return { symbol: segment.symbol, text: FIGURE_SPACE.repeat(restLength) + words };
 }
 
-export function measureSymbol(symbol: DisplaySymbol, { chord, flagPadding }: SheetMetrics): number {
-  const fullWidth = measureText(formatSymbol(symbol), 'bold', chord.fontSize);
-  if (symbol.isFlagged) return fullWidth + 2 * flagPadding;
-  const raisedSuffix = splitRaisedSuffix(symbol)?.suffix ?? '';
-  return fullWidth - measureText(raisedSuffix, 'bold', chord.fontSize * (1 - RAISED_SUFFIX_SCALE));
-}
-
 function layOutSegments(
   segments: readonly DisplaySegment[],
   symbolSpacing: number,
@@ -65,25 +55,33 @@ function layOutSegments(
 ): SizedContent[] {
   const rows = wrapSegments(segments, {
     maxWidth,
+    indent: metrics.wrappedRowIndent,
     symbolSpacing,
     minJoinerWidth: metrics.minJoinerWidth,
     measureLyrics: (text) => measureText(text, 'regular', metrics.lyrics.fontSize),
     measureSymbol: (symbol) => measureSymbol(symbol, metrics),
   });
-  return rows.map((rowSegments) => {
+  return rows.map(({ segments: rowSegments, indent }) => {
     const hasSymbols = rowSegments.some((segment) => segment.symbol !== undefined);
     const hasLyrics = rowSegments.some((segment) => segment.text.trim() !== '');
     return {
-      content: { kind: 'segments', segments: rowSegments, hasSymbols, hasLyrics, symbolSpacing },
+      content: { kind: 'segments', segments: rowSegments, hasSymbols, hasLyrics, symbolSpacing, indent },
       height: (hasSymbols ? metrics.chord.lineHeight : 0) + (hasLyrics ? metrics.lyrics.lineHeight : 0),
     };
   });
 }
 
 function wrapText(text: string, maxWidth: number, measureLyrics: (text: string) => number): string[] {
-  const options = { maxWidth, symbolSpacing: 0, minJoinerWidth: 0, measureLyrics, measureSymbol: () => 0 };
+  const options = {
+    maxWidth,
+    indent: 0,
+    symbolSpacing: 0,
+    minJoinerWidth: 0,
+    measureLyrics,
+    measureSymbol: () => 0,
+  };
   return wrapSegments([{ symbol: undefined, text }], options)
-    .flat()
+    .flatMap(({ segments }) => segments)
     .map((segment) => segment.text);
 }
 
@@ -105,25 +103,30 @@ function layOutTablature(
   allLines: readonly MonospaceLine[],
   maxWidth: number,
   { tablature }: SheetMetrics,
+  splitsWideBars: boolean,
 ): SizedContent[] {
-  const maxColumnCount = (maxWidth - 2 * TABLATURE_PADDING) / (tablature.fontSize * MONOSPACE_WIDTH_RATIO);
-  const rows: SizedContent[] = [];
-  for (let start = 0; start < allLines.length; start += MAX_TABLATURE_LINES_PER_ROW) {
-    const lines = allLines.slice(start, start + MAX_TABLATURE_LINES_PER_ROW);
-    const isWiderThanRow = lines.some((line) => line.text.length > maxColumnCount);
-    rows.push({
-      content: { kind: 'tablature', lines, isWiderThanRow },
+  const columnWidth = tablature.fontSize * MONOSPACE_WIDTH_RATIO;
+  const maxColumnCount = Math.floor((maxWidth - 2 * TABLATURE_PADDING) / columnWidth);
+  return chunk(allLines, MAX_TABLATURE_LINES_PER_ROW)
+    .flatMap((staff) => wrapTablature(staff, maxColumnCount, splitsWideBars))
+    .map((lines) => ({
+      content: { kind: 'tablature', lines, isWiderThanRow: getColumnCount(lines) > maxColumnCount },
       height: lines.length * tablature.lineHeight + 2 * TABLATURE_PADDING,
-    });
-  }
-  return rows;
+    }));
 }
 
-function layOutLine(line: DisplayLine, maxWidth: number, metrics: SheetMetrics): SizedContent[] {
+function layOutLine(
+  line: DisplayLine,
+  maxWidth: number,
+  metrics: SheetMetrics,
+  splitsWideBars: boolean,
+): SizedContent[] {
   switch (line.kind) {
     case 'lyrics':
       return layOutSegments(line.segments.map(widenLeadingRest), metrics.chordSpacing, maxWidth, metrics);
     case 'chords': {
+      const barRows = wrapBars(line.symbols, maxWidth, metrics);
+      if (barRows) return barRows.map((content) => ({ content, height: metrics.chord.lineHeight }));
       const segments = line.symbols.map((symbol) => ({ symbol, text: '' }));
       return layOutSegments(segments, metrics.chordOnlySpacing, maxWidth, metrics);
     }
@@ -132,31 +135,51 @@ function layOutLine(line: DisplayLine, maxWidth: number, metrics: SheetMetrics):
     case 'comment':
       return layOutComment(line.text, maxWidth, metrics);
     case 'tablature':
-      return layOutTablature(line.lines, maxWidth, metrics);
+      return layOutTablature(line.lines, maxWidth, metrics, splitsWideBars);
     case 'gap':
       return [{ content: { kind: 'gap' }, height: metrics.gapHeight }];
   }
 }
 
+/** Returns the space between `content` and the next row of the same line. */
+function getContinuationSpacing({ kind }: RowContent, metrics: SheetMetrics): number {
+  if (kind === 'segments') return metrics.wrappedRowSpacing;
+  return kind === 'bars' || kind === 'tablature' ? metrics.lineSpacing : 0;
+}
+
 /** Breaks `lines` into rows whose heights and offsets are exact, without rendering them. */
 export function layOutSheet(
   lines: readonly DisplayLine[],
-  { width, fontSize, fontScale }: LayoutOptions,
+  { width, fontSize, fontScale, splitsWideBars = false }: LayoutOptions,
 ): SheetLayout {
   const metrics = getSheetMetrics(fontSize, fontScale);
   const rows: SheetRow[] = [];
   let offset = 0;
   let isSectionStart = true;
+  let textLineCount = 0;
+  let wrappedLineCount = 0;
   for (const line of lines) {
     const { sourceLineIndex, isChorus } = line;
     const maxWidth = Math.max(1, (width - (isChorus ? CHORUS_INDENT : 0)) * USABLE_WIDTH_RATIO);
     let spacing = line.kind === 'gap' || line.kind === 'section' ? 0 : metrics.lineSpacing;
-    for (const { content, height } of layOutLine(line, maxWidth, metrics)) {
+    const contents = layOutLine(line, maxWidth, metrics, splitsWideBars);
+    if (line.kind === 'lyrics' || line.kind === 'chords') {
+      textLineCount += 1;
+      if (contents.length > 1) wrappedLineCount += 1;
+    }
+    for (const { content, height } of contents) {
       rows.push({ content, offset, height: spacing + height, sourceLineIndex, isChorus, isSectionStart });
       offset += spacing + height;
-      spacing = line.kind === 'lyrics' ? metrics.wrappedRowSpacing : 0;
+      spacing = getContinuationSpacing(content, metrics);
       isSectionStart = content.kind === 'gap';
     }
   }
-  return { rows, width, height: offset, metrics };
+  return {
+    rows,
+    width,
+    height: offset,
+    fontSize,
+    metrics,
+    wrappedLineRatio: wrappedLineCount / Math.max(1, textLineCount),
+  };
 }

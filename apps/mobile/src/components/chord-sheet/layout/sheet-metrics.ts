@@ -14,6 +14,7 @@ export interface SheetMetrics {
   lineSpacing: number;
   /** Less than `lineSpacing`, so that the rows of a wrapped line read as one. */
   wrappedRowSpacing: number;
+  wrappedRowIndent: number;
   gapHeight: number;
   /** Minimum space between two chords above lyrics. */
   chordSpacing: number;
@@ -52,6 +53,7 @@ function buildSheetMetrics(fontSize: number, fontScale: number): SheetMetrics {
     tablature: buildTextMetrics(tablatureFontSize, 1.35),
     lineSpacing: Math.round(em * 0.28),
     wrappedRowSpacing: Math.round(em * 0.08),
+    wrappedRowIndent: Math.round(em * 0.9),
     gapHeight: Math.round(em * 0.9),
     chordSpacing: Math.round(em * 0.45),
     chordOnlySpacing: Math.round(em * 0.95),

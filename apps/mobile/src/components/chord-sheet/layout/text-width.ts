@@ -1,3 +1,7 @@
+import { formatSymbol, splitRaisedSuffix, type DisplaySymbol } from '@setlist/chords';
+
+import { RAISED_SUFFIX_SCALE, type SheetMetrics } from './sheet-metrics.ts';
+
 export type FontWeight = 'regular' | 'bold';
 
 const FIRST_ASCII_CODE = 0x20;
@@ -57,4 +61,11 @@ export function measureText(text: string, weight: FontWeight, fontSize: number):
     units += table[text.charCodeAt(index)] ?? UNKNOWN_SYMBOL_WIDTH;
   }
   return (units * fontSize) / UNITS_PER_EM;
+}
+
+export function measureSymbol(symbol: DisplaySymbol, { chord, flagPadding }: SheetMetrics): number {
+  const fullWidth = measureText(formatSymbol(symbol), 'bold', chord.fontSize);
+  if (symbol.isFlagged) return fullWidth + 2 * flagPadding;
+  const raisedSuffix = splitRaisedSuffix(symbol)?.suffix ?? '';
+  return fullWidth - measureText(raisedSuffix, 'bold', chord.fontSize * (1 - RAISED_SUFFIX_SCALE));
 }

@@ -1,4 +1,4 @@
-import type { DisplaySegment, MonospaceLine } from '@setlist/chords';
+import type { DisplaySegment, DisplaySymbol, MonospaceLine } from '@setlist/chords';
 
 import type { SheetMetrics } from './sheet-metrics.ts';
 
@@ -15,6 +15,21 @@ export interface SegmentsContent {
   hasSymbols: boolean;
   hasLyrics: boolean;
   symbolSpacing: number;
+  indent: number;
+}
+
+export interface Bar {
+  symbols: DisplaySymbol[];
+  startsRepeat: boolean;
+  endsRepeat: boolean;
+}
+
+export interface BarsContent {
+  kind: 'bars';
+  bars: readonly Bar[];
+  cellWidth: number;
+  /** The marks after the last bar, such as `(2x)`. */
+  remark: readonly DisplaySymbol[];
 }
 
 export interface TablatureContent {
@@ -24,7 +39,11 @@ export interface TablatureContent {
 }
 
 export type RowContent =
-  SegmentsContent | TablatureContent | { kind: 'section' | 'comment'; text: string } | { kind: 'gap' };
+  | SegmentsContent
+  | BarsContent
+  | TablatureContent
+  | { kind: 'section' | 'comment'; text: string }
+  | { kind: 'gap' };
 
 export interface SheetRow {
   content: RowContent;
@@ -41,7 +60,11 @@ export interface SheetLayout {
   rows: readonly SheetRow[];
   width: number;
   height: number;
+  /** Before the system text scale. */
+  fontSize: number;
   metrics: SheetMetrics;
+  /** The fraction of the lyric and chord lines that take more than one row. */
+  wrappedLineRatio: number;
 }
 
 export interface RowRange {

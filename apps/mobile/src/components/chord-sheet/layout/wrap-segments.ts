@@ -1,9 +1,12 @@
 import type { DisplaySegment, DisplaySymbol } from '@setlist/chords';
 
+import { chooseBreaks, type WordSpan } from './choose-breaks.ts';
 import type { RowSegment } from './types.ts';
 
 export interface WrapOptions {
   maxWidth: number;
+  /** Of the rows after the first. */
+  indent: number;
   symbolSpacing: number;
   minJoinerWidth: number;
   measureLyrics: (text: string) => number;
@@ -28,6 +31,7 @@ interface Cursor {
 const ROW_START: Cursor = { lyricsEnd: 0, symbolEnd: 0, rowWidth: 0, previousText: '', needsJoiner: false };
 const WORD_PATTERN = /\s*\S+\s*|\s+/g;
 const CHARACTER_PATTERN = /\s*\S\p{M}*\s*|\s+/gu;
+const PHRASE_END_PATTERN = /[,;:.!?]\s*$/;
 /** A stretch below this fraction of `minJoinerWidth` does not look like a space. */
 const INVISIBLE_STRETCH_RATIO = 0.15;
 
@@ -56,6 +60,14 @@ function advancePastAll(cursor: Cursor, parts: readonly DisplaySegment[], option
   return parts.reduce((current, part) => advanceCursor(current, part, options), cursor);
 }
 
+function measureWord(word: Word, options: WrapOptions): number {
+  return advancePastAll(ROW_START, word, options).rowWidth;
+}
+
+function hasText(word: Word): boolean {
+  return word.some((part) => part.text.trim() !== '');
+}
+
 /** Splits the segment's text into the matches of `pattern`. The first part keeps the symbol. */
 function splitSegment({ symbol, text }: DisplaySegment, pattern: RegExp): DisplaySegment[] {
   const texts = text.match(pattern) ?? [''];
@@ -75,39 +87,67 @@ function splitIntoWords(segments: readonly DisplaySegment[]): Word[] {
 
 /** Joins the chords that follow the lyrics to the last word where both fit a row, so that they do not wrap alone. */
 function joinTrailingSymbols(words: readonly Word[], options: WrapOptions): readonly Word[] {
-  const lastWordIndex = words.findLastIndex((word) => word.some((part) => part.text.trim() !== ''));
-  if (lastWordIndex === -1) return words;
+  const lastWordIndex = words.findLastIndex(hasText);
+  if (lastWordIndex === -1 || lastWordIndex === words.length - 1) return words;
   const lineEnd = words.slice(lastWordIndex).flat();
-  const fitsRow = advancePastAll(ROW_START, lineEnd, options).rowWidth <= options.maxWidth;
+  const fitsRow = measureWord(lineEnd, options) <= options.maxWidth - options.indent;
   return fitsRow ? [...words.slice(0, lastWordIndex), lineEnd] : words;
 }
 
-function breakIntoRows(segments: readonly DisplaySegment[], options: WrapOptions): DisplaySegment[][] {
-  const rows: DisplaySegment[][] = [];
+/** Splits `word` between its characters, into pieces that each fill a row. */
+function splitWideWord(word: Word, options: WrapOptions): Word[] {
+  const pieces: Word[] = [];
   let cursor = ROW_START;
-
-  function appendWord(word: Word): void {
-    const row = rows.at(-1);
-    const cursorInRow = advancePastAll(cursor, word, options);
-    if (row && cursorInRow.rowWidth <= options.maxWidth) {
-      row.push(...word);
-      cursor = cursorInRow;
-      return;
+  for (const character of word.flatMap((part) => splitSegment(part, CHARACTER_PATTERN))) {
+    const piece = pieces.at(-1);
+    cursor = advanceCursor(cursor, character, options);
+    if (piece && cursor.rowWidth <= options.maxWidth) {
+      piece.push(character);
+    } else {
+      pieces.push([character]);
+      cursor = advanceCursor(ROW_START, character, options);
     }
-    const cursorInNewRow = advancePastAll(ROW_START, word, options);
-    if (cursorInNewRow.rowWidth > options.maxWidth) {
-      const characters = word.flatMap((part) => splitSegment(part, CHARACTER_PATTERN));
-      if (characters.length > 1) {
-        for (const character of characters) appendWord([character]);
-        return;
-      }
-    }
-    rows.push(word);
-    cursor = cursorInNewRow;
   }
+  return pieces;
+}
 
-  joinTrailingSymbols(splitIntoWords(segments), options).forEach(appendWord);
-  return rows;
+/** A row is never wider than the span of its words here, because it lacks only the stretch from earlier chords. */
+function measureSpans(words: readonly Word[], options: WrapOptions): WordSpan[] {
+  const hasLyrics = words.some(hasText);
+  let cursor = ROW_START;
+  return words.map((word) => {
+    const start = word[0]?.symbol ? Math.max(cursor.lyricsEnd, cursor.symbolEnd) : cursor.lyricsEnd;
+    cursor = advancePastAll(cursor, word, options);
+    return {
+      start,
+      end: cursor.rowWidth,
+      isCounted: !hasLyrics || hasText(word),
+      endsPhrase: PHRASE_END_PATTERN.test(cursor.previousText),
+    };
+  });
+}
+
+function breakIntoRows(
+  segments: readonly DisplaySegment[],
+  options: WrapOptions,
+): { rows: DisplaySegment[][]; indent: number } {
+  const { maxWidth } = options;
+  let words = joinTrailingSymbols(splitIntoWords(segments), options);
+  let spans = measureSpans(words, options);
+  // The indent gives way to a word that needs the whole row.
+  const hasWideWord = spans.some(({ start, end }) => end - start > maxWidth - options.indent);
+  if (hasWideWord) {
+    words = words.flatMap((word) =>
+      measureWord(word, options) > maxWidth ? splitWideWord(word, options) : [word],
+    );
+    spans = measureSpans(words, options);
+  }
+  const indent = hasWideWord ? 0 : options.indent;
+  const startIndexes = chooseBreaks(spans, maxWidth, indent);
+  return {
+    rows: startIndexes.map((start, index) => words.slice(start, startIndexes[index + 1]).flat()),
+    indent,
+  };
 }
 
 /** Joins each part that has no symbol to the part before it, so that a long symbol overhangs the next words. */
@@ -133,9 +173,16 @@ function buildRow(
   return { segments, width: cursor.rowWidth };
 }
 
-/** Breaks a line into rows of at most `maxWidth`. A word is split only when it is wider than `maxWidth`. */
-export function wrapSegments(segments: readonly DisplaySegment[], options: WrapOptions): RowSegment[][] {
+/** Breaks a line into even rows of at most `maxWidth`. A word is split only when it is wider than `maxWidth`. */
+export function wrapSegments(
+  segments: readonly DisplaySegment[],
+  options: WrapOptions,
+): { segments: RowSegment[]; indent: number }[] {
   const singleRow = buildRow(segments, options);
-  if (singleRow.width <= options.maxWidth) return [singleRow.segments];
-  return breakIntoRows(segments, options).map((parts) => buildRow(parts, options).segments);
+  if (singleRow.width <= options.maxWidth) return [{ segments: singleRow.segments, indent: 0 }];
+  const { rows, indent } = breakIntoRows(segments, options);
+  return rows.map((parts, index) => ({
+    segments: buildRow(parts, options).segments,
+    indent: index === 0 ? 0 : indent,
+  }));
 }

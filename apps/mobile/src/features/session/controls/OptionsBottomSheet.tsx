@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { PagesChoice } from '../../../components/pages/PagesChoice.tsx';
 import { describeTempo } from '../../../components/songs/song-details.ts';
 import { hasTextAndPages } from '../../../data/pages/song-content.ts';
-import { useClearSongFontSizes } from '../../../data/song-views/use-clear-song-font-sizes.ts';
 import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
 import { NoteRows } from '../edits/NoteRows.tsx';
 import { ImageOptions } from '../images/ImageOptions.tsx';
-import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import type { StageController } from '../state/use-stage.ts';
+import { LayoutOptions } from './LayoutOptions.tsx';
 import { RoleOptions } from './RoleOptions.tsx';
 import { SongOptions } from './SongOptions.tsx';
 
@@ -31,17 +30,10 @@ interface OptionsBottomSheetProps {
 export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement {
   const { stage, hasBand, setlistId, settings, onSettingsChange, onKeyPickerOpen, ...sheetProps } = props;
   const translate = useTranslate();
-  const { fitsTwoColumns } = usePageFrame();
-  const clearSongFontSizes = useClearSongFontSizes();
   const { currentSong } = stage;
   const item = stage.queue.currentItem;
   const song = currentSong?.song;
   const duration = song?.durationSeconds ? formatSongDuration(song.durationSeconds) : undefined;
-
-  function setFontSizeOfAllSongs(fontSize: number): void {
-    onSettingsChange({ fontSize });
-    clearSongFontSizes();
-  }
 
   return (
     <BottomSheet {...sheetProps} title={translate('session.options')}>
@@ -57,9 +49,15 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
           stage={stage}
           currentSong={currentSong}
           setlistId={setlistId}
-          defaultFontSize={settings.fontSize}
-          onDefaultFontSizeChange={setFontSizeOfAllSongs}
           onKeyPickerOpen={onKeyPickerOpen}
+        />
+      )}
+      {currentSong && !stage.showsPages && (
+        <LayoutOptions
+          currentSong={currentSong}
+          fontSize={currentSong.view.sessionFontSize ?? stage.shownFontSize ?? settings.fontSize}
+          settings={settings}
+          onSettingsChange={onSettingsChange}
         />
       )}
       {currentSong && item.kind === 'song' && (
@@ -70,14 +68,6 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
         />
       )}
       {hasBand && <RoleOptions stage={stage} />}
-      {fitsTwoColumns && (
-        <SwitchRow
-          title={translate('session.twoColumns')}
-          subtitle={translate('session.twoColumns.hint')}
-          value={settings.usesTwoColumns}
-          onChange={(usesTwoColumns) => onSettingsChange({ usesTwoColumns })}
-        />
-      )}
       {!stage.showsPages && (
         <SwitchRow
           title={translate('session.timed')}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotationControl } from '../../../components/keys/NotationControl.tsx';
 import { isRequest } from '../../../data/session/queue-items.ts';
-import { FONT_SIZE_RANGE } from '../../../data/song-views/use-song-view.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Stepper } from '../../../ui/forms/Stepper.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
@@ -21,24 +20,20 @@ interface SongOptionsProps {
   stage: StageController;
   currentSong: CurrentSong;
   setlistId: string | undefined;
-  defaultFontSize: number;
-  onDefaultFontSizeChange: (fontSize: number) => void;
   onKeyPickerOpen: () => void;
 }
 
-/** The options of the song on screen: notation, temporary key and text size. */
+/** The options of the song on screen: notation and temporary key. */
 export function SongOptions(props: SongOptionsProps): ReactElement {
-  const { stage, currentSong, setlistId, defaultFontSize, onDefaultFontSizeChange, onKeyPickerOpen } = props;
+  const { stage, currentSong, setlistId, onKeyPickerOpen } = props;
   const translate = useTranslate();
   const getItemLabels = useItemLabels(stage.queue);
   const { song, view, updateView } = currentSong;
   const { semitones } = getCurrentPosition(stage.queue);
-  const fontSize = view.sessionFontSize ?? defaultFontSize;
   const canShowDegrees = (song.originalKey ?? view.assumedKey) !== null;
   const canKeepKey = setlistId !== undefined && hasTemporaryKey(stage.queue);
   // Read on mount, so that the confirmation stays after the request has become an item.
   const [wasRequest] = useState(isRequest(stage.queue.currentItem));
-  const hasOwnFontSize = fontSize !== defaultFontSize;
   const keyHint = canKeepKey ? 'session.key.openToKeep' : 'session.key.open';
 
   return (
@@ -84,30 +79,6 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
         }
       />
       {setlistId !== undefined && wasRequest && <SetlistEditButton stage={stage} setlistId={setlistId} />}
-      {!stage.showsPages && (
-        <ListRow
-          title={translate('sheet.fontSize')}
-          subtitle={
-            <Text preset="secondary" color={hasOwnFontSize ? 'accent' : 'textMuted'}>
-              {translate(hasOwnFontSize ? 'session.fontSize.useForAll' : 'session.fontSize.hint')}
-            </Text>
-          }
-          onPress={hasOwnFontSize ? () => onDefaultFontSizeChange(fontSize) : undefined}
-          trailing={
-            <Stepper
-              {...FONT_SIZE_RANGE}
-              value={fontSize}
-              decrementLabel={translate('sheet.fontSize.smaller')}
-              incrementLabel={translate('sheet.fontSize.larger')}
-              onChange={(sessionFontSize) => updateView({ sessionFontSize })}
-            >
-              <BarText preset="bodyStrong" aria-live="polite" style={styles.stepperValue}>
-                {fontSize}
-              </BarText>
-            </Stepper>
-          }
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,8 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import { getAdjacentItem } from '../queue/queue-state.ts';
+import type { SessionSettings } from '../session-settings.ts';
+import { canAutoScroll } from '../state/stage-state.ts';
 import type { StageController } from '../state/use-stage.ts';
 import { FadingView } from './FadingView.tsx';
 import { MoreBelowChip } from './MoreBelowChip.tsx';
@@ -21,25 +24,27 @@ import { useReturnAction } from './use-return-action.ts';
 
 interface StageFooterProps {
   stage: StageController;
-  isScrollTimed: boolean;
+  settings: SessionSettings;
   /** Shown before the next item. */
   children?: ReactNode;
 }
 
-export function StageFooter({ stage, isScrollTimed, children }: StageFooterProps): ReactElement {
+export function StageFooter({ stage, settings, children }: StageFooterProps): ReactElement {
   const { queue, currentSong, pageNumbers, autoScrollStatus, dispatch, stepQueue } = stage;
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const { padding, fitsTwoColumns: isWide } = usePageFrame();
+  const { padding, canPaginate, fitsTwoColumns: isWide } = usePageFrame();
   const returnAction = useReturnAction(stage);
   const isAutoScrolling = autoScrollStatus === 'running';
   const showsRate = currentSong !== undefined && autoScrollStatus !== 'stopped';
+  const canReturnToColumns =
+    stage.scrollsInOneColumn && settings.fitsSongs && canPaginate && !stage.showsPages;
   // A narrow screen has a second row for these, only while one of them applies.
   const optionalControls = (showsRate || returnAction) && (
     <View style={styles.optionalControls}>
       {showsRate && (
         <FadingView shouldFade={isAutoScrolling}>
-          <ScrollRateControl currentSong={currentSong} isScrollTimed={isScrollTimed} />
+          <ScrollRateControl currentSong={currentSong} isScrollTimed={settings.isScrollTimed} />
         </FadingView>
       )}
       {returnAction && <Chip {...returnAction} />}
@@ -63,12 +68,21 @@ export function StageFooter({ stage, isScrollTimed, children }: StageFooterProps
             <PageStepper {...pageNumbers} onTurn={stage.turnPage} />
           )}
           {pageNumbers && <MoreBelowChip stage={stage} />}
-          {!pageNumbers && currentSong && (
+          {canAutoScroll(stage) && (
             <IconButton
-              variant="filled"
+              variant={pageNumbers ? 'muted' : 'filled'}
               icon={isAutoScrolling ? Pause : ChevronsDown}
               label={translate(isAutoScrolling ? 'session.scroll.pause' : 'session.scroll.start')}
               onPress={() => dispatch({ type: 'toggleAutoScroll' })}
+              style={styles.button}
+            />
+          )}
+          {canReturnToColumns && (
+            <IconButton
+              variant="muted"
+              icon={Columns3}
+              label={translate('session.fit.return')}
+              onPress={() => dispatch({ type: 'returnToColumns' })}
               style={styles.button}
             />
           )}

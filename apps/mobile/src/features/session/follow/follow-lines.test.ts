@@ -1,11 +1,12 @@
-import { buildDisplayLines, convertSheetToDegrees, parseSheet } from '@setlist/chords';
+import { buildDisplayLines, convertSheetToDegrees, parseSheet, type DisplayLine } from '@setlist/chords';
 import * as fc from 'fast-check';
 
 import { buildLedSession, FIRST_ITEM, QUEUE_ITEMS } from '../../../../test/stage-builders.ts';
 import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
 import type { SheetLayout, SheetRow } from '../../../components/chord-sheet/layout/types.ts';
+import { fitSheet } from '../pages/fit-sheet.ts';
 import { getPageRange } from '../pages/page-range.ts';
-import { findPageIndex, paginateSheet } from '../pages/paginate-sheet.ts';
+import { findPageIndex } from '../pages/paginate-sheet.ts';
 import { buildLayoutScale } from '../scroll/line-scale.ts';
 import {
   CONTENT_PADDING,
@@ -19,7 +20,9 @@ import { hasLinesBelow, type LineRange } from './line-range.ts';
 
 /** A row counts as visible with this many points of its line spacing outside the viewport. */
 const ROW_MARGIN = 12;
-const STAFF = [...'eBGDAE'].map((name) => `${name}|---0---2---|`).join('\n');
+const STAFF = [...'eBGDAE']
+  .map((name) => `${name}|---0---2---|---3---2---0---|---0---2---3---2---|`)
+  .join('\n');
 const BLOCKS = {
   pair: (id: string) => `G        D\n${id} down the road`,
   wrappedPair: (id: string) =>
@@ -27,6 +30,7 @@ const BLOCKS = {
   inline: (id: string) => `[G]${id} over the [D]hill`,
   verse: (id: string) => `\n[Verse]\nC\n${id} again`,
   solo: () => '\n[Solo]\nG D Em C\nG D C C\n',
+  bars: () => '\n| G | D | Em | C | G | D | C | C | (2x)\n',
   tablature: () => `\n${STAFF}\n`,
 };
 
@@ -56,8 +60,13 @@ interface Device {
   getSpan: (position: number) => [number, number];
 }
 
-function buildPagedDevice(layout: SheetLayout, { height, headerHeight }: Screen): Device {
-  const pages = paginateSheet(layout, height, headerHeight);
+function buildPagedDevice(lines: DisplayLine[], screen: Screen): Device {
+  const { layout, pages } = fitSheet(lines, {
+    ...screen,
+    minFontSize: screen.fontSize,
+    maxFontSize: 40,
+    fontScale: 1,
+  });
   const getOffset = (rowIndex: number) => layout.rows[rowIndex]?.offset ?? layout.height;
   return {
     layout,
@@ -71,7 +80,11 @@ function buildPagedDevice(layout: SheetLayout, { height, headerHeight }: Screen)
   };
 }
 
-function buildScrollingDevice(layout: SheetLayout, { height, headerHeight }: Screen): Device {
+function buildScrollingDevice(
+  lines: DisplayLine[],
+  { width, height, fontSize, headerHeight }: Screen,
+): Device {
+  const layout = layOutSheet(lines, { width, fontSize, fontScale: 1 });
   const textOffset = CONTENT_PADDING.paddingTop + headerHeight;
   const maxOffset = Math.max(0, textOffset + layout.height + CONTENT_PADDING.paddingBottom - height);
   const geometry = { lineScale: buildLayoutScale(layout), textOffset, viewportHeight: height, maxOffset };
@@ -85,10 +98,12 @@ function buildScrollingDevice(layout: SheetLayout, { height, headerHeight }: Scr
 }
 
 function buildDevice(body: string, screen: Screen): Device {
-  const { width, fontSize, notation } = screen;
+  const { notation } = screen;
   const lines = notation === 'degrees' ? convertSheetToDegrees(parseSheet(body), 'G') : parseSheet(body);
-  const layout = layOutSheet(buildDisplayLines(lines, { notation }), { width, fontSize, fontScale: 1 });
-  return (screen.isPaged ? buildPagedDevice : buildScrollingDevice)(layout, screen);
+  return (screen.isPaged ? buildPagedDevice : buildScrollingDevice)(
+    buildDisplayLines(lines, { notation }),
+    screen,
+  );
 }
 
 function getRowText({ content }: SheetRow) {

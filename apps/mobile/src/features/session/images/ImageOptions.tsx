@@ -5,6 +5,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SegmentedControl } from '../../../ui/forms/SegmentedControl.tsx';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { SessionSettings } from '../session-settings.ts';
 
 const PAGE_FITS = ['page', 'width'] as const;
@@ -17,6 +18,7 @@ interface ImageOptionsProps {
 /** How page images are shown. These apply to every song. */
 export function ImageOptions({ settings, onSettingsChange }: ImageOptionsProps): ReactElement {
   const translate = useTranslate();
+  const { fitsTwoColumns } = usePageFrame();
   return (
     <>
       <SegmentedControl
@@ -26,6 +28,14 @@ export function ImageOptions({ settings, onSettingsChange }: ImageOptionsProps):
         onChange={(pageFit) => onSettingsChange({ pageFit })}
         style={styles.fit}
       />
+      {fitsTwoColumns && (
+        <SwitchRow
+          title={translate('session.twoColumns')}
+          subtitle={translate('session.twoColumns.hint')}
+          value={settings.usesTwoColumns}
+          onChange={(usesTwoColumns) => onSettingsChange({ usesTwoColumns })}
+        />
+      )}
       <SwitchRow
         title={translate('pages.invert')}
         subtitle={translate('pages.invert.hint')}

@@ -2,58 +2,76 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SheetRows } from '../../../components/chord-sheet/SheetRows.tsx';
-import { useSheetLayout } from '../../../components/chord-sheet/use-sheet-layout.ts';
+import { useDisplayLines, useSheetFontScale } from '../../../components/chord-sheet/use-sheet-layout.ts';
 import type { PlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import { SPACING } from '../../../ui/tokens.ts';
+import { COLUMN_GAP, fitSheet, type FitOptions, type FittedSheet } from './fit-sheet.ts';
 import type { PageControls } from './page-controls.ts';
-import { COLUMNS_PER_PAGE, findPageIndex, paginateSheet } from './paginate-sheet.ts';
+import { findPageIndex } from './paginate-sheet.ts';
+import { useFontSizeReport } from './use-font-size-report.ts';
 import { usePageFrame } from './use-page-frame.ts';
 import { usePageTurns } from './use-page-turns.ts';
 
-const COLUMN_GAP = 40;
+/** A taller header scrolls. */
+const MAX_HEADER_HEIGHT = '40%';
 
 interface PagedSheetProps {
   sheet: PlayerSheet;
-  fontSize: number;
+  minFontSize: number;
+  maxFontSize: number;
   header: ReactNode;
   controls: PageControls;
 }
 
-/** Shows a song as pages of two columns, which turn and do not scroll. */
-export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProps): ReactElement {
-  const { padding, contentWidth } = usePageFrame();
-  const width = (contentWidth - COLUMN_GAP) / COLUMNS_PER_PAGE;
-  const layout = useSheetLayout({ lines: sheet.lines, notation: sheet.notation, fontSize, width });
-  const [columnHeight, setColumnHeight] = useState(0);
+/** Returns undefined until the page is measured. As a hook of its own, it is not recomputed by a page turn. */
+function useFittedSheet(sheet: PlayerSheet, options: Omit<FitOptions, 'fontScale'>): FittedSheet | undefined {
+  const { width, height, headerHeight, minFontSize, maxFontSize } = options;
+  const lines = useDisplayLines(sheet);
+  const fontScale = useSheetFontScale();
+  if (height === 0) return undefined;
+  return fitSheet(lines, { width, height, headerHeight, minFontSize, maxFontSize, fontScale });
+}
+
+/** Shows a song in the columns and size that fit it best, as pages that turn and do not scroll. */
+export function PagedSheet({
+  sheet,
+  minFontSize,
+  maxFontSize,
+  header,
+  controls,
+}: PagedSheetProps): ReactElement {
+  const { padding, contentWidth: width } = usePageFrame();
+  const [height, setHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const pages = columnHeight > 0 ? paginateSheet(layout, columnHeight, headerHeight) : [];
+  const fittedSheet = useFittedSheet(sheet, { width, height, headerHeight, minFontSize, maxFontSize });
+  const pages = fittedSheet?.pages ?? [];
   const pageIndex = findPageIndex(pages, controls.lineAnchor.linePosition);
-  const page = pages[pageIndex];
   usePageTurns(controls, pages, pageIndex);
+  useFontSizeReport(controls, fittedSheet?.layout.fontSize);
 
   return (
     <View style={[styles.page, padding]}>
       <View
         testID="sheet-columns"
-        onLayout={({ nativeEvent }) => setColumnHeight(nativeEvent.layout.height)}
-        style={styles.columns}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={styles.content}
       >
-        {page?.columns.map(({ height, ...range }, columnIndex) => (
-          <View key={columnIndex} style={{ width }}>
-            {pageIndex === 0 && columnIndex === 0 && (
-              <ScrollView
-                alwaysBounceVertical={false}
-                onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-                style={[styles.header, { maxHeight: columnHeight }]}
-              >
-                {header}
-              </ScrollView>
-            )}
-            <View style={[styles.rows, { transform: [{ scale: Math.min(1, columnHeight / height) }] }]}>
-              <SheetRows layout={layout} {...range} />
+        {pageIndex === 0 && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            style={styles.header}
+          >
+            {header}
+          </ScrollView>
+        )}
+        <View style={styles.columns}>
+          {fittedSheet?.pages[pageIndex]?.columns.map(({ scale, ...range }, columnIndex) => (
+            <View key={columnIndex} testID="sheet-column" style={[styles.column, { transform: [{ scale }] }]}>
+              <SheetRows layout={fittedSheet.layout} {...range} />
             </View>
-          </View>
-        ))}
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -61,7 +79,8 @@ export function PagedSheet({ sheet, fontSize, header, controls }: PagedSheetProp
 
 const styles = StyleSheet.create({
   page: { flex: 1, paddingTop: SPACING.md },
-  columns: { flex: 1, flexDirection: 'row', gap: COLUMN_GAP, overflow: 'hidden' },
-  header: { flexGrow: 0, flexShrink: 0 },
-  rows: { transformOrigin: 'left top' },
+  content: { flex: 1, overflow: 'hidden' },
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_HEADER_HEIGHT },
+  columns: { flexDirection: 'row', gap: COLUMN_GAP },
+  column: { transformOrigin: 'left top' },
 });

@@ -36,7 +36,7 @@ export function QueuePages({ stage, source, settings }: QueuePagesProps): ReactE
     <Pager
       queue={queue}
       renderPage={renderPage}
-      fontSize={currentSong?.view.sessionFontSize ?? settings.fontSize}
+      fontSize={currentSong?.view.sessionFontSize ?? stage.shownFontSize ?? settings.fontSize}
       canPinch={!stage.showsPages}
       onFontSizeChange={(sessionFontSize) => currentSong?.updateView({ sessionFontSize })}
       onSwipe={stage.stepQueue}

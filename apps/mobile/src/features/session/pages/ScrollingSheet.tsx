@@ -8,11 +8,13 @@ import type { ScrollRate } from '../scroll/auto-scroll.ts';
 import { buildLayoutScale } from '../scroll/line-scale.ts';
 import { useSheetScroll } from '../scroll/use-sheet-scroll.ts';
 import type { PageControls } from './page-controls.ts';
+import { useFontSizeReport } from './use-font-size-report.ts';
 import { usePageFrame } from './use-page-frame.ts';
 
 interface ScrollingSheetProps {
   sheet: PlayerSheet;
-  fontSize: number;
+  minFontSize: number;
+  maxFontSize: number;
   header: ReactNode;
   rate: ScrollRate;
   controls: PageControls;
@@ -20,13 +22,21 @@ interface ScrollingSheetProps {
 
 export function ScrollingSheet({
   sheet,
-  fontSize,
+  minFontSize,
+  maxFontSize,
   header,
   rate,
   controls,
 }: ScrollingSheetProps): ReactElement {
   const { contentWidth: width } = usePageFrame();
-  const layout = useSheetLayout({ lines: sheet.lines, notation: sheet.notation, fontSize, width });
+  const layout = useSheetLayout({
+    lines: sheet.lines,
+    notation: sheet.notation,
+    fontSize: maxFontSize,
+    minFontSize,
+    width,
+  });
+  useFontSizeReport(controls, layout.fontSize);
   const lineScale = buildLayoutScale(layout);
   const { scrollRef, scrollViewProps, onHeaderLayout } = useSheetScroll(controls, lineScale, rate);
   return (

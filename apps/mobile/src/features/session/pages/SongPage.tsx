@@ -20,6 +20,7 @@ import type { PageControls } from './page-controls.ts';
 import { PagedSheet } from './PagedSheet.tsx';
 import { PlainTextSheet } from './PlainTextSheet.tsx';
 import { ScrollingSheet } from './ScrollingSheet.tsx';
+import { getSheetSizing, type SheetSizing } from './sheet-sizing.ts';
 import { SongNotes } from './SongNotes.tsx';
 import { usePageFrame } from './use-page-frame.ts';
 
@@ -28,20 +29,20 @@ interface FormattedSongProps {
   itemNote: string | null;
   privateNote: string;
   semitones: number;
-  usesTwoColumns: boolean;
-  fontSize: number;
+  sizing: SheetSizing;
   rate: ScrollRate;
   controls: PageControls;
 }
 
 function FormattedSong(props: FormattedSongProps): ReactElement | null {
-  const { song, itemNote, privateNote, semitones, usesTwoColumns, fontSize, rate, controls } = props;
+  const { song, itemNote, privateNote, semitones, sizing, rate, controls } = props;
   const sheet = usePlayerSheet(song, semitones);
   if (!sheet) return null;
 
   const header = <SongNotes sheet={sheet} itemNote={itemNote} privateNote={privateNote} />;
-  const sheetProps = { sheet, fontSize, header, controls };
-  return usesTwoColumns ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} rate={rate} />;
+  const { isPaged, ...fontSizes } = sizing;
+  const sheetProps = { ...fontSizes, sheet, header, controls };
+  return isPaged ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} rate={rate} />;
 }
 
 interface SongPageProps {
@@ -65,7 +66,7 @@ function StoredSong({
   const { data: storedSong, error } = useSong(item.songId);
   const [view] = useSongView(item.songId);
   const privateNote = useSongNote(item.songId);
-  const { fitsTwoColumns } = usePageFrame();
+  const { canPaginate } = usePageFrame();
   const { monitoring } = useServices();
   const song = songSnapshot ?? getPlayableSong(storedSong);
   if (song === undefined && error) throw error;
@@ -78,16 +79,22 @@ function StoredSong({
     return <ImagePages pages={song.pages} header={header} settings={settings} controls={controls} />;
   }
 
+  const sizing = getSheetSizing(settings, view.sessionFontSize, canPaginate && !controls.scrollsInOneColumn);
   const sheetProps = {
-    fontSize: view.sessionFontSize ?? settings.fontSize,
     rate: getScrollRate(view.scrollSpeed, song.durationSeconds, settings.isScrollTimed),
     controls,
   };
   return (
     <ErrorBoundary
       onError={monitoring.reportError}
-      fallback={<PlainTextSheet {...sheetProps} body={song.body} />}
-      resetKeys={[song, semitones, view.notation, settings.usesTwoColumns]}
+      fallback={
+        <PlainTextSheet
+          {...sheetProps}
+          body={song.body}
+          fontSize={view.sessionFontSize ?? settings.fontSize}
+        />
+      }
+      resetKeys={[song, semitones, view.notation, sizing.isPaged]}
     >
       <FormattedSong
         {...sheetProps}
@@ -95,7 +102,7 @@ function StoredSong({
         itemNote={item.note}
         privateNote={privateNote.text}
         semitones={semitones}
-        usesTwoColumns={settings.usesTwoColumns && fitsTwoColumns}
+        sizing={sizing}
       />
     </ErrorBoundary>
   );

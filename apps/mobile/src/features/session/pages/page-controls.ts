@@ -26,6 +26,8 @@ export interface PageControls {
   /** Replaces `lineAnchor`. A page calls it to keep its line for the next layout. */
   onLineChange: (linePosition: number) => void;
   isAutoScrolling: boolean;
+  /** The player has started auto-scroll, so a song that would be paginated is not. */
+  scrollsInOneColumn?: boolean;
   /** Auto-scroll waits while this line is at the bottom of the viewport. */
   autoScrollEndLine?: number;
   handleRef?: Ref<PageHandle>;
@@ -34,5 +36,6 @@ export interface PageControls {
   onLineRangeChange?: (range: LineRange) => void;
   /** Also called when the cause of that change is a drag or its momentum. */
   onManualScroll?: (range: LineRange) => void;
+  onFontSizeChange?: (fontSize: number | undefined) => void;
   onPageNumbersChange?: (pageNumbers: PageNumbers | undefined) => void;
 }

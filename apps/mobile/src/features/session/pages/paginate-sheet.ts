@@ -1,11 +1,18 @@
+import { chunk } from 'es-toolkit';
+
 import { getLinePositionAtOffset } from '../../../components/chord-sheet/layout/sheet-position.ts';
 import type { RowRange, SheetLayout, SheetRow } from '../../../components/chord-sheet/layout/types.ts';
 
-export const COLUMNS_PER_PAGE = 2;
+export interface PageShape {
+  height: number;
+  /** The part of the first page's `height` that is above its columns. */
+  headerHeight: number;
+  columnCount: number;
+}
 
 interface SheetColumn extends RowRange {
-  /** Exceeds the column height only for a single row that does, such as a long tablature block. */
-  height: number;
+  /** Below 1 only for a single row that is taller than the column, such as a long tablature block. */
+  scale: number;
 }
 
 export interface SheetPage {
@@ -14,82 +21,118 @@ export interface SheetPage {
   linePosition: number;
 }
 
-/** Whether a column may start at `row`, from the best kind of break to the worst. */
-const BREAK_RULES: readonly ((row: SheetRow, previousRow: SheetRow) => boolean)[] = [
-  (row) => row.isSectionStart,
-  (row, previousRow) =>
-    row.sourceLineIndex !== previousRow.sourceLineIndex && previousRow.content.kind !== 'section',
-  () => true,
-];
-
-/** Returns `range` without the gap rows at its ends, or nothing when it has no other row. */
-function trimGaps(rows: readonly SheetRow[], range: RowRange): RowRange[] {
-  let { startIndex, endIndex } = range;
-  while (startIndex < endIndex && rows[startIndex]?.content.kind === 'gap') startIndex += 1;
-  while (startIndex < endIndex && rows[endIndex - 1]?.content.kind === 'gap') endIndex -= 1;
-  return startIndex < endIndex ? [{ startIndex, endIndex }] : [];
+/** Rows that stay in one column. */
+interface Block extends RowRange {
+  top: number;
+  bottom: number;
+  isSectionStart: boolean;
 }
 
-function getRowOffset(layout: SheetLayout, rowIndex: number): number {
-  return layout.rows[rowIndex]?.offset ?? layout.height;
+function getColumnHeight({ height, headerHeight, columnCount }: PageShape, columnIndex: number): number {
+  return columnIndex < columnCount ? height - headerHeight : height;
 }
 
-function measureRange(layout: SheetLayout, { startIndex, endIndex }: RowRange): SheetColumn {
-  return { startIndex, endIndex, height: getRowOffset(layout, endIndex) - getRowOffset(layout, startIndex) };
+/** The rows of one line stay together, and a label stays with the line after it. */
+function continuesBlock(row: SheetRow, previousRow: SheetRow | undefined): boolean {
+  if (!previousRow || previousRow.content.kind === 'gap') return false;
+  if (previousRow.content.kind === 'section') return true;
+  return row.sourceLineIndex === previousRow.sourceLineIndex && row.content.kind !== 'tablature';
 }
 
-/** Splits `range` into blocks that stay in one column. Only a block taller than `columnHeight` is split further. */
-function splitRange(layout: SheetLayout, range: RowRange, columnHeight: number, ruleIndex = 0): RowRange[] {
-  const canBreak = BREAK_RULES[ruleIndex];
-  if (!canBreak) return [range];
-  const parts: RowRange[] = [];
-  let { startIndex } = range;
-  for (let index = startIndex + 1; index <= range.endIndex; index += 1) {
-    const row = layout.rows[index];
-    const previousRow = layout.rows[index - 1];
-    if (index === range.endIndex || (row && previousRow && canBreak(row, previousRow))) {
-      parts.push(...trimGaps(layout.rows, { startIndex, endIndex: index }));
-      startIndex = index;
+/** Returns the blocks of `layout`, without its gaps. Only a block of one row can exceed `maxHeight`. */
+function listBlocks({ rows }: SheetLayout, maxHeight: number): Block[] {
+  const blocks: Block[] = [];
+  rows.forEach((row, index) => {
+    if (row.content.kind === 'gap') return;
+    const block = blocks.at(-1);
+    const bottom = row.offset + row.height;
+    if (block && continuesBlock(row, rows[index - 1]) && bottom - block.top <= maxHeight) {
+      block.endIndex = index + 1;
+      block.bottom = bottom;
+    } else {
+      blocks.push({
+        startIndex: index,
+        endIndex: index + 1,
+        top: row.offset,
+        bottom,
+        isSectionStart: row.isSectionStart,
+      });
     }
-  }
-  return parts.flatMap((part) =>
-    measureRange(layout, part).height > columnHeight
-      ? splitRange(layout, part, columnHeight, ruleIndex + 1)
-      : part,
-  );
+  });
+  return blocks;
 }
 
-function fillColumns(layout: SheetLayout, columnHeight: number, headerHeight: number): SheetColumn[] {
+/** Returns the height of the blocks from `start` to the exclusive `end`. */
+function measureBlocks(blocks: readonly Block[], start: number, end: number): number {
+  return (blocks[end - 1]?.bottom ?? 0) - (blocks[start]?.top ?? 0);
+}
+
+/** Returns the exclusive end of a full column of `height` that begins at `start`. It holds at least one block. */
+function findFullEnd(blocks: readonly Block[], start: number, height: number): number {
+  let end = start + 1;
+  while (end < blocks.length && measureBlocks(blocks, start, end + 1) <= height) end += 1;
+  return end;
+}
+
+function countFullPages(blocks: readonly Block[], shape: PageShape): number {
+  let columnCount = 0;
+  for (let start = 0; start < blocks.length; columnCount++) {
+    start = findFullEnd(blocks, start, getColumnHeight(shape, columnCount));
+  }
+  return Math.ceil(columnCount / shape.columnCount);
+}
+
+/** Fills the fewest pages from their end. Returns, for each column, the lowest end that lets the rest fit. */
+function listMinimumEnds(blocks: readonly Block[], shape: PageShape): number[] {
+  const minimumEnds: number[] = [];
+  let end = blocks.length;
+  for (let index = countFullPages(blocks, shape) * shape.columnCount - 1; index >= 0; index--) {
+    minimumEnds.push(end);
+    let start = Math.max(0, end - 1);
+    while (start > 0 && measureBlocks(blocks, start - 1, end) <= getColumnHeight(shape, index)) start -= 1;
+    end = start;
+  }
+  return minimumEnds.reverse();
+}
+
+/** Returns whether the section that begins at `start` ends within a column of `height`. */
+function fitsSection(blocks: readonly Block[], start: number, height: number): boolean {
+  const end = findFullEnd(blocks, start, height);
+  return end === blocks.length || blocks.slice(start + 1, end + 1).some((block) => block.isSectionStart);
+}
+
+function fillColumns(blocks: readonly Block[], shape: PageShape): SheetColumn[] {
   const columns: SheetColumn[] = [];
-  let column = measureRange(layout, { startIndex: 0, endIndex: 0 });
-  for (const block of splitRange(layout, { startIndex: 0, endIndex: layout.rows.length }, columnHeight)) {
-    const extendedColumn = measureRange(layout, { ...column, endIndex: block.endIndex });
-    if (extendedColumn.height <= columnHeight - (columns.length === 0 ? headerHeight : 0)) {
-      column = extendedColumn;
-    } else {
-      if (column.height > 0 || headerHeight > 0) columns.push(column);
-      column = measureRange(layout, block);
-    }
+  let start = 0;
+  for (const minimumEnd of listMinimumEnds(blocks, shape)) {
+    if (start === blocks.length) break;
+    const height = getColumnHeight(shape, columns.length);
+    const fullEnd = findFullEnd(blocks, start, height);
+    let sectionStart = fullEnd;
+    while (sectionStart > start && blocks[sectionStart]?.isSectionStart === false) sectionStart -= 1;
+    const movesSection =
+      sectionStart > start &&
+      sectionStart >= minimumEnd &&
+      fitsSection(blocks, sectionStart, getColumnHeight(shape, columns.length + 1));
+    const end = movesSection ? sectionStart : fullEnd;
+    columns.push({
+      startIndex: blocks[start]?.startIndex ?? 0,
+      endIndex: blocks[end - 1]?.endIndex ?? 0,
+      scale: Math.min(1, height / measureBlocks(blocks, start, end)),
+    });
+    start = end;
   }
-  return [...columns, column];
+  return columns;
 }
 
-/**
- * Returns the two-column pages of `layout`, at least one. A column breaks inside a section only if the section is
- * taller than `columnHeight`. The first column leaves room for `headerHeight`, and may then hold no row.
- */
-export function paginateSheet(layout: SheetLayout, columnHeight: number, headerHeight = 0): SheetPage[] {
-  const pages: SheetPage[] = [];
-  for (const column of fillColumns(layout, columnHeight, headerHeight)) {
-    const lastPage = pages.at(-1);
-    if (lastPage && lastPage.columns.length < COLUMNS_PER_PAGE) {
-      lastPage.columns.push(column);
-    } else {
-      const linePosition = getLinePositionAtOffset(layout, getRowOffset(layout, column.startIndex));
-      pages.push({ columns: [column], linePosition });
-    }
-  }
-  return pages;
+/** Returns the fewest pages that hold `layout`, at least one. A column ends between sections where that adds no page. */
+export function paginateSheet(layout: SheetLayout, shape: PageShape): SheetPage[] {
+  const allColumns = fillColumns(listBlocks(layout, getColumnHeight(shape, 0)), shape);
+  if (allColumns.length === 0) return [{ columns: [], linePosition: 0 }];
+  return chunk(allColumns, shape.columnCount).map((columns) => ({
+    columns,
+    linePosition: getLinePositionAtOffset(layout, layout.rows[columns[0]?.startIndex ?? 0]?.offset ?? 0),
+  }));
 }
 
 export function findPageIndex(pages: readonly SheetPage[], linePosition: number): number {

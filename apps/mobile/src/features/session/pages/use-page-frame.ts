@@ -6,6 +6,8 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../ui/tokens.ts';
 const TABLET_MARGIN = 40;
 /** The narrowest window that fits two columns: a small phone in landscape. */
 const MIN_TWO_COLUMN_WIDTH = 640;
+/** At 100% system text. A narrower window holds too little for a page, and scrolls. */
+const MIN_PAGE_WIDTH = 560;
 /** At 100% system text. In a narrower window the bars omit what is decorative. */
 const MIN_REGULAR_WIDTH = 360;
 
@@ -13,6 +15,7 @@ interface PageFrame {
   padding: { paddingLeft: number; paddingRight: number };
   contentWidth: number;
   fitsTwoColumns: boolean;
+  canPaginate: boolean;
   isCompact: boolean;
 }
 
@@ -27,6 +30,7 @@ export function usePageFrame(): PageFrame {
     padding: { paddingLeft, paddingRight },
     contentWidth: width - paddingLeft - paddingRight,
     fitsTwoColumns: width >= MIN_TWO_COLUMN_WIDTH,
+    canPaginate: width / fontScale >= MIN_PAGE_WIDTH,
     isCompact: width / fontScale < MIN_REGULAR_WIDTH,
   };
 }

@@ -52,9 +52,27 @@ describe('auto-scroll', () => {
     ['a second toggle', TOGGLE_SCROLL, 'paused'],
     ['a key change', { type: 'changeKey', semitones: 1 }, 'running'],
     ['a change of item', showItem(SECOND_ITEM), 'stopped'],
-    ['pagination', { type: 'setPageNumbers', pageNumbers: { pageNumber: 1, pageCount: 2 } }, 'stopped'],
+    ['a change to page images', { type: 'setShowsPages', showsPages: true }, 'stopped'],
+    ['a return to columns', { type: 'returnToColumns' }, 'stopped'],
   ])('after %s', (_description, action, expectedStatus) => {
     expect(runActions(LOAD_SONG, TOGGLE_SCROLL, action).autoScrollStatus).toBe(expectedStatus);
+  });
+
+  test.each([
+    [1, false],
+    [2, true],
+  ])('with a page count of %i sets scrollsInOneColumn to %s', (pageCount, expected) => {
+    const paginate: StageAction = { type: 'setPageNumbers', pageNumbers: { pageNumber: 1, pageCount } };
+
+    expect(runActions(LOAD_SONG, paginate, TOGGLE_SCROLL).scrollsInOneColumn).toBe(expected);
+  });
+
+  test('leaves the song in one column at its end', () => {
+    expect(runActions(LOAD_SONG, TOGGLE_SCROLL, { type: 'stopAutoScroll' }).scrollsInOneColumn).toBe(true);
+  });
+
+  test('leaves the next song in its columns', () => {
+    expect(runActions(LOAD_SONG, TOGGLE_SCROLL, showItem(SECOND_ITEM)).scrollsInOneColumn).toBe(false);
   });
 
   test('does not start without a song', () => {

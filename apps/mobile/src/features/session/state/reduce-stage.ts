@@ -12,7 +12,7 @@ import {
   followLeader,
   updateLedSession,
 } from './follow-leader.ts';
-import type { BottomSheetName, NoteEdit, StageState } from './stage-state.ts';
+import { canAutoScroll, type BottomSheetName, type NoteEdit, type StageState } from './stage-state.ts';
 import { setLineAnchor, updateQueue } from './update-queue.ts';
 
 export type StageAction =
@@ -33,6 +33,8 @@ export type StageAction =
   | { type: 'scrollManually'; range: LineRange }
   | { type: 'toggleAutoScroll' }
   | { type: 'stopAutoScroll' }
+  | { type: 'returnToColumns' }
+  | { type: 'setShownFontSize'; fontSize: number | undefined }
   | { type: 'setPageNumbers'; pageNumbers: PageNumbers | undefined }
   | { type: 'editNote'; noteEdit: NoteEdit | undefined }
   | { type: 'setBottomSheet'; name: BottomSheetName | undefined };
@@ -66,6 +68,12 @@ function setShowsPages(state: StageState, showsPages: boolean): StageState {
 function showLine(state: StageState, itemId: string, linePosition: number): StageState {
   const range = { start: linePosition, end: linePosition + 1 };
   return setLineAnchor(detachOutsideLeaderRange(state, range), itemId, linePosition);
+}
+
+function toggleAutoScroll(state: StageState): StageState {
+  if (!canAutoScroll(state)) return state;
+  const autoScrollStatus = state.autoScrollStatus === 'running' ? 'paused' : 'running';
+  return { ...state, autoScrollStatus, scrollsInOneColumn: true };
 }
 
 function applyAction(state: StageState, action: StageAction): StageState {
@@ -102,9 +110,13 @@ function applyAction(state: StageState, action: StageAction): StageState {
     case 'scrollManually':
       return detachOutsideLeaderRange(state, action.range);
     case 'toggleAutoScroll':
-      return { ...state, autoScrollStatus: state.autoScrollStatus === 'running' ? 'paused' : 'running' };
+      return toggleAutoScroll(state);
     case 'stopAutoScroll':
       return { ...state, autoScrollStatus: 'stopped' };
+    case 'returnToColumns':
+      return { ...state, autoScrollStatus: 'stopped', scrollsInOneColumn: false };
+    case 'setShownFontSize':
+      return { ...state, shownFontSize: action.fontSize };
     case 'setPageNumbers':
       return { ...state, pageNumbers: action.pageNumbers };
     case 'editNote':
@@ -115,8 +127,7 @@ function applyAction(state: StageState, action: StageAction): StageState {
 }
 
 function stopUnavailableAutoScroll(state: StageState): StageState {
-  const canAutoScroll = state.songSnapshot && !state.pageNumbers;
-  return canAutoScroll || state.autoScrollStatus === 'stopped'
+  return canAutoScroll(state) || state.autoScrollStatus === 'stopped'
     ? state
     : { ...state, autoScrollStatus: 'stopped' };
 }

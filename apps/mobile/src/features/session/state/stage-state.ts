@@ -44,6 +44,10 @@ export interface StageState {
   lineAnchorsByItemId: Readonly<Record<string, LineAnchor>>;
   /** A tap on the sheet resumes `paused`, and not `stopped`. */
   autoScrollStatus: 'stopped' | 'running' | 'paused';
+  /** Set by auto-scroll. It outlasts the scroll, so that the last lines stay in place while they are sung. */
+  scrollsInOneColumn: boolean;
+  /** The size that the current song was fitted to. */
+  shownFontSize: number | undefined;
   /** Defined while the song is paginated. */
   pageNumbers: PageNumbers | undefined;
   openBottomSheet: BottomSheetName | undefined;
@@ -82,10 +86,17 @@ export function createStageState(sourceItems: readonly QueueItem[], start: Sessi
     followedRange: undefined,
     lineAnchorsByItemId: { [queue.currentItem.id]: { linePosition: 0 } },
     autoScrollStatus: 'stopped',
+    scrollsInOneColumn: false,
+    shownFontSize: undefined,
     pageNumbers: undefined,
     openBottomSheet: undefined,
     noteEdit: undefined,
   };
+}
+
+/** Page images do not scroll, and neither does a song that fits one page. */
+export function canAutoScroll({ songSnapshot, showsPages, pageNumbers }: StageState): boolean {
+  return songSnapshot !== undefined && !showsPages && pageNumbers?.pageCount !== 1;
 }
 
 /** Returns `ledSession` if `role` is follower. */

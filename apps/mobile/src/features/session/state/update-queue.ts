@@ -19,6 +19,7 @@ export function updateQueue(state: StageState, action: QueueAction): StageState 
     showsPages: false,
     followedRange: undefined,
     autoScrollStatus: 'stopped',
+    scrollsInOneColumn: false,
     openBottomSheet: state.openBottomSheet === 'key' && !hasSong ? undefined : state.openBottomSheet,
   };
   const isStepBack = currentItem.id === getAdjacentItem(state.queue, -1)?.id;

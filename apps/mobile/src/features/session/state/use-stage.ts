@@ -105,10 +105,12 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
       ...idleControls,
       handleRef: pageRef,
       isAutoScrolling: autoScrollStatus === 'running',
+      scrollsInOneColumn: state.scrollsInOneColumn,
       autoScrollEndLine: leaderRange?.end,
       onAutoScrollEnd: () => dispatch({ type: 'stopAutoScroll' }),
       onLineRangeChange: lineRangeStore.setRange,
       onManualScroll: handleManualScroll,
+      onFontSizeChange: (fontSize) => dispatch({ type: 'setShownFontSize', fontSize }),
       onPageNumbersChange: (numbers) => dispatch({ type: 'setPageNumbers', pageNumbers: numbers }),
     };
   }
