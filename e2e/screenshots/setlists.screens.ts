@@ -37,7 +37,7 @@ defineScreenshots('setlists', { isMainScreen: true }, async (scenario) => {
   await captureScreen('duplicate');
   await tapButton('common.cancel');
 
-  await pressButton(page, /Winter Radio/);
+  await pressButton(page, /^\d Winter Radio/);
   await tapButton('setlists.add.title');
   await page.getByRole('button', { name: /Sunday morning/ }).waitFor();
   await captureScreen('add-to-setlist');
