@@ -13,6 +13,9 @@ import type { World } from '../world.ts';
 /** The lines that an edit replaces. Unchanged lines separate them, so that edits of different ones can merge. */
 const LYRIC_LINE_INDEXES = [2, 4];
 
+/** No two are a semitone apart: a key that moves together with the capo would be a rewrite. */
+const MINOR_KEYS = ['Em', 'Gm', 'Am', 'Bm'];
+
 const PAGE = { hash: 'a'.repeat(64), byteCount: 1, width: 1, height: 1, rotation: 0 } as const;
 
 export function pickOwnSong(device: Device) {
@@ -110,10 +113,8 @@ export const SONG_ACTIONS: Operations = {
     async run(world, device) {
       const song = await pickOwnSong(device);
       if (!song || findMajorKey(song.body)) return false;
-      const originalKey = world.random.pickItem(
-        ['Em', 'Fm', 'Gm', 'Am'].filter((key) => key !== song.originalKey),
-      );
-      return updateSong(world, device, song, { originalKey, writtenCapoFret: world.random.drawInteger(3) });
+      const originalKey = world.random.pickItem(MINOR_KEYS.filter((key) => key !== song.originalKey));
+      return updateSong(world, device, song, { originalKey, writtenCapoFret: world.random.drawInteger(2) });
     },
   },
   rewriteInOtherKey: { weight: 2, run: rewriteInOtherKey },
