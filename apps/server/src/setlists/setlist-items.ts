@@ -25,7 +25,7 @@ export function getSongIds(items: SetlistItem[]): Set<string> {
 }
 
 /** Shares the songs that `items` adds to a band setlist, and releases those that it removes. */
-export async function updateSharedSongs(
+async function updateSharedSongs(
   context: MutationContext,
   stored: Setlist,
   items: SetlistItem[],
@@ -82,11 +82,13 @@ export async function applyItemEdit(
   await saveSetlist(context.transaction, {
     ...stored,
     // A mutation that waits after a restore runs again whenever its setlist gets a new version.
-    ...(!areValuesEqual(items, stored.items) && buildRevision(context.now, stored)),
+    ...(!areValuesEqual(items, stored.items) && {
+      ...buildRevision(context.now, stored),
+      recentEdits: appendRecentEdit(stored, recentEdit),
+    }),
     items,
     removedItems,
     itemHistory,
-    recentEdits: appendRecentEdit(stored, recentEdit),
     fieldTimesByItemId: Object.fromEntries(remainingTimes),
   });
 }
