@@ -69,15 +69,14 @@ async function withdrawSuggestion(_world: World, device: Device) {
   });
 }
 
-/** Any own song serves as the copy. Its writes only explain later rejections and downloads; see `hideReplacedValues`. */
+/** A new song or any other own song serves as the copy. Its writes only explain later rejections and downloads; see `hideReplacedValues`. */
 async function replaceBandSong(world: World, device: Device) {
   const entry = world.scenario.hasCorrectedCopies ? await device.pickRow(repertoireEntries) : undefined;
   const isCandidate = ({ id, ownerId, deletedAt }: SongRow) =>
     ownerId === device.userId && deletedAt === null && id !== entry?.songId;
+  if (!entry || !(await createSong(world, device))) return false;
   const replacementId = (await device.pickRow(songs, isCandidate))?.id;
-  if (!entry) return false;
-  // The user often has no other song.
-  if (!replacementId) return createSong(world, device);
+  if (!replacementId) return false;
   const { bandId, songId } = entry;
   const setlistIds = (await listBandItems(device, bandId, songId)).map(({ setlistId }) => setlistId);
   const writes = [

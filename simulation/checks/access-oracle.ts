@@ -33,7 +33,7 @@ function listFormerBandShares(rows: ServerRows, userId: string) {
     .sort((first, second) => first.bandId.localeCompare(second.bandId));
 }
 
-export function getRole(band: ServerRows['bands'][number], userId: string) {
+function getRole(band: ServerRows['bands'][number], userId: string) {
   if (userId === band.ownerId) return 'owner';
   return band.roleChanges[userId]?.role === 'admin' ? 'admin' : 'member';
 }

@@ -8,8 +8,7 @@ import {
 } from '@setlist/protocol';
 
 import { copyImages, measureImages } from '../attachments/page-queries.ts';
-import { updateSharedSongs } from '../setlists/setlist-items.ts';
-import { findSetlist, findSetlistIdsWithSong, saveSetlist } from '../setlists/setlist-queries.ts';
+import { moveBandSetlistSongs, saveSetlist } from '../setlists/setlist-queries.ts';
 import { requireOwnSong } from '../songs/song-mutations.ts';
 import { MutationRejection, rejectIfDeleted, type MutationContext } from '../sync/mutation-context.ts';
 import { buildRevision } from '../sync/revision.ts';
@@ -39,18 +38,16 @@ async function copyPageImages(
   if (totalBytes - releasedBytes > LIMITS.pageBytesPerUser) throw new MutationRejection('storageFull');
 }
 
-async function replaceSetlistSongs(context: MutationContext, mutation: Replacement): Promise<void> {
-  const { transaction } = context;
+async function replaceSetlistSongs(
+  { transaction, now }: MutationContext,
+  mutation: Replacement,
+): Promise<void> {
   const replaceSong = (item: SetlistItem): SetlistItem => replaceItemSong(item, mutation);
-  for (const setlistId of await findSetlistIdsWithSong(transaction, mutation.bandId, mutation.songId)) {
-    const stored = await findSetlist(transaction, setlistId);
-    if (!stored) continue;
-    const items = stored.items.map(replaceSong);
-    await updateSharedSongs(context, stored, items);
+  for (const stored of await moveBandSetlistSongs(transaction, mutation)) {
     await saveSetlist(transaction, {
       ...stored,
-      ...buildRevision(context.now, stored),
-      items,
+      ...buildRevision(now, stored),
+      items: stored.items.map(replaceSong),
       removedItems: stored.removedItems.map(replaceSong),
     });
   }
