@@ -68,7 +68,8 @@ defineScreenshots('first setlists', { user: 'new', isMainScreen: true }, async (
   await waitForMessage('setlists.empty.action');
   await captureScreen('empty');
   await seedBand(account);
-  await pressButton(page, 'North');
+  // The Library's chip for the band is under this tab.
+  await page.getByRole('button', { name: 'North', exact: true }).last().click();
   await captureScreen('no-results');
   await tapButton('setlists.filter.all');
 
