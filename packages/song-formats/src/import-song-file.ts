@@ -29,7 +29,7 @@ export function importZipInSteps(zip: ZipFile): Generator<ImportStep, void> {
 
 /**
  * Reads all of `file` in one call. A PDF is a failure here: extract its pages and call `importPdfPages`.
- * The page images of a backup are left out.
+ * An image file is a failure too, and the page images of a backup are left out.
  *
  * @throws ImportError, the first failure, if nothing in `file` could be read.
  */
@@ -41,6 +41,7 @@ export function importSongFile(file: ImportFile): ImportResult {
     else if (step.kind === 'songView') result.songViews.push(step.songView);
     else if (step.kind === 'artist') result.artistNames.push(step.artistName);
     else if (step.kind === 'pdf') result.failures.push(new ImportError('unsupportedFormat', step.fileName));
+    else if (step.kind === 'imageFile') result.failures.push(new ImportError('notASong', step.fileName));
     else if (step.kind === 'failure') result.failures.push(step.error);
   }
   const [firstFailure] = result.failures;

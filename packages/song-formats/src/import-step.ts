@@ -13,6 +13,8 @@ export type ImportItem =
       unpack?: () => ImportFile; /** What the `pdfSong` of a setlist item calls it. */
       path?: string;
     }
+  /** An image file. The caller decodes it, and makes it the one page of a song. */
+  | { kind: 'imageFile'; file: ImportFile }
   /** Precedes the first song that has a page of it. The caller stores it. */
   | { kind: 'pageImage'; bytes: Uint8Array; width: number; height: number }
   /** A pause in the search for the songs of a long document. */

@@ -9,7 +9,7 @@ export { convertDraftToSongFields } from './draft/song-draft.ts';
 export { ImportError, type ImportErrorCode } from './import-error.ts';
 export { IMPORT_LIMITS, getFileSizeLimit, hasZipExtension } from './import-limits.ts';
 export { importSongFile, importSongFileInSteps, importZipInSteps } from './import-song-file.ts';
-export { buildPagesDraft, hasImageExtension } from './import-image.ts';
+export { buildPagesDraft } from './import-image.ts';
 export { importSongPage } from './import-song-page.ts';
 export type { ImportStep } from './import-step.ts';
 export { importSongText } from './readers/text.ts';

@@ -3,6 +3,7 @@ import { readBackup } from '../backup/read-backup.ts';
 import { getExtension } from '../draft/file-name.ts';
 import { decodeUtf8 } from '../draft/source-text.ts';
 import { ImportError } from '../import-error.ts';
+import { hasImageExtension } from '../import-image.ts';
 import { IMPORT_LIMITS, checkSongCount, hasZipExtension } from '../import-limits.ts';
 import { catchFailure, runItemReaders, type ImportStep } from '../import-step.ts';
 import type { ImportFile, ZipFile } from '../types.ts';
@@ -44,9 +45,9 @@ function checkUsage({ pickedFileName, unpackedByteCount, songCount }: ZipUsage):
 /** Counts `entries` before any is unpacked. `unpackEntry` holds each to the size that is counted here. */
 function reserveBytes(entries: readonly ZipEntry[], usage: ZipUsage): void {
   for (const { path, byteCount, compressedByteCount } of entries) {
-    // A PDF is compressed already, and an archive of scans is large, so only what a PDF grows by counts.
-    usage.unpackedByteCount +=
-      getExtension(path) === 'pdf' ? Math.max(0, byteCount - compressedByteCount) : byteCount;
+    // A PDF or an image is compressed already, and an archive of scans is large, so only its growth counts.
+    const isCompressed = getExtension(path) === 'pdf' || hasImageExtension(path);
+    usage.unpackedByteCount += isCompressed ? Math.max(0, byteCount - compressedByteCount) : byteCount;
   }
   checkUsage(usage);
 }
@@ -180,6 +181,8 @@ function readFile(
 ): Iterable<ImportStep> {
   if (file.bytes.length === 0) throw new ImportError('empty', file.fileName);
   if (isPdf(file)) return runItemReaders(file.fileName, [() => ({ kind: 'pdf', file, unpack })]);
+  if (hasImageExtension(file.fileName))
+    return runItemReaders(file.fileName, [() => ({ kind: 'imageFile', file })]);
   if (isZip(file.bytes)) return readZip(file, usage, depth);
   if (hasZipExtension(file.fileName)) throw new ImportError('damaged', file.fileName);
   return readUnpackedFile(file);

@@ -1,3 +1,5 @@
+import { strToU8, zipSync } from 'fflate';
+
 import { buildFakeImage } from '../../../../test/fake-image-services.ts';
 import { buildPickedFile } from '../../../../test/fake-import-services.ts';
 import { createImportDevice } from '../../../../test/import-device.ts';
@@ -19,6 +21,19 @@ test('a picture that cannot be decoded fails alone', async () => {
 
   expect(failures).toMatchObject([{ code: 'imageUndecodable', fileName: 'broken.heic' }]);
   expect(candidates).toHaveLength(1);
+});
+
+test('a picture in a ZIP becomes a song of one page, after one that fails', async () => {
+  const { reviewFiles } = await createImportDevice();
+  const zip = zipSync({
+    'scans/broken.png': strToU8('text'),
+    'scans/Rain_Road.JPG': await PHOTO.readBytes(),
+  });
+
+  const { candidates, failures } = await reviewFiles(buildPickedFile('scans.zip', zip));
+
+  expect(failures).toMatchObject([{ code: 'imageUndecodable', fileName: 'scans/broken.png' }]);
+  expect(candidates).toMatchObject([{ song: { title: 'Rain Road', pages: [{ width: 640 }] } }]);
 });
 
 test.each([

@@ -3,12 +3,12 @@ import {
   buildPagesDraft,
   countPages,
   getFileSizeLimit,
-  hasImageExtension,
   hasZipExtension,
   IMPORT_LIMITS,
   ImportError,
   importSongFileInSteps,
   importZipInSteps,
+  type ImportFile,
   type ImportStep,
   type Progress,
   type SetlistDraft,
@@ -42,7 +42,7 @@ export interface FileContents {
 type PdfStep = Extract<ImportStep, { kind: 'pdf' }>;
 
 /** A step that needs an asynchronous service. */
-type AsyncStep = Extract<ImportStep, { kind: 'pdf' | 'pageImage' }>;
+type AsyncStep = Extract<ImportStep, { kind: 'pdf' | 'imageFile' | 'pageImage' }>;
 
 export interface ReadProgress {
   fileName: string;
@@ -87,21 +87,16 @@ async function loadSteps(file: PickedFile): Promise<Iterable<ImportStep>> {
   }
 }
 
-/** Stores the picture `file`, and returns the step of a song that has it as its one page. */
-async function loadImageSteps(
-  file: PickedFile,
+/** Stores the image `file`. Returns a song that has it as its one page, or the reason why it failed. */
+async function readImageFile(
+  { fileName, bytes }: ImportFile,
   { imageEncoder, storeImage }: ReadOptions,
-): Promise<ImportStep[]> {
-  const { fileName } = file;
+): Promise<SongDraft | ImportError> {
   try {
-    const page = await storeImage(await encodeImageFile(file, imageEncoder));
-    return [
-      { kind: 'song', song: buildPagesDraft(fileName, [page]), fileName, completedCount: 1, totalCount: 1 },
-    ];
+    const file = { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+    return buildPagesDraft(fileName, [await storeImage(await encodeImageFile(file, imageEncoder))]);
   } catch (cause) {
-    return buildFailureSteps(
-      cause instanceof ImportError ? cause : new ImportError('unreadable', fileName, { cause }),
-    );
+    return cause instanceof ImportError ? cause : new ImportError('unreadable', fileName, { cause });
   }
 }
 
@@ -169,7 +164,7 @@ export async function readFiles(
   function* collectSteps(steps: Iterator<ImportStep>): Generator<Progress, AsyncStep | undefined> {
     for (let result = steps.next(); !result.done; result = steps.next()) {
       const step = result.value;
-      if (step.kind === 'pdf' || step.kind === 'pageImage') return step;
+      if (step.kind === 'pdf' || step.kind === 'imageFile' || step.kind === 'pageImage') return step;
       if (step.kind === 'song') addSong(step.song, step.fileName);
       else if (step.kind === 'setlist') addSetlist(step.setlist);
       else if (step.kind === 'songView') contents.songViews.push(step.songView);
@@ -188,14 +183,20 @@ export async function readFiles(
         fraction: (fileIndex + completedCount / totalCount) / files.length,
       });
     reportProgress({ completedCount: 0, totalCount: 1 });
-    const loading = hasImageExtension(file.fileName) ? loadImageSteps(file, options) : loadSteps(file);
-    const steps = (await loading)[Symbol.iterator]();
+    const steps = (await loadSteps(file))[Symbol.iterator]();
     for (;;) {
       const step = await runSteps(collectSteps(steps), { signal, onProgress: reportProgress });
       if (!step) break;
       if (step.kind === 'pageImage') {
         reportProgress(step);
         await storeImage(step);
+        continue;
+      }
+      if (step.kind === 'imageFile') {
+        const result = await readImageFile(step.file, options);
+        if (result instanceof ImportError) contents.failures.push(result);
+        else addSong(result, step.fileName);
+        reportProgress(step);
         continue;
       }
       const { completedCount, totalCount } = step;
