@@ -9,6 +9,8 @@ test('consecutive pages form one range', () => {
 test.each([
   ['Rain Road - The Lanterns (G).pdf', { title: 'Rain Road', artistName: 'The Lanterns', originalKey: 'G' }],
   ['scans/scan_0042.pdf', { title: 'scan 0042' }],
+  ['Hino 12 - Noite Serena.pdf', { title: 'Hino 12 - Noite Serena' }],
+  ['Noite Serena - HCC 12.pdf', { title: 'Noite Serena - HCC 12' }],
   ['0042.pdf', { title: '0042' }],
 ])('a whole file is described by its name, %s', (fileName, expectedFields) => {
   expect(buildScanDraft(fileName, FIRST_PAGE, 1)).toMatchObject({ ...expectedFields, body: '' });

@@ -2,6 +2,7 @@ import { foldText } from '@setlist/protocol';
 
 import { parseField, type DeclaredFields } from '../../draft/declared-fields.ts';
 import { getTitleFromFileName } from '../../draft/file-name.ts';
+import { isMarkedHymnNumber } from '../../draft/hymn-number.ts';
 import { parseHeaderLine } from '../../readers/text/header-line.ts';
 import { countMatches } from '../lists.ts';
 
@@ -54,6 +55,12 @@ function cleanName(text: string): string {
     .replace(EDGE_PUNCTUATION_PATTERN, '');
 }
 
+/** A hymn number is a part of the title, so the name beside it is not an artist. */
+function joinHymnNumber(names: string[]): string[] {
+  const titleParts = names.slice(0, 2);
+  return titleParts.some(isMarkedHymnNumber) ? [titleParts.join(' - '), ...names.slice(2)] : names;
+}
+
 /** Returns `text` in a form in which a file name and a title compare equal: letters and digits only. */
 function getNameKey(text: string): string {
   return foldText(text.replace(/\([^()]*\)/g, '')).replace(/^\d+ |[^\p{L}\d]/gu, '');
@@ -91,7 +98,7 @@ export function parseTitleText(text: string): TitleText {
   }
   const isArtistFirst = /^cifra club$/i.test(parts[0] ?? '');
   return {
-    names: isArtistFirst ? names.reverse() : names,
+    names: joinHymnNumber(isArtistFirst ? names.reverse() : names),
     fields,
     isOrderKnown: isArtistFirst || byParts !== undefined,
   };

@@ -1,9 +1,10 @@
 import { parseSheet, type ParsedLine } from '@setlist/chords';
 
+import { isMarkedHymnNumber } from '../../draft/hymn-number.ts';
 import { removeDecoration, type UndecoratedText } from './decoration.ts';
 import { parseHeaderLine } from './header-line.ts';
 import { isPhraseOfNoteNames } from './text-header.ts';
-import { isMarkedHymnNumber, splitKeySuffix } from './title-line.ts';
+import { splitKeySuffix } from './title-line.ts';
 
 /** A line that can be a title or an artist's name. */
 export interface NameLine extends UndecoratedText {

@@ -2,12 +2,12 @@ import type { ParsedLine } from '@setlist/chords';
 
 import type { SourceSong } from '../../draft/declared-fields.ts';
 import { getTitleFromFileName } from '../../draft/file-name.ts';
+import { isHymnNumber } from '../../draft/hymn-number.ts';
 import { isSameName } from '../../pdf/song/title-text.ts';
 import { parseHeaderLine } from './header-line.ts';
 import { countWords, isTitleCase, readNameLine, type NameLine } from './name-line.ts';
 import { RULE_PATTERN, isMusicLine, parseLeadingLines } from './text-header.ts';
 import {
-  isHymnNumber,
   parseChordsByArtist,
   parseNames,
   readNamePair,

@@ -2,6 +2,7 @@ import { listChords, parseKey, parseSheet } from '@setlist/chords';
 import { foldText } from '@setlist/protocol';
 
 import { parseField, type DeclaredFields, type SourceSong } from '../../draft/declared-fields.ts';
+import { isHymnNumber, isMarkedHymnNumber } from '../../draft/hymn-number.ts';
 import { formatBodyDirective } from '../../draft/properties.ts';
 import { parseFileName, scoreAsTitle } from '../../pdf/song/title-text.ts';
 import { parseHeaderLine } from './header-line.ts';
@@ -10,15 +11,6 @@ const CHORDS_BY_ARTIST_PATTERN = /^(?<title>.+?) (?:chords|tabs?)(?: \(ver \d+\)
 /** The quotes or the bold type show which part is the title. */
 const MARKED_TITLE_PATTERN = /^["“*](?<title>.+)["”*] (?:[-–—]|by) _?(?<artist>.+?)_?$/;
 const DASH_PATTERN = /^(.+?) [-–—] (.+)$/;
-const HYMNAL = '(?:hino|hymn|c[aâ]ntico|canto|harpa(?: crist[aã])?|HC|HCC|CC|HNC|HASD|NC)';
-const NUMBER_SIGN = '(?:#|n[º°o.]\\.?)';
-/** `120`, `120 B`, `Nº 120`, `Hino 120-A`. */
-const HYMN_NUMBER_PATTERN = new RegExp(
-  `^(?:${HYMNAL} ?)?(?:${NUMBER_SIGN} ?)?\\d{1,4}(?:[ .-]?[a-z])?\\.?$`,
-  'i',
-);
-/** A number without a label, a letter or a leading zero can be a title. */
-const BARE_NUMBER_PATTERN = /^[1-9]\d*$/;
 /** The last part of `Rain Road (Am)`, `Rain Road [G]` and `Rain Road - Key of G`. */
 const TITLE_SUFFIX_PATTERN = /^(.+?) ?(?:[([](?:in |em )?([^()[\]]+)[)\]]| [-–—|] ([^-–—|]+))$/;
 const KEY_NAME_PATTERN = /^[A-G][#b♯♭]?m?$/;
@@ -29,15 +21,6 @@ const YEAR = '(?:19|20)\\d\\d';
 const ARTIST_WITH_YEAR_PATTERN = new RegExp(
   `^(.+?)(?: [-–—] |,? (?:©|\\(c\\)) ?|, | ?[([]|(?<=\\S \\S+) )(${YEAR})[)\\]]?$`,
 );
-
-export function isHymnNumber(text: string): boolean {
-  return HYMN_NUMBER_PATTERN.test(text.trim());
-}
-
-/** Returns whether `text` is a hymn number with a label, a letter or a leading zero. */
-export function isMarkedHymnNumber(text: string): boolean {
-  return isHymnNumber(text) && !BARE_NUMBER_PATTERN.test(text);
-}
 
 /** Reads `by The Ferrymen (1974)`. The year is returned as a line for the body. */
 export function parseArtistCredit(text: string): SourceSong | undefined {
