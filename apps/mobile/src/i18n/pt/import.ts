@@ -71,7 +71,7 @@ export const importMessages: typeof englishMessages = {
   'import.review.title': 'Revisar',
   'import.review.count': '{count, number}',
   'import.review.new': 'Novas',
-  'import.review.duplicate': 'Já tenho',
+  'import.review.duplicate': 'Repetidas',
   'import.review.failed': 'Com erro',
   'import.review.summary.unsaved': 'Nada foi salvo ainda.',
   'import.review.summary.text':
