@@ -21,6 +21,10 @@ export {
 export { KEY_MODES, normalizeKey, parseKey, type KeyMode } from './key/parse-key.ts';
 export { suggestKeyCorrection } from './key/suggest-key-correction.ts';
 export { suggestOriginalKey } from './key/suggest-original-key.ts';
+export { appendSegue, type Segue } from './order/append-segue.ts';
+export { abbreviateLabels } from './order/labels.ts';
+export { orderSheet, type OrderedSheet, type OrderOptions, type PlayedSection } from './order/order-sheet.ts';
+export { findSection, type SongSection } from './order/read-sections.ts';
 export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';
 export { formatSheet } from './sheet/format-sheet.ts';

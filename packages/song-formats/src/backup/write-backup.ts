@@ -165,7 +165,8 @@ function* writeTextFiles(zip: ZipWriter, library: ExportLibrary): Generator<Prog
 
   const allocatePath = createPathAllocator();
   for (const [index, song] of songRecords.entries()) {
-    zip.addText(allocatePath(song), formatSongAsChordPro(song));
+    // An order can omit a section, and a backup omits nothing.
+    zip.addText(allocatePath(song), formatSongAsChordPro({ ...song, sectionOrder: null }));
     yield { completedCount: parts.length + index + 1, totalCount };
   }
   return zip.finish();

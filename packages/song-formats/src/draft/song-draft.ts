@@ -4,6 +4,7 @@ import { ImportError } from '../import-error.ts';
 import type { PastedSongDraft, SongDraft } from '../types.ts';
 import type { SourceSong } from './declared-fields.ts';
 import { getTitleFromFileName } from './file-name.ts';
+import { extractSectionOrder } from './flow.ts';
 import { resolveKey, type KeyConvention } from './resolve-key.ts';
 import { joinLines } from './source-text.ts';
 
@@ -19,7 +20,7 @@ export function buildDraft(song: SourceSong, convention: KeyConvention, fileName
       songTitle: details.title,
     });
   }
-  return { ...details, ...resolveKey(song.fields, convention, body), tags, body };
+  return { ...details, ...resolveKey(song.fields, convention, body), tags, ...extractSectionOrder(body) };
 }
 
 /** Returns `draft` with its own title, or else with one taken from `fileName`. */

@@ -2,6 +2,7 @@ import {
   arrangeSheet,
   listChords,
   normalizeKey,
+  orderSheet,
   parseKey,
   parseSheet,
   type ArrangedSheet,
@@ -22,19 +23,23 @@ function respellShapeKey({ shapeKey, lines }: ArrangedSheet): string | undefined
   return normalizeKey(tonicChord.rootSpelling + (key.mode === 'minor' ? 'm' : '')) ?? shapeKey;
 }
 
+/** Returns `song` in the order that it is played, as `view` shows it. */
 export function arrangeSong(song: ExportSong, view: ExportView): ArrangedSong {
   const { body, originalKey, writtenCapoFret } = song;
-  const lines = parseSheet(body.replaceAll('\r\n', '\n'));
+  const { lines } = orderSheet(parseSheet(body.replaceAll('\r\n', '\n')), song);
   const sheet = arrangeSheet(lines, { ...view, originalKey: originalKey ?? undefined, writtenCapoFret });
   if (sheet.notation !== 'chords') return { ...sheet, capoFret: 0 };
-  const capoFret = view.playerCapoFret ?? writtenCapoFret;
   const shapeKey = respellShapeKey(sheet);
+  if (view.instrumentSemitones) return { ...sheet, capoFret: 0, shapeKey, partKey: shapeKey };
+  const capoFret = view.playerCapoFret ?? writtenCapoFret;
   return { ...sheet, capoFret, shapeKey, soundingKey: capoFret === 0 ? shapeKey : sheet.soundingKey };
 }
 
-/** Returns the sounding key, followed by the key of the shapes when there is a capo: `Bb (shapes in G)`. */
-export function formatKeys({ soundingKey, shapeKey, capoFret }: ArrangedSong, labels: ExportLabels): string {
+/** Returns the sounding key: `G`, `Bb (shapes in G)` with a capo, or `A (concert G)` for a transposing instrument. */
+export function formatKeys(song: ArrangedSong, labels: ExportLabels): string {
+  const { soundingKey, shapeKey, partKey, capoFret } = song;
   if (!soundingKey) return '';
+  if (partKey) return `${partKey} (${labels.concert} ${soundingKey})`;
   return capoFret === 0 ? soundingKey : `${soundingKey} (${labels.shapes} ${shapeKey})`;
 }
 

@@ -12,7 +12,7 @@ export interface SongRow {
   /** The sounding key in the setlist, or the shift of a song without a key. This and the texts below can be empty. */
   key: string;
   capoText: string;
-  /** The singer and the item's note. */
+  /** The singer, the item's note and its segue. */
   note: string;
 }
 
@@ -28,11 +28,11 @@ export function buildSetlistRows({ items }: ExportSetlist, labels: ExportLabels)
     return {
       kind: 'song',
       position: songCount,
-      song: item.song,
+      song: { ...item.song, sectionOrder: item.sectionOrder ?? item.song.sectionOrder },
       view,
       key: soundingKey ?? (item.keyOverride === 0 ? '' : formatSemitones(item.keyOverride)),
       capoText: capoFret === 0 ? '' : describeCapo(capoFret, labels).join(' '),
-      note: [item.singerLabel, item.note?.trim()].filter(Boolean).join(' · '),
+      note: [item.singerLabel, item.note?.trim(), item.segueLabel].filter(Boolean).join(' · '),
     };
   });
 }

@@ -18,6 +18,8 @@ export interface ExportLabels {
   capo: string;
   /** Precedes the key of the shapes: `shapes in` or `forma de`. */
   shapes: string;
+  /** Precedes the sounding key in a transposing instrument's part: `concert` or `som real`. */
+  concert: string;
   /** These three replace the capo for a guitar tuned down: `Tuning`, `½ step down` and `1 step down`. */
   tuning: string;
   halfStepDown: string;
@@ -36,6 +38,10 @@ interface ExportSongItem {
   note: string | null;
   /** Formatted by the caller, for example `Bia sings`. */
   singerLabel?: string;
+  /** Replaces that of `song`. */
+  sectionOrder?: ExportSong['sectionOrder'];
+  /** Set by the caller if the next song follows without a pause, for example `Segue →`. */
+  segueLabel?: string;
   /** `keyOverride` replaces its `transpose`. */
   view?: ExportView;
 }

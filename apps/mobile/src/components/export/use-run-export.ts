@@ -14,6 +14,7 @@ export function useRunExport(): (shareExport: (labels: ExportLabels) => Promise<
         key: translate('export.label.key'),
         capo: translate('export.label.capo'),
         shapes: translate('export.label.shapes'),
+        concert: translate('part.concert'),
         tuning: translate('editor.capo.tuning'),
         halfStepDown: translate('sheet.capo.tunedDown', { semitones: 1 }),
         wholeStepDown: translate('sheet.capo.tunedDown', { semitones: 2 }),

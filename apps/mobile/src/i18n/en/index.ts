@@ -1,3 +1,4 @@
+import { arrangementMessages } from './arrangement.ts';
 import { artistsMessages } from './artists.ts';
 import { authMessages } from './auth.ts';
 import { bandsMessages } from './bands.ts';
@@ -19,6 +20,7 @@ import { sheetMessages } from './sheet.ts';
 import { suggestionsMessages } from './suggestions.ts';
 
 export const englishMessages = {
+  ...arrangementMessages,
   ...artistsMessages,
   ...authMessages,
   ...bandsMessages,
