@@ -91,6 +91,16 @@ const setItemSinger: ItemAction = async ({ random }, device, target) => {
   return updateItem(device, target, changes, [{ key: `${key}/singerId`, value }]);
 };
 
+const setItemOrder: ItemAction = async ({ random, labels }, device, target) => {
+  const { item, key } = target;
+  if (item.kind !== 'song') return false;
+  const base = { sectionOrder: item.sectionOrder ?? null, hasSegue: item.hasSegue ?? false };
+  const edited = random.drawBoolean(0.5)
+    ? { hasSegue: !base.hasSegue }
+    : { sectionOrder: ['Verse', labels.createLabel('Part ')] };
+  return updateItem(device, target, buildChanges(base, edited), buildFieldWrites(key, base, edited));
+};
+
 const moveItem: ItemAction = ({ random }, device, { setlist, item, items }) => {
   const afterItemId = random.pickItem([null, ...items.filter((other) => other !== item)])?.id ?? null;
   return device.commitIntents({
@@ -129,6 +139,7 @@ export const ITEM_ACTIONS: Operations = {
   editItem: { weight: 4, run: bindRandomItem(editItem) },
   setItemKey: { weight: 4, run: bindRandomItem(setItemKey) },
   setItemSinger: { weight: 2, run: bindRandomItem(setItemSinger) },
+  setItemOrder: { weight: 2, run: bindRandomItem(setItemOrder) },
   moveItem: { weight: 4, run: bindRandomItem(moveItem) },
   removeItemOrUndo: { weight: 3, run: bindRandomItem(removeItem) },
 };

@@ -55,7 +55,8 @@ async function buildItemWrites(device: Device, key: string, item: SetlistItem): 
   if (item.kind === 'heading')
     return buildCreationWrites(key, { title: item.title, durationSeconds: item.durationSeconds });
   const song = await findItemSong(device, item);
-  const writes = buildCreationWrites(key, { songId: item.songId, note: item.note, singerId: item.singerId });
+  const { songId, note, singerId, sectionOrder, hasSegue } = item;
+  const writes = buildCreationWrites(key, { songId, note, singerId, sectionOrder, hasSegue });
   const isKeyUnknown = !song && item.keyOverride !== 0;
   const pitchClass = song ? getShownPitchClass(item, song) : null;
   return [

@@ -75,6 +75,7 @@ async function drawDetails({ random, labels }: World, device: Device) {
       timeSignature: random.pickItem(['3/4', '4/4', null]),
       referenceUrl: labels.createLabel('https://example.com/'),
     },
+    { sectionOrder: random.pickItem([['Verse', labels.createLabel('Part ')], null]) },
     { artistId: await pickOwnArtistId(device) },
   ])!;
 }

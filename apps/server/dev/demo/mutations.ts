@@ -32,7 +32,7 @@ function buildItem(id: string, item: DemoItem, userIds: DemoUserIds): SetlistIte
   if (typeof item === 'string') return buildItem(id, { title: item }, userIds);
   if ('heading' in item)
     return { id, kind: 'heading', title: item.heading, durationSeconds: item.durationSeconds ?? null };
-  const { title, keyOverride = 0, note = null, singer } = item;
+  const { title, keyOverride = 0, note = null, singer, hasSegue } = item;
   return {
     id,
     kind: 'song',
@@ -40,6 +40,7 @@ function buildItem(id: string, item: DemoItem, userIds: DemoUserIds): SetlistIte
     keyOverride,
     note,
     singerId: singer && userIds[singer],
+    hasSegue,
   };
 }
 

@@ -5,7 +5,7 @@ import type { DemoUserName } from './users.ts';
 /** A string is the title of a song in its original key. */
 export type DemoItem =
   | string
-  | { title: string; keyOverride?: number; note?: string; singer?: DemoUserName }
+  | { title: string; keyOverride?: number; note?: string; singer?: DemoUserName; hasSegue?: boolean }
   | { heading: string; durationSeconds?: number };
 
 export type DemoPerformer = ({ member: DemoUserName } | { guestName: string }) & {
@@ -48,7 +48,13 @@ export const DEMO_SETLISTS: DemoSetlist[] = [
       { heading: 'Set 1' },
       { title: 'Luz da Manhã', singer: 'marta' },
       { title: 'Beira de Estrada', singer: 'sam' },
-      { title: 'Rain Road', keyOverride: 2, note: 'Guitar alone until the chorus', singer: 'marta' },
+      {
+        title: 'Rain Road',
+        keyOverride: 2,
+        note: 'Guitar alone until the chorus',
+        singer: 'marta',
+        hasSegue: true,
+      },
       'Slow River',
       { heading: 'Set 2' },
       'Café e Saudade',

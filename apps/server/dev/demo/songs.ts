@@ -29,7 +29,14 @@ function buildSongs(owner: DemoUserName, artistName: string, tuples: SongTuple[]
 
 export const DEMO_SONGS = [
   ...buildSongs('demo', 'The Lanterns', [
-    ['Rain Road', 'G', 92, 270, ['Folk', 'Acoustic']],
+    [
+      'Rain Road',
+      'G',
+      92,
+      270,
+      ['Folk', 'Acoustic'],
+      { sectionOrder: ['Intro', 'Verse 1', 'Chorus', 'Verse 2', 'Chorus', 'Bridge', 'Chorus', 'Chorus'] },
+    ],
     ['Harbor Lights Out', 'F#m', 84, 255, ['Folk']],
     ['Paper Kites in June', 'D', 112, 205, ['Folk', 'Wedding']],
     ['Borrowed Suit', 'Bb', 96, 220, ['Wedding']],

@@ -92,6 +92,7 @@ test('a song view imports back with its song', () => {
   const view = {
     transpose: -2,
     notation: 'degrees',
+    instrumentSemitones: 2,
     accidentals: 'flats',
     playerCapoFret: 0,
     assumedKey: 'Em',

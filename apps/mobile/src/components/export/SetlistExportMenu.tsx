@@ -9,7 +9,8 @@ import {
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { useProfile } from '../../data/account/use-profile.ts';
@@ -17,6 +18,7 @@ import { loadPageUris } from '../../data/export/page-uris.ts';
 import { readSetlistItems } from '../../data/export/read-setlist-items.ts';
 import { listNamedPerformers, listPeople } from '../../data/setlists/lineup.ts';
 import { useSetlist } from '../../data/setlists/use-setlist.ts';
+import type { Part } from '../../data/song-views/part.ts';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -24,6 +26,8 @@ import { useServices } from '../../services/services-context.tsx';
 import { showToast } from '../../ui/feedback/toast.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { describePart, formatPartName } from '../part/part-labels.ts';
+import { PartExportBottomSheet } from './PartExportBottomSheet.tsx';
 import { useRunExport } from './use-run-export.ts';
 
 interface SetlistExportMenuProps {
@@ -40,7 +44,8 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
   const { shareSheet } = useServices();
   const { database, pageQueue } = useAccount();
   const { preferFlats } = useProfile();
-  const { prefersNoCapo } = useReadingSettings();
+  const { prefersNoCapo, notation, instrumentSemitones } = useReadingSettings();
+  const [isPartPickerOpen, setIsPartPickerOpen] = useState(false);
   const runExport = useRunExport();
   const { data: setlist } = useSetlist(setlistId);
   if (!setlist) return null;
@@ -48,19 +53,21 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
   const singerLabels = new Map(
     listPeople(setlist).map((person) => [person.id, translate('history.sungBy', { name: person.name })]),
   );
+  const itemLabels = { singerLabels, segueLabel: translate('order.segue.mark') };
   const lineupLines = listNamedPerformers(setlist)
     .filter(({ attendance }) => attendance !== 'declined')
     .map((performer) => (performer.part ? `${performer.name} (${performer.part})` : performer.name));
 
-  async function readExportSetlist(): Promise<ExportSetlist> {
+  async function readExportSetlist(part?: Part): Promise<ExportSetlist> {
     const items = await database.read((executor) =>
-      readSetlistItems(executor, setlistId, { preferFlats, prefersNoCapo }, singerLabels),
+      readSetlistItems(executor, setlistId, { preferFlats, prefersNoCapo, part }, itemLabels),
     );
     const subtitle = joinLabels(
       band?.name,
       date && formatDate(date, 'long'),
       startTime && formatTime(startTime),
       venue,
+      part && describePart(part, translate),
     );
     return {
       name,
@@ -80,12 +87,12 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
     return formatSetlistAsSheetsHtml({ ...exportSetlist, items }, labels);
   }
 
-  function sharePdf(title: string, formatHtml: SetlistFormatter): Promise<void> {
+  function sharePdf(title: string, formatHtml: SetlistFormatter, part?: Part): Promise<void> {
     showToast(translate('export.preparingPdf'));
     return runExport(async (labels) =>
       shareSheet.sharePdf(
         `${buildExportFileName(title)}.pdf`,
-        await formatHtml(await readExportSetlist(), labels),
+        await formatHtml(await readExportSetlist(part), labels),
       ),
     );
   }
@@ -112,8 +119,27 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
       description: translate('export.setlist.sheetsHint'),
       onPress: () => sharePdf(translate('export.setlist.sheetsFileName', { name }), formatSheetsWithPages),
     },
+    {
+      icon: UserRound,
+      label: translate('part.export.title'),
+      description: translate('part.export.hint'),
+      onPress: () => setIsPartPickerOpen(true),
+    },
   ];
   return (
-    <ActionMenu {...menuProps} title={translate('export.setlist.title')} subtitle={name} actions={actions} />
+    <>
+      <ActionMenu
+        {...menuProps}
+        title={translate('export.setlist.title')}
+        subtitle={name}
+        actions={actions}
+      />
+      <PartExportBottomSheet
+        isOpen={isPartPickerOpen}
+        onClose={() => setIsPartPickerOpen(false)}
+        initialPart={{ notation, instrumentSemitones }}
+        onExport={(part) => sharePdf(formatPartName(name, part, translate), formatSheetsWithPages, part)}
+      />
+    </>
   );
 }

@@ -9,13 +9,17 @@ import {
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { loadPageUris } from '../../data/export/page-uris.ts';
+import type { Part } from '../../data/song-views/part.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { formatPartName } from '../part/part-labels.ts';
+import { PartExportBottomSheet } from './PartExportBottomSheet.tsx';
 import { useRunExport } from './use-run-export.ts';
 
 /** With `text/plain`, iOS would append `.txt` to the file name. */
@@ -26,7 +30,7 @@ interface SongExportMenuProps {
   onClose: () => void;
   song: ExportSong;
   /** The key, capo and notation on screen. */
-  view: ArrangeOptions;
+  view: ArrangeOptions & Part;
 }
 
 export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExportMenuProps): ReactElement {
@@ -34,20 +38,26 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
   const { shareSheet } = useServices();
   const { pageQueue } = useAccount();
   const runExport = useRunExport();
+  const [isPartPickerOpen, setIsPartPickerOpen] = useState(false);
+  const shownPart = { notation: view.notation, instrumentSemitones: view.instrumentSemitones };
   // `view` has the key that the player assumed for a bandmate's song that has none.
   const song = { ...savedSong, originalKey: view.originalKey ?? null };
   const baseName = buildExportFileName(song.title);
   const hasOnlyPages = song.pages.length > 0 && song.body.trim() === '';
 
+  function sharePdf(name: string, part: Part): Promise<void> {
+    return runExport(async (labels) => {
+      const pageUris = await loadPageUris(song.pages, (hash) => pageQueue.loadImage(hash));
+      const html = formatSongAsHtml({ ...song, pageUris }, { ...view, ...part }, labels);
+      await shareSheet.sharePdf(`${buildExportFileName(name)}.pdf`, html);
+    });
+  }
+
   const pdfAction: MenuAction = {
     icon: FileText,
     label: translate('export.song.pdf'),
     description: translate('export.song.pdfHint'),
-    onPress: () =>
-      runExport(async (labels) => {
-        const pageUris = await loadPageUris(song.pages, (hash) => pageQueue.loadImage(hash));
-        await shareSheet.sharePdf(`${baseName}.pdf`, formatSongAsHtml({ ...song, pageUris }, view, labels));
-      }),
+    onPress: () => sharePdf(song.title, shownPart),
   };
   const actions: MenuAction[] = [
     {
@@ -57,6 +67,12 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
       onPress: () => runExport((labels) => shareSheet.shareText(formatSongAsText(song, view, labels))),
     },
     pdfAction,
+    {
+      icon: UserRound,
+      label: translate('part.export.title'),
+      description: translate('part.export.hint'),
+      onPress: () => setIsPartPickerOpen(true),
+    },
     {
       icon: FileMusic,
       label: translate('export.song.chordPro'),
@@ -72,11 +88,19 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
     },
   ];
   return (
-    <ActionMenu
-      {...menuProps}
-      title={translate('export.song.title')}
-      subtitle={hasOnlyPages ? undefined : translate('export.song.subtitle')}
-      actions={hasOnlyPages ? [pdfAction] : actions}
-    />
+    <>
+      <ActionMenu
+        {...menuProps}
+        title={translate('export.song.title')}
+        subtitle={hasOnlyPages ? undefined : translate('export.song.subtitle')}
+        actions={hasOnlyPages ? [pdfAction] : actions}
+      />
+      <PartExportBottomSheet
+        isOpen={isPartPickerOpen}
+        onClose={() => setIsPartPickerOpen(false)}
+        initialPart={shownPart}
+        onExport={(part) => sharePdf(formatPartName(song.title, part, translate), part)}
+      />
+    </>
   );
 }

@@ -12,12 +12,13 @@ import { SPACING } from '../../ui/tokens.ts';
 import { useDialect } from '../diagrams/use-dialect.ts';
 import { describeCapo, listSuggestedCapoChoices, type CapoChoice } from './capo-choices.ts';
 
-/** Sets the player's capo: chips for the suggested frets, and a stepper for any fret. */
-export function CapoChips({ sheet }: { sheet: PlayerSheet }): ReactElement {
+/** Sets the player's capo: chips for the suggested frets, and a stepper for any fret. A transposing instrument has none. */
+export function CapoChips({ sheet }: { sheet: PlayerSheet }): ReactElement | null {
   const translate = useTranslate();
   const { sourceLines, options, updateView } = sheet;
   const { playerCapoFret } = options;
   const dialect = useDialect(sourceLines);
+  if (options.instrumentSemitones !== 0) return null;
   const choices = [{ fret: 0 }, ...listSuggestedCapoChoices(sourceLines, options, dialect)];
 
   function getChipLabel({ fret, shapeKey }: CapoChoice): string {

@@ -3,11 +3,20 @@ import type { ExportSetlist } from '@setlist/song-formats';
 
 import type { Executor } from '../../database/database.ts';
 import { listSongIds } from '../setlists/setlist-items.ts';
+import type { Part } from '../song-views/part.ts';
 import { listSetlistItems, listSongsById } from './export-queries.ts';
 
 interface ReadingPreferences {
   preferFlats: boolean;
   prefersNoCapo: boolean;
+  /** Defaults to chords in C. */
+  part?: Part;
+}
+
+interface ItemLabels {
+  /** By singer id. */
+  singerLabels: ReadonlyMap<string, string>;
+  segueLabel: string;
 }
 
 /**
@@ -17,8 +26,8 @@ interface ReadingPreferences {
 export async function readSetlistItems(
   executor: Executor,
   setlistId: string,
-  { preferFlats, prefersNoCapo }: ReadingPreferences,
-  labelsBySingerId?: ReadonlyMap<string, string>,
+  { preferFlats, prefersNoCapo, part }: ReadingPreferences,
+  labels?: ItemLabels,
 ): Promise<ExportSetlist['items']> {
   const items = await listSetlistItems(executor, setlistId);
   const songIds = listSongIds(items);
@@ -32,8 +41,9 @@ export async function readSetlistItems(
       {
         ...item,
         song,
-        singerLabel: labelsBySingerId?.get(item.singerId ?? ''),
-        view: { preferFlats, playerCapoFret },
+        singerLabel: labels?.singerLabels.get(item.singerId ?? ''),
+        segueLabel: item.hasSegue ? labels?.segueLabel : undefined,
+        view: { preferFlats, playerCapoFret, ...part },
       },
     ];
   });

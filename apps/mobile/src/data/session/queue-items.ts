@@ -12,6 +12,9 @@ export interface QueueSong {
   /** That of the sheet whose key `semitones` counts from. */
   rewriteSemitones?: number;
   note: string | null;
+  /** Replaces that of the song. */
+  sectionOrder?: string[] | null;
+  hasSegue?: boolean;
   /** The song is deleted or no longer shared, as opposed to not downloaded yet. */
   isRemoved?: boolean;
   /** A request is in the queue only while it is on screen. */

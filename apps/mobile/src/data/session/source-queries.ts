@@ -33,7 +33,16 @@ async function readSetlistContent(executor: Executor, source: SessionSource): Pr
     if (item.kind === 'heading') return item;
     const { id, songId, song, keyOverride: semitones, rewriteSemitones, note, isRemoved } = item;
     const songFields = song && { title: song.title, originalKey: song.originalKey };
-    return buildQueueSong(songId, { ...songFields, id, semitones, rewriteSemitones, note, isRemoved });
+    const orderFields = { sectionOrder: item.sectionOrder, hasSegue: item.hasSegue };
+    return buildQueueSong(songId, {
+      ...songFields,
+      ...orderFields,
+      id,
+      semitones,
+      rewriteSemitones,
+      note,
+      isRemoved,
+    });
   });
   const target = setlist.bandId ? { bandId: setlist.bandId, setlistId: setlist.id } : null;
   return { source, name: setlist.name, target, items: groupHeadings(elements) };

@@ -1,6 +1,7 @@
 import {
   getBandRole,
   hasBandPermission,
+  type ItemOrderFields,
   type Band,
   type HeadingItem,
   type SetlistItem,
@@ -70,4 +71,12 @@ export function findAfterItemId(
 export function canDeleteSetlist({ ownerId, band }: SetlistDetail, userId: string): boolean {
   if (ownerId === userId) return true;
   return band !== null && hasBandPermission(getBandRole(band, userId), 'deleteAnySetlist');
+}
+
+/** Returns the order fields of `item`, with the defaults of those that it lacks. */
+export function getItemOrderFields({
+  sectionOrder = null,
+  hasSegue = false,
+}: Partial<ItemOrderFields>): ItemOrderFields {
+  return { sectionOrder, hasSegue };
 }

@@ -4,21 +4,27 @@ import {
   parseSheet,
   type ArrangedSheet,
   type ArrangeOptions,
+  type OrderedSheet,
   type ParsedLine,
 } from '@setlist/chords';
 import { resolveShift, type Sheet, type Song } from '@setlist/protocol';
 
 import { useProfile } from '../account/use-profile.ts';
-import { resolvePart, type Part } from './part.ts';
+import { orderSong, type PlayedItem } from '../songs/order-song.ts';
+import { buildPartOverrides, resolvePart, type Part } from './part.ts';
 import { useReadingSettings } from './reading-settings.ts';
 import { DEFAULT_SONG_VIEW, useSongView, type SongView } from './use-song-view.ts';
 
 export interface PlayerSheet extends ArrangedSheet {
-  /** The body as its author wrote it. */
+  /** The body in its author's key and spelling. */
   sourceLines: readonly ParsedLine[];
   /** The options that `arrangeSheet` turned `sourceLines` into `lines` with. */
   options: ArrangeOptions & Part & { transpose: number; writtenCapoFret: number; playerCapoFret: number };
+  /** Set if the sheet is in the order that it is played. */
+  playedOrder: OrderedSheet | undefined;
   view: SongView;
+  /** Changes the part for this song only. */
+  updatePart: (changes: Partial<Part>) => void;
   updateView: (changes: Partial<SongView> | ((view: SongView) => Partial<SongView>)) => void;
 }
 
@@ -34,11 +40,13 @@ function resolveView(view: SongView, rewriteSemitones: number): SongView {
 
 /**
  * Returns `song` as this player reads it, or undefined until their view has been read. `semitones` replaces the
- * view's own transposition, as in a setlist. `lines` keeps its identity until the shown chords change.
+ * view's own transposition, as in a setlist. With `playedItem`, the sheet is in the order that it is played.
+ * `lines` keeps its identity until the shown chords change.
  */
 export function usePlayerSheet(
-  song: Sheet & Pick<Song, 'id' | 'rewriteSemitones'>,
+  song: Sheet & Pick<Song, 'id' | 'rewriteSemitones' | 'sectionOrder'>,
   semitones?: number,
+  playedItem?: PlayedItem,
 ): PlayerSheet | undefined {
   const { preferFlats } = useProfile();
   const settings = useReadingSettings();
@@ -66,7 +74,8 @@ export function usePlayerSheet(
     preferFlats,
     accidentals,
   };
-  const sourceLines = parseSheet(body);
+  const playedOrder = playedItem && orderSong(song, playedItem);
+  const sourceLines = playedOrder?.lines ?? parseSheet(body);
   const arrangedSheet = arrangeSheet(sourceLines, options);
 
   if (!storedView) return undefined;
@@ -74,7 +83,10 @@ export function usePlayerSheet(
     ...arrangedSheet,
     sourceLines,
     options,
+    playedOrder,
     view,
+    updatePart: (changes) =>
+      replaceView((currentView) => ({ ...currentView, ...buildPartOverrides(changes, settings) })),
     updateView: (changes) =>
       replaceView((currentView) => {
         const resolvedView = resolveView(currentView, song.rewriteSemitones);

@@ -15,6 +15,7 @@ import { StageHeader } from './controls/StageHeader.tsx';
 import { NoteBottomSheet } from './edits/NoteBottomSheet.tsx';
 import { getRoleStatus } from './follow/role-status.ts';
 import { SOLO_ROLE } from './follow/session-role.ts';
+import { SectionMap } from './order/SectionMap.tsx';
 import { QueuePages } from './pages/QueuePages.tsx';
 import { PedalListener } from './pedal/PedalListener.tsx';
 import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
@@ -75,7 +76,9 @@ export function Stage({
         onKeyPress={() => setOpenBottomSheet('key')}
         onOptionsPress={() => setOpenBottomSheet('options')}
         onPositionPress={() => setOpenBottomSheet('jump')}
-      />
+      >
+        <SectionMap stage={stage} />
+      </StageHeader>
       {settings.showsTempoPulse && bpm ? (
         <TempoPulse key={queue.currentItem.id} bpm={bpm} timeSignature={currentSong.song.timeSignature} />
       ) : null}

@@ -1,19 +1,25 @@
 import { INSTRUMENTS } from '@setlist/chords';
 import { useState, type ReactElement } from 'react';
 
+import { PartFields } from '../../components/part/PartFields.tsx';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { SwitchRow } from '../../ui/forms/SwitchRow.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { OptionBottomSheet } from '../../ui/overlay/OptionBottomSheet.tsx';
+import { ControlRow } from './ControlRow.tsx';
 
 /** The rows of a `RowGroup` in Settings. */
 export function ReadingSettingsRows(): ReactElement {
   const translate = useTranslate();
-  const { prefersNoCapo, instrument, isLeftHanded, updateSettings } = useReadingSettings();
+  const { notation, instrumentSemitones, prefersNoCapo, instrument, isLeftHanded, updateSettings } =
+    useReadingSettings();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
+      <ControlRow title={translate('part.title')} subtitle={translate('part.settingsHint')}>
+        <PartFields part={{ notation, instrumentSemitones }} onChange={updateSettings} />
+      </ControlRow>
       <SwitchRow
         title={translate('sheet.capo.none')}
         subtitle={translate('sheet.settings.noCapoHint')}

@@ -1,8 +1,7 @@
-import type { Notation } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NotationControl } from '../../components/keys/NotationControl.tsx';
+import { SongPartControls } from '../../components/part/SongPartControls.tsx';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { FONT_SIZE_RANGE } from '../../data/song-views/use-song-view.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -15,12 +14,13 @@ interface DisplayBottomSheetProps {
   isOpen: boolean;
   onClose: () => void;
   sheet: PlayerSheet;
-  onNotationChange: (notation: Notation) => void;
+  /** The player chose degrees, and the song has no key. */
+  onKeyRequired: () => void;
 }
 
 export function DisplayBottomSheet({
   sheet,
-  onNotationChange,
+  onKeyRequired,
   ...sheetProps
 }: DisplayBottomSheetProps): ReactElement {
   const translate = useTranslate();
@@ -29,7 +29,6 @@ export function DisplayBottomSheet({
       <View style={styles.controls}>
         <ListRow
           title={translate('sheet.fontSize')}
-          hasDivider={false}
           trailing={
             <Stepper
               {...FONT_SIZE_RANGE}
@@ -40,10 +39,15 @@ export function DisplayBottomSheet({
             />
           }
         />
-        <NotationControl value={sheet.notation} onChange={onNotationChange} />
+        <SongPartControls
+          overrides={sheet.view}
+          onOverridesChange={sheet.updateView}
+          hasKey={sheet.options.originalKey !== undefined}
+          onKeyRequired={onKeyRequired}
+        />
       </View>
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ controls: { gap: SPACING.md } });

@@ -43,7 +43,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
   useRecordRecentSong(song.id);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
 
-  const { options, updateView } = sheet;
+  const { options, updateView, updatePart } = sheet;
   const hasBody = song.body.trim() !== '';
   const showsPages = isShownAsPages(song, sheet.view);
   const sessionHref = origin
@@ -55,7 +55,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
 
   function changeNotation(notation: Notation): void {
     if (notation === 'degrees' && !options.originalKey) setOpenBottomSheetName('originalKeyForDegrees');
-    else updateView({ notation });
+    else updatePart({ notation });
   }
 
   function saveOriginalKey(originalKey: string): void {
@@ -68,7 +68,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
     } else {
       updateView({ assumedKey: originalKey });
     }
-    if (openBottomSheetName === 'originalKeyForDegrees') updateView({ notation: 'degrees' });
+    if (openBottomSheetName === 'originalKeyForDegrees') updatePart({ notation: 'degrees' });
   }
 
   const header = (
@@ -86,6 +86,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
       origin={origin}
       noteText={note.text}
       onCapoPress={() => setOpenBottomSheetName('key')}
+      onPartPress={() => setOpenBottomSheetName('display')}
       onNotePress={() => setOpenBottomSheetName('note')}
     />
   );
@@ -134,7 +135,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
         isOpen={openBottomSheetName === 'display'}
         onClose={closeBottomSheet}
         sheet={sheet}
-        onNotationChange={changeNotation}
+        onKeyRequired={() => setOpenBottomSheetName('originalKeyForDegrees')}
       />
       <SongNoteBottomSheet isOpen={openBottomSheetName === 'note'} onClose={closeBottomSheet} note={note} />
       <SongExportMenu

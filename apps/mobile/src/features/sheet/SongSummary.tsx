@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { describeCapo } from '../../components/keys/capo-choices.ts';
 import { PagesChoice } from '../../components/pages/PagesChoice.tsx';
 import { useKeyNotice } from '../../components/pages/use-key-notice.ts';
+import { describePart, describePartKey } from '../../components/part/part-labels.ts';
 import { LastPlayedChip } from '../../components/setlists/LastPlayedChip.tsx';
 import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
 import { useGetSongOwner } from '../../components/songs/SongOwnerMark.tsx';
@@ -55,9 +56,10 @@ function ViewChips({
   sheet,
   origin,
   onCapoPress,
-}: Pick<SongSummaryProps, 'sheet' | 'origin' | 'onCapoPress'>): ReactElement {
+  onPartPress,
+}: Pick<SongSummaryProps, 'sheet' | 'origin' | 'onCapoPress' | 'onPartPress'>): ReactElement {
   const translate = useTranslate();
-  const { originalKey, transpose, playerCapoFret } = sheet.options;
+  const { originalKey, transpose, playerCapoFret, instrumentSemitones } = sheet.options;
   const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
   return (
     <>
@@ -75,15 +77,26 @@ function ViewChips({
           onPress={() => sheet.updateView({ transpose: 0 })}
         />
       )}
-      {sheet.notation === 'lyrics' ? (
+      {sheet.notation === 'lyrics' && (
         <Chip
           icon={X}
           label={translate('sheet.lyricsOnly')}
           isSelected
-          onPress={() => sheet.updateView({ notation: 'chords' })}
+          onPress={() => sheet.updatePart({ notation: 'chords' })}
         />
-      ) : (
+      )}
+      {sheet.notation !== 'lyrics' && instrumentSemitones === 0 && (
         <Chip label={describeCapo({ fret: playerCapoFret, shapeKey }, translate)} onPress={onCapoPress} />
+      )}
+      {sheet.notation === 'chords' && instrumentSemitones !== 0 && (
+        <Chip
+          isSelected
+          label={
+            describePartKey(sheet, translate) ??
+            describePart({ notation: 'chords', instrumentSemitones }, translate)
+          }
+          onPress={onPartPress}
+        />
       )}
     </>
   );
@@ -106,6 +119,7 @@ interface SongSummaryProps {
   origin: SheetOrigin | undefined;
   noteText: string;
   onCapoPress: () => void;
+  onPartPress: () => void;
   onNotePress: () => void;
 }
 
@@ -116,6 +130,7 @@ export function SongSummary({
   origin,
   noteText,
   onCapoPress,
+  onPartPress,
   onNotePress,
 }: SongSummaryProps): ReactElement {
   const styles = useStyles();
@@ -135,7 +150,7 @@ export function SongSummary({
         {showsPages ? (
           <PageKeyChips song={song} />
         ) : (
-          <ViewChips sheet={sheet} origin={origin} onCapoPress={onCapoPress} />
+          <ViewChips sheet={sheet} origin={origin} onCapoPress={onCapoPress} onPartPress={onPartPress} />
         )}
         <LastPlayedChip song={song} />
         {tempo !== '' && <Chip icon={Metronome} label={tempo} />}

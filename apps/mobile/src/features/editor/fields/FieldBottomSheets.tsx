@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { OriginalKeyBottomSheet } from '../../../components/keys/OriginalKeyBottomSheet.tsx';
+import { SectionOrderEditor } from '../../../components/section-order/SectionOrderEditor.tsx';
 import { TagInput } from '../../../components/songs/TagInput.tsx';
 import type { SongForm, SongFormValues } from '../../../data/drafts/song-form.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
@@ -16,7 +17,7 @@ import { TempoFields } from './TempoFields.tsx';
 import { WrittenCapoField } from './WrittenCapoField.tsx';
 
 export type FieldBottomSheetName =
-  'artist' | 'key' | 'tempo' | 'capo' | 'duration' | 'tags' | 'link' | 'pages';
+  'artist' | 'key' | 'tempo' | 'capo' | 'duration' | 'tags' | 'link' | 'pages' | 'order';
 
 /** Returns the sheet that holds an invalid field, unless the title, which is on the screen, is invalid too. */
 export function findInvalidBottomSheetName(
@@ -46,6 +47,7 @@ export function FieldBottomSheets({
   const { field: artistField } = useController({ control, name: 'artistName' });
   const { field: keyField } = useController({ control, name: 'originalKey' });
   const { field: tagsField } = useController({ control, name: 'tags' });
+  const { field: orderField } = useController({ control, name: 'sectionOrder' });
   const [body, writtenCapoFret] = useWatch({ control, name: ['body', 'writtenCapoFret'] });
 
   async function closeIfValid(fieldName: keyof SongFormValues): Promise<void> {
@@ -109,6 +111,18 @@ export function FieldBottomSheets({
         subtitle={translate('editor.duration.hint')}
       >
         <DurationFields form={form} />
+      </BottomSheet>
+      <BottomSheet
+        {...getBottomSheetProps('order', 'sectionOrder')}
+        title={translate('order.title')}
+        subtitle={translate('order.hint')}
+      >
+        <SectionOrderEditor
+          sheet={{ body, writtenCapoFret, originalKey: keyField.value }}
+          inheritedOrder={null}
+          initialOrder={orderField.value}
+          onChange={orderField.onChange}
+        />
       </BottomSheet>
       <BottomSheet {...getBottomSheetProps('tags', 'tags')} title={translate('editor.tags.title')}>
         <TagInput initialTags={tagsField.value} onChange={tagsField.onChange} />

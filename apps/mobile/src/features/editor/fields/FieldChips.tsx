@@ -1,3 +1,5 @@
+import { abbreviateLabels } from '@setlist/chords';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Link from 'lucide-react-native/icons/link';
@@ -50,6 +52,7 @@ export function FieldChips({ form, onOpenBottomSheet }: FieldChipsProps): ReactE
       ],
     });
   const hasPages = useWatch({ control: form.control, name: 'pages' }).length > 0;
+  const sectionOrder = useWatch({ control: form.control, name: 'sectionOrder' });
   return (
     <ChipRow>
       <FieldChip
@@ -76,6 +79,12 @@ export function FieldChips({ form, onOpenBottomSheet }: FieldChipsProps): ReactE
         fieldName={translate('editor.capo')}
         text={fret === 0 ? '' : describeCapo({ fret }, translate)}
         onPress={() => onOpenBottomSheet('capo')}
+      />
+      <FieldChip
+        fieldName={translate('order.title')}
+        text={abbreviateLabels(sectionOrder ?? []).join(' ')}
+        icon={ListOrdered}
+        onPress={() => onOpenBottomSheet('order')}
       />
       <FieldChip
         fieldName={translate('editor.duration')}

@@ -26,6 +26,7 @@ export function NextItemButton({
   if (queue.items.length === 1) return null;
   const nextItem = getAdjacentItem(queue, 1);
   const labels = nextItem && getItemLabels(nextItem);
+  const keyName = labels?.partKey ?? labels?.keyName;
 
   return (
     <View style={styles.pill}>
@@ -33,13 +34,11 @@ export function NextItemButton({
         <Touchable onPress={onPress} style={styles.texts}>
           <View
             role="group"
-            aria-label={`${translate('session.upNext')} ${joinLabels(labels.title, labels.keyName)}`}
+            aria-label={`${translate('session.upNext')} ${joinLabels(labels.title, keyName)}`}
           >
             <BarText preset="caption" color="textMuted">
               {translate('session.upNext')}
-              {labels.keyName ? (
-                <BarText preset="chord" color="accent">{` ${labels.keyName}`}</BarText>
-              ) : null}
+              {keyName ? <BarText preset="chord" color="accent">{` ${keyName}`}</BarText> : null}
             </BarText>
             <BarText preset="bodyStrong" style={styles.title}>
               {labels.title}

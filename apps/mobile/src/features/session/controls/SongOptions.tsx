@@ -1,14 +1,13 @@
 import { stepSemitones } from '@setlist/chords';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { NotationControl } from '../../../components/keys/NotationControl.tsx';
+import { SongPartControls } from '../../../components/part/SongPartControls.tsx';
 import { isRequest } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Stepper } from '../../../ui/forms/Stepper.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { SPACING } from '../../../ui/tokens.ts';
 import { SetlistEditButton } from '../edits/SetlistEditButton.tsx';
 import { getCurrentPosition, hasTemporaryKey } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
@@ -30,7 +29,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
   const getItemLabels = useItemLabels(stage.queue);
   const { song, view, updateView } = currentSong;
   const { semitones } = getCurrentPosition(stage.queue);
-  const canShowDegrees = (song.originalKey ?? view.assumedKey) !== null;
+  const hasKey = (song.originalKey ?? view.assumedKey) !== null;
   const canKeepKey = setlistId !== undefined && hasTemporaryKey(stage.queue);
   // Read on mount, so that the confirmation stays after the request has become an item.
   const [wasRequest] = useState(isRequest(stage.queue.currentItem));
@@ -39,18 +38,7 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
   return (
     <>
       {!stage.showsPages && (
-        <View style={styles.notation}>
-          <NotationControl
-            value={view.notation === 'degrees' && !canShowDegrees ? 'chords' : (view.notation ?? 'chords')}
-            canShowDegrees={canShowDegrees}
-            onChange={(notation) => updateView({ notation })}
-          />
-          {!canShowDegrees && (
-            <Text preset="secondary" color="textMuted">
-              {translate('session.degreesNeedKey')}
-            </Text>
-          )}
-        </View>
+        <SongPartControls overrides={view} onOverridesChange={updateView} hasKey={hasKey} />
       )}
       <ListRow
         title={translate('sheet.key')}
@@ -84,6 +72,5 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notation: { gap: SPACING.sm, marginVertical: SPACING.xs },
   stepperValue: { minWidth: 40, textAlign: 'center' },
 });

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { describePartKey } from '../../../components/part/part-labels.ts';
 import { isRequest, listCountedIds } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { ProgressBar } from '../../../ui/feedback/ProgressBar.tsx';
@@ -45,14 +46,20 @@ function Titles({
   const getItemLabels = useItemLabels(queue);
   const { currentItem } = queue;
   const detail = status?.text ?? (isRequest(currentItem) ? translate('session.request') : subtitle);
-  const { title, keyName } = getItemLabels(currentItem);
+  const { title, keyName, partKey } = getItemLabels(currentItem);
+  const partKeyLabel = describePartKey({ partKey, soundingKey: keyName }, translate);
   const color = status?.isSynchronized ? 'positive' : 'textMuted';
   return (
     <>
-      <View accessible role="heading" aria-label={joinLabels(title, keyName)}>
+      <View accessible role="heading" aria-label={joinLabels(title, partKeyLabel ?? keyName)}>
         <BarText preset="bodyStrong">{title}</BarText>
       </View>
-      {detail ? (
+      {partKeyLabel ? (
+        <BarText preset="caption" color="accent">
+          {partKeyLabel}
+        </BarText>
+      ) : null}
+      {detail && (status || !partKeyLabel) ? (
         <View style={styles.detailRow}>
           {status && <Icon icon={Radio} size={14} color={color} />}
           <BarText preset="caption" color={color} style={styles.detail}>
@@ -78,7 +85,7 @@ export function StageHeader({
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
   const { fitsTwoColumns: isWide } = usePageFrame();
-  const { keyName } = useItemLabels(queue)(queue.currentItem);
+  const { keyName, partKey } = useItemLabels(queue)(queue.currentItem);
   const { isAwaitingConfirmation, requestExit } = useExitConfirmation(onExit);
   const { items, currentItem } = queue;
   const songCount = listCountedIds(items).length;
@@ -98,7 +105,7 @@ export function StageHeader({
           onPress={requestExit}
         />
         {keyName && !isAwaitingConfirmation ? (
-          <CurrentKeyButton keyName={keyName} onPress={onKeyPress} />
+          <CurrentKeyButton keyName={partKey ?? keyName} onPress={onKeyPress} />
         ) : null}
         <View style={styles.titles}>
           {isAwaitingConfirmation ? (

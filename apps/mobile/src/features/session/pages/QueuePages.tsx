@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { QueueItem } from '../../../data/session/queue-items.ts';
 import type { SessionSource } from '../../../data/session/session-source.ts';
+import { findSegueTarget } from '../order/use-segue.ts';
 import { getSemitones } from '../queue/queue-state.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import type { StageController } from '../state/use-stage.ts';
@@ -26,6 +27,7 @@ export function QueuePages({ stage, source, settings }: QueuePagesProps): ReactE
         source={source}
         songSnapshot={isCurrent ? currentSong?.song : undefined}
         semitones={getSemitones(queue, item)}
+        segueTarget={findSegueTarget(queue, item)}
         settings={settings}
         controls={getPageControls(item)}
       />

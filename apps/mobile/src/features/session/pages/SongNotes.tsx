@@ -25,9 +25,11 @@ export function SongNotes({ sheet, itemNote, privateNote }: SongNotesProps): Rea
   const translate = useTranslate();
   const { lines, notation, shapeKey, options } = sheet;
   const hasCapo = options.playerCapoFret !== 0 && notation === 'chords';
+  const missingNames = sheet.playedOrder?.missingNames.join(', ') ?? null;
   const isBlank = lines.every(({ text }) => text.trim() === '');
   const notes = [
     { icon: Guitar, text: hasCapo && describeCapo({ fret: options.playerCapoFret, shapeKey }, translate) },
+    { icon: Info, text: missingNames && translate('order.missing', { names: missingNames }) },
     { icon: StickyNote, text: itemNote },
     { icon: Lock, text: privateNote },
     {

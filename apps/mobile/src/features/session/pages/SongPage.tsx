@@ -1,3 +1,4 @@
+import { appendSegue, type Segue } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
@@ -12,6 +13,7 @@ import type { SongRow } from '../../../database/view-tables.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { ImageNotes } from '../images/ImageNotes.tsx';
 import { ImagePages } from '../images/ImagePages.tsx';
+import { useSegue, type SegueTarget } from '../order/use-segue.ts';
 import { getScrollRate, type ScrollRate } from '../scroll/auto-scroll.ts';
 import type { SessionSettings } from '../session-settings.ts';
 import { getPlayableSong } from '../state/use-current-song.ts';
@@ -26,7 +28,8 @@ import { usePageFrame } from './use-page-frame.ts';
 
 interface FormattedSongProps {
   song: SongRow;
-  itemNote: string | null;
+  item: QueueSong;
+  segue?: Segue;
   privateNote: string;
   semitones: number;
   sizing: SheetSizing;
@@ -35,14 +38,21 @@ interface FormattedSongProps {
 }
 
 function FormattedSong(props: FormattedSongProps): ReactElement | null {
-  const { song, itemNote, privateNote, semitones, sizing, rate, controls } = props;
-  const sheet = usePlayerSheet(song, semitones);
-  if (!sheet) return null;
+  const { song, item, segue, privateNote, semitones, sizing, rate, controls } = props;
+  const songSheet = usePlayerSheet(song, semitones, item);
+  if (!songSheet) return null;
 
-  const header = <SongNotes sheet={sheet} itemNote={itemNote} privateNote={privateNote} />;
+  const header = <SongNotes sheet={songSheet} itemNote={item.note} privateNote={privateNote} />;
+  const sheet = segue
+    ? { ...songSheet, lines: appendSegue(songSheet.lines, songSheet.sourceLines.length, segue) }
+    : songSheet;
   const { isPaged, ...fontSizes } = sizing;
   const sheetProps = { ...fontSizes, sheet, header, controls };
   return isPaged ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} rate={rate} />;
+}
+
+function SongWithSegue({ target, ...songProps }: FormattedSongProps & { target: SegueTarget }): ReactElement {
+  return <FormattedSong {...songProps} segue={useSegue(target)} />;
 }
 
 interface SongPageProps {
@@ -51,11 +61,13 @@ interface SongPageProps {
   /** Replaces the stored song while the page is on screen. */
   songSnapshot?: SongRow;
   semitones: number;
+  segueTarget: SegueTarget | undefined;
   settings: SessionSettings;
   controls: PageControls;
 }
 
 function StoredSong({
+  segueTarget,
   item,
   source,
   songSnapshot,
@@ -84,6 +96,14 @@ function StoredSong({
     rate: getScrollRate(view.scrollSpeed, song.durationSeconds, settings.isScrollTimed),
     controls,
   };
+  const songProps = {
+    ...sheetProps,
+    song,
+    item,
+    privateNote: privateNote.text,
+    semitones,
+    sizing,
+  };
   return (
     <ErrorBoundary
       onError={monitoring.reportError}
@@ -96,14 +116,7 @@ function StoredSong({
       }
       resetKeys={[song, semitones, view.notation, sizing.isPaged]}
     >
-      <FormattedSong
-        {...sheetProps}
-        song={song}
-        itemNote={item.note}
-        privateNote={privateNote.text}
-        semitones={semitones}
-        sizing={sizing}
-      />
+      {segueTarget ? <SongWithSegue {...songProps} target={segueTarget} /> : <FormattedSong {...songProps} />}
     </ErrorBoundary>
   );
 }

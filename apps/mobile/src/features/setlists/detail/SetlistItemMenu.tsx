@@ -4,6 +4,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Copy from 'lucide-react-native/icons/copy';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Music from 'lucide-react-native/icons/music';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -29,6 +30,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
 import { HeadingBottomSheet, type HeadingRequest } from './HeadingBottomSheet.tsx';
+import { ItemOrderBottomSheet } from './ItemOrderBottomSheet.tsx';
 import { NoteBottomSheet } from './NoteBottomSheet.tsx';
 import { useHeadingRequests } from './use-heading-requests.ts';
 import { useItemActions } from './use-item-actions.ts';
@@ -52,6 +54,7 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
   const { removeItem } = useRemoveItems(setlist);
   const { buildNewSetRequest, buildEditRequest } = useHeadingRequests(setlist);
   const [headingRequest, setHeadingRequest] = useState<HeadingRequest | null>(null);
+  const [orderItem, setOrderItem] = useState<SongItemDetail | null>(null);
   const [noteItem, setNoteItem] = useState<SongItemDetail | null>(null);
   /** The song that the picker replaces, or the heading whose set it adds to. */
   const [pickerItem, setPickerItem] = useState<SetlistItemDetail | null>(null);
@@ -101,6 +104,7 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
         label: translate(note ? 'setlists.item.editNote' : 'setlists.item.addNote'),
         onPress: () => setNoteItem(songItem),
       },
+      { icon: ListOrdered, label: translate('order.item.action'), onPress: () => setOrderItem(songItem) },
       replaceAction,
       {
         icon: ListTree,
@@ -163,6 +167,7 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
         onClose={() => setPickerItem(null)}
       />
       <NoteBottomSheet setlist={setlist} item={noteItem} onClose={() => setNoteItem(null)} />
+      <ItemOrderBottomSheet setlist={setlist} item={orderItem} onClose={() => setOrderItem(null)} />
       <HeadingBottomSheet request={headingRequest} onClose={() => setHeadingRequest(null)} />
     </>
   );

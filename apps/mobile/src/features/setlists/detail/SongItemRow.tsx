@@ -96,8 +96,13 @@ export function SongItemRow({
   const getSongOwner = useGetSongOwner();
   const ownerLabel = item.song ? getSongOwner(item.song.ownerId)?.label : undefined;
   const title = getItemTitle(item, translate);
-  const highlight = changeLabel ?? describeShift(item, translate);
-  const details = joinLabels(!hasAvatar && singer?.name, describeSong(item, ownerLabel, translate));
+  const highlight =
+    changeLabel ?? joinLabels(item.hasSegue && translate('order.segue.mark'), describeShift(item, translate));
+  const details = joinLabels(
+    !hasAvatar && singer?.name,
+    item.sectionOrder && translate('order.item.ownOrder'),
+    describeSong(item, ownerLabel, translate),
+  );
 
   return (
     <RowFrame>

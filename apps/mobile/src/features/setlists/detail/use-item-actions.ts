@@ -1,4 +1,10 @@
-import { buildChanges, type HeadingItem, type SetlistItemChanges, type SongItem } from '@setlist/protocol';
+import {
+  buildChanges,
+  type HeadingItem,
+  type ItemOrderFields,
+  type SetlistItemChanges,
+  type SongItem,
+} from '@setlist/protocol';
 import { AccessibilityInfo } from 'react-native';
 
 import { useCopySong } from '../../../components/songs/use-copy-song.ts';
@@ -6,6 +12,7 @@ import { useAccount } from '../../../data/account/account-context.ts';
 import { listSingerKeys } from '../../../data/setlists/history-queries.ts';
 import {
   findAfterItemId,
+  getItemOrderFields,
   type SetlistDetail,
   type SetlistItemDetail,
   type SongItemDetail,
@@ -22,6 +29,7 @@ export interface ItemActions {
   /** The item takes the singer's last key, unless its key was chosen by hand. */
   setSinger: (item: SongItemDetail, singerId: string | null) => Promise<boolean>;
   setNote: (item: SongItemDetail, note: string | null) => Promise<boolean>;
+  setOrderFields: (item: SongItemDetail, fields: ItemOrderFields) => Promise<boolean>;
   updateHeading: (item: HeadingItem, fields: HeadingFields) => Promise<boolean>;
   /** Moves `items[fromIndex]`, and resolves once the setlist query has the stored order. */
   moveItem: (items: readonly SetlistItemDetail[], fromIndex: number, toIndex: number) => Promise<void>;
@@ -77,6 +85,7 @@ export function useItemActions({ id: setlistId, bandId }: SetlistDetail): ItemAc
       updateItem(id, { keyOverride: { value, base, rewriteSemitones } }),
     setSinger: useDatabaseAction(setSinger, false),
     setNote: (item, note) => updateItem(item.id, buildChanges(item, { note })),
+    setOrderFields: (item, fields) => updateItem(item.id, buildChanges(getItemOrderFields(item), fields)),
     updateHeading: (item, fields) => updateItem(item.id, buildChanges(item, fields)),
 
     async moveItem(items, fromIndex, toIndex) {
