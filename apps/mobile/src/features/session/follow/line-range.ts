@@ -19,6 +19,12 @@ export function hasOverlap(first: LineRange, second: LineRange): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
+/** Returns `range` from `position` on, if it holds that position. */
+export function startRangeAt(range: LineRange, position: number | undefined): LineRange {
+  const isInside = position !== undefined && position > range.start && position < range.end;
+  return isInside ? { start: position, end: range.end } : range;
+}
+
 /** Returns whether a whole line of `leaderRange` ends below `visibleRange`. */
 export function hasLinesBelow(visibleRange: LineRange, leaderRange: LineRange): boolean {
   return visibleRange.end + ROUNDING_TOLERANCE < Math.floor(leaderRange.end);

@@ -25,7 +25,7 @@ export function useLedSessionClient(
           liveChannel,
           ledSessions,
           target,
-          getLineRange: lineRangeStore.getRange,
+          getLineRange: lineRangeStore.getPlayedRange,
           onLedSessionChange: (ledSession) =>
             dispatch({ type: 'updateLedSession', ledSession, visibleRange: lineRangeStore.getRange() }),
           onLeaseRefused: () => dispatch({ type: 'setRole', role: SOLO_ROLE }),

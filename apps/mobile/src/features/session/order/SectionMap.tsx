@@ -16,7 +16,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { BarText } from '../controls/BarText.tsx';
 import { useLineRange } from '../state/line-range-store.ts';
-import { getLineAnchor } from '../state/stage-state.ts';
+import { getLeaderLineRange } from '../state/stage-state.ts';
 import type { StageController } from '../state/use-stage.ts';
 import { findCurrentSectionIndex } from './current-section.ts';
 
@@ -40,9 +40,10 @@ function SectionChips({
   const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>({});
   const { sections, playedSections } = orderSong(song, item);
   const shortTitles = getShortTitles(sections, translate);
-  const { linePosition } = getLineAnchor(stage, item);
-  const currentIndex = useLineRange(stage.lineRangeStore, (range) =>
-    findCurrentSectionIndex(playedSections, range, linePosition),
+  const { lineRangeStore } = stage;
+  const leaderPosition = getLeaderLineRange(stage)?.start;
+  const currentIndex = useLineRange(lineRangeStore, (range) =>
+    findCurrentSectionIndex(playedSections, range, lineRangeStore.getJumpPosition() ?? leaderPosition),
   );
   const currentOffset = offsetsByIndex[currentIndex] ?? 0;
 
@@ -69,7 +70,7 @@ function SectionChips({
           onLayout={({ nativeEvent: { layout } }) =>
             setOffsetsByIndex((offsets) => ({ ...offsets, [index]: layout.x }))
           }
-          onPress={() => stage.dispatch({ type: 'showLine', itemId: item.id, linePosition: startIndex })}
+          onPress={() => stage.jumpToLine(startIndex)}
           style={styles.target}
         >
           <View style={[styles.chip, index === currentIndex && styles.currentChip]}>

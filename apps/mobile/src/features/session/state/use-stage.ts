@@ -30,6 +30,7 @@ export interface StageController extends StageState {
   turnPage: (direction: Direction) => boolean;
   stepQueue: (direction: Direction) => void;
   showItem: (item: QueueItem) => void;
+  jumpToLine: (linePosition: number) => void;
   handleTap: (direction: Direction) => void;
   handlePedalPress: (press: PedalPress) => void;
 }
@@ -51,6 +52,12 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
   // In the cleanup, which runs before the new page reports its range.
   useLayoutEffect(() => () => lineRangeStore.setRange(null), [lineRangeStore, queue.currentItem.id]);
 
+  // A jump ends with its song, and when the leader moves.
+  useEffect(
+    () => lineRangeStore.setJumpPosition(undefined),
+    [lineRangeStore, queue.currentItem.id, state.followedRange],
+  );
+
   useEffect(() => {
     // Votes cast during a rehearsal must not reorder it.
     dispatch({ type: 'updateSource', sourceItems: items, preservesOrder: source.kind === 'rehearsal' });
@@ -66,8 +73,15 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     showItem(getAdjacentItem(queue, direction));
   }
 
+  function jumpToLine(linePosition: number): void {
+    haptics.playEffect('selection');
+    lineRangeStore.setJumpPosition(linePosition);
+    dispatch({ type: 'showLine', itemId: queue.currentItem.id, linePosition });
+  }
+
   /** Runs in every frame of a drag, so it dispatches only a `range` that changes the state. */
   function handleManualScroll(range: LineRange): void {
+    lineRangeStore.setJumpPosition(undefined);
     if (leaderRange && !hasOverlap(range, leaderRange)) dispatch({ type: 'scrollManually', range });
   }
 
@@ -124,6 +138,7 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     turnPage,
     stepQueue,
     showItem,
+    jumpToLine,
     handleTap,
     handlePedalPress,
   };
