@@ -41,7 +41,7 @@ export const arrangementMessages = {
   'part.concert': 'concert',
   'part.key': '{partKey} (concert {soundingKey})',
   'part.inKey': 'Part in {instrumentKey}',
-  'part.export.title': 'PDF for a part',
-  'part.export.hint': 'Lyrics only, degrees, or an instrument in Bb, Eb or F',
+  'part.export.title': 'Print a part',
+  'part.export.hint': 'A PDF of the lyrics, of degrees, or for an instrument in Bb, Eb or F',
   'part.export.action': 'Export PDF',
 };

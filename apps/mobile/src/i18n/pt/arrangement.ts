@@ -43,7 +43,7 @@ export const arrangementMessages: typeof englishMessages = {
   'part.concert': 'som real',
   'part.key': '{partKey} (som real {soundingKey})',
   'part.inKey': 'Parte em {instrumentKey}',
-  'part.export.title': 'PDF para uma parte',
-  'part.export.hint': 'Só a letra, graus ou instrumento em Bb, Eb ou F',
+  'part.export.title': 'Imprimir uma parte',
+  'part.export.hint': 'PDF com a letra, em graus ou para instrumento em Bb, Eb ou F',
   'part.export.action': 'Exportar PDF',
 };
