@@ -1,11 +1,13 @@
 import {
   deriveDocumentId,
+  documentSchema,
   getDocumentKey,
   isOwnDocument,
   type DocumentKind,
   type DocumentOf,
   type MutationOf,
 } from '@setlist/protocol';
+import { isPlainObject, mapValues, omit } from 'es-toolkit';
 
 import { findUpload, saveUpload } from '../restore/restore-queries.ts';
 import { KIND_HANDLERS } from './document-kinds.ts';
@@ -35,9 +37,20 @@ export async function uploadDocument<Kind extends DocumentKind>(
   if (isStoredCopy) await saveUpload(context, document);
 }
 
+/** Returns `sent` with each property that only `stored` has, at any depth. Array elements are paired by `id`. */
+function addMissingProperties(sent: unknown, stored: unknown): unknown {
+  if (Array.isArray(sent) && Array.isArray(stored)) {
+    const storedById = new Map(stored.filter(isPlainObject).map((element) => [element.id, element]));
+    return sent.map((element) => addMissingProperties(element, storedById.get(element.id)));
+  }
+  if (!isPlainObject(sent) || !isPlainObject(stored)) return sent;
+  return { ...stored, ...mapValues(sent, (value, name) => addMissingProperties(value, stored[name])) };
+}
+
 /**
  * Returns `upload` with the stored value of each field that `input`, its unparsed form, lacks. An older app drops the
- * fields that it does not know, and their defaults would erase what the server has.
+ * fields that it does not know, and their defaults would erase what the server has. Only such an app omits a
+ * top-level field, so the optional fields that a current app omits from a setlist item stay absent.
  */
 export async function keepUnknownFields(
   { transaction, userId, authSecret }: Pick<MutationContext, 'transaction' | 'userId' | 'authSecret'>,
@@ -56,7 +69,9 @@ export async function keepUnknownFields(
     authSecret,
   );
   if (!stored || !isOwnDocument(stored, userId)) return upload;
-  const keptFields = Object.entries(stored.content).filter(([name]) => missingNames.includes(name));
-  const document = { ...upload.document, content: { ...content, ...Object.fromEntries(keptFields) } };
-  return { ...upload, document: document as typeof upload.document };
+  const mergedContent = addMissingProperties(
+    omit<Record<string, unknown>, string>(content, missingNames),
+    stored.content,
+  );
+  return { ...upload, document: documentSchema.parse({ ...upload.document, content: mergedContent }) };
 }
