@@ -70,6 +70,8 @@ describe('converting to chords over lyrics and back', () => {
 
   test.each([
     '[Am7]Sau[G/B]dade do [C7M]ve[F#m7(b5)]lho',
+    '[F#m7(b5)]a[B7(b9)]mor [Em]meu',
+    '[Am7(11)]E[G]LA',
     '[Am7]bem-[G]te-vi',
     '[Cmaj7]bem[G]-te-vi',
     "[Cmaj7]d'[G]água",

@@ -96,6 +96,13 @@ test.each([
   expect(parseFirstLine(text)).toEqual({ kind: 'tablature', text, tokens: [] });
 });
 
+test.each(['a------mor', 'A-----mém', 'A----LE----LU----IA', 'ab------sent'])(
+  '%j is a lyric, although its first syllable names a string',
+  (text) => {
+    expect(getKinds(`G\n${text}`)).toEqual(['chords', 'lyrics']);
+  },
+);
+
 describe('a line that is only A, E or Em', () => {
   test('is a chord above lyrics', () => {
     expect(getKinds('G\nE\nvento leve')).toEqual(['chords', 'chords', 'lyrics']);

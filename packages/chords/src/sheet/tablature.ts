@@ -11,6 +11,8 @@ const HEADING = String.raw` ?[A-Z][^-|]{3,30}-{2}`;
 const EMPTY_STRING = String.raw`${DASH}{4}[-–—|:*]*(?![-–—|:*]|\s*[A-G](?![a-z]{4}|[#b]?\|)|${HEADING})`;
 const PLAYED_STRING = String.raw`(?:${DASH}+|(?<=\|))${FRETTED_NOTE}[^\sA-G]{2}`;
 const SPACED_STRING = String.raw`(?<=\w\s?\|)[-\s\dhpbx/\\~|]{8,}$`;
+/** A word whose first syllable looks like a string's name: `a-----mor`. No technique's sign is a vowel. */
+const STRETCHED_WORD_PATTERN = new RegExp(String.raw`^[ae]b?${DASH}+[a-zç]{0,3}[aeiouyà-ü]`, 'i');
 const STRING_PATTERN = new RegExp(`${STRING_START}(?:${EMPTY_STRING}|${PLAYED_STRING}|${SPACED_STRING})`);
 /** A string's name and a bar line, then dashes among signs of any kind: `A|---|`, `G|*--<12>--*|`. */
 const NAMED_STRING_PATTERN = new RegExp(
@@ -41,9 +43,9 @@ const DEFINITION_PATTERN = new RegExp(String.raw`^\[?[A-G][^\s=]{0,31}\s*=\s*${F
 /** Returns whether the trimmed line `text` is one string of tablature: `E|--0--3h5--|`. */
 export function isTablatureLine(text: string): boolean {
   const hasDash = text.includes('-') || text.includes('–') || text.includes('—');
-  return (
-    hasDash && (NAMED_STRING_PATTERN.test(text) || STRING_PATTERN.test(text) || INNER_NOTE_PATTERN.test(text))
-  );
+  if (!hasDash) return false;
+  if (NAMED_STRING_PATTERN.test(text) || INNER_NOTE_PATTERN.test(text)) return true;
+  return STRING_PATTERN.test(text) && !STRETCHED_WORD_PATTERN.test(text);
 }
 
 /** Returns whether `text` is one more string if it adjoins a staff: `B|3h5p3|`, `G-<12>-`. */
