@@ -7,7 +7,7 @@ import type { Services } from './services/services.ts';
 
 /** Registers the root component, which renders the routes in src/app with `services`. */
 export function registerApp(services: Services): void {
-  // features/shell/Appearance.tsx hides the splash screen.
+  // shell/Appearance.tsx hides the splash screen.
   void preventAutoHideAsync();
   const routeContext = require.context('./app');
 

@@ -30,7 +30,7 @@ export const localValues = sqliteTable('local_values', {
   json: text().notNull(),
 });
 
-/** The unsaved state of each song editor; see features/editor/editor-draft.ts. */
+/** The unsaved state of each song editor; see data/drafts/editor-draft.ts. */
 export const songDrafts = sqliteTable('song_drafts', {
   songId: text().notNull(),
   title: text().notNull(),

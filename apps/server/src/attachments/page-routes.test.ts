@@ -68,10 +68,10 @@ describe('an upload', () => {
 describe('access', () => {
   test("listing another user's hash in an own song does not give its image", async () => {
     const { image } = await createSongWithImage(await testServer.signIn());
-    const stranger = await testServer.signIn();
-    const songId = await createSong(stranger, { pages: [image.page] });
+    const nonMember = await testServer.signIn();
+    const songId = await createSong(nonMember, { pages: [image.page] });
 
-    expect((await stranger.sendRequest(buildDownloadRequest(songId, image))).statusCode).toBe(404);
+    expect((await nonMember.sendRequest(buildDownloadRequest(songId, image))).statusCode).toBe(404);
   });
 
   test("a shared song does not give the images of its owner's other songs", async () => {

@@ -61,7 +61,11 @@ export function useAddSongs(): AddSongs {
     });
   }
 
-  function offerLastKeys(setlistId: string, items: readonly SongItem[], lastPlays: readonly Play[]): void {
+  function showLastKeysToast(
+    setlistId: string,
+    items: readonly SongItem[],
+    lastPlays: readonly Play[],
+  ): void {
     const plays = lastPlays.filter(({ keyOverride }) => keyOverride !== 0);
     const [firstPlay] = plays;
     if (!firstPlay) return;
@@ -80,7 +84,7 @@ export function useAddSongs(): AddSongs {
     );
     const items = songIds.map((songId) => createSongItem(ids.createId(), songId));
     const isAdded = await addItems(setlistId, items, afterItemId);
-    if (isAdded) offerLastKeys(setlistId, items, lastPlays);
+    if (isAdded) showLastKeysToast(setlistId, items, lastPlays);
     return isAdded;
   };
 

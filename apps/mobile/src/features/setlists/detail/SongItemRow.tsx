@@ -50,7 +50,7 @@ function describeShift({ song, keyOverride }: SongItemDetail, translate: Transla
   return key ? translate('setlists.item.fromKey', { key, shift: formatSemitones(keyOverride) }) : undefined;
 }
 
-function describeSong(
+function formatItemDetails(
   { song, note, isRemoved }: SongItemDetail,
   ownerLabel: string | undefined,
   translate: Translate,
@@ -101,7 +101,7 @@ export function SongItemRow({
   const details = joinLabels(
     !hasAvatar && singer?.name,
     item.sectionOrder && translate('order.item.ownOrder'),
-    describeSong(item, ownerLabel, translate),
+    formatItemDetails(item, ownerLabel, translate),
   );
 
   return (

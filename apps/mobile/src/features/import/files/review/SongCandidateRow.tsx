@@ -13,7 +13,7 @@ import { createThemedStyles } from '../../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../ui/tokens.ts';
 import { Touchable } from '../../../../ui/Touchable.tsx';
 import type { SongCandidate } from '../import-review.ts';
-import { describeDoubt, describeSong } from './describe-candidate.ts';
+import { describeDoubt, formatCandidateSubtitle } from './describe-candidate.ts';
 import { countOriginalPages, OriginalPage } from './OriginalPage.tsx';
 import type { PdfPreviewer } from './pdf-previewer.ts';
 
@@ -74,7 +74,7 @@ export function SongCandidateRow(props: SongCandidateRowProps): ReactElement {
       <View style={styles.song}>
         <ListRow
           title={song.title}
-          subtitle={describeSong(candidate, translate)}
+          subtitle={formatCandidateSubtitle(candidate, translate)}
           detail={detail}
           leading={hasThumbnail && thumbnail}
           accessory={

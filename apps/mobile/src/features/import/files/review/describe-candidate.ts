@@ -6,7 +6,7 @@ import type { ImportCandidate, SongCandidate } from '../import-review.ts';
 import { countOriginalPages } from './OriginalPage.tsx';
 
 /** Returns the artist, the page of a songbook, and the number of pages that are kept. */
-export function describeSong(candidate: SongCandidate, translate: Translate): string {
+export function formatCandidateSubtitle(candidate: SongCandidate, translate: Translate): string {
   const { song, origin, content } = candidate;
   const bookName = origin.fileName.replace(/^.*\/|\.pdf$/gi, '');
   const isInBook = origin.pdf?.isWholeFile === false && song.body !== '';
