@@ -12,7 +12,7 @@ defineScreenshots('demo band', { isMainScreen: true }, async (scenario) => {
   await tapTab('common.tab.bands');
   await waitForMessage('common.songCount', { count: 16 });
   await captureScreen('list');
-  await page.getByRole('button', { name: /^North/ }).tap();
+  await page.getByRole('button', { name: /^North \S/ }).tap();
   await captureScreen('detail');
   await tapButton('bands.invite.qr');
   await captureScreen('qr-code');
