@@ -1,5 +1,7 @@
 import { registerApp } from './src/register-app.tsx';
 import { appState } from './src/services/app-state.ts';
+import { createAudio } from './src/services/audio/audio.ts';
+import { createNativeAudioDriver } from './src/services/audio/native-audio-driver.ts';
 import { createHttpBackend } from './src/services/backend-http.ts';
 import { clipboard } from './src/services/clipboard.ts';
 import { connectivity } from './src/services/connectivity.ts';
@@ -30,6 +32,7 @@ if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's ad
 
 registerApp({
   appState,
+  audio: createAudio(createNativeAudioDriver(), appState),
   backend: createHttpBackend(apiUrl),
   clipboard,
   connectivity,

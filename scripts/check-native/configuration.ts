@@ -16,13 +16,18 @@ const PERMISSION_USES: Record<string, string> = {
 };
 const LIBRARY_MANIFEST_GLOB = '{.,../..}/node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
 
+interface AndroidManifest {
+  'uses-permission': { $: { 'android:name': string } }[];
+  application: { service?: { $: { 'android:name': string; 'android:foregroundServiceType'?: string } }[] }[];
+}
+
 interface IntrospectedConfig {
   locales: Record<string, string>;
   android: { blockedPermissions: string[] };
   _internal: {
     modResults: {
       ios: { infoPlist: { UIBackgroundModes?: string[] } };
-      android: { manifest: { manifest: { 'uses-permission': { $: { 'android:name': string } }[] } } };
+      android: { manifest: { manifest: AndroidManifest } };
     };
   };
 }
@@ -41,6 +46,14 @@ function getAndroidPermissions(config: IntrospectedConfig): string[] {
   return [...new Set([...appPermissions, ...readLibraryPermissions()])].filter(
     (permission) => !config.android.blockedPermissions.includes(permission),
   );
+}
+
+/** The app plays no audio in the background, and has no other use for a foreground service. */
+function checkForegroundServices(config: IntrospectedConfig): string[] {
+  return config._internal.modResults.android.manifest.manifest.application
+    .flatMap(({ service = [] }) => service)
+    .filter((element) => element.$['android:foregroundServiceType'] !== undefined)
+    .map((element) => `The manifest has the unused foreground service ${element.$['android:name']}`);
 }
 
 function checkTranslations(config: IntrospectedConfig, usageKeys: readonly string[]): string[] {
@@ -65,6 +78,7 @@ export async function checkConfiguration(): Promise<string[]> {
       .filter((permission) => !(permission in PERMISSION_USES))
       .map((permission) => `${permission} is not in PERMISSION_USES; add its use or remove it in app.json`),
     ...(infoPlist.UIBackgroundModes ?? []).map((mode) => `UIBackgroundModes has the unused mode "${mode}"`),
+    ...checkForegroundServices(config),
     ...checkTranslations(config, usageKeys),
     // The SQLite builds of the tests and the preview always have FTS5, so no test detects this.
     ...(mobilePackage['op-sqlite']?.fts5 ? [] : ['op-sqlite.fts5 must be true in apps/mobile/package.json']),

@@ -22,6 +22,11 @@ const EXPECTED_CONTENTS: [glob: string, pattern: RegExp][] = [
   // The reason for using the app group's UserDefaults.
   [`ios/*/${PRIVACY_MANIFEST_NAME}`, />1C8F\.1</],
   [`ios/expo-sharing-extension/${PRIVACY_MANIFEST_NAME}`, /NSPrivacyAccessedAPICategoryUserDefaults/],
+  // Without each of these, react-native-audio-api's build downloads binaries that have no checksum.
+  ['android/gradle.properties', /^disableAudioapiFFmpeg=true$/m],
+  ['android/gradle.properties', /^disableAudioapiStaticExternalLibs=true$/m],
+  ['ios/Podfile', /^ENV\['DISABLE_AUDIOAPI_FFMPEG'\] = '1'$/m],
+  ['ios/Podfile', /^ENV\['DISABLE_AUDIOAPI_STATIC_EXTERNAL_LIBS'\] = '1'$/m],
   // Without it, screen options cannot change the status bar.
   ['ios/ChordSheetSetlist/Info.plist', /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/],
 ];

@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { registerApp } from '../src/register-app.tsx';
 import { appState } from '../src/services/app-state.ts';
+import { createAudio } from '../src/services/audio/audio.ts';
 import { createHttpBackend } from '../src/services/backend-http.ts';
 import { clipboard } from '../src/services/clipboard.ts';
 import { deviceLocale } from '../src/services/device-locale.ts';
@@ -13,6 +14,7 @@ import { API_URL } from './api-url.ts';
 import { preserveCoveredScreenLayout } from './covered-screen-layout.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
 import { restoreReorderableListScroll } from './reorderable-list-scroll.ts';
+import { audioDriver } from './stand-ins/audio-driver.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
 import { datePicker } from './stand-ins/date-picker.tsx';
 import { filePicker } from './stand-ins/file-picker.ts';
@@ -34,6 +36,7 @@ preventClickAfterLongPress();
 restoreReorderableListScroll();
 registerApp({
   appState,
+  audio: createAudio(audioDriver, appState),
   backend: createHttpBackend(API_URL),
   clipboard,
   connectivity,

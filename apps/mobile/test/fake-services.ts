@@ -5,6 +5,7 @@ import { createEmitter } from '../src/services/emitter.ts';
 import type { HapticEffect } from '../src/services/haptics.ts';
 import type { KeyListenerProps, KeyPress } from '../src/services/hardware-keys.ts';
 import type { OutgoingFile, OutgoingStream } from '../src/services/share-sheet.ts';
+import { createFakeAudio } from './fake-audio.ts';
 import { createFakeImportServices } from './fake-import-services.ts';
 import { createFakePageStore } from './fake-page-store.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
@@ -56,16 +57,14 @@ function createFakeHardwareKeys() {
 }
 
 function createFakeKeepAwake() {
-  const keepAwake = {
-    isActive: false,
-    async activate() {
-      keepAwake.isActive = true;
+  const tags = new Set<string | undefined>();
+  return {
+    get isActive() {
+      return tags.size > 0;
     },
-    async deactivate() {
-      keepAwake.isActive = false;
-    },
+    activate: async (tag?: string) => void tags.add(tag),
+    deactivate: async (tag?: string) => void tags.delete(tag),
   };
-  return keepAwake;
 }
 
 function createFakeMonitoring() {
@@ -134,9 +133,11 @@ function createFakeSystemBars() {
 
 /** Returns the device services of one phone. Each fake adds the members that a test needs to drive or read it. */
 export function createFakeServices({ languageTags = ['en-US'] } = {}) {
+  const appState = createFakeAppState();
   return {
     ...createFakeImportServices(),
-    appState: createFakeAppState(),
+    appState,
+    audio: createFakeAudio(appState),
     backend: createInMemoryBackend(),
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),

@@ -1,4 +1,5 @@
 import type { AppState } from './app-state.ts';
+import type { Audio } from './audio/audio.ts';
 import type { Backend } from './backend.ts';
 import type { Clipboard } from './clipboard.ts';
 import type { Connectivity } from './connectivity.ts';
@@ -29,6 +30,7 @@ import type { WebViewComponent } from './web-view.tsx';
  */
 export interface Services {
   appState: AppState;
+  audio: Audio;
   backend: Backend;
   clipboard: Clipboard;
   connectivity: Connectivity;

@@ -1,4 +1,4 @@
-import type { FrettedInstrument, Instrument } from './types.ts';
+import type { Frets, FrettedInstrument, Instrument } from './types.ts';
 
 export const INSTRUMENTS: readonly Instrument[] = ['guitar', 'ukulele', 'cavaquinho', 'piano'];
 
@@ -19,3 +19,11 @@ export const FRETBOARDS: Record<FrettedInstrument, Fretboard> = {
   // D4 G4 B4 D5
   cavaquinho: { tuning: [62, 67, 71, 74], maxFretSpan: 4, hasBassStrings: false },
 };
+
+/** Returns the MIDI note number of each string that `frets` does not mute. */
+export function getSoundingPitches(frets: Frets, instrument: FrettedInstrument): number[] {
+  return FRETBOARDS[instrument].tuning.flatMap((openPitch, stringIndex) => {
+    const fret = frets[stringIndex];
+    return typeof fret === 'number' ? openPitch + fret : [];
+  });
+}

@@ -1,10 +1,10 @@
 import type { Chord } from '../types.ts';
 import { assignFingers } from './assign-fingers.ts';
 import { getChordNotes } from './chord-notes.ts';
-import { FRETBOARDS, type Fretboard } from './instruments.ts';
+import { FRETBOARDS, getSoundingPitches, type Fretboard } from './instruments.ts';
 import { searchFrets, type ShapeConstraints } from './search-frets.ts';
 import { getShapePenalty } from './shape-penalty.ts';
-import type { Dialect, Fingering, FingeringOptions, Frets } from './types.ts';
+import type { Dialect, Fingering, FingeringOptions } from './types.ts';
 
 interface RankedShape extends Fingering {
   penalty: number;
@@ -23,7 +23,7 @@ export function rankShapes(
   for (const frets of searchFrets(constraints, fretboard, maxFret)) {
     const fingerPositions = assignFingers(frets);
     if (!fingerPositions) continue;
-    const pitches = getSoundingPitches(frets, fretboard);
+    const pitches = getSoundingPitches(frets, instrument);
     const shape = {
       frets,
       fingerPositions,
@@ -50,11 +50,4 @@ function getShapeConstraints(chord: Chord, dialect: Dialect, fretboard: Fretboar
     requiredNotes: [...requiredNotes],
     bassNote,
   };
-}
-
-function getSoundingPitches(frets: Frets, { tuning }: Fretboard): number[] {
-  return tuning.flatMap((openPitch, stringIndex) => {
-    const fret = frets[stringIndex];
-    return typeof fret === 'number' ? openPitch + fret : [];
-  });
 }

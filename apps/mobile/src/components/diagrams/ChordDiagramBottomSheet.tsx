@@ -16,7 +16,7 @@ import { SPACING } from '../../ui/tokens.ts';
 import { FrettedShapes, PianoShapes } from './ChordShapes.tsx';
 
 /** Keeps the instrument control in one position when the instrument changes. */
-const SHAPES_MIN_HEIGHT = 284;
+const SHAPES_MIN_HEIGHT = 300;
 
 interface ChordDiagramBottomSheetProps {
   /** The sheet is open while `chord` is defined. */
@@ -26,6 +26,7 @@ interface ChordDiagramBottomSheetProps {
   onInstrumentChange: (instrument: Instrument) => void;
   isLeftHanded: boolean;
   onLeftHandedChange: (isLeftHanded: boolean) => void;
+  onPlay: (pitches: number[]) => void;
   onClose: () => void;
 }
 
@@ -36,6 +37,7 @@ export function ChordDiagramBottomSheet({
   onInstrumentChange,
   isLeftHanded,
   onLeftHandedChange,
+  onPlay,
   onClose,
 }: ChordDiagramBottomSheetProps): ReactElement {
   const translate = useTranslate();
@@ -58,7 +60,7 @@ export function ChordDiagramBottomSheet({
       {chord && (
         <View key={`${symbol} ${instrument} ${dialect}`} style={styles.shapes}>
           {instrument === 'piano' ? (
-            <PianoShapes chord={chord} dialect={dialect} />
+            <PianoShapes chord={chord} dialect={dialect} onPlay={onPlay} />
           ) : (
             <FrettedShapes
               chord={chord}
@@ -66,6 +68,7 @@ export function ChordDiagramBottomSheet({
               instrument={instrument}
               isLeftHanded={isLeftHanded}
               onLeftHandedChange={onLeftHandedChange}
+              onPlay={onPlay}
               onShowPiano={() => onInstrumentChange('piano')}
             />
           )}

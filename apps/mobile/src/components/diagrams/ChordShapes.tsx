@@ -1,6 +1,7 @@
 import {
   findFingerings,
   findPianoVoicings,
+  getSoundingPitches,
   type Chord,
   type Dialect,
   type FrettedInstrument,
@@ -22,13 +23,16 @@ import { ShapePager } from './ShapePager.tsx';
 interface ChordProps {
   chord: Chord;
   dialect: Dialect;
+  /** Receives the MIDI note numbers of the shape on screen. */
+  onPlay: (pitches: number[]) => void;
 }
 
-export function PianoShapes({ chord, dialect }: ChordProps): ReactElement {
+export function PianoShapes({ chord, dialect, onPlay }: ChordProps): ReactElement {
   const translate = useTranslate();
   const pages = findPianoVoicings(chord, dialect).map((keys) => ({
     drawing: <PianoDiagram pressedKeys={keys} />,
     description: describePianoKeys(keys, translate),
+    onPlay: () => onPlay(keys.map(({ pitch }) => pitch)),
   }));
   return <ShapePager pages={pages} isFullWidth />;
 }
@@ -47,6 +51,7 @@ export function FrettedShapes({
   isLeftHanded,
   onLeftHandedChange,
   onShowPiano,
+  onPlay,
 }: FrettedShapesProps): ReactElement {
   const translate = useTranslate();
   const fingerings = findFingerings(chord, { instrument, dialect });
@@ -55,6 +60,7 @@ export function FrettedShapes({
   const pages = fingerings.map((fingering) => ({
     drawing: <FretboardDiagram fingering={fingering} isLeftHanded={isLeftHanded} />,
     description: describeFingering(fingering, translate),
+    onPlay: () => onPlay(getSoundingPitches(fingering.frets, instrument)),
   }));
   return (
     <>

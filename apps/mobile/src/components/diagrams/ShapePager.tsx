@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,7 @@ interface ShapePage {
   drawing: ReactElement;
   /** Read by screen readers in place of `drawing`. */
   description: string;
+  onPlay: () => void;
 }
 
 interface ShapePagerProps {
@@ -38,13 +40,29 @@ export function ShapePager({ pages, isFullWidth = false }: ShapePagerProps): Rea
       {page?.drawing}
     </View>
   );
-  if (pages.length === 1) return drawing;
-
-  const counter = (
-    <Text preset="secondary" color="textMuted" style={styles.counter}>
-      {translate('diagrams.shapePosition', { position: pageIndex + 1, count: pages.length })}
-    </Text>
+  const caption = (
+    <View style={styles.caption}>
+      {pages.length > 1 && (
+        <Text preset="secondary" color="textMuted" style={styles.counter}>
+          {translate('diagrams.shapePosition', { position: pageIndex + 1, count: pages.length })}
+        </Text>
+      )}
+      <IconButton
+        icon={Volume2}
+        color="accent"
+        label={translate('click.hearChord')}
+        onPress={() => page?.onPlay()}
+      />
+    </View>
   );
+  if (pages.length === 1) {
+    return (
+      <View style={styles.pager}>
+        {drawing}
+        {caption}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.pager}>
@@ -57,7 +75,7 @@ export function ShapePager({ pages, isFullWidth = false }: ShapePagerProps): Rea
           isDisabled={pageIndex === 0}
           onPress={() => showPage(pageIndex - 1)}
         />
-        {isFullWidth ? counter : drawing}
+        {isFullWidth ? caption : drawing}
         <IconButton
           icon={ChevronRight}
           variant="muted"
@@ -66,14 +84,15 @@ export function ShapePager({ pages, isFullWidth = false }: ShapePagerProps): Rea
           onPress={() => showPage(pageIndex + 1)}
         />
       </View>
-      {!isFullWidth && counter}
+      {!isFullWidth && caption}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { width: '100%', maxWidth: MAX_PAGER_WIDTH, alignSelf: 'center', gap: SPACING.md },
+  pager: { width: '100%', maxWidth: MAX_PAGER_WIDTH, alignSelf: 'center', gap: SPACING.xs },
   buttonRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   drawing: { flexShrink: 1, alignItems: 'center' },
+  caption: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   counter: { flexShrink: 1, textAlign: 'center' },
 });

@@ -5,6 +5,7 @@ import { useProfile } from '../../data/account/use-profile.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { OptionGrid } from '../../ui/forms/OptionGrid.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
+import { KeyChordChip } from '../click/KeyChordChip.tsx';
 
 interface KeyPickerBottomSheetProps {
   isOpen: boolean;
@@ -42,13 +43,17 @@ function KeyGrid({
     label,
     caption: [value === 0 && translate('sheet.key.original'), getCaption?.(value)].filter(Boolean).join('\n'),
   }));
+  const selectedOption = options.find(({ value }) => isSameShift(value, semitones));
   return (
-    <OptionGrid
-      label={translate('sheet.key')}
-      options={options}
-      value={options.find(({ value }) => isSameShift(value, semitones))?.value}
-      onChange={onChange}
-    />
+    <>
+      <OptionGrid
+        label={translate('sheet.key')}
+        options={options}
+        value={selectedOption?.value}
+        onChange={onChange}
+      />
+      {originalKey && selectedOption ? <KeyChordChip keyName={selectedOption.label} /> : null}
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import type { Sqlite } from '../../services/sqlite.ts';
 const PLAYER_SETTING_KEYS = [
   'readingSettings',
   'sessionSettings',
+  'clickSettings',
   'pedalKeys',
   'librarySort',
   'repertoireSort',

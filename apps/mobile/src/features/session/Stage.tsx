@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClickBottomSheet } from '../../components/click/ClickBottomSheet.tsx';
 import type { SourceContent } from '../../data/session/source-queries.ts';
 import { getSourceTitle } from '../../data/session/use-source-content.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -22,6 +23,7 @@ import { useSaveResumePoint } from './resume/use-save-resume-point.ts';
 import type { SessionSettings } from './session-settings.ts';
 import type { BottomSheetName, SessionStart } from './state/stage-state.ts';
 import { useStage } from './state/use-stage.ts';
+import { ClickButton } from './tempo/ClickButton.tsx';
 import { TempoPulse } from './tempo/TempoPulse.tsx';
 import { useStageMode } from './use-stage-mode.ts';
 
@@ -54,7 +56,6 @@ export function Stage({
     dispatch({ type: 'setBottomSheet', name });
   const closeBottomSheet = (): void => setOpenBottomSheet(undefined);
   const sourceTitle = getSourceTitle(content, translate);
-  const bpm = currentSong?.song.bpm;
 
   useStageMode();
   const clearResumePoint = useSaveResumePoint(source, stage);
@@ -79,9 +80,7 @@ export function Stage({
       >
         <SectionMap stage={stage} />
       </StageHeader>
-      {settings.showsTempoPulse && bpm ? (
-        <TempoPulse key={queue.currentItem.id} bpm={bpm} timeSignature={currentSong.song.timeSignature} />
-      ) : null}
+      {settings.showsTempoPulse && <TempoPulse key={queue.currentItem.id} click={stage.click} />}
       {isSourceMissing && stage.role.kind !== 'solo' && (
         <Banner
           isCompact
@@ -98,7 +97,9 @@ export function Stage({
         {/* A paginated song has the chip in the footer, because its last line cannot scroll out from under it. */}
         <View style={styles.overlay}>{!stage.pageNumbers && <MoreBelowChip stage={stage} />}</View>
       </View>
-      <StageFooter stage={stage} settings={settings} />
+      <StageFooter stage={stage} settings={settings}>
+        <ClickButton stage={stage} />
+      </StageFooter>
       <JumpBottomSheet
         isOpen={openBottomSheet === 'jump'}
         onClose={closeBottomSheet}
@@ -122,6 +123,7 @@ export function Stage({
         stage={stage}
         setlistId={setlistId}
       />
+      <ClickBottomSheet isOpen={openBottomSheet === 'click'} onClose={closeBottomSheet} click={stage.click} />
       {noteEdit && (
         <NoteBottomSheet
           item={noteEdit.item}

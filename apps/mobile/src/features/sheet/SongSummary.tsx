@@ -2,19 +2,19 @@ import { openURL } from 'expo-linking';
 import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lock from 'lucide-react-native/icons/lock';
-import Metronome from 'lucide-react-native/icons/metronome';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TempoChip } from '../../components/click/TempoChip.tsx';
 import { describeCapo } from '../../components/keys/capo-choices.ts';
 import { PagesChoice } from '../../components/pages/PagesChoice.tsx';
 import { useKeyNotice } from '../../components/pages/use-key-notice.ts';
 import { describePart, describePartKey } from '../../components/part/part-labels.ts';
 import { LastPlayedChip } from '../../components/setlists/LastPlayedChip.tsx';
-import { describeTempo, getHostName } from '../../components/songs/song-details.ts';
+import { getHostName } from '../../components/songs/song-details.ts';
 import { useGetSongOwner } from '../../components/songs/SongOwnerMark.tsx';
 import { SuggestionBanner } from '../../components/suggestions/SuggestionBanner.tsx';
 import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
@@ -138,7 +138,6 @@ export function SongSummary({
   const showsPages = isShownAsPages(song, sheet.view);
   const owner = useGetSongOwner()(song.ownerId);
   const pagesKeyNotice = useKeyNotice(song.originalKey, origin?.keyOverride ?? 0);
-  const tempo = describeTempo(song, translate);
   return (
     <View style={styles.summary}>
       <ScreenTitle
@@ -152,8 +151,8 @@ export function SongSummary({
         ) : (
           <ViewChips sheet={sheet} origin={origin} onCapoPress={onCapoPress} onPartPress={onPartPress} />
         )}
+        <TempoChip song={song} />
         <LastPlayedChip song={song} />
-        {tempo !== '' && <Chip icon={Metronome} label={tempo} />}
         {song.referenceUrl !== null && <ReferenceLinkChip url={song.referenceUrl} />}
         {song.durationSeconds !== null && (
           <Chip icon={Clock} label={formatSongDuration(song.durationSeconds)} />

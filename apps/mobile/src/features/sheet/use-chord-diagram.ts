@@ -1,6 +1,7 @@
 import type { Chord, ParsedLine } from '@setlist/chords';
 import { useState, type ComponentProps } from 'react';
 
+import { usePlayChord } from '../../components/click/use-play-chord.ts';
 import type { ChordDiagramBottomSheet } from '../../components/diagrams/ChordDiagramBottomSheet.tsx';
 import { useDialect } from '../../components/diagrams/use-dialect.ts';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
@@ -16,6 +17,7 @@ export function useChordDiagram(sourceLines: readonly ParsedLine[]): ChordDiagra
   const [chord, setChord] = useState<Chord>();
   const dialect = useDialect(sourceLines);
   const { instrument, isLeftHanded, updateSettings } = useReadingSettings();
+  const playChord = usePlayChord();
   return {
     showChord: setChord,
     diagramProps: {
@@ -25,6 +27,7 @@ export function useChordDiagram(sourceLines: readonly ParsedLine[]): ChordDiagra
       isLeftHanded,
       onInstrumentChange: (value) => updateSettings({ instrument: value }),
       onLeftHandedChange: (value) => updateSettings({ isLeftHanded: value }),
+      onPlay: playChord,
       onClose: () => setChord(undefined),
     },
   };

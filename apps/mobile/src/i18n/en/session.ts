@@ -63,7 +63,7 @@ export const sessionMessages = {
   'session.timed.duration': 'This song lasts {duration}',
   'session.timed.hint': 'For songs that have a duration',
   'session.pulse': 'Tempo pulse',
-  'session.pulse.hint': 'A silent beat, for songs that have a BPM',
+  'session.pulse.hint': 'Lights on the beat, for songs that have a BPM',
   'session.band.lead': 'Lead the band',
   'session.band.leadHint': 'They follow your song, key and scroll',
   'session.band.takeOver': 'Take over from {name}',

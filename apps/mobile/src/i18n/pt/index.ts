@@ -3,6 +3,7 @@ import { artistsMessages } from './artists.ts';
 import { authMessages } from './auth.ts';
 import { bandsMessages } from './bands.ts';
 import { chordSheetMessages } from './chord-sheet.ts';
+import { clickMessages } from './click.ts';
 import { commonMessages } from './common.ts';
 import { diagramsMessages } from './diagrams.ts';
 import { editorMessages } from './editor.ts';
@@ -25,6 +26,7 @@ export const portugueseMessages = {
   ...authMessages,
   ...bandsMessages,
   ...chordSheetMessages,
+  ...clickMessages,
   ...commonMessages,
   ...diagramsMessages,
   ...editorMessages,

@@ -67,7 +67,7 @@ export const sessionMessages: typeof englishMessages = {
   'session.timed.duration': 'Esta música dura {duration}',
   'session.timed.hint': 'Para músicas com duração definida',
   'session.pulse': 'Metrônomo visual',
-  'session.pulse.hint': 'Sem som, para músicas com BPM',
+  'session.pulse.hint': 'Luzes no tempo, para músicas com BPM',
   'session.band.lead': 'Conduzir a banda',
   'session.band.leadHint': 'Todos seguem sua música, tom e rolagem',
   'session.band.takeOver': 'Assumir no lugar de {name}',

@@ -6,6 +6,7 @@ import { hasTextAndPages } from '../../../data/pages/song-content.ts';
 import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
 import { NoteRows } from '../edits/NoteRows.tsx';
 import { ImageOptions } from '../images/ImageOptions.tsx';
@@ -78,6 +79,12 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
           onChange={(isScrollTimed) => onSettingsChange({ isScrollTimed })}
         />
       )}
+      <ListRow
+        title={translate('click.title')}
+        subtitle={translate('click.hint')}
+        hasChevron
+        onPress={() => stage.dispatch({ type: 'setBottomSheet', name: 'click' })}
+      />
       <SwitchRow
         title={translate('session.pulse')}
         subtitle={song?.bpm ? describeTempo(song, translate) : translate('session.pulse.hint')}

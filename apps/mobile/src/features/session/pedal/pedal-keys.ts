@@ -3,7 +3,14 @@ import { z } from 'zod';
 import type { LocalValue } from '../../../database/local-values.ts';
 import type { Translate } from '../../../i18n/use-translate.ts';
 
-export const PEDAL_ACTIONS = ['forward', 'back', 'toggleScroll', 'nextSong', 'previousSong'] as const;
+export const PEDAL_ACTIONS = [
+  'forward',
+  'back',
+  'toggleScroll',
+  'toggleClick',
+  'nextSong',
+  'previousSong',
+] as const;
 
 export type PedalAction = (typeof PEDAL_ACTIONS)[number];
 /** The action of each assigned key. */

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, measureSheet, renderSession } from '../../../../test/render-session.ts';
+import { buildShow, advanceTime, measureSheet, renderSession } from '../../../../test/render-session.ts';
 import { MAX_DOUBLE_PRESS_INTERVAL_MS } from './repeat-filter.ts';
 
 type Session = Awaited<ReturnType<typeof renderSession>>;
@@ -89,6 +89,18 @@ describe('the pedal screen', () => {
     await session.pressKey('Space');
 
     expect(screen.getByRole('button', { name: 'Pause scrolling' })).toBeOnTheScreen();
+  });
+
+  test('a key that is assigned to the click starts it', async () => {
+    const session = await renderSession(buildShow({ bpm: 92 }));
+
+    await visitPedalScreen(session, async () => {
+      await session.pressButton(/^Start or stop the click/);
+      await session.pressKey('KeyC');
+    });
+    await session.pressKey('KeyC');
+
+    expect(screen.getByRole('button', { name: 'Click, 92 BPM' })).toBeSelected();
   });
 
   test('removes a key', async () => {

@@ -18,7 +18,7 @@ import { createQueueState, getAdjacentItem, type QueueState } from '../queue/que
  */
 export type Detachment = 'withinItem' | 'otherItem';
 
-export type BottomSheetName = 'jump' | 'options' | 'key';
+export type BottomSheetName = 'jump' | 'options' | 'key' | 'click';
 
 export interface NoteEdit {
   item: QueueSong;

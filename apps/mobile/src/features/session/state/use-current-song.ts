@@ -8,7 +8,7 @@ import type { StageAction } from './reduce-stage.ts';
 import type { StageState } from './stage-state.ts';
 
 /** Matches no row. A heading has no song, and the queries cannot be called conditionally. */
-const NO_SONG_ID = '';
+export const NO_SONG_ID = '';
 
 export interface CurrentSong {
   song: SongRow;

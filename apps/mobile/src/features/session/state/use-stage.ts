@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useReducer, useRef, useState, type Dispatch } from 'react';
 
+import type { Click } from '../../../components/click/use-click.ts';
 import type { Direction, QueueItem } from '../../../data/session/queue-items.ts';
 import type { SourceContent } from '../../../data/session/source-queries.ts';
 import { useServices } from '../../../services/services-context.tsx';
@@ -8,6 +9,7 @@ import { useLedSessionClient } from '../follow/use-led-session-client.ts';
 import type { PageControls, PageHandle } from '../pages/page-controls.ts';
 import type { PedalPress } from '../pedal/PedalListener.tsx';
 import { getAdjacentItem } from '../queue/queue-state.ts';
+import { useStageClick } from '../tempo/use-stage-click.ts';
 import { createLineRangeStore, type LineRangeStore } from './line-range-store.ts';
 import { reduceStage, type StageAction } from './reduce-stage.ts';
 import {
@@ -24,6 +26,7 @@ export interface StageController extends StageState {
   dispatch: Dispatch<StageAction>;
   /** Undefined on a heading and on a removed song. */
   currentSong: CurrentSong | undefined;
+  click: Click;
   lineRangeStore: LineRangeStore;
   getPageControls: (item: QueueItem) => PageControls;
   /** Returns false when the song has no more content in `direction`. */
@@ -45,6 +48,7 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
   );
   const { queue, pageNumbers, autoScrollStatus } = state;
   const currentSong = useCurrentSong(state, dispatch);
+  const click = useStageClick(queue.currentItem, currentSong);
   const [lineRangeStore] = useState(createLineRangeStore);
   const leaderRange = getLeaderLineRange(state);
   useLedSessionClient(content, state, dispatch, lineRangeStore);
@@ -105,6 +109,7 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     const hasTurnedPage = (action === 'forward' || action === 'back') && turnPage(direction);
     if (hasTurnedPage || isPossibleRepeat) return;
     if (action === 'toggleScroll') dispatch({ type: 'toggleAutoScroll' });
+    else if (action === 'toggleClick') click.player.toggle();
     else stepQueue(direction);
   }
 
@@ -133,6 +138,7 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
     ...state,
     dispatch,
     currentSong,
+    click,
     lineRangeStore,
     getPageControls,
     turnPage,

@@ -1,75 +1,29 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useFrameCallback,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
+import { BeatLights } from '../../../components/click/BeatLights.tsx';
+import type { Click } from '../../../components/click/use-click.ts';
 import { describeTempo } from '../../../components/songs/song-details.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Text } from '../../../ui/Text.tsx';
-import { createThemedStyles } from '../../../ui/theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../../ui/tokens.ts';
 import { usePageFrame } from '../pages/use-page-frame.ts';
-import { countBeatsPerBar, getBeatIntensity, getBeatPosition } from './beats.ts';
 
-function BeatLight({
-  beatIndex,
-  beatPosition,
-}: {
-  beatIndex: number;
-  beatPosition: SharedValue<number>;
-}): ReactElement {
-  const styles = useStyles();
-  const intensity = useAnimatedStyle(() => ({ opacity: getBeatIntensity(beatPosition.get(), beatIndex) }));
-  return (
-    <View style={styles.track}>
-      <Animated.View style={[styles.light, beatIndex === 0 && styles.downbeatLight, intensity]} />
-    </View>
-  );
-}
-
-interface TempoPulseProps {
-  bpm: number;
-  timeSignature: string | null;
-}
-
-/** A silent metronome with one light per beat. The first bar starts when it mounts. */
-export function TempoPulse({ bpm, timeSignature }: TempoPulseProps): ReactElement {
-  const styles = useStyles();
+/** Shows the beat, whether or not the click sounds. */
+export function TempoPulse({ click: { tempo, player } }: { click: Click }): ReactElement | null {
   const translate = useTranslate();
   const { padding } = usePageFrame();
-  const beatsPerBar = countBeatsPerBar(timeSignature);
-  const beatPosition = useSharedValue(0);
-  const startTimestamp = useSharedValue<number | null>(null);
-
-  useFrameCallback(({ timestamp }) => {
-    'worklet';
-    const start = startTimestamp.get() ?? timestamp;
-    startTimestamp.set(start);
-    beatPosition.set(getBeatPosition(timestamp - start, bpm, beatsPerBar));
-  });
-
+  if (!tempo) return null;
   return (
     <View style={[styles.row, padding]}>
-      <View style={styles.lights}>
-        {Array.from({ length: beatsPerBar }, (_, beatIndex) => (
-          <BeatLight key={beatIndex} beatIndex={beatIndex} beatPosition={beatPosition} />
-        ))}
-      </View>
+      <BeatLights tempo={tempo} player={player} />
       <Text preset="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {describeTempo({ bpm, timeSignature }, translate)}
+        {describeTempo(tempo, translate)}
       </Text>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
-  lights: { flex: 1, flexDirection: 'row', gap: SPACING.xs, overflow: 'hidden' },
-  track: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
-  light: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.text },
-  downbeatLight: { backgroundColor: colors.accent },
-}));
+});

@@ -1,0 +1,25 @@
+import type { clickMessages as englishMessages } from '../en/click.ts';
+
+export const clickMessages: typeof englishMessages = {
+  'click.title': 'Metrônomo',
+  'click.label': 'Metrônomo, {tempo}',
+  'click.hint': 'Contagem, volume e lado',
+  'click.noTempo': 'Defina o BPM ao editar a música para ouvir.',
+  'click.start': 'Ligar o metrônomo',
+  'click.stop': 'Parar o metrônomo',
+  'click.mode': 'Duração',
+  'click.mode.continuous': 'Contínuo',
+  'click.mode.countIn': 'Só 2 compassos',
+  'click.channel': 'Lado',
+  'click.channel.left': 'Esquerdo',
+  'click.channel.both': 'Ambos',
+  'click.channel.right': 'Direito',
+  'click.volume': 'Volume',
+  'click.volume.lower': 'Mais baixo',
+  'click.volume.raise': 'Mais alto',
+  'click.failed': 'Não foi possível tocar o som. Se estiver em uma ligação, encerre e tente de novo.',
+  'click.hearKey': 'Ouvir o tom',
+  'click.hearChord': 'Ouvir o acorde',
+  'session.pedal.action.toggleClick': 'Ligar ou parar o metrônomo',
+  'session.pedal.action.toggleClick.hint': 'Para músicas com BPM.',
+};
