@@ -23,7 +23,10 @@ function BeatLight({ beatIndex, beatPosition }: BeatLightProps): ReactElement {
   const intensity = useAnimatedStyle(() => ({ opacity: getBeatIntensity(beatPosition.get(), beatIndex) }));
   return (
     <View style={styles.track}>
-      <Animated.View style={[styles.light, beatIndex === 0 && styles.downbeatLight, intensity]} />
+      <Animated.View
+        testID="beat-light"
+        style={[styles.light, beatIndex === 0 && styles.downbeatLight, intensity]}
+      />
     </View>
   );
 }

@@ -1,4 +1,9 @@
-import type { SoundBuffer, SoundContext, SoundNode, SoundParameter } from '../../services/audio/sound-context.ts';
+import type {
+  SoundBuffer,
+  SoundContext,
+  SoundNode,
+  SoundParameter,
+} from '../../services/audio/sound-context.ts';
 
 export const CLICK_MODES = ['continuous', 'countIn'] as const;
 export const CLICK_CHANNELS = ['left', 'both', 'right'] as const;
@@ -85,7 +90,10 @@ export class ClickTrack {
   scheduleBeats(): void {
     const elapsedSeconds = this.getElapsedSeconds();
     const firstIndex = Math.max(this.nextBeatIndex, Math.ceil(elapsedSeconds / this.beatSeconds));
-    const endIndex = Math.min(this.beatCount, Math.ceil((elapsedSeconds + LOOKAHEAD_SECONDS) / this.beatSeconds));
+    const endIndex = Math.min(
+      this.beatCount,
+      Math.ceil((elapsedSeconds + LOOKAHEAD_SECONDS) / this.beatSeconds),
+    );
     for (let beatIndex = firstIndex; beatIndex < endIndex; beatIndex++) {
       const source = this.context.createBufferSource();
       source.buffer = beatIndex % this.beatsPerBar === 0 ? this.accentBuffer : this.beatBuffer;

@@ -27,7 +27,9 @@ export interface Click {
  * Returns a click at the tempo of `song`, which stops when the calling screen loses the focus. `song` is null if
  * there is none, and undefined while it loads, when a playing click keeps its tempo.
  */
-export function useClick(song: { bpm: number | null; timeSignature: string | null } | null | undefined): Click {
+export function useClick(
+  song: { bpm: number | null; timeSignature: string | null } | null | undefined,
+): Click {
   const translate = useTranslate();
   const { audio, keepAwake } = useServices();
   const isFocused = useIsFocused();
@@ -46,7 +48,10 @@ export function useClick(song: { bpm: number | null; timeSignature: string | nul
 
   useEffect(() => (isFocused ? () => player.stop() : undefined), [player, isFocused]);
 
-  useEffect(() => player.errors.subscribe(() => showErrorToast(translate('click.failed'))), [player, translate]);
+  useEffect(
+    () => player.errors.subscribe(() => showErrorToast(translate('click.failed'))),
+    [player, translate],
+  );
 
   // A screen that locks sends the app to the background, which would stop the click.
   useEffect(() => {

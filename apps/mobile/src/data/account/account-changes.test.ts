@@ -15,7 +15,10 @@ import { runWithUserFile } from './deleted-account.ts';
 
 const song = buildSong();
 const viewRow = { ...DEFAULT_SONG_VIEW, songId: song.id, transpose: 2, playerCapoFret: 0 };
-const settingRow = { key: 'readingSettings', json: '{"prefersNoCapo":true}' };
+const settingRows = [
+  { key: 'clickSettings', json: '{"channel":"left"}' },
+  { key: 'readingSettings', json: '{"prefersNoCapo":true}' },
+];
 
 /** Returns an offline phone with an unsent song, a draft, a song view, a setting and a resume point. */
 async function createSignedInPhone() {
@@ -24,7 +27,7 @@ async function createSignedInPhone() {
   await context.database.write(async (executor) => {
     await writeDraft(executor, buildNewSongDraft(randomUUID(), 'manual', { body: 'Am F' }), 0);
     await executor.insert(songViews).values(viewRow);
-    await executor.insert(localValues).values([settingRow, { key: 'sessionResumePoint', json: 'null' }]);
+    await executor.insert(localValues).values([...settingRows, { key: 'sessionResumePoint', json: 'null' }]);
   });
   await context.database.close();
   await saveCredential(services, credential);
@@ -69,7 +72,7 @@ describe('after a sign-out', () => {
     await phone.signInAgain();
 
     expect(await phone.readRows(songViews)).toEqual([viewRow]);
-    expect(await phone.readRows(localValues)).toEqual([settingRow]);
+    expect(await phone.readRows(localValues)).toEqual(settingRows);
   });
 
   test('the phone holds no song or draft', async () => {
