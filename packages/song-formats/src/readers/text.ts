@@ -13,7 +13,12 @@ import { extractDirectives, hasTitleDirective } from './chordpro.ts';
 import { convertFlowTag, extractOnSongTitle, isOnSongText } from './onsong.ts';
 import { convertPlanningCenterLine } from './planning-center.ts';
 import { applyTranspositions, removeMarkup, substituteMetadata } from './text/chordpro-markup.ts';
-import { convertCredits, removeChatPrefixes, removeSiteControls } from './text/copied-text.ts';
+import {
+  convertCredits,
+  removeChatPrefixes,
+  removeQuotePrefixes,
+  removeSiteControls,
+} from './text/copied-text.ts';
 import { extractHeaderLines, isMusicLine } from './text/text-header.ts';
 import { extractTitleLines } from './text/text-title.ts';
 import { extractTitleKey } from './text/title-line.ts';
@@ -51,7 +56,7 @@ export function readSongText(
   text: string,
   { fileName, fields = {}, defaultFields, convention }: TextSource,
 ): PastedSongDraft {
-  const sourceLines = splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH));
+  const sourceLines = removeQuotePrefixes(splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH)));
   const lines = substituteMetadata(removeMarkup(removeSiteControls(removeChatPrefixes(sourceLines))));
   const isOnSong = getExtension(fileName) === 'onsong' || isOnSongText(lines);
   const chordProLines = lines.map((line) => convertFlowTag(convertPlanningCenterLine(line)));

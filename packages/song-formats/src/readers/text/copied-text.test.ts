@@ -19,6 +19,23 @@ test.each([
   });
 });
 
+test.each([
+  'Ana, [12/03/2026 19:42]',
+  'Ana Sample, [12 de mar de 2026 19:42]',
+  'Ana, [Mar 12, 2026 at 7:42:10 PM]:',
+])("Telegram's header %j is removed", (header) => {
+  expect(importSongText(`${header}\nBarco Lento\nTom: G\n${SHEET_IN_G}`)).toMatchObject({
+    title: 'Barco Lento',
+    body: SHEET_IN_G,
+  });
+});
+
+test('a quoted sheet reads as the sheet itself', () => {
+  const text = `Barco Lento\nTom: G\n\n${SHEET_IN_G}`;
+
+  expect(importSongText(text.replace(/^/gm, '> '))).toEqual(importSongText(text));
+});
+
 describe('text copied from a page', () => {
   test.each([
     'Cifra: Principal (violão e guitarra)\nFavoritar Cifra\ntom:\nEm',

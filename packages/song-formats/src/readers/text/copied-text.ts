@@ -16,6 +16,9 @@ const CHAT_PREFIX_PATTERN = new RegExp(
   `^(?:\\[${TIMESTAMP}\\]|${DATE},? ${TIME} -) [^:]{1,60}:(?: |$)`,
   'iu',
 );
+/** `Ana, [12 de mar de 2026 19:42]`, which Telegram puts on a line of its own. */
+const CHAT_HEADER_LINE_PATTERN = new RegExp(`^[^[\\]]{1,60}, \\[[^[\\]]{6,30} ${TIME}\\]:?$`, 'iu');
+const QUOTE_PREFIX_PATTERN = /^> ?/;
 const CHAT_NOTICE_PATTERN =
   / ?<(?:media omitted|m[ií]dia oculta|this message was edited|mensagem editada)>$|^\[?(?:forwarded|encaminhada)\]?$/i;
 
@@ -42,9 +45,20 @@ const LICENCE_LINE_PATTERN =
 const CREDIT_LINE_PATTERN =
   /^\s*(?:©|\(c\) \d{4}|copyright (?:©|\(c\)|\d{4})|for use solely with|composi[cç][aã]o(?::| de) )/i;
 
-/** Removes the time and the sender that WhatsApp puts before each message. A chord line keeps its own indent. */
+/** Removes the time and the sender that a chat app puts before each message. A chord line keeps its own indent. */
 export function removeChatPrefixes(lines: readonly string[]): string[] {
-  return lines.map((line) => line.replace(CHAT_PREFIX_PATTERN, '').replace(CHAT_NOTICE_PATTERN, ''));
+  return lines.map((line) =>
+    line
+      .replace(CHAT_HEADER_LINE_PATTERN, '')
+      .replace(CHAT_PREFIX_PATTERN, '')
+      .replace(CHAT_NOTICE_PATTERN, ''),
+  );
+}
+
+/** Removes the `>` of a reply or a forwarded mail, if every line of text has one. */
+export function removeQuotePrefixes(lines: readonly string[]): readonly string[] {
+  const isQuoted = lines.every((line) => line === '' || QUOTE_PREFIX_PATTERN.test(line));
+  return isQuoted ? lines.map((line) => line.replace(QUOTE_PREFIX_PATTERN, '')) : lines;
 }
 
 /** Joins `Tom:` with the value on the next line, as a page's table is copied. A chord above lyrics is no value. */

@@ -1,6 +1,6 @@
 /** Pictographs and dingbats, without the note and the accidentals that a key or a tempo can have. */
 const EMOJI =
-  '(?:\\d\\ufe0f?\\u20e3|[\\u{1f000}-\\u{1faff}\\u25a0-\\u2668\\u266a-\\u266c\\u2670-\\u27bf\\u2b50]|\\ufe0f|\\u200d)';
+  '(?:\\d\\ufe0f?\\u20e3|[\\u{1f000}-\\u{1faff}\\u231a-\\u23ff\\u25a0-\\u2668\\u266a-\\u266c\\u2670-\\u27bf\\u2b50]|\\ufe0f|\\u200d)';
 export const EMOJI_PATTERN = new RegExp(`${EMOJI}+`, 'gu');
 const EDGE_EMOJI_PATTERN = new RegExp(`^(?:${EMOJI} *)+|(?: ?${EMOJI})+$`, 'gu');
 const MAX_DECORATED_LENGTH = 500;

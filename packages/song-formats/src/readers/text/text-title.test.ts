@@ -60,6 +60,7 @@ test.each([
   '*Barco Lento* - Trio Aroeira\n_Tom: Em_',
   '*Barco Lento*\n*Trio Aroeira*\n*Tom*: _Em_',
   '🎵 Música: *Barco Lento*\n🎤 Artista: Trio Aroeira\n🎸 Tom: Em 🥁 BPM: 90',
+  'Barco Lento\nTrio Aroeira\n🎸 Tom: Em\n⏱️ BPM: 90',
   '# Barco Lento\n## Trio Aroeira\n- **Tom:** Em',
   'titulo: Barco Lento\nartista: Trio Aroeira\ntom: Em\n---',
   '---\ntitle: "Barco Lento"\nartist: \'Trio Aroeira\'\nkey: Em\n---',
@@ -159,6 +160,17 @@ test.each([
 
 test('the half of a title line that is sung is the title', () => {
   expect(importSongText(`Quiet Road - Trio Aroeira\n\n${SHEET_IN_G}`).title).toBe('Quiet Road');
+});
+
+test.each([
+  'Bom dia pessoal! Segue a de domingo',
+  'Hey guys, here is the one for Sunday',
+  'Para o ensaio de hoje:',
+])('the greeting %j above a plain title stays in the body', (greeting) => {
+  const { body, ...fields } = importSongText(`${greeting}\n\nBarco Lento\nTrio Aroeira\n\n${SHEET_IN_G}`);
+
+  expect(fields).toMatchObject(NAMES);
+  expect(body.split('\n')[0]).toBe(greeting);
 });
 
 test('a greeting above a bold title stays in the body', () => {

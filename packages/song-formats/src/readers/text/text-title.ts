@@ -4,6 +4,7 @@ import type { SourceSong } from '../../draft/declared-fields.ts';
 import { getTitleFromFileName } from '../../draft/file-name.ts';
 import { isHymnNumber } from '../../draft/hymn-number.ts';
 import { isSameName } from '../../pdf/song/title-text.ts';
+import { skipGreeting } from './greeting.ts';
 import { parseHeaderLine } from './header-line.ts';
 import { countWords, isTitleCase, readNameLine, type NameLine } from './name-line.ts';
 import { RULE_PATTERN, isMusicLine, parseLeadingLines } from './text-header.ts';
@@ -19,7 +20,6 @@ import {
 // missing on stage, so lines become names only on evidence that is stronger than the doubt about them.
 
 const MAX_SENTENCE_CASE_WORD_COUNT = 8;
-const MAX_GREETING_LINE_COUNT = 3;
 const TITLE_LABEL_PATTERN = /^\s*(?:title|song|t[ií]tulo) *:/i;
 const REMARK_PATTERN = /^\s*\([^()]*\)$/;
 
@@ -157,20 +157,6 @@ function isRemark(line: ParsedLine): boolean {
     (REMARK_PATTERN.test(line.text) || isHymnNumber(line.text)) &&
     !parseHeaderLine(line.text)
   );
-}
-
-/** Returns `lines` from a bold title on, if a greeting is above it and a field is below it, as in a chat message. */
-function skipGreeting(lines: readonly ParsedLine[]): readonly ParsedLine[] {
-  const titleIndex = lines.slice(0, MAX_GREETING_LINE_COUNT + 1).findIndex((line) => line.text.includes('*'));
-  if (titleIndex <= 0) return lines;
-  const title = readNameLine(lines[titleIndex]);
-  const isGreeting = lines
-    .slice(0, titleIndex)
-    .every((line) => line.kind === 'blank' || (line.kind === 'lyrics' && !isTitleCase(line.text)));
-  const hasField = lines.slice(titleIndex + 1, titleIndex + 3).some((line) => parseHeaderLine(line.text));
-  return title?.decoration === 'bold' && title.doubt === 0 && isGreeting && hasField
-    ? lines.slice(titleIndex)
-    : lines;
 }
 
 /** Moves an unlabelled title and artist from the first lines into the fields. `song` starts with text. */
