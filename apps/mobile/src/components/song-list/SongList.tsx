@@ -5,6 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ComponentType, type ReactElement, type RefObject } from 'react';
 
 import type { SongSummary } from '../../data/song-list/song-list-queries.ts';
+import { SONG_COPIES_QUERY } from '../../data/suggestions/corrected-copy.ts';
+import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import type { PagedRows } from '../../data/use-paged-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongEditorHref } from '../../navigation/routes.ts';
@@ -45,6 +47,7 @@ export function SongList({
   const copySong = useCopySong();
   const getSongOwner = useGetSongOwner();
   const menuSongOwner = menuSong ? getSongOwner(menuSong.ownerId) : undefined;
+  const { data: songCopies = [] } = useDatabaseQuery(SONG_COPIES_QUERY);
   const ownListRef = useRef<PagedListHandle>(null);
   const listRef = providedListRef ?? ownListRef;
   useScrollToTop(listRef);
@@ -53,7 +56,9 @@ export function SongList({
     const rowProps = selectMode?.isActive
       ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
       : { onPress: openSong, onMenuPress: setMenuSong };
-    return <SongListRow song={song} hidesArtist={hidesArtist} {...rowProps} />;
+    const copy = songCopies.find(({ songId }) => songId === song.id);
+    const detail = copy && translate('suggestions.copy.row', { bandName: copy.bandName });
+    return <SongListRow song={song} hidesArtist={hidesArtist} detail={detail} {...rowProps} />;
   }
 
   function listMenuActions(songId: string): MenuAction[] {

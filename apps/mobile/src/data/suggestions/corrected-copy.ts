@@ -6,7 +6,7 @@ import {
   type RepertoireEntry,
   type Sheet,
 } from '@setlist/protocol';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, exists, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import {
@@ -14,6 +14,7 @@ import {
   repertoireEntries,
   repertoireVotes,
   replacedSongs,
+  songs,
   type SongRow,
 } from '../../database/view-tables.ts';
 import type { Ids } from '../../services/ids.ts';
@@ -31,6 +32,7 @@ interface CorrectedCopy {
 
 /** The corrected copy that a band plays in place of a song. */
 export interface SongCopyInBand {
+  songId: string;
   replacementId: string;
   bandName: string;
 }
@@ -75,18 +77,32 @@ export async function planCorrectedCopy(
   ];
 }
 
+/** Lists the copies that a band still plays and that match `condition`, the latest first. */
+function listSongCopies(executor: Executor, condition: SQL): PromiseLike<SongCopyInBand[]> {
+  const { bandId, songId, replacementId, replacedAt } = replacedSongs;
+  return executor
+    .select({ songId, replacementId, bandName: bands.name })
+    .from(replacedSongs)
+    .innerJoin(bands, eq(bands.id, bandId))
+    .where(and(condition, isSongInBand(executor, bandId, replacementId)))
+    .orderBy(desc(replacedAt));
+}
+
 export function buildSongCopyQuery(songId: string): DatabaseQuery<SongCopyInBand | null> {
-  const { bandId, replacementId, replacedAt } = replacedSongs;
   return {
     key: ['songCopyInBand', songId],
     tables: [replacedSongs, ...SONG_BAND_TABLES],
-    read: async (executor) =>
-      (await executor
-        .select({ replacementId, bandName: bands.name })
-        .from(replacedSongs)
-        .innerJoin(bands, eq(bands.id, bandId))
-        .where(and(eq(replacedSongs.songId, songId), isSongInBand(executor, bandId, replacementId)))
-        .orderBy(desc(replacedAt))
-        .get()) ?? null,
+    read: async (executor) => (await listSongCopies(executor, eq(replacedSongs.songId, songId)))[0] ?? null,
   };
 }
+
+/** The copies whose original is still on this phone, which lists both. */
+export const SONG_COPIES_QUERY: DatabaseQuery<SongCopyInBand[]> = {
+  key: ['songCopiesInBands'],
+  tables: [replacedSongs, songs, ...SONG_BAND_TABLES],
+  read: async (executor) =>
+    listSongCopies(
+      executor,
+      exists(executor.select({ id: songs.id }).from(songs).where(eq(songs.id, replacedSongs.songId))),
+    ),
+};

@@ -141,7 +141,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
         <SongList
           listRef={listRef}
           songList={songList}
-          HeaderComponent={ListHeader}
+          HeaderComponent={listOptions.searchText === '' ? ListHeader : undefined}
           emptyState={emptyState}
           selectMode={selectMode}
         />

@@ -52,6 +52,7 @@ export const suggestionsMessages = {
   'suggestions.copy.confirm': 'Use the copy',
   'suggestions.copy.done': '{bandName} now plays the corrected copy',
   'suggestions.copy.banner': '{bandName} plays a corrected copy of this song.',
+  'suggestions.copy.row': '{bandName} plays a corrected copy',
   'suggestions.copy.open': 'Open',
   'suggestions.missing.title': 'This suggestion is gone',
   'suggestions.missing.message':

@@ -53,6 +53,7 @@ export const suggestionsMessages: typeof englishMessages = {
   'suggestions.copy.confirm': 'Usar a cópia',
   'suggestions.copy.done': '{bandName} agora toca a cópia corrigida',
   'suggestions.copy.banner': '{bandName} toca uma cópia corrigida desta cifra.',
+  'suggestions.copy.row': '{bandName} toca uma cópia corrigida',
   'suggestions.copy.open': 'Abrir',
   'suggestions.missing.title': 'Esta sugestão não existe mais',
   'suggestions.missing.message': 'Ela foi retirada, ou a banda não toca mais esta versão da cifra.',
