@@ -6,10 +6,11 @@ import { MIN_TOUCH_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import type { SheetMetrics } from './layout/sheet-metrics.ts';
 import { measureSymbol } from './layout/text-width.ts';
+import type { RowSymbol } from './layout/types.ts';
 import type { RowOptions } from './row-options.ts';
 
 interface ChordSymbolProps {
-  symbol: DisplaySymbol;
+  symbol: RowSymbol;
   scale: number;
   marginRight: number;
   options: RowOptions;
@@ -66,7 +67,11 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
           {renderText(raisedParts.bass, styles.chord)}
         </View>
       ) : (
-        renderText(symbol.text, { ...styles.chord, ...options.getChordStyle?.(symbol) }, 'sheet-chord')
+        renderText(
+          symbol.text,
+          { ...styles.chord, ...options.getChordStyle?.(symbol.source ?? symbol) },
+          'sheet-chord',
+        )
       )}
       {renderText(symbol.textAfter, styles.mark)}
     </>

@@ -71,17 +71,13 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
     },
     bar: {
       flexDirection: 'row',
-      paddingLeft: metrics.chordSpacing,
+      paddingLeft: metrics.barPadding,
       borderLeftWidth: BAR_RULE_WIDTH,
       borderLeftColor: colors.textMuted + HALF_OPACITY_HEX,
     },
     repeatRule: { borderLeftColor: colors.text },
-    repeatStart: {
-      marginLeft: -metrics.chordSpacing / 2,
-      marginRight: metrics.chordSpacing,
-      color: colors.text,
-    },
-    repeatEnd: { marginLeft: 'auto', marginRight: metrics.chordSpacing / 2, color: colors.text },
+    repeatStart: { marginLeft: -metrics.barPadding / 2, marginRight: metrics.barPadding, color: colors.text },
+    repeatEnd: { marginLeft: 'auto', marginRight: metrics.barPadding / 2, color: colors.text },
     tablatureBlock: { overflow: 'hidden', borderRadius: RADIUS.badge, backgroundColor: colors.surfaceMuted },
     tablatureContent: { padding: TABLATURE_PADDING },
     // The height keeps the chord of a segment that has no lyrics level with the others.

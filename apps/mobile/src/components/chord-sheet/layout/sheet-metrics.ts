@@ -20,6 +20,8 @@ export interface SheetMetrics {
   chordSpacing: number;
   /** Space between the chords of a line without lyrics. */
   chordOnlySpacing: number;
+  /** On each side of the chords in a cell of a bar grid. */
+  barPadding: number;
   minJoinerWidth: number;
   flagPadding: number;
   raisedSuffixLineHeight: number;
@@ -57,6 +59,7 @@ function buildSheetMetrics(fontSize: number, fontScale: number): SheetMetrics {
     gapHeight: Math.round(em * 0.9),
     chordSpacing: Math.round(em * 0.45),
     chordOnlySpacing: Math.round(em * 0.95),
+    barPadding: Math.round(em * 0.25),
     minJoinerWidth: Math.round(em * 0.5),
     raisedSuffixLineHeight: Math.round(em * 0.8),
     flagPadding: Math.round(em * 0.25),

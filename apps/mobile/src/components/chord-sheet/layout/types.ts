@@ -18,8 +18,13 @@ export interface SegmentsContent {
   indent: number;
 }
 
+export interface RowSymbol extends DisplaySymbol {
+  /** The symbol of the display line, if this is a copy without its bar lines. */
+  source?: DisplaySymbol;
+}
+
 export interface Bar {
-  symbols: DisplaySymbol[];
+  symbols: RowSymbol[];
   startsRepeat: boolean;
   endsRepeat: boolean;
 }

@@ -1,28 +1,37 @@
-import type { DisplaySymbol } from '@setlist/chords';
+import { formatSymbol, type DisplaySymbol } from '@setlist/chords';
 import { chunk, sumBy } from 'es-toolkit';
 
 import type { SheetMetrics } from './sheet-metrics.ts';
 import { measureSymbol, measureText } from './text-width.ts';
-import type { Bar, BarsContent } from './types.ts';
+import type { Bar, BarsContent, RowSymbol } from './types.ts';
 
-const BAR_LINE_PATTERN = /^:?\|+:?$/;
+const BAR_LINE_PATTERN = /(:?\|+:?)/;
+const UP_TO_LAST_BAR_LINE_PATTERN = /^.*\|:?/;
+const EMPTY_MARK = { chord: undefined, degree: undefined, isFlagged: false, textBefore: '', textAfter: '' };
 /** In ems of the chord font. Short bars stretch to this width, so that the cells of consecutive lines align. */
 const PREFERRED_CELL_WIDTH = 5.5;
 export const BAR_RULE_WIDTH = 2;
 
-/** Returns `symbol` and the bar lines that touch it, in order. A bar line is a string. */
-function detachBarLines(symbol: DisplaySymbol): (DisplaySymbol | string)[] {
+/** Splits `text` into its bar lines, which are strings, and the marks between them. */
+function splitMarks(text: string): (RowSymbol | string)[] {
+  return text
+    .split(BAR_LINE_PATTERN)
+    .filter((part) => part !== '')
+    .map((part) => (part.includes('|') ? part : { ...EMPTY_MARK, text: part }));
+}
+
+/** Returns `symbol` and the bar lines that touch it, in order. */
+function detachBarLines(symbol: DisplaySymbol): (RowSymbol | string)[] {
   const { text, textBefore, textAfter } = symbol;
-  if (BAR_LINE_PATTERN.test(text)) return [text];
-  const before = BAR_LINE_PATTERN.test(textBefore) ? [textBefore] : [];
-  const after = BAR_LINE_PATTERN.test(textAfter) ? [textAfter] : [];
-  if (before.length + after.length === 0) return [symbol];
-  const bareSymbol = {
-    ...symbol,
-    textBefore: before.length > 0 ? '' : textBefore,
-    textAfter: after.length > 0 ? '' : textAfter,
-  };
-  return [...before, bareSymbol, ...after];
+  if (!formatSymbol(symbol).includes('|')) return [symbol];
+  if (!symbol.chord && !symbol.isFlagged) return splitMarks(text);
+  const touchingBefore = textBefore.replace(UP_TO_LAST_BAR_LINE_PATTERN, '');
+  const touchingAfter = textAfter.split(BAR_LINE_PATTERN)[0] ?? '';
+  return [
+    ...splitMarks(textBefore.slice(0, textBefore.length - touchingBefore.length)),
+    { ...symbol, textBefore: touchingBefore, textAfter: touchingAfter, source: symbol },
+    ...splitMarks(textAfter.slice(touchingAfter.length)),
+  ];
 }
 
 /** `remark` is what follows the last bar line and has no chord, such as `(2x)`. */
@@ -44,11 +53,11 @@ function splitIntoBars(symbols: readonly DisplaySymbol[]): { bars: Bar[]; remark
 /** Includes a rule and the padding on both sides. */
 function measureCell(symbols: readonly DisplaySymbol[], metrics: SheetMetrics): number {
   const symbolsWidth = sumBy(symbols, (symbol) => measureSymbol(symbol, metrics) + metrics.chordSpacing);
-  return BAR_RULE_WIDTH + metrics.chordSpacing + symbolsWidth;
+  return BAR_RULE_WIDTH + 2 * metrics.barPadding + symbolsWidth - metrics.chordSpacing;
 }
 
 function measureBar({ symbols, startsRepeat, endsRepeat }: Bar, metrics: SheetMetrics): number {
-  const repeatMarkWidth = measureText(':', 'bold', metrics.chord.fontSize) + metrics.chordSpacing;
+  const repeatMarkWidth = measureText(':', 'bold', metrics.chord.fontSize) + metrics.barPadding / 2;
   return measureCell(symbols, metrics) + (Number(startsRepeat) + Number(endsRepeat)) * repeatMarkWidth;
 }
 

@@ -13,7 +13,7 @@ const MIN_COLUMN_WIDTH = 15;
 /** The fraction of the font size that it is worth to go from every line wrapped to none. */
 const WRAP_PENALTY = 0.3;
 /** The fraction of the font size that it is worth to go from every column break inside a section to none. */
-const SECTION_SPLIT_PENALTY = 0.12;
+const SECTION_SPLIT_PENALTY = 0.3;
 
 export interface FitOptions {
   width: number;
