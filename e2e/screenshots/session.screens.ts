@@ -85,9 +85,11 @@ defineScreenshots('landscape', { user: 'new', isMainScreen: true }, async (scena
   await waitForSheet(page);
   await captureScreen('landscape');
 
-  // A paginated sheet calls this method on each render, so removing it causes a render error.
+  // A paginated sheet calls this method for each new layout, so removing it causes a render error.
   await page.evaluate(() => Reflect.deleteProperty(Array.prototype, 'findLastIndex'));
-  await tapButton('session.nextSong');
+  await tapButton('session.options');
+  await tapButton('sheet.fontSize.larger');
+  await tapButton('common.close');
   await page.getByText(translate('session.plainText')).first().waitFor();
   await captureScreen('plain-text');
 });
