@@ -27,6 +27,16 @@ test.each(tables.map((table) => [getTableName(table), table] as const))(
   },
 );
 
+test('replaceContent leaves no free page that could hold the previous content', async () => {
+  const database = await openDatabase(createNodeSqlite(), USER_ID);
+  await database.write((executor) => insertValue(executor, 'lyrics', 'la '.repeat(100_000)));
+
+  await database.replaceContent(async (executor) => void (await insertValue(executor, 'setting')));
+
+  expect(await database.read(readKeys)).toEqual(['setting']);
+  expect(await database.read((executor) => executor.get(sql`pragma freelist_count`))).toEqual([0]);
+});
+
 test('a failed write rolls back without affecting a concurrent write', async () => {
   const database = await openDatabase(createNodeSqlite(), USER_ID);
 

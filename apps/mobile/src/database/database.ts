@@ -18,6 +18,11 @@ export interface Database {
   write<Result>(change: (executor: Executor) => PromiseLike<Result>): Promise<Result>;
   /** Calls `listener` after each commit with the names of the tables that it wrote. */
   subscribe(listener: (tableNames: ReadonlySet<string>) => void): () => void;
+  /**
+   * Replaces the whole content with a new schema and the rows that `insertRows` writes, in one transaction. Then it
+   * rewrites the file, so that no free page holds the previous content.
+   */
+  replaceContent(insertRows: (executor: Executor) => Promise<void>): Promise<void>;
   close(): Promise<void>;
   deleteFile(): Promise<void>;
 }
@@ -32,6 +37,18 @@ const CONNECTION_PRAGMAS = [
 ];
 const MAX_CONCURRENT_READS = 32;
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
+
+async function applyMigrations(executor: Executor, fromVersion: number): Promise<void> {
+  for (const statement of MIGRATIONS.slice(fromVersion).flat()) await executor.run(sql.raw(statement));
+  await executor.run(sql.raw(`pragma user_version = ${MIGRATIONS.length}`));
+}
+
+/** A virtual table drops its own shadow tables, and any table its indexes and triggers. */
+async function dropAllTables(executor: Executor): Promise<void> {
+  const rows = await executor.values<[string]>(sql`
+    select name from pragma_table_list where type in ('table', 'virtual') and name not like 'sqlite%'`);
+  for (const [name] of rows) await executor.run(sql`drop table ${sql.identifier(name)}`);
+}
 
 function createDatabase(connection: SqliteConnection): Database {
   const semaphore = new Semaphore(MAX_CONCURRENT_READS);
@@ -80,6 +97,15 @@ function createDatabase(connection: SqliteConnection): Database {
         return result;
       }),
     subscribe: commits.subscribe,
+    replaceContent: (insertRows) =>
+      runWithExclusiveAccess(async () => {
+        await runTransaction(async () => {
+          await dropAllTables(executor);
+          await applyMigrations(executor, 0);
+          await insertRows(executor);
+        });
+        await executor.run(sql`vacuum`);
+      }),
     close: () => runWithExclusiveAccess(() => connection.close()),
     deleteFile: () => runWithExclusiveAccess(() => connection.deleteFile()),
   };
@@ -91,10 +117,7 @@ async function migrateDatabase(database: Database): Promise<void> {
     throw new Error(`Database schema version ${version} is newer than the supported ${MIGRATIONS.length}`);
   }
   if (version === MIGRATIONS.length) return;
-  await database.write(async (executor) => {
-    for (const statement of MIGRATIONS.slice(version).flat()) await executor.run(sql.raw(statement));
-    await executor.run(sql.raw(`pragma user_version = ${MIGRATIONS.length}`));
-  });
+  await database.write((executor) => applyMigrations(executor, version));
 }
 
 function openUserConnection(sqlite: Sqlite, userId: string): Promise<SqliteConnection> {

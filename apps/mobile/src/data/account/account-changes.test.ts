@@ -6,6 +6,7 @@ import { buildPageImage } from '../../../test/page-device.ts';
 import { buildSongCreation, createSyncedDevice } from '../../../test/synced-device.ts';
 import { localValues, songDrafts, songViews } from '../../database/local-tables.ts';
 import { songs } from '../../database/view-tables.ts';
+import type { Sqlite } from '../../services/sqlite.ts';
 import { writeDraft } from '../drafts/draft-queries.ts';
 import { buildNewSongDraft } from '../drafts/editor-draft.ts';
 import { DEFAULT_SONG_VIEW } from '../song-views/use-song-view.ts';
@@ -20,6 +21,27 @@ const settingRows = [
   { key: 'readingSettings', json: '{"prefersNoCapo":true}' },
 ];
 
+/** From the first statement that starts with `killAt`'s prefix, no call reaches the files, as after a kill. */
+function createKillableSqlite(sqlite: Sqlite) {
+  let killPrefix: string | undefined;
+  let isKilled = false;
+  const runUnlessKilled = (task) => (isKilled ? Promise.reject(new Error('The app was killed')) : task());
+  return {
+    killAt: (statementPrefix: string) => (killPrefix = statementPrefix),
+    async openConnection(fileName: string) {
+      const connection = await sqlite.openConnection(fileName);
+      return {
+        close: connection.close,
+        deleteFile: () => runUnlessKilled(connection.deleteFile),
+        executeRaw(statement, parameters) {
+          isKilled ||= killPrefix !== undefined && statement.startsWith(killPrefix);
+          return runUnlessKilled(() => connection.executeRaw(statement, parameters));
+        },
+      };
+    },
+  };
+}
+
 /** Returns an offline phone with an unsent song, a draft, a song view, a setting and a resume point. */
 async function createSignedInPhone() {
   const { services, server, credential, context, commitMutations } = await createSyncedDevice();
@@ -32,7 +54,8 @@ async function createSignedInPhone() {
   await context.database.close();
   await saveCredential(services, credential);
   services.backend.setFailure('offline');
-  const store = createAccountStore(services);
+  const killableSqlite = createKillableSqlite(services.sqlite);
+  const store = createAccountStore({ ...services, sqlite: killableSqlite });
   await store.load();
 
   function getAccount() {
@@ -50,6 +73,7 @@ async function createSignedInPhone() {
     store,
     services,
     getAccount,
+    killAt: killableSqlite.killAt,
     signInAgain: () => signInAs(server),
     signInToNewAccount: (email = credential.email) =>
       signInAs(services.backend.createAccount(email, buildProfile({ id: randomUUID() }))),
@@ -103,6 +127,18 @@ describe('after a sign-out', () => {
     expect(await phone.readFirstUserRows(songViews)).toEqual([]);
   });
 });
+
+test.each(['insert into "song_views"', 'commit', 'vacuum'])(
+  'a kill during a sign-out, at %s, keeps the song views',
+  async (statementPrefix) => {
+    const phone = await createSignedInPhone();
+    phone.killAt(statementPrefix);
+
+    await phone.store.signOut();
+
+    expect(await phone.readFirstUserRows(songViews)).toEqual([viewRow]);
+  },
+);
 
 test('erasing the account deletes its song views', async () => {
   const phone = await createSignedInPhone();

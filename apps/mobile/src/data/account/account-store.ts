@@ -6,7 +6,7 @@ import type { Services } from '../../services/services.ts';
 import { openAccount, type Account } from './account.ts';
 import { deleteCredential, readCredential, revokeQueuedTokens, saveCredential } from './credential-store.ts';
 import { deleteUserIdRecord, recordUserId } from './deleted-account.ts';
-import { createSettingsFile, readPlayerSettings } from './player-settings.ts';
+import { keepOnlyPlayerSettings } from './player-settings.ts';
 
 type AccountState =
   | { status: 'loading' }
@@ -81,8 +81,7 @@ export function createAccountStore(services: Services): AccountStore {
       : { status: 'signedOut' };
   }
 
-  async function deleteAccountData(account: Account): Promise<void> {
-    await account.database.deleteFile();
+  async function deleteFilesAndCredential(account: Account): Promise<void> {
     await services.pageStore.deleteDirectory(account.userId);
     services.shareSheet.deleteSharedFiles();
     await deleteCredential(services, account.authToken);
@@ -106,15 +105,20 @@ export function createAccountStore(services: Services): AccountStore {
       }),
     signOut: () =>
       changeAccount(loadSavedState, async (account) => {
-        // A damaged file or a full disk must not block the sign-out.
-        const { reportError } = services.monitoring;
-        const settings = await account.database.read(readPlayerSettings).catch(reportError);
-        await deleteAccountData(account);
-        if (settings) await createSettingsFile(services.sqlite, account.userId, settings).catch(reportError);
+        try {
+          await keepOnlyPlayerSettings(account.database);
+          await account.database.close();
+        } catch (error) {
+          // A damaged file or a full disk must not block the sign-out.
+          services.monitoring.reportError(error);
+          await account.database.deleteFile();
+        }
+        await deleteFilesAndCredential(account);
       }),
     eraseAccount: () =>
       changeAccount(loadSavedState, async (account) => {
-        await deleteAccountData(account);
+        await account.database.deleteFile();
+        await deleteFilesAndCredential(account);
         await deleteUserIdRecord(services, account.email);
       }),
     discardDeletedAccount: () =>
