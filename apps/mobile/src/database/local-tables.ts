@@ -7,9 +7,6 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 export const songViews = sqliteTable('song_views', {
   songId: text().notNull(),
   transpose: integer().notNull(),
-  /** Null uses the player's default, as in `instrumentSemitones`. */
-  notation: text({ enum: ['chords', 'degrees', 'lyrics'] }),
-  instrumentSemitones: integer().$type<InstrumentSemitones>(),
   accidentals: text({ enum: ['sharps', 'flats'] }),
   playerCapoFret: integer(),
   /** Used as the original key of a bandmate's song that has none. */
@@ -22,6 +19,9 @@ export const songViews = sqliteTable('song_views', {
   rewriteSemitones: integer().notNull().default(0),
   /** Whether a song that has both text and pages shows its pages. */
   prefersPages: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Null uses the player's default, as in `instrumentSemitones`. */
+  notation: text({ enum: ['chords', 'degrees', 'lyrics'] }),
+  instrumentSemitones: integer().$type<InstrumentSemitones>(),
 });
 
 /** Settings and drafts by key; see local-values.ts. */
