@@ -46,6 +46,25 @@ test('a tap and the pedal turn pages, and only the pedal goes on to the next son
   await expect(page.getByRole('heading', { name: /Rain Road/ })).toBeVisible();
 });
 
+test("a small phone shows the next song's whole title together with the page controls", async ({
+  server,
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const songIds = [
+    await seedPagesSong(server, account),
+    await seedSong(account, { title: 'Amanhecer no Cais' }),
+  ];
+  const setlistId = await seedSetlist(account, { songIds });
+  const { page } = await openDevice({ account, path: `/session?setlistId=${setlistId}`, size: 'small' });
+  await getButton(page, 'Next page').waitFor();
+
+  const title = page.getByRole('group', { name: /^Next:/ }).getByText('Amanhecer no Cais');
+
+  expect(await title.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
 test('a page at full width scrolls to its end before it turns', async ({
   server,
   createAccount,

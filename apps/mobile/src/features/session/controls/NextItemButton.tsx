@@ -4,41 +4,44 @@ import { View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { joinLabels } from '../../../ui/join-labels.ts';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { getAdjacentItem, type QueueState } from '../queue/queue-state.ts';
-import { useItemLabels } from '../queue/use-item-labels.ts';
+import type { QueueState } from '../queue/queue-state.ts';
 import { BarText } from './BarText.tsx';
+import { useNextItemLabels } from './use-next-item-labels.ts';
+
+interface NextItemButtonProps {
+  queue: QueueState;
+  /** Shows only the arrow. `NextItemLine` then names the item. */
+  isCompact: boolean;
+  onPress: () => void;
+}
 
 /** Shows the title and key of the next item. A queue of one item has no such button. */
-export function NextItemButton({
-  queue,
-  onPress,
-}: {
-  queue: QueueState;
-  onPress: () => void;
-}): ReactElement | null {
+export function NextItemButton({ queue, isCompact, onPress }: NextItemButtonProps): ReactElement | null {
   const styles = useStyles();
   const translate = useTranslate();
-  const getItemLabels = useItemLabels(queue);
+  const labels = useNextItemLabels(queue);
   if (queue.items.length === 1) return null;
-  const nextItem = getAdjacentItem(queue, 1);
-  const labels = nextItem && getItemLabels(nextItem);
-  const keyName = labels?.partKey ?? labels?.keyName;
+  const arrowProps = {
+    icon: ChevronRight,
+    label: translate('session.nextSong'),
+    isDisabled: !labels,
+    onPress,
+  };
+  if (isCompact) return <IconButton {...arrowProps} variant="muted" style={styles.compactArrow} />;
 
   return (
     <View style={styles.pill}>
       {labels ? (
         <Touchable onPress={onPress} style={styles.texts}>
-          <View
-            role="group"
-            aria-label={`${translate('session.upNext')} ${joinLabels(labels.title, keyName)}`}
-          >
+          <View role="group" aria-label={labels.accessibleName}>
             <BarText preset="caption" color="textMuted">
               {translate('session.upNext')}
-              {keyName ? <BarText preset="chord" color="accent">{` ${keyName}`}</BarText> : null}
+              {labels.keyName ? (
+                <BarText preset="chord" color="accent">{` ${labels.keyName}`}</BarText>
+              ) : null}
             </BarText>
             <BarText preset="bodyStrong" style={styles.title}>
               {labels.title}
@@ -52,13 +55,7 @@ export function NextItemButton({
           </BarText>
         </View>
       )}
-      <IconButton
-        icon={ChevronRight}
-        label={translate('session.nextSong')}
-        isDisabled={!labels}
-        onPress={onPress}
-        style={styles.arrow}
-      />
+      <IconButton {...arrowProps} style={styles.arrow} />
     </View>
   );
 }
@@ -75,5 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   texts: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xl },
   arrow: { height: 'auto' },
+  compactArrow: { width: 52, height: 52, marginLeft: 'auto' },
   title: { fontSize: 18 },
 }));

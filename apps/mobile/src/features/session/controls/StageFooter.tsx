@@ -18,6 +18,7 @@ import type { StageController } from '../state/use-stage.ts';
 import { FadingView } from './FadingView.tsx';
 import { MoreBelowChip } from './MoreBelowChip.tsx';
 import { NextItemButton } from './NextItemButton.tsx';
+import { NextItemLine } from './NextItemLine.tsx';
 import { PageStepper } from './PageStepper.tsx';
 import { ScrollRateControl } from './ScrollRateControl.tsx';
 import { useReturnAction } from './use-return-action.ts';
@@ -33,7 +34,7 @@ export function StageFooter({ stage, settings, children }: StageFooterProps): Re
   const { queue, currentSong, pageNumbers, autoScrollStatus, dispatch, stepQueue } = stage;
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const { padding, canPaginate, fitsTwoColumns: isWide } = usePageFrame();
+  const { padding, canPaginate, fitsTwoColumns: isWide, isCompact } = usePageFrame();
   const returnAction = useReturnAction(stage);
   const isAutoScrolling = autoScrollStatus === 'running';
   const showsRate = currentSong !== undefined && autoScrollStatus !== 'stopped';
@@ -54,6 +55,7 @@ export function StageFooter({ stage, settings, children }: StageFooterProps): Re
   return (
     <View style={[styles.footer, padding, { paddingBottom: Math.max(SPACING.sm, insets.bottom) }]}>
       {!isWide && optionalControls}
+      {isCompact && <NextItemLine queue={queue} />}
       <View style={styles.controls}>
         <FadingView shouldFade={isAutoScrolling} style={styles.controls}>
           <IconButton
@@ -89,7 +91,7 @@ export function StageFooter({ stage, settings, children }: StageFooterProps): Re
         </FadingView>
         {isWide && optionalControls}
         {children}
-        <NextItemButton queue={queue} onPress={() => stepQueue(1)} />
+        <NextItemButton queue={queue} isCompact={isCompact} onPress={() => stepQueue(1)} />
       </View>
     </View>
   );
