@@ -43,6 +43,8 @@ export interface Section {
   /** As written, without brackets or colon. Empty for a directive that has no label, such as `{soc}`. */
   label: string;
   type: SectionType;
+  /** Set by `appendSegue`: the next song starts here. */
+  isSegue?: boolean;
 }
 
 export interface Directive {

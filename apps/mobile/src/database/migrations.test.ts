@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { USER_ID } from '../../test/builders.ts';
 import { createNodeSqlite } from '../../test/node-sqlite.ts';
 import { openDatabase } from './database.ts';
+import { songViews } from './local-tables.ts';
 import { MIGRATIONS } from './migrations.ts';
 import { syncState } from './sync-tables.ts';
 import { songs } from './view-tables.ts';
@@ -39,4 +40,18 @@ test('a song in a file of the first version is indexed again when its title chan
     executor.values(sql`select rowid from song_name_search('river NOT rain')`),
   );
   expect(matches).toHaveLength(1);
+});
+
+test.each([
+  ['chords', null],
+  ['lyrics', 'lyrics'],
+])('the notation %s of a released song view becomes %s', async (releasedNotation, notation) => {
+  const database = await openFirstVersionFile(
+    `insert into song_views (song_id, transpose, notation, font_size, scroll_speed)
+    values ('id', 2, '${releasedNotation}', 18, 4)`,
+  );
+
+  const rows = await database.read((executor) => executor.select().from(songViews));
+
+  expect(rows).toMatchObject([{ transpose: 2, notation, instrumentSemitones: null }]);
 });

@@ -72,7 +72,8 @@ export function buildDisplayLines(
     if (section.type === 'chorus') {
       chorusEnd = hasVerseLabels || line.directive?.name === 'start_of_chorus' ? 'nextSection' : 'nextGap';
     }
-    appendLine({ kind: 'section', text: getSectionLabel(section, line, options) }, sourceLineIndex);
+    const text = getSectionLabel(section, line, options);
+    appendLine({ kind: 'section', text, ...(section.isSegue && { isSegue: true }) }, sourceLineIndex);
     if (isLabelOnly(section, line, options)) endSection(sourceLineIndex);
   }
 

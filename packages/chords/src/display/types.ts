@@ -30,7 +30,7 @@ export interface MonospaceLine {
 export type DisplayContent =
   | { kind: 'lyrics'; segments: readonly DisplaySegment[] }
   | { kind: 'chords'; symbols: readonly DisplaySymbol[] }
-  | { kind: 'section'; text: string }
+  | { kind: 'section'; text: string; isSegue?: boolean }
   | { kind: 'comment'; text: string }
   | { kind: 'tablature'; lines: readonly MonospaceLine[] }
   | { kind: 'gap' };

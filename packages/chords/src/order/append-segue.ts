@@ -38,7 +38,7 @@ export function appendSegue(
   segue: Segue,
 ): ParsedLine[] {
   const addedLines: ParsedLine[] = [
-    { ...createPlainLine('section', ''), section: { label: segue.label, type: 'other' } },
+    { ...createPlainLine('section', ''), section: { label: segue.label, type: 'other', isSegue: true } },
     createPlainLine('comment', segue.remark),
     ...getOpeningLines(segue.lines),
   ];

@@ -65,6 +65,18 @@ describe('a label with no lines', () => {
     expect(formatOrdered(body)).toBe(body);
   });
 
+  test('a label above its own subheading is no repeat', () => {
+    const body = joinStanzas(VERSE, CHORUS, '[Verse]', '[Picking - Verse]\n[G]Running up');
+
+    expect(formatOrdered(body)).toBe(body);
+  });
+
+  test('stays a label when the repeats would make the sheet huge', () => {
+    const body = `[Chorus]\n${'La la la\n'.repeat(2000)}${'[Chorus]\n'.repeat(2000)}`;
+
+    expect(orderBody(body).lines).toHaveLength(4002);
+  });
+
   test('a label above labelled tablature is no repeat', () => {
     const body = joinStanzas('[Solo]\nG D', VERSE, '[Solo]', 'Parte 1 de 2\ne|--3--5--|\nB|--3--5--|');
 

@@ -15,6 +15,9 @@ import {
 } from './read-sections.ts';
 import type { Passage } from './split-passages.ts';
 
+/** Repeats multiply a sheet's length. Past this many characters, it stays as written. */
+const MAX_PLAYED_LENGTH = 200_000;
+
 export interface OrderOptions {
   /** The song's sounding key. */
   originalKey?: string | null;
@@ -46,6 +49,15 @@ interface PlayedPart extends SheetPart {
 
 function isRepeatLabel({ passage, section }: SheetPart): boolean {
   return section !== undefined && !passage.hasMusic;
+}
+
+function isWithinLengthLimit(sections: readonly SongSection[]): boolean {
+  let length = 0;
+  for (const { passage } of sections) {
+    for (const { text } of passage.lines) length += text.length + 1;
+    if (length > MAX_PLAYED_LENGTH) return false;
+  }
+  return true;
 }
 
 function getWrittenRepeatCount({ labelLine }: Passage): number {
@@ -145,12 +157,12 @@ export function orderSheet(lines: readonly ParsedLine[], options: OrderOptions =
   const sections = listSections(parts);
   const names = options.sectionOrder ?? [];
   const missingNames = [...new Set(names)].filter((name) => !findSection(sections, name));
+  const order = names.flatMap((name) => findSection(sections, name) ?? []);
 
-  if (names.length > 0 && missingNames.length === 0) {
-    const order = names.flatMap((name) => findSection(sections, name) ?? []);
+  if (order.length > 0 && missingNames.length === 0 && isWithinLengthLimit(order)) {
     return { ...joinParts(reorderParts(parts, order), writtenKey), sections, missingNames };
   }
-  if (parts.some(isRepeatLabel))
+  if (parts.some(isRepeatLabel) && isWithinLengthLimit(parts.flatMap(({ section }) => section ?? [])))
     return { ...joinParts(parts.map(writeOutRepeat), writtenKey), sections, missingNames };
   const playedSections = parts.flatMap(({ passage: { startIndex }, section, repeatCount }) =>
     section ? { section, repeatCount, startIndex } : [],

@@ -56,19 +56,11 @@ function isSection({ startIndex, labelLine, lines, hasMusic }: Passage): boolean
   return lines.some(({ tokens }) => tokens.some(({ chord }) => chord));
 }
 
-/** A directive with no label, such as `{soc}` or `{chorus}`, matches any label of its type. */
-function findLatestOfType(parts: readonly SheetPart[], { labelLine }: Passage): SongSection | undefined {
-  const matchesAnyLabel = labelLine?.directive?.name === 'chorus';
-  return parts.findLast(
-    ({ section }) =>
-      section && section.type === labelLine?.section?.type && (matchesAnyLabel || section.label === ''),
-  )?.section;
-}
-
 /** Returns the parts of a sheet as written. A label with no lines gets the latest earlier section of its name. */
 export function readSheetParts(lines: readonly ParsedLine[], writtenKey: string | undefined): SheetPart[] {
   const parts: SheetPart[] = [];
   const latestSectionsByName = new Map<string, SongSection>();
+  const latestSectionsByType = new Map<SectionType | undefined, SongSection>();
   const sectionCountsByName = new Map<string, number>();
   const sectionsByContent = new Map<string, SongSection>();
 
@@ -91,6 +83,12 @@ export function readSheetParts(lines: readonly ParsedLine[], writtenKey: string 
     return section;
   }
 
+  /** `{chorus}`, and a section with no label of its own such as `{soc}`, match any label of their type. */
+  function findLatestOfType(labelLine: ParsedLine): SongSection | undefined {
+    const section = latestSectionsByType.get(labelLine.section?.type);
+    return labelLine.directive?.name === 'chorus' || section?.label === '' ? section : undefined;
+  }
+
   for (const passage of splitPassages(lines, writtenKey)) {
     const baseName = getBaseName(passage);
     const foldedName = foldText(baseName);
@@ -98,8 +96,9 @@ export function readSheetParts(lines: readonly ParsedLine[], writtenKey: string 
     if (isSection(passage)) {
       section = addSection(passage, baseName, foldedName);
       latestSectionsByName.set(foldedName, section);
+      latestSectionsByType.set(section.type, section);
     } else if (passage.labelLine) {
-      section = latestSectionsByName.get(foldedName) ?? findLatestOfType(parts, passage);
+      section = latestSectionsByName.get(foldedName) ?? findLatestOfType(passage.labelLine);
     }
     parts.push({ passage, section });
   }

@@ -43,6 +43,12 @@ function isSecondLabel({ labelLine, lines, endDirectiveName }: LineGroup, line: 
   return hasEnvironment && labelLine.section?.type === line.section?.type;
 }
 
+/** `[Dedilhado - Primeira Parte]` directly under `[Primeira Parte]` belongs to it. */
+function isSubheading({ labelLine, hasMusic }: LineGroup, line: ParsedLine): boolean {
+  const label = labelLine?.section?.label;
+  return !hasMusic && label !== undefined && line.section?.label.endsWith(` - ${label}`) === true;
+}
+
 function isLastLine(group: LineGroup, line: ParsedLine, hasVerseLabels: boolean): boolean {
   if (group.endDirectiveName) return line.directive?.name === group.endDirectiveName;
   if (line.directive?.name === 'chorus') return true;
@@ -58,7 +64,7 @@ function groupLines(lines: readonly ParsedLine[]): LineGroup[] {
   let group: LineGroup | undefined;
   for (const [startIndex, line] of lines.entries()) {
     const isLabel = isSectionStart(line);
-    if (!group || (isLabel && !isSecondLabel(group, line))) {
+    if (!group || (isLabel && !isSecondLabel(group, line) && !isSubheading(group, line))) {
       group = { startIndex, labelLine: undefined, lines: [], hasMusic: false, endDirectiveName: undefined };
       groups.push(group);
     }

@@ -110,6 +110,32 @@ test('a song view imports back with its song', () => {
   expect(songViews).toEqual([{ songId: '1', song: songs[0], view }]);
 });
 
+test('section orders and a segue import back', () => {
+  const itemFields = {
+    kind: 'song',
+    keyOverride: 0,
+    note: null,
+    sectionOrder: ['Verse'],
+    hasSegue: true,
+  } as const;
+  const setlist = {
+    name: 'Show',
+    kind: 'show',
+    date: null,
+    startTime: null,
+    venue: null,
+    notes: null,
+  } as const;
+
+  const { songs, setlists } = exportAndImport({
+    songs: [buildLibrarySong('1', { sectionOrder: ['Chorus', 'Chorus'] })],
+    setlists: [{ ...setlist, items: [{ ...itemFields, id: 'item', songId: '1' }] }],
+  });
+
+  expect(songs).toMatchObject([{ sectionOrder: ['Chorus', 'Chorus'] }]);
+  expect(setlists).toMatchObject([{ items: [itemFields] }]);
+});
+
 test('a backup of version 1 imports whole', () => {
   const result = importFile(JSON_PATH, JSON.stringify(releasedBackup));
 

@@ -126,11 +126,14 @@ export function SectionOrderEditor({
   }
 
   if (missingNames.length === 0 && sections.every(({ type }) => type === undefined))
-    return <Banner message={translate('order.noSections')} />;
+    return <Banner message={translate('order.noSections')} style={styles.banner} />;
   return (
     <View>
       {missingNames.length > 0 && (
-        <Banner message={translate('order.missing', { names: missingNames.join(', ') })} />
+        <Banner
+          message={translate('order.missing', { names: missingNames.join(', ') })}
+          style={styles.banner}
+        />
       )}
       <SectionHeader
         title={translate('order.played')}
@@ -181,5 +184,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  banner: { marginTop: SPACING.md },
   hint: { flex: 1, textAlign: 'center' },
 }));

@@ -116,7 +116,7 @@ export function StageHeader({
             <Titles queue={queue} roleStatus={roleStatus} subtitle={subtitle} />
           )}
         </View>
-        {isWide && children}
+        {isWide && <View style={styles.wideSlot}>{children}</View>}
         <IconButton
           icon={SlidersHorizontal}
           color="textMuted"
@@ -153,6 +153,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: SPACING.md,
   },
   titles: { flex: 1, marginLeft: SPACING.sm },
+  wideSlot: { maxWidth: '55%' },
   detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   detail: { flex: 1 },
   positionTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

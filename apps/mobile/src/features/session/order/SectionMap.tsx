@@ -1,3 +1,4 @@
+import { LIMITS } from '@setlist/protocol';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ScrollView, View, type ScrollViewInstance } from 'react-native';
@@ -38,8 +39,7 @@ function SectionChips({
   const translate = useTranslate();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>({});
-  const { sections, playedSections } = orderSong(song, item);
-  const shortTitles = getShortTitles(sections, translate);
+  const { playedSections } = orderSong(song, item);
   const { lineRangeStore } = stage;
   const leaderPosition = getLeaderLineRange(stage)?.start;
   const currentIndex = useLineRange(lineRangeStore, (range) =>
@@ -51,7 +51,9 @@ function SectionChips({
     scrollRef.current?.scrollTo({ x: Math.max(0, currentOffset - LEADING_WIDTH) });
   }, [currentOffset]);
 
-  if (playedSections.length < MIN_SECTION_COUNT) return null;
+  if (playedSections.length < MIN_SECTION_COUNT || playedSections.length > LIMITS.sectionsPerOrder)
+    return null;
+  const shortTitles = getShortTitles([...new Set(playedSections.map(({ section }) => section))], translate);
   return (
     <ScrollView
       ref={scrollRef}
