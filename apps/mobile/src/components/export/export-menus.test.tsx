@@ -18,7 +18,7 @@ async function renderScreen(initialUrl: string) {
   async function pressButtons(...names: (string | RegExp)[]) {
     for (const name of names) await user.press(await screen.findByRole('button', { name }));
   }
-  return { pressButtons, shareSheet: services.shareSheet };
+  return { user, pressButtons, shareSheet: services.shareSheet };
 }
 
 test('a song is shared as text in the key on screen', async () => {
@@ -88,4 +88,18 @@ test('a failed "Export everything" is reported and can be tried again', async ()
   await pressButtons('Export ZIP');
 
   await waitFor(() => expect(shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]));
+});
+
+test("a setlist is printed for an instrument in Bb, from each song's setlist key", async () => {
+  const { user, pressButtons, shareSheet } = await renderScreen(`/setlists/${setlist.id}`);
+  await pressButtons('Share', /^Print a part/);
+
+  await user.press(await screen.findByRole('radio', { name: 'Bb' }));
+  await pressButtons('Export PDF');
+
+  await waitFor(() =>
+    expect(shareSheet.sharedPdfs).toEqual([
+      { fileName: 'Harbor Festival - Part in Bb.pdf', html: expect.stringContaining('B (concert A)') },
+    ]),
+  );
 });
