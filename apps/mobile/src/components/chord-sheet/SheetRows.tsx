@@ -27,7 +27,11 @@ function renderContent(content: RowContent, options: RowOptions): ReactElement |
       return <TablatureBlock content={content} options={options} />;
     case 'section':
       return (
-        <Text role="heading" allowFontScaling={false} style={options.styles.section}>
+        <Text
+          role="heading"
+          allowFontScaling={false}
+          style={[options.styles.section, content.isSegue && options.styles.segue]}
+        >
           {content.text}
         </Text>
       );

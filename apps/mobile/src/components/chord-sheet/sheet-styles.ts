@@ -32,6 +32,7 @@ type TextStyleName =
   | 'repeatEnd'
   | 'flagText'
   | 'section'
+  | 'segue'
   | 'comment'
   | 'tablature'
   | 'tablatureChords'
@@ -102,6 +103,7 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
       color: colors.textMuted,
       textTransform: 'uppercase',
     },
+    segue: { color: colors.onAccent, backgroundColor: colors.accent, textAlign: 'center' },
     comment: { ...metrics.comment, fontFamily: FONT_FAMILIES.regular, color: colors.textMuted },
     tablature: {
       ...metrics.tablature,

@@ -85,12 +85,19 @@ function wrapText(text: string, maxWidth: number, measureLyrics: (text: string) 
     .map((segment) => segment.text);
 }
 
-function layOutSection(label: string, maxWidth: number, { section }: SheetMetrics): SizedContent[] {
+function layOutSection(
+  line: Extract<DisplayLine, { kind: 'section' }>,
+  maxWidth: number,
+  { section }: SheetMetrics,
+): SizedContent[] {
   return wrapText(
-    label,
+    line.text,
     maxWidth,
     (text) => measureText(text.toUpperCase(), 'bold', section.fontSize) + text.length * section.letterSpacing,
-  ).map((text) => ({ content: { kind: 'section', text }, height: section.lineHeight }));
+  ).map((text) => ({
+    content: { kind: 'section', text, isSegue: line.isSegue },
+    height: section.lineHeight,
+  }));
 }
 
 function layOutComment(commentText: string, maxWidth: number, { comment }: SheetMetrics): SizedContent[] {
@@ -131,7 +138,7 @@ function layOutLine(
       return layOutSegments(segments, metrics.chordOnlySpacing, maxWidth, metrics);
     }
     case 'section':
-      return layOutSection(line.text, maxWidth, metrics);
+      return layOutSection(line, maxWidth, metrics);
     case 'comment':
       return layOutComment(line.text, maxWidth, metrics);
     case 'tablature':

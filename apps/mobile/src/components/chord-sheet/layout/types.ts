@@ -47,7 +47,8 @@ export type RowContent =
   | SegmentsContent
   | BarsContent
   | TablatureContent
-  | { kind: 'section' | 'comment'; text: string }
+  | { kind: 'section'; text: string; isSegue?: boolean }
+  | { kind: 'comment'; text: string }
   | { kind: 'gap' };
 
 export interface SheetRow {
