@@ -23,7 +23,7 @@ export { suggestKeyCorrection } from './key/suggest-key-correction.ts';
 export { suggestOriginalKey } from './key/suggest-original-key.ts';
 export { appendSegue, type Segue } from './order/append-segue.ts';
 export { abbreviateLabels } from './order/labels.ts';
-export { orderSheet, type OrderedSheet, type OrderOptions, type PlayedSection } from './order/order-sheet.ts';
+export { orderSheet, type OrderedSheet, type PlayedSection } from './order/order-sheet.ts';
 export { findSection, type SongSection } from './order/read-sections.ts';
 export { getSyllableIndexes, getTextWidth, getTokenColumns } from './sheet/columns.ts';
 export { parseDirective } from './sheet/directives.ts';

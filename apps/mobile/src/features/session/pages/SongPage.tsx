@@ -39,7 +39,8 @@ interface FormattedSongProps {
 
 function FormattedSong(props: FormattedSongProps): ReactElement | null {
   const { song, item, segue, privateNote, semitones, sizing, rate, controls } = props;
-  const songSheet = usePlayerSheet(song, semitones, item);
+  // `item` is replaced when it becomes current, which must not lay the sheet out again.
+  const songSheet = usePlayerSheet(song, semitones, { sectionOrder: item.sectionOrder });
   if (!songSheet) return null;
 
   const header = <SongNotes sheet={songSheet} itemNote={item.note} privateNote={privateNote} />;
