@@ -155,7 +155,7 @@ test('6. a member who joined by code sees a song that the owner adds from its sh
   await getButton(anaPage, 'Add to band repertoire').click();
   await getButton(anaPage, /^North/).click();
 
-  await getButton(brunoPage, /^Rain Road/).click();
+  await getButton(brunoPage, /^G Rain Road/).click();
   await expect(getChords(brunoPage)).toHaveText(RAIN_ROAD_CHORDS);
 });
 

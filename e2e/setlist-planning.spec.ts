@@ -42,11 +42,11 @@ test("an answer given offline survives a restart and a bandmate's edits of the l
   await getButton(anaPage, 'Add').click();
   await getButton(anaPage, /^Who plays/).click();
   await getButton(anaPage, 'Add all').click();
-  await expect(getButton(brunoPage, 'You, No answer')).toBeVisible();
+  await expect(getButton(brunoPage, 'You No answer')).toBeVisible();
 
   await brunoDevice.setOffline(true);
   await getButton(brunoPage, 'I’m in').click();
-  await expect(getButton(brunoPage, 'You, Confirmed')).toBeVisible();
+  await expect(getButton(brunoPage, 'You Confirmed')).toBeVisible();
   await getButton(anaPage, /^Bruno Tap to add a part/).click();
   await getButton(anaPage, 'Bass').click();
   await getButton(anaPage, 'Save').click();
@@ -54,12 +54,12 @@ test("an answer given offline survives a restart and a bandmate's edits of the l
   await anaPage.getByRole('textbox', { name: 'Name' }).fill('Davi');
   await getButton(anaPage, 'Save').click();
   await brunoDevice.restartApp(path);
-  await expect(getButton(brunoPage, 'You, Confirmed')).toBeVisible();
+  await expect(getButton(brunoPage, 'You Confirmed')).toBeVisible();
   await brunoDevice.setOffline(false);
 
   await expect(getButton(anaPage, 'Bruno Bass · Confirmed')).toBeVisible();
-  await expect(getButton(brunoPage, 'You, Bass, Confirmed')).toBeVisible();
-  await expect(getButton(brunoPage, 'Davi, No answer')).toBeVisible();
+  await expect(getButton(brunoPage, 'You Bass Confirmed')).toBeVisible();
+  await expect(getButton(brunoPage, 'Davi No answer')).toBeVisible();
 });
 
 test('what a bandmate changed is counted, marked once, and opens in the new key', async ({
@@ -118,7 +118,7 @@ test("next week is planned offline, with the singer's last key", async ({ create
     { name: 'setAttendance', setlistId, performerId: brunoId, attendance: 'accepted' },
   ]);
   const { page, setOffline, restartApp } = await openDevice({ account: ana, path });
-  await expect(getButton(page, 'Bruno, Vocals, Confirmed')).toBeVisible();
+  await expect(getButton(page, 'Bruno Vocals Confirmed')).toBeVisible();
   await setOffline(true);
 
   await getButton(page, 'More options').click();
@@ -136,6 +136,6 @@ test("next week is planned offline, with the singer's last key", async ({ create
 
   const { page: brunoPage } = await openDevice({ account: bruno, path: nextWeekPath });
   await expect(brunoPage.getByText('Service · Jan 13, 2999')).toBeVisible();
-  await expect(getButton(brunoPage, 'You, Vocals, No answer')).toBeVisible();
+  await expect(getButton(brunoPage, 'You Vocals No answer')).toBeVisible();
   await expect(getButton(brunoPage, 'Key of Compass Rose: A')).toBeVisible();
 });

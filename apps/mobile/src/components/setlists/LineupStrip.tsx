@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { listPerformers, type LineupSource } from '../../data/setlists/lineup.ts';
@@ -29,31 +29,36 @@ export function LineupStrip({ setlist, backgroundColor, onPress }: LineupStripPr
   } as const;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-      {listPerformers(setlist).map((performer) => {
-        const name = getPerformerName(performer, userId, translate);
-        const label = [name, performer.part, describeAttendance(performer, translate)]
-          .filter(Boolean)
-          .join(', ');
-        return (
-          <Touchable key={performer.id} aria-label={label} onPress={onPress} style={styles.performer}>
-            <PerformerAvatar performer={performer} ringColor={backgroundColor} />
-            <Text {...textProps} style={styles.name}>
-              {name}
-            </Text>
+      {listPerformers(setlist).map((performer) => (
+        <Touchable key={performer.id} onPress={onPress} style={styles.performer}>
+          <View style={styles.texts}>
+            <Text {...textProps}>{getPerformerName(performer, userId, translate)}</Text>
             {performer.part !== null && (
               <Text {...textProps} color="textMuted">
                 {performer.part}
               </Text>
             )}
-          </Touchable>
-        );
-      })}
+          </View>
+          <View role="img" aria-label={describeAttendance(performer, translate)}>
+            <PerformerAvatar performer={performer} ringColor={backgroundColor} />
+          </View>
+        </Touchable>
+      ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.sm },
-  performer: { minWidth: 62, maxWidth: 104, alignItems: 'center', paddingHorizontal: SPACING.xs },
-  name: { marginTop: SPACING.xs },
+  // Reversed, so that a screen reader says the name before the answer.
+  performer: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minWidth: 62,
+    maxWidth: 104,
+    paddingHorizontal: SPACING.xs,
+  },
+  texts: { alignItems: 'center', maxWidth: '100%' },
 });
