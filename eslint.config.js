@@ -97,9 +97,19 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          name: 'lucide-react-native',
-          allowTypeImports: true,
-          message: 'Import from lucide-react-native/icons/<name>; the barrel adds 2 MB.',
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import from lucide-react-native/icons/<name>; the barrel adds 2 MB.',
+            },
+          ],
+          patterns: [
+            {
+              regex: '^es-toolkit(/\\w+)?$',
+              message: 'Import from es-toolkit/<category>/<name>; Metro bundles a whole barrel.',
+            },
+          ],
         },
       ],
     },

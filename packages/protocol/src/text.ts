@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 // With the u flag a surrogate pair is one code point, so this range matches lone surrogates only.
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;

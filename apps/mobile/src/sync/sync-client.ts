@@ -1,5 +1,5 @@
 import type { MutationInput, ServerMessage } from '@setlist/protocol';
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import type { Services } from '../services/services.ts';
 import { commitMutations } from './commit-mutations.ts';
 import { LedSessionStore } from './led-session-store.ts';

@@ -1,5 +1,5 @@
 import { formatSymbol, type DisplayLine } from '@setlist/chords';
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 /** Bounds the quadratic cost of the comparison. Sheets that differ by more lines are one difference. */
 const MAX_EDIT_LINE_COUNT = 500;

@@ -1,6 +1,6 @@
 import { detectPageFormat, type SongPage } from '@setlist/protocol';
-import { uniqBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { encodeBase64 } from '../../services/pdf/base64.ts';
 import type { PageImageLoader } from './write-backup.ts';

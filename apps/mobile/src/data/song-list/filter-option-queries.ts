@@ -1,7 +1,8 @@
 import { parseKey } from '@setlist/chords';
 import { sortByText } from '@setlist/protocol';
 import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { songs, songTags } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';

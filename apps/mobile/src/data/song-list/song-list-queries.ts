@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { buildSortKey, foldText, sanitizeText } from '@setlist/protocol';
 import { and, between, desc, notInArray, sql, type SQL } from 'drizzle-orm';
 

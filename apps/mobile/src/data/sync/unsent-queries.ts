@@ -1,6 +1,6 @@
 import type { MutationName, RejectionCode, SongFields } from '@setlist/protocol';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Executor } from '../../database/database.ts';
 import { songDrafts } from '../../database/local-tables.ts';

@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 import { areValuesEqual } from '@setlist/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 

@@ -6,7 +6,8 @@ import {
   type SetlistDraft,
   type SongDraft,
 } from '@setlist/song-formats';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { SetlistDetail } from '../../data/setlists/setlist-items.ts';
 import type { LibrarySong } from '../../data/songs/duplicate-queries.ts';

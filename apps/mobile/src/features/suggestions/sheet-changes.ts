@@ -1,5 +1,5 @@
 import { formatSymbol, type DisplayLine, type DisplaySymbol } from '@setlist/chords';
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 import { compareSheets } from '../../components/chord-sheet/compare-sheets.ts';
 

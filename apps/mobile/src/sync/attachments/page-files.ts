@@ -1,6 +1,6 @@
 import { songPageSchema, type SongPage } from '@setlist/protocol';
 import { Mutex } from 'async-mutex';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { Executor } from '../../database/database.ts';
 import type { PageDirectory } from '../../services/page-store.ts';

@@ -1,5 +1,5 @@
 import { foldText, type BandMember } from '@setlist/protocol';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 /** Returns `members` in the order in which they joined, with a number after a name that an earlier member has. */
 export function labelMembers(members: readonly BandMember[]): BandMember[] {

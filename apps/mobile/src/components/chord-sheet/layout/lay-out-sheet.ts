@@ -1,5 +1,5 @@
 import type { DisplayLine, DisplaySegment, MonospaceLine } from '@setlist/chords';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import {
   CHORUS_INDENT,

@@ -1,5 +1,6 @@
 import { formatSymbol, type DisplaySymbol } from '@setlist/chords';
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { SheetMetrics } from './sheet-metrics.ts';
 import { measureSymbol, measureText } from './text-width.ts';

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { parseSheet, type ParsedLine } from '@setlist/chords';
 import { LIMITS } from '@setlist/protocol';
 import { startTransition, useEffect, useState } from 'react';

@@ -1,7 +1,9 @@
 import { getRelativeMajorKey, getSemitonesBetweenKeys } from '@setlist/chords';
 import { foldText, LIMITS, type SetlistFields } from '@setlist/protocol';
 import { countPages, type SetlistDraft, type SongDraft } from '@setlist/song-formats';
-import { compact, groupBy, partition } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { Account } from '../../../data/account/account.ts';
 import {

@@ -7,7 +7,7 @@ import {
   type SongDraft,
   type SongViewDraft,
 } from '@setlist/song-formats';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { OptionalName, ResolvedArtists } from '../../../data/artists/resolve-artist-names.ts';
 import type { TaskOptions } from '../../../data/run-steps.ts';

@@ -1,6 +1,6 @@
 import type { SongPage } from '@setlist/protocol';
 import { ImportError, type SongDraft } from '@setlist/song-formats';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { encodePdfPage, openPdfFile } from '../../../data/pages/encode-pages.ts';
 import type { PickedFile } from '../../../services/file-picker.ts';

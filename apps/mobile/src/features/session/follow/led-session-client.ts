@@ -6,7 +6,7 @@ import {
   type SessionPosition,
   type SessionTarget,
 } from '@setlist/protocol';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { LedSessionStore } from '../../../sync/led-session-store.ts';
 import type { LiveChannel } from '../../../sync/live-channel.ts';

@@ -1,5 +1,7 @@
 import type { DisplayLine } from '@setlist/chords';
-import { clamp, memoize, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
 
 import { findLargestSize, takeSample } from '../../../components/chord-sheet/layout/fit-font-size.ts';
 import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { getLinePositionAtOffset } from '../../../components/chord-sheet/layout/sheet-position.ts';
 import type { RowRange, SheetLayout, SheetRow } from '../../../components/chord-sheet/layout/types.ts';

@@ -1,6 +1,6 @@
 import { getShortestShift, isSameShift } from '@setlist/chords';
 import { MAX_QUEUE_WINDOW_LENGTH, type QueueWindow, type SessionPosition } from '@setlist/protocol';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 import {
   applyQueueWindow,

@@ -1,5 +1,5 @@
 import { END_LINE_POSITION } from '@setlist/protocol';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Direction } from '../../../data/session/queue-items.ts';
 import { SPACING } from '../../../ui/tokens.ts';

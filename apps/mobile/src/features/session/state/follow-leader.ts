@@ -1,5 +1,5 @@
 import type { LedSession } from '@setlist/protocol';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { hasOverlap, isReadingAhead, type LineRange } from '../follow/line-range.ts';
 import {

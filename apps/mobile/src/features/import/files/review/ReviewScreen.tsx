@@ -1,5 +1,5 @@
 import type { ImportError } from '@setlist/song-formats';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 

@@ -1,5 +1,5 @@
 import { parseSheet } from '@setlist/chords';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 

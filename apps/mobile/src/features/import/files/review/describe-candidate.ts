@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Translate } from '../../../../i18n/use-translate.ts';
 import { joinLabels } from '../../../../ui/join-labels.ts';
