@@ -100,6 +100,7 @@ const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
   setlistItems: [
     ...recreateTable(tables.setlistItems, 'primary key (setlist_id, position)', 'without rowid'),
     `create index setlist_items_by_song on setlist_items (song_id, band_id, performance_date)`,
+    `create index setlist_items_by_band on setlist_items (band_id, song_id)`,
     `create index setlist_items_by_singer on setlist_items (song_id, band_id, singer_id, date)`,
   ],
 };

@@ -40,15 +40,38 @@ export function isInLibrary(userId: string): SQL | undefined {
 
 /** The rows of a band that the user has left remain until the next sync, so this joins `bands`. */
 const BAND_SONGS = sql`(
-  select ${repertoireEntries.bandId} as band_id, ${repertoireEntries.songId} as song_id
+  select ${repertoireEntries.songId} as song_id
   from ${repertoireEntries} join ${bands} on ${eq(bands.id, repertoireEntries.bandId)}
   union all
-  select ${setlists.bandId}, ${setlistItems.songId}
+  select ${setlistItems.songId}
   from ${setlistItems} join ${setlists} on ${eq(setlists.id, setlistItems.setlistId)} join ${bands} on ${eq(bands.id, setlists.bandId)}
 )`;
 
+/**
+ * Selects the songs of the band's setlists with one index search per distinct song. A plain `distinct` would read
+ * every item, and a band's items grow with each week that it plays.
+ */
+function selectSetlistSongIds(bandId: string): SQL {
+  const firstSongId = sql`select min(${setlistItems.songId}) from ${setlistItems} where ${eq(setlistItems.bandId, bandId)}`;
+  return sql`with recursive found(song_id) as (
+    ${firstSongId}
+    union all
+    select (${firstSongId} and ${setlistItems.songId} > found.song_id) from found where found.song_id is not null
+  ) select song_id from found`;
+}
+
+function isInBand(bandId: string): SQL {
+  return sql`${songs.id} in (
+    select song_id from (
+      ${selectSetlistSongIds(bandId)}
+      union all
+      select ${repertoireEntries.songId} from ${repertoireEntries} where ${eq(repertoireEntries.bandId, bandId)}
+    ) join ${bands} on ${eq(bands.id, bandId)}
+  )`;
+}
+
 function isInScope(userId: string, { bandId, includesSharedSongs }: SongScope): SQL | undefined {
-  if (bandId) return sql`${songs.id} in (select song_id from ${BAND_SONGS} where band_id = ${bandId})`;
+  if (bandId) return isInBand(bandId);
   const isShared = sql`exists (select 1 from ${BAND_SONGS} where song_id = ${songs.id})`;
   return or(eq(songs.ownerId, userId), includesSharedSongs ? isShared : undefined);
 }
