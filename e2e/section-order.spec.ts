@@ -20,11 +20,11 @@ for (const size of ['phone', 'tablet'] as const) {
     await getButton(follower, 'Friday Show, Live with Ana, Join').tap();
     await expect(getSectionChips(follower)).toHaveText(['In', 'V1', 'C', 'V2', 'C', 'B', 'C×2']);
 
-    await getButton(leader, 'Bridge').tap();
+    await getButton(leader, 'B, Bridge').tap();
 
     for (const page of [leader, follower]) {
       await expect(getCurrentPage(page).getByText('Bridge', { exact: true })).toBeInViewport();
-      await expect(getButton(page, 'Bridge')).toHaveAttribute('aria-pressed', 'true');
+      await expect(getButton(page, 'B, Bridge')).toHaveAttribute('aria-pressed', 'true');
     }
   });
 }

@@ -4,7 +4,7 @@ import { seedOrderedShow } from '../support/seed-ordered-show.ts';
 defineScreenshots('on stage', { user: 'new', isMainScreen: true }, async (scenario) => {
   const { page, device, account, translate, tapButton, captureScreen } = scenario;
   await device.restartApp((await seedOrderedShow(account, { hasSegue: true })).sessionPath);
-  await page.getByRole('button', { name: 'Chorus×2' }).waitFor();
+  await page.getByRole('button', { name: 'C×2, Chorus' }).waitFor();
   await captureScreen('map');
 
   await tapButton('session.options');
@@ -12,7 +12,7 @@ defineScreenshots('on stage', { user: 'new', isMainScreen: true }, async (scenar
   await page.getByRole('radio', { name: 'Bb', exact: true }).tap();
   await captureScreen('options');
   await tapButton('common.close');
-  await page.getByRole('button', { name: 'Chorus×2' }).tap();
+  await page.getByRole('button', { name: 'C×2, Chorus' }).tap();
   await captureScreen('segue-in-bb');
 });
 

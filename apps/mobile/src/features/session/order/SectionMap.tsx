@@ -54,6 +54,8 @@ function SectionChips({
   if (playedSections.length < MIN_SECTION_COUNT || playedSections.length > LIMITS.sectionsPerOrder)
     return null;
   const shortTitles = getShortTitles([...new Set(playedSections.map(({ section }) => section))], translate);
+  const getChipText = (name: string, repeatCount: number): string =>
+    appendRepeatCount(shortTitles.get(name) ?? name, repeatCount);
   return (
     <ScrollView
       ref={scrollRef}
@@ -67,7 +69,7 @@ function SectionChips({
       {playedSections.map(({ section, repeatCount, startIndex }, index) => (
         <Touchable
           key={index}
-          aria-label={appendRepeatCount(getSectionTitle(section, translate), repeatCount)}
+          aria-label={`${getChipText(section.name, repeatCount)}, ${getSectionTitle(section, translate)}`}
           isSelected={index === currentIndex}
           onLayout={({ nativeEvent: { layout } }) =>
             setOffsetsByIndex((offsets) => ({ ...offsets, [index]: layout.x }))
@@ -77,7 +79,7 @@ function SectionChips({
         >
           <View style={[styles.chip, index === currentIndex && styles.currentChip]}>
             <BarText preset="secondaryStrong" color={index === currentIndex ? 'background' : 'textMuted'}>
-              {appendRepeatCount(shortTitles.get(section.name) ?? section.name, repeatCount)}
+              {getChipText(section.name, repeatCount)}
             </BarText>
           </View>
         </Touchable>
