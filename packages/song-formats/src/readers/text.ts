@@ -16,6 +16,7 @@ import { applyTranspositions, removeMarkup, substituteMetadata } from './text/ch
 import {
   convertCredits,
   removeChatPrefixes,
+  removeMailHeader,
   removeQuotePrefixes,
   removeSiteControls,
 } from './text/copied-text.ts';
@@ -56,7 +57,9 @@ export function readSongText(
   text: string,
   { fileName, fields = {}, defaultFields, convention }: TextSource,
 ): PastedSongDraft {
-  const sourceLines = removeQuotePrefixes(splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH)));
+  const sourceLines = removeMailHeader(
+    removeQuotePrefixes(splitSourceLines(text.slice(0, MAX_SOURCE_LENGTH))),
+  );
   const lines = substituteMetadata(removeMarkup(removeSiteControls(removeChatPrefixes(sourceLines))));
   const isOnSong = getExtension(fileName) === 'onsong' || isOnSongText(lines);
   const chordProLines = lines.map((line) => convertFlowTag(convertPlanningCenterLine(line)));

@@ -30,6 +30,20 @@ test.each([
   });
 });
 
+test.each([
+  'From: Ana <ana@example.com>\nSent: Friday, March 13, 2026\nTo: band@example.com\nSubject: Sunday',
+  '---------- Mensagem encaminhada ---------\nDe: Ana <ana@example.com>\nAssunto: Domingo',
+])('the mail header %j is removed', (header) => {
+  expect(importSongText(`${header}\n\nBarco Lento\nTom: G\n${SHEET_IN_G}`)).toMatchObject({
+    title: 'Barco Lento',
+    body: SHEET_IN_G,
+  });
+});
+
+test('a label of a mail header stays when no address is with it', () => {
+  expect(importSongText(`From: The Harbor Album\n\n${SHEET_IN_G}`).body).toContain('The Harbor Album');
+});
+
 test('a quoted sheet reads as the sheet itself', () => {
   const text = `Barco Lento\nTom: G\n\n${SHEET_IN_G}`;
 

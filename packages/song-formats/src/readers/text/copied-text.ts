@@ -19,6 +19,8 @@ const CHAT_PREFIX_PATTERN = new RegExp(
 /** `Ana, [12 de mar de 2026 19:42]`, which Telegram puts on a line of its own. */
 const CHAT_HEADER_LINE_PATTERN = new RegExp(`^[^[\\]]{1,60}, \\[[^[\\]]{6,30} ${TIME}\\]:?$`, 'iu');
 const QUOTE_PREFIX_PATTERN = /^> ?/;
+const MAIL_HEADER_LINE_PATTERN =
+  /^(?:from|sent|date|to|cc|subject|de|enviad[ao](?: em)?|data|para|assunto): |^-+ (?:forwarded message|mensagem encaminhada) -+$/i;
 const CHAT_NOTICE_PATTERN =
   / ?<(?:media omitted|m[ií]dia oculta|this message was edited|mensagem editada)>$|^\[?(?:forwarded|encaminhada)\]?$/i;
 
@@ -59,6 +61,13 @@ export function removeChatPrefixes(lines: readonly string[]): string[] {
 export function removeQuotePrefixes(lines: readonly string[]): readonly string[] {
   const isQuoted = lines.every((line) => line === '' || QUOTE_PREFIX_PATTERN.test(line));
   return isQuoted ? lines.map((line) => line.replace(QUOTE_PREFIX_PATTERN, '')) : lines;
+}
+
+/** Removes the header of a copied mail. An address tells it from a song's own `From:` or `Date:` line. */
+export function removeMailHeader(lines: readonly string[]): readonly string[] {
+  const bodyIndex = lines.findIndex((line) => line !== '' && !MAIL_HEADER_LINE_PATTERN.test(line));
+  const hasAddress = bodyIndex > 0 && lines.slice(0, bodyIndex).some((line) => line.includes('@'));
+  return hasAddress ? lines.slice(bodyIndex) : lines;
 }
 
 /** Joins `Tom:` with the value on the next line, as a page's table is copied. A chord above lyrics is no value. */
