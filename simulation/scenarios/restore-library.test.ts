@@ -114,6 +114,25 @@ test('replayed mutations survive a second restore', async () => {
   expect(await phone.client.fetchContent('song', songId)).toMatchObject({ title: 'Slow River' });
 });
 
+test('an item that was removed between two restores stays removed, when the second is of an older backup', async () => {
+  const { phone, songId } = await createLibrary();
+  const restoreOlderBackup = await createBackup(testServer);
+  const creation = buildCreateSetlist(null);
+  const { setlistId } = creation;
+  const addition = buildAddItems(setlistId, [songId]);
+  await phone.edit(creation);
+  await phone.edit(addition);
+  const restoreNewerBackup = await createBackup(testServer);
+  await restoreNewerBackup();
+  await phone.signIn();
+  await phone.edit({ name: 'removeSetlistItems', setlistId, itemIds: [addition.items[0].id] });
+  await restoreOlderBackup();
+
+  await phone.signIn();
+
+  expect(await fetchItemIds(phone.client, setlistId)).toEqual([]);
+});
+
 test.each([
   ['is in the backup', false],
   ['was created after the backup', true],

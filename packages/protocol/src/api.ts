@@ -80,6 +80,8 @@ const replaySchema = z.object({
   editedAt: timestampSchema,
   /** Its document as read afterwards. An uploaded copy that descends from that holds its effect already. */
   document: z.object({ updatedAt: timestampSchema, restoredAt: timestampSchema.optional() }).optional(),
+  /** The time of a later restore that did not lose it. Every copy with that `restoredAt` holds its effect. */
+  survivedRestoreAt: timestampSchema.optional(),
 });
 
 /** POST `mutations`. Only ids are checked here, so that one invalid mutation does not fail the batch. */

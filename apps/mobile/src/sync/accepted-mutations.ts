@@ -1,13 +1,16 @@
-import { LIMITS, type Mutation, type Replay } from '@setlist/protocol';
+import { getAddressedDocumentIds, LIMITS, type Mutation, type Replay } from '@setlist/protocol';
 import { desc, lt } from 'drizzle-orm';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
 import { isInList, prepareDelete, prepareInsert, prepareSelect } from '../database/prepared-statements.ts';
 import { acceptedMutations } from '../database/sync-tables.ts';
 import { deleteMutations, prependReplays } from './outbox.ts';
+import { readServerDocuments } from './server-documents.ts';
 
 const RETENTION_MS = LIMITS.replayDays * 24 * 60 * 60_000;
 const MUTATIONS_PER_CHUNK = 200;
+
+type AcceptedRow = typeof acceptedMutations.$inferSelect;
 
 const insertRows = prepareInsert(acceptedMutations);
 const deleteRows = prepareDelete(acceptedMutations, acceptedMutations.mutationId);
@@ -52,6 +55,22 @@ export async function findLastAcceptedId(executor: Executor): Promise<string | u
   return row?.mutationId;
 }
 
+/** A stored document holds every kept mutation, so one that was read after a later restore shows that it survived. */
+async function markSurvivedRestores(
+  executor: Executor,
+  userId: string,
+  rows: readonly AcceptedRow[],
+): Promise<AcceptedRow[]> {
+  const listDocumentIds = ({ mutation }: AcceptedRow): string[] => getAddressedDocumentIds(mutation, userId);
+  const documents = await readServerDocuments(executor, rows.flatMap(listDocumentIds));
+  return rows.map((row) => {
+    const [documentId] = listDocumentIds(row);
+    const restoredAt = (documentId && documents.get(documentId)?.restoredAt) || 0;
+    const hasSurvived = restoredAt > (row.replay.document?.restoredAt ?? 0);
+    return hasSurvived ? { ...row, replay: { ...row.replay, survivedRestoreAt: restoredAt } } : row;
+  });
+}
+
 /** Moves `mutationIds`, oldest first, back to the start of the outbox. Returns the documents that they address. */
 export async function requeueMutations(
   executor: Executor,
@@ -62,7 +81,8 @@ export async function requeueMutations(
   for (const chunk of splitIntoChunks(mutationIds, MUTATIONS_PER_CHUNK).reverse()) {
     // Another device's unshare can be kept here while an earlier replay of it still waits in the outbox.
     await deleteMutations(executor, chunk);
-    documentIds.push(...(await prependReplays(executor, userId, await selectRows(executor, chunk))));
+    const rows = await markSurvivedRestores(executor, userId, await selectRows(executor, chunk));
+    documentIds.push(...(await prependReplays(executor, userId, rows)));
     await deleteRows(executor, chunk);
   }
   return documentIds;

@@ -88,7 +88,9 @@ async function isHeldByUpload(
   if (!documentId || otherIds.length > 0 || !replay.document) return false;
   const { updatedAt, restoredAt = 0 } = replay.document;
   const upload = await findUpload(context, documentId);
-  return upload?.restoredAt === restoredAt && upload.updatedAt >= updatedAt;
+  if (!upload) return false;
+  if (upload.restoredAt === replay.survivedRestoreAt) return true;
+  return upload.restoredAt === restoredAt && upload.updatedAt >= updatedAt;
 }
 
 /** Ends the membership at the mutation's own time, unless a receipt has told of that or of a later join. */
