@@ -38,7 +38,7 @@ const PLAYERS = [
     name: 'Singer',
     expectedChords: [],
     async chooseView(page: Page) {
-      await pressButton(page, 'Text size and notation');
+      await pressButton(page, 'View');
       await page.getByRole('radio', { name: 'Lyrics' }).click();
       await closeBottomSheet(page);
     },

@@ -31,6 +31,12 @@ defineScreenshots(
     await pressButton(translate('sheet.transposeUp'));
     await pressButton(translate('sheet.transposeUp'));
     await captureScreen('chords');
+    await pressButton(translate('diagrams.strip.show'));
+    await page
+      .getByRole('button', { name: translate('chordSheet.showDiagram', { chord: 'D' }), exact: true })
+      .locator('svg')
+      .waitFor();
+    await captureScreen('diagram-strip');
     await pressButton('A');
     await captureScreen('diagram');
     await closeBottomSheet();

@@ -62,3 +62,16 @@ export { getChordIntervals } from './fingerings/intervals.ts';
 export { findPianoVoicings, type PianoKey } from './fingerings/piano-voicings.ts';
 export { suggestCapoFrets } from './fingerings/suggest-capo.ts';
 export type * from './fingerings/types.ts';
+export {
+  getShapeKey,
+  getShownShape,
+  listChordShapes,
+  listDistinctChords,
+  UNKNOWN_FINGER,
+  type ChordShape,
+  type ShapeNotes,
+  type ShapeOptions,
+} from './diagrams/chord-shapes.ts';
+export { FRETBOARD_SIZE, getFretboardLayout, type FretboardLayout } from './diagrams/fretboard-layout.ts';
+export { getKeyboardLayout, KEYBOARD_SIZE } from './diagrams/keyboard-layout.ts';
+export { listShapeDefinitions } from './diagrams/shape-definitions.ts';

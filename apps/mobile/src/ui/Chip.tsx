@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { createThemedStyles } from './theme.ts';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from './tokens.ts';
+import { FLOATING_SHADOW, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface ChipProps {
@@ -16,6 +16,8 @@ interface ChipProps {
   icon?: LucideIcon;
   /** Shows a chevron, for a chip that opens a choice. */
   hasMenu?: boolean;
+  /** Gives a chip that lies over content a fill and a shadow. */
+  isFloating?: boolean;
   isSelected?: boolean;
   isDisabled?: boolean;
   /** Without `onPress` the chip is plain text. */
@@ -28,6 +30,7 @@ export function Chip({
   value,
   icon,
   hasMenu = false,
+  isFloating = false,
   isSelected,
   isDisabled,
   onPress,
@@ -36,7 +39,7 @@ export function Chip({
   const styles = useStyles();
   const contentColor = isSelected ? 'background' : 'text';
   const pill = (
-    <View style={[styles.pill, isSelected && styles.selectedPill]}>
+    <View style={[styles.pill, isFloating && styles.floatingPill, isSelected && styles.selectedPill]}>
       {icon && <Icon icon={icon} size={15} color={contentColor} />}
       <Text preset="secondary" color={contentColor} numberOfLines={1} style={styles.label}>
         {label}
@@ -93,6 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: RADIUS.pill,
   },
+  floatingPill: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   selectedPill: { backgroundColor: colors.text, borderColor: colors.text },
   label: { flexShrink: 1, fontFamily: FONT_FAMILIES.medium },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },

@@ -133,6 +133,14 @@ describe('labels, comments and gaps', () => {
     expect(formatLines(body)).toEqual(expected);
   });
 
+  test('uses directiveNames for the label of a directive', () => {
+    const lines = buildDisplayLines(parseSheet('{t: Chuva}'), {
+      directiveNames: new Map([['title', 'Título']]),
+    });
+
+    expect(lines).toMatchObject([{ kind: 'comment', text: 'Título: Chuva' }]);
+  });
+
   test('uses sectionNames for a directive without a label', () => {
     const lines = buildDisplayLines(parseSheet('{soc}'), { sectionNames: { chorus: 'Refrão' } });
 

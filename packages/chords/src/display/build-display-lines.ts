@@ -3,7 +3,7 @@ import type { Notation } from '../transform/arrange-sheet.ts';
 import { removeChords } from '../transform/remove-chords.ts';
 import type { ParsedLine, Section, SectionType } from '../types.ts';
 import { normalizeText, removePadding } from './lyrics.ts';
-import { formatDirectiveName, readBlock } from './read-block.ts';
+import { formatDirectiveName, readBlock, type DirectiveNames } from './read-block.ts';
 import type { DisplayContent, DisplayLine } from './types.ts';
 
 export interface DisplayOptions {
@@ -11,6 +11,8 @@ export interface DisplayOptions {
   notation?: Notation;
   /** Labels for directives that have none, such as `{soc}`. The default is the directive's English name. */
   sectionNames?: Partial<Record<SectionType, string>>;
+  /** Labels for directives such as `{key: G}`, by long name. The default is that name, capitalized. */
+  directiveNames?: DirectiveNames;
 }
 
 /** Where the current chorus ends. */
@@ -85,7 +87,7 @@ export function buildDisplayLines(
 
   let lineIndex = 0;
   for (let line = lines[0]; line; line = lines[lineIndex]) {
-    const { lineCount, section, content } = readBlock(line, lineIndex, lines);
+    const { lineCount, section, content } = readBlock(line, lineIndex, lines, options.directiveNames);
     const sourceLineIndex = line.sourceLineIndex ?? lineIndex;
     if (line.directive?.name.startsWith('end_of_')) endSection(sourceLineIndex);
     if (section) startSection(section, line, sourceLineIndex);

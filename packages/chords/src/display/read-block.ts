@@ -12,6 +12,8 @@ import { createSymbol, getAnchoredSymbols } from './symbols.ts';
 import { readTablatureBlock } from './tablature-block.ts';
 import type { DisplayContent, DisplaySegment, DisplaySymbol } from './types.ts';
 
+export type DirectiveNames = ReadonlyMap<string, string>;
+
 /** One or more source lines that are shown together. */
 export interface Block {
   lineCount: number;
@@ -47,11 +49,15 @@ export function formatDirectiveName({ name }: Directive): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-function getDirectiveContent(directive: Directive): DisplayContent | undefined {
+function getDirectiveContent(
+  directive: Directive,
+  directiveNames?: DirectiveNames,
+): DisplayContent | undefined {
   const { name, value } = directive;
   if (FORMATTING_DIRECTIVE_PATTERN.test(name) || DATA_DIRECTIVE_PATTERN.test(name)) return undefined;
   if (isCommentDirective(directive)) return createComment(value);
-  return createComment(formatDirectiveName(directive) + (value === '' ? '' : `: ${value}`));
+  const label = directiveNames?.get(name) ?? formatDirectiveName(directive);
+  return createComment(label + (value === '' ? '' : `: ${value}`));
 }
 
 function listSymbolsAndMarks({ symbol, text }: DisplaySegment): DisplaySymbol[] {
@@ -99,7 +105,12 @@ function readLyricLine({ text, section }: ParsedLine): Block {
 }
 
 /** Reads the block that starts with `line`, which is `lines[lineIndex]`. */
-export function readBlock(line: ParsedLine, lineIndex: number, lines: readonly ParsedLine[]): Block {
+export function readBlock(
+  line: ParsedLine,
+  lineIndex: number,
+  lines: readonly ParsedLine[],
+  directiveNames?: DirectiveNames,
+): Block {
   const nextLine = lines[lineIndex + 1];
   switch (line.kind) {
     case 'chords':
@@ -116,7 +127,7 @@ export function readBlock(line: ParsedLine, lineIndex: number, lines: readonly P
       return { lineCount: 1, content: createComment(line.text.replace(/^#/, '')) };
     case 'directive':
       if (line.section) return { lineCount: 1, section: line.section };
-      return { lineCount: 1, content: line.directive && getDirectiveContent(line.directive) };
+      return { lineCount: 1, content: line.directive && getDirectiveContent(line.directive, directiveNames) };
     case 'blank':
       return { lineCount: 1, content: { kind: 'gap' } };
   }

@@ -24,7 +24,7 @@ export function assignFingers(frets: Frets): FingerPosition[] | undefined {
 }
 
 /** Returns one position per pressed string, in finger order: by fret, then from the leftmost string. */
-function listPositions(frets: Frets): Position[] {
+export function listPositions(frets: Frets): Position[] {
   const positions: Position[] = [];
   frets.forEach((fret, stringIndex) => {
     if (fret) positions.push({ fret, firstStringIndex: stringIndex, lastStringIndex: stringIndex });

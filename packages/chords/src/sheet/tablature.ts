@@ -34,7 +34,7 @@ const NOTE_SEPARATOR_PATTERN = /[ ,-]{1,3}/g;
 const COMMON_TUNINGS = new Set(['EADGBE', 'DADGBE', 'EBABDBGBBBEB', 'D#G#C#F#A#D#', 'EBGDAE']);
 
 const FRET = String.raw`P?(?:[xX]|\d{1,2})`;
-const FINGERING = String.raw`(?<![\w#/])(?!19\d\d\b)(?:[\dxXoO]{4,7}|${FRET}(?:[ .,-]{1,2}${FRET}){3,6})(?!\w)`;
+export const FINGERING = String.raw`(?<![\w#/])(?!19\d\d\b)(?:[\dxXoO]{4,7}|${FRET}(?:[ .,-]{1,2}${FRET}){3,6})(?!\w)`;
 const FINGERING_PATTERN = new RegExp(FINGERING, 'g');
 /** Two frets, which every fingering has and few chord lines do. */
 const FRET_RUN_PATTERN = /[\dxXoO][ .,P-]{0,3}[\dxXoO]/;

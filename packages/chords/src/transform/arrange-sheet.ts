@@ -1,9 +1,11 @@
 import { getPitchClass } from '../chord/pitch.ts';
+import type { Dialect } from '../fingerings/types.ts';
 import { getWrittenKey, isFlatKey, transposeKey } from '../key/keys.ts';
 import { getKeyName, normalizeKey, requireKey } from '../key/parse-key.ts';
 import type { ParsedLine } from '../types.ts';
 import { convertSheetToDegrees } from './degrees.ts';
 import { removeChords } from './remove-chords.ts';
+import { simplifySheet } from './simplify-chords.ts';
 import { respellSheet } from './transpose-sheet.ts';
 
 export const NOTATIONS = ['chords', 'degrees', 'lyrics'] as const;
@@ -30,6 +32,8 @@ export interface ArrangeOptions {
   preferFlats?: boolean;
   /** The toggle for this song, which overrides `preferFlats` and respells an unshifted sheet too. */
   accidentals?: Accidentals;
+  /** If set, each chord is read in this dialect and shown as a plain triad or seventh. */
+  simplificationDialect?: Dialect;
 }
 
 export interface ArrangedSheet {
@@ -130,9 +134,11 @@ export function arrangeSheet(lines: readonly ParsedLine[], options: ArrangeOptio
   const preferFlats = shouldPreferFlats(options);
   const semitones = getShapeShift(options);
   const isShownAsWritten = semitones === 0 && !options.accidentals;
+  const { simplificationDialect } = options;
+  const chordLines = simplificationDialect ? simplifySheet(lines, simplificationDialect) : lines;
   const shapeLines = isShownAsWritten
-    ? lines
-    : respellSheet(lines, { semitones, targetKey: shapeKey, preferFlats });
+    ? chordLines
+    : respellSheet(chordLines, { semitones, targetKey: shapeKey, preferFlats });
   const notation = options.notation === 'degrees' && !shapeKey ? 'chords' : (options.notation ?? 'chords');
   const writtenAccidentals = isShownAsWritten ? findWrittenAccidentals(lines) : undefined;
   const preferredAccidentals = preferFlats ? 'flats' : 'sharps';

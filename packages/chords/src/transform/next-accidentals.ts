@@ -11,7 +11,7 @@ export function getNextAccidentals(
   options: ArrangeOptions,
 ): Accidentals | undefined {
   const arrange = (accidentals: Accidentals | undefined): ReturnType<typeof arrangeSheet> =>
-    arrangeSheet(lines, { ...options, notation: 'chords', accidentals });
+    arrangeSheet(lines, { ...options, notation: 'chords', simplificationDialect: undefined, accidentals });
   const currentSheet = arrange(options.accidentals);
   const otherAccidentals = currentSheet.accidentals === 'flats' ? 'sharps' : 'flats';
   if (getShapeShift(options) !== 0)

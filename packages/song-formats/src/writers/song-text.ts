@@ -20,10 +20,13 @@ function expandTabs(line: string): string {
 }
 
 /** Replaces a directive with the text that the sheet shows for it. Text that would read as chords becomes a `#` line. */
-function replaceDirective(line: ParsedLine, { key, sectionNames }: ExportLabels): ParsedLine[] {
+function replaceDirective(
+  line: ParsedLine,
+  { key, sectionNames, directiveNames }: ExportLabels,
+): ParsedLine[] {
   if (!line.directive) return [line];
   if (line.directive.name === 'key') return [{ ...line, text: `${key}: ${line.directive.value}` }];
-  const [displayLine] = buildDisplayLines([line], { sectionNames });
+  const [displayLine] = buildDisplayLines([line], { sectionNames, directiveNames });
   if (displayLine?.kind !== 'section' && displayLine?.kind !== 'comment') {
     return line.directive.name.startsWith('end_of_') ? [{ ...line, text: '' }] : [];
   }

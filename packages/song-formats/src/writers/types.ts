@@ -1,4 +1,4 @@
-import type { ArrangeOptions, DisplayOptions } from '@setlist/chords';
+import type { ArrangeOptions, DisplayOptions, ShapeOptions } from '@setlist/chords';
 import type { SongFields } from '@setlist/protocol';
 
 export interface ExportSong extends Omit<SongFields, 'artistId'> {
@@ -7,8 +7,15 @@ export interface ExportSong extends Omit<SongFields, 'artistId'> {
   pageUris?: ReadonlyMap<string, string>;
 }
 
+export interface ExportDiagrams extends ShapeOptions {
+  isLeftHanded: boolean;
+}
+
 /** How the user sees a song: transposition, capo, spelling and notation. Empty means as written. */
-export type ExportView = Omit<ArrangeOptions, 'originalKey' | 'writtenCapoFret'>;
+export interface ExportView extends Omit<ArrangeOptions, 'originalKey' | 'writtenCapoFret'> {
+  /** If set, a printed sheet in chord notation starts with the diagrams of its chords. */
+  diagrams?: ExportDiagrams;
+}
 
 /** Words in the user's language. Text imports back only with labels that the text reader knows. */
 export interface ExportLabels {
@@ -29,6 +36,7 @@ export interface ExportLabels {
   /** Printed above a transposed song that has pages. */
   fixedKeyPages: string;
   sectionNames?: DisplayOptions['sectionNames'];
+  directiveNames?: DisplayOptions['directiveNames'];
 }
 
 interface ExportSongItem {

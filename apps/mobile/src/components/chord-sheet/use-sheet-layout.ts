@@ -33,12 +33,38 @@ export function getSectionNames(translate: Translate): DisplayOptions['sectionNa
   };
 }
 
+const NAMED_DIRECTIVES = [
+  'title',
+  'subtitle',
+  'artist',
+  'composer',
+  'lyricist',
+  'arranger',
+  'album',
+  'year',
+  'key',
+  'time',
+  'tempo',
+  'duration',
+  'capo',
+] as const;
+
+/** Returns the words that a sheet shows in place of ChordPro's English names. */
+export function getDisplayNames(translate: Translate): Omit<DisplayOptions, 'notation'> {
+  return {
+    sectionNames: getSectionNames(translate),
+    directiveNames: new Map(
+      NAMED_DIRECTIVES.map((name) => [name, translate(`chordSheet.directive.${name}`)]),
+    ),
+  };
+}
+
 export function useDisplayLines({
   lines,
   notation,
 }: Pick<SheetLayoutOptions, 'lines' | 'notation'>): DisplayLine[] {
   const translate = useTranslate();
-  return buildDisplayLines(lines, { notation, sectionNames: getSectionNames(translate) });
+  return buildDisplayLines(lines, { notation, ...getDisplayNames(translate) });
 }
 
 export function useSheetFontScale(): number {

@@ -17,6 +17,8 @@ function renderDiagram({ symbol, body = symbol, initialInstrument = 'guitar', lo
       <ChordDiagramBottomSheet
         chord={chord}
         dialect={dialect}
+        definitions={[]}
+        pickedShapes={{}}
         instrument={instrument}
         onInstrumentChange={setInstrument}
         isLeftHanded={isLeftHanded}

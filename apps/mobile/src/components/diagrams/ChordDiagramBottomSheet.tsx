@@ -1,11 +1,4 @@
-import {
-  formatChord,
-  getChordNoteNames,
-  INSTRUMENTS,
-  type Chord,
-  type Dialect,
-  type Instrument,
-} from '@setlist/chords';
+import { formatChord, getChordNoteNames, INSTRUMENTS, type Chord, type Instrument } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,34 +6,26 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { FrettedShapes, PianoShapes } from './ChordShapes.tsx';
+import { ChordShapes, type ChordShapesProps } from './ChordShapes.tsx';
 
 /** Keeps the instrument control in one position when the instrument changes. */
 const SHAPES_MIN_HEIGHT = 300;
 
-interface ChordDiagramBottomSheetProps {
+interface ChordDiagramBottomSheetProps extends Omit<ChordShapesProps, 'chord' | 'onShowPiano'> {
   /** The sheet is open while `chord` is defined. */
   chord: Chord | undefined;
-  dialect: Dialect;
-  instrument: Instrument;
   onInstrumentChange: (instrument: Instrument) => void;
-  isLeftHanded: boolean;
-  onLeftHandedChange: (isLeftHanded: boolean) => void;
-  onPlay: (pitches: number[]) => void;
   onClose: () => void;
 }
 
 export function ChordDiagramBottomSheet({
   chord,
-  dialect,
-  instrument,
   onInstrumentChange,
-  isLeftHanded,
-  onLeftHandedChange,
-  onPlay,
   onClose,
+  ...shapesProps
 }: ChordDiagramBottomSheetProps): ReactElement {
   const translate = useTranslate();
+  const { dialect, instrument } = shapesProps;
   const symbol = chord ? formatChord(chord) : '';
 
   return (
@@ -59,19 +44,7 @@ export function ChordDiagramBottomSheet({
       />
       {chord && (
         <View key={`${symbol} ${instrument} ${dialect}`} style={styles.shapes}>
-          {instrument === 'piano' ? (
-            <PianoShapes chord={chord} dialect={dialect} onPlay={onPlay} />
-          ) : (
-            <FrettedShapes
-              chord={chord}
-              dialect={dialect}
-              instrument={instrument}
-              isLeftHanded={isLeftHanded}
-              onLeftHandedChange={onLeftHandedChange}
-              onPlay={onPlay}
-              onShowPiano={() => onInstrumentChange('piano')}
-            />
-          )}
+          <ChordShapes {...shapesProps} chord={chord} onShowPiano={() => onInstrumentChange('piano')} />
         </View>
       )}
     </BottomSheet>

@@ -1,11 +1,4 @@
-import {
-  findFingerings,
-  findPianoVoicings,
-  getSoundingPitches,
-  type Chord,
-  type Dialect,
-  type FrettedInstrument,
-} from '@setlist/chords';
+import { listChordShapes, type Chord, type ShapeNotes, type ShapeOptions } from '@setlist/chords';
 import Piano from 'lucide-react-native/icons/piano';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,67 +8,55 @@ import { Button } from '../../ui/Button.tsx';
 import { SwitchRow } from '../../ui/forms/SwitchRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { describeFingering, describePianoKeys } from './describe-diagram.ts';
-import { FretboardDiagram } from './FretboardDiagram.tsx';
-import { PianoDiagram } from './PianoDiagram.tsx';
 import { ShapePager } from './ShapePager.tsx';
 
-interface ChordProps {
+export interface ChordShapesProps extends ShapeOptions {
   chord: Chord;
-  dialect: Dialect;
-  /** Receives the MIDI note numbers of the shape on screen. */
-  onPlay: (pitches: number[]) => void;
-}
-
-export function PianoShapes({ chord, dialect, onPlay }: ChordProps): ReactElement {
-  const translate = useTranslate();
-  const pages = findPianoVoicings(chord, dialect).map((keys) => ({
-    drawing: <PianoDiagram pressedKeys={keys} />,
-    description: describePianoKeys(keys, translate),
-    onPlay: () => onPlay(keys.map(({ pitch }) => pitch)),
-  }));
-  return <ShapePager pages={pages} isFullWidth />;
-}
-
-interface FrettedShapesProps extends ChordProps {
-  instrument: FrettedInstrument;
   isLeftHanded: boolean;
   onLeftHandedChange: (isLeftHanded: boolean) => void;
+  /** Receives undefined when the player withdraws their pick. */
+  onPick: (notes: ShapeNotes | undefined) => void;
+  /** Receives the MIDI note numbers of the shape on screen. */
+  onPlay: (pitches: number[]) => void;
   onShowPiano: () => void;
 }
 
-export function FrettedShapes({
+export function ChordShapes({
   chord,
-  dialect,
-  instrument,
   isLeftHanded,
   onLeftHandedChange,
-  onShowPiano,
+  onPick,
   onPlay,
-}: FrettedShapesProps): ReactElement {
+  onShowPiano,
+  ...options
+}: ChordShapesProps): ReactElement {
   const translate = useTranslate();
-  const fingerings = findFingerings(chord, { instrument, dialect });
-  if (fingerings.length === 0) return <NoShapeMessage onShowPiano={onShowPiano} />;
+  const shapes = listChordShapes(chord, options);
+  if (shapes.length === 0) return <NoShapeMessage onShowPiano={onShowPiano} />;
 
-  const pages = fingerings.map((fingering) => ({
-    drawing: <FretboardDiagram fingering={fingering} isLeftHanded={isLeftHanded} />,
-    description: describeFingering(fingering, translate),
-    onPlay: () => onPlay(getSoundingPitches(fingering.frets, instrument)),
-  }));
+  const isPiano = options.instrument === 'piano';
   return (
     <>
-      <ShapePager pages={pages} />
-      <SwitchRow
-        title={translate('diagrams.leftHanded')}
-        value={isLeftHanded}
-        onChange={onLeftHandedChange}
-        hasDivider={false}
+      <ShapePager
+        shapes={shapes}
+        isLeftHanded={isLeftHanded}
+        isFullWidth={isPiano}
+        onPick={onPick}
+        onPlay={onPlay}
       />
+      {!isPiano && (
+        <SwitchRow
+          title={translate('diagrams.leftHanded')}
+          value={isLeftHanded}
+          onChange={onLeftHandedChange}
+          hasDivider={false}
+        />
+      )}
     </>
   );
 }
 
-function NoShapeMessage({ onShowPiano }: Pick<FrettedShapesProps, 'onShowPiano'>): ReactElement {
+function NoShapeMessage({ onShowPiano }: Pick<ChordShapesProps, 'onShowPiano'>): ReactElement {
   const translate = useTranslate();
   return (
     <View style={styles.message}>

@@ -1,17 +1,22 @@
-import type { Fingering } from '@setlist/chords';
+import {
+  FRETBOARD_SIZE,
+  getFretboardLayout,
+  UNKNOWN_FINGER,
+  type Fingering,
+  type FretboardLayout,
+} from '@setlist/chords';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
 import { useTheme } from '../../ui/theme.ts';
 import { FONT_FAMILIES } from '../../ui/tokens.ts';
-import { FRETBOARD_SIZE, getFretboardLayout, type FretboardLayout } from './fretboard-layout.ts';
 
 const FINGER_RADIUS = 12;
 const MARKER_RADIUS = 5.5;
 const MARKER_Y = 9;
-const FONT_SIZE = 14;
+const FONT_SIZE = 18;
 /** Distance from the vertical center of a digit to its baseline. */
-const BASELINE_OFFSET = 5;
+const BASELINE_OFFSET = 6.5;
 
 interface FretboardDiagramProps {
   fingering: Fingering;
@@ -80,7 +85,7 @@ function PositionMarker({ layout }: Pick<LayerProps, 'layout'>): ReactElement {
   }
   return (
     <Text
-      x={left - FINGER_RADIUS - 4}
+      x={left - FINGER_RADIUS - 2}
       y={layout.getFretY(startFret) + BASELINE_OFFSET}
       textAnchor="end"
       fontFamily={FONT_FAMILIES.bold}
@@ -118,7 +123,7 @@ function Fingers({ fingering, layout }: LayerProps): ReactElement {
         const lastX = layout.getStringX(lastStringIndex);
         const y = layout.getFretY(fret);
         return (
-          <G key={finger}>
+          <G key={firstStringIndex}>
             <Rect
               x={Math.min(firstX, lastX) - FINGER_RADIUS}
               y={y - FINGER_RADIUS}
@@ -135,7 +140,7 @@ function Fingers({ fingering, layout }: LayerProps): ReactElement {
               fontSize={FONT_SIZE}
               fill={colors.onAccent}
             >
-              {finger}
+              {finger === UNKNOWN_FINGER ? '' : finger}
             </Text>
           </G>
         );

@@ -1,10 +1,9 @@
-import type { PianoKey } from '@setlist/chords';
+import { getKeyboardLayout, KEYBOARD_SIZE, type PianoKey } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
 import { useTheme } from '../../ui/theme.ts';
 import { FONT_FAMILIES, LIGHT_COLORS } from '../../ui/tokens.ts';
-import { getKeyboardLayout, KEYBOARD_SIZE } from './keyboard-layout.ts';
 
 /** The keys keep their colors in the dark theme. */
 const WHITE_KEY_COLOR = LIGHT_COLORS.background;
@@ -12,15 +11,21 @@ const BLACK_KEY_COLOR = LIGHT_COLORS.text;
 const MAX_FONT_SIZE = 14;
 const LABEL_BOTTOM_MARGIN = 10;
 
-/** Draws a keyboard at the parent's width, with each of `pressedKeys` filled and named. */
-export function PianoDiagram({ pressedKeys }: { pressedKeys: readonly PianoKey[] }): ReactElement {
+interface PianoDiagramProps {
+  pressedKeys: readonly PianoKey[];
+  /** Defaults to the parent's width. */
+  width?: number;
+}
+
+/** Draws a keyboard with each of `pressedKeys` filled and named. */
+export function PianoDiagram({ pressedKeys, width }: PianoDiagramProps): ReactElement {
   const { colors } = useTheme();
   const namesByPitch = new Map(pressedKeys.map((key) => [key.pitch, key.name]));
 
   return (
     <Svg
-      width="100%"
-      height={KEYBOARD_SIZE.height}
+      width={width ?? '100%'}
+      height={((width ?? KEYBOARD_SIZE.width) * KEYBOARD_SIZE.height) / KEYBOARD_SIZE.width}
       viewBox={`0 0 ${KEYBOARD_SIZE.width} ${KEYBOARD_SIZE.height}`}
     >
       {getKeyboardLayout([...namesByPitch.keys()]).map(({ pitch, isBlack, ...rectangle }) => {

@@ -1,3 +1,4 @@
+import { getShownShape, type ChordShape, type ShapeNotes } from '@setlist/chords';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -5,57 +6,70 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { SwitchRow } from '../../ui/forms/SwitchRow.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { joinLabels } from '../../ui/join-labels.ts';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { describeShape } from './describe-diagram.ts';
+import { ShapeDiagram } from './ShapeDiagram.tsx';
 
 const MAX_PAGER_WIDTH = 400;
 
-interface ShapePage {
-  drawing: ReactElement;
-  /** Read by screen readers in place of `drawing`. */
-  description: string;
-  onPlay: () => void;
-}
-
 interface ShapePagerProps {
-  pages: readonly ShapePage[];
+  shapes: readonly ChordShape[];
+  isLeftHanded: boolean;
   /** Gives the drawing the whole row, and moves the buttons beside the counter. */
-  isFullWidth?: boolean;
+  isFullWidth: boolean;
+  onPick: (notes: ShapeNotes | undefined) => void;
+  onPlay: (pitches: number[]) => void;
 }
 
-/** Shows one of `pages` at a time. Change its `key` to return to the first page. */
-export function ShapePager({ pages, isFullWidth = false }: ShapePagerProps): ReactElement {
+/** Shows one of `shapes` at a time, starting with the player's pick. Change its `key` to start there again. */
+export function ShapePager({
+  shapes,
+  isLeftHanded,
+  isFullWidth,
+  onPick,
+  onPlay,
+}: ShapePagerProps): ReactElement | null {
   const translate = useTranslate();
-  const [pageIndex, setPageIndex] = useState(0);
-  const page = pages[pageIndex];
+  const [openedNotes, setOpenedNotes] = useState<ShapeNotes>();
+  const shape = shapes.find(({ notes }) => notes.join() === openedNotes?.join()) ?? getShownShape(shapes);
+  if (!shape) return null;
+  const pageIndex = shapes.indexOf(shape);
 
   function showPage(index: number): void {
-    setPageIndex(index);
-    AccessibilityInfo.announceForAccessibility(pages[index]?.description ?? '');
+    const nextShape = shapes[index];
+    if (!nextShape) return;
+    setOpenedNotes(nextShape.notes);
+    AccessibilityInfo.announceForAccessibility(describeShape(nextShape, translate));
   }
 
   const drawing = (
-    <View accessible role="img" aria-label={page?.description} style={styles.drawing}>
-      {page?.drawing}
+    <View accessible role="img" aria-label={describeShape(shape, translate)} style={styles.drawing}>
+      <ShapeDiagram shape={shape} isLeftHanded={isLeftHanded} />
     </View>
   );
   const caption = (
     <View style={styles.caption}>
-      {pages.length > 1 && (
+      {shapes.length > 1 && (
         <Text preset="secondary" color="textMuted" style={styles.counter}>
-          {translate('diagrams.shapePosition', { position: pageIndex + 1, count: pages.length })}
+          {joinLabels(
+            translate('diagrams.shapePosition', { position: pageIndex + 1, count: shapes.length }),
+            shape.isDefinedBySheet && translate('diagrams.definedBySheet'),
+          )}
         </Text>
       )}
       <IconButton
         icon={Volume2}
         color="accent"
         label={translate('click.hearChord')}
-        onPress={() => page?.onPlay()}
+        onPress={() => onPlay(shape.pitches)}
       />
     </View>
   );
-  if (pages.length === 1) {
+  if (shapes.length === 1) {
     return (
       <View style={styles.pager}>
         {drawing}
@@ -65,27 +79,39 @@ export function ShapePager({ pages, isFullWidth = false }: ShapePagerProps): Rea
   }
 
   return (
-    <View style={styles.pager}>
-      {isFullWidth && drawing}
-      <View style={styles.buttonRow}>
-        <IconButton
-          icon={ChevronLeft}
-          variant="muted"
-          label={translate('diagrams.previousShape')}
-          isDisabled={pageIndex === 0}
-          onPress={() => showPage(pageIndex - 1)}
-        />
-        {isFullWidth ? caption : drawing}
-        <IconButton
-          icon={ChevronRight}
-          variant="muted"
-          label={translate('diagrams.nextShape')}
-          isDisabled={pageIndex === pages.length - 1}
-          onPress={() => showPage(pageIndex + 1)}
-        />
+    <>
+      {' '}
+      <View style={styles.pager}>
+        {isFullWidth && drawing}
+        <View style={styles.buttonRow}>
+          <IconButton
+            icon={ChevronLeft}
+            variant="muted"
+            label={translate('diagrams.previousShape')}
+            isDisabled={pageIndex === 0}
+            onPress={() => showPage(pageIndex - 1)}
+          />
+          {isFullWidth ? caption : drawing}
+          <IconButton
+            icon={ChevronRight}
+            variant="muted"
+            label={translate('diagrams.nextShape')}
+            isDisabled={pageIndex === shapes.length - 1}
+            onPress={() => showPage(pageIndex + 1)}
+          />
+        </View>
+        {!isFullWidth && caption}
       </View>
-      {!isFullWidth && caption}
-    </View>
+      <SwitchRow
+        title={translate('diagrams.pickShape')}
+        value={shape.isPicked}
+        onChange={(isPicked) => {
+          setOpenedNotes(shape.notes);
+          onPick(isPicked ? shape.notes : undefined);
+        }}
+        hasDivider={!isFullWidth}
+      />
+    </>
   );
 }
 

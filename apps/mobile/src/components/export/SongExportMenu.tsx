@@ -1,10 +1,11 @@
-import type { ArrangeOptions } from '@setlist/chords';
+import type { ArrangeOptions, ParsedLine } from '@setlist/chords';
 import {
   buildExportFileName,
   formatSongAsChordPro,
   formatSongAsHtml,
   formatSongAsText,
   type ExportSong,
+  type ExportView,
 } from '@setlist/song-formats/writers';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -15,9 +16,11 @@ import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../data/account/account-context.ts';
 import { loadPageUris } from '../../data/export/page-uris.ts';
 import type { Part } from '../../data/song-views/part.ts';
+import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { useDiagramOptions } from '../diagrams/use-diagram-options.ts';
 import { formatPartName } from '../part/part-labels.ts';
 import { PartExportBottomSheet } from './PartExportBottomSheet.tsx';
 import { useRunExport } from './use-run-export.ts';
@@ -31,24 +34,35 @@ interface SongExportMenuProps {
   song: ExportSong;
   /** The key, capo and notation on screen. */
   view: ArrangeOptions & Part;
+  /** The parsed body of `song`. */
+  sourceLines: readonly ParsedLine[];
 }
 
-export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExportMenuProps): ReactElement {
+export function SongExportMenu({
+  song: savedSong,
+  view,
+  sourceLines,
+  ...menuProps
+}: SongExportMenuProps): ReactElement {
   const translate = useTranslate();
   const { shareSheet } = useServices();
   const { pageQueue } = useAccount();
+  const { showsDiagrams } = useReadingSettings();
+  const diagramOptions = useDiagramOptions(sourceLines);
   const runExport = useRunExport();
   const [isPartPickerOpen, setIsPartPickerOpen] = useState(false);
   const shownPart = { notation: view.notation, instrumentSemitones: view.instrumentSemitones };
   // `view` has the key that the player assumed for a bandmate's song that has none.
   const song = { ...savedSong, originalKey: view.originalKey ?? null };
+  // A file for another app, or another player's part, keeps the chords that the author wrote.
+  const fullChordsView = { ...view, simplificationDialect: undefined };
   const baseName = buildExportFileName(song.title);
   const hasOnlyPages = song.pages.length > 0 && song.body.trim() === '';
 
-  function sharePdf(name: string, part: Part): Promise<void> {
+  function sharePdf(name: string, printedView: ExportView): Promise<void> {
     return runExport(async (labels) => {
       const pageUris = await loadPageUris(song.pages, (hash) => pageQueue.loadImage(hash));
-      const html = formatSongAsHtml({ ...song, pageUris }, { ...view, ...part }, labels);
+      const html = formatSongAsHtml({ ...song, pageUris }, printedView, labels);
       await shareSheet.sharePdf(`${buildExportFileName(name)}.pdf`, html);
     });
   }
@@ -57,7 +71,7 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
     icon: FileText,
     label: translate('export.song.pdf'),
     description: translate('export.song.pdfHint'),
-    onPress: () => sharePdf(song.title, shownPart),
+    onPress: () => sharePdf(song.title, { ...view, diagrams: showsDiagrams ? diagramOptions : undefined }),
   };
   const actions: MenuAction[] = [
     {
@@ -82,7 +96,7 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
           shareSheet.shareFile({
             fileName: `${baseName}.cho`,
             mimeType: CHORDPRO_MIME_TYPE,
-            content: formatSongAsChordPro(song, view),
+            content: formatSongAsChordPro(song, fullChordsView),
           }),
         ),
     },
@@ -99,7 +113,9 @@ export function SongExportMenu({ song: savedSong, view, ...menuProps }: SongExpo
         isOpen={isPartPickerOpen}
         onClose={() => setIsPartPickerOpen(false)}
         initialPart={shownPart}
-        onExport={(part) => sharePdf(formatPartName(song.title, part, translate), part)}
+        onExport={(part) =>
+          sharePdf(formatPartName(song.title, part, translate), { ...fullChordsView, ...part })
+        }
       />
     </>
   );

@@ -3,7 +3,7 @@ import type { ExportLabels } from '@setlist/song-formats';
 import { MAX_PRINTED_PAGE_MEGABYTES, TooManyPagesError } from '../../data/export/page-uris.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { showErrorToast } from '../../ui/feedback/toast.ts';
-import { getSectionNames } from '../chord-sheet/use-sheet-layout.ts';
+import { getDisplayNames } from '../chord-sheet/use-sheet-layout.ts';
 
 /** Returns a function that calls `shareExport` with labels in the user's language, and reports its failure. */
 export function useRunExport(): (shareExport: (labels: ExportLabels) => Promise<void>) => Promise<void> {
@@ -20,7 +20,7 @@ export function useRunExport(): (shareExport: (labels: ExportLabels) => Promise<
         wholeStepDown: translate('sheet.capo.tunedDown', { semitones: 2 }),
         missingPage: translate('export.label.missingPage'),
         fixedKeyPages: translate('pages.fixedKey'),
-        sectionNames: getSectionNames(translate),
+        ...getDisplayNames(translate),
       });
     } catch (error) {
       const messageKey = error instanceof TooManyPagesError ? 'export.tooManyPages' : 'export.failed';

@@ -10,6 +10,10 @@ const readingSettingsSchema = z.object({
   prefersNoCapo: z.boolean(),
   instrument: z.enum(INSTRUMENTS),
   isLeftHanded: z.boolean(),
+  showsDiagrams: z.boolean(),
+  simplifiesChords: z.boolean(),
+  /** By `getShapeKey`. */
+  pickedShapes: z.record(z.string(), z.array(z.int().nullable())),
 });
 
 type ReadingSettings = z.infer<typeof readingSettingsSchema>;
@@ -23,6 +27,9 @@ const READING_SETTINGS: LocalValue<ReadingSettings> = {
     prefersNoCapo: false,
     instrument: 'guitar',
     isLeftHanded: false,
+    showsDiagrams: false,
+    simplifiesChords: false,
+    pickedShapes: {},
   },
 };
 

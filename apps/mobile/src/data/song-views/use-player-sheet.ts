@@ -9,8 +9,10 @@ import {
 } from '@setlist/chords';
 import { resolveShift, type Sheet, type Song } from '@setlist/protocol';
 
+import { useLocale } from '../../i18n/use-translate.ts';
 import { useProfile } from '../account/use-profile.ts';
 import { orderSong, type PlayedItem } from '../songs/order-song.ts';
+import { getSheetDialect } from './dialect.ts';
 import { buildPartOverrides, resolvePart, type Part } from './part.ts';
 import { useReadingSettings } from './reading-settings.ts';
 import { DEFAULT_SONG_VIEW, useSongView, type SongView } from './use-song-view.ts';
@@ -49,6 +51,7 @@ export function usePlayerSheet(
   playedItem?: PlayedItem,
 ): PlayerSheet | undefined {
   const { preferFlats } = useProfile();
+  const locale = useLocale();
   const settings = useReadingSettings();
   const [storedView, replaceView] = useSongView(song.id);
   const view = resolveView(storedView ?? DEFAULT_SONG_VIEW, song.rewriteSemitones);
@@ -64,6 +67,9 @@ export function usePlayerSheet(
     instrumentSemitones,
     writtenCapoFret,
   });
+  const simplificationDialect = settings.simplifiesChords
+    ? getSheetDialect(parseSheet(body), locale)
+    : undefined;
   const options = {
     originalKey,
     writtenCapoFret,
@@ -73,6 +79,7 @@ export function usePlayerSheet(
     instrumentSemitones,
     preferFlats,
     accidentals,
+    simplificationDialect,
   };
   const playedOrder = playedItem && orderSong(song, playedItem);
   const sourceLines = playedOrder?.lines ?? parseSheet(body);

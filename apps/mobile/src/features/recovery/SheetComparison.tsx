@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { compareSheets } from '../../components/chord-sheet/compare-sheets.ts';
-import { getSectionNames } from '../../components/chord-sheet/use-sheet-layout.ts';
+import { getDisplayNames } from '../../components/chord-sheet/use-sheet-layout.ts';
 import { describeSheetKey } from '../../components/keys/capo-choices.ts';
 import type { Conflict } from '../../data/sync/conflict-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -18,7 +18,7 @@ const COLUMN_TITLES_INDEX = 1;
 export function SheetComparison({ conflict: { song, otherSheet } }: { conflict: Conflict }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const options = { sectionNames: getSectionNames(translate) };
+  const options = getDisplayNames(translate);
   const hunks = compareSheets(
     buildDisplayLines(parseSheet(song.body), options),
     buildDisplayLines(parseSheet(otherSheet.body), options),

@@ -9,19 +9,21 @@ import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { Stepper } from '../../ui/forms/Stepper.tsx';
+import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { KeyResetButtons, RESET_ROW_HEIGHT } from './KeyResetButtons.tsx';
+import { LABEL_FONT_SCALE_LIMIT, ToolbarButton } from './ToolbarButton.tsx';
 import { useAccidentalsToggle } from './use-accidentals-toggle.ts';
+import type { SheetOrigin } from './use-song-sheet.ts';
 
 /** The toolbar floats this far over the end of the sheet, which is half of its height. */
 export const TOOLBAR_OVERLAP = 30;
 /** Under this window width, the seven touch targets leave no room for the regular margins. */
 const NARROW_WINDOW_WIDTH = 360;
-/** The labels have only one touch target to grow in. */
-const LABEL_FONT_SCALE_LIMIT = 1.1;
 
 interface KeyControlProps {
   sheet: PlayerSheet;
@@ -50,11 +52,11 @@ function KeyControl({ sheet, onKeyPress }: KeyControlProps): ReactElement {
       incrementLabel={translate('sheet.transposeUp')}
       onChange={(value) => stepKey(value > transpose ? 1 : -1)}
     >
-      <Touchable
+      <ToolbarButton
         aria-label={transpose === 0 ? keyLabel : `${keyLabel}, ${formatSemitones(transpose)}`}
         aria-live="polite"
         onPress={onKeyPress}
-        style={styles.button}
+        caption={transpose === 0 ? soundingKey && translate('sheet.key') : formatSemitones(transpose)}
       >
         <Text
           preset="chord"
@@ -64,17 +66,13 @@ function KeyControl({ sheet, onKeyPress }: KeyControlProps): ReactElement {
         >
           {soundingKey ?? translate('sheet.key')}
         </Text>
-        {transpose !== 0 && (
-          <Text preset="caption" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
-            {formatSemitones(transpose)}
-          </Text>
-        )}
-      </Touchable>
+      </ToolbarButton>
     </Stepper>
   );
 }
 
 interface SheetToolbarProps extends KeyControlProps {
+  origin: SheetOrigin | undefined;
   onNotationChange: (notation: Notation) => void;
   onDisplayPress: () => void;
   onPlay: () => void;
@@ -82,6 +80,7 @@ interface SheetToolbarProps extends KeyControlProps {
 
 export function SheetToolbar({
   sheet,
+  origin,
   onKeyPress,
   onNotationChange,
   onDisplayPress,
@@ -103,53 +102,66 @@ export function SheetToolbar({
         { paddingBottom: Math.max(insets.bottom, SPACING.md) },
       ]}
     >
-      <View role="toolbar" style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
-        <KeyControl sheet={sheet} onKeyPress={onKeyPress} />
-        <Touchable
-          aria-label={`${translate('sheet.accidentals')}: ${translate(`sheet.accidentals.${sheet.accidentals}`)}`}
-          onPress={toggleAccidentals}
-          style={styles.button}
-        >
-          <Text preset="bodyStrong" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
-            <Text
-              preset={usesFlats ? 'body' : 'chord'}
-              color={usesFlats ? 'textMuted' : 'text'}
-              maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
-            >
-              #
-            </Text>
-            /
-            <Text
-              preset={usesFlats ? 'chord' : 'body'}
-              color={usesFlats ? 'text' : 'textMuted'}
-              maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
-            >
-              b
-            </Text>
-          </Text>
-        </Touchable>
-        <Touchable
-          role="switch"
-          aria-label={translate('sheet.notation.degrees')}
-          aria-checked={showsDegrees}
-          onPress={() => onNotationChange(showsDegrees ? 'chords' : 'degrees')}
-          style={[styles.button, showsDegrees && styles.checkedButton]}
-        >
-          <Text
-            preset="bodyStrong"
-            color={showsDegrees ? 'accent' : 'text'}
-            maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+      <View style={styles.column}>
+        <KeyResetButtons sheet={sheet} origin={origin} />
+        <View role="toolbar" style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
+          <KeyControl sheet={sheet} onKeyPress={onKeyPress} />
+          <ToolbarButton
+            aria-label={`${translate('sheet.accidentals')}: ${translate(`sheet.accidentals.${sheet.accidentals}`)}`}
+            onPress={toggleAccidentals}
+            caption={translate(`sheet.accidentals.caption.${sheet.accidentals}`)}
           >
-            145
-          </Text>
-        </Touchable>
-        <IconButton
-          icon={ALargeSmall}
-          label={translate('sheet.display')}
-          isSelected={sheet.notation === 'lyrics'}
-          onPress={onDisplayPress}
-        />
-        <IconButton icon={Play} variant="filled" label={translate('sheet.play')} onPress={onPlay} />
+            <Text preset="bodyStrong" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
+              <Text
+                preset={usesFlats ? 'body' : 'chord'}
+                color={usesFlats ? 'textMuted' : 'text'}
+                maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+              >
+                #
+              </Text>
+              /
+              <Text
+                preset={usesFlats ? 'chord' : 'body'}
+                color={usesFlats ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+              >
+                b
+              </Text>
+            </Text>
+          </ToolbarButton>
+          <ToolbarButton
+            role="switch"
+            aria-label={translate('sheet.notation.degrees')}
+            aria-checked={showsDegrees}
+            onPress={() => onNotationChange(showsDegrees ? 'chords' : 'degrees')}
+            caption={translate('sheet.notation.degrees')}
+            isHighlighted={showsDegrees}
+          >
+            <Text
+              preset="bodyStrong"
+              color={showsDegrees ? 'accent' : 'text'}
+              maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+            >
+              145
+            </Text>
+          </ToolbarButton>
+          <ToolbarButton
+            aria-label={translate('sheet.display')}
+            caption={translate('sheet.display')}
+            onPress={onDisplayPress}
+          >
+            <Icon icon={ALargeSmall} size={22} />
+          </ToolbarButton>
+          {isNarrow ? (
+            <IconButton icon={Play} variant="filled" label={translate('sheet.play')} onPress={onPlay} />
+          ) : (
+            <Touchable aria-label={translate('sheet.play')} onPress={onPlay} style={styles.playButton}>
+              <Text preset="secondaryStrong" color="onAccent" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
+                {translate('sheet.play')}
+              </Text>
+            </Touchable>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -157,15 +169,14 @@ export function SheetToolbar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
-    marginTop: -TOOLBAR_OVERLAP,
+    marginTop: -TOOLBAR_OVERLAP - RESET_ROW_HEIGHT,
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
   narrowContainer: { paddingHorizontal: 3 },
+  column: { width: '100%', maxWidth: 420, pointerEvents: 'box-none' },
   toolbar: {
-    width: '100%',
-    maxWidth: 420,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -177,13 +188,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   narrowToolbar: { padding: 2 },
-  button: {
+  playButton: {
+    backgroundColor: colors.accent,
+    paddingHorizontal: SPACING.md,
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  checkedButton: { backgroundColor: colors.accentMuted },
   shortKey: { fontSize: 18 },
 }));

@@ -100,6 +100,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
       {hasBody && !showsPages && (
         <SheetToolbar
           sheet={sheet}
+          origin={origin}
           onKeyPress={() => setOpenBottomSheetName('key')}
           onNotationChange={changeNotation}
           onDisplayPress={() => setOpenBottomSheetName('display')}
@@ -143,6 +144,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
         onClose={closeBottomSheet}
         song={song}
         view={options}
+        sourceLines={sheet.sourceLines}
       />
     </Screen>
   );

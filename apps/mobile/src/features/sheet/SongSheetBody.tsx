@@ -8,11 +8,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChordSheet } from '../../components/chord-sheet/ChordSheet.tsx';
 import { useSheetLayout } from '../../components/chord-sheet/use-sheet-layout.ts';
 import { ChordDiagramBottomSheet } from '../../components/diagrams/ChordDiagramBottomSheet.tsx';
+import { DiagramStrip } from '../../components/diagrams/DiagramStrip.tsx';
+import { useDiagramOptions } from '../../components/diagrams/use-diagram-options.ts';
+import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { RESET_ROW_HEIGHT } from './KeyResetButtons.tsx';
 import { TOOLBAR_OVERLAP } from './SheetToolbar.tsx';
 import { useChordDiagram } from './use-chord-diagram.ts';
 
@@ -58,7 +62,9 @@ interface SongSheetBodyProps {
 export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
-  const { showChord, diagramProps } = useChordDiagram(sheet.sourceLines);
+  const { showsDiagrams, updateSettings } = useReadingSettings();
+  const diagramOptions = useDiagramOptions(sheet.sourceLines);
+  const { showChord, diagramProps } = useChordDiagram(diagramOptions);
   const { lines, notation, view } = sheet;
   const safeWidth = windowWidth - insets.left - insets.right;
   const width = Math.min(safeWidth - 2 * SCREEN_MARGIN, view.fontSize * fontScale * MAX_WIDTH_EMS);
@@ -75,7 +81,19 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
       <ChordSheet
         layout={layout}
         viewportHeight={windowHeight - insets.top - MIN_TOUCH_SIZE - TOOLBAR_OVERLAP - insets.bottom}
-        header={header}
+        header={
+          <>
+            {header}
+            {showsDiagrams && notation === 'chords' && (
+              <DiagramStrip
+                lines={lines}
+                options={diagramOptions}
+                onChordPress={showChord}
+                onCollapse={() => updateSettings({ showsDiagrams: false })}
+              />
+            )}
+          </>
+        }
         footer={layout.rows.length === 0 && emptyState}
         contentContainerStyle={[styles.content, { paddingHorizontal: (safeWidth - width) / 2 }]}
         onChordPress={showChord}
@@ -86,5 +104,5 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: TOOLBAR_OVERLAP + SPACING.xxl },
+  content: { flexGrow: 1, paddingBottom: TOOLBAR_OVERLAP + RESET_ROW_HEIGHT + SPACING.sm },
 });

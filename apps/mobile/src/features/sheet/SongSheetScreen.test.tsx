@@ -111,7 +111,7 @@ test('degrees with no key leave a bandmate’s song unchanged', async () => {
 
 test('lyrics only hides the chords', async () => {
   const { pressControl } = await renderSongSheet({ body: '[G]Walking [D]down' });
-  await pressControl('button', 'Text size and notation');
+  await pressControl('button', 'View');
 
   await pressControl('radio', 'Lyrics');
   await pressControl('button', 'Close');
@@ -122,7 +122,7 @@ test('lyrics only hides the chords', async () => {
 
 test('larger text enlarges the lyrics', async () => {
   const { pressControl } = await renderSongSheet({ body: 'Walking down' });
-  await pressControl('button', 'Text size and notation');
+  await pressControl('button', 'View');
 
   await pressControl('button', 'Larger text');
   await pressControl('button', 'Close');

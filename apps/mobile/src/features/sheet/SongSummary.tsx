@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
 import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Lock from 'lucide-react-native/icons/lock';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -19,6 +19,7 @@ import { useGetSongOwner } from '../../components/songs/SongOwnerMark.tsx';
 import { SuggestionBanner } from '../../components/suggestions/SuggestionBanner.tsx';
 import { ConflictBanner } from '../../components/sync/RecoveryBanners.tsx';
 import { hasTextAndPages, isShownAsPages } from '../../data/pages/song-content.ts';
+import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { formatSongDuration } from '../../i18n/duration.ts';
@@ -54,27 +55,22 @@ function ReferenceLinkChip({ url }: { url: string }): ReactElement {
 /** How the player has changed the text. */
 function ViewChips({
   sheet,
-  origin,
   onCapoPress,
   onPartPress,
-}: Pick<SongSummaryProps, 'sheet' | 'origin' | 'onCapoPress' | 'onPartPress'>): ReactElement {
+}: Pick<SongSummaryProps, 'sheet' | 'onCapoPress' | 'onPartPress'>): ReactElement {
   const translate = useTranslate();
-  const { originalKey, transpose, playerCapoFret, instrumentSemitones } = sheet.options;
+  const { showsDiagrams, simplifiesChords, updateSettings } = useReadingSettings();
+  const hasChords = sheet.lines.some(({ tokens }) => tokens.some(({ chord }) => chord));
+  const { playerCapoFret, instrumentSemitones } = sheet.options;
   const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
   return (
     <>
-      {origin && transpose !== origin.keyOverride && (
+      {simplifiesChords && hasChords && (
         <Chip
-          icon={RotateCcw}
-          label={translate('setlists.item.resetKey')}
-          onPress={() => sheet.updateView({ transpose: origin.keyOverride })}
-        />
-      )}
-      {transpose !== 0 && (
-        <Chip
-          icon={RotateCcw}
-          label={originalKey ? translate('sheet.resetTo', { key: originalKey }) : translate('sheet.reset')}
-          onPress={() => sheet.updateView({ transpose: 0 })}
+          icon={X}
+          label={translate('sheet.simplified')}
+          isSelected
+          onPress={() => updateSettings({ simplifiesChords: false })}
         />
       )}
       {sheet.notation === 'lyrics' && (
@@ -96,6 +92,14 @@ function ViewChips({
             describePart({ notation: 'chords', instrumentSemitones }, translate)
           }
           onPress={onPartPress}
+        />
+      )}
+      {!showsDiagrams && hasChords && sheet.notation === 'chords' && (
+        <Chip
+          icon={Grid3x3}
+          hasMenu
+          label={translate('diagrams.strip.show')}
+          onPress={() => updateSettings({ showsDiagrams: true })}
         />
       )}
     </>
@@ -149,7 +153,7 @@ export function SongSummary({
         {showsPages ? (
           <PageKeyChips song={song} />
         ) : (
-          <ViewChips sheet={sheet} origin={origin} onCapoPress={onCapoPress} onPartPress={onPartPress} />
+          <ViewChips sheet={sheet} onCapoPress={onCapoPress} onPartPress={onPartPress} />
         )}
         <TempoChip song={song} />
         <LastPlayedChip song={song} />

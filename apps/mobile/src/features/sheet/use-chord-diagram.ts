@@ -1,9 +1,10 @@
-import type { Chord, ParsedLine } from '@setlist/chords';
+import { getShapeKey, type Chord, type ShapeNotes } from '@setlist/chords';
+import type { ExportDiagrams } from '@setlist/song-formats/writers';
+import { omit } from 'es-toolkit';
 import { useState, type ComponentProps } from 'react';
 
 import { usePlayChord } from '../../components/click/use-play-chord.ts';
 import type { ChordDiagramBottomSheet } from '../../components/diagrams/ChordDiagramBottomSheet.tsx';
-import { useDialect } from '../../components/diagrams/use-dialect.ts';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 
 interface ChordDiagram {
@@ -12,19 +13,24 @@ interface ChordDiagram {
   diagramProps: ComponentProps<typeof ChordDiagramBottomSheet>;
 }
 
-/** Connects a `ChordDiagramBottomSheet` to the tapped chord, the player's instrument and the dialect of `sourceLines`. */
-export function useChordDiagram(sourceLines: readonly ParsedLine[]): ChordDiagram {
+/** Connects a `ChordDiagramBottomSheet` to the tapped chord and the player's settings. */
+export function useChordDiagram(options: ExportDiagrams): ChordDiagram {
   const [chord, setChord] = useState<Chord>();
-  const dialect = useDialect(sourceLines);
-  const { instrument, isLeftHanded, updateSettings } = useReadingSettings();
+  const { pickedShapes, updateSettings } = useReadingSettings();
   const playChord = usePlayChord();
+
+  function pickShape(notes: ShapeNotes | undefined): void {
+    if (!chord) return;
+    const key = getShapeKey(chord, options);
+    updateSettings({ pickedShapes: notes ? { ...pickedShapes, [key]: notes } : omit(pickedShapes, [key]) });
+  }
+
   return {
     showChord: setChord,
     diagramProps: {
+      ...options,
       chord,
-      dialect,
-      instrument,
-      isLeftHanded,
+      onPick: pickShape,
       onInstrumentChange: (value) => updateSettings({ instrument: value }),
       onLeftHandedChange: (value) => updateSettings({ isLeftHanded: value }),
       onPlay: playChord,

@@ -2,11 +2,12 @@ import { buildDisplayLines } from '@setlist/chords';
 
 import { arrangeSong, describeCapo, formatKeys } from '../arrange-song.ts';
 import type { ExportLabels, ExportSong, ExportView } from '../types.ts';
+import { DIAGRAM_STYLES, renderDiagrams } from './diagrams-html.ts';
 import { renderDocument, renderText } from './html.ts';
 import { PAGE_STYLES, renderPages } from './pages-html.ts';
 import { SHEET_STYLES, renderSheet } from './sheet-html.ts';
 
-export const SONG_STYLES = `${SHEET_STYLES}${PAGE_STYLES}
+export const SONG_STYLES = `${SHEET_STYLES}${PAGE_STYLES}${DIAGRAM_STYLES}
 @page { @bottom-right { content: counter(page); color: #6a6257; font: 8.5pt sans-serif; } }
 header { display: flex; align-items: flex-end; padding-bottom: 9pt; border-bottom: 1pt solid var(--text); break-inside: avoid; }
 .names { flex: 1; min-width: 0; }
@@ -38,6 +39,7 @@ export function renderSong(
 ): string {
   const arrangedSong = arrangeSong(song, view);
   const { lines, notation, capoFret } = arrangedSong;
+  const { sectionNames, directiveNames } = labels;
   const hasPages = song.pages.length > 0;
   return [
     '<article><header><div class="names">',
@@ -52,9 +54,10 @@ export function renderSong(
     '</header>',
     renderText('p', 'note', context.note),
     renderText('p', 'note', hasPages && view.transpose ? labels.fixedKeyPages : undefined),
+    view.diagrams && notation === 'chords' ? renderDiagrams(lines, view.diagrams) : '',
     hasPages && song.body.trim() === ''
       ? ''
-      : renderSheet(buildDisplayLines(lines, { notation, sectionNames: labels.sectionNames })),
+      : renderSheet(buildDisplayLines(lines, { notation, sectionNames, directiveNames })),
     renderPages(song, labels),
     '</article>',
   ].join('');

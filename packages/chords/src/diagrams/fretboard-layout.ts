@@ -1,4 +1,4 @@
-import type { Fingering } from '@setlist/chords';
+import type { Fingering } from '../fingerings/types.ts';
 
 /** The SVG view box. The side margins hold the number of the start fret. */
 export const FRETBOARD_SIZE = { width: 208, height: 192 } as const;
