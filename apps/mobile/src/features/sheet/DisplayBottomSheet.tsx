@@ -23,7 +23,7 @@ function SpellingField({ sheet }: { sheet: PlayerSheet }): ReactElement {
       <Text preset="overline" color="textMuted">
         {translate('sheet.spelling')}
       </Text>
-      <SegmentedControl
+      <SegmentedControl<(typeof SPELLINGS)[number]>
         label={translate('sheet.spelling')}
         options={SPELLINGS.map((value) => ({ value, label: translate(`sheet.accidentals.${value}`) }))}
         value={sheet.view.accidentals ?? 'asWritten'}

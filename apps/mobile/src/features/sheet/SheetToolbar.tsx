@@ -56,6 +56,7 @@ function KeyControl({ sheet, onKeyPress }: KeyControlProps): ReactElement {
         aria-label={transpose === 0 ? keyLabel : `${keyLabel}, ${formatSemitones(transpose)}`}
         aria-live="polite"
         onPress={onKeyPress}
+        isCaptionReadFirst={transpose === 0}
         caption={transpose === 0 ? soundingKey && translate('sheet.key') : formatSemitones(transpose)}
       >
         <Text

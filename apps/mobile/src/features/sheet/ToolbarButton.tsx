@@ -10,6 +10,8 @@ export const LABEL_FONT_SCALE_LIMIT = 1.1;
 
 interface ToolbarButtonProps extends Omit<ComponentProps<typeof Touchable>, 'children' | 'style'> {
   caption: string | undefined;
+  /** Puts `caption` before the symbol in reading order, to match an accessible name such as "Key G". */
+  isCaptionReadFirst?: boolean;
   isHighlighted?: boolean;
   /** The symbol above `caption`. */
   children: ReactNode;
@@ -17,14 +19,22 @@ interface ToolbarButtonProps extends Omit<ComponentProps<typeof Touchable>, 'chi
 
 export function ToolbarButton({
   caption,
+  isCaptionReadFirst,
   isHighlighted,
   children,
   ...touchableProps
 }: ToolbarButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...touchableProps} style={[styles.button, isHighlighted && styles.highlightedButton]}>
-      {children}
+    <Touchable
+      {...touchableProps}
+      style={[
+        styles.button,
+        isCaptionReadFirst && styles.reversedButton,
+        isHighlighted && styles.highlightedButton,
+      ]}
+    >
+      {!isCaptionReadFirst && children}
       {caption !== undefined && (
         <Text
           preset="caption"
@@ -35,6 +45,7 @@ export function ToolbarButton({
           {caption}
         </Text>
       )}
+      {isCaptionReadFirst && children}
     </Touchable>
   );
 }
@@ -47,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.badge,
   },
+  reversedButton: { flexDirection: 'column-reverse' },
   highlightedButton: { backgroundColor: colors.accentMuted },
   caption: { fontSize: 10, lineHeight: 13 },
 }));
