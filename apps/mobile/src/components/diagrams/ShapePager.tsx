@@ -80,7 +80,6 @@ export function ShapePager({
 
   return (
     <>
-      {' '}
       <View style={styles.pager}>
         {isFullWidth && drawing}
         <View style={styles.buttonRow}>
