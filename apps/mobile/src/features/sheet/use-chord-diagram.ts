@@ -1,6 +1,6 @@
 import { getShapeKey, type Chord, type ShapeNotes } from '@setlist/chords';
 import type { ExportDiagrams } from '@setlist/song-formats/writers';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { useState, type ComponentProps } from 'react';
 
 import { usePlayChord } from '../../components/click/use-play-chord.ts';
