@@ -5,7 +5,7 @@ import { buildProfile, buildSong } from '../../../test/builders.ts';
 import { buildPageImage } from '../../../test/page-device.ts';
 import { buildSongCreation, createSyncedDevice } from '../../../test/synced-device.ts';
 import { localValues, songDrafts, songViews } from '../../database/local-tables.ts';
-import { songs } from '../../database/view-tables.ts';
+import { profiles, songs } from '../../database/view-tables.ts';
 import type { Sqlite } from '../../services/sqlite.ts';
 import { writeDraft } from '../drafts/draft-queries.ts';
 import { buildNewSongDraft } from '../drafts/editor-draft.ts';
@@ -154,6 +154,15 @@ describe('an account that was deleted on another device', () => {
 
     await phone.signInToNewAccount();
     await phone.store.load();
+
+    expect(phone.getAccount().deletedAccount).toMatchObject({ unsentCount: 2 });
+  });
+
+  test('is reported when its unsent work predates the first sync', async () => {
+    const phone = await createSignedInPhone();
+    await phone.getAccount().database.write((executor) => executor.delete(profiles));
+
+    await phone.signInToNewAccount();
 
     expect(phone.getAccount().deletedAccount).toMatchObject({ unsentCount: 2 });
   });

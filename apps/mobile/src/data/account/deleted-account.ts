@@ -37,14 +37,15 @@ export function runWithUserFile<Result>(
   });
 }
 
-/** Returns undefined for a file with no profile, which holds only the settings that a sign-out kept. */
+/** Returns undefined for a file with no profile and no unsent work, which holds only the settings that a sign-out kept. */
 async function readDeletedAccount(services: Services, userId: string): Promise<DeletedAccount | undefined> {
   try {
     return await runWithUserFile(services, userId, (database) =>
       database.read(async (executor) => {
-        if ((await executor.$count(profiles)) === 0) return undefined;
         const counts: number[] = Object.values(await countUnsentWork(executor));
-        return { userId, unsentCount: counts.reduce((sum, count) => sum + count, 0) };
+        const unsentCount = counts.reduce((sum, count) => sum + count, 0);
+        const hasProfile = (await executor.$count(profiles)) > 0;
+        return hasProfile || unsentCount > 0 ? { userId, unsentCount } : undefined;
       }),
     );
   } catch (error) {

@@ -7,8 +7,8 @@ import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useOpenSong } from '../../../navigation/use-open-song.ts';
 import { KeyBadge } from '../../../ui/Badge.tsx';
-import { joinLabels } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { Text } from '../../../ui/Text.tsx';
 
 interface RepertoireEntryRowProps {
   entry: EntrySummary;
@@ -35,12 +35,18 @@ export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEnt
   return (
     <ListRow
       title={entry.title}
-      subtitle={joinLabels(
-        entry.artistName,
-        author && translate('repertoire.addedBy', { name: author.name }),
-      )}
+      subtitle={entry.artistName}
       leading={<KeyBadge keyName={entry.originalKey} />}
-      detail={entry.lastPlayedDate !== undefined && <PlayedDate date={entry.lastPlayedDate} />}
+      detail={
+        <>
+          {author && (
+            <Text preset="caption" color="textMuted" numberOfLines={2}>
+              {translate('repertoire.addedBy', { name: author.name })}
+            </Text>
+          )}
+          {entry.lastPlayedDate !== undefined && <PlayedDate date={entry.lastPlayedDate} />}
+        </>
+      }
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}
