@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, semitonesSchema } from './fields.ts';
+import { idSchema, sectionOrderSchema, semitonesSchema } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
 /** A led session ends this long after the last message of its leader. */
@@ -21,6 +21,8 @@ export const sessionPositionSchema = z.object({
   rewriteSemitones: z.int().optional(),
   /** The item that a request follows. */
   afterItemId: idSchema.optional(),
+  /** The order on the leader's screen, which line positions count in. Null for the written order, absent if unknown. */
+  sectionOrder: sectionOrderSchema.optional(),
 });
 
 /** The line position of the end of every song. It is greater than that of any line. */
@@ -29,8 +31,9 @@ export const END_LINE_POSITION = 1_000_000_000;
 /** A fractional line index in the song's body. Null when no sheet is on screen. */
 const linePositionSchema = z.number().min(0).max(END_LINE_POSITION).nullable();
 
-/** With this many ids, a `leadSession` message is within `LIMITS.socketMessageBytes`. */
+/** With both of these at their limits, a `leadSession` message is within `LIMITS.socketMessageBytes`. */
 export const MAX_QUEUE_WINDOW_LENGTH = 75;
+export const MAX_SENT_ORDER_BYTES = 480;
 
 /** The part of a rehearsal's queue around its current item. `startIndex` is the queue index of `itemIds[0]`. */
 export const queueWindowSchema = z.object({

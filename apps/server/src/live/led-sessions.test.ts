@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   END_LINE_POSITION,
   MAX_QUEUE_WINDOW_LENGTH,
+  MAX_SENT_ORDER_BYTES,
   LED_SESSION_TIMEOUT_MS,
   type SessionTarget,
 } from '@setlist/protocol';
@@ -84,14 +85,26 @@ test("a member receives the end of the leader's line range", async () => {
   await memberSocket.expectSessions([{ linePosition: 4.5, endLinePosition: END_LINE_POSITION }]);
 });
 
-test('a message with the longest queue window is within the size limit', async () => {
+test('a message with the longest queue window and section order is within the size limit', async () => {
   const { member, leaderSocket, leadMessage } = await createLedSetlist();
   const memberSocket = await connectClient(member);
   const itemIds = Array.from({ length: MAX_QUEUE_WINDOW_LENGTH }, () => randomUUID());
   const queueWindow = { startIndex: 9_000, itemIds };
-  const position = { ...leadMessage.position, rewriteSemitones: -11, afterItemId: randomUUID() };
+  const sectionOrder = Array.from({ length: MAX_SENT_ORDER_BYTES / '"Verse",'.length }, () => 'Verse');
+  const position = {
+    ...leadMessage.position,
+    rewriteSemitones: -11,
+    afterItemId: randomUUID(),
+    sectionOrder,
+  };
 
-  await leaderSocket.sendMessages({ ...leadMessage, position, endLinePosition: 100 / 3, queueWindow });
+  await leaderSocket.sendMessages({
+    ...leadMessage,
+    position,
+    linePosition: 10 / 3,
+    endLinePosition: 100 / 3,
+    queueWindow,
+  });
 
   await memberSocket.expectSessions([{ position, queueWindow }]);
 });

@@ -12,7 +12,7 @@ export interface QueueSong {
   /** That of the sheet whose key `semitones` counts from. */
   rewriteSemitones?: number;
   note: string | null;
-  /** Replaces that of the song. */
+  /** Replaces that of the song. An empty array selects the written order. */
   sectionOrder?: string[] | null;
   hasSegue?: boolean;
   /** The song is deleted or no longer shared, as opposed to not downloaded yet. */

@@ -5,6 +5,7 @@ import { hasOverlap, isReadingAhead, type LineRange } from '../follow/line-range
 import {
   getFollowedSession,
   getLeaderLineRange,
+  getShownSectionOrder,
   isAtPosition,
   type Detachment,
   type StageState,
@@ -37,13 +38,22 @@ export function updateLedSession(state: StageState, ledSession: LedSession | und
     : nextState;
 }
 
-function followOrder(state: StageState, { queueWindow }: LedSession): StageState {
+function followQueueOrder(state: StageState, { queueWindow }: LedSession): StageState {
   return queueWindow ? updateQueue(state, { type: 'applyQueueWindow', queueWindow }) : state;
 }
 
 function followPosition(state: StageState, { position }: LedSession): StageState {
   if (state.detachment === (isAtPosition(state.queue, position) ? 'withinItem' : 'otherItem')) return state;
   return updateQueue(state.detachment ? attachToLeader(state) : state, { type: 'showPosition', position });
+}
+
+/** Each device keeps the order that it opened the song with, so the two differ after an edit in between. */
+function followSectionOrder(state: StageState, { position: { sectionOrder } }: LedSession): StageState {
+  const shownOrder = getShownSectionOrder(state);
+  if (sectionOrder === undefined || shownOrder === undefined) return state;
+  if (!getLeaderLineRange(state) || isEqual(sectionOrder, shownOrder)) return state;
+  const fields = { sectionOrder: sectionOrder ?? [] };
+  return { ...updateQueue(state, { type: 'setSongFields', fields }), followedRange: undefined };
 }
 
 function followLines(state: StageState, visibleRange: LineRange | null): StageState {
@@ -56,8 +66,10 @@ function followLines(state: StageState, visibleRange: LineRange | null): StageSt
   return setLineAnchor(nextState, queue.currentItem.id, leaderRange.start);
 }
 
-/** Moves a follower to the leader's order, item, key and first line, as far as `detachment` allows. */
+/** Moves a follower to the leader's queue order, item, key, section order and first line, as far as `detachment` allows. */
 export function followLeader(state: StageState, visibleRange: LineRange | null): StageState {
   const session = getFollowedSession(state);
-  return session ? followLines(followPosition(followOrder(state, session), session), visibleRange) : state;
+  if (!session) return state;
+  const stateAtItem = followPosition(followQueueOrder(state, session), session);
+  return followLines(followSectionOrder(stateAtItem, session), visibleRange);
 }

@@ -99,6 +99,13 @@ export function canAutoScroll({ songSnapshot, showsPages, pageNumbers }: StageSt
   return songSnapshot !== undefined && !showsPages && pageNumbers?.pageCount !== 1;
 }
 
+/** Returns null for the written order, and undefined until the current song is loaded. */
+export function getShownSectionOrder({ queue, songSnapshot }: StageState): string[] | null | undefined {
+  if (!songSnapshot || queue.currentItem.kind !== 'song') return undefined;
+  const sectionOrder = queue.currentItem.sectionOrder ?? songSnapshot.sectionOrder;
+  return sectionOrder?.length ? sectionOrder : null;
+}
+
 /** Returns `ledSession` if `role` is follower. */
 export function getFollowedSession({ role, ledSession }: StageState): LedSession | undefined {
   return role.kind === 'follower' ? ledSession : undefined;
