@@ -131,6 +131,47 @@ test('the session says that pages stay in their key when the setlist has another
   await expect(page.getByText('Play in A. These pages do not change key, and are still in G.')).toBeVisible();
 });
 
+test('the session says that pages stay in their key for an instrument in Bb', async ({
+  server,
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const songIds = [await seedSong(account), await seedPagesSong(server, account)];
+  const { page } = await openDevice({
+    account,
+    path: `/session?setlistId=${await seedSetlist(account, { songIds })}`,
+  });
+  await getButton(page, 'Options').tap();
+  for (const name of ['All songs', 'Bb']) await page.getByRole('radio', { name, exact: true }).tap();
+  await getButton(page, 'Close').tap();
+
+  await getButton(page, 'Next song').tap();
+
+  await expect(
+    page.getByText('Play in A. These pages do not change key, and are still in G.'),
+  ).toBeInViewport();
+});
+
+test('a song of pages names the song and key of its segue', async ({ server, createAccount, openDevice }) => {
+  const account = await createAccount();
+  const songId = await seedPagesSong(server, account);
+  const setlistId = await seedSetlist(account, { songIds: [await seedSong(account)] });
+  const item = {
+    id: randomUUID(),
+    kind: 'song' as const,
+    songId,
+    keyOverride: 0,
+    note: null,
+    hasSegue: true,
+  };
+  await account.sendMutations([{ name: 'addSetlistItems', setlistId, afterItemId: null, items: [item] }]);
+
+  const { page } = await openDevice({ account, path: `/session?setlistId=${setlistId}` });
+
+  await expect(page.getByText('Segue → Rain Road · Key G')).toBeInViewport();
+});
+
 test('a follower on pages turns with the leader, and one on the text is left alone', async ({
   server,
   createAccount,

@@ -33,7 +33,7 @@ export interface ExportLabels {
   wholeStepDown: string;
   /** Printed in place of a page whose image is not available. */
   missingPage: string;
-  /** Printed above a transposed song that has pages. */
+  /** Printed above a song that has pages, if it is transposed or in a transposing instrument's key. */
   fixedKeyPages: string;
   sectionNames?: DisplayOptions['sectionNames'];
   directiveNames?: DisplayOptions['directiveNames'];

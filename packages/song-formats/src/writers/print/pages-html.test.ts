@@ -34,3 +34,9 @@ test.each([
 
   expect(findTexts('article .note', parseHtml(html, 'print.html'))).toEqual(expected);
 });
+
+test('a part in Bb says that its pages do not change key', () => {
+  const html = formatSongAsHtml(buildScannedSong(), { instrumentSemitones: 2 }, ENGLISH_LABELS);
+
+  expect(findTexts('article .note', parseHtml(html, 'print.html'))).toEqual([ENGLISH_LABELS.fixedKeyPages]);
+});

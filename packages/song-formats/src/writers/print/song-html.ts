@@ -41,6 +41,7 @@ export function renderSong(
   const { lines, notation, capoFret } = arrangedSong;
   const { sectionNames, directiveNames } = labels;
   const hasPages = song.pages.length > 0;
+  const isTransposed = Boolean(view.transpose || view.instrumentSemitones);
   return [
     '<article><header><div class="names">',
     renderText('p', 'overline', context.overline),
@@ -53,7 +54,7 @@ export function renderSong(
     renderFact('', song.timeSignature),
     '</header>',
     renderText('p', 'note', context.note),
-    renderText('p', 'note', hasPages && view.transpose ? labels.fixedKeyPages : undefined),
+    renderText('p', 'note', hasPages && isTransposed ? labels.fixedKeyPages : undefined),
     view.diagrams && notation === 'chords' ? renderDiagrams(lines, view.diagrams) : '',
     hasPages && song.body.trim() === ''
       ? ''

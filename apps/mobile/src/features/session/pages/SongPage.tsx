@@ -52,8 +52,15 @@ function FormattedSong(props: FormattedSongProps): ReactElement | null {
   return isPaged ? <PagedSheet {...sheetProps} /> : <ScrollingSheet {...sheetProps} rate={rate} />;
 }
 
-function SongWithSegue({ target, ...songProps }: FormattedSongProps & { target: SegueTarget }): ReactElement {
-  return <FormattedSong {...songProps} segue={useSegue(target)} />;
+type SegueRenderer = (segue: Segue | undefined) => ReactElement;
+
+function SegueLoader({ target, render }: { target: SegueTarget; render: SegueRenderer }): ReactElement {
+  return render(useSegue(target));
+}
+
+/** Loads the next song only if there is a `target`. */
+function renderWithSegue(target: SegueTarget | undefined, render: SegueRenderer): ReactElement {
+  return target ? <SegueLoader target={target} render={render} /> : render(undefined);
 }
 
 interface SongPageProps {
@@ -86,9 +93,16 @@ function StoredSong({
   if (song === null) return <MissingSongPage item={item} source={source} />;
   if (!song || !view || privateNote.isLoading) return null;
   if (isShownAsPages(song, view)) {
-    const header = (
-      <ImageNotes song={song} semitones={semitones} itemNote={item.note} privateNote={privateNote.text} />
-    );
+    const header = renderWithSegue(segueTarget, (segue) => (
+      <ImageNotes
+        song={song}
+        semitones={semitones}
+        partOverrides={view}
+        segue={segue}
+        itemNote={item.note}
+        privateNote={privateNote.text}
+      />
+    ));
     return <ImagePages pages={song.pages} header={header} settings={settings} controls={controls} />;
   }
 
@@ -117,7 +131,9 @@ function StoredSong({
       }
       resetKeys={[song, semitones, view.notation, sizing.isPaged]}
     >
-      {segueTarget ? <SongWithSegue {...songProps} target={segueTarget} /> : <FormattedSong {...songProps} />}
+      {renderWithSegue(segueTarget, (segue) => (
+        <FormattedSong {...songProps} segue={segue} />
+      ))}
     </ErrorBoundary>
   );
 }
