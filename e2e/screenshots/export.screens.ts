@@ -16,7 +16,10 @@ defineScreenshots('export', { isMainScreen: true }, async (scenario) => {
   await tapButton('common.back');
 
   await tapTab('common.tab.setlists');
-  await page.getByText('Harbor Festival').first().tap();
+  await page
+    .getByRole('button', { name: /Harbor Festival/ })
+    .first()
+    .tap();
   await tapButton('common.share');
   await page.getByRole('alert').waitFor({ state: 'detached' });
   await captureScreen('setlist');

@@ -71,9 +71,9 @@ export function useAddSongs(): AddSongs {
     if (!firstPlay) return;
     const values = { count: plays.length, key: formatKey(firstPlay) ?? '' };
     showUndoToast(
-      translate('history.offer.message', values),
+      translate('history.lastKeys.message', values),
       () => commitMutations(...buildKeyMutations(setlistId, items, plays)),
-      { undoLabel: translate('history.offer.action', values) },
+      { undoLabel: translate('history.lastKeys.action', values) },
     );
   }
 

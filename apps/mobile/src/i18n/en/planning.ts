@@ -43,9 +43,9 @@ export const planningMessages = {
   'history.played': 'Played {play}',
   'history.lastPlayed': 'Last played {play}',
   'history.neverPlayed': 'Not played yet',
-  'history.offer.message':
+  'history.lastKeys.message':
     '{count, plural, one {Last played in {key}} other {# songs were last played in another key}}',
-  'history.offer.action': '{count, plural, one {Use {key}} other {Use those}}',
+  'history.lastKeys.action': '{count, plural, one {Use {key}} other {Use those}}',
   'history.deleteWarning': 'This date and its keys are also erased from the songs’ history.',
   'changes.title': 'What changed',
   'changes.count': '{count, plural, one {# change} other {# changes}} since your last visit',

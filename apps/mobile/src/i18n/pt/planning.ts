@@ -45,9 +45,9 @@ export const planningMessages: typeof englishMessages = {
   'history.played': 'Tocada em {play}',
   'history.lastPlayed': 'Tocada pela última vez em {play}',
   'history.neverPlayed': 'Ainda não tocada',
-  'history.offer.message':
+  'history.lastKeys.message':
     '{count, plural, =0 {# músicas foram tocadas em outro tom} one {Da última vez foi em {key}} other {# músicas foram tocadas em outro tom da última vez}}',
-  'history.offer.action': '{count, plural, =0 {Usar os tons} one {Usar {key}} other {Usar os tons}}',
+  'history.lastKeys.action': '{count, plural, =0 {Usar os tons} one {Usar {key}} other {Usar os tons}}',
   'history.deleteWarning': 'Esta data e os tons dela também somem do histórico das músicas.',
   'changes.title': 'O que mudou',
   'changes.count':
