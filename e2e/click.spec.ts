@@ -49,6 +49,15 @@ test('the click stops when another screen covers the sheet', async ({ sheetPage:
   await expect.poll(() => getOutputState(page)).toBe('suspended');
 });
 
+test('a session 320 points wide has the click button', async ({ createAccount, openDevice }) => {
+  const account = await createAccount('Ana');
+  const songId = await seedSong(account, { bpm: 90 });
+
+  const { page } = await openDevice({ account, size: 'small', path: `/session?songId=${songId}` });
+
+  await expect(getButton(page, 'Click, 90 BPM')).toBeInViewport({ ratio: 1 });
+});
+
 test('a diagram sounds the strings of its shape', async ({ sheetPage: page }) => {
   await page.getByTestId('chord-sheet').getByText('Em', { exact: true }).last().tap();
   await getButton(page, 'Hear the chord').tap();

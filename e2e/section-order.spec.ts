@@ -62,3 +62,18 @@ test('an instrument in Bb is set once for all songs', async ({ createAccount, op
 
   await expectTitle([page], 'Slow River · F (concert Eb)');
 });
+
+test('a header 320 points wide shows the concert key without the part key before it', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const { sessionPath } = await seedOrderedShow(account, { keyOverride: -3 });
+  const { page } = await openDevice({ account, size: 'small', path: sessionPath });
+
+  await getButton(page, 'Options').tap();
+  await page.getByRole('radio', { name: 'Bb', exact: true }).tap();
+  await getButton(page, 'Close').tap();
+
+  await expect(page.getByText('concert E', { exact: true })).toBeVisible();
+});

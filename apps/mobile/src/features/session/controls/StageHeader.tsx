@@ -44,10 +44,13 @@ function Titles({
   const styles = useStyles();
   const translate = useTranslate();
   const getItemLabels = useItemLabels(queue);
+  const { isCompact } = usePageFrame();
   const { currentItem } = queue;
   const detail = status?.text ?? (isRequest(currentItem) ? translate('session.request') : subtitle);
   const { title, keyName, partKey } = getItemLabels(currentItem);
   const partKeyLabel = describePartKey({ partKey, soundingKey: keyName }, translate);
+  // A compact bar would truncate the concert key, and `CurrentKeyButton` already shows `partKey`.
+  const partCaption = isCompact ? `${translate('part.concert')} ${keyName}` : partKeyLabel;
   const color = status?.isSynchronized ? 'positive' : 'textMuted';
   return (
     <>
@@ -56,7 +59,7 @@ function Titles({
       </View>
       {partKeyLabel ? (
         <BarText preset="caption" color="accent">
-          {partKeyLabel}
+          {partCaption}
         </BarText>
       ) : null}
       {detail && (status || !partKeyLabel) ? (

@@ -11,14 +11,14 @@ import { BarText } from '../controls/BarText.tsx';
 import { usePageFrame } from '../pages/use-page-frame.ts';
 import type { StageController } from '../state/use-stage.ts';
 
-/** Starts and stops the click. Where it would hide the next song's title, it shows only while the click plays. */
+/** Starts and stops the click. Beside a phone's page stepper, it shows only while the click plays. */
 export function ClickButton({ stage }: { stage: StageController }): ReactElement | null {
   const styles = useStyles();
   const translate = useTranslate();
-  const { fitsTwoColumns: isWide, isCompact } = usePageFrame();
+  const { fitsTwoColumns: isWide } = usePageFrame();
   const { player, isPlaying, tempo } = stage.click;
   const hasPageStepper = (stage.pageNumbers?.pageCount ?? 1) > 1;
-  const hasRoom = isWide || !(isCompact || hasPageStepper);
+  const hasRoom = isWide || !hasPageStepper;
   if (!isPlaying && !(tempo && hasRoom)) return null;
 
   return (
