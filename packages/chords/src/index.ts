@@ -57,7 +57,7 @@ export type * from './types.ts';
 export { getChordNoteNames } from './fingerings/chord-notes.ts';
 export { findFingerings } from './fingerings/find-fingerings.ts';
 export { inferDialect } from './fingerings/infer-dialect.ts';
-export { getSoundingPitches, INSTRUMENTS } from './fingerings/instruments.ts';
+export { INSTRUMENTS } from './fingerings/instruments.ts';
 export { getChordIntervals } from './fingerings/intervals.ts';
 export { findPianoVoicings, type PianoKey } from './fingerings/piano-voicings.ts';
 export { suggestCapoFrets } from './fingerings/suggest-capo.ts';
