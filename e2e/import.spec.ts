@@ -84,8 +84,6 @@ test('a pasted sheet is saved with the key that was offered', async ({ createAcc
   await page.evaluate((text) => navigator.clipboard.writeText(text), TITLED_SHEET);
 
   await getButton(page, /^Paste a chord sheet/).tap();
-  await getButton(page, 'Paste what I copied').tap();
-  await getButton(page, 'Continue').tap();
   await getButton(page, 'Use G').tap();
   await getButton(page, 'Save').tap();
   await getButton(page, 'Transpose up').waitFor();

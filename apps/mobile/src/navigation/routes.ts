@@ -48,3 +48,9 @@ export function getNewSetlistHref(bandId?: string | null): Href {
 export function getBandHref(bandId: string, screen?: 'repertoire' | 'settings'): Href {
   return screen ? `/bands/${bandId}/${screen}` : `/bands/${bandId}`;
 }
+
+/** Returns the route of the in-app browser, opened at a URL or at a search for `address`. */
+export function buildWebImportHref(address: string): string {
+  // `useLocalSearchParams` decodes a value a second time, which would remove a URL's own percent-encoding.
+  return `/import/web?${new URLSearchParams({ address: encodeURIComponent(address) })}`;
+}

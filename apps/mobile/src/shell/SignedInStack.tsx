@@ -3,6 +3,7 @@ import { use, type ReactElement } from 'react';
 import { AccountContext } from '../data/account/account-context.ts';
 import { PROFILE_QUERY } from '../data/account/use-profile.ts';
 import { useDatabaseQuery } from '../data/use-database-query.ts';
+import { MoveLibraryScreen } from '../features/auth/MoveLibraryScreen.tsx';
 import { NameStep } from '../features/auth/NameStep.tsx';
 import { SignInRedirect, useOpenPendingLink } from '../features/auth/PendingLink.tsx';
 import { DeletedAccountScreen } from '../features/recovery/DeletedAccountScreen.tsx';
@@ -41,9 +42,11 @@ function NameStepOrStack(): ReactElement {
   return profile?.displayName === '' ? <NameStep /> : <AppStack />;
 }
 
-/** The navigator of every screen that needs an account with a display name. */
+/** The navigator of every screen that needs a library: a named account's, or the one with no account. */
 export function SignedInStack(): ReactElement {
   const account = use(AccountContext);
   if (!account) return <SignInRedirect />;
-  return account.deletedAccount ? <DeletedAccountScreen {...account.deletedAccount} /> : <NameStepOrStack />;
+  if (account.deletedAccount) return <DeletedAccountScreen {...account.deletedAccount} />;
+  if (account.libraryOffer) return <MoveLibraryScreen {...account.libraryOffer} />;
+  return account.isLocal ? <AppStack /> : <NameStepOrStack />;
 }

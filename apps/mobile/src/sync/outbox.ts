@@ -79,7 +79,7 @@ async function insertRows(
 /** Validates and appends `inputs`. Returns the ids of the documents that they address. */
 export function appendMutations(
   executor: Executor,
-  context: SyncContext,
+  context: Pick<SyncContext, 'userId' | 'ids' | 'getTime'>,
   inputs: readonly MutationInput[],
   notBefore?: number,
 ): Promise<string[]> {

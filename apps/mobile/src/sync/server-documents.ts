@@ -37,6 +37,10 @@ function buildDocumentRow<Document extends { documentId: string; version: string
   return { documentId: document.documentId, version: document.version, document };
 }
 
+export function writeDocuments(executor: Executor, documents: readonly SyncDocument[]): Promise<void> {
+  return upsertDocuments(executor, documents.map(buildDocumentRow));
+}
+
 export async function readServerDocuments(
   executor: Executor,
   documentIds: string[],
@@ -69,7 +73,7 @@ export async function parseStoredDocuments(executor: Executor): Promise<void> {
 
   const unreadableRows = await executor.select().from(unreadableDocuments);
   const { documents } = parseDocuments(unreadableRows.map((row) => row.document));
-  await upsertDocuments(executor, documents.map(buildDocumentRow));
+  await writeDocuments(executor, documents);
   await deleteUnreadableDocuments(
     executor,
     documents.map((document) => document.documentId),

@@ -7,6 +7,8 @@ import type { Ids } from '../services/ids.ts';
 export interface SyncContext {
   userId: string;
   authToken: string;
+  /** True for the library with no account, which sends no request. */
+  isLocal?: boolean;
   backend: Backend;
   database: Database;
   hashing: Hashing;

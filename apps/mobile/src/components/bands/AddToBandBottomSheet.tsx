@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
+import { useAccount } from '../../data/account/account-context.ts';
 import { buildAdditionQuery } from '../../data/bands/sharing-queries.ts';
 import { useBands } from '../../data/bands/use-bands.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
@@ -16,6 +17,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { SignInButton } from '../account/SignInButton.tsx';
 import { NewBandBottomSheet } from './NewBandBottomSheet.tsx';
 import { useAddToRepertoire } from './use-add-to-repertoire.ts';
 
@@ -70,6 +72,7 @@ export function AddToBandBottomSheet({
   const translate = useTranslate();
   const addToRepertoire = useAddToRepertoire();
   const { data: bands = [], isError, isSuccess, refetch } = useBands();
+  const { isLocal } = useAccount();
   const [isCreating, setIsCreating] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const hasSeveralBands = bands.length > 1;
@@ -114,12 +117,12 @@ export function AddToBandBottomSheet({
         title={translate('repertoire.add.title')}
         headerAction={hasSeveralBands ? selectAllAction : undefined}
         hasUnsavedChanges={selectedBands.length > 0}
-        footer={footer}
+        footer={isLocal ? <SignInButton onPress={closeBottomSheets} /> : footer}
         onClose={closeBottomSheets}
       >
         {isError && <ErrorState onRetry={refetch} />}
         {isSuccess && bands.length === 0 && (
-          <Text color="textMuted">{translate('repertoire.add.noBands')}</Text>
+          <Text color="textMuted">{translate(isLocal ? 'auth.local.bands' : 'repertoire.add.noBands')}</Text>
         )}
         {bands.map((band) => (
           <BandOption

@@ -1,8 +1,21 @@
-import type { AuthTokenResponse, Language, MutationInput } from '@setlist/protocol';
+import {
+  buildChanges,
+  type AuthTokenResponse,
+  type Language,
+  type MutationInput,
+  type ProfileFields,
+} from '@setlist/protocol';
 import { Mutex } from 'async-mutex';
 import { deleteDatabaseFile } from '../../database/database.ts';
 import { createEmitter } from '../../services/emitter.ts';
 import type { Services } from '../../services/services.ts';
+import {
+  deleteLibraryRecord,
+  LOCAL_CREDENTIAL,
+  readLibraryRecord,
+  saveLibraryRecord,
+} from '../local-library/library-record.ts';
+import { moveLibrary } from '../local-library/move-library.ts';
 import { openAccount, type Account } from './account.ts';
 import { deleteCredential, readCredential, revokeQueuedTokens, saveCredential } from './credential-store.ts';
 import { deleteUserIdRecord, recordUserId } from './deleted-account.ts';
@@ -14,23 +27,32 @@ type AccountState =
   | { status: 'signedIn'; account: Account }
   | { status: 'failed' };
 
+/** `download`: the account's songs could not be fetched. `storage`: the phone could not write the library. */
+type MoveFailure = 'download' | 'storage';
+
 export interface AccountStore {
   getState: () => AccountState;
   subscribe: (listener: () => void) => () => void;
-  /** Opens the account of the saved credential, if there is one. */
+  /** Opens the account of the saved credential, or else the library with no account if it is in use. */
   load(): Promise<void>;
   /**
    * Replaces the open account, whose file and outbox stay on the phone for its next sign-in.
-   * `language` becomes the locale of a profile that follows the system.
+   * `language` becomes the profile's locale.
    */
   signIn(response: AuthTokenResponse, language?: Language): Promise<void>;
+  /** Opens the library with no account, creating it if needed. `language` becomes its locale. */
+  openLocalLibrary(language?: Language): Promise<void>;
+  /** Moves the library of the open account's `libraryOffer` into that account. After a failure the offer stays. */
+  moveLocalLibrary(): Promise<MoveFailure | null>;
+  /** Withdraws the `libraryOffer`. The library stays on the phone for `openLocalLibrary`. */
+  declineLocalLibrary(): Promise<void>;
   /** Deletes the user's data from the phone, except their `PlayerSettings`, and revokes the token. */
   signOut(): Promise<void>;
   /** Like `signOut`, but keeps nothing. For an account that the server has just deleted. */
   eraseAccount(): Promise<void>;
   /** Deletes the file of the open account's `deletedAccount`. */
   discardDeletedAccount(): Promise<void>;
-  /** Replaces a file that fails to open with an empty one, which the next sync fills. */
+  /** Replaces a file that fails to open with an empty one, which the next sync fills. The library with no account is only closed. */
   resetDatabase(): Promise<void>;
   unload(): Promise<void>;
 }
@@ -40,6 +62,11 @@ export interface AccountStore {
  * store while the first still holds the database's exclusive lock.
  */
 const mutex = new Mutex();
+
+function buildLocaleMutations(profile: Pick<ProfileFields, 'locale'>, language?: Language): MutationInput[] {
+  const changes = buildChanges(profile, { locale: language });
+  return changes.locale ? [{ name: 'updateProfile', changes }] : [];
+}
 
 export function createAccountStore(services: Services): AccountStore {
   const changes = createEmitter<AccountState>();
@@ -74,8 +101,10 @@ export function createAccountStore(services: Services): AccountStore {
   }
 
   async function loadSavedState(): Promise<AccountState> {
-    const credential = await readCredential(services);
-    void revokeQueuedTokens(services);
+    const credential =
+      (await readCredential(services)) ?? ((await readLibraryRecord(services)) && LOCAL_CREDENTIAL);
+    // The library with no account sends no request.
+    if (credential !== LOCAL_CREDENTIAL) void revokeQueuedTokens(services);
     return credential
       ? { status: 'signedIn', account: await openAccount(services, credential) }
       : { status: 'signedOut' };
@@ -87,6 +116,22 @@ export function createAccountStore(services: Services): AccountStore {
     await deleteCredential(services, account.authToken);
   }
 
+  async function moveIntoOpenAccount(): Promise<MoveFailure | null> {
+    if (state.status !== 'signedIn' || !state.account.libraryOffer) return null;
+    const { account } = state;
+    // Identical songs can be found only among those that the phone has.
+    await account.sync.loop.syncAll();
+    if (account.sync.loop.status.failure) return 'download';
+    try {
+      await mutex.runExclusive(() => moveLibrary(services, account));
+    } catch (error) {
+      services.monitoring.reportError(error);
+      return 'storage';
+    }
+    await changeAccount(loadSavedState);
+    return null;
+  }
+
   return {
     getState: () => state,
     subscribe: changes.subscribe,
@@ -94,14 +139,25 @@ export function createAccountStore(services: Services): AccountStore {
     signIn: ({ credential, profile }, language) =>
       changeAccount(async () => {
         await saveCredential(services, credential);
-        const mutations: MutationInput[] = [];
-        if (language && profile.kind === 'profile' && profile.content.locale === 'system') {
-          mutations.push({ name: 'updateProfile', changes: { locale: { base: 'system', value: language } } });
-        }
+        const mutations = profile.kind === 'profile' ? buildLocaleMutations(profile.content, language) : [];
         return {
           status: 'signedIn',
           account: await openAccount(services, credential, { profile, mutations }),
         };
+      }),
+    openLocalLibrary: (language) =>
+      changeAccount(async () => {
+        await saveLibraryRecord(services, { status: 'active' });
+        const account = await openAccount(services, LOCAL_CREDENTIAL);
+        // No other device edits this profile, so the base of the change is not used.
+        await account.sync.commitMutations(buildLocaleMutations({ locale: 'system' }, language));
+        return { status: 'signedIn', account };
+      }),
+    moveLocalLibrary: moveIntoOpenAccount,
+    declineLocalLibrary: () =>
+      changeAccount(async () => {
+        await deleteLibraryRecord(services);
+        return loadSavedState();
       }),
     signOut: () =>
       changeAccount(loadSavedState, async (account) => {
@@ -131,6 +187,7 @@ export function createAccountStore(services: Services): AccountStore {
       changeAccount(async () => {
         const credential = await readCredential(services);
         if (credential) await deleteDatabaseFile(services.sqlite, credential.userId);
+        else await deleteLibraryRecord(services);
         return loadSavedState();
       }),
     unload: () => changeAccount(async () => ({ status: 'loading' })),

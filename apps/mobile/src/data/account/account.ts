@@ -7,9 +7,12 @@ import { PageFiles } from '../../sync/attachments/page-files.ts';
 import type { PageQueue } from '../../sync/attachments/page-queue.ts';
 import { startPageQueue } from '../../sync/attachments/start-page-queue.ts';
 import { commitMutations } from '../../sync/commit-mutations.ts';
+import { openLocalClient } from '../../sync/local-client.ts';
 import { storeQueryResult } from '../../sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../sync/sync-client.ts';
 import { openSyncedDatabase } from '../../sync/upgrade-stored-data.ts';
+import { LOCAL_CREDENTIAL } from '../local-library/library-record.ts';
+import { resumeMoveOrReadOffer, type LibraryOffer } from '../local-library/move-library.ts';
 import { createQueryClient } from '../query-client.ts';
 import { findDeletedAccount, recordUserId, type DeletedAccount } from './deleted-account.ts';
 
@@ -17,6 +20,8 @@ import { findDeletedAccount, recordUserId, type DeletedAccount } from './deleted
 export interface Account extends Credential {
   /** Differs each time that an account is opened. */
   instanceId: string;
+  /** True for the library with no account, whose `email` and `authToken` are empty. */
+  isLocal: boolean;
   database: Database;
   localValues: LocalValueStore;
   pageFiles: PageFiles;
@@ -25,6 +30,8 @@ export interface Account extends Credential {
   sync: SyncClient;
   /** The previous account of the same address, until the user discards this phone's copy of it. */
   deletedAccount: DeletedAccount | undefined;
+  /** The library with no account, until the user moves it into this account or declines. */
+  libraryOffer: LibraryOffer | undefined;
 }
 
 /** Opens the user's database, stores `signInData` in it and starts syncing. It needs no network. */
@@ -34,22 +41,28 @@ export async function openAccount(
   signInData?: { profile: SyncDocument; mutations: MutationInput[] },
 ): Promise<Account> {
   const { backend, hashing, ids, sqlite } = services;
-  const deletedAccount = await findDeletedAccount(services, credential);
-  if (!deletedAccount) await recordUserId(services, credential);
+  const isLocal = credential.userId === LOCAL_CREDENTIAL.userId;
+  const deletedAccount = isLocal ? undefined : await findDeletedAccount(services, credential);
+  if (!isLocal && !deletedAccount) await recordUserId(services, credential);
   const database = await openSyncedDatabase(sqlite, credential.userId);
-  const context = { ...credential, backend, database, hashing, ids, getTime: () => Date.now() };
+  const context = { ...credential, isLocal, backend, database, hashing, ids, getTime: () => Date.now() };
   try {
     if (signInData) {
       await storeQueryResult(context, { documents: [signInData.profile], missingIds: [] });
       await commitMutations(context, signInData.mutations);
     }
+    const libraryOffer = isLocal ? undefined : await resumeMoveOrReadOffer(services, context);
     const localValues = await loadLocalValueStore(database);
     const pageFiles = new PageFiles(context, services.pageStore.openDirectory(credential.userId));
-    const sync = startSyncClient(context, services);
+    const sync = isLocal
+      ? await openLocalClient(context, services.monitoring)
+      : startSyncClient(context, services);
     return {
       ...credential,
       instanceId: ids.createId(),
+      isLocal,
       deletedAccount,
+      libraryOffer,
       database,
       localValues,
       pageFiles,

@@ -21,11 +21,18 @@ interface EmailStepProps {
   initialEmail: string;
   header: ReactNode;
   introduction: ReactNode;
+  alternative?: ReactNode;
   /** Called after a code was sent to `email`, or when the user has one from before. */
   onContinue: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, header, introduction, onContinue }: EmailStepProps): ReactElement {
+export function EmailStep({
+  initialEmail,
+  header,
+  introduction,
+  alternative,
+  onContinue,
+}: EmailStepProps): ReactElement {
   const translate = useTranslate();
   const codeRequest = useCodeRequest();
   const { control, handleSubmit } = useForm({
@@ -57,6 +64,7 @@ export function EmailStep({ initialEmail, header, introduction, onContinue }: Em
       >
         {translate('auth.email.hint')}
       </Text>
+      {alternative}
     </>
   );
   return (

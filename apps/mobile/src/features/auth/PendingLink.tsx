@@ -1,11 +1,19 @@
 import { Redirect, router, useGlobalSearchParams, usePathname, type Href } from 'expo-router';
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 type PendingLinkState = [href: Href | undefined, setHref: (href: Href | undefined) => void];
 
 const PendingLinkContext = createContext<PendingLinkState | undefined>(undefined);
 
-function usePendingLink(): PendingLinkState {
+export function usePendingLink(): PendingLinkState {
   const state = use(PendingLinkContext);
   if (!state) throw new Error('usePendingLink must be called inside PendingLinkProvider');
   return state;
@@ -28,12 +36,13 @@ export function SignInRedirect(): ReactElement {
   return <Redirect href="/sign-in" />;
 }
 
-/** Opens the pending link, once. */
+/** Opens the link that was pending at mount, once. A link that is set later is for the next account. */
 export function useOpenPendingLink(): void {
   const [pendingHref, setPendingHref] = usePendingLink();
-  useEffect(() => {
+  const openPendingLink = useEffectEvent(() => {
     if (!pendingHref) return;
     setPendingHref(undefined);
     router.navigate(pendingHref);
-  }, [pendingHref, setPendingHref]);
+  });
+  useEffect(() => openPendingLink(), []);
 }

@@ -8,12 +8,17 @@ import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { Headline } from './Headline.tsx';
 import { SignInLanguageContext } from './sign-in-language.ts';
 import { SignInSteps } from './SignInSteps.tsx';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useAccountStore } from '../../data/account/account-context.ts';
+import { Button } from '../../ui/Button.tsx';
 
 const LANGUAGES = ['pt', 'en'] as const;
 
 export function SignInScreen(): ReactElement {
   const translate = useTranslate();
   const locale = useLocale();
+  const store = useAccountStore();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const languageChoice = use(SignInLanguageContext);
   const isSignedIn = languageChoice === undefined;
   if (isSignedIn) return <Redirect href="/" />;
@@ -31,8 +36,21 @@ export function SignInScreen(): ReactElement {
       style={styles.languagePicker}
     />
   );
+  // Above the keyboard, a second button would cover the field on a small phone.
+  const localButton = !isKeyboardVisible && (
+    <Button
+      variant="muted"
+      label={translate('auth.local.start')}
+      onPress={() => store.openLocalLibrary(languageChoice.language)}
+    />
+  );
   return (
-    <SignInSteps header={languagePicker} introduction={<Headline />} language={languageChoice.language} />
+    <SignInSteps
+      alternative={localButton}
+      header={languagePicker}
+      introduction={<Headline />}
+      language={languageChoice.language}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Language } from '@setlist/protocol';
+import type { AuthTokenResponse, Language } from '@setlist/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useAccountStore } from '../../data/account/account-context.ts';
@@ -13,6 +13,10 @@ interface SignInStepsProps {
   initialEmail?: string;
   /** The language that the user picked, if they did. */
   language?: Language;
+  /** An action under the email step's main button. */
+  alternative?: ReactNode;
+  /** Called after the server has accepted the code, before the account opens. */
+  onSignIn?: () => void;
 }
 
 export function SignInSteps({
@@ -20,6 +24,8 @@ export function SignInSteps({
   introduction,
   initialEmail = '',
   language,
+  alternative,
+  onSignIn,
 }: SignInStepsProps): ReactElement {
   const store = useAccountStore();
   const [step, setStep] = useState<'email' | 'code'>('email');
@@ -30,16 +36,21 @@ export function SignInSteps({
     setStep('code');
   }
 
+  function signIn(response: AuthTokenResponse): void {
+    onSignIn?.();
+    void store.signIn(response, language);
+  }
+
   if (step === 'code') {
-    return (
-      <CodeStep
-        email={email}
-        onSignIn={(response) => store.signIn(response, language)}
-        onCancel={() => setStep('email')}
-      />
-    );
+    return <CodeStep email={email} onSignIn={signIn} onCancel={() => setStep('email')} />;
   }
   return (
-    <EmailStep initialEmail={email} header={header} introduction={introduction} onContinue={openCodeStep} />
+    <EmailStep
+      initialEmail={email}
+      header={header}
+      introduction={introduction}
+      alternative={alternative}
+      onContinue={openCodeStep}
+    />
   );
 }

@@ -4,7 +4,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SignInButton } from '../../components/account/SignInButton.tsx';
 import { NewBandBottomSheet } from '../../components/bands/NewBandBottomSheet.tsx';
+import { useAccount } from '../../data/account/account-context.ts';
 import { useBands } from '../../data/bands/use-bands.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -25,6 +27,7 @@ export function BandsScreen(): ReactElement {
   const translate = useTranslate();
   const { data: bands, isError, refetch } = useBands();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
+  const { isLocal } = useAccount();
   const [isCreating, setIsCreating] = useState(false);
 
   const joinButton = (
@@ -54,9 +57,13 @@ export function BandsScreen(): ReactElement {
       <EmptyState
         illustration={<BandIllustration />}
         title={translate('bands.empty.title')}
-        message={translate('bands.empty.message')}
+        message={translate(isLocal ? 'auth.local.bands' : 'bands.empty.message')}
       >
-        <Button icon={Plus} label={translate('bands.empty.create')} onPress={() => setIsCreating(true)} />
+        {isLocal ? (
+          <SignInButton />
+        ) : (
+          <Button icon={Plus} label={translate('bands.empty.create')} onPress={() => setIsCreating(true)} />
+        )}
         {joinButton}
       </EmptyState>
     );

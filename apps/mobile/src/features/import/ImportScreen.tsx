@@ -23,6 +23,7 @@ import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { FileImport } from './files/FileImport.tsx';
 import { usePickedFiles } from './files/use-picked-files.ts';
+import { usePasteSong } from './paste/use-paste-song.ts';
 
 const SINGLE_SONG_MODES = [
   { name: 'paste', icon: ClipboardPaste },
@@ -34,6 +35,7 @@ export function ImportScreen(): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
   const { files, isPicking, pickFiles, clearFiles } = usePickedFiles();
+  const pasteSong = usePasteSong();
 
   if (files.length > 0) return <FileImport files={files} onCancel={clearFiles} />;
   return (
@@ -63,7 +65,7 @@ export function ImportScreen(): ReactElement {
             maxLineCount={0}
             leading={<IconBadge icon={icon} />}
             hasChevron
-            onPress={() => router.navigate(`/import/${name}`)}
+            onPress={name === 'paste' ? pasteSong : () => router.navigate(`/import/${name}`)}
           />
         ))}
         <ListRow

@@ -6,12 +6,15 @@ import { SuggestionBanner } from '../../components/suggestions/SuggestionBanner.
 import { ConflictBanner, RejectedEditsBanner } from '../../components/sync/RecoveryBanners.tsx';
 import { RefusedPagesBanner } from '../../components/sync/RefusedPagesBanner.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/feedback/Banner.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { DraftsBanner } from './DraftsBanner.tsx';
+import { useRemoveSamples } from './samples/use-samples.ts';
 
 /** Offers each kind of work that the app has kept for the user to review. */
 export function LibraryBanners(): ReactElement {
   const translate = useTranslate();
+  const removeSamples = useRemoveSamples();
   return (
     <>
       <ConflictBanner style={styles.banner} />
@@ -25,6 +28,13 @@ export function LibraryBanners(): ReactElement {
       />
       <SuggestionBanner style={styles.banner} />
       <DraftsBanner style={styles.banner} />
+      {removeSamples && (
+        <Banner
+          message={translate('library.samples.notice')}
+          action={{ label: translate('library.samples.remove'), onPress: removeSamples }}
+          style={styles.banner}
+        />
+      )}
     </>
   );
 }

@@ -46,7 +46,7 @@ export function LibraryScreen(): ReactElement {
     );
   }
   return (
-    <Screen header={<LibraryHeader />}>
+    <Screen isScrollable={songCount === 0 && hasCompletedFirstSync} header={<LibraryHeader />}>
       {songCount === 0 && <LibraryBanners />}
       {renderStateWithoutSongs()}
     </Screen>

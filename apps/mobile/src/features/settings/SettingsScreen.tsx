@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 
 import { useSignOut } from '../../components/account/use-sign-out.ts';
 import { ExportEverythingRow } from '../../components/export/ExportEverythingRow.tsx';
+import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { RowGroup } from '../../ui/lists/Card.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { TabHeader } from '../../ui/screen/TabHeader.tsx';
+import { LocalLibraryCard } from './LocalLibraryCard.tsx';
 import { PedalSettingsRow } from './PedalSettingsRow.tsx';
 import { AccidentalsRow, LanguageRow, ThemeRow } from './PreferenceRows.tsx';
 import { ProfileRow } from './ProfileRow.tsx';
@@ -18,11 +20,16 @@ import { RecoverySettingsRows } from './RecoverySettingsRows.tsx';
 export function SettingsScreen(): ReactElement {
   const translate = useTranslate();
   const signOut = useSignOut();
+  const { isLocal } = useAccount();
   return (
     <Screen isScrollable header={<TabHeader title={translate('common.tab.settings')} />}>
-      <RowGroup>
-        <ProfileRow />
-      </RowGroup>
+      {isLocal ? (
+        <LocalLibraryCard />
+      ) : (
+        <RowGroup>
+          <ProfileRow />
+        </RowGroup>
+      )}
 
       <SectionHeader title={translate('settings.section.appearance')} />
       <RowGroup>
@@ -43,16 +50,20 @@ export function SettingsScreen(): ReactElement {
         <RecoverySettingsRows />
       </RowGroup>
 
-      <SectionHeader title={translate('settings.section.account')} />
-      <RowGroup>
-        <ListRow title={translate('settings.signOut')} onPress={signOut} />
-        <ListRow
-          title={translate('settings.deleteAccount')}
-          titleColor="danger"
-          hasChevron
-          onPress={() => router.navigate('/settings/delete-account')}
-        />
-      </RowGroup>
+      {!isLocal && (
+        <>
+          <SectionHeader title={translate('settings.section.account')} />
+          <RowGroup>
+            <ListRow title={translate('settings.signOut')} onPress={signOut} />
+            <ListRow
+              title={translate('settings.deleteAccount')}
+              titleColor="danger"
+              hasChevron
+              onPress={() => router.navigate('/settings/delete-account')}
+            />
+          </RowGroup>
+        </>
+      )}
     </Screen>
   );
 }

@@ -30,4 +30,29 @@ export const authMessages = {
   'auth.expired.title': 'Sign in again',
   'auth.expired.message':
     'Your sign-in has ended, so this phone is not syncing. Signing in deletes nothing from it.',
+  'auth.local.start': 'Continue without an account',
+  'auth.local.signIn': 'Sign in',
+  'auth.local.note': 'Your library is on this phone only',
+  'auth.local.bands':
+    'Sign in to share songs and setlists with your band, vote, and follow the leader on stage.',
+  'auth.local.general.title': 'Sign in or create an account',
+  'auth.local.general.message':
+    'An account keeps your songs safe if you lose this phone, and adds your other devices, bands and lyrics lookup.',
+  'auth.local.join.title': 'Sign in to join your band',
+  'auth.local.join.message':
+    'Your bandmates need to know who you are. The songs on this phone can come along.',
+  'auth.local.lyrics.title': 'Sign in to look up lyrics',
+  'auth.local.lyrics.message':
+    'With an account, an artist and a title find the words for you. The songs on this phone can come along.',
+  'auth.move.title': 'Bring your library along?',
+  'auth.move.message':
+    '{songCount, plural, one {# song} other {# songs}} and {setlistCount, plural, one {# setlist} other {# setlists}} are only on this phone. They can move to {email}, with your notes, pages and drafts.',
+  'auth.move.hint':
+    'If you leave them, they stay on this phone. To see them again, sign out and continue without an account.',
+  'auth.move.accept': 'Bring everything',
+  'auth.move.decline': 'Leave them on this phone',
+  'auth.move.failed.download':
+    'We could not reach your account. Nothing was lost. Check your internet and try again.',
+  'auth.move.failed.storage':
+    'This phone could not finish the move. Nothing was lost. Free some space and try again.',
 };

@@ -32,4 +32,28 @@ export const authMessages: typeof englishMessages = {
   'auth.expired.title': 'Entre de novo',
   'auth.expired.message':
     'Seu acesso terminou, e este celular não está sincronizando. Entrar de novo não apaga nada dele.',
+  'auth.local.start': 'Continuar sem conta',
+  'auth.local.signIn': 'Entrar',
+  'auth.local.note': 'Sua biblioteca está só neste celular',
+  'auth.local.bands':
+    'Entre para dividir músicas e setlists com a banda, votar e seguir quem conduz no palco.',
+  'auth.local.general.title': 'Entre ou crie uma conta',
+  'auth.local.general.message':
+    'Com uma conta, suas músicas ficam a salvo se você perder o celular, e você ganha outros aparelhos, bandas e busca de letras.',
+  'auth.local.join.title': 'Entre para participar da banda',
+  'auth.local.join.message': 'A banda precisa saber quem você é. As músicas deste celular podem ir junto.',
+  'auth.local.lyrics.title': 'Entre para buscar letras',
+  'auth.local.lyrics.message':
+    'Com uma conta, basta o artista e o título para achar a letra. As músicas deste celular podem ir junto.',
+  'auth.move.title': 'Levar sua biblioteca junto?',
+  'auth.move.message':
+    '{songCount, plural, =0 {0 músicas} one {# música} other {# músicas}} e {setlistCount, plural, =0 {0 setlists} one {# setlist} other {# setlists}} estão só neste celular. Tudo pode ir para {email}, com suas anotações, páginas e rascunhos.',
+  'auth.move.hint':
+    'Se você não levar, tudo fica neste celular. Para ver de novo, saia e continue sem conta.',
+  'auth.move.accept': 'Levar tudo',
+  'auth.move.decline': 'Deixar neste celular',
+  'auth.move.failed.download':
+    'Não conseguimos acessar sua conta. Nada se perdeu. Confira a sua internet e tente de novo.',
+  'auth.move.failed.storage':
+    'Este celular não conseguiu terminar. Nada se perdeu. Libere espaço e tente de novo.',
 };

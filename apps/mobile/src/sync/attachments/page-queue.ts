@@ -95,7 +95,7 @@ export class PageQueue {
 
   getDownloadStatus(hash: string): DownloadStatus {
     if (this.failureCount > 0) return 'offline';
-    return this.notFoundHashes.has(hash) ? 'missing' : 'waiting';
+    return this.context.isLocal || this.notFoundHashes.has(hash) ? 'missing' : 'waiting';
   }
 
   /** Returns the image `hash` from the phone, or else from the server without keeping it. Undefined if neither works. */
@@ -103,7 +103,7 @@ export class PageQueue {
     try {
       const bytes = await this.files.readFile(hash);
       // On a network that stalls, each image of an export would take a whole timeout.
-      return bytes !== undefined || this.failureCount > 0
+      return bytes !== undefined || this.context.isLocal || this.failureCount > 0
         ? bytes
         : (await downloadImage(this.context, hash)).bytes;
     } catch (error) {
@@ -141,6 +141,7 @@ export class PageQueue {
     if (!this.isReconciled) await this.files.reconcileRows();
     this.isReconciled = true;
     await this.files.deleteUnusedFiles();
+    if (this.context.isLocal) return;
     if (this.isServerCheckDue) await this.refreshMissingPages();
 
     const { cacheBytes, missingHashes } = this;

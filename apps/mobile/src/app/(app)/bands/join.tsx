@@ -1,1 +1,12 @@
-export { JoinBandScreen as default } from '../../../features/bands/invites/JoinBandScreen.tsx';
+import type { ReactElement } from 'react';
+
+import { SignInGuard } from '../../../features/auth/LocalSignInScreen.tsx';
+import { JoinBandScreen } from '../../../features/bands/invites/JoinBandScreen.tsx';
+
+export default function JoinBandRoute(): ReactElement {
+  return (
+    <SignInGuard purpose="join">
+      <JoinBandScreen />
+    </SignInGuard>
+  );
+}

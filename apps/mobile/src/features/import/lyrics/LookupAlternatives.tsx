@@ -7,13 +7,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { buildWebImportHref } from '../../../navigation/routes.ts';
 import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { RowGroup } from '../../../ui/lists/Card.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import type { MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
-import { buildWebImportHref } from '../web/web-address.ts';
 
 interface LookupAlternativesProps {
   query: LyricsQuery;

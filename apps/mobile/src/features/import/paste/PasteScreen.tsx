@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { buildWebImportHref } from '../../../navigation/routes.ts';
 import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { Button } from '../../../ui/Button.tsx';
@@ -15,7 +16,6 @@ import { useUnsavedChangesGuard } from '../../../ui/overlay/use-unsaved-changes-
 import { Screen } from '../../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
-import { buildWebImportHref } from '../web/web-address.ts';
 import { PastedSummary } from './PastedSummary.tsx';
 import { PasteInput } from './PasteInput.tsx';
 import { readPastedText } from './read-pasted-text.ts';

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { buildWebImportHref } from '../../../navigation/routes.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { LoadingState } from '../../../ui/feedback/LoadingState.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
@@ -10,7 +11,6 @@ import { useGoBack } from '../../../ui/screen/use-go-back.ts';
 import { FileImport } from '../files/FileImport.tsx';
 import { PasteScreen } from '../paste/PasteScreen.tsx';
 import { readPastedText } from '../paste/read-pasted-text.ts';
-import { buildWebImportHref } from '../web/web-address.ts';
 import { MissingShare } from './MissingShare.tsx';
 
 /** Opens what another app shared in the import mode that fits it. */

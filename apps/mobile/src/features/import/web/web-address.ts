@@ -25,9 +25,3 @@ export function formatAddress(url: string): string {
     .replace(/^[^/?#]*@/, '')
     .replace(/\/$/, '');
 }
-
-/** Returns the route of the in-app browser, opened at a URL or at a search for `address`. */
-export function buildWebImportHref(address: string): string {
-  // `useLocalSearchParams` decodes a value a second time, which would remove a URL's own percent-encoding.
-  return `/import/web?${new URLSearchParams({ address: encodeURIComponent(address) })}`;
-}
