@@ -2,9 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { buildDocumentId, type MutationInput } from '@setlist/protocol';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { createAccountStore } from '../src/data/account/account-store.ts';
+import { createAccountStore, type AccountStore } from '../src/data/account/account-store.ts';
 import { buildProfile } from './builders.ts';
 import { createFakeServices } from './fake-services.ts';
+
+const openStores: AccountStore[] = [];
+
+/** Stops the sync and the page queue of each phone, which would otherwise outlive the test. */
+export async function closeLocalPhones() {
+  for (const store of openStores.splice(0)) await store.unload();
+}
 
 /** Returns a phone whose library with no account is open, and `server`, an account that it can sign in to. */
 export async function createLocalPhone({ displayName = 'Ana' } = {}) {
@@ -14,6 +21,7 @@ export async function createLocalPhone({ displayName = 'Ana' } = {}) {
     buildProfile({ id: randomUUID(), displayName }),
   );
   const store = createAccountStore(services);
+  openStores.push(store);
   await store.openLocalLibrary();
 
   function getAccount() {
@@ -22,6 +30,18 @@ export async function createLocalPhone({ displayName = 'Ana' } = {}) {
     return state.account;
   }
 
+  async function syncAll() {
+    await getAccount().sync.loop.syncAll();
+    await getAccount().pageQueue.retryAll();
+  }
+
+  async function signIn(language?: 'en' | 'pt') {
+    const profile = server.getDocument(buildDocumentId('profile', server.userId))!;
+    await store.signIn({ credential: services.backend.createCredential(server), profile }, language);
+    await syncAll();
+  }
+
+  await syncAll();
   return {
     services,
     server,
@@ -30,17 +50,7 @@ export async function createLocalPhone({ displayName = 'Ana' } = {}) {
     commitMutations: (...inputs: MutationInput[]) => getAccount().sync.commitMutations(inputs),
     readRows: <Table extends SQLiteTable>(table: Table) =>
       getAccount().database.read((executor) => executor.select().from(table)),
-    signIn: (language?: 'en' | 'pt') =>
-      store.signIn(
-        {
-          credential: services.backend.createCredential(server),
-          profile: server.getDocument(buildDocumentId('profile', server.userId))!,
-        },
-        language,
-      ),
-    async syncAll() {
-      await getAccount().sync.loop.syncAll();
-      await getAccount().pageQueue.retryAll();
-    },
+    signIn,
+    syncAll,
   };
 }

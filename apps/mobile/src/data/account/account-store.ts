@@ -52,7 +52,10 @@ export interface AccountStore {
   eraseAccount(): Promise<void>;
   /** Deletes the file of the open account's `deletedAccount`. */
   discardDeletedAccount(): Promise<void>;
-  /** Replaces a file that fails to open with an empty one, which the next sync fills. The library with no account is only closed. */
+  /**
+   * Replaces a file that fails to open with an empty one, which the next sync fills. The library with no account has
+   * no other copy, so it is only closed.
+   */
   resetDatabase(): Promise<void>;
   unload(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import type { Artist, Profile, Setlist, Song } from '@setlist/protocol';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Executor } from '../../database/database.ts';
 import { localValues, songDrafts, songViews } from '../../database/local-tables.ts';

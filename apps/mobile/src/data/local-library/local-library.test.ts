@@ -1,5 +1,5 @@
 import { buildProfile, buildSong } from '../../../test/builders.ts';
-import { createLocalPhone } from '../../../test/local-phone.ts';
+import { closeLocalPhones, createLocalPhone } from '../../../test/local-phone.ts';
 import { buildPage } from '../../../test/page-device.ts';
 import { buildSongCreation } from '../../../test/synced-device.ts';
 import { outbox, serverDocuments } from '../../database/sync-tables.ts';
@@ -8,7 +8,10 @@ import { profiles, songs } from '../../database/view-tables.ts';
 const song = buildSong();
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  await closeLocalPhones();
+  jest.useRealTimers();
+});
 
 test('a song is still there after a restart', async () => {
   const phone = await createLocalPhone();

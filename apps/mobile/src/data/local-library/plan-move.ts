@@ -7,7 +7,7 @@ import {
   type Setlist,
   type SetlistItem,
 } from '@setlist/protocol';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { Executor } from '../../database/database.ts';
 import { profiles } from '../../database/view-tables.ts';
