@@ -35,7 +35,7 @@ test('a fresh install has a sheet on stage in three taps, with no request to the
   await startWithSamples(page);
   await tapButton(page, 'Start session');
 
-  await expect(page.getByText(/last bus left/).first()).toBeVisible();
+  await expect(page.getByRole('group', { name: /^The last bus left/ })).toBeVisible();
   expect(urls.filter((url) => url.includes('/api/'))).toEqual([]);
 });
 

@@ -10,7 +10,7 @@ import { createThemedStyles } from '../../ui/theme.ts';
 import { SPACING } from '../../ui/tokens.ts';
 
 /** Below this window height at normal text size, the logo and the large type would push the form off the screen. */
-const MIN_REGULAR_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 780;
 
 /** The logo and the slogan, set as a chord sheet. */
 export function Headline(): ReactElement {

@@ -33,7 +33,7 @@ export const authMessages: typeof englishMessages = {
   'auth.expired.message':
     'Seu acesso terminou, e este celular não está sincronizando. Entrar de novo não apaga nada dele.',
   'auth.local.start': 'Continuar sem conta',
-  'auth.local.signIn': 'Entrar',
+  'auth.local.signIn': 'Entrar ou criar conta',
   'auth.local.note': 'Sua biblioteca está só neste celular',
   'auth.local.bands':
     'Entre para dividir músicas e setlists com a banda, votar e seguir quem conduz no palco.',
