@@ -2,6 +2,7 @@ import { API_PATHS } from '@setlist/protocol';
 
 import {
   buildAddItems,
+  buildCreateBand,
   buildCreateSetlist,
   buildCreateSong,
   buildCreateSuggestion,
@@ -66,6 +67,26 @@ test('an owner who transferred the band and left is gone again, although they re
 
   expect((await member.client.fetchContent('band', bandId))?.members).toMatchObject([{ role: 'owner' }]);
   expect(owner.rejections).toEqual([]);
+});
+
+test("a founder who left is gone again after the replay of the band's creation", async () => {
+  const [founder, member] = [await createDevice(testServer), await createDevice(testServer)];
+  const restoreBackup = await createBackup(testServer);
+  const creation = buildCreateBand();
+  const { bandId } = creation;
+  await founder.edit(creation);
+  await member.client.joinBand(bandId, founder.client);
+  await transferBand(founder, bandId, member);
+  await founder.edit({ name: 'leaveBand', bandId });
+  await restoreBackup();
+
+  await founder.signIn();
+  await member.signIn();
+  await founder.sync();
+
+  expect((await member.client.fetchContent('band', bandId))?.members).toMatchObject([
+    { userId: member.client.userId, role: 'owner' },
+  ]);
 });
 
 test("a transferred band outlives the repeated deletion of its former owner's account", async () => {

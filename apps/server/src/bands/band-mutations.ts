@@ -33,7 +33,8 @@ export async function createBand(
   await claimQuota(context, 'bandsPerUser');
   const { members, ...band } = reduceRow(context, reduceBand, undefined, mutation);
   await insertBand(context.transaction, { ...band, inviteCode: generateCode() });
-  await startMembership(context, band.id);
+  // A replay after a restore from backup must not count as a join that follows the founder's departure.
+  await startMembership({ ...context, now: mutation.createdAt }, band.id);
 }
 
 export async function updateBand(
