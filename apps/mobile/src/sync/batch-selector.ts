@@ -11,6 +11,27 @@ import { RequestSizeLimit } from './request-size-limit.ts';
 /** Well under `LIMITS.requestBytes`, so that a batch can finish on a weak signal. */
 const MAX_BATCH_BYTES = 384 * 1024;
 
+/** Returns the ids of the songs that `mutation` may share with a band. */
+function listSharedSongIds(mutation: Mutation): string[] {
+  switch (mutation.name) {
+    case 'addRepertoireEntry':
+      return [mutation.songId];
+    case 'replaceBandSong':
+      return [mutation.replacementId];
+    case 'addSetlistItems':
+      return mutation.items.flatMap((item) => (item.kind === 'song' ? [item.songId] : []));
+    default:
+      return [];
+  }
+}
+
+/** Returns the ids of the songs that the band must already read, or the server rejects `mutation`. */
+function listRequiredShareSongIds(mutation: Mutation): string[] {
+  return mutation.name === 'createSongSuggestion' || mutation.name === 'replaceBandSong'
+    ? [mutation.songId]
+    : [];
+}
+
 /**
  * Chooses the next batch of the outbox, without the mutations that cannot be applied yet:
  *
@@ -27,6 +48,8 @@ export class BatchSelector {
   private readonly blockedDocumentIds = new Set<string>();
   /** The documents that deferred mutations create, to which no other mutation can refer yet. */
   private readonly uncreatedDocumentIds = new Set<string>();
+  /** The songs that deferred mutations share, which the band may not read yet. */
+  private readonly unsharedSongIds = new Set<string>();
 
   constructor(userId: string) {
     this.userId = userId;
@@ -42,6 +65,7 @@ export class BatchSelector {
       this.blockedDocumentIds.add(documentId);
       if (mutation.name.startsWith('create')) this.uncreatedDocumentIds.add(documentId);
     }
+    for (const songId of listSharedSongIds(mutation)) this.unsharedSongIds.add(songId);
     // Text that was written after an unshare must not reach the band.
     if (mutation.name === 'unshareSong')
       this.blockedDocumentIds.add(buildDocumentId('song', mutation.songId));
@@ -51,6 +75,7 @@ export class BatchSelector {
     this.deferredIds.clear();
     this.blockedDocumentIds.clear();
     this.uncreatedDocumentIds.clear();
+    this.unsharedSongIds.clear();
   }
 
   /** Returns the next rows to send, bounded by count and bytes. The first is included at any size. */
@@ -76,7 +101,8 @@ export class BatchSelector {
     return (
       this.hasDeferredMutations &&
       (getAddressedDocumentIds(mutation, this.userId).some((id) => this.blockedDocumentIds.has(id)) ||
-        getReferencedDocumentIds(mutation).some((id) => this.uncreatedDocumentIds.has(id)))
+        getReferencedDocumentIds(mutation).some((id) => this.uncreatedDocumentIds.has(id)) ||
+        listRequiredShareSongIds(mutation).some((id) => this.unsharedSongIds.has(id)))
     );
   }
 }
