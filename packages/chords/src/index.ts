@@ -7,6 +7,20 @@ export { extractLyrics } from './display/lyrics.ts';
 export { extractSearchText, listJoinedSpellings } from './display/search-text.ts';
 export { formatSymbol, splitRaisedSuffix } from './display/symbols.ts';
 export type * from './display/types.ts';
+export {
+  copySectionChords,
+  deleteChord,
+  findNudgeTarget,
+  getSymbolAt,
+  moveChord,
+  placeChord,
+  replaceAllChords,
+  type ChordEdit,
+} from './edit/edit-chords.ts';
+export { findChordPosition, readEditableSheet } from './edit/read-editable-sheet.ts';
+export { listSyllableStarts } from './edit/syllables.ts';
+export type { ChordLocation, ChordPosition, EditableRow, EditableSheet, PlacedSymbol } from './edit/types.ts';
+export { getWrittenSymbol } from './edit/written-chord.ts';
 export { detectKey } from './key/detect-key.ts';
 export { findChordShift } from './key/find-chord-shift.ts';
 export {
@@ -15,6 +29,7 @@ export {
   getSemitonesBetweenKeys,
   getShortestShift,
   getWrittenKey,
+  isFlatKey,
   listKeys,
   transposeKey,
 } from './key/keys.ts';

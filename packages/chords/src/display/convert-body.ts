@@ -26,7 +26,7 @@ function keepsChords(line: ParsedLine, convertedTexts: readonly string[]): boole
 }
 
 /** A mark other than `N.C.` becomes a ChordPro annotation, so that it is read as neither a chord nor a label. */
-function formatBracket(symbol: DisplaySymbol): string {
+export function formatBracket(symbol: DisplaySymbol): string {
   const isAnnotation = isMark(symbol) && !NO_CHORD_PATTERN.test(symbol.text);
   return `[${isAnnotation ? '*' : ''}${formatSymbol(symbol)}]`;
 }
