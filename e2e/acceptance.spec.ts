@@ -76,6 +76,7 @@ test('1. a fresh library is empty, and a new song appears in it with no flagged 
   await getButton(page, 'Key').click();
   await page.getByRole('radio', { name: 'G', exact: true }).click();
   await getField(page, 'Chords and lyrics').fill(RAIN_ROAD.body);
+  await getButton(page, 'Preview').click();
   await expect(getChords(page)).toHaveText(RAIN_ROAD_CHORDS);
   await expect(page.getByTestId('sheet-flag')).toHaveCount(0);
   await getButton(page, 'Save').click();

@@ -34,6 +34,7 @@ test('Show scrolls the text and the preview to a distant flagged token', async (
 }) => {
   const { page } = await openDevice({ account: await createAccount(), path: '/songs/new' });
   await getBodyField(page).fill(`${'G\nWalking down\n'.repeat(200)}G${' '.repeat(80)}Cx9`);
+  await page.getByRole('button', { name: 'Preview' }).click();
 
   await page.getByRole('button', { name: 'Show', exact: true }).click();
 
@@ -69,4 +70,54 @@ test('Save returns to the song sheet that opened the editor', async ({ createAcc
   await expect(page.getByTestId('sheet-chord')).toHaveText(['G', 'C', 'D']);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page).toHaveURL('/');
+});
+
+test('a held chord is fixed in the key on screen and saved in the written key', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const songId = await seedSong(account, {
+    body: `${'G\nUnder the rain\n'.repeat(2)}G       D\nWalking down`,
+  });
+  const { page } = await openDevice({ account, path: `/songs/${songId}` });
+  await page.getByRole('button', { name: 'Transpose up' }).click({ clickCount: 2, delay: 50 });
+  await expect(page.getByTestId('sheet-chord')).toHaveText(['A', 'A', 'A', 'E']);
+
+  await page.getByTestId('sheet-chord').last().click({ delay: 800 });
+  await expect(page.getByRole('button', { name: 'E on down', pressed: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Put F#m' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByTestId('sheet-chord')).toHaveText(['A', 'A', 'A', 'F#m']);
+});
+
+test('a chord is dragged to a syllable of another line', async ({ createAccount, openDevice }) => {
+  const account = await createAccount();
+  const songId = await seedSong(account, { body: '[G]Rain and [D]wind\nSun on sand' });
+  const { page } = await openDevice({ account, path: `/songs/${songId}` });
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('radio', { name: 'Chords' }).click();
+
+  await page.getByRole('button', { name: 'D on wind' }).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('button', { name: 'D on wind', pressed: true })).toBeVisible();
+  const { x, y } = (await page.getByRole('button', { name: 'sand', exact: true }).boundingBox())!;
+  await page.mouse.move(x + 10, y + 10, { steps: 5 });
+  await page.mouse.up();
+
+  await page.getByRole('radio', { name: 'Text' }).click();
+  await expect(getBodyField(page)).toHaveValue('[G]Rain and wind\nSun on [D]sand');
+});
+
+test('Chords mode opens scrolled to a chord far down the song', async ({ createAccount, openDevice }) => {
+  const account = await createAccount();
+  const verses = 'G\nUnder the rain\n'.repeat(40);
+  const songId = await seedSong(account, { body: `${verses}G       D\nWalking down\n${verses}` });
+  const { page, restartApp } = await openDevice({ account, path: `/songs/${songId}` });
+  await page.getByRole('button', { name: 'Edit' }).waitFor();
+
+  await restartApp(`/songs/${songId}/edit?line=80&chord=1`);
+
+  await expect(page.getByRole('button', { name: 'D on down', pressed: true })).toBeInViewport();
 });

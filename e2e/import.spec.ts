@@ -79,12 +79,11 @@ test.describe('the real lyrics client', () => {
   });
 });
 
-test('a pasted sheet is saved with the key that was offered', async ({ createAccount, openDevice }) => {
+test('a pasted sheet is saved with its detected key', async ({ createAccount, openDevice }) => {
   const { page, restartApp } = await openDevice({ account: await createAccount(), path: '/import' });
   await page.evaluate((text) => navigator.clipboard.writeText(text), TITLED_SHEET);
 
   await getButton(page, /^Paste a chord sheet/).tap();
-  await getButton(page, 'Use G').tap();
   await getButton(page, 'Save').tap();
   await getButton(page, 'Transpose up').waitFor();
   await restartApp();

@@ -73,7 +73,8 @@ test('pages of a book survive a kill in the editor, offline, and then reach anot
   // Longer than the draft's write delay.
   await page.waitForTimeout(1000);
 
-  await restartApp('/songs/new');
+  await restartApp();
+  await getButton(page, 'Continue').tap();
   await getButton(page, 'Save').tap();
   await expect(getPageImage(page, 1)).toBeVisible();
   await setOffline(false);

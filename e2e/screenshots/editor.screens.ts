@@ -102,3 +102,37 @@ defineScreenshots(
     await captureScreen('draft-list');
   },
 );
+
+defineScreenshots(
+  'chords mode',
+  { user: 'new', isMainScreen: true },
+  async ({ page, device, account, translate, captureScreen }) => {
+    const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+    const chooseMode = (mode: 'text' | 'chords') =>
+      page.getByRole('radio', { name: translate(`editor.mode.${mode}`) }).click();
+    const body = `[Intro] G  D  C\n\n${FLAGGED_BODY}\n\n[Chorus]\nSo let it pour, let it roll\nI know where I go`;
+    await device.restartApp('/songs/new');
+    await chooseMode('chords');
+    await captureScreen('empty');
+
+    const songId = await seedSong(account, { body });
+    await device.restartApp(`/songs/${songId}`);
+    await page.getByTestId('sheet-chord').nth(3).click({ delay: 800 });
+    await pressButton(translate('editor.chords.put', { symbol: 'Em' }));
+    await captureScreen('selected');
+    await pressButton('pour,');
+    await captureScreen('syllable');
+    await pressButton(translate('editor.chords.copy'));
+    await captureScreen('copy');
+    await page.getByRole('button', { name: /^Verse 1/ }).click();
+    await captureScreen('copied');
+    await chooseMode('text');
+    await captureScreen('text');
+    await pressButton(translate('editor.convert'));
+    await page.getByRole('button', { name: translate('editor.rewrite') }).click();
+    await captureScreen('rewrite');
+    await device.restartApp(`/songs/${songId}`);
+    await page.getByText(translate('editor.draft.onSheet')).waitFor();
+    await captureScreen('sheet-with-draft');
+  },
+);

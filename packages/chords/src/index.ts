@@ -15,7 +15,6 @@ export {
   moveChord,
   placeChord,
   replaceAllChords,
-  type ChordEdit,
 } from './edit/edit-chords.ts';
 export { findChordPosition, readEditableSheet } from './edit/read-editable-sheet.ts';
 export { listSyllableStarts } from './edit/syllables.ts';

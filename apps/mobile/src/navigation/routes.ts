@@ -1,3 +1,4 @@
+import { getPitchClass, type ChordLocation } from '@setlist/chords';
 import type { Href } from 'expo-router';
 
 // The routes that take parameters.
@@ -13,6 +14,40 @@ export function getSetlistSongHref(setlistId: string, item: { id: string; songId
 
 export function getSongEditorHref(songId: string): Href {
   return `/songs/${songId}/edit`;
+}
+
+export type ChordEditorParams = { line?: string; chord?: string; semitones?: string; flats?: string };
+
+/** A chord to select, and how the shown chords differ from the written ones. */
+interface ChordEditorTarget {
+  location: ChordLocation;
+  semitones: number;
+  useFlats: boolean;
+}
+
+/** Opens the editor in Chords mode. */
+export function getChordEditorHref(
+  songId: string,
+  { location, semitones, useFlats }: ChordEditorTarget,
+): Href {
+  return `/songs/${songId}/edit?line=${location.lineIndex}&chord=${location.chordIndex}&semitones=${semitones}&flats=${useFlats}`;
+}
+
+export function parseChordEditorParams({
+  line,
+  chord,
+  semitones,
+  flats,
+}: ChordEditorParams): Omit<ChordEditorTarget, 'location'> & { location?: ChordLocation } {
+  return {
+    location: line === undefined ? undefined : { lineIndex: Number(line), chordIndex: Number(chord) },
+    semitones: getPitchClass(Math.trunc(Number(semitones)) || 0),
+    useFlats: flats === 'true',
+  };
+}
+
+export function getNewArtistSongHref(artistName: string): Href {
+  return `/songs/new?artistName=${encodeURIComponent(artistName)}`;
 }
 
 export function getNewSongHref(draftId: string): Href {

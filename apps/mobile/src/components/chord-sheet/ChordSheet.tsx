@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from './layout/sheet-position.ts';
 import type { SheetLayout } from './layout/types.ts';
-import type { ChordPressHandler } from './row-options.ts';
+import type { ChordLongPressHandler, ChordPressHandler } from './row-options.ts';
 import { SheetRows } from './SheetRows.tsx';
 
 /** The render window moves, and React renders, once per this many points of scrolling. */
@@ -36,6 +36,8 @@ interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'>
   /** The result of `useAnimatedScrollHandler`. */
   onScroll?: ScrollHandlerProcessed;
   onChordPress?: ChordPressHandler;
+  /** Needs `onChordPress`, which makes the chords buttons. */
+  onChordLongPress?: ChordLongPressHandler;
   highlightsFlags?: boolean;
 }
 
@@ -51,6 +53,7 @@ export function ChordSheet({
   scrollRef: providedScrollRef,
   onScroll,
   onChordPress,
+  onChordLongPress,
   highlightsFlags,
   ...scrollViewProps
 }: ChordSheetProps): ReactElement {
@@ -110,7 +113,13 @@ export function ChordSheet({
         onLayout={handleRowsLayout}
         style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
       >
-        <SheetRows layout={layout} {...range} highlightsFlags={highlightsFlags} onChordPress={onChordPress} />
+        <SheetRows
+          layout={layout}
+          {...range}
+          highlightsFlags={highlightsFlags}
+          onChordPress={onChordPress}
+          onChordLongPress={onChordLongPress}
+        />
       </View>
       {footer}
     </Animated.ScrollView>

@@ -31,7 +31,7 @@ function getHitSlop(symbol: DisplaySymbol, metrics: SheetMetrics): Insets {
 }
 
 export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbolProps): ReactElement {
-  const { metrics, styles, highlightsFlags, onChordPress } = options;
+  const { metrics, styles, highlightsFlags, onChordPress, onSymbolLongPress } = options;
   const { chord } = symbol;
   const containerStyle = [styles.symbol, { marginRight }];
 
@@ -82,6 +82,7 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
       style={[containerStyle, styles.chordButton]}
       hitSlop={getHitSlop(symbol, metrics)}
       onPress={() => onChordPress(chord)}
+      onLongPress={onSymbolLongPress && (() => onSymbolLongPress(symbol))}
     >
       {content}
     </Touchable>

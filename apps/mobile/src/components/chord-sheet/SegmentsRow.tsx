@@ -7,6 +7,7 @@ import type { RowSegment, SegmentsContent } from './layout/types.ts';
 import type { RowOptions } from './row-options.ts';
 import type { SheetStyles } from './sheet-styles.ts';
 
+const EDIT_ACTION_NAME = 'editChords';
 const NO_BREAK_SPACE = '\u00a0';
 
 /** A screen reader says `#` as "number sign" and `57` as "fifty-seven". */
@@ -28,21 +29,26 @@ function getRowLabel(segments: readonly RowSegment[], { translate }: RowOptions)
 /** The row is one element for a screen reader, so its chord buttons are offered as actions. */
 function getChordActionProps(
   segments: readonly RowSegment[],
-  { translate, onChordPress }: RowOptions,
+  { translate, onChordPress, onSymbolLongPress }: RowOptions,
 ): ViewProps {
   if (!onChordPress) return {};
   const chordsByName = new Map<string, Chord>();
   for (const { symbol } of segments) {
     if (symbol?.chord) chordsByName.set(getSpokenName(symbol), symbol.chord);
   }
+  const firstSymbol = segments.find(({ symbol }) => symbol?.chord)?.symbol;
+  const actions = [...chordsByName.keys()].map((name) => ({
+    name,
+    label: translate('chordSheet.showDiagram', { chord: name }),
+  }));
+  if (firstSymbol && onSymbolLongPress)
+    actions.push({ name: EDIT_ACTION_NAME, label: translate('chordSheet.editChords') });
   return {
-    accessibilityActions: [...chordsByName.keys()].map((name) => ({
-      name,
-      label: translate('chordSheet.showDiagram', { chord: name }),
-    })),
+    accessibilityActions: actions,
     onAccessibilityAction: ({ nativeEvent }) => {
       const chord = chordsByName.get(nativeEvent.actionName);
       if (chord) onChordPress(chord);
+      else if (firstSymbol && nativeEvent.actionName === EDIT_ACTION_NAME) onSymbolLongPress?.(firstSymbol);
     },
   };
 }

@@ -1,11 +1,13 @@
+import type { DisplaySymbol } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useTheme } from '../../ui/theme.ts';
 import { BarsRow } from './BarsRow.tsx';
+import { locateChord } from './layout/locate-chord.ts';
 import type { RowContent, RowRange, SheetLayout, SheetRow } from './layout/types.ts';
-import type { ChordPressHandler, RowOptions } from './row-options.ts';
+import type { ChordLongPressHandler, ChordPressHandler, RowOptions } from './row-options.ts';
 import { SegmentsRow } from './SegmentsRow.tsx';
 import { buildSheetStyles } from './sheet-styles.ts';
 import { TablatureBlock } from './TablatureBlock.tsx';
@@ -15,6 +17,7 @@ interface SheetRowsProps extends RowRange, Pick<RowOptions, 'getChordStyle'> {
   highlightsFlags?: boolean;
   /** Every row renders again when its identity changes. */
   onChordPress?: ChordPressHandler;
+  onChordLongPress?: ChordLongPressHandler;
 }
 
 function renderContent(content: RowContent, options: RowOptions): ReactElement | null {
@@ -47,14 +50,19 @@ function renderContent(content: RowContent, options: RowOptions): ReactElement |
 }
 
 interface RowProps extends Pick<SheetRow, 'content' | 'height' | 'isChorus'> {
+  rowIndex: number;
   options: RowOptions;
+  onLongPress: ((rowIndex: number, symbol: DisplaySymbol) => void) | undefined;
 }
 
-function Row({ content, height, isChorus, options }: RowProps): ReactElement {
+function Row({ content, height, isChorus, rowIndex, options, onLongPress }: RowProps): ReactElement {
   const { styles } = options;
   return (
     <View testID="sheet-row" style={[styles.row, isChorus && styles.chorusRow, { height }]}>
-      {renderContent(content, options)}
+      {renderContent(
+        content,
+        onLongPress ? { ...options, onSymbolLongPress: (symbol) => onLongPress(rowIndex, symbol) } : options,
+      )}
     </View>
   );
 }
@@ -66,6 +74,7 @@ export function SheetRows({
   endIndex,
   highlightsFlags = false,
   onChordPress,
+  onChordLongPress,
   getChordStyle,
 }: SheetRowsProps): ReactElement {
   const { metrics } = layout;
@@ -79,6 +88,10 @@ export function SheetRows({
     onChordPress,
     getChordStyle,
   };
+  const handleLongPress =
+    onChordLongPress &&
+    ((rowIndex: number, symbol: DisplaySymbol): void =>
+      onChordLongPress(locateChord(layout, rowIndex, symbol)));
   return (
     <View style={{ width: layout.width }}>
       {layout.rows.slice(startIndex, endIndex).map(({ content, height, isChorus }, index) => (
@@ -87,7 +100,9 @@ export function SheetRows({
           content={content}
           height={height}
           isChorus={isChorus}
+          rowIndex={startIndex + index}
           options={options}
+          onLongPress={handleLongPress}
         />
       ))}
     </View>

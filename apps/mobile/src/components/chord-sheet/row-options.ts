@@ -1,4 +1,4 @@
-import type { Chord, DisplaySymbol } from '@setlist/chords';
+import type { Chord, ChordLocation, DisplaySymbol } from '@setlist/chords';
 import type { TextStyle } from 'react-native';
 
 import type { Translate } from '../../i18n/use-translate.ts';
@@ -7,6 +7,8 @@ import type { SheetStyles } from './sheet-styles.ts';
 
 export type ChordPressHandler = (chord: Chord) => void;
 
+export type ChordLongPressHandler = (location: ChordLocation) => void;
+
 /** What all the rows of one sheet share. */
 export interface RowOptions {
   metrics: SheetMetrics;
@@ -14,6 +16,8 @@ export interface RowOptions {
   translate: Translate;
   highlightsFlags: boolean;
   onChordPress: ChordPressHandler | undefined;
+  /** Set for each row on its own. */
+  onSymbolLongPress?: (symbol: DisplaySymbol) => void;
   /** Returns a style that marks one chord. It must not change the chord's size. */
   getChordStyle?: (symbol: DisplaySymbol) => TextStyle | undefined;
 }

@@ -16,6 +16,10 @@ import { SPACING } from '../../ui/tokens.ts';
 
 const MAX_SUGGESTION_COUNT = 6;
 
+function isTooLong(tag: string): boolean {
+  return tag.trim().length > LIMITS.tagLength;
+}
+
 interface TagInputProps {
   initialTags: readonly string[];
   /** The tags include the text in the field, so a form that is saved in mid-word keeps it. */
@@ -41,12 +45,15 @@ export function TagInput({ initialTags, onChange }: TagInputProps): ReactElement
   }
 
   function addTag(tag: string): void {
-    updateInput(addTags(tags, [tag]), '');
+    if (!isTooLong(tag)) updateInput(addTags(tags, [tag]), '');
   }
 
   function changeText(nextText: string): void {
     const parts = nextText.split(',');
-    updateInput(addTags(tags, parts.slice(0, -1)), parts.at(-1)?.trimStart() ?? '');
+    const endedParts = parts.slice(0, -1);
+    // A tag that is too long stays in the field, beside its error.
+    const remainingText = [...endedParts.filter(isTooLong), ...parts.slice(-1)].join(',');
+    updateInput(addTags(tags, endedParts), remainingText.trimStart());
   }
 
   return (
@@ -58,7 +65,7 @@ export function TagInput({ initialTags, onChange }: TagInputProps): ReactElement
         hint={isFull ? translate('library.tags.limit', { limit: LIMITS.tagsPerSong }) : undefined}
         value={text}
         readOnly={isFull}
-        maxLength={LIMITS.tagLength}
+        error={isTooLong(text) ? translate('library.tags.tooLong', { limit: LIMITS.tagLength }) : undefined}
         autoCorrect={false}
         enterKeyHint="done"
         submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}

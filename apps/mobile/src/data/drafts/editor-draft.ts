@@ -16,7 +16,7 @@ export interface EditorDraft {
   values: SongFormValues;
 }
 
-/** A key that `song` only suggests is left unset, so that the editor offers it. */
+/** A key that `song` only suggests is left unset, so that it follows the chords until the song is saved. */
 export function buildNewSongDraft(
   songId: string,
   source: SongSource = 'manual',

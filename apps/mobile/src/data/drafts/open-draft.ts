@@ -1,12 +1,11 @@
 import type { Executor } from '../../database/database.ts';
 import { readSong } from '../songs/song-queries.ts';
 import { listSongBands } from '../suggestions/song-band-queries.ts';
-import { listDrafts } from './draft-queries.ts';
 import { buildExistingSongDraft, buildNewSongDraft, type EditorDraft } from './editor-draft.ts';
 import { restoreDraft } from './restore-draft.ts';
 
-/** The parameters of the editor's routes. With neither, the editor is for a new song. */
-export type EditorParams = { songId?: string; draftId?: string };
+/** The parameters of the editor's routes. With neither id, the editor is for a new song, by `artistName` if set. */
+export type EditorParams = { songId?: string; draftId?: string; artistName?: string };
 
 export interface OpenedDraft {
   draft: EditorDraft;
@@ -40,8 +39,8 @@ export async function openDraft(
   newSongId: string,
 ): Promise<OpenedDraft | null> {
   if (params.songId) return openExistingSong(executor, userId, params.songId);
-  const draftId = params.draftId ?? (await listDrafts(executor)).find(({ isNewSong }) => isNewSong)?.songId;
+  const { draftId, artistName } = params;
   const draft = draftId ? await restoreDraft(executor, userId, draftId) : null;
-  if (!draft) return { draft: buildNewSongDraft(newSongId), origin: 'created' };
-  return { draft, origin: params.draftId ? 'requested' : 'restored' };
+  if (draft) return { draft, origin: 'requested' };
+  return { draft: buildNewSongDraft(newSongId, 'manual', { artistName }), origin: 'created' };
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Music from 'lucide-react-native/icons/music';
@@ -9,9 +9,8 @@ import { SongList } from '../../components/song-list/SongList.tsx';
 import { buildArtistQuery, type ArtistSummary } from '../../data/artists/artist-queries.ts';
 import { useSongList } from '../../data/song-list/use-song-list.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { artists } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useOpenEditor } from '../../navigation/use-open-editor.ts';
+import { getNewArtistSongHref } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
@@ -54,12 +53,12 @@ export function ArtistScreen(): ReactElement {
   const { artistId } = useLocalSearchParams<{ artistId: string }>();
   const translate = useTranslate();
   const goBack = useGoBack('/artists');
-  const openEditor = useOpenEditor();
+  const router = useRouter();
   const [menuArtist, setMenuArtist] = useState<ArtistSummary | null>(null);
   const { data: artist, isError, refetch } = useDatabaseQuery(buildArtistQuery(artistId));
 
   function openNewSong(): void {
-    void openEditor({ source: 'manual', song: { artistName: artist?.name } });
+    if (artist) router.navigate(getNewArtistSongHref(artist.name));
   }
 
   function renderContent(): ReactElement {

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildArtist, buildSong } from '../../../test/builders.ts';
 import { failDatabaseStatements } from '../../../test/database-fault.ts';
-import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { doublePressButton } from '../../../test/user-actions.ts';
 
@@ -116,16 +115,15 @@ test('an open artist that another device deletes shows as not found', async () =
   expect(await screen.findByText('Artist not found')).toBeOnTheScreen();
 });
 
-test('a double tap on New song stores one draft', async () => {
-  const { services, unmount } = await renderSignedInApp({
+test('Cancel leaves an untouched new song at once, also after a double tap on New song', async () => {
+  const { user } = await renderSignedInApp({
     initialUrl: `/artists/${north.id}`,
     documents: { artist: [north] },
   });
   await doublePressButton('New song');
-  await screen.findByRole('button', { name: 'Save' });
+  await screen.findByRole('button', { name: 'Artist: North' });
 
-  await unmount();
-  await renderApp({ services });
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
 
-  expect(await screen.findByText(/Untitled/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
 });

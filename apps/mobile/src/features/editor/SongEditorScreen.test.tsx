@@ -62,11 +62,11 @@ function setKeyboardHeight(height: number) {
 
 beforeEach(() => setKeyboardHeight(0));
 
-test('a new song is saved and leads to its sheet', async () => {
+test('a new song is saved with its detected key and leads to its sheet', async () => {
   const { fillField, pressButton, expectSyncedSongs } = await renderEditor();
   await fillField('Title', 'Rain Road');
   await fillField(BODY_LABEL, 'G D/F# Em7 C(add9)');
-  await pressButton('Use G');
+  await screen.findByText('Key of G, from the chords');
 
   await pressButton('Save');
 
@@ -126,6 +126,38 @@ test('the body converts to inline chords', async () => {
   await user.press(await screen.findByRole('button', { name: /Chords in brackets/ }));
 
   expect(await screen.findByDisplayValue('[G]Walking [D]down')).toBeOnTheScreen();
+});
+
+test('rewriting in another key changes the chords and the key', async () => {
+  const song = buildSong({ body: '[G]Walking [D/F#]down', originalKey: 'G' });
+  const { pressButton, user, expectSyncedSongs } = await renderEditor(song);
+  await pressButton('Convert');
+  await user.press(await screen.findByRole('button', { name: /Rewrite in another key/ }));
+
+  await user.press(await screen.findByRole('radio', { name: 'Bb' }));
+  await pressButton('Save');
+
+  await expectSyncedSongs([{ body: '[Bb]Walking [F/A]down', originalKey: 'Bb' }]);
+});
+
+test('a tag that is too long stays in the field with its error', async () => {
+  const { pressButton, fillField } = await renderEditor();
+  await pressButton('Tags');
+
+  await fillField('Tags', `Opener,${'a'.repeat(LIMITS.tagLength + 1)},`);
+
+  expect(await screen.findByText(/^A tag can have up to/)).toBeOnTheScreen();
+});
+
+test('the sheet of a song leads back to its draft', async () => {
+  const song = buildSong();
+  const { fillField, pressButton, restartApp } = await renderEditor(song);
+  await fillField(BODY_LABEL, 'Am F');
+  await restartApp(`/songs/${song.id}`);
+
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue('Am F');
 });
 
 test('tap tempo fills in the BPM', async () => {
@@ -192,9 +224,10 @@ test('a discarded draft is not restored', async () => {
   await pressButton('Cancel');
   await pressButton('Discard');
 
-  await restartApp();
+  await restartApp('/');
 
-  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  await screen.findByRole('heading', { name: 'Library' });
+  expect(screen.queryByText(/^Unsaved draft/)).toBeNull();
 });
 
 test('discarding a restored draft shows the saved song', async () => {

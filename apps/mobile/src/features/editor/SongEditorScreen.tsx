@@ -4,12 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { SongErrorScreen, SongLoadingScreen } from '../../components/songs/SongStateScreens.tsx';
 import { openDraft, type EditorParams } from '../../data/drafts/open-draft.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
-import { getSongHref } from '../../navigation/routes.ts';
+import { getSongHref, parseChordEditorParams, type ChordEditorParams } from '../../navigation/routes.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { SongEditor } from './SongEditor.tsx';
 
 export function SongEditorScreen(): ReactElement {
-  const { songId, draftId, field } = useLocalSearchParams<EditorParams & { field?: 'pages' }>();
+  const { songId, draftId, artistName, field, ...chordParams } = useLocalSearchParams<
+    EditorParams & ChordEditorParams & { field?: 'pages' }
+  >();
+  const { location, ...shownKey } = parseChordEditorParams(chordParams);
   const { ids } = useServices();
   // Identifies one opening of the form, and is the id of a new song.
   const [formId, setFormId] = useState(() => ids.createId());
@@ -21,7 +24,7 @@ export function SongEditorScreen(): ReactElement {
     key: ['openedDraft', formId, songId, draftId],
     // Read once: a later change to the song must not replace what the user types, nor its base.
     tables: [],
-    read: (executor, userId) => openDraft(executor, userId, { songId, draftId }, formId),
+    read: (executor, userId) => openDraft(executor, userId, { songId, draftId, artistName }, formId),
   });
 
   if (openedDraft === undefined)
@@ -34,6 +37,9 @@ export function SongEditorScreen(): ReactElement {
       openedDraft={openedDraft}
       // The sheet would cover the banner that explains a restored draft.
       initialBottomSheetName={openedDraft.origin === 'restored' ? undefined : field}
+      // The lines of a restored draft may differ from those that the location counts.
+      chordLocation={openedDraft.origin === 'restored' ? undefined : location}
+      shownKey={shownKey}
       onReopen={() => setFormId(ids.createId())}
     />
   );

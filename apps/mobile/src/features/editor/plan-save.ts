@@ -1,3 +1,4 @@
+import { parseSheet, suggestOriginalKey } from '@setlist/chords';
 import { buildSongChanges, pickSheet, type MutationInput } from '@setlist/protocol';
 
 import { readArtist } from '../../data/artists/artist-queries.ts';
@@ -17,7 +18,8 @@ interface SavePlan {
 
 /**
  * Returns the mutations that save `editedSong`. The edit of a bandmate's song goes the way of `delivery`. Without one,
- * or if the song of `draft` has been deleted, they create a new song.
+ * or if the song of `draft` has been deleted, they create a new song. A song that was never saved and has no key gets
+ * the detected one, which the editor shows.
  */
 export async function planSave(
   executor: Executor,
@@ -33,7 +35,14 @@ export async function planSave(
     readSong(executor, draft.songId),
     resolveArtistNames(executor, userId, [currentArtistName], ids),
   ]);
-  const fields = { ...editedFields, artistId: artists.getArtistId(currentArtistName) };
+  const detectedKey = draft.base
+    ? undefined
+    : suggestOriginalKey(parseSheet(editedFields.body), editedFields.writtenCapoFret);
+  const fields = {
+    ...editedFields,
+    originalKey: editedFields.originalKey ?? detectedKey ?? null,
+    artistId: artists.getArtistId(currentArtistName),
+  };
 
   if (delivery && draft.base && song?.deletedAt === null) {
     const sheets = { baseSheet: pickSheet(draft.base), proposedSheet: pickSheet(fields) };

@@ -21,6 +21,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { DisplayBottomSheet } from './DisplayBottomSheet.tsx';
 import { SheetToolbar } from './SheetToolbar.tsx';
+import { SongDraftBanner } from './SongDraftBanner.tsx';
 import { SongHeader } from './SongHeader.tsx';
 import { SongNoteBottomSheet } from './SongNoteBottomSheet.tsx';
 import { SongPages } from './SongPages.tsx';
@@ -92,10 +93,17 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
   );
   return (
     <Screen isFullWidth header={header}>
+      <SongDraftBanner songId={song.id} />
       {showsPages ? (
         <SongPages pages={song.pages} header={summary} onPlay={startSession} />
       ) : (
-        <SongSheetBody sheet={sheet} hasBody={hasBody} header={summary} onEdit={openEditor} />
+        <SongSheetBody
+          songId={song.id}
+          sheet={sheet}
+          hasBody={hasBody}
+          header={summary}
+          onEdit={openEditor}
+        />
       )}
       {hasBody && !showsPages && (
         <SheetToolbar

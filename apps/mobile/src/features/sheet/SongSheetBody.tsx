@@ -19,6 +19,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { RESET_ROW_HEIGHT } from './KeyResetButtons.tsx';
 import { TOOLBAR_OVERLAP } from './SheetToolbar.tsx';
 import { useChordDiagram } from './use-chord-diagram.ts';
+import { useEditChord } from './use-edit-chord.ts';
 
 /** In a wider window, the sheet is a centered column that grows with the font size. */
 const MAX_WIDTH_EMS = 38;
@@ -51,6 +52,7 @@ function EmptyBodyState({ onEdit }: { onEdit?: () => void }): ReactElement {
 }
 
 interface SongSheetBodyProps {
+  songId: string;
   sheet: PlayerSheet;
   hasBody: boolean;
   header: ReactNode;
@@ -59,12 +61,13 @@ interface SongSheetBodyProps {
 }
 
 /** The scrolling part of the song sheet. */
-export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
+export function SongSheetBody({ songId, sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const { showsDiagrams, updateSettings } = useReadingSettings();
   const diagramOptions = useDiagramOptions(sheet.sourceLines);
   const { showChord, diagramProps } = useChordDiagram(diagramOptions);
+  const editChord = useEditChord(songId, sheet);
   const { lines, notation, view } = sheet;
   const safeWidth = windowWidth - insets.left - insets.right;
   const width = Math.min(safeWidth - 2 * SCREEN_MARGIN, view.fontSize * fontScale * MAX_WIDTH_EMS);
@@ -97,6 +100,7 @@ export function SongSheetBody({ sheet, hasBody, onEdit, header }: SongSheetBodyP
         footer={layout.rows.length === 0 && emptyState}
         contentContainerStyle={[styles.content, { paddingHorizontal: (safeWidth - width) / 2 }]}
         onChordPress={showChord}
+        onChordLongPress={editChord}
       />
       <ChordDiagramBottomSheet {...diagramProps} />
     </>

@@ -1,5 +1,6 @@
 export const chordSheetMessages = {
   'chordSheet.chordsLabel': 'Chords: {chords}',
+  'chordSheet.editChords': 'Edit these chords',
   'chordSheet.showDiagram': 'How to play {chord}',
   'chordSheet.previewRange':
     'Showing lines {firstLine, number} to {lastLine, number} of {lineCount, number}.',

@@ -71,6 +71,7 @@ export const libraryMessages = {
   'library.tags.addTyped': 'Add this tag',
   'library.tags.add': 'Add tag {tag}',
   'library.tags.remove': 'Remove tag {tag}',
+  'library.tags.tooLong': 'A tag can have up to {limit} characters',
   'library.tags.limit': 'A song can have up to {limit, number} tags.',
   'library.tags.shared': 'For the {count, number} selected songs',
   'library.tags.overflow':

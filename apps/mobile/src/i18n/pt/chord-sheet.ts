@@ -2,6 +2,7 @@ import type { chordSheetMessages as englishMessages } from '../en/chord-sheet.ts
 
 export const chordSheetMessages: typeof englishMessages = {
   'chordSheet.chordsLabel': 'Acordes: {chords}',
+  'chordSheet.editChords': 'Editar estes acordes',
   'chordSheet.showDiagram': 'Como tocar {chord}',
   'chordSheet.previewRange':
     'Mostrando as linhas {firstLine, number} a {lastLine, number} de {lineCount, number}.',

@@ -77,6 +77,7 @@ export const libraryMessages: typeof englishMessages = {
   'library.tags.addTyped': 'Adicionar esta tag',
   'library.tags.add': 'Adicionar a tag {tag}',
   'library.tags.remove': 'Remover a tag {tag}',
+  'library.tags.tooLong': 'Uma tag pode ter até {limit} caracteres',
   'library.tags.limit': 'Uma música pode ter até {limit, number} tags.',
   'library.tags.shared': 'Para as {count, number} músicas selecionadas',
   'library.tags.overflow':

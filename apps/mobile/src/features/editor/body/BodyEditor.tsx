@@ -1,10 +1,13 @@
 import { suggestOriginalKey } from '@setlist/chords';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { KeySuggestionBanner } from '../../../components/keys/KeySuggestionBanner.tsx';
 import type { SongForm } from '../../../data/drafts/song-form.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
 import { getTokenRange } from './body-geometry.ts';
 import { BodyInput, type BodyInputHandle } from './BodyInput.tsx';
@@ -20,6 +23,8 @@ import { useParsedBody } from './use-parsed-body.ts';
 interface BodyEditorProps {
   form: SongForm;
   header: ReactNode;
+  /** A new song is saved with its detected key. For any other, that key is only offered. */
+  isNewSong: boolean;
   /** Whether the keyboard leaves room only for the text and its problems. */
   isExpanded: boolean;
   onFocusChange: (isFocused: boolean) => void;
@@ -30,10 +35,12 @@ interface BodyEditorProps {
 export function BodyEditor({
   form,
   header,
+  isNewSong,
   isExpanded,
   onFocusChange,
   onPickKey,
 }: BodyEditorProps): ReactElement {
+  const translate = useTranslate();
   const { isWide } = useEditorLayout();
   const inputRef = useRef<BodyInputHandle>(null);
   const [cursorLineIndex, setCursorLineIndex] = useState(0);
@@ -72,7 +79,14 @@ export function BodyEditor({
                 inputRef.current?.selectRange(getTokenRange(form.getValues('body'), token))
               }
             />
-            {suggestedKey && !isExpanded ? (
+            {suggestedKey && !isExpanded && isNewSong ? (
+              <Banner
+                icon={Sparkles}
+                message={translate('editor.key.detected', { key: suggestedKey })}
+                action={{ label: translate('editor.key.change'), onPress: onPickKey }}
+              />
+            ) : null}
+            {suggestedKey && !isExpanded && !isNewSong ? (
               <KeySuggestionBanner
                 suggestedKey={suggestedKey}
                 writtenCapoFret={writtenCapoFret}
@@ -91,7 +105,7 @@ export function BodyEditor({
           <PreviewPane
             lines={lines}
             cursorLineIndex={cursorLineIndex}
-            action={<ConvertButton form={form} lines={lines} />}
+            action={<ConvertButton form={form} lines={lines} originalKey={originalKey ?? suggestedKey} />}
           />
         </View>
       </ScrollView>

@@ -17,7 +17,7 @@ import { TextInput } from '../../../ui/forms/TextInput.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING, TEXT_PRESETS } from '../../../ui/tokens.ts';
 import { getCell, getLinePosition, measureBody, type TextRange } from './body-geometry.ts';
-import { insertChord } from './insert-chord.ts';
+import { appendChord, insertChord } from './insert-chord.ts';
 import { useBodyTyping } from './use-body-typing.ts';
 import { useRevealScroll } from './use-reveal-scroll.ts';
 
@@ -67,6 +67,7 @@ export function BodyInput({
   const horizontalScroll = useRevealScroll('x');
   const verticalScroll = useRevealScroll('y');
   const [selection, setSelection] = useState<Selection>({ start: 0, end: 0 });
+  const hasCursorRef = useRef(false);
   const [isFocused, setIsFocused] = useState(false);
 
   const fontSize = Math.round(TEXT_PRESETS.monospace.fontSize * fontScale);
@@ -80,11 +81,15 @@ export function BodyInput({
 
   useImperativeHandle(ref, () => ({
     insertChord(symbol) {
-      const edit = insertChord(body, selection, symbol);
+      const edit = hasCursorRef.current ? insertChord(body, selection, symbol) : appendChord(body, symbol);
+      hasCursorRef.current = true;
       setBody(edit.body);
       setSelection({ start: edit.cursorIndex, end: edit.cursorIndex, isControlled: true });
     },
-    selectRange: (range) => setSelection({ ...range, isControlled: true }),
+    selectRange(range) {
+      hasCursorRef.current = true;
+      setSelection({ ...range, isControlled: true });
+    },
   }));
 
   const revealSelection = useEffectEvent(() => {
@@ -111,6 +116,7 @@ export function BodyInput({
   }, [selection, isFocused, verticalScroll.viewportLength]);
 
   function changeFocus(hasFocus: boolean): void {
+    hasCursorRef.current = true;
     setIsFocused(hasFocus);
     onFocusChange(hasFocus);
   }

@@ -57,16 +57,16 @@ function ScrollingPreview({ lines, cursorLineIndex }: PreviewProps): ReactElemen
   );
 }
 
-/** The rendered sheet. Until the user chooses, it is collapsed when it would leave too little room for the text. */
+/** The rendered sheet. On a phone it starts collapsed, which leaves the height to the text. */
 export function PreviewPane({
   lines,
   cursorLineIndex,
   action,
 }: PreviewProps & { action: ReactNode }): ReactElement {
   const translate = useTranslate();
-  const { isShort, isWide } = useEditorLayout();
-  const [isOpenByChoice, setIsOpenByChoice] = useState<boolean>();
-  const isOpen = isWide || (isOpenByChoice ?? !isShort);
+  const { isWide } = useEditorLayout();
+  const [isOpenByChoice, setIsOpenByChoice] = useState(false);
+  const isOpen = isWide || isOpenByChoice;
   const title = (
     <Text preset="overline" color="textMuted">
       {translate('editor.preview')}

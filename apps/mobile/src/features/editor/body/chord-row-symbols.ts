@@ -1,6 +1,6 @@
 import { getDiatonicChords, getWrittenKey, type ParsedLine } from '@setlist/chords';
 
-const DEFAULT_KEY = 'C';
+export const DEFAULT_KEY = 'C';
 const MAX_SYMBOL_COUNT = 40;
 
 /**

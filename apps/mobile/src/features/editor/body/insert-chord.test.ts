@@ -1,4 +1,4 @@
-import { insertChord } from './insert-chord.ts';
+import { appendChord, insertChord } from './insert-chord.ts';
 
 /** Inserts `symbols` in turn. `‸` marks the cursor, and a second one the end of the selection. */
 function insertAtMarker(markedBody: string, ...symbols: string[]) {
@@ -39,11 +39,16 @@ test.each([
     'G\nWalking\nUnder ‸rain',
     'G\nWalking\n      Am\nUnder ‸rain',
   ],
-  ['on a blank line under a chord line stays on its own line', 'G D\n‸', 'G D\nAm ‸'],
+  ['on a blank line leaves the cursor on the line of its lyrics', '‸', 'Am\n‸'],
+  ['on a blank line under a chord line extends that line', 'G D\n‸', 'G D Am\n‸'],
 ])('a chord %s', (_description, markedBody, expectedBody) => {
   expect(insertAtMarker(markedBody, 'Am')).toBe(expectedBody);
 });
 
 test('chords inserted one after another form a chord line', () => {
-  expect(insertAtMarker('‸', 'A', 'E', 'F#m', 'D')).toBe('A E F#m D ‸');
+  expect(insertAtMarker('‸', 'A', 'E', 'F#m', 'D')).toBe('A E F#m D\n‸');
+});
+
+test('a chord with no cursor goes after the text', () => {
+  expect(appendChord('G\nWalking down', 'Am').body).toBe('G\nWalking down\nAm\n');
 });

@@ -91,6 +91,17 @@ export function insertChord(body: string, selection: TextRange, symbol: string):
   const needsChordLine =
     line.kind === 'lyrics' && !isInlineBody && lines.some((_, index) => isChordLineOverLyrics(lines, index));
 
+  if (line.kind === 'blank' && !isInlineBody && lines[lineIndex + 1]?.kind !== 'lyrics') {
+    // The cursor stays below the chord line, so that the lyrics typed next go under it.
+    const lineAbove = lines[lineIndex - 1];
+    const extendedLine = lineAbove?.kind === 'chords' ? lineAbove : undefined;
+    const start = extendedLine ? getLineStartIndex(body, lineIndex - 1) : lineStart;
+    const text = `${extendedLine ? `${extendedLine.text.trimEnd()} ` : line.text.slice(0, col)}${symbol}\n`;
+    return {
+      body: replaceRange(body, { start, end: lineStart + line.text.length }, text),
+      cursorIndex: start + text.length,
+    };
+  }
   if (chordLine || needsChordLine) {
     const start = getLineStartIndex(body, chordLine ? lineIndex - 1 : lineIndex);
     const text = `${insertAtColumn(chordLine, getTextWidth(line.text.slice(0, col), 0), symbol)}\n`;
@@ -104,4 +115,10 @@ export function insertChord(body: string, selection: TextRange, symbol: string):
     body: replaceRange(body, { start: lineStart, end: lineStart + line.text.length }, edit.text),
     cursorIndex: lineStart + edit.col,
   };
+}
+
+/** Adds the chord `symbol` on a line after the text, for a body that has no cursor yet. */
+export function appendChord(body: string, symbol: string): BodyEdit {
+  const text = body === '' || body.endsWith('\n') ? body : `${body}\n`;
+  return insertChord(text, { start: text.length, end: text.length }, symbol);
 }

@@ -6,7 +6,7 @@ const MIN_WIDE_WIDTH = 700;
 
 interface EditorLayout {
   isKeyboardVisible: boolean;
-  /** Whether the height above the keyboard is too small for the fields, the body and the preview together. */
+  /** Whether the height above the keyboard is too small for the fields and the body together. */
   isShort: boolean;
   /** Whether the preview fits beside the body. */
   isWide: boolean;
