@@ -1,12 +1,5 @@
-import {
-  keepPreviousData,
-  useQuery,
-  type QueryKey,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { getTableName, type Table } from 'drizzle-orm';
-import type { Executor } from '../database/database.ts';
+import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
 import { useAccount } from './account/account-context.ts';
 import type { Account } from './account/account.ts';
 import type { DatabaseQuery } from './database-query.ts';
