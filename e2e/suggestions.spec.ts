@@ -102,3 +102,14 @@ test("a corrected copy that is made offline takes over a bandmate's setlist row,
   await expect(page.getByText('Am7')).toBeVisible();
   await expect(page.getByText('Breathe here')).toBeVisible();
 });
+
+test('a held chord of a bandmate’s song becomes a suggestion', async ({ createAccount, openDevice }) => {
+  const { ana, songId, fetchBody } = await seedSharedSong(createAccount);
+  const { page } = await openDevice({ account: ana, path: `/songs/${songId}` });
+
+  await page.getByTestId('sheet-chord').nth(3).click({ delay: 800 });
+  for (const name of ['Put Am', 'Send', 'Send suggestion']) await clickButton(page, name);
+
+  await expect(page.getByText('Your fix is waiting for an answer')).toBeVisible();
+  expect(await fetchBody()).toBe(BODY);
+});
