@@ -1,20 +1,22 @@
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { Sqlite, SqlValue } from '../src/services/sqlite.ts';
 
-const statementCaches = new WeakMap<DatabaseSync, Map<string, StatementSync>>();
+interface SqliteFile {
+  database: DatabaseSync;
+  /** A statement refers to its database natively, so a WeakMap keyed by the database would never release either. */
+  statements: Map<string, StatementSync>;
+}
 
 /** Preparing a statement costs several times as much as running it on a test's few rows. */
-function prepareStatement(database: DatabaseSync, sql: string) {
-  const statements = statementCaches.get(database) ?? new Map<string, StatementSync>();
-  statementCaches.set(database, statements);
+function prepareStatement({ database, statements }: SqliteFile, sql: string) {
   if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
   return statements.get(sql)!;
 }
 
 /** Copies rows and errors, because objects from outside Jest's sandbox fail strict equality and `instanceof`. */
-function executeStatement(database: DatabaseSync, sql: string, parameters: readonly SqlValue[]) {
+function executeStatement(file: SqliteFile, sql: string, parameters: readonly SqlValue[]) {
   try {
-    const statement = prepareStatement(database, sql);
+    const statement = prepareStatement(file, sql);
     statement.setReturnArrays(true);
     const rows = statement.all(...parameters) as unknown as unknown[][];
     return Array.from(rows, (row) => [...row]);
@@ -28,13 +30,14 @@ function executeStatement(database: DatabaseSync, sql: string, parameters: reado
  * models a restart: committed data is kept, an open transaction rolls back and the previous connection fails.
  */
 export function createNodeSqlite(): Sqlite {
-  const files = new Map<string, { database: DatabaseSync; closeConnection: () => void }>();
+  const files = new Map<string, SqliteFile & { closeConnection: () => void }>();
 
   return {
     async openConnection(fileName) {
       const existingFile = files.get(fileName);
       existingFile?.closeConnection();
       const database = existingFile?.database ?? new DatabaseSync(':memory:');
+      const statements = existingFile?.statements ?? new Map<string, StatementSync>();
       // SQLite's default for a new connection, and so the phone's. node:sqlite changes it.
       database.exec('PRAGMA foreign_keys = OFF');
       let isOpen = true;
@@ -48,11 +51,11 @@ export function createNodeSqlite(): Sqlite {
         isOpen = false;
       }
 
-      files.set(fileName, { database, closeConnection });
+      files.set(fileName, { database, statements, closeConnection });
       return {
         async executeRaw(sql, parameters) {
           assertOpen();
-          return executeStatement(database, sql, parameters);
+          return executeStatement({ database, statements }, sql, parameters);
         },
         close: async () => closeConnection(),
         async deleteFile() {
