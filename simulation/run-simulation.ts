@@ -127,5 +127,6 @@ export async function runSimulation(world: World) {
     await checkStateAfterPolling(world);
   } finally {
     for (const device of world.devices) device.app?.kill();
+    for (const { storage } of world.devices) await storage.deleteFiles();
   }
 }

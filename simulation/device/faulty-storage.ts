@@ -20,8 +20,10 @@ interface StorageFault {
 export class FaultyStorage implements Sqlite {
   scheduledFault: StorageFault | undefined;
   private readonly sqlite = createNodeSqlite();
+  private readonly fileNames = new Set<string>();
 
   async openConnection(fileName: string): Promise<SqliteConnection> {
+    this.fileNames.add(fileName);
     const connection = await this.sqlite.openConnection(fileName);
     return {
       ...connection,
@@ -34,6 +36,11 @@ export class FaultyStorage implements Sqlite {
         throw new InjectedStorageError('disk I/O error');
       },
     };
+  }
+
+  /** Frees the files' native memory, which does not count towards the garbage collector's thresholds. */
+  async deleteFiles() {
+    for (const fileName of this.fileNames) await (await this.sqlite.openConnection(fileName)).deleteFile();
   }
 
   /** Suspends the scheduled fault while the simulation itself uses the database. */
