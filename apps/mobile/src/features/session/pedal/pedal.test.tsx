@@ -6,10 +6,18 @@ import { MAX_DOUBLE_PRESS_INTERVAL_MS } from './repeat-filter.ts';
 
 type Session = Awaited<ReturnType<typeof renderSession>>;
 
-/** Presses each of `keys` as a foot would, and returns the position indicator after each. */
-async function listPositionsAfterKeys({ pressKey }: Session, keys: string[]) {
+/** Fits the viewport of `measureSheet`, so one press changes song. */
+const SHORT_CONTENT_HEIGHT = 400;
+
+/** Presses each of `keys` on a sheet of `contentHeight`, and returns the position indicator after each. */
+async function listPositionsAfterKeys(
+  { pressKey }: Session,
+  keys: string[],
+  contentHeight = SHORT_CONTENT_HEIGHT,
+) {
   const positions = [];
   for (const key of keys) {
+    await measureSheet(contentHeight);
     await pressKey(key);
     await advanceTime(2 * MAX_DOUBLE_PRESS_INTERVAL_MS);
     positions.push(screen.getByText(/^\d\/3$/).children.join(''));
@@ -34,13 +42,24 @@ test('forward scrolls to the end before it changes song, and back does the rever
   jest.spyOn(console, 'warn').mockImplementation();
   const session = await renderSession();
   await session.pressButton('Next song');
-  await measureSheet(1200);
 
-  const forwardPositions = await listPositionsAfterKeys(session, ['PageDown', 'Space', 'Enter']);
-  const backPositions = await listPositionsAfterKeys(session, ['PageUp', 'ArrowUp', 'ArrowLeft', 'PageUp']);
+  const forwardPositions = await listPositionsAfterKeys(session, ['PageDown', 'Space', 'Enter'], 1200);
+  const backPositions = await listPositionsAfterKeys(
+    session,
+    ['PageUp', 'ArrowUp', 'ArrowLeft', 'PageUp'],
+    1200,
+  );
 
   expect(forwardPositions).toEqual(['2/3', '2/3', '3/3']);
   expect(backPositions).toEqual(['2/3', '2/3', '2/3', '1/3']);
+});
+
+test('forward does not skip a song whose sheet is not measured yet', async () => {
+  const { pressKey } = await renderSession();
+
+  await pressKey('PageDown');
+
+  expect(screen.getByText('1/3')).toBeOnTheScreen();
 });
 
 test.each([
@@ -48,9 +67,11 @@ test.each([
   ['the pedal repeats as separate presses', { isRepeat: false, intervalMs: 100 }],
 ])('a held key that %s changes song once', async (_description, { isRepeat, intervalMs }) => {
   const { pressKey } = await renderSession();
+  await measureSheet(SHORT_CONTENT_HEIGHT);
 
   await pressKey('PageDown');
   for (let repeatCount = 0; repeatCount < 10; repeatCount++) {
+    await measureSheet(SHORT_CONTENT_HEIGHT);
     await advanceTime(intervalMs);
     await pressKey('PageDown', { isRepeat });
   }

@@ -106,8 +106,11 @@ export function useStage(content: SourceContent, start: SessionStart): StageCont
   function handlePedalPress({ action, isPossibleRepeat }: PedalPress): void {
     if (action === undefined) return;
     const direction = action === 'back' || action === 'previousSong' ? -1 : 1;
-    const hasTurnedPage = (action === 'forward' || action === 'back') && turnPage(direction);
-    if (hasTurnedPage || isPossibleRepeat) return;
+    // A sheet that is not measured yet cannot turn, which must not count as its end.
+    const isAwaitingLayout = pageRef.current !== null && lineRangeStore.getRange() === null;
+    const staysInSong =
+      (action === 'forward' || action === 'back') && (isAwaitingLayout || turnPage(direction));
+    if (staysInSong || isPossibleRepeat) return;
     if (action === 'toggleScroll') dispatch({ type: 'toggleAutoScroll' });
     else if (action === 'toggleClick') click.player.toggle();
     else stepQueue(direction);
