@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createHttpLyrics } from '../apps/mobile/src/services/lyrics.ts';
+import { createHttpLyrics } from '../apps/mobile/src/services/backend/lyrics.ts';
 import type { Account } from './support/account.ts';
 import { expect, test } from './support/fixtures.ts';
 import {

@@ -1,4 +1,4 @@
-import { BackendError, type Backend } from '../../apps/mobile/src/services/backend.ts';
+import { BackendError, type Backend } from '../../apps/mobile/src/services/backend/backend.ts';
 import type { Device } from '../device/device.ts';
 import type { World } from '../world.ts';
 

@@ -1,9 +1,9 @@
 import type { Credential, MutationInput, SyncDocument } from '@setlist/protocol';
 
 import type { Database } from '../../apps/mobile/src/database/database.ts';
-import { type Backend, type LiveSocketHandlers } from '../../apps/mobile/src/services/backend.ts';
+import { type Backend, type LiveSocketHandlers } from '../../apps/mobile/src/services/backend/backend.ts';
 import { createEmitter } from '../../apps/mobile/src/services/emitter.ts';
-import { disabledMonitoring } from '../../apps/mobile/src/services/monitoring.ts';
+import { disabledMonitoring } from '../../apps/mobile/src/services/monitoring/monitoring.ts';
 import { storeQueryResult } from '../../apps/mobile/src/sync/pull-documents.ts';
 import { startSyncClient, type SyncClient } from '../../apps/mobile/src/sync/sync-client.ts';
 import { openSyncedDatabase } from '../../apps/mobile/src/sync/upgrade-stored-data.ts';

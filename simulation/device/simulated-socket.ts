@@ -2,7 +2,11 @@ import { EventEmitter, once } from 'node:events';
 
 import type { ClientMessage, ServerMessage } from '@setlist/protocol';
 
-import type { Backend, LiveSocket, LiveSocketHandlers } from '../../apps/mobile/src/services/backend.ts';
+import type {
+  Backend,
+  LiveSocket,
+  LiveSocketHandlers,
+} from '../../apps/mobile/src/services/backend/backend.ts';
 
 const MESSAGE_TIMEOUT_MS = 60_000;
 

@@ -4,7 +4,7 @@ import { LIMITS, type MutationInput } from '@setlist/protocol';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../../apps/mobile/src/database/database.ts';
-import { createHttpBackend } from '../../apps/mobile/src/services/backend-http.ts';
+import { createHttpBackend } from '../../apps/mobile/src/services/backend/backend-http.ts';
 import { commitMutations } from '../../apps/mobile/src/sync/commit-mutations.ts';
 import type { Outcome } from '../../apps/mobile/src/sync/settle-mutations.ts';
 import type { SyncContext } from '../../apps/mobile/src/sync/sync-context.ts';
@@ -16,7 +16,7 @@ import type { ApiClient } from '../../apps/server/dev/api-client.ts';
 import { DEV_AUTH_SECRET } from '../../apps/server/dev/dev-server.ts';
 import { DAY_MS, MINUTE_MS } from '../../apps/server/src/clock.ts';
 import { finishRestore } from '../../apps/server/src/restore/finish-restore.ts';
-import { createLockRetrier } from '../../apps/server/src/sync/lock-retries.ts';
+import { createLockRetrier } from '../../apps/server/src/sync/locks/lock-retries.ts';
 import { createEmail, type TestServer } from '../../apps/server/test/test-server.ts';
 
 export const PAST_REPLAY_PERIOD_MS = (LIMITS.replayDays + 1) * DAY_MS;

@@ -1,13 +1,13 @@
 import pg from 'pg';
 
-import { createHttpBackend } from '../../apps/mobile/src/services/backend-http.ts';
+import { createHttpBackend } from '../../apps/mobile/src/services/backend/backend-http.ts';
 import { DEV_AUTH_SECRET } from '../../apps/server/dev/dev-server.ts';
 import { createInMemoryMailer } from '../../apps/server/dev/in-memory-mailer.ts';
 import { DAY_MS } from '../../apps/server/src/clock.ts';
 import { runCleanup } from '../../apps/server/src/operations/cleanup.ts';
 import { finishRestore } from '../../apps/server/src/restore/finish-restore.ts';
 import type { Services } from '../../apps/server/src/services.ts';
-import { createLockRetrier } from '../../apps/server/src/sync/lock-retries.ts';
+import { createLockRetrier } from '../../apps/server/src/sync/locks/lock-retries.ts';
 import { TestServer } from '../../apps/server/test/test-server.ts';
 import { waitUntil } from '../../apps/server/test/wait-until.ts';
 import { enablePlanCache, getStatementName } from './plan-cache.ts';

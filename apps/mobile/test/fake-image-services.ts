@@ -1,4 +1,4 @@
-import type { PickedFile } from '../src/services/file-picker.ts';
+import type { PickedFile } from '../src/services/files/file-picker.ts';
 import type { EncodeOptions, ImageEncoder } from '../src/services/images/image-encoder.ts';
 import { limitPixelCount } from '../src/services/images/image-size.ts';
 

@@ -1,8 +1,8 @@
 import type { LyricsQuery } from '@setlist/protocol';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { BackendError, type BackendErrorCode } from '../src/services/backend.ts';
-import type { PickedFile } from '../src/services/file-picker.ts';
-import type { IncomingShare } from '../src/services/incoming-shares.ts';
+import { BackendError, type BackendErrorCode } from '../src/services/backend/backend.ts';
+import type { PickedFile } from '../src/services/files/file-picker.ts';
+import type { IncomingShare } from '../src/services/files/incoming-shares.ts';
 import type { WebViewProps } from '../src/services/web-view.tsx';
 import { createFakePhotoPicker, fakeImageEncoder } from './fake-image-services.ts';
 import { createFakePdfReader } from './fake-pdf-reader.ts';

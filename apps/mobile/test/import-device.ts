@@ -10,7 +10,7 @@ import {
 import { readFiles } from '../src/features/import/files/read-files.ts';
 import { saveImport, type ImportTarget } from '../src/features/import/files/save-import.ts';
 import type { SongEdits } from '../src/features/import/files/song-edits.ts';
-import type { PickedFile } from '../src/services/file-picker.ts';
+import type { PickedFile } from '../src/services/files/file-picker.ts';
 import { PageFiles, type PageImage } from '../src/sync/attachments/page-files.ts';
 import { fakeImageEncoder } from './fake-image-services.ts';
 import { buildPickedFile } from './fake-import-services.ts';

@@ -21,7 +21,7 @@ import {
   type Backend,
   type BackendErrorCode,
   type LiveSocketHandlers,
-} from '../src/services/backend.ts';
+} from '../src/services/backend/backend.ts';
 import { buildMember, buildProfile } from './builders.ts';
 import { createInMemoryDocuments } from './in-memory-documents.ts';
 import { createInMemoryPages } from './in-memory-pages.ts';

@@ -1,5 +1,5 @@
 import { LIMITS, type PageAddress, type Song } from '@setlist/protocol';
-import { BackendError } from '../src/services/backend.ts';
+import { BackendError } from '../src/services/backend/backend.ts';
 
 /** The page images that the server has for the songs that `userId` can read. */
 export function createInMemoryPages(userId: string, listSongs: () => Song[]) {

@@ -23,8 +23,8 @@ import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
 import type { Services } from './services.ts';
-import { createLockRetrier } from './sync/lock-retries.ts';
-import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/storage-limits.ts';
+import { createLockRetrier } from './sync/locks/lock-retries.ts';
+import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/quotas/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
 
 // `closeTimeout` bounds how long an unresponsive client delays the shutdown.

@@ -4,8 +4,8 @@ import type { Mailer } from './auth/mailer.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rate-limits.ts';
-import type { LockRetrier } from './sync/lock-retries.ts';
-import type { StorageLimits } from './sync/storage-limits.ts';
+import type { LockRetrier } from './sync/locks/lock-retries.ts';
+import type { StorageLimits } from './sync/quotas/storage-limits.ts';
 
 /** What `createServer` hands to every feature. */
 export interface Services {

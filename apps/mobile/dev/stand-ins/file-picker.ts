@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { FilePicker, PickedFile } from '../../src/services/file-picker.ts';
+import type { FilePicker, PickedFile } from '../../src/services/files/file-picker.ts';
 
 export function convertToPickedFile(file: File): PickedFile {
   return {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { redirectSystemPath } from '../../src/features/import/share/redirect-system-path.ts';
-import type { IncomingShare, IncomingShares } from '../../src/services/incoming-shares.ts';
+import type { IncomingShare, IncomingShares } from '../../src/services/files/incoming-shares.ts';
 import { convertToPickedFile } from './file-picker.ts';
 
 // Dropping text, a link or files on the page shares them with the running app.

@@ -1,6 +1,6 @@
 import { foldText } from '@setlist/protocol';
-import { BackendError } from '../../src/services/backend.ts';
-import type { Lyrics } from '../../src/services/lyrics.ts';
+import { BackendError } from '../../src/services/backend/backend.ts';
+import type { Lyrics } from '../../src/services/backend/lyrics.ts';
 
 /** A lookup of this title times out, which no bundled song could cause. */
 const TIMEOUT_TITLE = 'timeout';

@@ -1,4 +1,4 @@
-import type { PageDirectory, PageStore } from '../../src/services/page-store.ts';
+import type { PageDirectory, PageStore } from '../../src/services/files/page-store.ts';
 
 function getCacheName(userId: string): string {
   return `pages-${userId}`;

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { PickedFile } from '../../src/services/file-picker.ts';
+import type { PickedFile } from '../../src/services/files/file-picker.ts';
 import type { PhotoPicker } from '../../src/services/images/photo-picker.ts';
 import { convertToPickedFile } from './file-picker.ts';
 

@@ -1,4 +1,4 @@
-import type { OutgoingFile, ShareSheet } from '../../src/services/share-sheet.ts';
+import type { OutgoingFile, ShareSheet } from '../../src/services/files/share-sheet.ts';
 
 const PRINT_FRAME_ID = 'print-frame';
 

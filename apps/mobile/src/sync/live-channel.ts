@@ -1,5 +1,5 @@
 import type { ClientMessage, ServerMessage } from '@setlist/protocol';
-import type { Backend, LiveSocket } from '../services/backend.ts';
+import type { Backend, LiveSocket } from '../services/backend/backend.ts';
 import { createEmitter } from '../services/emitter.ts';
 import { getBackoffDelayMs } from './backoff.ts';
 

@@ -12,7 +12,7 @@ import {
 import type { Executor } from '../database/database.ts';
 import { syncState } from '../database/sync-tables.ts';
 import { profiles } from '../database/view-tables.ts';
-import type { Monitoring } from '../services/monitoring.ts';
+import type { Monitoring } from '../services/monitoring/monitoring.ts';
 import { LedSessionStore } from './led-session-store.ts';
 import { LiveChannel } from './live-channel.ts';
 import { rebuildViews } from './rebuild-views.ts';

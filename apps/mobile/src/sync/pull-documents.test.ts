@@ -3,7 +3,7 @@ import { buildArtist, buildSetlist, buildSong, OTHER_USER_ID } from '../../test/
 import { createSyncedDevice } from '../../test/synced-device.ts';
 import { outbox, syncState } from '../database/sync-tables.ts';
 import { songs } from '../database/view-tables.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { compareManifest, pullChanges, pullDocuments } from './pull-documents.ts';
 import { pushMutations } from './push-mutations.ts';
 

@@ -9,7 +9,7 @@ import {
 } from '@setlist/protocol';
 import { splitIntoChunks } from '../database/chunks.ts';
 import { syncState } from '../database/sync-tables.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { findLastAcceptedId } from './accepted-mutations.ts';
 import { rebuildViews } from './rebuild-views.ts';
 import { RequestSizeLimit } from './request-size-limit.ts';

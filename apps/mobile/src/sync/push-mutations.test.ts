@@ -3,7 +3,7 @@ import { buildArtist, buildSong } from '../../test/builders.ts';
 import { buildSongCreation, createSyncedDevice } from '../../test/synced-device.ts';
 import { outbox, rejectedSongEdits } from '../database/sync-tables.ts';
 import { songs } from '../database/view-tables.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { pullDocuments } from './pull-documents.ts';
 import { pushMutations } from './push-mutations.ts';
 

@@ -5,7 +5,7 @@ import {
   type MutationResult,
 } from '@setlist/protocol';
 import { splitIntoChunks } from '../database/chunks.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { findLastAcceptedId } from './accepted-mutations.ts';
 import { BatchSelector } from './batch-selector.ts';
 import { fixEditTime, type OutboxRow } from './outbox.ts';

@@ -1,7 +1,7 @@
 import { buildSong } from '../../test/builders.ts';
 import { buildSongCreation, createSyncedDevice } from '../../test/synced-device.ts';
 import { songs } from '../database/view-tables.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from './live-channel.ts';
 import {
   LARGE_BATCH_DEBOUNCE_MS,

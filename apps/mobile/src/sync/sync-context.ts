@@ -1,5 +1,5 @@
 import type { Database } from '../database/database.ts';
-import type { Backend } from '../services/backend.ts';
+import type { Backend } from '../services/backend/backend.ts';
 import type { Hashing } from '../services/hashing.ts';
 import type { Ids } from '../services/ids.ts';
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@setlist/protocol';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { createEmitter } from '../services/emitter.ts';
-import type { Monitoring } from '../services/monitoring.ts';
+import type { Monitoring } from '../services/monitoring/monitoring.ts';
 import { getBackoffDelayMs } from './backoff.ts';
 import { BatchSelector } from './batch-selector.ts';
 import { compareManifest, pullChanges, type DocumentChange, type PullOptions } from './pull-documents.ts';

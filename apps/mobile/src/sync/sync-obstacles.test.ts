@@ -3,7 +3,7 @@ import { buildArtist, buildSong } from '../../test/builders.ts';
 import { buildSongCreation, createSyncedDevice } from '../../test/synced-device.ts';
 import { acceptedMutations, outbox } from '../database/sync-tables.ts';
 import { songs } from '../database/view-tables.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import { POLLING_INTERVAL_MS, startSyncClient } from './sync-client.ts';
 
 const REQUEST_TIMEOUT_MS = 60_000;

@@ -1,5 +1,5 @@
 import { isStorageError } from '../database/storage-errors.ts';
-import { BackendError } from '../services/backend.ts';
+import { BackendError } from '../services/backend/backend.ts';
 import type { DownloadProgress } from './pull-documents.ts';
 
 /**

@@ -6,7 +6,7 @@ import { publishEvents } from '../live/live-events.ts';
 import type { WriteServices } from '../services.ts';
 import { transferSetlistsToBandOwners } from '../setlists/setlist-queries.ts';
 import { deleteUnsharedSongs, eraseSongsOfOwner } from '../songs/song-erasure-queries.ts';
-import { lockBandsOfUser } from '../sync/lock-queries.ts';
+import { lockBandsOfUser } from '../sync/locks/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
 import { deleteUser, incrementAccountGeneration } from './account-queries.ts';
 

@@ -15,7 +15,7 @@ import {
   requireOwnership,
   type MutationContext,
 } from '../sync/mutation-context.ts';
-import { claimQuota } from '../sync/quotas.ts';
+import { claimQuota } from '../sync/quotas/quotas.ts';
 import { findBand, findBandOfMember, insertBand, saveRoleChanges, touchBand } from './band-queries.ts';
 import { hasJoinedAfter } from './membership-queries.ts';
 import { destroyBand, endMembership, requireBandPermission, startMembership } from './membership.ts';

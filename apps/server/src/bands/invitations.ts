@@ -3,7 +3,7 @@ import { buildDocumentId, LIMITS, type JoinBandResult } from '@setlist/protocol'
 import { generateCode } from '../auth/secrets.ts';
 import { ApiError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
-import { lockBandByInviteCode } from '../sync/lock-queries.ts';
+import { lockBandByInviteCode } from '../sync/locks/lock-queries.ts';
 import { runUserTransaction } from '../sync/user-transaction.ts';
 import { touchBand } from './band-queries.ts';
 import { countBandsOfMember, findMemberIds } from './membership-queries.ts';

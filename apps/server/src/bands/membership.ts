@@ -2,7 +2,7 @@ import { buildDocumentId, hasBandPermission, type BandPermission } from '@setlis
 
 import { ApiError } from '../http/errors.ts';
 import { saveMembershipChange } from '../restore/restore-queries.ts';
-import { lockBandsOfUser } from '../sync/lock-queries.ts';
+import { lockBandsOfUser } from '../sync/locks/lock-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
 import { deleteBandRow, findBandOfMember, saveRoleChanges, touchBand, type BandRow } from './band-queries.ts';

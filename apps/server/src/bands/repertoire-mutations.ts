@@ -5,7 +5,7 @@ import { findSetlist, findSetlistIdsWithSong } from '../setlists/setlist-queries
 import { requireOwnSong } from '../songs/song-mutations.ts';
 import { findSong } from '../songs/song-queries.ts';
 import { MutationRejection, reduceRow, type MutationContext } from '../sync/mutation-context.ts';
-import { claimQuota } from '../sync/quotas.ts';
+import { claimQuota } from '../sync/quotas/quotas.ts';
 import { isBandEditSuperseded } from './edit-times.ts';
 import { isFormerMember } from './membership-queries.ts';
 import { requireBandPermission, requireMembership } from './membership.ts';

@@ -7,7 +7,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../test/temporary-database.ts';
 import { createEmail, TestServer } from '../../test/test-server.ts';
-import { measureStoredBytes } from '../sync/storage-queries.ts';
+import { measureStoredBytes } from '../sync/quotas/storage-queries.ts';
 import { closeDatabase, openDatabase, type Database } from './database.ts';
 import { MIGRATIONS_DIRECTORY } from './migrate.ts';
 

@@ -2,7 +2,7 @@ import { API_PATHS } from '@setlist/protocol';
 
 import { createBandWithSharedSong, createSetlist, createSong } from '../../test/builders.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
-import { measureStoredBytes } from '../sync/storage-queries.ts';
+import { measureStoredBytes } from '../sync/quotas/storage-queries.ts';
 
 const testServer = setUpTestServer();
 

@@ -7,7 +7,7 @@ import { readRestoreConfiguration } from '../configuration.ts';
 import { closeDatabase, openDatabase } from '../database/database.ts';
 import { migrateDatabase } from '../database/migrate.ts';
 import { exitWithError } from '../operations/exit.ts';
-import { createLockRetrier } from '../sync/lock-retries.ts';
+import { createLockRetrier } from '../sync/locks/lock-retries.ts';
 import { finishRestore } from './finish-restore.ts';
 
 async function runFinishRestoreCommand(args: string[]): Promise<void> {

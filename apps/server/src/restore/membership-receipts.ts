@@ -10,7 +10,7 @@ import { findMemberIds, saveRejoinTime } from '../bands/membership-queries.ts';
 import { endMembership, startMembership } from '../bands/membership.ts';
 import type { RoleChanges } from '../bands/role-changes.ts';
 import type { Executor } from '../database/database.ts';
-import { lockBands } from '../sync/lock-queries.ts';
+import { lockBands } from '../sync/locks/lock-queries.ts';
 import { buildAccessRejection, MutationRejection, type MutationContext } from '../sync/mutation-context.ts';
 import { findMembershipChanges, saveMembershipChange, type MembershipChange } from './restore-queries.ts';
 import { restoreRoles } from './restore-roles.ts';

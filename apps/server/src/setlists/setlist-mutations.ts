@@ -10,7 +10,7 @@ import {
   requireOwnership,
   type MutationContext,
 } from '../sync/mutation-context.ts';
-import { addsToQuota, claimQuota } from '../sync/quotas.ts';
+import { addsToQuota, claimQuota } from '../sync/quotas/quotas.ts';
 import { buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
 import { getSongIds } from './setlist-items.ts';
 import {

@@ -7,7 +7,7 @@ import {
   requireOwnership,
   type MutationContext,
 } from '../sync/mutation-context.ts';
-import { addsToQuota, claimQuota } from '../sync/quotas.ts';
+import { addsToQuota, claimQuota } from '../sync/quotas/quotas.ts';
 import { buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
 import { findArtist, insertArtist, saveArtist, type ArtistRow } from './artist-queries.ts';
 

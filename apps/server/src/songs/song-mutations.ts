@@ -10,7 +10,7 @@ import {
   requireOwnership,
   type MutationContext,
 } from '../sync/mutation-context.ts';
-import { addsToQuota, claimQuota } from '../sync/quotas.ts';
+import { addsToQuota, claimQuota } from '../sync/quotas/quotas.ts';
 import type { Revision } from '../sync/revision.ts';
 import { resolveSheetEdit } from './sheet-edit.ts';
 import { findSong, insertSong, saveSong, type SongRow } from './song-queries.ts';

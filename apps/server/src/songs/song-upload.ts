@@ -1,7 +1,7 @@
 import { appendSheetHashes, eraseSong, isErasureObsolete, isSheetLost, type Song } from '@setlist/protocol';
 
 import { MutationRejection, requireOwnership, type MutationContext } from '../sync/mutation-context.ts';
-import { addsToQuota, claimQuota } from '../sync/quotas.ts';
+import { addsToQuota, claimQuota } from '../sync/quotas/quotas.ts';
 import { buildUploadRevision, isUploadNewer, type Upload } from '../sync/revision.ts';
 import { createSongConflict, hasSongConflict } from './conflict-mutations.ts';
 import { replaceSong } from './song-mutations.ts';

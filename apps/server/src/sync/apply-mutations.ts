@@ -15,10 +15,10 @@ import {
   runHandlerOnce,
   type TimedMutation,
 } from '../restore/replay-rules.ts';
-import { LockUnavailableError } from './lock-retries.ts';
+import { LockUnavailableError } from './locks/lock-retries.ts';
 import { MutationRejection, type MutationContext } from './mutation-context.ts';
-import type { StorageLimits } from './storage-limits.ts';
-import { requireStorage } from './storage-quota.ts';
+import type { StorageLimits } from './quotas/storage-limits.ts';
+import { requireStorage } from './quotas/storage-quota.ts';
 
 /** SQLSTATE classes that a retry cannot fix: data exception, constraint violation, program limit exceeded. */
 const CONTENT_ERROR_CLASSES = ['22', '23', '54'];

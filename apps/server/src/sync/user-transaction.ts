@@ -6,7 +6,7 @@ import { runTransaction, type Executor } from '../database/database.ts';
 import { publishChangeSet } from '../live/change-notifications.ts';
 import type { WriteServices } from '../services.ts';
 import { createChangeSet, type ChangeSet } from './change-set.ts';
-import { lockUser } from './lock-queries.ts';
+import { lockUser } from './locks/lock-queries.ts';
 
 export interface WriteContext {
   transaction: Executor;

@@ -1,5 +1,5 @@
 import type { Translate } from '../../i18n/use-translate.ts';
-import { BackendError, type BackendErrorCode } from '../../services/backend.ts';
+import { BackendError, type BackendErrorCode } from '../../services/backend/backend.ts';
 
 export function hasErrorCode(error: unknown, ...codes: BackendErrorCode[]): boolean {
   return error instanceof BackendError && codes.includes(error.code);

@@ -1,6 +1,6 @@
 import { credentialSchema, type Credential } from '@setlist/protocol';
 import { z } from 'zod';
-import { BackendError } from '../../services/backend.ts';
+import { BackendError } from '../../services/backend/backend.ts';
 import type { Services } from '../../services/services.ts';
 
 const CREDENTIAL_KEY = 'credential';

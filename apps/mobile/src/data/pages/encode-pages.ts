@@ -1,7 +1,7 @@
 import { LIMITS } from '@setlist/protocol';
 import { IMPORT_LIMITS, ImportError } from '@setlist/song-formats';
 
-import type { PickedFile } from '../../services/file-picker.ts';
+import type { PickedFile } from '../../services/files/file-picker.ts';
 import type { EncodedImage, ImageEncoder } from '../../services/images/image-encoder.ts';
 import type { PdfDocument, PdfReader } from '../../services/pdf/pdf-reader.ts';
 

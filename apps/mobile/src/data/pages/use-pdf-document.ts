@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { PickedFile } from '../../services/file-picker.ts';
+import type { PickedFile } from '../../services/files/file-picker.ts';
 import type { PdfDocument } from '../../services/pdf/pdf-reader.ts';
 import { useServices } from '../../services/services-context.tsx';
 import { openPdfFile } from './encode-pages.ts';

@@ -7,7 +7,7 @@ import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { buildSongCreation } from '../../../test/synced-device.ts';
 import { fillField, pressButton } from '../../../test/user-actions.ts';
-import { BackendError } from '../../services/backend.ts';
+import { BackendError } from '../../services/backend/backend.ts';
 
 const EMAIL = 'ana@example.com';
 const OTHER_EMAIL = 'bruno@example.com';

@@ -7,7 +7,7 @@ import { buildPickedFile } from '../../../test/fake-import-services.ts';
 import { createFakeServices } from '../../../test/fake-services.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
-import type { IncomingShare } from '../../services/incoming-shares.ts';
+import type { IncomingShare } from '../../services/files/incoming-shares.ts';
 
 const SHEET = 'G        D\nWalking down\nC         G\nThe quiet road';
 const LAST_TRAIN_FILE = buildPickedFile('train.cho', '{title: Last Train}\n[C]Platform [G]two');

@@ -7,7 +7,7 @@ import {
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { createPickedFile, type PickedFile } from '../file-picker.ts';
+import { createPickedFile, type PickedFile } from '../files/file-picker.ts';
 
 const ANDROID_10_API_LEVEL = 29;
 

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { difference } from 'es-toolkit/array/difference';
 
 import type { Executor } from '../../database/database.ts';
-import type { PageDirectory } from '../../services/page-store.ts';
+import type { PageDirectory } from '../../services/files/page-store.ts';
 import type { SyncContext } from '../sync-context.ts';
 import {
   deleteEvictableRows,

@@ -1,7 +1,7 @@
 import { isStorageError } from '../../database/storage-errors.ts';
-import { BackendError } from '../../services/backend.ts';
+import { BackendError } from '../../services/backend/backend.ts';
 import { createEmitter } from '../../services/emitter.ts';
-import type { Monitoring } from '../../services/monitoring.ts';
+import type { Monitoring } from '../../services/monitoring/monitoring.ts';
 import { getBackoffDelayMs } from '../backoff.ts';
 import type { SyncContext } from '../sync-context.ts';
 import type { PageFiles } from './page-files.ts';

@@ -1,6 +1,6 @@
 import type { MissingPages, PageAddress } from '@setlist/protocol';
 
-import { BackendError } from '../../services/backend.ts';
+import { BackendError } from '../../services/backend/backend.ts';
 import type { SyncContext } from '../sync-context.ts';
 import { updatePageFiles } from './page-file-queries.ts';
 import type { PageFiles } from './page-files.ts';

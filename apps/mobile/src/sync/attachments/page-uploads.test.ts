@@ -5,7 +5,7 @@ import { listUnsentPages } from '../../data/pages/page-queries.ts';
 import { planSongCopies } from '../../data/songs/song-creation.ts';
 import { readSong } from '../../data/songs/song-queries.ts';
 import { countUnsentWork, listRejectedEdits } from '../../data/sync/unsent-queries.ts';
-import { BackendError } from '../../services/backend.ts';
+import { BackendError } from '../../services/backend/backend.ts';
 import { compareManifest } from '../pull-documents.ts';
 
 let device: Awaited<ReturnType<typeof createPageDevice>>;

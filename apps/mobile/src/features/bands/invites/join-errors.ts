@@ -2,7 +2,7 @@ import { LIMITS } from '@setlist/protocol';
 
 import { describeAuthError } from '../../../components/account/auth-errors.ts';
 import type { Translate } from '../../../i18n/use-translate.ts';
-import { BackendError } from '../../../services/backend.ts';
+import { BackendError } from '../../../services/backend/backend.ts';
 
 /** Returns the message for a failed request to join a band. */
 export function describeJoinError(error: Error, translate: Translate): string {

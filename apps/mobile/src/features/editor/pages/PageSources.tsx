@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { showErrorToast } from '../../../ui/feedback/toast.ts';

@@ -7,7 +7,7 @@ import { FullScreenPages } from '../../../components/pages/FullScreenPages.tsx';
 import type { SongForm } from '../../../data/drafts/song-form.ts';
 import { encodeImageFile } from '../../../data/pages/encode-pages.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';

@@ -7,7 +7,7 @@ import { PdfPageThumbnail } from '../../../components/pages/PdfPageThumbnail.tsx
 import { encodePdfPage } from '../../../data/pages/encode-pages.ts';
 import { usePdfDocument } from '../../../data/pages/use-pdf-document.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import type { PdfDocument } from '../../../services/pdf/pdf-reader.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Banner } from '../../../ui/feedback/Banner.tsx';

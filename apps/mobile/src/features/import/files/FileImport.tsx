@@ -4,7 +4,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
 import { Screen } from '../../../ui/screen/Screen.tsx';

@@ -19,7 +19,7 @@ import {
 
 import { encodeImageFile } from '../../../data/pages/encode-pages.ts';
 import { runSteps, type TaskOptions } from '../../../data/run-steps.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import type { ImageEncoder } from '../../../services/images/image-encoder.ts';
 import type { PdfReader } from '../../../services/pdf/pdf-reader.ts';
 import type { PageImage } from '../../../sync/attachments/page-files.ts';

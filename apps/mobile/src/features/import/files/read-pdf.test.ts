@@ -6,7 +6,7 @@ import { SCAN_PAGE, buildSongPage } from '../../../../../../packages/song-format
 import { buildPage } from '../../../../test/builders.ts';
 import { buildPickedFile } from '../../../../test/fake-import-services.ts';
 import { buildFakePdf, createFakePdfReader } from '../../../../test/fake-pdf-reader.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import { readFiles, type ReadProgress } from './read-files.ts';
 
 const SHEET = buildFakePdf([buildSongPage('Rain Road')]);

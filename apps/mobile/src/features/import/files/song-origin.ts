@@ -2,7 +2,7 @@ import { listFlaggedTokens, parseSheet } from '@setlist/chords';
 import { foldText } from '@setlist/protocol';
 import { countPages, type PageRange, type SongDraft } from '@setlist/song-formats';
 
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 
 /** Few single songs are longer, even in staff notation. */
 const MAX_USUAL_PAGE_COUNT = 8;

@@ -3,7 +3,7 @@ import { ImportError, type SongDraft } from '@setlist/song-formats';
 import { range } from 'es-toolkit/math/range';
 
 import { encodePdfPage, openPdfFile } from '../../../data/pages/encode-pages.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import type { PdfReader } from '../../../services/pdf/pdf-reader.ts';
 import type { PageImage } from '../../../sync/attachments/page-files.ts';
 import type { SongCandidate } from './import-review.ts';

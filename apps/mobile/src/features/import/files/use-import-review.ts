@@ -2,7 +2,7 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
 import { useAccount } from '../../../data/account/account-context.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { buildImportReview, type ImportReview } from './import-review.ts';
 import { readFiles, type ReadProgress } from './read-files.ts';

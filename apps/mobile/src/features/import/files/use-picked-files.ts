@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import type { PickedFile } from '../../../services/file-picker.ts';
+import type { PickedFile } from '../../../services/files/file-picker.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showErrorToast } from '../../../ui/feedback/toast.ts';
 import { useExclusiveAction } from '../../../ui/use-exclusive-action.ts';

@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../../components/account/auth-errors.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
 import type { MessageKey } from '../../../i18n/messages.ts';
 import { useOpenEditor } from '../../../navigation/use-open-editor.ts';
-import { BackendError, type BackendErrorCode } from '../../../services/backend.ts';
+import { BackendError, type BackendErrorCode } from '../../../services/backend/backend.ts';
 import { useServices } from '../../../services/services-context.tsx';
 
 const ERROR_MESSAGE_KEYS: Partial<Record<BackendErrorCode, MessageKey>> = {

@@ -23,7 +23,7 @@ import { LineupBottomSheet } from '../lineup/LineupBottomSheet.tsx';
 import { SetlistLoader } from '../SetlistLoader.tsx';
 import { ItemKeyBottomSheet } from '../singers/ItemKeyBottomSheet.tsx';
 import { AddItemBottomSheets, type AddStep } from './AddItemBottomSheets.tsx';
-import { SetlistItemList } from './SetlistItemList.tsx';
+import { SetlistItemList } from './rows/SetlistItemList.tsx';
 import { SetlistItemMenu } from './SetlistItemMenu.tsx';
 import { SetlistMenu } from './SetlistMenu.tsx';
 import { useScrollToEnd } from './use-scroll-to-end.ts';

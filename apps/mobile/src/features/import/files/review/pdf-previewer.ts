@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { openPdfFile } from '../../../../data/pages/encode-pages.ts';
-import type { PickedFile } from '../../../../services/file-picker.ts';
+import type { PickedFile } from '../../../../services/files/file-picker.ts';
 import type { PageRenderer, PdfDocument, PdfReader } from '../../../../services/pdf/pdf-reader.ts';
 
 export interface PdfPreviewer {

@@ -12,9 +12,9 @@ import {
   buildUpload,
   createBandWithSharedSong,
   createSong,
-} from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/set-up-test-server.ts';
-import { DAY_MS } from '../clock.ts';
+} from '../../../test/builders.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { DAY_MS } from '../../clock.ts';
 
 const storageLimits = { newSongs: 10_000, otherEdits: 30_000 };
 const testServer = setUpTestServer({ storageLimits });

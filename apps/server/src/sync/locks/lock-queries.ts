@@ -1,8 +1,8 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
-import type { BandRow } from '../bands/band-queries.ts';
-import type { Executor } from '../database/database.ts';
-import { bands, formerMemberships, memberships } from '../database/schema.ts';
+import type { BandRow } from '../../bands/band-queries.ts';
+import type { Executor } from '../../database/database.ts';
+import { bands, formerMemberships, memberships } from '../../database/schema.ts';
 import { LockUnavailableError } from './lock-retries.ts';
 
 // No function here waits. Each throws `LockUnavailableError`, after which `runUserTransaction` starts again.

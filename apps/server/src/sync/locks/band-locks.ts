@@ -1,10 +1,10 @@
 import type { Mutation, MutationName } from '@setlist/protocol';
 import { inArray } from 'drizzle-orm';
 
-import type { Executor } from '../database/database.ts';
-import { setlists } from '../database/schema.ts';
+import type { Executor } from '../../database/database.ts';
+import { setlists } from '../../database/schema.ts';
+import type { WriteContext } from '../user-transaction.ts';
 import { lockBandsOfUser } from './lock-queries.ts';
-import type { WriteContext } from './user-transaction.ts';
 
 /** These change only the user's own rows, which the user's lock protects, also when a band can read them. */
 const PERSONAL_MUTATION_NAMES: ReadonlySet<MutationName> = new Set([

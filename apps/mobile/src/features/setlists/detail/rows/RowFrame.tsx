@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsActive } from 'react-native-reorderable-list';
 
-import { createThemedStyles } from '../../../ui/theme.ts';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../ui/tokens.ts';
+import { createThemedStyles } from '../../../../ui/theme.ts';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../../ui/tokens.ts';
 
 /** The background of a row, which is raised while the row is dragged. */
 export function RowFrame({

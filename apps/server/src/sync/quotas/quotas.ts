@@ -1,11 +1,11 @@
 import { LIMITS } from '@setlist/protocol';
 
-import { countBandsOfMember } from '../bands/membership-queries.ts';
-import { countEntries } from '../bands/repertoire-queries.ts';
-import { countSetlists } from '../setlists/setlist-queries.ts';
-import { countArtists } from '../songs/artist-queries.ts';
-import { countSongs } from '../songs/song-queries.ts';
-import { MutationRejection, type MutationContext } from './mutation-context.ts';
+import { countBandsOfMember } from '../../bands/membership-queries.ts';
+import { countEntries } from '../../bands/repertoire-queries.ts';
+import { countSetlists } from '../../setlists/setlist-queries.ts';
+import { countArtists } from '../../songs/artist-queries.ts';
+import { countSongs } from '../../songs/song-queries.ts';
+import { MutationRejection, type MutationContext } from '../mutation-context.ts';
 
 const ROW_COUNTERS = {
   songsPerUser: countSongs,

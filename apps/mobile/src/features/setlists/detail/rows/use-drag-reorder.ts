@@ -2,10 +2,10 @@ import { useReducer } from 'react';
 import type { ReorderableListDragEndEvent, ReorderableListProps } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { SetlistItemDetail } from '../../../data/setlists/setlist-items.ts';
-import { useServices } from '../../../services/services-context.tsx';
+import type { SetlistItemDetail } from '../../../../data/setlists/setlist-items.ts';
+import { useServices } from '../../../../services/services-context.tsx';
+import type { ItemActions } from '../use-item-actions.ts';
 import { IDLE_DRAG, reduceDrag } from './drag-state.ts';
-import type { ItemActions } from './use-item-actions.ts';
 
 const ANIMATION_DURATION_MS = 200;
 const DROP_TIMEOUT_MS = ANIMATION_DURATION_MS + 100;

@@ -1,4 +1,4 @@
-import type { SetlistItemDetail } from '../../../data/setlists/setlist-items.ts';
+import type { SetlistItemDetail } from '../../../../data/setlists/setlist-items.ts';
 
 export interface DragState {
   isDragging: boolean;

@@ -6,9 +6,9 @@ import { runInThisContext } from 'node:vm';
 import * as Sentry from '@sentry/react-native';
 import { sql } from 'drizzle-orm';
 
-import { USER_ID } from '../../test/builders.ts';
-import { createNodeSqlite } from '../../test/node-sqlite.ts';
-import { openDatabase } from '../database/database.ts';
+import { USER_ID } from '../../../test/builders.ts';
+import { createNodeSqlite } from '../../../test/node-sqlite.ts';
+import { openDatabase } from '../../database/database.ts';
 import { createSentryMonitoring } from './monitoring-sentry.ts';
 
 const PRIVATE_VALUES = {

@@ -1,7 +1,7 @@
 import type { AccessibilityActionEvent, AccessibilityActionInfo } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { useTranslate } from '../../../i18n/use-translate.ts';
+import { useTranslate } from '../../../../i18n/use-translate.ts';
 
 export interface RowCallbacks {
   onPress: (itemId: string) => void;

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { buildProfile, USER_ID } from '../../test/builders.ts';
+import { buildProfile, USER_ID } from '../../../test/builders.ts';
 import { createHttpBackend } from './backend-http.ts';
 import { sendJsonRequest } from './backend-request.ts';
 

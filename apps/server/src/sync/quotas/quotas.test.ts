@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { API_PATHS, LIMITS } from '@setlist/protocol';
 
-import type { ApiClient } from '../../dev/api-client.ts';
+import type { ApiClient } from '../../../dev/api-client.ts';
 import {
   buildAddItems,
   buildCreateArtist,
@@ -15,8 +15,8 @@ import {
   createSetlist,
   createSong,
   fetchItemIds,
-} from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/set-up-test-server.ts';
+} from '../../../test/builders.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const testServer = setUpTestServer();
 

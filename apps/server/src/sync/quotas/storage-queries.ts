@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Executor } from '../database/database.ts';
-import { tableSummaries } from '../database/table-summaries.ts';
+import type { Executor } from '../../database/database.ts';
+import { tableSummaries } from '../../database/table-summaries.ts';
 
 /** Approximates a row's header and index entries, and bounds the number of tombstones. */
 const ROW_OVERHEAD_BYTES = 1_000;

@@ -1,6 +1,6 @@
 import type { MutationName } from '@setlist/protocol';
 
-import { MutationRejection, type MutationContext } from './mutation-context.ts';
+import { MutationRejection, type MutationContext } from '../mutation-context.ts';
 import type { StorageLimits } from './storage-limits.ts';
 import { measureStoredBytes } from './storage-queries.ts';
 

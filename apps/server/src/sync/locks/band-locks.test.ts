@@ -13,9 +13,9 @@ import {
   createSetlist,
   createSong,
   fetchItemIds,
-} from '../../test/builders.ts';
-import { setUpTestServer } from '../../test/set-up-test-server.ts';
-import { waitUntil } from '../../test/wait-until.ts';
+} from '../../../test/builders.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { waitUntil } from '../../../test/wait-until.ts';
 
 const testServer = setUpTestServer();
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { Icon } from '../../../ui/Icon.tsx';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
+import { Icon } from '../../../../ui/Icon.tsx';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../ui/tokens.ts';
 
 /** `onPressIn` also fires for a tap that ended while JavaScript was busy, and that drag would never end. */
 const DRAG_DELAY_MS = 10;

@@ -5,27 +5,27 @@ import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { useTimingFormatters } from '../../../components/setlists/setlist-labels.ts';
-import { listPeople } from '../../../data/setlists/lineup.ts';
+import { useTimingFormatters } from '../../../../components/setlists/setlist-labels.ts';
+import { listPeople } from '../../../../data/setlists/lineup.ts';
 import {
   listSongItems,
   type SetlistDetail,
   type SetlistItemDetail,
-} from '../../../data/setlists/setlist-items.ts';
-import { getSetTiming, getTiming } from '../../../data/setlists/setlist-timing.ts';
-import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { EmptyState } from '../../../ui/feedback/EmptyState.tsx';
-import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
-import { useChangeFormatter } from '../changes/use-change-formatter.ts';
-import { useSetlistChanges } from '../changes/use-setlist-changes.ts';
+} from '../../../../data/setlists/setlist-items.ts';
+import { getSetTiming, getTiming } from '../../../../data/setlists/setlist-timing.ts';
+import { useTranslate } from '../../../../i18n/use-translate.ts';
+import { Button } from '../../../../ui/Button.tsx';
+import { EmptyState } from '../../../../ui/feedback/EmptyState.tsx';
+import { SectionHeader } from '../../../../ui/lists/SectionHeader.tsx';
+import { Text } from '../../../../ui/Text.tsx';
+import { SCREEN_MARGIN, SPACING } from '../../../../ui/tokens.ts';
+import { useChangeFormatter } from '../../changes/use-change-formatter.ts';
+import { useSetlistChanges } from '../../changes/use-setlist-changes.ts';
+import { SetlistOverview } from '../SetlistOverview.tsx';
+import { useItemActions } from '../use-item-actions.ts';
 import { HeadingRow } from './HeadingRow.tsx';
-import { SetlistOverview } from './SetlistOverview.tsx';
 import { SongItemRow } from './SongItemRow.tsx';
 import { useDragReorder } from './use-drag-reorder.ts';
-import { useItemActions } from './use-item-actions.ts';
 
 /** By default the list makes the dragged row translucent. */
 const CELL_ANIMATIONS = { opacity: 1 };
