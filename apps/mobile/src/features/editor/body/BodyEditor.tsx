@@ -12,11 +12,11 @@ import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
 import { getTokenRange } from './body-geometry.ts';
 import { BodyInput, type BodyInputHandle } from './BodyInput.tsx';
 import { BodyProblemBanner } from './BodyProblemBanner.tsx';
-import { listChordRowSymbols } from './chord-row-symbols.ts';
 import { ChordRow } from './ChordRow.tsx';
 import { ConvertButton } from './ConvertButton.tsx';
 import { KeyConflictBanner } from './KeyConflictBanner.tsx';
 import { PreviewPane } from './PreviewPane.tsx';
+import { useChordRowSymbols } from './use-chord-row-symbols.ts';
 import { useEditorLayout } from './use-editor-layout.ts';
 import { useParsedBody } from './use-parsed-body.ts';
 
@@ -50,7 +50,7 @@ export function BodyEditor({
   });
   const { lines, excessLength } = useParsedBody(form);
   const suggestedKey = originalKey ? undefined : suggestOriginalKey(lines, writtenCapoFret);
-  const symbols = listChordRowSymbols(lines, originalKey, writtenCapoFret);
+  const symbols = useChordRowSymbols(lines, originalKey, writtenCapoFret);
   const insertChord = (symbol: string): void => inputRef.current?.insertChord(symbol);
   const setKey = (key: string): void => form.setValue('originalKey', key, { shouldDirty: true });
 

@@ -5,7 +5,7 @@ const MAX_SYMBOL_COUNT = 40;
 
 /**
  * Returns the chords to offer while typing: those of the written key, then the song's own in order of appearance.
- * With no `originalKey` they are those of C, since a detected key would move them between two taps.
+ * With no `originalKey` they are those of C.
  */
 export function listChordRowSymbols(
   lines: readonly ParsedLine[],

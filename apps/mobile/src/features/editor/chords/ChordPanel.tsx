@@ -20,7 +20,8 @@ import { Chip } from '../../../ui/Chip.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../ui/theme.ts';
 import { MIN_TOUCH_SIZE, READABLE_WIDTH, SCREEN_MARGIN, SPACING } from '../../../ui/tokens.ts';
-import { DEFAULT_KEY, listChordRowSymbols } from '../body/chord-row-symbols.ts';
+import { DEFAULT_KEY } from '../body/chord-row-symbols.ts';
+import { useChordRowSymbols } from '../body/use-chord-row-symbols.ts';
 import { useParsedBody } from '../body/use-parsed-body.ts';
 import { CopyChordsButton, ReplaceAllButton } from './BulkEditButtons.tsx';
 import { ChordPalette } from './ChordPalette.tsx';
@@ -51,7 +52,7 @@ export function ChordPanel({ form, editing, shownKey, isNewSong, onPickKey }: Ch
   const soundingKey = originalKey ?? suggestOriginalKey(lines, writtenCapoFret);
   const writtenKey = soundingKey ? getWrittenKey(soundingKey, writtenCapoFret) : DEFAULT_KEY;
   const isShifted = shownKey.semitones !== 0;
-  const symbols = listChordRowSymbols(lines, originalKey, writtenCapoFret).map((text) =>
+  const symbols = useChordRowSymbols(lines, originalKey, writtenCapoFret).map((text) =>
     getShownText({ text, chord: parseChord(text) }, shownKey),
   );
   const selectedChord = position && getSymbolAt(sheet, position)?.chord;

@@ -4,8 +4,8 @@ import { buildSong } from '../../../../test/builders.ts';
 import { renderSignedInApp } from '../../../../test/render-signed-in-app.ts';
 import { pressButton } from '../../../../test/user-actions.ts';
 
-async function renderChordsMode(body: string) {
-  const song = buildSong({ body, originalKey: 'G' });
+async function renderChordsMode(body: string, originalKey: string | null = 'G') {
+  const song = buildSong({ body, originalKey });
   const { user } = await renderSignedInApp({
     initialUrl: `/songs/${song.id}/edit`,
     documents: { song: [song] },
@@ -26,6 +26,12 @@ test('a syllable takes a chord, a suffix and a bass note', async () => {
     await pressButton(name);
 
   expect(await readBody()).toBe('Walking a[D7/F#]long');
+});
+
+test('a song with no key is offered the chords of its detected key', async () => {
+  await renderChordsMode('[E]Rain [A]and [B]wind [E]again', null);
+
+  expect(await screen.findByRole('button', { name: 'Put C#m' })).toBeOnTheScreen();
 });
 
 test('a replaced chord can be replaced everywhere', async () => {
