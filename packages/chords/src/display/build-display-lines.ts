@@ -24,7 +24,11 @@ function getLyricLines(lines: readonly ParsedLine[]): ParsedLine[] {
   );
 }
 
-function getSectionLabel(section: Section, { directive }: ParsedLine, options: DisplayOptions): string {
+export function getSectionLabel(
+  section: Section,
+  { directive }: ParsedLine,
+  options: Pick<DisplayOptions, 'sectionNames'>,
+): string {
   const label = normalizeText(section.label).trim();
   if (label !== '' || !directive) return label;
   return options.sectionNames?.[section.type] ?? formatDirectiveName(directive);

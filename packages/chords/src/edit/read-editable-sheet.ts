@@ -1,4 +1,4 @@
-import { buildDisplayLines } from '../display/build-display-lines.ts';
+import { buildDisplayLines, getSectionLabel, type DisplayOptions } from '../display/build-display-lines.ts';
 import { readBlock, type Block } from '../display/read-block.ts';
 import { BRACKET_LABEL_PATTERN } from '../display/segments.ts';
 import { getAnchoredSymbols } from '../display/symbols.ts';
@@ -57,7 +57,7 @@ function getRowKind({ content, section }: Block): EditableRow['kind'] {
 }
 
 /** Reads `body`, whose lines end in line feeds, as rows that the edit functions change one at a time. */
-export function readEditableSheet(body: string): EditableSheet {
+export function readEditableSheet(body: string, names: Omit<DisplayOptions, 'notation'> = {}): EditableSheet {
   const lines = parseSheet(body);
   const chorusLineIndexes = new Set(
     buildDisplayLines(lines).flatMap((line) => (line.isChorus ? line.sourceLineIndex : [])),
@@ -67,7 +67,7 @@ export function readEditableSheet(body: string): EditableSheet {
   let hasSectionContent = false;
   let lineIndex = 0;
   for (let line = lines[0]; line; line = lines[lineIndex]) {
-    const block = readBlock(line, lineIndex, lines);
+    const block = readBlock(line, lineIndex, lines, names.directiveNames);
     const blockLines = lines.slice(lineIndex, lineIndex + block.lineCount);
     const kind = getRowKind(block);
     if (block.section || (kind === 'gap' && hasSectionContent)) {
@@ -78,7 +78,7 @@ export function readEditableSheet(body: string): EditableSheet {
     rows.push({
       kind,
       source: blockLines.map(({ text }) => text).join('\n'),
-      label: block.section?.label.trim(),
+      label: block.section && getSectionLabel(block.section, line, names),
       ...readContent(blockLines, block),
       sectionIndex,
       isChorus: chorusLineIndexes.has(lineIndex),

@@ -14,7 +14,7 @@ export interface EditableRow {
   /** Only `lyrics` and `chords` rows can hold symbols. */
   kind: 'lyrics' | 'chords' | 'comment' | 'tablature' | 'label' | 'gap' | 'hidden';
   source: string;
-  /** Set on a row that starts a section. Empty for a directive that has no label. */
+  /** Set on a row that starts a section. A directive that has no label gets the name of its section type. */
   label?: string;
   /** The label as written before the chords or lyrics, with its brackets or colon. */
   labelSource: string;

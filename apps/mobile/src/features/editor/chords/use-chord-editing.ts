@@ -6,9 +6,11 @@ import {
   type ChordPosition,
   type EditableSheet,
 } from '@setlist/chords';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { getDisplayNames } from '../../../components/chord-sheet/use-sheet-layout.ts';
 import type { SongForm } from '../../../data/drafts/song-form.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
 
 interface ChordEditingState {
   sheet: EditableSheet;
@@ -30,18 +32,24 @@ function selectInSheet(sheet: EditableSheet, position: ChordPosition | undefined
 /** Holds the body of `form` as editable rows. It reads the whole body again only when something else changes it. */
 export function useChordEditing(form: SongForm, initialLocation: ChordLocation | undefined): ChordEditing {
   const { subscribe, getValues, setValue } = form;
+  const displayNames = getDisplayNames(useTranslate());
   const [state, setState] = useState(() => {
-    const sheet = readEditableSheet(getValues('body'));
+    const sheet = readEditableSheet(getValues('body'), displayNames);
     return selectInSheet(sheet, initialLocation && findChordPosition(sheet, initialLocation));
   });
+
+  const readChangedBody = useEffectEvent((body: string) =>
+    setState((current) =>
+      current.sheet.body === body ? current : { sheet: readEditableSheet(body, displayNames) },
+    ),
+  );
 
   useEffect(
     () =>
       subscribe({
         name: 'body',
         formState: { values: true },
-        callback: ({ values: { body } }) =>
-          setState((current) => (current.sheet.body === body ? current : { sheet: readEditableSheet(body) })),
+        callback: ({ values }) => readChangedBody(values.body),
       }),
     [subscribe],
   );
