@@ -46,7 +46,7 @@ export const authMessages = {
     'With an account, an artist and a title find the words for you. The songs on this phone can come along.',
   'auth.move.title': 'Bring your library along?',
   'auth.move.message':
-    '{songCount, plural, one {# song} other {# songs}} and {setlistCount, plural, one {# setlist} other {# setlists}} are only on this phone. They can move to {email}, with your notes, pages and drafts.',
+    'Your library of {songCount, plural, one {# song} other {# songs}}{setlistCount, plural, =0 {} one { and # setlist} other { and # setlists}} is only on this phone. Everything can move to {email}, with your notes, pages and drafts.',
   'auth.move.hint':
     'If you leave them, they stay on this phone. To see them again, sign out and continue without an account.',
   'auth.move.accept': 'Bring everything',

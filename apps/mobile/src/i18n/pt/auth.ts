@@ -47,7 +47,7 @@ export const authMessages: typeof englishMessages = {
     'Com uma conta, basta o artista e o título para achar a letra. As músicas deste celular podem ir junto.',
   'auth.move.title': 'Levar sua biblioteca junto?',
   'auth.move.message':
-    '{songCount, plural, =0 {0 músicas} one {# música} other {# músicas}} e {setlistCount, plural, =0 {0 setlists} one {# setlist} other {# setlists}} estão só neste celular. Tudo pode ir para {email}, com suas anotações, páginas e rascunhos.',
+    'Sua biblioteca de {songCount, plural, =0 {0 músicas} one {# música} other {# músicas}}{setlistCount, plural, =0 {} one { e # setlist} other { e # setlists}} está só neste celular. Tudo pode ir para {email}, com suas anotações, páginas e rascunhos.',
   'auth.move.hint':
     'Se você não levar, tudo fica neste celular. Para ver de novo, saia e continue sem conta.',
   'auth.move.accept': 'Levar tudo',
