@@ -6,7 +6,7 @@ import { deleteRejectedEdit, listRejectedEdits } from '../../apps/mobile/src/dat
 import { songConflicts } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
 import type { Intent } from '../model/intent.ts';
-import { buildSongCreationWrites, buildSongWrites } from '../model/song-writes.ts';
+import { buildKeptSheetWrites, buildSongCreationWrites } from '../model/song-writes.ts';
 import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { buildDeletionIntent } from './song-actions.ts';
@@ -25,8 +25,11 @@ function buildResolutionIntent({ texts }: World, conflict: Conflict, mutation: M
       };
     case 'deleteSong':
       return buildDeletionIntent(mutation.songId);
-    case 'updateSong':
-      return { mutation, writes: buildSongWrites(song, otherSheet, texts.replacedBodies) };
+    case 'updateSong': {
+      const { replacedBodies } = texts;
+      const derivedBodies = texts.findDerivedBodies(otherSheet.body);
+      return { mutation, writes: buildKeptSheetWrites(song, otherSheet, { replacedBodies, derivedBodies }) };
+    }
     default:
       return { mutation, writes: [] };
   }

@@ -64,6 +64,22 @@ export function buildSongWrites(
   ];
 }
 
+/**
+ * Returns the writes of keeping the other sheet of a conflict. An edit that another device has made on that sheet may
+ * arrive afterwards, and then applies to it: `derivedBodies` are the results of such edits.
+ */
+export function buildKeptSheetWrites(
+  base: SongFields & { id: string },
+  sheet: Sheet,
+  { replacedBodies, derivedBodies }: { replacedBodies: Set<string>; derivedBodies: Set<string> },
+): Write[] {
+  const key = `${getSongKey(base.id)}/body`;
+  const derivedWrites = [...derivedBodies]
+    .filter((body) => body !== base.body)
+    .map((body) => ({ key, value: body, isOptional: true }));
+  return [...buildSongWrites(base, sheet, replacedBodies), ...derivedWrites];
+}
+
 export function buildSongCreationWrites(songId: string, ownerId: string, fields: SongFields) {
   const key = getSongKey(songId);
   const { body, originalKey, writtenCapoFret, ...details } = fields;

@@ -34,6 +34,7 @@ export class TextTracker {
 
   private readonly context: RunContext;
   private readonly devices: Device[];
+  private readonly bodyEdits: { before: string; after: string }[] = [];
   private readonly requiredTexts = new Map<string, { userId: string; songIds: string[]; savedAt: number }>();
 
   constructor(context: RunContext, devices: Device[]) {
@@ -49,12 +50,20 @@ export class TextTracker {
     const { cluster, leaks, log } = this.context;
     const [beforeIds, afterIds] = [new Set(findTextIds(body.before)), new Set(findTextIds(body.after))];
     this.replacedBodies.add(body.before);
+    this.bodyEdits.push(body);
     for (const textId of beforeIds.difference(afterIds)) this.releaseText(textId, 'replacedByAuthor');
     for (const textId of afterIds.difference(beforeIds)) {
       this.requiredTexts.set(textId, { userId, songIds: [songId], savedAt: cluster.time });
       leaks.recordSavedText(textId, songId, installationId);
       log.recordEvent('outcome', 'text:saved', `${textId} song:${songId}`);
     }
+  }
+
+  /** Returns `body` and each body that a chain of saved edits has made from it. */
+  findDerivedBodies(body: string) {
+    const bodies = new Set([body]);
+    for (const { before, after } of this.bodyEdits) if (bodies.has(before)) bodies.add(after);
+    return bodies;
   }
 
   recordCopiedText(body: string, songId: string) {

@@ -77,3 +77,15 @@ test('the result of a save names the conflict that it replaced', async () => {
 
   expect(secondResult!.documentIds).toEqual(expect.arrayContaining(firstResult!.documentIds));
 });
+
+test('an offline edit of the sheet that another device has since kept applies to it', async () => {
+  const { client, songId, buildEarlierEdit } = await createEditedSong();
+  await client.applyMutations(
+    buildEarlierEdit({ body: 'First' }),
+    buildUpdateSong(songId, { body: 'First' }, { body: 'Tablet' }),
+  );
+
+  await client.applyMutations(buildEarlierEdit({ body: 'Second' }, { body: 'First' }));
+
+  expect(await client.fetchContent('song', songId)).toMatchObject({ body: 'Second' });
+});
