@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
 import { bandEditTimes, songs } from '../database/schema.ts';
@@ -49,6 +49,20 @@ export async function isBandEditSuperseded(
   edit: BandEdit & { songId: string },
 ): Promise<boolean> {
   return (await recordBandEdits(context, edit, [edit.songId])).length > 0;
+}
+
+/** Returns whether the owner of `songId` shared it with the band after `createdAt`. */
+export async function isSharedAfter(
+  executor: Executor,
+  { bandId, songId, createdAt }: { bandId: string; songId: string; createdAt: number },
+): Promise<boolean> {
+  const isLaterShare = and(
+    eq(bandEditTimes.bandId, bandId),
+    eq(bandEditTimes.songId, songId),
+    eq(bandEditTimes.kind, 'share'),
+    gt(bandEditTimes.editedAt, createdAt),
+  );
+  return (await executor.$count(bandEditTimes, isLaterShare)) > 0;
 }
 
 /** Gives the song `replacementId` the times of the votes and entry edits of `songId`, whose late edits now reach it. */

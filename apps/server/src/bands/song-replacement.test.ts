@@ -82,6 +82,37 @@ test('an item that the owner of the song added before the replacement gets the c
   expect(await fetchItems()).toMatchObject([{ songId: copyId }, { songId: copyId }]);
 });
 
+describe('a replacement that arrives after an item which was added later', () => {
+  async function replaceSongAfterAddition(authorName: 'member' | 'owner') {
+    const band = await createBandWithCopy();
+    const { owner, bandId, setlistId, songId, copyId } = band;
+    testServer.clock.advanceTime(1_000);
+    const createdAt = testServer.clock.getTime();
+    testServer.clock.advanceTime(1_000);
+    await band[authorName].applyMutations(buildAddItems(setlistId, [songId], band.itemId));
+    await owner.applyMutations({ ...buildReplaceSong(bandId, songId, copyId), createdAt });
+    return band;
+  }
+
+  test("leaves that item if the song's owner added it", async () => {
+    const { songId, copyId, fetchItems } = await replaceSongAfterAddition('member');
+
+    expect(await fetchItems()).toMatchObject([{ songId: copyId }, { songId }]);
+  });
+
+  test("keeps the song readable if the song's owner added it", async () => {
+    const { owner, songId } = await replaceSongAfterAddition('member');
+
+    expect(await owner.fetchContent('song', songId)).toBeDefined();
+  });
+
+  test('gives that item the copy if a bandmate added it', async () => {
+    const { copyId, fetchItems } = await replaceSongAfterAddition('owner');
+
+    expect(await fetchItems()).toMatchObject([{ songId: copyId }, { songId: copyId }]);
+  });
+});
+
 test('the owner of the replaced song can share it again', async () => {
   const { owner, member, bandId, songId, replaceSong } = await createBandWithCopy();
   await replaceSong();

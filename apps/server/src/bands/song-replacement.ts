@@ -1,19 +1,13 @@
-import {
-  addSongReplacement,
-  LIMITS,
-  replaceItemSong,
-  type Song,
-  type MutationOf,
-  type SetlistItem,
-} from '@setlist/protocol';
+import { addSongReplacement, LIMITS, type Song, type MutationOf } from '@setlist/protocol';
 
 import { copyImages, measureImages } from '../attachments/page-queries.ts';
-import { moveBandSetlistSongs, saveSetlist } from '../setlists/setlist-queries.ts';
+import { replaceSongItems } from '../setlists/setlist-items.ts';
+import { findSetlist, findSetlistIdsWithSong } from '../setlists/setlist-queries.ts';
 import { requireOwnSong } from '../songs/song-mutations.ts';
 import { MutationRejection, rejectIfDeleted, type MutationContext } from '../sync/mutation-context.ts';
 import { buildRevision } from '../sync/revision.ts';
 import { touchBand } from './band-queries.ts';
-import { copyBandEdits } from './edit-times.ts';
+import { copyBandEdits, isSharedAfter } from './edit-times.ts';
 import { requireBandPermission, requireMembership } from './membership.ts';
 import { findEntry, moveEntry } from './repertoire-queries.ts';
 import {
@@ -38,18 +32,13 @@ async function copyPageImages(
   if (totalBytes - releasedBytes > LIMITS.pageBytesPerUser) throw new MutationRejection('storageFull');
 }
 
-async function replaceSetlistSongs(
-  { transaction, now }: MutationContext,
-  mutation: Replacement,
-): Promise<void> {
-  const replaceSong = (item: SetlistItem): SetlistItem => replaceItemSong(item, mutation);
-  for (const stored of await moveBandSetlistSongs(transaction, mutation)) {
-    await saveSetlist(transaction, {
-      ...stored,
-      ...buildRevision(now, stored),
-      items: stored.items.map(replaceSong),
-      removedItems: stored.removedItems.map(replaceSong),
-    });
+/** If the song's owner shared it again later, the items that were added after the replacement keep it. */
+async function replaceSetlistSongs(context: MutationContext, mutation: Replacement): Promise<void> {
+  const { transaction } = context;
+  const isSharedAgain = await isSharedAfter(transaction, mutation);
+  for (const setlistId of await findSetlistIdsWithSong(transaction, mutation.bandId, mutation.songId)) {
+    const setlist = await findSetlist(transaction, setlistId);
+    if (setlist) await replaceSongItems(context, setlist, mutation, isSharedAgain);
   }
 }
 

@@ -1,6 +1,7 @@
 import {
   appendRecentEdit,
   areValuesEqual,
+  replaceItemSong,
   type MutationOf,
   type Setlist,
   type SetlistItem,
@@ -109,4 +110,32 @@ export async function removeSongItems(
   );
   const editedAt = Math.max(mutation.createdAt, lastAddition?.editedAt ?? 0);
   await applyItemEdit(context, stored, { kind: 'remove', mutationId: mutation.id, editedAt, itemIds });
+}
+
+/** Returns whether the item was first added after `time`. An undo of its removal does not count. */
+function isItemAddedAfter({ itemHistory }: SetlistRow, itemId: string, time: number): boolean {
+  if (!itemHistory || itemHistory.baseIds.includes(itemId)) return false;
+  const addition = itemHistory.edits.find(({ kind, itemIds }) => kind === 'add' && itemIds.includes(itemId));
+  return addition !== undefined && addition.editedAt > time;
+}
+
+/** Gives the replacement to the items of the song that were added up to `mutation.createdAt`, or to all of them. */
+export async function replaceSongItems(
+  context: MutationContext,
+  stored: SetlistRow,
+  mutation: MutationOf<'replaceBandSong'>,
+  shouldKeepLaterItems: boolean,
+): Promise<void> {
+  const replaceSong = (item: SetlistItem): SetlistItem =>
+    shouldKeepLaterItems && isItemAddedAfter(stored, item.id, mutation.createdAt)
+      ? item
+      : replaceItemSong(item, mutation);
+  const items = stored.items.map(replaceSong);
+  await updateSharedSongs(context, stored, items);
+  await saveSetlist(context.transaction, {
+    ...stored,
+    ...buildRevision(context.now, stored),
+    items,
+    removedItems: stored.removedItems.map(replaceSong),
+  });
 }

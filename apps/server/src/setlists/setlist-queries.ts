@@ -70,24 +70,6 @@ export async function deleteBandSetlistSongs(
     .where(and(eq(bandSetlistSongs.setlistId, setlistId), inArray(bandSetlistSongs.songId, songIds)));
 }
 
-/** Moves the band's rows of `songId` to `replacementId`, and returns the setlists that they belong to. */
-export async function moveBandSetlistSongs(
-  executor: Executor,
-  { bandId, songId, replacementId }: { bandId: string; songId: string; replacementId: string },
-): Promise<SetlistRow[]> {
-  const rows = await executor
-    .delete(bandSetlistSongs)
-    .where(and(eq(bandSetlistSongs.bandId, bandId), eq(bandSetlistSongs.songId, songId)))
-    .returning();
-  if (rows.length === 0) return [];
-  await executor
-    .insert(bandSetlistSongs)
-    .values(rows.map((row) => ({ ...row, songId: replacementId })))
-    .onConflictDoNothing();
-  const setlistIds = rows.map(({ setlistId }) => setlistId);
-  return executor.select().from(setlists).where(inArray(setlists.id, setlistIds));
-}
-
 export async function transferSetlistsToBandOwners(
   executor: Executor,
   userId: string,
