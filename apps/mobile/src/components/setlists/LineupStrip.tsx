@@ -39,7 +39,11 @@ export function LineupStrip({ setlist, backgroundColor, onPress }: LineupStripPr
               </Text>
             )}
           </View>
-          <View role="img" aria-label={describeAttendance(performer, translate)}>
+          <View
+            role="img"
+            aria-hidden={performer.name === null}
+            aria-label={describeAttendance(performer, translate)}
+          >
             <PerformerAvatar performer={performer} ringColor={backgroundColor} />
           </View>
         </Touchable>

@@ -59,7 +59,7 @@ test('a member who has left stays in the lineup without a name or an answer', as
 
   await renderBandSetlist({ lineup: [formerMember] });
 
-  expect(screen.getByRole('button', { name: 'Former member, Bass' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Former member\s*Bass$/ })).toBeOnTheScreen();
 });
 
 test("naming a singer takes that singer's last key", async () => {
