@@ -42,6 +42,31 @@ describe('a sheet', () => {
     expect(conflictBodies).toEqual([]);
   });
 
+  describe('after a late key edit whose base has the stored key and other lyrics', () => {
+    const body = BODY.replace('Rain road', 'Dust lane');
+
+    async function sendLateKeyEdit(initialKey: string) {
+      const client = await testServer.signIn();
+      const base = { body: BODY, originalKey: initialKey };
+      const songId = await createSong(client, base);
+      await client.applyMutations(buildUpdateSong(songId, { body, originalKey: 'Em' }, base));
+      await client.applyMutations({
+        ...buildUpdateSong(songId, { originalKey: 'Am' }, { body: BODY, originalKey: 'Em' }),
+        notBefore: 0,
+        createdAt: testServer.clock.getTime() - HOUR_MS,
+      });
+      return client.fetchContent('song', songId);
+    }
+
+    test('keeps the key that a later edit chose', async () => {
+      expect(await sendLateKeyEdit('G')).toMatchObject({ body, originalKey: 'Em' });
+    });
+
+    test('takes its key if the later edit changed only the lyrics', async () => {
+      expect(await sendLateKeyEdit('Em')).toMatchObject({ body, originalKey: 'Am' });
+    });
+  });
+
   test('keeps edits of separate verses', async () => {
     const { song, conflictBodies } = await editConcurrently(
       { body: BODY.replace('Rain', 'Dust') },

@@ -21,6 +21,18 @@ interface SheetVersion {
 
 type ResolvedSheet = SheetVersion & Pick<SongRow, 'replacedSheetHashes'>;
 
+/** Returns when the key and capo of `resolved` were chosen, or 0 if an edit of the body only carried them along. */
+export function getKeyEditTime(
+  stored: SongRow,
+  resolved: Sheet,
+  { value, baseSheet = stored }: SheetChange,
+  editedAt: number,
+): number {
+  const storedTime = haveSameKeyAndCapo(resolved, stored) ? (stored.fieldTimes.keyAndCapo ?? 0) : 0;
+  const isChosen = !haveSameKeyAndCapo(value, baseSheet) && haveSameKeyAndCapo(value, resolved);
+  return isChosen ? Math.max(storedTime, editedAt) : storedTime;
+}
+
 /**
  * Returns the sheet that `stored` has after `change`. Concurrent edits are merged. If they cannot be, one of them
  * becomes a conflict: the one that left the body unchanged, or else the earlier one.
@@ -57,7 +69,13 @@ export async function resolveSheetEdit(
   // The stored sheet never had the text of a base that became a conflict, so a merge would drop that text.
   const base = isBaseConflict || isBaseStored ? undefined : change.baseSheet;
   const merged = base && mergeSheets({ base, earlier: earlier.sheet, later: later.sheet });
-  if (merged) return buildResult({ ...later, sheet: merged }, hashSheet(stored));
+  if (merged) {
+    // A later edit that chose the key of `base` again looks unchanged to the merge.
+    const hasLaterKey =
+      mutation.notBefore !== undefined && edit.editedAt < (stored.fieldTimes.keyAndCapo ?? 0);
+    const sheet = hasLaterKey ? { ...current.sheet, body: merged.body } : merged;
+    return buildResult({ ...later, sheet }, hashSheet(stored));
+  }
 
   const isLaterBodyUnchanged = !isBaseStored && later.sheet.body === change.baseSheet?.body;
   const [kept, lost] = isLaterBodyUnchanged ? [earlier, later] : [later, earlier];

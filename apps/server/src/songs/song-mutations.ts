@@ -12,7 +12,7 @@ import {
 } from '../sync/mutation-context.ts';
 import { addsToQuota, claimQuota } from '../sync/quotas/quotas.ts';
 import type { Revision } from '../sync/revision.ts';
-import { resolveSheetEdit } from './sheet-edit.ts';
+import { getKeyEditTime, resolveSheetEdit } from './sheet-edit.ts';
 import { findSong, insertSong, saveSong, type SongRow } from './song-queries.ts';
 
 export async function requireOwnSong(context: MutationContext, songId: string): Promise<SongRow> {
@@ -68,7 +68,8 @@ export async function updateSong(
     sheetChange,
   );
   const sheetEdit = { ...mutation, changes: { sheet: { ...sheetChange, value: sheet } } };
-  const fieldTimes = { ...song.fieldTimes, sheet: editedAt };
+  const keyAndCapo = getKeyEditTime(stored, sheet, sheetChange, mutation.createdAt);
+  const fieldTimes = { ...song.fieldTimes, sheet: editedAt, keyAndCapo };
   const editedSong = {
     ...song,
     ...reduceSong(song, sheetEdit, context.author),
