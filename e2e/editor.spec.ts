@@ -62,7 +62,7 @@ test('after a crash the Library leads back to the draft', async ({ createAccount
 test('Save returns to the song sheet that opened the editor', async ({ createAccount, openDevice }) => {
   const account = await createAccount();
   const { page } = await openDevice({ account, path: `/songs/${await seedSong(account)}` });
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await getBodyField(page).fill('G C D');
 
   await page.getByRole('button', { name: 'Save' }).click();
@@ -96,7 +96,7 @@ test('a chord is dragged to a syllable of another line', async ({ createAccount,
   const account = await createAccount();
   const songId = await seedSong(account, { body: '[G]Rain and [D]wind\nSun on sand' });
   const { page } = await openDevice({ account, path: `/songs/${songId}` });
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('radio', { name: 'Chords' }).click();
 
   await page.getByRole('button', { name: 'D on wind' }).hover();
@@ -115,7 +115,7 @@ test('Chords mode opens scrolled to a chord far down the song', async ({ createA
   const verses = 'G\nUnder the rain\n'.repeat(40);
   const songId = await seedSong(account, { body: `${verses}G       D\nWalking down\n${verses}` });
   const { page, restartApp } = await openDevice({ account, path: `/songs/${songId}` });
-  await page.getByRole('button', { name: 'Edit' }).waitFor();
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
 
   await restartApp(`/songs/${songId}/edit?line=80&chord=1`);
 

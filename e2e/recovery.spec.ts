@@ -17,7 +17,7 @@ test('a restored draft is saved with the key that was set after the crash', asyn
   const songId = await seedSong(account, { body: 'G D Em C', originalKey: null });
   const { page, restartApp } = await openDevice({ account });
   await page.getByText('Rain Road').click();
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await getBodyField(page).fill('G D Em C\nWalking down');
   await expect(page.getByText('Unsaved draft: Rain Road')).toBeAttached();
   const base = (await account.fetchContent('song', songId))!;
@@ -27,7 +27,7 @@ test('a restored draft is saved with the key that was set after the crash', asyn
   await restartApp(`/songs/${songId}`);
   await page.getByRole('button', { name: /Key G/ }).first().waitFor();
 
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect
@@ -47,7 +47,7 @@ test('a second device exports the unsent song of a deleted account', async ({
   await account.deleteAccount();
   await page.getByRole('textbox', { name: 'Title' }).fill('Compass Rose');
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Edit' }).waitFor();
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
   await restartApp('/sign-in-again');
   await page.getByRole('button', { name: 'Send me a code' }).click();
   const codeField = page.getByRole('textbox', { name: 'Code', exact: true });
