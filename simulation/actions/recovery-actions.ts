@@ -11,7 +11,12 @@ import type { Operations } from '../operation.ts';
 import type { World } from '../world.ts';
 import { buildDeletionIntent } from './song-actions.ts';
 
-function buildResolutionIntent({ texts }: World, conflict: Conflict, mutation: MutationInput): Intent {
+function buildResolutionIntent(
+  { texts }: World,
+  device: Device,
+  conflict: Conflict,
+  mutation: MutationInput,
+): Intent {
   const { song, otherSheet } = conflict;
   switch (mutation.name) {
     case 'createSong':
@@ -27,7 +32,7 @@ function buildResolutionIntent({ texts }: World, conflict: Conflict, mutation: M
       return buildDeletionIntent(mutation.songId);
     case 'updateSong': {
       const { replacedBodies } = texts;
-      const derivedBodies = texts.findDerivedBodies(otherSheet.body);
+      const derivedBodies = texts.findDerivedBodies(device, song.id, otherSheet.body);
       return { mutation, writes: buildKeptSheetWrites(song, otherSheet, { replacedBodies, derivedBodies }) };
     }
     default:
@@ -43,7 +48,7 @@ async function resolveConflict(world: World, device: Device) {
   const resolution = random.pickItem(['current', 'other', 'both'])!;
   const copy = { songId: random.createId(), titleSuffix: ' (2)' };
   const mutations = buildResolutionMutations(conflict, resolution, copy);
-  const intents = mutations.map((mutation) => buildResolutionIntent(world, conflict, mutation));
+  const intents = mutations.map((mutation) => buildResolutionIntent(world, device, conflict, mutation));
   if (!(await device.commitIntents(...intents))) return false;
 
   // The sheet that is not kept goes to "Recently deleted" as a copy, so no text is released.

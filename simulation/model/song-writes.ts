@@ -65,8 +65,8 @@ export function buildSongWrites(
 }
 
 /**
- * Returns the writes of keeping the other sheet of a conflict. An edit that another device has made on that sheet may
- * arrive afterwards, and then applies to it: `derivedBodies` are the results of such edits.
+ * Returns the writes of keeping the other sheet of a conflict. An edit that another device has made on its lines may
+ * arrive afterwards, and is then merged into it: `derivedBodies` are the results of such edits.
  */
 export function buildKeptSheetWrites(
   base: SongFields & { id: string },

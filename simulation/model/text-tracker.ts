@@ -9,6 +9,7 @@ import {
 import { songConflicts, songs } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
 import type { RunContext } from '../run-context.ts';
+import { splitLines } from './keys.ts';
 import { findTextIds } from './sheets.ts';
 
 /** The only reasons for which a saved text may be gone. */
@@ -19,6 +20,21 @@ type ReleaseReason =
   | 'discardedAtSignOut'
   | 'accountDeleted'
   | 'noCopyAfterRestore';
+
+interface BodyEdit {
+  songId: string;
+  installationId: string;
+  before: string;
+  after: string;
+}
+
+/** Returns `body` with the line replacements of the edit, where it has the replaced lines. */
+function applyBodyEdit(body: string, { before, after }: BodyEdit) {
+  const [beforeLines, afterLines] = [splitLines(before), splitLines(after)];
+  return splitLines(body)
+    .map((line, index) => (line === beforeLines[index] ? afterLines[index] : line))
+    .join('\n');
+}
 
 /** Returns the texts that the device shows as a song, a recently deleted song or a conflict. */
 async function readVisibleTextIds(device: Device) {
@@ -34,7 +50,7 @@ export class TextTracker {
 
   private readonly context: RunContext;
   private readonly devices: Device[];
-  private readonly bodyEdits: { before: string; after: string }[] = [];
+  private readonly bodyEdits: BodyEdit[] = [];
   private readonly requiredTexts = new Map<string, { userId: string; songIds: string[]; savedAt: number }>();
 
   constructor(context: RunContext, devices: Device[]) {
@@ -50,7 +66,7 @@ export class TextTracker {
     const { cluster, leaks, log } = this.context;
     const [beforeIds, afterIds] = [new Set(findTextIds(body.before)), new Set(findTextIds(body.after))];
     this.replacedBodies.add(body.before);
-    this.bodyEdits.push(body);
+    this.bodyEdits.push({ ...body, songId, installationId });
     for (const textId of beforeIds.difference(afterIds)) this.releaseText(textId, 'replacedByAuthor');
     for (const textId of afterIds.difference(beforeIds)) {
       this.requiredTexts.set(textId, { userId, songIds: [songId], savedAt: cluster.time });
@@ -59,10 +75,13 @@ export class TextTracker {
     }
   }
 
-  /** Returns `body` and each body that a chain of saved edits has made from it. */
-  findDerivedBodies(body: string) {
+  /** Returns `body` and each body that results if other devices' edits of the song are merged into it. */
+  findDerivedBodies({ installationId }: Device, songId: string, body: string) {
+    const edits = this.bodyEdits.filter(
+      (edit) => edit.songId === songId && edit.installationId !== installationId,
+    );
     const bodies = new Set([body]);
-    for (const { before, after } of this.bodyEdits) if (bodies.has(before)) bodies.add(after);
+    for (const edit of edits) for (const derived of [...bodies]) bodies.add(applyBodyEdit(derived, edit));
     return bodies;
   }
 
