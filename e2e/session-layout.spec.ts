@@ -145,18 +145,23 @@ test('a song that was looked through opens at its first line again', async ({ so
 test.describe('the top line stays visible', () => {
   const LANDSCAPE = { width: 844, height: 390 };
 
-  async function scrollToMiddle(page: Page) {
-    for (let turnCount = 0; turnCount < 3; turnCount++) await turnPage(page);
+  async function scrollToMiddle(page: Page, turnCount = 3) {
+    // A press before the song's first layout is ignored.
+    await page.waitForTimeout(SETTLE_MS);
+    for (let turnIndex = 0; turnIndex < turnCount; turnIndex++) await turnPage(page);
     return (await listVisibleLines(page))[0];
   }
 
-  test('through a rotation', async ({ soloPage: page }) => {
-    const topLine = await scrollToMiddle(page);
+  // After two turns, a partly hidden line above the top line belongs to the previous page.
+  for (const turnCount of [2, 3]) {
+    test(`through a rotation after ${turnCount} page turns`, async ({ soloPage: page }) => {
+      const topLine = await scrollToMiddle(page, turnCount);
 
-    await page.setViewportSize(LANDSCAPE);
+      await page.setViewportSize(LANDSCAPE);
 
-    await expect.poll(() => listVisibleLines(page)).toContain(topLine);
-  });
+      await expect.poll(() => listVisibleLines(page)).toContain(topLine);
+    });
+  }
 
   test('through a change to one column and back', async ({ soloPage: page }) => {
     const topLine = await scrollToMiddle(page);

@@ -9,6 +9,8 @@ export interface LineScale {
   averageLineHeight: number;
   getLinePosition: (offset: number) => number;
   getOffset: (linePosition: number) => number;
+  /** Returns where the first row with content at or after `offset` starts, or `offset` if there is none. */
+  getNextRowOffset: (offset: number) => number;
 }
 
 export function buildLayoutScale(layout: SheetLayout): LineScale {
@@ -17,6 +19,8 @@ export function buildLayoutScale(layout: SheetLayout): LineScale {
     averageLineHeight: layout.height / Math.max(1, lineCount),
     getLinePosition: (offset) => getLinePositionAtOffset(layout, offset),
     getOffset: (linePosition) => getOffsetOfLinePosition(layout, linePosition),
+    getNextRowOffset: (offset) =>
+      layout.rows.find((row) => row.offset >= offset && row.content.kind !== 'gap')?.offset ?? offset,
   };
 }
 
@@ -28,5 +32,6 @@ export function buildPlainTextScale(text: string, lineHeight: number, textHeight
     averageLineHeight,
     getLinePosition: (offset) => Math.max(0, offset) / averageLineHeight,
     getOffset: (linePosition) => Math.min(linePosition, lineCount) * averageLineHeight,
+    getNextRowOffset: (offset) => Math.ceil(offset / averageLineHeight) * averageLineHeight,
   };
 }

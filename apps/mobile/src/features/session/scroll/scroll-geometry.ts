@@ -32,6 +32,13 @@ export function getVisibleRange(geometry: ScrollGeometry, offset: number): LineR
   };
 }
 
+/** Returns the position of the first row that is wholly visible. A row that is partly hidden can be on an earlier page. */
+export function getTopLinePosition({ lineScale, textOffset }: ScrollGeometry, offset: number): number {
+  return offset <= textOffset
+    ? 0
+    : lineScale.getLinePosition(lineScale.getNextRowOffset(offset - textOffset));
+}
+
 /** Returns the offset that puts `linePosition` at the top of the viewport. The first line includes the header. */
 export function getOffsetWithLineAtTop(
   { lineScale, textOffset, maxOffset }: ScrollGeometry,

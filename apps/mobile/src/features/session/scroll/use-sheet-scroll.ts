@@ -19,6 +19,7 @@ import {
   getOffsetWithLineAtBottom,
   getOffsetWithLineAtTop,
   getPageTurnOffset,
+  getTopLinePosition,
   getVisibleRange,
 } from './scroll-geometry.ts';
 import { useScrollDriver } from './use-scroll-driver.ts';
@@ -104,7 +105,7 @@ export function useSheetScroll(controls: PageControls, lineScale: LineScale, rat
   useLayoutEffect(() => handleResize(), [isCurrent, viewportHeight, contentHeight, headerHeight]);
 
   const keepLine = useEffectEvent(() => {
-    if (!isAtAnchorRef.current) controls.onLineChange(getVisibleRange(geometry, driver.getOffset()).start);
+    if (!isAtAnchorRef.current) controls.onLineChange(getTopLinePosition(geometry, driver.getOffset()));
   });
   useLayoutEffect(() => () => keepLine(), []);
 
