@@ -8,6 +8,7 @@ import {
   getCurrentPage,
   getLine,
   getScrollOffset,
+  PEDAL_INTERVAL_MS,
   pressPedal,
   seedSongs,
   toggleOption,
@@ -26,6 +27,9 @@ test('a 30-song setlist plays from first to last by key presses alone, with the 
   await expect(getLine(page, '1.1')).toBeVisible();
   await server.stop();
   await restartApp(path);
+  // A press before the first song's layout is ignored.
+  await getLine(page, '1.1').waitFor();
+  await page.waitForTimeout(PEDAL_INTERVAL_MS);
   const forwardKeys = ['PageDown', 'ArrowDown', 'ArrowRight', 'Space', 'Enter'];
 
   for (const [index, verseCount] of verseCounts.entries()) {

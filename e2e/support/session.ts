@@ -3,7 +3,7 @@ import type { Account } from './account.ts';
 import { seedSong } from './seed.ts';
 
 /** Longer than the interval within which a second press cannot change the song. */
-const PEDAL_INTERVAL_MS = 350;
+export const PEDAL_INTERVAL_MS = 350;
 
 /** Returns the song on screen. Its neighbours are rendered too, so a query for chords must start here. */
 export function getCurrentPage(page: Page) {
