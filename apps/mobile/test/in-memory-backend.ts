@@ -13,6 +13,7 @@ import {
   type Profile,
   type RejectedPart,
   type RejectionCode,
+  type ServerFeatures,
   type ServerMessage,
 } from '@setlist/protocol';
 import { takeWhile } from 'es-toolkit/array';
@@ -26,6 +27,8 @@ import { buildMember, buildProfile } from './builders.ts';
 import { createInMemoryDocuments } from './in-memory-documents.ts';
 import { createInMemoryPages } from './in-memory-pages.ts';
 import { computeManifestEtag } from './node-hashing.ts';
+
+export const TEST_PUBLIC_URL = 'https://setlist.example';
 
 function createCode() {
   return Array.from(
@@ -106,6 +109,7 @@ export function createInMemoryBackend() {
   const results = new Map<string, MutationResult>();
   const joinableBands: Band[] = [];
   let failure: BackendErrorCode | null = null;
+  let features: ServerFeatures | undefined = { publicUrl: TEST_PUBLIC_URL };
 
   const findLostIds = (acceptedIds: string[]) => acceptedIds.filter((id) => !results.has(id));
 
@@ -224,7 +228,7 @@ export function createInMemoryBackend() {
       const account = failure ? undefined : accountsByToken.get(authToken);
       let isClosed = false;
       account?.sockets.add(handlers);
-      account?.sendToSocket(handlers, { type: 'ready' });
+      account?.sendToSocket(handlers, { type: 'ready', features });
       if (!account) void Promise.resolve().then(() => isClosed || handlers.onClose());
       return {
         sendMessage(message) {
@@ -251,6 +255,11 @@ export function createInMemoryBackend() {
     results,
     createAccount,
     createCredential,
+    getFeatures: () => features,
+    /** Sets what each later socket announces. */
+    setFeatures(nextFeatures: ServerFeatures | undefined) {
+      features = nextFeatures;
+    },
     /** Makes every request fail with `code` and closes the sockets. Null ends the failure. */
     setFailure(code: BackendErrorCode | null) {
       failure = code;

@@ -1,6 +1,8 @@
 import type { MutationInput } from '@setlist/protocol';
 import { act } from '@testing-library/react-native';
 import { saveCredential } from '../src/data/account/credential-store.ts';
+import { SERVER_FEATURES } from '../src/data/account/server-features.ts';
+import { writeLocalValue } from '../src/database/local-values.ts';
 import { createFakeServices } from './fake-services.ts';
 import { renderApp } from './render-app.tsx';
 import { createSyncedDevice, type DocumentsByKind } from './synced-device.ts';
@@ -19,6 +21,9 @@ export async function renderSignedInApp({
 } = {}) {
   const { server, credential, context, commitMutations } = await createSyncedDevice(documents, services);
   await commitMutations(...unsentMutations);
+  await context.database.write((executor) =>
+    writeLocalValue(executor, SERVER_FEATURES, services.backend.getFeatures() ?? {}),
+  );
   await context.database.close();
   await saveCredential(services, credential);
 

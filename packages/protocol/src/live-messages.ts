@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { documentIdSchema } from './documents.ts';
 import { idSchema } from './fields.ts';
 import { leaseSchema, ledSessionSchema, leaderViewSchema, sessionTargetSchema } from './led-sessions.ts';
+import { serverFeaturesSchema } from './server-features.ts';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   // The first message of a socket. The token is not part of the URL, which proxies log.
@@ -23,7 +24,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
   // The answer to `authenticate`. The socket receives every later change.
-  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('ready'), features: serverFeaturesSchema.optional() }),
   z.object({ type: z.literal('pong') }),
   // `versions` has the version of each of `documentIds`, in the same order, as read after the change.
   z.object({

@@ -15,6 +15,7 @@ import { LOCAL_CREDENTIAL } from '../local-library/library-record.ts';
 import { resumeMoveOrReadOffer, type LibraryOffer } from '../local-library/move-library.ts';
 import { createQueryClient } from '../query-client.ts';
 import { findDeletedAccount, recordUserId, type DeletedAccount } from './deleted-account.ts';
+import { subscribeToServerFeatures } from './server-features.ts';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared with the phone's next user. */
 export interface Account extends Credential {
@@ -57,6 +58,7 @@ export async function openAccount(
     const sync = isLocal
       ? await openLocalClient(context, services.monitoring)
       : startSyncClient(context, services);
+    subscribeToServerFeatures(sync.liveChannel, localValues, services.monitoring);
     return {
       ...credential,
       instanceId: ids.createId(),
