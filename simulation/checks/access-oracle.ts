@@ -46,6 +46,7 @@ function listMembers(rows: ServerRows, band: ServerRows['bands'][number]) {
       ...membership,
       displayName: rows.users.find(({ id }) => id === membership.userId)!.displayName,
       role: getRole(band, membership.userId),
+      hasAnsweredShareLinks: membership.shareLinksAnsweredAt !== null,
     }));
 }
 

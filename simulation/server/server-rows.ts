@@ -22,7 +22,13 @@ export interface ServerRows {
   songConflicts: Rows<SongConflict & { ownerId: string }>;
   songSuggestions: Rows<Omit<SongSuggestion, 'authorId'> & { ownerId: string }>;
   bands: Rows<Omit<Band, 'members'> & { roleChanges: Record<string, { role: string }> }>;
-  memberships: { bandId: string; userId: string; joinedAt: number }[];
+  memberships: {
+    bandId: string;
+    userId: string;
+    joinedAt: number;
+    allowsShareLinks: boolean;
+    shareLinksAnsweredAt: number | null;
+  }[];
   formerMemberships: { bandId: string; userId: string; bandName: string }[];
   repertoireEntries: Rows<Omit<RepertoireEntry, 'score' | 'ownVote'>>;
   votes: { bandId: string; songId: string; userId: string; value: number }[];

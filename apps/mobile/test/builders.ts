@@ -93,6 +93,7 @@ export function buildSetlist(overrides: Partial<Setlist> = {}): Setlist {
     venue: null,
     lineup: [],
     recentEdits: [],
+    shareLink: null,
     notes: null,
     items: [],
     ...overrides,
@@ -100,7 +101,15 @@ export function buildSetlist(overrides: Partial<Setlist> = {}): Setlist {
 }
 
 export function buildMember(overrides: Partial<BandMember> = {}): BandMember {
-  return { userId: OTHER_USER_ID, displayName: 'Bruno', role: 'member', joinedAt: Date.now(), ...overrides };
+  return {
+    userId: OTHER_USER_ID,
+    displayName: 'Bruno',
+    role: 'member',
+    joinedAt: Date.now(),
+    allowsShareLinks: false,
+    hasAnsweredShareLinks: false,
+    ...overrides,
+  };
 }
 
 /** Both test users are members. Pass `ownerId: OTHER_USER_ID` to make the signed-in user a plain member. */

@@ -11,6 +11,7 @@ import {
   type Manifest,
   type MutationInput,
   type MutationResult,
+  type ShareLink,
   type SyncDocument,
 } from '@setlist/protocol';
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
@@ -110,6 +111,15 @@ export class ApiClient {
   async joinBand(bandId: string, member: ApiClient): Promise<void> {
     const band = await member.fetchContent('band', bandId);
     readSuccessBody(await this.postJson(API_PATHS.memberships, { inviteCode: band?.inviteCode }));
+  }
+
+  /** Returns the token of the setlist's share link. */
+  async createShareLink(setlistId: string): Promise<string> {
+    return readSuccessBody<ShareLink>(await this.postJson(API_PATHS.shareLinks, { setlistId })).token;
+  }
+
+  async revokeShareLink(setlistId: string, token: string): Promise<void> {
+    readSuccessBody(await this.postJson(API_PATHS.shareLinkRevocations, { setlistId, token }));
   }
 }
 

@@ -23,6 +23,7 @@ import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
 import type { Services } from './services.ts';
+import { shareLinkRoutes } from './setlists/share-link-routes.ts';
 import { createLockRetrier } from './sync/locks/lock-retries.ts';
 import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/quotas/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
@@ -88,6 +89,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       accountRoutes,
       syncRoutes,
       bandRoutes,
+      shareLinkRoutes,
       lyricsRoutes,
       pageRoutes,
     ]) {

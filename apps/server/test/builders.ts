@@ -164,6 +164,10 @@ export function buildSetRole(
   return { name: 'setMemberRole', bandId, userId, role } satisfies MutationInput;
 }
 
+export function buildSetConsent(bandId: string, allowsShareLinks: boolean) {
+  return { name: 'setShareLinkConsent', bandId, allowsShareLinks } satisfies MutationInput;
+}
+
 export async function fetchItemIds(client: ApiClient, setlistId: string) {
   return (await client.fetchContent('setlist', setlistId))!.items.map(({ id }) => id);
 }

@@ -34,6 +34,7 @@ export function getAddressedDocumentIds(mutation: MutationInput, userId: string)
     case 'deleteBand':
     case 'removeBandMember':
     case 'setMemberRole':
+    case 'setShareLinkConsent':
       return [buildDocumentId('band', mutation.bandId)];
     case 'leaveBand':
       // The server adds the band to the profile's `formerBandShares`.

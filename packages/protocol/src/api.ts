@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { normalizeCode } from './codes.ts';
 import { documentIdSchema, documentSchema, type UnreadableDocument } from './documents.ts';
+import { shareTokenSchema } from './entities.ts';
 import {
   artistFieldsSchema,
   emailSchema,
@@ -33,6 +34,8 @@ export const API_PATHS = {
   memberships: '/api/memberships',
   inviteCodes: '/api/invite-codes',
   bandTransfers: '/api/band-transfers',
+  shareLinks: '/api/share-links',
+  shareLinkRevocations: '/api/share-links/revocations',
   lyrics: '/api/lyrics',
   pageImage: '/api/songs/:songId/pages/:hash',
   missingPages: '/api/pages/missing',
@@ -185,6 +188,12 @@ export const inviteCodeResponseSchema = z.object({ inviteCode: z.string() });
 /** POST `bandTransfers`. `ownerId` is the member who becomes the owner. */
 export const bandTransferRequestSchema = z.object({ bandId: idSchema, ownerId: idSchema });
 
+/** POST `shareLinks`. The response is a `shareLinkSchema`. */
+export const shareLinkRequestSchema = z.object({ setlistId: idSchema });
+
+/** POST `shareLinkRevocations` */
+export const shareLinkRevocationSchema = z.object({ setlistId: idSchema, token: shareTokenSchema });
+
 /** GET `lyrics` */
 export const lyricsQuerySchema = z.object({
   artist: artistFieldsSchema.shape.name,
@@ -229,4 +238,5 @@ export type Replay = z.infer<typeof replaySchema>;
 export type LostMutations = z.infer<typeof lostMutationsSchema>;
 export type JoinBandResult = z.infer<typeof joinBandResultSchema>;
 export type BandTransferRequest = z.infer<typeof bandTransferRequestSchema>;
+export type ShareLinkRevocation = z.infer<typeof shareLinkRevocationSchema>;
 export type LyricsQuery = z.infer<typeof lyricsQuerySchema>;

@@ -77,6 +77,10 @@ const bandMemberSchema = z.object({
   displayName: z.string(),
   role: z.enum(['owner', 'admin', 'member']),
   joinedAt: timestampSchema,
+  /** Whether the share links that bandmates create in this band show this member's sheets and pages. */
+  allowsShareLinks: z.boolean().default(false),
+  /** False until the member has chosen `allowsShareLinks`. A setlist asks only until then. */
+  hasAnsweredShareLinks: z.boolean().default(false),
 });
 
 export const bandSchema = bandFieldsSchema.extend({
@@ -146,6 +150,16 @@ const recentEditSchema = z.object({
   itemIds: z.array(idSchema),
 });
 
+/** 128 random bits in base64url. */
+export const shareTokenSchema = z.string().regex(/^[\w-]{22}$/);
+
+/** Only the server creates and removes a link. It may have expired: read it with `getLiveShareLink`. */
+export const shareLinkSchema = z.object({
+  token: shareTokenSchema,
+  createdBy: idSchema,
+  createdAt: timestampSchema,
+});
+
 export const setlistSchema = setlistFieldsSchema.extend({
   ...lifecycleShape,
   ownerId: idSchema,
@@ -154,6 +168,7 @@ export const setlistSchema = setlistFieldsSchema.extend({
   lineup: z.array(performerSchema).max(LIMITS.performersPerSetlist).default([]),
   /** Who made the latest edits of a band setlist's items, oldest first. */
   recentEdits: z.array(recentEditSchema).max(LIMITS.recentEditsPerSetlist).default([]),
+  shareLink: shareLinkSchema.nullable().default(null),
 });
 
 export type Profile = z.infer<typeof profileSchema>;
@@ -174,4 +189,5 @@ export type SetlistItem = SongItem | HeadingItem;
 export type Performer = z.infer<typeof performerSchema>;
 export type PerformerEdit = z.infer<typeof performerEditSchema>;
 export type RecentEdit = z.infer<typeof recentEditSchema>;
+export type ShareLink = z.infer<typeof shareLinkSchema>;
 export type Setlist = z.infer<typeof setlistSchema>;

@@ -31,5 +31,6 @@ export * from './reducers/song-suggestion.ts';
 export * from './reducers/song.ts';
 export * from './rewrite.ts';
 export * from './server-features.ts';
+export * from './share-links.ts';
 export * from './sheet-hash.ts';
 export * from './text.ts';

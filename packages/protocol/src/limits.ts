@@ -40,6 +40,8 @@ export const LIMITS = {
   performersPerSetlist: 100,
   recentEditsPerSetlist: 200,
   songRestoreDays: 30,
+  shareLinkMinDays: 30,
+  shareLinkDaysAfterDate: 7,
   /** How long a phone keeps an accepted mutation, and how long a replayed one waits for its target. */
   replayDays: 30,
 

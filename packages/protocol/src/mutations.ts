@@ -136,6 +136,11 @@ export const mutationSchema = z.discriminatedUnion('name', [
     userId: idSchema,
     role: z.enum(['admin', 'member']),
   }),
+  headerSchema.extend({
+    name: z.literal('setShareLinkConsent'),
+    bandId: idSchema,
+    allowsShareLinks: z.boolean(),
+  }),
 
   headerSchema.extend({ name: z.literal('addRepertoireEntry'), ...entryShape }),
   headerSchema.extend({ name: z.literal('removeRepertoireEntry'), ...entryShape, isCleanUp }),

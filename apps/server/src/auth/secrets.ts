@@ -12,6 +12,10 @@ export function generateAuthToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
+export function generateShareToken(): string {
+  return randomBytes(16).toString('base64url');
+}
+
 /** A token has 256 random bits, so its hash needs no key. */
 export function hashAuthToken(authToken: string): string {
   return createHash('sha256').update(authToken).digest('hex');

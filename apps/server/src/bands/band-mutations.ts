@@ -17,8 +17,14 @@ import {
 } from '../sync/mutation-context.ts';
 import { claimQuota } from '../sync/quotas/quotas.ts';
 import { findBand, findBandOfMember, insertBand, saveRoleChanges, touchBand } from './band-queries.ts';
-import { hasJoinedAfter } from './membership-queries.ts';
-import { destroyBand, endMembership, requireBandPermission, startMembership } from './membership.ts';
+import { hasJoinedAfter, saveShareLinkConsent } from './membership-queries.ts';
+import {
+  destroyBand,
+  endMembership,
+  requireBandPermission,
+  requireMembership,
+  startMembership,
+} from './membership.ts';
 import { getStoredRole } from './role-changes.ts';
 
 export async function createBand(
@@ -102,4 +108,17 @@ export async function setMemberRole(
     { [userId]: { role, changedAt: createdAt } },
     context.now,
   );
+}
+
+/** The member's latest answer wins. */
+export async function setShareLinkConsent(
+  context: MutationContext,
+  { bandId, allowsShareLinks, createdAt }: MutationOf<'setShareLinkConsent'>,
+): Promise<void> {
+  const { transaction, userId, now } = context;
+  await requireMembership(context, bandId);
+  // A consent from before a restore may have been withdrawn since, on a phone that never replays the withdrawal.
+  if (allowsShareLinks && createdAt < (await findRestoreTime(transaction))) return;
+  await saveShareLinkConsent(transaction, { bandId, userId }, { allowsShareLinks, answeredAt: createdAt });
+  await touchBand(transaction, bandId, now);
 }

@@ -86,8 +86,9 @@ export async function loadBandsWithRoleChanges(
   return bandRows.map(({ version, updatedAt, fieldTimes, roleChanges, ...band }) => {
     const members = memberRows
       .filter(({ bandId }) => bandId === band.id)
-      .map(({ bandId, rejoinedAt, ...member }): BandMember => ({
+      .map(({ bandId, rejoinedAt, shareLinksAnsweredAt, ...member }): BandMember => ({
         ...member,
+        hasAnsweredShareLinks: shareLinksAnsweredAt !== null,
         role: getStoredRole({ ...band, roleChanges }, member.userId),
       }));
     const documentId = buildDocumentId('band', band.id);

@@ -1,4 +1,4 @@
-import { and, eq, gt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
 import { formerMemberships, memberships } from '../database/schema.ts';
@@ -15,9 +15,15 @@ function matchMembership(
   return and(eq(table.bandId, bandId), eq(table.userId, userId));
 }
 
+export function findMemberships(
+  executor: Executor,
+  bandId: string,
+): Promise<(typeof memberships.$inferSelect)[]> {
+  return executor.select().from(memberships).where(eq(memberships.bandId, bandId));
+}
+
 export async function findMemberIds(executor: Executor, bandId: string): Promise<string[]> {
-  const rows = await executor.select().from(memberships).where(eq(memberships.bandId, bandId));
-  return rows.map(({ userId }) => userId);
+  return (await findMemberships(executor, bandId)).map(({ userId }) => userId);
 }
 
 export async function countBandsOfMember(executor: Executor, userId: string): Promise<number> {
@@ -40,6 +46,27 @@ export async function saveRejoinTime(
 export async function hasJoinedAfter(executor: Executor, key: MembershipKey, time: number): Promise<boolean> {
   const isLater = or(gt(memberships.joinedAt, time), gt(memberships.rejoinedAt, time));
   return (await executor.$count(memberships, and(matchMembership(memberships, key), isLater))) > 0;
+}
+
+/** Does nothing if the member joined, or answered again, after `answeredAt`. */
+export async function saveShareLinkConsent(
+  executor: Executor,
+  key: MembershipKey,
+  { allowsShareLinks, answeredAt }: { allowsShareLinks: boolean; answeredAt: number },
+): Promise<void> {
+  const isLatest = sql`${answeredAt} >= greatest(${memberships.joinedAt}, ${memberships.shareLinksAnsweredAt})`;
+  await executor
+    .update(memberships)
+    .set({ allowsShareLinks, shareLinksAnsweredAt: answeredAt })
+    .where(and(matchMembership(memberships, key), isLatest));
+}
+
+/** Turns every consent off, so that each member who had given it is asked again. */
+export async function resetShareLinkConsents(executor: Executor): Promise<void> {
+  await executor
+    .update(memberships)
+    .set({ allowsShareLinks: false, shareLinksAnsweredAt: null })
+    .where(eq(memberships.allowsShareLinks, true));
 }
 
 /** Inserts `membership`, which replaces any former membership. */

@@ -2,6 +2,7 @@ import { buildDocumentId, hasBandPermission, type BandPermission } from '@setlis
 
 import { ApiError } from '../http/errors.ts';
 import { saveMembershipChange } from '../restore/restore-queries.ts';
+import { deleteShareLinksOfMember } from '../setlists/share-link-queries.ts';
 import { lockBandsOfUser } from '../sync/locks/lock-queries.ts';
 import { MutationRejection } from '../sync/mutation-context.ts';
 import type { WriteContext } from '../sync/user-transaction.ts';
@@ -71,11 +72,12 @@ export async function renewMembership(context: WriteContext, bandId: string): Pr
   changeSet.documentIds.add(buildDocumentId('band', bandId));
 }
 
-/** Removes `userId`, their role and their votes from `band`. The songs that they shared stay readable. */
+/** Removes `userId`, their role, their votes and their share links from `band`. The songs that they shared stay readable. */
 export async function endMembership(context: WriteContext, band: BandRow, userId: string): Promise<void> {
   const { transaction, now } = context;
   await recordBandAccessChange(context, band.id);
   await deleteVotesOfMember(transaction, band.id, userId, now);
+  await deleteShareLinksOfMember(transaction, { bandId: band.id, userId }, now);
   await archiveMembership(transaction, { bandId: band.id, userId, bandName: band.name });
   await saveMembershipChange(transaction, { bandId: band.id, userId, isMember: false, changedAt: now });
   await saveRoleChanges(transaction, band.id, { [userId]: { role: 'member', changedAt: now } }, now);

@@ -8,6 +8,7 @@ import type {
   SessionPosition,
   SetlistItem,
   SetlistKind,
+  ShareLink,
   Sheet,
   SongPage,
   SongReplacement,
@@ -29,6 +30,7 @@ import {
   primaryKey,
   smallint,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -195,6 +197,9 @@ export const memberships = pgTable(
     joinedAt: bigint({ mode: 'number' }).notNull(),
     /** When the member last entered the invite code while already a member. */
     rejoinedAt: bigint({ mode: 'number' }),
+    allowsShareLinks: boolean().notNull().default(false),
+    /** When the member last chose `allowsShareLinks`, or null if they have not. */
+    shareLinksAnsweredAt: bigint({ mode: 'number' }),
   },
   (table) => [primaryKey({ columns: [table.bandId, table.userId] }), index().on(table.userId)],
 );
@@ -302,8 +307,13 @@ export const setlists = pgTable(
     /** Performers who were removed, or whose addition has not arrived yet. */
     unlistedPerformers: jsonb().$type<Performer[]>().notNull().default([]),
     fieldTimesByPerformerId: jsonb().$type<Record<string, FieldTimes>>().notNull().default({}),
+    shareLink: jsonb().$type<ShareLink>(),
   },
-  (table) => [index().on(table.ownerId), index().on(table.bandId)],
+  (table) => [
+    index().on(table.ownerId),
+    index().on(table.bandId),
+    uniqueIndex('setlists_share_token_index').on(sql`(share_link ->> 'token')`),
+  ],
 );
 
 /** The leader of a band setlist or rehearsal. An expired row has no effect. */

@@ -2,9 +2,11 @@ import { findUser } from '../account/account-queries.ts';
 import { deleteAccount } from '../account/delete-account.ts';
 import { generateCode } from '../auth/secrets.ts';
 import { touchBand } from '../bands/band-queries.ts';
+import { resetShareLinkConsents } from '../bands/membership-queries.ts';
 import { runTransaction, type Executor } from '../database/database.ts';
 import { authTokens, bands, ledSessions, signInCodes } from '../database/schema.ts';
 import type { WriteServices } from '../services.ts';
+import { deleteAllShareLinks } from '../setlists/share-link-queries.ts';
 import { insertRestore } from './restore-queries.ts';
 import { assignInterimOwner } from './restore-roles.ts';
 
@@ -13,6 +15,8 @@ async function revokeCredentials(transaction: Executor, now: number): Promise<vo
   await transaction.delete(authTokens);
   await transaction.delete(signInCodes);
   await transaction.delete(ledSessions);
+  await deleteAllShareLinks(transaction, now);
+  await resetShareLinkConsents(transaction);
   for (const { id } of await transaction.select({ id: bands.id }).from(bands)) {
     await touchBand(transaction, id, now, { inviteCode: generateCode() });
   }

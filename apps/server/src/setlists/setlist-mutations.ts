@@ -92,6 +92,8 @@ export async function uploadSetlist(context: MutationContext, upload: Upload<Set
   if (addsToQuota(stored, upload.content)) await claimQuota(context, 'setlistsPerUser');
   const setlist = {
     ...upload.content,
+    // The uploaded link may have been revoked since, and a client must not choose a token.
+    shareLink: upload.content.deletedAt === null ? (stored?.shareLink ?? null) : null,
     itemHistory: null,
     unlistedPerformers: [],
     ...buildUploadRevision(upload, context.now, stored),

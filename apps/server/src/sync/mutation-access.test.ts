@@ -11,6 +11,7 @@ import {
   buildCreateSong,
   buildCreateSuggestion,
   buildReplaceSong,
+  buildSetConsent,
   buildSetRole,
   createSong,
   buildUpdateDisplayName,
@@ -211,6 +212,7 @@ const CASES: AccessCase[] = [
     ({ bandId, songId }) => ({ name: 'unshareSong', bandId, songId, setlistIds: [] }),
   ],
   ['setMemberRole of a member', OWNER_ONLY, ({ bandId, clients }) => buildSetRole(bandId, clients.member)],
+  ['setShareLinkConsent of the sender', MEMBERS, ({ bandId }) => buildSetConsent(bandId, true)],
   ['setMemberRole of the owner', NOBODY, ({ bandId, clients }) => buildSetRole(bandId, clients.owner)],
   [
     'replaceBandSong by an own song',

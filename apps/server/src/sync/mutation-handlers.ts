@@ -7,6 +7,7 @@ import {
   leaveBand,
   removeBandMember,
   setMemberRole,
+  setShareLinkConsent,
   updateBand,
 } from '../bands/band-mutations.ts';
 import {
@@ -66,6 +67,7 @@ const HANDLERS: MutationHandlers = {
   leaveBand,
   removeBandMember,
   setMemberRole,
+  setShareLinkConsent,
   addRepertoireEntry,
   removeRepertoireEntry,
   setVote,

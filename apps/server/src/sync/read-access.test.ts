@@ -4,6 +4,7 @@ import type { InjectOptions } from 'fastify';
 import { buildDownloadRequest, buildUploadRequest } from '../../dev/page-images.ts';
 import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { generateShareToken } from '../auth/secrets.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
 
 const testServer = setUpTestServer();
@@ -118,6 +119,13 @@ describe('routes', () => {
       API_PATHS.bandTransfers,
       [401, 404, 404, 403, 200],
       ({ bandId, clients }) => ({ body: { bandId, ownerId: clients.member.userId } }),
+    ],
+    ['POST', API_PATHS.shareLinks, [401, 404, 404, 200, 200], ({ bandSetlist }) => ({ body: bandSetlist })],
+    [
+      'POST',
+      API_PATHS.shareLinkRevocations,
+      [401, 404, 404, 200, 200],
+      ({ bandSetlist }) => ({ body: { ...bandSetlist, token: generateShareToken() } }),
     ],
     [
       'GET',

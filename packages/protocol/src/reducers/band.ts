@@ -21,6 +21,13 @@ function setRole(member: BandMember, { userId, role }: MutationOf<'setMemberRole
   return member.userId === userId && member.role !== 'owner' ? { ...member, role } : member;
 }
 
+function setShareLinkConsent(band: Band, userId: string, allowsShareLinks: boolean): Band {
+  const members = band.members.map((member) =>
+    member.userId === userId ? { ...member, allowsShareLinks, hasAnsweredShareLinks: true } : member,
+  );
+  return { ...band, members };
+}
+
 function removeMember(band: Band, userId: string): Band {
   const members = band.members.filter((member) => member.userId !== userId);
   // The server replaces the invite code, so that the removed member cannot join again with it.
@@ -37,7 +44,16 @@ export const reduceBand: Reducer<Band> = (band, mutation, { userId, displayName 
           ownerId: userId,
           inviteCode: null,
           createdAt: mutation.createdAt,
-          members: [{ userId, displayName, role: 'owner', joinedAt: mutation.createdAt }],
+          members: [
+            {
+              userId,
+              displayName,
+              role: 'owner',
+              joinedAt: mutation.createdAt,
+              allowsShareLinks: false,
+              hasAnsweredShareLinks: false,
+            },
+          ],
           songReplacements: [],
         }
       );
@@ -47,6 +63,8 @@ export const reduceBand: Reducer<Band> = (band, mutation, { userId, displayName 
       return band && removeMember(band, mutation.userId);
     case 'setMemberRole':
       return band && { ...band, members: band.members.map((member) => setRole(member, mutation)) };
+    case 'setShareLinkConsent':
+      return band && setShareLinkConsent(band, userId, mutation.allowsShareLinks);
     case 'replaceBandSong':
       return band && { ...band, songReplacements: addSongReplacement(band.songReplacements, mutation) };
     case 'deleteBand':

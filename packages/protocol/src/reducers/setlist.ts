@@ -1,6 +1,7 @@
 import { applyChanges, type SetlistItemChanges } from '../changes.ts';
 import type { Setlist, SetlistItem, SongItem } from '../entities.ts';
 import type { Mutation } from '../mutations.ts';
+import { getLiveShareLink } from '../share-links.ts';
 import { reduceLineup } from './lineup.ts';
 import { reduceRecentEdits } from './recent-edits.ts';
 import type { Reducer } from './reducer.ts';
@@ -95,12 +96,19 @@ export const reduceSetlist: Reducer<Setlist> = (setlist, mutation, author) => {
           items: [],
           lineup: [],
           recentEdits: [],
+          shareLink: null,
           createdAt: mutation.createdAt,
           deletedAt: null,
         }
       );
     case 'updateSetlist':
-      return setlist && applyChanges(setlist, mutation.changes);
+      // An expired link is dropped, so that a new date does not reopen the setlist to those who held it.
+      return (
+        setlist && {
+          ...applyChanges(setlist, mutation.changes),
+          shareLink: getLiveShareLink(setlist, mutation.createdAt),
+        }
+      );
     case 'deleteSetlist':
       return (
         setlist && {
@@ -109,6 +117,7 @@ export const reduceSetlist: Reducer<Setlist> = (setlist, mutation, author) => {
           lineup: [],
           venue: null,
           notes: null,
+          shareLink: null,
           deletedAt: setlist.deletedAt ?? mutation.createdAt,
         }
       );

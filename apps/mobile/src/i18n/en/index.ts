@@ -17,6 +17,7 @@ import { repertoireMessages } from './repertoire.ts';
 import { sessionMessages } from './session.ts';
 import { setlistsMessages } from './setlists.ts';
 import { settingsMessages } from './settings.ts';
+import { shareLinksMessages } from './share-links.ts';
 import { sheetMessages } from './sheet.ts';
 import { suggestionsMessages } from './suggestions.ts';
 
@@ -40,6 +41,7 @@ export const englishMessages = {
   ...sessionMessages,
   ...setlistsMessages,
   ...settingsMessages,
+  ...shareLinksMessages,
   ...sheetMessages,
   ...suggestionsMessages,
 };

@@ -1,0 +1,3 @@
+export const shareLinksMessages = {
+  'recovery.mutation.setShareLinkConsent': 'Your choice for share links changed',
+};
