@@ -1,11 +1,11 @@
-import { LIMITS, type RejectionCode } from '@setlist/protocol';
+import { LIMITS } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
-import { buildSongRejectionQuery } from '../../data/sync/unsent-queries.ts';
+import { buildSongRejectionQuery, type RejectedEdit } from '../../data/sync/unsent-queries.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
@@ -50,7 +50,7 @@ export function SongErrorScreen({ onRetry }: { onRetry: () => void }): ReactElem
   );
 }
 
-function SongRejectedState({ rejection }: { rejection: RejectionCode }): ReactElement {
+function SongRejectedState({ edit }: { edit: RejectedEdit }): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   return (
@@ -59,7 +59,9 @@ function SongRejectedState({ rejection }: { rejection: RejectionCode }): ReactEl
       tone="danger"
       title={translate('sheet.rejected.title')}
       message={translate('sheet.rejected.message', {
-        reason: translate(`recovery.rejected.reason.${rejection}`, { pageCount: 0 }),
+        reason: translate(`recovery.rejected.reason.${edit.rejection}`, {
+          pageCount: edit.fields.pages.length,
+        }),
       })}
     >
       <Button
@@ -75,11 +77,11 @@ function SongRejectedState({ rejection }: { rejection: RejectionCode }): ReactEl
 export function SongMissingScreen({ songId }: { songId: string }): ReactElement {
   const translate = useTranslate();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
-  const { data: rejection, isPending } = useDatabaseQuery(buildSongRejectionQuery(songId));
+  const { data: rejectedEdit, isPending } = useDatabaseQuery(buildSongRejectionQuery(songId));
 
   function renderState(): ReactElement {
     if (isPending) return <LoadingState />;
-    if (rejection) return <SongRejectedState rejection={rejection} />;
+    if (rejectedEdit) return <SongRejectedState edit={rejectedEdit} />;
     if (!hasCompletedFirstSync) return <FirstSyncState />;
     return (
       <AccessLostState

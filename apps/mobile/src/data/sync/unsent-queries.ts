@@ -117,15 +117,15 @@ function groupEditsBySong(edits: readonly RejectedEdit[]): RejectedSong[] {
   return [...songsById.values()];
 }
 
-/** Returns why the server rejected the latest kept edit of `songId`, or null when it has none. */
-async function readSongRejection(executor: Executor, songId: string): Promise<RejectionCode | null> {
+/** Returns the latest rejected edit of `songId`, or null when it has none. */
+async function readSongRejection(executor: Executor, songId: string): Promise<RejectedEdit | null> {
   const edit = await executor
-    .select({ rejection: rejectedSongEdits.rejection })
+    .select()
     .from(rejectedSongEdits)
     .where(eq(rejectedSongEdits.songId, songId))
     .orderBy(desc(rejectedSongEdits.editedAt))
     .get();
-  return edit?.rejection ?? null;
+  return edit ?? null;
 }
 
 export async function deleteRejectedEdit(executor: Executor, mutationId: string): Promise<void> {
@@ -136,7 +136,7 @@ export async function deleteRejectedNote(executor: Executor, mutationId: string)
   await executor.delete(rejectedNotes).where(eq(rejectedNotes.mutationId, mutationId));
 }
 
-export function buildSongRejectionQuery(songId: string): DatabaseQuery<RejectionCode | null> {
+export function buildSongRejectionQuery(songId: string): DatabaseQuery<RejectedEdit | null> {
   return {
     key: ['songRejection', songId],
     tables: [rejectedSongEdits],

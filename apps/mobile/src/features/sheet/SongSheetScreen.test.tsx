@@ -2,11 +2,12 @@ import { buildDocumentId, type Song } from '@setlist/protocol';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
-import { buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { buildPage, buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
 import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
+import { buildSongCreation } from '../../../test/synced-device.ts';
 import { fillField, pressButton } from '../../../test/user-actions.ts';
 
 async function renderSongSheet(overrides: Partial<Song> = {}) {
@@ -195,6 +196,20 @@ test('a new song that the server rejects says why', async () => {
       'Your library is full. Delete a song to make room. Your text is kept on this phone.',
     ),
   ).toBeOnTheScreen();
+});
+
+test('a rejected song with pages names the page limit too', async () => {
+  const song = buildSong({ pages: [buildPage()] });
+  const { server, setOffline } = await renderSignedInApp({
+    initialUrl: `/songs/${song.id}`,
+    isOffline: true,
+    unsentMutations: [buildSongCreation(song)],
+  });
+  server.getRejection = () => 'limitExceeded';
+
+  await setOffline(false);
+
+  expect(await screen.findByText(/too many pages\. Your text is kept/)).toBeOnTheScreen();
 });
 
 test('deleting a song returns to the Library', async () => {
