@@ -17,3 +17,13 @@ export interface DatabaseQuery<Data> {
   /** Caches no result for a later mount. Required when `tables` omits a table that `read` uses. */
   isDiscardedWhenUnused?: boolean;
 }
+
+export const FIRST_PAGE_SIZE = 30;
+
+/** A read of the first `limit` rows of a long list. */
+export interface PagedQuery<Row> extends Pick<
+  DatabaseQuery<Row[]>,
+  'key' | 'tables' | 'isDiscardedWhenUnused'
+> {
+  read: (executor: Executor, userId: string, limit: number) => Promise<Row[]>;
+}

@@ -1,17 +1,8 @@
-import { hashKey, type QueryKey } from '@tanstack/react-query';
-import type { Table } from 'drizzle-orm';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { Executor } from '../database/database.ts';
+import { FIRST_PAGE_SIZE, type PagedQuery } from './database-query.ts';
 import { useDatabaseQuery } from './use-database-query.ts';
-
-const FIRST_PAGE_SIZE = 30;
-
-interface PagedQuery<Row> {
-  key: QueryKey;
-  tables: readonly Table[];
-  read: (executor: Executor, userId: string, limit: number) => Promise<Row[]>;
-}
 
 export interface PagedRows<Row> {
   /** Undefined until the first read. After `key` changes, the previous rows stay until the new ones arrive. */
@@ -31,7 +22,7 @@ export interface PagedRows<Row> {
  * Reads the first rows of a long list. `loadMore` doubles the limit and reads from the start again, so the
  * rows are always one consistent snapshot, and reaching the end reads each row twice on average.
  */
-export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): PagedRows<Row> {
+export function usePagedQuery<Row>({ key, read, ...options }: PagedQuery<Row>): PagedRows<Row> {
   const keyHash = hashKey(key);
   const [extendedPage, setExtendedPage] = useState<{ keyHash: string; limit: number }>();
   const limit = extendedPage?.keyHash === keyHash ? extendedPage.limit : FIRST_PAGE_SIZE;
@@ -39,8 +30,8 @@ export function usePagedQuery<Row>({ key, tables, read }: PagedQuery<Row>): Page
   useEffect(() => () => setExtendedPage(undefined), [keyHash]);
 
   const { data, isError, isPlaceholderData, refetch } = useDatabaseQuery({
+    ...options,
     key: [...key, limit],
-    tables,
     read: (executor, userId) => read(executor, userId, limit),
     keepsPreviousData: true,
   });

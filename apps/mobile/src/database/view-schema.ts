@@ -50,6 +50,33 @@ const SONG_SEARCH = [
   begin ${UNINDEX_OLD_SONG} ${INDEX_NEW_SONG} end`,
 ];
 
+/** Returns a trigger that rewrites the rows of `repertoire_order` for the song whose id is the SQL expression `songId`. */
+function createOrderTrigger(name: string, event: string, songId: string): string {
+  return `create trigger ${name} after ${event} begin
+    delete from repertoire_order where song_id = ${songId};
+    insert into repertoire_order (entry_id, band_id, song_id, is_song_removed, score, sort_title)
+      select entry_id, band_id, song_id, deleted_at is not null, score, sort_title
+      from repertoire_entries
+      join repertoire_votes on entry_id = repertoire_entries.id
+      join songs on songs.id = song_id
+      where song_id = ${songId};
+  end`;
+}
+
+// An entry's votes are written before it, so inserting them needs no trigger.
+const REPERTOIRE_ORDER_TRIGGERS = [
+  createOrderTrigger('order_added_entry', 'insert on repertoire_entries', 'new.song_id'),
+  createOrderTrigger('order_removed_entry', 'delete on repertoire_entries', 'old.song_id'),
+  createOrderTrigger(
+    'order_changed_votes',
+    'update on repertoire_votes',
+    '(select song_id from repertoire_entries where id = new.entry_id)',
+  ),
+  createOrderTrigger('order_added_song', 'insert on songs', 'new.id'),
+  createOrderTrigger('order_changed_song', 'update on songs', 'new.id'),
+  createOrderTrigger('order_removed_song', 'delete on songs', 'old.id'),
+];
+
 const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
   profiles: recreateTable(tables.profiles, 'primary key (id)'),
   artists: [
@@ -92,10 +119,19 @@ const STATEMENTS_BY_TABLE: Record<keyof typeof tables, string[]> = {
   songSuggestions: recreateTable(tables.songSuggestions, 'primary key (id)'),
   repertoireEntries: [
     ...recreateTable(tables.repertoireEntries, 'primary key (id)'),
-    `create index repertoire_entries_by_band on repertoire_entries (band_id)`,
+    `create index repertoire_entries_by_band on repertoire_entries (band_id, added_at)`,
     `create index repertoire_entries_by_song on repertoire_entries (song_id)`,
   ],
   repertoireVotes: recreateTable(tables.repertoireVotes, 'primary key (entry_id)', 'without rowid'),
+  repertoireOrder: [
+    ...recreateTable(tables.repertoireOrder, 'primary key (song_id, band_id)', 'without rowid'),
+    // Ties and removed songs keep their order when a sort is reversed, so each direction has an index.
+    `create index repertoire_by_most_votes on repertoire_order (band_id, is_song_removed, score desc, sort_title)`,
+    `create index repertoire_by_fewest_votes on repertoire_order (band_id, is_song_removed, score, sort_title)`,
+    `create index repertoire_by_title on repertoire_order (band_id, is_song_removed, sort_title)`,
+    `create index repertoire_by_reversed_title on repertoire_order (band_id, is_song_removed, sort_title desc)`,
+    ...REPERTOIRE_ORDER_TRIGGERS,
+  ],
   setlists: recreateTable(tables.setlists, 'primary key (id)'),
   setlistItems: [
     ...recreateTable(tables.setlistItems, 'primary key (setlist_id, position)', 'without rowid'),

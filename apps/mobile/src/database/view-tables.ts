@@ -156,6 +156,19 @@ export const repertoireVotes = sqliteTable('repertoire_votes', {
   ownVote: integer().$type<VoteValue>().notNull(),
 });
 
+/**
+ * What a repertoire is sorted by, so that its first rows are a range of one index. Triggers copy it from the
+ * entry, its votes and its song. An entry whose song has not been downloaded has no row.
+ */
+export const repertoireOrder = sqliteTable('repertoire_order', {
+  entryId: text().notNull(),
+  bandId: text().notNull(),
+  songId: text().notNull(),
+  isSongRemoved: integer({ mode: 'boolean' }).notNull(),
+  score: integer().notNull(),
+  sortTitle: text().notNull(),
+});
+
 /** A deleted setlist has no row. Like `repertoireEntries`, a band's setlist is shown only with its band. */
 export const setlists = sqliteTable('setlists', {
   id: text().notNull(),

@@ -4,7 +4,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { artists, songs } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
-import { isInLibrary } from '../song-list/song-filter.ts';
+import { isOwnSong } from '../song-list/song-filter.ts';
 
 export interface NamedArtist {
   id: string;
@@ -29,7 +29,7 @@ export async function findArtistsByName(
 }
 
 function selectSongCount(userId: string): SQL<number> {
-  const isArtistSong = and(isInLibrary(userId), eq(songs.foldedArtistName, artists.foldedName));
+  const isArtistSong = and(isOwnSong(userId), eq(songs.foldedArtistName, artists.foldedName));
   return sql<number>`(select count(*) from ${songs} where ${isArtistSong})`;
 }
 

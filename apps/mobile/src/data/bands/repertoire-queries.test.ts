@@ -1,3 +1,4 @@
+import { buildDocumentId, buildSongChanges } from '@setlist/protocol';
 import {
   buildBand,
   buildEntry,
@@ -7,8 +8,9 @@ import {
   OTHER_USER_ID,
 } from '../../../test/builders.ts';
 import { createSyncedDevice } from '../../../test/synced-device.ts';
+import { pullDocuments } from '../../sync/pull-documents.ts';
 import { pushMutations } from '../../sync/push-mutations.ts';
-import { countEntries, findSongIds, listEntries } from './repertoire-queries.ts';
+import { countEntries, listEntries, readRepertoireSummary } from './repertoire-queries.ts';
 
 const band = buildBand();
 const otherBand = buildBand();
@@ -31,6 +33,15 @@ function createDevice() {
   });
 }
 
+function readEntries({ database }, { limit = 30, ...options } = {}) {
+  const listOptions = { bandId: band.id, sort: 'titleAscending', searchText: '', ...options };
+  return database.read((executor) => listEntries(executor, listOptions, limit));
+}
+
+async function readTitles(context, options) {
+  return (await readEntries(context, options)).map(({ title }) => title);
+}
+
 test.each([
   ['votesDescending', ['água', 'Zebra', 'Blue']],
   ['votesAscending', ['Blue', 'água', 'Zebra']],
@@ -39,7 +50,7 @@ test.each([
 ] as const)('%s lists %j, then the removed song', async (sort, expectedTitles) => {
   const { context } = await createDevice();
 
-  const entries = await context.database.read((executor) => listEntries(executor, band.id, sort));
+  const entries = await readEntries(context, { sort });
 
   expect(entries).toMatchObject([
     ...expectedTitles.map((title) => ({ title, isSongRemoved: false })),
@@ -50,9 +61,7 @@ test.each([
 test('an entry whose song has not been downloaded is not offered for clean-up', async () => {
   const { context } = await createSyncedDevice({ band: [band], repertoireEntry: [buildEntry(band, blue)] });
 
-  expect(await context.database.read((executor) => listEntries(executor, band.id, 'titleAscending'))).toEqual(
-    [],
-  );
+  expect(await readEntries(context)).toEqual([]);
 });
 
 test('the counts exclude removed songs and other bands', async () => {
@@ -80,9 +89,59 @@ test.each([
 ])('search %s', async (_description, searchText, expectedSong) => {
   const { context } = await createDevice();
 
-  const songIds = await context.database.read((executor) => findSongIds(executor, band.id, searchText));
+  expect(await readTitles(context, { searchText })).toEqual([expectedSong.title]);
+});
 
-  expect(songIds).toEqual(new Set([expectedSong.id]));
+test('a limit returns the first entries of the order', async () => {
+  const { context } = await createDevice();
+
+  expect(await readTitles(context, { sort: 'titleDescending', limit: 2 })).toEqual(['Zebra', 'Blue']);
+});
+
+test.each([
+  ['', 3],
+  ['zebra', 1],
+])('the summary for the search %j counts %i songs', async (searchText, songCount) => {
+  const { context } = await createDevice();
+
+  const summary = await context.database.read((executor) =>
+    readRepertoireSummary(executor, band.id, searchText),
+  );
+
+  expect(summary.songCount).toBe(songCount);
+});
+
+test.each([
+  ['a vote', { name: 'setVote', bandId: band.id, songId: agua.id, value: -1 }, ['Zebra', 'água', 'Blue']],
+  [
+    'a new title',
+    { name: 'updateSong', songId: zebra.id, changes: buildSongChanges(zebra, { title: 'Abre' }) },
+    ['Abre', 'água', 'Blue'],
+  ],
+  ['a deleted song', { name: 'deleteSong', songId: agua.id }, ['Zebra', 'Blue', 'água']],
+  [
+    'a removed entry',
+    { name: 'removeRepertoireEntry', bandId: band.id, songId: agua.id },
+    ['Zebra', 'Blue', 'Deleted'],
+  ],
+])('the order follows %s', async (_description, mutation, expectedTitles) => {
+  const { context, commitMutations } = await createDevice();
+
+  await commitMutations(mutation);
+
+  expect(await readTitles(context, { sort: 'votesDescending', limit: 3 })).toEqual(expectedTitles);
+});
+
+test('an entry is listed once its song arrives', async () => {
+  const { context, server } = await createSyncedDevice({
+    band: [band],
+    repertoireEntry: [buildEntry(band, blue)],
+  });
+
+  server.putDocument('song', blue);
+  await pullDocuments(context, [buildDocumentId('song', blue.id)]);
+
+  expect(await readTitles(context)).toEqual(['Blue']);
 });
 
 test('committing and sending a vote does not write the table of entries', async () => {
@@ -114,7 +173,22 @@ test.each([
     ],
   });
 
-  const entries = await context.database.read((executor) => listEntries(executor, band.id, sort));
+  const entries = await readEntries(context, { sort });
 
   expect(entries.map(({ lastPlayedDate }) => lastPlayedDate)).toEqual(expectedDates);
+});
+
+test.each([
+  ['playedDescending', ['Zebra', 'água']],
+  ['playedAscending', ['água', 'Blue']],
+])('%s with a limit of 2 lists %j', async (sort, expectedTitles) => {
+  const songs = [zebra, blue, agua];
+  const { context } = await createSyncedDevice({
+    band: [band],
+    song: songs,
+    repertoireEntry: songs.map((song) => buildEntry(band, song)),
+    setlist: [buildSetlist({ bandId: band.id, date: '2020-01-05', items: [buildSongItem(zebra)] })],
+  });
+
+  expect(await readTitles(context, { sort, limit: 2 })).toEqual(expectedTitles);
 });

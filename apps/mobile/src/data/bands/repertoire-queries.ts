@@ -1,10 +1,17 @@
 import type { RepertoireEntry } from '@setlist/protocol';
-import { and, count, eq, getTableName, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableName, gt, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Database, Executor } from '../../database/database.ts';
 import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
-import { repertoireEntries, repertoireVotes, setlistItems, songs } from '../../database/view-tables.ts';
-import type { DatabaseQuery } from '../database-query.ts';
+import {
+  repertoireEntries,
+  repertoireOrder,
+  repertoireVotes,
+  setlistItems,
+  songs,
+} from '../../database/view-tables.ts';
+import type { DatabaseQuery, PagedQuery } from '../database-query.ts';
+import { selectSetlistSongIds } from '../song-list/song-filter.ts';
 import { buildMatchQueries, matchesNames, matchesSearchText } from '../song-list/song-search.ts';
 import {
   getRepertoireOrder,
@@ -35,17 +42,71 @@ export interface RepertoireCounts {
   unvotedCount: number;
 }
 
+export interface RepertoireSummary {
+  /** The songs that match the search. Deleted songs are not counted. */
+  songCount: number;
+  /** Null when the repertoire is empty. */
+  latestAddedAt: number | null;
+}
+
+export interface EntryListOptions {
+  bandId: string;
+  sort: RepertoireSort;
+  searchText: string;
+}
+
 const SONG_JOIN = eq(songs.id, repertoireEntries.songId);
 const PLAYABLE_SONG_JOIN = and(SONG_JOIN, isNull(songs.deletedAt));
 const VOTES_JOIN = eq(repertoireVotes.entryId, repertoireEntries.id);
 const VOTE_COLUMNS = { score: repertoireVotes.score, ownVote: repertoireVotes.ownVote };
 
+/**
+ * Returns a condition on `repertoireOrder`: an entry of the band that matches `searchText`. The list keeps its
+ * order instead of ranking the matches, so lyrics are searched only when no title or artist matches.
+ */
+async function buildEntryFilter(
+  executor: Executor,
+  bandId: string,
+  searchText: string,
+): Promise<SQL | undefined> {
+  const isInBand = eq(repertoireOrder.bandId, bandId);
+  const queries = buildMatchQueries(searchText);
+  if (!queries) return isInBand;
+  const hasSong = (condition: SQL | undefined): SQL | undefined =>
+    and(
+      isInBand,
+      sql`${repertoireOrder.songId} in (select ${songs.id} from ${songs} where ${and(condition, isNull(songs.deletedAt))})`,
+    );
+  const nameFilter = hasSong(matchesNames(queries.prefixes));
+  const hasNameMatch = (await executor.$count(repertoireOrder, nameFilter)) > 0;
+  return hasNameMatch ? nameFilter : hasSong(matchesSearchText(searchText));
+}
+
+/**
+ * Narrows `filter` to the entries that can be among the first `limit` by date of play. That date has no index, but a
+ * song in no setlist has none, so only the first `limit` of those by title need sorting.
+ */
+function narrowToPlayCandidates(bandId: string, filter: SQL | undefined, limit: number): SQL {
+  const { songId, isSongRemoved, sortTitle } = repertoireOrder;
+  const key = sql`${songId}, ${repertoireOrder.bandId}`;
+  const matches = sql`select ${key} from ${repertoireOrder} where ${filter}`;
+  const isInSetlist = sql`${songId} in (${selectSetlistSongIds(bandId)})`;
+  return sql`(${key}) in (
+    select * from (
+      ${matches} and ${isInSetlist}
+      union all
+      select * from (${matches} and not ${isInSetlist} order by ${isSongRemoved}, ${sortTitle}, ${songId} limit ${limit})
+    )
+  )`;
+}
+
 /** Omits an entry whose song has not been downloaded yet. A deleted song has a tombstone. */
 export async function listEntries(
   executor: Executor,
-  bandId: string,
-  sort: RepertoireSort,
+  { bandId, sort, searchText }: EntryListOptions,
+  limit: number,
 ): Promise<EntrySummary[]> {
+  const filter = await buildEntryFilter(executor, bandId, searchText);
   return executor
     .select({
       id: repertoireEntries.id,
@@ -53,18 +114,41 @@ export async function listEntries(
       songId: repertoireEntries.songId,
       addedBy: repertoireEntries.addedBy,
       addedAt: repertoireEntries.addedAt,
-      isSongRemoved: isNotNull(songs.deletedAt).mapWith(Boolean),
+      isSongRemoved: repertoireOrder.isSongRemoved,
       title: songs.title,
       artistName: songs.artistName,
       originalKey: songs.originalKey,
       ...VOTE_COLUMNS,
       ...(isSortedByPlays(sort) && { lastPlayedDate: selectEntryPlayedDate() }),
     })
-    .from(repertoireEntries)
+    .from(repertoireOrder)
+    .innerJoin(repertoireEntries, eq(repertoireEntries.id, repertoireOrder.entryId))
     .innerJoin(repertoireVotes, VOTES_JOIN)
     .innerJoin(songs, SONG_JOIN)
+    .where(isSortedByPlays(sort) ? narrowToPlayCandidates(bandId, filter, limit) : filter)
+    .orderBy(...getRepertoireOrder(sort))
+    .limit(limit);
+}
+
+export async function readRepertoireSummary(
+  executor: Executor,
+  bandId: string,
+  searchText: string,
+): Promise<RepertoireSummary> {
+  const filter = await buildEntryFilter(executor, bandId, searchText);
+  const songCount = await executor.$count(
+    repertoireOrder,
+    and(filter, eq(repertoireOrder.isSongRemoved, false)),
+  );
+  const latestEntry = await executor
+    .select({ addedAt: repertoireEntries.addedAt })
+    .from(repertoireEntries)
+    .innerJoin(songs, SONG_JOIN)
     .where(eq(repertoireEntries.bandId, bandId))
-    .orderBy(...getRepertoireOrder(sort));
+    .orderBy(desc(repertoireEntries.addedAt))
+    .limit(1)
+    .get();
+  return { songCount, latestAddedAt: latestEntry?.addedAt ?? null };
 }
 
 /** Prepared, because each vote runs it for every row on screen. */
@@ -99,55 +183,39 @@ export async function countEntries(
   return counts ?? { songCount: 0, unvotedCount: 0 };
 }
 
-async function listSongIds(
-  executor: Executor,
-  bandId: string,
-  condition: SQL | undefined,
-): Promise<Set<string>> {
-  const rows = await executor
-    .select({ id: songs.id })
-    .from(repertoireEntries)
-    .innerJoin(songs, PLAYABLE_SONG_JOIN)
-    .where(and(eq(repertoireEntries.bandId, bandId), condition));
-  return new Set(rows.map((row) => row.id));
-}
-
-/**
- * Returns the band's songs whose title or artist matches `searchText`, or null when it has no words. The list
- * keeps its order instead of ranking them, so lyrics are searched only when no title or artist matches.
- */
-export async function findSongIds(
-  executor: Executor,
-  bandId: string,
-  searchText: string,
-): Promise<Set<string> | null> {
-  const queries = buildMatchQueries(searchText);
-  if (!queries) return null;
-  const nameMatchIds = await listSongIds(executor, bandId, matchesNames(queries.prefixes));
-  return nameMatchIds.size > 0 ? nameMatchIds : listSongIds(executor, bandId, matchesSearchText(searchText));
-}
-
-export function buildRepertoireSearchQuery(
-  bandId: string,
-  searchText: string,
-): DatabaseQuery<Set<string> | null> {
+export function buildRepertoireQuery(options: EntryListOptions): PagedQuery<EntrySummary> {
   return {
-    key: ['repertoireSearch', bandId, searchText],
-    tables: [repertoireEntries, songs],
-    read: (executor) => findSongIds(executor, bandId, searchText),
-    keepsPreviousData: true,
+    key: ['repertoire', options],
+    // Without `repertoireVotes`, so that a vote does not reload the list.
+    tables: [repertoireEntries, songs, setlistItems],
+    read: (executor, _userId, limit) => listEntries(executor, options, limit),
     isDiscardedWhenUnused: true,
   };
 }
 
-export function buildRepertoireQuery(bandId: string, sort: RepertoireSort): DatabaseQuery<EntrySummary[]> {
+export function buildRepertoireSummaryQuery(
+  bandId: string,
+  searchText: string,
+): DatabaseQuery<RepertoireSummary> {
   return {
-    key: ['repertoire', bandId, sort],
-    // Without `repertoireVotes`, so that a vote does not reload the list.
-    tables: [repertoireEntries, songs, setlistItems],
-    read: (executor) => listEntries(executor, bandId, sort),
+    key: ['repertoireSummary', bandId, searchText],
+    tables: [repertoireEntries, songs],
+    read: (executor) => readRepertoireSummary(executor, bandId, searchText),
     keepsPreviousData: true,
-    isDiscardedWhenUnused: true,
+  };
+}
+
+export function buildRepertoireSongIdsQuery(bandId: string): DatabaseQuery<string[]> {
+  return {
+    key: ['repertoireSongIds', bandId],
+    tables: [repertoireEntries],
+    read: async (executor) => {
+      const rows = await executor
+        .select({ songId: repertoireEntries.songId })
+        .from(repertoireEntries)
+        .where(eq(repertoireEntries.bandId, bandId));
+      return rows.map(({ songId }) => songId);
+    },
   };
 }
 

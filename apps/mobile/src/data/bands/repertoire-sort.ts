@@ -1,8 +1,8 @@
-import { asc, desc, isNotNull, type SQL } from 'drizzle-orm';
+import { asc, desc, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
-import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { repertoireOrder } from '../../database/view-tables.ts';
 import { selectLastPlayedDate } from '../setlists/history-queries.ts';
 import { getScheduleDate } from '../setlists/setlist-schedule.ts';
 
@@ -26,20 +26,16 @@ export const REPERTOIRE_SORT: LocalValue<RepertoireSort> = {
 
 /** Returns a subquery for the date on which an entry's band last played its song. */
 export function selectEntryPlayedDate(): SQL<string | null> {
-  return selectLastPlayedDate(
-    repertoireEntries.songId,
-    repertoireEntries.bandId,
-    getScheduleDate(new Date()),
-  );
+  return selectLastPlayedDate(repertoireOrder.songId, repertoireOrder.bandId, getScheduleDate(new Date()));
 }
 
 const SORT_TERMS: Record<RepertoireSort, () => SQL[]> = {
-  votesDescending: () => [desc(repertoireVotes.score), asc(songs.sortTitle)],
-  votesAscending: () => [asc(repertoireVotes.score), asc(songs.sortTitle)],
-  titleAscending: () => [asc(songs.sortTitle)],
-  titleDescending: () => [desc(songs.sortTitle)],
-  playedDescending: () => [desc(selectEntryPlayedDate()), asc(songs.sortTitle)],
-  playedAscending: () => [asc(selectEntryPlayedDate()), asc(songs.sortTitle)],
+  votesDescending: () => [desc(repertoireOrder.score), asc(repertoireOrder.sortTitle)],
+  votesAscending: () => [asc(repertoireOrder.score), asc(repertoireOrder.sortTitle)],
+  titleAscending: () => [asc(repertoireOrder.sortTitle)],
+  titleDescending: () => [desc(repertoireOrder.sortTitle)],
+  playedDescending: () => [desc(selectEntryPlayedDate()), asc(repertoireOrder.sortTitle)],
+  playedAscending: () => [asc(selectEntryPlayedDate()), asc(repertoireOrder.sortTitle)],
 };
 
 export function isSortedByPlays(sort: RepertoireSort): boolean {
@@ -50,7 +46,7 @@ export function isSortedByVotes(sort: RepertoireSort): boolean {
   return sort === 'votesDescending' || sort === 'votesAscending';
 }
 
-/** Returns the ORDER BY terms for entries joined with their votes and songs. Removed songs come last. */
+/** Returns the ORDER BY terms for `repertoireOrder`. Removed songs come last. */
 export function getRepertoireOrder(sort: RepertoireSort): SQL[] {
-  return [isNotNull(songs.deletedAt), ...SORT_TERMS[sort](), asc(repertoireEntries.songId)];
+  return [asc(repertoireOrder.isSongRemoved), ...SORT_TERMS[sort](), asc(repertoireOrder.songId)];
 }

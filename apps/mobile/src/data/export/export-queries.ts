@@ -11,7 +11,7 @@ import {
   songs,
   type SongRow,
 } from '../../database/view-tables.ts';
-import { isInLibrary } from '../song-list/song-filter.ts';
+import { isOwnSong } from '../song-list/song-filter.ts';
 
 export type ExportedSong = Omit<SongRow, 'lyrics'>;
 
@@ -19,7 +19,7 @@ export async function listLibrarySongIds(executor: Executor, userId: string): Pr
   const rows = await executor
     .select({ id: songs.id })
     .from(songs)
-    .where(isInLibrary(userId))
+    .where(isOwnSong(userId))
     .orderBy(songs.sortTitle);
   return rows.map(({ id }) => id);
 }

@@ -4,7 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songViews } from '../../database/local-tables.ts';
 import { readLocalValue } from '../../database/local-values.ts';
-import { bands, repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { bands, repertoireEntries, repertoireOrder, songs } from '../../database/view-tables.ts';
 import { getRepertoireOrder, REPERTOIRE_SORT } from '../bands/repertoire-sort.ts';
 import type { DatabaseQuery } from '../database-query.ts';
 import { readSetlist, SETLIST_TABLES } from '../setlists/setlist-queries.ts';
@@ -56,10 +56,9 @@ async function readRehearsalContent(
   if (!band) return null;
   const rows = await executor
     .select({ songId: songs.id, ...SONG_COLUMNS })
-    .from(repertoireEntries)
-    .innerJoin(repertoireVotes, eq(repertoireVotes.entryId, repertoireEntries.id))
-    .innerJoin(songs, eq(songs.id, repertoireEntries.songId))
-    .where(and(eq(repertoireEntries.bandId, source.id), isNull(songs.deletedAt)))
+    .from(repertoireOrder)
+    .innerJoin(songs, eq(songs.id, repertoireOrder.songId))
+    .where(and(eq(repertoireOrder.bandId, source.id), isNull(songs.deletedAt)))
     .orderBy(...getRepertoireOrder(await readLocalValue(executor, REPERTOIRE_SORT)));
   const items = rows.map((row) => buildQueueSong(row.songId, row));
   return { source, name: band.name, target: { bandId: source.id, setlistId: null }, items };

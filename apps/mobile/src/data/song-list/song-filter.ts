@@ -1,14 +1,7 @@
 import { foldText } from '@setlist/protocol';
 import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
-import {
-  bands,
-  repertoireEntries,
-  setlistItems,
-  setlists,
-  songs,
-  songTags,
-} from '../../database/view-tables.ts';
+import { bands, repertoireEntries, setlistItems, songs, songTags } from '../../database/view-tables.ts';
 
 /** Separates the spellings of one key in `SongFilter.originalKey`. */
 export const KEY_SPELLING_SEPARATOR = '/';
@@ -34,32 +27,36 @@ export interface SongFilter extends SongScope {
 export const SONG_FILTER_TABLES = [songs, songTags, bands, repertoireEntries, setlistItems];
 
 /** Returns a condition on `songs`: it belongs to `userId` and is not deleted. */
-export function isInLibrary(userId: string): SQL | undefined {
+export function isOwnSong(userId: string): SQL | undefined {
   return and(eq(songs.ownerId, userId), isNull(songs.deletedAt));
 }
 
-/** The rows of a band that the user has left remain until the next sync, so this joins `bands`. */
-const BAND_SONGS = sql`(
-  select ${repertoireEntries.songId} as song_id
-  from ${repertoireEntries} join ${bands} on ${eq(bands.id, repertoireEntries.bandId)}
-  union all
-  select ${setlistItems.songId}
-  from ${setlistItems} join ${setlists} on ${eq(setlists.id, setlistItems.setlistId)} join ${bands} on ${eq(bands.id, setlists.bandId)}
+/**
+ * Tests each song with an index search, which suits a list that holds most of `songs`. The rows of a band that the
+ * user has left remain until the next sync, so this joins `bands`.
+ */
+const IS_IN_ANY_BAND = sql`exists (
+  select 1 from (
+    select ${repertoireEntries.bandId} from ${repertoireEntries} where ${eq(repertoireEntries.songId, songs.id)}
+    union all
+    select ${setlistItems.bandId} from ${setlistItems} where ${eq(setlistItems.songId, songs.id)}
+  ) join ${bands} on ${bands.id} = band_id
 )`;
 
 /**
  * Selects the songs of the band's setlists with one index search per distinct song. A plain `distinct` would read
  * every item, and a band's items grow with each week that it plays.
  */
-function selectSetlistSongIds(bandId: string): SQL {
+export function selectSetlistSongIds(bandId: string): SQL {
   const firstSongId = sql`select min(${setlistItems.songId}) from ${setlistItems} where ${eq(setlistItems.bandId, bandId)}`;
   return sql`with recursive found(song_id) as (
     ${firstSongId}
     union all
     select (${firstSongId} and ${setlistItems.songId} > found.song_id) from found where found.song_id is not null
-  ) select song_id from found`;
+  ) select song_id from found where song_id is not null`;
 }
 
+/** Starts from the songs of the band, which can be a small part of `songs`. */
 function isInBand(bandId: string): SQL {
   return sql`${songs.id} in (
     select song_id from (
@@ -72,8 +69,7 @@ function isInBand(bandId: string): SQL {
 
 function isInScope(userId: string, { bandId, includesSharedSongs }: SongScope): SQL | undefined {
   if (bandId) return isInBand(bandId);
-  const isShared = sql`exists (select 1 from ${BAND_SONGS} where song_id = ${songs.id})`;
-  return or(eq(songs.ownerId, userId), includesSharedSongs ? isShared : undefined);
+  return or(eq(songs.ownerId, userId), includesSharedSongs ? IS_IN_ANY_BAND : undefined);
 }
 
 function hasTag(tag: string): SQL {

@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songNotes, songs, type SongRow } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
-import { isInLibrary } from '../song-list/song-filter.ts';
+import { isOwnSong } from '../song-list/song-filter.ts';
 
 export type LibrarySong = Omit<SongRow, 'lyrics'> & { note: string | null };
 
@@ -13,7 +13,7 @@ async function listLibrarySongs(executor: Executor, userId: string, condition: S
     .select({ ...columns, note: songNotes.text })
     .from(songs)
     .leftJoin(songNotes, eq(songNotes.songId, songs.id))
-    .where(and(isInLibrary(userId), condition));
+    .where(and(isOwnSong(userId), condition));
 }
 
 export function listSongsByTitle(

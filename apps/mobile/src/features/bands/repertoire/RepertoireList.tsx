@@ -17,13 +17,13 @@ import { canRemoveEntry } from './repertoire-rules.ts';
 import { RepertoireEntryMenu } from './RepertoireEntryMenu.tsx';
 import { RepertoireEntryRow } from './RepertoireEntryRow.tsx';
 import { SortBar } from './SortBar.tsx';
-import { useEntrySearch } from './use-entry-search.ts';
 import type { RepertoireActions } from './use-repertoire-actions.ts';
 import { VoteControl } from './VoteControl.tsx';
 
 interface RepertoireListProps {
   band: Band;
   entries: EntrySummary[];
+  songCount: number;
   searchText: string;
   sort: RepertoireSort;
   isOrderOutdated: boolean;
@@ -33,6 +33,7 @@ interface RepertoireListProps {
   onSortChange: (sort: RepertoireSort) => void;
   /** Called for each touch, and for each vote, which a screen reader casts without a touch. */
   onInteraction: () => void;
+  onEndReached: () => void;
 }
 
 function getEntryId(entry: EntrySummary): string {
@@ -73,6 +74,7 @@ function RemoveButton({ band, entry, onPress }: RemoveButtonProps): ReactElement
 export function RepertoireList({
   band,
   entries,
+  songCount,
   searchText,
   sort,
   isOrderOutdated,
@@ -80,12 +82,12 @@ export function RepertoireList({
   actions,
   onSortChange,
   onInteraction,
+  onEndReached,
 }: RepertoireListProps): ReactElement {
   const translate = useTranslate();
   const listRef = useRef<FlashListRef<EntrySummary>>(null);
   const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
-  const shownEntries = useEntrySearch(band.id, entries, searchText);
-  const removedEntries = shownEntries.filter((entry) => entry.isSongRemoved);
+  const removedEntries = entries.filter((entry) => entry.isSongRemoved);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -103,7 +105,7 @@ export function RepertoireList({
     return <RepertoireEntryRow entry={entry} control={control} onOpenMenu={() => setMenuEntry(entry)} />;
   }
 
-  if (shownEntries.length === 0) return <NoSongsFound searchText={searchText} />;
+  if (entries.length === 0) return <NoSongsFound searchText={searchText} />;
   const cleanUpButton = (
     <Button
       variant="muted"
@@ -116,7 +118,7 @@ export function RepertoireList({
   return (
     <>
       <SortBar
-        songCount={shownEntries.length - removedEntries.length}
+        songCount={songCount}
         sort={sort}
         isOrderOutdated={isOrderOutdated}
         onSortChange={onSortChange}
@@ -124,10 +126,12 @@ export function RepertoireList({
       <View style={styles.list} onTouchStart={onInteraction}>
         <List
           ref={listRef}
-          data={shownEntries}
+          data={entries}
           keyExtractor={getEntryId}
           renderItem={renderEntry}
           ListFooterComponent={removedEntries.length > 1 ? cleanUpButton : null}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
         />
       </View>
       <RepertoireEntryMenu

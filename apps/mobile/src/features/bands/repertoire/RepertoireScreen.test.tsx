@@ -1,8 +1,9 @@
 import { buildEntryDocumentId } from '@setlist/protocol';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildEntry } from '../../../../test/builders.ts';
+import { buildEntry, buildSong } from '../../../../test/builders.ts';
 import { renderApp } from '../../../../test/render-app.tsx';
 import { autumn, band, blue, renderBand, unsharedSong } from '../../../../test/render-band.ts';
+import { FIRST_PAGE_SIZE } from '../../../data/database-query.ts';
 import { FREEZE_TIMEOUT_MS } from './order-state.ts';
 
 const REPERTOIRE_URL = `/bands/${band.id}/repertoire`;
@@ -174,6 +175,20 @@ describe('entries', () => {
     await user.paste(screen.getByRole('searchbox'), 'lantern');
 
     await expectRows('Blue: 0');
+  });
+
+  test('search finds a song beyond the first page', async () => {
+    const songs = Array.from({ length: FIRST_PAGE_SIZE + 1 }, (_, index) =>
+      buildSong({ title: `Song ${index + 1}` }),
+    );
+    const repertoireEntry = songs.map((song) => buildEntry(band, song));
+    const { user } = await renderBand(REPERTOIRE_URL, { song: songs, repertoireEntry });
+    await screen.findByText(`${songs.length} songs`);
+
+    await user.press(await findButton('Search'));
+    await user.paste(screen.getByRole('searchbox'), `Song ${songs.length}`);
+
+    await expectRows(`Song ${songs.length}: 0`);
   });
 
   test('songs are added from the library', async () => {

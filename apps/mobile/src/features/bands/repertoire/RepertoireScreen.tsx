@@ -10,8 +10,13 @@ import { StyleSheet } from 'react-native';
 import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
 import { SongSearchField } from '../../../components/song-list/SongSearchField.tsx';
 import { SyncIndicator } from '../../../components/sync/SyncIndicator.tsx';
+import {
+  buildRepertoireSongIdsQuery,
+  buildRepertoireSummaryQuery,
+} from '../../../data/bands/repertoire-queries.ts';
 import { REPERTOIRE_SORT, type RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
 import { useRepertoireVisit } from '../../../data/bands/use-repertoire-visit.ts';
+import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 import { useLocalValue } from '../../../data/use-local-value.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { getBandHref } from '../../../navigation/routes.ts';
@@ -32,19 +37,26 @@ import { useRepertoire } from './use-repertoire.ts';
 function BandRepertoire({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const [sort, updateSort] = useLocalValue(REPERTOIRE_SORT);
-  const { entries, isError, isOrderOutdated, freezeOrder, updateOrder } = useRepertoire(band.id, sort);
-  const actions = useRepertoireActions(band, updateOrder);
   const [searchText, setSearchText] = useState<string | null>(null);
   const [isRemoving, setIsRemoving] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const songIds = entries?.map((entry) => entry.songId);
-  const hasEntries = Boolean(entries?.length);
+  const listOptions = { bandId: band.id, sort, searchText: searchText ?? '' };
+  const { entries, isError, isOrderOutdated, loadMore, freezeOrder, updateOrder } =
+    useRepertoire(listOptions);
+  const actions = useRepertoireActions(band, updateOrder);
+  const summaryQuery = useDatabaseQuery(buildRepertoireSummaryQuery(band.id, listOptions.searchText));
+  const { data: songIds } = useDatabaseQuery({
+    ...buildRepertoireSongIdsQuery(band.id),
+    isPaused: !isPickerOpen,
+  });
+  const summary = summaryQuery.data;
+  const latestAddedAt = summary?.latestAddedAt ?? null;
+  const hasEntries = latestAddedAt !== null;
   const isSearching = hasEntries && searchText !== null;
 
   const [, recordVisit] = useRepertoireVisit(band);
-  const latestAddedAt = entries?.reduce((time, { addedAt }) => Math.max(time, addedAt), 0) ?? 0;
   const handleEntriesShown = useEffectEvent(recordVisit);
-  useEffect(() => handleEntriesShown(latestAddedAt), [latestAddedAt]);
+  useEffect(() => handleEntriesShown(latestAddedAt ?? 0), [latestAddedAt]);
 
   function changeSort(nextSort: RepertoireSort): void {
     updateSort(() => nextSort);
@@ -59,8 +71,9 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
 
   function renderContent(): ReactElement {
     if (isError) return <ErrorState onRetry={updateOrder} />;
-    if (!entries) return <LoadingState />;
-    if (entries.length === 0) {
+    if (summaryQuery.isError) return <ErrorState onRetry={() => void summaryQuery.refetch()} />;
+    if (!entries || !summary) return <LoadingState />;
+    if (!hasEntries) {
       return (
         <EmptyState
           icon={Music}
@@ -75,13 +88,15 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
       <RepertoireList
         band={band}
         entries={entries}
-        searchText={searchText ?? ''}
+        songCount={summary.songCount}
+        searchText={listOptions.searchText}
         sort={sort}
         isOrderOutdated={isOrderOutdated}
         isRemoving={isRemoving}
         actions={actions}
         onSortChange={changeSort}
         onInteraction={freezeOrder}
+        onEndReached={loadMore}
       />
     );
   }
@@ -109,7 +124,7 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
     <Button
       icon={Play}
       label={translate('repertoire.rehearsal')}
-      isDisabled={entries?.every((entry) => entry.isSongRemoved)}
+      isDisabled={summary?.songCount === 0}
       onPress={actions.startRehearsal}
     />
   );

@@ -5,16 +5,18 @@ import { useAccount } from '../../../data/account/account-context.ts';
 import {
   buildRepertoireQuery,
   subscribeToVotes,
+  type EntryListOptions,
   type EntrySummary,
 } from '../../../data/bands/repertoire-queries.ts';
-import { isSortedByVotes, type RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
-import { useDatabaseQuery } from '../../../data/use-database-query.ts';
+import { isSortedByVotes } from '../../../data/bands/repertoire-sort.ts';
+import { usePagedQuery } from '../../../data/use-paged-query.ts';
 import { getSortDelayMs, reduceOrder, SORTED_ORDER } from './order-state.ts';
 
 export interface Repertoire {
   /** Undefined until they have been read. Their votes may be outdated; `useEntryVotes` has the current ones. */
   entries: EntrySummary[] | undefined;
   isError: boolean;
+  loadMore: () => void;
   /** Votes changed while the order was frozen. */
   isOrderOutdated: boolean;
   /** Keeps every row at its index until `FREEZE_TIMEOUT_MS` after the last call. */
@@ -23,18 +25,33 @@ export interface Repertoire {
   updateOrder: () => void;
 }
 
-/** Returns the entries of `bandId` in an order that does not change while the user is voting. */
-export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire {
+/** Returns the entries, a page at a time, in an order that does not change while the user is voting. */
+export function useRepertoire(options: EntryListOptions): Repertoire {
+  const { sort } = options;
   const { database } = useAccount();
   const isFocused = useIsFocused();
   const [order, dispatch] = useReducer(reduceOrder, SORTED_ORDER);
-  const { data: sortedEntries, isError, refetch } = useDatabaseQuery(buildRepertoireQuery(bandId, sort));
+  const {
+    rows: sortedEntries,
+    keyHash,
+    isError,
+    isOutdated,
+    loadMore,
+    retry,
+  } = usePagedQuery(buildRepertoireQuery(options));
   const sortDelayMs = isFocused ? getSortDelayMs(order) : null;
 
   function updateOrder(): void {
     dispatch({ type: 'sorted' });
-    void refetch();
+    retry();
   }
+
+  function freezeOrder(): void {
+    if (sortedEntries && !isOutdated) dispatch({ type: 'touched', entries: sortedEntries });
+  }
+
+  // Another sort or search has other rows.
+  useEffect(() => dispatch({ type: 'sorted' }), [keyHash]);
 
   useEffect(() => {
     if (sortedEntries) dispatch({ type: 'entriesRead', entries: sortedEntries });
@@ -56,7 +73,8 @@ export function useRepertoire(bandId: string, sort: RepertoireSort): Repertoire 
     entries: order.frozenEntries ?? sortedEntries,
     isError,
     isOrderOutdated: order.frozenEntries !== null && order.hasUnsortedVotes,
-    freezeOrder: () => sortedEntries && dispatch({ type: 'touched', entries: sortedEntries }),
+    loadMore,
+    freezeOrder,
     updateOrder,
   };
 }
