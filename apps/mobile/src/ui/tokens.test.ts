@@ -2,7 +2,7 @@ import { AVATAR_COLORS, DARK_COLORS, LIGHT_COLORS, TONE_COLORS } from './tokens.
 
 const MIN_CONTRAST_RATIO = 4.5;
 const TEXT_COLORS = ['text', 'textMuted', 'accent', 'positive', 'danger'] as const;
-const SURFACES = ['background', 'surface', 'surfaceMuted', 'accentMuted'] as const;
+const SURFACES = ['background', 'surface', 'surfaceMuted', 'accentMuted', 'accentCard'] as const;
 const COLOR_PAIRS = [
   ...SURFACES.flatMap((fill) => TEXT_COLORS.map((content) => ({ fill, content }))),
   ...Object.values(TONE_COLORS),

@@ -13,6 +13,8 @@ export const LIGHT_COLORS = {
   /** Content on a fill of `accent`, `positive` or `danger`. */
   onAccent: '#FFFFFF',
   accentMuted: '#FCE9DC',
+  accentCard: '#FCE9DC',
+  accentCardBorder: '#FCE9DC',
   positive: '#17703F',
   positiveMuted: '#DFF2E6',
   danger: '#B0124A',
@@ -34,6 +36,9 @@ export const DARK_COLORS: Colors = {
   accent: '#FFB04A',
   onAccent: '#1F1300',
   accentMuted: '#3A2A13',
+  // A large area of dark amber looks brown, so the card has an amber outline instead.
+  accentCard: '#1D1A17',
+  accentCardBorder: '#B57D33',
   positive: '#6FD69B',
   positiveMuted: '#16301F',
   danger: '#FF8FA8',

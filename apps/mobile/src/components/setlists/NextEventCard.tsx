@@ -62,7 +62,7 @@ export function NextEventCard({ setlist }: { setlist: SetlistSummary }): ReactEl
         </Text>
         <ChangeCount setlistId={setlist.id} />
       </Touchable>
-      <AttendanceButtons setlist={setlist} fillColor="surface" style={styles.answers} />
+      <AttendanceButtons setlist={setlist} fillColor="surfaceRaised" style={styles.answers} />
       <View style={styles.footer}>
         <View style={[styles.readiness, undownloadedPageCount === undefined && styles.hidden]}>
           <Icon icon={icon} size={18} color={color} />

@@ -33,7 +33,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  accent: { padding: SPACING.xl, borderRadius: RADIUS.card, backgroundColor: colors.accentMuted },
+  accent: {
+    padding: SPACING.xl,
+    borderWidth: 1,
+    borderColor: colors.accentCardBorder,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accentCard,
+  },
   group: { paddingVertical: 0, overflow: 'hidden' },
   rows: { marginBottom: -1 },
 }));
