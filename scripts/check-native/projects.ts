@@ -5,6 +5,7 @@ import { IOSConfig } from 'expo/config-plugins';
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
 
 const APP_IDENTIFIER = 'org.check.setlist';
+const PUBLIC_URL = 'https://setlist.example';
 const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'locales', 'package.json', 'plugins'];
 const PRIVACY_MANIFEST_NAME = 'PrivacyInfo.xcprivacy';
 /** Each entry is a glob in the generated projects, and a pattern that all of its files must match. */
@@ -19,6 +20,15 @@ const EXPECTED_CONTENTS: [glob: string, pattern: RegExp][] = [
     new RegExp(`IDENTIFIER = "?${APP_IDENTIFIER}\\.expo-sharing-extension`),
   ],
   ['ios/*/*.entitlements', new RegExp(`>group\\.${APP_IDENTIFIER}<`)],
+  // An invite opens in the app. Every other page of PUBLIC_URL stays in the browser.
+  [
+    'ios/ChordSheetSetlist/*.entitlements',
+    /associated-domains<\/key>\s*<array>\s*<string>applinks:setlist\.example</,
+  ],
+  [
+    'android/app/src/main/AndroidManifest.xml',
+    /autoVerify="true"[^>]*>\s*<action [^>]*VIEW"\/>\s*<data android:scheme="https" android:host="setlist\.example" android:pathPrefix="\/join\/"/,
+  ],
   // The reason for using the app group's UserDefaults.
   [`ios/*/${PRIVACY_MANIFEST_NAME}`, />1C8F\.1</],
   [`ios/expo-sharing-extension/${PRIVACY_MANIFEST_NAME}`, /NSPrivacyAccessedAPICategoryUserDefaults/],
@@ -65,6 +75,6 @@ export async function checkProjects(): Promise<string[]> {
   for (const name of PREBUILD_INPUTS) {
     await cp(path.join(MOBILE_DIRECTORY, name), path.join(directory.path, name), { recursive: true });
   }
-  await runExpo(['prebuild', directory.path, '--no-install'], { APP_IDENTIFIER });
+  await runExpo(['prebuild', directory.path, '--no-install'], { APP_IDENTIFIER, PUBLIC_URL });
   return [...checkContents(directory.path), ...checkPrivacyManifests(directory.path)];
 }
