@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { createServer as createTcpServer, type AddressInfo } from 'node:net';
+
 import type { LogLevel } from 'fastify';
 
 import type { SignInCodeMessage } from '../src/auth/mailer.ts';
@@ -11,6 +14,8 @@ import { seedDemoData } from './demo/seed.ts';
 import { addDevRoutes } from './dev-routes.ts';
 import { createInMemoryMailer } from './in-memory-mailer.ts';
 
+const LOOPBACK_HOST = '127.0.0.1';
+
 export const DEV_AUTH_SECRET = 'development-only';
 
 export const UNLIMITED_RATE_LIMITS = Object.fromEntries(
@@ -22,6 +27,8 @@ export interface DevServerOptions {
   host?: string;
   /** Defaults to a free port. */
   port?: number;
+  /** Defaults to the server's own address. */
+  publicUrl?: string;
   shouldSeedDemoData?: boolean;
   onSignInCode?: (message: SignInCodeMessage) => void;
   clock?: Clock;
@@ -36,9 +43,18 @@ export interface DevServer {
   close(): Promise<void>;
 }
 
+/** The port is part of the public URL, which the server needs before it listens. */
+async function findFreePort(host: string): Promise<number> {
+  const server = createTcpServer().listen(0, host);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
 /** Creates and migrates the database, then listens with a mailer that sends nothing. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, host = '127.0.0.1', port = 0, clock = systemClock } = options;
+  const { databaseUrl, host = LOOPBACK_HOST, clock = systemClock } = options;
   await createDatabaseIfMissing(databaseUrl);
   const database = openDatabase(databaseUrl);
   await migrateDatabase(database);
@@ -47,11 +63,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const mailer = createInMemoryMailer((message) => {
     if (server.server.listening) options.onSignInCode?.(message);
   });
+  const port = options.port || (await findFreePort(host));
   const server = await createServer({
     database,
     mailer,
     clock,
     authSecret: DEV_AUTH_SECRET,
+    publicUrl: options.publicUrl ?? `http://${host === '0.0.0.0' ? LOOPBACK_HOST : host}:${port}`,
     rateLimits: options.rateLimits ?? UNLIMITED_RATE_LIMITS,
     trustedProxies: [],
     logging: { level: options.logLevel ?? 'error' },
@@ -72,7 +90,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     const url = await server.listen({ host, port });
     return {
       url,
-      port: Number(new URL(url).port),
+      port,
       findSignInCode: mailer.findSignInCode,
       close: closeServer,
     };

@@ -1,5 +1,6 @@
 import { formatCode } from '@setlist/protocol';
 
+import { readPublicUrl } from '../src/configuration.ts';
 import { closeOnSignal, exitWithError } from '../src/operations/exit.ts';
 import { DEFAULT_DATABASE_URL } from './databases.ts';
 import { DEMO_EMAIL } from './demo/users.ts';
@@ -9,6 +10,7 @@ const server = await startDevServer({
   databaseUrl: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
   host: process.env.HOST || undefined,
   port: Number(process.env.PORT || 3000),
+  publicUrl: readPublicUrl(process.env),
   shouldSeedDemoData: true,
   onSignInCode: ({ email, code }) => console.log(`Sign-in code for ${email}: ${formatCode(code)}`),
 }).catch(exitWithError);

@@ -7,6 +7,13 @@ const proxySchema = z.union(
   'must be a comma-separated list of IP addresses or CIDR ranges',
 );
 
+/** The pages link to each other by absolute paths, so the URL cannot have a path of its own. */
+const originSchema = z
+  .url({ protocol: /^https?$/, abort: true, error: 'must be an https:// or http:// URL' })
+  .transform((url) => new URL(url))
+  .refine(({ href, origin }) => href === `${origin}/`, 'must have no path, query or credentials')
+  .transform(({ origin }) => origin);
+
 const configurationSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   AUTH_SECRET: z
@@ -14,6 +21,7 @@ const configurationSchema = z.object({
     .min(MIN_SECRET_LENGTH),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be the sender address of sign-in emails').includes('@'),
+  PUBLIC_URL: originSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: z
@@ -42,6 +50,10 @@ export function readConfiguration(environment: Environment): z.infer<typeof conf
 
 export function readDatabaseUrl(environment: Environment): string {
   return parseEnvironment(configurationSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+export function readPublicUrl(environment: Environment): string | undefined {
+  return parseEnvironment(configurationSchema.pick({ PUBLIC_URL: true }), environment).PUBLIC_URL;
 }
 
 export function readRestoreConfiguration(environment: Environment): {

@@ -17,6 +17,7 @@ async function startServer(): Promise<void> {
     mailer: createSmtpMailer({ smtpUrl: configuration.SMTP_URL, mailFrom: configuration.MAIL_FROM }),
     clock: systemClock,
     authSecret: configuration.AUTH_SECRET,
+    publicUrl: configuration.PUBLIC_URL,
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxies: configuration.TRUSTED_PROXIES,
     logging: { level: configuration.LOG_LEVEL },

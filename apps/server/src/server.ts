@@ -12,7 +12,7 @@ import { requireAuthentication } from './auth/authentication.ts';
 import { bandRoutes } from './bands/band-routes.ts';
 import { MINUTE_MS } from './clock.ts';
 import { ApiError, sendError } from './http/errors.ts';
-import { buildLoggerOptions, type LoggingOptions } from './http/logging.ts';
+import { buildLoggerOptions, RedactingLogController, type LoggingOptions } from './http/logging.ts';
 import { OPENAPI_OPTIONS } from './http/openapi.ts';
 import { createRateLimiter, type RateLimits } from './http/rate-limits.ts';
 import { DEFAULT_LIVE_OPTIONS, type LiveOptions } from './live/live-options.ts';
@@ -27,11 +27,16 @@ import { shareLinkRoutes } from './setlists/share-link-routes.ts';
 import { createLockRetrier } from './sync/locks/lock-retries.ts';
 import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/quotas/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
+import { sendNegotiatedError } from './web/error-page.ts';
+import { webRoutes } from './web/web-routes.ts';
 
 // `closeTimeout` bounds how long an unresponsive client delays the shutdown.
 const WEBSOCKET_OPTIONS = { maxPayload: LIMITS.socketMessageBytes, closeTimeout: 2_000 };
 
-export interface ServerDependencies extends Pick<Services, 'database' | 'mailer' | 'clock' | 'authSecret'> {
+export interface ServerDependencies extends Pick<
+  Services,
+  'database' | 'mailer' | 'clock' | 'authSecret' | 'publicUrl'
+> {
   rateLimits: RateLimits;
   /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
@@ -44,13 +49,16 @@ export interface ServerDependencies extends Pick<Services, 'database' | 'mailer'
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { database, mailer, clock, authSecret, rateLimits, trustedProxies, logging, liveOptions } =
     dependencies;
+  const { publicUrl } = dependencies;
+  const sendUnroutedError = publicUrl ? sendNegotiatedError : sendError;
   const server = Fastify({
     logger: buildLoggerOptions(logging),
+    logController: new RedactingLogController(),
     trustProxy: trustedProxies,
     bodyLimit: LIMITS.requestBytes,
     connectionTimeout: MINUTE_MS,
     requestTimeout: 2 * MINUTE_MS,
-    frameworkErrors: sendError,
+    frameworkErrors: sendUnroutedError,
     // A request that arrives during shutdown is served. Fastify's own 503 has another error format.
     return503OnClosing: false,
   });
@@ -61,6 +69,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     mailer,
     clock,
     authSecret,
+    publicUrl,
     rateLimiter,
     runWithLockRetries: createLockRetrier(),
     storageLimits,
@@ -71,7 +80,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) =>
-    sendError(new ApiError('notFound', 'no route matches the method and path'), request, reply),
+    sendUnroutedError(new ApiError('notFound', 'no route matches the method and path'), request, reply),
   );
   server.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
@@ -97,6 +106,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     }
     await api.register(liveRoutes, { services, options: { ...DEFAULT_LIVE_OPTIONS, ...liveOptions } });
   });
+  if (publicUrl) await server.register(webRoutes, { services: { ...services, publicUrl } });
   schedulePeriodicTask(server, {
     name: 'cleanup',
     intervalMs: CLEANUP_INTERVAL_MS,

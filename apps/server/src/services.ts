@@ -14,10 +14,17 @@ export interface Services {
   clock: Clock;
   /** The key of the hashes of sign-in codes and email addresses, from which user ids are derived. */
   authSecret: string;
+  /** The origin of the web pages, such as `https://setlist.example`. Without it the server has none. */
+  publicUrl?: string;
   rateLimiter: RateLimiter;
   runWithLockRetries: LockRetrier;
   storageLimits: StorageLimits;
   log: FastifyBaseLogger;
+}
+
+/** What the web routes get, which exist only with a `publicUrl`. */
+export interface WebServices extends Services {
+  publicUrl: string;
 }
 
 /** What a write of documents needs, which a command can provide without a server. */

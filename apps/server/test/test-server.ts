@@ -10,6 +10,8 @@ import { migrateDatabase } from '../src/database/migrate.ts';
 import { createServer, type ServerDependencies } from '../src/server.ts';
 import { waitUntil } from './wait-until.ts';
 
+export const TEST_PUBLIC_URL = 'https://setlist.example';
+
 /** A clock that moves only when a test moves it. */
 function createTestClock() {
   let time = Date.UTC(2030, 0, 1);
@@ -40,6 +42,7 @@ export class TestServer {
       mailer: this.mailer,
       clock: this.clock,
       authSecret: DEV_AUTH_SECRET,
+      publicUrl: TEST_PUBLIC_URL,
       rateLimits: UNLIMITED_RATE_LIMITS,
       trustedProxies: [],
       logging: { level: 'info', stream: { write: (line) => this.logLines.push(line) } },

@@ -38,16 +38,28 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('serverError', 'Internal server error');
 }
 
-export function sendError(
+/** Logs `error` if it is the server's fault, and sets the status and headers of `reply`. Returns what may be sent. */
+export function prepareErrorReply(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
-  const { code, message, retryAfterSeconds } = convertToApiError(error);
+): ApiError {
+  const apiError = convertToApiError(error);
+  const { code, retryAfterSeconds } = apiError;
   // A client that disconnects closes the stream of its response.
   const isAborted = reply.raw.destroyed && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
   if (code === 'serverError' && !isAborted) request.log.error({ err: error }, 'request failed');
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
-  reply.code(STATUS_BY_CODE[code]).send({ code, error: message, retryAfterSeconds });
+  reply.code(STATUS_BY_CODE[code]);
+  return apiError;
+}
+
+export function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, retryAfterSeconds } = prepareErrorReply(error, request, reply);
+  reply.send({ code, error: message, retryAfterSeconds });
 }

@@ -1,13 +1,15 @@
 import { once } from 'node:events';
 
 import { API_PATHS } from '@setlist/protocol';
+import Fastify from 'fastify';
 import { WebSocket } from 'ws';
 
 import { buildCreateSetlist, buildCreateSong, createBand } from '../../test/builders.ts';
-import { REFUSED_EMAIL, startSmtpReceiver } from '../../test/smtp-receiver.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { REFUSED_EMAIL, startSmtpReceiver } from '../../test/smtp-receiver.ts';
 import { openAuthenticatedSocket } from '../../test/test-socket.ts';
 import { createSmtpMailer } from '../auth/smtp-mailer.ts';
+import { buildLoggerOptions, RedactingLogController } from './logging.ts';
 
 const testServer = setUpTestServer();
 
@@ -39,6 +41,9 @@ test('the log of refused requests holds none of their text', async () => {
 
   await client.sendRequest({ url: '/PrivatePath?title=PrivateTitle' });
   await client.sendRequest({ url: '/PrivatePath%E0%A4%A' });
+  for (const url of ['/s/PrivateToken/x', '/fonts/PrivateToken%E0', `/fonts/${'PrivateToken'.repeat(20)}`]) {
+    await client.sendRequest({ url: `${url}?lang=PrivateQuery`, headers: { accept: 'text/html' } });
+  }
   await client.sendRequest({
     method: 'POST',
     url: API_PATHS.mutations,
@@ -48,6 +53,20 @@ test('the log of refused requests holds none of their text', async () => {
   await once(new WebSocket(`${testServer.url}/api/health?title=PrivateTitle`), 'close');
 
   expect(testServer.logLines.join()).not.toContain('Private');
+});
+
+test('the warning about a second reply does not hold the URL', async () => {
+  const logLines: string[] = [];
+  const server = Fastify({
+    logger: buildLoggerOptions({ level: 'warn', stream: { write: (line) => logLines.push(line) } }),
+    logController: new RedactingLogController(),
+  });
+  server.get('/:token', (_request, reply) => void reply.send('first').send('second'));
+
+  await server.inject({ url: '/PrivateToken' });
+
+  expect(logLines.join()).toContain('already sent');
+  expect(logLines.join()).not.toContain('Private');
 });
 
 test('a failed query is logged with its SQLSTATE and stack, and without its parameters', async () => {

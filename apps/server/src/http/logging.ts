@@ -1,4 +1,4 @@
-import type { FastifyRequest, FastifyServerOptions, LogLevel } from 'fastify';
+import { LogController, type FastifyRequest, type FastifyServerOptions, type LogLevel } from 'fastify';
 
 export interface LoggingOptions {
   level: LogLevel;
@@ -21,9 +21,28 @@ function serializeError(error: Error): LoggedError {
   };
 }
 
-/** Logs the route pattern, because the URL of a lyrics lookup holds a title. */
+/** Logs the route pattern, because a URL can hold a title, a token or an invite code. */
 function serializeRequest(request: FastifyRequest): { method: string; route: string | undefined } {
   return { method: request.method, route: request.routeOptions.url };
+}
+
+/** Replaces the lines in which Fastify quotes a request's URL or an error's message. */
+export class RedactingLogController extends LogController {
+  override routeNotFound(request: FastifyRequest): void {
+    request.log.info('route not found');
+  }
+
+  override defaultErrorLog(error: Error, request: FastifyRequest): void {
+    request.log.error({ err: error }, 'error handler failed');
+  }
+
+  override replyAlreadySent(error: Error, request: FastifyRequest): void {
+    request.log.warn({ err: error }, 'reply was already sent');
+  }
+
+  override headersAlreadySent(error: Error, request: FastifyRequest): void {
+    request.log.warn({ err: error }, 'headers were already sent');
+  }
 }
 
 /** Returns logger options under which no title, lyric, email address, code or token is written. */

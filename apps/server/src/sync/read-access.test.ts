@@ -3,10 +3,13 @@ import type { InjectOptions } from 'fastify';
 
 import { buildDownloadRequest, buildUploadRequest } from '../../dev/page-images.ts';
 import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
+import { recordRoutes } from '../../test/record-routes.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { generateShareToken } from '../auth/secrets.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
+import { FONT_PATH } from '../web/fonts.ts';
 
+const routes = recordRoutes();
 const testServer = setUpTestServer();
 
 describe('documents', () => {
@@ -104,6 +107,9 @@ describe('routes', () => {
   ];
   const CASES: RouteCase[] = [
     ['GET', HEALTH_PATH, PUBLIC, () => ({})],
+    ['GET', FONT_PATH, PUBLIC, () => ({ url: '/fonts/inter-latin-400-normal.woff2' })],
+    // The socket authenticates with its first message. A request that is not an upgrade gets nothing.
+    ['GET', API_PATHS.live, [404, 404, 404, 404, 404], () => ({})],
     ['POST', API_PATHS.signInCodes, PUBLIC, () => ({ body: { email, language: 'en' } })],
     ['POST', API_PATHS.authTokens, [400, 400, 400, 400, 400], () => ({ body: { email, code: 'wrong' } })],
     ['DELETE', API_PATHS.currentAuthToken, SIGNED_IN, () => ({})],
@@ -149,13 +155,7 @@ describe('routes', () => {
   ];
 
   test('the table covers every HTTP route', () => {
-    const routes = Object.entries(testServer.server.swagger().paths!).flatMap(([path, operations]) =>
-      Object.keys(operations!).map(
-        (method) => `${method.toUpperCase()} ${path.replaceAll(/{(\w+)}/g, ':$1')}`,
-      ),
-    );
-
-    expect(CASES.map(([method, url]) => `${method} ${url}`).sort()).toEqual(routes.sort());
+    expect(CASES.map(([method, url]) => `${method} ${url}`).sort()).toEqual(routes.toSorted());
   });
 
   test.each(CASES)(`%s %s answers %j to ${ROLES.join(', ')}`, async (method, url, expected, buildOptions) => {

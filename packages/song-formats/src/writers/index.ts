@@ -1,6 +1,6 @@
 // Also exported as `@setlist/song-formats/writers`, which loads without the ZIP and HTML libraries of the importers.
 export { buildExportFileName } from './export-file-name.ts';
-export { PRINT_MARGIN } from './print/html.ts';
+export { escapeHtml, PRINT_MARGIN } from './print/html.ts';
 export { formatSetlistAsFloorHtml } from './print/setlist-floor-html.ts';
 export { formatSetlistAsSheetsHtml } from './print/setlist-sheets-html.ts';
 export { formatSongAsHtml } from './print/song-html.ts';
