@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await findButton(name));
 }
 
 export async function fillField(label: string, text: string) {
@@ -10,7 +14,7 @@ export async function fillField(label: string, text: string) {
 
 /** Delivers two presses with no timer between them, as a busy JavaScript thread receives a double tap. */
 export async function doublePressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
+  const button = await findButton(name);
   const event = { currentTarget: button, target: button, nativeEvent: {} };
   await act(async () => {
     button.props.onClick(event);

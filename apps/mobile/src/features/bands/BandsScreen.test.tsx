@@ -2,13 +2,10 @@ import { buildDocumentId } from '@setlist/protocol';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildBand, buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { findButton } from '../../../test/user-actions.ts';
 
 const ownBand = buildBand();
 const joinedBand = buildBand({ name: 'South', ownerId: OTHER_USER_ID, inviteCode: 'ABCD2345' });
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 function renderBands(initialUrl: string) {
   return renderSignedInApp({ initialUrl, documents: { band: [ownBand, joinedBand] } });

@@ -1,64 +1,11 @@
-import { LIMITS, type Song } from '@setlist/protocol';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { LIMITS } from '@setlist/protocol';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildSong } from '../../../test/builders.ts';
-import { createFakeServices } from '../../../test/fake-services.ts';
-import { renderApp } from '../../../test/render-app.tsx';
-import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { setKeyboardHeight } from '../../../test/keyboard.ts';
+import { BODY_LABEL, renderEditor } from '../../../test/render-editor.ts';
 import { doublePressButton } from '../../../test/user-actions.ts';
-
-/** Returns services whose database refuses to insert while `disk.isFull` is set. */
-function createServicesWithDisk() {
-  const services = createFakeServices();
-  const disk = { isFull: false };
-  const { openConnection } = services.sqlite;
-  services.sqlite.openConnection = async (fileName) => {
-    const connection = await openConnection(fileName);
-    return {
-      ...connection,
-      async executeRaw(sql, parameters) {
-        if (disk.isFull && sql.startsWith('insert')) throw new Error('database or disk is full');
-        return connection.executeRaw(sql, parameters);
-      },
-    };
-  };
-  return { services, disk };
-}
-
-/** Opens the editor for `song`, or for a new song. */
-async function renderEditor(song?: Song) {
-  const { services, disk } = createServicesWithDisk();
-  const editorUrl = song ? `/songs/${song.id}/edit` : '/songs/new';
-  const app = await renderSignedInApp({
-    initialUrl: editorUrl,
-    documents: { song: song ? [song] : [] },
-    services,
-  });
-  return {
-    ...app,
-    disk,
-    pressButton: async (name: string) => app.user.press(await screen.findByRole('button', { name })),
-    fillField: async (label: string, text: string) =>
-      fireEvent.changeText(await screen.findByLabelText(label), text),
-    expectSyncedSongs: (songs: Partial<Song>[]) =>
-      waitFor(() => expect(app.server.listContents('song')).toMatchObject(songs)),
-    async restartApp(initialUrl = editorUrl) {
-      await act(async () => services.appState.setForeground(false));
-      await app.unmount();
-      await renderApp({ initialUrl, services });
-    },
-  };
-}
-
-const BODY_LABEL = 'Chords and lyrics';
-
-function setKeyboardHeight(height: number) {
-  (useKeyboardState as jest.Mock).mockImplementation((selectState) =>
-    selectState({ isVisible: height > 0, height }),
-  );
-}
 
 beforeEach(() => setKeyboardHeight(0));
 
@@ -149,17 +96,6 @@ test('a tag that is too long stays in the field with its error', async () => {
   expect(await screen.findByText(/^A tag can have up to/)).toBeOnTheScreen();
 });
 
-test('the sheet of a song leads back to its draft', async () => {
-  const song = buildSong();
-  const { fillField, pressButton, restartApp } = await renderEditor(song);
-  await fillField(BODY_LABEL, 'Am F');
-  await restartApp(`/songs/${song.id}`);
-
-  await pressButton('Resume');
-
-  expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue('Am F');
-});
-
 test('tap tempo fills in the BPM', async () => {
   const { pressButton } = await renderEditor();
   await pressButton('Tempo');
@@ -193,62 +129,6 @@ test('a duration is saved in seconds', async () => {
   await pressButton('Save');
 
   await expectSyncedSongs([{ durationSeconds: 185 }]);
-});
-
-test('a restored draft keeps its base, so it does not undo another device’s edit', async () => {
-  const song = buildSong();
-  const { fillField, pressButton, restartApp, expectSyncedSongs, server } = await renderEditor(song);
-  await fillField(BODY_LABEL, 'Am F');
-  await act(async () => server.putEditedSong({ ...song, bpm: 120 }));
-
-  await restartApp();
-  await pressButton('Save');
-
-  await expectSyncedSongs([{ body: 'Am F', bpm: 120 }]);
-});
-
-test('Cancel asks first, and keeps the text if the user declines', async () => {
-  const { fillField, pressButton } = await renderEditor();
-  await fillField('Title', 'Rain Road');
-
-  await pressButton('Cancel');
-  await pressButton('Keep editing');
-
-  expect(await screen.findByDisplayValue('Rain Road')).toBeOnTheScreen();
-});
-
-test('a discarded draft is not restored', async () => {
-  const { fillField, pressButton, restartApp } = await renderEditor();
-  await fillField('Title', 'Rain Road');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  await pressButton('Cancel');
-  await pressButton('Discard');
-
-  await restartApp('/');
-
-  await screen.findByRole('heading', { name: 'Library' });
-  expect(screen.queryByText(/^Unsaved draft/)).toBeNull();
-});
-
-test('discarding a restored draft shows the saved song', async () => {
-  const { fillField, pressButton, restartApp } = await renderEditor(buildSong());
-  await fillField('Title', 'Rain');
-  await restartApp();
-
-  await pressButton('Discard');
-  await pressButton('Discard');
-
-  expect(await screen.findByDisplayValue('Rain Road')).toBeOnTheScreen();
-});
-
-test('a draft that cannot be written is reported', async () => {
-  const { fillField, disk } = await renderEditor();
-  await screen.findByLabelText('Title');
-  disk.isFull = true;
-
-  await fillField('Title', 'Rain Road');
-
-  expect(await screen.findByRole('alert', { name: /Could not keep a draft/ })).toBeOnTheScreen();
 });
 
 test('a save on a full disk is reported and can be repeated', async () => {

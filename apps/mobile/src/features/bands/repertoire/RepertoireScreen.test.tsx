@@ -3,14 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildEntry, buildSong } from '../../../../test/builders.ts';
 import { renderApp } from '../../../../test/render-app.tsx';
 import { autumn, band, blue, renderBand, unsharedSong } from '../../../../test/render-band.ts';
+import { findButton } from '../../../../test/user-actions.ts';
 import { FIRST_PAGE_SIZE } from '../../../data/database-query.ts';
 import { FREEZE_TIMEOUT_MS } from './order-state.ts';
 
 const REPERTOIRE_URL = `/bands/${band.id}/repertoire`;
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 /** The list recycles its rows, so their order in the tree is not their order on screen. */
 function getRowIndex(element: ReturnType<typeof screen.getByLabelText>): number {
