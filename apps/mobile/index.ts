@@ -1,4 +1,5 @@
 import { registerApp } from './src/register-app.tsx';
+import { about } from './src/services/about/native-about.ts';
 import { appState } from './src/services/app-state.ts';
 import { createAudio } from './src/services/audio/audio.ts';
 import { createNativeAudioDriver } from './src/services/audio/native-audio-driver.ts';
@@ -31,6 +32,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address when the app is built");
 
 registerApp({
+  about,
   appState,
   audio: createAudio(createNativeAudioDriver(), appState),
   backend: createHttpBackend(apiUrl),

@@ -1,9 +1,15 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
+import { checkLicenses } from './licenses.ts';
 
 export const MAX_BUNDLE_BYTES = 10_000_000;
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
+const RELEASE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://setlist.example',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://setlist.example/privacy',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@setlist.example',
+};
 const ENTRY_SOURCE = '/apps/mobile/index.ts';
 /** Matched against the paths in a source map, which start at the workspace root. */
 const FORBIDDEN_SOURCE_PATTERNS = [
@@ -17,9 +23,13 @@ interface ExportMetadata {
   fileMetadata: Record<'ios' | 'android', { bundle: string }>;
 }
 
+async function readSources(bundlePath: string): Promise<string[]> {
+  return JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')).sources;
+}
+
 async function checkBundle(platform: string, bundlePath: string): Promise<string[]> {
   const { size } = await stat(bundlePath);
-  const { sources }: { sources: string[] } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
+  const sources = await readSources(bundlePath);
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
 
   const problems = sources
@@ -34,7 +44,7 @@ async function checkBundle(platform: string, bundlePath: string): Promise<string
 
 /** Exports the production entry point, and returns the path of each platform's bundle. */
 export async function exportBundles(): Promise<Record<'iOS' | 'Android', string>> {
-  await runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]);
+  await runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], RELEASE_SETTINGS);
   const metadataPath = path.join(OUTPUT_DIRECTORY, 'metadata.json');
   const { fileMetadata }: ExportMetadata = JSON.parse(await readFile(metadataPath, 'utf8'));
   return {
@@ -49,5 +59,9 @@ export async function checkBundles(): Promise<string[]> {
   return [
     ...(await checkBundle('iOS', bundlePaths.iOS)),
     ...(await checkBundle('Android', bundlePaths.Android)),
+    ...(await checkLicenses([
+      ...(await readSources(bundlePaths.iOS)),
+      ...(await readSources(bundlePaths.Android)),
+    ])),
   ];
 }

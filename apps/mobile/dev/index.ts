@@ -14,6 +14,7 @@ import { API_URL } from './api-url.ts';
 import { preserveCoveredScreenLayout } from './covered-screen-layout.ts';
 import { preventClickAfterLongPress } from './long-press-click.ts';
 import { restoreReorderableListScroll } from './reorderable-list-scroll.ts';
+import { about } from './stand-ins/about.ts';
 import { audioDriver } from './stand-ins/audio-driver.ts';
 import { connectivity } from './stand-ins/connectivity.ts';
 import { datePicker } from './stand-ins/date-picker.tsx';
@@ -35,6 +36,7 @@ preserveCoveredScreenLayout();
 preventClickAfterLongPress();
 restoreReorderableListScroll();
 registerApp({
+  about,
   appState,
   audio: createAudio(audioDriver, appState),
   backend: createHttpBackend(API_URL),

@@ -2,9 +2,13 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { buildSync } = require('esbuild');
+const { writeGeneratedFile } = require('../write-generated-file.cjs');
 
 const OUTPUT_PATH = path.join(__dirname, 'dist/pdf-page.html');
-/** Without the two decoders a scan renders white. pdf.js's Liberation fonts are GPL, and a phone has equivalents. */
+/**
+ * Without the two decoders a scan renders white. pdf.js's Liberation fonts are GPL, and a phone has equivalents.
+ * licenses/build-licenses.cjs names the license of each file.
+ */
 const EMBEDDED_PATHS = [
   'wasm/jbig2.wasm',
   'wasm/openjpeg.wasm',
@@ -40,14 +44,9 @@ function buildPageHtml() {
   return `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${policy}"><body>${scripts.map((script) => `<script>${script}</script>`).join('')}`;
 }
 
-/** Writes the asset that src/services/pdf/page-asset.ts imports. The rename is atomic for parallel builds. */
+/** Writes the asset that src/services/pdf/page-asset.ts imports. */
 function writePageAsset() {
-  const html = buildPageHtml();
-  if (fs.existsSync(OUTPUT_PATH) && fs.readFileSync(OUTPUT_PATH, 'utf8') === html) return;
-  fs.mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-  const temporaryPath = `${OUTPUT_PATH}.${process.pid}`;
-  fs.writeFileSync(temporaryPath, html);
-  fs.renameSync(temporaryPath, OUTPUT_PATH);
+  writeGeneratedFile(OUTPUT_PATH, buildPageHtml());
 }
 
 module.exports = { writePageAsset };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
+import type { About } from '../src/services/about/about.ts';
 import type { DatePicker } from '../src/services/date-picker.tsx';
 import { createEmitter } from '../src/services/emitter.ts';
 import type { OutgoingFile, OutgoingStream } from '../src/services/files/share-sheet.ts';
@@ -11,6 +12,17 @@ import { createFakePageStore } from './fake-page-store.ts';
 import { createInMemoryBackend } from './in-memory-backend.ts';
 import { nodeHashing } from './node-hashing.ts';
 import { createNodeSqlite } from './node-sqlite.ts';
+
+function createFakeAbout(): About {
+  return {
+    privacyPolicyUrl: 'https://example.com/privacy',
+    supportEmail: 'support@example.com',
+    loadLicenses: async () => [
+      { name: 'pdfjs-dist', version: '6.0.0', license: 'Apache-2.0', text: 'Apache License' },
+      { name: 'react', version: '19.0.0', license: 'MIT', text: 'MIT License\n\nPermission is granted' },
+    ],
+  };
+}
 
 function createFakeAppState() {
   const { subscribe, emit } = createEmitter<boolean>();
@@ -136,6 +148,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
   const appState = createFakeAppState();
   return {
     ...createFakeImportServices(),
+    about: createFakeAbout(),
     appState,
     audio: createFakeAudio(appState),
     backend: createInMemoryBackend(),

@@ -84,6 +84,10 @@ export function getBandHref(bandId: string, screen?: 'repertoire' | 'settings'):
   return screen ? `/bands/${bandId}/${screen}` : `/bands/${bandId}`;
 }
 
+export function getLicenseHref(licenseIndex: number): Href {
+  return `/settings/licenses/${licenseIndex}`;
+}
+
 /** Returns the route of the in-app browser, opened at a URL or at a search for `address`. */
 export function buildWebImportHref(address: string): string {
   // `useLocalSearchParams` decodes a value a second time, which would remove a URL's own percent-encoding.

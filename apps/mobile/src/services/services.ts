@@ -1,3 +1,4 @@
+import type { About } from './about/about.ts';
 import type { AppState } from './app-state.ts';
 import type { Audio } from './audio/audio.ts';
 import type { Backend } from './backend/backend.ts';
@@ -29,6 +30,7 @@ import type { WebViewComponent } from './web-view.tsx';
  * entry point imports the adapter; all other code uses `import type` and `useServices()`.
  */
 export interface Services {
+  about: About;
   appState: AppState;
   audio: Audio;
   backend: Backend;

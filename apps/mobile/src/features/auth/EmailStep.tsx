@@ -3,9 +3,10 @@ import { signInCodeRequestSchema } from '@setlist/protocol';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { describeAuthError } from '../../components/account/auth-errors.ts';
+import { useOpenPrivacyPolicy } from '../../components/account/use-open-privacy-policy.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
@@ -35,6 +36,7 @@ export function EmailStep({
 }: EmailStepProps): ReactElement {
   const translate = useTranslate();
   const codeRequest = useCodeRequest();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
@@ -84,20 +86,35 @@ export function EmailStep({
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      <Button
-        variant="text"
-        size="compact"
-        label={translate('auth.email.hasCode')}
-        isDisabled={codeRequest.isPending}
-        onPress={continueWithEarlierCode}
-        style={styles.link}
-      />
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          size="compact"
+          label={translate('auth.email.hasCode')}
+          isDisabled={codeRequest.isPending}
+          onPress={continueWithEarlierCode}
+        />
+        {openPrivacyPolicy && (
+          <Button
+            variant="text"
+            size="compact"
+            label={translate('about.privacyPolicy')}
+            onPress={openPrivacyPolicy}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingBottom: 0 },
-  link: { alignSelf: 'flex-start', marginTop: -SPACING.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.md,
+  },
   hint: { textAlign: 'center' },
 });

@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { TabHeader } from '../../ui/screen/TabHeader.tsx';
+import { AboutRows } from './about/AboutRows.tsx';
 import { LocalLibraryCard } from './LocalLibraryCard.tsx';
 import { PedalSettingsRow } from './PedalSettingsRow.tsx';
 import { AccidentalsRow, LanguageRow, ThemeRow } from './PreferenceRows.tsx';
@@ -48,6 +49,11 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <ExportEverythingRow />
         <RecoverySettingsRows />
+      </RowGroup>
+
+      <SectionHeader title={translate('about.section')} />
+      <RowGroup>
+        <AboutRows />
       </RowGroup>
 
       {!isLocal && (

@@ -1,3 +1,4 @@
+import { aboutMessages } from './about.ts';
 import { arrangementMessages } from './arrangement.ts';
 import { artistsMessages } from './artists.ts';
 import { authMessages } from './auth.ts';
@@ -22,6 +23,7 @@ import { sheetMessages } from './sheet.ts';
 import { suggestionsMessages } from './suggestions.ts';
 
 export const englishMessages = {
+  ...aboutMessages,
   ...arrangementMessages,
   ...artistsMessages,
   ...authMessages,

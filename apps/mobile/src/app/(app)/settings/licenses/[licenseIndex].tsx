@@ -1,0 +1,1 @@
+export { LicenseTextScreen as default } from '../../../../features/settings/about/LicenseTextScreen.tsx';

@@ -1,0 +1,39 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
+import { LoadingState } from '../../../ui/feedback/LoadingState.tsx';
+import { joinLabels } from '../../../ui/join-labels.ts';
+import { Screen } from '../../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
+import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { useLicenses } from './use-licenses.ts';
+
+export function LicenseTextScreen(): ReactElement {
+  const { licenseIndex } = useLocalSearchParams<{ licenseIndex: string }>();
+  const { data: licenses, isError, refetch } = useLicenses();
+  const header = <StackHeader fallbackHref="/settings/licenses" />;
+  if (!licenses) {
+    return <Screen header={header}>{isError ? <ErrorState onRetry={refetch} /> : <LoadingState />}</Screen>;
+  }
+  const packageLicense = licenses[Number(licenseIndex)];
+  if (!packageLicense) return <Redirect href="/settings/licenses" />;
+
+  const { name, version, license, text } = packageLicense;
+  // One view for each paragraph, because iOS does not draw a text view that is thousands of points high.
+  return (
+    <Screen isScrollable header={header} contentStyle={styles.content}>
+      <ScreenTitle title={name} subtitle={joinLabels(version, license)} />
+      {text.split('\n\n').map((paragraph, index) => (
+        <Text key={index} preset="secondary">
+          {paragraph}
+        </Text>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });
