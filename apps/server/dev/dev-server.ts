@@ -70,6 +70,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     authSecret: DEV_AUTH_SECRET,
     publicUrl: options.publicUrl ?? `http://${host === '0.0.0.0' ? LOOPBACK_HOST : host}:${port}`,
+    publishedApp: {
+      appStoreUrl: 'https://apps.example/setlist',
+      playStoreUrl: 'https://play.example/setlist',
+    },
     rateLimits: options.rateLimits ?? UNLIMITED_RATE_LIMITS,
     trustedProxies: [],
     logging: { level: options.logLevel ?? 'error' },

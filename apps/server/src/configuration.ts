@@ -14,6 +14,18 @@ const originSchema = z
   .refine(({ href, origin }) => href === `${origin}/`, 'must have no path, query or credentials')
   .transform(({ origin }) => origin);
 
+const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+    'must be a comma-separated list of SHA-256 fingerprints, as AB:CD:…',
+  );
+
 const configurationSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   AUTH_SECRET: z
@@ -22,13 +34,20 @@ const configurationSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be the sender address of sign-in emails').includes('@'),
   PUBLIC_URL: originSchema.optional(),
+  APP_IDENTIFIER: z
+    .string()
+    .regex(/^\w+(\.[\w-]+)+$/, 'must have the form com.example.app')
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/, 'must be 10 capital letters and digits')
+    .optional(),
+  ANDROID_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).optional(),
+  APP_STORE_URL: storeUrlSchema.optional(),
+  PLAY_STORE_URL: storeUrlSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(',').map((proxy) => proxy.trim()))
-    .pipe(z.array(proxySchema))
-    .default([]),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
@@ -45,7 +64,12 @@ function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Enviro
 }
 
 export function readConfiguration(environment: Environment): z.infer<typeof configurationSchema> {
-  return parseEnvironment(configurationSchema, environment);
+  const schema = configurationSchema.refine(
+    ({ APP_IDENTIFIER, APPLE_TEAM_ID, ANDROID_FINGERPRINTS }) =>
+      APP_IDENTIFIER || !(APPLE_TEAM_ID || ANDROID_FINGERPRINTS),
+    { path: ['APP_IDENTIFIER'], error: 'is required with APPLE_TEAM_ID or ANDROID_FINGERPRINTS' },
+  );
+  return parseEnvironment(schema, environment);
 }
 
 export function readDatabaseUrl(environment: Environment): string {

@@ -18,6 +18,13 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     authSecret: configuration.AUTH_SECRET,
     publicUrl: configuration.PUBLIC_URL,
+    publishedApp: {
+      identifier: configuration.APP_IDENTIFIER,
+      appleTeamId: configuration.APPLE_TEAM_ID,
+      androidFingerprints: configuration.ANDROID_FINGERPRINTS,
+      appStoreUrl: configuration.APP_STORE_URL,
+      playStoreUrl: configuration.PLAY_STORE_URL,
+    },
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxies: configuration.TRUSTED_PROXIES,
     logging: { level: configuration.LOG_LEVEL },

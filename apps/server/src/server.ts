@@ -28,6 +28,7 @@ import { createLockRetrier } from './sync/locks/lock-retries.ts';
 import { DEFAULT_STORAGE_LIMITS, type StorageLimits } from './sync/quotas/storage-limits.ts';
 import { syncRoutes } from './sync/sync-routes.ts';
 import { sendNegotiatedError } from './web/error-page.ts';
+import type { PublishedApp } from './web/invite/published-app.ts';
 import { webRoutes } from './web/web-routes.ts';
 
 // `closeTimeout` bounds how long an unresponsive client delays the shutdown.
@@ -43,13 +44,14 @@ export interface ServerDependencies extends Pick<
   logging: LoggingOptions;
   liveOptions?: Partial<LiveOptions>;
   storageLimits?: StorageLimits;
+  publishedApp?: PublishedApp;
 }
 
 /** Returns a server that is not listening yet. The caller migrates `database` first and closes it last. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { database, mailer, clock, authSecret, rateLimits, trustedProxies, logging, liveOptions } =
     dependencies;
-  const { publicUrl } = dependencies;
+  const { publicUrl, publishedApp = {} } = dependencies;
   const sendUnroutedError = publicUrl ? sendNegotiatedError : sendError;
   const server = Fastify({
     logger: buildLoggerOptions(logging),
@@ -106,7 +108,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     }
     await api.register(liveRoutes, { services, options: { ...DEFAULT_LIVE_OPTIONS, ...liveOptions } });
   });
-  if (publicUrl) await server.register(webRoutes, { services: { ...services, publicUrl } });
+  if (publicUrl) await server.register(webRoutes, { services: { ...services, publicUrl, publishedApp } });
   schedulePeriodicTask(server, {
     name: 'cleanup',
     intervalMs: CLEANUP_INTERVAL_MS,

@@ -6,6 +6,7 @@ import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rate-limits.ts';
 import type { LockRetrier } from './sync/locks/lock-retries.ts';
 import type { StorageLimits } from './sync/quotas/storage-limits.ts';
+import type { PublishedApp } from './web/invite/published-app.ts';
 
 /** What `createServer` hands to every feature. */
 export interface Services {
@@ -25,6 +26,7 @@ export interface Services {
 /** What the web routes get, which exist only with a `publicUrl`. */
 export interface WebServices extends Services {
   publicUrl: string;
+  publishedApp: PublishedApp;
 }
 
 /** What a write of documents needs, which a command can provide without a server. */

@@ -45,6 +45,7 @@ export async function createAccessScenario(testServer: TestServer) {
   return {
     clients,
     bandId,
+    inviteCode: (await owner.fetchContent('band', bandId))!.inviteCode,
     artistId,
     songId,
     image,

@@ -32,6 +32,7 @@ export const API_PATHS = {
   documentQuery: '/api/documents/query',
   live: '/api/live',
   memberships: '/api/memberships',
+  inviteQuery: '/api/invites/query',
   inviteCodes: '/api/invite-codes',
   bandTransfers: '/api/band-transfers',
   shareLinks: '/api/share-links',
@@ -177,7 +178,7 @@ export const documentQueryResultSchema = z.object({
   missingIds: z.array(documentIdSchema),
 });
 
-/** POST `memberships` */
+/** POST `memberships` and `inviteQuery` */
 export const joinBandRequestSchema = z.object({ inviteCode: codeSchema });
 export const joinBandResultSchema = z.object({ bandId: idSchema, wasMember: z.boolean() });
 

@@ -7,6 +7,7 @@ export * from './document-kinds.ts';
 export * from './documents.ts';
 export * from './entities.ts';
 export * from './fields.ts';
+export * from './invites.ts';
 export * from './led-sessions.ts';
 export * from './limits.ts';
 export * from './live-messages.ts';

@@ -5,18 +5,40 @@ import {
   errorResponseSchema,
   inviteCodeRequestSchema,
   inviteCodeResponseSchema,
+  inviteSchema,
   joinBandRequestSchema,
   joinBandResultSchema,
 } from '@setlist/protocol';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getPrincipal } from '../auth/authentication.ts';
 import { getIpSubject } from '../http/rate-limits.ts';
 import type { Services } from '../services.ts';
-import { joinBand, regenerateInviteCode } from './invitations.ts';
+import { joinBand, readInvite, regenerateInviteCode } from './invitations.ts';
 import { transferBand } from './transfer-band.ts';
 
 export const bandRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
+  /** A lookup tells whether a code exists, so it shares the limits of joining. */
+  async function countJoinAttempt(request: FastifyRequest): Promise<void> {
+    await services.rateLimiter.countRequest('joinAttemptsPerUser', getPrincipal(request).userId);
+    await services.rateLimiter.countRequest('joinAttemptsPerIp', getIpSubject(request.ip));
+  }
+
+  server.route({
+    method: 'POST',
+    url: API_PATHS.inviteQuery,
+    schema: {
+      summary: 'Look up the band of an invite code, without joining it',
+      body: joinBandRequestSchema,
+      response: { 200: inviteSchema, default: errorResponseSchema },
+    },
+    handler: async (request) => {
+      await countJoinAttempt(request);
+      return readInvite(services.database, getPrincipal(request).userId, request.body.inviteCode);
+    },
+  });
+
   server.route({
     method: 'POST',
     url: API_PATHS.memberships,
@@ -26,10 +48,8 @@ export const bandRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       response: { 200: joinBandResultSchema, default: errorResponseSchema },
     },
     handler: async (request) => {
-      const { userId } = getPrincipal(request);
-      await services.rateLimiter.countRequest('joinAttemptsPerUser', userId);
-      await services.rateLimiter.countRequest('joinAttemptsPerIp', getIpSubject(request.ip));
-      return joinBand(services, userId, request.body.inviteCode);
+      await countJoinAttempt(request);
+      return joinBand(services, getPrincipal(request).userId, request.body.inviteCode);
     },
   });
 

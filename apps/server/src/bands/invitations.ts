@@ -1,6 +1,9 @@
-import { buildDocumentId, LIMITS, type JoinBandResult } from '@setlist/protocol';
+import { buildDocumentId, LIMITS, type Invite, type JoinBandResult } from '@setlist/protocol';
+import { eq } from 'drizzle-orm';
 
 import { generateCode } from '../auth/secrets.ts';
+import type { Executor } from '../database/database.ts';
+import { bands } from '../database/schema.ts';
 import { ApiError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { lockBandByInviteCode } from '../sync/locks/lock-queries.ts';
@@ -8,6 +11,25 @@ import { runUserTransaction } from '../sync/user-transaction.ts';
 import { touchBand } from './band-queries.ts';
 import { countBandsOfMember, findMemberIds } from './membership-queries.ts';
 import { lockBandWithPermission, renewMembership, startMembership } from './membership.ts';
+
+export async function findBandByInviteCode(
+  executor: Executor,
+  inviteCode: string,
+): Promise<{ id: string; name: string; inviteCode: string } | undefined> {
+  const [band] = await executor
+    .select({ id: bands.id, name: bands.name, inviteCode: bands.inviteCode })
+    .from(bands)
+    .where(eq(bands.inviteCode, inviteCode));
+  return band;
+}
+
+export async function readInvite(executor: Executor, userId: string, inviteCode: string): Promise<Invite> {
+  const band = await findBandByInviteCode(executor, inviteCode);
+  if (!band) throw new ApiError('invalidInviteCode', 'Invalid code');
+  const memberIds = await findMemberIds(executor, band.id);
+  const isFull = memberIds.length >= LIMITS.membersPerBand && !memberIds.includes(userId);
+  return { bandName: band.name, memberCount: memberIds.length, isFull };
+}
 
 export function joinBand(services: Services, userId: string, inviteCode: string): Promise<JoinBandResult> {
   return runUserTransaction(services, userId, async (context) => {

@@ -58,7 +58,7 @@ export async function acceptSocket(
     clearTimeout(authenticationTimer);
     connection = { ...principal, id: randomUUID(), socket };
     registry.addConnection(connection);
-    sendMessage(socket, { type: 'ready' });
+    sendMessage(socket, { type: 'ready', features: { publicUrl: services.publicUrl } });
     await broadcaster.broadcastBandsOfUser(principal.userId);
   }
 

@@ -4,6 +4,7 @@ import { API_PATHS, LIMITS } from '@setlist/protocol';
 
 import { createSong } from '../../test/builders.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { TEST_PUBLIC_URL } from '../../test/test-server.ts';
 import { openAuthenticatedSocket, openSocket } from '../../test/test-socket.ts';
 import { AUTH_TOKEN_LIFETIME_MS } from '../auth/auth-tokens.ts';
 import { CLOSE_CODES } from './connection.ts';
@@ -23,7 +24,7 @@ describe('a socket', () => {
     socket.sendMessage({ type: 'ping' });
 
     expect([await socket.receiveMessage(), await socket.receiveMessage()]).toEqual([
-      { type: 'ready' },
+      { type: 'ready', features: expect.objectContaining({ publicUrl: TEST_PUBLIC_URL }) },
       { type: 'pong' },
     ]);
   });

@@ -8,6 +8,8 @@ import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { generateShareToken } from '../auth/secrets.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
 import { FONT_PATH } from '../web/fonts.ts';
+import { APPLE_ASSOCIATION_PATH, ASSET_LINKS_PATH } from '../web/invite/app-association-routes.ts';
+import { INVITE_PAGE_PATH } from '../web/invite/invite-routes.ts';
 
 const routes = recordRoutes();
 const testServer = setUpTestServer();
@@ -119,6 +121,11 @@ describe('routes', () => {
     ['GET', API_PATHS.manifest, SIGNED_IN, () => ({})],
     ['POST', API_PATHS.documentQuery, SIGNED_IN, () => ({ body: { documentIds: [] } })],
     ['POST', API_PATHS.memberships, [401, 404, 404, 404, 404], () => ({ body: { inviteCode: 'wrong' } })],
+    ['POST', API_PATHS.inviteQuery, SIGNED_IN, ({ inviteCode }) => ({ body: { inviteCode } })],
+    ['GET', INVITE_PAGE_PATH, PUBLIC, ({ inviteCode }) => ({ url: `/join/${inviteCode}` })],
+    // This server has no published app.
+    ['GET', APPLE_ASSOCIATION_PATH, [404, 404, 404, 404, 404], () => ({})],
+    ['GET', ASSET_LINKS_PATH, [404, 404, 404, 404, 404], () => ({})],
     ['POST', API_PATHS.inviteCodes, [401, 404, 404, 403, 200], ({ bandId }) => ({ body: { bandId } })],
     [
       'POST',

@@ -6,6 +6,8 @@ import { getIpSubject, type RateLimits } from '../http/rate-limits.ts';
 import type { WebServices } from '../services.ts';
 import { sendErrorPage } from './error-page.ts';
 import { fontRoutes } from './fonts.ts';
+import { appAssociationRoutes } from './invite/app-association-routes.ts';
+import { inviteRoutes } from './invite/invite-routes.ts';
 import { buildSecurityHeaders } from './security-headers.ts';
 
 declare module 'fastify' {
@@ -17,7 +19,10 @@ declare module 'fastify' {
 
 const MAX_FORM_BYTES = 64 * 1024;
 
-const RATE_LIMITED_ROUTES: FastifyPluginAsyncZod<{ services: WebServices }>[] = [];
+const RATE_LIMITED_ROUTES: FastifyPluginAsyncZod<{ services: WebServices }>[] = [
+  appAssociationRoutes,
+  inviteRoutes,
+];
 
 /** The routes for people without the app. They need no sign-in, and are not part of the OpenAPI description. */
 export const webRoutes: FastifyPluginAsync<{ services: WebServices }> = async (server, { services }) => {
