@@ -4,6 +4,7 @@ import {
   CODE_ALPHABET,
   CODE_LENGTH,
   getAddressedDocumentIds,
+  LIMITS,
   mutationSchema,
   normalizeCode,
   type Band,
@@ -124,6 +125,14 @@ export function createInMemoryBackend() {
     return account;
   }
 
+  function requireInvitingBand(account: ServerAccount, inviteCode: string) {
+    const band = [...account.listContents('band'), ...joinableBands].find(
+      (candidate) => candidate.inviteCode === normalizeCode(inviteCode),
+    );
+    if (!band) throw new BackendError('invalidInviteCode');
+    return band;
+  }
+
   function createAccount(email: string, profile = buildProfile()) {
     const account = createServerAccount(email, profile);
     accountsByEmail.set(email, account);
@@ -193,12 +202,13 @@ export function createInMemoryBackend() {
     uploadPageImage: async (authToken, address, bytes) =>
       authenticateRequest(authToken).putImage(address, bytes),
     downloadPageImage: async (authToken, address) => authenticateRequest(authToken).getImage(address),
+    async queryInvite(authToken, inviteCode) {
+      const { name, members } = requireInvitingBand(authenticateRequest(authToken), inviteCode);
+      return { bandName: name, memberCount: members.length, isFull: members.length >= LIMITS.membersPerBand };
+    },
     async joinBand(authToken, inviteCode) {
       const account = authenticateRequest(authToken);
-      const band = [...account.listContents('band'), ...joinableBands].find(
-        (candidate) => candidate.inviteCode === normalizeCode(inviteCode),
-      );
-      if (!band) throw new BackendError('invalidInviteCode');
+      const band = requireInvitingBand(account, inviteCode);
       const wasMember = band.members.some((member) => member.userId === account.userId);
       if (!wasMember)
         account.putDocument('band', {

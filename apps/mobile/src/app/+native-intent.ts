@@ -1,1 +1,6 @@
-export { redirectSystemPath } from '../features/import/share/redirect-system-path.ts';
+import { redirectInviteLink } from '../features/bands/invites/invite-link.ts';
+import { redirectSystemPath as redirectShareLink } from '../features/import/share/redirect-system-path.ts';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return redirectInviteLink(path) ?? redirectShareLink({ path });
+}

@@ -5,7 +5,6 @@ import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
-import { usePendingLink } from './PendingLink.tsx';
 import { SignInSteps } from './SignInSteps.tsx';
 
 interface LocalSignInProps {
@@ -15,7 +14,6 @@ interface LocalSignInProps {
 /** Signs in from the library with no account. For a specific `purpose`, the current location reopens afterwards. */
 export function LocalSignInScreen({ purpose }: LocalSignInProps): ReactElement {
   const translate = useTranslate();
-  const [, setPendingHref] = usePendingLink();
   const pathname = usePathname();
   const params = useGlobalSearchParams();
   return (
@@ -27,7 +25,7 @@ export function LocalSignInScreen({ purpose }: LocalSignInProps): ReactElement {
           subtitle={translate(`auth.local.${purpose}.message`)}
         />
       }
-      onSignIn={() => setPendingHref(purpose === 'general' ? '/' : { pathname, params })}
+      returnLink={purpose === 'general' ? { pathname: '/' } : { pathname, params }}
     />
   );
 }

@@ -1,9 +1,10 @@
-import type { AuthTokenResponse, Language } from '@setlist/protocol';
+import type { Language } from '@setlist/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useAccountStore } from '../../data/account/account-context.ts';
 import { CodeStep } from './CodeStep.tsx';
 import { EmailStep } from './EmailStep.tsx';
+import { usePendingLink, type PendingLink } from './PendingLink.tsx';
 
 interface SignInStepsProps {
   /** The header of the email step. */
@@ -15,8 +16,8 @@ interface SignInStepsProps {
   language?: Language;
   /** An action under the email step's main button. */
   alternative?: ReactNode;
-  /** Called after the server has accepted the code, before the account opens. */
-  onSignIn?: () => void;
+  /** The location to open after the sign-in. */
+  returnLink?: PendingLink;
 }
 
 export function SignInSteps({
@@ -25,24 +26,28 @@ export function SignInSteps({
   initialEmail = '',
   language,
   alternative,
-  onSignIn,
+  returnLink,
 }: SignInStepsProps): ReactElement {
   const store = useAccountStore();
+  const [, setPendingLink] = usePendingLink();
   const [step, setStep] = useState<'email' | 'code'>('email');
   const [email, setEmail] = useState(initialEmail);
 
   function openCodeStep(recipient: string): void {
+    // Saved before the user leaves the app to read the code.
+    if (returnLink) setPendingLink(returnLink);
     setEmail(recipient);
     setStep('code');
   }
 
-  function signIn(response: AuthTokenResponse): void {
-    onSignIn?.();
-    void store.signIn(response, language);
-  }
-
   if (step === 'code') {
-    return <CodeStep email={email} onSignIn={signIn} onCancel={() => setStep('email')} />;
+    return (
+      <CodeStep
+        email={email}
+        onSignIn={(response) => void store.signIn(response, language)}
+        onCancel={() => setStep('email')}
+      />
+    );
   }
   return (
     <EmailStep

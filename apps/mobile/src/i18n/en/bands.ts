@@ -30,6 +30,8 @@ export const bandsMessages = {
   'bands.join.privacy': 'The band sees your name and the songs you share. Your email stays private.',
   'bands.join.paste': 'Paste code',
   'bands.join.submit': 'Join',
+  'bands.join.loading': 'Looking for the band…',
+  'bands.join.open': 'Open band',
   'bands.join.joined': 'Welcome to the band',
   'bands.join.joinedNotDownloaded': 'You joined. The band will appear as soon as this phone can sync.',
   'bands.join.alreadyMember': 'You are already in this band',
@@ -49,7 +51,7 @@ export const bandsMessages = {
   'bands.invite.qr': 'Show QR code',
   'bands.invite.qr.title': 'Scan to join',
   'bands.invite.qr.image': 'QR code of the invite',
-  'bands.invite.qr.hint': 'Your bandmate installs the app, then points their phone’s camera here.',
+  'bands.invite.qr.hint': 'Your bandmate points their phone’s camera here. They need the app to join.',
   'bands.invite.regenerate': 'Get a new code',
   'bands.invite.regenerate.title': 'Get a new invite code?',
   'bands.invite.regenerate.message':

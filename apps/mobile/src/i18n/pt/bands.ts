@@ -32,6 +32,8 @@ export const bandsMessages: typeof englishMessages = {
   'bands.join.privacy': 'A banda vê seu nome e as músicas que você compartilhar. Seu e-mail não aparece.',
   'bands.join.paste': 'Colar código',
   'bands.join.submit': 'Entrar na banda',
+  'bands.join.loading': 'Procurando a banda…',
+  'bands.join.open': 'Abrir a banda',
   'bands.join.joined': 'Você entrou na banda',
   'bands.join.joinedNotDownloaded': 'Você entrou. A banda aparece assim que este celular sincronizar.',
   'bands.join.alreadyMember': 'Você já está nesta banda',
@@ -52,7 +54,7 @@ export const bandsMessages: typeof englishMessages = {
   'bands.invite.qr': 'Mostrar QR code',
   'bands.invite.qr.title': 'Escaneie para entrar',
   'bands.invite.qr.image': 'QR code do convite',
-  'bands.invite.qr.hint': 'Quem vai entrar instala o app e aponta a câmera do celular para cá.',
+  'bands.invite.qr.hint': 'Quem vai entrar aponta a câmera do celular para cá. É preciso ter o app.',
   'bands.invite.regenerate': 'Gerar novo código',
   'bands.invite.regenerate.title': 'Gerar um novo código?',
   'bands.invite.regenerate.message':

@@ -5,6 +5,7 @@ import {
   documentQueryResultSchema,
   errorResponseSchema,
   inviteCodeResponseSchema,
+  inviteSchema,
   joinBandResultSchema,
   manifestSchema,
   lostMutationsSchema,
@@ -153,6 +154,11 @@ export function createHttpBackend(apiUrl: string): Backend {
       );
       return result instanceof Uint8Array ? result : parseResponse(result, z.never());
     },
+    queryInvite: (authToken, inviteCode) =>
+      callRoute(API_PATHS.inviteQuery, inviteSchema, {
+        headers: buildAuthHeaders(authToken),
+        body: { inviteCode },
+      }),
     joinBand: (authToken, inviteCode) =>
       callRoute(API_PATHS.memberships, joinBandResultSchema, {
         headers: buildAuthHeaders(authToken),

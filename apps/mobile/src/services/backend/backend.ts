@@ -5,6 +5,7 @@ import type {
   ClientMessage,
   DocumentQueryResult,
   ErrorCode,
+  Invite,
   JoinBandResult,
   LostMutations,
   Manifest,
@@ -70,6 +71,8 @@ export interface Backend {
   uploadPageImage(authToken: string, address: PageAddress, bytes: Uint8Array): Promise<void>;
   /** The caller must check the hash, because a Wi-Fi login page also answers with status 200. */
   downloadPageImage(authToken: string, address: PageAddress): Promise<Uint8Array>;
+  /** Counts as an attempt to join. */
+  queryInvite(authToken: string, inviteCode: string): Promise<Invite>;
   joinBand(authToken: string, inviteCode: string): Promise<JoinBandResult>;
   regenerateInviteCode(authToken: string, bandId: string): Promise<void>;
   transferBand(authToken: string, request: BandTransferRequest): Promise<void>;

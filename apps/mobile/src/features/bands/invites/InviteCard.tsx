@@ -15,7 +15,6 @@ import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { buildInviteLink } from './invite-link.ts';
 import { QrCode } from './QrCode.tsx';
 import { useInviteActions } from './use-invite-actions.ts';
 
@@ -87,11 +86,7 @@ function AssignedCodeCard({ band, inviteCode }: { band: Band; inviteCode: string
         onClose={() => setIsQrCodeOpen(false)}
       >
         <View style={styles.qrContent}>
-          <QrCode
-            text={buildInviteLink(inviteCode)}
-            size={QR_CODE_SIZE}
-            label={translate('bands.invite.qr.image')}
-          />
+          <QrCode text={actions.inviteLink} size={QR_CODE_SIZE} label={translate('bands.invite.qr.image')} />
           <CodeText inviteCode={inviteCode} />
           <Text preset="secondary" color="textMuted" style={styles.qrHint}>
             {translate('bands.invite.qr.hint')}

@@ -10,6 +10,7 @@ import { Screen } from '../../../ui/screen/Screen.tsx';
 import { ScreenTitle } from '../../../ui/screen/ScreenTitle.tsx';
 import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
+import { InviteSummary } from './InviteSummary.tsx';
 import { useJoinForm } from './use-join-form.ts';
 
 function JoinBandForm({ linkedCode }: { linkedCode: string }): ReactElement {
@@ -17,12 +18,13 @@ function JoinBandForm({ linkedCode }: { linkedCode: string }): ReactElement {
   const form = useJoinForm(linkedCode);
   const footer = (
     <>
-      {form.isSignInRequired && <SignInRequiredBanner message={translate('bands.join.error.unauthorized')} />}
-      <Button
-        label={translate('bands.join.submit')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitCode}
-      />
+      {form.isSignInRequired && (
+        <SignInRequiredBanner
+          message={translate('bands.join.error.unauthorized')}
+          inviteCode={form.inviteCode}
+        />
+      )}
+      <Button {...form.mainAction} isLoading={form.isBusy} />
     </>
   );
   return (
@@ -42,11 +44,12 @@ function JoinBandForm({ linkedCode }: { linkedCode: string }): ReactElement {
         error={form.errorMessage}
         value={form.text}
         onChangeText={form.changeText}
-        onSubmitEditing={form.submitCode}
+        onSubmitEditing={form.mainAction.onPress}
         autoFocus={!linkedCode}
         autoComplete="off"
         pasteAction={{ label: translate('bands.join.paste'), onPress: form.pasteCode }}
       />
+      <InviteSummary lookup={form.lookup} />
     </Screen>
   );
 }

@@ -1,17 +1,18 @@
-import { buildDocumentId, formatCode, type Band } from '@setlist/protocol';
+import { buildDocumentId, buildInviteLink, formatCode, type Band } from '@setlist/protocol';
 import { useMutation } from '@tanstack/react-query';
 
 import { hasErrorCode } from '../../../components/account/auth-errors.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
+import { useServerFeatures } from '../../../data/account/use-server-features.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showErrorToast, showToast } from '../../../ui/feedback/toast.ts';
 import { useConfirm } from '../../../ui/overlay/use-confirm.ts';
-import { buildInviteLink } from './invite-link.ts';
 
 const EXPLAINED_ERROR_CODES = ['offline', 'unauthorized'] as const;
 
 interface InviteActions {
+  inviteLink: string;
   isRegenerating: boolean;
   copyCode: () => Promise<void>;
   shareInvite: () => Promise<void>;
@@ -23,6 +24,7 @@ export function useInviteActions(band: Band, inviteCode: string): InviteActions 
   const confirmAction = useConfirm();
   const { backend, clipboard, shareSheet } = useServices();
   const { authToken, sync } = useAccount();
+  const inviteLink = buildInviteLink(inviteCode, useServerFeatures().publicUrl);
   const regeneration = useMutation({
     mutationFn: () => backend.regenerateInviteCode(authToken, band.id),
     onSuccess() {
@@ -41,7 +43,7 @@ export function useInviteActions(band: Band, inviteCode: string): InviteActions 
   }
 
   async function shareInvite(): Promise<void> {
-    const values = { name: band.name, code: formatCode(inviteCode), link: buildInviteLink(inviteCode) };
+    const values = { name: band.name, code: formatCode(inviteCode), link: inviteLink };
     try {
       await shareSheet.shareText(translate('bands.invite.message', values));
     } catch {
@@ -58,5 +60,5 @@ export function useInviteActions(band: Band, inviteCode: string): InviteActions 
     if (isConfirmed) regeneration.mutate();
   }
 
-  return { isRegenerating: regeneration.isPending, copyCode, shareInvite, regenerateCode };
+  return { inviteLink, isRegenerating: regeneration.isPending, copyCode, shareInvite, regenerateCode };
 }

@@ -2,25 +2,30 @@ import { CODE_LENGTH, formatCode, normalizeCode, type JoinBandResult } from '@se
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { hasErrorCode } from '../../../components/account/auth-errors.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
-import { useBands } from '../../../data/bands/use-bands.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { getBandHref } from '../../../navigation/routes.ts';
 import { useServices } from '../../../services/services-context.tsx';
+import type { Action } from '../../../ui/action.ts';
 import { showToast } from '../../../ui/feedback/toast.ts';
 import { findInviteCode } from './invite-link.ts';
 import { describeJoinError } from './join-errors.ts';
+import { useInviteLookup, type InviteLookup } from './use-invite-lookup.ts';
 
 interface JoinForm {
   text: string;
+  /** Undefined until `text` is a whole code. */
+  inviteCode: string | undefined;
+  lookup: InviteLookup;
   errorMessage: string | undefined;
   isSignInRequired: boolean;
-  isSubmitting: boolean;
+  isBusy: boolean;
+  mainAction: Action;
   changeText: (text: string) => void;
   pasteCode: () => Promise<void>;
-  submitCode: () => void;
 }
 
 /** Reduces `text` to its code once it has a whole one, so that a pasted invite works. */
@@ -33,62 +38,85 @@ export function useJoinForm(initialText: string): JoinForm {
   const translate = useTranslate();
   const { backend, clipboard } = useServices();
   const { authToken, sync } = useAccount();
-  const { data: bands = [] } = useBands();
   const [text, setText] = useState(formatInput(initialText));
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [inputError, setInputError] = useState<string>();
+  const inviteCode = findInviteCode(text);
+  const [currentLookup, retryLookup] = useInviteLookup(inviteCode);
   const joinRequest = useMutation({
-    async mutationFn(inviteCode: string) {
-      const result = await backend.joinBand(authToken, inviteCode);
-      // The server still counts a user as a member while their leaving waits in the outbox.
-      const wasMember = result.wasMember && bands.some(({ id }) => id === result.bandId);
+    async mutationFn(request: { inviteCode: string; lookup: InviteLookup }) {
+      const result = await backend.joinBand(authToken, request.inviteCode);
       await sync.loop.syncAll();
-      return { ...result, wasMember };
+      return result;
     },
   });
+  // The band is downloaded before this screen closes, which would show "already a member" for a moment.
+  const lookup =
+    joinRequest.isPending || joinRequest.isSuccess ? joinRequest.variables.lookup : currentLookup;
+  const requestError = lookup.status === 'failed' ? lookup.error : joinRequest.error;
+  const isSignInRequired = hasErrorCode(requestError, 'unauthorized');
+  const isBusy = lookup.status === 'loading' || joinRequest.isPending;
 
-  function openBand({ bandId, wasMember }: JoinBandResult): void {
+  function openJoinedBand({ bandId }: JoinBandResult): void {
     if (sync.loop.status.failure) {
       showToast(translate('bands.join.joinedNotDownloaded'));
       router.dismissTo('/bands');
     } else {
-      showToast(translate(wasMember ? 'bands.join.alreadyMember' : 'bands.join.joined'));
+      showToast(translate('bands.join.joined'));
       router.replace(getBandHref(bandId));
     }
   }
 
-  function showJoinError(error: Error): void {
-    if (!hasErrorCode(error, 'unauthorized')) setErrorMessage(describeJoinError(error, translate));
-  }
-
   function changeText(nextText: string): void {
+    if (joinRequest.isPending) return;
     setText(formatInput(nextText));
-    setErrorMessage(undefined);
+    setInputError(undefined);
+    joinRequest.reset();
+    // The keyboard would cover the band's name.
+    if (findInviteCode(nextText)) Keyboard.dismiss();
   }
 
   async function pasteCode(): Promise<void> {
-    const inviteCode = findInviteCode(await clipboard.readText());
-    if (inviteCode) changeText(inviteCode);
-    else setErrorMessage(translate('bands.join.error.notInClipboard'));
+    const pastedCode = findInviteCode(await clipboard.readText());
+    if (pastedCode) changeText(pastedCode);
+    else setInputError(translate('bands.join.error.notInClipboard'));
   }
 
   function submitCode(): void {
-    if (joinRequest.isPending) return;
-    const inviteCode = normalizeCode(text);
-    if (inviteCode.length !== CODE_LENGTH) {
-      setErrorMessage(translate('bands.join.error.incomplete', { length: CODE_LENGTH }));
-      return;
+    if (isBusy) return;
+    if (inviteCode) {
+      setInputError(undefined);
+      joinRequest.mutate({ inviteCode, lookup }, { onSuccess: openJoinedBand });
+    } else if (normalizeCode(text).length === CODE_LENGTH) {
+      setInputError(translate('bands.join.error.invalidInviteCode'));
+    } else {
+      setInputError(translate('bands.join.error.incomplete', { length: CODE_LENGTH }));
     }
-    setErrorMessage(undefined);
-    joinRequest.mutate(inviteCode, { onSuccess: openBand, onError: showJoinError });
+  }
+
+  function getMainAction(): Action {
+    if (lookup.status === 'member') {
+      return {
+        label: translate('bands.join.open'),
+        onPress: () => router.replace(getBandHref(lookup.bandId)),
+      };
+    }
+    if (lookup.status === 'failed' || (lookup.status === 'found' && lookup.invite.isFull)) {
+      return { label: translate('common.retry'), onPress: retryLookup };
+    }
+    return { label: translate('bands.join.submit'), onPress: submitCode };
   }
 
   return {
     text,
-    errorMessage,
-    isSignInRequired: hasErrorCode(joinRequest.error, 'unauthorized'),
-    isSubmitting: joinRequest.isPending,
+    inviteCode,
+    lookup,
+    errorMessage:
+      inputError ??
+      (requestError && !isSignInRequired ? describeJoinError(requestError, translate) : undefined),
+    isSignInRequired,
+    isBusy,
+    mainAction: getMainAction(),
     changeText,
     pasteCode,
-    submitCode,
   };
 }
