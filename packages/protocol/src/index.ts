@@ -19,6 +19,7 @@ export * from './merge/merge-text.ts';
 export type * from './merge/versions.ts';
 export * from './mutations.ts';
 export * from './pages.ts';
+export * from './people.ts';
 export * from './permissions.ts';
 export * from './reducers/artist.ts';
 export * from './reducers/band.ts';

@@ -1,37 +1,12 @@
-import type { Band, Performer, PerformerEdit } from '@setlist/protocol';
+import { listPeople, type LineupSource, type Performer, type PerformerEdit } from '@setlist/protocol';
 
-/** What the names of a setlist's people are read from. */
-export interface LineupSource {
-  band: Pick<Band, 'members'> | null;
-  lineup: readonly Performer[];
-}
-
-export interface Person {
-  /** A member's user id, or a guest's id in the lineup. */
-  id: string;
-  name: string;
-  /** The index of the avatar's color. A member's is the one that `getMemberMark` gives. */
-  colorIndex: number;
-}
+export { findPerson, listPeople, type LineupSource, type Person } from '@setlist/protocol';
 
 export interface PerformerDetail extends Performer {
   /** Null for a member who has left the band or deleted their account. */
   name: string | null;
   colorIndex?: number;
   isGuest: boolean;
-}
-
-/** Returns the band's members, then the lineup's guests. */
-export function listPeople({ band, lineup }: LineupSource): Person[] {
-  const members = (band?.members ?? []).map(({ userId, displayName }) => ({ id: userId, name: displayName }));
-  const guests = lineup.flatMap(({ id, guestName }) =>
-    guestName === null || members.some((member) => member.id === id) ? [] : [{ id, name: guestName }],
-  );
-  return [...members, ...guests].map((person, colorIndex) => ({ ...person, colorIndex }));
-}
-
-export function findPerson(source: LineupSource, personId: string | null | undefined): Person | undefined {
-  return listPeople(source).find(({ id }) => id === personId);
 }
 
 export function listPerformers(source: LineupSource): PerformerDetail[] {
