@@ -55,6 +55,7 @@ export async function createAccessScenario(testServer: TestServer) {
     suggestionKey: { bandId, songId, suggestionId: suggestion.suggestionId },
     bandSetlist,
     personalSetlist,
+    shareToken: await owner.createShareLink(personalSetlist.setlistId),
   };
 }
 

@@ -72,7 +72,7 @@ export function buildCreateSetlist(bandId: string | null = null, fields?: Partia
   } satisfies MutationInput;
 }
 
-function buildSongItem(songId: string = randomUUID()): SongItem {
+export function buildSongItem(songId: string = randomUUID()): SongItem {
   return { id: randomUUID(), kind: 'song', songId, keyOverride: 0, note: null };
 }
 

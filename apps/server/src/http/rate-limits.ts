@@ -17,6 +17,7 @@ export const DEFAULT_RATE_LIMITS = {
   socketConnectionsPerIp: { maxCount: 600, windowSeconds: 60 },
   invalidTokensPerIp: { maxCount: 600, windowSeconds: 60 },
   webRequestsPerIp: { maxCount: 300, windowSeconds: 60 },
+  sharedImagesPerIp: { maxCount: 1_200, windowSeconds: 60 },
   requestsPerUser: { maxCount: 1_200, windowSeconds: 60 },
   pageRequestsPerUser: { maxCount: 1_200, windowSeconds: 60 },
   // Importing a library at every count limit takes 70,000.

@@ -1,4 +1,10 @@
-import { API_PATHS, DOCUMENT_KINDS, documentQueryResultSchema, getDocumentKind } from '@setlist/protocol';
+import {
+  API_PATHS,
+  buildShareLinkPath,
+  DOCUMENT_KINDS,
+  documentQueryResultSchema,
+  getDocumentKind,
+} from '@setlist/protocol';
 import type { InjectOptions } from 'fastify';
 
 import { buildDownloadRequest, buildUploadRequest } from '../../dev/page-images.ts';
@@ -8,6 +14,7 @@ import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { generateShareToken } from '../auth/secrets.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
 import { FONT_PATH } from '../web/fonts.ts';
+import { buildSharedImagePath, SHARE_PAGE_PATH, SHARED_IMAGE_PATH } from '../web/share/share-routes.ts';
 import { APPLE_ASSOCIATION_PATH, ASSET_LINKS_PATH } from '../web/invite/app-association-routes.ts';
 import { INVITE_PAGE_PATH } from '../web/invite/invite-routes.ts';
 
@@ -110,6 +117,15 @@ describe('routes', () => {
   const CASES: RouteCase[] = [
     ['GET', HEALTH_PATH, PUBLIC, () => ({})],
     ['GET', FONT_PATH, PUBLIC, () => ({ url: '/fonts/inter-latin-400-normal.woff2' })],
+    ['GET', SHARE_PAGE_PATH, PUBLIC, ({ shareToken }) => ({ url: buildShareLinkPath(shareToken) })],
+    [
+      'GET',
+      SHARED_IMAGE_PATH,
+      PUBLIC,
+      ({ shareToken, songId, image }) => ({
+        url: buildSharedImagePath(shareToken, { songId, hash: image.page.hash }),
+      }),
+    ],
     // The socket authenticates with its first message. A request that is not an upgrade gets nothing.
     ['GET', API_PATHS.live, [404, 404, 404, 404, 404], () => ({})],
     ['POST', API_PATHS.signInCodes, PUBLIC, () => ({ body: { email, language: 'en' } })],

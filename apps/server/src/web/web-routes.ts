@@ -9,6 +9,7 @@ import { fontRoutes } from './fonts.ts';
 import { appAssociationRoutes } from './invite/app-association-routes.ts';
 import { inviteRoutes } from './invite/invite-routes.ts';
 import { buildSecurityHeaders } from './security-headers.ts';
+import { shareRoutes } from './share/share-routes.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -20,6 +21,7 @@ declare module 'fastify' {
 const MAX_FORM_BYTES = 64 * 1024;
 
 const RATE_LIMITED_ROUTES: FastifyPluginAsyncZod<{ services: WebServices }>[] = [
+  shareRoutes,
   appAssociationRoutes,
   inviteRoutes,
 ];

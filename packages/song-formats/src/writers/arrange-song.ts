@@ -13,6 +13,8 @@ import type { ExportLabels, ExportSong, ExportView } from './types.ts';
 export interface ArrangedSong extends ArrangedSheet {
   /** The fret that the shown chords are for. It is 0 for degrees and lyrics, which a capo does not change. */
   capoFret: number;
+  /** The names in `sectionOrder` that the sheet lacks. If there are any, the song is in its written order. */
+  missingNames: string[];
 }
 
 /** Returns the key of the shapes as their tonic chord is spelled: Gb, not F#, above a `Gb` chord. */
@@ -24,10 +26,14 @@ function respellShapeKey({ shapeKey, lines }: ArrangedSheet): string | undefined
 }
 
 /** Returns `song` in the order that it is played, as `view` shows it. */
-export function arrangeSong(song: ExportSong, view: ExportView): ArrangedSong {
+export function arrangeSong(
+  song: Pick<ExportSong, 'body' | 'originalKey' | 'writtenCapoFret' | 'sectionOrder'>,
+  view: ExportView,
+): ArrangedSong {
   const { body, originalKey, writtenCapoFret } = song;
-  const { lines } = orderSheet(parseSheet(body.replaceAll('\r\n', '\n')), song);
-  const sheet = arrangeSheet(lines, { ...view, originalKey: originalKey ?? undefined, writtenCapoFret });
+  const { lines, missingNames } = orderSheet(parseSheet(body.replaceAll('\r\n', '\n')), song);
+  const options = { ...view, originalKey: originalKey ?? undefined, writtenCapoFret };
+  const sheet = { ...arrangeSheet(lines, options), missingNames };
   if (sheet.notation !== 'chords') return { ...sheet, capoFret: 0 };
   const shapeKey = respellShapeKey(sheet);
   if (view.instrumentSemitones) return { ...sheet, capoFret: 0, shapeKey, partKey: shapeKey };

@@ -47,6 +47,17 @@ const MONOSPACE_CHARACTER_WIDTH = 0.61;
 const MAX_TABLATURE_FONT_SIZE = 9;
 const MIN_TABLATURE_FONT_SIZE = 5;
 
+/** What differs between the documents that hold a sheet. */
+export interface SheetTarget {
+  labelTagName: 'h2' | 'h3';
+  /** Returns the HTML attributes of a tablature block that is `columnWidth` points wide on paper. */
+  getTablatureAttributes(lines: readonly MonospaceLine[], columnWidth: number): string;
+}
+
+interface SheetLayout extends SheetTarget {
+  columnWidth: number;
+}
+
 function renderSymbol(symbol: DisplaySymbol): string {
   const parts = splitRaisedSuffix(symbol);
   if (!parts) return renderText('span', symbol.chord ? 'chord' : 'mark', formatSymbol(symbol));
@@ -89,33 +100,40 @@ function getTablatureLength(lines: readonly MonospaceLine[]): number {
   return lines.reduce((maxLength, line) => Math.max(maxLength, line.text.length), 1);
 }
 
-function renderTablature(lines: readonly MonospaceLine[], columnWidth: number): string {
+function getFittingSizeAttribute(lines: readonly MonospaceLine[], columnWidth: number): string {
   const fittingSize = (columnWidth - CHORUS_INDENT) / (getTablatureLength(lines) * MONOSPACE_CHARACTER_WIDTH);
   const fontSize = Math.max(MIN_TABLATURE_FONT_SIZE, Math.min(MAX_TABLATURE_FONT_SIZE, fittingSize));
-  const rows = lines.map((line) => renderText('div', line.isChordLine ? 'staff-chords' : 'staff', line.text));
-  return `<div class="tablature" style="font-size: ${fontSize.toFixed(1)}pt">${rows.join('')}</div>`;
+  return `style="font-size: ${fontSize.toFixed(1)}pt"`;
 }
 
-function renderLine(line: DisplayLine, columnWidth: number): string {
+const PRINT_TARGET: SheetTarget = { labelTagName: 'h2', getTablatureAttributes: getFittingSizeAttribute };
+
+function renderTablature(lines: readonly MonospaceLine[], layout: SheetLayout): string {
+  const attributes = layout.getTablatureAttributes(lines, layout.columnWidth);
+  const rows = lines.map((line) => renderText('div', line.isChordLine ? 'staff-chords' : 'staff', line.text));
+  return `<div class="tablature" ${attributes}>${rows.join('')}</div>`;
+}
+
+function renderLine(line: DisplayLine, layout: SheetLayout): string {
   switch (line.kind) {
     case 'lyrics':
       return `<div class="line">${renderLyrics(line.segments)}</div>`;
     case 'chords':
       return `<div class="line progression">${line.symbols.map(renderSymbol).join('')}</div>`;
     case 'section':
-      return renderText('h2', 'label', line.text);
+      return renderText(layout.labelTagName, 'label', line.text);
     case 'comment':
       return renderText('div', 'line comment', line.text);
     case 'tablature':
-      return renderTablature(line.lines, columnWidth);
+      return renderTablature(line.lines, layout);
     case 'gap':
       return '';
   }
 }
 
-function renderStanza(lines: readonly DisplayLine[], columnWidth: number): string {
+function renderStanza(lines: readonly DisplayLine[], layout: SheetLayout): string {
   const openingLineCount = lines.findIndex((line) => line.kind !== 'section' && line.kind !== 'comment') + 1;
-  const lineHtmls = lines.map((line) => renderLine(line, columnWidth));
+  const lineHtmls = lines.map((line) => renderLine(line, layout));
   const opening = `<div class="opening">${lineHtmls.slice(0, openingLineCount).join('')}</div>`;
   const isShort = lines.length <= MAX_UNBROKEN_LINE_COUNT && lines.every((line) => line.kind !== 'tablature');
   const className = ['stanza', lines[0]?.isChorus && 'chorus', isShort && 'short'].filter(Boolean).join(' ');
@@ -139,7 +157,7 @@ function shouldUseTwoColumns(lines: readonly DisplayLine[]): boolean {
   );
 }
 
-export function renderSheet(lines: readonly DisplayLine[]): string {
+export function renderSheet(lines: readonly DisplayLine[], target: SheetTarget = PRINT_TARGET): string {
   const stanzas: DisplayLine[][] = [[]];
   for (const line of lines) {
     if (line.kind === 'gap') stanzas.push([]);
@@ -147,6 +165,6 @@ export function renderSheet(lines: readonly DisplayLine[]): string {
   }
   const hasTwoColumns = shouldUseTwoColumns(lines);
   const columnWidth = hasTwoColumns ? (PRINT_WIDTH - COLUMN_GAP) / 2 : PRINT_WIDTH;
-  const stanzasHtml = stanzas.map((stanza) => renderStanza(stanza, columnWidth)).join('\n');
+  const stanzasHtml = stanzas.map((stanza) => renderStanza(stanza, { ...target, columnWidth })).join('\n');
   return `<div class="${hasTwoColumns ? 'sheet two-columns' : 'sheet'}">${stanzasHtml}</div>`;
 }
