@@ -17,8 +17,8 @@ import { SheetRows } from './SheetRows.tsx';
 
 /** The render window moves, and React renders, once per this many points of scrolling. */
 const WINDOW_STEP = 320;
-/** Rendered above and below the viewport, in viewport heights, so that a scroll by one screen shows no blank. */
-const OVERSCAN_RATIO = 1;
+/** Rendered below the viewport at step 0. It covers the first frames of a drag, until step 1 has rendered. */
+const TOP_OVERSCAN = 80;
 
 /** Step 0 is the very top, where a sheet usually is when it opens or is transposed. */
 function getStepIndex(scrollOffset: number): number {
@@ -26,10 +26,21 @@ function getStepIndex(scrollOffset: number): number {
   return Math.max(0, Math.ceil(scrollOffset / WINDOW_STEP));
 }
 
+/** Returns the offsets, within the rows, between which they are rendered. */
+function getRenderWindow(stepIndex: number, viewportHeight: number, rowsOffset: number): [number, number] {
+  // The viewport is anywhere within the step. One more on each side lets a scroll by one screen show no blank.
+  return [
+    Math.max(0, stepIndex - 1) * WINDOW_STEP - viewportHeight - rowsOffset,
+    stepIndex * WINDOW_STEP + 2 * viewportHeight - rowsOffset,
+  ];
+}
+
 interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'> {
   layout: SheetLayout;
   /** The height of the scroll view, or more. Defaults to that of the window. */
   viewportHeight?: number;
+  /** A page turn can scroll by a whole screen at once, so that screen is rendered even at the very top. */
+  canTurnPage?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   scrollRef?: AnimatedRef<Animated.ScrollView>;
@@ -48,6 +59,7 @@ interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'>
 export function ChordSheet({
   layout,
   viewportHeight: providedViewportHeight,
+  canTurnPage = false,
   header,
   footer,
   scrollRef: providedScrollRef,
@@ -95,11 +107,11 @@ export function ChordSheet({
     setRowsOffset(nativeEvent.layout.y);
   }
 
-  // The viewport is anywhere within the step.
-  const startOffset = Math.max(0, stepIndex - 1) * WINDOW_STEP - rowsOffset;
-  const endOffset = stepIndex * WINDOW_STEP + viewportHeight - rowsOffset;
-  const overscan = viewportHeight * OVERSCAN_RATIO;
-  const range = findRowRange(layout, startOffset - overscan, endOffset + overscan);
+  // `rowsOffset` is ignored at the top, so that measuring the header changes no row.
+  const { startIndex, endIndex } =
+    stepIndex === 0 && !canTurnPage
+      ? findRowRange(layout, 0, viewportHeight + TOP_OVERSCAN)
+      : findRowRange(layout, ...getRenderWindow(stepIndex, viewportHeight, rowsOffset));
   return (
     <Animated.ScrollView
       testID="chord-sheet"
@@ -111,11 +123,12 @@ export function ChordSheet({
       {header}
       <View
         onLayout={handleRowsLayout}
-        style={{ height: layout.height, paddingTop: layout.rows[range.startIndex]?.offset }}
+        style={{ height: layout.height, paddingTop: layout.rows[startIndex]?.offset }}
       >
         <SheetRows
           layout={layout}
-          {...range}
+          startIndex={startIndex}
+          endIndex={endIndex}
           highlightsFlags={highlightsFlags}
           onChordPress={onChordPress}
           onChordLongPress={onChordLongPress}

@@ -56,6 +56,21 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
   }
 
   const raisedParts = splitRaisedSuffix(symbol);
+  const markStyle = options.getChordStyle?.(symbol.source ?? symbol);
+  const chordStyle = markStyle ? { ...styles.chord, ...markStyle } : styles.chord;
+  // Most chords on stage are one text, which needs no view around it.
+  if (!onChordPress && !raisedParts && symbol.textBefore === '' && symbol.textAfter === '') {
+    return (
+      <Text
+        testID="sheet-chord"
+        allowFontScaling={false}
+        style={[scaleFont(chordStyle, scale), styles.loneChord, { marginRight }]}
+      >
+        {symbol.text}
+      </Text>
+    );
+  }
+
   const content = (
     <>
       {renderText(symbol.textBefore, styles.mark)}
@@ -67,11 +82,7 @@ export function ChordSymbol({ symbol, scale, marginRight, options }: ChordSymbol
           {renderText(raisedParts.bass, styles.chord)}
         </View>
       ) : (
-        renderText(
-          symbol.text,
-          { ...styles.chord, ...options.getChordStyle?.(symbol.source ?? symbol) },
-          'sheet-chord',
-        )
+        renderText(symbol.text, chordStyle, 'sheet-chord')
       )}
       {renderText(symbol.textAfter, styles.mark)}
     </>

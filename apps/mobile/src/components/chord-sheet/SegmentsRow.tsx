@@ -1,5 +1,5 @@
 import type { Chord, DisplaySymbol } from '@setlist/chords';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 
 import { ChordSymbol } from './ChordSymbol.tsx';
@@ -83,27 +83,28 @@ export function SegmentsRow({
 }): ReactElement {
   const { segments, hasLyrics, symbolSpacing, indent } = content;
   const { styles } = options;
+
+  function renderSegment({ symbol, symbolScale, text, hasJoiner }: RowSegment, index: number): ReactNode {
+    const lyrics = hasLyrics && <Lyrics key={index} text={text} hasJoiner={hasJoiner} styles={styles} />;
+    if (!symbol) return lyrics;
+    const marginRight = index === segments.length - 1 ? 0 : symbolSpacing;
+    return (
+      <View key={index}>
+        <ChordSymbol symbol={symbol} scale={symbolScale} marginRight={marginRight} options={options} />
+        {lyrics}
+      </View>
+    );
+  }
+
   return (
     <View
       accessible
       role="group"
       aria-label={getRowLabel(segments, options)}
-      style={[styles.horizontal, { paddingLeft: indent }]}
+      style={[styles.segments, { paddingLeft: indent }]}
       {...getChordActionProps(segments, options)}
     >
-      {segments.map((segment, index) => (
-        <View key={index} style={styles.segment}>
-          {segment.symbol && (
-            <ChordSymbol
-              symbol={segment.symbol}
-              scale={segment.symbolScale}
-              marginRight={index === segments.length - 1 ? 0 : symbolSpacing}
-              options={options}
-            />
-          )}
-          {hasLyrics && <Lyrics text={segment.text} hasJoiner={segment.hasJoiner} styles={styles} />}
-        </View>
-      ))}
+      {segments.map(renderSegment)}
     </View>
   );
 }

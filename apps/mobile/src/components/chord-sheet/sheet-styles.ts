@@ -14,7 +14,7 @@ type ViewStyleName =
   | 'row'
   | 'chorusRow'
   | 'horizontal'
-  | 'segment'
+  | 'segments'
   | 'symbol'
   | 'chordButton'
   | 'flag'
@@ -26,6 +26,7 @@ type ViewStyleName =
 type TextStyleName =
   | 'lyrics'
   | 'chord'
+  | 'loneChord'
   | 'raisedSuffix'
   | 'mark'
   | 'repeatStart'
@@ -53,7 +54,7 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
       paddingLeft: CHORUS_INDENT - CHORUS_RULE_WIDTH,
     },
     horizontal: { flexDirection: 'row' },
-    segment: { justifyContent: 'flex-end' },
+    segments: { flexDirection: 'row', alignItems: 'flex-end' },
     symbol: { flexDirection: 'row', alignItems: 'flex-start', alignSelf: 'flex-start' },
     // Above the lyrics, which would otherwise receive the touches in its `hitSlop`.
     chordButton: { zIndex: 1 },
@@ -84,11 +85,13 @@ export function buildSheetStyles(metrics: SheetMetrics, colors: Colors): SheetSt
     // The height keeps the chord of a segment that has no lyrics level with the others.
     lyrics: {
       ...metrics.lyrics,
+      flexShrink: 0,
       minHeight: metrics.lyrics.lineHeight,
       fontFamily: FONT_FAMILIES.regular,
       color: colors.text,
     },
     chord: { ...symbolText, color: colors.accent },
+    loneChord: { alignSelf: 'flex-start' },
     raisedSuffix: {
       ...symbolText,
       fontSize: metrics.chord.fontSize * RAISED_SUFFIX_SCALE,

@@ -28,7 +28,7 @@ export function ScrollingSheet({
   rate,
   controls,
 }: ScrollingSheetProps): ReactElement {
-  const { contentWidth: width } = usePageFrame();
+  const { contentWidth: width, maxHeight } = usePageFrame();
   const layout = useSheetLayout({
     lines: sheet.lines,
     notation: sheet.notation,
@@ -44,6 +44,8 @@ export function ScrollingSheet({
       {...scrollViewProps}
       scrollRef={scrollRef}
       layout={layout}
+      viewportHeight={maxHeight}
+      canTurnPage={controls.handleRef !== undefined}
       header={<View onLayout={onHeaderLayout}>{header}</View>}
     />
   );
