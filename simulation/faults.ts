@@ -2,6 +2,7 @@ import { LIMITS } from '@setlist/protocol';
 
 import { hashAuthToken } from '../apps/server/src/auth/secrets.ts';
 import { DAY_MS } from '../apps/server/src/clock.ts';
+import { buildRemovalWrite } from './model/writes.ts';
 import type { Operations } from './operation.ts';
 import type { World } from './world.ts';
 
@@ -11,6 +12,12 @@ const MAX_STATEMENTS_BEFORE_FAULT = 40;
 async function runCleanup(world: World) {
   await world.cluster.runCleanup();
   await world.texts.releaseErasedTexts();
+}
+
+/** A restore ends every consent to share links, also one that is still in an outbox. */
+function recordConsentRemovals({ intents }: World) {
+  for (const { key, action } of intents.writes.filter(({ action }) => action.name === 'setShareLinkConsent'))
+    intents.recordOnlineAction('finishRestore', action.userId, [buildRemovalWrite(key)]);
 }
 
 async function restoreBackup(world: World) {
@@ -25,6 +32,7 @@ async function restoreBackup(world: World) {
     world.deletedUserIds,
     world.transfers.map(({ bandId }) => bandId),
   );
+  recordConsentRemovals(world);
   await runCleanup(world);
   world.restoreCount += 1;
   return true;

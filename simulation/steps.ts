@@ -7,6 +7,7 @@ import { RECOVERY_ACTIONS } from './actions/recovery-actions.ts';
 import { REPERTOIRE_ACTIONS } from './actions/repertoire-actions.ts';
 import { ROLE_ACTIONS } from './actions/role-actions.ts';
 import { SETLIST_ACTIONS } from './actions/setlist-actions.ts';
+import { SHARE_LINK_ACTIONS } from './actions/share-link-actions.ts';
 import { SONG_ACTIONS } from './actions/song-actions.ts';
 import { SUGGESTION_ACTIONS } from './actions/suggestion-actions.ts';
 import type { Device } from './device/device.ts';
@@ -18,7 +19,7 @@ import type { World } from './world.ts';
 const ACTIONS = {
   song: { ...SONG_ACTIONS, ...RECOVERY_ACTIONS },
   library: LIBRARY_ACTIONS,
-  setlist: { ...SETLIST_ACTIONS, ...ITEM_ACTIONS, ...LINEUP_ACTIONS },
+  setlist: { ...SETLIST_ACTIONS, ...ITEM_ACTIONS, ...LINEUP_ACTIONS, ...SHARE_LINK_ACTIONS },
   repertoire: { ...REPERTOIRE_ACTIONS, ...SUGGESTION_ACTIONS },
   band: { ...BAND_ACTIONS, ...ROLE_ACTIONS },
   account: ACCOUNT_ACTIONS,

@@ -39,6 +39,7 @@ export class World implements RunContext {
   readonly transfers: { bandId: string; userIds: string[] }[] = [];
   /** Each attempt to replace a song, with the song and its replacement. */
   readonly replacements: { bandId: string; songIds: string[] }[] = [];
+  readonly revokedShareTokens: string[] = [];
   restoreCount = 0;
   faultsEndedAt = Infinity;
 

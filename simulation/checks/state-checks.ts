@@ -48,6 +48,12 @@ async function checkServerRows(world: World) {
   for (const { bandId, userId } of rows.votes) {
     assert(isMember(rows, bandId, userId), `band ${bandId} has a vote of a user who is not a member`);
   }
+  for (const { id, bandId, ownerId, shareLink } of rows.setlists) {
+    if (!shareLink) continue;
+    const hasAccess = bandId ? isMember(rows, bandId, shareLink.createdBy) : ownerId === shareLink.createdBy;
+    assert(hasAccess, `setlist ${id} has a share link whose creator cannot read it`);
+    assert(!world.revokedShareTokens.includes(shareLink.token), `setlist ${id} has a revoked share link`);
+  }
   for (const { id, createdAt } of [...rows.songs, ...rows.artists, ...rows.setlists, ...rows.bands]) {
     const isWithinRun = createdAt >= START_TIME && createdAt <= world.cluster.time;
     assert(isWithinRun, `createdAt of ${id} is ${createdAt}, which includes the error of a device clock`);

@@ -15,6 +15,8 @@ export const getPerformerKey = (setlistId: string, performerId: string) =>
 export const getBandKey = (bandId: string) => `band:${bandId}`;
 export const getMemberKey = (bandId: string, userId: string) => `${getBandKey(bandId)}/member:${userId}`;
 export const getAdminKey = (bandId: string, userId: string) => `${getMemberKey(bandId, userId)}/isAdmin`;
+export const getConsentKey = (bandId: string, userId: string) =>
+  `${getMemberKey(bandId, userId)}/hasLinkConsent`;
 export const getSuggestionKey = (bandId: string, suggestionId: string) =>
   `${getBandKey(bandId)}/suggestion:${suggestionId}`;
 /** Present while the band's repertoire or one of its setlists holds the song. */

@@ -51,6 +51,8 @@ function readBands(values: Values, rows: ServerRows) {
     for (const song of listSharedSongs(rows, band.id)) setEntity(values, keys.getShareKey(band.id, song.id));
   }
   for (const row of rows.memberships) setEntity(values, keys.getMemberKey(row.bandId, row.userId), row);
+  for (const row of rows.memberships.filter(({ allowsShareLinks }) => allowsShareLinks))
+    values.set(keys.getConsentKey(row.bandId, row.userId), keys.PRESENT);
   for (const row of rows.repertoireEntries) setEntity(values, keys.getEntryKey(row.bandId, row.songId), row);
   for (const row of rows.songSuggestions.filter(({ deletedAt }) => deletedAt === null))
     setEntity(values, keys.getSuggestionKey(row.bandId, row.id), row);

@@ -12,6 +12,7 @@ import {
   type SongConflict,
   type SongItem,
   type SongPage,
+  type ShareLink,
 } from '@setlist/protocol';
 
 /** The signed-in user of `renderSignedInApp`, and the default owner of what these functions build. */
@@ -98,6 +99,10 @@ export function buildSetlist(overrides: Partial<Setlist> = {}): Setlist {
     items: [],
     ...overrides,
   };
+}
+
+export function buildShareLink(overrides: Partial<ShareLink> = {}): ShareLink {
+  return { token: 'Zk3vQ8mT1xLp7RbN4wYs2A', createdBy: USER_ID, createdAt: Date.now(), ...overrides };
 }
 
 export function buildMember(overrides: Partial<BandMember> = {}): BandMember {

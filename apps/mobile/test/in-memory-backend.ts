@@ -16,6 +16,7 @@ import {
   type RejectionCode,
   type ServerFeatures,
   type ServerMessage,
+  type ShareLink,
 } from '@setlist/protocol';
 import { takeWhile } from 'es-toolkit/array';
 import {
@@ -24,7 +25,7 @@ import {
   type BackendErrorCode,
   type LiveSocketHandlers,
 } from '../src/services/backend/backend.ts';
-import { buildMember, buildProfile } from './builders.ts';
+import { buildMember, buildProfile, buildShareLink } from './builders.ts';
 import { createInMemoryDocuments } from './in-memory-documents.ts';
 import { createInMemoryPages } from './in-memory-pages.ts';
 import { computeManifestEtag } from './node-hashing.ts';
@@ -101,6 +102,12 @@ function runMutation(account: ServerAccount, mutation: Mutation): MutationResult
     rejectedParts,
     documentIds: getAddressedDocumentIds(mutation, account.userId),
   };
+}
+
+function setShareLink(account: ServerAccount, setlistId: string, shareLink: ShareLink | null) {
+  const setlist = account.listContents('setlist').find(({ id }) => id === setlistId);
+  if (!setlist) throw new BackendError('notFound');
+  account.putDocument('setlist', { ...setlist, shareLink });
 }
 
 export function createInMemoryBackend() {
@@ -234,6 +241,12 @@ export function createInMemoryBackend() {
       }));
       account.putDocument('band', { ...band, ownerId, members });
     },
+    async createShareLink(authToken, setlistId) {
+      const account = authenticateRequest(authToken);
+      setShareLink(account, setlistId, buildShareLink({ createdBy: account.userId }));
+    },
+    revokeShareLink: async (authToken, { setlistId }) =>
+      setShareLink(authenticateRequest(authToken), setlistId, null),
     openLiveSocket(authToken, handlers) {
       const account = failure ? undefined : accountsByToken.get(authToken);
       let isClosed = false;

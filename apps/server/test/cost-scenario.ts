@@ -4,10 +4,12 @@ import type { ApiClient } from '../dev/api-client.ts';
 import type { Clock } from '../src/clock.ts';
 import { runCleanup } from '../src/operations/cleanup.ts';
 import type { Services } from '../src/services.ts';
+import { resolveShareLink } from '../src/setlists/share-link-access.ts';
 import {
   buildAddItems,
   buildCreateSetlist,
   buildCreateSong,
+  buildSetConsent,
   buildUpdateDisplayName,
   buildUpdateNote,
   buildUpdateSong,
@@ -124,6 +126,22 @@ export const MEASURED_REQUESTS = {
     await bandmate.applyMutations({ name: 'addRepertoireEntry', bandId, songId });
     return () => bandmate.applyMutations({ name: 'unshareSong', bandId, songId, setlistIds: [] });
   },
+  'Creating a share link': async ({ client, bandId, songIds }) => {
+    const { setlistId } = await createSetlist(client, bandId, songIds.slice(0, 20));
+    return () => client.createShareLink(setlistId);
+  },
+  'Resolving a share link': async ({ testServer: { database, clock }, client, setlistId }) => {
+    const token = await client.createShareLink(setlistId);
+    return () => resolveShareLink(database, token, clock.getTime());
+  },
+  'Revoking a share link': async ({ client, setlistId }) => {
+    const token = await client.createShareLink(setlistId);
+    return () => client.revokeShareLink(setlistId, token);
+  },
+  'Allowing share links':
+    async ({ bandmate, bandId }) =>
+    () =>
+      bandmate.applyMutations(buildSetConsent(bandId, true)),
   'A display name':
     async ({ client }) =>
     () =>

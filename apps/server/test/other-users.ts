@@ -12,7 +12,8 @@ const MEMBERS_PER_BAND = 4;
 
 /**
  * Inserts `userCount` users by SQL, in bands of four, each with a token, an artist, songs, a note, shared songs,
- * votes and a band setlist. Then it updates the planner's statistics, and stops autovacuum from adding to a cost.
+ * votes and a band setlist with a share link. Then it updates the planner's statistics, and stops autovacuum from
+ * adding to a cost.
  */
 export async function insertOtherUsers(testServer: TestServer, userCount: number) {
   const prefix = randomUUID();
@@ -51,8 +52,9 @@ export async function insertOtherUsers(testServer: TestServer, userCount: number
      select ${bandId}, ${songId}, ${userId}, 0, 'v', 0 from ${eachSharedSong}`,
     `insert into votes (band_id, song_id, user_id, value)
      select ${bandId}, ${songId}, ${userId}, 1 from ${eachSharedSong}`,
-    `insert into setlists (id, owner_id, band_id, name, kind, items, created_at, version, updated_at)
-     select ${setlistId}, ${userId}, ${bandId}, 'Harbor Festival', 'show', '[]', 0, 'v', 0 from ${eachUser}`,
+    `insert into setlists (id, owner_id, band_id, name, kind, items, share_link, created_at, version, updated_at)
+     select ${setlistId}, ${userId}, ${bandId}, 'Harbor Festival', 'show', '[]',
+       jsonb_build_object('token', ${setlistId}, 'createdBy', ${userId}, 'createdAt', 0), 0, 'v', 0 from ${eachUser}`,
     `insert into band_setlist_songs (setlist_id, band_id, song_id)
      select ${setlistId}, ${bandId}, ${songId} from ${eachSharedSong}`,
     `do $$ declare name text; begin

@@ -33,7 +33,7 @@ export function getLiveShareLink({ shareLink, date }: LinkedSetlist, time: numbe
  * setlist's band, and empty for a personal setlist.
  */
 export function canShareLinkShowSheets(
-  shareLink: ShareLink,
+  shareLink: Pick<ShareLink, 'createdBy'>,
   members: readonly Pick<BandMember, 'userId' | 'allowsShareLinks'>[],
   ownerId: string,
 ): boolean {

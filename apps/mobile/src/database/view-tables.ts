@@ -5,6 +5,7 @@ import type {
   RecentEdit,
   SetlistItem,
   SetlistKind,
+  ShareLink,
   Sheet,
   SongPage,
   SongReplacement,
@@ -182,6 +183,7 @@ export const setlists = sqliteTable('setlists', {
   notes: text(),
   lineup: text({ mode: 'json' }).$type<Performer[]>().notNull(),
   recentEdits: text({ mode: 'json' }).$type<RecentEdit[]>().notNull(),
+  shareLink: text({ mode: 'json' }).$type<ShareLink>(),
   createdAt: integer().notNull(),
   updatedAt: integer().notNull(),
 });

@@ -66,6 +66,12 @@ export class SyncLoop {
     if (!this.retry) void this.startRun();
   }
 
+  /** Like `requestSync`, for a user who waits: it ends a backoff as `syncAll` does, and resolves when the sync ends. */
+  async syncDocuments(documentIds: readonly string[]): Promise<void> {
+    this.requestSync(documentIds);
+    await (this.retry ? this.syncAll() : this.currentRun);
+  }
+
   /**
    * Compares the manifest and sends the outbox, deferred mutations included, at once unless the server has asked
    * for a delay. Resolves when that ends; `status` tells how.

@@ -105,6 +105,13 @@ export async function seedDemoData(target: ApiTarget, database: Database): Promi
     role: 'admin',
   });
   await clients.sam.applyMutations(buildDemoSuggestion());
+  // Sam has not answered, so the link shows only the title of his song.
+  await clients.demo.createShareLink(deriveDemoId('setlist', 'Harbor Festival'));
+  await clients.bruno.applyMutations({
+    name: 'setShareLinkConsent',
+    bandId: deriveDemoId('band', 'North'),
+    allowsShareLinks: true,
+  });
   // The demo user's display name is set last, since it marks the seed as complete.
   for (const name of USER_NAMES.toReversed()) {
     const displayName = { value: DEMO_USERS[name].displayName, base: '' };

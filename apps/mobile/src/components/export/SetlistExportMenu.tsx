@@ -34,11 +34,17 @@ interface SetlistExportMenuProps {
   isOpen: boolean;
   onClose: () => void;
   setlistId: string;
+  /** Listed before the exports. */
+  leadingActions: MenuAction[];
 }
 
 type SetlistFormatter = (setlist: ExportSetlist, labels: ExportLabels) => string | Promise<string>;
 
-export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenuProps): ReactElement | null {
+export function SetlistExportMenu({
+  setlistId,
+  leadingActions,
+  ...menuProps
+}: SetlistExportMenuProps): ReactElement | null {
   const translate = useTranslate();
   const { formatDate, formatTime } = useFormatters();
   const { shareSheet } = useServices();
@@ -98,6 +104,7 @@ export function SetlistExportMenu({ setlistId, ...menuProps }: SetlistExportMenu
   }
 
   const actions: MenuAction[] = [
+    ...leadingActions,
     {
       icon: MessageCircle,
       label: translate('export.text'),

@@ -6,29 +6,38 @@ import { useServices } from '../../services/services-context.tsx';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-function useCurrentDate(getDate: (instant: Date) => string): string {
+function getTime(instant: Date): number {
+  return instant.getTime();
+}
+
+function useClockValue<Value>(getValue: (instant: Date) => Value): Value {
   const { appState } = useServices();
-  const [date, setDate] = useState(() => getDate(new Date()));
+  const [value, setValue] = useState(() => getValue(new Date()));
 
   useEffect(() => {
-    const refreshDate = (): void => setDate(getDate(new Date()));
-    const intervalId = setInterval(refreshDate, REFRESH_INTERVAL_MS);
-    const unsubscribe = appState.subscribe(refreshDate);
+    const refreshValue = (): void => setValue(getValue(new Date()));
+    const intervalId = setInterval(refreshValue, REFRESH_INTERVAL_MS);
+    const unsubscribe = appState.subscribe(refreshValue);
     return () => {
       clearInterval(intervalId);
       unsubscribe();
     };
-  }, [appState, getDate]);
+  }, [appState, getValue]);
 
-  return date;
+  return value;
 }
 
 /** Returns the device's date (YYYY-MM-DD), and renders again when it changes. */
 export function useToday(): string {
-  return useCurrentDate(getCalendarDate);
+  return useClockValue(getCalendarDate);
 }
 
 /** Returns the earliest date whose events have not passed, and renders again when it changes. */
 export function useScheduleDate(): string {
-  return useCurrentDate(getScheduleDate);
+  return useClockValue(getScheduleDate);
+}
+
+/** Returns the time in milliseconds, and renders again each minute. */
+export function useCurrentTime(): number {
+  return useClockValue(getTime);
 }

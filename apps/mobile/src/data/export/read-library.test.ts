@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { buildSongChanges } from '@setlist/protocol';
 
-import { buildSong, buildSongConflict, OTHER_USER_ID } from '../../../test/builders.ts';
+import {
+  buildSetlist,
+  buildShareLink,
+  buildSong,
+  buildSongConflict,
+  OTHER_USER_ID,
+} from '../../../test/builders.ts';
 import { createImportDevice } from '../../../test/import-device.ts';
 import type { DocumentsByKind } from '../../../test/synced-device.ts';
 import { songViews } from '../../database/local-tables.ts';
@@ -18,6 +24,16 @@ async function importBackup(source: Device, target: Device) {
   await target.saveReview(await target.reviewFiles(await source.exportBackup()));
   return target.readLibrary();
 }
+
+test('the exported library holds no token of a share link', async () => {
+  const shareLink = buildShareLink();
+  const device = await createImportDevice({ setlist: [buildSetlist({ shareLink })] });
+
+  const library = await device.readLibrary();
+
+  expect(library.setlists).toHaveLength(1);
+  expect(JSON.stringify(library)).not.toContain(shareLink.token);
+});
 
 describe('a backup imports as an extra song', () => {
   test('the other version of a conflict', async () => {

@@ -30,7 +30,8 @@ import type { Timing } from './setlist-timing.ts';
 
 export const SETLIST_TABLES = [setlists, setlistItems, songs, bands];
 
-export interface SetlistSummary extends Omit<SetlistRow, 'recentEdits'>, Timing {
+/** It omits `shareLink`, so that no export, which starts from a summary, can hold a token. */
+export interface SetlistSummary extends Omit<SetlistRow, 'recentEdits' | 'shareLink'>, Timing {
   bandName: string | null;
   band: Band | null;
   /** The songs that are on this phone and not deleted. */
@@ -58,7 +59,7 @@ const hasOnlyPages = sql`${songs.pages} <> '[]' and trim(${songs.body}, char(9, 
 const headingDuration = sql`json_extract(${setlistItems.item}, '$.durationSeconds')`;
 
 export async function listSetlistSummaries(executor: Executor): Promise<SetlistSummary[]> {
-  const { recentEdits, ...setlistColumns } = getTableColumns(setlists);
+  const { recentEdits, shareLink, ...setlistColumns } = getTableColumns(setlists);
   const summaryQuery = executor
     .select({
       ...setlistColumns,

@@ -25,6 +25,7 @@ import { SPACING } from '../../ui/tokens.ts';
 import { BandRoute } from './BandRoute.tsx';
 import { MemberMenu } from './MemberMenu.tsx';
 import { MemberRows } from './MemberRows.tsx';
+import { ShareLinkConsentSection } from './ShareLinkConsentSection.tsx';
 import { useBandActions } from './use-band-actions.ts';
 
 function RenameSection({ band }: { band: Band }): ReactElement {
@@ -140,6 +141,7 @@ function BandSettings({ band }: { band: Band }): ReactElement {
       <View style={styles.sections}>
         {hasBandPermission(role, 'renameBand') && <RenameSection band={band} />}
         {hasBandPermission(role, 'removeMember') && <MembersSection band={band} />}
+        <ShareLinkConsentSection band={band} />
         {hasBandPermission(role, 'transferBand') && band.members.length > 1 && (
           <TransferSection band={band} />
         )}

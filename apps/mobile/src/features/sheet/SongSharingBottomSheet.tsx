@@ -1,7 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { useLinkReader } from '../../components/share-links/use-link-reader.ts';
 import { buildSongSharesQuery, type SongShare } from '../../data/bands/sharing-queries.ts';
+import { buildSongLinksQuery } from '../../data/share-links/share-link-queries.ts';
 import { useCommitMutations } from '../../data/use-commit-mutations.ts';
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate, type Translate } from '../../i18n/use-translate.ts';
@@ -13,6 +15,7 @@ import { joinLabels } from '../../ui/join-labels.ts';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { useConfirm } from '../../ui/overlay/use-confirm.ts';
+import { SongLinkRow } from './SongLinkRow.tsx';
 
 function describeShare(share: SongShare, translate: Translate): string {
   if (share.isFormerBand) return translate('repertoire.sharing.formerBand');
@@ -28,6 +31,13 @@ function ShareRows({ songId }: { songId: string }): ReactElement {
   const confirmAction = useConfirm();
   const commitMutations = useCommitMutations();
   const query = useDatabaseQuery(buildSongSharesQuery(songId));
+  const linksQuery = useDatabaseQuery(buildSongLinksQuery(songId));
+  const readLink = useLinkReader();
+  const liveLinks = linksQuery.data?.flatMap((songLink) => {
+    const link = readLink(songLink.setlist);
+    return link ? [{ ...songLink, link }] : [];
+  });
+  const failedQuery = [query, linksQuery].find(({ isError }) => isError);
 
   async function stopSharing({ bandId, bandName, setlistIds }: SongShare): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -41,8 +51,8 @@ function ShareRows({ songId }: { songId: string }): ReactElement {
 
   return (
     <>
-      {query.isError && <ErrorState onRetry={query.refetch} />}
-      {query.data?.length === 0 && (
+      {failedQuery && <ErrorState onRetry={failedQuery.refetch} />}
+      {query.data?.length === 0 && liveLinks?.length === 0 && (
         <ListRow
           title={translate('repertoire.sharing.private')}
           subtitle={translate('repertoire.sharing.private.message')}
@@ -69,6 +79,9 @@ function ShareRows({ songId }: { songId: string }): ReactElement {
           }
         />
       ))}
+      {liveLinks?.map((songLink) => (
+        <SongLinkRow key={songLink.setlist.id} {...songLink} />
+      ))}
     </>
   );
 }
@@ -80,7 +93,7 @@ interface SongSharingBottomSheetProps {
   onClose: () => void;
 }
 
-/** Lists the bands that can read a song, and lets its owner stop sharing it with each. */
+/** Lists the bands and share links that can read a song, and lets its owner stop sharing it with each. */
 export function SongSharingBottomSheet({ songId, ...sheetProps }: SongSharingBottomSheetProps): ReactElement {
   const translate = useTranslate();
   return (

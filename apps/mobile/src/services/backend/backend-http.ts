@@ -17,6 +17,7 @@ import {
   unreadableDocumentSchema,
   serverMessageSchema,
   type ClientMessage,
+  shareLinkSchema,
 } from '@setlist/protocol';
 import { z } from 'zod';
 import {
@@ -172,6 +173,18 @@ export function createHttpBackend(apiUrl: string): Backend {
     },
     async transferBand(authToken, body) {
       await callRoute(API_PATHS.bandTransfers, okResponseSchema, {
+        headers: buildAuthHeaders(authToken),
+        body,
+      });
+    },
+    async createShareLink(authToken, setlistId) {
+      await callRoute(API_PATHS.shareLinks, shareLinkSchema, {
+        headers: buildAuthHeaders(authToken),
+        body: { setlistId },
+      });
+    },
+    async revokeShareLink(authToken, body) {
+      await callRoute(API_PATHS.shareLinkRevocations, okResponseSchema, {
         headers: buildAuthHeaders(authToken),
         body,
       });

@@ -14,6 +14,7 @@ import type {
   MutationResult,
   PageAddress,
   ServerMessage,
+  ShareLinkRevocation,
   SignInCodeRequest,
 } from '@setlist/protocol';
 
@@ -76,5 +77,8 @@ export interface Backend {
   joinBand(authToken: string, inviteCode: string): Promise<JoinBandResult>;
   regenerateInviteCode(authToken: string, bandId: string): Promise<void>;
   transferBand(authToken: string, request: BandTransferRequest): Promise<void>;
+  /** Succeeds also when the setlist has a live link already. The link arrives in the setlist's document. */
+  createShareLink(authToken: string, setlistId: string): Promise<void>;
+  revokeShareLink(authToken: string, revocation: ShareLinkRevocation): Promise<void>;
   openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;
 }

@@ -6,7 +6,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SetlistExportMenu } from '../../../components/export/SetlistExportMenu.tsx';
 import {
   listSongItems,
   type SetlistDetail,
@@ -21,6 +20,7 @@ import { Screen } from '../../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { LineupBottomSheet } from '../lineup/LineupBottomSheet.tsx';
 import { SetlistLoader } from '../SetlistLoader.tsx';
+import { SetlistShareMenu } from '../sharing/SetlistShareMenu.tsx';
 import { ItemKeyBottomSheet } from '../singers/ItemKeyBottomSheet.tsx';
 import { AddItemBottomSheets, type AddStep } from './AddItemBottomSheets.tsx';
 import { SetlistItemList } from './rows/SetlistItemList.tsx';
@@ -104,8 +104,8 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         onContentSizeChange={handleContentSizeChange}
       />
       <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      <SetlistExportMenu
-        setlistId={setlist.id}
+      <SetlistShareMenu
+        setlist={setlist}
         isOpen={isExportMenuOpen}
         onClose={() => setIsExportMenuOpen(false)}
       />

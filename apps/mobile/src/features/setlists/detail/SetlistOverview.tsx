@@ -20,6 +20,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { ChangesBanner } from '../changes/ChangesBanner.tsx';
 import type { SetlistChanges } from '../changes/use-setlist-changes.ts';
+import { ShareLinkNotices } from '../sharing/ShareLinkNotices.tsx';
 import { SetlistNotes } from './SetlistNotes.tsx';
 import { useRemoveItems } from './use-remove-items.ts';
 
@@ -62,6 +63,7 @@ export function SetlistOverview({ setlist, unseen, onLineupPress }: SetlistOverv
         <LineupStrip setlist={setlist} backgroundColor="background" onPress={onLineupPress} />
         <AttendanceButtons setlist={setlist} />
         {unseen && <ChangesBanner {...unseen} />}
+        <ShareLinkNotices setlist={setlist} />
         {setlist.notes ? <SetlistNotes notes={setlist.notes} /> : null}
         {band && <LedSessionCards bandId={band.id} setlistId={setlist.id} />}
         {removedCount > 0 && (

@@ -1,0 +1,59 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import Link from 'lucide-react-native/icons/link';
+import { useState, type ReactElement } from 'react';
+
+import { useLinkReader, type LiveLink } from '../../../components/share-links/use-link-reader.ts';
+import { useAccount } from '../../../data/account/account-context.ts';
+import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
+import { listHiddenSongs } from '../../../data/share-links/hidden-songs.ts';
+import { useTranslate } from '../../../i18n/use-translate.ts';
+import { Banner } from '../../../ui/feedback/Banner.tsx';
+import { joinLabels } from '../../../ui/join-labels.ts';
+import { ConsentCard } from './ConsentCard.tsx';
+import { ShareLinkBottomSheet } from './ShareLinkBottomSheet.tsx';
+
+interface LiveLinkNoticesProps {
+  setlist: SetlistDetail;
+  link: LiveLink;
+  onManagePress: () => void;
+}
+
+function LiveLinkNotices({ setlist, link, onManagePress }: LiveLinkNoticesProps): ReactElement {
+  const translate = useTranslate();
+  const { userId } = useAccount();
+  const waitingGroups = listHiddenSongs(setlist, link.createdBy).filter(
+    ({ member }) => member && !member.hasAnsweredShareLinks,
+  );
+  const ownGroup = waitingGroups.find(({ ownerId }) => ownerId === userId);
+  const waitingLabel =
+    link.createdBy === userId &&
+    waitingGroups.length > 0 &&
+    translate('shareLinks.banner.waiting', {
+      count: sumBy(waitingGroups, ({ titles }) => titles.length),
+      memberCount: waitingGroups.length,
+      name: waitingGroups[0]?.member?.displayName ?? '',
+    });
+  return (
+    <>
+      <Banner
+        icon={Link}
+        message={joinLabels(translate('shareLinks.banner', { date: link.endLabel }), waitingLabel)}
+        action={{ label: translate('shareLinks.banner.action'), onPress: onManagePress }}
+      />
+      {setlist.band && ownGroup && <ConsentCard band={setlist.band} titles={ownGroup.titles} />}
+    </>
+  );
+}
+
+/** Shows that the setlist has a link and when it ends, and asks a member whose songs wait for their consent. */
+export function ShareLinkNotices({ setlist }: { setlist: SetlistDetail }): ReactElement {
+  const readLink = useLinkReader();
+  const [isOpen, setIsOpen] = useState(false);
+  const link = readLink(setlist);
+  return (
+    <>
+      {link && <LiveLinkNotices setlist={setlist} link={link} onManagePress={() => setIsOpen(true)} />}
+      <ShareLinkBottomSheet setlist={setlist} link={link} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
