@@ -2,7 +2,7 @@ import { LIMITS, type MutationResult } from '@setlist/protocol';
 
 import { DAY_MS } from '../../apps/server/src/clock.ts';
 import { isBefore, isReported, wasRolledBack, type Action, type RecordedWrite } from './intent.ts';
-import { ABSENT, isElementKey, listAncestorKeys } from './keys.ts';
+import { ABSENT, listAncestorKeys } from './keys.ts';
 
 /** The state at the end of a run that decides which writes are required. */
 interface FinalState {
@@ -14,13 +14,6 @@ interface FinalState {
 }
 
 const REPLAY_PERIOD_MS = LIMITS.replayDays * DAY_MS;
-
-/** Phones replay independently, so a tag or a line returns if its removal arrives before the replay that adds it. */
-function isSuperseded(write: RecordedWrite, later: RecordedWrite) {
-  const isLateReplay = wasRolledBack(write.action) && !hasArrivedBefore(write, later);
-  const isOtherDevice = write.action.installationId !== later.action.installationId;
-  return isBefore(write, later) && !(isLateReplay && isOtherDevice && isElementKey(write.key));
-}
 
 function hasArrivedBefore(first: RecordedWrite, second: RecordedWrite) {
   const [firstTime, secondTime] = [first, second].map(({ action }) => action.receivedAt ?? Infinity);
@@ -57,7 +50,7 @@ export class History {
   listCandidates(key: string) {
     const writes = this.listWrites(key).filter((write) => !this.isBlocked(write));
     const requiredWrites = writes.filter((write) => this.isRequired(write));
-    return writes.filter((write) => !requiredWrites.some((required) => isSuperseded(write, required)));
+    return writes.filter((write) => !requiredWrites.some((required) => isBefore(write, required)));
   }
 
   /** Returns whether `key` may be absent although no write removed it. */

@@ -40,11 +40,6 @@ export function isEntityKey(key: string) {
 const NOTE_FIELD_NAMES = ['text', 'notes', 'note'];
 const LIST_FIELD_NAMES = ['tags', 'pages'];
 
-/** Returns whether `key` names a tag, a page or a line of a note. */
-export function isElementKey(key: string) {
-  return [...NOTE_FIELD_NAMES, ...LIST_FIELD_NAMES].some((name) => key.includes(`/${name}:`));
-}
-
 export function splitLines(text: string | null | undefined) {
   return text ? text.split('\n') : [];
 }
