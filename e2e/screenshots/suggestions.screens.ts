@@ -89,6 +89,23 @@ defineScreenshots('suggest a fix', { user: 'new', isMainScreen: true }, async (s
   await captureScreen('missing');
 });
 
+defineScreenshots('fix of an unshared song', { user: 'new' }, async (scenario) => {
+  const { device, account, createAccount, captureScreen, tapButton, waitForMessage } = scenario;
+  const bruno = await createAccount('Bruno');
+  const songId = await seedSong(bruno, { body: BODY });
+  const { bandId } = await seedBand(bruno, { members: [account], songIds: [songId] });
+  await seedSuggestion(account, { bandId, songId, body: FIXED_BODY, message: 'It goes to Am7 here.' });
+  await device.restartApp(`/songs/${songId}`);
+  await waitForMessage('suggestions.summary.own.pending');
+
+  await bruno.sendMutations([{ name: 'unshareSong', bandId, songId, setlistIds: [] }]);
+  await waitForMessage('recovery.rejected.review');
+  await captureScreen('song');
+  await tapButton('recovery.rejected.review');
+  await waitForMessage('recovery.rejected.reason.orphanedSuggestion');
+  await captureScreen('kept');
+});
+
 defineScreenshots('admins and transfer', { user: 'new' }, async (scenario) => {
   const { page, device, account, createAccount, captureScreen, tapButton, tapRow, waitForMessage } = scenario;
   const members = [await createAccount('Bruno'), await createAccount('Marta')];

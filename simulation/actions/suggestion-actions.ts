@@ -5,6 +5,7 @@ import {
   type SongRow,
 } from '../../apps/mobile/src/database/view-tables.ts';
 import type { Device } from '../device/device.ts';
+import type { Write } from '../model/intent.ts';
 import * as keys from '../model/keys.ts';
 import { MINOR_CHORD_LINE } from '../model/sheets.ts';
 import { buildCreationWrites, buildRemovalWrite } from '../model/writes.ts';
@@ -16,7 +17,17 @@ import { createSong } from './song-actions.ts';
 /** It has no lyric line, which the text tracker would count as a copy of the song's. */
 const SHEET = { body: MINOR_CHORD_LINE, originalKey: null, writtenCapoFret: 0 };
 
-async function createSuggestion({ random, labels }: World, device: Device) {
+/** A suggestion follows a corrected copy, so the order of arrival decides which song it has and who may answer it. */
+function relaxForCopies({ scenario }: World, writes: Write[]) {
+  return scenario.hasCorrectedCopies ? writes.map(makeOptional) : writes;
+}
+
+function makeOptional(write: Write): Write {
+  return { ...write, isOptional: true, mayBeRejected: true };
+}
+
+async function createSuggestion(world: World, device: Device) {
+  const { random, labels } = world;
   const entry = await device.pickRow(repertoireEntries);
   const song = entry && (await device.pickRow(songs, ({ id }) => id === entry.songId));
   if (!song) return false;
@@ -30,10 +41,13 @@ async function createSuggestion({ random, labels }: World, device: Device) {
   ];
   return device.commitIntents({
     mutation: { name: 'createSongSuggestion', suggestionId, bandId, songId, fields },
-    writes: buildCreationWrites(
-      keys.getSuggestionKey(bandId, suggestionId),
-      { ...fields, status: 'pending' },
-      removedWith,
+    writes: relaxForCopies(
+      world,
+      buildCreationWrites(
+        keys.getSuggestionKey(bandId, suggestionId),
+        { ...fields, status: 'pending' },
+        removedWith,
+      ),
     ),
     requiredKeys: [
       keys.getMemberKey(bandId, device.userId),
@@ -43,28 +57,29 @@ async function createSuggestion({ random, labels }: World, device: Device) {
   });
 }
 
-async function decideSuggestion({ random }: World, device: Device) {
+async function decideSuggestion(world: World, device: Device) {
   const suggestion = await device.pickRow(songSuggestions);
   const song = suggestion && (await device.pickRow(songs, ({ id }) => id === suggestion.songId));
   if (!song) return false;
   const { id: suggestionId, bandId, songId } = suggestion;
-  const status = random.pickItem(['pending', 'accepted', 'declined'] as const)!;
+  const status = world.random.pickItem(['pending', 'accepted', 'declined'] as const)!;
   const key = `${keys.getSuggestionKey(bandId, suggestionId)}/status`;
+  const mayDecide = song.ownerId === device.userId || world.scenario.hasCorrectedCopies;
   return device.commitIntents({
     mutation: { name: 'setSuggestionStatus', suggestionId, bandId, songId, status },
-    writes: song.ownerId === device.userId ? [{ key, value: status }] : [],
+    writes: relaxForCopies(world, mayDecide ? [{ key, value: status }] : []),
     requiredKeys: [keys.getMemberKey(bandId, device.userId)],
   });
 }
 
-async function withdrawSuggestion(_world: World, device: Device) {
+async function withdrawSuggestion(world: World, device: Device) {
   const suggestion = await device.pickRow(songSuggestions);
   if (!suggestion) return false;
   const { id: suggestionId, bandId, songId, authorId } = suggestion;
   const key = keys.getSuggestionKey(bandId, suggestionId);
   return device.commitIntents({
     mutation: { name: 'deleteSongSuggestion', suggestionId, bandId, songId },
-    writes: authorId === device.userId ? [buildRemovalWrite(key)] : [],
+    writes: relaxForCopies(world, authorId === device.userId ? [buildRemovalWrite(key)] : []),
     requiredKeys: [key],
   });
 }
@@ -95,7 +110,7 @@ async function replaceBandSong(world: World, device: Device) {
       entry: { ...entry, score: 0, ownVote: 0 },
       setlistIds,
     },
-    writes: writes.map((write) => ({ ...write, isOptional: true, mayBeRejected: true })),
+    writes: writes.map(makeOptional),
   });
 }
 

@@ -65,11 +65,14 @@ export const syncState = sqliteTable('sync_state', {
   hasCompletedFirstSync: integer({ mode: 'boolean' }).notNull(),
 });
 
+/** Why typed text is only on this phone: the server rejected it, or a suggestion's song became unreadable. */
+export type RejectionReason = RejectionCode | 'orphanedSuggestion';
+
 /** A song as the user saved it in a mutation that the server rejected, kept until they save or discard it. */
 export const rejectedSongEdits = sqliteTable('rejected_song_edits', {
   mutationId: text().notNull(),
   songId: text().notNull(),
-  rejection: text().$type<RejectionCode>().notNull(),
+  rejection: text().$type<RejectionReason>().notNull(),
   editedAt: integer().notNull(),
   fields: text({ mode: 'json' }).$type<SongFields>().notNull(),
 });
@@ -80,12 +83,12 @@ export const rejectedNotes = sqliteTable('rejected_notes', {
   /** The song or setlist that the note is on. */
   documentId: text().notNull(),
   documentName: text(),
-  rejection: text().$type<RejectionCode>().notNull(),
+  rejection: text().$type<RejectionReason>().notNull(),
   editedAt: integer().notNull(),
   text: text().notNull(),
 });
 
-/** The last title or name of each document that left `serverDocuments`, for messages. A trigger fills it. */
+/** The last title or name of each document that was erased or, by a trigger, that left `serverDocuments`. For messages. */
 export const formerNames = sqliteTable('former_names', {
   documentId: text().notNull(),
   name: text().notNull(),

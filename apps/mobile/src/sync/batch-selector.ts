@@ -27,9 +27,14 @@ function listSharedSongIds(mutation: Mutation): string[] {
 
 /** Returns the ids of the songs that the band must already read, or the server rejects `mutation`. */
 function listRequiredShareSongIds(mutation: Mutation): string[] {
-  return mutation.name === 'createSongSuggestion' || mutation.name === 'replaceBandSong'
-    ? [mutation.songId]
-    : [];
+  switch (mutation.name) {
+    case 'createSongSuggestion':
+    case 'setSuggestionStatus':
+    case 'replaceBandSong':
+      return [mutation.songId];
+    default:
+      return [];
+  }
 }
 
 /**

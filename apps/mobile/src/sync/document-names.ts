@@ -1,4 +1,4 @@
-import { getDocumentKey } from '@setlist/protocol';
+import { getDocumentKey, type SyncDocument } from '@setlist/protocol';
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
 import { formerNames, serverDocuments } from '../database/sync-tables.ts';
@@ -26,4 +26,22 @@ export async function readDocumentName(executor: Executor, documentId: string): 
       .get(),
   ]);
   return rows.find((row) => row?.name)?.name ?? null;
+}
+
+/** Keeps the stored title of each song that `receivedDocuments` replace by a tombstone, which has none. */
+export async function keepErasedTitles(
+  executor: Executor,
+  storedDocuments: ReadonlyMap<string, SyncDocument>,
+  receivedDocuments: readonly SyncDocument[],
+): Promise<void> {
+  for (const received of receivedDocuments) {
+    if (received.kind !== 'song' || !received.content.isErased) continue;
+    const stored = storedDocuments.get(received.documentId);
+    if (stored?.kind !== 'song' || stored.content.isErased) continue;
+    const name = stored.content.title;
+    await executor
+      .insert(formerNames)
+      .values({ documentId: received.documentId, name })
+      .onConflictDoUpdate({ target: formerNames.documentId, set: { name } });
+  }
 }

@@ -1,5 +1,7 @@
 import {
   documentSchema,
+  getDocumentKey,
+  getDocumentKind,
   isOwnDocument,
   isLostByServer,
   isSheetLostByServer,
@@ -12,7 +14,9 @@ import { splitIntoChunks } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
 import { isInList, prepareDelete, prepareSelect, prepareUpsert } from '../database/prepared-statements.ts';
 import { serverDocuments, unreadableDocuments } from '../database/sync-tables.ts';
+import { keepErasedTitles } from './document-names.ts';
 import { appendMutations, readPendingMutations } from './outbox.ts';
+import { deleteKeptSuggestions, keepOrphanedSuggestions } from './rejections/orphaned-suggestions.ts';
 import type { SyncContext } from './sync-context.ts';
 
 const DOCUMENTS_PER_CHUNK = 200;
@@ -126,6 +130,10 @@ async function storeUnreadableDocuments(
   await upsertUnreadableDocuments(executor, (result.unreadableDocuments ?? []).map(buildDocumentRow));
 }
 
+function listSuggestionIds(documentIds: string[]): string[] {
+  return documentIds.filter((id) => getDocumentKind(id) === 'songSuggestion').map(getDocumentKey);
+}
+
 /**
  * Stores the documents of `result` and deletes its missing ones. An own document that the server lost in a
  * restore from backup is retained and uploaded instead. So that no text depends on its author's phone alone, a song
@@ -160,6 +168,9 @@ export async function storeServerDocuments(
   );
   const deletedIds = changedIds.filter((id) => !receivedDocuments.has(id));
   const rows = changedIds.flatMap((id) => receivedDocuments.get(id) ?? []).map(buildDocumentRow);
+  await keepErasedTitles(executor, storedDocuments, result.documents);
+  await keepOrphanedSuggestions(executor, context.userId, listSuggestionIds(deletedIds));
+  await deleteKeptSuggestions(executor, listSuggestionIds([...receivedDocuments.keys()]));
   await deleteDocuments(executor, deletedIds);
   await upsertDocuments(executor, rows);
   return { changedIds, retainedIds };

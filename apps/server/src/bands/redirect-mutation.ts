@@ -30,12 +30,13 @@ async function resolveSongId(
   return isUnshared ? songId : resolvedId;
 }
 
-/** Returns `mutation` with each replaced song that it adds to a band, removes or votes on changed to its replacement. */
+/** Returns `mutation` with each replaced song that it adds to a band, removes, votes on or corrects changed to its replacement. */
 export async function redirectMutation(context: WriteContext, mutation: Mutation): Promise<Mutation> {
   const { transaction, userId } = context;
   switch (mutation.name) {
     case 'addRepertoireEntry':
     case 'removeRepertoireEntry':
+    case 'createSongSuggestion':
     case 'setVote': {
       const band = await findBandOfMember(transaction, mutation.bandId, userId);
       if (!band) return mutation;

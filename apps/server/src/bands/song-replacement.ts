@@ -4,6 +4,7 @@ import { copyImages, measureImages } from '../attachments/page-queries.ts';
 import { replaceSongItems } from '../setlists/setlist-items.ts';
 import { findSetlist, findSetlistIdsWithSong } from '../setlists/setlist-queries.ts';
 import { requireOwnSong } from '../songs/song-mutations.ts';
+import { moveSuggestions } from '../suggestions/suggestion-queries.ts';
 import { MutationRejection, rejectIfDeleted, type MutationContext } from '../sync/mutation-context.ts';
 import { buildRevision } from '../sync/revision.ts';
 import { touchBand } from './band-queries.ts';
@@ -32,10 +33,11 @@ async function copyPageImages(
   if (totalBytes - releasedBytes > LIMITS.pageBytesPerUser) throw new MutationRejection('storageFull');
 }
 
-/** If the song's owner shared it again later, the items that were added after the replacement keep it. */
-async function replaceSetlistSongs(context: MutationContext, mutation: Replacement): Promise<void> {
-  const { transaction } = context;
+/** If the song's owner shared it again later, the items and suggestions from after the replacement keep it. */
+async function moveItemsAndSuggestions(context: MutationContext, mutation: Replacement): Promise<void> {
+  const { transaction, now } = context;
   const isSharedAgain = await isSharedAfter(transaction, mutation);
+  await moveSuggestions(transaction, mutation, now, isSharedAgain ? mutation.createdAt : undefined);
   for (const setlistId of await findSetlistIdsWithSong(transaction, mutation.bandId, mutation.songId)) {
     const setlist = await findSetlist(transaction, setlistId);
     if (setlist) await replaceSongItems(context, setlist, mutation, isSharedAgain);
@@ -62,7 +64,7 @@ export async function replaceBandSong(context: MutationContext, mutation: Replac
   await copyPageImages(context, song, replacement);
   if (entry) await moveEntry(transaction, { ...entry, ...buildRevision(now, entry) }, replacementId);
   await copyBandEdits(transaction, mutation);
-  await replaceSetlistSongs(context, mutation);
+  await moveItemsAndSuggestions(context, mutation);
   await touchBand(transaction, bandId, now, {
     songReplacements: addSongReplacement(band.songReplacements, mutation),
   });

@@ -57,7 +57,9 @@ function SongRejectedState({ edit }: { edit: RejectedEdit }): ReactElement {
     <EmptyState
       icon={CloudOff}
       tone="danger"
-      title={translate('sheet.rejected.title')}
+      title={translate(
+        edit.rejection === 'orphanedSuggestion' ? 'suggestions.orphaned.title' : 'sheet.rejected.title',
+      )}
       message={translate('sheet.rejected.message', {
         reason: translate(`recovery.rejected.reason.${edit.rejection}`, {
           pageCount: edit.fields.pages.length,

@@ -25,3 +25,14 @@ export function buildDecisionMutations(
 export function buildSuggestionDeletion({ id: suggestionId, bandId, songId }: SuggestionKey): MutationInput {
   return { name: 'deleteSongSuggestion', suggestionId, bandId, songId };
 }
+
+/** Returns the mutation that closes `suggestion` after `userId` has replaced its song by `copyId`, which holds the fix. */
+export function buildCopyOutcome(
+  suggestion: SuggestionKey & Pick<SongSuggestion, 'authorId'>,
+  userId: string,
+  copyId: string,
+): MutationInput {
+  if (suggestion.authorId === userId) return buildSuggestionDeletion(suggestion);
+  const { id: suggestionId, bandId } = suggestion;
+  return { name: 'setSuggestionStatus', suggestionId, bandId, songId: copyId, status: 'accepted' };
+}

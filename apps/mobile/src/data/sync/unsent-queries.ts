@@ -1,4 +1,4 @@
-import type { MutationName, RejectionCode, SongFields } from '@setlist/protocol';
+import type { MutationName, SongFields } from '@setlist/protocol';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
@@ -10,6 +10,7 @@ import {
   rejectedNotes,
   rejectedSongEdits,
   serverDocuments,
+  type RejectionReason,
 } from '../../database/sync-tables.ts';
 import { artists, bands, setlists, songs } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
@@ -36,7 +37,7 @@ export interface UnsentMutation {
 export interface RejectedEdit {
   mutationId: string;
   songId: string;
-  rejection: RejectionCode;
+  rejection: RejectionReason;
   editedAt: number;
   fields: SongFields;
 }

@@ -15,7 +15,7 @@ interface SuggestionButtonsProps {
 }
 
 /** What the user can do with the suggestion: as the song's owner, as its author, or for the band. */
-export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): ReactElement | null {
+export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): ReactElement {
   const translate = useTranslate();
   const { userId } = useAccount();
   const [runAction, isRunning] = useSuggestionActions(detail, review.after);
@@ -27,8 +27,9 @@ export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): R
     return { label, isDisabled: isRunning, onPress: () => runAction(name) };
   }
 
-  if (song.ownerId === userId) {
-    if (status !== 'pending') return null;
+  // The author also owns the song after their suggestion has followed their corrected copy.
+  const isOwner = song.ownerId === userId;
+  if (isOwner && status === 'pending') {
     return (
       <View style={styles.row}>
         <Button {...getButtonProps('decline')} variant="muted" />
@@ -38,7 +39,7 @@ export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): R
   }
 
   const isAuthor = suggestion.authorId === userId;
-  const canCorrectCopy = band.canReplaceSong && status !== 'accepted' && review.changeCount > 0;
+  const canCorrectCopy = !isOwner && band.canReplaceSong && status !== 'accepted' && review.changeCount > 0;
   return (
     <>
       {canCorrectCopy && <Button {...getButtonProps('correctCopy')} />}

@@ -8,8 +8,11 @@ import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
 const BODY = '[G]Walking down the [D]road\n\n[Em]Under the [C]rain';
 const FIXED_BODY = BODY.replace('[C]', '[Am7]');
 
-async function renderSuggestion(songFields: Partial<Song>, suggestionFields: Partial<SongSuggestion> = {}) {
-  const band = buildBand({ ownerId: OTHER_USER_ID });
+async function renderSuggestion(
+  songFields: Partial<Song>,
+  suggestionFields: Partial<SongSuggestion> = {},
+  band = buildBand({ ownerId: OTHER_USER_ID }),
+) {
   const song = buildSong({ body: BODY, ...songFields });
   const baseSheet = { ...pickSheet(song), body: BODY };
   const suggestion: SongSuggestion = {
@@ -85,6 +88,14 @@ describe('the author', () => {
     expect(screen.queryByRole('button', { name: 'Use a corrected copy' })).not.toBeOnTheScreen();
   });
 
+  test('dismisses the outcome of a suggestion that followed their own copy', async () => {
+    const { pressButton, server } = await renderSuggestion({}, { authorId: USER_ID, status: 'accepted' });
+
+    await pressButton('Dismiss');
+
+    await waitFor(() => expect(server.listContents('songSuggestion')[0].deletedAt).not.toBeNull());
+  });
+
   test('keeps a declined version as an own song', async () => {
     const { pressButton, server } = await renderSuggestion(
       { ownerId: OTHER_USER_ID },
@@ -97,4 +108,17 @@ describe('the author', () => {
       expect(server.listContents('song')[1]).toMatchObject({ ownerId: USER_ID, body: FIXED_BODY }),
     );
   });
+});
+
+test("a corrected copy that is made from a bandmate's suggestion accepts it", async () => {
+  const { pressButton, getState } = await renderSuggestion(
+    { ownerId: OTHER_USER_ID },
+    { authorId: OTHER_USER_ID },
+    buildBand(),
+  );
+
+  await pressButton('Use a corrected copy');
+  await pressButton('Use the copy');
+
+  await waitFor(() => expect(getState().status).toBe('accepted'));
 });

@@ -6,6 +6,7 @@ import { useAccount } from '../../data/account/account-context.ts';
 import { planSongCopies } from '../../data/songs/song-creation.ts';
 import { planCorrectedCopy } from '../../data/suggestions/corrected-copy.ts';
 import {
+  buildCopyOutcome,
   buildDecisionMutations,
   buildSuggestionDeletion,
 } from '../../data/suggestions/suggestion-mutations.ts';
@@ -72,9 +73,8 @@ export function useSuggestionActions(
   async function createCorrectedCopy(): Promise<void> {
     if (!(await confirmCorrectedCopy(band))) return;
     const copy = { song, sheet: mergedSheet, bandId: band.bandId, copyId: ids.createId() };
-    await sync.commitMutations(
-      await database.read((executor) => planCorrectedCopy(executor, { userId, ids }, copy)),
-    );
+    const mutations = await database.read((executor) => planCorrectedCopy(executor, { userId, ids }, copy));
+    await sync.commitMutations([...mutations, buildCopyOutcome(suggestion, userId, copy.copyId)]);
     showToast(translate('suggestions.copy.done', { bandName: band.bandName }));
     router.replace(getSongHref(copy.copyId));
   }

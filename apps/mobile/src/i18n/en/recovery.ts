@@ -105,6 +105,8 @@ export const recoveryMessages = {
     'Your account is out of space. A deleted song frees its space after 30 days.',
   'recovery.rejected.reason.invalid': 'The server could not read this edit.',
   'recovery.rejected.reason.restored': 'The song was restored on another device.',
+  'recovery.rejected.reason.orphanedSuggestion':
+    'You suggested this fix, but the song is no longer shared with you in that band.',
   'recovery.rejected.untitled': 'Recovered song',
   'recovery.rejected.save': '{count, plural, one {Save as new song} other {Save as # new songs}}',
   'recovery.rejected.read': '{count, plural, one {Read the whole text} other {Read the # versions}}',
@@ -113,7 +115,7 @@ export const recoveryMessages = {
   'recovery.rejected.discard.message': 'This text is only on this phone. You cannot get it back.',
   'recovery.rejectedNote.untitled': 'Recovered note',
   'recovery.rejectedNote.reason':
-    '{rejection, select, limitExceeded {This note is too long to join the one written on another device.} deleted {The setlist or the item of this note was removed.} noAccess {This setlist was deleted, or you are no longer in its band.} storageFull {Your account is out of space.} other {The server did not accept this note.}}',
+    '{rejection, select, limitExceeded {This note is too long to join the one written on another device.} deleted {The setlist or the item of this note was removed.} noAccess {This setlist was deleted, or you are no longer in its band.} storageFull {Your account is out of space.} orphanedSuggestion {The message that you sent with your fix.} other {The server did not accept this note.}}',
   'recovery.rejectedNote.copy': 'Copy note',
   'recovery.rejectedNote.copied': 'Note copied',
   'recovery.deleted.title': 'Recently deleted',

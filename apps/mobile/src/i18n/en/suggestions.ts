@@ -48,7 +48,7 @@ export const suggestionsMessages = {
   'suggestions.correctCopy': 'Use a corrected copy',
   'suggestions.copy.title': 'Use a corrected copy in {bandName}?',
   'suggestions.copy.message':
-    'The copy is yours, and takes this song’s place in the band’s repertoire and setlists. Votes, keys, notes and history stay. The original does not change.',
+    'The copy is yours, and takes this song’s place in the band’s repertoire and setlists. Votes, keys, notes, suggested fixes and history stay. The original does not change.',
   'suggestions.copy.confirm': 'Use the copy',
   'suggestions.copy.done': '{bandName} now plays the corrected copy',
   'suggestions.copy.banner': '{bandName} plays a corrected copy of this song.',
@@ -57,6 +57,7 @@ export const suggestionsMessages = {
   'suggestions.missing.title': 'This suggestion is gone',
   'suggestions.missing.message':
     'Its author withdrew it, or the band no longer plays this version of the song.',
+  'suggestions.orphaned.title': 'Your fix was not applied',
   'suggestions.rejected': 'Your fix was not sent. Review it in the Library.',
   'recovery.mutation.createSongSuggestion': 'Fix suggested',
   'recovery.mutation.setSuggestionStatus': 'Answer to a suggested fix',

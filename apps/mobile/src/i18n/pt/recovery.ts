@@ -109,6 +109,8 @@ export const recoveryMessages: typeof englishMessages = {
     'Sua conta está sem espaço. Uma música excluída libera espaço após 30 dias.',
   'recovery.rejected.reason.invalid': 'O servidor não conseguiu ler esta edição.',
   'recovery.rejected.reason.restored': 'A música foi restaurada em outro aparelho.',
+  'recovery.rejected.reason.orphanedSuggestion':
+    'Você sugeriu esta correção, mas a música não é mais compartilhada com você nessa banda.',
   'recovery.rejected.untitled': 'Música recuperada',
   'recovery.rejected.save':
     '{count, plural, =0 {} one {Salvar como nova música} other {Salvar como # novas músicas}}',
@@ -118,7 +120,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejected.discard.message': 'Este texto está só neste celular. Não dá para recuperar depois.',
   'recovery.rejectedNote.untitled': 'Anotação recuperada',
   'recovery.rejectedNote.reason':
-    '{rejection, select, limitExceeded {Esta anotação é longa demais para ser juntada à que foi escrita em outro aparelho.} deleted {O setlist ou o item desta anotação foi removido.} noAccess {Este setlist foi excluído, ou você não está mais na banda.} storageFull {Sua conta está sem espaço.} other {O servidor não aceitou esta anotação.}}',
+    '{rejection, select, limitExceeded {Esta anotação é longa demais para ser juntada à que foi escrita em outro aparelho.} deleted {O setlist ou o item desta anotação foi removido.} noAccess {Este setlist foi excluído, ou você não está mais na banda.} storageFull {Sua conta está sem espaço.} orphanedSuggestion {A mensagem que você enviou com a correção.} other {O servidor não aceitou esta anotação.}}',
   'recovery.rejectedNote.copy': 'Copiar anotação',
   'recovery.rejectedNote.copied': 'Anotação copiada',
   'recovery.deleted.title': 'Músicas excluídas',

@@ -49,7 +49,7 @@ export const suggestionsMessages: typeof englishMessages = {
   'suggestions.correctCopy': 'Usar uma cópia corrigida',
   'suggestions.copy.title': 'Usar uma cópia corrigida em {bandName}?',
   'suggestions.copy.message':
-    'A cópia é sua e fica no lugar desta música no repertório e nos setlists da banda. Votos, tons, observações e histórico continuam. A original não muda.',
+    'A cópia é sua e fica no lugar desta música no repertório e nos setlists da banda. Votos, tons, observações, correções sugeridas e histórico continuam. A original não muda.',
   'suggestions.copy.confirm': 'Usar a cópia',
   'suggestions.copy.done': '{bandName} agora toca a cópia corrigida',
   'suggestions.copy.banner': '{bandName} toca uma cópia corrigida desta cifra.',
@@ -57,6 +57,7 @@ export const suggestionsMessages: typeof englishMessages = {
   'suggestions.copy.open': 'Abrir',
   'suggestions.missing.title': 'Esta sugestão não existe mais',
   'suggestions.missing.message': 'Ela foi retirada, ou a banda não toca mais esta versão da cifra.',
+  'suggestions.orphaned.title': 'Sua correção não foi aplicada',
   'suggestions.rejected': 'Sua correção não foi enviada. Revise na Biblioteca.',
   'recovery.mutation.createSongSuggestion': 'Correção sugerida',
   'recovery.mutation.setSuggestionStatus': 'Resposta a uma correção sugerida',

@@ -14,11 +14,6 @@ function findNoteEdit(mutation: Mutation): NoteEdit | undefined {
   switch (mutation.name) {
     case 'updateSongNote':
       return { documentId: buildDocumentId('song', mutation.songId), change: mutation.changes.text };
-    case 'createSongSuggestion':
-      return {
-        documentId: buildDocumentId('song', mutation.songId),
-        change: { value: mutation.fields.message, base: null },
-      };
     case 'createSetlist':
       return {
         documentId: buildDocumentId('setlist', mutation.setlistId),

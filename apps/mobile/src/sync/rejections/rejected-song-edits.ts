@@ -5,7 +5,6 @@ import {
   areSheetsEqual,
   hashSheet,
   type Mutation,
-  type MutationOf,
   type RejectionCode,
   type SongChanges,
   type SongFields,
@@ -13,8 +12,8 @@ import {
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { rejectedSongEdits } from '../../database/sync-tables.ts';
-import { readDocumentName } from '../document-names.ts';
 import { readServerDocuments } from '../server-documents.ts';
+import { keepRejectedSuggestion } from './orphaned-suggestions.ts';
 
 type RejectedSongEdit = typeof rejectedSongEdits.$inferSelect;
 
@@ -35,19 +34,6 @@ async function readServerFields(executor: Executor, songId: string): Promise<Son
 /** Returns whether `changes` keep the sheet of `edit` or were made on it, so that `edit` holds no other version. */
 function continuesEdit({ sheet }: SongChanges, edit: RejectedSongEdit): boolean {
   return !sheet || sheet.base === hashSheet(edit.fields) || areSheetsEqual(sheet.value, edit.fields);
-}
-
-/** Keeps only the title of the bandmate's song, which the phone has usually lost by now. */
-async function keepRejectedSuggestion(
-  executor: Executor,
-  { id: mutationId, songId, createdAt: editedAt, fields }: MutationOf<'createSongSuggestion'>,
-  rejection: RejectionCode,
-): Promise<void> {
-  const title = (await readDocumentName(executor, buildDocumentId('song', songId))) ?? '';
-  const songFields = { ...EMPTY_SONG_FIELDS, ...fields.proposedSheet, title };
-  await executor
-    .insert(rejectedSongEdits)
-    .values({ mutationId, songId, rejection, editedAt, fields: songFields });
 }
 
 /** Keeps the song that the rejected `mutation` saved, if it saved one, to be offered as a new song. */
