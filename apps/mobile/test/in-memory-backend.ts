@@ -15,6 +15,7 @@ import {
   type RejectedPart,
   type RejectionCode,
   type ServerFeatures,
+  type SongReport,
   type ServerMessage,
   type ShareLink,
 } from '@setlist/protocol';
@@ -113,11 +114,12 @@ function setShareLink(account: ServerAccount, setlistId: string, shareLink: Shar
 export function createInMemoryBackend() {
   const accountsByEmail = new Map<string, ServerAccount>();
   const accountsByToken = new Map<string, ServerAccount>();
+  const songReports: SongReport[] = [];
   const signInCodes = new Map<string, string>();
   const results = new Map<string, MutationResult>();
   const joinableBands: Band[] = [];
   let failure: BackendErrorCode | null = null;
-  let features: ServerFeatures | undefined = { publicUrl: TEST_PUBLIC_URL };
+  let features: ServerFeatures | undefined = { publicUrl: TEST_PUBLIC_URL, canReport: true };
 
   const findLostIds = (acceptedIds: string[]) => acceptedIds.filter((id) => !results.has(id));
 
@@ -177,6 +179,10 @@ export function createInMemoryBackend() {
     async deleteAccount(authToken) {
       accountsByEmail.delete(authenticateRequest(authToken).email);
       accountsByToken.delete(authToken);
+    },
+    async reportSong(authToken, report) {
+      authenticateRequest(authToken);
+      songReports.push(report);
     },
     async findLostMutations(authToken, acceptedIds) {
       authenticateRequest(authToken);
@@ -273,6 +279,7 @@ export function createInMemoryBackend() {
     accountsByToken,
     /** The pending code of each address. Clear it to expire them. */
     signInCodes,
+    songReports,
     joinableBands,
     /** The stored result of each mutation. Clear it to model a restore from backup. */
     results,

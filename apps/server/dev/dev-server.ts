@@ -3,7 +3,6 @@ import { createServer as createTcpServer, type AddressInfo } from 'node:net';
 
 import type { LogLevel } from 'fastify';
 
-import type { SignInCodeMessage } from '../src/auth/mailer.ts';
 import { systemClock, type Clock } from '../src/clock.ts';
 import { closeDatabase, openDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
@@ -12,17 +11,18 @@ import { createServer } from '../src/server.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { seedDemoData } from './demo/seed.ts';
 import { addDevRoutes } from './dev-routes.ts';
-import { createInMemoryMailer } from './in-memory-mailer.ts';
+import { createInMemoryMailer, type MailListeners } from './in-memory-mailer.ts';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
 export const DEV_AUTH_SECRET = 'development-only';
+export const DEV_OPERATOR_EMAIL = 'operator@example.com';
 
 export const UNLIMITED_RATE_LIMITS = Object.fromEntries(
   Object.keys(DEFAULT_RATE_LIMITS).map((name) => [name, { maxCount: 1_000_000_000, windowSeconds: 60 }]),
 ) as RateLimits;
 
-export interface DevServerOptions {
+export interface DevServerOptions extends MailListeners {
   databaseUrl: string;
   host?: string;
   /** Defaults to a free port. */
@@ -30,7 +30,6 @@ export interface DevServerOptions {
   /** Defaults to the server's own address. */
   publicUrl?: string;
   shouldSeedDemoData?: boolean;
-  onSignInCode?: (message: SignInCodeMessage) => void;
   clock?: Clock;
   rateLimits?: RateLimits;
   logLevel?: LogLevel;
@@ -60,8 +59,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await migrateDatabase(database);
 
   // The demo users sign in before the server listens, and their codes are not reported.
-  const mailer = createInMemoryMailer((message) => {
-    if (server.server.listening) options.onSignInCode?.(message);
+  const mailer = createInMemoryMailer({
+    onCode(message) {
+      if (server.server.listening) options.onCode?.(message);
+    },
+    onReport: options.onReport,
   });
   const port = options.port || (await findFreePort(host));
   const server = await createServer({
@@ -70,6 +72,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     authSecret: DEV_AUTH_SECRET,
     publicUrl: options.publicUrl ?? `http://${host === '0.0.0.0' ? LOOPBACK_HOST : host}:${port}`,
+    operatorEmail: DEV_OPERATOR_EMAIL,
     publishedApp: {
       appStoreUrl: 'https://apps.example/setlist',
       playStoreUrl: 'https://play.example/setlist',

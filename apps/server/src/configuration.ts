@@ -33,6 +33,7 @@ const configurationSchema = z.object({
     .min(MIN_SECRET_LENGTH),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be the sender address of sign-in emails').includes('@'),
+  OPERATOR_EMAIL: z.email('must be the email address that receives reports').optional(),
   PUBLIC_URL: originSchema.optional(),
   APP_IDENTIFIER: z
     .string()
@@ -80,7 +81,7 @@ export function readPublicUrl(environment: Environment): string | undefined {
   return parseEnvironment(configurationSchema.pick({ PUBLIC_URL: true }), environment).PUBLIC_URL;
 }
 
-export function readRestoreConfiguration(environment: Environment): {
+export function readCommandConfiguration(environment: Environment): {
   DATABASE_URL: string;
   AUTH_SECRET: string;
 } {

@@ -18,6 +18,7 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     authSecret: configuration.AUTH_SECRET,
     publicUrl: configuration.PUBLIC_URL,
+    operatorEmail: configuration.OPERATOR_EMAIL,
     publishedApp: {
       identifier: configuration.APP_IDENTIFIER,
       appleTeamId: configuration.APPLE_TEAM_ID,

@@ -22,6 +22,7 @@ import { CLEANUP_INTERVAL_MS, runCleanup } from './operations/cleanup.ts';
 import { drainConnectionsOnClose } from './operations/drain-connections.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import { schedulePeriodicTask } from './operations/periodic-task.ts';
+import { reportRoutes } from './reports/report-routes.ts';
 import type { Services } from './services.ts';
 import { shareLinkRoutes } from './setlists/share-link-routes.ts';
 import { createLockRetrier } from './sync/locks/lock-retries.ts';
@@ -36,7 +37,7 @@ const WEBSOCKET_OPTIONS = { maxPayload: LIMITS.socketMessageBytes, closeTimeout:
 
 export interface ServerDependencies extends Pick<
   Services,
-  'database' | 'mailer' | 'clock' | 'authSecret' | 'publicUrl'
+  'database' | 'mailer' | 'clock' | 'authSecret' | 'publicUrl' | 'operatorEmail'
 > {
   rateLimits: RateLimits;
   /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
@@ -72,6 +73,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     clock,
     authSecret,
     publicUrl,
+    operatorEmail: dependencies.operatorEmail,
     rateLimiter,
     runWithLockRetries: createLockRetrier(),
     storageLimits,
@@ -101,6 +103,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       syncRoutes,
       bandRoutes,
       shareLinkRoutes,
+      reportRoutes,
       lyricsRoutes,
       pageRoutes,
     ]) {

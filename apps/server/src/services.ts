@@ -17,6 +17,8 @@ export interface Services {
   authSecret: string;
   /** The origin of the web pages, such as `https://setlist.example`. Without it the server has none. */
   publicUrl?: string;
+  /** Receives users' reports. Without it the server takes none. */
+  operatorEmail?: string;
   rateLimiter: RateLimiter;
   runWithLockRetries: LockRetrier;
   storageLimits: StorageLimits;

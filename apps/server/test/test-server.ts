@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 
 import { signInClient } from '../dev/api-client.ts';
-import { DEV_AUTH_SECRET, UNLIMITED_RATE_LIMITS } from '../dev/dev-server.ts';
+import { DEV_AUTH_SECRET, DEV_OPERATOR_EMAIL, UNLIMITED_RATE_LIMITS } from '../dev/dev-server.ts';
 import { createInMemoryMailer } from '../dev/in-memory-mailer.ts';
 import { closeDatabase, openDatabase, type Database } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
@@ -43,6 +43,7 @@ export class TestServer {
       clock: this.clock,
       authSecret: DEV_AUTH_SECRET,
       publicUrl: TEST_PUBLIC_URL,
+      operatorEmail: DEV_OPERATOR_EMAIL,
       rateLimits: UNLIMITED_RATE_LIMITS,
       trustedProxies: [],
       logging: { level: 'info', stream: { write: (line) => this.logLines.push(line) } },

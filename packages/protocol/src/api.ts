@@ -37,6 +37,7 @@ export const API_PATHS = {
   bandTransfers: '/api/band-transfers',
   shareLinks: '/api/share-links',
   shareLinkRevocations: '/api/share-links/revocations',
+  songReports: '/api/song-reports',
   lyrics: '/api/lyrics',
   pageImage: '/api/songs/:songId/pages/:hash',
   missingPages: '/api/pages/missing',

@@ -31,6 +31,7 @@ export * from './reducers/replay-mutations.ts';
 export * from './reducers/setlist.ts';
 export * from './reducers/song-suggestion.ts';
 export * from './reducers/song.ts';
+export * from './reports.ts';
 export * from './rewrite.ts';
 export * from './server-features.ts';
 export * from './share-links.ts';

@@ -26,6 +26,7 @@ export const LIMITS = {
   setlistItemNoteLength: 500,
   headingTitleLength: 120,
   suggestionMessageLength: 500,
+  reportDetailsLength: 1_000,
   venueLength: 120,
   partLength: 40,
 

@@ -3,7 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getPrincipal } from '../auth/authentication.ts';
 import type { Services } from '../services.ts';
-import { deleteAccount } from './delete-account.ts';
+import { deleteOwnAccount } from './delete-account.ts';
 
 export const accountRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
   server.route({
@@ -14,10 +14,7 @@ export const accountRoutes: FastifyPluginAsyncZod<{ services: Services }> = asyn
       response: { 200: okResponseSchema, default: errorResponseSchema },
     },
     handler: async (request) => {
-      const { userId } = getPrincipal(request);
-      await deleteAccount(services, userId);
-      // A restore from backup brings the account back, and the operator deletes it again by this id.
-      request.log.warn({ deletedUserId: userId }, 'account deleted');
+      await deleteOwnAccount(services, getPrincipal(request).userId);
       return { ok: true } as const;
     },
   });

@@ -12,7 +12,8 @@ import { getIpSubject } from '../http/rate-limits.ts';
 import type { Services } from '../services.ts';
 import { revokeAuthToken } from './auth-tokens.ts';
 import { getPrincipal } from './authentication.ts';
-import { sendSignInCode, signIn } from './sign-in.ts';
+import { sendEmailCode } from './email-codes.ts';
+import { signIn } from './sign-in.ts';
 
 export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (server, { services }) => {
   server.route({
@@ -27,7 +28,7 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     onRequest: async (request) =>
       services.rateLimiter.countRequest('signInCodesPerIp', getIpSubject(request.ip)),
     handler: async (request) => {
-      await sendSignInCode(services, request.body);
+      await sendEmailCode(services, 'signInCode', request.body);
       return { ok: true } as const;
     },
   });

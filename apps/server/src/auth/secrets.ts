@@ -3,6 +3,8 @@ import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH } from '@setlist/protocol';
 import { NIL as NIL_UUID, v5 as createNameBasedUuid } from 'uuid';
 
+import type { CodeKind } from './mailer.ts';
+
 /** Returns a sign-in or invite code from the cryptographically secure generator. */
 export function generateCode(): string {
   return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
@@ -30,8 +32,8 @@ export function hashEmail(authSecret: string, email: string): string {
   return computeKeyedHash(authSecret, ['email', email]);
 }
 
-export function hashSignInCode(authSecret: string, email: string, code: string): string {
-  return computeKeyedHash(authSecret, ['signInCode', email, code]);
+export function hashEmailCode(authSecret: string, kind: CodeKind, email: string, code: string): string {
+  return computeKeyedHash(authSecret, [kind, email, code]);
 }
 
 /**

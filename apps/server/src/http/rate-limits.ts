@@ -14,6 +14,8 @@ export const DEFAULT_RATE_LIMITS = {
   signInAttemptsPerIp: { maxCount: 300, windowSeconds: 900 },
   joinAttemptsPerUser: { maxCount: 20, windowSeconds: 900 },
   joinAttemptsPerIp: { maxCount: 200, windowSeconds: 900 },
+  reportsPerUser: { maxCount: 10, windowSeconds: 3_600 },
+  reportsPerIp: { maxCount: 10, windowSeconds: 3_600 },
   socketConnectionsPerIp: { maxCount: 600, windowSeconds: 60 },
   invalidTokensPerIp: { maxCount: 600, windowSeconds: 60 },
   webRequestsPerIp: { maxCount: 300, windowSeconds: 60 },
@@ -29,8 +31,8 @@ export type RateLimits = typeof DEFAULT_RATE_LIMITS;
 export interface RateLimiter {
   /** Counts a request by `subject`, `count` times, and throws `rateLimited` when it exceeds the limit `name`. */
   countRequest(name: keyof RateLimits, subject: string, count?: number): Promise<void>;
-  /** Reverts one `countRequest`, for a request that failed through no fault of `subject`. */
-  refundRequest(name: keyof RateLimits, subject: string): Promise<void>;
+  /** Counts a request and runs `action`. If that fails, which is no fault of `subject`, the count is reverted. */
+  countAction(name: keyof RateLimits, subject: string, action: () => Promise<void>): Promise<void>;
 }
 
 /** Returns an IPv4 address whole, and the /64 prefix of an IPv6 address, all of which one client controls. */
@@ -72,19 +74,30 @@ export function createRateLimiter(
     return computeKeyedHash(authSecret, ['rateLimit', subject]);
   }
 
-  return {
-    async refundRequest(name, subject) {
+  async function countRequest(name: keyof RateLimits, subject: string, count = 1): Promise<void> {
+    try {
+      await getLimiter(name).consume(hashSubject(subject), count);
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error;
+      const { maxCount, windowSeconds } = rateLimits[name];
+      const message = `${name} is limited to ${maxCount} in ${windowSeconds} seconds`;
+      throw new ApiError('rateLimited', message, Math.ceil(error.msBeforeNext / 1000));
+    }
+  }
+
+  async function countAction(
+    name: keyof RateLimits,
+    subject: string,
+    action: () => Promise<void>,
+  ): Promise<void> {
+    await countRequest(name, subject);
+    try {
+      await action();
+    } catch (error) {
       await getLimiter(name).reward(hashSubject(subject));
-    },
-    async countRequest(name, subject, count = 1) {
-      try {
-        await getLimiter(name).consume(hashSubject(subject), count);
-      } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        const { maxCount, windowSeconds } = rateLimits[name];
-        const message = `${name} is limited to ${maxCount} in ${windowSeconds} seconds`;
-        throw new ApiError('rateLimited', message, Math.ceil(error.msBeforeNext / 1000));
-      }
-    },
-  };
+      throw error;
+    }
+  }
+
+  return { countRequest, countAction };
 }

@@ -58,7 +58,8 @@ export async function acceptSocket(
     clearTimeout(authenticationTimer);
     connection = { ...principal, id: randomUUID(), socket };
     registry.addConnection(connection);
-    sendMessage(socket, { type: 'ready', features: { publicUrl: services.publicUrl } });
+    const features = { publicUrl: services.publicUrl, canReport: services.operatorEmail !== undefined };
+    sendMessage(socket, { type: 'ready', features });
     await broadcaster.broadcastBandsOfUser(principal.userId);
   }
 

@@ -24,7 +24,7 @@ describe('a socket', () => {
     socket.sendMessage({ type: 'ping' });
 
     expect([await socket.receiveMessage(), await socket.receiveMessage()]).toEqual([
-      { type: 'ready', features: expect.objectContaining({ publicUrl: TEST_PUBLIC_URL }) },
+      { type: 'ready', features: expect.objectContaining({ publicUrl: TEST_PUBLIC_URL, canReport: true }) },
       { type: 'pong' },
     ]);
   });

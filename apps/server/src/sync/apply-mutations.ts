@@ -24,7 +24,7 @@ import { requireStorage } from './quotas/storage-quota.ts';
 const CONTENT_ERROR_CLASSES = ['22', '23', '54'];
 
 export interface BatchContext extends Omit<MutationContext, 'resultDocumentIds' | 'rejectedParts'> {
-  log: FastifyBaseLogger;
+  log: Pick<FastifyBaseLogger, 'error'>;
   storageLimits: StorageLimits;
   /** The time of the latest restore from backup, or 0. */
   restoredAt: number;

@@ -9,13 +9,15 @@ import { z } from 'zod';
 
 import type { TimedMutation } from '../restore/replay-rules.ts';
 import { findRecentUnshares, findRestoreTime } from '../restore/restore-queries.ts';
-import type { Services } from '../services.ts';
+import type { Services, WriteServices } from '../services.ts';
 import { applyMutations, type BatchContext } from './apply-mutations.ts';
 import { assignEditTimes, type TimedInput } from './edit-time.ts';
 import { lockBandsOfMutations } from './locks/band-locks.ts';
 import { findResults, insertResults, requireAcceptedMutations } from './result-queries.ts';
 import { keepUnknownFields } from './upload-document.ts';
 import { runUserTransaction } from './user-transaction.ts';
+
+export type BatchServices = WriteServices & Pick<Services, 'storageLimits'>;
 
 type BatchInput = MutationBatch['mutations'][number];
 
@@ -83,7 +85,7 @@ async function buildResponse(
  * result is not applied again.
  */
 export function applyMutationBatch(
-  services: Services,
+  services: BatchServices,
   userId: string,
   batch: MutationBatch,
   appProtocolVersion: number,

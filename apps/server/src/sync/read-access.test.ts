@@ -9,14 +9,18 @@ import type { InjectOptions } from 'fastify';
 
 import { buildDownloadRequest, buildUploadRequest } from '../../dev/page-images.ts';
 import { createAccessScenario, type AccessScenario } from '../../test/access-scenario.ts';
+import { buildFormRequest } from '../../test/form-request.ts';
 import { recordRoutes } from '../../test/record-routes.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { generateShareToken } from '../auth/secrets.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
+import { DELETE_ACCOUNT_PATH } from '../web/delete-account/deletion-pages.ts';
 import { FONT_PATH } from '../web/fonts.ts';
-import { buildSharedImagePath, SHARE_PAGE_PATH, SHARED_IMAGE_PATH } from '../web/share/share-routes.ts';
 import { APPLE_ASSOCIATION_PATH, ASSET_LINKS_PATH } from '../web/invite/app-association-routes.ts';
 import { INVITE_PAGE_PATH } from '../web/invite/invite-routes.ts';
+import { REPORT_PAGE_PATH } from '../web/report/report-page-routes.ts';
+import { buildReportPath } from '../web/report/report-pages.ts';
+import { buildSharedImagePath, SHARE_PAGE_PATH, SHARED_IMAGE_PATH } from '../web/share/share-routes.ts';
 
 const routes = recordRoutes();
 const testServer = setUpTestServer();
@@ -139,6 +143,28 @@ describe('routes', () => {
     ['POST', API_PATHS.memberships, [401, 404, 404, 404, 404], () => ({ body: { inviteCode: 'wrong' } })],
     ['POST', API_PATHS.inviteQuery, SIGNED_IN, ({ inviteCode }) => ({ body: { inviteCode } })],
     ['GET', INVITE_PAGE_PATH, PUBLIC, ({ inviteCode }) => ({ url: `/join/${inviteCode}` })],
+    ['GET', DELETE_ACCOUNT_PATH, PUBLIC, () => ({})],
+    // A token does not replace the mailed code.
+    [
+      'POST',
+      DELETE_ACCOUNT_PATH,
+      [400, 400, 400, 400, 400],
+      ({ clients }) =>
+        buildFormRequest(DELETE_ACCOUNT_PATH, { step: 'deleteAccount', email: clients.owner.email }),
+    ],
+    ['GET', REPORT_PAGE_PATH, PUBLIC, ({ shareToken }) => ({ url: buildReportPath(shareToken) })],
+    [
+      'POST',
+      REPORT_PAGE_PATH,
+      PUBLIC,
+      ({ shareToken }) => buildFormRequest(buildReportPath(shareToken), { reason: 'spam' }),
+    ],
+    [
+      'POST',
+      API_PATHS.songReports,
+      [401, 404, 404, 200, 403],
+      ({ songId }) => ({ body: { songId, reason: 'spam', details: '' } }),
+    ],
     // This server has no published app.
     ['GET', APPLE_ASSOCIATION_PATH, [404, 404, 404, 404, 404], () => ({})],
     ['GET', ASSET_LINKS_PATH, [404, 404, 404, 404, 404], () => ({})],

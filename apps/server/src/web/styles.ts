@@ -46,7 +46,10 @@ a:active, button:active { opacity: 0.6; }
 }
 .button.secondary { background: var(--surface-muted); color: var(--text); }
 .button.danger { background: var(--danger); }
+.text-link { display: grid; place-items: center; min-height: 44px; font-weight: 600; text-decoration: none; }
 
+.form-page { max-width: 480px; margin: clamp(12px, 5vw - 8px, 56px) auto 0; }
+.form-page .intro { margin-top: -8px; color: var(--text-muted); }
 .field { display: flex; flex-direction: column; gap: 6px; text-align: left; }
 .field label { font-size: 0.875rem; font-weight: 600; }
 .field input, .field textarea {

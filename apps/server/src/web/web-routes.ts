@@ -4,10 +4,12 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getIpSubject, type RateLimits } from '../http/rate-limits.ts';
 import type { WebServices } from '../services.ts';
+import { deletionRoutes } from './delete-account/deletion-routes.ts';
 import { sendErrorPage } from './error-page.ts';
 import { fontRoutes } from './fonts.ts';
 import { appAssociationRoutes } from './invite/app-association-routes.ts';
 import { inviteRoutes } from './invite/invite-routes.ts';
+import { reportPageRoutes } from './report/report-page-routes.ts';
 import { buildSecurityHeaders } from './security-headers.ts';
 import { shareRoutes } from './share/share-routes.ts';
 
@@ -23,7 +25,9 @@ const MAX_FORM_BYTES = 64 * 1024;
 const RATE_LIMITED_ROUTES: FastifyPluginAsyncZod<{ services: WebServices }>[] = [
   shareRoutes,
   appAssociationRoutes,
+  deletionRoutes,
   inviteRoutes,
+  reportPageRoutes,
 ];
 
 /** The routes for people without the app. They need no sign-in, and are not part of the OpenAPI description. */

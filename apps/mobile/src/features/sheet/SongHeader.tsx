@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -15,6 +16,7 @@ import { AddToBandBottomSheet } from '../../components/bands/AddToBandBottomShee
 import { AddToSetlistBottomSheet } from '../../components/setlists/AddToSetlistBottomSheet.tsx';
 import { useCopySong } from '../../components/songs/use-copy-song.ts';
 import { useDeleteSongs } from '../../components/songs/use-delete-songs.ts';
+import { useServerFeatures } from '../../data/account/use-server-features.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongEditorHref, getSongHref } from '../../navigation/routes.ts';
@@ -22,9 +24,10 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { useGoBack } from '../../ui/screen/use-go-back.ts';
+import { ReportSongBottomSheet } from './ReportSongBottomSheet.tsx';
 import { SongSharingBottomSheet } from './SongSharingBottomSheet.tsx';
 
-type BottomSheetName = 'menu' | 'setlist' | 'band' | 'sharing';
+type BottomSheetName = 'menu' | 'setlist' | 'band' | 'sharing' | 'report';
 
 interface SongHeaderProps {
   song: SongRow;
@@ -41,6 +44,7 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
   const goBack = useGoBack('/');
   const copySong = useCopySong();
   const deleteSongs = useDeleteSongs();
+  const { canReport } = useServerFeatures();
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const [isCopying, setIsCopying] = useState(false);
 
@@ -74,6 +78,15 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
     { icon: Eye, label: translate('sheet.action.sharing'), onPress: () => setOpenBottomSheetName('sharing') },
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
   ];
+  const reportAction = {
+    icon: Flag,
+    label: translate('report.song'),
+    onPress: () => setOpenBottomSheetName('report'),
+  };
+  const bandmateActions: MenuAction[] = [
+    { ...copyAction, description: translate('sheet.action.copyHint') },
+    ...(canReport ? [reportAction] : []),
+  ];
   const menuActions: MenuAction[] = [
     { icon: Share, label: translate('sheet.action.export'), onPress: () => onOpenBottomSheet('export') },
     {
@@ -81,7 +94,7 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
       label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
       onPress: () => onOpenBottomSheet('note'),
     },
-    ...(onEdit ? ownerActions : [{ ...copyAction, description: translate('sheet.action.copyHint') }]),
+    ...(onEdit ? ownerActions : bandmateActions),
   ];
   const buttons = (
     <>
@@ -119,6 +132,7 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
       <AddToSetlistBottomSheet {...getBottomSheetProps('setlist')} songIds={[song.id]} />
       <AddToBandBottomSheet {...getBottomSheetProps('band')} songIds={[song.id]} />
       <SongSharingBottomSheet {...getBottomSheetProps('sharing')} songId={song.id} />
+      <ReportSongBottomSheet {...getBottomSheetProps('report')} songId={song.id} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { pagesMessages } from './pages.ts';
 import { planningMessages } from './planning.ts';
 import { recoveryMessages } from './recovery.ts';
 import { repertoireMessages } from './repertoire.ts';
+import { reportMessages } from './report.ts';
 import { sessionMessages } from './session.ts';
 import { setlistsMessages } from './setlists.ts';
 import { settingsMessages } from './settings.ts';
@@ -40,6 +41,7 @@ export const englishMessages = {
   ...planningMessages,
   ...recoveryMessages,
   ...repertoireMessages,
+  ...reportMessages,
   ...sessionMessages,
   ...setlistsMessages,
   ...settingsMessages,

@@ -189,6 +189,12 @@ export function createHttpBackend(apiUrl: string): Backend {
         body,
       });
     },
+    async reportSong(authToken, body) {
+      await callRoute(API_PATHS.songReports, okResponseSchema, {
+        headers: buildAuthHeaders(authToken),
+        body,
+      });
+    },
     openLiveSocket: (authToken, handlers) =>
       openWebSocket(baseUrl.replace(/^http/, 'ws') + API_PATHS.live, authToken, handlers),
   };

@@ -16,6 +16,7 @@ import type {
   ServerMessage,
   ShareLinkRevocation,
   SignInCodeRequest,
+  SongReport,
 } from '@setlist/protocol';
 
 /** `offline` also covers a response that is not the server's, such as a Wi-Fi login page. */
@@ -80,5 +81,6 @@ export interface Backend {
   /** Succeeds also when the setlist has a live link already. The link arrives in the setlist's document. */
   createShareLink(authToken: string, setlistId: string): Promise<void>;
   revokeShareLink(authToken: string, revocation: ShareLinkRevocation): Promise<void>;
+  reportSong(authToken: string, report: SongReport): Promise<void>;
   openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;
 }

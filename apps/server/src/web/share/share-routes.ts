@@ -18,6 +18,7 @@ import type { WebServices } from '../../services.ts';
 import { resolveShareLink } from '../../setlists/share-link-access.ts';
 import { buildLocalizedPath, getLanguage } from '../language.ts';
 import { sendPage } from '../page.ts';
+import { buildReportLink } from '../report/report-pages.ts';
 import { formatGuestView, parseGuestView, type GuestView } from './guest-view.ts';
 import { renderItems } from './render-items.ts';
 import { renderSetlistContent } from './setlist-content.ts';
@@ -85,6 +86,7 @@ export const shareRoutes: FastifyPluginAsyncZod<{ services: WebServices }> = asy
         }),
         styles: SHARE_STYLES,
         script: SHARE_SCRIPT,
+        footerLinks: services.operatorEmail ? [buildReportLink(request, token)] : [],
       });
     },
   });
