@@ -75,7 +75,7 @@ const setItemKey: ItemAction = async ({ random }, device, target) => {
   const { item, key } = target;
   const song = await findItemSong(device, item);
   if (!song || item.kind !== 'song') return false;
-  const base = resolveItemKey(item, song).keyOverride;
+  const base = resolveItemKey(item, song, target.setlist.date).keyOverride;
   const value = random.pickItem([-3, -2, 0, 2, 5].filter((shift) => shift !== base))!;
   const changes = { keyOverride: { value, base, rewriteSemitones: song.rewriteSemitones } };
   return updateItem(device, target, changes, [

@@ -67,6 +67,7 @@ function redactSong<Row extends Song>(song: Row, userId: string) {
     source: 'manual',
     replacedSheetHashes: [],
     rewriteSemitones: 0,
+    rewrites: [],
     isErased: true,
   };
 }

@@ -1,4 +1,4 @@
-import { resolveItemKey, type Sheet, type SongItem } from '@setlist/protocol';
+import { resolveItemKey, type RewriteHistory, type Sheet, type SongItem } from '@setlist/protocol';
 
 import { splitLines } from './keys.ts';
 
@@ -35,6 +35,8 @@ function getPitchClass(body: string, shift: number) {
 }
 
 /** Returns the pitch class in which the app shows `item`, or null if the item has no chosen key. */
-export function getShownPitchClass(item: SongItem, song: { body: string; rewriteSemitones: number }) {
-  return item.keyOverride === 0 ? null : getPitchClass(song.body, resolveItemKey(item, song).keyOverride);
+export function getShownPitchClass(item: SongItem, song: RewriteHistory & { body: string }) {
+  return item.keyOverride === 0
+    ? null
+    : getPitchClass(song.body, resolveItemKey(item, song, null).keyOverride);
 }

@@ -51,6 +51,7 @@ export function buildSong(overrides: Partial<Song> = {}): Song {
     source: 'manual',
     isErased: false,
     rewriteSemitones: 0,
+    rewrites: [],
     replacedSheetHashes: [],
     ...overrides,
   };

@@ -36,6 +36,12 @@ export const profileSchema = profileFieldsSchema.extend({
 
 export const artistSchema = artistFieldsSchema.extend({ ...lifecycleShape, ownerId: idSchema });
 
+export const REWRITE_HISTORY_LENGTH = 50;
+
+export const rewritesSchema = z
+  .array(z.object({ semitones: semitonesSchema, rewrittenAt: timestampSchema }))
+  .max(REWRITE_HISTORY_LENGTH);
+
 export const songSchema = songFieldsSchema.extend({
   ...lifecycleShape,
   ownerId: idSchema,
@@ -45,6 +51,8 @@ export const songSchema = songFieldsSchema.extend({
   isErased: z.boolean(),
   /** The sum of the intervals by which the sheet was rewritten in other keys; see `resolveShift`. */
   rewriteSemitones: semitonesSchema.default(0),
+  /** The latest of those intervals, oldest first. They give the key that the song had on a past date. */
+  rewrites: rewritesSchema.default([]),
   /** The latest sheets that the owner replaced in an edit, oldest first, once for each time. */
   replacedSheetHashes: z.array(sheetHashSchema).max(SHEET_HISTORY_LENGTH),
 });
@@ -174,6 +182,7 @@ export const setlistSchema = setlistFieldsSchema.extend({
 export type Profile = z.infer<typeof profileSchema>;
 export type Artist = z.infer<typeof artistSchema>;
 export type Song = z.infer<typeof songSchema>;
+export type Rewrite = Song['rewrites'][number];
 export type SongNote = z.infer<typeof songNoteSchema>;
 export type SongConflict = z.infer<typeof songConflictSchema>;
 export type SuggestionStatus = z.infer<typeof suggestionStatusSchema>;

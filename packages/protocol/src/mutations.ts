@@ -8,6 +8,7 @@ import {
   setlistItemsSchema,
   suggestionStatusSchema,
   voteValueSchema,
+  rewritesSchema,
 } from './entities.ts';
 import {
   artistFieldsSchema,
@@ -61,6 +62,9 @@ export const mutationSchema = z.discriminatedUnion('name', [
     fields: songFieldsSchema,
     /** A corrected copy continues the sum of the song that it replaces, so that chosen keys hold for it. */
     rewriteSemitones: semitonesSchema.optional(),
+    rewrites: rewritesSchema.optional(),
+    /** The part of `rewriteSemitones` by which the copy itself rewrites that song, at the time of this mutation. */
+    rewriteInterval: semitonesSchema.optional(),
   }),
   headerSchema.extend({ name: z.literal('updateSong'), songId: idSchema, changes: songChangesSchema }),
   headerSchema.extend({ name: z.literal('deleteSong'), songId: idSchema }),

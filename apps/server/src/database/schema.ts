@@ -14,6 +14,7 @@ import type {
   SongReplacement,
   SuggestionStatus,
   SongSource,
+  Rewrite,
 } from '@setlist/protocol';
 import { sql } from 'drizzle-orm';
 import {
@@ -125,6 +126,7 @@ export const songs = pgTable(
     ...editableColumns,
     ...sheetColumns,
     rewriteSemitones: smallint().notNull().default(0),
+    rewrites: jsonb().$type<Rewrite[]>().notNull().default([]),
     replacedSheetHashes: jsonb().$type<string[]>().notNull(),
   },
   (table) => [

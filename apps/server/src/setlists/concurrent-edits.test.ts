@@ -221,7 +221,7 @@ describe('after a G song is rewritten in A', () => {
     await owner.applyMutations({ ...update, changes: { keyOverride } });
 
     const [item] = await fetchItems();
-    expect(resolveItemKey(item!, (await owner.fetchContent('song', songId))!).keyOverride).toBe(
+    expect(resolveItemKey(item!, (await owner.fetchContent('song', songId))!, null).keyOverride).toBe(
       expectedShift,
     );
   });

@@ -3,7 +3,7 @@ import { getShortestShift } from '@setlist/chords';
 import { applyChanges, applySongChanges, type SongChanges } from '../changes.ts';
 import type { Song, SongConflict, SongNote } from '../entities.ts';
 import { EMPTY_SONG_FIELDS } from '../fields.ts';
-import { getRewriteInterval } from '../rewrite.ts';
+import { appendRewrite, getRewriteInterval } from '../rewrite.ts';
 import type { Reducer } from './reducer.ts';
 
 export const ERASED_SONG_FIELDS = {
@@ -11,6 +11,7 @@ export const ERASED_SONG_FIELDS = {
   source: 'manual',
   replacedSheetHashes: [],
   rewriteSemitones: 0,
+  rewrites: [],
   isErased: true,
 } satisfies Partial<Song>;
 
@@ -19,10 +20,14 @@ export function eraseSong(song: Song): Song {
   return { ...song, ...ERASED_SONG_FIELDS };
 }
 
-function updateSong(song: Song, changes: SongChanges): Song {
+function updateSong(song: Song, changes: SongChanges, editedAt: number): Song {
   const updated = applySongChanges(song, changes);
-  const rewriteSemitones = getShortestShift(song.rewriteSemitones + getRewriteInterval(song, updated));
-  return { ...updated, rewriteSemitones };
+  const interval = getRewriteInterval(song, updated);
+  return {
+    ...updated,
+    rewriteSemitones: getShortestShift(song.rewriteSemitones + interval),
+    rewrites: appendRewrite(song.rewrites, interval, editedAt),
+  };
 }
 
 export const reduceSong: Reducer<Song> = (song, mutation, author) => {
@@ -38,11 +43,12 @@ export const reduceSong: Reducer<Song> = (song, mutation, author) => {
           deletedAt: null,
           isErased: false,
           rewriteSemitones: mutation.rewriteSemitones ?? 0,
+          rewrites: appendRewrite(mutation.rewrites ?? [], mutation.rewriteInterval ?? 0, mutation.createdAt),
           replacedSheetHashes: [],
         }
       );
     case 'updateSong':
-      return song && updateSong(song, mutation.changes);
+      return song && updateSong(song, mutation.changes, mutation.createdAt);
     case 'deleteSong':
       return song && { ...song, deletedAt: song.deletedAt ?? mutation.createdAt };
     case 'restoreSong':

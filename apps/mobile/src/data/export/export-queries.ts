@@ -37,13 +37,19 @@ export async function listSongsById(executor: Executor, songIds: string[]): Prom
 /** Each `keyOverride` counts from the song's current key, so a file needs no `rewriteSemitones`. */
 export async function listSetlistItems(executor: Executor, setlistId: string): Promise<SetlistItem[]> {
   const rows = await executor
-    .select({ item: setlistItems.item, song: { rewriteSemitones: songs.rewriteSemitones } })
+    .select({
+      item: setlistItems.item,
+      date: setlistItems.date,
+      song: { rewriteSemitones: songs.rewriteSemitones, rewrites: songs.rewrites },
+    })
     .from(setlistItems)
     .leftJoin(songs, eq(songs.id, setlistItems.songId))
     .where(eq(setlistItems.setlistId, setlistId))
     .orderBy(setlistItems.position);
-  return rows.map(({ item, song }) =>
-    item.kind === 'song' && song ? { ...resolveItemKey(item, song), rewriteSemitones: undefined } : item,
+  return rows.map(({ item, date, song }) =>
+    item.kind === 'song' && song
+      ? { ...resolveItemKey(item, song, date), rewriteSemitones: undefined }
+      : item,
   );
 }
 

@@ -31,9 +31,9 @@ function buildProfileMutations(profile?: Profile, localProfile?: Profile): Mutat
 }
 
 function buildSongCreation(song: LocalSong): MutationInput {
-  const { id: songId, source, rewriteSemitones, artistName, artistId } = song;
+  const { id: songId, source, rewriteSemitones, rewrites, artistName, artistId } = song;
   const fields = { ...song, artistId: artistName === null ? null : artistId };
-  return { name: 'createSong', songId, source, fields, rewriteSemitones };
+  return { name: 'createSong', songId, source, fields, rewriteSemitones, rewrites };
 }
 
 function buildNoteCreation({ id: songId, note }: LocalSong): MutationInput {
@@ -77,10 +77,12 @@ export async function planMove(
   const localSongs = new Map(songs.map((song) => [song.id, song]));
 
   // An identical song may have another `rewriteSemitones`, from which each chosen key must then be counted.
-  function convertItem(item: SetlistItem): SetlistItem {
+  function convertItem(item: SetlistItem, date: string | null): SetlistItem {
     if (item.kind !== 'song') return item;
     const [song, match] = [localSongs.get(item.songId), identicalSongs.get(item.songId)];
-    return song && match ? { ...resolveItemKey(item, song), rewriteSemitones: match.rewriteSemitones } : item;
+    return song && match
+      ? { ...resolveItemKey(item, song, date), rewriteSemitones: match.rewriteSemitones }
+      : item;
   }
 
   const viewRows = content.viewRows.map((view) => {
@@ -95,7 +97,12 @@ export async function planMove(
     ...artistMutations,
     ...songs.filter(({ id }) => !identicalSongs.has(id)).map(buildSongCreation),
     ...songs.filter(({ id, note }) => note && !identicalSongs.get(id)?.note).map(buildNoteCreation),
-    ...setlists.flatMap((setlist) => buildSetlistMutations(setlist, setlist.items.map(convertItem))),
+    ...setlists.flatMap((setlist) =>
+      buildSetlistMutations(
+        setlist,
+        setlist.items.map((item) => convertItem(item, setlist.date)),
+      ),
+    ),
     ...songs.filter((song) => !isLive(song)).map(({ id }) => ({ name: 'deleteSong', songId: id }) as const),
   ];
 

@@ -85,6 +85,7 @@ async function lookUpPlays(
         date: setlists.date,
       },
       song: { originalKey: songs.originalKey, rewriteSemitones: songs.rewriteSemitones },
+      rewrites: songs.rewrites,
       lineup: setlists.lineup,
       band: { members: bands.members },
     })
@@ -104,9 +105,9 @@ async function lookUpPlays(
       ),
     )
     .orderBy(desc(setlists.date), desc(setlists.id));
-  return rows.flatMap(({ item, setlist, song, ...lineupSource }) => {
+  return rows.flatMap(({ item, setlist, song, rewrites, ...lineupSource }) => {
     if (item.kind !== 'song') return [];
-    const { songId, keyOverride, singerId } = resolveItemKey(item, song);
+    const { songId, keyOverride, singerId } = resolveItemKey(item, { ...song, rewrites }, setlist.date);
     return [{ ...setlist, ...song, songId, keyOverride, singer: findPerson(lineupSource, singerId) }];
   });
 }

@@ -25,11 +25,12 @@ async function readCurrentSetlist(
   userId: string,
   setlistId: string,
 ): Promise<CurrentSetlist> {
-  const { title, ownerId, body, originalKey, writtenCapoFret, rewriteSemitones } = songs;
+  const { title, ownerId, body, originalKey, writtenCapoFret, rewriteSemitones, rewrites } = songs;
   const itemQuery = executor
     .select({
       item: setlistItems.item,
-      song: { title, ownerId, body, originalKey, writtenCapoFret, rewriteSemitones },
+      date: setlistItems.date,
+      song: { title, ownerId, body, originalKey, writtenCapoFret, rewriteSemitones, rewrites },
     })
     .from(setlistItems)
     .leftJoin(songs, and(eq(songs.id, setlistItems.songId), isNull(songs.deletedAt)))
@@ -41,10 +42,10 @@ async function readCurrentSetlist(
     .where(eq(setlists.id, setlistId));
   const [rows, setlist] = await Promise.all([itemQuery, editQuery.get()]);
 
-  const items = rows.map(({ item, song }) => {
+  const items = rows.map(({ item, date, song }) => {
     if (item.kind === 'heading') return { id: item.id, title: item.title, song: null };
     if (!song) return { id: item.id, title: null, song: null };
-    const { keyOverride } = resolveItemKey(item, song);
+    const { keyOverride } = resolveItemKey(item, song, date);
     const isOwn = song.ownerId === userId;
     return {
       id: item.id,

@@ -19,6 +19,8 @@ export interface SongItemDetail extends SongItem {
   /** Null when the song is removed or has not been downloaded. */
   song: SetlistSong | null;
   isRemoved: boolean;
+  /** True if the stored shift is 0. `keyOverride` then gives the key that the song had on the setlist's date. */
+  hasNoChosenKey?: boolean;
 }
 
 /** A setlist item, joined with its song. `keyOverride` counts from the song's current key. */
@@ -33,10 +35,11 @@ export function createSongItem(id: string, songId: string): SongItem {
   return { id, kind: 'song', songId, keyOverride: 0, note: null };
 }
 
+/** Returns the item to store for `detail`. One with no chosen key stays so, also in a setlist with another date. */
 export function omitSongDetail(detail: SetlistItemDetail): SetlistItem {
   if (detail.kind === 'heading') return detail;
-  const { song, isRemoved, ...item } = detail;
-  return item;
+  const { song, isRemoved, hasNoChosenKey, ...item } = detail;
+  return hasNoChosenKey ? { ...item, keyOverride: 0 } : item;
 }
 
 export function listSongItems(items: readonly SetlistItemDetail[]): SongItemDetail[] {

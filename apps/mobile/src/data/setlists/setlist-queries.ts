@@ -86,7 +86,8 @@ async function listItems(executor: Executor, setlistId: string): Promise<Setlist
     .select({
       item: setlistItems.item,
       song: { id, ownerId, title, artistName, originalKey, bpm, durationSeconds, hasOnlyPages },
-      rewriteSemitones: songs.rewriteSemitones,
+      rewriteHistory: { rewriteSemitones: songs.rewriteSemitones, rewrites: songs.rewrites },
+      date: setlistItems.date,
       isRemoved: sql`${isRemoved}`.mapWith(Boolean),
     })
     .from(setlistItems)
@@ -94,10 +95,15 @@ async function listItems(executor: Executor, setlistId: string): Promise<Setlist
     .leftJoin(songs, eq(songs.id, setlistItems.songId))
     .where(eq(setlistItems.setlistId, setlistId))
     .orderBy(setlistItems.position);
-  return rows.map(({ item, song, rewriteSemitones, isRemoved }) => {
+  return rows.map(({ item, song, rewriteHistory, date, isRemoved }) => {
     if (item.kind === 'heading') return item;
-    if (isRemoved || rewriteSemitones === null) return { ...item, song: null, isRemoved };
-    return { ...resolveItemKey(item, { rewriteSemitones }), song, isRemoved };
+    if (isRemoved || !rewriteHistory) return { ...item, song: null, isRemoved };
+    return {
+      ...resolveItemKey(item, rewriteHistory, date),
+      song,
+      isRemoved,
+      hasNoChosenKey: item.keyOverride === 0,
+    };
   });
 }
 

@@ -57,14 +57,17 @@ export async function planCorrectedCopy(
   author: { userId: string; ids: Ids },
   { song, sheet, bandId, copyId }: CorrectedCopy,
 ): Promise<MutationInput[]> {
-  const rewriteSemitones = getShortestShift(song.rewriteSemitones + getRewriteInterval(song, sheet));
+  const rewriteInterval = getRewriteInterval(song, sheet);
+  const rewriteSemitones = getShortestShift(song.rewriteSemitones + rewriteInterval);
   const creation = await planSongCopies(executor, author, [
     { song: { ...song, ...pickSheet(sheet) }, copyId },
   ]);
   const shares = await listSongShares(executor, song.id);
   return [
     ...creation.map((mutation) =>
-      mutation.name === 'createSong' ? { ...mutation, rewriteSemitones } : mutation,
+      mutation.name === 'createSong'
+        ? { ...mutation, rewriteSemitones, rewrites: song.rewrites, rewriteInterval }
+        : mutation,
     ),
     {
       name: 'replaceBandSong',

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { HeadingItem } from '@setlist/protocol';
+import { resolveItemKey, type HeadingItem } from '@setlist/protocol';
 import { chunk } from 'es-toolkit';
 
 import type { Executor } from '../../database/database.ts';
@@ -63,9 +63,13 @@ export async function renderItems(
         items.push(item);
         continue;
       }
-      const numberedItem = { item, position: ++position };
       const sharedSong = sharedSongs.find(({ id }) => id === item.songId);
       const listedSong = listedSongsById.get(item.songId);
+      const song = sharedSong ?? listedSong;
+      const numberedItem = {
+        item: song ? resolveItemKey(item, song, setlist.date) : item,
+        position: ++position,
+      };
       if (sharedSong && index >= firstIndex && cost < MAX_PAGE_COST) {
         const renderedSong = renderSharedSong(context, numberedItem, sharedSong);
         items.push(renderedSong);

@@ -15,6 +15,7 @@ export interface ShareContext {
 }
 
 export interface NumberedItem {
+  /** Its `keyOverride` counts from the song's current key. */
   item: SongItem;
   /** From 1; headings are not counted. */
   position: number;

@@ -1,15 +1,14 @@
-import type { SongFields } from '@setlist/protocol';
+import type { RewriteHistory, SongFields } from '@setlist/protocol';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { artists, songs } from '../../database/schema.ts';
 
 /** What a link shows of a song whose owner has not allowed its sheet. */
-export interface ListedSong {
+export interface ListedSong extends RewriteHistory {
   id: string;
   title: string;
   originalKey: string | null;
-  rewriteSemitones: number;
 }
 
 export interface SharedSong
@@ -27,6 +26,7 @@ const LISTED_COLUMNS = {
   title: songs.title,
   originalKey: songs.originalKey,
   rewriteSemitones: songs.rewriteSemitones,
+  rewrites: songs.rewrites,
 };
 
 export function findListedSongs(executor: Executor, songIds: string[]): Promise<ListedSong[]> {

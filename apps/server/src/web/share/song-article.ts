@@ -5,7 +5,7 @@ import {
   getPlayerCapoFret,
   isSameShift,
 } from '@setlist/chords';
-import { findPerson, resolveItemKey, type SongItem } from '@setlist/protocol';
+import { findPerson, type SongItem } from '@setlist/protocol';
 import {
   arrangeSong,
   describeCapo,
@@ -41,7 +41,7 @@ interface ArticleParts {
 }
 
 function getSetlistKey(item: SongItem, song: ListedSong): string | null {
-  return formatShiftedKey(song.originalKey, resolveItemKey(item, song).keyOverride, false);
+  return formatShiftedKey(song.originalKey, item.keyOverride, false);
 }
 
 function renderRemark(content: HtmlValue): Html {
@@ -129,7 +129,7 @@ function renderSheetParts(
   const { messages, view } = context;
   const anchor = getAnchor(item);
   const shift = view.shifts[anchor] ?? 0;
-  const transpose = resolveItemKey(item, song).keyOverride + shift;
+  const transpose = item.keyOverride + shift;
   const { writtenCapoFret } = song;
   const playerCapoFret = getPlayerCapoFret({ prefersNoCapo: view.prefersNoCapo, writtenCapoFret });
   const arranged = arrangeSong(
@@ -172,7 +172,7 @@ function renderPagesParts(
     content: [
       renderNote(item.note),
       song.pages.length === 0 && renderRemark(context.messages.emptySheet),
-      renderPagesWithKey(context, song, resolveItemKey(item, song).keyOverride),
+      renderPagesWithKey(context, song, item.keyOverride),
     ],
   };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "songs" ADD COLUMN "rewrites" jsonb DEFAULT '[]'::jsonb NOT NULL;
