@@ -34,6 +34,16 @@ function findSlotIndex(fileName: string): number {
   return slots.indexOf(slots.includes(fileName) ? fileName : null);
 }
 
+function callWithoutWarnings<Result>(call: () => Result): Result {
+  const { warn } = console;
+  console.warn = () => undefined;
+  try {
+    return call();
+  } finally {
+    console.warn = warn;
+  }
+}
+
 /**
  * op-sqlite's browser build holds at most six files and cannot delete one. So each database is stored in a
  * numbered slot, which `deleteFile` empties for the next user who signs in.
@@ -46,6 +56,11 @@ export const sqlite: Sqlite = {
     const connection = await opSqlite.openConnection(`slot-${slotIndex}.sqlite`);
     return {
       ...connection,
+      // That build takes the semicolons in a trigger's body for several statements, and warns of them.
+      executeRaw: (sql, parameters) =>
+        sql.startsWith('create trigger')
+          ? callWithoutWarnings(() => connection.executeRaw(sql, parameters))
+          : connection.executeRaw(sql, parameters),
       async deleteFile() {
         for (const statement of RESET_STATEMENTS) await connection.executeRaw(statement, []);
         await connection.close();
