@@ -7,7 +7,10 @@ export interface AppState {
 
 export const appState: AppState = {
   subscribe(listener) {
-    const subscription = NativeAppState.addEventListener('change', (status) => listener(status === 'active'));
+    const subscription = NativeAppState.addEventListener('change', (status) => {
+      // On iOS an app is inactive, and keeps running, under Control Center or an alert such as Low Battery.
+      if (status !== 'inactive') listener(status === 'active');
+    });
     return () => subscription.remove();
   },
 };
