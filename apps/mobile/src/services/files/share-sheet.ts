@@ -10,6 +10,8 @@ const A4_SIZE = { width: 595, height: 842 };
 const LETTER_SIZE = { width: 612, height: 792 };
 const LETTER_REGION_CODES = ['US', 'CA', 'MX'];
 const PAGE_MARGINS = { top: PRINT_MARGIN, right: PRINT_MARGIN, bottom: PRINT_MARGIN, left: PRINT_MARGIN };
+/** In percent. Android's web view otherwise scales a PDF's text by the system's font size, past its computed layout. */
+const TEXT_ZOOM = 100;
 
 export interface OutgoingFile {
   fileName: string;
@@ -70,7 +72,12 @@ export const shareSheet: ShareSheet = {
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS, ...getPaperSize() });
+    const { uri } = await printToFileAsync({
+      html,
+      margins: PAGE_MARGINS,
+      textZoom: TEXT_ZOOM,
+      ...getPaperSize(),
+    });
     const file = getExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
