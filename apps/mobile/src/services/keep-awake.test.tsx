@@ -1,9 +1,9 @@
 import { ExpoKeepAwakeTag } from 'expo-keep-awake';
 
+import { getNativeModuleMock } from '../../test/native-modules.ts';
 import { keepAwake } from './keep-awake.ts';
 
-/** jest-expo's mock of the native module. Its own `requireNativeModule` returns a new wrapper to each caller. */
-const nativeModule = jest.requireActual('expo-modules-core').requireNativeModule('ExpoKeepAwake');
+const nativeModule = getNativeModuleMock('ExpoKeepAwake');
 
 test('activate acquires the wake lock of the default tag', async () => {
   await keepAwake.activate();
