@@ -3,7 +3,7 @@ import path from 'node:path';
 import mobilePackage from '../../apps/mobile/package.json' with { type: 'json' };
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
 
-/** Every permission that the app may declare, with what uses it. */
+/** Exactly the permissions that the app declares, with what uses each. */
 const PERMISSION_USES: Record<string, string> = {
   'android.permission.ACCESS_NETWORK_STATE': 'the connectivity service',
   'android.permission.ACCESS_WIFI_STATE': 'the connectivity service',
@@ -12,8 +12,10 @@ const PERMISSION_USES: Record<string, string> = {
   'android.permission.VIBRATE': 'the haptics service',
   NSCameraUsageDescription: 'photographing a page',
   NSLocalNetworkUsageDescription: 'a server on the local network',
-  NSPhotoLibraryUsageDescription: 'never requested; the App Store requires it of an app that links PhotoKit',
+  NSPhotoLibraryUsageDescription: 'App Store review of an app that links PhotoKit; it is never requested',
 };
+/** Declared by androidx.biometric, a Maven dependency of expo-secure-store, whose manifest is not in node_modules. */
+const MAVEN_PERMISSIONS = ['android.permission.USE_BIOMETRIC', 'android.permission.USE_FINGERPRINT'];
 const LIBRARY_MANIFEST_GLOB = '{.,../..}/node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
 
 interface AndroidManifest {
@@ -43,7 +45,7 @@ function readLibraryPermissions(): string[] {
 function getAndroidPermissions(config: IntrospectedConfig): string[] {
   const { manifest } = config._internal.modResults.android.manifest;
   const appPermissions = manifest['uses-permission'].map((element) => element.$['android:name']);
-  return [...new Set([...appPermissions, ...readLibraryPermissions()])].filter(
+  return [...new Set([...appPermissions, ...readLibraryPermissions(), ...MAVEN_PERMISSIONS])].filter(
     (permission) => !config.android.blockedPermissions.includes(permission),
   );
 }
@@ -77,6 +79,9 @@ export async function checkConfiguration(): Promise<string[]> {
     ...permissions
       .filter((permission) => !(permission in PERMISSION_USES))
       .map((permission) => `${permission} is not in PERMISSION_USES; add its use or remove it in app.json`),
+    ...Object.entries(PERMISSION_USES)
+      .filter(([permission]) => !permissions.includes(permission))
+      .map(([permission, use]) => `${permission} is not declared, and is needed for ${use}`),
     ...(infoPlist.UIBackgroundModes ?? []).map((mode) => `UIBackgroundModes has the unused mode "${mode}"`),
     ...checkForegroundServices(config),
     ...checkTranslations(config, usageKeys),

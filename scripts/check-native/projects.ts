@@ -12,6 +12,12 @@ const PRIVACY_MANIFEST_NAME = 'PrivacyInfo.xcprivacy';
 const EXPECTED_CONTENTS: [glob: string, pattern: RegExp][] = [
   ['android/app/build.gradle', new RegExp(`applicationId '${APP_IDENTIFIER}'`)],
   ['android/app/src/main/AndroidManifest.xml', /"io\.sentry\.anr\.enable" android:value="false"/],
+  // Android's backup holds no database, page image or credential.
+  ['android/app/src/main/AndroidManifest.xml', /fullBackupContent="@xml\/secure_store_backup_rules"/],
+  [
+    'android/app/src/main/AndroidManifest.xml',
+    /dataExtractionRules="@xml\/secure_store_data_extraction_rules"/,
+  ],
   // Other apps offer this one for a PDF or another file only with these.
   ['android/app/src/main/AndroidManifest.xml', /android:mimeType="application\/\*"/],
   ['ios/expo-sharing-extension/Info.plist', /NSExtensionActivationSupportsFileWithMaxCount/],
