@@ -7,6 +7,7 @@ export default defineConfig({
     './src/database/schema.ts',
     './src/database/restore-tables.ts',
     './src/database/page-tables.ts',
+    './src/database/calendar-tables.ts',
     './src/database/access-views.ts',
     './src/database/table-summaries.ts',
   ],

@@ -10,6 +10,7 @@ import { pageRoutes } from './attachments/page-routes.ts';
 import { authRoutes } from './auth/auth-routes.ts';
 import { requireAuthentication } from './auth/authentication.ts';
 import { bandRoutes } from './bands/band-routes.ts';
+import { calendarFeedRoutes } from './calendar/calendar-routes.ts';
 import { MINUTE_MS } from './clock.ts';
 import { ApiError, sendError } from './http/errors.ts';
 import { buildLoggerOptions, RedactingLogController, type LoggingOptions } from './http/logging.ts';
@@ -104,6 +105,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       bandRoutes,
       shareLinkRoutes,
       reportRoutes,
+      calendarFeedRoutes,
       lyricsRoutes,
       pageRoutes,
     ]) {

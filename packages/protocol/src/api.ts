@@ -38,6 +38,7 @@ export const API_PATHS = {
   shareLinks: '/api/share-links',
   shareLinkRevocations: '/api/share-links/revocations',
   songReports: '/api/song-reports',
+  calendarFeed: '/api/calendar-feed',
   lyrics: '/api/lyrics',
   pageImage: '/api/songs/:songId/pages/:hash',
   missingPages: '/api/pages/missing',

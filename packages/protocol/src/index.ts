@@ -1,6 +1,7 @@
 export * from './addressed-documents.ts';
 export * from './api.ts';
 export * from './backup-restore.ts';
+export * from './calendar-feed.ts';
 export * from './changes.ts';
 export * from './codes.ts';
 export * from './document-kinds.ts';

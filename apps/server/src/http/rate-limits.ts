@@ -20,6 +20,7 @@ export const DEFAULT_RATE_LIMITS = {
   invalidTokensPerIp: { maxCount: 600, windowSeconds: 60 },
   webRequestsPerIp: { maxCount: 300, windowSeconds: 60 },
   sharedImagesPerIp: { maxCount: 1_200, windowSeconds: 60 },
+  calendarRequestsPerFeed: { maxCount: 60, windowSeconds: 3_600 },
   requestsPerUser: { maxCount: 1_200, windowSeconds: 60 },
   pageRequestsPerUser: { maxCount: 1_200, windowSeconds: 60 },
   // Importing a library at every count limit takes 70,000.

@@ -28,6 +28,15 @@ test('the command revokes every token and invite code', async () => {
   );
 });
 
+test('the command turns off every calendar feed', async () => {
+  const client = await testServer.signIn();
+  const { url } = (await client.postJson(API_PATHS.calendarFeed, { language: 'en', timeZone: null })).json();
+
+  await runCommand();
+
+  expect((await testServer.server.inject(url)).statusCode).toBe(404);
+});
+
 test('the command deletes a listed account, whose address then gets another id', async () => {
   const client = await testServer.signIn();
   const songId = await createSong(client);

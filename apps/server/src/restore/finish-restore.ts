@@ -3,6 +3,7 @@ import { deleteAccount } from '../account/delete-account.ts';
 import { generateCode } from '../auth/secrets.ts';
 import { touchBand } from '../bands/band-queries.ts';
 import { resetShareLinkConsents } from '../bands/membership-queries.ts';
+import { calendarFeeds } from '../database/calendar-tables.ts';
 import { runTransaction, type Executor } from '../database/database.ts';
 import { authTokens, bands, ledSessions, signInCodes } from '../database/schema.ts';
 import type { WriteServices } from '../services.ts';
@@ -15,6 +16,7 @@ async function revokeCredentials(transaction: Executor, now: number): Promise<vo
   await transaction.delete(authTokens);
   await transaction.delete(signInCodes);
   await transaction.delete(ledSessions);
+  await transaction.delete(calendarFeeds);
   await deleteAllShareLinks(transaction, now);
   await resetShareLinkConsents(transaction);
   for (const { id } of await transaction.select({ id: bands.id }).from(bands)) {

@@ -13,6 +13,7 @@ import { buildFormRequest } from '../../test/form-request.ts';
 import { recordRoutes } from '../../test/record-routes.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { generateShareToken } from '../auth/secrets.ts';
+import { CALENDAR_FILE_PATH } from '../calendar/calendar-routes.ts';
 import { HEALTH_PATH } from '../operations/health-routes.ts';
 import { DELETE_ACCOUNT_PATH } from '../web/delete-account/deletion-pages.ts';
 import { FONT_PATH } from '../web/fonts.ts';
@@ -187,6 +188,16 @@ describe('routes', () => {
       API_PATHS.lyrics,
       [401, 404, 404, 404, 404],
       () => ({ query: { artist: 'North', title: 'Unknown' } }),
+    ],
+    ['GET', API_PATHS.calendarFeed, SIGNED_IN, () => ({})],
+    ['POST', API_PATHS.calendarFeed, SIGNED_IN, () => ({ body: { language: 'en', timeZone: null } })],
+    ['DELETE', API_PATHS.calendarFeed, SIGNED_IN, () => ({})],
+    // Only its own token opens a feed.
+    [
+      'GET',
+      CALENDAR_FILE_PATH,
+      [404, 404, 404, 404, 404],
+      () => ({ url: `/calendar/${generateShareToken()}.ics` }),
     ],
     ['GET', API_PATHS.missingPages, SIGNED_IN, () => ({})],
     [

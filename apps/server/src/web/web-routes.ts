@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyPluginAsync } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { calendarFileRoutes } from '../calendar/calendar-routes.ts';
 import { getIpSubject, type RateLimits } from '../http/rate-limits.ts';
 import type { WebServices } from '../services.ts';
 import { deletionRoutes } from './delete-account/deletion-routes.ts';
@@ -26,6 +27,7 @@ const RATE_LIMITED_ROUTES: FastifyPluginAsyncZod<{ services: WebServices }>[] = 
   shareRoutes,
   appAssociationRoutes,
   deletionRoutes,
+  calendarFileRoutes,
   inviteRoutes,
   reportPageRoutes,
 ];
