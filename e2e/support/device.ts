@@ -10,6 +10,8 @@ export const DEVICE_SIZES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
   tablet: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
+  portrait: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  mini: { viewport: { width: 744, height: 1133 }, insets: { top: 24, bottom: 20 } },
 };
 
 export interface DeviceOptions {

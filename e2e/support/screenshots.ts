@@ -23,6 +23,12 @@ const MAIN_SCREEN_DEVICES = [
   { size: 'small', language: 'pt' },
   { size: 'tablet', language: 'en' },
 ] as const;
+const TABLET_DEVICES = [
+  { size: 'tablet', language: 'en' },
+  { size: 'tablet', language: 'pt' },
+  { size: 'portrait', language: 'en' },
+  { size: 'mini', language: 'pt' },
+] as const;
 const HOME_INDICATOR_STYLE = `#root::after {
   content: ''; position: fixed; z-index: 99999; bottom: 8px; left: calc(50% - 67px);
   width: 134px; height: 5px; border-radius: 3px; background: gray;
@@ -35,6 +41,8 @@ interface ScenarioOptions {
   user?: 'demo' | 'new' | 'none';
   /** Adds the 320-point phone and the tablet. */
   isMainScreen?: boolean;
+  /** Uses tablets in both orientations instead of phones. */
+  isTabletScreen?: boolean;
 }
 
 interface Scenario extends Omit<Fixtures, 'shouldSeedDemoData'>, ScreenActions {
@@ -75,13 +83,14 @@ async function checkAccessibility(page: Page, colorSchemes: ColorScheme[], state
  */
 export function defineScreenshots(
   title: string,
-  { user = 'demo', isMainScreen = false }: ScenarioOptions,
+  { user = 'demo', isMainScreen = false, isTabletScreen = false }: ScenarioOptions,
   runScenario: (scenario: Scenario) => Promise<void>,
 ) {
   test.describe(title, () => {
     test.use({ shouldSeedDemoData: user === 'demo' });
 
-    for (const { size, language } of isMainScreen ? MAIN_SCREEN_DEVICES : PHONE_DEVICES) {
+    const devices = isMainScreen ? MAIN_SCREEN_DEVICES : PHONE_DEVICES;
+    for (const { size, language } of isTabletScreen ? TABLET_DEVICES : devices) {
       const colorSchemes = COLOR_SCHEMES.filter((scheme) => isVariantSelected([size, language, scheme]));
       if (colorSchemes.length === 0) continue;
 
@@ -93,7 +102,7 @@ export function defineScreenshots(
           size,
           language,
           colorScheme: colorSchemes[0],
-          deviceScaleFactor: size === 'tablet' ? 1 : 2,
+          deviceScaleFactor: size === 'phone' || size === 'small' ? 2 : 1,
         });
         const { page } = device;
         const intl = createIntl({ locale: language, messages: MESSAGES_BY_LOCALE[language] });

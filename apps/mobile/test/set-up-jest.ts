@@ -1,5 +1,12 @@
 import '@shopify/flash-list/jestSetup';
 import 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+// The preset's display has the size of a tablet, where the stack has panes.
+Dimensions.set({
+  window: Dimensions.get('window'),
+  screen: { ...Dimensions.get('screen'), width: 390, height: 844 },
+});
 
 // Expo Router's testing library replaces Reanimated with a mock that lacks hooks which the app uses.
 jest.dontMock('react-native-reanimated');

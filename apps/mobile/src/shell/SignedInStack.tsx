@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { use, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { AccountContext } from '../data/account/account-context.ts';
 import { PROFILE_QUERY } from '../data/account/use-profile.ts';
 import { useDatabaseQuery } from '../data/use-database-query.ts';
@@ -10,15 +10,31 @@ import { DeletedAccountScreen } from '../features/recovery/DeletedAccountScreen.
 import { ScreenErrorBoundary } from '../features/recovery/RenderErrorScreen.tsx';
 import { useRejectionToasts } from '../features/recovery/use-rejection-toasts.ts';
 import { StackHeader } from '../ui/screen/StackHeader.tsx';
+import { Dimensions } from 'react-native';
+import { MIN_TABLET_SIDE } from '../ui/tokens.ts';
+import { overrideStackRouter } from './panes/pane-router.ts';
+import { PaneLayout, StackScreen } from './panes/PaneLayout.tsx';
+
+/** Reads the display's size, which a split screen or a rotation does not make that of a phone. */
+function isTabletDisplay(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIDE;
+}
 
 function AppStack(): ReactElement {
+  // Read once: a change would remount every screen.
+  const [hasPanes] = useState(isTabletDisplay);
   useOpenPendingLink();
   useRejectionToasts();
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <ScreenErrorBoundary header={<StackHeader fallbackHref="/" />}>{children}</ScreenErrorBoundary>
+      screenOptions={{ headerShown: false, animation: hasPanes ? 'none' : 'default' }}
+      layout={hasPanes ? (props) => <PaneLayout {...props} /> : undefined}
+      UNSTABLE_router={hasPanes ? overrideStackRouter : undefined}
+      screenLayout={({ route, children }) => (
+        <StackScreen routeKey={route.key}>
+          <ScreenErrorBoundary header={<StackHeader fallbackHref="/" />}>{children}</ScreenErrorBoundary>
+        </StackScreen>
       )}
     >
       <Stack.Screen name="(tabs)" />

@@ -14,6 +14,12 @@ export const LIGHT_THEME: Theme = { colorScheme: 'light', colors: LIGHT_COLORS }
 export const DARK_THEME: Theme = { colorScheme: 'dark', colors: DARK_COLORS };
 export const STAGE_THEME: Theme = { colorScheme: 'dark', colors: { ...DARK_COLORS, background: '#000000' } };
 
+/** A tablet's detail pane is set off from the list by its background. */
+export const DETAIL_PANE_THEMES = {
+  light: { colorScheme: 'light', colors: { ...LIGHT_COLORS, background: LIGHT_COLORS.surface } },
+  dark: { colorScheme: 'dark', colors: { ...DARK_COLORS, background: DARK_COLORS.surface } },
+} satisfies Record<Theme['colorScheme'], Theme>;
+
 export const ThemeContext = createContext<Theme>(LIGHT_THEME);
 
 export function useTheme(): Theme {

@@ -80,6 +80,8 @@ export const RADIUS = { badge: 12, field: 14, button: 16, card: 20, sheet: 28, p
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
+/** A tablet's shorter side has at least this many points. */
+export const MIN_TABLET_SIDE = 600;
 
 /** Centers a block and limits its width on a tablet. */
 export const READABLE_WIDTH = {

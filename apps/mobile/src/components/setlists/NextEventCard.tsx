@@ -34,7 +34,12 @@ const READINESS_STYLES = {
   removed: { icon: TriangleAlert, color: 'danger' },
 } as const;
 
-export function NextEventCard({ setlist }: { setlist: SetlistSummary }): ReactElement {
+interface NextEventCardProps {
+  setlist: SetlistSummary;
+  isSelected: boolean;
+}
+
+export function NextEventCard({ setlist, isSelected }: NextEventCardProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
   const formatEventDay = useEventDayFormatter();
@@ -44,7 +49,7 @@ export function NextEventCard({ setlist }: { setlist: SetlistSummary }): ReactEl
   const { icon, color } = READINESS_STYLES[status];
 
   return (
-    <Card variant="accent" style={styles.card}>
+    <Card variant="accent" isSelected={isSelected} style={styles.card}>
       <Touchable onPress={() => router.navigate(getSetlistHref(setlist.id))} style={styles.summary}>
         <Text preset="overline" color="accent">
           {translate('setlists.next.overline', { day: formatEventDay(setlist) })}

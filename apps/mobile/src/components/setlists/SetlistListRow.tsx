@@ -42,6 +42,7 @@ interface SetlistListRowProps {
   today: string;
   hidesBand?: boolean;
   hasChevron?: boolean;
+  isSelected?: boolean;
   /** A short status at the end of the row. */
   status?: string;
   /** The title of the song that a search found in the setlist. */

@@ -13,6 +13,7 @@ import { getSongEditorHref } from '../../navigation/routes.ts';
 import { useOpenSong } from '../../navigation/use-open-song.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { useSelectedRoute } from '../../ui/screen/pane.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { useGetSongOwner } from '../songs/SongOwnerMark.tsx';
 import { useCopySong } from '../songs/use-copy-song.ts';
@@ -41,6 +42,7 @@ export function SongList({
 }: SongListProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
+  const selectedSongId = useSelectedRoute()?.params?.songId;
   const router = useRouter();
   const songActions = useSongActions();
   const [menuSong, setMenuSong] = useState<SongSummary | null>(null);
@@ -55,7 +57,7 @@ export function SongList({
   function renderSong({ item: song }: { item: SongSummary }): ReactElement {
     const rowProps = selectMode?.isActive
       ? { isChecked: selectMode.selectedIds.has(song.id), onPress: selectMode.toggleSong }
-      : { onPress: openSong, onMenuPress: setMenuSong };
+      : { isSelected: song.id === selectedSongId, onPress: openSong, onMenuPress: setMenuSong };
     const copy = songCopies.find(({ songId }) => songId === song.id);
     const detail = copy && translate('suggestions.copy.row', { bandName: copy.bandName });
     return <SongListRow song={song} hidesArtist={hidesArtist} detail={detail} {...rowProps} />;

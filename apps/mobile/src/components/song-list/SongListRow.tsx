@@ -28,6 +28,7 @@ interface SongListRowProps {
   song: SongSummary;
   /** When defined, the row is a checkbox. */
   isChecked?: boolean;
+  isSelected?: boolean;
   isDisabled?: boolean;
   hidesArtist?: boolean;
   /** A short status at the end of the row. */
@@ -42,6 +43,7 @@ interface SongListRowProps {
 export function SongListRow({
   song,
   isChecked,
+  isSelected,
   isDisabled,
   hidesArtist = false,
   status,
@@ -71,6 +73,7 @@ export function SongListRow({
       }
       role={isCheckbox ? 'checkbox' : 'button'}
       isChecked={isChecked}
+      isSelected={isSelected}
       isDisabled={isDisabled}
       onPress={() => onPress(song)}
       onLongPress={openMenu}

@@ -1,7 +1,7 @@
 import type { Band } from '@setlist/protocol';
-import { useIsFocused } from 'expo-router';
 
 import { repertoireEntries, repertoireVotes, songs } from '../../database/view-tables.ts';
+import { useIsScreenVisible } from '../../ui/screen/pane.ts';
 import { useDatabaseQuery } from '../use-database-query.ts';
 import { countEntries, type RepertoireCounts } from './repertoire-queries.ts';
 import { useRepertoireVisit } from './use-repertoire-visit.ts';
@@ -15,6 +15,6 @@ export function useRepertoireCounts(band: Band): RepertoireCounts | undefined {
     read: (executor, userId) => countEntries(executor, userId, band.id, visitedAt),
     keepsPreviousData: true,
     // The screens under the Repertoire stay mounted, and would count every entry again on each vote.
-    isPaused: !useIsFocused(),
+    isPaused: !useIsScreenVisible(),
   }).data;
 }

@@ -11,6 +11,7 @@ import { getBandHref } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Card } from '../../ui/lists/Card.tsx';
+import { useSelectedRoute } from '../../ui/screen/pane.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
@@ -25,9 +26,10 @@ export function BandCard({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const role = getBandRole(band, useAccount().userId);
   const counts = useRepertoireCounts(band);
+  const isSelected = useSelectedRoute()?.params?.bandId === band.id;
   return (
-    <Touchable onPress={() => router.navigate(getBandHref(band.id))}>
-      <Card style={styles.card}>
+    <Touchable isSelected={isSelected || undefined} onPress={() => router.navigate(getBandHref(band.id))}>
+      <Card isSelected={isSelected} style={styles.card}>
         <View style={styles.row}>
           <Avatar name={band.name} shape="square" size={56} />
           <View style={styles.texts}>

@@ -1,10 +1,11 @@
 import EqualNot from 'lucide-react-native/icons/equal-not';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
+import { usePaneWidth } from '../../ui/screen/pane.ts';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../ui/tokens.ts';
 
@@ -20,7 +21,7 @@ type Side = (typeof SIDES)[number];
 /** Returns the width that the content of one cell has. */
 export function useCellWidth(): number {
   const insets = useSafeAreaInsets();
-  const screenWidth = Math.min(useWindowDimensions().width - insets.left - insets.right, MAX_CONTENT_WIDTH);
+  const screenWidth = Math.min(usePaneWidth() - insets.left - insets.right, MAX_CONTENT_WIDTH);
   return (screenWidth - 2 * COMPARISON_MARGIN - COLUMN_GAP) / 2 - 2 * CELL_PADDING;
 }
 

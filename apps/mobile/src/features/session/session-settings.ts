@@ -2,8 +2,8 @@ import { Dimensions } from 'react-native';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../database/local-values.ts';
+import { MIN_TABLET_SIDE } from '../../ui/tokens.ts';
 
-const MIN_TABLET_SIDE = 600;
 const DEFAULT_MIN_FONT_SIZE = 18;
 
 /** A tablet is read from a stand, further away than a phone. */

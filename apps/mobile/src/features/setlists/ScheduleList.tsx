@@ -15,6 +15,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSetlistHref } from '../../navigation/routes.ts';
 import { List } from '../../ui/lists/List.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { useSelectedRoute } from '../../ui/screen/pane.ts';
 
 type Row = ScheduleSection | SetlistSummary;
 
@@ -28,6 +29,7 @@ interface ScheduleListProps {
 export function ScheduleList({ setlists, matches }: ScheduleListProps): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
+  const selectedSetlistId = useSelectedRoute()?.params?.setlistId;
   const scheduleDate = useScheduleDate();
 
   const groups = groupBySchedule(setlists, scheduleDate);
@@ -45,6 +47,7 @@ export function ScheduleList({ setlists, matches }: ScheduleListProps): ReactEle
         today={scheduleDate}
         matchingSongTitle={matches?.get(row.id)}
         hasChevron
+        isSelected={row.id === selectedSetlistId}
         onPress={() => router.navigate(getSetlistHref(row.id))}
       />
     );
@@ -56,7 +59,9 @@ export function ScheduleList({ setlists, matches }: ScheduleListProps): ReactEle
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => typeof row}
       renderItem={renderRow}
-      ListHeaderComponent={nextEvent && <NextEventCard setlist={nextEvent} />}
+      ListHeaderComponent={
+        nextEvent && <NextEventCard setlist={nextEvent} isSelected={nextEvent.id === selectedSetlistId} />
+      }
     />
   );
 }

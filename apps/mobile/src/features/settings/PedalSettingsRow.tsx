@@ -1,18 +1,15 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { LinkRow } from '../../ui/lists/LinkRow.tsx';
 
 export function PedalSettingsRow(): ReactElement {
   const translate = useTranslate();
-  const router = useRouter();
   return (
-    <ListRow
+    <LinkRow
       title={translate('session.pedal.title')}
       subtitle={translate('session.pedal.settingsHint')}
-      hasChevron
-      onPress={() => router.navigate('/settings/pedal')}
+      href="/settings/pedal"
     />
   );
 }

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import { useUnsentCounts } from '../../data/sync/use-unsent-counts.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { LinkRow } from '../../ui/lists/LinkRow.tsx';
 
 /** The rows of a `RowGroup` in Settings. */
 export function RecoverySettingsRows(): ReactElement {
@@ -15,18 +14,13 @@ export function RecoverySettingsRows(): ReactElement {
   return (
     <>
       {!isLocal && (
-        <ListRow
+        <LinkRow
           title={translate('recovery.unsent.title')}
           subtitle={translate('recovery.unsent.summary', { count: unsentCount })}
-          hasChevron
-          onPress={() => router.navigate('/settings/unsent-edits')}
+          href="/settings/unsent-edits"
         />
       )}
-      <ListRow
-        title={translate('recovery.deleted.title')}
-        hasChevron
-        onPress={() => router.navigate('/settings/recently-deleted')}
-      />
+      <LinkRow title={translate('recovery.deleted.title')} href="/settings/recently-deleted" />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSignOut } from '../../components/account/use-sign-out.ts';
@@ -6,6 +5,7 @@ import { ExportEverythingRow } from '../../components/export/ExportEverythingRow
 import { useAccount } from '../../data/account/account-context.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { RowGroup } from '../../ui/lists/Card.tsx';
+import { LinkRow } from '../../ui/lists/LinkRow.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
@@ -61,11 +61,10 @@ export function SettingsScreen(): ReactElement {
           <SectionHeader title={translate('settings.section.account')} />
           <RowGroup>
             <ListRow title={translate('settings.signOut')} onPress={signOut} />
-            <ListRow
+            <LinkRow
               title={translate('settings.deleteAccount')}
               titleColor="danger"
-              hasChevron
-              onPress={() => router.navigate('/settings/delete-account')}
+              href="/settings/delete-account"
             />
           </RowGroup>
         </>

@@ -2,7 +2,7 @@ import { formatSemitones, stepSemitones, type Notation } from '@setlist/chords';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
@@ -11,6 +11,7 @@ import { useServices } from '../../services/services-context.tsx';
 import { Stepper } from '../../ui/forms/Stepper.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { usePaneWidth } from '../../ui/screen/pane.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens.ts';
@@ -22,8 +23,8 @@ import type { SheetOrigin } from './use-song-sheet.ts';
 
 /** The toolbar floats this far over the end of the sheet, which is half of its height. */
 export const TOOLBAR_OVERLAP = 30;
-/** Under this window width, the seven touch targets leave no room for the regular margins. */
-const NARROW_WINDOW_WIDTH = 360;
+/** Under this screen width, the seven touch targets leave no room for the regular margins. */
+const NARROW_SCREEN_WIDTH = 360;
 
 interface KeyControlProps {
   sheet: PlayerSheet;
@@ -90,7 +91,7 @@ export function SheetToolbar({
   const styles = useStyles();
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = usePaneWidth() < NARROW_SCREEN_WIDTH;
   const showsDegrees = sheet.notation === 'degrees';
   const usesFlats = sheet.accidentals === 'flats';
   const toggleAccidentals = useAccidentalsToggle(sheet);

@@ -1,12 +1,13 @@
 import type { SongPage } from '@setlist/protocol';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageList } from '../../components/pages/PageList.tsx';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
+import { usePaneWidth } from '../../ui/screen/pane.ts';
 import { Text } from '../../ui/Text.tsx';
 import { FLOATING_SHADOW, RADIUS, READABLE_WIDTH, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 
@@ -23,7 +24,7 @@ interface SongPagesProps {
 export function SongPages({ pages, header, onPlay }: SongPagesProps): ReactElement {
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
-  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const safeWidth = usePaneWidth() - insets.left - insets.right;
   const footer = (
     <Text preset="secondary" color="textMuted" style={styles.footer}>
       {translate('pages.fixedKey')}

@@ -15,6 +15,7 @@ import type { PlayerSheet } from '../../data/song-views/use-player-sheet.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
+import { usePaneWidth } from '../../ui/screen/pane.ts';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { RESET_ROW_HEIGHT } from './KeyResetButtons.tsx';
 import { TOOLBAR_OVERLAP } from './SheetToolbar.tsx';
@@ -63,13 +64,13 @@ interface SongSheetBodyProps {
 /** The scrolling part of the song sheet. */
 export function SongSheetBody({ songId, sheet, hasBody, onEdit, header }: SongSheetBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const { showsDiagrams, updateSettings } = useReadingSettings();
   const diagramOptions = useDiagramOptions(sheet.sourceLines);
   const { showChord, diagramProps } = useChordDiagram(diagramOptions);
   const editChord = useEditChord(songId, sheet);
   const { lines, notation, view } = sheet;
-  const safeWidth = windowWidth - insets.left - insets.right;
+  const safeWidth = usePaneWidth() - insets.left - insets.right;
   const width = Math.min(safeWidth - 2 * SCREEN_MARGIN, view.fontSize * fontScale * MAX_WIDTH_EMS);
   const layout = useSheetLayout({ lines, notation, fontSize: view.fontSize, width });
   const emptyState =

@@ -46,5 +46,5 @@ export function SongSheetScreen(): ReactElement {
   if (song === null) return <MissingSong songId={songId} />;
   if (song.deletedAt !== null) return <SongRemovedScreen song={song} />;
   if (isLoading) return <SongLoadingScreen />;
-  return <SongSheet key={song.id} song={song} origin={origin} />;
+  return <SongSheet key={origin?.itemId ?? song.id} song={song} origin={origin} />;
 }

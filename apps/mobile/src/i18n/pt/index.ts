@@ -12,6 +12,7 @@ import { exportMessages } from './export.ts';
 import { importMessages } from './import.ts';
 import { libraryMessages } from './library.ts';
 import { pagesMessages } from './pages.ts';
+import { panesMessages } from './panes.ts';
 import { planningMessages } from './planning.ts';
 import { recoveryMessages } from './recovery.ts';
 import { repertoireMessages } from './repertoire.ts';
@@ -38,6 +39,7 @@ export const portugueseMessages = {
   ...importMessages,
   ...libraryMessages,
   ...pagesMessages,
+  ...panesMessages,
   ...planningMessages,
   ...recoveryMessages,
   ...repertoireMessages,

@@ -6,13 +6,15 @@ import { RADIUS, SPACING } from '../tokens.ts';
 
 interface CardProps {
   variant?: 'surface' | 'accent';
+  /** The card's screen is open beside the list. */
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ variant = 'surface', style, children }: CardProps): ReactElement {
+export function Card({ variant = 'surface', isSelected, style, children }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles[variant], style]}>{children}</View>;
+  return <View style={[styles[variant], isSelected && styles.selected, style]}>{children}</View>;
 }
 
 /** A card of `ListRow`s or `SwitchRow`s. It clips the divider of the last row. */
@@ -40,6 +42,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.accentCard,
   },
+  selected: { outlineWidth: 2, outlineOffset: -2, outlineStyle: 'solid', outlineColor: colors.accent },
   group: { paddingVertical: 0, overflow: 'hidden' },
   rows: { marginBottom: -1 },
 }));

@@ -8,7 +8,7 @@ import { Icon } from '../Icon.tsx';
 import { IconButton } from '../IconButton.tsx';
 import { Text } from '../Text.tsx';
 import { createThemedStyles } from '../theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, SPACING, type ColorName } from '../tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING, type ColorName } from '../tokens.ts';
 import { Touchable } from '../Touchable.tsx';
 
 interface ListRowProps extends Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -31,6 +31,8 @@ interface ListRowProps extends Pick<PressableProps, 'accessibilityActions' | 'on
   hasDivider?: boolean;
   role?: 'button' | 'checkbox' | 'radio' | 'switch';
   isChecked?: boolean;
+  /** The row's screen is open beside the list. */
+  isSelected?: boolean;
   isDisabled?: boolean;
   /** Defaults to the text of the row. */
   accessibilityLabel?: string;
@@ -54,6 +56,7 @@ export function ListRow({
   hasDivider = true,
   role = 'button',
   isChecked,
+  isSelected,
   isDisabled,
   accessibilityLabel,
   onPress,
@@ -93,12 +96,13 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, hasDivider && styles.divider]}>
+    <View style={[styles.row, hasDivider && styles.divider, isSelected && styles.selectedRow]}>
       {onPress || onLongPress ? (
         <Touchable
           role={role}
           aria-label={accessibilityLabel}
           aria-checked={isChecked}
+          isSelected={isSelected || undefined}
           disabled={isDisabled}
           onPress={onPress}
           onLongPress={onLongPress}
@@ -129,6 +133,13 @@ export function ListRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  selectedRow: {
+    marginHorizontal: -SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderBottomColor: colors.surfaceMuted,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceMuted,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

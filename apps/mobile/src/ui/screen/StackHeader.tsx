@@ -1,12 +1,15 @@
 import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../IconButton.tsx';
 import { Text } from '../Text.tsx';
-import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../tokens.ts';
+import { PaneContext } from './pane.ts';
 import { useGoBack } from './use-go-back.ts';
 
 interface StackHeaderProps {
@@ -21,10 +24,11 @@ interface StackHeaderProps {
 export function StackHeader({ fallbackHref, title, actions }: StackHeaderProps): ReactElement {
   const translate = useTranslate();
   const goBack = useGoBack(fallbackHref);
+  const listToggle = use(PaneContext)?.listToggle;
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label={translate('common.back')} onPress={goBack} />
-      <View style={styles.title}>
+      {!listToggle && <IconButton icon={ChevronLeft} label={translate('common.back')} onPress={goBack} />}
+      <View style={[styles.title, listToggle && styles.leadingTitle]}>
         {title ? (
           <Text
             role="heading"
@@ -36,6 +40,13 @@ export function StackHeader({ fallbackHref, title, actions }: StackHeaderProps):
           </Text>
         ) : null}
       </View>
+      {listToggle && (
+        <IconButton
+          icon={listToggle.isListHidden ? Minimize2 : Maximize2}
+          label={translate(listToggle.isListHidden ? 'panes.showList' : 'panes.hideList')}
+          onPress={listToggle.onPress}
+        />
+      )}
       {actions}
     </View>
   );
@@ -49,4 +60,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
   },
   title: { flex: 1 },
+  leadingTitle: { paddingLeft: SCREEN_MARGIN - SPACING.sm },
 });

@@ -8,6 +8,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useOpenSong } from '../../../navigation/use-open-song.ts';
 import { KeyBadge } from '../../../ui/Badge.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import { useSelectedRoute } from '../../../ui/screen/pane.ts';
 import { Text } from '../../../ui/Text.tsx';
 
 interface RepertoireEntryRowProps {
@@ -19,6 +20,7 @@ interface RepertoireEntryRowProps {
 export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEntryRowProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
+  const isSelected = useSelectedRoute()?.params?.songId === entry.songId;
   const { userId } = useAccount();
   const findMemberMark = useFindMemberMark();
   const author = entry.addedBy && entry.addedBy !== userId ? findMemberMark(entry.addedBy) : undefined;
@@ -50,6 +52,7 @@ export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEnt
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}
+      isSelected={isSelected}
       onPress={() => openSong({ id: entry.songId })}
       onLongPress={onOpenMenu}
     />

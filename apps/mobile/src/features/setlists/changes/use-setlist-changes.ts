@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '../../../data/account/account-context.ts';
@@ -16,6 +15,7 @@ import {
 import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useDatabaseAction } from '../../../data/use-database-action.ts';
 import { useDatabaseQuery } from '../../../data/use-database-query.ts';
+import { useIsScreenVisible } from '../../../ui/screen/pane.ts';
 
 export interface SetlistChanges {
   changes: ItemChange[];
@@ -29,11 +29,11 @@ export interface SetlistChanges {
  */
 export function useSetlistChanges({ id: setlistId, bandId }: SetlistDetail): SetlistChanges | undefined {
   const { database, userId } = useAccount();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isPaused = bandId === null;
   const { data: lastVisit, refetch } = useDatabaseQuery({ ...buildLastVisitQuery(setlistId), isPaused });
   const { data: current } = useDatabaseQuery({ ...buildCurrentSetlistQuery(setlistId), isPaused });
-  const isShown = isFocused && lastVisit !== undefined;
+  const isShown = isVisible && lastVisit !== undefined;
 
   const saveVisit = useDatabaseAction(
     (setlist: CurrentSetlist) =>

@@ -16,6 +16,7 @@ import { Avatar } from '../../../../ui/Avatar.tsx';
 import { IconBadge, KeyBadge } from '../../../../ui/Badge.tsx';
 import { IconButton } from '../../../../ui/IconButton.tsx';
 import { joinLabels, LABEL_SEPARATOR } from '../../../../ui/join-labels.ts';
+import { usePaneWidth, useSelectedRoute } from '../../../../ui/screen/pane.ts';
 import { Text } from '../../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../../ui/theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../../../ui/tokens.ts';
@@ -24,8 +25,8 @@ import { DragHandle } from './DragHandle.tsx';
 import { RowFrame } from './RowFrame.tsx';
 import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts';
 
-/** In a narrower window the title needs the avatar's width, so the singer is named under it. */
-const MIN_AVATAR_WINDOW_WIDTH = 360;
+/** In a narrower screen the title needs the avatar's width, so the singer is named under it. */
+const MIN_AVATAR_SCREEN_WIDTH = 360;
 
 function KeyButton({ item, onPress }: { item: SongItemDetail; onPress: () => void }): ReactElement {
   const translate = useTranslate();
@@ -91,8 +92,10 @@ export function SongItemRow({
   const styles = useStyles();
   const translate = useTranslate();
   const interactions = useRowInteractions(item.id, callbacks);
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = width >= MIN_AVATAR_WINDOW_WIDTH && fontScale <= COMPACT_FONT_SCALE_LIMIT;
+  const width = usePaneWidth();
+  const { fontScale } = useWindowDimensions();
+  const isSelected = useSelectedRoute()?.params?.itemId === item.id;
+  const hasAvatar = width >= MIN_AVATAR_SCREEN_WIDTH && fontScale <= COMPACT_FONT_SCALE_LIMIT;
   const getSongOwner = useGetSongOwner();
   const ownerLabel = item.song ? getSongOwner(item.song.ownerId)?.label : undefined;
   const title = getItemTitle(item, translate);
@@ -105,10 +108,10 @@ export function SongItemRow({
   );
 
   return (
-    <RowFrame>
+    <RowFrame isSelected={isSelected}>
       <View style={styles.row}>
         <KeyButton item={item} onPress={() => onKeyPress(item.id)} />
-        <Touchable {...interactions} style={styles.content}>
+        <Touchable {...interactions} isSelected={isSelected || undefined} style={styles.content}>
           <View style={styles.texts}>
             <View style={styles.titleLine}>
               <Text preset="bodyStrong" color="textMuted" style={styles.number}>
