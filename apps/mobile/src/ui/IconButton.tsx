@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from './Icon.tsx';
+import { Icon, type GlyphProps } from './Icon.tsx';
 import { useTheme } from './theme.ts';
 import { MIN_TOUCH_SIZE, RADIUS, type ColorName } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
@@ -17,7 +16,7 @@ const VARIANT_COLORS: Record<IconButtonVariant, { fill?: ColorName; content: Col
 const SELECTED_COLORS = { fill: 'accentMuted', content: 'accent' } as const;
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: ComponentType<GlyphProps>;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;

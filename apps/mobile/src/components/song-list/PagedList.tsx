@@ -2,6 +2,7 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   type ComponentType,
   type ReactElement,
@@ -48,6 +49,12 @@ export function PagedList<Row extends { id: string }>({
   const listRef = useRef<FlashListRef<Row>>(null);
   const footer = <View style={{ height: bottomPadding }} />;
 
+  // `loadMore` changes with each search keystroke, which must not render the list before its new rows arrive.
+  const loadMoreRef = useRef(loadMore);
+  useLayoutEffect(() => {
+    loadMoreRef.current = loadMore;
+  });
+
   const pendingRowIndexRef = useRef<number>(undefined);
 
   function scrollToPendingRow(): void {
@@ -80,7 +87,7 @@ export function PagedList<Row extends { id: string }>({
       renderItem={renderItem}
       ListHeaderComponent={HeaderComponent}
       ListFooterComponent={footer}
-      onEndReached={loadMore}
+      onEndReached={() => loadMoreRef.current()}
       onEndReachedThreshold={1}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useHasOpened } from '../../ui/overlay/use-has-opened.ts';
 import { AddToBandBottomSheet } from '../bands/AddToBandBottomSheet.tsx';
 import { AddToSetlistBottomSheet } from '../setlists/AddToSetlistBottomSheet.tsx';
 import { TagSongsBottomSheet } from '../songs/TagSongsBottomSheet.tsx';
@@ -9,7 +10,8 @@ export function SongActionBottomSheets({
   openAction,
   closeAction,
   onCompleted,
-}: SongActions['sheetProps']): ReactElement {
+}: SongActions['sheetProps']): ReactElement | null {
+  if (!useHasOpened(openAction !== null)) return null;
   const sheetProps = { songIds: openAction?.songIds ?? [], onClose: closeAction };
   return (
     <>

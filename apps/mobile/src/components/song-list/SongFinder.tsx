@@ -7,6 +7,7 @@ import type { SongScope } from '../../data/song-list/song-filter.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../ui/Chip.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { useHasOpened } from '../../ui/overlay/use-has-opened.ts';
 import { SPACING } from '../../ui/tokens.ts';
 import { SongFilterBottomSheet, type KeyAndTagFilter } from './SongFilterBottomSheet.tsx';
 import { SongSearchField } from './SongSearchField.tsx';
@@ -29,6 +30,7 @@ interface SongFinderProps {
 export function SongFinder({ scope, criteria, chips, sortControl, onChange }: SongFinderProps): ReactElement {
   const translate = useTranslate();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const hasOpenedFilter = useHasOpened(isFilterOpen);
   const { searchText, ...filter } = criteria;
   const activeFilters = [
     {
@@ -72,15 +74,17 @@ export function SongFinder({ scope, criteria, chips, sortControl, onChange }: So
           {chips}
         </ChipRow>
       )}
-      <SongFilterBottomSheet
-        isOpen={isFilterOpen}
-        scope={scope}
-        filter={filter}
-        onChange={(nextFilter) => onChange({ ...nextFilter, searchText })}
-        onClose={() => setIsFilterOpen(false)}
-      >
-        {sortControl}
-      </SongFilterBottomSheet>
+      {hasOpenedFilter && (
+        <SongFilterBottomSheet
+          isOpen={isFilterOpen}
+          scope={scope}
+          filter={filter}
+          onChange={(nextFilter) => onChange({ ...nextFilter, searchText })}
+          onClose={() => setIsFilterOpen(false)}
+        >
+          {sortControl}
+        </SongFilterBottomSheet>
+      )}
     </View>
   );
 }

@@ -26,13 +26,16 @@ export function useGetSongOwner(): (ownerId: string) => SongOwner | undefined {
   };
 }
 
-/** Marks the row of a bandmate's song with their avatar. */
-export function SongOwnerMark({ ownerId }: { ownerId: string }): ReactElement | null {
+function OwnerAvatar({ ownerId }: { ownerId: string }): ReactElement {
   const owner = useGetSongOwner()(ownerId);
-  if (!owner) return null;
   return (
-    <View role="img" aria-label={owner.label}>
-      <Avatar name="?" {...owner.mark} size={24} />
+    <View role="img" aria-label={owner?.label}>
+      <Avatar name="?" {...owner?.mark} size={24} />
     </View>
   );
+}
+
+/** Marks the row of a bandmate's song with their avatar. The row of the user's own song subscribes to no query. */
+export function SongOwnerMark({ ownerId }: { ownerId: string }): ReactElement | null {
+  return ownerId === useAccount().userId ? null : <OwnerAvatar ownerId={ownerId} />;
 }

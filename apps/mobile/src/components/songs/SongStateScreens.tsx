@@ -15,6 +15,7 @@ import { Button } from '../../ui/Button.tsx';
 import { AccessLostState } from '../../ui/feedback/AccessLostState.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingScreen } from '../../ui/feedback/LoadingScreen.tsx';
 import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
@@ -35,11 +36,7 @@ function LibraryButton(): ReactElement {
 }
 
 export function SongLoadingScreen(): ReactElement {
-  return (
-    <StateScreen>
-      <LoadingState />
-    </StateScreen>
-  );
+  return <LoadingScreen fallbackHref="/" />;
 }
 
 export function SongErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -70,21 +70,29 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
   const isFiltered = Boolean(keyAndTag.originalKey ?? keyAndTag.tag) || shownScopeId !== scopes[0].id;
 
   /** An action applies to the selection, so a song that leaves the list must not stay selected. */
-  function changeList(nextCriteria: SongCriteria, nextScopeId: string | undefined): void {
+  function clearSelection(): void {
+    if (selectMode.isActive) selectMode.replaceSelection([]);
+  }
+
+  function changeCriteria(nextCriteria: SongCriteria): void {
     setCriteria(nextCriteria);
+    clearSelection();
+  }
+
+  function changeScope(nextScopeId: string | undefined): void {
     setScopeId(nextScopeId);
-    selectMode.replaceSelection([]);
+    clearSelection();
+  }
+
+  function clearFilters(): void {
+    changeCriteria({ searchText });
+    changeScope(undefined);
   }
 
   const chips = (
     <>
       {scopes.map(({ id, label }) => (
-        <Chip
-          key={id}
-          label={label}
-          isSelected={id === shownScopeId}
-          onPress={() => changeList(criteria, id)}
-        />
+        <Chip key={id} label={label} isSelected={id === shownScopeId} onPress={() => changeScope(id)} />
       ))}
       <Chip label={translate('artists.title')} icon={MicVocal} onPress={() => router.navigate('/artists')} />
       {!selectMode.isActive && (
@@ -109,11 +117,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
   const emptyState = (
     <NoSongsFound searchText={searchText} hasFilters={isFiltered}>
       {isFiltered ? (
-        <Button
-          variant="muted"
-          label={translate('library.filter.clearAll')}
-          onPress={() => changeList({ searchText }, undefined)}
-        />
+        <Button variant="muted" label={translate('library.filter.clearAll')} onPress={clearFilters} />
       ) : (
         <Button
           variant="muted"
@@ -132,7 +136,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
         criteria={criteria}
         chips={chips}
         sortControl={sortControl}
-        onChange={(nextCriteria) => changeList(nextCriteria, scopeId)}
+        onChange={changeCriteria}
       />
       {selectMode.isActive && (
         <SelectionBar selection={selectMode} listOptions={listOptions} rows={songList.rows ?? []} />

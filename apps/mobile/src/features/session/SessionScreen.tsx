@@ -15,6 +15,7 @@ import { getSessionSource, type SessionParams } from '../../navigation/session-r
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/feedback/EmptyState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
+import { LoadingScreen } from '../../ui/feedback/LoadingScreen.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { useGoBack } from '../../ui/screen/use-go-back.ts';
@@ -23,7 +24,6 @@ import { STAGE_THEME } from '../../ui/theme.ts';
 import { getItemPosition } from './queue/queue-state.ts';
 import { RESUME_POINT, type ResumePoint } from './resume/resume-point.ts';
 import { SESSION_SETTINGS } from './session-settings.ts';
-import { SessionLoadingScreen } from './SessionLoadingScreen.tsx';
 import { Stage } from './Stage.tsx';
 import type { SessionStart } from './state/stage-state.ts';
 
@@ -69,7 +69,7 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   useEffect(() => updateLastContent(latestContent), [latestContent]);
   const content = selectPlayableContent(lastContent, latestContent);
 
-  if (isPending) return <SessionLoadingScreen fallbackHref={fallbackHref} />;
+  if (isPending) return <LoadingScreen fallbackHref={fallbackHref} />;
   if (content) {
     return (
       <Stage

@@ -6,6 +6,7 @@ import type { SourceContent } from '../../data/session/source-queries.ts';
 import { getSourceTitle } from '../../data/session/use-source-content.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
+import { useHasOpened } from '../../ui/overlay/use-has-opened.ts';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
 import { JumpBottomSheet } from './controls/JumpBottomSheet.tsx';
 import { KeyBottomSheet } from './controls/KeyBottomSheet.tsx';
@@ -55,6 +56,7 @@ export function Stage({
   const setOpenBottomSheet = (name: BottomSheetName | undefined): void =>
     dispatch({ type: 'setBottomSheet', name });
   const closeBottomSheet = (): void => setOpenBottomSheet(undefined);
+  const hasOpenedBottomSheet = useHasOpened(openBottomSheet !== undefined);
   const sourceTitle = getSourceTitle(content, translate);
 
   useStageMode();
@@ -100,30 +102,38 @@ export function Stage({
       <StageFooter stage={stage} settings={settings}>
         <ClickButton stage={stage} />
       </StageFooter>
-      <JumpBottomSheet
-        isOpen={openBottomSheet === 'jump'}
-        onClose={closeBottomSheet}
-        title={sourceTitle}
-        queue={queue}
-        onItemPress={stage.showItem}
-      />
-      <OptionsBottomSheet
-        isOpen={openBottomSheet === 'options'}
-        onClose={closeBottomSheet}
-        stage={stage}
-        hasBand={content.target !== null}
-        setlistId={setlistId}
-        settings={settings}
-        onSettingsChange={onSettingsChange}
-        onKeyPickerOpen={() => setOpenBottomSheet('key')}
-      />
-      <KeyBottomSheet
-        isOpen={openBottomSheet === 'key'}
-        onClose={closeBottomSheet}
-        stage={stage}
-        setlistId={setlistId}
-      />
-      <ClickBottomSheet isOpen={openBottomSheet === 'click'} onClose={closeBottomSheet} click={stage.click} />
+      {hasOpenedBottomSheet && (
+        <>
+          <JumpBottomSheet
+            isOpen={openBottomSheet === 'jump'}
+            onClose={closeBottomSheet}
+            title={sourceTitle}
+            queue={queue}
+            onItemPress={stage.showItem}
+          />
+          <OptionsBottomSheet
+            isOpen={openBottomSheet === 'options'}
+            onClose={closeBottomSheet}
+            stage={stage}
+            hasBand={content.target !== null}
+            setlistId={setlistId}
+            settings={settings}
+            onSettingsChange={onSettingsChange}
+            onKeyPickerOpen={() => setOpenBottomSheet('key')}
+          />
+          <KeyBottomSheet
+            isOpen={openBottomSheet === 'key'}
+            onClose={closeBottomSheet}
+            stage={stage}
+            setlistId={setlistId}
+          />
+          <ClickBottomSheet
+            isOpen={openBottomSheet === 'click'}
+            onClose={closeBottomSheet}
+            click={stage.click}
+          />
+        </>
+      )}
       {noteEdit && (
         <NoteBottomSheet
           item={noteEdit.item}

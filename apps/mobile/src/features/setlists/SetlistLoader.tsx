@@ -8,7 +8,7 @@ import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { AccessLostState } from '../../ui/feedback/AccessLostState.tsx';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
-import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
+import { LoadingScreen } from '../../ui/feedback/LoadingScreen.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 
@@ -25,7 +25,6 @@ export function SetlistLoader({ children }: SetlistLoaderProps): ReactElement {
 
   function renderState(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    if (query.isPending) return <LoadingState />;
     if (!hasCompletedFirstSync) return <FirstSyncState />;
     return (
       <AccessLostState
@@ -37,5 +36,6 @@ export function SetlistLoader({ children }: SetlistLoaderProps): ReactElement {
   }
 
   if (query.data) return children(query.data);
+  if (query.isPending) return <LoadingScreen fallbackHref="/setlists" />;
   return <Screen header={<StackHeader fallbackHref="/setlists" />}>{renderState()}</Screen>;
 }

@@ -22,6 +22,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongEditorHref, getSongHref } from '../../navigation/routes.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/ActionMenu.tsx';
+import { useHasOpened } from '../../ui/overlay/use-has-opened.ts';
 import { StackHeader } from '../../ui/screen/StackHeader.tsx';
 import { useGoBack } from '../../ui/screen/use-go-back.ts';
 import { ReportSongBottomSheet } from './ReportSongBottomSheet.tsx';
@@ -46,6 +47,7 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
   const deleteSongs = useDeleteSongs();
   const { canReport } = useServerFeatures();
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
+  const hasOpenedBottomSheet = useHasOpened(openBottomSheetName !== undefined);
   const [isCopying, setIsCopying] = useState(false);
 
   function getBottomSheetProps(sheetName: BottomSheetName): { isOpen: boolean; onClose: () => void } {
@@ -123,16 +125,20 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
   return (
     <>
       <StackHeader fallbackHref="/" actions={buttons} />
-      <ActionMenu
-        {...getBottomSheetProps('menu')}
-        title={song.title}
-        subtitle={song.artistName ?? undefined}
-        actions={menuActions}
-      />
-      <AddToSetlistBottomSheet {...getBottomSheetProps('setlist')} songIds={[song.id]} />
-      <AddToBandBottomSheet {...getBottomSheetProps('band')} songIds={[song.id]} />
-      <SongSharingBottomSheet {...getBottomSheetProps('sharing')} songId={song.id} />
-      <ReportSongBottomSheet {...getBottomSheetProps('report')} songId={song.id} />
+      {hasOpenedBottomSheet && (
+        <>
+          <ActionMenu
+            {...getBottomSheetProps('menu')}
+            title={song.title}
+            subtitle={song.artistName ?? undefined}
+            actions={menuActions}
+          />
+          <AddToSetlistBottomSheet {...getBottomSheetProps('setlist')} songIds={[song.id]} />
+          <AddToBandBottomSheet {...getBottomSheetProps('band')} songIds={[song.id]} />
+          <SongSharingBottomSheet {...getBottomSheetProps('sharing')} songId={song.id} />
+          <ReportSongBottomSheet {...getBottomSheetProps('report')} songId={song.id} />
+        </>
+      )}
     </>
   );
 }

@@ -18,6 +18,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongEditorHref } from '../../navigation/routes.ts';
 import { buildSessionHref } from '../../navigation/session-route.ts';
 import { Button } from '../../ui/Button.tsx';
+import { useHasOpened } from '../../ui/overlay/use-has-opened.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { DisplayBottomSheet } from './DisplayBottomSheet.tsx';
 import { SheetToolbar } from './SheetToolbar.tsx';
@@ -40,6 +41,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
   const sheet = useSongSheet(song, origin);
   const note = useSongNote(song.id);
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
+  const hasOpenedBottomSheet = useHasOpened(openBottomSheetName !== undefined);
   const navigateToEditor = (): void => router.navigate(getSongEditorHref(song.id));
   useRecordRecentSong(song.id);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
@@ -115,45 +117,53 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
           onPlay={startSession}
         />
       )}
-      <KeyPickerBottomSheet
-        isOpen={openBottomSheetName === 'key'}
-        onClose={closeBottomSheet}
-        originalKey={options.originalKey ?? null}
-        semitones={options.transpose}
-        accidentals={options.accidentals}
-        onChange={(transpose) => updateView({ transpose })}
-      >
-        {song.originalKey === null && (
-          <Button
-            variant="text"
-            label={translate('sheet.originalKey.set')}
-            onPress={() => setOpenBottomSheetName('originalKey')}
+      {hasOpenedBottomSheet && (
+        <>
+          <KeyPickerBottomSheet
+            isOpen={openBottomSheetName === 'key'}
+            onClose={closeBottomSheet}
+            originalKey={options.originalKey ?? null}
+            semitones={options.transpose}
+            accidentals={options.accidentals}
+            onChange={(transpose) => updateView({ transpose })}
+          >
+            {song.originalKey === null && (
+              <Button
+                variant="text"
+                label={translate('sheet.originalKey.set')}
+                onPress={() => setOpenBottomSheetName('originalKey')}
+              />
+            )}
+            <CapoChips sheet={sheet} />
+          </KeyPickerBottomSheet>
+          <OriginalKeyBottomSheet
+            isOpen={openBottomSheetName === 'originalKey' || openBottomSheetName === 'originalKeyForDegrees'}
+            onClose={closeBottomSheet}
+            title={translate('sheet.originalKey.question')}
+            subtitle={translate(isOwnSong ? 'sheet.originalKey.ownHint' : 'sheet.originalKey.sharedHint')}
+            song={{ ...song, originalKey: options.originalKey ?? null }}
+            onChange={saveOriginalKey}
           />
-        )}
-        <CapoChips sheet={sheet} />
-      </KeyPickerBottomSheet>
-      <OriginalKeyBottomSheet
-        isOpen={openBottomSheetName === 'originalKey' || openBottomSheetName === 'originalKeyForDegrees'}
-        onClose={closeBottomSheet}
-        title={translate('sheet.originalKey.question')}
-        subtitle={translate(isOwnSong ? 'sheet.originalKey.ownHint' : 'sheet.originalKey.sharedHint')}
-        song={{ ...song, originalKey: options.originalKey ?? null }}
-        onChange={saveOriginalKey}
-      />
-      <DisplayBottomSheet
-        isOpen={openBottomSheetName === 'display'}
-        onClose={closeBottomSheet}
-        sheet={sheet}
-        onKeyRequired={() => setOpenBottomSheetName('originalKeyForDegrees')}
-      />
-      <SongNoteBottomSheet isOpen={openBottomSheetName === 'note'} onClose={closeBottomSheet} note={note} />
-      <SongExportMenu
-        isOpen={openBottomSheetName === 'export'}
-        onClose={closeBottomSheet}
-        song={song}
-        view={options}
-        sourceLines={sheet.sourceLines}
-      />
+          <DisplayBottomSheet
+            isOpen={openBottomSheetName === 'display'}
+            onClose={closeBottomSheet}
+            sheet={sheet}
+            onKeyRequired={() => setOpenBottomSheetName('originalKeyForDegrees')}
+          />
+          <SongNoteBottomSheet
+            isOpen={openBottomSheetName === 'note'}
+            onClose={closeBottomSheet}
+            note={note}
+          />
+          <SongExportMenu
+            isOpen={openBottomSheetName === 'export'}
+            onClose={closeBottomSheet}
+            song={song}
+            view={options}
+            sourceLines={sheet.sourceLines}
+          />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,13 +7,15 @@ import { SCREEN_MARGIN, SPACING } from '../tokens.ts';
 
 /** By default FlashList follows the first visible row, which hides rows that a sort or search puts above it. */
 const NO_SCROLL_ANCHOR = { disabled: true };
-/** The points rendered beyond the viewport. Every row in them renders again for each search keystroke. */
+/** The points rendered beyond the viewport. */
 const DRAW_DISTANCE = 250;
+/** A list opens at its top, and returns there for each search keystroke, which renders every row again. */
+const TOP_DRAW_DISTANCE = 30;
 
 /** By default FlashList mounts its first rows two at a time, with a layout pass after each pair. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle' | 'onScroll'> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -23,11 +25,13 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerSt
  */
 export function List<Item>(listProps: ListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const [isAtTop, setIsAtTop] = useState(true);
   const contentStyle = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg };
   return (
     <View style={styles.container}>
       <FlashList
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isAtTop ? TOP_DRAW_DISTANCE : DRAW_DISTANCE}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
         overrideProps={OVERRIDE_PROPS}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

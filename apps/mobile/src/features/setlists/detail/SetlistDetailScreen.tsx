@@ -16,6 +16,7 @@ import { getSetlistSongHref } from '../../../navigation/routes.ts';
 import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
+import { useHasOpened } from '../../../ui/overlay/use-has-opened.ts';
 import { Screen } from '../../../ui/screen/Screen.tsx';
 import { StackHeader } from '../../../ui/screen/StackHeader.tsx';
 import { LineupBottomSheet } from '../lineup/LineupBottomSheet.tsx';
@@ -37,6 +38,9 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const [addStep, setAddStep] = useState<AddStep>(null);
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const [keyItemId, setKeyItemId] = useState<string | null>(null);
+  const hasOpenedBottomSheet = useHasOpened(
+    [isMenuOpen, isExportMenuOpen, isLineupOpen, addStep, menuItemId, keyItemId].some(Boolean),
+  );
   const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistItemDetail>();
   const openSongPicker = (): void => setAddStep('songs');
   const openLineup = (): void => setIsLineupOpen(true);
@@ -103,27 +107,31 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
         onKeyPress={setKeyItemId}
         onContentSizeChange={handleContentSizeChange}
       />
-      <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      <SetlistShareMenu
-        setlist={setlist}
-        isOpen={isExportMenuOpen}
-        onClose={() => setIsExportMenuOpen(false)}
-      />
-      <AddItemBottomSheets
-        setlist={setlist}
-        step={addStep}
-        onStepChange={setAddStep}
-        onAdded={scrollToEnd}
-        onLineupPress={openLineup}
-      />
-      <SetlistItemMenu
-        setlist={setlist}
-        item={setlist.items.find(({ id }) => id === menuItemId)}
-        onKeyPress={setKeyItemId}
-        onClose={() => setMenuItemId(null)}
-      />
-      <ItemKeyBottomSheet setlist={setlist} item={keyItem} onClose={() => setKeyItemId(null)} />
-      <LineupBottomSheet setlist={setlist} isOpen={isLineupOpen} onClose={() => setIsLineupOpen(false)} />
+      {hasOpenedBottomSheet && (
+        <>
+          <SetlistMenu setlist={setlist} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+          <SetlistShareMenu
+            setlist={setlist}
+            isOpen={isExportMenuOpen}
+            onClose={() => setIsExportMenuOpen(false)}
+          />
+          <AddItemBottomSheets
+            setlist={setlist}
+            step={addStep}
+            onStepChange={setAddStep}
+            onAdded={scrollToEnd}
+            onLineupPress={openLineup}
+          />
+          <SetlistItemMenu
+            setlist={setlist}
+            item={setlist.items.find(({ id }) => id === menuItemId)}
+            onKeyPress={setKeyItemId}
+            onClose={() => setMenuItemId(null)}
+          />
+          <ItemKeyBottomSheet setlist={setlist} item={keyItem} onClose={() => setKeyItemId(null)} />
+          <LineupBottomSheet setlist={setlist} isOpen={isLineupOpen} onClose={() => setIsLineupOpen(false)} />
+        </>
+      )}
     </Screen>
   );
 }

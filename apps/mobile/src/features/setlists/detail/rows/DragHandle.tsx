@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
+import { GripIcon } from '../../../../ui/dot-icons.tsx';
 import { Icon } from '../../../../ui/Icon.tsx';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../ui/tokens.ts';
 
@@ -22,7 +23,7 @@ export function DragHandle(): ReactElement {
       onLongPress={startDrag}
       style={styles.handle}
     >
-      <Icon icon={GripVertical} size={20} color="textMuted" />
+      <Icon icon={GripIcon} size={20} color="textMuted" />
     </Pressable>
   );
 }

@@ -1,14 +1,14 @@
 import type { Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
-import { Screen } from '../../ui/screen/Screen.tsx';
-import { StackHeader } from '../../ui/screen/StackHeader.tsx';
+import { Screen } from '../screen/Screen.tsx';
+import { StackHeader } from '../screen/StackHeader.tsx';
+import { LoadingState } from './LoadingState.tsx';
 
-/** A session normally loads within its fade-in, when a spinner would only flash. */
+/** A screen normally loads within its transition, when a spinner would only flash and delay the content. */
 const SPINNER_DELAY_MS = 500;
 
-export function SessionLoadingScreen({ fallbackHref }: { fallbackHref: Href }): ReactElement | null {
+export function LoadingScreen({ fallbackHref }: { fallbackHref: Href }): ReactElement | null {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
