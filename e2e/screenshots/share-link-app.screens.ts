@@ -5,6 +5,7 @@ import { DEMO_USERS } from '../../apps/server/dev/demo/users.ts';
 import { signInAccount } from '../support/account.ts';
 import { blockRequests } from '../support/request-fault.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
+import { seedSetlist } from '../support/seed.ts';
 
 const linkedId = deriveDemoId('setlist', 'Harbor Festival');
 const unlinkedId = deriveDemoId('setlist', 'New material');
@@ -56,7 +57,7 @@ defineScreenshots('a live link', { isMainScreen: true }, async (scenario) => {
 });
 
 defineScreenshots('consent', { isMainScreen: true }, async (scenario) => {
-  const { device, server, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
+  const { page, device, server, translate, tapButton, tapRow, waitForMessage, captureScreen } = scenario;
   const bruno = await signInAccount(server, DEMO_USERS.bruno.email);
   await bruno.postRequest(API_PATHS.shareLinks, { setlistId: unlinkedId });
   await device.restartApp(`/setlists/${unlinkedId}`);
@@ -68,7 +69,7 @@ defineScreenshots('consent', { isMainScreen: true }, async (scenario) => {
   await waitForMessage('shareLinks.consent.allowed');
 
   await device.restartApp(`/bands/${bandId}/settings`);
-  await waitForMessage('shareLinks.setting');
+  await page.getByRole('switch', { name: translate('shareLinks.setting') }).scrollIntoViewIfNeeded();
   await captureScreen('band-settings');
 
   await device.restartApp(`/songs/${deriveDemoId('song', 'Compass Rose')}`);
@@ -82,4 +83,14 @@ defineScreenshots('consent', { isMainScreen: true }, async (scenario) => {
   await tapButton('repertoire.sharing.stop');
   await waitForMessage('shareLinks.song.pending');
   await captureScreen('withdrawal-pending');
+});
+
+defineScreenshots("a personal setlist with a bandmate's song", {}, async (scenario) => {
+  const { account, device, tapButton, captureScreen } = scenario;
+  const songIds = ['Rain Road', 'Winter Radio'].map((title) => deriveDemoId('song', title));
+  const setlistId = await seedSetlist(account, { songIds });
+  await account.postRequest(API_PATHS.shareLinks, { setlistId });
+  await device.restartApp(`/setlists/${setlistId}`);
+  await tapButton('shareLinks.banner.action');
+  await captureScreen('personal');
 });

@@ -20,7 +20,7 @@ export const shareLinksMessages = {
   'shareLinks.create': 'Create link',
   'shareLinks.create.pending': 'Creating the link…',
   'shareLinks.create.done': 'The link is ready',
-  'shareLinks.create.offline': 'No link was created. Connect and try again.',
+  'shareLinks.create.offline': 'Could not create the link. Connect and try again.',
   'shareLinks.create.unauthorized': 'Sign in again to create a link.',
   'shareLinks.create.failed': 'Could not create the link. Try again.',
   'shareLinks.offline.none': 'You are offline. Creating a link needs a connection.',
@@ -57,16 +57,14 @@ export const shareLinksMessages = {
   'shareLinks.consent.declined': 'You can allow it later in the band’s settings.',
 
   'shareLinks.setting': 'Show my sheets in links',
-  'shareLinks.setting.hint':
-    'In the setlist links that your bandmates create. Your own links always show them.',
+  'shareLinks.setting.hint': 'For the links that your bandmates create.',
   'shareLinks.setting.pending': 'Links still show your sheets until this phone syncs.',
 
-  'shareLinks.song.readers': 'Anyone with its link, until {date}',
+  'shareLinks.song.readers': 'Web link until {date}',
   'shareLinks.song.pending': 'Its link still shows this song until this phone syncs',
   'shareLinks.song.stop': 'Stop sharing in the link to {name}',
   'shareLinks.withdraw.title': 'Hide your sheets in the links of {name}?',
-  'shareLinks.withdraw.message':
-    'Every link that a bandmate creates then shows only the title and key of your songs.',
+  'shareLinks.withdraw.message': 'Your bandmates’ links will show only the title and key of your songs.',
 
   'recovery.mutation.setShareLinkConsent': 'Your choice for links changed',
 };

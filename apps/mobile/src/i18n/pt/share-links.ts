@@ -21,7 +21,7 @@ export const shareLinksMessages: typeof englishMessages = {
   'shareLinks.create': 'Criar link',
   'shareLinks.create.pending': 'Criando o link…',
   'shareLinks.create.done': 'O link está pronto',
-  'shareLinks.create.offline': 'O link não foi criado. Conecte-se e tente de novo.',
+  'shareLinks.create.offline': 'Não foi possível criar o link sem conexão.',
   'shareLinks.create.unauthorized': 'Entre na sua conta de novo para criar um link.',
   'shareLinks.create.failed': 'Não foi possível criar o link. Tente de novo.',
   'shareLinks.offline.none': 'Sem conexão. Para criar um link, você precisa de internet.',
@@ -59,10 +59,10 @@ export const shareLinksMessages: typeof englishMessages = {
   'shareLinks.consent.declined': 'Você pode permitir depois nos ajustes da banda.',
 
   'shareLinks.setting': 'Mostrar minhas cifras nos links',
-  'shareLinks.setting.hint': 'Nos links de setlist que outros integrantes criam. Os seus sempre mostram.',
+  'shareLinks.setting.hint': 'Vale para os links de outros integrantes.',
   'shareLinks.setting.pending': 'Os links ainda mostram suas cifras até este celular sincronizar.',
 
-  'shareLinks.song.readers': 'Quem tiver o link, até {date}',
+  'shareLinks.song.readers': 'Link até {date}',
   'shareLinks.song.pending': 'O link ainda mostra esta cifra até este celular sincronizar',
   'shareLinks.song.stop': 'Tirar acesso do link de {name}',
   'shareLinks.withdraw.title': 'Ocultar suas cifras nos links de {name}?',

@@ -1,7 +1,7 @@
 import type { Band } from '@setlist/protocol';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../data/account/account-context.ts';
 import { getMemberMark } from '../../../data/bands/member-marks.ts';
@@ -15,7 +15,7 @@ import { Banner } from '../../../ui/feedback/Banner.tsx';
 import { joinLabels } from '../../../ui/join-labels.ts';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
-import { MIN_TOUCH_SIZE } from '../../../ui/tokens.ts';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
 import { useConsentAnswer } from './use-consent-answer.ts';
 
 function OwnerRow({ band, hiddenSongs }: { band: Band; hiddenSongs: HiddenSongs }): ReactElement {
@@ -63,7 +63,7 @@ function OwnerRow({ band, hiddenSongs }: { band: Band; hiddenSongs: HiddenSongs 
 
 interface HiddenSongRowsProps {
   setlist: SetlistDetail;
-  /** The link's creator, or the user while the setlist has no link. */
+  /** The user id of the link's creator. */
   createdBy: string;
 }
 
@@ -75,7 +75,7 @@ export function HiddenSongRows({ setlist, createdBy }: HiddenSongRowsProps): Rea
   if (groups.length === 0) return null;
   if (!band) {
     const titles = joinLabels(...groups.flatMap((group) => group.titles));
-    return <Banner message={translate('shareLinks.hidden.personal', { titles })} />;
+    return <Banner message={translate('shareLinks.hidden.personal', { titles })} style={styles.banner} />;
   }
   return (
     <View>
@@ -86,3 +86,7 @@ export function HiddenSongRows({ setlist, createdBy }: HiddenSongRowsProps): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginTop: SPACING.md },
+});

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LiveLink } from '../../../components/share-links/use-link-reader.ts';
 import { useShareLinkRequests } from '../../../components/share-links/use-share-link-requests.ts';
-import { useAccount } from '../../../data/account/account-context.ts';
 import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useSyncStatus } from '../../../data/sync/use-sync-status.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
@@ -18,47 +17,20 @@ import { HiddenSongRows } from './HiddenSongRows.tsx';
 import { LinkActions } from './LinkActions.tsx';
 import { LinkIntroduction } from './LinkIntroduction.tsx';
 
-interface ShareLinkContentProps {
-  setlist: SetlistDetail;
-  link: LiveLink | null;
-}
-
-function ShareLinkContent({ setlist, link }: ShareLinkContentProps): ReactElement {
+function OfflineBanner({ hasLink }: { hasLink: boolean }): ReactElement | null {
   const translate = useTranslate();
-  const { userId } = useAccount();
-  const isOffline = useSyncStatus().failure === 'offline';
-  const { isCreating, isRevoking, createLink, revokeLink } = useShareLinkRequests(setlist);
+  if (useSyncStatus().failure !== 'offline') return null;
   return (
-    <View style={styles.content}>
-      {link ? <LinkActions setlist={setlist} link={link} /> : <LinkIntroduction />}
-      <HiddenSongRows setlist={setlist} createdBy={link?.createdBy ?? userId} />
-      {isOffline && (
-        <Banner
-          icon={CloudOff}
-          message={translate(link ? 'shareLinks.offline.live' : 'shareLinks.offline.none')}
-        />
-      )}
-      {link ? (
-        <Button
-          variant="danger"
-          icon={Unlink}
-          label={translate(isRevoking ? 'shareLinks.revoke.pending' : 'shareLinks.revoke')}
-          isLoading={isRevoking}
-          onPress={() => revokeLink(link.token)}
-        />
-      ) : (
-        <Button
-          icon={Link}
-          label={translate(isCreating ? 'shareLinks.create.pending' : 'shareLinks.create')}
-          isLoading={isCreating}
-          onPress={createLink}
-        />
-      )}
-    </View>
+    <Banner
+      icon={CloudOff}
+      message={translate(hasLink ? 'shareLinks.offline.live' : 'shareLinks.offline.none')}
+    />
   );
 }
 
-interface ShareLinkBottomSheetProps extends ShareLinkContentProps {
+interface ShareLinkBottomSheetProps {
+  setlist: SetlistDetail;
+  link: LiveLink | null;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -70,9 +42,35 @@ export function ShareLinkBottomSheet({
   ...sheetProps
 }: ShareLinkBottomSheetProps): ReactElement {
   const translate = useTranslate();
+  const { isCreating, isRevoking, createLink, revokeLink } = useShareLinkRequests(setlist);
+  const footer = link ? (
+    <Button
+      variant="danger"
+      icon={Unlink}
+      label={translate(isRevoking ? 'shareLinks.revoke.pending' : 'shareLinks.revoke')}
+      isLoading={isRevoking}
+      onPress={() => revokeLink(link.token)}
+    />
+  ) : (
+    <Button
+      icon={Link}
+      label={translate(isCreating ? 'shareLinks.create.pending' : 'shareLinks.create')}
+      isLoading={isCreating}
+      onPress={createLink}
+    />
+  );
   return (
-    <BottomSheet {...sheetProps} title={translate('shareLinks.title')} subtitle={setlist.name}>
-      <ShareLinkContent setlist={setlist} link={link} />
+    <BottomSheet
+      {...sheetProps}
+      title={translate('shareLinks.title')}
+      subtitle={setlist.name}
+      footer={footer}
+    >
+      <View style={styles.content}>
+        <OfflineBanner hasLink={link !== null} />
+        {link ? <LinkActions setlist={setlist} link={link} /> : <LinkIntroduction />}
+      </View>
+      {link && <HiddenSongRows setlist={setlist} createdBy={link.createdBy} />}
     </BottomSheet>
   );
 }

@@ -8,7 +8,6 @@ import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { listHiddenSongs } from '../../../data/share-links/hidden-songs.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Banner } from '../../../ui/feedback/Banner.tsx';
-import { joinLabels } from '../../../ui/join-labels.ts';
 import { ConsentCard } from './ConsentCard.tsx';
 import { ShareLinkBottomSheet } from './ShareLinkBottomSheet.tsx';
 
@@ -25,6 +24,7 @@ function LiveLinkNotices({ setlist, link, onManagePress }: LiveLinkNoticesProps)
     ({ member }) => member && !member.hasAnsweredShareLinks,
   );
   const ownGroup = waitingGroups.find(({ ownerId }) => ownerId === userId);
+  const linkLabel = translate('shareLinks.banner', { date: link.endLabel });
   const waitingLabel =
     link.createdBy === userId &&
     waitingGroups.length > 0 &&
@@ -37,7 +37,7 @@ function LiveLinkNotices({ setlist, link, onManagePress }: LiveLinkNoticesProps)
     <>
       <Banner
         icon={Link}
-        message={joinLabels(translate('shareLinks.banner', { date: link.endLabel }), waitingLabel)}
+        message={waitingLabel ? `${linkLabel}\n${waitingLabel}` : linkLabel}
         action={{ label: translate('shareLinks.banner.action'), onPress: onManagePress }}
       />
       {setlist.band && ownGroup && <ConsentCard band={setlist.band} titles={ownGroup.titles} />}

@@ -52,7 +52,7 @@ describe('a setlist with no link', () => {
 
     await pressButton('Create link');
 
-    expect(await screen.findByText('No link was created. Connect and try again.')).toBeOnTheScreen();
+    expect(await screen.findByText('Could not create the link. Connect and try again.')).toBeOnTheScreen();
     expect(screen.getByText(/Creating a link needs a connection/)).toBeOnTheScreen();
   });
 
@@ -74,15 +74,6 @@ describe('a setlist with no link', () => {
 
     expect(await screen.findByText(LINK_URL)).toBeOnTheScreen();
   });
-
-  test("names the bandmates' songs that a personal setlist's link leaves out", async () => {
-    const bandmateSong = buildSong({ title: 'Winter Radio', ownerId: OTHER_USER_ID });
-    await renderSetlist({ items: [...items, buildSongItem(bandmateSong)] }, { song: [song, bandmateSong] });
-
-    await openLinkBottomSheet();
-
-    expect(await screen.findByText(/Left out: Winter Radio$/)).toBeOnTheScreen();
-  });
 });
 
 describe('a setlist with a link', () => {
@@ -90,6 +81,18 @@ describe('a setlist with a link', () => {
     await renderWithSong({ shareLink, date: '2999-01-06' });
 
     expect(screen.getByText(/^Shared by link until Jan 1[34], 2999$/)).toBeOnTheScreen();
+  });
+
+  test("names the bandmates' songs that a personal setlist's link leaves out", async () => {
+    const bandmateSong = buildSong({ title: 'Winter Radio', ownerId: OTHER_USER_ID });
+    await renderSetlist(
+      { shareLink, items: [...items, buildSongItem(bandmateSong)] },
+      { song: [song, bandmateSong] },
+    );
+
+    await pressButton('Manage');
+
+    expect(await screen.findByText(/Left out: Winter Radio$/)).toBeOnTheScreen();
   });
 
   test('copies the address', async () => {
