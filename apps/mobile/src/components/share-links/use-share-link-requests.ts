@@ -4,12 +4,13 @@ import { useAccount } from '../../data/account/account-context.ts';
 import type { SetlistRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useServices } from '../../services/services-context.tsx';
-import { showErrorToast, showToast } from '../../ui/feedback/toast.ts';
+import { dismissToast, showErrorToast, showToast } from '../../ui/feedback/toast.ts';
 import { useConfirm } from '../../ui/overlay/use-confirm.ts';
 import { useExclusiveAction } from '../../ui/use-exclusive-action.ts';
 import { hasErrorCode } from '../account/auth-errors.ts';
 
 const EXPLAINED_ERROR_CODES = ['offline', 'unauthorized'] as const;
+const FAILURE_REASONS = [...EXPLAINED_ERROR_CODES, 'failed'] as const;
 
 interface ShareLinkRequests {
   isCreating: boolean;
@@ -38,6 +39,8 @@ export function useShareLinkRequests(setlist: Pick<SetlistRow, 'id' | 'name'>): 
       return;
     }
     await sync.loop.syncDocuments(documentIds);
+    // The toast of a failed attempt, whose id is its text, would contradict this one.
+    for (const reason of FAILURE_REASONS) dismissToast(translate(`shareLinks.${name}.${reason}`));
     showToast(translate(`shareLinks.${name}.done`));
   }
 
