@@ -28,15 +28,16 @@ function executeStatement(file: SqliteFile, sql: string, parameters: readonly Sq
 /**
  * Returns the `Sqlite` service of one device, on in-memory node:sqlite databases. Opening a `fileName` again
  * models a restart: committed data is kept, an open transaction rolls back and the previous connection fails.
+ * `pathsByFileName` names the databases that are existing files instead.
  */
-export function createNodeSqlite(): Sqlite {
+export function createNodeSqlite(pathsByFileName: Record<string, string> = {}): Sqlite {
   const files = new Map<string, SqliteFile & { closeConnection: () => void }>();
 
   return {
     async openConnection(fileName) {
       const existingFile = files.get(fileName);
       existingFile?.closeConnection();
-      const database = existingFile?.database ?? new DatabaseSync(':memory:');
+      const database = existingFile?.database ?? new DatabaseSync(pathsByFileName[fileName] ?? ':memory:');
       const statements = existingFile?.statements ?? new Map<string, StatementSync>();
       // SQLite's default for a new connection, and so the phone's. node:sqlite changes it.
       database.exec('PRAGMA foreign_keys = OFF');
