@@ -1,4 +1,4 @@
-import { startDevServer } from '../../apps/server/dev/dev-server.ts';
+import { startDevServer, type DevServerOptions } from '../../apps/server/dev/dev-server.ts';
 import { createTemporaryDatabase } from '../../apps/server/test/temporary-database.ts';
 
 /** Starts the real server, with an in-memory mailer, on a new PostgreSQL database and an ephemeral port. */
@@ -21,8 +21,8 @@ export async function startTestServer({ shouldSeedDemoData = false } = {}) {
     databaseUrl,
     stop,
     /** Starts a stopped server again, on the same port and database. */
-    async start() {
-      instance = await startDevServer({ databaseUrl, clock, port });
+    async start(options?: Partial<DevServerOptions>) {
+      instance = await startDevServer({ databaseUrl, clock, port, ...options });
       isRunning = true;
     },
     /** Returns the latest code that was sent to `email`. */
