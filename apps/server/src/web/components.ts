@@ -51,7 +51,8 @@ export function renderField(options: FieldOptions): Html {
   const attributes = Object.entries<string | number | true>({
     id: name,
     name,
-    ...(error && { 'aria-invalid': 'true' }),
+    // The focus scrolls to an error that is below the first screen.
+    ...(error && { 'aria-invalid': 'true', autofocus: true }),
     ...(description && { 'aria-describedby': descriptionId }),
     ...options.attributes,
   }).map(([key, attribute]) => html` ${key}="${attribute === true ? '' : attribute}"`);

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS, REPORT_REASONS, reportFieldsSchema, type ReportFields } from '@setlist/protocol';
 import { useMutation } from '@tanstack/react-query';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -42,7 +42,7 @@ function ReasonField({ control }: { control: Control<ReportFields> }): ReactElem
         optionStyle={styles.reason}
         renderOption={({ label }, isChecked) => (
           <>
-            <Icon icon={isChecked ? CircleDot : Circle} color={isChecked ? 'accent' : 'textMuted'} />
+            <Icon icon={isChecked ? CircleCheck : Circle} color={isChecked ? 'accent' : 'textMuted'} />
             <Text preset={isChecked ? 'bodyStrong' : 'body'} style={styles.reasonLabel}>
               {label}
             </Text>

@@ -1,7 +1,6 @@
 export const reportMessages = {
   'report.song': 'Report song',
-  'report.hint':
-    'It goes to the people who run this service, with your email so they can answer. Your band does not see it.',
+  'report.hint': 'Sent with your email to whoever runs this service. Your band does not see it.',
   'report.reason': 'Reason',
   'report.reason.copyright': 'It infringes copyright',
   'report.reason.offensive': 'It is offensive or abusive',

@@ -2,8 +2,7 @@ import type { reportMessages as englishMessages } from '../en/report.ts';
 
 export const reportMessages: typeof englishMessages = {
   'report.song': 'Denunciar música',
-  'report.hint':
-    'A denúncia vai para quem administra este serviço, com seu e-mail para resposta. Sua banda não a vê.',
+  'report.hint': 'Vai com seu e-mail para quem administra o serviço. A banda não vê.',
   'report.reason': 'Motivo',
   'report.reason.copyright': 'Viola direitos autorais',
   'report.reason.offensive': 'É ofensiva ou abusiva',

@@ -61,7 +61,7 @@ const PT: typeof EN = {
   invalidEmail: 'Digite um e-mail válido.',
   sendCode: 'Enviar código',
   sendFailed: 'Não foi possível enviar o e-mail. Confira o endereço e tente de novo.',
-  codeTitle: 'Confira seu e-mail',
+  codeTitle: 'Digite o código',
   codeIntro: (email) => `Enviamos um código para ${email}. Ao digitá-lo, a conta é excluída para sempre.`,
   code: 'Código',
   codeHint: (minuteCount) => `Ele expira em ${minuteCount} minutos.`,

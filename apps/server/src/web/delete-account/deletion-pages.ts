@@ -57,8 +57,8 @@ export function buildEmailPage(request: FastifyRequest, { email, fieldError, for
       autocomplete: 'email',
       maxlength: LIMITS.emailLength,
       required: true,
-      // On a small phone the field and its error are below the first screen.
-      ...((fieldError || formError) && { autofocus: true }),
+      // On a small phone the banner is below the first screen.
+      ...(formError && { autofocus: true }),
     },
   });
   const content = html`<div class="form-page stack">

@@ -1,5 +1,4 @@
 import { openURL } from 'expo-linking';
-import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import { showToast } from '../../../ui/feedback/toast.ts';
 import { Icon } from '../../../ui/Icon.tsx';
+import { LinkRow } from '../../../ui/lists/LinkRow.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 
 function SupportRow({ email }: { email: string }): ReactElement {
@@ -41,16 +41,12 @@ export function AboutRows(): ReactElement {
       {supportEmail ? <SupportRow email={supportEmail} /> : null}
       {openPrivacyPolicy && (
         <ListRow
-          title={translate('about.privacyPolicy')}
+          title={translate('about.privacyPolicy.title')}
           accessory={<Icon icon={ExternalLink} size={20} color="textMuted" />}
           onPress={openPrivacyPolicy}
         />
       )}
-      <ListRow
-        title={translate('about.licenses')}
-        hasChevron
-        onPress={() => router.navigate('/settings/licenses')}
-      />
+      <LinkRow title={translate('about.licenses')} href="/settings/licenses" />
     </>
   );
 }
