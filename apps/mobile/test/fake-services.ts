@@ -155,7 +155,7 @@ export function createFakeServices({ languageTags = ['en-US'] } = {}) {
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),
     datePicker: { Dialog: () => null } as DatePicker,
-    deviceLocale: { getLanguageTags: () => languageTags },
+    deviceLocale: { getLanguageTags: () => languageTags, getTimeZone: () => 'America/Sao_Paulo' },
     haptics: createFakeHaptics(),
     hardwareKeys: createFakeHardwareKeys(),
     hashing: nodeHashing,

@@ -8,6 +8,7 @@ import {
   mutationSchema,
   normalizeCode,
   type Band,
+  type CalendarFeedRequest,
   type ClientMessage,
   type Mutation,
   type MutationResult,
@@ -63,6 +64,7 @@ function createServerAccount(email: string, profile: Profile) {
     /** Sends `message` to the user's open sockets. */
     sendMessage,
     ...createInMemoryPages(profile.id, () => documents.listContents('song')),
+    calendarFeed: undefined as (CalendarFeedRequest & { url: string }) | undefined,
     receivedMessages: [] as ClientMessage[],
     receivedMutations: [] as Mutation[],
     /** Replace it to leave a mutation, and those after it in the batch, without a result. */
@@ -253,6 +255,18 @@ export function createInMemoryBackend() {
     },
     revokeShareLink: async (authToken, { setlistId }) =>
       setShareLink(authenticateRequest(authToken), setlistId, null),
+    fetchCalendarFeed: async (authToken) => ({
+      url: authenticateRequest(authToken).calendarFeed?.url ?? null,
+    }),
+    async createCalendarFeed(authToken, request) {
+      const url = `${TEST_PUBLIC_URL}/calendar/${randomUUID()}.ics`;
+      authenticateRequest(authToken).calendarFeed = { ...request, url };
+      return { url };
+    },
+    async deleteCalendarFeed(authToken) {
+      authenticateRequest(authToken).calendarFeed = undefined;
+      return { url: null };
+    },
     openLiveSocket(authToken, handlers) {
       const account = failure ? undefined : accountsByToken.get(authToken);
       let isClosed = false;

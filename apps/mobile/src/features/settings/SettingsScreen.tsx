@@ -11,6 +11,7 @@ import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { TabHeader } from '../../ui/screen/TabHeader.tsx';
 import { AboutRows } from './about/AboutRows.tsx';
+import { CalendarSettingsRow } from './CalendarSettingsRow.tsx';
 import { LocalLibraryCard } from './LocalLibraryCard.tsx';
 import { PedalSettingsRow } from './PedalSettingsRow.tsx';
 import { AccidentalsRow, LanguageRow, ThemeRow } from './PreferenceRows.tsx';
@@ -47,6 +48,7 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title={translate('settings.section.data')} />
       <RowGroup>
+        <CalendarSettingsRow />
         <ExportEverythingRow />
         <RecoverySettingsRows />
       </RowGroup>

@@ -3,6 +3,7 @@ import { arrangementMessages } from './arrangement.ts';
 import { artistsMessages } from './artists.ts';
 import { authMessages } from './auth.ts';
 import { bandsMessages } from './bands.ts';
+import { calendarMessages } from './calendar.ts';
 import { chordSheetMessages } from './chord-sheet.ts';
 import { clickMessages } from './click.ts';
 import { commonMessages } from './common.ts';
@@ -30,6 +31,7 @@ export const englishMessages = {
   ...artistsMessages,
   ...authMessages,
   ...bandsMessages,
+  ...calendarMessages,
   ...chordSheetMessages,
   ...clickMessages,
   ...commonMessages,

@@ -2,6 +2,7 @@ import {
   API_PATHS,
   authTokenResponseSchema,
   buildPageImagePath,
+  calendarFeedSchema,
   documentQueryResultSchema,
   errorResponseSchema,
   inviteCodeResponseSchema,
@@ -195,6 +196,18 @@ export function createHttpBackend(apiUrl: string): Backend {
         body,
       });
     },
+    fetchCalendarFeed: (authToken) =>
+      callRoute(API_PATHS.calendarFeed, calendarFeedSchema, {
+        method: 'GET',
+        headers: buildAuthHeaders(authToken),
+      }),
+    createCalendarFeed: (authToken, body) =>
+      callRoute(API_PATHS.calendarFeed, calendarFeedSchema, { headers: buildAuthHeaders(authToken), body }),
+    deleteCalendarFeed: (authToken) =>
+      callRoute(API_PATHS.calendarFeed, calendarFeedSchema, {
+        method: 'DELETE',
+        headers: buildAuthHeaders(authToken),
+      }),
     openLiveSocket: (authToken, handlers) =>
       openWebSocket(baseUrl.replace(/^http/, 'ws') + API_PATHS.live, authToken, handlers),
   };

@@ -2,6 +2,8 @@ import type {
   AuthTokenRequest,
   AuthTokenResponse,
   BandTransferRequest,
+  CalendarFeed,
+  CalendarFeedRequest,
   ClientMessage,
   DocumentQueryResult,
   ErrorCode,
@@ -82,5 +84,9 @@ export interface Backend {
   createShareLink(authToken: string, setlistId: string): Promise<void>;
   revokeShareLink(authToken: string, revocation: ShareLinkRevocation): Promise<void>;
   reportSong(authToken: string, report: SongReport): Promise<void>;
+  fetchCalendarFeed(authToken: string): Promise<CalendarFeed>;
+  /** Replaces the address of an existing feed. */
+  createCalendarFeed(authToken: string, request: CalendarFeedRequest): Promise<CalendarFeed>;
+  deleteCalendarFeed(authToken: string): Promise<CalendarFeed>;
   openLiveSocket(authToken: string, handlers: LiveSocketHandlers): LiveSocket;
 }
