@@ -6,7 +6,7 @@ export function getJoinBandHref(inviteCode: string): string {
   return `${JOIN_BAND_PATH}?code=${encodeURIComponent(inviteCode)}`;
 }
 
-/** With `inviteCode`, the join screen reopens after the sign-in. */
-export function getSignInAgainHref(inviteCode?: string): Href {
-  return inviteCode ? `/sign-in-again?inviteCode=${inviteCode}` : '/sign-in-again';
+/** Replaces an expired token, then reopens the join screen. */
+export function getInviteSignInHref(inviteCode: string): Href {
+  return `/sign-in-again?inviteCode=${inviteCode}`;
 }

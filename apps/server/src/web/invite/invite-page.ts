@@ -8,7 +8,7 @@ import type { PublishedApp } from './published-app.ts';
 
 const STYLES = `
 .invite { margin-top: 5vh; }
-.invite h1 { margin-top: 4px; font-size: 2rem; }
+.invite h1 { margin-top: 4px; font-size: clamp(1.5rem, 7.5vw, 2rem); }
 .install { margin-top: 12px; gap: 12px; text-align: left; }
 .install h2 { font-size: 1.125rem; }
 .stores { display: flex; flex-wrap: wrap; gap: 8px; }

@@ -12,6 +12,8 @@ import { SPACING } from '../../../ui/tokens.ts';
 import type { InviteLookup } from './use-invite-lookup.ts';
 
 const AVATAR_SIZE = 52;
+/** A longer name is set smaller, so that the card fits a small phone. */
+const MAX_TITLE_LENGTH = 30;
 
 function LoadingCard(): ReactElement {
   const translate = useTranslate();
@@ -37,7 +39,7 @@ export function InviteSummary({ lookup }: { lookup: InviteLookup }): ReactElemen
       <View style={styles.row}>
         <Avatar name={bandName} shape="square" size={AVATAR_SIZE} />
         <View style={styles.texts}>
-          <Text preset="title" aria-live="polite">
+          <Text preset={bandName.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'} aria-live="polite">
             {bandName}
           </Text>
           <Text preset="secondary" color="textMuted">

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SignInRequiredBanner } from '../../../components/account/SignInRequiredBanner.tsx';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { CodeField } from '../../../ui/forms/CodeField.tsx';
@@ -16,28 +15,21 @@ import { useJoinForm } from './use-join-form.ts';
 function JoinBandForm({ linkedCode }: { linkedCode: string }): ReactElement {
   const translate = useTranslate();
   const form = useJoinForm(linkedCode);
-  const footer = (
-    <>
-      {form.isSignInRequired && (
-        <SignInRequiredBanner
-          message={translate('bands.join.error.unauthorized')}
-          inviteCode={form.inviteCode}
-        />
-      )}
-      <Button {...form.mainAction} isLoading={form.isBusy} />
-    </>
-  );
+  const hasSummary = !['idle', 'failed'].includes(form.lookup.status);
   return (
     <Screen
       isScrollable
       header={<StackHeader fallbackHref="/bands" />}
-      footer={footer}
+      footer={<Button {...form.mainAction} isLoading={form.isBusy} />}
       contentStyle={styles.content}
     >
       <ScreenTitle
         title={translate('bands.join')}
-        subtitle={translate(linkedCode ? 'bands.join.invited' : 'bands.join.message')}
+        subtitle={
+          hasSummary ? undefined : translate(linkedCode ? 'bands.join.invited' : 'bands.join.message')
+        }
       />
+      <InviteSummary lookup={form.lookup} />
       <CodeField
         label={translate('bands.invite.code')}
         hint={translate('bands.join.privacy')}
@@ -49,7 +41,6 @@ function JoinBandForm({ linkedCode }: { linkedCode: string }): ReactElement {
         autoComplete="off"
         pasteAction={{ label: translate('bands.join.paste'), onPress: form.pasteCode }}
       />
-      <InviteSummary lookup={form.lookup} />
     </Screen>
   );
 }

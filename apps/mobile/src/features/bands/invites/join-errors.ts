@@ -10,6 +10,7 @@ export function describeJoinError(error: Error, translate: Translate): string {
   switch (code) {
     case 'invalidInviteCode':
     case 'offline':
+    case 'unauthorized':
       return translate(`bands.join.error.${code}`);
     case 'bandFull':
       return translate('bands.join.error.bandFull', { limit: LIMITS.membersPerBand });

@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { hasErrorCode } from '../../../components/account/auth-errors.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
+import { getInviteSignInHref } from '../../../navigation/invite-routes.ts';
 import { getBandHref } from '../../../navigation/routes.ts';
 import { useServices } from '../../../services/services-context.tsx';
 import type { Action } from '../../../ui/action.ts';
@@ -17,11 +18,8 @@ import { useInviteLookup, type InviteLookup } from './use-invite-lookup.ts';
 
 interface JoinForm {
   text: string;
-  /** Undefined until `text` is a whole code. */
-  inviteCode: string | undefined;
   lookup: InviteLookup;
   errorMessage: string | undefined;
-  isSignInRequired: boolean;
   isBusy: boolean;
   mainAction: Action;
   changeText: (text: string) => void;
@@ -53,7 +51,6 @@ export function useJoinForm(initialText: string): JoinForm {
   const lookup =
     joinRequest.isPending || joinRequest.isSuccess ? joinRequest.variables.lookup : currentLookup;
   const requestError = lookup.status === 'failed' ? lookup.error : joinRequest.error;
-  const isSignInRequired = hasErrorCode(requestError, 'unauthorized');
   const isBusy = lookup.status === 'loading' || joinRequest.isPending;
 
   function openJoinedBand({ bandId }: JoinBandResult): void {
@@ -100,6 +97,12 @@ export function useJoinForm(initialText: string): JoinForm {
         onPress: () => router.replace(getBandHref(lookup.bandId)),
       };
     }
+    if (inviteCode && hasErrorCode(requestError, 'unauthorized')) {
+      return {
+        label: translate('auth.code.submit'),
+        onPress: () => router.navigate(getInviteSignInHref(inviteCode)),
+      };
+    }
     if (lookup.status === 'failed' || (lookup.status === 'found' && lookup.invite.isFull)) {
       return { label: translate('common.retry'), onPress: retryLookup };
     }
@@ -108,12 +111,8 @@ export function useJoinForm(initialText: string): JoinForm {
 
   return {
     text,
-    inviteCode,
     lookup,
-    errorMessage:
-      inputError ??
-      (requestError && !isSignInRequired ? describeJoinError(requestError, translate) : undefined),
-    isSignInRequired,
+    errorMessage: inputError ?? (requestError ? describeJoinError(requestError, translate) : undefined),
     isBusy,
     mainAction: getMainAction(),
     changeText,
