@@ -9,6 +9,10 @@ export const LED_SESSION_TIMEOUT_MS = 15_000;
 /** What a member leads: a band setlist, or the band's rehearsal when `setlistId` is null. */
 export const sessionTargetSchema = z.object({ bandId: idSchema, setlistId: idSchema.nullable() });
 
+/** A prime, so that a checksum has at most three digits. */
+export const LINE_CHECKSUM_MODULUS = 997;
+export const MAX_LINE_CHECKSUM_COUNT = 1_000;
+
 /** The item that a session shows. It has ids and no index, because the members' queues can differ. */
 export const sessionPositionSchema = z.object({
   /** The id of a setlist item, or of the song in a rehearsal. Null for a request. */
@@ -23,6 +27,8 @@ export const sessionPositionSchema = z.object({
   afterItemId: idSchema.optional(),
   /** The order on the leader's screen, which line positions count in. Null for the written order, absent if unknown. */
   sectionOrder: sectionOrderSchema.optional(),
+  /** One for each line or page image of the leader's song. A follower with another version aligns the lines by them. */
+  lineChecksums: z.array(z.int().min(0).lt(LINE_CHECKSUM_MODULUS)).max(MAX_LINE_CHECKSUM_COUNT).optional(),
 });
 
 /** The line position of the end of every song. It is greater than that of any line. */
@@ -31,7 +37,7 @@ export const END_LINE_POSITION = 1_000_000_000;
 /** A fractional line index in the song's body. Null when no sheet is on screen. */
 const linePositionSchema = z.number().min(0).max(END_LINE_POSITION).nullable();
 
-/** With both of these at their limits, a `leadSession` message is within `LIMITS.socketMessageBytes`. */
+/** With these and `lineChecksums` at their limits, a `leadSession` message is within `LIMITS.socketMessageBytes`. */
 export const MAX_QUEUE_WINDOW_LENGTH = 75;
 export const MAX_SENT_ORDER_BYTES = 480;
 

@@ -51,6 +51,6 @@ export const LIMITS = {
   documentsPerQuery: 100,
   mutationsPerLossQuery: 1_000,
   missingPagesPerQuery: 10_000,
-  socketMessageBytes: 4 * 1024,
+  socketMessageBytes: 8 * 1024,
   socketsPerUser: 20,
 } as const;

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import {
   END_LINE_POSITION,
+  LINE_CHECKSUM_MODULUS,
+  MAX_LINE_CHECKSUM_COUNT,
   MAX_QUEUE_WINDOW_LENGTH,
   MAX_SENT_ORDER_BYTES,
   LED_SESSION_TIMEOUT_MS,
@@ -85,7 +87,7 @@ test("a member receives the end of the leader's line range", async () => {
   await memberSocket.expectSessions([{ linePosition: 4.5, endLinePosition: END_LINE_POSITION }]);
 });
 
-test('a message with the longest queue window and section order is within the size limit', async () => {
+test('a message with the longest queue window, section order and checksums is within the size limit', async () => {
   const { member, leaderSocket, leadMessage } = await createLedSetlist();
   const memberSocket = await connectClient(member);
   const itemIds = Array.from({ length: MAX_QUEUE_WINDOW_LENGTH }, () => randomUUID());
@@ -96,6 +98,7 @@ test('a message with the longest queue window and section order is within the si
     rewriteSemitones: -11,
     afterItemId: randomUUID(),
     sectionOrder,
+    lineChecksums: Array(MAX_LINE_CHECKSUM_COUNT).fill(LINE_CHECKSUM_MODULUS - 1),
   };
 
   await leaderSocket.sendMessages({

@@ -1,5 +1,6 @@
 import { formatSymbol, type DisplayLine } from '@setlist/chords';
-import { diffArrays } from 'diff/lib/diff/array.js';
+
+import { listDiffHunks } from './diff-hunks.ts';
 
 /** Bounds the quadratic cost of the comparison. Sheets that differ by more lines are one difference. */
 const MAX_EDIT_LINE_COUNT = 500;
@@ -32,23 +33,12 @@ function getLineText(line: DisplayLine): string {
 
 /** Splits both versions into hunks that can be shown side by side. Every line is in exactly one hunk. */
 export function compareSheets(current: DisplayLine[], other: DisplayLine[]): Hunk[] {
-  const changes = diffArrays(current.map(getLineText), other.map(getLineText), {
-    maxEditLength: MAX_EDIT_LINE_COUNT,
-  });
-  if (!changes) return [{ isDifferent: true, current, other }];
-
+  const hunks = listDiffHunks(current.map(getLineText), other.map(getLineText), MAX_EDIT_LINE_COUNT);
   const remainingCurrent = [...current];
   const remainingOther = [...other];
-  const hunks: Hunk[] = [];
-  for (const { added, removed, count } of changes) {
-    const isDifferent = added || removed;
-    let hunk = hunks.at(-1);
-    if (hunk?.isDifferent !== isDifferent) {
-      hunk = { isDifferent, current: [], other: [] };
-      hunks.push(hunk);
-    }
-    if (!added) hunk.current.push(...remainingCurrent.splice(0, count));
-    if (!removed) hunk.other.push(...remainingOther.splice(0, count));
-  }
-  return hunks;
+  return hunks.map(({ isDifferent, firstCount, secondCount }) => ({
+    isDifferent,
+    current: remainingCurrent.splice(0, firstCount),
+    other: remainingOther.splice(0, secondCount),
+  }));
 }

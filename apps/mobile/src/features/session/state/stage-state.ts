@@ -7,6 +7,8 @@ import {
   type QueueSong,
 } from '../../../data/session/queue-items.ts';
 import type { SongRow } from '../../../database/view-tables.ts';
+import { alignLineRange } from '../follow/align-lines.ts';
+import { getLineChecksums, getPageChecksums } from '../follow/line-checksums.ts';
 import { FIRST_IMAGE_POSITION, type LineRange } from '../follow/line-range.ts';
 import type { SessionRole } from '../follow/session-role.ts';
 import type { LineAnchor, PageNumbers } from '../pages/page-controls.ts';
@@ -106,6 +108,14 @@ export function getShownSectionOrder({ queue, songSnapshot }: StageState): strin
   return sectionOrder?.length ? sectionOrder : null;
 }
 
+/** Returns one checksum for each line or page image of the current song, or undefined until it is loaded. */
+export function getShownChecksums(state: StageState): number[] | undefined {
+  const { songSnapshot, showsPages } = state;
+  if (!songSnapshot) return undefined;
+  if (showsPages) return getPageChecksums(songSnapshot);
+  return getLineChecksums(songSnapshot, getShownSectionOrder(state) ?? null);
+}
+
 /** Returns `ledSession` if `role` is follower. */
 export function getFollowedSession({ role, ledSession }: StageState): LedSession | undefined {
   return role.kind === 'follower' ? ledSession : undefined;
@@ -122,7 +132,8 @@ export function isAtPosition({ items, currentItem }: QueueState, position: Sessi
 
 /**
  * Returns the lines that the leader sees, while this device follows them without a detachment. No line corresponds
- * to a page image, so both must read the text or both the pages.
+ * to a page image, so both must read the text or both the pages. The range counts in this device's sheet, which
+ * differs from the leader's if it was edited between their openings of the song.
  */
 export function getLeaderLineRange(state: StageState): LineRange | undefined {
   const session = getFollowedSession(state);
@@ -130,7 +141,10 @@ export function getLeaderLineRange(state: StageState): LineRange | undefined {
   if (state.detachment || !isAtPosition(state.queue, session.position)) return undefined;
   const leaderShowsPages = session.linePosition >= FIRST_IMAGE_POSITION;
   if (leaderShowsPages !== state.showsPages) return undefined;
-  return { start: session.linePosition, end: session.endLinePosition ?? session.linePosition };
+  const range = { start: session.linePosition, end: session.endLinePosition ?? session.linePosition };
+  const leaderChecksums = session.position.lineChecksums;
+  const ownChecksums = leaderChecksums && getShownChecksums(state);
+  return ownChecksums ? alignLineRange(range, leaderChecksums, ownChecksums) : range;
 }
 
 /** The next item is always at its first line. The previous one stays at the line where it was left. */
