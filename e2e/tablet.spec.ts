@@ -5,6 +5,7 @@ import { seedShow } from './support/seed-show.ts';
 import { seedBand, seedSetlist, seedSong } from './support/seed.ts';
 
 const PORTRAIT = DEVICE_SIZES.portrait.viewport;
+const SCROLL_EVENT_DELAY_MS = 300;
 const SPLIT_SCREEN = { width: 400, height: 820 };
 
 const test = baseTest.extend<{ openTablet: (path?: string) => Promise<Page> }>({
@@ -190,6 +191,82 @@ test.describe('typed text', () => {
     await expect(nameField).toHaveValue('Spring tour');
     await expect(page.getByRole('tab', { name: 'Setlists', selected: true })).toBeVisible();
   });
+});
+
+test.describe('a sheet', () => {
+  const sheetTest = baseTest.extend<{ openSheet: (lineCount: number) => Promise<Page> }>({
+    openSheet: async ({ createAccount, openDevice }, provideFixture) => {
+      await provideFixture(async (lineCount) => {
+        const account = await createAccount();
+        const body = Array.from({ length: lineCount }, (_, index) => `[G]Line${index + 1} goes on`).join(
+          '\n',
+        );
+        const path = `/songs/${await seedSong(account, { body })}`;
+        const { page } = await openDevice({ account, size: 'tablet', path });
+        await expect(getLine(page, 1)).toBeVisible();
+        return page;
+      });
+    },
+  });
+
+  function getLine(page: Page, lineNumber: number) {
+    return page.getByTestId('sheet-row').filter({ hasText: new RegExp(`Line${lineNumber}\\D`) });
+  }
+
+  async function scrollToLine(page: Page, lineNumber: number) {
+    const sheet = page.getByTestId('chord-sheet');
+    await expect(async () => {
+      await sheet.evaluate((element) => element.scrollBy(0, 300));
+      await expect(getLine(page, lineNumber)).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    await getLine(page, lineNumber).evaluate((element) => element.scrollIntoView());
+    await page.waitForTimeout(SCROLL_EVENT_DELAY_MS);
+  }
+
+  async function resizeWindow(page: Page, size: typeof PORTRAIT) {
+    const getSheetWidth = async () => (await page.getByTestId('chord-sheet').boundingBox())?.width;
+    const previousWidth = await getSheetWidth();
+    await page.setViewportSize(size);
+    await expect.poll(getSheetWidth).not.toBe(previousWidth);
+  }
+
+  sheetTest('that is longer than the pane shows whole, in two columns', async ({ openSheet }) => {
+    const page = await openSheet(16);
+
+    await expect(getLine(page, 16)).toBeInViewport({ ratio: 1 });
+  });
+
+  for (const lineCount of [24, 120]) {
+    sheetTest(`of ${lineCount} lines keeps its top line in columns and back`, async ({ openSheet }) => {
+      const lineNumber = lineCount / 2;
+      const page = await openSheet(lineCount);
+      await resizeWindow(page, SPLIT_SCREEN);
+      await scrollToLine(page, lineNumber);
+
+      await resizeWindow(page, DEVICE_SIZES.tablet.viewport);
+      await expect(getLine(page, lineNumber)).toBeInViewport();
+      await resizeWindow(page, SPLIT_SCREEN);
+
+      await expect(getLine(page, lineNumber)).toBeInViewport();
+      await expect(getLine(page, lineNumber - 2)).not.toBeInViewport();
+    });
+  }
+});
+
+test('the list keeps its scroll position under a song in a split screen', async ({
+  createAccount,
+  openDevice,
+}) => {
+  const account = await createAccount();
+  for (let number = 10; number < 40; number++) await seedSong(account, { title: `Song ${number}` });
+  const { page } = await openDevice({ account, size: 'tablet' });
+  await getRow(page, 'Song 20').evaluate((element) => element.scrollIntoView());
+  await getRow(page, 'Song 25').tap();
+
+  await page.setViewportSize(SPLIT_SCREEN);
+  await getButton(page, 'Back').tap();
+
+  await expect(getRow(page, 'Song 25')).toBeInViewport();
 });
 
 test('a split screen has the tab bar, and keeps the search', async ({ openTablet }) => {

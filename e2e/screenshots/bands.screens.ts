@@ -50,7 +50,7 @@ defineScreenshots('first band', { user: 'new', isMainScreen: true }, async (scen
   await getField('bands.invite.code').fill('k7qd4xnp');
   await page.getByRole('alert').waitFor();
   await captureScreen('join-invalid');
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   await device.setOffline(true);
   await tapButton('bands.empty.create');

@@ -13,7 +13,7 @@ defineScreenshots('export', { isMainScreen: true }, async (scenario) => {
   await tapRow('export.text');
   await waitForMessage('export.failed');
   await captureScreen('song-failed');
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   await tapTab('common.tab.setlists');
   await page
@@ -24,7 +24,7 @@ defineScreenshots('export', { isMainScreen: true }, async (scenario) => {
   await page.getByRole('alert').waitFor({ state: 'detached' });
   await captureScreen('setlist');
   await tapButton('common.close');
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   await tapTab('common.tab.settings');
   await tapRow('export.everything.title');

@@ -43,7 +43,7 @@ defineScreenshots('page sync', { user: 'new', isMainScreen: true }, async (scena
   await captureScreen('quota-library');
   await tapButton('recovery.rejected.review');
   await captureScreen('quota-unsent');
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   await tapTab('common.tab.settings');
   await tapButton('settings.signOut');

@@ -92,7 +92,7 @@ defineScreenshots('unsent edits', { user: 'new', isMainScreen: true }, async (sc
   await device.restartApp('/songs/new');
   await getField('editor.title').fill('Compass Rose');
   await tapButton('common.save');
-  await tapButton('common.back');
+  await scenario.returnToTab();
   await getButton('recovery.sync.view').waitFor();
   await captureScreen('library-banners');
 

@@ -118,12 +118,10 @@ defineScreenshots('follow the leader', { user: 'new', isMainScreen: true }, asyn
   await page.getByRole('button', { name: /^North/ }).tap();
   await page.getByRole('heading', { name: 'North' }).waitFor();
   await captureScreen('live-band');
-  await page.getByRole('button', { name: translate('common.back'), exact: true }).tap();
+  await scenario.returnToTab();
   await tapTab('common.tab.setlists');
-  await page
-    .getByRole('button', { name: /Harbor Festival/ })
-    .first()
-    .tap();
+  // The card that joins the session has the setlist's name too, but not the band's.
+  await page.getByRole('button', { name: /^Harbor Festival.*North/ }).tap();
   await page.getByRole('heading', { name: 'Harbor Festival' }).waitFor();
   await captureScreen('live-setlist');
 

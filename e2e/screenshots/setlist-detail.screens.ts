@@ -22,7 +22,7 @@ defineScreenshots('editing a setlist', { isMainScreen: true }, async (scenario) 
   await pressButton(/Sermon/);
   await captureScreen('break-menu');
   await closeBottomSheet();
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   await pressButton(/Harbor Festival/);
   await getButton(page, /Rain Road/).waitFor();

@@ -84,7 +84,7 @@ defineScreenshots('what changed', { isMainScreen: true }, async (scenario) => {
   await getButton(page, /^3 Rain Road/).click();
   await waitForMessage('sheet.resetTo', { key: 'G' });
   await tapButton('common.back');
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   const songId = deriveDemoId('song', 'Maré Cheia');
   await bruno.sendMutations([

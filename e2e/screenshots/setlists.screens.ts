@@ -62,7 +62,7 @@ defineScreenshots('first setlists', { user: 'new', isMainScreen: true }, async (
   await tapButton('setlists.new');
   await captureScreen('add-to-new-setlist');
   await tapButton('common.close');
-  await tapButton('common.back');
+  await scenario.returnToTab();
 
   await tapTab('common.tab.setlists');
   await waitForMessage('setlists.empty.action');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { defineScreenshots } from '../support/screenshots.ts';
 
+const DIAGRAM_SEARCH_DURATION_MS = 1000;
+
 function tapText(page: Page, text: string) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last().tap();
 }
@@ -14,6 +16,9 @@ defineScreenshots('library', { isTabletScreen: true }, async (scenario) => {
   await tapText(page, 'Rain Road');
   await page.getByTestId('sheet-row').first().waitFor();
   await captureScreen('library-song');
+  await tapButton('diagrams.strip.show');
+  await page.waitForTimeout(DIAGRAM_SEARCH_DURATION_MS);
+  await captureScreen('library-song-diagrams');
 
   await tapButton('panes.hideList');
   await captureScreen('song-without-list');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '../../apps/mobile/src/i18n/use-translate.ts';
+import { isWideWindow } from '../../apps/mobile/src/shell/panes/pane-widths.ts';
 
 type Message = Parameters<Translate>;
 
@@ -21,6 +22,12 @@ export function createScreenActions(page: Page, translate: Translate) {
         .last()
         .tap(),
     tapTab: (...message: Message) => page.getByRole('tab', { name: translate(...message) }).tap(),
+    /** Closes a screen that a tab opened. Beside its list it has no Back button, so the rail closes it. */
+    returnToTab: () =>
+      (isWideWindow(page.viewportSize()!.width)
+        ? page.getByRole('tablist').first().getByRole('tab', { selected: true })
+        : getButton('common.back')
+      ).tap(),
     waitForMessage: (...message: Message) =>
       page
         .getByText(translate(...message))

@@ -30,7 +30,13 @@ function renderInEnglish(element: ReactElement) {
 }
 
 async function scrollToOffset(y: number) {
-  await fireEvent.scroll(screen.getByTestId('chord-sheet'), { nativeEvent: { contentOffset: { x: 0, y } } });
+  await fireEvent.scroll(screen.getByTestId('chord-sheet'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { height: 1_000_000 },
+      layoutMeasurement: { height: 800 },
+    },
+  });
   await act(() => jest.runOnlyPendingTimersAsync());
 }
 

@@ -10,9 +10,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { findRowRange, getLinePositionAtOffset, getOffsetOfLinePosition } from './layout/sheet-position.ts';
+import { buildSheetFlow, getFlowLinePosition, getFlowOffset } from './layout/sheet-flow.ts';
+import { findRowRange } from './layout/sheet-position.ts';
 import type { SheetLayout } from './layout/types.ts';
 import type { ChordLongPressHandler, ChordPressHandler } from './row-options.ts';
+import { SheetColumns } from './SheetColumns.tsx';
 import { SheetRows } from './SheetRows.tsx';
 
 /** The render window moves, and React renders, once per this many points of scrolling. */
@@ -35,8 +37,16 @@ function getRenderWindow(stepIndex: number, viewportHeight: number, rowsOffset: 
   ];
 }
 
+/** The line that the sheet last scrolled to by itself. It outlasts a layout that is too short to show it at the top. */
+interface ScrollAnchor {
+  linePosition: number;
+  offset: number;
+}
+
 interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'> {
   layout: SheetLayout;
+  /** `layout` has the width of one column. */
+  columnCount?: number;
   /** The height of the scroll view, or more. Defaults to that of the window. */
   viewportHeight?: number;
   /** A page turn can scroll by a whole screen at once, so that screen is rendered even at the very top. */
@@ -58,6 +68,7 @@ interface ChordSheetProps extends Omit<ScrollViewProps, 'children' | 'onScroll'>
  */
 export function ChordSheet({
   layout,
+  columnCount = 1,
   viewportHeight: providedViewportHeight,
   canTurnPage = false,
   header,
@@ -74,44 +85,56 @@ export function ChordSheet({
   const ownScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollRef = providedScrollRef ?? ownScrollRef;
   const scrollOffset = useSharedValue(0);
+  const maxScrollOffset = useSharedValue(Infinity);
   const [stepIndex, setStepIndex] = useState(0);
   const [rowsOffset, setRowsOffset] = useState(0);
-  const previousLayoutRef = useRef(layout);
+  const flow = buildSheetFlow(layout, columnCount, viewportHeight);
+  const previousFlowRef = useRef(flow);
+  const anchorRef = useRef<ScrollAnchor>(undefined);
 
-  const windowScrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
-    const previousStepIndex = getStepIndex(scrollOffset.get());
-    const nextStepIndex = getStepIndex(contentOffset.y);
-    scrollOffset.set(contentOffset.y);
-    if (nextStepIndex !== previousStepIndex) scheduleOnRN(setStepIndex, nextStepIndex);
-  });
+  const windowScrollHandler = useAnimatedScrollHandler(
+    ({ contentOffset, contentSize, layoutMeasurement }) => {
+      const previousStepIndex = getStepIndex(scrollOffset.get());
+      const nextStepIndex = getStepIndex(contentOffset.y);
+      scrollOffset.set(contentOffset.y);
+      maxScrollOffset.set(Math.max(0, contentSize.height - layoutMeasurement.height));
+      if (nextStepIndex !== previousStepIndex) scheduleOnRN(setStepIndex, nextStepIndex);
+    },
+  );
   const scrollHandler = useComposedEventHandler([windowScrollHandler, onScroll ?? null]);
 
   useLayoutEffect(() => {
-    const previousLayout = previousLayoutRef.current;
-    previousLayoutRef.current = layout;
-    if (previousLayout === layout) return;
-    const previousOffset = scrollOffset.get() - rowsOffset;
-    if (previousOffset <= 0) return;
-    const nextOffset = getOffsetOfLinePosition(
-      layout,
-      getLinePositionAtOffset(previousLayout, previousOffset),
-    );
-    if (Math.abs(nextOffset - previousOffset) < 1) return;
-    scrollRef.current?.scrollTo({ y: rowsOffset + nextOffset, animated: false });
+    const previousFlow = previousFlowRef.current;
+    previousFlowRef.current = flow;
+    const offset = scrollOffset.get();
+    const anchor = anchorRef.current;
+    const isAtAnchor =
+      anchor !== undefined && Math.abs(Math.min(anchor.offset, maxScrollOffset.get()) - offset) < 1;
+    if (!isAtAnchor && (previousFlow === flow || offset <= rowsOffset)) return;
+    const linePosition = isAtAnchor
+      ? anchor.linePosition
+      : getFlowLinePosition(previousFlow, offset - rowsOffset);
+    const nextOffset = rowsOffset + getFlowOffset(flow, linePosition);
+    anchorRef.current = { linePosition, offset: nextOffset };
+    if (Math.abs(nextOffset - offset) < 1) return;
+    scrollRef.current?.scrollTo({ y: nextOffset, animated: false });
     // A pinch can change `layout` again before the scroll event arrives.
-    scrollOffset.set(rowsOffset + nextOffset);
-    setStepIndex(getStepIndex(rowsOffset + nextOffset));
-  }, [layout, rowsOffset, scrollOffset, scrollRef]);
+    scrollOffset.set(nextOffset);
+    maxScrollOffset.set(Infinity);
+    setStepIndex(getStepIndex(nextOffset));
+  }, [flow, rowsOffset, scrollOffset, maxScrollOffset, scrollRef]);
 
   function handleRowsLayout({ nativeEvent }: LayoutChangeEvent): void {
     setRowsOffset(nativeEvent.layout.y);
   }
 
   // `rowsOffset` is ignored at the top, so that measuring the header changes no row.
-  const { startIndex, endIndex } =
+  const [startOffset, endOffset] =
     stepIndex === 0 && !canTurnPage
-      ? findRowRange(layout, 0, viewportHeight + TOP_OVERSCAN)
-      : findRowRange(layout, ...getRenderWindow(stepIndex, viewportHeight, rowsOffset));
+      ? [0, viewportHeight + TOP_OVERSCAN]
+      : getRenderWindow(stepIndex, viewportHeight, rowsOffset);
+  const { startIndex, endIndex } = findRowRange(layout, startOffset, endOffset);
+  const rowsProps = { layout, highlightsFlags, onChordPress, onChordLongPress };
   return (
     <Animated.ScrollView
       testID="chord-sheet"
@@ -123,16 +146,19 @@ export function ChordSheet({
       {header}
       <View
         onLayout={handleRowsLayout}
-        style={{ height: layout.height, paddingTop: layout.rows[startIndex]?.offset }}
+        style={{ height: flow.height, paddingTop: flow.pages ? 0 : layout.rows[startIndex]?.offset }}
       >
-        <SheetRows
-          layout={layout}
-          startIndex={startIndex}
-          endIndex={endIndex}
-          highlightsFlags={highlightsFlags}
-          onChordPress={onChordPress}
-          onChordLongPress={onChordLongPress}
-        />
+        {flow.pages ? (
+          flow.pages.map(
+            (page, pageIndex) =>
+              page.offset < endOffset &&
+              page.offset + page.height > startOffset && (
+                <SheetColumns key={pageIndex} page={page} {...rowsProps} />
+              ),
+          )
+        ) : (
+          <SheetRows startIndex={startIndex} endIndex={endIndex} {...rowsProps} />
+        )}
       </View>
       {footer}
     </Animated.ScrollView>

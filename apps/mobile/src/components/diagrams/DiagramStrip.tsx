@@ -9,7 +9,7 @@ import {
 import type { ExportDiagrams } from '@setlist/song-formats/writers';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -82,6 +82,7 @@ interface DiagramStripProps {
   options: ExportDiagrams;
   onChordPress: (chord: Chord) => void;
   onCollapse: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One row with the diagram of each chord of `lines`. */
@@ -90,13 +91,14 @@ export function DiagramStrip({
   options,
   onChordPress,
   onCollapse,
+  style,
 }: DiagramStripProps): ReactElement | null {
   const styles = useStyles();
   const translate = useTranslate();
   const chords = listDistinctChords(lines);
   if (chords.length === 0) return null;
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, style]}>
       <FlatList
         // Any change of the chords mounts new cards, which wait for their delay again.
         key={`${options.instrument} ${chords.map(formatChord).join(' ')}`}

@@ -7,11 +7,11 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { CodeField } from '../../ui/forms/CodeField.tsx';
-import { Screen } from '../../ui/screen/Screen.tsx';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { useBackButton } from '../../ui/screen/use-back-button.ts';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { SignInFrame } from './SignInFrame.tsx';
 import { useCodeForm } from './use-code-form.ts';
 
 interface CodeStepProps {
@@ -48,7 +48,7 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
     />
   );
   return (
-    <Screen isScrollable header={header} footer={form.isCodeExpired ? resendButton : submitButton}>
+    <SignInFrame header={header} footer={form.isCodeExpired ? resendButton : submitButton}>
       <ScreenTitle title={translate('auth.code.title')} />
       <Text color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {translate('auth.code.sentTo')}{' '}
@@ -70,7 +70,7 @@ export function CodeStep({ email, onSignIn, onCancel }: CodeStepProps): ReactEle
       />
       {form.isResent && <Banner tone="positive" message={translate('auth.code.resent')} />}
       {!form.isCodeExpired && <View style={styles.link}>{resendButton}</View>}
-    </Screen>
+    </SignInFrame>
   );
 }
 

@@ -11,9 +11,9 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Banner } from '../../ui/feedback/Banner.tsx';
 import { FormTextField } from '../../ui/forms/FormTextField.tsx';
-import { Screen } from '../../ui/screen/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
+import { SignInFrame } from './SignInFrame.tsx';
 import { useCodeRequest } from './use-code-request.ts';
 
 const emailFormSchema = signInCodeRequestSchema.pick({ email: true });
@@ -70,7 +70,7 @@ export function EmailStep({
     </>
   );
   return (
-    <Screen isScrollable header={header} footer={footer} contentStyle={styles.content}>
+    <SignInFrame header={header} footer={footer} contentStyle={styles.content}>
       {introduction}
       <FormTextField
         control={control}
@@ -103,7 +103,7 @@ export function EmailStep({
           />
         )}
       </View>
-    </Screen>
+    </SignInFrame>
   );
 }
 

@@ -13,11 +13,11 @@ import { SPACING } from '../../ui/tokens.ts';
 const MIN_REGULAR_HEIGHT = 780;
 
 /** The logo and the slogan, set as a chord sheet. */
-export function Headline(): ReactElement {
+export function Headline({ isLarge = false }: { isLarge?: boolean }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = !isLarge && height / fontScale < MIN_REGULAR_HEIGHT;
   const lines = buildDisplayLines(parseSheet(translate('auth.headline'))).flatMap((line) =>
     line.kind === 'lyrics' ? [line.segments] : [],
   );

@@ -11,9 +11,9 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { FormTextField } from '../../ui/forms/FormTextField.tsx';
-import { Screen } from '../../ui/screen/Screen.tsx';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens.ts';
+import { SignInFrame } from './SignInFrame.tsx';
 
 const nameFormSchema = profileFieldsSchema.pick({ displayName: true });
 
@@ -38,7 +38,7 @@ export function NameStep(): ReactElement {
     <Button label={translate('common.continue')} isLoading={formState.isSubmitting} onPress={submitForm} />
   );
   return (
-    <Screen isScrollable header={header} footer={footer} contentStyle={styles.content}>
+    <SignInFrame header={header} footer={footer} contentStyle={styles.content}>
       <Avatar name={typedName.trim() || email} size={60} />
       <ScreenTitle title={translate('auth.name.title')} />
       <FormTextField
@@ -53,7 +53,7 @@ export function NameStep(): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-    </Screen>
+    </SignInFrame>
   );
 }
 

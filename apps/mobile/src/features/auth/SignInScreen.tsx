@@ -11,6 +11,8 @@ import { SignInSteps } from './SignInSteps.tsx';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAccountStore } from '../../data/account/account-context.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
+import { useHasHeadlinePanel } from './SignInFrame.tsx';
 
 const LANGUAGES = ['pt', 'en'] as const;
 
@@ -19,6 +21,7 @@ export function SignInScreen(): ReactElement {
   const locale = useLocale();
   const store = useAccountStore();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasHeadlinePanel = useHasHeadlinePanel();
   const languageChoice = use(SignInLanguageContext);
   const isSignedIn = languageChoice === undefined;
   if (isSignedIn) return <Redirect href="/" />;
@@ -48,7 +51,7 @@ export function SignInScreen(): ReactElement {
     <SignInSteps
       alternative={localButton}
       header={languagePicker}
-      introduction={<Headline />}
+      introduction={hasHeadlinePanel ? <ScreenTitle title={translate('auth.welcome')} /> : <Headline />}
       language={languageChoice.language}
     />
   );

@@ -19,6 +19,7 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { KeyResetButtons, RESET_ROW_HEIGHT } from './KeyResetButtons.tsx';
 import { LABEL_FONT_SCALE_LIMIT, ToolbarButton } from './ToolbarButton.tsx';
 import { useAccidentalsToggle } from './use-accidentals-toggle.ts';
+import { useIsWideSheet } from './use-is-wide-sheet.ts';
 import type { SheetOrigin } from './use-song-sheet.ts';
 
 /** The toolbar floats this far over the end of the sheet, which is half of its height. */
@@ -92,6 +93,7 @@ export function SheetToolbar({
   const translate = useTranslate();
   const insets = useSafeAreaInsets();
   const isNarrow = usePaneWidth() < NARROW_SCREEN_WIDTH;
+  const isWide = useIsWideSheet();
   const showsDegrees = sheet.notation === 'degrees';
   const usesFlats = sheet.accidentals === 'flats';
   const toggleAccidentals = useAccidentalsToggle(sheet);
@@ -101,6 +103,7 @@ export function SheetToolbar({
       style={[
         styles.container,
         isNarrow && styles.narrowContainer,
+        isWide && styles.wideContainer,
         { paddingBottom: Math.max(insets.bottom, SPACING.md) },
       ]}
     >
@@ -177,6 +180,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   narrowContainer: { paddingHorizontal: 3 },
+  wideContainer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.xl,
+  },
   column: { width: '100%', maxWidth: 420, pointerEvents: 'box-none' },
   toolbar: {
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import Share from 'lucide-react-native/icons/share';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { AddToBandBottomSheet } from '../../components/bands/AddToBandBottomSheet.tsx';
 import { AddToSetlistBottomSheet } from '../../components/setlists/AddToSetlistBottomSheet.tsx';
@@ -32,6 +32,7 @@ type BottomSheetName = 'menu' | 'setlist' | 'band' | 'sharing' | 'report';
 
 interface SongHeaderProps {
   song: SongRow;
+  largeTitle: ReactNode;
   hasNote: boolean;
   /** Undefined for a bandmate's song, which can get a suggestion or be copied instead. */
   onEdit?: () => void;
@@ -39,7 +40,13 @@ interface SongHeaderProps {
 }
 
 /** The header of the song sheet, and the sheets that its buttons open. */
-export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHeaderProps): ReactElement {
+export function SongHeader({
+  song,
+  largeTitle,
+  hasNote,
+  onEdit,
+  onOpenBottomSheet,
+}: SongHeaderProps): ReactElement {
   const router = useRouter();
   const translate = useTranslate();
   const goBack = useGoBack('/');
@@ -124,7 +131,7 @@ export function SongHeader({ song, hasNote, onEdit, onOpenBottomSheet }: SongHea
   );
   return (
     <>
-      <StackHeader fallbackHref="/" actions={buttons} />
+      <StackHeader fallbackHref="/" largeTitle={largeTitle} actions={buttons} />
       {hasOpenedBottomSheet && (
         <>
           <ActionMenu

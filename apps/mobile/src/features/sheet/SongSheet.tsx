@@ -20,6 +20,7 @@ import { buildSessionHref } from '../../navigation/session-route.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useHasOpened } from '../../ui/overlay/use-has-opened.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { ScreenTitle } from '../../ui/screen/ScreenTitle.tsx';
 import { DisplayBottomSheet } from './DisplayBottomSheet.tsx';
 import { SheetToolbar } from './SheetToolbar.tsx';
 import { SongDraftBanner } from './SongDraftBanner.tsx';
@@ -28,6 +29,7 @@ import { SongNoteBottomSheet } from './SongNoteBottomSheet.tsx';
 import { SongPages } from './SongPages.tsx';
 import { SongSheetBody } from './SongSheetBody.tsx';
 import { SongSummary } from './SongSummary.tsx';
+import { useIsWideSheet } from './use-is-wide-sheet.ts';
 import { useSongSheet, type SheetOrigin } from './use-song-sheet.ts';
 
 type BottomSheetName = 'key' | 'originalKey' | 'originalKeyForDegrees' | 'display' | 'note' | 'export';
@@ -42,6 +44,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
   const note = useSongNote(song.id);
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const hasOpenedBottomSheet = useHasOpened(openBottomSheetName !== undefined);
+  const isWidePane = useIsWideSheet();
   const navigateToEditor = (): void => router.navigate(getSongEditorHref(song.id));
   useRecordRecentSong(song.id);
   if (!sheet || note.isLoading) return <SongLoadingScreen />;
@@ -49,6 +52,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
   const { options, updateView, updatePart } = sheet;
   const hasBody = song.body.trim() !== '';
   const showsPages = isShownAsPages(song, sheet.view);
+  const isWide = isWidePane && !showsPages;
   const sessionHref = origin
     ? buildSessionHref({ kind: 'setlist', id: origin.setlistId }, { itemId: origin.itemId })
     : buildSessionHref({ kind: 'song', id: song.id });
@@ -77,6 +81,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
   const header = (
     <SongHeader
       song={song}
+      largeTitle={isWide && <ScreenTitle overline={origin?.setlistName} title={song.title} />}
       hasNote={note.text !== ''}
       onEdit={openEditor}
       onOpenBottomSheet={setOpenBottomSheetName}
@@ -87,6 +92,7 @@ export function SongSheet({ song, origin }: { song: SongRow; origin?: SheetOrigi
       song={song}
       sheet={sheet}
       origin={origin}
+      isWide={isWide}
       noteText={note.text}
       onCapoPress={() => setOpenBottomSheetName('key')}
       onPartPress={() => setOpenBottomSheetName('display')}

@@ -121,6 +121,8 @@ interface SongSummaryProps {
   song: SongRow;
   sheet: PlayerSheet;
   origin: SheetOrigin | undefined;
+  /** The screen's header has the title. */
+  isWide: boolean;
   noteText: string;
   onCapoPress: () => void;
   onPartPress: () => void;
@@ -132,6 +134,7 @@ export function SongSummary({
   song,
   sheet,
   origin,
+  isWide,
   noteText,
   onCapoPress,
   onPartPress,
@@ -141,14 +144,16 @@ export function SongSummary({
   const translate = useTranslate();
   const showsPages = isShownAsPages(song, sheet.view);
   const owner = useGetSongOwner()(song.ownerId);
+  const subtitle = joinLabels(song.artistName, owner?.label);
   const pagesKeyNotice = useKeyNotice(song.originalKey, origin?.keyOverride ?? 0);
   return (
     <View style={styles.summary}>
-      <ScreenTitle
-        overline={origin?.setlistName}
-        title={song.title}
-        subtitle={joinLabels(song.artistName, owner?.label)}
-      />
+      {!isWide && <ScreenTitle overline={origin?.setlistName} title={song.title} subtitle={subtitle} />}
+      {isWide && subtitle ? (
+        <Text color="textMuted" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
       <ChipRow>
         {showsPages ? (
           <PageKeyChips song={song} />
@@ -193,6 +198,7 @@ export function SongSummary({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { paddingBottom: SPACING.lg },
+  subtitle: { marginBottom: SPACING.xs },
   banner: { marginTop: SPACING.sm },
   note: {
     flexDirection: 'row',

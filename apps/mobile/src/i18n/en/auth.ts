@@ -1,5 +1,6 @@
 export const authMessages = {
   'auth.headline': '[G]The whole [D/F#]band\n[Em7]on the same\n[C(add9)]page.',
+  'auth.welcome': 'Get started',
   'auth.email': 'Email',
   'auth.email.placeholder': 'you@example.com',
   'auth.email.invalid': 'Enter an address like you@example.com',

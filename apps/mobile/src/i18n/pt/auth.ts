@@ -2,6 +2,7 @@ import type { authMessages as englishMessages } from '../en/auth.ts';
 
 export const authMessages: typeof englishMessages = {
   'auth.headline': '[G]A banda [D/F#]toda\n[Em7]no mesmo\n[C(add9)]tom.',
+  'auth.welcome': 'Vamos começar',
   'auth.email': 'E-mail',
   'auth.email.placeholder': 'voce@exemplo.com',
   'auth.email.invalid': 'Digite um endereço como voce@exemplo.com',

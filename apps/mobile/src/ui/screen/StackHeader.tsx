@@ -17,18 +17,21 @@ interface StackHeaderProps {
   fallbackHref: Href;
   /** A small title, for a screen whose content has no `ScreenTitle`. */
   title?: string;
+  /** A `ScreenTitle` in the row of the actions, for a wide pane. */
+  largeTitle?: ReactNode;
   /** Plain `IconButton`s. */
   actions?: ReactNode;
 }
 
-export function StackHeader({ fallbackHref, title, actions }: StackHeaderProps): ReactElement {
+export function StackHeader({ fallbackHref, title, largeTitle, actions }: StackHeaderProps): ReactElement {
   const translate = useTranslate();
   const goBack = useGoBack(fallbackHref);
   const listToggle = use(PaneContext)?.listToggle;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, largeTitle ? styles.largeHeader : null]}>
       {!listToggle && <IconButton icon={ChevronLeft} label={translate('common.back')} onPress={goBack} />}
       <View style={[styles.title, listToggle && styles.leadingTitle]}>
+        {largeTitle}
         {title ? (
           <Text
             role="heading"
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.xs,
   },
+  largeHeader: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
   title: { flex: 1 },
   leadingTitle: { paddingLeft: SCREEN_MARGIN - SPACING.sm },
 });

@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 
 import { buildLedSession, FIRST_ITEM, QUEUE_ITEMS } from '../../../../test/stage-builders.ts';
 import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
+import { findPageIndex } from '../../../components/chord-sheet/layout/paginate-sheet.ts';
 import type { SheetLayout, SheetRow } from '../../../components/chord-sheet/layout/types.ts';
 import { fitSheet } from '../pages/fit-sheet.ts';
 import { getPageRange } from '../pages/page-range.ts';
-import { findPageIndex } from '../pages/paginate-sheet.ts';
 import { buildLayoutScale } from '../scroll/line-scale.ts';
 import {
   CONTENT_PADDING,

@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { COLUMN_GAP, findPageIndex } from '../../../components/chord-sheet/layout/paginate-sheet.ts';
 import { SheetRows } from '../../../components/chord-sheet/SheetRows.tsx';
 import { useDisplayLines, useSheetFontScale } from '../../../components/chord-sheet/use-sheet-layout.ts';
 import type { PlayerSheet } from '../../../data/song-views/use-player-sheet.ts';
 import { SPACING } from '../../../ui/tokens.ts';
-import { COLUMN_GAP, fitSheet, type FitOptions, type FittedSheet } from './fit-sheet.ts';
+import { fitSheet, type FitOptions, type FittedSheet } from './fit-sheet.ts';
 import type { PageControls } from './page-controls.ts';
-import { findPageIndex } from './paginate-sheet.ts';
 import { useFontSizeReport } from './use-font-size-report.ts';
 import { usePageFrame } from './use-page-frame.ts';
 import { usePageTurns } from './use-page-turns.ts';

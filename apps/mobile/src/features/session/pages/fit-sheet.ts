@@ -5,10 +5,14 @@ import { range } from 'es-toolkit/math/range';
 
 import { findLargestSize, takeSample } from '../../../components/chord-sheet/layout/fit-font-size.ts';
 import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
+import {
+  countColumns,
+  getColumnWidth,
+  paginateSheet,
+  type SheetPage,
+} from '../../../components/chord-sheet/layout/paginate-sheet.ts';
 import type { SheetLayout } from '../../../components/chord-sheet/layout/types.ts';
-import { paginateSheet, type SheetPage } from './paginate-sheet.ts';
 
-export const COLUMN_GAP = 32;
 const MAX_COLUMN_COUNT = 4;
 /** In ems of the smallest size: about 30 characters. */
 const MIN_COLUMN_WIDTH = 15;
@@ -38,15 +42,13 @@ function buildPages(
   columnCount: number,
   fontSize: number,
 ): FittedSheet {
-  const columnWidth = (width + COLUMN_GAP) / columnCount - COLUMN_GAP;
+  const columnWidth = getColumnWidth(width, columnCount);
   const layout = layOutSheet(lines, { width: columnWidth, fontSize, fontScale, splitsWideBars: true });
   return { layout, pages: paginateSheet(layout, { height, headerHeight, columnCount }), columnCount };
 }
 
 function listColumnCounts({ width, minFontSize, fontScale }: FitOptions): number[] {
-  const maxCount = Math.floor(
-    (width + COLUMN_GAP) / (MIN_COLUMN_WIDTH * minFontSize * fontScale + COLUMN_GAP),
-  );
+  const maxCount = countColumns(width, MIN_COLUMN_WIDTH * minFontSize * fontScale);
   return range(1, clamp(maxCount, 1, MAX_COLUMN_COUNT) + 1);
 }
 

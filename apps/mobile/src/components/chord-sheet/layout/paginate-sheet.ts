@@ -1,7 +1,9 @@
 import { chunk } from 'es-toolkit/array/chunk';
 
-import { getLinePositionAtOffset } from '../../../components/chord-sheet/layout/sheet-position.ts';
-import type { RowRange, SheetLayout, SheetRow } from '../../../components/chord-sheet/layout/types.ts';
+import { getLinePositionAtOffset } from './sheet-position.ts';
+import type { RowRange, SheetLayout, SheetRow } from './types.ts';
+
+export const COLUMN_GAP = 32;
 
 export interface PageShape {
   height: number;
@@ -26,6 +28,15 @@ interface Block extends RowRange {
   top: number;
   bottom: number;
   isSectionStart: boolean;
+}
+
+/** Returns how many columns of at least `minColumnWidth` fit `width`. The result can be 0. */
+export function countColumns(width: number, minColumnWidth: number): number {
+  return Math.floor((width + COLUMN_GAP) / (minColumnWidth + COLUMN_GAP));
+}
+
+export function getColumnWidth(width: number, columnCount: number): number {
+  return (width + COLUMN_GAP) / columnCount - COLUMN_GAP;
 }
 
 function getColumnHeight({ height, headerHeight, columnCount }: PageShape, columnIndex: number): number {

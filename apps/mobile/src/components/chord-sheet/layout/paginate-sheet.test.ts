@@ -1,9 +1,9 @@
 import { buildDisplayLines, parseSheet } from '@setlist/chords';
 import * as fc from 'fast-check';
 
-import { layOutSheet } from '../../../components/chord-sheet/layout/lay-out-sheet.ts';
-import type { SheetLayout } from '../../../components/chord-sheet/layout/types.ts';
+import { layOutSheet } from './lay-out-sheet.ts';
 import { findPageIndex, paginateSheet } from './paginate-sheet.ts';
+import type { SheetLayout } from './types.ts';
 
 /** Each line is about 70 points high. */
 function layOutVerses(lineCounts: number[]) {
