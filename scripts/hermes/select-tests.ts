@@ -45,7 +45,7 @@ async function readImportGraph(testPaths: string[]): Promise<Metafile['inputs']>
         name: 'project-source-only',
         setup: ({ onResolve }) =>
           onResolve({ filter: /./ }, ({ path: specifier }) =>
-            /^@setlist\/|\.(tsx?|json)$/.test(specifier) ? undefined : { external: true },
+            /^@setlist\/|\.(tsx?|cjs|json)$/.test(specifier) ? undefined : { external: true },
           ),
       },
     ],

@@ -2,7 +2,7 @@ import type { reportMessages as englishMessages } from '../en/report.ts';
 
 export const reportMessages: typeof englishMessages = {
   'report.song': 'Denunciar música',
-  'report.hint': 'Vai com seu e-mail para quem administra o serviço. A banda não vê.',
+  'report.hint': 'Vai com seu e-mail a quem cuida do serviço. A banda não vê.',
   'report.reason': 'Motivo',
   'report.reason.copyright': 'Viola direitos autorais',
   'report.reason.offensive': 'É ofensiva ou abusiva',

@@ -19,7 +19,7 @@ legend { padding: 0 0 6px; font-size: 0.875rem; font-weight: 600; }
 `;
 
 /** The fields as they were typed. */
-export interface ReportFormValues {
+interface ReportFormValues {
   reason: string;
   details: string;
   email: string;

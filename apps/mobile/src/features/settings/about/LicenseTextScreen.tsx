@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../ui/feedback/ErrorState.tsx';
 import { LoadingState } from '../../../ui/feedback/LoadingState.tsx';
@@ -25,15 +25,17 @@ export function LicenseTextScreen(): ReactElement {
   const { name, version, license, text } = packageLicense;
   // One view for each paragraph, because iOS does not draw a text view that is thousands of points high.
   return (
-    <Screen isScrollable header={header} contentStyle={styles.content}>
+    <Screen isScrollable header={header}>
       <ScreenTitle title={name} subtitle={joinLabels(version, license)} />
-      {text.split('\n\n').map((paragraph, index) => (
-        <Text key={index} preset="secondary">
-          {paragraph}
-        </Text>
-      ))}
+      <View tabIndex={0} style={styles.text}>
+        {text.split('\n\n').map((paragraph, index) => (
+          <Text key={index} preset="secondary">
+            {paragraph}
+          </Text>
+        ))}
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md } });
+const styles = StyleSheet.create({ text: { gap: SPACING.md, paddingTop: SPACING.md } });
