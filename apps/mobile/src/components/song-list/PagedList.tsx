@@ -2,7 +2,6 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useEffect,
   useImperativeHandle,
-  useLayoutEffect,
   useRef,
   type ComponentType,
   type ReactElement,
@@ -14,6 +13,7 @@ import type { PagedRows } from '../../data/use-paged-query.ts';
 import { ErrorState } from '../../ui/feedback/ErrorState.tsx';
 import { LoadingState } from '../../ui/feedback/LoadingState.tsx';
 import { List } from '../../ui/lists/List.tsx';
+import { useStableCallback } from '../../ui/use-stable-callback.ts';
 
 export interface PagedListHandle {
   scrollToTop: () => void;
@@ -50,10 +50,7 @@ export function PagedList<Row extends { id: string }>({
   const footer = <View style={{ height: bottomPadding }} />;
 
   // `loadMore` changes with each search keystroke, which must not render the list before its new rows arrive.
-  const loadMoreRef = useRef(loadMore);
-  useLayoutEffect(() => {
-    loadMoreRef.current = loadMore;
-  });
+  const handleEndReached = useStableCallback(loadMore);
 
   const pendingRowIndexRef = useRef<number>(undefined);
 
@@ -87,7 +84,7 @@ export function PagedList<Row extends { id: string }>({
       renderItem={renderItem}
       ListHeaderComponent={HeaderComponent}
       ListFooterComponent={footer}
-      onEndReached={() => loadMoreRef.current()}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
     />
   );

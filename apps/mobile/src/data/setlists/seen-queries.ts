@@ -1,5 +1,5 @@
-import { hashSheet, resolveItemKey } from '@setlist/protocol';
-import { and, eq, isNull, notInArray } from 'drizzle-orm';
+import { areSheetsEqual, hashSheet, pickSheet, type Sheet, resolveItemKey } from '@setlist/protocol';
+import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { seenSetlists } from '../../database/local-tables.ts';
@@ -20,12 +20,27 @@ export interface SeenSetlist {
 
 const CURRENT_TABLES = [setlists, setlistItems, songs];
 
+/** The last hashed sheet of each song, for each open database. */
+const hashedSheetsByExecutor = new WeakMap<Executor, Map<string, { sheet: Sheet; hash: string }>>();
+
+/** Every edit of a setlist reads all of its sheets again, and SHA-256 is slow without a JIT compiler. */
+function getSheetHash(executor: Executor, songId: string, sheet: Sheet): string {
+  const hashedSheets = hashedSheetsByExecutor.get(executor) ?? new Map();
+  hashedSheetsByExecutor.set(executor, hashedSheets);
+  const previous = hashedSheets.get(songId);
+  const hash = previous && areSheetsEqual(previous.sheet, sheet) ? previous.hash : hashSheet(sheet);
+  hashedSheets.set(songId, { sheet, hash });
+  return hash;
+}
+
 async function readCurrentSetlist(
   executor: Executor,
   userId: string,
   setlistId: string,
 ): Promise<CurrentSetlist> {
-  const { title, ownerId, body, originalKey, writtenCapoFret, rewriteSemitones, rewrites } = songs;
+  const { title, ownerId, originalKey, writtenCapoFret, rewriteSemitones, rewrites } = songs;
+  // A change of the user's own sheet is never reported.
+  const body = sql<string>`iif(${ownerId} = ${userId}, '', ${songs.body})`;
   const itemQuery = executor
     .select({
       item: setlistItems.item,
@@ -47,10 +62,11 @@ async function readCurrentSetlist(
     if (!song) return { id: item.id, title: null, song: null };
     const { keyOverride } = resolveItemKey(item, song, date);
     const isOwn = song.ownerId === userId;
+    const sheetHash = isOwn ? '' : getSheetHash(executor, item.songId, pickSheet(song));
     return {
       id: item.id,
       title: song.title,
-      song: { isOwn, originalKey: song.originalKey, keyOverride, sheetHash: hashSheet(song) },
+      song: { isOwn, originalKey: song.originalKey, keyOverride, sheetHash },
     };
   });
   return { items, recentEdits: setlist?.recentEdits ?? [] };

@@ -40,23 +40,40 @@ function resolveView(view: SongView, rewriteSemitones: number): SongView {
   };
 }
 
+type PlayerSong = Sheet & Pick<Song, 'id' | 'rewriteSemitones' | 'sectionOrder'>;
+
+/** As a hook of its own, it does not parse the body again for a transposition. */
+function useSourceSheet(
+  song: PlayerSong,
+  playedItem: PlayedItem | undefined,
+): Pick<PlayerSheet, 'sourceLines' | 'playedOrder'> & Pick<ArrangeOptions, 'simplificationDialect'> {
+  const locale = useLocale();
+  const { simplifiesChords } = useReadingSettings();
+  const playedOrder = playedItem && orderSong(song, playedItem);
+  return {
+    playedOrder,
+    sourceLines: playedOrder?.lines ?? parseSheet(song.body),
+    simplificationDialect: simplifiesChords ? getSheetDialect(parseSheet(song.body), locale) : undefined,
+  };
+}
+
 /**
  * Returns `song` as this player reads it, or undefined until their view has been read. `semitones` replaces the
  * view's own transposition, as in a setlist. With `playedItem`, the sheet is in the order that it is played.
  * `lines` keeps its identity until the shown chords change.
  */
 export function usePlayerSheet(
-  song: Sheet & Pick<Song, 'id' | 'rewriteSemitones' | 'sectionOrder'>,
+  song: PlayerSong,
   semitones?: number,
   playedItem?: PlayedItem,
 ): PlayerSheet | undefined {
   const { preferFlats } = useProfile();
-  const locale = useLocale();
   const settings = useReadingSettings();
+  const { sourceLines, playedOrder, simplificationDialect } = useSourceSheet(song, playedItem);
   const [storedView, replaceView] = useSongView(song.id);
   const view = resolveView(storedView ?? DEFAULT_SONG_VIEW, song.rewriteSemitones);
 
-  const { body, writtenCapoFret } = song;
+  const { writtenCapoFret } = song;
   const { notation, instrumentSemitones } = resolvePart(view, settings);
   const originalKey = song.originalKey ?? view.assumedKey ?? undefined;
   const transpose = semitones ?? view.transpose;
@@ -67,9 +84,6 @@ export function usePlayerSheet(
     instrumentSemitones,
     writtenCapoFret,
   });
-  const simplificationDialect = settings.simplifiesChords
-    ? getSheetDialect(parseSheet(body), locale)
-    : undefined;
   const options = {
     originalKey,
     writtenCapoFret,
@@ -81,8 +95,6 @@ export function usePlayerSheet(
     accidentals,
     simplificationDialect,
   };
-  const playedOrder = playedItem && orderSong(song, playedItem);
-  const sourceLines = playedOrder?.lines ?? parseSheet(body);
   const arrangedSheet = arrangeSheet(sourceLines, options);
 
   if (!storedView) return undefined;

@@ -1,6 +1,7 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import type { Executor } from '../../database/database.ts';
 import { songViews } from '../../database/local-tables.ts';
+import { isInList, prepareSelect, prepareUpsert } from '../../database/prepared-statements.ts';
 import { useAccount } from '../account/account-context.ts';
 import type { DatabaseQuery } from '../database-query.ts';
 import { useDatabaseAction } from '../use-database-action.ts';
@@ -24,19 +25,19 @@ export const DEFAULT_SONG_VIEW: SongView = {
   prefersPages: false,
 };
 
+const selectSongViews = prepareSelect((executor) => {
+  const { songId, ...columns } = getTableColumns(songViews);
+  return executor.select(columns).from(songViews).where(isInList(songId));
+});
+const upsertSongViews = prepareUpsert(songViews, songViews.songId);
+
 async function readSongView(executor: Executor, songId: string): Promise<SongView> {
-  const { songId: songIdColumn, ...columns } = getTableColumns(songViews);
-  return (
-    (await executor.select(columns).from(songViews).where(eq(songIdColumn, songId)).get()) ??
-    DEFAULT_SONG_VIEW
-  );
+  const [view] = await selectSongViews(executor, [songId]);
+  return view ?? DEFAULT_SONG_VIEW;
 }
 
-async function writeSongView(executor: Executor, songId: string, view: SongView): Promise<void> {
-  await executor
-    .insert(songViews)
-    .values({ songId, ...view })
-    .onConflictDoUpdate({ target: songViews.songId, set: view });
+function writeSongView(executor: Executor, songId: string, view: SongView): Promise<void> {
+  return upsertSongViews(executor, [{ songId, ...view }]);
 }
 
 function buildSongViewQuery(songId: string): DatabaseQuery<SongView> {

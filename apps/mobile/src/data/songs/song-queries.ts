@@ -1,6 +1,7 @@
 import { and, count, eq, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
+import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
 import {
   bands,
   repertoireEntries,
@@ -17,6 +18,8 @@ export interface BandUses {
   repertoireCount: number;
   setlistCount: number;
 }
+
+const selectSongs = prepareSelect((executor) => executor.select().from(songs).where(isInList(songs.id)));
 
 export async function countSongs(
   executor: Executor,
@@ -77,7 +80,8 @@ export async function readFirstTitle(executor: Executor, songIds: readonly strin
 
 /** Returns the song `songId`, even a deleted one, or null when it is not on this phone. */
 export async function readSong(executor: Executor, songId: string): Promise<SongRow | null> {
-  return (await executor.select().from(songs).where(eq(songs.id, songId)).get()) ?? null;
+  const [song] = await selectSongs(executor, [songId]);
+  return song ?? null;
 }
 
 export function buildSongTagsQuery(songIds: readonly string[]): DatabaseQuery<TaggedSong[]> {

@@ -1,10 +1,11 @@
 import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useReducer, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
+import { useAccount } from '../../data/account/account-context.ts';
 import type { SessionSource } from '../../data/session/session-source.ts';
 import type { SourceContent } from '../../data/session/source-queries.ts';
 import { useSourceContent } from '../../data/session/use-source-content.ts';
@@ -61,7 +62,9 @@ function Session({ source, params }: { source: SessionSource; params: SessionPar
   const goBack = useGoBack(fallbackHref);
   const { data: latestContent, isPending, isError, refetch } = useSourceContent(source);
   const [settings, updateSettings] = useLocalValue(SESSION_SETTINGS);
-  const [resumePoint] = useLocalValue(RESUME_POINT);
+  const { localValues } = useAccount();
+  // Read once, because the running session replaces it at each song.
+  const [resumePoint] = useState(() => localValues.getValue(RESUME_POINT));
   const hasCompletedFirstSync = useHasCompletedFirstSync();
 
   // The last content with a song is kept, so the session outlives a deleted setlist and lost access.

@@ -33,13 +33,15 @@ export async function listSongImages(
   executor: Executor,
   { userId, today, cacheBytes }: { userId: string; today: string; cacheBytes: number },
 ): Promise<SongImage[]> {
+  const totalBytes = await measureImageBytes(executor);
+  // Most libraries have no page, and the statement below is slow to build.
+  if (totalBytes === 0) return [];
   const isOwn = eq(songPages.ownerId, userId);
   const setlistDate = sql`(
     select min(coalesce(setlists.date, ${NO_DATE})) from setlist_items
     join setlists on setlists.id = setlist_items.setlist_id
     where setlist_items.song_id = song_pages.song_id and coalesce(setlists.date, ${NO_DATE}) >= ${today})`;
   const needsTransfer = sql`${pageFiles.hash} is null or (not ${pageFiles.isUploaded} and ${isOwn})`;
-  const isOverLimit = (await measureImageBytes(executor)) > cacheBytes;
   return executor
     .select({
       hash: songPages.hash,
@@ -58,7 +60,7 @@ export async function listSongImages(
     .from(songPages)
     .innerJoin(songs, eq(songs.id, songPages.songId))
     .leftJoin(pageFiles, eq(pageFiles.hash, songPages.hash))
-    .where(isOverLimit ? undefined : needsTransfer)
+    .where(totalBytes > cacheBytes ? undefined : needsTransfer)
     .groupBy(songPages.hash)
     .orderBy(min(songPages.songId), min(songPages.position));
 }

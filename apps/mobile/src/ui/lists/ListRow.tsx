@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { RowMenuIcon } from '../dot-icons.tsx';
 import { Icon } from '../Icon.tsx';
 import { IconButton } from '../IconButton.tsx';
 import { Text } from '../Text.tsx';
@@ -119,7 +120,7 @@ export function ListRow({
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {onMenuPress && (
         <IconButton
-          icon={Ellipsis}
+          icon={RowMenuIcon}
           color="textMuted"
           label={translate('common.moreOptionsFor', { name: title })}
           onPress={onMenuPress}

@@ -47,7 +47,6 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
 
   const songItems = listSongItems(setlist.items);
   const hasPlayableSong = songItems.some(({ song }) => song !== null);
-  const keyItem = songItems.find(({ id }) => id === keyItemId);
 
   /** A heading, and a song that is not on this phone, have only their menu. */
   function openItem(itemId: string): void {
@@ -128,7 +127,11 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             onKeyPress={setKeyItemId}
             onClose={() => setMenuItemId(null)}
           />
-          <ItemKeyBottomSheet setlist={setlist} item={keyItem} onClose={() => setKeyItemId(null)} />
+          <ItemKeyBottomSheet
+            setlist={setlist}
+            item={listSongItems(setlist.items).find(({ id }) => id === keyItemId)}
+            onClose={() => setKeyItemId(null)}
+          />
           <LineupBottomSheet setlist={setlist} isOpen={isLineupOpen} onClose={() => setIsLineupOpen(false)} />
         </>
       )}

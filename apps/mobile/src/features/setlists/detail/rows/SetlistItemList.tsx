@@ -1,11 +1,13 @@
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
+import { StyleSheet, useWindowDimensions, type FlatList } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { useTimingFormatters } from '../../../../components/setlists/setlist-labels.ts';
+import { useGetSongOwner } from '../../../../components/songs/SongOwnerMark.tsx';
+import { useProfile } from '../../../../data/account/use-profile.ts';
 import { listPeople } from '../../../../data/setlists/lineup.ts';
 import {
   listSongItems,
@@ -17,8 +19,10 @@ import { useTranslate } from '../../../../i18n/use-translate.ts';
 import { Button } from '../../../../ui/Button.tsx';
 import { EmptyState } from '../../../../ui/feedback/EmptyState.tsx';
 import { SectionHeader } from '../../../../ui/lists/SectionHeader.tsx';
+import { usePaneWidth } from '../../../../ui/screen/pane.ts';
 import { Text } from '../../../../ui/Text.tsx';
-import { SCREEN_MARGIN, SPACING } from '../../../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SCREEN_MARGIN, SPACING } from '../../../../ui/tokens.ts';
+import { useStableCallback } from '../../../../ui/use-stable-callback.ts';
 import { useChangeFormatter } from '../../changes/use-change-formatter.ts';
 import { useSetlistChanges } from '../../changes/use-setlist-changes.ts';
 import { SetlistOverview } from '../SetlistOverview.tsx';
@@ -29,6 +33,9 @@ import { useDragReorder } from './use-drag-reorder.ts';
 
 /** By default the list makes the dragged row translucent. */
 const CELL_ANIMATIONS = { opacity: 1 };
+
+/** In a narrower screen a row's title needs the width of the singer's avatar. */
+const MIN_AVATAR_SCREEN_WIDTH = 360;
 
 /** Leaves horizontal swipes and the screen's edge to the back gesture. */
 function createPanGesture(): PanGesture {
@@ -66,6 +73,11 @@ export function SetlistItemList({
   const formatChange = useChangeFormatter();
   const changeLabels = new Map(unseen?.changes.map((change) => [change.itemId, formatChange(change)]));
   const people = listPeople(setlist);
+  const getSongOwner = useGetSongOwner();
+  const { preferFlats } = useProfile();
+  const width = usePaneWidth();
+  const { fontScale } = useWindowDimensions();
+  const hasAvatars = width >= MIN_AVATAR_SCREEN_WIDTH && fontScale <= COMPACT_FONT_SCALE_LIMIT;
 
   const items = dragProps.data;
   const songItems = listSongItems(items);
@@ -77,13 +89,14 @@ export function SetlistItemList({
     untimedCount > 0 && durationSeconds > 0 && translate('setlists.detail.untimed', { count: untimedCount });
   const footnote = hasOnlyHeadings ? translate('setlists.detail.onlyHeadings') : untimedNote;
 
-  function moveRow(itemId: string, offset: 1 | -1): void {
+  const openRow = useStableCallback(onItemPress);
+  const moveRow = useStableCallback((itemId: string, offset: 1 | -1) => {
     const index = items.findIndex(({ id }) => id === itemId);
     void moveItem(items, index, index + offset);
-  }
+  });
 
   function renderItem({ item, index }: { item: SetlistItemDetail; index: number }): ReactElement {
-    const rowProps = { changeLabel: changeLabels.get(item.id), onPress: onItemPress, onMove: moveRow };
+    const rowProps = { changeLabel: changeLabels.get(item.id), onPress: openRow, onMove: moveRow };
     return item.kind === 'heading' ? (
       <HeadingRow {...rowProps} {...getSetTiming(items, index + 1)} heading={item} />
     ) : (
@@ -92,6 +105,9 @@ export function SetlistItemList({
         item={item}
         songNumber={songItems.indexOf(item) + 1}
         singer={people.find(({ id }) => id === item.singerId)}
+        hasAvatar={hasAvatars}
+        ownerLabel={item.song ? getSongOwner(item.song.ownerId)?.label : undefined}
+        preferFlats={preferFlats}
         onKeyPress={onKeyPress}
         onMenuPress={onMenuPress}
       />

@@ -3,34 +3,35 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getItemTitle } from '../../../../components/setlists/setlist-labels.ts';
-import { useGetSongOwner } from '../../../../components/songs/SongOwnerMark.tsx';
-import { useProfile } from '../../../../data/account/use-profile.ts';
 import type { Person } from '../../../../data/setlists/lineup.ts';
 import type { SongItemDetail } from '../../../../data/setlists/setlist-items.ts';
 import { formatSongDuration } from '../../../../i18n/duration.ts';
 import { useTranslate, type Translate } from '../../../../i18n/use-translate.ts';
 import { Avatar } from '../../../../ui/Avatar.tsx';
 import { IconBadge, KeyBadge } from '../../../../ui/Badge.tsx';
+import { RowMenuIcon } from '../../../../ui/dot-icons.tsx';
 import { IconButton } from '../../../../ui/IconButton.tsx';
 import { joinLabels, LABEL_SEPARATOR } from '../../../../ui/join-labels.ts';
-import { usePaneWidth, useSelectedRoute } from '../../../../ui/screen/pane.ts';
+import { useSelectedRoute } from '../../../../ui/screen/pane.ts';
 import { Text } from '../../../../ui/Text.tsx';
 import { createThemedStyles } from '../../../../ui/theme.ts';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SPACING } from '../../../../ui/tokens.ts';
+import { RADIUS, SPACING } from '../../../../ui/tokens.ts';
 import { Touchable } from '../../../../ui/Touchable.tsx';
 import { DragHandle } from './DragHandle.tsx';
 import { RowFrame } from './RowFrame.tsx';
 import { useRowInteractions, type RowCallbacks } from './use-row-interactions.ts';
 
-/** In a narrower screen the title needs the avatar's width, so the singer is named under it. */
-const MIN_AVATAR_SCREEN_WIDTH = 360;
+interface KeyButtonProps {
+  item: SongItemDetail;
+  preferFlats: boolean;
+  onPress: () => void;
+}
 
-function KeyButton({ item, onPress }: { item: SongItemDetail; onPress: () => void }): ReactElement {
+function KeyButton({ item, preferFlats, onPress }: KeyButtonProps): ReactElement {
   const translate = useTranslate();
-  const { preferFlats } = useProfile();
   const { song, keyOverride } = item;
   if (!song) return <IconBadge icon={item.isRemoved ? FileX : CloudDownload} tone="neutral" />;
 
@@ -74,6 +75,11 @@ interface SongItemRowProps extends RowCallbacks {
   /** From 1, counting songs only. */
   songNumber: number;
   singer: Person | undefined;
+  /** Otherwise the singer is named under the title. */
+  hasAvatar: boolean;
+  /** Undefined for the user's own song. */
+  ownerLabel: string | undefined;
+  preferFlats: boolean;
   /** What a bandmate has changed since the user's last visit. */
   changeLabel: string | undefined;
   onKeyPress: (itemId: string) => void;
@@ -84,20 +90,19 @@ export function SongItemRow({
   item,
   songNumber,
   singer,
+  hasAvatar,
+  ownerLabel,
+  preferFlats,
   changeLabel,
   onKeyPress,
   onMenuPress,
-  ...callbacks
+  onPress,
+  onMove,
 }: SongItemRowProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const interactions = useRowInteractions(item.id, callbacks);
-  const width = usePaneWidth();
-  const { fontScale } = useWindowDimensions();
+  const interactions = useRowInteractions(item.id, { onPress, onMove });
   const isSelected = useSelectedRoute()?.params?.itemId === item.id;
-  const hasAvatar = width >= MIN_AVATAR_SCREEN_WIDTH && fontScale <= COMPACT_FONT_SCALE_LIMIT;
-  const getSongOwner = useGetSongOwner();
-  const ownerLabel = item.song ? getSongOwner(item.song.ownerId)?.label : undefined;
   const title = getItemTitle(item, translate);
   const highlight =
     changeLabel ?? joinLabels(item.hasSegue && translate('order.segue.mark'), describeShift(item, translate));
@@ -110,7 +115,7 @@ export function SongItemRow({
   return (
     <RowFrame isSelected={isSelected}>
       <View style={styles.row}>
-        <KeyButton item={item} onPress={() => onKeyPress(item.id)} />
+        <KeyButton item={item} preferFlats={preferFlats} onPress={() => onKeyPress(item.id)} />
         <Touchable {...interactions} isSelected={isSelected || undefined} style={styles.content}>
           <View style={styles.texts}>
             <View style={styles.titleLine}>
@@ -145,7 +150,7 @@ export function SongItemRow({
           )}
         </Touchable>
         <IconButton
-          icon={Ellipsis}
+          icon={RowMenuIcon}
           color="textMuted"
           label={translate('common.moreOptionsFor', { name: title })}
           onPress={() => onMenuPress(item.id)}
