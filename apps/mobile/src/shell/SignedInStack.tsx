@@ -39,16 +39,7 @@ function AppStack(): ReactElement {
     >
       <Stack.Screen name="(tabs)" />
       {/* A swipe changes the song, so the system's back swipe is off. */}
-      <Stack.Screen
-        name="session"
-        options={{
-          animation: 'fade',
-          gestureEnabled: false,
-          autoHideHomeIndicator: true,
-          statusBarHidden: true,
-          statusBarStyle: 'light',
-        }}
-      />
+      <Stack.Screen name="session" options={{ animation: 'fade', gestureEnabled: false }} />
     </Stack>
   );
 }
