@@ -21,7 +21,7 @@ export function foldText(text: string): string {
 /** The Latin letters that have no decomposition, as a dictionary files them. */
 const LETTER_EXPANSIONS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
 const EXPANDED_LETTER_PATTERN = /[ßæœøłđ]/g;
-const PUNCTUATION_PATTERN = /[^\p{L}\p{N}]+/gu;
+const PUNCTUATION_PATTERN = new RegExp(String.raw`[^\p{L}\p{N}]+`, 'gu');
 const NUMBER_PATTERN = /0*(\d+)/g;
 
 /**

@@ -7,7 +7,7 @@ import type { DisplaySegment, DisplaySymbol } from './types.ts';
 
 /** One hyphen is spelling, as in `guarda-chuva`. */
 const MIN_HYPHEN_COUNT = 2;
-const LETTER_PAIR_PATTERN = /^\p{L}{2}$/u;
+const LETTER_PAIR_PATTERN = new RegExp(String.raw`^\p{L}{2}$`, 'u');
 const TRAILING_PADDING_PATTERN = /(?:(?<! ) +|(?<!_)_+|(?<!-)-{2,})$/;
 
 /** The characters before and after the text of a segment. The start of the line counts as a space. */

@@ -6,7 +6,7 @@ import { BRACKET_LABEL_PATTERN } from './segments.ts';
 const IRREGULAR_CHARACTER_PATTERN = /[^ -~À-ÿ]/;
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u2060\ufeff]/g;
 /** Underscores or several hyphens that stretch a word under its chords: `ho___me`. */
-const WORD_PADDING_PATTERN = /(?<=\p{L})(?:_+|-{2,}(?=\p{L}))/gu;
+const WORD_PADDING_PATTERN = new RegExp(String.raw`(?<=\p{L})(?:_+|-{2,}(?=\p{L}))`, 'gu');
 
 /** Composes accents, removes invisible characters and replaces every kind of white space by a space. */
 export function normalizeText(text: string): string {

@@ -2,9 +2,12 @@ import { extractLyrics } from './lyrics.ts';
 
 const SEPARATOR_PATTERN = /['’‘´`ʼ~_·.…‐‑–—-]/;
 /** Signs between two letters: `cora-ção`, `d'água`, `a...mor`. */
-const INNER_SEPARATOR_PATTERN = /(?<=[\p{L}\p{M}])['’‘´`ʼ~_·.…‐‑–—-]+(?=\p{L})/gu;
+const INNER_SEPARATOR_PATTERN = new RegExp(
+  String.raw`(?<=[\p{L}\p{M}])['’‘´\x60ʼ~_·.…‐‑–—-]+(?=\p{L})`,
+  'gu',
+);
 /** A dash with spaces, which may be punctuation too: `sau - da - de`. */
-const SPACED_DASH_PATTERN = /(?<=[\p{L}\p{M}]) ?[~‐‑–—-][ ~‐‑–—-]*(?=\p{L})/gu;
+const SPACED_DASH_PATTERN = new RegExp(String.raw`(?<=[\p{L}\p{M}]) ?[~‐‑–—-][ ~‐‑–—-]*(?=\p{L})`, 'gu');
 
 /**
  * Returns the other spellings of `text`, in which its divided words are whole.

@@ -13,7 +13,7 @@ export interface InlineContent {
 
 export const BRACKET_LABEL_PATTERN = /^[\s\u200b]*\[([^[\]]+)\]:?/;
 /** Any letter but the x of a repeat mark. */
-const LYRIC_LETTER_PATTERN = /(?![xX])\p{L}/u;
+const LYRIC_LETTER_PATTERN = new RegExp(String.raw`(?![xX])\p{L}`, 'u');
 
 function splitLyrics(lyrics: string, symbols: readonly AnchoredSymbol[]): DisplaySegment[] {
   const segments: DisplaySegment[] = symbols.map(({ symbol, anchor }, index) => ({

@@ -16,7 +16,7 @@ export interface RaisedSuffixParts {
 
 /** A symbol does not wrap, so a longer instruction stays in several symbols. */
 const MAX_INSTRUCTION_LENGTH = 14;
-const WORD_END_PATTERN = /\p{L}{2}$/u;
+const WORD_END_PATTERN = new RegExp(String.raw`\p{L}{2}$`, 'u');
 
 /** Returns whether `symbol` is a bar line, a repeat mark or an instruction. */
 export function isMark(symbol: DisplaySymbol | Token): boolean {

@@ -6,7 +6,7 @@ import { formatSymbol, getAnchoredSymbols, splitRaisedSuffix } from './symbols.t
 import type { DisplaySymbol, MonospaceLine } from './types.ts';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const WORD_PATTERN = /\p{L}{2}/u;
+const WORD_PATTERN = new RegExp(String.raw`\p{L}{2}`, 'u');
 
 function formatMonospaceSymbol(symbol: DisplaySymbol): string {
   const parts = splitRaisedSuffix(symbol);

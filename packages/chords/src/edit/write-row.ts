@@ -4,7 +4,7 @@ import { getTextWidth } from '../sheet/columns.ts';
 import { readEditableSheet } from './read-editable-sheet.ts';
 import type { ChordStyle, EditableRow, PlacedSymbol } from './types.ts';
 
-const LAST_LETTER_PATTERN = /\p{L}\p{M}*(?=[^\p{L}]*$)/u;
+const LAST_LETTER_PATTERN = new RegExp(String.raw`\p{L}\p{M}*(?=[^\p{L}]*$)`, 'u');
 const CHORD_GAP_WIDTH = 2;
 
 function writeInline(row: EditableRow): EditableRow {

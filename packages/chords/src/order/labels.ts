@@ -7,6 +7,7 @@ const REPEAT_COUNT_PATTERN = /\(?(?:\b([1-9]) ?(?:x\b|×|vezes\b|times\b)|(?:\bx
 const REPEAT_WORD_PATTERN = /\(?\b(?:repeat|repete|repetir)\b\)?/i;
 /** `Parte 1 de 3` numbers the staves of one tablature. */
 const STAFF_LABEL_PATTERN = /^parte? \d+ (?:de|of) \d+$/i;
+const LETTER_RUN_PATTERN = new RegExp(String.raw`\p{L}+`, 'gu');
 
 /** Returns whether `line` starts a section of the song. Tablature and grids belong to the section that holds them. */
 export function isSectionStart({ section, directive }: ParsedLine): boolean {
@@ -36,7 +37,7 @@ export function removeRepeatMarks(label: string): string {
 }
 
 function abbreviateLabel(label: string, letterCount: number): string {
-  const words = label.match(/\p{L}+/gu) ?? [];
+  const words = label.match(LETTER_RUN_PATTERN) ?? [];
   const [firstWord = ''] = words;
   const initials = words.slice(0, 3).map((word) => word.charAt(0).toUpperCase());
   const length = /^intro/i.test(firstWord) ? Math.max(2, letterCount) : letterCount;

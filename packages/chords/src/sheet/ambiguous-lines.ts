@@ -9,7 +9,7 @@ import type { WordReader } from './words.ts';
 /** A word, then sentence punctuation or a backing vocal: `E...`, `E (a vida toda)`. */
 const INTERRUPTED_SENTENCE_PATTERN = /^\s*\w+(?:[,!?…]|\.\.| \(\S+ \S+ \S)/;
 /** Words and sentence punctuation, without the number, colon or decoration of a label. */
-const SENTENCE_PATTERN = /^[\p{L}\p{M}\s,.!?…]+$/u;
+const SENTENCE_PATTERN = new RegExp(String.raw`^[\p{L}\p{M}\s,.!?…]+$`, 'u');
 const PARENTHESES_PATTERN = /\([^()]*\)/g;
 const INNER_GAP_PATTERN = /\S(?:\s\s|\t)\s*\S/;
 const LOWER_CASE_PATTERN = /[a-zß-ÿ]/;

@@ -8,7 +8,7 @@ import { AMBIGUOUS_SYMBOLS, LETTERED_WORDS } from './vocabulary.ts';
 import type { Word, WordReader } from './words.ts';
 
 const BRACKET_PATTERN = /\[[^[\]]*\]/g;
-const LETTER_PATTERN = /\p{L}/u;
+const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
 /** Verse, pre-chorus, chorus or bridge with a number. `C2` and `B2` are chords. */
 const SHORT_LABEL_PATTERN = /^(?:[I-Z]\d|[A-H][13])$/;
 const LEADING_LETTER_PATTERN = /^(?:[A-G]|Em)[ -]/;

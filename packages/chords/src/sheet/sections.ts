@@ -16,7 +16,7 @@ const DECORATION_PATTERN = /^[\s\u200b*_=#>-]+|[\s\u200b*_=:.<-]+$/g;
 const LABEL_NUMBERING_PATTERN = /(?<=parte?|vers[eo]|chorus|refrao|riff) [a-d]$|(?<=\d)(?:[ao]| de)\b/;
 const PARENTHESIZED_PATTERN = /^\(([^()]*)\)$/;
 /** A lyric may be the one word `final` or `ponte`; a label has a capital, a number or punctuation. */
-const LOWER_CASE_WORDS_PATTERN = /^[\p{Ll}\p{M}\s,.!?]*$/u;
+const LOWER_CASE_WORDS_PATTERN = new RegExp(String.raw`^[\p{Ll}\p{M}\s,.!?]*$`, 'u');
 
 /** Returns the words of `label` in the form of the vocabulary tables. */
 export function splitLabel(label: string): string[] {

@@ -29,7 +29,7 @@ const PLAIN_WORD_PATTERN = /^(?:[A-Za-zÀ-ÿ][a-zß-ÿ]*|[A-ZÀ-Þ]{3,})$/;
 const CHORD_START_PATTERN = /^[(|]*[A-Ha-g]/;
 const CHORD_SIGN_PATTERN = /[\d#♯♭º°]|\/[A-Ha-g]b?\)?$|^.b?m?(?:sus[^a-ru-z]?|maj\w?|dim|aug)$|^[A-G]b?mm$/;
 const SUFFIX_WORD_PATTERN = /maj|min|dim|aug|sus|add/g;
-const LONG_WORD_PATTERN = /\p{L}{5}|[aeiou]\p{L}{2}/u;
+const LONG_WORD_PATTERN = new RegExp(String.raw`\p{L}{5}|[aeiou]\p{L}{2}`, 'u');
 /** Text that is a mistyped chord among chords, and may be a word anywhere else: `Hm`, `Gn`, `bm`, `S7`. */
 const POSSIBLE_TYPO_PATTERN = /^(?:[A-H][^\Waeiouhy]{0,3}|[b-dfg]m?|am|[I-Z][#b]?m?\d{1,2})$/;
 

@@ -1,7 +1,7 @@
 import { getInlineLyrics } from '../sheet/inline-line.ts';
 import type { ParsedLine } from '../types.ts';
 
-const LETTER_PATTERN = /\p{L}/u;
+const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
 
 function removeLineChords(line: ParsedLine): ParsedLine | undefined {
   const { kind, section } = line;

@@ -8,6 +8,7 @@ const FLOW_COMMENT_PATTERN = /^flow:(.*)$/i;
 /** `C x2`, `Cx2` and `Chorus (2x)`. Group 1 is the section, and group 2 or 3 the count. */
 const REPEATED_ENTRY_PATTERN = /^(.+?) ?\(?(?:x([1-9])| ([1-9])x)\)?$/i;
 const SPACE_BETWEEN_CODES_PATTERN = /\s+(?!\(?(?:x\d|\dx))/i;
+const WORD_OR_NUMBER_PATTERN = new RegExp(String.raw`\p{L}+|\d+`, 'gu');
 
 /** Reads `{flow: V1 C}`, and the comment that the readers make of a flow or a presentation order. */
 function parseFlowLine(line: string): string | undefined {
@@ -18,7 +19,7 @@ function parseFlowLine(line: string): string | undefined {
 
 /** Returns OnSong's code for a section: `v1` for `Verse 1`, `pc` for `Pre-Chorus`. */
 function getSectionCode(name: string): string {
-  return (foldText(name).match(/\p{L}+|\d+/gu) ?? [])
+  return (foldText(name).match(WORD_OR_NUMBER_PATTERN) ?? [])
     .map((word) => (/\d/.test(word) ? word : word[0]))
     .join('');
 }

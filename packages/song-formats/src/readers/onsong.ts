@@ -7,7 +7,11 @@ import { parseLeadingLines } from './text/text-header.ts';
 const ONSONG_TAG_PATTERN = /^(?:key: *\[|(?:flow|keywords|book|ccli):)/i;
 const FLOW_TAG_PATTERN = /^flow:/i;
 /** A capo tag that is only a number, a label such as `Verse 1:`, and an inline chord before a syllable. */
-const ONSONG_LAYOUT_PATTERNS = [/^capo: *-?\d+$/i, /^[\w -]+:$/, /\[[A-G][^\s[\]]{0,5}\]\p{L}/u];
+const ONSONG_LAYOUT_PATTERNS = [
+  /^capo: *-?\d+$/i,
+  /^[\w -]+:$/,
+  new RegExp(String.raw`\[[A-G][^\s[\]]{0,5}\]\p{L}`, 'u'),
+];
 
 /** Recognizes OnSong's text where no `.onsong` extension does. */
 export function isOnSongText(lines: readonly string[]): boolean {

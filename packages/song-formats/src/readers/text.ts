@@ -30,7 +30,7 @@ import { extractTitleKey } from './text/title-line.ts';
 const MAX_LYRIC_LINE_LENGTH = 120;
 const MIN_LYRIC_LINE_COUNT = 2;
 /** Two or more words, with none of the characters of code and tables. */
-const LYRIC_LINE_PATTERN = /^(?=.*\p{L},? \p{L})(?!.*[,;]\S.*[,;]\S)[^{}<>=@\\]*$/u;
+const LYRIC_LINE_PATTERN = new RegExp(String.raw`^(?=.*\p{L},? \p{L})(?!.*[,;]\S.*[,;]\S)[^{}<>=@\\]*$`, 'u');
 const MIN_LYRIC_LINE_SHARE = 0.6;
 
 interface TextSource {

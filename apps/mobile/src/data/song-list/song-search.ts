@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import { songs } from '../../database/view-tables.ts';
 
-const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+const WORD_PATTERN = new RegExp(String.raw`[\p{L}\p{N}][\p{L}\p{N}\p{M}]*`, 'gu');
 
 /** FTS5 queries for one search text. The last word is always a prefix, because it may be half typed. */
 export interface MatchQueries {

@@ -9,7 +9,7 @@ import { splitColumns } from './columns.ts';
 const MIN_INDEX_ENTRY_COUNT = 5;
 /** A title, then leader dots or a space, then page numbers; or a number, then a title. */
 const INDEX_ENTRY_PATTERN = /^(?:\D{2}.*[ .]\d{1,4}|\d{1,4}\W+\D{3,}|\d.*\. ?\. ?\. ?\d{1,4})$/;
-const TITLE_WITH_CHORD_PATTERN = /^(?:A|E|Em) \p{L}|^\p{L}.* [([][A-G]\S*[)\]]$/u;
+const TITLE_WITH_CHORD_PATTERN = new RegExp(String.raw`^(?:A|E|Em) \p{L}|^\p{L}.* [([][A-G]\S*[)\]]$`, 'u');
 const INDEX_LETTER_PATTERN = /^[A-Z]$/;
 
 /** A title such as `Rain [G]`, `Rain (G)` or `A Ponte` would count as a line with chords. */

@@ -16,8 +16,8 @@ const MAX_LOOKAHEAD_LINE_COUNT = 20;
 const MAX_SHORT_PAGE_FRACTION = 0.7;
 /** The style is taken from this many lines, which keeps the step short in a long book. */
 export const SAMPLE_LINE_COUNT = 2000;
-const TITLE_START_PATTERN = /^(?:["“'‘¿¡#]?[\p{L}\d].*|\([^()]+\) )\p{L}/u;
-const NUMBERED_TITLE_PATTERN = /^\d{1,4}\W+\p{Lu}/u;
+const TITLE_START_PATTERN = new RegExp(String.raw`^(?:["“'‘¿¡#]?[\p{L}\d].*|\([^()]+\) )\p{L}`, 'u');
+const NUMBERED_TITLE_PATTERN = new RegExp(String.raw`^\d{1,4}\W+\p{Lu}`, 'u');
 
 /** What the first song of a document shows about its titles. */
 export interface TitleStyle {

@@ -12,11 +12,14 @@ const MAX_ARTIST_WORD_COUNT = 8;
 const MAX_ARTIST_DISTANCE_EMS = 3.5;
 /** A leading above this has a blank line in it. */
 export const MIN_BLANK_LEADING_EMS = 1.8;
-const NAME_PATTERN = /^(?:["“'‘¿¡#]?[\p{L}\d]|\([^()]+\) \p{L})(?!.*:$)/u;
+const NAME_PATTERN = new RegExp(String.raw`^(?:["“'‘¿¡#]?[\p{L}\d]|\([^()]+\) \p{L})(?!.*:$)`, 'u');
 export const ARTIST_LABEL_PATTERN =
   /^\(?(?:by |(?:auteur|autor|author|artiste|int[eé]rprete|ministério) ?: ?)(?=\S)/i;
-const LABEL_PATTERN = /^\p{Lu}\p{L}+: /u;
-const UNFINISHED_TITLE_PATTERN = /(?: \p{Ll}{1,3}|[-–/&(]|\([^)]*)$/u;
+const LABEL_PATTERN = new RegExp(String.raw`^\p{Lu}\p{L}+: `, 'u');
+const UNFINISHED_TITLE_PATTERN = new RegExp(String.raw`(?: \p{Ll}{1,3}|[-–/&(]|\([^)]*)$`, 'u');
+const LONG_WORD_PATTERN = new RegExp(String.raw`^\p{L}{4,}$`, 'u');
+const CONTINUATION_PATTERN = new RegExp(String.raw`^[\p{Ll}(]`, 'u');
+const LOWER_CASE_START_PATTERN = new RegExp(String.raw`^\p{Ll}`, 'u');
 
 export interface Cell extends Phrase {
   line: Line;
@@ -32,7 +35,7 @@ export interface HeadingContext {
 
 function isHeadingLine(line: Line, index: number): boolean {
   // A title can be a word that also names a section, such as `Ponte`.
-  const isLargeWord = index === 0 && line.fontScale >= MIN_TITLE_SCALE && /^\p{L}{4,}$/u.test(line.text);
+  const isLargeWord = index === 0 && line.fontScale >= MIN_TITLE_SCALE && LONG_WORD_PATTERN.test(line.text);
   return line.parsed.kind === 'lyrics' || declaresKey(line) || isLargeWord;
 }
 
@@ -109,7 +112,7 @@ export function findTitleCells(cells: readonly Cell[], context: HeadingContext):
     ARTIST_LABEL_PATTERN.test(nextCell.text)
   )
     return [cell];
-  return UNFINISHED_TITLE_PATTERN.test(cell.text) || /^[\p{Ll}(]/u.test(nextCell.text)
+  return UNFINISHED_TITLE_PATTERN.test(cell.text) || CONTINUATION_PATTERN.test(nextCell.text)
     ? [cell, nextCell]
     : [cell];
 }
@@ -127,7 +130,7 @@ function isArtistCell(cell: Cell, titleCell: Cell, context: HeadingContext): boo
   const isAbove = cell.lineIndex < titleCell.lineIndex;
   const words = name.split(' ');
   if ((isAbove && !hasSameFont(cell, titleCell)) || words.length > MAX_ARTIST_WORD_COUNT) return false;
-  const isCapitalized = words.every((word) => word.length <= 3 || !/^\p{Ll}/u.test(word));
+  const isCapitalized = words.every((word) => word.length <= 3 || !LOWER_CASE_START_PATTERN.test(word));
   return isLarge(cell.line, cell) || (isCapitalized && isDistinct(cell, context));
 }
 

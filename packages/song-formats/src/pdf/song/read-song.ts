@@ -18,7 +18,7 @@ const MIN_VERSE_LINE_COUNT = 8;
 const MAX_VERSE_LINE_LENGTH = 75;
 const MAX_LOGO_AREA_FRACTION = 0.08;
 const MAX_DECORATION_PATH_COUNT = 50;
-const VERSE_LINE_PATTERN = /^(?:\d+\W* )?[^\d@=<>]*\p{L},? \p{L}[^\d@=<>]*$/u;
+const VERSE_LINE_PATTERN = new RegExp(String.raw`^(?:\d+\W* )?[^\d@=<>]*\p{L},? \p{L}[^\d@=<>]*$`, 'u');
 
 /**
  * Returns whether `lines` are a song, and not a cover, a preface or the captions of pictures. Lyrics without chords

@@ -29,8 +29,12 @@ const SEPARATOR_PATTERN = /(?:^| )[-–—|•·]+(?: |$)(?![^()]*\))|[–—]/;
 /** A title can have the word `by`, so it separates the artist only after `chords` or a quote, or before two names. */
 const BY_ARTIST_PATTERNS = [
   /^(.+?)(?: (?:chords|tabs?)(?: \(ver \d+\))?|["”],?) by (.+)$/i,
-  /^(.+?) by (?!(?:Me|You|My|Your|His|Night|Day)\b)(\p{Lu}\S* \p{Lu}.*)$/u,
+  new RegExp(String.raw`^(.+?) by (?!(?:Me|You|My|Your|His|Night|Day)\b)(\p{Lu}\S* \p{Lu}.*)$`, 'u'),
 ];
+const NUMBER_OR_PUNCTUATION_PATTERN = new RegExp(String.raw`^\d+ |[^\p{L}\d]`, 'gu');
+const CAPITALIZED_NAME_PATTERN = new RegExp(String.raw`^\(?[\p{Lu}\d].*[\p{L}\d]`, 'u');
+const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
+const LONG_WORD_PATTERN = new RegExp(String.raw`\p{L}{4,}`, 'gu');
 const NUMBER_PREFIX_PATTERN = /^(?:#|n[º°.] ?)?\d{1,4}(?:[.)] ?(?!\d)|[-:] ?(?=\D))|^0\d+ /i;
 const SITE_PATTERN =
   /\bcifras?\b|^(?:chords?|tabs?|lyrics|acordes|letra|ultimate.guitar.*)$|\.(?:com|org|net)\b/i;
@@ -63,7 +67,7 @@ function joinHymnNumber(names: string[]): string[] {
 
 /** Returns `text` in a form in which a file name and a title compare equal: letters and digits only. */
 function getNameKey(text: string): string {
-  return foldText(text.replace(/\([^()]*\)/g, '')).replace(/^\d+ |[^\p{L}\d]/gu, '');
+  return foldText(text.replace(/\([^()]*\)/g, '')).replace(NUMBER_OR_PUNCTUATION_PATTERN, '');
 }
 
 export function isSameName(first: string, second: string): boolean {
@@ -75,7 +79,9 @@ export function hasName({ names }: TitleText, name: string): boolean {
 }
 
 export function isArtistName(name: string): boolean {
-  return /^\(?[\p{Lu}\d].*[\p{L}\d]/u.test(name) && /\p{L}/u.test(name) && !NOT_AN_ARTIST_PATTERN.test(name);
+  return (
+    CAPITALIZED_NAME_PATTERN.test(name) && LETTER_PATTERN.test(name) && !NOT_AN_ARTIST_PATTERN.test(name)
+  );
 }
 
 /** @example parseTitleText('12. Rain Road - The Ferrymen (G)') // names: ['Rain Road', 'The Ferrymen'], key: G */
@@ -94,7 +100,7 @@ export function parseTitleText(text: string): TitleText {
   for (const part of parts) {
     const key = parseHeaderLine(part)?.fields.key;
     if (key) fields.key = key;
-    else if (!SITE_PATTERN.test(part) && (parts.length === 1 || /\p{L}/u.test(part))) names.push(part);
+    else if (!SITE_PATTERN.test(part) && (parts.length === 1 || LETTER_PATTERN.test(part))) names.push(part);
   }
   const isArtistFirst = /^cifra club$/i.test(parts[0] ?? '');
   return {
@@ -115,7 +121,7 @@ export function parseFileName(fileName: string): TitleText {
 
 /** Returns the evidence that `name` is the title and not the artist. A title is usually sung. */
 export function scoreAsTitle(name: string, file: TitleText, foldedLyrics: string): number {
-  const words = foldText(name.replace(/\(.*/, '')).match(/\p{L}{4,}/gu) ?? [];
+  const words = foldText(name.replace(/\(.*/, '')).match(LONG_WORD_PATTERN) ?? [];
   const sungShare = countMatches(words, (word) => foldedLyrics.includes(word)) / (words.length || 1);
   const isFileName = file.names.length === 1 && hasName(file, name);
   return (

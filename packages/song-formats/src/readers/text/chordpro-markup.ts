@@ -17,8 +17,8 @@ import { hasChords } from './text-header.ts';
 const MARKUP_TAG_PATTERN = /<\/?(?:[biust]|big|small|su[bp]|tt|span|strut|sym|img)(?: [^<>]*)?\/?>/gi;
 const INLINE_CHORD_PATTERN = /\[[A-G][^[\]\s]*\]/;
 /** Tablature and strumming patterns use the backslash too, and have no words. */
-const WORD_PATTERN = /\p{L}\p{Ll}{2}/u;
-const SOFT_BREAK_PATTERN = / ?\\ +(?=\p{L}|\[[^\]]*\] ?\p{L})/gu;
+const WORD_PATTERN = new RegExp(String.raw`\p{L}\p{Ll}{2}`, 'u');
+const SOFT_BREAK_PATTERN = new RegExp(String.raw` ?\\ +(?=\p{L}|\[[^\]]*\] ?\p{L})`, 'gu');
 const CONTINUATION_PATTERN = /^[^\\|]{1,1000}\\$/;
 /** `%{name}`, `%{name|text if set}` and `%{name|text if set|text if not}`, where `%{}` is the value. */
 const SUBSTITUTION_PATTERN = /%\{([\w.]+)(?:\|((?:%\{\w*\}|[^{}|])*)(?:\|([^{}]*))?)?\}/g;

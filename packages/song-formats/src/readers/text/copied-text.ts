@@ -38,7 +38,7 @@ const SITE_LINE_PATTERN = new RegExp(`^\\s*(?:${SITE_LINES.join('|')})`, 'i');
 const SITE_WORD_PATTERN =
   /^(?:favoritar|imprimir|corrigir|compartilhar|exibir|texto|restaurar|acordes|afinacao|capotraste|metronomo|dicionario|videoaula|cifra club(?: pro)?|edit|print|share|favorite|simplify|transpose|listen|font|chords)$/;
 
-const LABEL_ONLY_PATTERN = /^\s*([\p{L} ]+):$/u;
+const LABEL_ONLY_PATTERN = new RegExp(String.raw`^\s*([\p{L} ]+):$`, 'u');
 const TUNING_LABEL_PATTERN = /^(?:tuning|afinação):$/i;
 const SHAPE_KEY_LINE_PATTERN = /^\(.*\b(?:forma|shapes?)\b.*\)$/i;
 

@@ -10,7 +10,10 @@ export interface HeaderLine {
 const MAX_HEADER_LINE_LENGTH = 500;
 /** Most lines have neither a separator nor a bare label, and need no other test. */
 const LABEL_HINT_PATTERN = /[:=]|key|tom|capo|tempo|bpm|time/i;
-const LABELLED_VALUE_PATTERN = /^[*_]*([\p{L} ]{2,20})[*_]*[:=](?:[*_]+(?= ))?(.+)$/u;
+const LABELLED_VALUE_PATTERN = new RegExp(
+  String.raw`^[*_]*([\p{L} ]{2,20})[*_]*[:=](?:[*_]+(?= ))?(.+)$`,
+  'u',
+);
 /** The labels that people also write with no colon: `Capo 2`, `Key of G`, `Tempo - 72`. */
 const BARE_LABEL_PATTERN = /^(key|tom|capo|capotraste|tempo|bpm|time)(?: of | de | [-–] | |(?=\d))(.+)$/i;
 const UNLABELLED_VALUE_PATTERNS = { bpm: /^\d+ ?bpm$/i, capo: /^(?:no capo|sem capo(?:traste)?)$/i };

@@ -6,6 +6,8 @@ import { parseHeaderLine } from './header-line.ts';
 import { isPhraseOfNoteNames } from './text-header.ts';
 import { splitKeySuffix } from './title-line.ts';
 
+const LOWER_CASE_START_PATTERN = new RegExp(String.raw`^\p{Ll}`, 'u');
+
 /** A line that can be a title or an artist's name. */
 export interface NameLine extends UndecoratedText {
   /** From 0 to 2: how much the line looks like something else. Only stronger evidence makes it a name. */
@@ -15,16 +17,18 @@ export interface NameLine extends UndecoratedText {
 const MAX_NAME_LINE_LENGTH = 500;
 const MAX_NAME_WORD_COUNT = 16;
 const SHEET_TYPE_SUFFIX_PATTERN = / (?:chords|tabs?|\(?cifra\)?)[ *]*$/i;
-const MARKDOWN_HEADING_PATTERN = /^#{1,3} (?=\p{L})/u;
+const MARKDOWN_HEADING_PATTERN = new RegExp(String.raw`^#{1,3} (?=\p{L})`, 'u');
 const BOLD_TITLE_PATTERN = /^\*([^*]+)\*(?= [-–—] )/;
 const BOLD_BEFORE_REMARK_PATTERN = /^\*([^*]+)\*(?= [([])/;
 /** A remark, a label with its value, a link, an unfinished sentence or a credit. */
-const NOT_A_NAME_PATTERN =
-  /^[[{*-]|^\((?!.*\) *\p{L})|(?<!\d): |:\/\/|[,;:]$|^(?:chords|tabbed|transcribed|written) by /iu;
+const NOT_A_NAME_PATTERN = new RegExp(
+  String.raw`^[[{*-]|^\((?!.*\) *\p{L})|(?<!\d): |:\/\/|[,;:]$|^(?:chords|tabbed|transcribed|written) by `,
+  'iu',
+);
 /** A numbered verse, or a remark before lyrics. */
 const VERSE_START_PATTERN = /^\(|^\d[.)] /;
 /** A sentence that ends, or text after a numbered label. */
-const SENTENCE_PATTERN = /\p{L}{4}\.+$|\d: /u;
+const SENTENCE_PATTERN = new RegExp(String.raw`\p{L}{4}\.+$|\d: `, 'u');
 /** The words that title case leaves in lower case. */
 const CONNECTING_WORDS = new Set(
   [
@@ -42,7 +46,9 @@ export function isTitleCase(text: string): boolean {
     .trim()
     .replace(/ \([^()]*\)$/, '')
     .split(' ');
-  return words.every((word, index) => !/^\p{Ll}/u.test(word) || (index > 0 && CONNECTING_WORDS.has(word)));
+  return words.every(
+    (word, index) => !LOWER_CASE_START_PATTERN.test(word) || (index > 0 && CONNECTING_WORDS.has(word)),
+  );
 }
 
 /** Returns 2 for a line that the sheet reader takes as a label or a chord, and undefined for aligned chords. */

@@ -31,10 +31,11 @@ const BEFORE_BLANK_LINE_PATTERN = /^.*\n[ \t\u00a0]*\n/;
 const TITLE_LABEL_PATTERN = /^[\W_]*(?:title|song|t[ií]tulo|m[uú]sica)[*_ ]*:/im;
 /** A cheap test for a key, tempo or title label in the first four lines. */
 const FIELD_HINT_PATTERN = /^(?:.*\n){0,3}\W*(?:key|tom|capo|tempo|bpm|title|t[ií]tulo|song|m[uú]sica)/i;
-const NUMBERED_TITLE_PATTERN = /^\d+\W+\p{L}/u;
+const NUMBERED_TITLE_PATTERN = new RegExp(String.raw`^\d+\W+\p{L}`, 'u');
 /** A heading such as `Key Change` or `Second Guitar` names a part of a song. */
 const PART_NAME_PATTERN =
   /\b(?:key|tom|modul\w+|capo\w*|transpos\w+|version|versao|last time|ultima vez|parte?|guitar\w*|riff|solo|ending|chords|acordes|tabs?|strum\w*)\b/;
+const LOWER_CASE_START_PATTERN = new RegExp(String.raw`^\p{Ll}`, 'u');
 
 interface Heading {
   fields: DeclaredFields;
@@ -87,7 +88,8 @@ function startsSong(text: string, gap: string, readCurrent: () => Heading): bool
   )
     return true;
 
-  if (!foldText(firstParagraph).includes(foldText(title)) || /^\p{Ll}/u.test(title)) return false;
+  if (!foldText(firstParagraph).includes(foldText(title)) || LOWER_CASE_START_PATTERN.test(title))
+    return false;
   if (!artistName && PART_NAME_PATTERN.test(foldText(title))) return false;
   if (key !== undefined || bpm !== undefined) return true;
   const isNumbered = hasNumber && NUMBERED_TITLE_PATTERN.test(current.title ?? '');

@@ -10,7 +10,10 @@ const STAFF_PATTERN = /-[|\d]/;
 /** Cifra Club's text ends with its fingerings, and states their capo on the line after this heading. */
 const FINGERINGS_HEADING_PATTERN = /^-+ Acordes -+$/;
 /** `A Ponte`, `E Agora?`, `Em Casa`, `Am I Home`: a word that is also a chord, then words with single spaces. */
-const NOTE_NAME_PHRASE_PATTERN = /^\s*(?:A|E|Em|Am)(?: [\p{L}'’,]+)* \p{L}{3,}[!?]?(?: \([^()]*\))?$/u;
+const NOTE_NAME_PHRASE_PATTERN = new RegExp(
+  String.raw`^\s*(?:A|E|Em|Am)(?: [\p{L}'’,]+)* \p{L}{3,}[!?]?(?: \([^()]*\))?$`,
+  'u',
+);
 /** The line that an export has in place of a negative capo. */
 const TUNED_DOWN_PATTERN = /^(?:Tuning|Afinação): [½1] (?:step down|tom abaixo)$/;
 

@@ -19,6 +19,7 @@ const CHARACTER_WIDTH = 0.6;
 /** The share of titles that fit at full size. The others shrink, so one long title does not shrink the list. */
 const FULL_SIZE_TITLE_SHARE = 0.75;
 const MAX_TITLE_WIDTH = 16;
+const WIDE_CHARACTER_PATTERN = new RegExp(String.raw`[\p{Lu}mw]`, 'u');
 
 export interface FloorLayout {
   columns: SetlistRow[][];
@@ -30,7 +31,7 @@ export interface FloorLayout {
 export function estimateTextWidth(text: string): number {
   return [...text].reduce((width, character) => {
     if (/[ fijlrtí.,'!()-]/.test(character)) return width + NARROW_CHARACTER_WIDTH;
-    return width + (/[\p{Lu}mw]/u.test(character) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH);
+    return width + (WIDE_CHARACTER_PATTERN.test(character) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH);
   }, 0);
 }
 

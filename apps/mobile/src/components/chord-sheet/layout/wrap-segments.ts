@@ -30,7 +30,7 @@ interface Cursor {
 
 const ROW_START: Cursor = { lyricsEnd: 0, symbolEnd: 0, rowWidth: 0, previousText: '', needsJoiner: false };
 const WORD_PATTERN = /\s*\S+\s*|\s+/g;
-const CHARACTER_PATTERN = /\s*\S\p{M}*\s*|\s+/gu;
+const CHARACTER_PATTERN = new RegExp(String.raw`\s*\S\p{M}*\s*|\s+`, 'gu');
 const PHRASE_END_PATTERN = /[,;:.!?]\s*$/;
 /** A stretch below this fraction of `minJoinerWidth` does not look like a space. */
 const INVISIBLE_STRETCH_RATIO = 0.15;

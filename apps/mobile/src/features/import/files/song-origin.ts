@@ -9,6 +9,8 @@ const MAX_USUAL_PAGE_COUNT = 8;
 const DEVICE_WORDS =
   'adobe|at|camscanner|copia|copy|de|digitalizacao|digitalizado|digitalizar|doc|document|documento|dsc|file|foto|image|imagem|img|new|novo|page|pagina|pdf|photo|pxl|scan|scanned|screenshot|sem|titulo|untitled|wa|whatsapp';
 const DEVICE_WORD_PATTERN = new RegExp(`^(?:${DEVICE_WORDS})$`);
+const WORD_PATTERN = new RegExp(String.raw`[\p{L}\d]+`, 'gu');
+const LETTER_RUN_PATTERN = new RegExp(String.raw`\p{L}+`, 'gu');
 
 export interface PdfSource {
   file: PickedFile;
@@ -38,13 +40,13 @@ export function isSongOfPages({ body, pages = [] }: SongDraft): boolean {
 }
 
 function listWords(text: string): string[] {
-  return foldText(text).match(/[\p{L}\d]+/gu) ?? [];
+  return foldText(text).match(WORD_PATTERN) ?? [];
 }
 
 /** Returns whether `title` is a name that a scanner, camera or messenger gave to the file, such as `scan_0042`. */
 function isGeneratedName({ title, fileName }: SongOrigin): boolean {
   const fileWords = listWords(fileName);
-  const letterRuns = foldText(title).match(/\p{L}+/gu) ?? [];
+  const letterRuns = foldText(title).match(LETTER_RUN_PATTERN) ?? [];
   return (
     letterRuns.every((letters) => DEVICE_WORD_PATTERN.test(letters)) &&
     listWords(title).every((word) => fileWords.includes(word))
