@@ -57,7 +57,8 @@ a:active, button:active { opacity: 0.6; }
   background: var(--surface); color: inherit; font: inherit; resize: vertical;
 }
 .field textarea { min-height: 132px; }
-.field [aria-invalid='true'] { border-color: var(--danger); }
+.field :focus-visible { outline-offset: -1px; }
+.field [aria-invalid='true'] { border-color: var(--danger); outline-color: var(--danger); }
 .field-error { color: var(--danger); font-size: 0.875rem; }
 
 .notice { max-width: 400px; margin: 12vh auto 0; text-align: center; }
