@@ -1,3 +1,4 @@
+import { listPeople } from '@setlist/protocol';
 import {
   buildExportFileName,
   formatSetlistAsFloorHtml,
@@ -16,7 +17,7 @@ import { useAccount } from '../../data/account/account-context.ts';
 import { useProfile } from '../../data/account/use-profile.ts';
 import { loadPageUris } from '../../data/export/page-uris.ts';
 import { readSetlistItems } from '../../data/export/read-setlist-items.ts';
-import { listNamedPerformers, listPeople } from '../../data/setlists/lineup.ts';
+import { listNamedPerformers } from '../../data/setlists/lineup.ts';
 import { useSetlist } from '../../data/setlists/use-setlist.ts';
 import type { Part } from '../../data/song-views/part.ts';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';

@@ -1,8 +1,9 @@
+import type { LineupSource } from '@setlist/protocol';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
-import { listPerformers, type LineupSource } from '../../data/setlists/lineup.ts';
+import { listPerformers } from '../../data/setlists/lineup.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Text } from '../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING, type ColorName } from '../../ui/tokens.ts';

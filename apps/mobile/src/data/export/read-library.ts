@@ -1,8 +1,9 @@
+import { findPerson } from '@setlist/protocol';
 import type { ExportLibrary } from '@setlist/song-formats';
 
 import { splitIntoChunks } from '../../database/chunks.ts';
 import type { Account } from '../account/account.ts';
-import { findPerson, listNamedPerformers } from '../setlists/lineup.ts';
+import { listNamedPerformers } from '../setlists/lineup.ts';
 import { listSongIds } from '../setlists/setlist-items.ts';
 import { listSetlistSummaries } from '../setlists/setlist-queries.ts';
 import { listBackupSongViews } from '../song-views/song-view-queries.ts';

@@ -1,4 +1,4 @@
-import { resolveItemKey } from '@setlist/protocol';
+import { findPerson, resolveItemKey, type Person } from '@setlist/protocol';
 import {
   and,
   countDistinct,
@@ -17,7 +17,6 @@ import {
 import type { Executor } from '../../database/database.ts';
 import { bands, setlistItems, setlists, songs } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
-import { findPerson, type Person } from './lineup.ts';
 import { SETLIST_TABLES } from './setlist-queries.ts';
 
 // History is derived: a song was played when it is in a show or service whose date has passed.

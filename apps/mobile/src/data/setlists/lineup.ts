@@ -1,7 +1,5 @@
 import { listPeople, type LineupSource, type Performer, type PerformerEdit } from '@setlist/protocol';
 
-export { findPerson, listPeople, type LineupSource, type Person } from '@setlist/protocol';
-
 export interface PerformerDetail extends Performer {
   /** Null for a member who has left the band or deleted their account. */
   name: string | null;

@@ -1,7 +1,7 @@
-import { sanitizeText, type PerformerEdit, type SetlistItem } from '@setlist/protocol';
+import { listPeople, sanitizeText, type PerformerEdit, type SetlistItem } from '@setlist/protocol';
 
 import { addDays, countDaysBetween } from '../../i18n/calendar-date.ts';
-import { buildAdditionEdit, listNamedPerformers, listPeople } from './lineup.ts';
+import { buildAdditionEdit, listNamedPerformers } from './lineup.ts';
 import { omitSongDetail, type SetlistDetail } from './setlist-items.ts';
 
 const DAYS_PER_WEEK = 7;

@@ -1,4 +1,4 @@
-import type { HeadingItem } from '@setlist/protocol';
+import { listPeople, type HeadingItem } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -18,7 +18,6 @@ import { getItemTitle } from '../../../components/setlists/setlist-labels.ts';
 import { useAddSongs } from '../../../components/setlists/use-add-songs.ts';
 import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
 import { useAccount } from '../../../data/account/account-context.ts';
-import { listPeople } from '../../../data/setlists/lineup.ts';
 import {
   findSetEndId,
   listSongIds,

@@ -1,3 +1,4 @@
+import { listPeople } from '@setlist/protocol';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -6,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { PerformerAvatar } from '../../../components/setlists/PerformerAvatar.tsx';
 import { describeAttendance, getPerformerName } from '../../../components/setlists/setlist-labels.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
-import { listPeople, listPerformers, type PerformerDetail } from '../../../data/setlists/lineup.ts';
+import { listPerformers, type PerformerDetail } from '../../../data/setlists/lineup.ts';
 import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';

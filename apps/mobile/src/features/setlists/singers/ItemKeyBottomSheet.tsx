@@ -1,3 +1,4 @@
+import { findPerson, listPeople } from '@setlist/protocol';
 import { isSameShift } from '@setlist/chords';
 import type { ReactElement } from 'react';
 
@@ -5,7 +6,6 @@ import { KeyPickerBottomSheet } from '../../../components/keys/KeyPickerBottomSh
 import { PlayList } from '../../../components/setlists/PlayList.tsx';
 import { useScheduleDate } from '../../../components/setlists/use-today.ts';
 import { buildLastPlaysQuery, buildSingerKeysQuery } from '../../../data/setlists/history-queries.ts';
-import { findPerson, listPeople } from '../../../data/setlists/lineup.ts';
 import type { SetlistDetail, SongItemDetail } from '../../../data/setlists/setlist-items.ts';
 import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';

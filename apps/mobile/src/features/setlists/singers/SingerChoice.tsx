@@ -1,9 +1,9 @@
+import type { Person } from '@setlist/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPerformerName } from '../../../components/setlists/setlist-labels.ts';
 import { useAccount } from '../../../data/account/account-context.ts';
-import type { Person } from '../../../data/setlists/lineup.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Chip, ChipRow } from '../../../ui/Chip.tsx';
 import { Text } from '../../../ui/Text.tsx';

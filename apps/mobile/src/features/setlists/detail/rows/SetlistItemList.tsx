@@ -1,3 +1,4 @@
+import { listPeople } from '@setlist/protocol';
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type Ref } from 'react';
@@ -8,7 +9,6 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useTimingFormatters } from '../../../../components/setlists/setlist-labels.ts';
 import { useGetSongOwner } from '../../../../components/songs/SongOwnerMark.tsx';
 import { useProfile } from '../../../../data/account/use-profile.ts';
-import { listPeople } from '../../../../data/setlists/lineup.ts';
 import {
   listSongItems,
   type SetlistDetail,

@@ -1,3 +1,4 @@
+import type { Person } from '@setlist/protocol';
 import { formatSemitones, formatShiftedKey } from '@setlist/chords';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -6,7 +7,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getItemTitle } from '../../../../components/setlists/setlist-labels.ts';
-import type { Person } from '../../../../data/setlists/lineup.ts';
 import type { SongItemDetail } from '../../../../data/setlists/setlist-items.ts';
 import { formatSongDuration } from '../../../../i18n/duration.ts';
 import { useTranslate, type Translate } from '../../../../i18n/use-translate.ts';
