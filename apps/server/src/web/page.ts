@@ -2,6 +2,7 @@ import { languageSchema, type Language } from '@setlist/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { renderIcon } from './components.ts';
+import { FONT_STYLESHEET_PATH } from './fonts.ts';
 import { Html, html } from './html.ts';
 import { buildLanguageUrl, getLanguage, LOCALES } from './language.ts';
 import { buildSecurityHeaders } from './security-headers.ts';
@@ -47,6 +48,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="format-detection" content="telephone=no" />
         <title>${title} · ${APP_NAME}</title>
+        <link rel="stylesheet" href="${FONT_STYLESHEET_PATH}" />
         ${styleElement}
       </head>
       <body>

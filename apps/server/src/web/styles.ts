@@ -1,7 +1,5 @@
-import { FONT_STYLES } from './fonts.ts';
-
 /** The styles of every page. The colors, type and shapes are those of LOOK.md. A printed page is always light. */
-export const BASE_STYLES = `${FONT_STYLES}
+export const BASE_STYLES = `
 :root {
   --background: #FAF7F2; --surface: #FFFFFF; --surface-muted: #F0EBE3; --surface-raised: #FFFFFF; --border: #E4DDD2;
   --text: #1D1A16; --text-muted: #6A6257; --accent: #B5400C; --on-accent: #FFFFFF; --accent-muted: #FCE9DC;

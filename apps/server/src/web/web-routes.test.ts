@@ -1,4 +1,7 @@
+import Fastify from 'fastify';
+
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { sendErrorPage } from './error-page.ts';
 
 const testServer = setUpTestServer();
 
@@ -43,6 +46,17 @@ test.each([
     'referrer-policy': 'no-referrer',
     'x-robots-tag': 'noindex, nofollow',
   });
+});
+
+test('a fault of the server is a page without its message', async () => {
+  const server = Fastify().setErrorHandler(sendErrorPage);
+  server.get('/', () => Promise.reject(new Error('PrivateDetail')));
+
+  const { statusCode, body } = await server.inject({ url: '/' });
+
+  expect(statusCode).toBe(500);
+  expect(body).toContain('<h1>Something went wrong</h1>');
+  expect(body).not.toContain('PrivateDetail');
 });
 
 test('a client that is not a browser gets JSON for an unknown path', async () => {
