@@ -10,10 +10,10 @@ import type { ShareContext } from './share-context.ts';
 import { findListedSongs, findSharedSongs } from './share-queries.ts';
 import { renderListedSong, renderRemovedSong, renderSharedSong, type RenderedSong } from './song-article.ts';
 
-// A sheet's cost is its length plus that of its HTML, in characters. A typical song costs 7,000.
+// A sheet's cost is its length plus that of its HTML, in characters. A sheet of 1,800 characters costs about 10,000.
 
 /** Past this cost, the later songs of a page have a link in place of their sheet. */
-const MAX_PAGE_COST = 5_000_000;
+const MAX_PAGE_COST = 6_000_000;
 /** Each multiple of this cost counts as one more request towards the rate limit. */
 const COST_PER_REQUEST = 500_000;
 const ITEMS_PER_QUERY = 25;

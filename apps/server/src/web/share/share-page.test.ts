@@ -170,7 +170,7 @@ describe("a guest's controls", () => {
   test('a song with a capo can show its chords as they sound', async () => {
     const { path } = await shareSong(testServer, { originalKey: 'Bb', writtenCapoFret: 3 });
 
-    expect((await followLinks(path, 'Show chords as they sound')).listTexts('chord')[1]).toBe('F/A');
+    expect((await followLinks(path, 'Concert chords')).listTexts('chord')[1]).toBe('F/A');
   });
 
   test('a key change stays with its song when the setlist is reordered', async () => {

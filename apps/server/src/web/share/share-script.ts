@@ -5,16 +5,23 @@ printButton.hidden = false;
 printButton.addEventListener('click', () => print());
 
 const chipBar = document.querySelector('.chips');
-const observer = new IntersectionObserver((entries) => {
-  const entry = entries.findLast(({ isIntersecting }) => isIntersecting);
-  if (entry) selectChip(chipBar.querySelector('[href="#' + entry.target.id + '"]'));
-}, { rootMargin: '-25% 0px -74% 0px' });
+const articles = [...document.querySelectorAll('article')];
+const READING_LINE_Y = 120;
 
-function selectChip(chip) {
+function selectCurrentChip() {
+  const article = articles.findLast((song) => song.getBoundingClientRect().top < READING_LINE_Y) ?? articles[0];
+  const chip = chipBar.querySelector('[href="#' + article.id + '"]');
+  if (chip.hasAttribute('aria-current')) return;
   chipBar.querySelector('[aria-current]')?.removeAttribute('aria-current');
   chip.setAttribute('aria-current', 'true');
-  chipBar.scrollLeft = chip.offsetLeft - (chipBar.clientWidth - chip.offsetWidth) / 2;
+  chipBar.scrollTo(
+    chip.offsetLeft - (chipBar.clientWidth - chip.offsetWidth) / 2,
+    chip.offsetTop - chipBar.clientHeight / 2,
+  );
 }
 
-for (const article of document.querySelectorAll('article')) observer.observe(article);
+if (chipBar) {
+  addEventListener('scroll', selectCurrentChip);
+  selectCurrentChip();
+}
 `;

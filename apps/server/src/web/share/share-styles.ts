@@ -25,9 +25,9 @@ main > .banner, article > .banner, article > .button { margin-top: 12px; }
 const SONG_STYLES = `
 article { padding: 8px 0 32px; }
 article + article { padding-top: 20px; border-top: 1px solid var(--border); }
-article:last-of-type { min-height: 70vh; }
+article:last-of-type { min-height: calc(100dvh - 140px); }
 .song-header { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
-.position { color: var(--text-muted); }
+.position { margin-right: 0.15em; color: var(--text-muted); }
 .key { display: flex; flex: none; align-items: center; justify-content: center; min-width: 56px; min-height: 48px; border-radius: 24px; background: var(--surface-muted); }
 .key a { display: grid; place-items: center; width: 44px; height: 48px; border-radius: 24px; color: inherit; }
 .key-name { min-width: 44px; color: var(--text-muted); font-size: 0.75rem; line-height: 1.1; text-align: center; }
@@ -36,12 +36,12 @@ article:last-of-type { min-height: 70vh; }
 .segments a { display: grid; flex: 1; place-items: center; min-height: 44px; border: 3px solid transparent; border-radius: 14px; color: var(--text-muted); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
 .segments [aria-current='true'] { background: var(--surface-raised) padding-box; color: var(--text); }
 .remark, .segue { display: flex; align-items: center; gap: 0 8px; margin-top: 12px; color: var(--text-muted); font-size: 0.875rem; }
-.remark:has(a) { flex-wrap: wrap; justify-content: space-between; margin-bottom: -12px; }
-.remark:has(a) + .remark { margin-top: 20px; }
-.remark strong { color: var(--text); }
-.remark a { margin: -12px 0 0; padding: 12px 0; font-weight: 600; }
-.remark:has(a) strong { padding-bottom: 12px; }
-.remark .icon, .segue .icon { width: 16px; height: 16px; }
+.actions { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px; margin: 8px 0 -8px; font-size: 0.875rem; }
+.actions strong { margin-right: auto; padding: 8px 0; }
+.actions a { padding: 5px 0; border-radius: 22px; color: inherit; text-decoration: none; }
+.actions a span { display: flex; align-items: center; gap: 6px; min-height: 34px; padding: 0 12px; border: 1px solid var(--border); border-radius: 17px; }
+.actions + .remark { margin-top: 16px; }
+.remark .icon, .actions .icon, .segue .icon { width: 16px; height: 16px; }
 .segue { margin-top: 20px; color: var(--accent); font-weight: 600; }
 `;
 
@@ -72,12 +72,30 @@ const SHEET_STYLES = `
 .rotation-270 { rotate: 270deg; }
 `;
 
+// A wide window has room for the songs as a list beside the sheets.
+const WIDTH_STYLES = `
+@media screen and (max-width: 359px) {
+  h1 { font-size: 1.75rem; }
+  h2 { font-size: 1.1875rem; }
+  .sheet { font-size: 1.0625rem; }
+}
+@media screen and (min-width: 1100px) {
+  html { scroll-padding-top: 12px; }
+  body:has(.chips) { max-width: 1020px; padding-left: 320px; }
+  .chips { position: fixed; left: calc(50% - 510px); flex-direction: column; align-items: stretch; gap: 0; width: 280px; height: 100dvh; margin: 0; padding: 52px 20px 20px; border-right: 1px solid var(--border); }
+  .chips .overline { max-width: none; padding: 12px 14px 4px; }
+  .chips a span { max-width: none; border-color: transparent; }
+  .setlist-header { padding-bottom: 4px; }
+  main > .banner { margin-bottom: 12px; }
+}
+`;
+
 // As in the app's PDF: the running order, then each song on a page of its own.
 const PRINT_STYLES = `
 @page { margin: 40pt; }
 @media print {
   html { font-size: 10.5pt; }
-  .chips, .segments, .print, .updated, .heading, .key a, .remark a, article > .button { display: none; }
+  .chips, .segments, .print, .updated, .heading, .key a, .actions a, article > .button { display: none; }
   .banner { padding: 0; background: none; }
   .contents { display: block; padding-top: 12pt; }
   .contents p { display: flex; padding: 5pt 0; border-bottom: 0.5pt solid var(--border); font-size: 12pt; break-inside: avoid; }
@@ -85,7 +103,7 @@ const PRINT_STYLES = `
   .contents .position { flex: none; width: 26pt; }
   .contents strong { flex: none; margin-left: auto; padding-left: 12pt; color: var(--accent); }
   article, article + article, article:last-of-type { min-height: 0; padding: 0; border: 0; break-before: page; }
-  article:not(:has(.sheet, .scan)) { display: none; }
+  article:not(:has(.sheet, .scan)) { padding-top: 18pt; break-before: auto; break-inside: avoid; }
   .song-header { padding-bottom: 6pt; border-bottom: 1pt solid var(--text); }
   .key { background: none; }
   .sheet { padding-top: 12pt; }
@@ -94,11 +112,12 @@ const PRINT_STYLES = `
   .line { padding-bottom: 1pt; line-height: 20px; }
   .chord, .mark { line-height: 16px; }
   .short, .opening, .line, .tablature, .scan { break-inside: avoid; }
-  .tablature { overflow: visible; font-size: 6.5pt; white-space: pre-wrap; }
+  .tablature { overflow: visible; font-size: 8.5pt; white-space: pre-wrap; }
+  .two-columns .tablature { font-size: 6.5pt; }
   .scan { border: 0; border-radius: 0; }
   .scan svg { max-height: 690pt; }
   .scan:first-of-type svg { max-height: 590pt; }
 }
 `;
 
-export const SHARE_STYLES = SETLIST_STYLES + SONG_STYLES + SHEET_STYLES + PRINT_STYLES;
+export const SHARE_STYLES = SETLIST_STYLES + SONG_STYLES + SHEET_STYLES + WIDTH_STYLES + PRINT_STYLES;

@@ -6,20 +6,21 @@ import {
   isSameShift,
 } from '@setlist/chords';
 import { findPerson, type SongItem } from '@setlist/protocol';
-import {
-  arrangeSong,
-  describeCapo,
-  renderSheet,
-  type ArrangedSong,
-  type SheetTarget,
-} from '@setlist/song-formats/writers';
+import { arrangeSong, renderSheet, type SheetTarget } from '@setlist/song-formats/writers';
 
 import { renderIcon } from '../components.ts';
 import { Html, html, type HtmlValue } from '../html.ts';
 import { getAnchor } from './guest-view.ts';
 import type { NumberedItem, ShareContext } from './share-context.ts';
 import type { ListedSong, SharedSong } from './share-queries.ts';
-import { buildShiftUrl, renderFixedKey, renderKeyControl, renderNotationControl } from './song-controls.ts';
+import {
+  renderActions,
+  renderCapoControl,
+  renderKeyReset,
+  renderFixedKey,
+  renderKeyControl,
+  renderNotationControl,
+} from './song-controls.ts';
 import { renderSongPages } from './song-pages.ts';
 
 /** A song's title is the h2. Tablature scrolls sideways, which a keyboard can do only if it takes the focus. */
@@ -102,18 +103,6 @@ export function renderListedSong(
   });
 }
 
-/** Names the capo or tuning that the chords are written for, with a link to the chords as they sound, and back. */
-function renderCapo(context: ShareContext, anchor: string, { capoFret, shapeKey }: ArrangedSong): Html {
-  const { labels, showShapes, showSoundingChords } = context.messages;
-  const url = context.buildViewUrl(anchor, { prefersNoCapo: capoFret !== 0 });
-  if (capoFret === 0) return renderRemark(html`<a href="${url}">${showShapes}</a>`);
-  const description = [describeCapo(capoFret, labels).join(' '), shapeKey && `${labels.shapes} ${shapeKey}`];
-  return renderRemark(
-    html`<strong>${description.filter(Boolean).join(' · ')}</strong>
-      <a href="${url}">${showSoundingChords}</a>`,
-  );
-}
-
 function renderPagesWithKey(context: ShareContext, song: SharedSong, transpose: number): HtmlValue {
   const { formatPagesKey, labels } = context.messages;
   const notice = song.originalKey ? formatPagesKey(song.originalKey) : labels.fixedKeyPages;
@@ -146,11 +135,10 @@ function renderSheetParts(
     content: [
       renderNotationControl(context, anchor),
       renderNote(item.note),
-      shift !== 0 &&
-        renderRemark(
-          html`<a href="${buildShiftUrl(context, anchor, 0)}">${messages.formatSetlistKey(setlistKey)}</a>`,
-        ),
-      notation === 'chords' && writtenCapoFret !== 0 && renderCapo(context, anchor, arranged),
+      renderActions([
+        notation === 'chords' && writtenCapoFret !== 0 && renderCapoControl(context, anchor, arranged),
+        shift !== 0 && renderKeyReset(context, anchor, setlistKey),
+      ]),
       notation !== view.notation && renderRemark(messages.degreesNeedKey),
       missingNames.length > 0 && renderRemark(messages.formatMissingSections(missingNames.join(', '))),
       new Html(renderSheet(displayLines, WEB_SHEET_TARGET)),
