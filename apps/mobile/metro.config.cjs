@@ -15,5 +15,7 @@ const config = getSentryExpoConfig(__dirname, {
   enableSourceContextInDevelopment: false,
 });
 config.resolver.assetExts.push('txt');
+// The defaults lack `module`. @hookform/resolvers/zod then resolves to CommonJS, and adds a second react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
 
 module.exports = config;
