@@ -33,7 +33,7 @@ defineScreenshots('lineup and singers', { isMainScreen: true }, async (scenario)
   await device.restartApp(`/setlists/${setlistId}`);
   await waitForMessage('lineup.answer.accepted');
   await captureScreen('detail');
-  await getButton(page, /^Bruno,/).click();
+  await getButton(page, /^Bruno /).click();
   await captureScreen('lineup');
   await tapButton('lineup.addGuest');
   await captureScreen('guest');

@@ -1,12 +1,12 @@
 /**
  * On a phone, a screen keeps its layout while another covers it. In a browser the stack sets `display: none`, so
- * a covered list measures its rows as empty and mounts more of them. A transparent pane would keep its
- * controls in the tab order.
+ * a covered list measures its rows as empty and mounts more of them. A phone also detaches an inactive
+ * tab, which a browser only puts behind the active one, and a transparent pane would stay in the tab order.
  */
 export function preserveCoveredScreenLayout(): void {
   const style = document.createElement('style');
   style.textContent = `
     [inert][style*="display: none"] { display: flex !important; visibility: hidden }
-    [data-testid="covered-pane"] { visibility: hidden }`;
+    [style*="z-index: -1"] > [inert], [data-testid="covered-pane"] { visibility: hidden }`;
   document.head.append(style);
 }

@@ -96,6 +96,7 @@ export function SheetToolbar({
   const isWide = useIsWideSheet();
   const showsDegrees = sheet.notation === 'degrees';
   const usesFlats = sheet.accidentals === 'flats';
+  const accidentalsCaption = translate(`sheet.accidentals.caption.${sheet.accidentals}`);
   const toggleAccidentals = useAccidentalsToggle(sheet);
 
   return (
@@ -112,9 +113,9 @@ export function SheetToolbar({
         <View role="toolbar" style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
           <KeyControl sheet={sheet} onKeyPress={onKeyPress} />
           <ToolbarButton
-            aria-label={`${translate('sheet.accidentals')}: ${translate(`sheet.accidentals.${sheet.accidentals}`)}`}
+            aria-label={`${translate('sheet.accidentals')}: ${accidentalsCaption}`}
             onPress={toggleAccidentals}
-            caption={translate(`sheet.accidentals.caption.${sheet.accidentals}`)}
+            caption={accidentalsCaption}
           >
             <Text preset="bodyStrong" color="textMuted" maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}>
               <Text

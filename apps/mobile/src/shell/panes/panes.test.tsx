@@ -1,0 +1,46 @@
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+
+import { cafe, rainRoad, renderLibrary } from '../../../test/render-library.ts';
+import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { pressButton } from '../../../test/user-actions.ts';
+
+// e2e/tablet.spec.ts tests the layout. These tests need the native stack, which a browser does not use.
+
+const TABLET_SIZE = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+
+function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+beforeAll(() => Dimensions.set({ window: TABLET_SIZE, screen: TABLET_SIZE }));
+
+test('a deep link opens the song beside the Library', async () => {
+  await renderSignedInApp({ initialUrl: `/songs/${rainRoad.id}`, documents: { song: [rainRoad] } });
+
+  expect(await findHeading(rainRoad.title)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Rain Road/, selected: true })).toBeOnTheScreen();
+});
+
+test('the detail pane has the focus, so a pedal reaches it', async () => {
+  const { services } = await renderSignedInApp({ initialUrl: '/settings/pedal' });
+  await screen.findByText('Press your pedal');
+
+  await act(async () => services.hardwareKeys.pressKey('PageDown'));
+
+  expect(screen.queryByText('Press your pedal')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('one press of the back button clears the selection after two songs', async () => {
+    await renderLibrary();
+    await pressButton(/^G.*Rain Road/);
+    await findHeading(rainRoad.title);
+    await pressButton(/^Bb.*Café/);
+    await findHeading(cafe.title);
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await findHeading('Choose a song')).toBeOnTheScreen();
+  });
+}
