@@ -128,10 +128,9 @@ export function ChordSheet({
     setRowsOffset(nativeEvent.layout.y);
   }
 
-  // `rowsOffset` is ignored at the top, so that measuring the header changes no row.
   const [startOffset, endOffset] =
     stepIndex === 0 && !canTurnPage
-      ? [0, viewportHeight + TOP_OVERSCAN]
+      ? [0, viewportHeight + TOP_OVERSCAN - rowsOffset]
       : getRenderWindow(stepIndex, viewportHeight, rowsOffset);
   const { startIndex, endIndex } = findRowRange(layout, startOffset, endOffset);
   const rowsProps = { layout, highlightsFlags, onChordPress, onChordLongPress };

@@ -1,4 +1,5 @@
-import { createBackupWriter, type ExportLibrary, type Progress } from '@setlist/song-formats';
+import type { Progress } from '@setlist/song-formats';
+import { createBackupWriter, type ExportLibrary } from '@setlist/song-formats/backup';
 
 import { runSteps, type TaskOptions } from '../run-steps.ts';
 

@@ -1,4 +1,6 @@
-import { IMPORT_LIMITS, ImportError, type ImportFile } from '@setlist/song-formats';
+import type { ImportFile } from '@setlist/song-formats';
+import { ImportError } from '@setlist/song-formats/import-error';
+import { IMPORT_LIMITS } from '@setlist/song-formats/import-limits';
 
 import { createEmitter } from '../emitter.ts';
 import { decodeBase64, encodeBase64 } from './base64.ts';

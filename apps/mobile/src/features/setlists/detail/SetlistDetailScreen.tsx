@@ -39,8 +39,9 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const [keyItemId, setKeyItemId] = useState<string | null>(null);
   const hasOpenedBottomSheet = useHasOpened(
-    [isMenuOpen, isExportMenuOpen, isLineupOpen, addStep, menuItemId, keyItemId].some(Boolean),
+    [isMenuOpen, isExportMenuOpen, isLineupOpen, addStep, menuItemId].some(Boolean),
   );
+  const hasOpenedKeyPicker = useHasOpened(keyItemId !== null);
   const { listRef, scrollToEnd, handleContentSizeChange } = useScrollToEnd<SetlistItemDetail>();
   const openSongPicker = (): void => setAddStep('songs');
   const openLineup = (): void => setIsLineupOpen(true);
@@ -127,13 +128,15 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             onKeyPress={setKeyItemId}
             onClose={() => setMenuItemId(null)}
           />
-          <ItemKeyBottomSheet
-            setlist={setlist}
-            item={listSongItems(setlist.items).find(({ id }) => id === keyItemId)}
-            onClose={() => setKeyItemId(null)}
-          />
           <LineupBottomSheet setlist={setlist} isOpen={isLineupOpen} onClose={() => setIsLineupOpen(false)} />
         </>
+      )}
+      {hasOpenedKeyPicker && (
+        <ItemKeyBottomSheet
+          setlist={setlist}
+          item={listSongItems(setlist.items).find(({ id }) => id === keyItemId)}
+          onClose={() => setKeyItemId(null)}
+        />
       )}
     </Screen>
   );
