@@ -116,7 +116,8 @@ export function ChordSheet({
       : getFlowLinePosition(previousFlow, offset - rowsOffset);
     const nextOffset = rowsOffset + getFlowOffset(flow, linePosition);
     anchorRef.current = { linePosition, offset: nextOffset };
-    if (Math.abs(nextOffset - offset) < 1) return;
+    // The last scroll to the anchor may have stopped short of it with no event, so `offset` cannot skip this one.
+    if (!isAtAnchor && Math.abs(nextOffset - offset) < 1) return;
     scrollRef.current?.scrollTo({ y: nextOffset, animated: false });
     // A pinch can change `layout` again before the scroll event arrives.
     scrollOffset.set(nextOffset);
