@@ -32,7 +32,7 @@ function buildItem(id: string, item: DemoItem, userIds: DemoUserIds): SetlistIte
   if (typeof item === 'string') return buildItem(id, { title: item }, userIds);
   if ('heading' in item)
     return { id, kind: 'heading', title: item.heading, durationSeconds: item.durationSeconds ?? null };
-  const { title, keyOverride = 0, note = null, singer, hasSegue } = item;
+  const { title, keyOverride = 0, note = null, singer, hasSegue, sectionOrder } = item;
   return {
     id,
     kind: 'song',
@@ -41,6 +41,7 @@ function buildItem(id: string, item: DemoItem, userIds: DemoUserIds): SetlistIte
     note,
     singerId: singer && userIds[singer],
     hasSegue,
+    sectionOrder,
   };
 }
 

@@ -17,7 +17,7 @@ import {
 import { seedDemoPages } from './pages.ts';
 import { DEMO_SETLISTS, type DemoSetlist } from './setlists.ts';
 import { DEMO_SONG_NOTES, DEMO_SONGS } from './songs.ts';
-import { buildDemoSuggestion } from './suggestions.ts';
+import { buildSuggestionMutation, DEMO_SUGGESTIONS } from './suggestions.ts';
 import { DEMO_EMAIL, DEMO_USERS, type DemoUserName } from './users.ts';
 
 const LYRICS_DIRECTORY = fileURLToPath(new URL('lyrics', import.meta.url));
@@ -104,9 +104,13 @@ export async function seedDemoData(target: ApiTarget, database: Database): Promi
     userId: clients.marta.userId,
     role: 'admin',
   });
-  await clients.sam.applyMutations(buildDemoSuggestion());
+  for (const suggestion of DEMO_SUGGESTIONS) {
+    await clients[suggestion.author].applyMutations(buildSuggestionMutation(suggestion));
+  }
   // Sam has not answered, so the link shows only the title of his song.
   await clients.demo.createShareLink(deriveDemoId('setlist', 'Harbor Festival'));
+  // This link asks the demo user whether it may show their sheets.
+  await clients.marta.createShareLink(deriveDemoId('setlist', 'Noite de bossa'));
   await clients.bruno.applyMutations({
     name: 'setShareLinkConsent',
     bandId: deriveDemoId('band', 'North'),

@@ -5,7 +5,14 @@ import type { DemoUserName } from './users.ts';
 /** A string is the title of a song in its original key. */
 export type DemoItem =
   | string
-  | { title: string; keyOverride?: number; note?: string; singer?: DemoUserName; hasSegue?: boolean }
+  | {
+      title: string;
+      keyOverride?: number;
+      note?: string;
+      singer?: DemoUserName;
+      hasSegue?: boolean;
+      sectionOrder?: string[];
+    }
   | { heading: string; durationSeconds?: number };
 
 export type DemoPerformer = ({ member: DemoUserName } | { guestName: string }) & {
@@ -151,6 +158,10 @@ export const DEMO_SETLISTS: DemoSetlist[] = [
     name: 'Beginner lessons',
     kind: 'rehearsal',
     owner: 'demo',
-    items: ['Three Chords for Monday', 'Mercy at the Door', 'Rain Road'],
+    items: [
+      'Three Chords for Monday',
+      'Mercy at the Door',
+      { title: 'Rain Road', sectionOrder: ['Verse 1', 'Chorus', 'Chorus'] },
+    ],
   },
 ];
