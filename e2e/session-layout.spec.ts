@@ -11,6 +11,7 @@ import {
   pressPedal,
   seedSongs,
   toggleOption,
+  toggleStageSetting,
 } from './support/session.ts';
 
 const VERSE_COUNT = 10;
@@ -167,9 +168,9 @@ test.describe('the top line stays visible', () => {
     const topLine = await scrollToMiddle(page);
     await page.setViewportSize(LANDSCAPE);
 
-    await toggleOption(page, /Fit to screen/);
+    await toggleStageSetting(page, /Fit to screen/);
     await expect.poll(() => listVisibleLines(page)).toContain(topLine);
-    await toggleOption(page, /Fit to screen/);
+    await toggleStageSetting(page, /Fit to screen/);
 
     await expect.poll(() => listVisibleLines(page)).toContain(topLine);
   });

@@ -37,8 +37,12 @@ defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario)
 
   await tapButton('session.nextSong');
   await tapButton('session.options');
-  await page.getByRole('switch', { name: translate('session.pulse') }).tap();
   await captureScreen('options');
+  await tapRow('session.settings');
+  await page.getByRole('switch', { name: translate('session.pulse') }).tap();
+  await captureScreen('settings');
+  await tapButton('common.close');
+  await tapButton('session.options');
   await tapRow('sheet.key');
   await captureScreen('key');
   await tapButton('common.close');
@@ -59,8 +63,9 @@ defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario)
   await captureScreen('removed');
   await tapButton('session.nextSong');
   await tapButton('session.options');
-  await page.getByRole('switch', { name: translate('session.timed') }).tap();
   await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).tap();
+  await tapRow('session.settings');
+  await page.getByRole('switch', { name: translate('session.timed') }).tap();
   await tapButton('common.close');
   await captureScreen('lyrics-and-notes');
 

@@ -53,6 +53,13 @@ export async function pressPedal(page: Page, key: string) {
 }
 
 /** Opens the options, taps the switch `name` and closes them. */
+export async function toggleStageSetting(page: Page, name: RegExp) {
+  await getButton(page, 'Options').tap();
+  await page.getByRole('button', { name: /^Stage settings/ }).tap();
+  await page.getByRole('switch', { name }).tap();
+  await getButton(page, 'Close').last().tap();
+}
+
 export async function toggleOption(page: Page, name: RegExp) {
   await getButton(page, 'Options').tap();
   await page.getByRole('switch', { name }).tap();

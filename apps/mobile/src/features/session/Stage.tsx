@@ -12,6 +12,7 @@ import { JumpBottomSheet } from './controls/JumpBottomSheet.tsx';
 import { KeyBottomSheet } from './controls/KeyBottomSheet.tsx';
 import { MoreBelowChip } from './controls/MoreBelowChip.tsx';
 import { OptionsBottomSheet } from './controls/OptionsBottomSheet.tsx';
+import { SettingsBottomSheet } from './controls/SettingsBottomSheet.tsx';
 import { StageFooter } from './controls/StageFooter.tsx';
 import { StageHeader } from './controls/StageHeader.tsx';
 import { NoteBottomSheet } from './edits/NoteBottomSheet.tsx';
@@ -120,6 +121,13 @@ export function Stage({
             settings={settings}
             onSettingsChange={onSettingsChange}
             onKeyPickerOpen={() => setOpenBottomSheet('key')}
+          />
+          <SettingsBottomSheet
+            isOpen={openBottomSheet === 'settings'}
+            onClose={closeBottomSheet}
+            song={currentSong?.song}
+            settings={settings}
+            onSettingsChange={onSettingsChange}
           />
           <KeyBottomSheet
             isOpen={openBottomSheet === 'key'}

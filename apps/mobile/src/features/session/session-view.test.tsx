@@ -119,8 +119,11 @@ describe('auto-scroll', () => {
   test('it stops at the end of the song', async () => {
     // Reanimated's `scrollTo` only logs a warning under Jest.
     jest.spyOn(console, 'warn').mockImplementation();
-    const { pressButton, pressOption } = await renderSession(buildShow({ durationSeconds: 5 }));
-    await pressOption('switch', /Scroll by duration/);
+    const { user, pressButton } = await renderSession(buildShow({ durationSeconds: 5 }));
+    await pressButton('Options');
+    await user.press(await screen.findByRole('button', { name: /^Stage settings/ }));
+    await user.press(await screen.findByRole('switch', { name: /Scroll by duration/ }));
+    await pressButton('Close');
     await measureSheet(1000);
 
     await pressButton('Start scrolling');

@@ -49,6 +49,8 @@ export const sessionMessages = {
   'session.fontSize.useForAll': 'Use for all songs',
   'session.twoColumns': 'Two columns',
   'session.twoColumns.hint': 'Two pages side by side',
+  'session.settings': 'Stage settings',
+  'session.settings.hint': 'Fit, scrolling and tempo pulse',
   'session.fit': 'Fit to screen',
   'session.fit.pagesHint': 'Columns and size that show the whole song',
   'session.fit.shrinkHint': 'A little smaller where lines would wrap',

@@ -53,6 +53,8 @@ export const sessionMessages: typeof englishMessages = {
   'session.fontSize.useForAll': 'Usar em todas',
   'session.twoColumns': 'Duas colunas',
   'session.twoColumns.hint': 'Duas páginas lado a lado',
+  'session.settings': 'Ajustes do palco',
+  'session.settings.hint': 'Tela, rolagem e metrônomo visual',
   'session.fit': 'Ajustar à tela',
   'session.fit.pagesHint': 'Colunas e tamanho que mostram a música inteira',
   'session.fit.shrinkHint': 'Diminui um pouco para não quebrar as linhas',

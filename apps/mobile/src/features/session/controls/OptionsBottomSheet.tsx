@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { PagesChoice } from '../../../components/pages/PagesChoice.tsx';
-import { describeTempo } from '../../../components/songs/song-details.ts';
 import { hasTextAndPages } from '../../../data/pages/song-content.ts';
-import { formatSongDuration } from '../../../i18n/duration.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
 import { NoteRows } from '../edits/NoteRows.tsx';
 import { ImageOptions } from '../images/ImageOptions.tsx';
 import type { SessionSettings } from '../session-settings.ts';
 import type { StageController } from '../state/use-stage.ts';
-import { LayoutOptions } from './LayoutOptions.tsx';
+import { FontSizeOptions } from './FontSizeOptions.tsx';
 import { RoleOptions } from './RoleOptions.tsx';
 import { SongOptions } from './SongOptions.tsx';
 
@@ -33,11 +30,10 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
   const translate = useTranslate();
   const { currentSong } = stage;
   const item = stage.queue.currentItem;
-  const song = currentSong?.song;
-  const duration = song?.durationSeconds ? formatSongDuration(song.durationSeconds) : undefined;
 
   return (
     <BottomSheet {...sheetProps} title={translate('session.options')}>
+      {hasBand && <RoleOptions stage={stage} />}
       {currentSong && hasTextAndPages(currentSong.song) && (
         <PagesChoice
           showsPages={stage.showsPages}
@@ -54,7 +50,7 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
         />
       )}
       {currentSong && !stage.showsPages && (
-        <LayoutOptions
+        <FontSizeOptions
           currentSong={currentSong}
           fontSize={currentSong.view.sessionFontSize ?? stage.shownFontSize ?? settings.fontSize}
           settings={settings}
@@ -68,29 +64,18 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
           dispatch={stage.dispatch}
         />
       )}
-      {hasBand && <RoleOptions stage={stage} />}
-      {!stage.showsPages && (
-        <SwitchRow
-          title={translate('session.timed')}
-          subtitle={
-            duration ? translate('session.timed.duration', { duration }) : translate('session.timed.hint')
-          }
-          value={settings.isScrollTimed}
-          onChange={(isScrollTimed) => onSettingsChange({ isScrollTimed })}
-        />
-      )}
       <ListRow
         title={translate('click.title')}
         subtitle={translate('click.hint')}
         hasChevron
         onPress={() => stage.dispatch({ type: 'setBottomSheet', name: 'click' })}
       />
-      <SwitchRow
-        title={translate('session.pulse')}
-        subtitle={song?.bpm ? describeTempo(song, translate) : translate('session.pulse.hint')}
-        value={settings.showsTempoPulse}
+      <ListRow
+        title={translate('session.settings')}
+        subtitle={translate('session.settings.hint')}
+        hasChevron
         hasDivider={false}
-        onChange={(showsTempoPulse) => onSettingsChange({ showsTempoPulse })}
+        onPress={() => stage.dispatch({ type: 'setBottomSheet', name: 'settings' })}
       />
     </BottomSheet>
   );

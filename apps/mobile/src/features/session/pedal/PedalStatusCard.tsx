@@ -27,7 +27,7 @@ function describeStatus(
 ): { tone: Tone; title: string; message: string } {
   if (!testedKey) {
     return {
-      tone: 'accent',
+      tone: 'neutral',
       title: translate('session.pedal.waiting.title'),
       message: translate('session.pedal.waiting.message'),
     };

@@ -20,7 +20,7 @@ import { createQueueState, getAdjacentItem, type QueueState } from '../queue/que
  */
 export type Detachment = 'withinItem' | 'otherItem';
 
-export type BottomSheetName = 'jump' | 'options' | 'key' | 'click';
+export type BottomSheetName = 'jump' | 'options' | 'settings' | 'key' | 'click';
 
 export interface NoteEdit {
   item: QueueSong;

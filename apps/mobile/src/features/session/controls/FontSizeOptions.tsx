@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useClearSongFontSizes } from '../../../data/song-views/use-clear-song-font-sizes.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { SwitchRow } from '../../../ui/forms/SwitchRow.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { usePageFrame } from '../pages/use-page-frame.ts';
-import { getMinFontSize, type SessionSettings } from '../session-settings.ts';
+import type { SessionSettings } from '../session-settings.ts';
 import type { CurrentSong } from '../state/use-current-song.ts';
 import { FontSizeStepper } from './FontSizeStepper.tsx';
 
-interface LayoutOptionsProps {
+interface FontSizeOptionsProps {
   currentSong: CurrentSong;
   /** The size on screen. */
   fontSize: number;
@@ -18,15 +16,14 @@ interface LayoutOptionsProps {
   onSettingsChange: (changes: Partial<SessionSettings>) => void;
 }
 
-/** The text size of the song on screen, and how all songs are fitted. */
-export function LayoutOptions({
+/** The text size of the song on screen. */
+export function FontSizeOptions({
   currentSong,
   fontSize,
   settings,
   onSettingsChange,
-}: LayoutOptionsProps): ReactElement {
+}: FontSizeOptionsProps): ReactElement {
   const translate = useTranslate();
-  const { canPaginate } = usePageFrame();
   const clearSongFontSizes = useClearSongFontSizes();
   const { view, updateView } = currentSong;
   const hasOwnFontSize = view.sessionFontSize !== null;
@@ -55,31 +52,11 @@ export function LayoutOptions({
           />
         }
       />
-      <SwitchRow
-        title={translate('session.fit')}
-        subtitle={translate(canPaginate ? 'session.fit.pagesHint' : 'session.fit.shrinkHint')}
-        value={settings.fitsSongs}
-        onChange={(fitsSongs) => onSettingsChange({ fitsSongs })}
-      />
       {settings.fitsSongs && hasOwnFontSize && (
         <ListRow
           title={translate('session.fit.song')}
           subtitle={translate('session.fit.songHint')}
           onPress={() => updateView({ sessionFontSize: null })}
-        />
-      )}
-      {settings.fitsSongs && !hasOwnFontSize && (
-        <ListRow
-          title={translate('session.fit.minimum')}
-          subtitle={translate('session.fit.minimumHint')}
-          trailing={
-            <FontSizeStepper
-              value={getMinFontSize(settings)}
-              decrementLabel={translate('session.fit.minimum.lower')}
-              incrementLabel={translate('session.fit.minimum.raise')}
-              onChange={(minFontSize) => onSettingsChange({ minFontSize })}
-            />
-          }
         />
       )}
     </>
