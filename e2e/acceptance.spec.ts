@@ -141,14 +141,16 @@ test('6. a member who joined by code sees a song that the owner adds from its sh
   await getButton(anaPage, 'Create a band').click();
   await getField(anaPage, 'Band name').fill('North');
   await getButton(anaPage, 'Create').click();
+  await getButton(anaPage, 'Invite').click();
   const inviteCode = await anaPage.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();
+  await getButton(anaPage, 'Close').click();
 
   await getButton(brunoPage, 'Join with a code').click();
   await getField(brunoPage, 'Invite code').fill(inviteCode);
   await getButton(brunoPage, 'Join').click();
   await getButton(brunoPage, /^Repertoire/).click();
   await expect(getHeading(brunoPage, 'No songs yet')).toBeVisible();
-  await expect(getButton(anaPage, '2 members')).toBeVisible();
+  await expect(getButton(anaPage, /^2 members/)).toBeVisible();
 
   await getButton(anaPage, 'Back').click();
   await anaPage.getByRole('tab', { name: 'Library' }).click();

@@ -8,21 +8,23 @@ const LONG_BAND_NAME = 'Ministério de Louvor da Comunidade Nova Esperança do J
 const LONG_MEMBER_NAME = 'Maria Aparecida dos Santos Albuquerque de Oliveira Neta';
 
 defineScreenshots('demo band', { isMainScreen: true }, async (scenario) => {
-  const { page, translate, tapButton, tapTab, waitForMessage, captureScreen } = scenario;
+  const { page, translate, tapButton, tapRow, tapTab, waitForMessage, captureScreen } = scenario;
   await tapTab('common.tab.bands');
   await waitForMessage('common.songCount', { count: 16 });
   await captureScreen('list');
   await page.getByRole('button', { name: /^North \S/ }).tap();
   await captureScreen('detail');
-  await tapButton('bands.invite.qr');
-  await captureScreen('qr-code');
-  await tapButton('common.close');
-  await tapButton('bands.memberCount', { count: 5 });
+  await tapRow('bands.memberCount', { count: 5 });
   await captureScreen('members');
   await tapButton('common.close');
+  await tapButton('bands.invite.action');
+  await captureScreen('invite');
   await tapButton('bands.invite.regenerate');
   await captureScreen('regenerate-code');
   await tapButton('common.cancel');
+  await tapButton('common.close');
+  await tapButton('lineup.answer.accepted');
+  await captureScreen('detail-answered');
 
   await tapButton('bands.settings');
   await captureScreen('settings-owner');
@@ -71,7 +73,7 @@ defineScreenshots('invited member', { user: 'new' }, async (scenario) => {
   await waitForMessage('bands.join.joined');
   await captureScreen('detail-joined');
   await page.getByRole('status').waitFor({ state: 'detached' });
-  await tapButton('bands.memberCount', { count: 2 });
+  await tapRow('bands.memberCount', { count: 2 });
   await captureScreen('members-long-names');
   await tapButton('common.close');
   await device.restartApp('/bands');
@@ -134,6 +136,7 @@ defineScreenshots('invite toasts', { user: 'new' }, async (scenario) => {
   const { device, account, tapButton, waitForMessage, captureScreen } = scenario;
   const { bandId, inviteCode } = await seedBand(account);
   await device.restartApp(`/bands/${bandId}`);
+  await tapButton('bands.invite.action');
   await tapButton('bands.invite.copy', { code: formatCode(inviteCode) });
   await waitForMessage('bands.invite.copied');
   await captureScreen('code-copied');

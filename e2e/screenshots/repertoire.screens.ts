@@ -16,8 +16,8 @@ defineScreenshots('repertoire', { isMainScreen: true }, async (scenario) => {
   await longPressElement(page.getByRole('button', { name: /^G Rain Road/ }));
   await captureScreen('menu');
   await tapButton('common.close');
-  await tapButton('repertoire.remove.mode');
-  await captureScreen('removing');
+  await tapButton('common.edit');
+  await captureScreen('editing');
   await tapButton('common.done');
 
   await tapButton('common.search');

@@ -25,6 +25,7 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { AttendanceButtons } from './AttendanceButtons.tsx';
 import { ChangeCount } from './ChangeCount.tsx';
 import { useEventDayFormatter, useTimingFormatters } from './setlist-labels.ts';
+import { DateBadge } from './SetlistListRow.tsx';
 
 const READINESS_STYLES = {
   ready: { icon: CircleCheck, color: 'positive' },
@@ -49,14 +50,21 @@ export function NextEventCard({ setlist, isSelected }: NextEventCardProps): Reac
   const { icon, color } = READINESS_STYLES[status];
 
   return (
-    <Card variant="accent" isSelected={isSelected} style={styles.card}>
+    <Card isSelected={isSelected} style={styles.card}>
       <Touchable onPress={() => router.navigate(getSetlistHref(setlist.id))} style={styles.summary}>
-        <Text preset="overline" color="accent">
-          {translate('setlists.next.overline', { day: formatEventDay(setlist) })}
-        </Text>
-        <Text preset="title" numberOfLines={2}>
-          {setlist.name}
-        </Text>
+        <View style={styles.header}>
+          <View aria-hidden>
+            <DateBadge date={setlist.date} isHighlighted />
+          </View>
+          <View style={styles.titles}>
+            <Text preset="overline" color="accent">
+              {translate('setlists.next.overline', { day: formatEventDay(setlist) })}
+            </Text>
+            <Text preset="title" numberOfLines={2}>
+              {setlist.name}
+            </Text>
+          </View>
+        </View>
         <Text preset="secondary" color="textMuted">
           {joinLabels(
             translate(`setlists.kind.${setlist.kind}`),
@@ -67,7 +75,7 @@ export function NextEventCard({ setlist, isSelected }: NextEventCardProps): Reac
         </Text>
         <ChangeCount setlistId={setlist.id} />
       </Touchable>
-      <AttendanceButtons setlist={setlist} fillColor="surfaceRaised" style={styles.answers} />
+      <AttendanceButtons setlist={setlist} style={styles.answers} />
       <View style={styles.footer}>
         <View style={[styles.readiness, undownloadedPageCount === undefined && styles.hidden]}>
           <Icon icon={icon} size={18} color={color} />
@@ -103,12 +111,14 @@ const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
   // The touch target covers the card's padding.
   summary: {
-    gap: SPACING.xs,
-    margin: -SPACING.xl,
+    gap: SPACING.sm,
+    margin: -SPACING.lg,
     marginBottom: 0,
-    padding: SPACING.xl,
+    padding: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1, gap: 2 },
   // When both do not fit on one line, the button takes a line of its own.
   footer: {
     flexDirection: 'row',

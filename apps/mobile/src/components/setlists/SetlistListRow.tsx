@@ -16,19 +16,34 @@ import { preventLineBreaks } from './setlist-labels.ts';
 
 const BADGE_SIZE = 48;
 
-export function DateBadge({ date }: { date: string | null }): ReactElement {
+interface DateBadgeProps {
+  date: string | null;
+  /** Fills the badge with the accent color, for the next event. */
+  isHighlighted?: boolean;
+}
+
+export function DateBadge({ date, isHighlighted = false }: DateBadgeProps): ReactElement {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isHighlighted && styles.highlightedBadge]}>
       {date === null ? (
         <Icon icon={ListMusic} size={20} color="textMuted" />
       ) : (
         <>
-          <Text preset="overline" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          <Text
+            preset="overline"
+            color={isHighlighted ? 'onAccent' : 'textMuted'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {formatDate(date, 'month')}
           </Text>
-          <Text preset="chord" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={styles.day}>
+          <Text
+            preset="chord"
+            color={isHighlighted ? 'onAccent' : 'text'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.day}
+          >
             {formatDate(date, 'day')}
           </Text>
         </>
@@ -95,5 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.badge,
     backgroundColor: colors.surfaceMuted,
   },
+  highlightedBadge: { backgroundColor: colors.accent },
   day: { fontSize: 18, lineHeight: 20 },
 }));

@@ -69,7 +69,7 @@ test('the counts exclude removed songs and other bands', async () => {
 
   const counts = await context.database.read((executor) => countEntries(executor, OTHER_USER_ID, band.id, 0));
 
-  expect(counts).toEqual({ songCount: 3, unvotedCount: 2 });
+  expect(counts).toEqual({ songCount: 3, newCount: 2 });
 });
 
 test('songs added before the last visit do not count as without a vote', async () => {
@@ -79,7 +79,7 @@ test('songs added before the last visit do not count as without a vote', async (
     countEntries(executor, OTHER_USER_ID, band.id, Date.now()),
   );
 
-  expect(counts.unvotedCount).toBe(0);
+  expect(counts.newCount).toBe(0);
 });
 
 test.each([

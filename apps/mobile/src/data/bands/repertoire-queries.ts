@@ -39,7 +39,7 @@ export interface EntrySummary extends EntryVotes {
 export interface RepertoireCounts {
   songCount: number;
   /** The songs that another member added since the last visit, and that have no vote of the user's. */
-  unvotedCount: number;
+  newCount: number;
 }
 
 export interface RepertoireSummary {
@@ -162,6 +162,30 @@ export async function readEntryVotes(executor: Executor, entryId: string): Promi
   return votes ?? null;
 }
 
+/** Reads only the entries added after `visitedAt`. See `RepertoireCounts.newCount`. */
+async function countNewEntries(
+  executor: Executor,
+  userId: string,
+  bandId: string,
+  visitedAt: number,
+): Promise<number> {
+  const row = await executor
+    .select({ newCount: count() })
+    .from(repertoireEntries)
+    .innerJoin(repertoireVotes, VOTES_JOIN)
+    .innerJoin(songs, PLAYABLE_SONG_JOIN)
+    .where(
+      and(
+        eq(repertoireEntries.bandId, bandId),
+        gt(repertoireEntries.addedAt, visitedAt),
+        sql`${repertoireEntries.addedBy} is not ${userId}`,
+        eq(repertoireVotes.ownVote, 0),
+      ),
+    )
+    .get();
+  return row?.newCount ?? 0;
+}
+
 /** Deleted songs are not counted. */
 export async function countEntries(
   executor: Executor,
@@ -169,18 +193,8 @@ export async function countEntries(
   bandId: string,
   visitedAt: number,
 ): Promise<RepertoireCounts> {
-  const isNew = sql`${gt(repertoireEntries.addedAt, visitedAt)} and ${repertoireEntries.addedBy} is not ${userId}`;
-  const counts = await executor
-    .select({
-      songCount: count(),
-      unvotedCount: sql<number>`count(*) filter (where ${repertoireVotes.ownVote} = 0 and ${isNew})`,
-    })
-    .from(repertoireEntries)
-    .innerJoin(repertoireVotes, VOTES_JOIN)
-    .innerJoin(songs, PLAYABLE_SONG_JOIN)
-    .where(eq(repertoireEntries.bandId, bandId))
-    .get();
-  return counts ?? { songCount: 0, unvotedCount: 0 };
+  const { songCount } = await readRepertoireSummary(executor, bandId, '');
+  return { songCount, newCount: await countNewEntries(executor, userId, bandId, visitedAt) };
 }
 
 export function buildRepertoireQuery(options: EntryListOptions): PagedQuery<EntrySummary> {
@@ -202,6 +216,14 @@ export function buildRepertoireSummaryQuery(
     tables: [repertoireEntries, songs],
     read: (executor) => readRepertoireSummary(executor, bandId, searchText),
     keepsPreviousData: true,
+  };
+}
+
+export function buildNewEntryCountQuery(bandId: string, visitedAt: number): DatabaseQuery<number> {
+  return {
+    key: ['newEntryCount', bandId, visitedAt],
+    tables: [repertoireEntries, repertoireVotes, songs],
+    read: (executor, userId) => countNewEntries(executor, userId, bandId, visitedAt),
   };
 }
 

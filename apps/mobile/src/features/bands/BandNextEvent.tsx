@@ -7,25 +7,17 @@ import { ChangeCount } from '../../components/setlists/ChangeCount.tsx';
 import { LineupStrip } from '../../components/setlists/LineupStrip.tsx';
 import { useEventDayFormatter } from '../../components/setlists/setlist-labels.ts';
 import { DateBadge } from '../../components/setlists/SetlistListRow.tsx';
-import { useScheduleDate } from '../../components/setlists/use-today.ts';
-import { groupBySchedule } from '../../data/setlists/setlist-schedule.ts';
-import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
+import type { SetlistSummary } from '../../data/setlists/setlist-queries.ts';
 import { getSetlistHref } from '../../navigation/routes.ts';
 import { joinLabels } from '../../ui/join-labels.ts';
 import { Card } from '../../ui/lists/Card.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 
-/** The band's next event that has a lineup. Renders nothing when there is none. */
-export function BandNextEvent({ bandId }: { bandId: string }): ReactElement | null {
+/** An event with its lineup, which asks for the user's answer. */
+export function BandNextEvent({ setlist }: { setlist: SetlistSummary }): ReactElement {
   const router = useRouter();
-  const scheduleDate = useScheduleDate();
   const formatEventDay = useEventDayFormatter();
-  const { data: setlists = [] } = useSetlistSummaries();
-  const candidates = setlists.filter((setlist) => setlist.bandId === bandId && setlist.lineup.length > 0);
-  const [setlist] = groupBySchedule(candidates, scheduleDate).upcoming;
-  if (!setlist) return null;
-
   const openSetlist = (): void => router.navigate(getSetlistHref(setlist.id));
   return (
     <Card style={styles.card}>
@@ -33,13 +25,13 @@ export function BandNextEvent({ bandId }: { bandId: string }): ReactElement | nu
         title={setlist.name}
         subtitle={joinLabels(formatEventDay(setlist), setlist.venue)}
         detail={<ChangeCount setlistId={setlist.id} />}
-        leading={<DateBadge date={setlist.date} />}
+        leading={<DateBadge date={setlist.date} isHighlighted />}
         hasChevron
         hasDivider={false}
         onPress={openSetlist}
       />
       <LineupStrip setlist={setlist} backgroundColor="surface" onPress={openSetlist} />
-      <AttendanceButtons setlist={setlist} />
+      <AttendanceButtons setlist={setlist} isMainAction />
     </Card>
   );
 }

@@ -2,7 +2,8 @@ export const repertoireMessages = {
   'repertoire.title': 'Repertoire',
   'repertoire.rehearsal': 'Rehearsal',
   'repertoire.summary':
-    '{songCount, plural, =0 {Add the first songs} one {# song} other {# songs}}{unvotedCount, plural, =0 {} other { · # without your vote}}',
+    '{songCount, plural, =0 {No songs} one {# song} other {# songs}}{newCount, plural, =0 {} other { · # new}}',
+  'repertoire.new': 'New',
   'repertoire.addSongs': 'Add songs',
   'repertoire.closeSearch': 'Close search',
   'repertoire.empty.title': 'No songs yet',
@@ -23,7 +24,6 @@ export const repertoireMessages = {
   'repertoire.options': 'Song options',
   'repertoire.rehearseFromHere': 'Rehearse from here',
   'repertoire.remove': 'Remove from repertoire',
-  'repertoire.remove.mode': 'Remove songs',
   'repertoire.remove.song': 'Remove {title}',
   'repertoire.remove.notAllowed': 'Only whoever added it, the band’s owner or an admin can remove it.',
   'repertoire.remove.title': 'Remove “{title}”?',

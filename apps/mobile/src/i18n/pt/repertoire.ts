@@ -4,7 +4,8 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.title': 'Repertório',
   'repertoire.rehearsal': 'Ensaio',
   'repertoire.summary':
-    '{songCount, plural, =0 {Adicione as primeiras músicas} one {# música} other {# músicas}}{unvotedCount, plural, =0 {} other { · # sem o seu voto}}',
+    '{songCount, plural, =0 {Sem músicas} one {# música} other {# músicas}}{newCount, plural, =0 {} one { · # nova} other { · # novas}}',
+  'repertoire.new': 'Nova',
   'repertoire.addSongs': 'Adicionar músicas',
   'repertoire.closeSearch': 'Fechar busca',
   'repertoire.empty.title': 'Nenhuma música ainda',
@@ -25,7 +26,6 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.options': 'Opções da música',
   'repertoire.rehearseFromHere': 'Ensaiar a partir daqui',
   'repertoire.remove': 'Remover do repertório',
-  'repertoire.remove.mode': 'Remover músicas',
   'repertoire.remove.song': 'Remover {title}',
   'repertoire.remove.notAllowed': 'Só quem adicionou, é responsável pela banda ou é admin pode remover.',
   'repertoire.remove.title': 'Remover “{title}”?',

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { PlayedDate } from '../../../components/setlists/PlayedDate.tsx';
-import { useAccount } from '../../../data/account/account-context.ts';
-import { useFindMemberMark } from '../../../data/bands/member-marks.ts';
 import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { useOpenSong } from '../../../navigation/use-open-song.ts';
@@ -13,17 +11,23 @@ import { Text } from '../../../ui/Text.tsx';
 
 interface RepertoireEntryRowProps {
   entry: EntrySummary;
+  isNew: boolean;
   control: ReactNode;
+  /** Without the button, a long press opens the menu. */
+  hasMenuButton: boolean;
   onOpenMenu: () => void;
 }
 
-export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEntryRowProps): ReactElement {
+export function RepertoireEntryRow({
+  entry,
+  isNew,
+  control,
+  hasMenuButton,
+  onOpenMenu,
+}: RepertoireEntryRowProps): ReactElement {
   const translate = useTranslate();
   const openSong = useOpenSong();
   const isSelected = useSelectedRoute()?.params?.songId === entry.songId;
-  const { userId } = useAccount();
-  const findMemberMark = useFindMemberMark();
-  const author = entry.addedBy && entry.addedBy !== userId ? findMemberMark(entry.addedBy) : undefined;
   if (entry.isSongRemoved) {
     return (
       <ListRow
@@ -34,27 +38,27 @@ export function RepertoireEntryRow({ entry, control, onOpenMenu }: RepertoireEnt
       />
     );
   }
+  const newSubtitle = (
+    <>
+      <Text preset="secondary" color="accent">
+        {translate('repertoire.new')}
+      </Text>
+      {entry.artistName && ` · ${entry.artistName}`}
+    </>
+  );
   return (
     <ListRow
       title={entry.title}
-      subtitle={entry.artistName}
+      subtitle={isNew ? newSubtitle : entry.artistName}
       leading={<KeyBadge keyName={entry.originalKey} />}
-      detail={
-        <>
-          {author && (
-            <Text preset="caption" color="textMuted" numberOfLines={2}>
-              {translate('repertoire.addedBy', { name: author.name })}
-            </Text>
-          )}
-          {entry.lastPlayedDate !== undefined && <PlayedDate date={entry.lastPlayedDate} />}
-        </>
-      }
+      detail={entry.lastPlayedDate !== undefined && <PlayedDate date={entry.lastPlayedDate} />}
       trailing={control}
       accessibilityActions={[{ name: 'longpress', label: translate('repertoire.options') }]}
       onAccessibilityAction={onOpenMenu}
       isSelected={isSelected}
       onPress={() => openSong({ id: entry.songId })}
       onLongPress={onOpenMenu}
+      onMenuPress={hasMenuButton ? onOpenMenu : undefined}
     />
   );
 }

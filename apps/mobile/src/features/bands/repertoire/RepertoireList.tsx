@@ -6,14 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { NoSongsFound } from '../../../components/song-list/NoSongsFound.tsx';
 import { useAccount } from '../../../data/account/account-context.ts';
-import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
+import { buildNewEntryCountQuery, type EntrySummary } from '../../../data/bands/repertoire-queries.ts';
 import type { RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
+import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { List } from '../../../ui/lists/List.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
-import { canRemoveEntry } from './repertoire-rules.ts';
+import { canRemoveEntry, isNewEntry } from './repertoire-rules.ts';
 import { RepertoireEntryMenu } from './RepertoireEntryMenu.tsx';
 import { RepertoireEntryRow } from './RepertoireEntryRow.tsx';
 import { SortBar } from './SortBar.tsx';
@@ -27,8 +28,10 @@ interface RepertoireListProps {
   searchText: string;
   sort: RepertoireSort;
   isOrderOutdated: boolean;
-  /** Replaces the vote controls with remove buttons. */
-  isRemoving: boolean;
+  /** Replaces each row's votes with its remove and menu buttons. */
+  isEditing: boolean;
+  /** The entries that bandmates added after this time are new. */
+  previousVisitAt: number;
   actions: RepertoireActions;
   onSortChange: (sort: RepertoireSort) => void;
   /** Called for each touch, and for each vote, which a screen reader casts without a touch. */
@@ -61,7 +64,6 @@ function RemoveButton({ band, entry, onPress }: RemoveButtonProps): ReactElement
   }
   return (
     <IconButton
-      variant="muted"
       icon={CircleMinus}
       color="danger"
       label={translate('repertoire.remove.song', { title: entry.title })}
@@ -78,13 +80,16 @@ export function RepertoireList({
   searchText,
   sort,
   isOrderOutdated,
-  isRemoving,
+  isEditing,
+  previousVisitAt,
   actions,
   onSortChange,
   onInteraction,
   onEndReached,
 }: RepertoireListProps): ReactElement {
   const translate = useTranslate();
+  const { userId } = useAccount();
+  const { data: newCount = 0 } = useDatabaseQuery(buildNewEntryCountQuery(band.id, previousVisitAt));
   const listRef = useRef<FlashListRef<EntrySummary>>(null);
   const [menuEntry, setMenuEntry] = useState<EntrySummary | null>(null);
   const removedEntries = entries.filter((entry) => entry.isSongRemoved);
@@ -97,12 +102,20 @@ export function RepertoireList({
     entry.isSongRemoved ? actions.deleteEntries([entry]) : actions.removeEntry(entry);
   function renderEntry({ item: entry }: { item: EntrySummary }): ReactElement {
     const control =
-      entry.isSongRemoved || isRemoving ? (
+      entry.isSongRemoved || isEditing ? (
         <RemoveButton band={band} entry={entry} onPress={() => removeEntry(entry)} />
       ) : (
         <VoteControl entry={entry} onVote={onInteraction} />
       );
-    return <RepertoireEntryRow entry={entry} control={control} onOpenMenu={() => setMenuEntry(entry)} />;
+    return (
+      <RepertoireEntryRow
+        entry={entry}
+        isNew={isNewEntry(entry, previousVisitAt, userId)}
+        hasMenuButton={isEditing}
+        control={control}
+        onOpenMenu={() => setMenuEntry(entry)}
+      />
+    );
   }
 
   if (entries.length === 0) return <NoSongsFound searchText={searchText} />;
@@ -118,7 +131,7 @@ export function RepertoireList({
   return (
     <>
       <SortBar
-        songCount={songCount}
+        counts={{ songCount, newCount: searchText === '' ? newCount : 0 }}
         sort={sort}
         isOrderOutdated={isOrderOutdated}
         onSortChange={onSortChange}

@@ -144,7 +144,7 @@ describe('order', () => {
     const { user } = await renderBand(`/bands/${band.id}`, {
       repertoireEntry: [buildEntry(band, blue, { addedAt: Date.now() + 1000 })],
     });
-    await user.press(await findButton(/1 without your vote/));
+    await user.press(await findButton(/1 new$/));
     await expectRows('Blue: 0');
 
     await user.press(await findButton('Back'));
@@ -211,10 +211,28 @@ describe('entries', () => {
   test("a member cannot remove another member's entry", async () => {
     const { user } = await renderRepertoire();
 
-    await user.press(await findButton('Remove songs'));
+    await user.press(await findButton('Edit'));
 
     expect(await findButton('Remove Autumn')).toBeEnabled();
     expect(await findButton('Remove Blue')).toBeDisabled();
+  });
+
+  test("Edit shows the button of each row's menu, which says who added the song", async () => {
+    const { user } = await renderRepertoire();
+
+    await user.press(await findButton('Edit'));
+    await user.press(await findButton('More options for Blue'));
+
+    expect(await screen.findByText('Added by Bruno')).toBeOnTheScreen();
+  });
+
+  test("a bandmate's new song is marked and counted during the visit", async () => {
+    await renderBand(REPERTOIRE_URL, {
+      repertoireEntry: [buildEntry(band, blue, { addedAt: Date.now() + 1000 })],
+    });
+
+    expect(await findButton(/Blue\s*New/)).toBeOnTheScreen();
+    expect(await screen.findByText('1 song · 1 new')).toBeOnTheScreen();
   });
 
   test('any member cleans up a removed song', async () => {

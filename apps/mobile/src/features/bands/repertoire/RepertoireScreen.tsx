@@ -5,7 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SongPickerBottomSheet } from '../../../components/song-list/SongPickerBottomSheet.tsx';
 import { SongSearchField } from '../../../components/song-list/SongSearchField.tsx';
@@ -38,7 +38,7 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
   const translate = useTranslate();
   const [sort, updateSort] = useLocalValue(REPERTOIRE_SORT);
   const [searchText, setSearchText] = useState<string | null>(null);
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const listOptions = { bandId: band.id, sort, searchText: searchText ?? '' };
   const { entries, isError, isOrderOutdated, loadMore, freezeOrder, updateOrder } =
@@ -54,7 +54,9 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
   const hasEntries = latestAddedAt !== null;
   const isSearching = hasEntries && searchText !== null;
 
-  const [, recordVisit] = useRepertoireVisit(band);
+  const [visitedAt, recordVisit] = useRepertoireVisit(band);
+  // Read on mount, so that the new songs stay marked during this visit.
+  const [previousVisitAt] = useState(visitedAt);
   const handleEntriesShown = useEffectEvent(recordVisit);
   useEffect(() => handleEntriesShown(latestAddedAt ?? 0), [latestAddedAt]);
 
@@ -65,7 +67,7 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
 
   function openPicker(): void {
     setSearchText(null);
-    setIsRemoving(false);
+    setIsEditing(false);
     setIsPickerOpen(true);
   }
 
@@ -92,7 +94,8 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
         searchText={listOptions.searchText}
         sort={sort}
         isOrderOutdated={isOrderOutdated}
-        isRemoving={isRemoving}
+        isEditing={isEditing}
+        previousVisitAt={previousVisitAt}
         actions={actions}
         onSortChange={changeSort}
         onInteraction={freezeOrder}
@@ -109,30 +112,21 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
         isSelected={isSearching}
         onPress={() => setSearchText(isSearching ? null : '')}
       />
-      <IconButton
-        icon={CircleMinus}
-        label={translate('repertoire.remove.mode')}
-        isSelected={isRemoving}
-        onPress={() => setIsRemoving(!isRemoving)}
-      />
       <IconButton icon={Plus} label={translate('repertoire.addSongs')} onPress={openPicker} />
     </>
-  );
-  const mainButton = isRemoving ? (
-    <Button label={translate('common.done')} onPress={() => setIsRemoving(false)} />
-  ) : (
-    <Button
-      icon={Play}
-      label={translate('repertoire.rehearsal')}
-      isDisabled={summary?.songCount === 0}
-      onPress={actions.startRehearsal}
-    />
   );
   // The sync banner is under the list: above it, the first offline vote would move every row.
   const footer = (
     <>
       <SyncIndicator />
-      {hasEntries && !isSearching && mainButton}
+      {hasEntries && !isSearching && (
+        <Button
+          icon={Play}
+          label={translate('repertoire.rehearsal')}
+          isDisabled={summary?.songCount === 0}
+          onPress={actions.startRehearsal}
+        />
+      )}
     </>
   );
   return (
@@ -150,7 +144,19 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
       {isSearching ? (
         <SongSearchField autoFocus value={searchText} onChangeText={setSearchText} />
       ) : (
-        <ScreenTitle overline={band.name} title={translate('repertoire.title')} />
+        <View style={styles.titleRow}>
+          <View style={styles.title}>
+            <ScreenTitle overline={band.name} title={translate('repertoire.title')} />
+          </View>
+          {hasEntries && (
+            <Button
+              variant="text"
+              size="compact"
+              label={translate(isEditing ? 'common.done' : 'common.edit')}
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          )}
+        </View>
       )}
       {renderContent()}
       <SongPickerBottomSheet
@@ -168,4 +174,8 @@ export function RepertoireScreen(): ReactElement {
   return <BandRoute component={BandRepertoire} />;
 }
 
-const styles = StyleSheet.create({ searchContent: { paddingTop: SPACING.sm, gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  title: { flex: 1 },
+  searchContent: { paddingTop: SPACING.sm, gap: SPACING.xs },
+});

@@ -7,6 +7,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { RepertoireCounts } from '../../../data/bands/repertoire-queries.ts';
 import { REPERTOIRE_SORTS, type RepertoireSort } from '../../../data/bands/repertoire-sort.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Chip } from '../../../ui/Chip.tsx';
@@ -26,14 +27,14 @@ const SORT_ICONS = {
 };
 
 interface SortBarProps {
-  songCount: number;
+  counts: RepertoireCounts;
   sort: RepertoireSort;
   isOrderOutdated: boolean;
   onSortChange: (sort: RepertoireSort) => void;
 }
 
 /** Always one line high, because a change of its height would move the rows under it. */
-export function SortBar({ songCount, sort, isOrderOutdated, onSortChange }: SortBarProps): ReactElement {
+export function SortBar({ counts, sort, isOrderOutdated, onSortChange }: SortBarProps): ReactElement {
   const translate = useTranslate();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const sortLabel = translate(`repertoire.sort.${sort}`);
@@ -47,7 +48,7 @@ export function SortBar({ songCount, sort, isOrderOutdated, onSortChange }: Sort
         </Touchable>
       ) : (
         <Text preset="secondary" color="textMuted" numberOfLines={1} style={styles.count}>
-          {translate('common.songCount', { count: songCount })}
+          {translate('repertoire.summary', { ...counts })}
         </Text>
       )}
       <Chip

@@ -59,6 +59,7 @@ export function VoteControl({ entry, onVote }: VoteControlProps): ReactElement {
       {renderButton('against')}
       <Text
         aria-label={translate('repertoire.vote.score', { title: entry.title, score })}
+        color={votes.score === 0 ? 'textMuted' : 'text'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={styles.score}
       >

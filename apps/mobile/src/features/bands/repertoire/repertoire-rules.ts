@@ -7,6 +7,11 @@ export function toggleVote(ownVote: VoteValue, value: -1 | 1): VoteValue {
   return ownVote === value ? 0 : value;
 }
 
+/** Returns whether another member added `entry` after `visitedAt`, and the user has not voted on it. */
+export function isNewEntry(entry: EntrySummary, visitedAt: number, userId: string): boolean {
+  return entry.addedAt > visitedAt && entry.addedBy !== userId && entry.ownVote === 0;
+}
+
 /** Applies to an entry whose song exists. Any member may clean up a removed song. */
 export function canRemoveEntry(entry: EntrySummary, band: Band, userId: string): boolean {
   return entry.addedBy === userId || hasBandPermission(getBandRole(band, userId), 'removeAnyRepertoireEntry');
