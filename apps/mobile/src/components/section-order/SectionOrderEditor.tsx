@@ -185,5 +185,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
   },
   banner: { marginTop: SPACING.md },
-  hint: { flex: 1, textAlign: 'center' },
+  hint: { flex: 1, paddingVertical: SPACING.sm, textAlign: 'center' },
 }));

@@ -5,8 +5,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
+import { useScheduleDate } from '../../components/setlists/use-today.ts';
 import { FirstSyncState } from '../../components/sync/FirstSyncState.tsx';
 import { useBands } from '../../data/bands/use-bands.ts';
+import { groupBySchedule } from '../../data/setlists/setlist-schedule.ts';
 import { buildSetlistSearchQuery } from '../../data/setlists/setlist-search.ts';
 import { useSetlistSummaries } from '../../data/setlists/use-setlist.ts';
 import { useHasCompletedFirstSync } from '../../data/sync/use-sync-status.ts';
@@ -30,6 +32,7 @@ type BandFilter = string | null | undefined;
 export function SetlistsScreen(): ReactElement {
   const translate = useTranslate();
   const router = useRouter();
+  const scheduleDate = useScheduleDate();
   const query = useSetlistSummaries();
   const hasCompletedFirstSync = useHasCompletedFirstSync();
   const { data: bands = [] } = useBands();
@@ -48,6 +51,8 @@ export function SetlistsScreen(): ReactElement {
   const setlists = query.data
     ?.filter(({ bandId }) => filter === undefined || bandId === filter)
     .filter(({ id }) => !matches || matches.has(id));
+  const contentHasMainAction =
+    !setlists?.length || groupBySchedule(setlists, scheduleDate).upcoming.length > 0;
   const openNewSetlist = (): void => router.navigate(getNewSetlistHref(filter));
 
   function renderContent(): ReactElement {
@@ -84,7 +89,7 @@ export function SetlistsScreen(): ReactElement {
           actions={
             <IconButton
               icon={Plus}
-              variant={query.isError || setlists?.length === 0 ? 'muted' : 'filled'}
+              variant={contentHasMainAction ? 'muted' : 'filled'}
               label={translate('setlists.new')}
               onPress={openNewSetlist}
             />

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Action } from '../action.ts';
@@ -54,6 +54,7 @@ interface ActionMenuProps {
   title: string;
   subtitle?: string;
   actions: readonly MenuAction[];
+  footer?: ReactNode;
 }
 
 /** A sheet of actions. It calls `onClose` before the chosen action, so that action can open another sheet. */

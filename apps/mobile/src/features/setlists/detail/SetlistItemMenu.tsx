@@ -30,6 +30,7 @@ import { buildSessionHref } from '../../../navigation/session-route.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/overlay/ActionMenu.tsx';
 import { HeadingBottomSheet, type HeadingRequest } from './HeadingBottomSheet.tsx';
 import { ItemOrderBottomSheet } from './ItemOrderBottomSheet.tsx';
+import { MoveButtons } from './MoveButtons.tsx';
 import { NoteBottomSheet } from './NoteBottomSheet.tsx';
 import { useHeadingRequests } from './use-heading-requests.ts';
 import { useItemActions } from './use-item-actions.ts';
@@ -126,24 +127,17 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
     return [
       ...(target.kind === 'song' ? listSongActions(target) : listHeadingActions(target)),
       {
-        icon: ArrowUp,
-        label: translate('setlists.item.moveUp'),
-        isDisabled: index === 0,
-        onPress: () => moveItem(items, index, index - 1),
-      },
-      {
-        icon: ArrowDown,
-        label: translate('setlists.item.moveDown'),
-        isDisabled: index === items.length - 1,
-        onPress: () => moveItem(items, index, index + 1),
-      },
-      {
         icon: CircleMinus,
         label: translate('setlists.item.remove'),
         isDestructive: true,
         onPress: () => removeItem(target),
       },
     ];
+  }
+
+  function moveItemTo(targetIndex: number): void {
+    onClose();
+    void moveItem(items, index, targetIndex);
   }
 
   return (
@@ -153,6 +147,7 @@ export function SetlistItemMenu({ setlist, item, onKeyPress, onClose }: SetlistI
         title={item ? getItemTitle(item, translate) : ''}
         subtitle={item?.kind === 'song' ? (item.note ?? item.song?.artistName ?? undefined) : undefined}
         actions={item ? listActions(item) : []}
+        footer={<MoveButtons index={index} itemCount={items.length} onMove={moveItemTo} />}
         onClose={onClose}
       />
       <SongPickerBottomSheet

@@ -60,12 +60,12 @@ export function SetlistOverview({ setlist, unseen, onLineupPress }: SetlistOverv
             {joinLabels(band?.name ?? translate('setlists.personal'), venue, formatSummary(getTiming(items)))}
           </Text>
         </View>
+        {band && <LedSessionCards bandId={band.id} setlistId={setlist.id} />}
         <LineupStrip setlist={setlist} backgroundColor="background" onPress={onLineupPress} />
         <AttendanceButtons setlist={setlist} />
         {unseen && <ChangesBanner {...unseen} />}
-        <ShareLinkNotices setlist={setlist} />
         {setlist.notes ? <SetlistNotes notes={setlist.notes} /> : null}
-        {band && <LedSessionCards bandId={band.id} setlistId={setlist.id} />}
+        <ShareLinkNotices setlist={setlist} />
         {removedCount > 0 && (
           <Banner
             message={translate('setlists.cleanUp.message', { count: removedCount })}

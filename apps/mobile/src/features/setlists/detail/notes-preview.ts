@@ -1,5 +1,5 @@
-const MAX_LINE_COUNT = 4;
-const MAX_LENGTH = 160;
+const MAX_LINE_COUNT = 2;
+const MAX_LENGTH = 90;
 
 /** Returns `notes` itself when it is short, and otherwise its first whole words with an ellipsis. */
 export function getNotesPreview(notes: string): string {

@@ -66,6 +66,13 @@ export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFor
         autoFocus={isNew}
         returnKeyType="done"
       />
+      <Controller
+        control={control}
+        name="bandId"
+        render={({ field: { value, onChange } }) => (
+          <BandField value={value} isReadOnly={!isNew} onChange={onChange} />
+        )}
+      />
       <View style={styles.field}>
         <Text preset="secondaryStrong">{translate('setlists.form.kind')}</Text>
         <Controller
@@ -97,13 +104,6 @@ export function SetlistForm({ title, initialSetlist, isNew, onSave }: SetlistFor
         label={translate('setlists.form.venue')}
         maxLength={LIMITS.venueLength}
         returnKeyType="done"
-      />
-      <Controller
-        control={control}
-        name="bandId"
-        render={({ field: { value, onChange } }) => (
-          <BandField value={value} isReadOnly={!isNew} onChange={onChange} />
-        )}
       />
       <FormTextField
         control={control}

@@ -7,7 +7,12 @@ import { useAccount } from '../../../data/account/account-context.ts';
 import type { SetlistDetail } from '../../../data/setlists/setlist-items.ts';
 import { listHiddenSongs } from '../../../data/share-links/hidden-songs.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
-import { Banner } from '../../../ui/feedback/Banner.tsx';
+import { StyleSheet, View } from 'react-native';
+import { useIsAnswerPending } from '../../../components/setlists/use-is-answer-pending.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Icon } from '../../../ui/Icon.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
 import { ConsentCard } from './ConsentCard.tsx';
 import { ShareLinkBottomSheet } from './ShareLinkBottomSheet.tsx';
 
@@ -23,6 +28,8 @@ function LiveLinkNotices({ setlist, link, onManagePress }: LiveLinkNoticesProps)
   const waitingGroups = listHiddenSongs(setlist, link.createdBy).filter(
     ({ member }) => member && !member.hasAnsweredShareLinks,
   );
+  // One question at a time: the lineup's comes first.
+  const isAnswerPending = useIsAnswerPending(setlist);
   const ownGroup = waitingGroups.find(({ ownerId }) => ownerId === userId);
   const linkLabel = translate('shareLinks.banner', { date: link.endLabel });
   const waitingLabel =
@@ -35,12 +42,21 @@ function LiveLinkNotices({ setlist, link, onManagePress }: LiveLinkNoticesProps)
     });
   return (
     <>
-      <Banner
-        icon={Link}
-        message={waitingLabel ? `${linkLabel}\n${waitingLabel}` : linkLabel}
-        action={{ label: translate('shareLinks.banner.action'), onPress: onManagePress }}
-      />
-      {setlist.band && ownGroup && <ConsentCard band={setlist.band} titles={ownGroup.titles} />}
+      <View style={styles.line}>
+        <Icon icon={Link} size={14} color="textMuted" />
+        <Text preset="caption" color="textMuted" style={styles.label}>
+          {waitingLabel ? `${linkLabel}\n${waitingLabel}` : linkLabel}
+        </Text>
+        <Button
+          variant="text"
+          size="compact"
+          label={translate('shareLinks.banner.action')}
+          onPress={onManagePress}
+        />
+      </View>
+      {setlist.band && ownGroup && !isAnswerPending && (
+        <ConsentCard band={setlist.band} titles={ownGroup.titles} />
+      )}
     </>
   );
 }
@@ -57,3 +73,9 @@ export function ShareLinkNotices({ setlist }: { setlist: SetlistDetail }): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target overlaps the gaps around the line.
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: -SPACING.sm },
+  label: { flex: 1 },
+});

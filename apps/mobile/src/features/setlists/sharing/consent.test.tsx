@@ -1,4 +1,4 @@
-import type { BandMember } from '@setlist/protocol';
+import type { BandMember, Performer } from '@setlist/protocol';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -33,6 +33,7 @@ async function renderLinkedBand({
   createdBy = OTHER_USER_ID as string | null,
   answer = {} as Partial<BandMember>,
   isOffline = false,
+  lineup = [] as Performer[],
 }) {
   const app = await renderSignedInApp({
     initialUrl,
@@ -40,7 +41,7 @@ async function renderLinkedBand({
     documents: {
       band: [{ ...band, members: band.members.map((member) => ({ ...member, ...answer })) }],
       song: [ownSong, bandmateSong],
-      setlist: [{ ...setlist, shareLink: createdBy ? buildShareLink({ createdBy }) : null }],
+      setlist: [{ ...setlist, lineup, shareLink: createdBy ? buildShareLink({ createdBy }) : null }],
     },
   });
   const expectAnswer = (expected: Partial<BandMember>) =>
@@ -60,6 +61,16 @@ describe('the setlist', () => {
 
     await expectAnswer(expected);
     await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
+  });
+
+  test("asks a member only after they have answered the lineup's question", async () => {
+    await renderLinkedBand({ lineup: [{ id: USER_ID, guestName: null, part: null, attendance: 'pending' }] });
+    await screen.findByText(/^Shared by link/);
+    expect(screen.queryByText(QUESTION)).toBeNull();
+
+    await pressButton('I’m in');
+
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
   });
 
   test('asks nobody while it has no link', async () => {
