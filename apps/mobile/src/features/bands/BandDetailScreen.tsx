@@ -1,6 +1,5 @@
 import { getBandRole, type Band } from '@setlist/protocol';
 import { router } from 'expo-router';
-import Music from 'lucide-react-native/icons/music';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

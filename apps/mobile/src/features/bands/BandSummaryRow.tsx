@@ -6,10 +6,11 @@ import { IconBadge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { usePaneWidth } from '../../ui/screen/pane.ts';
-import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../ui/tokens.ts';
+import { SPACING } from '../../ui/tokens.ts';
 
-/** In a narrower screen, or with larger text, the icon leaves too little width for the title. */
+/** Screen widths at 100% system text. Below each, that part would leave too little width for the title. */
 const MIN_WIDTH_FOR_ICON = 375;
+const MIN_WIDTH_FOR_INLINE_BUTTON = 300;
 
 interface BandSummaryRowProps {
   icon: LucideIcon;
@@ -21,9 +22,9 @@ interface BandSummaryRowProps {
 
 /** A row of Band detail with a button at its end. With large text, the button is under the row. */
 export function BandSummaryRow({ icon, buttonProps, ...rowProps }: BandSummaryRowProps): ReactElement {
-  const width = usePaneWidth();
   const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const scaledWidth = usePaneWidth() / fontScale;
+  const isStacked = scaledWidth < MIN_WIDTH_FOR_INLINE_BUTTON;
   const button = buttonProps && (
     <Button {...buttonProps} size="compact" style={isStacked ? styles.stackedButton : styles.inlineButton} />
   );
@@ -32,7 +33,7 @@ export function BandSummaryRow({ icon, buttonProps, ...rowProps }: BandSummaryRo
       <ListRow
         {...rowProps}
         maxLineCount={0}
-        leading={width / fontScale >= MIN_WIDTH_FOR_ICON && <IconBadge icon={icon} />}
+        leading={scaledWidth >= MIN_WIDTH_FOR_ICON && <IconBadge icon={icon} />}
         trailing={!isStacked && button}
         hasDivider={!isStacked}
       />

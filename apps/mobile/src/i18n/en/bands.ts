@@ -52,7 +52,7 @@ export const bandsMessages = {
   'bands.invite.shareFailed': 'Could not share the invite. Copy the code instead.',
   'bands.invite.message': 'Join {name} on Chord Sheet Setlist with the invite code {code}, or open {link}',
   'bands.invite.qr.image': 'QR code of the invite',
-  'bands.invite.qr.hint': 'They point their camera here, or type the code in the app.',
+  'bands.invite.qr.hint': 'They scan this, or type the code in the app.',
   'bands.invite.regenerate': 'Get a new code',
   'bands.invite.regenerate.title': 'Get a new invite code?',
   'bands.invite.regenerate.message':

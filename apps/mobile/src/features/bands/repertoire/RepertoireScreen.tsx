@@ -1,5 +1,4 @@
 import type { Band } from '@setlist/protocol';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,7 +1,5 @@
 import { listPeople, type HeadingItem } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Copy from 'lucide-react-native/icons/copy';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
