@@ -13,8 +13,9 @@ export interface LibraryScope {
 /** Returns the scopes that apply to this user, All first. */
 export function useLibraryScopes(songCount: number): [LibraryScope, ...LibraryScope[]] {
   const translate = useTranslate();
-  const { data: bands = [] } = useBands();
   const [songIds] = useLocalValue(RECENT_SONG_IDS);
+  // React Compiler cannot memoize the result if another hook follows this default value.
+  const { data: bands = [] } = useBands();
   const recent = {
     id: 'recent',
     label: translate('library.scope.recent'),

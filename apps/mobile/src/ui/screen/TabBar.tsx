@@ -6,6 +6,7 @@ import { Text } from '../Text.tsx';
 import { createThemedStyles, useTheme } from '../theme.ts';
 import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES, READABLE_WIDTH } from '../tokens.ts';
 import { Touchable } from '../Touchable.tsx';
+import { useStableCallback } from '../use-stable-callback.ts';
 
 interface TabProps extends Pick<BottomTabNavigationOptions, 'title' | 'tabBarIcon'> {
   routeKey: string;
@@ -48,10 +49,10 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  function pressTab(routeKey: string, isSelected: boolean): void {
+  const pressTab = useStableCallback((routeKey: string, isSelected: boolean) => {
     const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     if (!isSelected && !event.defaultPrevented) navigateToTab(routeKey);
-  }
+  });
 
   return (
     <View
