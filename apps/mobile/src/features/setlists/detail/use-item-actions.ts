@@ -25,6 +25,7 @@ import { useServices } from '../../../services/services-context.tsx';
 import type { HeadingFields } from './heading-form.ts';
 
 export interface ItemActions {
+  /** The key shows before it is stored, since storing and reading a setlist take longer the more items it has. */
   setKey: (item: SongItemDetail, keyOverride: number) => Promise<boolean>;
   /** The item takes the singer's last key, unless its key was chosen by hand. */
   setSinger: (item: SongItemDetail, singerId: string | null) => Promise<boolean>;
@@ -46,6 +47,22 @@ export function useItemActions({ id: setlistId, bandId }: SetlistDetail): ItemAc
 
   function updateItem(itemId: string, changes: SetlistItemChanges): Promise<boolean> {
     return commitMutations({ name: 'updateSetlistItem', setlistId, itemId, changes });
+  }
+
+  function replaceCachedItem(item: SongItemDetail): void {
+    queryClient.setQueryData<SetlistDetail | null>(
+      getSetlistQueryKey(setlistId),
+      (setlist) =>
+        setlist && { ...setlist, items: setlist.items.map((other) => (other.id === item.id ? item : other)) },
+    );
+  }
+
+  async function setKey(item: SongItemDetail, value: number): Promise<boolean> {
+    const { id, keyOverride: base, rewriteSemitones } = item;
+    replaceCachedItem({ ...item, keyOverride: value, hasNoChosenKey: value === 0 });
+    const isSaved = await updateItem(id, { keyOverride: { value, base, rewriteSemitones } });
+    if (!isSaved) replaceCachedItem(item);
+    return isSaved;
   }
 
   const setSinger: ItemActions['setSinger'] = async (item, singerId) => {
@@ -81,8 +98,7 @@ export function useItemActions({ id: setlistId, bandId }: SetlistDetail): ItemAc
   }
 
   return {
-    setKey: ({ id, keyOverride: base, rewriteSemitones }, value) =>
-      updateItem(id, { keyOverride: { value, base, rewriteSemitones } }),
+    setKey,
     setSinger: useDatabaseAction(setSinger, false),
     setNote: (item, note) => updateItem(item.id, buildChanges(item, { note })),
     setOrderFields: (item, fields) => updateItem(item.id, buildChanges(getItemOrderFields(item), fields)),
