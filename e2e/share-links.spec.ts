@@ -119,6 +119,18 @@ test.describe('on a small phone', () => {
     }
   });
 
+  test('a line of bars is a grid of equal cells, with its repeat mark beside the last one', async ({
+    page,
+  }) => {
+    const cells = getSong(page, 'Lighthouse').locator('.bar, .bars-end');
+
+    const boxes = await cells.evaluateAll((elements) => elements.map((cell) => cell.getBoundingClientRect()));
+
+    await expect(cells).toHaveText(['G', 'D/F#', 'Em7', 'C9', '(2x)']);
+    expect(new Set(boxes.slice(0, -1).map(({ width }) => width)).size).toBe(1);
+    expect(boxes.at(-1)!.top).toBe(boxes.at(-2)!.top);
+  });
+
   test('the chip of the song being read is marked and in view', async ({ page }) => {
     await getSong(page, 'Night Shift Blues').evaluate((song) => song.scrollIntoView());
 

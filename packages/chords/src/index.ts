@@ -1,6 +1,7 @@
 export { formatChord, parseChord } from './chord/parse-chord.ts';
 export { getPitchClass } from './chord/pitch.ts';
 export { transposeChord } from './chord/transpose-chord.ts';
+export { splitIntoBars, type Bar, type BarSymbol } from './display/bars.ts';
 export { buildDisplayLines, type DisplayOptions } from './display/build-display-lines.ts';
 export { convertToChordsOverLyrics, convertToInlineChords } from './display/convert-body.ts';
 export { extractLyrics } from './display/lyrics.ts';

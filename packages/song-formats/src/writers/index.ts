@@ -4,7 +4,7 @@ export { buildExportFileName } from './export-file-name.ts';
 export { escapeHtml, PRINT_MARGIN } from './print/html.ts';
 export { formatSetlistAsFloorHtml } from './print/setlist-floor-html.ts';
 export { formatSetlistAsSheetsHtml } from './print/setlist-sheets-html.ts';
-export { renderSheet, type SheetTarget } from './print/sheet-html.ts';
+export { renderSheet, renderSymbol, type SheetTarget } from './print/sheet-html.ts';
 export { formatSongAsHtml } from './print/song-html.ts';
 export { formatHeading } from './setlist-rows.ts';
 export { formatSetlistAsText } from './setlist-text.ts';

@@ -1,4 +1,4 @@
-import { formatSymbol, splitRaisedSuffix, type DisplaySymbol } from '@setlist/chords';
+import { formatSymbol, splitRaisedSuffix, type DisplaySymbol, type BarSymbol } from '@setlist/chords';
 import type { ReactElement } from 'react';
 import { Text, View, type Insets, type TextStyle } from 'react-native';
 
@@ -6,11 +6,10 @@ import { MIN_TOUCH_SIZE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import type { SheetMetrics } from './layout/sheet-metrics.ts';
 import { measureSymbol } from './layout/text-width.ts';
-import type { RowSymbol } from './layout/types.ts';
 import type { RowOptions } from './row-options.ts';
 
 interface ChordSymbolProps {
-  symbol: RowSymbol;
+  symbol: BarSymbol;
   scale: number;
   marginRight: number;
   options: RowOptions;

@@ -51,7 +51,7 @@ const SHEET_STYLES = `
 .stanza + .stanza { margin-top: 20px; }
 .chorus { padding-left: 14px; border-left: 3px solid var(--accent); }
 .label { padding-bottom: 4px; color: var(--text-muted); font-size: 0.75rem; font-weight: 600; letter-spacing: 0.06em; text-transform: uppercase; }
-.line { padding: 0 0 4px 1em; line-height: 1.5rem; text-indent: -1em; white-space: pre-wrap; }
+.line { padding: 0 0 4px 1em; line-height: 1.5rem; text-indent: -1em; white-space: pre-wrap; text-wrap: balance; }
 .line * { text-indent: 0; }
 .comment { color: var(--text-muted); font-size: 1rem; font-style: italic; }
 .word, .segment { display: inline-block; max-width: 100%; }
@@ -70,6 +70,22 @@ const SHEET_STYLES = `
 .rotation-90 { rotate: 90deg; }
 .rotation-180 { rotate: 180deg; }
 .rotation-270 { rotate: 270deg; }
+`;
+
+// The classes of `renderBars`. A row has four cells, or two or one when the longest bar needs it.
+const BAR_STYLES = `
+.bars { --end-width: 2px; container-type: inline-size; padding: 2px 0; }
+.bars:has(.bars-end > *) { --end-width: 3em; }
+.bars, .bar-group { display: flex; flex-wrap: wrap; row-gap: 4px; }
+.bar, .bars-end { padding-left: 0.35em; border-left: 2px solid var(--border); }
+.bar > *, .bars-end > * { display: inline-block; padding-right: 0.25em; vertical-align: top; }
+.bar > * + * { padding-left: 0.25em; }
+.bar { min-width: calc((100cqw - var(--end-width)) / 4); }
+.bar::after { content: attr(data-longest); display: block; height: 0; padding-right: 0.35em; overflow: hidden; visibility: hidden; font-size: 0.95em; font-weight: 700; word-spacing: 0.3em; }
+.bars-end:empty { padding: 0; }
+.starts-repeat { border-left-color: var(--text-muted); }
+.ends-repeat { border-right: 2px solid var(--text-muted); }
+.ends-repeat > :last-child { float: right; }
 `;
 
 // A wide window has room for the songs as a list beside the sheets.
@@ -111,7 +127,7 @@ const PRINT_STYLES = `
   .stanza + .stanza { margin-top: 12pt; }
   .line { padding-bottom: 1pt; line-height: 20px; }
   .chord, .mark { line-height: 16px; }
-  .short, .opening, .line, .tablature, .scan { break-inside: avoid; }
+  .short, .opening, .line, .bars, .tablature, .scan { break-inside: avoid; }
   .tablature { overflow: visible; font-size: 8.5pt; white-space: pre-wrap; }
   .two-columns .tablature { font-size: 6.5pt; }
   .scan { border: 0; border-radius: 0; }
@@ -120,4 +136,5 @@ const PRINT_STYLES = `
 }
 `;
 
-export const SHARE_STYLES = SETLIST_STYLES + SONG_STYLES + SHEET_STYLES + WIDTH_STYLES + PRINT_STYLES;
+export const SHARE_STYLES =
+  SETLIST_STYLES + SONG_STYLES + SHEET_STYLES + BAR_STYLES + WIDTH_STYLES + PRINT_STYLES;

@@ -10,6 +10,7 @@ import { arrangeSong, renderSheet, type SheetTarget } from '@setlist/song-format
 
 import { renderIcon } from '../components.ts';
 import { Html, html, type HtmlValue } from '../html.ts';
+import { renderBars } from './bar-grid.ts';
 import { getAnchor } from './guest-view.ts';
 import type { NumberedItem, ShareContext } from './share-context.ts';
 import type { ListedSong, SharedSong } from './share-queries.ts';
@@ -24,7 +25,11 @@ import {
 import { renderSongPages } from './song-pages.ts';
 
 /** A song's title is the h2. Tablature scrolls sideways, which a keyboard can do only if it takes the focus. */
-const WEB_SHEET_TARGET: SheetTarget = { labelTagName: 'h3', getTablatureAttributes: () => 'tabindex="0"' };
+const WEB_SHEET_TARGET: SheetTarget = {
+  labelTagName: 'h3',
+  getTablatureAttributes: () => 'tabindex="0"',
+  renderBars,
+};
 
 export interface RenderedSong extends NumberedItem {
   kind: 'song';

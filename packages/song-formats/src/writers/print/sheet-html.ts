@@ -52,13 +52,15 @@ export interface SheetTarget {
   labelTagName: 'h2' | 'h3';
   /** Returns the HTML attributes of a tablature block that is `columnWidth` points wide on paper. */
   getTablatureAttributes(lines: readonly MonospaceLine[], columnWidth: number): string;
+  /** Returns the HTML of a line of chords as a grid of bars, or undefined to write it as it was typed. */
+  renderBars?(symbols: readonly DisplaySymbol[]): string | undefined;
 }
 
 interface SheetLayout extends SheetTarget {
   columnWidth: number;
 }
 
-function renderSymbol(symbol: DisplaySymbol): string {
+export function renderSymbol(symbol: DisplaySymbol): string {
   const parts = splitRaisedSuffix(symbol);
   if (!parts) return renderText('span', symbol.chord ? 'chord' : 'mark', formatSymbol(symbol));
   const [before, suffix, after] = [
@@ -119,7 +121,10 @@ function renderLine(line: DisplayLine, layout: SheetLayout): string {
     case 'lyrics':
       return `<div class="line">${renderLyrics(line.segments)}</div>`;
     case 'chords':
-      return `<div class="line progression">${line.symbols.map(renderSymbol).join('')}</div>`;
+      return (
+        layout.renderBars?.(line.symbols) ??
+        `<div class="line progression">${line.symbols.map(renderSymbol).join('')}</div>`
+      );
     case 'section':
       return renderText(layout.labelTagName, 'label', line.text);
     case 'comment':

@@ -1,4 +1,4 @@
-import type { DisplaySegment, DisplaySymbol, MonospaceLine } from '@setlist/chords';
+import type { Bar, DisplaySegment, DisplaySymbol, MonospaceLine } from '@setlist/chords';
 
 import type { SheetMetrics } from './sheet-metrics.ts';
 
@@ -16,17 +16,6 @@ export interface SegmentsContent {
   hasLyrics: boolean;
   symbolSpacing: number;
   indent: number;
-}
-
-export interface RowSymbol extends DisplaySymbol {
-  /** The symbol of the display line, if this is a copy without its bar lines. */
-  source?: DisplaySymbol;
-}
-
-export interface Bar {
-  symbols: RowSymbol[];
-  startsRepeat: boolean;
-  endsRepeat: boolean;
 }
 
 export interface BarsContent {

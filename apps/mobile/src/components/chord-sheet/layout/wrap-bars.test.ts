@@ -1,7 +1,6 @@
-import { buildDisplayLines, formatSymbol, parseSheet } from '@setlist/chords';
+import { buildDisplayLines, formatSymbol, parseSheet, type Bar } from '@setlist/chords';
 
 import { layOutSheet } from './lay-out-sheet.ts';
-import type { Bar } from './types.ts';
 
 function listBarRows(body: string, width = 350) {
   const { rows } = layOutSheet(buildDisplayLines(parseSheet(body)), { width, fontSize: 18, fontScale: 1 });
