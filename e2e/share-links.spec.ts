@@ -175,6 +175,17 @@ test('on paper the running order, each sheet and each image have a page', async 
   expect(pdf.match(/\/Subtype \/Image/g)).toHaveLength(2);
 });
 
+test("on paper a segue is in the song's header, so that it never takes a page of its own", async ({
+  page,
+}) => {
+  const song = getSong(page, 'Rain Road');
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(song.locator('.segue:visible')).toHaveCount(1);
+  await expect(song.locator('header .segue')).toBeVisible();
+});
+
 test('on paper there is no control, and the text is dark in either theme', async ({ page }) => {
   await page.emulateMedia({ media: 'print', colorScheme: 'dark' });
 

@@ -43,6 +43,7 @@ article:last-of-type { min-height: calc(100dvh - 140px); }
 .actions + .remark { margin-top: 16px; }
 .remark .icon, .actions .icon, .segue .icon { width: 16px; height: 16px; }
 .segue { margin-top: 20px; color: var(--accent); font-weight: 600; }
+.song-header .segue { display: none; margin: 0; }
 `;
 
 // The classes of `renderSheet`. A chord and its syllable share one inline block, so they wrap together.
@@ -111,7 +112,8 @@ const PRINT_STYLES = `
 @page { margin: 40pt; }
 @media print {
   html { font-size: 10.5pt; }
-  .chips, .segments, .print, .updated, .heading, .key a, .actions a, article > .button { display: none; }
+  .chips, .segments, .print, .updated, .heading, .key a, .actions a, article > .button, article > .segue { display: none; }
+  .song-header .segue { display: flex; }
   .banner { padding: 0; background: none; }
   .contents { display: block; padding-top: 12pt; }
   .contents p { display: flex; padding: 5pt 0; border-bottom: 0.5pt solid var(--border); font-size: 12pt; break-inside: avoid; }

@@ -64,16 +64,19 @@ function renderArticle(context: ShareContext, numberedItem: NumberedItem, parts:
   const { title, key, keyControl, facts = [], content } = parts;
   const singerName = findPerson(context.people, item.singerId)?.name;
   const subtitle = [singerName && context.messages.formatSinger(singerName), ...facts].filter(Boolean);
+  // A screen shows it after the song. Paper shows it in the header, since a full page has no room after the song.
+  const segue =
+    item.hasSegue && html`<p class="segue">${renderIcon('arrow-down')}${context.messages.segue}</p>`;
   const article = html`<article id="${getAnchor(item)}">
     <header class="song-header">
       <div>
         <h2><span class="position">${position}</span> ${title}</h2>
         <p class="muted">${subtitle.join(' · ')}</p>
+        ${segue}
       </div>
       ${keyControl}
     </header>
-    ${content}
-    ${item.hasSegue && html`<p class="segue">${renderIcon('arrow-down')}${context.messages.segue}</p>`}
+    ${content} ${segue}
   </article>`;
   return { kind: 'song', ...numberedItem, title, key, article };
 }
