@@ -9,6 +9,7 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getPrincipal } from '../auth/authentication.ts';
+import { ApiError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { createShareLink, revokeShareLink } from './share-links.ts';
 
@@ -24,7 +25,10 @@ export const shareLinkRoutes: FastifyPluginAsyncZod<{ services: Services }> = as
       body: shareLinkRequestSchema,
       response: { 200: shareLinkSchema, default: errorResponseSchema },
     },
-    handler: (request) => createShareLink(services, getPrincipal(request).userId, request.body.setlistId),
+    handler: async (request) => {
+      if (!services.publicUrl) throw new ApiError('notFound', 'PUBLIC_URL is not set');
+      return createShareLink(services, getPrincipal(request).userId, request.body.setlistId);
+    },
   });
 
   server.route({

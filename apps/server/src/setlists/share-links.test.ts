@@ -46,6 +46,19 @@ describe('creating', () => {
     });
   });
 
+  test('a server without a public URL creates no link', async () => {
+    const response = await testServer.runSecondInstance(
+      async (instance) => {
+        const client = await instance.signIn();
+        const { setlistId } = await createSetlist(client, null);
+        return client.postJson(API_PATHS.shareLinks, { setlistId });
+      },
+      { publicUrl: undefined },
+    );
+
+    expect(response.statusCode).toBe(404);
+  });
+
   test('a token has 128 bits', async () => {
     const { token } = await createLinkedSetlist();
 
