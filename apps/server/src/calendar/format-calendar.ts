@@ -1,12 +1,12 @@
 import type { Language } from '@setlist/protocol';
 import createCalendar, { ICalAlarmType, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 
+import { APP_NAME } from '../app-name.ts';
 import { DAY_MS, MINUTE_MS } from '../clock.ts';
 import { CALENDAR_MESSAGES } from './calendar-messages.ts';
 import type { SetlistEvent } from './event-queries.ts';
 import type { FeedSettings } from './feed-queries.ts';
 
-const APP_NAME = 'Chord Sheet Setlist';
 const HOUR_SECONDS = 3_600;
 const UNTIMED_SONG_SECONDS = 240;
 /** 09:00 on the day before. */

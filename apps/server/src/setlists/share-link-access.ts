@@ -1,9 +1,4 @@
-import {
-  canShareLinkShowSheets,
-  getLiveShareLink,
-  getShareLinkExpiry,
-  shareTokenSchema,
-} from '@setlist/protocol';
+import { canShareLinkShowSheets, getLiveShareLink, shareTokenSchema } from '@setlist/protocol';
 
 import { findMemberships } from '../bands/membership-queries.ts';
 import type { Executor } from '../database/database.ts';
@@ -14,7 +9,6 @@ import { findSetlistByShareToken, findSongOwners } from './share-link-queries.ts
 /** What the holder of a share link may read. */
 export interface ShareLinkAccess {
   setlist: SetlistRow;
-  expiresAt: number;
   /** The songs whose title and key may be shown. It omits deleted songs, and other users' in a personal setlist. */
   listedSongIds: Set<string>;
   /** Those of `listedSongIds` whose sheet and pages may be shown too. */
@@ -39,7 +33,6 @@ export async function resolveShareLink(
   const listedSongs = setlist.bandId === null ? sheetSongs : songs;
   return {
     setlist,
-    expiresAt: getShareLinkExpiry(shareLink, setlist.date),
     listedSongIds: new Set(listedSongs.map(({ id }) => id)),
     sheetSongIds: new Set(sheetSongs.map(({ id }) => id)),
   };

@@ -1,6 +1,7 @@
 import { languageSchema, type Language } from '@setlist/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { APP_NAME } from '../app-name.ts';
 import { renderIcon } from './components.ts';
 import { FONT_STYLESHEET_PATH } from './fonts.ts';
 import { Html, html } from './html.ts';
@@ -8,7 +9,6 @@ import { buildLanguageUrl, getLanguage, LOCALES } from './language.ts';
 import { buildSecurityHeaders } from './security-headers.ts';
 import { BASE_STYLES } from './styles.ts';
 
-const APP_NAME = 'Chord Sheet Setlist';
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', pt: 'Português' };
 
 export interface Page {
