@@ -16,7 +16,8 @@ export interface SongLink {
 }
 
 interface BandLinkState {
-  hasShareLink: boolean;
+  /** Their links may have expired. */
+  linkedSetlists: Pick<SetlistRow, 'name' | 'date' | 'shareLink'>[];
   /** The user's consent without the outbox. */
   isAllowedOnServer: boolean;
 }
@@ -67,9 +68,10 @@ export function buildBandLinkStateQuery(bandId: string): DatabaseQuery<BandLinkS
     tables: [setlists, serverDocuments],
     async read(executor, userId) {
       const isLinked = and(eq(setlists.bandId, bandId), isNotNull(setlists.shareLink));
+      const { name, date, shareLink } = setlists;
       const members = await readServerMembers(executor, bandId);
       return {
-        hasShareLink: (await executor.$count(setlists, isLinked)) > 0,
+        linkedSetlists: await executor.select({ name, date, shareLink }).from(setlists).where(isLinked),
         isAllowedOnServer: members.some((member) => member.userId === userId && member.allowsShareLinks),
       };
     },

@@ -20,7 +20,8 @@ export function ShareLinkConsentSection({ band }: { band: Band }): ReactElement 
   const commitMutations = useCommitMutations();
   const { data: linkState } = useDatabaseQuery(buildBandLinkStateQuery(band.id));
   const member = band.members.find((candidate) => candidate.userId === userId);
-  if (!publicUrl || !member || !(member.hasAnsweredShareLinks || linkState?.hasShareLink)) return null;
+  const hasShareLink = Boolean(linkState?.linkedSetlists.length);
+  if (!publicUrl || !member || !(member.hasAnsweredShareLinks || hasShareLink)) return null;
 
   const isWithdrawalPending = !member.allowsShareLinks && linkState?.isAllowedOnServer;
   return (

@@ -40,6 +40,8 @@ export const shareLinksMessages = {
   'shareLinks.revoke.offline': 'The link still works. Connect to revoke it.',
   'shareLinks.revoke.unauthorized': 'The link still works. Sign in again to revoke it.',
   'shareLinks.revoke.failed': 'Could not revoke the link, so it may still work. Try again.',
+  'shareLinks.endWarning':
+    '{count, plural, one {The web link to “{name}” stops working.} other {The web links to # setlists stop working.}}',
 
   'shareLinks.hidden.title': 'Title and key only',
   'shareLinks.hidden.own': 'Your songs',

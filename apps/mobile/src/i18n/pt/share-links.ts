@@ -42,6 +42,8 @@ export const shareLinksMessages: typeof englishMessages = {
   'shareLinks.revoke.offline': 'O link continua funcionando. Conecte-se para desativar.',
   'shareLinks.revoke.unauthorized': 'O link continua funcionando. Entre na sua conta de novo para desativar.',
   'shareLinks.revoke.failed': 'Não foi possível desativar o link, e ele ainda pode funcionar. Tente de novo.',
+  'shareLinks.endWarning':
+    '{count, plural, =0 {Nenhum link para de funcionar.} one {O link de “{name}” para de funcionar.} other {Os links de # setlists param de funcionar.}}',
 
   'shareLinks.hidden.title': 'Só título e tom',
   'shareLinks.hidden.own': 'Suas músicas',
