@@ -17,7 +17,7 @@ const PLAYERS = [
     name: 'Guitarist',
     expectedChords: ['G', 'D/F#'],
     async chooseView(page: Page) {
-      await pressButton(page, 'No capo');
+      await pressButton(page, 'Key G');
       await pressButton(page, 'Capo one fret higher');
       await pressButton(page, 'Capo one fret higher');
       await closeBottomSheet(page);

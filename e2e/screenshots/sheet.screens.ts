@@ -32,15 +32,12 @@ defineScreenshots(
     await pressButton(translate('sheet.transposeUp'));
     await captureScreen('chords');
     await pressButton(translate('diagrams.strip.show'));
-    await page
-      .getByRole('button', { name: translate('chordSheet.showDiagram', { chord: 'D' }), exact: true })
-      .locator('svg')
-      .waitFor();
+    await page.getByRole('button', { name: 'D(add9)', exact: true }).locator('svg').waitFor();
     await captureScreen('diagram-strip');
     await pressButton('A');
     await captureScreen('diagram');
     await closeBottomSheet();
-    await pressButton(translate('sheet.capo.none'));
+    await pressButton(`${translate('sheet.key.current', { key: 'A' })}, +2`);
     await captureScreen('key-picker');
     await pressButton(translate('sheet.capo.withShapes', { capo: 2, shapeKey: 'G' }));
     await closeBottomSheet();

@@ -63,7 +63,7 @@ function DiagramCard({ chord, options, delayMs, onPress }: DiagramCardProps): Re
   const box = options.instrument === 'piano' ? KEYBOARD_BOX : FRETBOARD_BOX;
   return (
     <Touchable
-      aria-label={translate('chordSheet.showDiagram', { chord: symbol })}
+      accessibilityHint={translate('chordSheet.showDiagram', { chord: symbol })}
       onPress={() => onPress(chord)}
       style={styles.card}
     >

@@ -16,7 +16,9 @@ import { AddToBandBottomSheet } from '../../components/bands/AddToBandBottomShee
 import { AddToSetlistBottomSheet } from '../../components/setlists/AddToSetlistBottomSheet.tsx';
 import { useCopySong } from '../../components/songs/use-copy-song.ts';
 import { useDeleteSongs } from '../../components/songs/use-delete-songs.ts';
+import { useAccount } from '../../data/account/account-context.ts';
 import { useServerFeatures } from '../../data/account/use-server-features.ts';
+import { useBands } from '../../data/bands/use-bands.ts';
 import type { SongRow } from '../../database/view-tables.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongEditorHref, getSongHref } from '../../navigation/routes.ts';
@@ -53,6 +55,8 @@ export function SongHeader({
   const copySong = useCopySong();
   const deleteSongs = useDeleteSongs();
   const { canReport } = useServerFeatures();
+  const { isLocal } = useAccount();
+  const isBandMember = Boolean(useBands().data?.length);
   const [openBottomSheetName, setOpenBottomSheetName] = useState<BottomSheetName>();
   const hasOpenedBottomSheet = useHasOpened(openBottomSheetName !== undefined);
   const [isCopying, setIsCopying] = useState(false);
@@ -83,8 +87,18 @@ export function SongHeader({
     label: translate('suggestions.suggest'),
     onPress: () => router.navigate(getSongEditorHref(song.id)),
   };
+  const addToBandAction = {
+    icon: Users,
+    label: translate('sheet.action.addToBand'),
+    onPress: () => setOpenBottomSheetName('band'),
+  };
+  const sharingAction = {
+    icon: Eye,
+    label: translate('sheet.action.sharing'),
+    onPress: () => setOpenBottomSheetName('sharing'),
+  };
   const ownerActions: MenuAction[] = [
-    { icon: Eye, label: translate('sheet.action.sharing'), onPress: () => setOpenBottomSheetName('sharing') },
+    ...(isLocal ? [] : [sharingAction]),
     { icon: Trash, label: translate('sheet.action.delete'), isDestructive: true, onPress: deleteSong },
   ];
   const reportAction = {
@@ -103,6 +117,7 @@ export function SongHeader({
       label: translate(hasNote ? 'sheet.note.edit' : 'sheet.note.add'),
       onPress: () => onOpenBottomSheet('note'),
     },
+    ...(isBandMember ? [] : [addToBandAction]),
     ...(onEdit ? ownerActions : bandmateActions),
   ];
   const buttons = (
@@ -112,11 +127,7 @@ export function SongHeader({
         label={translate('sheet.action.addToSetlist')}
         onPress={() => setOpenBottomSheetName('setlist')}
       />
-      <IconButton
-        icon={Users}
-        label={translate('sheet.action.addToBand')}
-        onPress={() => setOpenBottomSheetName('band')}
-      />
+      {isBandMember && <IconButton {...addToBandAction} />}
       {onEdit ? (
         <IconButton icon={Pencil} label={translate('common.edit')} onPress={onEdit} />
       ) : (

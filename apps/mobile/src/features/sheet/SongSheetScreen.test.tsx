@@ -54,13 +54,42 @@ test('the view is remembered after a restart', async () => {
 
 test('a suggested capo changes the shapes and keeps the key', async () => {
   const { pressControl } = await renderSongSheet({ originalKey: 'Bb', body: 'Bb F/A Gm7 Eb' });
-  await pressControl('button', 'No capo');
+  await pressControl('button', 'Key Bb');
 
   await pressControl('button', '3 · G shapes');
   await pressControl('button', 'Close');
 
   await expectChords('G D/F# Em7 C');
   expect(screen.getByRole('button', { name: 'Key Bb' })).toBeOnTheScreen();
+});
+
+test('a song without a capo has no capo chip', async () => {
+  await renderSongSheet();
+
+  await expectChords('G D/F# Em7 C(add9)');
+
+  expect(screen.queryByRole('button', { name: /capo/i })).not.toBeOnTheScreen();
+});
+
+test('a song that is written for a capo keeps its chip when the player removes the capo', async () => {
+  const { pressControl } = await renderSongSheet({ originalKey: 'Bb', writtenCapoFret: 3 });
+  await pressControl('button', 'Capo 3 · G shapes');
+
+  await pressControl('button', 'None');
+  await pressControl('button', 'Close');
+
+  expect(await screen.findByRole('button', { name: 'No capo' })).toBeOnTheScreen();
+});
+
+test('without a band, "Add to band repertoire" is in the menu instead of the header', async () => {
+  const { pressControl } = await renderSongSheet();
+  await expectChords('G D/F# Em7 C(add9)');
+  expect(screen.queryByRole('button', { name: 'Add to band repertoire' })).not.toBeOnTheScreen();
+
+  await pressControl('button', 'More options');
+  await pressControl('button', 'Add to band repertoire');
+
+  expect(await screen.findByRole('button', { name: 'New band' })).toBeOnTheScreen();
 });
 
 test('the sharps/flats toggle respells the chords', async () => {

@@ -61,7 +61,8 @@ function ViewChips({
   const translate = useTranslate();
   const { showsDiagrams, simplifiesChords, updateSettings } = useReadingSettings();
   const hasChords = sheet.lines.some(({ tokens }) => tokens.some(({ chord }) => chord));
-  const { playerCapoFret, instrumentSemitones } = sheet.options;
+  const { playerCapoFret, writtenCapoFret, instrumentSemitones } = sheet.options;
+  const hasCapo = playerCapoFret !== 0 || writtenCapoFret !== 0;
   const shapeKey = sheet.notation === 'chords' ? sheet.shapeKey : undefined;
   return (
     <>
@@ -81,7 +82,7 @@ function ViewChips({
           onPress={() => sheet.updatePart({ notation: 'chords' })}
         />
       )}
-      {sheet.notation !== 'lyrics' && instrumentSemitones === 0 && (
+      {hasCapo && sheet.notation !== 'lyrics' && instrumentSemitones === 0 && (
         <Chip label={describeCapo({ fret: playerCapoFret, shapeKey }, translate)} onPress={onCapoPress} />
       )}
       {sheet.notation === 'chords' && instrumentSemitones !== 0 && (
