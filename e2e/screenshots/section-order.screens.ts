@@ -39,7 +39,7 @@ defineScreenshots('editing an order', { user: 'new' }, async (scenario) => {
 });
 
 defineScreenshots('my part', { user: 'new' }, async (scenario) => {
-  const { page, device, account, translate, tapButton, tapRow, captureScreen } = scenario;
+  const { page, device, account, tapButton, tapRow, captureScreen } = scenario;
   await device.restartApp(`/songs/${(await seedOrderedShow(account)).songId}`);
   await tapButton('sheet.display');
   await page.getByRole('radio', { name: 'Eb', exact: true }).tap();
@@ -50,8 +50,4 @@ defineScreenshots('my part', { user: 'new' }, async (scenario) => {
   await tapRow('sheet.action.export');
   await tapRow('part.export.title');
   await captureScreen('export');
-
-  await device.restartApp('/settings');
-  await page.getByText(translate('part.instrument.0')).scrollIntoViewIfNeeded();
-  await captureScreen('settings');
 });

@@ -4,7 +4,7 @@ const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 
 defineScreenshots('settings', { isMainScreen: true }, async (scenario) => {
   const { page, device, server, translate, captureScreen } = scenario;
-  const { getButton, tapButton, tapTab, waitForMessage } = scenario;
+  const { getButton, tapButton, tapRow, tapTab, waitForMessage } = scenario;
 
   async function fillDeletionDialog() {
     await tapButton('settings.deleteAccount.action');
@@ -15,10 +15,18 @@ defineScreenshots('settings', { isMainScreen: true }, async (scenario) => {
   await tapTab('common.tab.settings');
   await captureScreen('top');
 
+  await tapRow('part.title');
+  await captureScreen('part');
+  await tapButton('common.close');
+  await page.getByText(translate('session.pedal.title')).scrollIntoViewIfNeeded();
+  await captureScreen('playing');
+
   await getButton('settings.deleteAccount').scrollIntoViewIfNeeded();
   await captureScreen('bottom');
 
   await device.setOffline(true);
+  await tapRow('settings.accidentals');
+  await captureScreen('spelling');
   await page.getByRole('radio', { name: translate('settings.accidentals.flats') }).tap();
   await getButton('recovery.sync.view').waitFor();
   await tapButton('settings.signOut');

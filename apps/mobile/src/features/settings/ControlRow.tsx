@@ -7,23 +7,15 @@ import { SPACING } from '../../ui/tokens.ts';
 
 interface ControlRowProps {
   title: string;
-  subtitle?: string;
   children: ReactNode;
 }
 
 /** A row of a `RowGroup` with a full-width control under its title. */
-export function ControlRow({ title, subtitle, children }: ControlRowProps): ReactElement {
+export function ControlRow({ title, children }: ControlRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <View>
-        <Text preset="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text preset="secondary" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <Text preset="bodyStrong">{title}</Text>
       {children}
     </View>
   );

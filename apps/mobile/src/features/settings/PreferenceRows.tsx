@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useProfile, useUpdateProfile } from '../../data/account/use-profile.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { SegmentedControl } from '../../ui/forms/SegmentedControl.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { OptionBottomSheet } from '../../ui/overlay/OptionBottomSheet.tsx';
 import { ControlRow } from './ControlRow.tsx';
 import { ThemePicker } from './ThemePicker.tsx';
 
@@ -42,17 +44,27 @@ export function AccidentalsRow(): ReactElement {
   const translate = useTranslate();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <ControlRow title={translate('settings.accidentals')} subtitle={translate('settings.accidentals.hint')}>
-      <SegmentedControl
-        label={translate('settings.accidentals')}
+    <>
+      <ListRow
+        title={translate('settings.accidentals')}
+        value={translate(profile.preferFlats ? 'settings.accidentals.flats' : 'settings.accidentals.sharps')}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionBottomSheet
+        isOpen={isOpen}
+        title={translate('settings.accidentals')}
+        subtitle={translate('settings.accidentals.hint')}
         options={[
           { value: false, label: `${translate('settings.accidentals.sharps')} · F#` },
           { value: true, label: `${translate('settings.accidentals.flats')} · Gb` },
         ]}
         value={profile.preferFlats}
         onChange={(preferFlats) => updateProfile({ preferFlats })}
+        onClose={() => setIsOpen(false)}
       />
-    </ControlRow>
+    </>
   );
 }

@@ -1,31 +1,59 @@
 import { INSTRUMENTS } from '@setlist/chords';
 import { useState, type ReactElement } from 'react';
 
+import { describePart } from '../../components/part/part-labels.ts';
 import { PartFields } from '../../components/part/PartFields.tsx';
 import { useReadingSettings } from '../../data/song-views/reading-settings.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { SwitchRow } from '../../ui/forms/SwitchRow.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { BottomSheet } from '../../ui/overlay/BottomSheet.tsx';
 import { OptionBottomSheet } from '../../ui/overlay/OptionBottomSheet.tsx';
-import { ControlRow } from './ControlRow.tsx';
 
-/** The rows of a `RowGroup` in Settings. */
-export function ReadingSettingsRows(): ReactElement {
+export function PartRow(): ReactElement {
   const translate = useTranslate();
-  const { notation, instrumentSemitones, prefersNoCapo, instrument, isLeftHanded, updateSettings } =
-    useReadingSettings();
+  const { notation, instrumentSemitones, updateSettings } = useReadingSettings();
+  const [isOpen, setIsOpen] = useState(false);
+  const part = { notation, instrumentSemitones };
+  return (
+    <>
+      <ListRow
+        title={translate('part.title')}
+        value={describePart(part, translate) || translate('sheet.notation.chords')}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        isOpen={isOpen}
+        title={translate('part.title')}
+        subtitle={translate('part.settingsHint')}
+        onClose={() => setIsOpen(false)}
+      >
+        <PartFields part={part} onChange={updateSettings} />
+      </BottomSheet>
+    </>
+  );
+}
+
+export function NoCapoRow(): ReactElement {
+  const translate = useTranslate();
+  const { prefersNoCapo, updateSettings } = useReadingSettings();
+  return (
+    <SwitchRow
+      title={translate('sheet.capo.none')}
+      subtitle={translate('sheet.settings.noCapoHint')}
+      value={prefersNoCapo}
+      onChange={(value) => updateSettings({ prefersNoCapo: value })}
+    />
+  );
+}
+
+export function DiagramRows(): ReactElement {
+  const translate = useTranslate();
+  const { instrument, isLeftHanded, updateSettings } = useReadingSettings();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
-      <ControlRow title={translate('part.title')} subtitle={translate('part.settingsHint')}>
-        <PartFields part={{ notation, instrumentSemitones }} onChange={updateSettings} />
-      </ControlRow>
-      <SwitchRow
-        title={translate('sheet.capo.none')}
-        subtitle={translate('sheet.settings.noCapoHint')}
-        value={prefersNoCapo}
-        onChange={(value) => updateSettings({ prefersNoCapo: value })}
-      />
       <ListRow
         title={translate('diagrams.instrument')}
         value={translate(`diagrams.instrument.${instrument}`)}

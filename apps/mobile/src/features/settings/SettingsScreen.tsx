@@ -16,7 +16,7 @@ import { LocalLibraryCard } from './LocalLibraryCard.tsx';
 import { PedalSettingsRow } from './PedalSettingsRow.tsx';
 import { AccidentalsRow, LanguageRow, ThemeRow } from './PreferenceRows.tsx';
 import { ProfileRow } from './ProfileRow.tsx';
-import { ReadingSettingsRows } from './ReadingSettingsRows.tsx';
+import { DiagramRows, NoCapoRow, PartRow } from './ReadingSettingsRows.tsx';
 import { RecoverySettingsRows } from './RecoverySettingsRows.tsx';
 
 export function SettingsScreen(): ReactElement {
@@ -41,8 +41,10 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title={translate('settings.section.playing')} />
       <RowGroup>
+        <PartRow />
         <AccidentalsRow />
-        <ReadingSettingsRows />
+        <NoCapoRow />
+        <DiagramRows />
         <PedalSettingsRow />
       </RowGroup>
 

@@ -12,7 +12,7 @@ export const settingsMessages = {
   'settings.theme.system': 'System',
   'settings.theme.light': 'Light',
   'settings.theme.dark': 'Dark',
-  'settings.accidentals': 'Default accidentals',
+  'settings.accidentals': 'Sharps or flats',
   'settings.accidentals.hint': 'Used when you change key. Flat keys always use flats.',
   'settings.accidentals.sharps': 'Sharps',
   'settings.accidentals.flats': 'Flats',
