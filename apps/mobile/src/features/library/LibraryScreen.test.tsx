@@ -129,15 +129,30 @@ test('the next event shows only within a week of its date', async () => {
   await waitFor(() => expect(screen.queryByText('Harbor Festival')).not.toBeOnTheScreen());
 });
 
-test('Recent lists the songs that were opened', async () => {
-  const { pressButton } = await renderLibrary();
-  await pressButton(/^G\s*Rain Road/);
-  await screen.findByRole('button', { name: 'Transpose up' });
-  await pressButton('Back');
+describe('Recent', () => {
+  async function renderAfterOpeningSong(songCount: number) {
+    const otherSongs = Array.from({ length: songCount - 1 }, () => buildSong({ title: 'Slow River' }));
+    const app = await renderLibrary({ song: [buildSong(), ...otherSongs] });
+    await app.pressButton(/^G\s*Rain Road/);
+    await screen.findByRole('button', { name: 'Transpose up' });
+    await app.pressButton('Back');
+    return app;
+  }
 
-  await pressButton('Recent');
+  test('lists the songs that were opened', async () => {
+    const { pressButton } = await renderAfterOpeningSong(15);
 
-  await expectTitles(['Rain Road']);
+    await pressButton('Recent');
+
+    await expectTitles(['Rain Road']);
+  });
+
+  test('is not offered under 15 songs', async () => {
+    await renderAfterOpeningSong(14);
+
+    expect(await screen.findByRole('button', { name: 'All 14' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Recent' })).not.toBeOnTheScreen();
+  });
 });
 
 describe("a bandmate's song", () => {

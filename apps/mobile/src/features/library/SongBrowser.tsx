@@ -67,7 +67,9 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
     isPaused: !isAlphabetical,
   });
   const letters = isAlphabetical ? listIndexLetters(initials) : [];
-  const isFiltered = Boolean(keyAndTag.originalKey ?? keyAndTag.tag) || shownScopeId !== scopes[0].id;
+  const hasKeyOrTag = Boolean(keyAndTag.originalKey ?? keyAndTag.tag);
+  const isFiltered = hasKeyOrTag || shownScopeId !== scopes[0].id;
+  const showsListHeader = listOptions.searchText === '' && !hasKeyOrTag && !selectMode.isActive;
 
   /** An action applies to the selection, so a song that leaves the list must not stay selected. */
   function clearSelection(): void {
@@ -145,7 +147,7 @@ export function SongBrowser({ songCount, sort, onSortChange }: SongBrowserProps)
         <SongList
           listRef={listRef}
           songList={songList}
-          HeaderComponent={listOptions.searchText === '' ? ListHeader : undefined}
+          HeaderComponent={showsListHeader ? ListHeader : undefined}
           emptyState={emptyState}
           selectMode={selectMode}
         />

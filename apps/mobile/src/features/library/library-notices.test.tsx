@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildBand, buildEntry, buildSetlist, buildSong, OTHER_USER_ID } from '../../../test/builders.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { pressButton } from '../../../test/user-actions.ts';
 import { addDays, getCalendarDate } from '../../i18n/calendar-date.ts';
 
 test('a search hides the next event, so that its results are above the keyboard', async () => {
@@ -13,6 +14,16 @@ test('a search hides the next event, so that its results are above the keyboard'
 
   await waitFor(() => expect(screen.queryByText('Harbor Festival')).not.toBeOnTheScreen());
   expect(screen.getByText('Rain Road')).toBeOnTheScreen();
+});
+
+test('Select mode hides the next event', async () => {
+  const setlist = buildSetlist({ date: addDays(getCalendarDate(new Date()), 3) });
+  await renderSignedInApp({ documents: { song: [buildSong()], setlist: [setlist] } });
+  await screen.findByText('Harbor Festival');
+
+  await pressButton('Select');
+
+  await waitFor(() => expect(screen.queryByText('Harbor Festival')).not.toBeOnTheScreen());
 });
 
 test('the owner of a replaced song can tell it from the corrected copy', async () => {

@@ -4,6 +4,9 @@ import type { SongScope } from '../../data/song-list/song-filter.ts';
 import { useLocalValue } from '../../data/use-local-value.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 
+/** A shorter list is quicker to scroll than to narrow. */
+const MIN_SONG_COUNT_FOR_RECENT = 15;
+
 export interface LibraryScope {
   id: string;
   label: string;
@@ -28,7 +31,7 @@ export function useLibraryScopes(songCount: number): [LibraryScope, ...LibrarySc
       label: translate('library.scope.all', { count: songCount }),
       scope: { includesSharedSongs: true },
     },
-    ...(songIds.length > 0 ? [recent] : []),
+    ...(songIds.length > 0 && songCount >= MIN_SONG_COUNT_FOR_RECENT ? [recent] : []),
     ...(bands.length > 0 ? [own] : []),
     ...bands.map(({ id, name }) => ({ id, label: name, scope: { bandId: id } })),
   ];
