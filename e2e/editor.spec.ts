@@ -85,7 +85,7 @@ test('a held chord is fixed in the key on screen and saved in the written key', 
   await expect(page.getByTestId('sheet-chord')).toHaveText(['A', 'A', 'A', 'E']);
 
   await page.getByTestId('sheet-chord').last().click({ delay: 800 });
-  await expect(page.getByRole('button', { name: 'E on down', pressed: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'E, down', pressed: true })).toBeVisible();
   await page.getByRole('button', { name: 'Put F#m' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
 
@@ -99,9 +99,9 @@ test('a chord is dragged to a syllable of another line', async ({ createAccount,
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('radio', { name: 'Chords' }).click();
 
-  await page.getByRole('button', { name: 'D on wind' }).hover();
+  await page.getByRole('button', { name: 'D, wind' }).hover();
   await page.mouse.down();
-  await expect(page.getByRole('button', { name: 'D on wind', pressed: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'D, wind', pressed: true })).toBeVisible();
   const { x, y } = (await page.getByRole('button', { name: 'sand', exact: true }).boundingBox())!;
   await page.mouse.move(x + 10, y + 10, { steps: 5 });
   await page.mouse.up();
@@ -119,5 +119,5 @@ test('Chords mode opens scrolled to a chord far down the song', async ({ createA
 
   await restartApp(`/songs/${songId}/edit?line=80&chord=1`);
 
-  await expect(page.getByRole('button', { name: 'D on down', pressed: true })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'D, down', pressed: true })).toBeInViewport();
 });

@@ -113,13 +113,15 @@ defineScreenshots(
     const body = `[Intro] G  D  C\n\n${FLAGGED_BODY}\n\n[Chorus]\nSo let it pour, let it roll\nI know where I go`;
     await device.restartApp('/songs/new');
     await chooseMode('chords');
-    await captureScreen('empty');
+    await captureScreen('chords-empty');
 
     const songId = await seedSong(account, { body });
     await device.restartApp(`/songs/${songId}`);
     await page.getByTestId('sheet-chord').nth(3).click({ delay: 800 });
     await pressButton(translate('editor.chords.put', { symbol: 'Em' }));
     await captureScreen('selected');
+    // On a small phone, the chorus is rendered only after a scroll.
+    await page.getByRole('button', { name: 'road', exact: true }).evaluate((cell) => cell.scrollIntoView());
     await pressButton('pour,');
     await captureScreen('syllable');
     await pressButton(translate('editor.chords.copy'));

@@ -32,7 +32,7 @@ export const editorMessages = {
   'editor.chords.pick': 'Pick a chord',
   'editor.chords.onWord': 'on “{word}”',
   'editor.chords.syllable': '“{syllable}” in “{word}”',
-  'editor.chords.chordOn': '{chord} on {target}',
+  'editor.chords.chordOn': '{chord}, {target}',
   'editor.chords.lineEnd': 'End of the line',
   'editor.chords.put': 'Put {symbol}',
   'editor.chords.suffix': 'Suffix {suffix}',

@@ -34,7 +34,7 @@ export const editorMessages: typeof englishMessages = {
   'editor.chords.pick': 'Escolha um acorde',
   'editor.chords.onWord': 'em “{word}”',
   'editor.chords.syllable': '“{syllable}” de “{word}”',
-  'editor.chords.chordOn': '{chord} em {target}',
+  'editor.chords.chordOn': '{chord}, {target}',
   'editor.chords.lineEnd': 'Fim da linha',
   'editor.chords.put': 'Colocar {symbol}',
   'editor.chords.suffix': 'Sufixo {suffix}',

@@ -78,10 +78,6 @@ export function ChordCell({
         onPress={() => onSelect(position)}
         style={[styles.cell, text === '' && styles.emptyCell, !hasLyrics && styles.chordOnlyCell]}
       >
-        <Text style={styles.text}>{NO_BREAK_SPACE}</Text>
-        {hasLyrics && (
-          <Text style={styles.text}>{text.replace(/\s/g, NO_BREAK_SPACE) || NO_BREAK_SPACE}</Text>
-        )}
         {chordText !== undefined && (
           // Drawn over the cell, so that it can extend over the next ones and selecting moves no text.
           <View style={[styles.overlay, !hasLyrics && styles.chordOnlyOverlay]}>
@@ -100,6 +96,10 @@ export function ChordCell({
             </View>
             {isSelected && hasLyrics && <View style={styles.caret} />}
           </View>
+        )}
+        <Text style={styles.text}>{NO_BREAK_SPACE}</Text>
+        {hasLyrics && (
+          <Text style={styles.text}>{text.replace(/\s/g, NO_BREAK_SPACE) || NO_BREAK_SPACE}</Text>
         )}
       </Touchable>
     </View>
@@ -134,6 +134,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   spacer: { height: 0, overflow: 'hidden', paddingRight: SPACING.md },
   overlay: {
     position: 'absolute',
+    zIndex: 1,
     top: CELL_PADDING,
     bottom: CELL_PADDING,
     left: -BADGE_PADDING,

@@ -23,7 +23,12 @@ interface PaletteKey {
 function KeyRow({ keys, isAccented }: { keys: readonly PaletteKey[]; isAccented?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      scrollEnabled={keys.some(({ onPress }) => onPress)}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
       {keys.map(({ text, label, isSelected, onPress }) => (
         <Touchable
           key={text}

@@ -37,7 +37,7 @@ test('a song with no key is offered the chords of its detected key', async () =>
 test('a replaced chord can be replaced everywhere', async () => {
   const { readBody } = await renderChordsMode('[C]Rain [G]and [C]wind');
 
-  for (const name of ['C on Rain', 'Put Am', 'Replace all C with Am']) await pressButton(name);
+  for (const name of ['C, Rain', 'Put Am', 'Replace all C with Am']) await pressButton(name);
 
   expect(await readBody()).toBe('[Am]Rain [G]and [Am]wind');
 });
@@ -53,7 +53,7 @@ test('a section takes the chords of another', async () => {
 test('undo takes back one chord edit', async () => {
   const { readBody } = await renderChordsMode('[G]Rain and wind');
 
-  for (const name of ['G on Rain', 'Move right', 'Delete chord', 'Undo edit']) await pressButton(name);
+  for (const name of ['G, Rain', 'Move right', 'Delete chord', 'Undo edit']) await pressButton(name);
 
   expect(await readBody()).toBe('Rain [G]and wind');
 });

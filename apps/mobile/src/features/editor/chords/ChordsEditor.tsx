@@ -58,7 +58,7 @@ export function ChordsEditor({
           title={translate('editor.chords.empty.title')}
           message={translate('editor.chords.empty.message')}
         >
-          <Button label={translate('editor.chords.empty.action')} onPress={onShowText} />
+          <Button variant="muted" label={translate('editor.chords.empty.action')} onPress={onShowText} />
         </EmptyState>
       </View>
     );
