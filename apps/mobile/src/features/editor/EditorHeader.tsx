@@ -1,7 +1,7 @@
 import { areSheetsEqual } from '@setlist/protocol';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useFormState, type FieldErrors } from 'react-hook-form';
+import { useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 
 import type { OpenedDraft } from '../../data/drafts/open-draft.ts';
 import type { EditedSong, SongForm, SongFormValues } from '../../data/drafts/song-form.ts';
@@ -22,13 +22,21 @@ import { useSaveSong } from './use-save-song.ts';
 interface EditorHeaderProps {
   form: SongForm;
   openedDraft: OpenedDraft;
+  /** True where the screen has no title field to name the song. */
+  showsSongTitle: boolean;
   /** Called before the editor closes, after a save or a confirmed discard. */
   onClose: () => void;
   onInvalid: (errors: FieldErrors<SongFormValues>) => void;
 }
 
 /** Saves, cancels and guards unsaved changes. It subscribes to the state of `form`, so that the editor need not. */
-export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHeaderProps): ReactElement {
+export function EditorHeader({
+  form,
+  openedDraft,
+  showsSongTitle,
+  onClose,
+  onInvalid,
+}: EditorHeaderProps): ReactElement {
   const { draft, origin, isFix = false } = openedDraft;
   const router = useRouter();
   const translate = useTranslate();
@@ -39,6 +47,7 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
   const [unsentFix, setUnsentFix] = useState<EditedSong>();
   const saveSong = useSaveSong(draft);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const songTitle = useWatch({ control: form.control, name: 'title' }).trim();
   const hasUnsavedChanges = isDirty || origin !== 'created';
   const allowNavigation = useUnsavedChangesGuard(hasUnsavedChanges, onClose);
 
@@ -66,7 +75,8 @@ export function EditorHeader({ form, openedDraft, onClose, onInvalid }: EditorHe
   }
 
   const [submitForm] = useExclusiveAction(form.handleSubmit(submitSong, onInvalid));
-  const ownSongTitle = translate(draft.base ? 'editor.editSong' : 'editor.newSong');
+  const ownSongTitle =
+    showsSongTitle && songTitle ? songTitle : translate(draft.base ? 'editor.editSong' : 'editor.newSong');
   return (
     <>
       <FormHeader

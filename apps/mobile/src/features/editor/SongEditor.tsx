@@ -76,7 +76,13 @@ export function SongEditor({
   }
 
   const header = (
-    <EditorHeader form={form} openedDraft={openedDraft} onClose={removeDraft} onInvalid={showErrors} />
+    <EditorHeader
+      form={form}
+      openedDraft={openedDraft}
+      showsSongTitle={mode === 'chords'}
+      onClose={removeDraft}
+      onInvalid={showErrors}
+    />
   );
   const draftBanner = (
     <OpenedDraftBanner openedDraft={openedDraft} onDiscard={discardRestoredDraft} style={styles.banner} />
