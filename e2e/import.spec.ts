@@ -122,7 +122,7 @@ test.describe('picked files', () => {
   test('that are in the library are not selected', async ({ createAccount, openDevice }) => {
     const page = await openReview(await createAccount(), openDevice);
 
-    await page.getByRole('tab', { name: '1 Repeated' }).tap();
+    await page.getByRole('tab', { name: '1 Duplicates' }).tap();
 
     await expect(page.getByRole('checkbox', { name: 'Rain Road' })).not.toBeChecked();
   });

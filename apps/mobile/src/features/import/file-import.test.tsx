@@ -76,7 +76,7 @@ describe('files', () => {
   test('a duplicate is added to the import when it is selected', async () => {
     const { user } = await reviewFiles();
 
-    await user.press(screen.getByRole('tab', { name: /Repeated/ }));
+    await user.press(screen.getByRole('tab', { name: /Duplicates/ }));
     await user.press(screen.getByRole('checkbox', { name: /Rain Road/, checked: false }));
 
     expect(await findButton('Import 3 songs')).toBeEnabled();

@@ -68,7 +68,7 @@ export const importMessages = {
   'import.review.title': 'Review',
   'import.review.count': '{count, number}',
   'import.review.new': 'New',
-  'import.review.duplicate': 'Repeated',
+  'import.review.duplicate': 'Duplicates',
   'import.review.failed': 'Failed',
   'import.review.summary.unsaved': 'Nothing is saved yet.',
   'import.review.summary.text': '{count, plural, one {# song} other {# songs}} can change key.',

@@ -29,7 +29,7 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejection.restored': 'Está disponível de novo, por isso não foi removida.',
   'recovery.rejection.songNotShared': 'Não entrou no setlist: a banda não tem mais acesso.',
   'recovery.rejection.itemRemoved': 'O item que você alterou já tinha sido removido deste setlist.',
-  'recovery.rejection.note': 'Sua anotação não foi salva. Revise na Biblioteca.',
+  'recovery.rejection.note': 'Seu texto não foi salvo. Revise na Biblioteca.',
   'recovery.rejection.tags':
     'Suas tags não foram salvas: cabem até {limit} por música, e outro aparelho adicionou algumas.',
   'recovery.rejection.names': '{names}{count, plural, =0 {} other { e mais #}}',
@@ -121,8 +121,8 @@ export const recoveryMessages: typeof englishMessages = {
   'recovery.rejectedNote.untitled': 'Anotação recuperada',
   'recovery.rejectedNote.reason':
     '{rejection, select, limitExceeded {Esta anotação é longa demais para ser juntada à que foi escrita em outro aparelho.} deleted {O setlist ou o item desta anotação foi removido.} noAccess {Este setlist foi excluído, ou você não está mais na banda.} storageFull {Sua conta está sem espaço.} orphanedSuggestion {A mensagem que você enviou com a correção.} other {O servidor não aceitou esta anotação.}}',
-  'recovery.rejectedNote.copy': 'Copiar anotação',
-  'recovery.rejectedNote.copied': 'Anotação copiada',
+  'recovery.rejectedNote.copy': 'Copiar o texto',
+  'recovery.rejectedNote.copied': 'Texto copiado',
   'recovery.deleted.title': 'Músicas excluídas',
   'recovery.deleted.hint': 'Dá para restaurar uma música até {dayCount, number} dias depois de excluí-la.',
   'recovery.deleted.empty': 'Nada para restaurar',
