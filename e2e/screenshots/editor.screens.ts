@@ -70,11 +70,15 @@ defineScreenshots(
     const body = readDemoSheet('Night Shift Blues');
     const songId = await seedSong(account, { title: 'Night Shift Blues', originalKey: 'E', body });
     const bodyField = page.getByRole('textbox', { name: translate('editor.body') });
+    const previewButton = page.getByRole('button', { name: translate('editor.preview') });
     const continueButton = page.getByRole('button', { name: translate('common.continue') });
     await device.restartApp(`/songs/${songId}`);
     await page.getByRole('button', { name: translate('common.edit') }).click();
     await bodyField.waitFor();
     await captureScreen('edit');
+    await previewButton.click();
+    await captureScreen('preview');
+    await previewButton.click();
 
     await bodyField.fill(`${'la '.repeat(LIMITS.songBodyLength / 3)}\n${body}`);
     await page.getByRole('alert').first().waitFor();
@@ -138,3 +142,19 @@ defineScreenshots(
     await captureScreen('sheet-with-draft');
   },
 );
+
+defineScreenshots('fixing a transposed chord', { user: 'new', isMainScreen: true }, async (scenario) => {
+  const { page, device, account, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  const title = 'The Long Road Home Through the Rain (live at the harbor)';
+  await device.restartApp(`/songs/${await seedSong(account, { title, body: FLAGGED_BODY })}`);
+  await tapButton('sheet.transposeUp');
+  await page.getByTestId('sheet-chord').first().click({ delay: 800 });
+  await tapButton('editor.chords.bass.label');
+  await captureScreen('transposed-bass');
+
+  await tapButton('editor.chords.type');
+  await getField('editor.chords.field').fill('X7');
+  await tapButton('common.done');
+  await waitForMessage('editor.chords.unknown');
+  await captureScreen('typed-chord-invalid');
+});

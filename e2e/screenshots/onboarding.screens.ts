@@ -3,7 +3,8 @@ import { defineScreenshots } from '../support/screenshots.ts';
 const EMAIL = 'marina.albuquerque@example.com';
 
 defineScreenshots('without an account', { user: 'none', isMainScreen: true }, async (scenario) => {
-  const { page, device, server, translate, getField, tapButton, waitForMessage, captureScreen } = scenario;
+  const { page, device, server, translate, getField, tapButton, tapRow, waitForMessage, captureScreen } =
+    scenario;
   await getField('auth.email').waitFor();
   await captureScreen('start');
   await tapButton('auth.local.start');
@@ -16,6 +17,11 @@ defineScreenshots('without an account', { user: 'none', isMainScreen: true }, as
   await device.restartApp('/');
   await waitForMessage('library.samples.notice');
   await captureScreen('library-samples');
+
+  await device.restartApp('/import');
+  await tapRow('import.lyrics.title');
+  await waitForMessage('auth.local.lyrics.title');
+  await captureScreen('lyrics');
 
   await device.restartApp('/bands');
   await waitForMessage('auth.local.bands');

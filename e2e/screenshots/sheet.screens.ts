@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@setlist/protocol';
+import { deriveDemoId } from '../../apps/server/dev/demo/mutations.ts';
 import { readDemoSheet } from '../../apps/server/dev/demo/songs.ts';
 import { defineScreenshots } from '../support/screenshots.ts';
 import { seedBand, seedSong } from '../support/seed.ts';
@@ -115,3 +116,15 @@ defineScreenshots(
     await captureSong(longSongId, 'Watch the drummer', 'longest');
   },
 );
+
+defineScreenshots('bars and simplified chords', { isMainScreen: true }, async (scenario) => {
+  const { page, device, translate, getButton, tapButton, captureScreen } = scenario;
+  await device.restartApp(`/songs/${deriveDemoId('song', 'Night Shift Blues')}`);
+  await getButton('sheet.action.addToBand').waitFor();
+  await captureScreen('bars');
+
+  await tapButton('sheet.display');
+  await page.getByRole('switch', { name: translate('sheet.simplify') }).tap();
+  await tapButton('common.close');
+  await captureScreen('simplified');
+});
