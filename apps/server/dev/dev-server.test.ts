@@ -14,7 +14,7 @@ describe('the demo data', () => {
     await seedDemoData(testServer, testServer.database);
   });
 
-  test('gives the demo user 21 songs, and one band as owner and one as member', async () => {
+  test('gives the demo user 22 songs, and one band as owner and one as member', async () => {
     const client = await testServer.signIn(DEMO_EMAIL);
 
     const { documents } = await client.queryDocuments(Object.keys(await client.fetchManifest()));
@@ -23,13 +23,21 @@ describe('the demo data', () => {
       ({ kind, content }) => kind === 'song' && content.ownerId === client.userId,
     );
     const members = documents.flatMap(({ kind, content }) => (kind === 'band' ? content.members : []));
-    expect(ownSongs).toHaveLength(21);
+    expect(ownSongs).toHaveLength(22);
     expect(
       members
         .filter(({ userId }) => userId === client.userId)
         .map(({ role }) => role)
         .sort(),
     ).toEqual(['member', 'owner']);
+  });
+
+  test('has a deleted song', async () => {
+    const client = await testServer.signIn(DEMO_EMAIL);
+
+    const song = await client.fetchContent('song', deriveDemoId('song', 'Sunday Porch Idea'));
+
+    expect(song).toMatchObject({ deletedAt: expect.any(Number) });
   });
 
   test('has votes', async () => {

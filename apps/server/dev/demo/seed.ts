@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import type { MutationInput } from '@setlist/protocol';
+import { EMPTY_SONG_FIELDS, type MutationInput } from '@setlist/protocol';
 
 import { findUserByEmail } from '../../src/account/account-queries.ts';
 import type { Database } from '../../src/database/database.ts';
@@ -16,7 +16,7 @@ import {
 } from './mutations.ts';
 import { seedDemoPages } from './pages.ts';
 import { DEMO_SETLISTS, type DemoSetlist } from './setlists.ts';
-import { DEMO_SONG_NOTES, DEMO_SONGS } from './songs.ts';
+import { DELETED_SONG_FIELDS, DEMO_SONG_NOTES, DEMO_SONGS } from './songs.ts';
 import { buildSuggestionMutation, DEMO_SUGGESTIONS } from './suggestions.ts';
 import { DEMO_EMAIL, DEMO_USERS, type DemoUserName } from './users.ts';
 
@@ -42,6 +42,15 @@ async function seedLibraries(clients: DemoClients): Promise<void> {
       changes: { text: { value, base: '' } },
     });
   }
+}
+
+async function seedDeletedSong(client: ApiClient): Promise<void> {
+  const fields = { ...EMPTY_SONG_FIELDS, ...DELETED_SONG_FIELDS };
+  const songId = deriveDemoId('song', fields.title);
+  await client.applyMutations(
+    { name: 'createSong', songId, source: 'manual', fields },
+    { name: 'deleteSong', songId },
+  );
 }
 
 async function seedBand(
@@ -96,6 +105,7 @@ export async function seedDemoData(target: ApiTarget, database: Database): Promi
   await importLyrics(database, LYRICS_DIRECTORY);
   await seedLibraries(clients);
   await seedDemoPages(clients.demo);
+  await seedDeletedSong(clients.demo);
   for (const band of DEMO_BANDS) await seedBand(clients, band);
   for (const setlist of DEMO_SETLISTS) await seedSetlist(clients, setlist, target.clock.getTime());
   await clients.demo.applyMutations({

@@ -82,6 +82,13 @@ export const DEMO_SONGS = [
   ...buildSongs('joao', 'Trio Maré', [['Ladeira Acima', 'F', 100, 190, ['Samba'], { timeSignature: '2/4' }]]),
 ];
 
+/** The demo user finds this song in Recently deleted. */
+export const DELETED_SONG_FIELDS: Partial<SongFields> = {
+  title: 'Sunday Porch Idea',
+  originalKey: 'C',
+  body: '[C]Coffee going [Am]cold\n[F]Story still un[G]told',
+};
+
 export const DEMO_SONG_NOTES = {
   'Rain Road': 'Fingerpick the first verse. Sam takes the high harmony.',
   'Café e Saudade': 'Segurar o último acorde até a Marta olhar.',
