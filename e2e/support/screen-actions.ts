@@ -21,7 +21,12 @@ export function createScreenActions(page: Page, translate: Translate) {
         .getByRole('button', { name: new RegExp(`^${translate(...message)}`) })
         .last()
         .tap(),
-    tapTab: (...message: Message) => page.getByRole('tab', { name: translate(...message) }).tap(),
+    /** Waits for the switch, so that the next locator cannot resolve to a row of the previous tab. */
+    async tapTab(...message: Message) {
+      const name = translate(...message);
+      await page.getByRole('tab', { name }).tap();
+      await page.getByRole('tab', { name, selected: true }).waitFor();
+    },
     /** Closes a screen that a tab opened. Beside its list it has no Back button, so the rail closes it. */
     returnToTab: () =>
       (isWideWindow(page.viewportSize()!.width)
