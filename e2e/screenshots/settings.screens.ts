@@ -18,7 +18,7 @@ defineScreenshots('settings', { isMainScreen: true }, async (scenario) => {
   await tapRow('part.title');
   await captureScreen('part');
   await tapButton('common.close');
-  await page.getByText(translate('session.pedal.title')).scrollIntoViewIfNeeded();
+  await page.getByText(translate('session.pedal.settingsHint')).scrollIntoViewIfNeeded();
   await captureScreen('playing');
 
   await getButton('settings.deleteAccount').scrollIntoViewIfNeeded();
