@@ -25,6 +25,7 @@ defineScreenshots('demo band', { isMainScreen: true }, async (scenario) => {
   await tapButton('common.close');
   await tapButton('lineup.answer.accepted');
   await captureScreen('detail-answered');
+  await page.getByRole('status').waitFor({ state: 'detached' });
 
   await tapButton('bands.settings');
   await captureScreen('settings-owner');

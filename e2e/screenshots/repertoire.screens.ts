@@ -80,5 +80,6 @@ defineScreenshots('storage faults', {}, async (scenario) => {
   await captureScreen('error');
   await blockDatabaseStatements(page);
   await tapButton('common.retry');
+  await page.getByRole('progressbar').waitFor();
   await captureScreen('loading');
 });

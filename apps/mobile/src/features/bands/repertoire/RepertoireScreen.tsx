@@ -70,9 +70,13 @@ function BandRepertoire({ band }: { band: Band }): ReactElement {
     setIsPickerOpen(true);
   }
 
+  function retryQueries(): void {
+    updateOrder();
+    void summaryQuery.refetch();
+  }
+
   function renderContent(): ReactElement {
-    if (isError) return <ErrorState onRetry={updateOrder} />;
-    if (summaryQuery.isError) return <ErrorState onRetry={() => void summaryQuery.refetch()} />;
+    if (isError || summaryQuery.isError) return <ErrorState onRetry={retryQueries} />;
     if (!entries || !summary) return <LoadingState />;
     if (!hasEntries) {
       return (
