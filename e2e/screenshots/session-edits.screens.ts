@@ -19,6 +19,7 @@ defineScreenshots('edits on stage', { user: 'new', isMainScreen: true }, async (
   await tapButton('common.close');
 
   await tapButton('session.options');
+  await captureScreen('options');
   await tapRow('session.note.item');
   await page.getByRole('textbox').fill('Stop on the last chord');
   await captureScreen('note');

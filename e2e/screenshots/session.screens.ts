@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { readDemoSheet } from '../../apps/server/dev/demo/songs.ts';
 import { getCdpSession } from '../support/cdp-session.ts';
 import { blockDatabaseStatements, failDatabaseStatements } from '../support/database-fault.ts';
@@ -13,9 +13,9 @@ function waitForSheet(page: Page) {
   return getCurrentPage(page).getByTestId('sheet-row').first().waitFor();
 }
 
-/** The next page renders after the slide. A tap on a page that is still sliding would scroll the pager. */
-function waitForNextSheet(page: Page) {
-  return page.locator('[data-testid=current-page] + * [data-testid=sheet-row]').first().waitFor();
+/** A tap on a page that is still sliding would scroll the pager. */
+function waitForSlideEnd(page: Page) {
+  return expect.poll(async () => (await getCurrentPage(page).boundingBox())?.x).toBe(0);
 }
 
 defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario) => {
@@ -64,6 +64,7 @@ defineScreenshots('stage', { user: 'new', isMainScreen: true }, async (scenario)
   await tapButton('session.nextSong');
   await tapButton('session.options');
   await page.getByRole('radio', { name: translate('sheet.notation.lyrics') }).tap();
+  await captureScreen('options-lyrics');
   await tapRow('session.settings');
   await page.getByRole('switch', { name: translate('session.timed') }).tap();
   await tapButton('common.close');
@@ -213,7 +214,7 @@ defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
   await tapButton('session.nextSong');
   await captureScreen('not-downloaded');
   await tapButton('session.nextSong');
-  await waitForNextSheet(page);
+  await waitForSlideEnd(page);
   await failDatabaseStatements(page, 'disk I/O error');
   await tapButton('session.removed.cleanUp');
   await captureScreen('clean-up-failed');
@@ -224,7 +225,7 @@ defineScreenshots('session failures', { user: 'new' }, async (scenario) => {
   await device.restartApp(`/session?setlistId=${setlistId}`);
   await tapButton('session.nextSong');
   await tapButton('session.nextSong');
-  await waitForNextSheet(page);
+  await waitForSlideEnd(page);
   await tapButton('session.removed.cleanUp');
   await captureScreen('cleaned-up');
 

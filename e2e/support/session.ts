@@ -55,7 +55,8 @@ export async function pressPedal(page: Page, key: string) {
 /** Opens the options, taps the switch `name` and closes them. */
 export async function toggleStageSetting(page: Page, name: RegExp) {
   await getButton(page, 'Options').tap();
-  await page.getByRole('button', { name: /^Stage settings/ }).tap();
+  // The row can be below the fold, and a sheet resets its scroll offset until it has finished opening.
+  await page.getByRole('button', { name: /^Stage settings/ }).dispatchEvent('click');
   await page.getByRole('switch', { name }).tap();
   await getButton(page, 'Close').last().tap();
 }

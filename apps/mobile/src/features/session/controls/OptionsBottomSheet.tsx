@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { PagesChoice } from '../../../components/pages/PagesChoice.tsx';
+import { StyleSheet, View } from 'react-native';
+import { SongPartControls } from '../../../components/part/SongPartControls.tsx';
 import { hasTextAndPages } from '../../../data/pages/song-content.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { BottomSheet } from '../../../ui/overlay/BottomSheet.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
 import { NoteRows } from '../edits/NoteRows.tsx';
 import { ImageOptions } from '../images/ImageOptions.tsx';
 import type { SessionSettings } from '../session-settings.ts';
@@ -41,21 +44,23 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
         />
       )}
       {stage.showsPages && <ImageOptions settings={settings} onSettingsChange={onSettingsChange} />}
-      {currentSong && (
-        <SongOptions
-          stage={stage}
-          currentSong={currentSong}
-          setlistId={setlistId}
-          onKeyPickerOpen={onKeyPickerOpen}
-        />
-      )}
+      {currentSong && <SongOptions stage={stage} setlistId={setlistId} onKeyPickerOpen={onKeyPickerOpen} />}
       {currentSong && !stage.showsPages && (
-        <FontSizeOptions
-          currentSong={currentSong}
-          fontSize={currentSong.view.sessionFontSize ?? stage.shownFontSize ?? settings.fontSize}
-          settings={settings}
-          onSettingsChange={onSettingsChange}
-        />
+        <>
+          <FontSizeOptions
+            currentSong={currentSong}
+            fontSize={currentSong.view.sessionFontSize ?? stage.shownFontSize ?? settings.fontSize}
+            settings={settings}
+            onSettingsChange={onSettingsChange}
+          />
+          <View style={styles.part}>
+            <SongPartControls
+              overrides={currentSong.view}
+              onOverridesChange={currentSong.updateView}
+              hasKey={(currentSong.song.originalKey ?? currentSong.view.assumedKey) !== null}
+            />
+          </View>
+        </>
       )}
       {currentSong && item.kind === 'song' && (
         <NoteRows
@@ -80,3 +85,5 @@ export function OptionsBottomSheet(props: OptionsBottomSheetProps): ReactElement
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ part: { marginTop: SPACING.md } });

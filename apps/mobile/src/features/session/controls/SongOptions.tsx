@@ -2,7 +2,6 @@ import { stepSemitones } from '@setlist/chords';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SongPartControls } from '../../../components/part/SongPartControls.tsx';
 import { isRequest } from '../../../data/session/queue-items.ts';
 import { useTranslate } from '../../../i18n/use-translate.ts';
 import { Stepper } from '../../../ui/forms/Stepper.tsx';
@@ -11,25 +10,21 @@ import { Text } from '../../../ui/Text.tsx';
 import { SetlistEditButton } from '../edits/SetlistEditButton.tsx';
 import { getCurrentPosition, hasTemporaryKey } from '../queue/queue-state.ts';
 import { useItemLabels } from '../queue/use-item-labels.ts';
-import type { CurrentSong } from '../state/use-current-song.ts';
 import type { StageController } from '../state/use-stage.ts';
 import { BarText } from './BarText.tsx';
 
 interface SongOptionsProps {
   stage: StageController;
-  currentSong: CurrentSong;
   setlistId: string | undefined;
   onKeyPickerOpen: () => void;
 }
 
-/** The options of the song on screen: notation and temporary key. */
+/** The options of the song on screen: its temporary key, and adding a request to the setlist. */
 export function SongOptions(props: SongOptionsProps): ReactElement {
-  const { stage, currentSong, setlistId, onKeyPickerOpen } = props;
+  const { stage, setlistId, onKeyPickerOpen } = props;
   const translate = useTranslate();
   const getItemLabels = useItemLabels(stage.queue);
-  const { song, view, updateView } = currentSong;
   const { semitones } = getCurrentPosition(stage.queue);
-  const hasKey = (song.originalKey ?? view.assumedKey) !== null;
   const canKeepKey = setlistId !== undefined && hasTemporaryKey(stage.queue);
   // Read on mount, so that the confirmation stays after the request has become an item.
   const [wasRequest] = useState(isRequest(stage.queue.currentItem));
@@ -37,9 +32,6 @@ export function SongOptions(props: SongOptionsProps): ReactElement {
 
   return (
     <>
-      {!stage.showsPages && (
-        <SongPartControls overrides={view} onOverridesChange={updateView} hasKey={hasKey} />
-      )}
       <ListRow
         title={translate('sheet.key')}
         subtitle={

@@ -15,7 +15,7 @@ export function HeadingsPage({ item }: { item: QueueHeadings }): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.page, padding]}>
       {item.headings.map(({ id, title, durationSeconds }, index) => (
-        <View key={id} style={styles.heading}>
+        <View key={id} tabIndex={0} style={styles.heading}>
           {index > 0 && <View style={styles.divider} />}
           <Text preset="largeTitle" style={styles.title}>
             {title}
