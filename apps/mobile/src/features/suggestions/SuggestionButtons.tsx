@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../data/account/account-context.ts';
 import type { SuggestionDetail } from '../../data/suggestions/suggestion-queries.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../ui/tokens.ts';
 import { useSuggestionActions, type SuggestionActionName } from './use-suggestion-actions.ts';
 import type { SuggestionReview } from './use-suggestion-review.ts';
 
@@ -21,6 +22,7 @@ export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): R
   const [runAction, isRunning] = useSuggestionActions(detail, review.after);
   const { suggestion, song, band } = detail;
   const { status } = suggestion;
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
 
   function getButtonProps(name: SuggestionActionName): ComponentProps<typeof Button> {
     const label = translate(`suggestions.${name}`, { count: review.changeCount });
@@ -31,7 +33,7 @@ export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): R
   const isOwner = song.ownerId === userId;
   if (isOwner && status === 'pending') {
     return (
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <Button {...getButtonProps('decline')} variant="muted" />
         <Button {...getButtonProps('accept')} icon={Check} style={styles.mainButton} />
       </View>
@@ -46,7 +48,7 @@ export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): R
       {isAuthor && status === 'pending' && <Button {...getButtonProps('withdraw')} variant="muted" />}
       {isAuthor && status === 'accepted' && <Button {...getButtonProps('dismiss')} />}
       {isAuthor && status === 'declined' && (
-        <View style={styles.row}>
+        <View style={isStacked ? styles.column : styles.row}>
           <Button {...getButtonProps('dismiss')} variant="muted" />
           <Button {...getButtonProps('keepOwnCopy')} variant="muted" style={styles.mainButton} />
         </View>
@@ -57,5 +59,6 @@ export function SuggestionButtons({ detail, review }: SuggestionButtonsProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
-  mainButton: { flex: 1 },
+  column: { gap: 10 },
+  mainButton: { flexGrow: 1, flexShrink: 1 },
 });

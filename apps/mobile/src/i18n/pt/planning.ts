@@ -50,8 +50,7 @@ export const planningMessages: typeof englishMessages = {
   'history.lastKeys.action': '{count, plural, =0 {Usar os tons} one {Usar {key}} other {Usar os tons}}',
   'history.deleteWarning': 'Esta data e os tons dela também somem do histórico das músicas.',
   'changes.title': 'O que mudou',
-  'changes.count':
-    '{count, plural, =0 {# mudanças} one {# mudança} other {# mudanças}} desde a sua última visita',
+  'changes.count': '{count, plural, =0 {# mudanças} one {# mudança} other {# mudanças}} desde a última vez',
   'changes.countSince': '{count, plural, =0 {# mudanças} one {# mudança} other {# mudanças}} desde {date}',
   'changes.see': 'Ver',
   'changes.dismiss': 'Entendi',

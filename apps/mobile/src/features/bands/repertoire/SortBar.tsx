@@ -14,7 +14,7 @@ import { Chip } from '../../../ui/Chip.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { OptionBottomSheet } from '../../../ui/overlay/OptionBottomSheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 
 const SORT_ICONS = {
@@ -42,12 +42,23 @@ export function SortBar({ counts, sort, isOrderOutdated, onSortChange }: SortBar
     <View style={styles.bar}>
       {isOrderOutdated ? (
         <Touchable onPress={() => onSortChange(sort)} style={styles.updateButton}>
-          <Text preset="secondaryStrong" color="accent" numberOfLines={1}>
+          <Text
+            preset="secondaryStrong"
+            color="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {translate('repertoire.sort.update')}
           </Text>
         </Touchable>
       ) : (
-        <Text preset="secondary" color="textMuted" numberOfLines={1} style={styles.count}>
+        <Text
+          preset="secondary"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.count}
+        >
           {translate('repertoire.summary', { ...counts })}
         </Text>
       )}

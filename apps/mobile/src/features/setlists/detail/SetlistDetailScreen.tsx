@@ -88,6 +88,7 @@ function SetlistContent({ setlist }: { setlist: SetlistDetail }): ReactElement {
             style={styles.addButton}
           />
           <Button
+            variant={hasPlayableSong ? 'filled' : 'muted'}
             icon={Play}
             label={translate('setlists.start')}
             isDisabled={!hasPlayableSong}

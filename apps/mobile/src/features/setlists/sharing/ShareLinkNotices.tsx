@@ -12,7 +12,7 @@ import { useIsAnswerPending } from '../../../components/setlists/use-is-answer-p
 import { Button } from '../../../ui/Button.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { SPACING } from '../../../ui/tokens.ts';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../../ui/tokens.ts';
 import { ConsentCard } from './ConsentCard.tsx';
 import { ShareLinkBottomSheet } from './ShareLinkBottomSheet.tsx';
 
@@ -44,7 +44,12 @@ function LiveLinkNotices({ setlist, link, onManagePress }: LiveLinkNoticesProps)
     <>
       <View style={styles.line}>
         <Icon icon={Link} size={14} color="textMuted" />
-        <Text preset="caption" color="textMuted" style={styles.label}>
+        <Text
+          preset="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.label}
+        >
           {waitingLabel ? `${linkLabel}\n${waitingLabel}` : linkLabel}
         </Text>
         <Button
