@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 

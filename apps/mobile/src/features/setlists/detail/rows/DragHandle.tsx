@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';

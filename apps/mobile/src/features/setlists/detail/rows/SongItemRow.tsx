@@ -1,7 +1,6 @@
 import type { Person } from '@setlist/protocol';
 import { formatSemitones, formatShiftedKey } from '@setlist/chords';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
