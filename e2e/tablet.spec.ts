@@ -108,6 +108,19 @@ test.describe('a setlist', () => {
     await expect(page.getByRole('toolbar').getByRole('button', { name: '+2' })).toBeVisible();
   });
 
+  test("keeps the item's key after its song is edited", async ({ openTablet }) => {
+    const page = await openTablet('/setlists');
+    await page.getByText('Harbor Festival').tap();
+    await getRow(page, 'Rain Road').tap();
+
+    await getButton(page, 'Edit').tap();
+    await page.getByRole('textbox', { name: 'Chords and lyrics' }).fill('[G]Homeward');
+    await getButton(page, 'Save').tap();
+
+    await expect(page.getByTestId('sheet-row').filter({ hasText: 'Homeward' })).toBeVisible();
+    await expect(page.getByRole('toolbar').getByRole('button', { name: '+2' })).toBeVisible();
+  });
+
   test('closes with its song', async ({ openTablet }) => {
     const page = await openTablet('/setlists');
     await page.getByText('Harbor Festival').tap();

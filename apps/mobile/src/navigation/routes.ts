@@ -3,6 +3,9 @@ import type { Href } from 'expo-router';
 
 // The routes that take parameters.
 
+/** The name of a song sheet's route in the navigation state. */
+export const SONG_ROUTE = 'songs/[songId]/index';
+
 export function getSongHref(songId: string): Href {
   return `/songs/${songId}`;
 }

@@ -66,8 +66,14 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  /** Uses several lines instead, for a row that does not reach the screen's edge. */
+  isWrapped?: boolean;
+  children: ReactNode;
+}
+
 /** One line of chips that scrolls horizontally through the screen margins. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ isWrapped = false, children }: ChipRowProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -75,7 +81,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, isWrapped && styles.wrappedContent]}
     >
       {children}
     </ScrollView>
@@ -100,5 +106,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedPill: { backgroundColor: colors.text, borderColor: colors.text },
   label: { flexShrink: 1, fontFamily: FONT_FAMILIES.medium },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
-  rowContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  rowContent: { columnGap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  wrappedContent: { width: '100%', flexWrap: 'wrap' },
 }));

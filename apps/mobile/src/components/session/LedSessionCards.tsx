@@ -9,6 +9,7 @@ import { useLedSessions } from '../../data/session/use-led-sessions.ts';
 import { getSourceTitle, useSourceContent } from '../../data/session/use-source-content.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { buildSessionHref } from '../../navigation/session-route.ts';
+import { useHasStatusStrip } from '../../ui/screen/pane.ts';
 import { ActionCard } from './ActionCard.tsx';
 
 interface LedSessionCardsProps {
@@ -53,7 +54,8 @@ function JoinCard({
 export function LedSessionCards({ bandId, setlistId, style }: LedSessionCardsProps): ReactElement[] | null {
   const sessions = useLedSessions();
   const isFocused = useIsFocused();
-  if (!isFocused) return null;
+  const hasStatusStrip = useHasStatusStrip();
+  if (!isFocused || hasStatusStrip) return null;
   return sessions
     .filter(
       ({ target }) => (!bandId || target.bandId === bandId) && (!setlistId || target.setlistId === setlistId),

@@ -18,6 +18,7 @@ import { useUnsentCounts } from '../../data/sync/use-unsent-counts.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import type { Action } from '../../ui/action.ts';
 import { Banner } from '../../ui/feedback/Banner.tsx';
+import { useHasStatusStrip } from '../../ui/screen/pane.ts';
 import { getSyncNotice } from './sync-notice.ts';
 
 const NOTICE_ICONS = {
@@ -42,7 +43,8 @@ export function SyncIndicator({ style }: { style?: StyleProp<ViewStyle> }): Reac
   const { mutationCount } = useUnsentCounts();
   const hasUnreadableDocuments = useHasUnreadableDocuments();
   const notice = getSyncNotice(status, mutationCount, hasUnreadableDocuments);
-  if (!notice) return null;
+  const hasStatusStrip = useHasStatusStrip();
+  if (!notice || hasStatusStrip) return null;
 
   function getAction(): Action | undefined {
     if (notice === 'unauthorized') {

@@ -10,6 +10,7 @@ import { buildSongBandsQuery } from '../../data/suggestions/song-band-queries.ts
 import { useDatabaseQuery } from '../../data/use-database-query.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { getSongHref } from '../../navigation/routes.ts';
+import { useReturnToSong } from '../../navigation/use-return-to-song.ts';
 import { showToast } from '../../ui/feedback/toast.ts';
 import { FormHeader } from '../../ui/forms/FormHeader.tsx';
 import { useUnsavedChangesGuard } from '../../ui/overlay/use-unsaved-changes-guard.ts';
@@ -41,6 +42,7 @@ export function EditorHeader({
   const router = useRouter();
   const translate = useTranslate();
   const goBack = useGoBack(draft.base ? getSongHref(draft.songId) : '/');
+  const returnToSong = useReturnToSong();
   const isSongDeleted = useIsSongDeleted(draft);
   const { data: songBands } = useDatabaseQuery({ ...buildSongBandsQuery(draft.songId), isPaused: !isFix });
   const canSendFix = isFix && songBands?.length !== 0;
@@ -57,7 +59,7 @@ export function EditorHeader({
     setUnsentFix(undefined);
     onClose();
     allowNavigation();
-    if (draft.base) router.dismissTo(getSongHref(songId));
+    if (draft.base) returnToSong(songId);
     else router.replace(getSongHref(songId));
     return true;
   }

@@ -155,7 +155,7 @@ export function SongSummary({
           {subtitle}
         </Text>
       ) : null}
-      <ChipRow>
+      <ChipRow isWrapped={isWide}>
         {showsPages ? (
           <PageKeyChips song={song} />
         ) : (

@@ -14,7 +14,7 @@ import { RAIL_WIDTH } from './pane-widths.ts';
 /** At this scale the longest label still fits `RAIL_WIDTH`. */
 const LABEL_FONT_SCALE_LIMIT = 1.2;
 
-/** True while the rail takes the place of the tab bar. */
+/** True while the rail replaces the tab bar. */
 export const HasRailContext = createContext(false);
 
 interface NavigationRailProps {

@@ -58,16 +58,16 @@ export function PaneFrame({ placement, children }: PaneFrameProps): ReactElement
   };
   return (
     <ThemeContext value={kind === 'detail' ? DETAIL_PANE_THEMES[theme.colorScheme] : theme}>
-      <PaneContext value={placement}>
-        <CoverableView isVisible={isVisible} left={left} width={width}>
+      <CoverableView isVisible={isVisible} left={left} width={width}>
+        <PaneContext value={placement}>
           <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
-          {isList && isVisible && <StatusStrip />}
-          {isList && <View style={{ height: windowInsets.bottom }} />}
-          {isList && !isAtRightEdge && (
-            <View style={[styles.divider, { backgroundColor: theme.colors.border }]} />
-          )}
-        </CoverableView>
-      </PaneContext>
+        </PaneContext>
+        {isList && isVisible && <StatusStrip />}
+        {isList && <View style={{ height: windowInsets.bottom }} />}
+        {isList && !isAtRightEdge && (
+          <View style={[styles.divider, { backgroundColor: theme.colors.border }]} />
+        )}
+      </CoverableView>
     </ThemeContext>
   );
 }

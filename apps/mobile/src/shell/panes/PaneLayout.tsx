@@ -1,6 +1,14 @@
 import { useRouter, type NavigationAction, type NavigationState } from 'expo-router';
-import { createContext, use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { getTab } from '../tabs.ts';
@@ -41,6 +49,11 @@ export function PaneLayout({ state, descriptors, navigation, children }: PaneLay
     navigation.dispatch({ type: 'PUSH', payload: { name, params } });
   });
   useEffect(() => reopenAboveTab(), [firstRoute?.key]);
+
+  // A pane stays attached when another route opens, so its field would keep the keyboard and a pedal's keys.
+  // The cleanup runs before a field of the new route takes the focus.
+  const focusedRouteKey = state.routes[state.index]?.key;
+  useLayoutEffect(() => () => Keyboard.dismiss(), [focusedRouteKey]);
 
   return (
     <View style={styles.container}>

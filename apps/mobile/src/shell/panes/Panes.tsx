@@ -36,7 +36,13 @@ export function Panes({ routes, isVisible, renderRoute }: PanesProps): ReactElem
   const isListHidden = selectedRoute !== undefined && selectedRoute.key === expandedRouteKey;
   const listWidth = isListAlone ? windowWidth - railWidth : getListWidth(windowWidth);
   const detailLeft = railWidth + (isListHidden ? 0 : listWidth);
-  const detailFrame = { kind: 'detail', left: detailLeft, width: windowWidth - detailLeft } as const;
+  const hasStatusStrip = isWide && !isListHidden;
+  const detailFrame = {
+    kind: 'detail',
+    left: detailLeft,
+    width: windowWidth - detailLeft,
+    hasStatusStrip,
+  } as const;
 
   function toggleList(): void {
     setExpandedRouteKey(isListHidden ? undefined : selectedRoute?.key);
@@ -44,7 +50,8 @@ export function Panes({ routes, isVisible, renderRoute }: PanesProps): ReactElem
 
   function getPlacement(index: number): PanePlacement {
     const isLastVisible = isVisible && index === lastIndex;
-    if (!isWide) return { kind: 'window', left: 0, width: windowWidth, isVisible: isLastVisible };
+    if (!isWide)
+      return { kind: 'window', left: 0, width: windowWidth, isVisible: isLastVisible, hasStatusStrip };
     if (index > listIndex) {
       const listToggle = index === listIndex + 1 ? { isListHidden, onPress: toggleList } : undefined;
       return { ...detailFrame, isVisible: isLastVisible, listToggle };
@@ -54,6 +61,7 @@ export function Panes({ routes, isVisible, renderRoute }: PanesProps): ReactElem
       left: railWidth,
       width: listWidth,
       isVisible: isVisible && index === listIndex && !isListHidden,
+      hasStatusStrip,
       selectedRoute: routes[index + 1],
       detailCount: lastIndex - index,
     };

@@ -1,10 +1,10 @@
 import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 
+import { SONG_ROUTE } from '../../navigation/routes.ts';
 import type { PaneRoute } from '../../ui/screen/pane.ts';
 
 export const TABS_ROUTE = '(tabs)';
-const SONG_ROUTE = 'songs/[songId]/index';
 const SETLIST_ROUTE = 'setlists/[setlistId]/index';
 const REPERTOIRE_ROUTE = 'bands/[bandId]/repertoire';
 
@@ -51,7 +51,7 @@ export function listPaneRoutes<Route extends PaneRoute>(routes: readonly Route[]
   return takeWhile(routes, (route) => !isFullScreen(route));
 }
 
-/** Returns `routes` without those that the last one takes the place of, such as the previously selected song. */
+/** Returns `routes` without those that the last one replaces, such as the previously selected song. */
 export function removeReplacedRoutes<Route extends PaneRoute>(routes: Route[]): Route[] {
   const openedRoute = routes.at(-1);
   if (!openedRoute || routes.some(isFullScreen)) return routes;

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Keyboard, Platform } from 'react-native';
 
 import { cafe, rainRoad, renderLibrary } from '../../../test/render-library.ts';
 import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
@@ -29,6 +29,17 @@ test('the detail pane has the focus, so a pedal reaches it', async () => {
   await act(async () => services.hardwareKeys.pressKey('PageDown'));
 
   expect(screen.queryByText('Press your pedal')).toBeNull();
+});
+
+test('a session closes the keyboard of a search in the list pane', async () => {
+  await renderLibrary();
+  await pressButton(/^G.*Rain Road/);
+  await findHeading(rainRoad.title);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton(/^Play/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 if (Platform.OS === 'android') {

@@ -12,6 +12,8 @@ export interface PaneRoute {
 export interface Pane {
   width: number;
   isVisible: boolean;
+  /** True while the list pane, with its status strip, is on screen. */
+  hasStatusStrip: boolean;
   /** In the list pane, the route that the screen has opened beside itself. */
   selectedRoute?: PaneRoute;
   /** In the list pane, the number of screens that the screen has opened. They close with it. */
@@ -32,6 +34,11 @@ export function usePaneWidth(): number {
 /** Returns the route whose row the screen marks as selected. */
 export function useSelectedRoute(): PaneRoute | undefined {
   return use(PaneContext)?.selectedRoute;
+}
+
+/** Returns whether the list pane already shows the led sessions and the sync status, so the screen omits its own. */
+export function useHasStatusStrip(): boolean {
+  return use(PaneContext)?.hasStatusStrip ?? false;
 }
 
 /** Unlike `useIsFocused`, also true for a list beside the focused screen. */
