@@ -42,6 +42,6 @@ test('every chip beside the diagrams shows whole', async ({ createAccount, openD
 
   await getButton(page, 'Diagrams').tap();
 
-  await getButton(page, 'How to play G').first().waitFor();
+  await getButton(page, 'Hide diagrams').waitFor();
   await expect(page.getByTestId('chord-sheet').getByText('worship')).toBeInViewport({ ratio: 1 });
 });
