@@ -22,6 +22,12 @@ test('a sheet that would fill one column is shared between two', () => {
   expect(columnStarts).toEqual([0, VERSE.length]);
 });
 
+test('an odd number of verses is divided between two verses', () => {
+  const columnStarts = buildFlow(3).pages[0].columns.map(({ startIndex }) => startIndex);
+
+  expect(columnStarts).toEqual([0, 2 * VERSE.length]);
+});
+
 test('every page of a long sheet fits the viewport', () => {
   const heights = buildFlow(30).pages.map(({ height }) => height);
 

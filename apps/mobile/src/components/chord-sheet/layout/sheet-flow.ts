@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { clamp } from 'es-toolkit/math/clamp';
 
 import { paginateSheet, type SheetPage } from './paginate-sheet.ts';
@@ -7,7 +8,7 @@ import type { RowRange, SheetLayout } from './types.ts';
 /** The space between two pages, which holds their divider. */
 export const PAGE_GAP = 40;
 /** A column may be this much taller than an even share of the sheet, so that it can end between sections. */
-const COLUMN_SLACK_RATIO = 1.25;
+const COLUMN_SLACK_RATIOS = [1.25, 1.5];
 
 export interface StackedPage extends SheetPage {
   offset: number;
@@ -32,13 +33,21 @@ function getColumnHeight(layout: SheetLayout, column: RowRange): number {
   return lastRow ? lastRow.offset + lastRow.height - getColumnTop(layout, column) : 0;
 }
 
-/** Returns the fewest pages of at most `maxHeight`, with columns of a similar height. */
+function countSplitSections({ rows }: SheetLayout, pages: readonly SheetPage[]): number {
+  return pages.flatMap(({ columns }) => columns).filter(({ startIndex }) => !rows[startIndex]?.isSectionStart)
+    .length;
+}
+
+/** Returns the fewest pages of at most `maxHeight`, with columns of a similar height that split few sections. */
 function paginateEvenly(layout: SheetLayout, columnCount: number, maxHeight: number): SheetPage[] {
-  const fullPages = paginateSheet(layout, { height: maxHeight, headerHeight: 0, columnCount });
-  const evenHeight = (COLUMN_SLACK_RATIO * layout.height) / (fullPages.length * columnCount);
-  const height = clamp(evenHeight, maxHeight / 2, maxHeight);
-  const evenPages = paginateSheet(layout, { height, headerHeight: 0, columnCount });
-  return evenPages.length === fullPages.length ? evenPages : fullPages;
+  const paginate = (height: number): SheetPage[] =>
+    paginateSheet(layout, { height, headerHeight: 0, columnCount });
+  const fullPages = paginate(maxHeight);
+  const evenHeight = layout.height / (fullPages.length * columnCount);
+  const candidates = COLUMN_SLACK_RATIOS.map((ratio) =>
+    paginate(clamp(ratio * evenHeight, maxHeight / 2, maxHeight)),
+  ).filter((pages) => pages.length === fullPages.length);
+  return minBy(candidates, (pages) => countSplitSections(layout, pages)) ?? fullPages;
 }
 
 /** With several columns, each page fits `viewportHeight`, so that the player never scrolls back for a column. */
