@@ -49,7 +49,9 @@ export function AccidentalsRow(): ReactElement {
     <>
       <ListRow
         title={translate('settings.accidentals')}
-        value={translate(profile.preferFlats ? 'settings.accidentals.flats' : 'settings.accidentals.sharps')}
+        subtitle={translate(
+          profile.preferFlats ? 'settings.accidentals.flats' : 'settings.accidentals.sharps',
+        )}
         hasChevron
         onPress={() => setIsOpen(true)}
       />
