@@ -90,7 +90,7 @@ export function AddToBandBottomSheet({
   }
 
   const selectAllAction = {
-    label: translate('library.select.all'),
+    label: translate('repertoire.add.allBands'),
     onPress: () => setSelectedIds(bands.map(({ id }) => id)),
   };
   const footer = (

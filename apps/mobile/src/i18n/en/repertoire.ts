@@ -34,6 +34,7 @@ export const repertoireMessages = {
   'repertoire.removedSong.cleanUp': 'Clean up',
   'repertoire.removedSong.cleanUpAll': 'Clean up {count, number} removed songs',
   'repertoire.add.title': 'Add to band repertoire',
+  'repertoire.add.allBands': 'Select all',
   'repertoire.add.noBands': 'You are not in a band yet. Create one to share songs, or join one in Bands.',
   'repertoire.add.alreadyAdded': 'Already in repertoire',
   'repertoire.add.notShareable': 'This song is a bandmate’s. Copy it to your library first.',

@@ -36,6 +36,7 @@ export const repertoireMessages: typeof englishMessages = {
   'repertoire.removedSong.cleanUp': 'Limpar',
   'repertoire.removedSong.cleanUpAll': 'Limpar {count, number} músicas removidas',
   'repertoire.add.title': 'Adicionar ao repertório',
+  'repertoire.add.allBands': 'Todas',
   'repertoire.add.noBands':
     'Você ainda não tem banda. Crie uma para compartilhar músicas, ou entre em uma na aba Bandas.',
   'repertoire.add.alreadyAdded': 'Já está no repertório',
