@@ -1,8 +1,6 @@
-import type { RepertoireEntry } from '@setlist/protocol';
-import { and, count, desc, eq, getTableName, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 
-import type { Database, Executor } from '../../database/database.ts';
-import { isInList, prepareSelect } from '../../database/prepared-statements.ts';
+import type { Executor } from '../../database/database.ts';
 import {
   repertoireEntries,
   repertoireOrder,
@@ -19,8 +17,7 @@ import {
   selectEntryPlayedDate,
   type RepertoireSort,
 } from './repertoire-sort.ts';
-
-export type EntryVotes = Pick<RepertoireEntry, 'score' | 'ownVote'>;
+import { VOTE_COLUMNS, type EntryVotes } from './vote-queries.ts';
 
 export interface EntrySummary extends EntryVotes {
   id: string;
@@ -58,7 +55,6 @@ export interface EntryListOptions {
 const SONG_JOIN = eq(songs.id, repertoireEntries.songId);
 const PLAYABLE_SONG_JOIN = and(SONG_JOIN, isNull(songs.deletedAt));
 const VOTES_JOIN = eq(repertoireVotes.entryId, repertoireEntries.id);
-const VOTE_COLUMNS = { score: repertoireVotes.score, ownVote: repertoireVotes.ownVote };
 
 /**
  * Returns a condition on `repertoireOrder`: an entry of the band that matches `searchText`. The list keeps its
@@ -151,17 +147,6 @@ export async function readRepertoireSummary(
   return { songCount, latestAddedAt: latestEntry?.addedAt ?? null };
 }
 
-/** Prepared, because each vote runs it for every row on screen. */
-const selectVotes = prepareSelect((executor) =>
-  executor.select(VOTE_COLUMNS).from(repertoireVotes).where(isInList(repertoireVotes.entryId)),
-);
-
-/** Returns null when the entry no longer exists. */
-export async function readEntryVotes(executor: Executor, entryId: string): Promise<EntryVotes | null> {
-  const [votes] = await selectVotes(executor, [entryId]);
-  return votes ?? null;
-}
-
 /** Reads only the entries added after `visitedAt`. See `RepertoireCounts.newCount`. */
 async function countNewEntries(
   executor: Executor,
@@ -239,19 +224,4 @@ export function buildRepertoireSongIdsQuery(bandId: string): DatabaseQuery<strin
       return rows.map(({ songId }) => songId);
     },
   };
-}
-
-export function buildEntryVotesQuery(entryId: string): DatabaseQuery<EntryVotes | null> {
-  return {
-    key: ['entryVotes', entryId],
-    tables: [repertoireVotes],
-    read: (executor) => readEntryVotes(executor, entryId),
-  };
-}
-
-/** Calls `listener` after each commit that changes a vote, and returns the function that unsubscribes. */
-export function subscribeToVotes(database: Database, listener: () => void): () => void {
-  return database.subscribe((tableNames) => {
-    if (tableNames.has(getTableName(repertoireVotes))) listener();
-  });
 }

@@ -1,26 +1,11 @@
-import { buildDocumentId, type Song } from '@setlist/protocol';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
-import { buildPage, buildSong, OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
+import { OTHER_USER_ID, USER_ID } from '../../../test/builders.ts';
 import { failDatabaseStatements } from '../../../test/database-fault.ts';
 import { renderApp } from '../../../test/render-app.tsx';
-import { renderSignedInApp } from '../../../test/render-signed-in-app.ts';
+import { expectChords, renderSongSheet } from '../../../test/render-song-sheet.ts';
 import { getShownChords } from '../../../test/sheet-queries.ts';
-import { buildSongCreation } from '../../../test/synced-device.ts';
-import { fillField, pressButton } from '../../../test/user-actions.ts';
-
-async function renderSongSheet(overrides: Partial<Song> = {}) {
-  const song = buildSong(overrides);
-  const app = await renderSignedInApp({ initialUrl: `/songs/${song.id}`, documents: { song: [song] } });
-  const pressControl = async (role: string, name: string | RegExp) =>
-    app.user.press(await screen.findByRole(role, { name }));
-  return { ...app, song, pressControl };
-}
-
-function expectChords(expectedChords: string) {
-  return waitFor(() => expect(getShownChords().join(' ')).toBe(expectedChords));
-}
 
 test('two taps on transpose up raise the song by a tone', async () => {
   const { pressControl } = await renderSongSheet();
@@ -204,53 +189,6 @@ test('copying a bandmate’s song opens a copy that can be edited', async () => 
   await waitFor(() => expect(server.listContents('song').map(({ ownerId }) => ownerId)).toContain(USER_ID));
 });
 
-test('a song that stops being shared while it is open says so', async () => {
-  const { server, song } = await renderSongSheet({ ownerId: OTHER_USER_ID });
-  await expectChords('G D/F# Em7 C(add9)');
-
-  await act(async () => server.removeDocument(buildDocumentId('song', song.id)));
-
-  expect(await screen.findByRole('heading', { name: 'You no longer have access' })).toBeOnTheScreen();
-});
-
-test('a new song that the server rejects says why', async () => {
-  const { server } = await renderSignedInApp({ initialUrl: '/songs/new' });
-  server.getRejection = () => 'limitExceeded';
-  await fillField('Title', 'Rain Road');
-
-  await pressButton('Save');
-
-  expect(
-    await screen.findByText(
-      'Your library is full. Delete a song to make room. Your text is kept on this phone.',
-    ),
-  ).toBeOnTheScreen();
-});
-
-test('a rejected song with pages names the page limit too', async () => {
-  const song = buildSong({ pages: [buildPage()] });
-  const { server, setOffline } = await renderSignedInApp({
-    initialUrl: `/songs/${song.id}`,
-    isOffline: true,
-    unsentMutations: [buildSongCreation(song)],
-  });
-  server.getRejection = () => 'limitExceeded';
-
-  await setOffline(false);
-
-  expect(await screen.findByText(/too many pages\. Your text is kept/)).toBeOnTheScreen();
-});
-
-test('deleting a song returns to the Library', async () => {
-  const { pressControl, getPathname } = await renderSongSheet();
-  await pressControl('button', 'More options');
-
-  await pressControl('button', 'Delete song');
-  await pressControl('button', 'Delete');
-
-  await waitFor(() => expect(getPathname()).toBe('/'));
-});
-
 test('Play starts a session in the transposed key', async () => {
   const { pressControl, getPathname } = await renderSongSheet();
   await pressControl('button', 'Transpose up');
@@ -259,21 +197,4 @@ test('Play starts a session in the transposed key', async () => {
 
   expect(getPathname()).toBe('/session');
   await expectChords('Ab Eb/G Fm7 Db(add9)');
-});
-
-test('a removed own song can be restored', async () => {
-  const { pressControl } = await renderSongSheet({ deletedAt: Date.now() });
-  await screen.findByRole('heading', { name: 'Song removed' });
-
-  await pressControl('button', 'Restore song');
-
-  await expectChords('G D/F# Em7 C(add9)');
-});
-
-test('a song with an empty body leads to the editor', async () => {
-  const { pressControl, getPathname, song } = await renderSongSheet({ body: '' });
-
-  await pressControl('button', 'Write the sheet');
-
-  expect(getPathname()).toBe(`/songs/${song.id}/edit`);
 });

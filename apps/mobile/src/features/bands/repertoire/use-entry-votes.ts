@@ -1,12 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { useState } from 'react';
 import { useAccount } from '../../../data/account/account-context.ts';
-import {
-  buildEntryVotesQuery,
-  readEntryVotes,
-  type EntrySummary,
-  type EntryVotes,
-} from '../../../data/bands/repertoire-queries.ts';
+import type { EntrySummary } from '../../../data/bands/repertoire-queries.ts';
+import { buildEntryVotesQuery, readEntryVotes, type EntryVotes } from '../../../data/bands/vote-queries.ts';
 import { useDatabaseAction } from '../../../data/use-database-action.ts';
 import { useDatabaseQuery } from '../../../data/use-database-query.ts';
 import { useServices } from '../../../services/services-context.tsx';

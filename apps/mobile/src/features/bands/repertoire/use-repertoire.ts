@@ -4,11 +4,11 @@ import { useEffect, useEffectEvent, useReducer } from 'react';
 import { useAccount } from '../../../data/account/account-context.ts';
 import {
   buildRepertoireQuery,
-  subscribeToVotes,
   type EntryListOptions,
   type EntrySummary,
 } from '../../../data/bands/repertoire-queries.ts';
 import { isSortedByVotes } from '../../../data/bands/repertoire-sort.ts';
+import { subscribeToVotes } from '../../../data/bands/vote-queries.ts';
 import { usePagedQuery } from '../../../data/use-paged-query.ts';
 import { getSortDelayMs, reduceOrder, SORTED_ORDER } from './order-state.ts';
 
