@@ -199,6 +199,7 @@ test.describe('a tablet', () => {
     const page = await openSong(6);
 
     await getButton(page, 'Options').tap();
+    await page.getByRole('button', { name: /^Stage settings/ }).tap();
     for (let tapCount = 0; tapCount < 5; tapCount++) await getButton(page, 'Raise the smallest size').tap();
     await getButton(page, 'Close').tap();
 
