@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '../tokens.ts';
+import { ListCell, RowCountContext } from './ListCell.tsx';
 
 /** By default FlashList follows the first visible row, which hides rows that a sort or search puts above it. */
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -26,19 +27,27 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerSt
 export function List<Item>(listProps: ListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
   const [isAtTop, setIsAtTop] = useState(true);
+  const rowCount = listProps.data?.length ?? 0;
+  const rowCountRef = useRef(rowCount);
+  useLayoutEffect(() => {
+    rowCountRef.current = rowCount;
+  }, [rowCount]);
   const contentStyle = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg };
   return (
     <View style={styles.container}>
-      <FlashList
-        drawDistance={isAtTop ? TOP_DRAW_DISTANCE : DRAW_DISTANCE}
-        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
-        overrideProps={OVERRIDE_PROPS}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        contentContainerStyle={contentStyle}
-        {...listProps}
-      />
+      <RowCountContext value={rowCountRef}>
+        <FlashList
+          CellRendererComponent={ListCell}
+          drawDistance={isAtTop ? TOP_DRAW_DISTANCE : DRAW_DISTANCE}
+          onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+          overrideProps={OVERRIDE_PROPS}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          contentContainerStyle={contentStyle}
+          {...listProps}
+        />
+      </RowCountContext>
     </View>
   );
 }
