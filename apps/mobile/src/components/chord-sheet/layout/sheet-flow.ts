@@ -28,7 +28,7 @@ function getColumnTop({ rows }: SheetLayout, column: RowRange | undefined): numb
   return rows[column?.startIndex ?? 0]?.offset ?? 0;
 }
 
-function getColumnHeight(layout: SheetLayout, column: RowRange): number {
+function measureColumn(layout: SheetLayout, column: RowRange): number {
   const lastRow = layout.rows[column.endIndex - 1];
   return lastRow ? lastRow.offset + lastRow.height - getColumnTop(layout, column) : 0;
 }
@@ -56,7 +56,7 @@ export function buildSheetFlow(layout: SheetLayout, columnCount: number, viewpor
   const pages: StackedPage[] = [];
   let offset = 0;
   for (const page of paginateEvenly(layout, columnCount, viewportHeight - PAGE_GAP)) {
-    const height = Math.max(0, ...page.columns.map((column) => getColumnHeight(layout, column)));
+    const height = Math.max(0, ...page.columns.map((column) => measureColumn(layout, column)));
     pages.push({ ...page, offset, height });
     offset += height + PAGE_GAP;
   }
