@@ -38,3 +38,4 @@ export * from './server-features.ts';
 export * from './share-links.ts';
 export * from './sheet-hash.ts';
 export * from './text.ts';
+export * from './time.ts';

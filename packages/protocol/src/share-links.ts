@@ -1,7 +1,6 @@
 import type { BandMember, ShareLink } from './entities.ts';
 import { LIMITS } from './limits.ts';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './time.ts';
 
 interface LinkedSetlist {
   date: string | null;

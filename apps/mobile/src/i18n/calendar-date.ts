@@ -1,6 +1,5 @@
+import { DAY_MS } from '@setlist/protocol';
 import type { Locale } from './locale.ts';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 const DATE_STYLE_OPTIONS = {
   day: { day: 'numeric' },
@@ -55,11 +54,11 @@ export function getLocalNoon(calendarDate: string): Date {
 
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return (getUtcTimestamp(endDate) - getUtcTimestamp(startDate)) / MILLISECONDS_PER_DAY;
+  return (getUtcTimestamp(endDate) - getUtcTimestamp(startDate)) / DAY_MS;
 }
 
 export function addDays(calendarDate: string, dayCount: number): string {
-  return new Date(getUtcTimestamp(calendarDate) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(getUtcTimestamp(calendarDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** @example formatClockTime('19:30', 'en') // '7:30 PM' */

@@ -1,4 +1,4 @@
-import { getAddressedDocumentIds, LIMITS, type Mutation, type Replay } from '@setlist/protocol';
+import { DAY_MS, getAddressedDocumentIds, LIMITS, type Mutation, type Replay } from '@setlist/protocol';
 import { desc, lt } from 'drizzle-orm';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Executor } from '../database/database.ts';
@@ -7,7 +7,7 @@ import { acceptedMutations } from '../database/sync-tables.ts';
 import { deleteMutations, prependReplays } from './outbox.ts';
 import { readServerDocuments } from './server-documents.ts';
 
-const RETENTION_MS = LIMITS.replayDays * 24 * 60 * 60_000;
+const RETENTION_MS = LIMITS.replayDays * DAY_MS;
 const MUTATIONS_PER_CHUNK = 200;
 
 type AcceptedRow = typeof acceptedMutations.$inferSelect;

@@ -1,11 +1,9 @@
-import { LIMITS } from '@setlist/protocol';
+import { DAY_MS, LIMITS } from '@setlist/protocol';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database.ts';
 import { songs, type SongRow } from '../../database/view-tables.ts';
 import type { DatabaseQuery } from '../database-query.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface DeletedSong extends Pick<SongRow, 'id' | 'title' | 'artistName'> {
   remainingDayCount: number;

@@ -1,10 +1,11 @@
+import { DAY_MS } from '@setlist/protocol';
 import { z } from 'zod';
 
 import type { SecureStorage } from '../../services/secure-storage.ts';
 
 const STORAGE_KEY = 'pendingInvite';
 /** After this time an abandoned invite would be a surprise. */
-export const PENDING_INVITE_LIFETIME_MS = 24 * 60 * 60_000;
+export const PENDING_INVITE_LIFETIME_MS = DAY_MS;
 
 const pendingInviteSchema = z.object({ inviteCode: z.string(), savedAt: z.number() });
 

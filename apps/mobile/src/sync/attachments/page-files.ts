@@ -1,4 +1,4 @@
-import { songPageSchema, type SongPage } from '@setlist/protocol';
+import { DAY_MS, songPageSchema, type SongPage } from '@setlist/protocol';
 import { Mutex } from 'async-mutex';
 import { difference } from 'es-toolkit/array/difference';
 
@@ -16,8 +16,6 @@ import {
   updateUnusedSince,
   upsertPageFile,
 } from './page-file-queries.ts';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** A JPEG or PNG within `LIMITS.pageBytes` and `LIMITS.pageSidePixels`. */
 export interface PageImage {
